@@ -1,0 +1,188 @@
+/**
+ * The immutable syntax tree of a formula. It is shaped like the display, and building one never
+ * computes or reorders. Every compound node stores its sub-expressions in `children`, so one path
+ * scheme addresses all of them.
+ */
+export type Expression = LeafNode | CompoundNode;
+
+export type LeafNode = NumberNode | SymbolNode | ConstantNode | PlaceholderNode | StringNode;
+
+export type CompoundNode =
+  | GroupNode
+  | SumNode
+  | ProductNode
+  | QuotientNode
+  | PowerNode
+  | RelationNode
+  | DisjunctionNode
+  | SystemNode
+  | CallNode
+  | UndefinedCallNode
+  | KeywordNode
+  | SequenceNode
+  | MatrixNode
+  | ArrayNode
+  | TransposeNode
+  | IndexNode;
+
+export type Sign = '+' | '-' | '±' | '∓';
+
+export type RelationOperator = '=' | '!=' | '<' | '<=' | '>' | '>=';
+
+export type ConstantName =
+  | 'pi'
+  | 'e'
+  | 'i'
+  | 'oo'
+  | 'zoo'
+  | 'nan'
+  | 'EulerGamma'
+  | 'GoldenRatio'
+  | 'TribonacciConstant'
+  | 'Catalan'
+  | 'True'
+  | 'False'
+  | 'None'
+  | 'EmptySet'
+  | 'UniversalSet'
+  | 'Naturals'
+  | 'Naturals0'
+  | 'Integers'
+  | 'Rationals'
+  | 'Reals'
+  | 'Complexes';
+
+/** An unsigned literal: `2`, `0.5`, `1e-3`. */
+export interface NumberNode {
+  readonly kind: 'number';
+  readonly text: string;
+}
+
+export interface SymbolNode {
+  readonly kind: 'symbol';
+  readonly name: string;
+}
+
+export interface ConstantNode {
+  readonly kind: 'constant';
+  readonly name: ConstantName;
+}
+
+/** `□`: a required operand that has no value yet. */
+export interface PlaceholderNode {
+  readonly kind: 'placeholder';
+}
+
+/** A quoted option value, such as the `"+"` of `dir="+"`. */
+export interface StringNode {
+  readonly kind: 'string';
+  readonly value: string;
+}
+
+/**
+ * Typed brackets that the structure does not require: `(a*b) + c`. Required brackets have no node:
+ * `(a + b) - c` is a sum whose first child is a sum.
+ */
+export interface GroupNode {
+  readonly kind: 'group';
+  readonly children: readonly [Expression];
+}
+
+/** `signs[index]` precedes `children[index]`. A negation, `-x`, is a sum with one term. */
+export interface SumNode {
+  readonly kind: 'sum';
+  readonly signs: readonly Sign[];
+  readonly children: readonly Expression[];
+}
+
+/** Two or more factors. */
+export interface ProductNode {
+  readonly kind: 'product';
+  readonly children: readonly Expression[];
+}
+
+export interface QuotientNode {
+  readonly kind: 'quotient';
+  readonly children: readonly [numerator: Expression, denominator: Expression];
+}
+
+export interface PowerNode {
+  readonly kind: 'power';
+  readonly children: readonly [base: Expression, exponent: Expression];
+}
+
+/** `operators[index]` stands between `children[index]` and `children[index + 1]`. */
+export interface RelationNode {
+  readonly kind: 'relation';
+  readonly operators: readonly RelationOperator[];
+  readonly children: readonly Expression[];
+}
+
+/** `x = 1 or x = 2`. It binds looser than a system: `x = 1, y = 2 or x = 2, y = 1`. */
+export interface DisjunctionNode {
+  readonly kind: 'disjunction';
+  readonly children: readonly Expression[];
+}
+
+/** Relations that hold together: `x + y = 3, x - y = 1`. */
+export interface SystemNode {
+  readonly kind: 'system';
+  readonly children: readonly Expression[];
+}
+
+/**
+ * A known function under SymPy's name and argument order: `sqrt(x)`, `Abs(x)`, `factor(…)`,
+ * `Integral(f, (x, 0, 1))`, `Limit(f, x, 0, dir="+")`, `Piecewise((x, x > 0), (0, True))`.
+ */
+export interface CallNode {
+  readonly kind: 'call';
+  readonly name: string;
+  readonly children: readonly Expression[];
+}
+
+/** A function that has no definition: `f(x)`, `Function("y")(x)`. */
+export interface UndefinedCallNode {
+  readonly kind: 'undefinedCall';
+  readonly name: string;
+  readonly children: readonly Expression[];
+}
+
+/** A keyword argument of a call: `dir="+"`. */
+export interface KeywordNode {
+  readonly kind: 'keyword';
+  readonly name: string;
+  readonly children: readonly [Expression];
+}
+
+/** `(a, b)` or `[a, b]`. */
+export interface SequenceNode {
+  readonly kind: 'tuple' | 'list';
+  readonly children: readonly Expression[];
+}
+
+/** `children` holds the entries in row-major order. */
+export interface MatrixNode {
+  readonly kind: 'matrix';
+  readonly rowCount: number;
+  readonly columnCount: number;
+  readonly children: readonly Expression[];
+}
+
+/** An N-dimensional array. `children` holds the entries in row-major order. */
+export interface ArrayNode {
+  readonly kind: 'array';
+  readonly shape: readonly number[];
+  readonly children: readonly Expression[];
+}
+
+/** `A.T`. */
+export interface TransposeNode {
+  readonly kind: 'transpose';
+  readonly children: readonly [Expression];
+}
+
+/** `A[0, 1]`: the indexed operand, then its indexes. */
+export interface IndexNode {
+  readonly kind: 'index';
+  readonly children: readonly Expression[];
+}
