@@ -1,0 +1,72 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+/** A directory may import only the directories after it. */
+const LAYERS = ['app', 'src/components', 'src/services', 'src/lib', 'src/utils'];
+const TOOLING_DIRECTORIES = ['dev', 'test', 'scripts'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+
+const layerZones = LAYERS.map((layer, index) => ({
+  target: layer,
+  from: [...LAYERS.slice(0, index), ...TOOLING_DIRECTORIES],
+  message: `Imports run one way: ${LAYERS.join(' → ')}.`,
+}));
+
+module.exports = defineConfig([
+  globalIgnores(['.venv', 'generated', '**/dist', '**/.expo', 'ios', 'android']),
+  expoConfig,
+  {
+    rules: {
+      // TypeScript checks these, without parsing every dependency a second time.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['index.tsx', 'app/**', 'src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, { target: 'index.tsx', from: TOOLING_DIRECTORIES }] },
+      ],
+      'no-restricted-imports': [
+        'error',
+        { name: 'lucide-react-native', message: 'Import from lucide-react-native/icons/<name>.' },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes has no Array.prototype.toSorted.' },
+        { object: 'Intl', property: 'Segmenter', message: 'Hermes has no Intl.Segmenter.' },
+        { object: 'Intl', property: 'ListFormat', message: 'Hermes has no Intl.ListFormat.' },
+        { object: 'Intl', property: 'PluralRules', message: 'Hermes has no Intl.PluralRules.' },
+      ],
+    },
+  },
+  {
+    files: ['src/lib/**', 'src/utils/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(react|expo|zustand)', message: 'This layer is pure.' }] },
+      ],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);

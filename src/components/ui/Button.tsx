@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { IconComponent } from './icon';
+import { Text } from './Text';
+import { radii, sizes, spacing, type ColorName } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+import { useTheme } from './useTheme';
+
+export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'plain';
+
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  variant?: ButtonVariant;
+  icon?: IconComponent;
+  isBusy?: boolean;
+}
+
+const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
+  primary: { foreground: 'onAccent', background: 'accent' },
+  secondary: { foreground: 'text', background: 'surfaceMuted' },
+  destructive: { foreground: 'removed', background: 'removedBackground' },
+  plain: { foreground: 'accent' },
+};
+
+export function Button({
+  label,
+  variant = 'primary',
+  icon: Icon,
+  isBusy = false,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      {...props}
+      onPress={isBusy ? undefined : props.onPress}
+      style={[
+        styles.button,
+        background && [styles.filled, { backgroundColor: colors[background] }],
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator color={colors[foreground]} />}
+      {Icon && !isBusy && <Icon size={sizes.icon} color={colors[foreground]} />}
+      <Text variant="heading" color={foreground} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+  },
+  filled: { minHeight: sizes.button, paddingHorizontal: spacing.xl },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,55 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, spacing } from './tokens';
+
+export interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Returns to the sheet's previous page. */
+  onBack?: () => void;
+}
+
+export function SheetHeader({ title, subtitle, onClose, onBack }: SheetHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+      <View style={[styles.titles, !onBack && styles.leadingTitles]}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <IconButton icon={X} label="Close" onPress={onClose} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  titles: { flex: 1 },
+  leadingTitles: { paddingLeft: spacing.md },
+});
