@@ -1,0 +1,70 @@
+import { createCall, createRelation, createSymbol } from './builders';
+import type { Expression, RelationOperator } from './expression';
+import { isIdentifier } from './names';
+import { ParseError, type TextSpan } from './parseError';
+import { RELATION_CLASS_NAMES } from './printPython';
+
+interface Grid {
+  readonly shape: number[];
+  readonly entries: readonly Expression[];
+}
+
+export const RELATION_OPERATORS: readonly RelationOperator[] = ['=', '!=', '<', '<=', '>', '>='];
+
+/** Flattens nested lists in row-major order. */
+function readGrid(list: Expression, span: TextSpan): Grid {
+  const shape: number[] = [];
+  let entries: readonly Expression[] = [list];
+  while (entries.some((entry) => entry.kind === 'list')) {
+    const rows = entries.map((entry) => (entry.kind === 'list' ? entry.children : null));
+    const length = rows[0]?.length;
+    if (length === undefined || rows.some((row) => row?.length !== length)) {
+      throw new ParseError('The rows have different lengths', span);
+    }
+    shape.push(length);
+    entries = rows.flatMap((row) => row ?? []);
+  }
+  return { shape, entries };
+}
+
+function createGridNode(name: string, list: Expression, span: TextSpan): Expression {
+  const { shape, entries } = readGrid(list, span);
+  if (entries.length === 0) return createCall(name, [list]);
+  if (name === 'Array') return { kind: 'array', shape, children: entries };
+  if (shape.length > 2) {
+    throw new ParseError('A matrix has only rows and columns. For more levels, use Array', span);
+  }
+  const [rowCount = 1, columnCount = 1] = shape;
+  return { kind: 'matrix', rowCount, columnCount, children: entries };
+}
+
+/** The name in `Symbol("name")` or `Function("name")`. */
+export function readQuotedName(args: readonly Expression[], span: TextSpan): string {
+  const [argument] = args;
+  if (args.length === 1 && argument?.kind === 'string' && isIdentifier(argument.value)) {
+    return argument.value;
+  }
+  throw new ParseError('Put one name in quotes here, such as "x"', span);
+}
+
+/** The node for `name(args)`: a call, unless the tree has a kind of node for that constructor. */
+export function createCallNode(
+  name: string,
+  args: readonly Expression[],
+  span: TextSpan,
+): Expression {
+  const [firstArgument] = args;
+  if (name === 'Symbol') return createSymbol(readQuotedName(args, span));
+  if (
+    (name === 'Matrix' || name === 'Array') &&
+    args.length === 1 &&
+    firstArgument?.kind === 'list'
+  ) {
+    return createGridNode(name, firstArgument, span);
+  }
+  const operator = RELATION_OPERATORS.find((candidate) => RELATION_CLASS_NAMES[candidate] === name);
+  if (!operator) return createCall(name, args);
+  const sides = args.filter((argument) => argument.kind !== 'keyword');
+  if (sides.length !== 2) throw new ParseError(`${name} takes two arguments`, span);
+  return createRelation([operator], sides);
+}

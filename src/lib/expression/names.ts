@@ -1,0 +1,121 @@
+import sympyNames from '../../../generated/sympyNames.json';
+import type { ConstantName } from './expression';
+
+function splitWords(words: string): string[] {
+  return words.trim().split(/\s+/);
+}
+
+export const CONSTANT_NAMES: readonly ConstantName[] = [
+  'pi',
+  'e',
+  'i',
+  'oo',
+  'zoo',
+  'nan',
+  'EulerGamma',
+  'GoldenRatio',
+  'TribonacciConstant',
+  'Catalan',
+  'True',
+  'False',
+  'None',
+  'EmptySet',
+  'UniversalSet',
+  'Naturals',
+  'Naturals0',
+  'Integers',
+  'Rationals',
+  'Reals',
+  'Complexes',
+];
+
+/** In alphabetical order, as in Unicode. */
+export const GREEK_LETTER_NAMES: readonly string[] = splitWords(`
+  alpha beta gamma delta epsilon zeta eta theta iota kappa lambda mu nu xi omicron pi rho sigma tau
+  upsilon phi chi psi omega`);
+
+/** Methods of SymPy's matrices and arrays, which source spells as functions: `rref(A)`. */
+export const MATRIX_METHOD_NAMES: ReadonlySet<string> = new Set(
+  splitWords(`
+    adjugate charpoly cholesky cofactor cofactor_matrix columnspace cross diagonalize dot
+    echelon_form eigenvals eigenvects inv jacobian jordan_form LUdecomposition minor norm nullspace
+    pinv QRdecomposition rank rowspace rref singular_values tomatrix`),
+);
+
+/** Functions that people apply without brackets (`sin x`, `sinx`), and their other spellings. */
+export const COMMON_FUNCTIONS: ReadonlyMap<string, string> = new Map([
+  ...splitWords('sin cos tan cot sec csc sinh cosh tanh coth sech csch').flatMap(
+    (name): [string, string][] => [
+      [name, name],
+      [`a${name}`, `a${name}`],
+      [`arc${name}`, `a${name}`],
+    ],
+  ),
+  ...splitWords('sinh cosh tanh coth').map((name): [string, string] => [`ar${name}`, `a${name}`]),
+  ...splitWords('log exp sqrt cbrt det').map((name): [string, string] => [name, name]),
+  ['ln', 'log'],
+  ['abs', 'Abs'],
+  ['sgn', 'sign'],
+  ['cosec', 'csc'],
+  ['cosech', 'csch'],
+  ['arccosec', 'acsc'],
+  ['cotan', 'cot'],
+  ['arctg', 'atan'],
+]);
+
+const constantNames: ReadonlySet<string> = new Set(CONSTANT_NAMES);
+const greekLetterNames: ReadonlySet<string> = new Set(GREEK_LETTER_NAMES);
+const functionNames: ReadonlySet<string> = new Set([...sympyNames, ...MATRIX_METHOD_NAMES]);
+
+export function isIdentifier(name: string): boolean {
+  return /^[A-Za-z]\w*$/.test(name);
+}
+
+export function isConstantName(name: string): name is ConstantName {
+  return constantNames.has(name);
+}
+
+/** `theta` and `Theta` alike. */
+export function isGreekLetterName(name: string): boolean {
+  return greekLetterNames.has(name.charAt(0).toLowerCase() + name.slice(1));
+}
+
+/** Whether `name(…)` is a call of a SymPy function, class or matrix method. */
+export function isFunctionName(name: string): boolean {
+  return functionNames.has(name);
+}
+
+/** Whether the bare name has a meaning in source, so that a variable needs `Symbol("name")`. */
+export function isSourceKeyword(name: string): boolean {
+  return isConstantName(name) || name === 'or' || name === 'and';
+}
+
+/** Whether `name` is unavailable for a declared symbol. `gamma`, `lambda`, `E` and `I` are free. */
+export function isReservedName(name: string): boolean {
+  return isSourceKeyword(name) || COMMON_FUNCTIONS.has(name);
+}
+
+/** `xyz` and `nRT`, but not `foo`: people write a monomial's letters in order, or with capitals. */
+function isMonomialName(name: string): boolean {
+  if (!/^[A-Za-z]{1,3}$/.test(name)) return false;
+  const isAscending = [...new Set(name)].sort().join('') === name;
+  return name.length < 3 || isAscending || /.[A-Z]/.test(name);
+}
+
+/** `xsin` in `xsin(x)`. */
+function endsWithCommonFunction(name: string): boolean {
+  return [0, 1, 2].some((start) => COMMON_FUNCTIONS.has(name.slice(start).toLowerCase()));
+}
+
+/** Whether `name(x)` reads as an undefined function when typed, without `Function("name")`. */
+export function isUndefinedFunctionName(name: string): boolean {
+  const stem = name.replace(/[\d_].*/, '');
+  if (/^[fgh]$/.test(stem)) return true;
+  return !(
+    isFunctionName(name) ||
+    isSourceKeyword(name) ||
+    isGreekLetterName(stem) ||
+    isMonomialName(stem) ||
+    endsWithCommonFunction(stem)
+  );
+}

@@ -1,0 +1,254 @@
+import {
+  createConstant,
+  createNumber,
+  createProduct,
+  createSymbol,
+  createTuple,
+  PLACEHOLDER,
+} from './builders';
+import { createCallNode, readQuotedName, RELATION_OPERATORS } from './constructors';
+import type { Expression, RelationOperator, Sign } from './expression';
+import { MAX_DEPTH, TOO_DEEP_MESSAGE } from './limits';
+import { isConstantName, isFunctionName } from './names';
+import { ParseError, type TextSpan } from './parseError';
+import { dropRequiredGroups } from './precedence';
+import { TokenCursor } from './tokenCursor';
+import type { Token } from './tokens';
+import { findNodeError, isCondition, isRelational } from './validation';
+
+export const SIGNS: readonly Sign[] = ['+', '-', '±', '∓'];
+
+/** Bounds the call stack. A matrix entry is three brackets deep but one level of the tree. */
+const MAX_RECURSION_DEPTH = 3 * MAX_DEPTH;
+
+/** Calls in which `y=2` is an equation. Their options all have longer names. */
+const EQUATION_CALL_PATTERN = /solve|^(And|Or|Xor|Implies|Equivalent|FiniteSet)$/;
+
+/**
+ * The grammar of formulas, by recursive descent. Each method parses one level of precedence.
+ * Typed input extends it through the methods that it overrides.
+ */
+export class Parser extends TokenCursor {
+  private recursionDepth = 0;
+
+  /** Parses all of the tokens. Throws a ParseError if they are not one formula. */
+  parseFormula(): Expression {
+    const formula = this.parseJoined('disjunction', 'or', () =>
+      this.parseJoined('system', ',', () => this.parseRelation()),
+    );
+    if (this.peek().kind !== 'end') throw this.createUnexpectedTokenError();
+    return formula;
+  }
+
+  /** One element of a comma-separated list, where `or` binds tighter than the comma. */
+  parseElement(): Expression {
+    return this.parseJoined('disjunction', 'or', () => this.parseRelation());
+  }
+
+  private parseJoined(
+    kind: 'system' | 'disjunction',
+    separator: string,
+    parsePart: () => Expression,
+  ): Expression {
+    const first = this.peek();
+    const firstPart = parsePart();
+    const parts = [firstPart];
+    while (this.accept(separator)) parts.push(parsePart());
+    if (parts.length === 1) return firstPart;
+    const isList = kind === 'system' && !parts.some(isCondition);
+    return this.finishNode(isList ? createTuple(parts) : { kind, children: parts }, first);
+  }
+
+  protected parseRelation(): Expression {
+    const first = this.peek();
+    const firstSide = this.parseSum();
+    const children = [firstSide];
+    const operators: RelationOperator[] = [];
+    for (let operator; (operator = this.acceptAny(RELATION_OPERATORS));) {
+      operators.push(operator);
+      children.push(this.parseSum());
+    }
+    if (operators.length === 0) return firstSide;
+    return this.finishNode({ kind: 'relation', operators, children }, first);
+  }
+
+  parseSum(): Expression {
+    const first = this.peek();
+    const signs = [this.acceptAny(SIGNS) ?? '+'];
+    const firstTerm = this.parseTerm();
+    const children = [firstTerm];
+    for (let sign; (sign = this.acceptAny(SIGNS));) {
+      signs.push(sign);
+      children.push(this.parseTerm());
+    }
+    if (children.length === 1 && signs[0] === '+') return firstTerm;
+    return this.finishNode({ kind: 'sum', signs, children }, first);
+  }
+
+  /** Products and quotients, left to right: `a*b/c*d` is `((a*b)/c)*d`. */
+  parseTerm(): Expression {
+    const first = this.peek();
+    let factors = [this.parseFactor()];
+    for (;;) {
+      if (this.acceptMultiplication()) {
+        factors.push(this.parseFactor());
+      } else if (this.accept('/')) {
+        const children = [this.finishProduct(factors, first), this.parseDenominator()] as const;
+        factors = [this.finishNode({ kind: 'quotient', children }, first)];
+      } else {
+        return this.finishProduct(factors, first);
+      }
+    }
+  }
+
+  protected acceptMultiplication(): boolean {
+    return this.accept('*');
+  }
+
+  protected parseDenominator(): Expression {
+    return this.parseFactor();
+  }
+
+  finishProduct(factors: readonly Expression[], first: TextSpan): Expression {
+    if (factors.length === 1) return createProduct(factors);
+    return this.finishNode({ kind: 'product', children: factors }, first);
+  }
+
+  /** A power, with any signs that follow another operator: the `-b` of `a*-b`. */
+  parseFactor(): Expression {
+    return this.parseNested(() => {
+      const first = this.peek();
+      const sign = this.acceptAny(SIGNS);
+      if (!sign) return this.parsePower();
+      const operand = this.parseFactor();
+      if (sign === '+') return operand;
+      return this.finishNode({ kind: 'sum', signs: [sign], children: [operand] }, first);
+    });
+  }
+
+  /** Every cycle of the grammar passes through here, so that no input overflows the stack. */
+  parseNested(parse: () => Expression): Expression {
+    if (++this.recursionDepth > MAX_RECURSION_DEPTH) {
+      throw new ParseError(TOO_DEEP_MESSAGE, this.peek());
+    }
+    const node = parse();
+    this.recursionDepth--;
+    return node;
+  }
+
+  private parsePower(): Expression {
+    const first = this.peek();
+    let base = this.parsePrimary();
+    for (let node; (node = this.parseSuffix(base, first));) base = node;
+    if (!this.accept('**')) return base;
+    return this.finishNode({ kind: 'power', children: [base, this.parseExponent()] }, first);
+  }
+
+  protected parseExponent(): Expression {
+    return this.parseFactor();
+  }
+
+  /** Applies one `.T` or `[…]` to `operand`, or returns null if none follows. */
+  protected parseSuffix(operand: Expression, first: Token): Expression | null {
+    if (this.isAt('.') && this.peek(1).text === 'T') {
+      this.advance();
+      this.advance();
+      return this.finishNode({ kind: 'transpose', children: [operand] }, first);
+    }
+    if (!this.isAt('[')) return null;
+    const indexes = this.parseList(']');
+    if (indexes.length === 0) throw new ParseError('An index is missing', this.getSpanFrom(first));
+    return this.finishNode({ kind: 'index', children: [operand, ...indexes] }, first);
+  }
+
+  parsePrimary(): Expression {
+    const first = this.peek();
+    if (first.kind === 'name') return this.parseName();
+    if (first.kind === 'number') return createNumber(this.advance().text);
+    if (first.kind === 'string') return { kind: 'string', value: this.advance().text };
+    if (this.accept('□')) return PLACEHOLDER;
+    if (this.isAt('['))
+      return this.finishNode({ kind: 'list', children: this.parseList(']') }, first);
+    if (!this.isAt('(')) throw this.createMissingOperandError();
+
+    const children = this.parseList(')');
+    const [content] = children;
+    if (!content || children.length > 1 || this.isAt(',', -2)) {
+      return this.finishNode(createTuple(children), first);
+    }
+    if (isRelational(content)) return content;
+    return this.finishNode({ kind: 'group', children: [content] }, first);
+  }
+
+  protected parseName(): Expression {
+    const token = this.advance();
+    const name = token.text;
+    if (!this.isAt('(')) return isConstantName(name) ? createConstant(name) : createSymbol(name);
+    if (name === 'Function') {
+      const quotedName = readQuotedName(this.parseList(')'), this.getSpanFrom(token));
+      if (!this.isAt('(')) throw this.createMissingOperandError();
+      return this.parseUndefinedCall(quotedName, token);
+    }
+    return isFunctionName(name)
+      ? this.parseCall(name, token)
+      : this.parseUndefinedCall(name, token);
+  }
+
+  /** Parses the bracketed arguments of a known function whose name began at `first`. */
+  parseCall(name: string, first: Token): Expression {
+    const args = this.parseList(')', (index) =>
+      index > 0 && this.isAtKeyword(name) ? this.parseKeyword() : this.parseElement(),
+    );
+    return this.finishNode(createCallNode(name, args, this.getSpanFrom(first)), first);
+  }
+
+  parseUndefinedCall(name: string, first: Token): Expression {
+    return this.finishNode({ kind: 'undefinedCall', name, children: this.parseList(')') }, first);
+  }
+
+  /** Source prints an option as `n=6` and an equation as `n = 6`. */
+  private isAtKeyword(functionName: string): boolean {
+    const name = this.peek();
+    if (name.kind !== 'name' || !this.isAt('=', 1)) return false;
+    if (this.peek(2).kind === 'string') return true;
+    const isEquation = name.text.length <= 2 && EQUATION_CALL_PATTERN.test(functionName);
+    return name.end === this.peek(1).start && !isEquation;
+  }
+
+  private parseKeyword(): Expression {
+    const name = this.advance();
+    this.advance();
+    return this.finishNode(
+      { kind: 'keyword', name: name.text, children: [this.parseElement()] },
+      name,
+    );
+  }
+
+  /** Parses from the opening bracket at the cursor through `closing`. Allows a trailing comma. */
+  parseList(
+    closing: string,
+    parseItem: (index: number) => Expression = () => this.parseElement(),
+  ): Expression[] {
+    const opening = this.advance();
+    const items: Expression[] = [];
+    while (!this.isAt(closing)) {
+      items.push(parseItem(items.length));
+      if (!this.accept(',')) break;
+    }
+    this.expectClosing(closing, opening);
+    return items;
+  }
+
+  expectClosing(closing: string, opening: Token): void {
+    if (this.accept(closing)) return;
+    if (this.peek().kind === 'end') throw new ParseError('This bracket is never closed', opening);
+    throw this.createUnexpectedTokenError();
+  }
+
+  /** Normalizes and validates a node whose text runs from `first` to the cursor. */
+  finishNode(node: Expression, first: TextSpan): Expression {
+    const error = findNodeError(node);
+    if (error) throw new ParseError(error, this.getSpanFrom(first));
+    return 'children' in node ? dropRequiredGroups(node) : node;
+  }
+}

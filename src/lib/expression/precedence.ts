@@ -1,0 +1,67 @@
+import type { CompoundNode, Expression } from './expression';
+
+const Precedence = {
+  disjunction: 0,
+  system: 1,
+  relation: 2,
+  sum: 3,
+  product: 4,
+  power: 5,
+  atom: 6,
+} as const;
+
+function getPrecedence(node: Expression): number {
+  switch (node.kind) {
+    case 'disjunction':
+    case 'system':
+    case 'relation':
+    case 'sum':
+    case 'product':
+    case 'power':
+      return Precedence[node.kind];
+    case 'quotient':
+      return Precedence.product;
+    default:
+      return Precedence.atom;
+  }
+}
+
+function wouldNeedBrackets(parent: Expression, childIndex: number, child: Expression): boolean {
+  const precedence = getPrecedence(child);
+  switch (parent.kind) {
+    case 'disjunction':
+    case 'system':
+    case 'relation':
+    case 'sum':
+      return precedence <= Precedence[parent.kind];
+    case 'product':
+      // `a/b*c` reads left to right, so only a leading quotient goes without brackets.
+      return precedence <= Precedence.product && !(childIndex === 0 && child.kind === 'quotient');
+    case 'quotient':
+      return precedence <= (childIndex === 0 ? Precedence.sum : Precedence.product);
+    case 'power':
+      return precedence <= (childIndex === 0 ? Precedence.power : Precedence.product);
+    case 'transpose':
+    case 'index':
+      return childIndex === 0 && (precedence < Precedence.atom || child.kind === 'number');
+    default:
+      return false;
+  }
+}
+
+/** Whether source text must bracket `parent.children[childIndex]` to read back as this tree. */
+export function needsBrackets(parent: Expression, childIndex: number): boolean {
+  const child = 'children' in parent ? parent.children[childIndex] : undefined;
+  return child !== undefined && wouldNeedBrackets(parent, childIndex, child);
+}
+
+/** Unwraps each child that is a group whose brackets the structure requires anyway. */
+export function dropRequiredGroups<Node extends CompoundNode>(node: Node): Node {
+  if (!node.children.some((child) => child.kind === 'group')) return node;
+  const children = node.children.map((child, index) =>
+    child.kind === 'group' && wouldNeedBrackets(node, index, child.children[0])
+      ? child.children[0]
+      : child,
+  );
+  return { ...node, children };
+}

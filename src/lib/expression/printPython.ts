@@ -1,0 +1,139 @@
+import { createCall, createNumber } from './builders';
+import type {
+  CallNode,
+  CompoundNode,
+  ConstantName,
+  Expression,
+  RelationNode,
+  RelationOperator,
+} from './expression';
+import { needsBrackets } from './precedence';
+import { getPunctuation } from './punctuation';
+import { listFreeSymbols } from './symbols';
+
+/** How Python text refers to variables and to SymPy. */
+export interface PythonDialect {
+  printSymbol(name: string): string;
+  printUndefinedFunction(name: string): string;
+  printSympyName(name: string): string;
+  printCall(name: string, args: readonly string[]): string;
+}
+
+/** For the engine's `ast` walk, which resolves every name and makes int literals exact. */
+const ENGINE_DIALECT: PythonDialect = {
+  printSymbol: (name) => `Symbol("${name}")`,
+  printUndefinedFunction: (name) => `Function("${name}")`,
+  printSympyName: (name) => name,
+  printCall: (name, args) => `${name}(${args.join(', ')})`,
+};
+
+export const RELATION_CLASS_NAMES: Record<RelationOperator, string> = {
+  '=': 'Eq',
+  '!=': 'Ne',
+  '<': 'Lt',
+  '<=': 'Le',
+  '>': 'Gt',
+  '>=': 'Ge',
+};
+
+const MAX_EXACT_DIGIT_COUNT = 12;
+
+const TWO_SIDED_OPTION: Expression = {
+  kind: 'keyword',
+  name: 'dir',
+  children: [{ kind: 'string', value: '+-' }],
+};
+
+function printNumber(text: string, dialect: PythonDialect): string {
+  if (/^\d+$/.test(text)) return text;
+  const significantDigits = text.replace(/e.*|\./g, '').replace(/^0+/, '');
+  const className = significantDigits.length > MAX_EXACT_DIGIT_COUNT ? 'Float' : 'Rational';
+  return dialect.printCall(className, [`"${text}"`]);
+}
+
+function printConstant(name: ConstantName, dialect: PythonDialect): string {
+  if (name === 'True' || name === 'False' || name === 'None') return name;
+  return dialect.printSympyName(name === 'e' || name === 'i' ? name.toUpperCase() : name);
+}
+
+function printRelation(node: RelationNode, dialect: PythonDialect): string {
+  const sides = node.children.map((side) => printPython(side, dialect));
+  const links = node.operators.map((operator, index) =>
+    dialect.printCall(RELATION_CLASS_NAMES[operator], [
+      ...sides.slice(index, index + 2),
+      'evaluate=False',
+    ]),
+  );
+  return links.length > 1 ? dialect.printCall('And', links) : links.join('');
+}
+
+/** Rewrites the calls whose meaning in a formula differs from SymPy's default. */
+function applyConventions(call: CallNode): CallNode {
+  const { name, children } = call;
+  if ((name === 'Limit' || name === 'limit') && children.length === 3) {
+    return createCall(name, [...children, TWO_SIDED_OPTION]);
+  }
+  const isRoot = name === 'cbrt' ? children.length === 1 : name === 'root' && children.length === 2;
+  if (isRoot && listFreeSymbols(call).length === 0) {
+    return createCall('real_root', name === 'cbrt' ? [...children, createNumber(3)] : children);
+  }
+  return call;
+}
+
+function printCall({ name, children }: CallNode, dialect: PythonDialect): string {
+  const args = children.map((child) => printPython(child, dialect));
+  return dialect.printCall(name, args);
+}
+
+function printChildren(node: CompoundNode, dialect: PythonDialect): string {
+  const { opening, getSeparator, closing } = getPunctuation(node);
+  const parts = node.children.map((child, index) => {
+    const text = printPython(child, dialect);
+    return (
+      (index > 0 ? getSeparator(index) : '') + (needsBrackets(node, index) ? `(${text})` : text)
+    );
+  });
+  return opening + parts.join('') + (node.kind === 'index' ? ']' : closing);
+}
+
+/**
+ * A Python expression that builds `node` in SymPy, with relations left unevaluated.
+ * Throws if the tree has a placeholder or a `±`.
+ */
+export function printPython(node: Expression, dialect: PythonDialect = ENGINE_DIALECT): string {
+  switch (node.kind) {
+    case 'number':
+      return printNumber(node.text, dialect);
+    case 'symbol':
+      return dialect.printSymbol(node.name);
+    case 'constant':
+      return printConstant(node.name, dialect);
+    case 'string':
+      return `"${node.value}"`;
+    case 'placeholder':
+      throw new TypeError('printPython: a placeholder has no Python form');
+    case 'relation':
+      return printRelation(node, dialect);
+    case 'system':
+      return printCall(createCall('And', node.children), dialect);
+    case 'disjunction':
+      return printCall(createCall('Or', node.children), dialect);
+    case 'call':
+      return printCall(applyConventions(node), dialect);
+    case 'undefinedCall':
+      return dialect.printUndefinedFunction(node.name) + printChildren(node, dialect);
+    case 'keyword':
+      return node.name + printChildren(node, dialect);
+    case 'matrix':
+      return dialect.printSympyName('Matrix') + printChildren(node, dialect);
+    case 'array':
+      return dialect.printSympyName('Array') + printChildren(node, dialect);
+    case 'sum':
+      if (node.signs.some((sign) => sign !== '+' && sign !== '-')) {
+        throw new TypeError('printPython: split ± with getPlusMinusBranches before printing');
+      }
+      return printChildren(node, dialect);
+    default:
+      return printChildren(node, dialect);
+  }
+}

@@ -1,0 +1,67 @@
+import { listBinderNames, listBinderVariables } from './binders';
+import type { CallNode, Expression } from './expression';
+import { getChildren, getNode, hasNode, splitPath, type Path } from './path';
+
+function collectCallSymbols(
+  call: CallNode,
+  boundNames: readonly string[],
+  names: Set<string>,
+): void {
+  const variables = listBinderVariables(call).filter(({ staysFree }) => !staysFree);
+  const isBodyFirst = variables[0]?.argumentIndex !== 0;
+  call.children.forEach((argument, index) => {
+    // A variable scopes over the arguments between its declaration and the body, so the bounds of
+    // `Integral(x, (x, 0, x))` are outside it. `Lambda` and `ConditionSet` declare theirs first.
+    const namesInScope = variables.flatMap(({ node, argumentIndex }) =>
+      node.kind === 'symbol' && (!isBodyFirst || index < argumentIndex) ? [node.name] : [],
+    );
+    const declaredCount = variables.filter(({ argumentIndex }) => argumentIndex === index).length;
+    const parts = argument.kind === 'tuple' ? argument.children : [argument];
+    for (const value of parts.slice(declaredCount)) {
+      collectFreeSymbols(value, [...boundNames, ...namesInScope], names);
+    }
+  });
+}
+
+function collectFreeSymbols(
+  node: Expression,
+  boundNames: readonly string[],
+  names: Set<string>,
+): void {
+  if (node.kind === 'symbol' && !boundNames.includes(node.name)) names.add(node.name);
+  else if (node.kind === 'call') collectCallSymbols(node, boundNames, names);
+  else getChildren(node).forEach((child) => collectFreeSymbols(child, boundNames, names));
+}
+
+/** The variables that the value depends on, in order of first appearance. */
+export function listFreeSymbols(node: Expression): string[] {
+  const names = new Set<string>();
+  collectFreeSymbols(node, [], names);
+  return [...names];
+}
+
+/** Every symbol's name, bound or free, in order of first appearance. */
+export function listSymbolNames(root: Expression): string[] {
+  const names = new Set<string>();
+  function visitNode(node: Expression): void {
+    if (node.kind === 'symbol') names.add(node.name);
+    getChildren(node).forEach(visitNode);
+  }
+  visitNode(root);
+  return [...names];
+}
+
+/** The variables of every integral, sum, limit, derivative or the like that encloses `path`. */
+export function getBoundNamesAt(root: Expression, path: Path): ReadonlySet<string> {
+  const names = new Set<string>();
+  let ancestor = root;
+  for (const index of splitPath(path)) {
+    listBinderNames(ancestor).forEach((name) => names.add(name));
+    ancestor = getNode(ancestor, String(index));
+  }
+  return names;
+}
+
+export function hasPlaceholder(root: Expression): boolean {
+  return hasNode(root, (node) => node.kind === 'placeholder');
+}

@@ -1,0 +1,96 @@
+import { ParseError, type TextSpan } from './parseError';
+import type { Token } from './tokens';
+
+const OPENING_BRACKETS = ['(', '[', '{'];
+const CLOSING_BRACKETS = [')', ']', '}'];
+
+export function isOperator(token: Token | undefined, ...texts: readonly string[]): boolean {
+  return token?.kind === 'operator' && texts.includes(token.text);
+}
+
+export function isOpeningBracket(token: Token | undefined): boolean {
+  return token?.kind === 'operator' && OPENING_BRACKETS.includes(token.text);
+}
+
+export function isClosingBracket(token: Token | undefined): boolean {
+  return token?.kind === 'operator' && CLOSING_BRACKETS.includes(token.text);
+}
+
+/** A position in a list of tokens, and the syntax errors that can be reported there. */
+export class TokenCursor {
+  private index = 0;
+  private readonly endToken: Token;
+
+  constructor(
+    private readonly tokens: readonly Token[],
+    readonly text: string,
+  ) {
+    this.endToken = { kind: 'end', text: '', start: text.length, end: text.length };
+  }
+
+  /** Offset -1 is the last consumed token. Offsets outside the list give the end token. */
+  peek(offset = 0): Token {
+    return this.tokens[this.index + offset] ?? this.endToken;
+  }
+
+  advance(): Token {
+    const token = this.peek();
+    if (token.kind !== 'end') this.index++;
+    return token;
+  }
+
+  isAt(operator: string, offset = 0): boolean {
+    const token = this.peek(offset);
+    return token.kind === 'operator' && token.text === operator;
+  }
+
+  /** Consumes the next token if it is `operator`. */
+  accept(operator: string): boolean {
+    if (!this.isAt(operator)) return false;
+    this.index++;
+    return true;
+  }
+
+  /** Consumes and returns the next token's text if it is one of `operators`. */
+  acceptAny<Operator extends string>(operators: readonly Operator[]): Operator | undefined {
+    return operators.find((operator) => this.accept(operator));
+  }
+
+  /** From the start of `first` to the end of the last consumed token. */
+  getSpanFrom(first: TextSpan): TextSpan {
+    return { start: first.start, end: Math.max(first.start, this.peek(-1).end) };
+  }
+
+  getText({ start, end }: TextSpan): string {
+    return this.text.slice(start, end);
+  }
+
+  createMissingOperandError(): ParseError {
+    const [previous, next] = [this.peek(-1), this.peek()];
+    if (previous.kind === 'end' && next.kind === 'end')
+      return new ParseError('Type a formula', next);
+    if (previous.kind === 'end') {
+      if (isClosingBracket(next)) return this.createUnexpectedTokenError();
+      return new ParseError(`Something is missing before ${this.quoteToken(next)}`, next);
+    }
+    if (next.kind === 'end') {
+      return new ParseError(`Something is missing after ${this.quoteToken(previous)}`, previous);
+    }
+    return new ParseError(
+      `Something is missing between ${this.quoteToken(previous)} and ${this.quoteToken(next)}`,
+      { start: previous.start, end: Math.max(previous.end, next.end) },
+    );
+  }
+
+  createUnexpectedTokenError(): ParseError {
+    const token = this.peek();
+    const message = isClosingBracket(token)
+      ? 'This closing bracket has no opening one'
+      : `${this.quoteToken(token)} isn’t expected here`;
+    return new ParseError(message, token);
+  }
+
+  private quoteToken(token: Token): string {
+    return `“${this.getText(token).trim() || token.text}”`;
+  }
+}

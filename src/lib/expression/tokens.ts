@@ -1,0 +1,40 @@
+import { ParseError, type TextSpan } from './parseError';
+
+/** `text` is the canonical spelling, and the span is where the token was written. */
+export interface Token extends TextSpan {
+  readonly kind: 'number' | 'name' | 'string' | 'operator' | 'end';
+  readonly text: string;
+}
+
+/** Drops redundant zeros and points: `08` is `8`, `.5` is `0.5`, `5.` is `5`. */
+export function normalizeNumber(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/^0+(?=\d)/, '')
+    .replace(/^\./, '0.')
+    .replace(/\.(?!\d)/, '');
+}
+
+/** SymPy evaluates string arguments as Python, so a string holds nothing that could be a call. */
+export function createStringToken(value: string, span: TextSpan): Token {
+  if (!/^[\w+\-. ]*$/.test(value) || value.includes('__')) {
+    throw new ParseError('Quoted text can only hold letters, digits, + and −', span);
+  }
+  return { kind: 'string', text: value, start: span.start, end: span.end };
+}
+
+const SOURCE_TOKEN_PATTERN =
+  /(\d+(?:\.\d*)?(?:[eE][+-]?\d+)?)|([A-Za-z]\w*)|"([^"]*)"|(\*\*|[<>!]=|[-+±∓*/=<>()[\],.□])|\S/g;
+
+export function tokenizeSource(source: string): Token[] {
+  return Array.from(source.matchAll(SOURCE_TOKEN_PATTERN), (match): Token => {
+    const [text, number, name, stringValue, operator] = match;
+    const start = match.index;
+    const end = start + text.length;
+    if (number) return { kind: 'number', text: normalizeNumber(number), start, end };
+    if (operator || name === 'or') return { kind: 'operator', text, start, end };
+    if (name) return { kind: 'name', text, start, end };
+    if (stringValue !== undefined) return createStringToken(stringValue, { start, end });
+    throw new ParseError(`“${text}” can’t be used in a formula`, { start, end });
+  });
+}

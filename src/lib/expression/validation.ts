@@ -1,0 +1,114 @@
+import { findArityError, isNumericFunction } from './arity';
+import type { CallNode, Expression } from './expression';
+import {
+  MAX_DEPTH,
+  MAX_NODE_COUNT,
+  MAX_SOURCE_LENGTH,
+  TOO_DEEP_MESSAGE,
+  TOO_LONG_MESSAGE,
+  TOO_MANY_NODES_MESSAGE,
+} from './limits';
+import { getChildren } from './path';
+import { printSource } from './printSource';
+
+export const NESTED_EQUATION_MESSAGE = 'An equation can only be at the top level';
+
+const CONDITION_CALL_NAMES = ['And', 'Or', 'Not', 'Xor', 'Implies', 'Equivalent', 'Contains'];
+
+/** A relation, or relations joined by commas or `or`. */
+export function isRelational(node: Expression): boolean {
+  return node.kind === 'relation' || node.kind === 'system' || node.kind === 'disjunction';
+}
+
+/** Whether `node` can be one part of a system or a disjunction. */
+export function isCondition(node: Expression): boolean {
+  if (node.kind === 'call') return CONDITION_CALL_NAMES.includes(node.name);
+  if (node.kind === 'constant') return node.name === 'True' || node.name === 'False';
+  return node.kind === 'placeholder' || isRelational(node);
+}
+
+/** Whether the children of `node` are quantities, as opposed to relations, options or lists. */
+export function isArithmetic(node: Expression): boolean {
+  if (node.kind === 'call') return isNumericFunction(node.name);
+  return ['sum', 'product', 'quotient', 'power', 'transpose'].includes(node.kind);
+}
+
+function findChildError(parent: Expression, child: Expression): string | null {
+  const acceptsAnyValue = ['call', 'keyword', 'tuple', 'list'].includes(parent.kind);
+  const isArgument = acceptsAnyValue && !isArithmetic(parent);
+  switch (child.kind) {
+    case 'system':
+      return parent.kind === 'disjunction' ? null : NESTED_EQUATION_MESSAGE;
+    case 'relation':
+    case 'disjunction':
+      return isArgument || parent.kind === 'system' || parent.kind === 'disjunction'
+        ? null
+        : NESTED_EQUATION_MESSAGE;
+    case 'keyword':
+      return parent.kind === 'call' ? null : `The option ${child.name} belongs in a function`;
+    case 'string':
+      return isArgument ? null : 'Quoted text can only be an option of a function';
+    case 'tuple':
+    case 'list':
+      return isArithmetic(parent)
+        ? 'A list can’t be used in arithmetic. For a vector, write Matrix([1, 2])'
+        : null;
+    default:
+      return null;
+  }
+}
+
+function findCallError({ name, children }: CallNode): string | null {
+  const keywordIndex = children.findIndex((child) => child.kind === 'keyword');
+  if (keywordIndex === -1) return findArityError(name, children.length);
+  if (keywordIndex === 0 || children.slice(keywordIndex).some(({ kind }) => kind !== 'keyword')) {
+    return `The options of ${name} go after its other arguments`;
+  }
+  return findArityError(name, keywordIndex);
+}
+
+/** Checks `node` against its direct children only. Returns a message for the user, or null. */
+export function findNodeError(node: Expression): string | null {
+  const children = getChildren(node);
+  for (const child of children) {
+    const error = findChildError(node, child);
+    if (error) return error;
+  }
+  if (node.kind === 'call') return findCallError(node);
+  if (node.kind === 'undefinedCall' && children.length === 0) {
+    return `${node.name} takes at least one argument`;
+  }
+  if ((node.kind === 'system' || node.kind === 'disjunction') && !children.every(isCondition)) {
+    return 'Each part must be an equation or an inequality';
+  }
+  return null;
+}
+
+/** Checks the depth and the node count, without recursing past the depth limit. */
+export function findSizeError(root: Expression): string | null {
+  let level: readonly Expression[] = [root];
+  let nodeCount = 0;
+  for (let depth = 1; level.length > 0; depth++) {
+    nodeCount += level.length;
+    if (nodeCount > MAX_NODE_COUNT) return TOO_MANY_NODES_MESSAGE;
+    if (depth > MAX_DEPTH) return TOO_DEEP_MESSAGE;
+    level = level.flatMap(getChildren);
+  }
+  return null;
+}
+
+function findStructureError(node: Expression): string | null {
+  let error = findNodeError(node);
+  for (const child of getChildren(node)) error ??= findStructureError(child);
+  return error;
+}
+
+/** Why `root` cannot be a formula, in the user's words, or null if it can. */
+export function findTreeError(root: Expression): string | null {
+  if (root.kind === 'keyword' || root.kind === 'string') return 'This is an option, not a formula';
+  return (
+    findSizeError(root) ??
+    findStructureError(root) ??
+    (printSource(root).length > MAX_SOURCE_LENGTH ? TOO_LONG_MESSAGE : null)
+  );
+}

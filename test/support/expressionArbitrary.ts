@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+import {
+  createCall,
+  createConstant,
+  createNumber,
+  createPower,
+  createProduct,
+  createQuotient,
+  createRelation,
+  createSum,
+  createSymbol,
+  createTuple,
+  PLACEHOLDER,
+} from '../../src/lib/expression/builders';
+import { RELATION_OPERATORS } from '../../src/lib/expression/constructors';
+import type { Expression } from '../../src/lib/expression/expression';
+import { SIGNS } from '../../src/lib/expression/parser';
+import { withChildren } from '../../src/lib/expression/path';
+
+type ExpressionArbitrary = fc.Arbitrary<Expression>;
+
+const MAX_OPERAND_DEPTH = 3;
+
+const variable = fc.constantFrom('x', 'y', 'n', 'theta').map(createSymbol);
+
+const leaf: ExpressionArbitrary = fc.oneof(
+  { weight: 4, arbitrary: variable },
+  { weight: 3, arbitrary: fc.constantFrom('0', '1', '2', '37', '0.5', '1e-3').map(createNumber) },
+  fc
+    .constantFrom('a', 'd', 'ab', 'x_1', 'x2', 'mass', 'gamma', 'lambda', 'E', 'I', 'i')
+    .map(createSymbol),
+  fc.constantFrom(
+    createConstant('pi'),
+    createConstant('e'),
+    createConstant('i'),
+    createConstant('oo'),
+    PLACEHOLDER,
+  ),
+);
+
+function createListArbitrary<Item>(item: fc.Arbitrary<Item>, minLength: number, maxLength: number) {
+  return fc.array(item, { minLength, maxLength });
+}
+
+function createRelationArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
+  const link = fc.record({ operator: fc.constantFrom(...RELATION_OPERATORS), side: operand });
+  return fc.tuple(operand, createListArbitrary(link, 1, 2)).map(([firstSide, links]) =>
+    createRelation(
+      links.map(({ operator }) => operator),
+      [firstSide, ...links.map(({ side }) => side)],
+    ),
+  );
+}
+
+function createArithmeticArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
+  const term = fc.record({ sign: fc.constantFrom('+', '-', ...SIGNS), child: operand });
+  return fc.oneof(
+    createListArbitrary(term, 1, 3).map((terms) =>
+      createSum(
+        terms.map(({ sign }) => sign),
+        terms.map(({ child }) => child),
+      ),
+    ),
+    createListArbitrary(operand, 2, 3).map(createProduct),
+    fc.tuple(operand, operand).map((children) => createQuotient(...children)),
+    fc.tuple(operand, operand).map((children) => createPower(...children)),
+  );
+}
+
+function createCallArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
+  const range = fc.tuple(variable, leaf, operand).map(createTuple);
+  const direction = fc
+    .constantFrom('+', '-')
+    .map((value): Expression => ({
+      kind: 'keyword',
+      name: 'dir',
+      children: [{ kind: 'string', value }],
+    }));
+  const piece = fc.tuple(operand, createRelationArbitrary(leaf)).map(createTuple);
+  const createNamedCall = (names: string[], args: fc.Arbitrary<Expression[]>) =>
+    fc.tuple(fc.constantFrom(...names), args).map(([name, children]) => createCall(name, children));
+  return fc.oneof(
+    createNamedCall(
+      ['sin', 'log', 'exp', 'sqrt', 'Abs', 'factorial', 'floor', 'factor'],
+      fc.tuple(operand),
+    ),
+    createNamedCall(
+      ['root', 'log', 'binomial', 'Interval', 'FiniteSet'],
+      fc.tuple(operand, operand),
+    ),
+    createNamedCall(['Integral', 'Derivative'], fc.tuple(operand, variable)),
+    createNamedCall(['Integral', 'Sum', 'Product'], fc.tuple(operand, range)),
+    createNamedCall(
+      ['Limit'],
+      fc.oneof(fc.tuple(operand, variable, leaf), fc.tuple(operand, variable, leaf, direction)),
+    ),
+    createNamedCall(['Piecewise'], createListArbitrary(piece, 1, 2)),
+    fc.record({
+      kind: fc.constant('undefinedCall' as const),
+      name: fc.constantFrom('f', 'y', 'gamma', 'velocity'),
+      children: createListArbitrary(operand, 1, 2),
+    }),
+  );
+}
+
+function createStructureArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
+  const createNode = (template: Expression, minLength: number, maxLength = minLength) =>
+    createListArbitrary(operand, minLength, maxLength).map((children) =>
+      withChildren(template, children),
+    );
+  return fc.oneof(
+    { weight: 2, arbitrary: createNode({ kind: 'group', children: [PLACEHOLDER] }, 1) },
+    createNode({ kind: 'matrix', rowCount: 2, columnCount: 2, children: [] }, 4),
+    createNode({ kind: 'matrix', rowCount: 2, columnCount: 1, children: [] }, 2),
+    createNode({ kind: 'array', shape: [2, 1, 2], children: [] }, 4),
+    createNode({ kind: 'transpose', children: [PLACEHOLDER] }, 1),
+    createNode({ kind: 'index', children: [] }, 2, 3),
+  );
+}
+
+function createOperandArbitrary(depth: number): ExpressionArbitrary {
+  if (depth === 0) return leaf;
+  const operand = createOperandArbitrary(depth - 1);
+  return fc.oneof(
+    { weight: 4, arbitrary: leaf },
+    { weight: 5, arbitrary: createArithmeticArbitrary(operand) },
+    { weight: 2, arbitrary: createCallArbitrary(operand) },
+    { weight: 1, arbitrary: createStructureArbitrary(operand) },
+  );
+}
+
+const operand = createOperandArbitrary(MAX_OPERAND_DEPTH);
+const smallOperand = createOperandArbitrary(1);
+const smallRelation = createRelationArbitrary(smallOperand);
+const system = fc.record({
+  kind: fc.constant('system' as const),
+  children: createListArbitrary(smallRelation, 2, 3),
+});
+
+/** Valid formulas that between them have every kind of node. */
+export const expressionArbitrary: ExpressionArbitrary = fc.oneof(
+  { weight: 6, arbitrary: operand },
+  { weight: 2, arbitrary: createRelationArbitrary(operand) },
+  system,
+  fc.record({
+    kind: fc.constant('disjunction' as const),
+    children: createListArbitrary<Expression>(fc.oneof(smallRelation, system), 2, 3),
+  }),
+  fc.record({
+    kind: fc.constantFrom('tuple' as const, 'list' as const),
+    children: createListArbitrary(smallOperand, 1, 3),
+  }),
+);
