@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The virtual environment and the engine's intermediate files are large, and are never imported.
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  /(^|[\\/])\.venv[\\/]/,
+  /(^|[\\/])generated[\\/](engine|stamps)[\\/]/,
+];
+
+module.exports = config;

@@ -1,0 +1,31 @@
+/** Writes the engine as one HTML file, which a WebView can load with no file or network access. */
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import writeFileAtomic from 'write-file-atomic';
+import { bundleScript } from './bundleScript';
+import { GENERATED_FILES, WORKER_RESOURCE_FILES } from './paths';
+
+async function createDataBlock([id, file]: [string, string]): Promise<string> {
+  const compressed = await promisify(gzip)(await readFile(file));
+  return `<script type="application/gzip" id="${id}">${compressed.toString('base64')}</script>`;
+}
+
+async function buildEnginePage(): Promise<void> {
+  const script = bundleScript('src/services/engine/page/main.ts');
+  const scriptHash = createHash('sha256').update(script).digest('base64');
+  const policy = `default-src 'none'; script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'; worker-src blob:`;
+  const files = { workerScript: GENERATED_FILES.workerScript, ...WORKER_RESOURCE_FILES };
+  const lines = [
+    '<!doctype html>',
+    '<meta charset="utf-8">',
+    `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
+    '<title>Termwise math engine</title>',
+    ...(await Promise.all(Object.entries(files).map(createDataBlock))),
+    `<script>${script}</script>`,
+  ];
+  await writeFileAtomic(GENERATED_FILES.enginePage, lines.join('\n'));
+}
+
+void buildEnginePage();

@@ -1,0 +1,24 @@
+/** Paths relative to the project root, which is the working directory of every script. */
+
+export const VENV_PYTHON =
+  process.platform === 'win32' ? '.venv/Scripts/python.exe' : '.venv/bin/python';
+
+export const ENGINE_PYTHON_DIRECTORY = 'src/services/engine/python';
+
+export const GENERATED_FILES = {
+  sympyNames: 'generated/sympyNames.json',
+  mathjax: 'generated/mathjax.js',
+  libraryArchive: 'generated/engine/libraries.zip',
+  librarySnapshot: 'generated/engine/libraries.snapshot',
+  engineSnapshot: 'generated/engine/engine.snapshot',
+  workerScript: 'generated/engine/worker.js',
+  enginePage: 'generated/engine.html',
+} as const;
+
+/** The file behind each member of `WorkerResources`. */
+export const WORKER_RESOURCE_FILES = {
+  snapshot: GENERATED_FILES.engineSnapshot,
+  wasm: 'node_modules/pyodide/pyodide.asm.wasm',
+  standardLibrary: 'node_modules/pyodide/python_stdlib.zip',
+  libraries: GENERATED_FILES.libraryArchive,
+} as const;

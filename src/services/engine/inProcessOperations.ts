@@ -1,0 +1,76 @@
+import type { diffTrees } from '../../lib/derivation/diffTrees';
+import type { Derivation } from '../../lib/derivation/model';
+import type { generateLatexDocument } from '../../lib/export/latex';
+import type { generateScript } from '../../lib/export/script';
+import type { generateWebPage } from '../../lib/export/webPage';
+import type { Expression } from '../../lib/expression/expression';
+import type { parseInput } from '../../lib/input/parseInput';
+
+/** The longest that an export keeps the JavaScript thread before it lets the interface update. */
+const TIME_SLICE_MS = 12;
+
+const EXPORT_GENERATORS = {};
+
+interface ExportArguments {
+  readonly derivation: Derivation;
+  readonly format: keyof typeof EXPORT_GENERATORS;
+  /** Receives the completed fraction, from 0 to 1. */
+  readonly onProgress?: (fraction: number) => void;
+}
+
+/** The operations that src/lib answers, so they work while Python is loading. */
+export interface InProcessOperations {
+  parseInput: {
+    args: { readonly text: string; readonly knownNames: ReadonlySet<string> };
+    result: ReturnType<typeof parseInput>;
+  };
+  diffTrees: {
+    args: { readonly previous: Expression; readonly next: Expression };
+    result: ReturnType<typeof diffTrees>;
+  };
+  exportDerivation: { args: ExportArguments; result: string };
+}
+
+type InProcessOp = keyof InProcessOperations;
+
+interface InProcessRequest<Op extends InProcessOp> {
+  readonly op: Op;
+  readonly args: InProcessOperations[Op]['args'];
+}
+
+/** Stops early, with incomplete text, once `signal` is aborted. */
+async function exportDerivation(
+  { derivation, format, onProgress }: ExportArguments,
+  signal: AbortSignal,
+): Promise<string> {
+  const chunks: string[] = [];
+  let sliceEndTime = performance.now() + TIME_SLICE_MS;
+  for (const chunk of EXPORT_GENERATORS[format](derivation)) {
+    chunks.push(chunk);
+    if (performance.now() < sliceEndTime) continue;
+    onProgress?.(Math.min(1, chunks.length / derivation.steps.length));
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (signal.aborted) break;
+    sliceEndTime = performance.now() + TIME_SLICE_MS;
+  }
+  return chunks.join('');
+}
+
+const HANDLERS: {
+  [Op in InProcessOp]: (args: InProcessOperations[Op]['args'], signal: AbortSignal) => unknown;
+} = {
+  exportDerivation,
+};
+
+export function isInProcessRequest(request: {
+  readonly op: string;
+}): request is InProcessRequest<InProcessOp> {
+  return request.op in HANDLERS;
+}
+
+export async function runInProcess<Op extends InProcessOp>(
+  { op, args }: InProcessRequest<Op>,
+  signal: AbortSignal,
+): Promise<unknown> {
+  return HANDLERS[op](args, signal);
+}

@@ -1,0 +1,77 @@
+import { loadPyodide, type Lockfile, type PyodideAPI, version } from 'pyodide';
+import type { PythonRequest, PythonResponse } from '../transport';
+import { installLibraries } from './libraries';
+import type { WorkerResources } from './messages';
+
+const SIGINT = 2;
+/** Python may decline an interrupt, so it is repeated, with time in between for cleanup code. */
+const INTERRUPT_INTERVAL_MS = 20;
+
+/** Never requested: `serveResources` answers for it. The `invalid` domain is reserved. */
+const INDEX_URL = 'https://pyodide.invalid/';
+const EMPTY_LOCK_FILE = { info: { version }, packages: {} } as Lockfile;
+
+export interface Interpreter {
+  /** Returns null if the request was interrupted at its deadline. Throws on a fatal error. */
+  runRequest(request: PythonRequest, deadlineMs: number | undefined): PythonResponse | null;
+}
+
+/** Pyodide fetches its binaries by URL. Each is served once, which also releases its memory. */
+function serveResources({ wasm, standardLibrary }: WorkerResources): void {
+  const wasmHeaders = { 'Content-Type': 'application/wasm' };
+  const responses = new Map([
+    [`${INDEX_URL}pyodide.asm.wasm`, new Response(wasm, { headers: wasmHeaders })],
+    [`${INDEX_URL}python_stdlib.zip`, new Response(standardLibrary)],
+  ]);
+  installFetch(responses);
+}
+
+function installFetch(responses: Map<string, Response>): void {
+  globalThis.fetch = async (input) => {
+    const url = String(input);
+    const response = responses.get(url);
+    if (!response) throw new TypeError(`fetch: no bundled resource for url ${url}`);
+    responses.delete(url);
+    return response;
+  };
+}
+
+/** Stands in for a SharedArrayBuffer, which a file: page lacks. Pyodide polls index 0. */
+function createDeadlineBuffer(deadlineMs: number): Int32Array {
+  let interruptTime = performance.now() + deadlineMs;
+  const readSignal = (): number => {
+    const now = performance.now();
+    if (now < interruptTime) return 0;
+    interruptTime = now + INTERRUPT_INTERVAL_MS;
+    return SIGINT;
+  };
+  // Pyodide writes 0 after each read, so the property needs a setter.
+  return Object.defineProperty({} as Int32Array, 0, { get: readSignal, set: () => undefined });
+}
+
+function createInterpreter(pyodide: PyodideAPI): Interpreter {
+  const runPythonRequest: (requestJson: string) => string | undefined =
+    pyodide.pyimport('termwise_worker').run_request;
+  return {
+    runRequest(request, deadlineMs) {
+      // Polling slows Python by about a third, so it is on only for requests with a deadline.
+      const buffer = deadlineMs === undefined ? undefined : createDeadlineBuffer(deadlineMs);
+      pyodide.setInterruptBuffer(buffer as Int32Array);
+      const responseJson = runPythonRequest(JSON.stringify(request));
+      return responseJson === undefined ? null : (JSON.parse(responseJson) as PythonResponse);
+    },
+  };
+}
+
+export async function restoreInterpreter(resources: WorkerResources): Promise<Interpreter> {
+  serveResources(resources);
+  const pyodide = await loadPyodide({
+    indexURL: INDEX_URL,
+    lockFileContents: EMPTY_LOCK_FILE,
+    _loadSnapshot: resources.snapshot,
+  });
+  installLibraries(pyodide, new Uint8Array(resources.libraries));
+  // Pyodide keeps a reference to its options. Detaching the snapshot frees its memory regardless.
+  structuredClone(null, { transfer: Object.values(resources) });
+  return createInterpreter(pyodide);
+}
