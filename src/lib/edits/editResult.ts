@@ -1,0 +1,40 @@
+import type { StepOperation } from '../derivation/model';
+import type { Expression } from '../expression/expression';
+import { findTreeError } from '../expression/validation';
+import type { Selection } from './selection';
+
+export interface AcceptedEdit {
+  readonly ok: true;
+  readonly expression: Expression;
+  readonly selection: Selection | null;
+  readonly label: string;
+  readonly operation: StepOperation;
+  readonly addedConditions?: readonly string[];
+}
+
+export interface RefusedEdit {
+  readonly ok: false;
+  /** The reason, in the user's words. */
+  readonly message: string;
+}
+
+export type EditResult = AcceptedEdit | RefusedEdit;
+
+/** A change by hand is compared with the previous step, because that is where mistakes happen. */
+const HAND_EDIT: StepOperation = { name: 'edit', claimsEquivalence: true };
+
+/** Accepts the edit unless `expression` is not a valid formula. */
+export function createEditResult(
+  { expression, selection }: Pick<AcceptedEdit, 'expression' | 'selection'>,
+  label: string,
+  operation: StepOperation = HAND_EDIT,
+  addedConditions?: readonly string[],
+): EditResult {
+  const message = findTreeError(expression);
+  if (message !== null) return refuseEdit(message);
+  return { ok: true, expression, selection, label, operation, addedConditions };
+}
+
+export function refuseEdit(message: string): RefusedEdit {
+  return { ok: false, message };
+}

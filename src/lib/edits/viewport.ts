@@ -1,0 +1,106 @@
+import type { Box } from '../typeset/layout';
+import type { Point } from './geometry';
+
+/** How the user has moved the formula. Scroll offsets are in points, from its top left corner. */
+export interface Viewport {
+  readonly zoom: number;
+  readonly scrollX: number;
+  readonly scrollY: number;
+}
+
+/** In points. */
+export interface FormulaFrame {
+  /** The formula's size at zoom 1. */
+  readonly width: number;
+  readonly height: number;
+  /** The part of the canvas in which the formula scrolls. */
+  readonly area: Box;
+  /** Where the formula's centre rests, as far as `area` allows. */
+  readonly centerY: number;
+}
+
+export const INITIAL_VIEWPORT: Viewport = { zoom: 1, scrollX: 0, scrollY: 0 };
+
+const MIN_ZOOM = 0.5;
+const MAX_ZOOM = 4;
+
+// Gestures call the functions marked 'worklet' on the UI thread. A worklet is not hoisted, so each
+// is declared before its callers.
+
+function clamp(value: number, minimum: number, maximum: number): number {
+  'worklet';
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+/** How far the formula can scroll on each axis. */
+export function getScrollRange({ width, height, area }: FormulaFrame, zoom: number): Point {
+  'worklet';
+  return { x: Math.max(width * zoom - area.width, 0), y: Math.max(height * zoom - area.height, 0) };
+}
+
+export function clampViewport(frame: FormulaFrame, { zoom, scrollX, scrollY }: Viewport): Viewport {
+  'worklet';
+  const range = getScrollRange(frame, zoom);
+  return { zoom, scrollX: clamp(scrollX, 0, range.x), scrollY: clamp(scrollY, 0, range.y) };
+}
+
+/** The formula's box on the canvas: centred on an axis where it fits, scrolled where it does not. */
+export function getFormulaBox(frame: FormulaFrame, viewport: Viewport): Box {
+  'worklet';
+  const { zoom, scrollX, scrollY } = clampViewport(frame, viewport);
+  const { area } = frame;
+  const width = frame.width * zoom;
+  const height = frame.height * zoom;
+  const spareHeight = Math.max(area.height - height, 0);
+  return {
+    x: area.x + Math.max((area.width - width) / 2, 0) - scrollX,
+    y: clamp(frame.centerY - height / 2, area.y, area.y + spareHeight) - scrollY,
+    width,
+    height,
+  };
+}
+
+/** Multiplies the zoom by `factor`, and keeps the part at the canvas point `focus` in position. */
+export function zoomViewport(
+  frame: FormulaFrame,
+  viewport: Viewport,
+  factor: number,
+  focus: Point,
+): Viewport {
+  'worklet';
+  const zoom = clamp(viewport.zoom * factor, MIN_ZOOM, MAX_ZOOM);
+  const box = getFormulaBox(frame, viewport);
+  const ratio = zoom / viewport.zoom;
+  return clampViewport(frame, {
+    zoom,
+    scrollX: (focus.x - box.x) * ratio - (focus.x - frame.area.x),
+    scrollY: (focus.y - box.y) * ratio - (focus.y - frame.area.y),
+  });
+}
+
+/** Converts a point on the canvas to points from the formula's top left corner at zoom 1. */
+export function getFormulaPoint(frame: FormulaFrame, viewport: Viewport, point: Point): Point {
+  const box = getFormulaBox(frame, viewport);
+  return { x: (point.x - box.x) / viewport.zoom, y: (point.y - box.y) / viewport.zoom };
+}
+
+/** Scrolls as little as possible to show `box`, which is in the formula's points at zoom 1. */
+export function revealBox(frame: FormulaFrame, viewport: Viewport, box: Box): Viewport {
+  const { zoom, scrollX, scrollY } = clampViewport(frame, viewport);
+  return clampViewport(frame, {
+    zoom,
+    scrollX: revealInterval(scrollX, frame.area.width, box.x * zoom, box.width * zoom),
+    scrollY: revealInterval(scrollY, frame.area.height, box.y * zoom, box.height * zoom),
+  });
+}
+
+/** An interval that is longer than the visible length counts as shown if it fills that length. */
+function revealInterval(
+  scroll: number,
+  visibleLength: number,
+  start: number,
+  length: number,
+): number {
+  const endAlignedScroll = start + length - visibleLength;
+  return clamp(scroll, Math.min(start, endAlignedScroll), Math.max(start, endAlignedScroll));
+}

@@ -1,0 +1,89 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Step } from '../../lib/derivation/model';
+import { getStepExpression } from '../../lib/derivation/stepExpression';
+import type { Caret } from '../../lib/edits/caret';
+import { deleteSelection } from '../../lib/edits/deleteSelection';
+import type { EditResult } from '../../lib/edits/editResult';
+import type { Selection } from '../../lib/edits/selection';
+import type { Expression } from '../../lib/expression/expression';
+import { getCurrentStep, type SessionStore } from './sessionStore';
+
+export interface Notice {
+  readonly tone: 'error' | 'info';
+  readonly message: string;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
+interface EditorData {
+  /** The current step's formula. Null if no session is open or the step is unreadable. */
+  readonly expression: Expression | null;
+  /** At most one of `selection` and `caret` is set. */
+  readonly selection: Selection | null;
+  readonly caret: Caret | null;
+  readonly notice: Notice | null;
+}
+
+export interface EditorState extends EditorData {
+  /** Null clears the selection and the caret. */
+  select(selection: Selection | null): void;
+  placeCaret(caret: Caret): void;
+  /** Commits an accepted edit as one step, or shows why it was refused. True if it added a step. */
+  applyEdit(result: EditResult): boolean;
+  deleteSelection(): void;
+  showNotice(notice: Notice): void;
+  dismissNotice(): void;
+}
+
+export type EditorStore = StoreApi<EditorState>;
+
+export function createEditorStore(sessionStore: SessionStore): EditorStore {
+  const store = createStore<EditorState>((set, get) => ({
+    ...getDataForStep(getCurrentStep(sessionStore.getState())),
+
+    select: (selection) => set({ selection, caret: null }),
+
+    placeCaret: (caret) => set({ caret, selection: null }),
+
+    applyEdit(result) {
+      if (!result.ok) {
+        set({ notice: { tone: 'error', message: result.message } });
+        return false;
+      }
+      const { expression, label, operation, addedConditions, selection } = result;
+      const { status } = sessionStore
+        .getState()
+        .commitSteps([{ expression, label, operation, addedConditions }]);
+      if (status !== 'pending') set({ selection, caret: null, notice: null });
+      return status === 'committed';
+    },
+
+    deleteSelection() {
+      const { expression, selection, applyEdit } = get();
+      if (expression && selection) applyEdit(deleteSelection(expression, selection));
+    },
+
+    showNotice: (notice) => set({ notice }),
+
+    dismissNotice: () => set({ notice: null }),
+  }));
+
+  sessionStore.subscribe((state, previousState) => {
+    const step = getCurrentStep(state);
+    const previousStep = getCurrentStep(previousState);
+    if (step?.id !== previousStep?.id || step?.source !== previousStep?.source) {
+      store.setState(getDataForStep(step));
+    }
+  });
+  return store;
+}
+
+/** The `0` that a session starts with is selected, so that typing replaces it. */
+function getDataForStep(step: Step | null): EditorData {
+  const isBlank = step?.index === 0 && step.source === '0';
+  return {
+    expression: step && getStepExpression(step),
+    selection: isBlank ? { path: '' } : null,
+    caret: null,
+    notice: null,
+  };
+}
