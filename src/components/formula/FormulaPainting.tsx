@@ -1,0 +1,36 @@
+import { memo, type ReactElement } from 'react';
+
+import { padBox } from '../../lib/typeset/box';
+import { PAINT_OVERFLOW, type PaintLayer } from '../../lib/typeset/highlights';
+import type { Box } from '../../lib/typeset/layout';
+import { splitIntoTiles } from '../../lib/typeset/tiles';
+import type { ColorName } from '../ui/tokens';
+import { FormulaTile } from './FormulaTile';
+
+/** In points. Android draws an SVG view into one bitmap, and refuses a bitmap over 100 MB. */
+const MAX_TILE_SIZE = 1024;
+
+interface FormulaPaintingProps {
+  layers: readonly PaintLayer[];
+  /** The part of the layout that holds the layers' glyphs. */
+  bounds: Box;
+  fontSize: number;
+  color: ColorName;
+}
+
+/** Paints `layers` with the layout's origin at the parent view's top left corner. */
+export const FormulaPainting = memo(function FormulaPainting({
+  layers,
+  bounds,
+  fontSize,
+  color,
+}: FormulaPaintingProps): ReactElement {
+  const paintedBounds = padBox(bounds, PAINT_OVERFLOW, PAINT_OVERFLOW);
+  return (
+    <>
+      {splitIntoTiles(layers, paintedBounds, MAX_TILE_SIZE / fontSize).map((tile, index) => (
+        <FormulaTile key={index} tile={tile} fontSize={fontSize} color={color} />
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import type { TransitionPart, TransitionRole } from '../../lib/derivation/diffTransition';
+import type { SizedLayout } from '../../lib/typeset/layout';
+import { FormulaPainting } from './FormulaPainting';
+
+interface TransitionLayerProps {
+  part: TransitionPart;
+  from: SizedLayout;
+  to: SizedLayout;
+  progress: SharedValue<number>;
+  keepsHighlights: boolean;
+}
+
+/** The progress values at which each list of OPACITIES applies. */
+const KEYFRAMES = [0, 0.25, 0.5, 0.75, 1];
+
+const OPACITIES: Readonly<Record<TransitionRole, readonly number[]>> = {
+  kept: [1, 1, 1, 1, 1],
+  removed: [1, 0.7, 0, 0, 0],
+  added: [0, 0, 0.7, 1, 0],
+  addedPlain: [0, 0, 0, 0, 1],
+  leaving: [1, 0.5, 0, 0, 0],
+  entering: [0, 0, 0, 0.5, 1],
+};
+
+const KEPT_HIGHLIGHT_OPACITIES = [0, 0, 0.3, 0.8, 1];
+
+/** One part of a FormulaTransition. Only its transform and opacity change, on the UI thread. */
+export function TransitionLayer({
+  part,
+  from,
+  to,
+  progress,
+  keepsHighlights,
+}: TransitionLayerProps): ReactElement | null {
+  const { role, layers, bounds, shift } = part;
+  const isOutgoing = role === 'removed' || role === 'leaving';
+  const opacities =
+    keepsHighlights && role === 'added' ? KEPT_HIGHLIGHT_OPACITIES : OPACITIES[role];
+
+  // Where the part's origin is while it stands in `from`, which is centred on `to`.
+  const fromLeft = (to.layout.width * to.fontSize - from.layout.width * from.fontSize) / 2;
+  const fromTop = (to.layout.height * to.fontSize - from.layout.height * from.fontSize) / 2;
+  const isPlacedInFrom = isOutgoing || role === 'kept';
+  const startX = isPlacedInFrom ? fromLeft - shift.x * from.fontSize : 0;
+  const startY = isPlacedInFrom ? fromTop - shift.y * from.fontSize : 0;
+  const startScale = role === 'kept' ? from.fontSize / to.fontSize : 1;
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const remaining = isOutgoing ? 1 : 1 - progress.get();
+    return {
+      opacity: interpolate(progress.get(), KEYFRAMES, opacities),
+      transform: [
+        { translateX: startX * remaining },
+        { translateY: startY * remaining },
+        { scale: 1 + (startScale - 1) * remaining },
+      ],
+    };
+  });
+
+  if (keepsHighlights && role === 'addedPlain') return null;
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, styles.layer, animatedStyle]}>
+      <FormulaPainting
+        layers={layers}
+        bounds={bounds}
+        fontSize={isOutgoing ? from.fontSize : to.fontSize}
+        color="text"
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { transformOrigin: 'left top' } });

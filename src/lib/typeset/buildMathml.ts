@@ -1,0 +1,83 @@
+import type { Expression } from '../expression/expression';
+import { getChildPath, getChildren, type Path } from '../expression/path';
+import { createText, withPath, type MathmlNode } from './mathml';
+import { buildOperand, isConstant, type Notation, type Operand } from './notation';
+import { buildGroup, buildSequence } from './notations/brackets';
+import { buildCall, buildKeyword, buildUndefinedCall } from './notations/call';
+import { buildConstant, buildPlaceholder, buildString } from './notations/constant';
+import { buildQuotient } from './notations/fraction';
+import { buildArray, buildIndex, buildMatrix, buildTranspose } from './notations/matrix';
+import { buildSymbol } from './notations/name';
+import { buildNumber } from './notations/number';
+import { buildPower } from './notations/power';
+import { buildProduct } from './notations/product';
+import { buildDisjunction, buildRelation, buildSystem } from './notations/relation';
+import { buildSum } from './notations/sum';
+
+/** Builds the textbook notation of `expression`, with each element marked by its node's path. */
+export function buildMathml(expression: Expression): MathmlNode {
+  const root = createOperand(expression, '');
+  if (isConstant(root, 'EmptySet')) return withPath(createText('no solution'), root.path);
+  return buildOperand(root);
+}
+
+function createOperand(expression: Expression, path: Path): Operand {
+  const operand: Operand = {
+    expression,
+    path,
+    children: getChildren(expression).map((child, index) =>
+      createOperand(child, getChildPath(path, index)),
+    ),
+    buildNotation: () => buildNotation(operand),
+  };
+  return operand;
+}
+
+function buildNotation(operand: Operand): Notation {
+  const { expression } = operand;
+  switch (expression.kind) {
+    case 'number':
+      return buildNumber(expression.text);
+    case 'symbol':
+      return buildSymbol(expression.name);
+    case 'constant':
+      return buildConstant(expression.name);
+    case 'placeholder':
+      return buildPlaceholder();
+    case 'string':
+      return buildString(expression.value);
+    case 'group':
+      return buildGroup(operand);
+    case 'sum':
+      return buildSum(operand, expression.signs);
+    case 'product':
+      return buildProduct(operand);
+    case 'quotient':
+      return buildQuotient(operand);
+    case 'power':
+      return buildPower(operand);
+    case 'relation':
+      return buildRelation(operand, expression.operators);
+    case 'disjunction':
+      return buildDisjunction(operand);
+    case 'system':
+      return buildSystem(operand);
+    case 'call':
+      return buildCall(operand, expression.name);
+    case 'undefinedCall':
+      return buildUndefinedCall(operand, expression.name);
+    case 'keyword':
+      return buildKeyword(operand, expression.name);
+    case 'tuple':
+    case 'list':
+      return buildSequence(operand, expression.kind);
+    case 'matrix':
+      return buildMatrix(operand, expression.columnCount);
+    case 'array':
+      return buildArray(operand, expression.shape);
+    case 'transpose':
+      return buildTranspose(operand);
+    case 'index':
+      return buildIndex(operand);
+  }
+}

@@ -1,0 +1,109 @@
+import {
+  createOperator,
+  createParenthesized,
+  createRow,
+  createSeparatedRow,
+  createThinSpace,
+  getLeadingElement,
+  getTrailingElement,
+  INVISIBLE_TIMES,
+  withOperator,
+  withPath,
+  type MathmlNode,
+} from '../mathml';
+import { isCallTo, Precedence, type Notation, type Operand } from '../notation';
+import { PLACEHOLDER_CHARACTER } from './constant';
+
+interface Factor extends Notation {
+  readonly operand: Operand;
+}
+
+/** Letters that read as a function before a bracket. */
+const FUNCTION_LETTERS: ReadonlySet<string> = new Set(['f', 'g', 'h', 'Γ', 'ζ', 'δ', 'O']);
+
+function isWord({ tag, text, texClass }: MathmlNode): boolean {
+  return tag === 'mtext' || (tag === 'mi' && texClass === 'ORD' && [...text].length > 1);
+}
+
+/** Whether `factor` would merge with a factor on either side: a long name or a placeholder. */
+function needsDotOnBothSides(factor: Factor): boolean {
+  const leading = getLeadingElement(factor.mathml);
+  return isWord(leading) || leading.text === PLACEHOLDER_CHARACTER;
+}
+
+/** Whether `factor` would read as more digits, a mixed number, a root's index or a subscript. */
+function needsDotBefore({ mathml, operand }: Factor): boolean {
+  const { tag, operator } = getLeadingElement(mathml);
+  const isQuotient = tag === 'mfrac' && operator !== undefined;
+  return tag === 'mn' || tag === 'mroot' || isQuotient || operand.expression.kind === 'list';
+}
+
+function needsDotBetween(left: Factor, right: Factor): boolean {
+  const trailingText = getTrailingElement(left.mathml).text;
+  const leftName = left.operand.expression.kind === 'symbol' && getLeadingElement(left.mathml).text;
+  const rightKind = right.operand.expression.kind;
+
+  if (left.precedence === Precedence.application) return right.precedence !== left.precedence;
+  if (trailingText === '!' || trailingText === '|') return true;
+  if (leftName === false) return false;
+  if (getLeadingElement(right.mathml).text === '(') {
+    return FUNCTION_LETTERS.has(leftName) || rightKind === 'group' || rightKind === 'tuple';
+  }
+  // d·x is a product, and dx is a differential.
+  return leftName === 'd' && rightKind === 'symbol';
+}
+
+function createMultiplication(left: Factor, right: Factor): MathmlNode {
+  if (
+    needsDotOnBothSides(left) ||
+    needsDotOnBothSides(right) ||
+    needsDotBefore(right) ||
+    needsDotBetween(left, right)
+  ) {
+    return createOperator('⋅', 'BIN');
+  }
+  const linebreak =
+    left.precedence === Precedence.atom && !left.mathml.isFenced ? 'nobreak' : 'auto';
+  return createOperator(INVISIBLE_TIMES, 'NONE', { linebreak, linebreakmultchar: '⋅' });
+}
+
+/** Adds the brackets that stop `factor` from absorbing, or being absorbed by, its neighbours. */
+function encloseFactor(factor: Factor, previous?: Factor, next?: Factor): Factor {
+  const { mathml, closedMathml, precedence, operand } = factor;
+  const isSecondDerivative =
+    isCallTo(operand, 'Derivative') && previous && isCallTo(previous.operand, 'Derivative');
+  const needsBrackets =
+    precedence <= Precedence.product ||
+    (precedence === Precedence.prefixOperator && (next || isSecondDerivative));
+
+  if (needsBrackets) {
+    return { operand, mathml: createParenthesized(mathml), precedence: Precedence.atom };
+  }
+  if (closedMathml && next && next.precedence !== Precedence.application) {
+    return { operand, mathml: closedMathml, precedence };
+  }
+  return factor;
+}
+
+/** Whether `right` would touch the bar of a root or fraction, or the end of a differential. */
+function needsSpaceBetween(left: Factor, right: Factor): boolean {
+  const { tag } = getTrailingElement(left.mathml);
+  return tag === 'msqrt' || tag === 'mroot' || right.operand.expression.kind === 'undefinedCall';
+}
+
+export function buildProduct({ path, children }: Operand): Notation {
+  const factors = children
+    .map((operand): Factor => ({ ...operand.buildNotation(), operand }))
+    .map((factor, index, all) => encloseFactor(factor, all[index - 1], all[index + 1]));
+
+  const items = factors.map(({ mathml, operand }) => withPath(mathml, operand.path));
+  const mathml = createSeparatedRow(items, (index) => {
+    const left = factors[index - 1];
+    const right = factors[index];
+    if (!left || !right) return null;
+    const operator = withOperator(createMultiplication(left, right), path, index);
+    const isSpaced = operator.text === INVISIBLE_TIMES && needsSpaceBetween(left, right);
+    return isSpaced ? createRow(createThinSpace(), operator) : operator;
+  });
+  return { mathml, precedence: Precedence.product };
+}

@@ -1,0 +1,94 @@
+import {
+  createElement,
+  createFunctionName,
+  createIdentifier,
+  createOperator,
+  createParenthesized,
+  createRow,
+  createUprightIdentifier,
+  type MathmlNode,
+} from '../mathml';
+import {
+  buildOperand,
+  buildOperandList,
+  defineBinary,
+  defineUnary,
+  isKeyword,
+  Precedence,
+  type CallNotationBuilder,
+  type CallNotations,
+  type Notation,
+  type Operand,
+} from '../notation';
+
+/** `head(a, b, …)`. */
+export function applyToArguments(head: MathmlNode, args: readonly Operand[]): Notation {
+  const mathml = createRow(head, createParenthesized(buildOperandList(args)));
+  return { mathml, precedence: Precedence.atom };
+}
+
+function defineRenamed(head: MathmlNode): CallNotationBuilder {
+  return ({ children }) => applyToArguments(head, children);
+}
+
+/** A family whose first argument is written as a subscript: Jₙ(x). */
+function defineFamily(letter: string): CallNotationBuilder {
+  return defineBinary((order, argument) =>
+    applyToArguments(createElement('msub', [createIdentifier(letter), buildOperand(order)]), [
+      argument,
+    ]),
+  );
+}
+
+/** `RootOf(p, k)` is the root of p with index k. */
+const buildRootOf = defineBinary((polynomial, index) =>
+  applyToArguments(createElement('msub', [createFunctionName('RootOf'), buildOperand(index)]), [
+    polynomial,
+  ]),
+);
+
+/** `Order(x**2, (x, oo))` is O(x²; x → ∞). */
+function buildOrder({ children }: Operand): Notation | null {
+  const [term, ...limits] = children;
+  const hasValidLimits = limits.every(
+    (limit) => limit.expression.kind === 'tuple' && limit.children.length === 2,
+  );
+  if (!term || isKeyword(term) || !hasValidLimits) return null;
+
+  const limitRows = limits.flatMap((limit) =>
+    limit.children.flatMap((part, index) => [
+      index === 0 ? createOperator(';', 'PUNCT') : createOperator('→', 'REL'),
+      buildOperand(part, Precedence.sum),
+    ]),
+  );
+  const content = createParenthesized(createRow(buildOperand(term), ...limitRows));
+  return { mathml: createRow(createIdentifier('O'), content), precedence: Precedence.atom };
+}
+
+export const SPECIAL_FUNCTION_NOTATIONS: CallNotations = {
+  gamma: defineRenamed(createUprightIdentifier('Γ')),
+  uppergamma: defineRenamed(createUprightIdentifier('Γ')),
+  lowergamma: defineRenamed(createIdentifier('γ')),
+  zeta: defineRenamed(createIdentifier('ζ')),
+  LambertW: defineRenamed(createUprightIdentifier('W')),
+  Max: defineRenamed(createFunctionName('max')),
+  Min: defineRenamed(createFunctionName('min')),
+  DiracDelta: defineUnary((argument) => applyToArguments(createIdentifier('δ'), [argument])),
+  KroneckerDelta: defineBinary((first, second) => ({
+    mathml: createElement('msub', [createIdentifier('δ'), buildOperandList([first, second])]),
+    precedence: Precedence.atom,
+  })),
+  besselj: defineFamily('J'),
+  bessely: defineFamily('Y'),
+  besseli: defineFamily('I'),
+  besselk: defineFamily('K'),
+  legendre: defineFamily('P'),
+  hermite: defineFamily('H'),
+  laguerre: defineFamily('L'),
+  chebyshevt: defineFamily('T'),
+  chebyshevu: defineFamily('U'),
+  RootOf: buildRootOf,
+  CRootOf: buildRootOf,
+  Order: buildOrder,
+  O: buildOrder,
+};

@@ -1,0 +1,80 @@
+import type { Box, Glyph } from './layout';
+
+/** An outline in font units, positioned relative to the glyph's reference point. */
+export interface Outline {
+  /** Relative path data that starts at (`startX`, `startY`), so placing it needs no rewrite. */
+  readonly pathData: string;
+  readonly startX: number;
+  readonly startY: number;
+  readonly bounds: Box;
+}
+
+const COMMAND_PATTERN = /([MLC])([^MLCZ]+)/g;
+const NUMBER_PATTERN = /-?[\d.]+/g;
+
+function clamp(value: number, start: number, length: number): number {
+  return Math.min(Math.max(value, start), start + length);
+}
+
+/**
+ * Scales `absolutePathData`, which has only the TeX font's commands (M, L, C and Z). Points are
+ * clamped to `clip`, which clips exactly the straight extenders of tall brackets and overlines.
+ */
+export function createOutline(
+  absolutePathData: string,
+  scaleX: number,
+  scaleY: number,
+  clip?: Box,
+): Outline {
+  const xValues: number[] = [];
+  const yValues: number[] = [];
+  let pathData = '';
+  let currentX = 0;
+  let currentY = 0;
+
+  for (const [, command = '', coordinateText = ''] of absolutePathData.matchAll(COMMAND_PATTERN)) {
+    const isStart = xValues.length === 0;
+    const coordinates = (coordinateText.match(NUMBER_PATTERN) ?? []).map(Number);
+    const offsets: number[] = [];
+    let x = 0;
+    let y = 0;
+    for (let index = 0; index < coordinates.length; index += 2) {
+      x = (coordinates[index] ?? 0) * scaleX;
+      y = (coordinates[index + 1] ?? 0) * scaleY;
+      x = Math.round(clip ? clamp(x, clip.x, clip.width) : x);
+      y = Math.round(clip ? clamp(y, clip.y, clip.height) : y);
+      offsets.push(x - currentX, y - currentY);
+    }
+    // The font has an end point at every extreme, so control points do not widen the bounds.
+    xValues.push((currentX = x));
+    yValues.push((currentY = y));
+    // Filling closes each subpath, so Z is not needed.
+    if (!isStart) pathData += command.toLowerCase() + offsets.join(' ').replaceAll(' -', '-');
+  }
+
+  const left = Math.min(...xValues);
+  const top = Math.min(...yValues);
+  const width = Math.max(...xValues) - left;
+  const height = Math.max(...yValues) - top;
+  const [startX = 0] = xValues;
+  const [startY = 0] = yValues;
+  return { pathData, startX, startY, bounds: { x: left, y: top, width, height } };
+}
+
+/** The font's glyphs at the three script sizes bound this cache. */
+const outlinesByGlyph = new Map<string, Map<number, Outline>>();
+
+/** The memoized outline of a font glyph at `scale`, with y pointing down. */
+export function getGlyphOutline(absolutePathData: string, scale: number): Outline {
+  let outlinesByScale = outlinesByGlyph.get(absolutePathData);
+  if (!outlinesByScale) outlinesByGlyph.set(absolutePathData, (outlinesByScale = new Map()));
+  let outline = outlinesByScale.get(scale);
+  if (!outline)
+    outlinesByScale.set(scale, (outline = createOutline(absolutePathData, scale, -scale)));
+  return outline;
+}
+
+/** One SVG path, in font units, that fills all of `glyphs`. */
+export function mergeOutlines(glyphs: readonly Glyph[]): string {
+  return glyphs.map(({ origin, outline }) => `M${origin.x} ${origin.y}${outline}`).join('');
+}

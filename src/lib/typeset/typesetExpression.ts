@@ -1,0 +1,50 @@
+import { LRUCache } from 'lru-cache';
+
+import type { Expression } from '../expression/expression';
+import { buildMathml } from './buildMathml';
+import type { FormulaLayout } from './layout';
+import { renderMathml } from './mathjax';
+import { completeNodeBoxes } from './nodeBoxes';
+import { readLayout } from './readLayout';
+
+export interface TypesetOptions {
+  /** A wider formula wraps at operators. It stays wider if it has nowhere to wrap. */
+  readonly maxWidthEm?: number;
+}
+
+interface CacheEntry {
+  readonly maxWidthEm: number;
+  readonly layout: FormulaLayout;
+}
+
+const UNLIMITED_WIDTH_EM = 1e6;
+
+/** A formula can be on screen at several widths at once: in the editor, above it and in a list. */
+const MAX_WIDTHS_PER_EXPRESSION = 3;
+
+const MAX_CACHED_GLYPH_COUNT = 100_000;
+
+const cache = new LRUCache<Expression, readonly CacheEntry[]>({
+  max: 500,
+  maxSize: MAX_CACHED_GLYPH_COUNT,
+  sizeCalculation: (entries) => entries.reduce((sum, { layout }) => sum + layout.glyphs.length, 1),
+});
+
+/** Lays out `expression`. The same tree at the same width gives the same memoized object. */
+export function typesetExpression(
+  expression: Expression,
+  { maxWidthEm = UNLIMITED_WIDTH_EM }: TypesetOptions = {},
+): FormulaLayout {
+  const entries = cache.get(expression) ?? [];
+  const cachedEntry = entries.find(
+    (entry) =>
+      entry.maxWidthEm === maxWidthEm ||
+      (!entry.layout.isWrapped && entry.layout.width <= maxWidthEm),
+  );
+  if (cachedEntry) return cachedEntry.layout;
+
+  const drawn = readLayout(renderMathml(buildMathml(expression), maxWidthEm));
+  const layout = { ...drawn, nodeBoxes: completeNodeBoxes(expression, drawn.nodeBoxes) };
+  cache.set(expression, [{ maxWidthEm, layout }, ...entries].slice(0, MAX_WIDTHS_PER_EXPRESSION));
+  return layout;
+}
