@@ -1,4 +1,5 @@
 /** Usage: buildAssets [stage…]. Rebuilds the named stages, or all of the app's, where stale. */
+import { ENGINE_PYTHON_DIRECTORY } from './assets/paths';
 import { createStageRunner, type Stage } from './assets/stageRunner';
 import { APP_STAGES, NAMED_STAGES } from './assets/stages';
 
@@ -10,6 +11,9 @@ function getStage(name: string): Stage {
   }
   return stage;
 }
+
+// Python build scripts import the engine's package.
+process.env.PYTHONPATH = ENGINE_PYTHON_DIRECTORY;
 
 const stageNames = process.argv.slice(2);
 const updateStage = createStageRunner('generated/stamps', (stage, durationMs) => {

@@ -10,62 +10,23 @@ from pathlib import Path
 
 import sympy
 
-NON_MATHEMATICAL_MODULES = (
-    "sympy.core.cache",
-    "sympy.core.parameters",
-    "sympy.core.sympify",
-    "sympy.core.traversal",
-    "sympy.interactive",
-    "sympy.parsing",
-    "sympy.plotting",
-    "sympy.printing",
-    "sympy.testing",
-    "sympy.utilities",
-)
+from termwise_engine.names import FUNCTIONS, METHOD_NAMES
 
-# Namespace manipulation, text output and Python container plumbing. The method `n` is an alias of
-# `evalf` that would turn the product n(n + 1) into a call.
-EXCLUDED_NAMES = frozenset(
-    {
-        "as_immutable",
-        "as_mutable",
-        "assuming",
-        "class_key",
-        "compare",
-        "copy",
-        "doctest",
-        "fromiter",
-        "n",
-        "print_nonzero",
-        "register_handler",
-        "remove_handler",
-        "sort_key",
-        "symbols",
-        "table",
-        "test",
-        "var",
-    }
-)
-
-METHOD_OWNERS = (sympy.ImmutableDenseMatrix, sympy.ImmutableDenseNDimArray, sympy.MatrixExpr)
+# The engine builds these itself, so its allow-list omits them.
+CONSTRUCTOR_NAMES = frozenset({"Function", "MatrixSymbol", "Symbol"})
 
 
-def is_mathematical_callable(value: object) -> bool:
-    if inspect.isclass(value) and issubclass(value, BaseException):
-        return False
-    is_definition = inspect.isclass(value) or inspect.isroutine(value) or value is sympy.S
-    return is_definition and not value.__module__.startswith(NON_MATHEMATICAL_MODULES)
-
-
-def list_method_names(owner: type) -> set[str]:
-    """Returns the public methods of `owner`, except those that every scalar expression has."""
-    names = {name for name, _ in inspect.getmembers(owner, inspect.isroutine)}
-    return {name for name in names - set(dir(sympy.Expr)) if not name.startswith("_")}
+def is_matrix_or_array_method(name: str) -> bool:
+    """Excludes what any expression has, such as `n`, which would make n(n + 1) a call."""
+    owners = (sympy.ImmutableMatrix, sympy.ImmutableDenseNDimArray)
+    is_method = any(inspect.isroutine(getattr(owner, name, None)) for owner in owners)
+    return is_method and not hasattr(sympy.Expr, name)
 
 
 def list_names() -> list[str]:
-    exports = {name for name in sympy.__all__ if is_mathematical_callable(getattr(sympy, name))}
-    return sorted(exports.union(*map(list_method_names, METHOD_OWNERS)) - EXCLUDED_NAMES)
+    return sorted(
+        {*FUNCTIONS, *CONSTRUCTOR_NAMES, *filter(is_matrix_or_array_method, METHOD_NAMES)}
+    )
 
 
 if __name__ == "__main__":

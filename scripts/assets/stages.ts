@@ -46,7 +46,7 @@ const pythonTools: Stage = {
 const sympyNames = createScriptStage('scripts/assets/list_sympy_names.py', {
   name: 'sympy-names',
   dependencies: [pythonPackages],
-  inputs: [],
+  inputs: [`${ENGINE_PYTHON_DIRECTORY}/termwise_engine/names.py`],
   outputs: [GENERATED_FILES.sympyNames],
 });
 

@@ -1,12 +1,21 @@
 import type { CheckArguments, CheckResult } from '../../lib/checks/checkProtocol';
 import type { SymbolDefinition } from '../../lib/derivation/model';
-import type { TransformArguments, TransformResult } from '../../lib/operations/transformProtocol';
+import type {
+  ConditionArguments,
+  ConditionResult,
+  SignArguments,
+  SignResult,
+  TransformArguments,
+  TransformResult,
+} from '../../lib/operations/transformProtocol';
 import type { SolutionArguments, SolutionResult } from '../../lib/solutions/solutionProtocol';
 import type { InProcessOperations } from './inProcessOperations';
 
 /** The operations that SymPy answers. Each has a handler in `termwise_engine.dispatch`. */
 interface WorkerOperations {
   applyTransform: { args: TransformArguments; result: TransformResult };
+  findConditions: { args: ConditionArguments; result: ConditionResult };
+  findSigns: { args: SignArguments; result: SignResult };
   checkStep: { args: CheckArguments; result: CheckResult };
   listSolutionSteps: { args: SolutionArguments; result: SolutionResult };
 }
