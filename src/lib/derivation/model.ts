@@ -56,9 +56,9 @@ export interface Step {
   readonly source: string;
   readonly label: string;
   readonly createdAt: string;
-  /** Node paths in the previous step's tree. */
+  /** Diff marks (node paths, see `DiffMark`) in the previous step's tree. */
   readonly diffRemoved: readonly string[];
-  /** Node paths in this step's tree. */
+  /** Diff marks in this step's tree. */
   readonly diffAdded: readonly string[];
   readonly unevaluated: boolean;
   readonly operation: StepOperation;
@@ -79,9 +79,26 @@ export interface StepDraft {
   readonly addedConditions?: readonly string[];
   /** True if the previous step's conditions do not apply to this step. */
   readonly resetsConditions?: boolean;
+  /** Inherited conditions that this step drops. */
+  readonly removedConditions?: readonly string[];
   /** Symbols that this step declares, such as the integer parameter of a periodic solution. */
   readonly addedSymbols?: readonly SymbolDefinition[];
+  /** Names that are plain symbols from this step on. */
+  readonly removedSymbolNames?: readonly string[];
   readonly unevaluated?: boolean;
+}
+
+/** Everything that is stored for one session. `steps` is never empty, and `steps[i].index` is `i`. */
+export interface SessionRecord {
+  readonly session: Session;
+  readonly steps: readonly Step[];
+  readonly declaredSymbols: readonly SymbolDefinition[];
+}
+
+/** A row of the Sessions list. */
+export interface SessionSummary extends Session {
+  readonly stepCount: number;
+  readonly currentSource: string;
 }
 
 /** The input of every export. */

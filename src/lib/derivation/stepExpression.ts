@@ -1,0 +1,30 @@
+import type { Expression } from '../expression/expression';
+import { ParseError, parseSource } from '../expression/parseSource';
+import type { Step } from './model';
+
+const expressionsByStep = new WeakMap<Step, Expression | null>();
+
+/** Returns null if `source` is not canonical source, as in a damaged row. */
+export function parseStoredSource(source: string): Expression | null {
+  try {
+    return parseSource(source);
+  } catch (error) {
+    if (error instanceof ParseError) return null;
+    throw error;
+  }
+}
+
+/** Returns the same tree on every call, or null if the step is unreadable. */
+export function getStepExpression(step: Step): Expression | null {
+  const cached = expressionsByStep.get(step);
+  if (cached !== undefined) return cached;
+  const expression = parseStoredSource(step.source);
+  expressionsByStep.set(step, expression);
+  return expression;
+}
+
+/** Makes `getStepExpression(step)` return `expression`, so caches keyed by that tree stay valid. */
+export function cacheStepExpression(step: Step, expression: Expression): Step {
+  expressionsByStep.set(step, expression);
+  return step;
+}

@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+
+import { ASSUMPTIONS, type Step, type SymbolDefinition } from '../../lib/derivation/model';
+
+type StepJsonField = 'diffRemoved' | 'diffAdded' | 'operation' | 'conditions' | 'symbols';
+
+export interface StepRow
+  extends
+    Pick<Step, 'id' | 'sessionId' | 'index' | 'source' | 'label' | 'createdAt'>,
+    Record<StepJsonField, string> {
+  readonly unevaluated: number;
+  readonly verdict: string | null;
+}
+
+function createJsonSchema<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+): v.GenericSchema<string, Output> {
+  return v.pipe(v.string(), v.parseJson(), schema);
+}
+
+const assumptionsSchema = v.array(v.picklist(ASSUMPTIONS));
+
+const symbolSchema = v.object({
+  name: v.string(),
+  kind: v.picklist(['scalar', 'matrix']),
+  assumptions: assumptionsSchema,
+  rows: v.nullable(v.number()),
+  cols: v.nullable(v.number()),
+});
+
+const symbolRowSchema = v.object({
+  ...symbolSchema.entries,
+  assumptions: createJsonSchema(assumptionsSchema),
+});
+
+const verdictSchema = v.variant('status', [
+  v.object({ status: v.picklist(['checked', 'undecided', 'unrelated']) }),
+  v.object({ status: v.literal('differs'), counterexample: v.nullable(v.string()) }),
+]);
+
+const stepJsonSchema = v.object({
+  diffRemoved: createJsonSchema(v.array(v.string())),
+  diffAdded: createJsonSchema(v.array(v.string())),
+  operation: createJsonSchema(v.object({ name: v.string(), claimsEquivalence: v.boolean() })),
+  conditions: createJsonSchema(v.array(v.string())),
+  symbols: createJsonSchema(v.array(symbolSchema)),
+  verdict: v.nullable(createJsonSchema(verdictSchema)),
+});
+
+/** An empty source never parses, so the step is unreadable wherever it is used. */
+const UNREADABLE_FIELDS: Pick<Step, StepJsonField | 'source' | 'verdict'> = {
+  source: '',
+  diffRemoved: [],
+  diffAdded: [],
+  operation: { name: 'unreadable', claimsEquivalence: false },
+  conditions: [],
+  symbols: [],
+  verdict: null,
+};
+
+/** A damaged row gives an unreadable step, so that the rest of its session still opens. */
+export function decodeStep(row: StepRow): Step {
+  const result = v.safeParse(stepJsonSchema, row);
+  return {
+    ...row,
+    unevaluated: row.unevaluated === 1,
+    ...(result.success ? result.output : UNREADABLE_FIELDS),
+  };
+}
+
+/** Throws if the row is damaged. */
+export function decodeSymbol(row: unknown): SymbolDefinition {
+  return v.parse(symbolRowSchema, row);
+}

@@ -1,0 +1,67 @@
+import { type Database, runTransaction } from './database';
+import { NewerDatabaseError } from './sessionStorage';
+
+/** `MIGRATIONS[n]` upgrades version n to n + 1. A released entry never changes. */
+const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE sessions (
+     id TEXT PRIMARY KEY,
+     title TEXT NOT NULL,
+     created_at TEXT NOT NULL,
+     updated_at TEXT NOT NULL,
+     current_step_index INTEGER NOT NULL,
+     slideshow_seconds_per_step REAL NOT NULL
+   ) STRICT;
+
+   CREATE TABLE steps (
+     id TEXT NOT NULL,
+     session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+     step_index INTEGER NOT NULL,
+     source TEXT NOT NULL,
+     label TEXT NOT NULL,
+     created_at TEXT NOT NULL,
+     diff_removed TEXT NOT NULL,
+     diff_added TEXT NOT NULL,
+     unevaluated INTEGER NOT NULL,
+     operation TEXT NOT NULL,
+     conditions TEXT NOT NULL,
+     symbols TEXT NOT NULL,
+     verdict TEXT,
+     PRIMARY KEY (session_id, step_index)
+   ) STRICT;
+
+   CREATE TABLE symbols (
+     id TEXT GENERATED ALWAYS AS (session_id || '/' || name),
+     session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+     name TEXT NOT NULL,
+     position INTEGER NOT NULL,
+     kind TEXT NOT NULL,
+     assumptions TEXT NOT NULL,
+     row_count INTEGER,
+     column_count INTEGER,
+     PRIMARY KEY (session_id, name)
+   ) STRICT;
+
+   CREATE TABLE preferences (
+     key TEXT PRIMARY KEY,
+     value TEXT NOT NULL
+   ) STRICT;`,
+];
+
+/** Configures the connection and migrates to the latest version. Throws `NewerDatabaseError`. */
+export async function prepareDatabase(database: Database): Promise<void> {
+  const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const storedVersion = row?.user_version ?? 0;
+  if (storedVersion > MIGRATIONS.length) {
+    throw new NewerDatabaseError(storedVersion, MIGRATIONS.length);
+  }
+
+  await database.execAsync(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
+  );
+  if (storedVersion === MIGRATIONS.length) return;
+
+  await runTransaction(database, async () => {
+    for (const migration of MIGRATIONS.slice(storedVersion)) await database.execAsync(migration);
+    await database.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}

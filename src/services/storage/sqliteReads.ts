@@ -1,0 +1,63 @@
+import type { Session, SessionRecord, SessionSummary } from '../../lib/derivation/model';
+import type { Database } from './database';
+import { decodeStep, decodeSymbol, type StepRow } from './rowDecoding';
+import type { Preferences } from './sessionStorage';
+
+const SESSION_COLUMNS = `
+  id, title, created_at AS createdAt, updated_at AS updatedAt,
+  current_step_index AS currentStepIndex, slideshow_seconds_per_step AS slideshowSecondsPerStep`;
+
+// Both subqueries are primary key look-ups, so the cost does not depend on the step count.
+const SELECT_SUMMARIES = `
+  SELECT ${SESSION_COLUMNS},
+    ifnull((SELECT max(step_index) + 1 FROM steps WHERE session_id = sessions.id), 0) AS stepCount,
+    ifnull((SELECT source FROM steps
+            WHERE session_id = sessions.id AND step_index = current_step_index), '') AS currentSource
+  FROM sessions`;
+
+const SELECT_STEPS = `
+  SELECT id, session_id AS sessionId, step_index AS "index", source, label, created_at AS createdAt,
+    diff_removed AS diffRemoved, diff_added AS diffAdded, unevaluated, operation, conditions,
+    symbols, verdict
+  FROM steps WHERE session_id = ? ORDER BY step_index`;
+
+const SELECT_SYMBOLS = `
+  SELECT name, kind, assumptions, row_count AS "rows", column_count AS cols
+  FROM symbols WHERE session_id = ? ORDER BY position`;
+
+export function selectSummaries(database: Database): Promise<SessionSummary[]> {
+  return database.getAllAsync<SessionSummary>(SELECT_SUMMARIES, []);
+}
+
+/** Throws if steps are missing, because a write to such a session could replace the wrong row. */
+export async function selectRecord(
+  database: Database,
+  sessionId: string,
+): Promise<SessionRecord | null> {
+  const [session] = await database.getAllAsync<Session>(
+    `SELECT ${SESSION_COLUMNS} FROM sessions WHERE id = ?`,
+    [sessionId],
+  );
+  if (!session) return null;
+
+  const stepRows = await database.getAllAsync<StepRow>(SELECT_STEPS, [sessionId]);
+  if (!stepRows[session.currentStepIndex] || stepRows.some((row, index) => row.index !== index)) {
+    throw new RangeError(
+      `step indexes of session ${sessionId} must be contiguous and include ${session.currentStepIndex}`,
+    );
+  }
+  const symbolRows = await database.getAllAsync<unknown>(SELECT_SYMBOLS, [sessionId]);
+  return {
+    session,
+    steps: stepRows.map(decodeStep),
+    declaredSymbols: symbolRows.map(decodeSymbol),
+  };
+}
+
+export async function selectPreferences(database: Database): Promise<Preferences> {
+  const rows = await database.getAllAsync<{ key: string; value: string }>(
+    'SELECT key, value FROM preferences',
+    [],
+  );
+  return Object.fromEntries(rows.map(({ key, value }) => [key, value]));
+}

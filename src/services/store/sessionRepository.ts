@@ -1,0 +1,135 @@
+import type { ChangeContext } from '../../lib/derivation/deriveStep';
+import type { SessionRecord, SessionSummary } from '../../lib/derivation/model';
+import { getCurrentRecordStep, summarizeRecord } from '../../lib/derivation/sessionRecord';
+import { areSymbolsEqual, getSymbolsAtStep } from '../../lib/derivation/stepSymbols';
+import { createSessionWrite, type SessionStorage } from '../storage/sessionStorage';
+import { createWriteQueue } from '../storage/writeQueue';
+import type { OpenSession, SessionData, SessionStore } from './sessionState';
+
+export interface SessionDependencies {
+  readonly storage: SessionStorage;
+  readonly createId: () => string;
+}
+
+/** Applies each change to the state at once and queues its write. Reads include unsaved changes. */
+export interface SessionRepository {
+  createChangeContext(): ChangeContext;
+  listTitles(): string[];
+  readList(): Promise<Pick<SessionData, 'summaries' | 'preferences'>>;
+  /**
+   * Calls `handleRecord` with the latest record, and resolves to false if there is none. It takes a
+   * callback because a record returned through a promise could be stale when it arrives.
+   */
+  applyToRecord(sessionId: string, handleRecord: (record: SessionRecord) => void): Promise<boolean>;
+  openRecord(record: SessionRecord): void;
+  /** `previous` is the record that `next` was derived from, or null for a new session. */
+  saveRecord(previous: SessionRecord | null, next: SessionRecord): void;
+  deleteRecord(sessionId: string): void;
+  savePreference(key: string, value: string): void;
+  flushWrites(): Promise<void>;
+}
+
+type RecordChanges = ReadonlyMap<string, SessionRecord | null>;
+
+function mergeSummaries(
+  summaries: readonly SessionSummary[],
+  changes: RecordChanges,
+): SessionSummary[] {
+  const changed = [...changes.values()].filter((record) => record !== null).map(summarizeRecord);
+  const unchanged = summaries.filter(({ id }) => !changes.has(id));
+  return [...changed, ...unchanged].sort(
+    (first, second) =>
+      Number(first.updatedAt < second.updatedAt) - Number(first.updatedAt > second.updatedAt),
+  );
+}
+
+/** Keeps the identity of `symbols` while they are equal, so that subscribers do not recompute. */
+function createOpenSession(record: SessionRecord, previous: OpenSession | null): OpenSession {
+  const symbols = getSymbolsAtStep(record.declaredSymbols, getCurrentRecordStep(record));
+  const isUnchanged = previous !== null && areSymbolsEqual(previous.symbols, symbols);
+  return { ...record, symbols: isUnchanged ? previous.symbols : symbols };
+}
+
+export function createSessionRepository(
+  { getState, setState }: SessionStore,
+  { storage, createId }: SessionDependencies,
+): SessionRepository {
+  /** Null marks a deleted session. */
+  const unsavedRecords = new Map<string, SessionRecord | null>();
+  const unsavedPreferences = new Map<string, string>();
+
+  const queue = createWriteQueue(storage, {
+    onDrained() {
+      unsavedRecords.clear();
+      unsavedPreferences.clear();
+      if (getState().saveError) setState({ saveError: null });
+    },
+    onError(error) {
+      if (getState().saveError) return;
+      console.warn('applyWrites failed', error);
+      setState({ saveError: 'Could not save; free some space' });
+    },
+  });
+
+  function findRecordInMemory(sessionId: string): SessionRecord | null | undefined {
+    const { open } = getState();
+    return open?.session.id === sessionId ? open : unsavedRecords.get(sessionId);
+  }
+
+  function publishChange(sessionId: string, record: SessionRecord | null): void {
+    unsavedRecords.set(sessionId, record);
+    const { open, summaries } = getState();
+    setState({
+      summaries: mergeSummaries(summaries, new Map([[sessionId, record]])),
+      open: open?.session.id === sessionId ? record && createOpenSession(record, open) : open,
+    });
+  }
+
+  return {
+    createChangeContext: () => ({ timestamp: new Date().toISOString(), createId }),
+    listTitles: () => getState().summaries.map(({ title }) => title),
+
+    async readList() {
+      const [preferences, summaries] = await Promise.all([
+        storage.readPreferences(),
+        storage.listSessions(),
+      ]);
+      return {
+        summaries: mergeSummaries(summaries, unsavedRecords),
+        preferences: { ...preferences, ...Object.fromEntries(unsavedPreferences) },
+      };
+    },
+
+    async applyToRecord(sessionId, handleRecord) {
+      const isInMemory = findRecordInMemory(sessionId) !== undefined;
+      const storedRecord = isInMemory ? null : await storage.readSession(sessionId);
+      const recordInMemory = findRecordInMemory(sessionId);
+      const record = recordInMemory === undefined ? storedRecord : recordInMemory;
+      if (record) handleRecord(record);
+      return record !== null;
+    },
+
+    openRecord(record) {
+      setState({ open: createOpenSession(record, null), openError: null, pendingCommit: null });
+    },
+
+    saveRecord(previous, next) {
+      if (next === previous) return;
+      queue.enqueue(createSessionWrite(previous, next));
+      publishChange(next.session.id, next);
+    },
+
+    deleteRecord(sessionId) {
+      queue.enqueue({ kind: 'deleteSession', sessionId });
+      publishChange(sessionId, null);
+    },
+
+    savePreference(key, value) {
+      queue.enqueue({ kind: 'savePreference', key, value });
+      unsavedPreferences.set(key, value);
+      setState({ preferences: { ...getState().preferences, [key]: value } });
+    },
+
+    flushWrites: queue.flush,
+  };
+}
