@@ -1,0 +1,1 @@
+export { SlideshowScreen as default } from '../../../src/components/slideshow/SlideshowScreen';

@@ -1,0 +1,73 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Step } from '../../lib/derivation/model';
+import { useServices, useSessionStore, useStores } from '../app/AppContext';
+import { sizes, spacing } from '../ui/tokens';
+import { HistoryRow } from './HistoryRow';
+
+interface HistoryListProps {
+  /** Called after a tapped step has become the current one. */
+  onRestore?: () => void;
+}
+
+/** The open session's steps. It opens at the current step, and follows it when it changes. */
+export function HistoryList({ onRestore }: HistoryListProps): ReactElement {
+  const { haptics } = useServices();
+  const { sessions, typing } = useStores();
+  const steps = useSessionStore((state) => state.open?.steps);
+  const currentIndex = useSessionStore((state) => state.open?.session.currentStepIndex ?? 0);
+  const [listWidth, setListWidth] = useState<number | null>(null);
+  const [initialIndex] = useState(currentIndex);
+  const list = useRef<FlashListRef<Step>>(null);
+
+  useEffect(() => {
+    void list.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5, animated: true });
+  }, [currentIndex]);
+
+  const restoreStep = useCallback(
+    (stepIndex: number) => {
+      if (!typing.getState().finishTyping()) return;
+      sessions.getState().goToStep(stepIndex);
+      haptics.signalSelection();
+      onRestore?.();
+    },
+    [haptics, onRestore, sessions, typing],
+  );
+
+  return (
+    <View
+      testID="history"
+      onLayout={({ nativeEvent }) => {
+        // A covered screen can report a width of 0.
+        if (nativeEvent.layout.width > 0) setListWidth(nativeEvent.layout.width);
+      }}
+      style={styles.container}
+    >
+      {listWidth !== null && (
+        <FlashList
+          ref={list}
+          data={steps}
+          initialScrollIndex={initialIndex}
+          keyExtractor={(step) => String(step.index)}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          renderItem={({ item }) => (
+            <HistoryRow
+              step={item}
+              previousStep={steps?.[item.index - 1]}
+              isCurrent={item.index === currentIndex}
+              width={Math.min(listWidth - 2 * spacing.lg, sizes.maxContentWidth)}
+              onPress={restoreStep}
+            />
+          )}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingTop: spacing.xs },
+});

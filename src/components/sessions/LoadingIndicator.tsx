@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from '../ui/useTheme';
+
+export function LoadingIndicator({ label }: { label: string }): ReactElement {
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label={label} color={colors.textMuted} style={styles.indicator} />;
+}
+
+const styles = StyleSheet.create({ indicator: { flex: 1 } });

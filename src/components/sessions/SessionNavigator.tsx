@@ -1,0 +1,49 @@
+import { router, Stack, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useCallback, type ReactElement } from 'react';
+import { useSessionStore } from '../app/AppContext';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { useTheme } from '../ui/useTheme';
+import { LoadingIndicator } from './LoadingIndicator';
+import { PendingCommitDialog } from './PendingCommitDialog';
+
+/** Opens the session in the route, and mounts its screens only while it is the open one. */
+export function SessionNavigator(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { colors } = useTheme();
+  const isOpen = useSessionStore((state) => state.open?.session.id === id);
+  const openError = useSessionStore((state) => state.openError);
+  const openSession = useSessionStore((state) => state.openSession);
+
+  useFocusEffect(useCallback(() => void openSession(id), [id, openSession]));
+
+  if (isOpen) {
+    return (
+      <>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        >
+          <Stack.Screen name="index" />
+        </Stack>
+        <PendingCommitDialog />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      {openError === null ? (
+        <LoadingIndicator label="Opening the session" />
+      ) : (
+        <EmptyState icon={FileX} title="Couldn’t open this session" message={openError}>
+          <Button label="Back to sessions" onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

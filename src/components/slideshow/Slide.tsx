@@ -1,0 +1,103 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Step } from '../../lib/derivation/model';
+import { getStepExpression } from '../../lib/derivation/stepExpression';
+import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
+import { StepConditions } from '../history/StepConditions';
+import { UnreadableStep } from '../history/UnreadableStep';
+import { Text } from '../ui/Text';
+import { radii, spacing } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
+import { SlideFormula } from './SlideFormula';
+import { getSlideSizes } from './slideSizes';
+
+interface SlideProps {
+  step: Step;
+  previousStep: Step | undefined;
+  isAnimated: boolean;
+  width: number;
+  height: number;
+}
+
+/** The label stays at one height on every slide, with the previous formula above it. */
+export const Slide = memo(function Slide({
+  step,
+  previousStep,
+  isAnimated,
+  width,
+  height,
+}: SlideProps): ReactElement {
+  const { colors } = useTheme();
+  const { formulaBox, previousFormulaBox, labelFontSize, gap } = useMemo(
+    () => getSlideSizes(width, height),
+    [width, height],
+  );
+  const expression = getStepExpression(step);
+  const previousExpression = previousStep && getStepExpression(previousStep);
+  const unreadableStep = <UnreadableStep source={step.source} />;
+  const labelPadding = { paddingHorizontal: labelFontSize, paddingVertical: labelFontSize / 4 };
+
+  return (
+    <View style={[styles.slide, { gap }]}>
+      <View style={[styles.upperPart, { gap }]}>
+        {previousExpression && step.index > 1 && (
+          <FormulaErrorBoundary expression={previousExpression} fallback={null}>
+            <SlideFormula
+              expression={previousExpression}
+              marks={step.diffRemoved}
+              tone="removed"
+              box={previousFormulaBox}
+            />
+          </FormulaErrorBoundary>
+        )}
+        <View style={[styles.label, labelPadding, { backgroundColor: colors.surfaceMuted }]}>
+          {step.index > 1 && <ArrowDown size={labelFontSize} color={colors.text} />}
+          <Text
+            variant="heading"
+            numberOfLines={2}
+            allowFontScaling={false}
+            style={[styles.labelText, { fontSize: labelFontSize, lineHeight: 1.4 * labelFontSize }]}
+          >
+            {step.label}
+          </Text>
+        </View>
+      </View>
+      <View style={[styles.lowerPart, { gap }]}>
+        {expression ? (
+          <FormulaErrorBoundary expression={expression} fallback={unreadableStep}>
+            <SlideFormula
+              expression={expression}
+              marks={step.diffAdded}
+              tone="added"
+              box={formulaBox}
+              fromExpression={isAnimated ? previousExpression : null}
+            />
+          </FormulaErrorBoundary>
+        ) : (
+          unreadableStep
+        )}
+        <StepConditions
+          conditions={step.conditions}
+          fontSize={labelFontSize}
+          style={styles.conditions}
+        />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  slide: { flex: 1 },
+  upperPart: { flex: 4, alignItems: 'center', justifyContent: 'flex-end' },
+  lowerPart: { flex: 5, alignItems: 'center' },
+  label: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    borderRadius: radii.sheet,
+  },
+  labelText: { flexShrink: 1, textAlign: 'center' },
+  conditions: { justifyContent: 'center' },
+});

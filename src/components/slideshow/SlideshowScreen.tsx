@@ -1,0 +1,93 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import type { OpenSession } from '../../services/store/sessionStore';
+import { useSessionStore } from '../app/AppContext';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { durations, MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
+import { PlaybackButtons } from './PlaybackButtons';
+import { SlideProgress } from './SlideProgress';
+import { SlideStage } from './SlideStage';
+import { SpeedSlider } from './SpeedSlider';
+import { useIdleState } from './useIdleState';
+import { usePlayback } from './usePlayback';
+
+/** The controls stay faintly visible and usable, so that pausing always takes one tap. */
+const RECEDED_OPACITY = 0.15;
+
+export function SlideshowScreen(): ReactElement | null {
+  const open = useSessionStore((state) => state.open);
+  return open && <Slideshow open={open} />;
+}
+
+function Slideshow({ open: { session, steps } }: { open: OpenSession }): ReactElement {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const setSlideshowSpeed = useSessionStore((state) => state.setSlideshowSpeed);
+  const playback = usePlayback(steps.length, session.slideshowSecondsPerStep);
+  const { isIdle, reportActivity } = useIdleState(playback.isPlaying);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const controlsStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isIdle ? RECEDED_OPACITY : 1, { duration: durations.medium }),
+  }));
+
+  return (
+    <Screen>
+      <StatusBar hidden animated />
+      <View onTouchStart={reportActivity} style={styles.container}>
+        <View style={styles.header}>
+          <Animated.View style={controlsStyle}>
+            <IconButton icon={X} label="Close slideshow" onPress={() => router.back()} />
+          </Animated.View>
+          <Text
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.stepNumber}
+          >
+            Step {playback.stepIndex} of {steps.length - 1}
+          </Text>
+        </View>
+        <SlideStage steps={steps} playback={playback} />
+        <View style={[styles.footer, isLandscape && styles.landscapeFooter]}>
+          <SlideProgress stepIndex={playback.stepIndex} stepCount={steps.length} />
+          <Animated.View
+            testID="slideshow-controls"
+            style={[isLandscape ? styles.controlRow : styles.controlColumn, controlsStyle]}
+          >
+            <PlaybackButtons playback={playback} stepCount={steps.length} isCompact={isLandscape} />
+            <View style={isLandscape && styles.container}>
+              <SpeedSlider
+                secondsPerStep={session.slideshowSecondsPerStep}
+                onChange={setSlideshowSpeed}
+              />
+            </View>
+          </Animated.View>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  stepNumber: { flex: 1, marginRight: sizes.touchTarget, textAlign: 'center' },
+  footer: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+  },
+  landscapeFooter: { gap: spacing.sm },
+  controlColumn: { gap: spacing.sm },
+  controlRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+});
