@@ -40,7 +40,7 @@ interface Chain {
   readonly predecessor: Chain | undefined;
 }
 
-/** The longest subsequence of `pairs` whose previous indexes increase, by patience sorting. */
+/** The longest subsequence of `pairs` whose previous indexes increase, by binary search. */
 function findOrderedPairs(pairs: readonly IndexPair[]): IndexPair[] {
   const chainsByLength: Chain[] = [];
   for (const pair of pairs) {

@@ -1,5 +1,12 @@
 import type { Expression } from '../expression/expression';
-import { getChildIndex, getChildren, getNode, getParentPath, type Path } from '../expression/path';
+import {
+  getChildIndex,
+  getChildPath,
+  getChildren,
+  getNode,
+  getParentPath,
+  type Path,
+} from '../expression/path';
 import type { FormulaHighlight } from '../typeset/highlights';
 import { getChildSlot, getOperatorSlot, type Region, type SlotRegion } from '../typeset/regions';
 
@@ -26,6 +33,8 @@ function convertToRegion(root: Expression, mark: DiffMark): Region {
   const [path = '', operatorIndex] = mark.split(SEPARATOR);
   if (operatorIndex === '') return { path, isNotationOnly: true };
   if (operatorIndex !== undefined) {
+    // A power draws no operator, so its exponent stands for it.
+    if (getNode(root, path).kind === 'power') return { path: getChildPath(path, 1) };
     const slot = getOperatorSlot(Number(operatorIndex));
     return { path, firstSlot: slot, lastSlot: slot };
   }

@@ -36,8 +36,7 @@ export function listPaintLayers(
     const boxes = boxesByTone.get(tone) ?? [];
     boxesByTone.set(tone, boxes);
     for (const box of getRegionBoxes(layout, region)) {
-      // An invisible product or a power's joint has nothing to highlight.
-      if (box.width > 0) boxes.push(padBox(box, HORIZONTAL_PADDING, VERTICAL_PADDING));
+      boxes.push(padBox(box, HORIZONTAL_PADDING, VERTICAL_PADDING));
     }
   }
   return [...boxesByTone].map(([tone, boxes]) => ({

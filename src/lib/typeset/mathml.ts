@@ -7,6 +7,7 @@ export type MathmlTag =
   | 'mtext'
   | 'mspace'
   | 'mrow'
+  | 'mstyle'
   | 'mfrac'
   | 'msqrt'
   | 'mroot'

@@ -7,7 +7,7 @@ import {
   type CallNotationBuilder,
   type CallNotations,
 } from '../notation';
-import { RELATION_SIGNS } from './relation';
+import { createConnective, RELATION_SIGNS } from './relation';
 
 /** A function written between its two or more arguments, up to `maxArgumentCount` of them. */
 function defineInfix(
@@ -26,7 +26,7 @@ function defineInfix(
 }
 
 function defineConnective(sign: string, maxArgumentCount = Infinity): CallNotationBuilder {
-  const operator = createOperator(sign, 'REL', { lspace: '0.4em', rspace: '0.4em' });
+  const operator = createConnective(sign);
   return defineInfix(operator, Precedence.connective, Precedence.relation, maxArgumentCount);
 }
 

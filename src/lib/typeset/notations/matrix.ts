@@ -36,7 +36,9 @@ function splitEvenly<Item>(items: readonly Item[], partCount: number): Item[][] 
 
 function createGrid(cells: readonly MathmlNode[], columnCount: number): MathmlNode {
   const rowCount = columnCount === 0 ? 0 : cells.length / columnCount;
-  return createTable(splitEvenly(cells, rowCount), 'center');
+  const table = createTable(splitEvenly(cells, rowCount), 'center');
+  // A wrapped entry would read as an extra row.
+  return createElement('mstyle', [table], { linebreak: 'nobreak' });
 }
 
 function buildEntryGrid({ children }: Operand, columnCount: number): MathmlNode {

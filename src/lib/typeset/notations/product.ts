@@ -9,6 +9,7 @@ import {
   INVISIBLE_TIMES,
   withOperator,
   withPath,
+  type MathmlAttributes,
   type MathmlNode,
 } from '../mathml';
 import { isCallTo, Precedence, type Notation, type Operand } from '../notation';
@@ -31,11 +32,11 @@ function needsDotOnBothSides(factor: Factor): boolean {
   return isWord(leading) || leading.text === PLACEHOLDER_CHARACTER;
 }
 
-/** Whether `factor` would read as more digits, a mixed number, a root's index or a subscript. */
-function needsDotBefore({ mathml, operand }: Factor): boolean {
+/** Whether `factor` would read as more digits, a mixed number or a root's index. */
+function needsDotBefore({ mathml }: Factor): boolean {
   const { tag, operator } = getLeadingElement(mathml);
   const isQuotient = tag === 'mfrac' && operator !== undefined;
-  return tag === 'mn' || tag === 'mroot' || isQuotient || operand.expression.kind === 'list';
+  return tag === 'mn' || tag === 'mroot' || isQuotient;
 }
 
 function needsDotBetween(left: Factor, right: Factor): boolean {
@@ -47,7 +48,7 @@ function needsDotBetween(left: Factor, right: Factor): boolean {
   if (trailingText === '!' || trailingText === '|') return true;
   if (leftName === false) return false;
   if (getLeadingElement(right.mathml).text === '(') {
-    return FUNCTION_LETTERS.has(leftName) || rightKind === 'group' || rightKind === 'tuple';
+    return FUNCTION_LETTERS.has(leftName) || rightKind === 'group';
   }
   // d·x is a product, and dx is a differential.
   return leftName === 'd' && rightKind === 'symbol';
@@ -62,9 +63,11 @@ function createMultiplication(left: Factor, right: Factor): MathmlNode {
   ) {
     return createOperator('⋅', 'BIN');
   }
-  const linebreak =
-    left.precedence === Precedence.atom && !left.mathml.isFenced ? 'nobreak' : 'auto';
-  return createOperator(INVISIBLE_TIMES, 'NONE', { linebreak, linebreakmultchar: '⋅' });
+  // A line may end after a bracketed factor. The next one then starts with a dot.
+  const attributes: MathmlAttributes = left.mathml.isFenced
+    ? { linebreakmultchar: '⋅' }
+    : { linebreak: 'nobreak' };
+  return createOperator(INVISIBLE_TIMES, 'NONE', attributes);
 }
 
 /** Adds the brackets that stop `factor` from absorbing, or being absorbed by, its neighbours. */
@@ -85,7 +88,7 @@ function encloseFactor(factor: Factor, previous?: Factor, next?: Factor): Factor
   return factor;
 }
 
-/** Whether `right` would touch the bar of a root or fraction, or the end of a differential. */
+/** Whether `right` would touch the bar of a root, or is a function's name: x f(x). */
 function needsSpaceBetween(left: Factor, right: Factor): boolean {
   const { tag } = getTrailingElement(left.mathml);
   return tag === 'msqrt' || tag === 'mroot' || right.operand.expression.kind === 'undefinedCall';

@@ -5,6 +5,7 @@ import {
   createSeparatedRow,
   createTable,
   withOperator,
+  type MathmlNode,
 } from '../mathml';
 import { buildOperand, Precedence, type Notation, type Operand } from '../notation';
 
@@ -16,6 +17,16 @@ export const RELATION_SIGNS: Readonly<Record<RelationOperator, string>> = {
   '>': '>',
   '>=': '≥',
 };
+
+/** Spaced wider than a relation's sign, and preferred to it as a line break. */
+export function createConnective(text: string): MathmlNode {
+  // MathJax adds a relation's own 0.28 em to `rspace`.
+  return createOperator(text, 'REL', {
+    lspace: '0.55em',
+    rspace: '0.27em',
+    linebreak: 'goodbreak',
+  });
+}
 
 export function buildRelation(
   { path, children }: Operand,
@@ -32,7 +43,7 @@ export function buildRelation(
 
 export function buildDisjunction({ children }: Operand): Notation {
   const alternatives = children.map((child) => buildOperand(child, Precedence.relation));
-  const separator = createOperator('or', 'REL', { lspace: '0.6em', rspace: '0.6em' });
+  const separator = createConnective('or');
   const mathml = createSeparatedRow(alternatives, (index) => (index === 0 ? null : separator));
   return { mathml, precedence: Precedence.connective };
 }

@@ -1,0 +1,28 @@
+import type { Step, SymbolDefinition } from '../derivation/model';
+import { isPlainSymbol } from '../derivation/stepSymbols';
+import { createSymbol } from '../expression/builders';
+import type { Expression } from '../expression/expression';
+
+export interface StepAssumption {
+  readonly symbol: Expression;
+  /** Follows the symbol: "positive, integer" or "a 2×2 matrix". */
+  readonly description: string;
+}
+
+function describeDefinition({ kind, assumptions, rows, cols }: SymbolDefinition): string {
+  if (kind === 'matrix') return `a ${rows}×${cols} matrix`;
+  const properties = assumptions.filter((assumption) => assumption !== 'commutative');
+  return (
+    assumptions.includes('commutative') ? properties : [...properties, 'noncommutative']
+  ).join(', ');
+}
+
+/** What a reader must know about the symbols of `step`. */
+export function listStepAssumptions(step: Step): StepAssumption[] {
+  return step.symbols
+    .filter((definition) => !isPlainSymbol(definition))
+    .map((definition) => ({
+      symbol: createSymbol(definition.name),
+      description: describeDefinition(definition),
+    }));
+}

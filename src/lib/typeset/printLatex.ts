@@ -1,0 +1,131 @@
+import type { Expression } from '../expression/expression';
+import { buildMathml } from './buildMathml';
+import { escapeLatexText, LATEX_FUNCTION_NAMES, LATEX_SYMBOLS } from './latexSymbols';
+import { INVISIBLE_TIMES, type MathmlNode } from './mathml';
+
+/** The amsmath environment for a table after each opening fence. */
+const TABLE_ENVIRONMENTS: ReadonlyMap<string, string> = new Map([
+  ['[', 'bmatrix'],
+  ['|', 'vmatrix'],
+  ['{', 'cases'],
+]);
+
+/** Fences that look the same on both sides, so only `\left` and `\right` tell them apart. */
+const SYMMETRIC_FENCES: ReadonlySet<string> = new Set(['|', '‖', '']);
+
+/** Math-mode LaTeX for amsmath and amssymb, in the notation that the app shows. */
+export function printLatex(expression: Expression): string {
+  return printNode(buildMathml(expression)).replace(/ {2,}/g, ' ').trim();
+}
+
+/** Concatenates `parts`, with a space wherever a command would run into a letter or digit. */
+function joinParts(parts: readonly string[]): string {
+  const visibleParts = parts.filter((part) => part !== '');
+  return visibleParts
+    .map((part, index) => {
+      const followsCommand = /\\[A-Za-z]+$/.test(visibleParts[index - 1] ?? '');
+      const followsScript = /[_^]\w$/.test(visibleParts[index - 1] ?? '');
+      return (followsCommand || followsScript) && /^\w/.test(part) ? ` ${part}` : part;
+    })
+    .join('');
+}
+
+function printSymbol(text: string): string {
+  return LATEX_SYMBOLS.get(text) ?? text;
+}
+
+function printIdentifier({ text, texClass, attributes }: MathmlNode): string {
+  const symbol = LATEX_SYMBOLS.get(text);
+  if (symbol) return symbol;
+  const name = text.replaceAll('_', '\\_');
+  if (texClass === 'OP') {
+    return LATEX_FUNCTION_NAMES.has(text) ? `\\${text}` : `\\operatorname{${name}}`;
+  }
+  return text.length > 1 || attributes?.mathvariant === 'normal' ? `\\mathrm{${name}}` : name;
+}
+
+function printOperator({ text, texClass }: MathmlNode): string {
+  if (text === INVISIBLE_TIMES) return '';
+  if (text === 'or') return ' \\quad\\text{or}\\quad ';
+  if (text === 'mod') return ' \\bmod ';
+  if (texClass === 'BIN' || texClass === 'REL') return ` ${printSymbol(text)} `;
+  return texClass === 'PUNCT' ? `${text} ` : printSymbol(text);
+}
+
+function printTable({ children: rows }: MathmlNode): string {
+  return rows.map((row) => row.children.map(printNode).join(' & ')).join(' \\\\ ');
+}
+
+function printFenced(open: MathmlNode, content: MathmlNode, close: MathmlNode): string {
+  const environment = TABLE_ENVIRONMENTS.get(open.text);
+  if (environment && (content.tag === 'mtable' || content.tag === 'mstyle')) {
+    return `\\begin{${environment}} ${printNode(content)} \\end{${environment}}`;
+  }
+  if (content.attributes?.linethickness === '0') {
+    return `\\binom${content.children.map(printArgument).join('')}`;
+  }
+  const isSized = content.isTall || SYMMETRIC_FENCES.has(open.text);
+  return joinParts([
+    isSized ? `\\left${printSymbol(open.text) || '.'}` : printSymbol(open.text),
+    printNode(content),
+    isSized ? `\\right${printSymbol(close.text) || '.'}` : printSymbol(close.text),
+  ]);
+}
+
+function printArgument(node: MathmlNode): string {
+  return `{${printNode(node)}}`;
+}
+
+function printScript(marker: '_' | '^', script: MathmlNode | undefined): string {
+  if (!script) return '';
+  const latex = printNode(script);
+  return /^[A-Za-z\d]$/.test(latex) ? `${marker}${latex}` : `${marker}{${latex}}`;
+}
+
+function printScripted(base: MathmlNode, subscript?: MathmlNode, superscript?: MathmlNode): string {
+  return printNode(base) + printScript('_', subscript) + printScript('^', superscript);
+}
+
+function printNode(node: MathmlNode): string {
+  const { tag, text, children } = node;
+  const [first = node, second = node, third = node] = children;
+  switch (tag) {
+    case 'mi':
+      return printIdentifier(node);
+    case 'mn':
+      return text;
+    case 'mo':
+      return printOperator(node);
+    case 'mtext':
+      return `\\text{${escapeLatexText(text)}}`;
+    case 'mspace':
+      return '\\,';
+    case 'mrow':
+      return node.isFenced ? printFenced(first, second, third) : joinParts(children.map(printNode));
+    case 'mstyle':
+    case 'mtr':
+    case 'mtd':
+      return joinParts(children.map(printNode));
+    case 'mtable':
+      return printTable(node);
+    case 'mfrac':
+      return `\\frac${printArgument(first)}${printArgument(second)}`;
+    case 'msqrt':
+      return `\\sqrt${printArgument(first)}`;
+    case 'mroot': {
+      // A bracket inside the index would end the optional argument.
+      const index = printNode(second);
+      return `\\sqrt[${index.includes(']') ? `{${index}}` : index}]${printArgument(first)}`;
+    }
+    case 'msub':
+    case 'munder':
+      return printScripted(first, second);
+    case 'msup':
+      return printScripted(first, undefined, second);
+    case 'msubsup':
+    case 'munderover':
+      return printScripted(first, second, third);
+    case 'mover':
+      return `${second.text === '~' ? '\\tilde' : '\\overline'}${printArgument(first)}`;
+  }
+}
