@@ -36,6 +36,14 @@ export function isNumericFunction(name: string): boolean {
   return NUMERIC_ARITIES.has(name);
 }
 
+function getArity(name: string): Arity {
+  return NUMERIC_ARITIES.get(name) ?? OTHER_ARITIES.get(name) ?? [0, Infinity];
+}
+
+export function getMinimumArity(name: string): number {
+  return getArity(name)[0];
+}
+
 function describeArity([minimum, maximum]: Arity): string {
   const noun = (maximum === Infinity ? minimum : maximum) === 1 ? 'argument' : 'arguments';
   if (minimum === maximum) return `${COUNT_WORDS[minimum]} ${noun}`;
@@ -46,7 +54,7 @@ function describeArity([minimum, maximum]: Arity): string {
 
 /** Checks the functions that have a notation. SymPy checks the others when they are evaluated. */
 export function findArityError(name: string, argumentCount: number): string | null {
-  const arity = NUMERIC_ARITIES.get(name) ?? OTHER_ARITIES.get(name);
-  if (!arity || (argumentCount >= arity[0] && argumentCount <= arity[1])) return null;
+  const arity = getArity(name);
+  if (argumentCount >= arity[0] && argumentCount <= arity[1]) return null;
   return `${name} takes ${describeArity(arity)}`;
 }

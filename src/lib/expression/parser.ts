@@ -2,6 +2,7 @@ import {
   createConstant,
   createNumber,
   createProduct,
+  createSum,
   createSymbol,
   createTuple,
   PLACEHOLDER,
@@ -75,13 +76,16 @@ export class Parser extends TokenCursor {
   parseSum(): Expression {
     const first = this.peek();
     const signs = [this.acceptAny(SIGNS) ?? '+'];
-    const firstTerm = this.parseTerm();
-    const children = [firstTerm];
+    const children = [this.parseTerm()];
     for (let sign; (sign = this.acceptAny(SIGNS));) {
       signs.push(sign);
       children.push(this.parseTerm());
     }
-    if (children.length === 1 && signs[0] === '+') return firstTerm;
+    return this.finishSum(signs, children, first);
+  }
+
+  finishSum(signs: readonly Sign[], children: readonly Expression[], first: TextSpan): Expression {
+    if (children.length === 1 && signs[0] === '+') return createSum(signs, children);
     return this.finishNode({ kind: 'sum', signs, children }, first);
   }
 
@@ -119,10 +123,7 @@ export class Parser extends TokenCursor {
     return this.parseNested(() => {
       const first = this.peek();
       const sign = this.acceptAny(SIGNS);
-      if (!sign) return this.parsePower();
-      const operand = this.parseFactor();
-      if (sign === '+') return operand;
-      return this.finishNode({ kind: 'sum', signs: [sign], children: [operand] }, first);
+      return sign ? this.finishSum([sign], [this.parseFactor()], first) : this.parsePower();
     });
   }
 

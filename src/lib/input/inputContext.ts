@@ -1,0 +1,11 @@
+import type { HintCollector } from './readingHints';
+
+/** What every stage of reading one input shares. */
+export interface InputContext {
+  readonly text: string;
+  /** Declared symbols and those of the current formula. They are never split into letters. */
+  readonly knownNames: ReadonlySet<string>;
+  /** Whether a missing operand is a placeholder instead of an error. */
+  readonly isPartial: boolean;
+  readonly hints: HintCollector;
+}

@@ -1,0 +1,254 @@
+import { getMinimumArity } from '../expression/arity';
+import { createCall, createConstant, createNumber, createSymbol } from '../expression/builders';
+import type { Expression } from '../expression/expression';
+import { isConstantName } from '../expression/names';
+import { ParseError, type TextSpan } from '../expression/parseError';
+import { Parser } from '../expression/parser';
+import { isClosingBracket, isOpeningBracket } from '../expression/tokenCursor';
+import type { Token } from '../expression/tokens';
+import type { InputContext } from './inputContext';
+import { parseIntegral, parseLimit, parseSeries } from './notations/bigOperators';
+import {
+  isAtOpeningBar,
+  parseBraces,
+  parseFence,
+  parseHalfOpenInterval,
+} from './notations/brackets';
+import { parseLeibnizDerivative } from './notations/derivatives';
+import { parseRadical } from './notations/functions';
+import { getSpanThroughFactors } from './notations/lookahead';
+import { parseMixedNumber } from './notations/mixedNumbers';
+import { parseTypedName } from './notations/names';
+import { convertToSet, SET_OPERATIONS } from './notations/sets';
+import { isAtIndex, isAtModulo, parseTypedSuffix } from './notations/suffixes';
+import { bracketSpan } from './readingHints';
+import { reinterpretNode, stripDelimiters } from './reinterpretNode';
+import { areAdjacent, isName, isOperandStart, MOVED_DIFFERENTIAL } from './tokens/tokenKinds';
+
+/** Each returns null, consuming nothing, unless its notation starts at the cursor. */
+const NOTATIONS: readonly ((parser: InputParser) => Expression | null)[] = [
+  parseLeibnizDerivative,
+  parseMixedNumber,
+  parseBraces,
+  parseHalfOpenInterval,
+  parseFence,
+  parseRadical,
+  parseIntegral,
+  parseSeries,
+  parseLimit,
+];
+
+/** The grammar of source, extended with implicit products and textbook notation. */
+export class InputParser extends Parser {
+  readonly spans = new Map<Expression, TextSpan>();
+  /** The variables that each differentiated symbol depends on: x for the y of `dy/dx`. */
+  readonly dependencies = new Map<string, Set<string>>();
+  /** Names that have a prime anywhere in the input. */
+  readonly differentiatedNames: ReadonlySet<string>;
+  /** The bar or other fence that is open inside the innermost brackets. */
+  openFence: string | null = null;
+  private readonly names: ReadonlySet<string>;
+
+  constructor(
+    tokens: readonly Token[],
+    readonly context: InputContext,
+  ) {
+    super(tokens, context.text);
+    const listTexts = (matches: readonly Token[]): Set<string> =>
+      new Set(matches.map(({ text }) => text));
+    this.names = listTexts(tokens.filter((token) => isName(token)));
+    this.differentiatedNames = listTexts(
+      tokens.filter((_, index) => tokens[index + 1]?.text === "'"),
+    );
+  }
+
+  hasName(name: string): boolean {
+    return this.names.has(name);
+  }
+
+  addDependency(name: string, variableNames: readonly string[]): void {
+    this.dependencies.set(
+      name,
+      new Set([...(this.dependencies.get(name) ?? []), ...variableNames]),
+    );
+  }
+
+  protected override parseRelation(): Expression {
+    const first = this.peek();
+    const parts = [this.parseMembership()];
+    while (this.accept('and')) parts.push(this.parseMembership());
+    const [firstPart] = parts;
+    return firstPart && parts.length === 1 ? firstPart : this.finishCall('And', parts, first);
+  }
+
+  private parseMembership(): Expression {
+    const first = this.peek();
+    const element = this.parseSetOperations(super.parseRelation(), first);
+    if (!this.accept('∈')) return element;
+    const set = convertToSet(this.parseSetOperations(this.parseSum(), first));
+    return this.finishCall('Contains', [element, set], first);
+  }
+
+  private parseSetOperations(firstSet: Expression, first: Token): Expression {
+    let set = firstSet;
+    for (let operator; (operator = this.acceptAny(['∪', '∩', '∖'] as const));) {
+      set = this.finishCall(
+        SET_OPERATIONS[operator],
+        [set, this.parseSum()].map(convertToSet),
+        first,
+      );
+    }
+    return set;
+  }
+
+  override parseTerm(): Expression {
+    const first = this.peek();
+    let term = super.parseTerm();
+    while (isAtModulo(this)) {
+      this.advance();
+      term = this.finishCall('Mod', [term, super.parseTerm()], first);
+    }
+    return term;
+  }
+
+  /** Whether a factor starts at the cursor, given that an operand precedes it. */
+  isAtFactor(): boolean {
+    return isOperandStart(this.peek()) || isAtOpeningBar(this);
+  }
+
+  protected override acceptMultiplication(): boolean {
+    if (this.accept('*')) return true;
+    this.accept(MOVED_DIFFERENTIAL);
+    const [previous, next] = [this.peek(-1), this.peek()];
+    if (previous.kind === 'number' && next.kind === 'number') {
+      const span = { start: previous.start, end: next.end };
+      throw new ParseError('There is no operator between these two numbers', span);
+    }
+    return this.isAtFactor();
+  }
+
+  protected override parseDenominator(): Expression {
+    const first = this.peek();
+    const denominator = this.parseFactor();
+    if (!isOpeningBracket(first) || this.isAt('(')) this.addScopeHint('denominator', first);
+    return denominator;
+  }
+
+  protected override parseExponent(): Expression {
+    const [base, first] = [this.peek(-2), this.peek()];
+    const exponent = this.parseFactor();
+    const isExponential = base.kind === 'number' || isName(base, 'e');
+    if (isExponential && !isOpeningBracket(first) && areAdjacent(this.peek(-1), this.peek())) {
+      this.addScopeHint('exponent', first);
+    }
+    return exponent;
+  }
+
+  /** Offers to extend the part that starts at `first` over the factors that follow: `1/2x`. */
+  addScopeHint(partName: string, first: Token): void {
+    if (!isName(this.peek()) && !this.isAt('(')) return;
+    const span = getSpanThroughFactors(this, first);
+    const message = `Read the ${partName} as ${this.getText(this.getSpanFrom(first))}`;
+    this.context.hints.add(message, `Use ${this.getText(span)}`, bracketSpan(span));
+  }
+
+  protected override parseSuffix(operand: Expression, first: Token): Expression | null {
+    if (this.isAt('[') && !isAtIndex(this)) return null;
+    return parseTypedSuffix(this, operand, first) ?? super.parseSuffix(operand, first);
+  }
+
+  override parsePrimary(): Expression {
+    const first = this.peek();
+    const node = this.parseOperand();
+    if (!this.spans.has(node)) this.spans.set(node, this.getSpanFrom(first));
+    return node;
+  }
+
+  private parseOperand(): Expression {
+    for (const parseNotation of NOTATIONS) {
+      const node = parseNotation(this);
+      if (node) return node;
+    }
+    if (this.accept(MOVED_DIFFERENTIAL)) return createNumber(1);
+    const isMissing = !isOperandStart(this.peek()) && this.peek().kind !== 'string';
+    // Each placeholder is its own object, because spans are keyed by node.
+    if (this.accept('□') || (isMissing && this.context.isPartial)) return { kind: 'placeholder' };
+    return super.parsePrimary();
+  }
+
+  protected override parseName(): Expression {
+    return isName(this.peek(), 'Function') ? super.parseName() : parseTypedName(this);
+  }
+
+  /** A name that is never a call or a product, such as the x of `dx`. */
+  parseVariable(): Expression {
+    if (!isName(this.peek()) || isName(this.peek(), 'Symbol'))
+      return this.parseNested(() => this.parsePrimary());
+    const name = this.advance().text;
+    return isConstantName(name) ? createConstant(name) : createSymbol(name);
+  }
+
+  /** A subscript or superscript: one optionally signed word, or anything in brackets. */
+  parseScript(): Expression {
+    const first = this.peek();
+    const sign = this.acceptAny(['+', '-'] as const) ?? '+';
+    const operand = this.parseVariable();
+    return this.finishSum(
+      [sign],
+      [operand.kind === 'group' ? operand.children[0] : operand],
+      first,
+    );
+  }
+
+  override parseList(closing: string, parseItem?: (index: number) => Expression): Expression[] {
+    const outerFence = this.openFence;
+    this.openFence = null;
+    const items = super.parseList(closing, parseItem);
+    this.openFence = outerFence;
+    return items.length === 0 && this.context.isPartial ? [{ kind: 'placeholder' }] : items;
+  }
+
+  /** Brackets that are still open at the end of the input close there. */
+  override expectClosing(closing: string, opening: Token): void {
+    if (this.accept(closing) || this.peek().kind === 'end') return;
+    throw isClosingBracket(this.peek())
+      ? this.createMismatchError(this.peek(), opening)
+      : this.createUnexpectedTokenError();
+  }
+
+  createMismatchError(closing: Token, opening: Token): ParseError {
+    const message = `“${this.getText(closing)}” doesn’t match the “${this.getText(opening)}” before it`;
+    return new ParseError(message, closing);
+  }
+
+  /** A placeholder in partial input. Otherwise throws `message`. */
+  createMissingPart(message: string, first: Token): Expression {
+    if (this.context.isPartial) return { kind: 'placeholder' };
+    throw new ParseError(message, this.getSpanFrom(first));
+  }
+
+  /** A call in a notation of its own, where brackets around the first argument only delimit it. */
+  finishCall(name: string, args: readonly Expression[], first: Token): Expression {
+    const span = this.getSpanFrom(first);
+    const children = args.map((argument, index) =>
+      index === 0 ? stripDelimiters(argument, span) : argument,
+    );
+    return this.finishNode(createCall(name, children), first);
+  }
+
+  override finishNode(node: Expression, first: TextSpan): Expression {
+    const span = this.getSpanFrom(first);
+    const finishedNode = super.finishNode(reinterpretNode(this.padArguments(node), span), first);
+    this.spans.set(finishedNode, span);
+    return finishedNode;
+  }
+
+  private padArguments(node: Expression): Expression {
+    if (node.kind !== 'call' || !this.context.isPartial) return node;
+    const missingCount = Math.max(0, getMinimumArity(node.name) - node.children.length);
+    const placeholders = Array.from({ length: missingCount }, (): Expression => ({
+      kind: 'placeholder',
+    }));
+    return createCall(node.name, [...node.children, ...placeholders]);
+  }
+}

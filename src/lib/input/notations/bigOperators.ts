@@ -1,0 +1,142 @@
+import { createNumber, createSymbol, createTuple } from '../../expression/builders';
+import type { Expression, Sign } from '../../expression/expression';
+import { ParseError } from '../../expression/parseError';
+import { SIGNS } from '../../expression/parser';
+import { listFreeSymbols } from '../../expression/symbols';
+import { isOpeningBracket, isOperator } from '../../expression/tokenCursor';
+import type { Token } from '../../expression/tokens';
+import type { InputParser } from '../inputParser';
+import {
+  areAdjacent,
+  DIFFERENTIAL,
+  getDepthChange,
+  isName,
+  isOperandEnd,
+  isSign,
+  isTermBoundary,
+} from '../tokens/tokenKinds';
+
+/** A bound or a limit point without brackets: a script, which `2pi` and `pi/2` extend. */
+function parseBound(parser: InputParser): Expression {
+  const first = parser.peek();
+  const sign = parser.acceptAny(SIGNS) ?? '+';
+  const isBracketed = isOpeningBracket(parser.peek());
+  const continuesWith = (isMatch: boolean): boolean =>
+    isMatch && !isBracketed && areAdjacent(parser.peek(-1), parser.peek());
+  let bound = parser.parseScript();
+  if (continuesWith(isName(parser.peek(), 'pi')))
+    bound = parser.finishProduct([bound, parser.parseScript()], first);
+  if (continuesWith(parser.isAt('/')) && parser.accept('/')) {
+    bound = parser.finishNode({ kind: 'quotient', children: [bound, parser.parseScript()] }, first);
+  }
+  return parser.finishSum([sign], [bound], first);
+}
+
+/** `_a^b` in either order. Returns no bounds if there is neither. */
+function parseBounds(parser: InputParser, first: Token): Expression[] {
+  let upper = parser.accept('**') ? parseBound(parser) : null;
+  const lower = parser.accept('_') ? parseBound(parser) : null;
+  if (!upper && parser.accept('**')) upper = parseBound(parser);
+  if (!lower && !upper) return [];
+  const message = `${parser.getText(first)} needs a lower and an upper limit`;
+  return [lower, upper].map((bound) => bound ?? parser.createMissingPart(message, first));
+}
+
+/** Whether the term after the sign at the cursor uses `name`, outside an operator of its own. */
+function isNameInNextTerm(parser: InputParser, name: string): boolean {
+  let depth = 0;
+  for (let offset = 1, token; (token = parser.peek(offset)).kind !== 'end'; offset++) {
+    if (depth === 0 && isTermBoundary(token) && isOperandEnd(parser.peek(offset - 1))) return false;
+    if (isOperator(token, '∑', '∏', '∫', 'lim')) return false;
+    if (isName(token, name)) return true;
+    depth += getDepthChange(token);
+  }
+  return false;
+}
+
+/** One term, and each later one that uses the variable: `lim x->2 x^2 + 3x`. */
+function parseBody(parser: InputParser, variable: Expression): Expression {
+  const first = parser.peek();
+  const name = 'name' in variable ? variable.name : '';
+  const signs: Sign[] = [parser.acceptAny(SIGNS) ?? '+'];
+  const children = [parser.parseTerm()];
+  while (isSign(parser.peek()) && isNameInNextTerm(parser, name)) {
+    signs.push(parser.acceptAny(SIGNS) ?? '+');
+    children.push(parser.parseTerm());
+  }
+  return parser.finishSum(signs, children, first);
+}
+
+/** With no `dx`, an integral is over its only variable. */
+function inferVariable(parser: InputParser, integrand: Expression, first: Token): Expression {
+  const names = listFreeSymbols(integrand);
+  if (names.length <= 1) return createSymbol(names[0] ?? 'x');
+  return parser.createMissingPart('End this integral with its variable, such as dx', first);
+}
+
+/** `∫ f dx`, `∫_a^b f dx` and `∫ dx f`. */
+export function parseIntegral(parser: InputParser): Expression | null {
+  const first = parser.peek();
+  if (!parser.accept('∫')) return null;
+  const bounds = parseBounds(parser, first);
+  let integrand: Expression;
+  let variable: Expression;
+  if (parser.accept(DIFFERENTIAL)) {
+    variable = parser.parseVariable();
+    integrand = parser.isAtFactor() ? parser.parseTerm() : createNumber(1);
+  } else {
+    integrand = parser.parseSum();
+    variable = parser.accept(DIFFERENTIAL)
+      ? parser.parseVariable()
+      : inferVariable(parser, integrand, first);
+  }
+  const range = bounds.length > 0 ? createTuple([variable, ...bounds]) : variable;
+  return parser.finishCall('Integral', [integrand, range], first);
+}
+
+/** `∑_{i=1}^n f` and `∏_{i=1}^n f`. */
+export function parseSeries(parser: InputParser): Expression | null {
+  const first = parser.peek();
+  const operator = parser.acceptAny(['∑', '∏']);
+  if (!operator) return null;
+  const name = operator === '∑' ? 'Sum' : 'Product';
+  if (parser.isAt('(')) return parser.parseCall(name, first);
+  const [lower, upper] = parseBounds(parser, first);
+  const [variable, start] =
+    lower?.kind === 'relation' && lower.operators.join() === '=' ? lower.children : [];
+  if (!variable || !start || !upper) {
+    throw new ParseError(
+      `Give the range like this: ${operator}_{k=1}^n`,
+      parser.getSpanFrom(first),
+    );
+  }
+  return parser.finishCall(
+    name,
+    [parseBody(parser, variable), createTuple([variable, start, upper])],
+    first,
+  );
+}
+
+/** `lim x->0 f`, `lim_{x->0^+} f` and `lim(x->0) f`. */
+export function parseLimit(parser: InputParser): Expression | null {
+  const first = parser.peek();
+  if (!parser.accept('lim')) return null;
+  parser.accept('_');
+  const opening = parser.peek();
+  const bracket = parser.acceptAny(['{', '(']);
+  const variable = parser.parseVariable();
+  if (!parser.accept('->')) {
+    throw new ParseError('Give the limit like this: lim x->0', parser.getSpanFrom(first));
+  }
+  const point = bracket ? parser.parseSum() : parseBound(parser);
+  const side = parser.acceptAny(['side+', 'side-']);
+  if (bracket) parser.expectClosing(bracket === '{' ? '}' : ')', opening);
+  const options: Expression[] = side
+    ? [{ kind: 'keyword', name: 'dir', children: [{ kind: 'string', value: side.slice(-1) }] }]
+    : [];
+  return parser.finishCall(
+    'Limit',
+    [parseBody(parser, variable), variable, point, ...options],
+    first,
+  );
+}

@@ -1,0 +1,143 @@
+import { createCall, createNumber, createSymbol, createTuple } from '../../expression/builders';
+import type { Expression } from '../../expression/expression';
+import { isUndefinedFunctionName } from '../../expression/names';
+import { ParseError } from '../../expression/parseError';
+import { getChildren, withChildren } from '../../expression/path';
+import { isOpeningBracket, isOperator } from '../../expression/tokenCursor';
+import type { Token } from '../../expression/tokens';
+import type { InputParser } from '../inputParser';
+import { isName } from '../tokens/tokenKinds';
+import { skipAtom, skipExponent } from './lookahead';
+
+function isDifferentialSign(token: Token): boolean {
+  return isName(token, 'd') || isOperator(token, '∂');
+}
+
+function isAtVariable(parser: InputParser, offset: number): boolean {
+  return isDifferentialSign(parser.peek(offset)) && isName(parser.peek(offset + 1));
+}
+
+/** Whether `d/dx`, `dy/dx`, `d^2y/dx^2`, `d(x^2)/dx` or `∂f/∂x` starts at `start`. */
+export function isAtDerivative(parser: InputParser, start = 0): boolean {
+  if (!isDifferentialSign(parser.peek(start))) return false;
+  let offset = skipExponent(parser, start + 1);
+  if (isName(parser.peek(offset))) offset++;
+  if (isOpeningBracket(parser.peek(offset))) offset = skipAtom(parser, offset);
+  return parser.isAt('/', offset) && isAtVariable(parser, offset + 1);
+}
+
+function createOrderedVariable(variable: Expression, order: Expression | null): Expression {
+  return order ? createTuple([variable, order]) : variable;
+}
+
+/** `dx`, `dx^2`, or as many as `∂x∂y` when the derivative has an order. */
+function parseVariables(
+  parser: InputParser,
+  hasOrder: boolean,
+): { names: string[]; nodes: Expression[] } {
+  const names: string[] = [];
+  const nodes: Expression[] = [];
+  let order;
+  do {
+    parser.advance();
+    const name = parser.advance().text;
+    order = hasOrder && parser.accept('**') ? parser.parseScript() : null;
+    names.push(name);
+    nodes.push(createOrderedVariable(createSymbol(name), order));
+  } while (hasOrder && isAtVariable(parser, 0) && (!order || parser.isAt('∂')));
+  return { names, nodes };
+}
+
+/** `d/dx(u) v` differentiates the brackets alone, unless they begin a larger factor. */
+function parseOperand(parser: InputParser): Expression {
+  const end = skipAtom(parser, 0);
+  const isComplete =
+    isOperator(parser.peek(), '(', '[') && !isOperator(parser.peek(end), '**', '(', '/');
+  return isComplete ? parser.parseFactor() : parser.parseTerm();
+}
+
+export function parseLeibnizDerivative(parser: InputParser): Expression | null {
+  const first = parser.peek();
+  const isBracketedOperator =
+    parser.isAt('(') &&
+    parser.isAt('/', skipExponent(parser, 2)) &&
+    isAtDerivative(parser, 1) &&
+    parser.isAt(')', skipExponent(parser, skipExponent(parser, 2) + 3));
+  if (isBracketedOperator) parser.advance();
+  else if (!isAtDerivative(parser)) return null;
+
+  parser.advance();
+  const hasOrder = parser.accept('**');
+  if (hasOrder) parser.parseScript();
+  const isCall = isName(parser.peek()) && parser.isAt('(', 1) && parser.peek().text.length === 1;
+  let operand: Expression | null = null;
+  if (isCall) operand = parser.parseUndefinedCall(parser.advance().text, first);
+  else if (!parser.isAt('/')) operand = parser.parseNested(() => parser.parsePrimary());
+  if (!parser.accept('/')) throw parser.createUnexpectedTokenError();
+  const variables = parseVariables(parser, hasOrder);
+  if (isBracketedOperator) parser.expectClosing(')', first);
+
+  if (operand?.kind === 'symbol' && !variables.names.includes(operand.name)) {
+    parser.addDependency(operand.name, variables.names);
+  }
+  return parser.finishCall(
+    'Derivative',
+    [operand ?? parseOperand(parser), ...variables.nodes],
+    first,
+  );
+}
+
+/** Primes differentiate by x, or by t when x is the function or only t is in the formula. */
+function getPrimeVariable(parser: InputParser): string {
+  const usesTime =
+    parser.differentiatedNames.has('x') || (parser.hasName('t') && !parser.hasName('x'));
+  return usesTime ? 't' : 'x';
+}
+
+/** `f'(x)` is a derivative, and `f'(2)` is its value at a point. */
+function parsePrimedCall(
+  parser: InputParser,
+  name: string,
+  order: Expression | null,
+  first: Token,
+): Expression {
+  const call = parser.parseUndefinedCall(name, first);
+  const [argument, ...others] = getChildren(call);
+  if (!argument || others.length > 0)
+    throw new ParseError('A prime needs a function of one variable', parser.getSpanFrom(first));
+  if (argument.kind === 'symbol') {
+    return parser.finishCall('Derivative', [call, createOrderedVariable(argument, order)], first);
+  }
+  const variable = createSymbol(getPrimeVariable(parser));
+  const derivative = createCall('Derivative', [
+    withChildren(call, [variable]),
+    createOrderedVariable(variable, order),
+  ]);
+  return parser.finishCall('Subs', [derivative, variable, argument], first);
+}
+
+/** `y''`, `f'(x)` and `(x^2)'`. */
+export function parsePrimes(
+  parser: InputParser,
+  operand: Expression,
+  first: Token,
+): Expression | null {
+  let primeCount = 0;
+  while (parser.accept("'")) primeCount++;
+  if (primeCount === 0) return null;
+  if (operand.kind === 'number')
+    throw new ParseError('A number can’t have a prime', parser.getSpanFrom(first));
+  const order = primeCount > 1 ? createNumber(primeCount) : null;
+  const variableName = getPrimeVariable(parser);
+  if (operand.kind === 'symbol') {
+    const isCall =
+      parser.isAt('(') && (parser.isAt(')', 2) || isUndefinedFunctionName(operand.name));
+    if (isCall) return parsePrimedCall(parser, operand.name, order, first);
+    parser.addDependency(operand.name, [variableName]);
+  }
+  return parser.finishCall(
+    'Derivative',
+    [operand, createOrderedVariable(createSymbol(variableName), order)],
+    first,
+  );
+}

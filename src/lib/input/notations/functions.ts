@@ -1,0 +1,94 @@
+import { createNumber, createPower, negate } from '../../expression/builders';
+import { areExpressionsEqual } from '../../expression/equality';
+import type { Expression } from '../../expression/expression';
+import { isOperator } from '../../expression/tokenCursor';
+import type { Token } from '../../expression/tokens';
+import { findCommonFunction } from '../functionNames';
+import type { InputParser } from '../inputParser';
+import { bracketSpan, replaceSpan } from '../readingHints';
+import { areAdjacent, isName } from '../tokens/tokenKinds';
+import { isAtDerivative } from './derivatives';
+import { isCalledName } from './calledNames';
+
+const MINUS_ONE = negate(createNumber(1));
+const TRIGONOMETRIC_PATTERN = /^(sin|cos|tan|cot|sec|csc)h?$/;
+
+/** Whether the factor at the cursor still belongs to an argument written without brackets. */
+function continuesArgument(parser: InputParser, factors: readonly Expression[]): boolean {
+  const next = parser.peek();
+  const isCoefficient = factors.length === 1 && factors[0]?.kind === 'number';
+  if (parser.isAt('(')) return isCoefficient && areAdjacent(parser.peek(-1), next);
+  if (next.kind !== 'name' || findCommonFunction(next.text) || isAtDerivative(parser)) return false;
+  const isExponential = isName(next, 'e') && !isCoefficient;
+  const isCall = parser.isAt('(', 1) && isCalledName(parser);
+  return !isExponential && !isCall;
+}
+
+/** The `2x` of `sin 2x cos x`: factors up to the next function, bracket or operator. */
+function parseBareArgument(parser: InputParser, functionToken: Token): Expression {
+  const first = parser.peek();
+  const factors = [parser.parseFactor()];
+  while (!isOperator(first, '|') && continuesArgument(parser, factors))
+    factors.push(parser.parseFactor());
+  const argument = parser.finishProduct(factors, first);
+  if (parser.isAt('/') && parser.peek(1).kind === 'number') {
+    const span = { start: first.start, end: parser.peek(1).end };
+    const name = parser.getText(functionToken);
+    parser.context.hints.add(
+      `Read ${name} as applying to ${parser.getText(parser.getSpanFrom(first))} alone`,
+      `Use ${name}(${parser.getText(span)})`,
+      bracketSpan(span),
+    );
+  }
+  return argument;
+}
+
+/** A radical covers one factor: `√2x` is `sqrt(2)*x`. */
+function parseRadicand(parser: InputParser): Expression {
+  const first = parser.peek();
+  if (isOperator(first, '(', '[', '{')) return parser.parseNested(() => parser.parsePrimary());
+  const radicand = parser.parseFactor();
+  parser.addScopeHint('root', first);
+  return radicand;
+}
+
+/** `√x`, `∛x` and `∜x`. */
+export function parseRadical(parser: InputParser): Expression | null {
+  const first = parser.peek();
+  if (parser.accept('√')) return parser.finishCall('sqrt', [parseRadicand(parser)], first);
+  if (parser.accept('∛')) return parser.finishCall('cbrt', [parseRadicand(parser)], first);
+  if (!parser.accept('∜')) return null;
+  return parser.finishCall('root', [parseRadicand(parser), createNumber(4)], first);
+}
+
+function parseApplication(parser: InputParser, name: string, first: Token): Expression {
+  if (parser.isAt('(')) return parser.parseCall(name, first);
+  if (parser.isAt('['))
+    return parser.finishCall(name, [parser.parseNested(() => parser.parsePrimary())], first);
+  const isRadical = name === 'sqrt' || name === 'cbrt';
+  return parser.finishCall(
+    name,
+    [isRadical ? parseRadicand(parser) : parseBareArgument(parser, first)],
+    first,
+  );
+}
+
+/** A function in textbook notation: `sin x`, `sin^2(x)`, `sin^-1 x`, `log_2 8`, `Sqrt[x]`. */
+export function parseCommonFunction(parser: InputParser, name: string): Expression {
+  const first = parser.advance();
+  const base = name === 'log' && parser.accept('_') ? parser.parseScript() : null;
+  const exponent = parser.accept('**') ? parser.parseScript() : null;
+  if (exponent && areExpressionsEqual(exponent, MINUS_ONE) && TRIGONOMETRIC_PATTERN.test(name)) {
+    return parseApplication(parser, `a${name}`, first);
+  }
+  let call = parseApplication(parser, name, first);
+  if (call.kind === 'call' && base) call = parser.finishCall(name, [...call.children, base], first);
+  else if (call.kind === 'call' && call.children.length === 1 && /^log$/i.test(first.text)) {
+    parser.context.hints.add(
+      'Read log as the natural logarithm',
+      'Use base 10',
+      replaceSpan(first, 'log_{10}'),
+    );
+  }
+  return exponent ? parser.finishNode(createPower(call, exponent), first) : call;
+}

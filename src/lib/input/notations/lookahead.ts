@@ -1,0 +1,32 @@
+import type { TextSpan } from '../../expression/parseError';
+import { isOpeningBracket, type TokenCursor } from '../../expression/tokenCursor';
+import { areAdjacent, getDepthChange, isOperandStart, isSign } from '../tokens/tokenKinds';
+
+/** The offset after the token at `offset`, or after its closing bracket if it opens one. */
+export function skipAtom(cursor: TokenCursor, offset: number): number {
+  if (!isOpeningBracket(cursor.peek(offset))) return offset + 1;
+  let depth = 0;
+  let end = offset;
+  do {
+    depth += getDepthChange(cursor.peek(end++));
+  } while (depth > 0 && cursor.peek(end).kind !== 'end');
+  return end;
+}
+
+/** The offset after the `^2`, `^-1` or `^{n}` at `offset`, or `offset` if there is none. */
+export function skipExponent(cursor: TokenCursor, offset: number): number {
+  if (!cursor.isAt('**', offset)) return offset;
+  return skipAtom(cursor, offset + (isSign(cursor.peek(offset + 1)) ? 2 : 1));
+}
+
+/** From `first` through the factors at the cursor that are written with no space between them. */
+export function getSpanThroughFactors(cursor: TokenCursor, first: TextSpan): TextSpan {
+  let offset = 0;
+  do {
+    offset = skipExponent(cursor, skipAtom(cursor, offset));
+  } while (
+    isOperandStart(cursor.peek(offset)) &&
+    areAdjacent(cursor.peek(offset - 1), cursor.peek(offset))
+  );
+  return { start: first.start, end: cursor.peek(offset - 1).end };
+}

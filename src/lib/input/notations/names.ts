@@ -1,0 +1,97 @@
+import { createConstant, createPower, createSymbol } from '../../expression/builders';
+import type { Expression } from '../../expression/expression';
+import { isConstantName, isGreekLetterName } from '../../expression/names';
+import { ParseError } from '../../expression/parseError';
+import type { Token } from '../../expression/tokens';
+import { findCommonFunction } from '../functionNames';
+import type { InputParser } from '../inputParser';
+import { insertAt, replaceSpan } from '../readingHints';
+import { areAdjacent, isOperandStart } from '../tokens/tokenKinds';
+import { findCalledFunction, isCalledName } from './calledNames';
+import { parseCommonFunction } from './functions';
+import { skipExponent } from './lookahead';
+
+/** Capitals that SymPy reads as constants, and that are variables here. */
+const CONSTANT_ALTERNATIVES: ReadonlyMap<string, string> = new Map([
+  ['E', 'Use Euler’s number'],
+  ['I', 'Use the imaginary unit'],
+]);
+
+function addProductHint(parser: InputParser, token: Token, call: Expression): void {
+  if (!('children' in call) || call.children.length !== 1) return;
+  parser.context.hints.add(
+    `Read ${token.text}(…) as a function`,
+    `Multiply by ${token.text}`,
+    insertAt(token.end, '*'),
+  );
+}
+
+function parseCalledName(parser: InputParser): Expression {
+  const token = parser.advance();
+  const functionName = findCalledFunction(parser, token);
+  const call = functionName
+    ? parser.parseCall(functionName, token)
+    : parser.parseUndefinedCall(token.text, token);
+  if (!functionName || token.text.length === 1 || isGreekLetterName(token.text)) {
+    addProductHint(parser, token, call);
+  }
+  return call;
+}
+
+/** `f^2(x)`. */
+function parseFunctionPower(parser: InputParser): Expression {
+  const token = parser.advance();
+  parser.advance();
+  const exponent = parser.parseScript();
+  if (exponent.kind !== 'number') {
+    throw new ParseError(
+      'Give an inverse function its own name, such as g(x)',
+      parser.getSpanFrom(token),
+    );
+  }
+  return parser.finishNode(
+    createPower(parser.parseUndefinedCall(token.text, token), exponent),
+    token,
+  );
+}
+
+function hasTwoArguments(parser: InputParser): boolean {
+  return parser.isAt('(') && parser.isAt(',', 2) && areAdjacent(parser.peek(-1), parser.peek());
+}
+
+function parseQuantity(parser: InputParser): Expression {
+  const token = parser.advance();
+  const name = token.text;
+  const { hints, knownNames } = parser.context;
+  if (isConstantName(name)) return createConstant(name);
+  // `u(x, t)` cannot be a product.
+  if (hasTwoArguments(parser)) return parser.parseUndefinedCall(name, token);
+
+  const alternativeLabel = knownNames.has(name) ? undefined : CONSTANT_ALTERNATIVES.get(name);
+  if (parser.isAt('(') && parser.isAt(')', 2) && areAdjacent(token, parser.peek())) {
+    hints.add(
+      `Read ${name}(…) as a product`,
+      `Use a function, ${name}`,
+      replaceSpan(token, ` Function("${name}")`),
+    );
+  } else if (alternativeLabel) {
+    hints.add(
+      `Read ${name} as a variable`,
+      alternativeLabel,
+      replaceSpan(token, ` ${name.toLowerCase()} `),
+    );
+  }
+  return createSymbol(name);
+}
+
+/** Resolves the name at the cursor to a call, a constant or a symbol. */
+export function parseTypedName(parser: InputParser): Expression {
+  const { text } = parser.peek();
+  const commonName = findCommonFunction(text);
+  const isVariable = parser.context.knownNames.has(text) && !isOperandStart(parser.peek(1));
+  if (commonName && !isVariable) return parseCommonFunction(parser, commonName);
+  if (parser.isAt('(', 1) && isCalledName(parser)) return parseCalledName(parser);
+  const isFunctionPower =
+    text === 'f' && parser.isAt('**', 1) && parser.isAt('(', skipExponent(parser, 1));
+  return isFunctionPower ? parseFunctionPower(parser) : parseQuantity(parser);
+}

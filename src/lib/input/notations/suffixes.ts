@@ -1,0 +1,72 @@
+import { createConstant, createNumber, createQuotient } from '../../expression/builders';
+import type { Expression } from '../../expression/expression';
+import { isOperator } from '../../expression/tokenCursor';
+import type { Token } from '../../expression/tokens';
+import { findFunction } from '../functionNames';
+import type { InputParser } from '../inputParser';
+import { areAdjacent, isName, isOperandStart } from '../tokens/tokenKinds';
+import { parsePrimes } from './derivatives';
+import { skipAtom } from './lookahead';
+
+/** `%` is the remainder between two operands that are spaced alike: `7 % 3`, but not `20% x`. */
+export function isAtModulo(parser: InputParser): boolean {
+  const [previous, token, next] = [parser.peek(-1), parser.peek(), parser.peek(1)];
+  if (!parser.isAt('%') || !isOperandStart(next)) return parser.isAt('mod');
+  const isPercentage =
+    previous.kind === 'number' && next.kind !== 'number' && areAdjacent(previous, token);
+  return !isPercentage && areAdjacent(previous, token) === areAdjacent(token, next);
+}
+
+/** `A[0, 1]` and `v[k]` are entries, while `x[x + 1]` and `2[x]` are products. */
+export function isAtIndex(parser: InputParser): boolean {
+  const previous = parser.peek(-1);
+  if (!parser.isAt('[') || previous.kind === 'number' || !areAdjacent(previous, parser.peek()))
+    return false;
+  const end = skipAtom(parser, 0);
+  for (let offset = 1; offset < end; offset = skipAtom(parser, offset)) {
+    if (parser.isAt(',', offset)) return true;
+  }
+  return end === 3 || (isName(parser.peek(1), 'Symbol') && end === 6);
+}
+
+/** `a_{n+1}` and `A_{i,j}`. A subscript of one word is already part of the name. */
+function parseSubscript(parser: InputParser, operand: Expression, first: Token): Expression | null {
+  if (!parser.isAt('_') || !isOperator(parser.peek(1), '{', '(')) return null;
+  parser.advance();
+  const indexes = parser.parseList(parser.isAt('{') ? '}' : ')');
+  if (indexes.length === 0) throw parser.createMissingOperandError();
+  return parser.finishNode({ kind: 'index', children: [operand, ...indexes] }, first);
+}
+
+/** `A.det()`, as in Python. */
+function parseMethod(parser: InputParser, operand: Expression, first: Token): Expression | null {
+  const name = parser.isAt('.') && parser.isAt('(', 2) && findFunction(parser.peek(1).text);
+  if (!name) return null;
+  parser.advance();
+  parser.advance();
+  return parser.finishCall(name, [operand, ...parser.parseList(')')], first);
+}
+
+/** Applies one typed suffix to `operand`, or returns null if none follows. */
+export function parseTypedSuffix(
+  parser: InputParser,
+  operand: Expression,
+  first: Token,
+): Expression | null {
+  if (parser.peek().kind !== 'operator') return null;
+  if (parser.accept('!')) {
+    return parser.finishCall(parser.accept('!') ? 'factorial2' : 'factorial', [operand], first);
+  }
+  if (parser.accept('°')) {
+    const product = parser.finishProduct([operand, createConstant('pi')], first);
+    return parser.finishNode(createQuotient(product, createNumber(180)), first);
+  }
+  if (!isAtModulo(parser) && parser.accept('%')) {
+    return parser.finishNode(createQuotient(operand, createNumber(100)), first);
+  }
+  return (
+    parsePrimes(parser, operand, first) ??
+    parseSubscript(parser, operand, first) ??
+    parseMethod(parser, operand, first)
+  );
+}

@@ -1,0 +1,96 @@
+import { bindConstants } from '../expression/binders';
+import type { Expression } from '../expression/expression';
+import { MAX_SOURCE_LENGTH, TOO_LONG_MESSAGE } from '../expression/limits';
+import { ParseError, type TextSpan } from '../expression/parseError';
+import { findSizeError, findTreeError } from '../expression/validation';
+import type { InputContext } from './inputContext';
+import { InputParser } from './inputParser';
+import { HintCollector, type ReadingHint } from './readingHints';
+import { convertNestedList, convertToSystem } from './reinterpretNode';
+import { applyDependencies, applySeriesIndexes } from './resolveSymbols';
+import { tokenizeInput } from './tokens/tokenizeInput';
+
+export type { ReadingHint };
+
+export interface InputError extends TextSpan {
+  readonly message: string;
+}
+
+export interface ParsedInput {
+  readonly ok: true;
+  readonly expression: Expression;
+  readonly hints: readonly ReadingHint[];
+  /** Where nodes were written, by node identity. Nodes that were not written out have no entry. */
+  readonly spans: ReadonlyMap<Expression, TextSpan>;
+}
+
+export type InputResult = ParsedInput | { readonly ok: false; readonly error: InputError };
+
+interface InputOptions {
+  readonly knownNames: ReadonlySet<string>;
+  readonly boundNames: ReadonlySet<string>;
+  readonly isPartial: boolean;
+}
+
+const NO_NAMES: ReadonlySet<string> = new Set();
+
+function parseTypedText(
+  text: string,
+  { knownNames, boundNames, isPartial }: InputOptions,
+): ParsedInput {
+  const span = { start: 0, end: text.length };
+  const context: InputContext = { text, knownNames, isPartial, hints: new HintCollector(text) };
+  const parser = new InputParser(tokenizeInput(context), context);
+  const root = convertToSystem(convertNestedList(parser.parseFormula(), span));
+  // The passes below recurse, so the depth is checked before them as well as after.
+  const sizeError = findSizeError(root);
+  if (sizeError) throw new ParseError(sizeError, span);
+
+  const boundRoot = bindConstants(root, [...boundNames]);
+  const expression = applySeriesIndexes(
+    applyDependencies(boundRoot, parser.dependencies),
+    knownNames,
+  );
+  const treeError = findTreeError(expression);
+  if (treeError) throw new ParseError(treeError, span);
+  return { ok: true, expression, hints: context.hints.listHints(), spans: parser.spans };
+}
+
+function readInput(text: string, options: InputOptions): InputResult {
+  if (text.length > MAX_SOURCE_LENGTH) {
+    return {
+      ok: false,
+      error: { message: TOO_LONG_MESSAGE, start: MAX_SOURCE_LENGTH, end: text.length },
+    };
+  }
+  try {
+    return parseTypedText(text, options);
+  } catch (error) {
+    if (!(error instanceof ParseError)) throw error;
+    return { ok: false, error: { message: error.message, start: error.start, end: error.end } };
+  }
+}
+
+/**
+ * Reads mathematics as people type or paste it, LaTeX included, without computing anything.
+ *
+ * @param knownNames Declared symbols and those of the current formula, which stay single names.
+ * @param boundNames Variables of the sums and integrals around the text's destination. An `i` or
+ *   `e` among them is that variable instead of the constant.
+ */
+export function parseInput(
+  text: string,
+  knownNames: ReadonlySet<string>,
+  boundNames = NO_NAMES,
+): InputResult {
+  return readInput(text, { knownNames, boundNames, isPartial: false });
+}
+
+/** Like `parseInput`, with a placeholder for each missing operand: `x^` is `x**□`. */
+export function parsePartialInput(
+  text: string,
+  knownNames: ReadonlySet<string>,
+  boundNames = NO_NAMES,
+): InputResult {
+  return readInput(text, { knownNames, boundNames, isPartial: true });
+}

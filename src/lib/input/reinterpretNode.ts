@@ -1,0 +1,85 @@
+import { createCall, createPower, createRelation, createTuple } from '../expression/builders';
+import { createCallNode } from '../expression/constructors';
+import type { CallNode, Expression } from '../expression/expression';
+import { MATRIX_METHOD_NAMES } from '../expression/names';
+import type { TextSpan } from '../expression/parseError';
+import { getChildren, mapChildren } from '../expression/path';
+import { isArithmetic, isCondition } from '../expression/validation';
+
+const MATRIX_FUNCTION_PATTERN = /^(det|trace|transpose|Determinant|Trace|Transpose|Inverse)$/;
+const RANGE_FUNCTION_PATTERN = /^(Sum|summation|Product|product|Integral|integrate)$/;
+
+function isSet(node: Expression): node is CallNode {
+  return node.kind === 'call' && node.name === 'FiniteSet';
+}
+
+/** `[[1, 2], [3, 4]]` is a matrix, and deeper nesting is an array. */
+export function convertNestedList(node: Expression, span: TextSpan): Expression {
+  const firstRow = node.kind === 'list' ? node.children[0] : undefined;
+  if (firstRow?.kind !== 'list') return node;
+  return createCallNode(firstRow.children[0]?.kind === 'list' ? 'Array' : 'Matrix', [node], span);
+}
+
+/** In arithmetic, `[x + 1]` and LaTeX's `\{x + 1\}` are brackets. */
+function convertOperand(node: Expression, span: TextSpan): Expression {
+  const [content, ...others] = getChildren(node);
+  const isBracket = (node.kind === 'list' || isSet(node)) && others.length === 0;
+  if (isBracket && content && content.kind !== 'list')
+    return { kind: 'group', children: [content] };
+  return convertNestedList(node, span);
+}
+
+/** Removes the round or square brackets that only mark the extent of an operand. */
+export function stripDelimiters(node: Expression, span: TextSpan): Expression {
+  const operand = node.kind === 'list' ? convertOperand(node, span) : node;
+  return operand.kind === 'group' ? operand.children[0] : operand;
+}
+
+/** `x = 1, 2` and `x = 1 or 2` list the values of x. */
+function expandValueList(parts: readonly Expression[]): Expression | null {
+  const [first, ...values] = parts;
+  const isEquation = first?.kind === 'relation' && first.operators.join() === '=';
+  const variable = isEquation ? first.children[0] : undefined;
+  if (!first || variable?.kind !== 'symbol' || values.some(isCondition)) return null;
+  const equations = values.map((value) => createRelation(['='], [variable, value]));
+  return { kind: 'disjunction', children: [first, ...equations] };
+}
+
+/** `(x = 1, y = 2)` and `{x = 1, y = 2}` are systems where a system can stand. */
+export function convertToSystem(node: Expression): Expression {
+  const parts = node.kind === 'tuple' || isSet(node) ? node.children : [];
+  const isSystem = parts.length > 1 && parts.every(({ kind }) => kind === 'relation');
+  return isSystem ? { kind: 'system', children: parts } : node;
+}
+
+/** Calculators write `sum(f, k, 1, n)` and `pow(x, 2)`. */
+function reinterpretCall(call: CallNode, span: TextSpan): Expression {
+  const [first, second, third] = call.children;
+  if (call.name === 'Pow' && first && second && !third) return createPower(first, second);
+  if (RANGE_FUNCTION_PATTERN.test(call.name) && first && call.children.length === 4) {
+    const range = call.children.slice(1);
+    const isVariableList = /^int/i.test(call.name) && range.every(({ kind }) => kind === 'symbol');
+    const isFlatRange =
+      !isVariableList && range.every(({ kind }) => kind !== 'tuple' && kind !== 'keyword');
+    if (isFlatRange) return createCall(call.name, [first, createTuple(range)]);
+  }
+  const takesMatrix = MATRIX_FUNCTION_PATTERN.test(call.name) || MATRIX_METHOD_NAMES.has(call.name);
+  return takesMatrix ? mapChildren(call, (child) => convertNestedList(child, span)) : call;
+}
+
+/** Gives a typed node the meaning that its children have in that position. */
+export function reinterpretNode(node: Expression, span: TextSpan): Expression {
+  if (isArithmetic(node)) return mapChildren(node, (child) => convertOperand(child, span));
+  switch (node.kind) {
+    case 'relation':
+      return mapChildren(node, (child) => convertNestedList(child, span));
+    case 'system':
+      return expandValueList(node.children) ?? node;
+    case 'disjunction':
+      return expandValueList(node.children) ?? mapChildren(node, convertToSystem);
+    case 'call':
+      return reinterpretCall(node, span);
+    default:
+      return node;
+  }
+}

@@ -1,0 +1,112 @@
+import { ParseError } from '../../expression/parseError';
+import { isOperator } from '../../expression/tokenCursor';
+import { normalizeNumber, type Token } from '../../expression/tokens';
+import type { InputContext } from '../inputContext';
+import { replaceSpan } from '../readingHints';
+import { areAdjacent, getDepthChange, isRelationOperator } from './tokenKinds';
+
+const LEADING_GROUP_PATTERN = /^[1-9]\d{0,2}$/;
+const THOUSANDS_GROUP_PATTERN = /^\d{3}(\.\d+)?$/;
+
+const DECIMAL_COMMA_MESSAGE =
+  'There is a comma inside this number. Decimals use a point, and a list has a space after each comma';
+
+function isCommaBetweenDigits(tokens: readonly Token[], index: number): boolean {
+  const [left, comma, right] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const isBetweenNumbers = left?.kind === 'number' && right?.kind === 'number';
+  return (
+    isBetweenNumbers &&
+    isOperator(comma, ',') &&
+    areAdjacent(left, comma) &&
+    areAdjacent(comma, right)
+  );
+}
+
+/** Whether a relation sign comes before the next comma, going in direction `step`. */
+function hasRelationBeside(tokens: readonly Token[], index: number, step: 1 | -1): boolean {
+  for (
+    let offset = index + step;
+    tokens[offset] && !isOperator(tokens[offset], ',');
+    offset += step
+  ) {
+    if (isRelationOperator(tokens[offset])) return true;
+  }
+  return false;
+}
+
+/** The comma of `x+y=3,2x-y=1`. */
+function isBetweenRelations(tokens: readonly Token[], index: number): boolean {
+  return hasRelationBeside(tokens, index, -1) && hasRelationBeside(tokens, index, 1);
+}
+
+/** The token count of the digit group that continues a number at `index`: 0, 1 or 2 with a comma. */
+function getGroupTokenCount(tokens: readonly Token[], index: number, depth: number): number {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (token?.kind === 'number') {
+    return Number(THOUSANDS_GROUP_PATTERN.test(token.text) && previous?.end === token.start - 1);
+  }
+  if (!next || !isCommaBetweenDigits(tokens, index) || !THOUSANDS_GROUP_PATTERN.test(next.text))
+    return 0;
+  // `max(1,200)` has two arguments, but nobody writes an argument as `000`.
+  const canSeparate = depth > 0 || isBetweenRelations(tokens, index);
+  return canSeparate && !next.text.startsWith('0') ? 0 : 2;
+}
+
+function readNumber(
+  tokens: readonly Token[],
+  first: Token,
+  firstIndex: number,
+  depth: number,
+): { token: Token; endIndex: number } {
+  let { text, end } = first;
+  let endIndex = firstIndex + 1;
+  const isGroupable = LEADING_GROUP_PATTERN.test(text);
+  for (
+    let count;
+    isGroupable && !text.includes('.') && (count = getGroupTokenCount(tokens, endIndex, depth));
+  ) {
+    endIndex += count;
+    const group = tokens[endIndex - 1] ?? first;
+    text += group.text;
+    end = group.end;
+  }
+  return {
+    token: { kind: 'number', text: normalizeNumber(text), start: first.start, end },
+    endIndex,
+  };
+}
+
+function addNumberHint(token: Token, { text, hints }: InputContext): void {
+  const written = text.slice(token.start, token.end);
+  if (/^\d+,\d{3}$/.test(written)) {
+    const decimal = written.replace(',', '.');
+    hints.add(`Read ${written} as ${token.text}`, `Use ${decimal}`, replaceSpan(token, decimal));
+  } else if (/^\de[+-]\d$/.test(written) && !written.startsWith('1')) {
+    const sum = written.replace(/e(.)/, '*e $1 ');
+    hints.add(`Read ${written} as scientific notation`, `Use ${sum}`, replaceSpan(token, sum));
+  }
+}
+
+/** Joins digit groups (`1,000`, `1 000`), normalizes each number, and refuses a decimal comma. */
+export function resolveNumbers(tokens: readonly Token[], context: InputContext): Token[] {
+  const result: Token[] = [];
+  let depth = 0;
+  for (let index = 0, token; (token = tokens[index]);) {
+    depth += getDepthChange(token);
+    if (token.kind === 'number') {
+      const number = readNumber(tokens, token, index, depth);
+      addNumberHint(number.token, context);
+      result.push(number.token);
+      index = number.endIndex;
+      continue;
+    }
+    if (depth === 0 && isCommaBetweenDigits(tokens, index) && !isBetweenRelations(tokens, index)) {
+      const isList =
+        isCommaBetweenDigits(tokens, index - 2) || isCommaBetweenDigits(tokens, index + 2);
+      if (!isList) throw new ParseError(DECIMAL_COMMA_MESSAGE, token);
+    }
+    result.push(token);
+    index++;
+  }
+  return result;
+}

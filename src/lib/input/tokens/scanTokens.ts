@@ -1,0 +1,92 @@
+import { MAX_NODE_COUNT, TOO_MANY_NODES_MESSAGE } from '../../expression/limits';
+import { GREEK_LETTER_NAMES } from '../../expression/names';
+import { ParseError, type TextSpan } from '../../expression/parseError';
+import { createStringToken, type Token } from '../../expression/tokens';
+import { normalizeText } from './normalizeText';
+import { createToken, isOperandEnd } from './tokenKinds';
+
+const GREEK_LETTERS = 'αβγδεζηθικλμνξοπρστυφχψω';
+
+const TOKEN_PATTERN = new RegExp(
+  [
+    /((?:\d+\.?\d*|\.\d+)(?:[eE][+-]?\d+)?)/,
+    /((?:np|numpy|math|Math|cmath|sp|sym|sympy|scipy|S)\.(?:linalg\.|special\.)?(?!T\b))?([A-Za-z]\w*)/,
+    /([Α-ΡΣ-Ωα-ω])(\d*)/,
+    /(\*\*|->|\+\/-|-\/\+|=\/=|[<>!=:~]=|=<|<>|&&|\.\.\.|__|[-+±∓*/^=<>()[\]{},;:.□|‖!'"°%_&?√∛∜∫∑∏∂⌊⌋⌈⌉∈∪∩∖\n])/,
+    /\S/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'g',
+);
+
+const OPERATOR_ALIASES: ReadonlyMap<string, string> = new Map([
+  ['^', '**'],
+  ['==', '='],
+  [':=', '='],
+  ['<>', '!='],
+  ['~=', '!='],
+  ['=/=', '!='],
+  ['=<', '<='],
+  ['+/-', '±'],
+  ['-/+', '∓'],
+  ['&', 'and'],
+  ['&&', 'and'],
+]);
+
+const REFUSALS: ReadonlyMap<string, string> = new Map([
+  ['__', 'This isn’t mathematics, so nothing was run'],
+  ['...', 'Write out every term, or use Sum(…) for a pattern'],
+  ['≈', 'Formulas here are exact, so use = instead of ≈'],
+  [':', 'For a ratio or a division, use /'],
+]);
+
+function getGreekName(letter: string): string {
+  const name = GREEK_LETTER_NAMES[GREEK_LETTERS.indexOf(letter.toLowerCase())] ?? letter;
+  return letter === letter.toLowerCase() ? name : name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+/** After a module's name, as in `sp.E` or `Math.E`, these are the constants. */
+function getMemberName(name: string): string {
+  return name === 'E' || name === 'I' ? name.toLowerCase() : name;
+}
+
+function readTokens(match: RegExpExecArray, span: TextSpan, originalText: string): Token[] {
+  const [text, number, modulePrefix, word, greekLetter, greekDigits, operator] = match;
+  const refusal = REFUSALS.get(word?.includes('__') ? '__' : text);
+  if (refusal) throw new ParseError(refusal, span);
+  if (number) return [createToken('number', number, span)];
+  if (word) return [createToken('name', modulePrefix ? getMemberName(word) : word, span)];
+  if (greekLetter) return [createToken('name', getGreekName(greekLetter) + greekDigits, span)];
+  if (operator === '"')
+    return [createToken('operator', "'", span), createToken('operator', "'", span)];
+  if (operator) return [createToken('operator', OPERATOR_ALIASES.get(operator) ?? operator, span)];
+  const character = originalText.slice(span.start, span.end);
+  throw new ParseError(`“${character}” can’t be used in a formula`, span);
+}
+
+/** Cuts typed text into tokens. Words are not yet split, and numbers keep their written form. */
+export function scanTokens(text: string): Token[] {
+  const normalized = normalizeText(text);
+  const pattern = new RegExp(TOKEN_PATTERN);
+  const tokens: Token[] = [];
+  let operandCount = 0;
+  for (let match; (match = pattern.exec(normalized.text));) {
+    const start = match.index;
+    const span = normalized.getOriginalSpan({ start, end: pattern.lastIndex });
+    // After an operand, a quotation mark is a prime.
+    if ((match[0] === '"' || match[0] === "'") && !isOperandEnd(tokens.at(-1))) {
+      const end = normalized.text.indexOf(match[0], start + 1) + 1;
+      if (end === 0) throw new ParseError('This quotation mark is never closed', span);
+      const value = normalized.text.slice(start + 1, end - 1);
+      tokens.push(createStringToken(value, normalized.getOriginalSpan({ start, end })));
+      pattern.lastIndex = end;
+      continue;
+    }
+    tokens.push(...readTokens(match, span, text));
+    if (/^\w/.test(match[0]) && ++operandCount > MAX_NODE_COUNT) {
+      throw new ParseError(TOO_MANY_NODES_MESSAGE, span);
+    }
+  }
+  return tokens;
+}

@@ -1,0 +1,106 @@
+import { isOperator } from '../../expression/tokenCursor';
+import type { Token } from '../../expression/tokens';
+import {
+  areAdjacent,
+  createToken,
+  getDepthChange,
+  isName,
+  isOperandEnd,
+  isOperandStart,
+  isRelationOperator,
+  isSign,
+} from './tokenKinds';
+
+/** Drops the punctuation around a formula in a sentence, an exercise or a spreadsheet cell. */
+export function trimPunctuation(tokens: readonly Token[], isPartial: boolean): Token[] {
+  const trailing = ['\n', '.', ',', ';', '?', ...(isPartial ? [] : ['='])];
+  let start = 0;
+  let end = tokens.length;
+  while (isOperator(tokens[start], '\n', '=')) start++;
+  while (end > start && isOperator(tokens[end - 1], ...trailing)) end--;
+  return tokens.slice(start, end);
+}
+
+/** A line break separates two formulas, unless an operator carries one across it. */
+export function resolveLineBreaks(tokens: readonly Token[]): Token[] {
+  const lines: Token[][] = [[]];
+  for (const token of tokens) {
+    if (isOperator(token, '\n')) lines.push([]);
+    else lines.at(-1)?.push(token);
+  }
+  return lines
+    .filter((line) => line.length > 0)
+    .flatMap((line, index, filledLines) => {
+      const previousLine = filledLines[index - 1] ?? [];
+      const last = previousLine.at(-1);
+      const areBothRelations =
+        line.some(isRelationOperator) && previousLine.some(isRelationOperator);
+      const isNewFormula = isOperandStart(line[0]) || (isSign(line[0]) && areBothRelations);
+      if (!last || !isOperandEnd(last) || !isNewFormula) return line;
+      return [createToken('operator', ';', { start: last.end, end: last.end + 1 }), ...line];
+    });
+}
+
+/** The gap in `1 2` and `1 -2`, but not in `1 - 2`. */
+function isEntryGap(previous: Token | undefined, token: Token, next: Token | undefined): boolean {
+  const startsEntry = isOperandStart(token) || (isSign(token) && areAdjacent(token, next));
+  return isOperandEnd(previous) && startsEntry && !areAdjacent(previous, token);
+}
+
+/** Whether `content`, between square brackets, separates its entries by spaces alone. */
+function hasSpacedEntries(content: readonly Token[]): boolean {
+  if (content.some((token) => isOperator(token, ','))) return false;
+  const isNumeric = content.every((token) => token.kind === 'number' || isOperator(token, '-'));
+  const hasAdjacentNumbers = content.some(
+    (token, index) => token.kind === 'number' && content[index + 1]?.kind === 'number',
+  );
+  return (isNumeric && hasAdjacentNumbers) || content.some((token) => isOperator(token, ';'));
+}
+
+function expandRows(opening: Token, content: readonly Token[], closing: Token): Token[] {
+  const isSpaced = hasSpacedEntries(content);
+  const entries = content.flatMap((token, index) => {
+    const createOperator = (text: string): Token => createToken('operator', text, token);
+    if (isOperator(token, ';')) return [']', ',', '['].map(createOperator);
+    const isGap = isSpaced && isEntryGap(content[index - 1], token, content[index + 1]);
+    return isGap
+      ? [createToken('operator', ',', { start: token.start - 1, end: token.start - 1 }), token]
+      : [token];
+  });
+  const hasRows = content.some((token) => isOperator(token, ';'));
+  return hasRows
+    ? [opening, opening, ...entries, closing, closing]
+    : [opening, ...entries, closing];
+}
+
+/** Rewrites MATLAB's `[1 2; 3 4]` and NumPy's printed rows as nested lists. */
+export function expandMatrixRows(tokens: readonly Token[]): Token[] {
+  const result: Token[] = [];
+  let openingIndex: number | null = null;
+  for (const token of tokens) {
+    if (isOperator(token, ']') && openingIndex !== null) {
+      const [opening = token, ...content] = result.splice(openingIndex);
+      expandRows(opening, content, token).forEach((rowToken) => result.push(rowToken));
+      openingIndex = null;
+    } else {
+      if (isOperator(token, '[')) openingIndex = result.length;
+      result.push(token);
+    }
+  }
+  return result;
+}
+
+/** Turns `or`, `and` and `;` into the grammar's separators. At the top level, `and` is a comma. */
+export function resolveConjunctions(tokens: readonly Token[]): Token[] {
+  let depth = 0;
+  return tokens.flatMap((token, index) => {
+    depth += getDepthChange(token);
+    if (isOperator(token, ',') && isName(tokens[index + 1], 'or', 'and')) return [];
+    if (isName(token, 'or', 'OR')) return [createToken('operator', 'or', token)];
+    const isAnd = isName(token, 'and', 'AND') || isOperator(token, 'and');
+    if (isAnd) return [createToken('operator', depth === 0 ? ',' : 'and', token)];
+    // An empty span keeps this comma from looking like part of a number.
+    const emptySpan = { start: token.start, end: token.start };
+    return [isOperator(token, ';') ? createToken('operator', ',', emptySpan) : token];
+  });
+}

@@ -1,0 +1,62 @@
+import {
+  COMMON_FUNCTIONS,
+  GREEK_LETTER_NAMES,
+  isConstantName,
+  isGreekLetterName,
+} from '../../expression/names';
+import { findCommonFunction } from '../functionNames';
+
+const MAX_MONOMIAL_LENGTH = 3;
+
+const FUNCTION = [...COMMON_FUNCTIONS.keys()]
+  .sort((left, right) => right.length - left.length)
+  .join('|');
+const GREEK = GREEK_LETTER_NAMES.filter((name) => name.length > 3).join('|');
+const ARGUMENT = `(?:${GREEK}|phi|pi|[abnt-zA-C])`;
+
+/** `sinx`, `xlnx`, `sinxcosx`, `sintheta`, `xcos`: short enough to exclude words like `distance`. */
+const APPLICATION_PATTERN = new RegExp(
+  `^(?:pi|[A-Za-z])?(?:(?:${FUNCTION})(?:${ARGUMENT}[tx-z]?)?){1,3}$`,
+);
+const APPLICATION_PART_PATTERN = new RegExp(`${FUNCTION}|${GREEK}|phi|pi|.`, 'g');
+const PI_PRODUCT_PATTERN = /^(?:[a-z]?pi|pi[a-z]|pi(?:rh|ft|nx|kx)|ipi[a-z])$/;
+
+/** Letters with the digits and subscripts that follow them: `m_1` and `v_1` in `m_1v_1`. */
+const PIECE_PATTERN = /([A-Za-z]+)(\d*)((?:_+(?:\d+|[A-Za-z]+\d*)?)*)/g;
+
+function isWholeName(name: string, knownNames: ReadonlySet<string>): boolean {
+  return (
+    knownNames.has(name) ||
+    isConstantName(name) ||
+    isGreekLetterName(name) ||
+    findCommonFunction(name) !== undefined
+  );
+}
+
+function splitLetters(letters: string, knownNames: ReadonlySet<string>): string[] {
+  if (isWholeName(letters, knownNames)) return [letters];
+  const casedLetters = letters.replace(/^[A-Z](?=[a-z]{2})/, (initial) => initial.toLowerCase());
+  const application = [letters, casedLetters].find((candidate) =>
+    APPLICATION_PATTERN.test(candidate),
+  );
+  if (application) return application.match(APPLICATION_PART_PATTERN) ?? [];
+  if (PI_PRODUCT_PATTERN.test(letters)) return letters.match(/pi|./g) ?? [];
+  return letters.length <= MAX_MONOMIAL_LENGTH ? [...letters] : [letters];
+}
+
+/**
+ * Splits a word into the names and numbers that it abbreviates: `ax` into `a`, `x`, and `sin2x`
+ * into `sin`, `2`, `x`. A longer word such as `mass` stays whole.
+ */
+export function splitWord(word: string, knownNames: ReadonlySet<string>): string[] {
+  return Array.from(word.matchAll(PIECE_PATTERN)).flatMap(
+    ([piece, letters = '', digits = '', subscript = '']) => {
+      if (knownNames.has(piece)) return [piece];
+      const parts = splitLetters(letters, knownNames);
+      const lastPart = parts.pop() ?? '';
+      if (!findCommonFunction(lastPart)) return [...parts, lastPart + digits + subscript];
+      const subscriptParts = subscript.match(/_|\d+|[A-Za-z]+/g) ?? [];
+      return [...parts, lastPart, ...(digits ? [digits] : []), ...subscriptParts];
+    },
+  );
+}

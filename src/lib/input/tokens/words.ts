@@ -1,0 +1,175 @@
+import { isConstantName, isUndefinedFunctionName } from '../../expression/names';
+import { isOperator } from '../../expression/tokenCursor';
+import type { Token } from '../../expression/tokens';
+import { findCommonFunction, findFunction } from '../functionNames';
+import type { InputContext } from '../inputContext';
+import { replaceSpan } from '../readingHints';
+import { splitWord } from './splitWord';
+import { areAdjacent, createToken, isName, isOperandEnd, isOperandStart } from './tokenKinds';
+
+const NAME_ALIASES: ReadonlyMap<string, string> = new Map([
+  ['pi', 'pi'],
+  ['inf', 'oo'],
+  ['infty', 'oo'],
+  ['infinity', 'oo'],
+]);
+
+const BIG_OPERATORS: ReadonlyMap<string, string> = new Map([
+  ['sum', '∑'],
+  ['Sigma', '∑'],
+  ['prod', '∏'],
+  ['Pi', '∏'],
+]);
+
+const TRAILING_DIFFERENTIALS_PATTERN = /(?:d(?:theta|phi|[A-Za-z])){1,3}$/;
+
+/** A word and the tokens around it: `getNeighbor(1)` is the next one. */
+interface Word {
+  readonly token: Token;
+  readonly getNeighbor: (offset: number) => Token | undefined;
+}
+
+/** Properties of the whole input that decide how a word reads. */
+interface WordContext extends InputContext {
+  readonly hasDifferentials: boolean;
+  /** Whether `cost` is cos t. */
+  readonly hasVariableT: boolean;
+}
+
+/** The operator that a word stands for in this position, such as `lim` in `lim x->0`. */
+function findWordOperator(
+  { token: { text }, getNeighbor }: Word,
+  context: WordContext,
+): string | undefined {
+  const next = getNeighbor(1);
+  const hasSubscript = isOperator(next, '_');
+  if (/^lim(it)?$/i.test(text)) {
+    const isApproach =
+      hasSubscript || [2, 3].some((offset) => isOperator(getNeighbor(offset), '->'));
+    return isApproach ? 'lim' : undefined;
+  }
+  if (text === 'int' || text === 'integral') {
+    const hasOperand = isOperandStart(next) && !areAdjacent(getNeighbor(0), next);
+    return hasSubscript || (hasOperand && context.hasDifferentials) ? '∫' : undefined;
+  }
+  if (hasSubscript && isOperator(getNeighbor(4), '=')) return BIG_OPERATORS.get(text);
+  if (text === 'mod' && isOperandEnd(getNeighbor(-1)) && !areAdjacent(getNeighbor(0), next))
+    return 'mod';
+  return text === 'of' && isOperator(getNeighbor(-1), '%') ? '*' : undefined;
+}
+
+/** Option names, method names, known names and function names are never split. */
+function isWholeWord({ token, getNeighbor }: Word, context: WordContext): boolean {
+  const { text } = token;
+  const [previous, next] = [getNeighbor(-1), getNeighbor(1)];
+  if (context.knownNames.has(text) || isConstantName(text) || isOperator(previous, '.'))
+    return true;
+  if (isOperator(next, '(')) {
+    const isNamedFunction =
+      isUndefinedFunctionName(text) && !/^([fgh]\d+|[fgh]_\d+)[A-Za-z]/.test(text);
+    return isNamedFunction || findFunction(text) !== undefined;
+  }
+  if (isOperator(next, '=')) {
+    const isOption =
+      isOperator(previous, ',') && /^[a-z]{3}$/.test(text) && areAdjacent(token, next);
+    if (getNeighbor(2)?.kind === 'string' || (isOption && text !== 'xyz')) return true;
+  }
+  return text === 'cost' && !context.hasVariableT;
+}
+
+function listWordParts({ token, getNeighbor }: Word, context: WordContext): string[] {
+  const next = getNeighbor(1);
+  const base = token.text === 'lg' ? '10' : /^log(\d+)$/i.exec(token.text)?.[1];
+  if (base && isOperandStart(next) && !(isName(next) && findCommonFunction(next?.text ?? ''))) {
+    return ['log', '_', base];
+  }
+  // `3x10^8` and `2 x 3` use x as a multiplication sign.
+  const isAfterNumber =
+    getNeighbor(-1)?.kind === 'number' && !isOperator(getNeighbor(-2), '**', '_');
+  if (isAfterNumber && /^x10$/i.test(token.text) && isOperator(next, '**')) return ['*', '10'];
+  if (
+    isAfterNumber &&
+    token.text === 'x' &&
+    next?.kind === 'number' &&
+    !areAdjacent(getNeighbor(-1), token)
+  ) {
+    context.hints.add(
+      'Read x as a multiplication sign',
+      'Use the variable x',
+      replaceSpan(token, '*x*'),
+    );
+    return ['*'];
+  }
+  if (isWholeWord({ token, getNeighbor }, context)) return [token.text];
+
+  const differentials = context.hasDifferentials && TRAILING_DIFFERENTIALS_PATTERN.exec(token.text);
+  if (differentials) {
+    const stem = splitWord(token.text.slice(0, differentials.index), context.knownNames);
+    return [...stem, ...(differentials[0].match(/theta|phi|./g) ?? [])];
+  }
+  const parts = splitWord(token.text, context.knownNames);
+  if (parts.length > 1) addSplitHint(token, parts, isOperator(next, '('), context);
+  // In `mg(h + 1)`, g is a quantity and not a function.
+  return isOperator(next, '(') && /(mg|gh|bh)$/.test(token.text) ? [...parts, '*'] : parts;
+}
+
+function addSplitHint(
+  token: Token,
+  parts: readonly string[],
+  isBeforeBracket: boolean,
+  { hints }: InputContext,
+): void {
+  const { text } = token;
+  if (parts.some(findCommonFunction)) {
+    if (text !== 'cost') return;
+    hints.add('Read cost as cos t', 'Use one name, cost', replaceSpan(token, 'Symbol("cost")'));
+    return;
+  }
+  const [label, constructorName] = isBeforeBracket
+    ? ['a function', 'Function']
+    : ['one name', 'Symbol'];
+  hints.add(
+    `Read ${text} as ${parts.join('·')}`,
+    `Use ${label}, ${text}`,
+    replaceSpan(token, ` ${constructorName}("${text}")`),
+  );
+}
+
+function createPartTokens(token: Token, parts: readonly string[]): Token[] {
+  const hasExactOffsets = parts.join('').length === token.end - token.start;
+  let offset = token.start;
+  return parts.map((part) => {
+    const span = hasExactOffsets ? { start: offset, end: (offset += part.length) } : token;
+    if (/^\d/.test(part)) return createToken('number', part.replace(/^0+(?=\d)/, ''), span);
+    return createToken(/^[A-Za-z]/.test(part) ? 'name' : 'operator', part, span);
+  });
+}
+
+function resolveWord(word: Word, context: WordContext): Token[] {
+  const { token } = word;
+  const operator = findWordOperator(word, context);
+  if (operator) return [createToken('operator', operator, token)];
+  const isSpelledOut = token.end - token.start > 1 && !context.knownNames.has(token.text);
+  const alias = isSpelledOut && NAME_ALIASES.get(token.text.toLowerCase());
+  return createPartTokens(token, alias ? [alias] : listWordParts(word, context));
+}
+
+/** Replaces each word by the names, numbers and operators that it means. */
+export function resolveWords(tokens: readonly Token[], context: InputContext): Token[] {
+  const wordContext: WordContext = {
+    ...context,
+    hasDifferentials: tokens.some(
+      (token, index) =>
+        isOperator(token, '∫') ||
+        isName(token, 'int', 'integral') ||
+        (isOperator(tokens[index - 1], '/') && /^d([A-Za-z]|theta|phi)$/.test(token.text)),
+    ),
+    hasVariableT:
+      context.knownNames.has('t') || tokens.some((token) => isName(token, 't', 'sint', 'dt')),
+  };
+  return tokens.flatMap((token, index) =>
+    token.kind === 'name'
+      ? resolveWord({ token, getNeighbor: (offset) => tokens[index + offset] }, wordContext)
+      : [token],
+  );
+}

@@ -1,0 +1,160 @@
+import type {
+  Expression,
+  MatrixNode,
+  PowerNode,
+  ProductNode,
+  QuotientNode,
+  SumNode,
+} from '../expression/expression';
+import { isGreekLetterName } from '../expression/names';
+import { getChildren } from '../expression/path';
+import { needsBrackets } from '../expression/precedence';
+import { speakApplication, speakCall, type Speaker } from './speakCall';
+import { CONSTANT_WORDS, RELATION_WORDS, SIGN_WORDS } from './vocabulary';
+
+const POWER_WORDS: ReadonlyMap<string, string> = new Map([
+  ['2', 'squared'],
+  ['3', 'cubed'],
+]);
+
+const SPEAKER: Speaker = { speak: speakNode, speakEnclosed };
+
+function isLeaf(node: Expression): boolean {
+  return getChildren(node).length === 0;
+}
+
+function speakEnclosed(node: Expression, constructName: string): string {
+  const text = speakNode(node);
+  return isLeaf(node) ? text : `${text}, end ${constructName},`;
+}
+
+function speakBracketed(text: string): string {
+  return `open bracket ${text} close bracket`;
+}
+
+function speakOperands(parent: Expression): string[] {
+  return getChildren(parent).map((child, index) =>
+    needsBrackets(parent, index) ? speakBracketed(speakNode(child)) : speakNode(child),
+  );
+}
+
+function speakName(name: string): string {
+  const [stem = '', ...subscripts] = name.replace(/^([A-Za-z]+)(\d)/, '$1_$2').split('_');
+  const isCapitalGreek = isGreekLetterName(stem) && /^[A-Z]/.test(stem);
+  return [isCapitalGreek ? `capital ${stem.toLowerCase()}` : stem, ...subscripts].join(' sub ');
+}
+
+function speakSum(node: SumNode): string {
+  const terms = speakOperands(node);
+  return node.signs
+    .map((sign, index) =>
+      index === 0 && sign === '+' ? terms[index] : `${SIGN_WORDS[sign]} ${terms[index]}`,
+    )
+    .join(' ');
+}
+
+/** A letter, or a power of one, which follows a simple factor with no "times": "2 x squared". */
+function isLetterFactor(node: Expression): boolean {
+  const base = node.kind === 'power' ? node.children[0] : node;
+  return base.kind === 'symbol' || base.kind === 'constant';
+}
+
+function speakProduct(node: ProductNode): string {
+  const factors = speakOperands(node);
+  return node.children
+    .map((child, index) => {
+      const previous = node.children[index - 1];
+      const isSilent = !previous || (isLeaf(previous) && isLetterFactor(child));
+      return isSilent ? factors[index] : `times ${factors[index]}`;
+    })
+    .join(' ');
+}
+
+function speakQuotient({ children }: QuotientNode): string {
+  const [numerator, denominator] = children.map(speakNode);
+  return children.every(isLeaf)
+    ? `${numerator} over ${denominator}`
+    : `the fraction ${numerator}, over ${denominator}, end fraction,`;
+}
+
+function speakPower(node: PowerNode): string {
+  const [base, exponent] = node.children;
+  const baseText = speakNode(base);
+  // "sine of x squared" could be either power, so a comma sets a called base apart.
+  const isCall = base.kind === 'call' || base.kind === 'undefinedCall';
+  const head = needsBrackets(node, 0)
+    ? speakBracketed(baseText)
+    : `${baseText}${isCall ? ',' : ''}`;
+  const powerWord = exponent.kind === 'number' ? POWER_WORDS.get(exponent.text) : undefined;
+  return `${head} ${powerWord ?? `to the power ${speakEnclosed(exponent, 'power')}`}`;
+}
+
+function speakMatrix({ rowCount, columnCount, children }: MatrixNode): string {
+  const rows = Array.from({ length: rowCount }, (_, rowIndex) => {
+    const entries = children.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
+    return `row ${rowIndex + 1}: ${entries.map(speakNode).join(', ')}`;
+  });
+  return `the ${rowCount} by ${columnCount} matrix, ${rows.join('; ')}, end matrix,`;
+}
+
+function speakNode(node: Expression): string {
+  switch (node.kind) {
+    case 'number':
+      return node.text.replace(/e\+?/, ' times 10 to the power ').replace('-', 'minus ');
+    case 'symbol':
+      return speakName(node.name);
+    case 'constant':
+      return CONSTANT_WORDS[node.name];
+    case 'placeholder':
+      return 'blank';
+    case 'string':
+      return node.value;
+    case 'group':
+    case 'tuple':
+    case 'list':
+      return speakBracketed(speakOperands(node).join(', '));
+    case 'sum':
+      return speakSum(node);
+    case 'product':
+      return speakProduct(node);
+    case 'quotient':
+      return speakQuotient(node);
+    case 'power':
+      return speakPower(node);
+    case 'relation': {
+      const sides = speakOperands(node);
+      return (
+        sides[0] +
+        node.operators
+          .map((operator, index) => ` ${RELATION_WORDS[operator]} ${sides[index + 1]}`)
+          .join('')
+      );
+    }
+    case 'disjunction':
+      return speakOperands(node).join(', or ');
+    case 'system':
+      return speakOperands(node).join(', and ');
+    case 'call':
+      return speakCall(node, SPEAKER);
+    case 'undefinedCall':
+      return speakApplication(speakName(node.name), node.children, SPEAKER);
+    case 'keyword':
+      return `${node.name} set to ${speakOperands(node).join()}`;
+    case 'matrix':
+      return speakMatrix(node);
+    case 'array':
+      return `the ${node.shape.join(' by ')} array, ${speakOperands(node).join(', ')}, end array,`;
+    case 'transpose':
+      return `${speakOperands(node).join()} transpose`;
+    case 'index': {
+      const [operand, ...indexes] = speakOperands(node);
+      const isSimple = node.children.slice(1).every(isLeaf);
+      return `${operand} entry ${indexes.join(', ')}${isSimple ? '' : ', end entry,'}`;
+    }
+  }
+}
+
+/** The formula in words for a screen reader: "x squared plus 2 x". */
+export function speakExpression(node: Expression): string {
+  return speakNode(node).replace(/,+(?=[,;]|$)/g, '');
+}
