@@ -5,7 +5,10 @@ import { ENGINE_PYTHON_DIRECTORY, GENERATED_FILES } from './paths';
 import { saveSnapshot, startSnapshotInterpreter } from './snapshot';
 
 async function buildEngineSnapshot(): Promise<void> {
-  const pyodide = await startSnapshotInterpreter(GENERATED_FILES.librarySnapshot);
+  const pyodide = await startSnapshotInterpreter(
+    GENERATED_FILES.lazyModuleArchive,
+    GENERATED_FILES.librarySnapshot,
+  );
   pyodide.mountNodeFS('/engine', path.resolve(ENGINE_PYTHON_DIRECTORY));
   pyodide.runPython('import sys; sys.path.append("/engine")');
   pyodide.runPython(readFileSync('scripts/assets/preload_engine.py', 'utf8'));

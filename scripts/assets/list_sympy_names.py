@@ -13,7 +13,7 @@ import sympy
 from termwise_engine.names import FUNCTIONS, METHOD_NAMES
 
 # The engine builds these itself, so its allow-list omits them.
-CONSTRUCTOR_NAMES = frozenset({"Function", "MatrixSymbol", "Symbol"})
+CONSTRUCTOR_NAMES = frozenset({"Function", "Symbol"})
 
 
 def is_matrix_or_array_method(name: str) -> bool:

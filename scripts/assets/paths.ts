@@ -9,6 +9,7 @@ export const GENERATED_FILES = {
   sympyNames: 'generated/sympyNames.json',
   mathjax: 'generated/mathjax.js',
   libraryArchive: 'generated/engine/libraries.zip',
+  lazyModuleArchive: 'generated/engine/lazyModules.zip',
   librarySnapshot: 'generated/engine/libraries.snapshot',
   engineSnapshot: 'generated/engine/engine.snapshot',
   workerScript: 'generated/engine/worker.js',
@@ -20,5 +21,5 @@ export const WORKER_RESOURCE_FILES = {
   snapshot: GENERATED_FILES.engineSnapshot,
   wasm: 'node_modules/pyodide/pyodide.asm.wasm',
   standardLibrary: 'node_modules/pyodide/python_stdlib.zip',
-  libraries: GENERATED_FILES.libraryArchive,
+  libraries: GENERATED_FILES.lazyModuleArchive,
 } as const;

@@ -2,20 +2,22 @@ import { readFileSync } from 'node:fs';
 import { loadPyodide, type PyodideAPI } from 'pyodide';
 import writeFileAtomic from 'write-file-atomic';
 import { installLibraries } from '../../src/services/engine/worker/libraries';
-import { GENERATED_FILES } from './paths';
 
 /**
  * Starts an interpreter whose memory can be saved, from `baseSnapshotFile` if given. Pyodide's
  * snapshot API is private and tied to its exact build, hence the exact version in package.json.
  */
-export async function startSnapshotInterpreter(baseSnapshotFile?: string): Promise<PyodideAPI> {
+export async function startSnapshotInterpreter(
+  libraryArchiveFile: string,
+  baseSnapshotFile?: string,
+): Promise<PyodideAPI> {
   const pyodide = await loadPyodide({
     _makeSnapshot: true,
     _loadSnapshot: baseSnapshotFile === undefined ? undefined : readFileSync(baseSnapshotFile),
     // SymPy iterates over sets, so a fixed hash seed gives every build the same results.
     env: { PYTHONHASHSEED: '0', PYTHONDONTWRITEBYTECODE: '1' },
   });
-  installLibraries(pyodide, readFileSync(GENERATED_FILES.libraryArchive));
+  installLibraries(pyodide, readFileSync(libraryArchiveFile));
   return pyodide;
 }
 

@@ -68,7 +68,7 @@ const librarySnapshot = createScriptStage('scripts/assets/buildLibrarySnapshot.t
   name: 'library-snapshot',
   dependencies: [libraryArchive],
   inputs: [SNAPSHOT_MODULE, 'scripts/assets/preload_libraries.py'],
-  outputs: [GENERATED_FILES.librarySnapshot],
+  outputs: [GENERATED_FILES.librarySnapshot, GENERATED_FILES.lazyModuleArchive],
 });
 
 const engineSnapshot = createScriptStage('scripts/assets/buildEngineSnapshot.ts', {

@@ -1,15 +1,17 @@
-import type { diffTrees } from '../../lib/derivation/diffTrees';
+import { diffTrees } from '../../lib/derivation/diffTrees';
 import type { Derivation } from '../../lib/derivation/model';
-import type { generateLatexDocument } from '../../lib/export/latex';
+import { generateLatexDocument } from '../../lib/export/latex';
 import type { generateScript } from '../../lib/export/script';
 import type { generateWebPage } from '../../lib/export/webPage';
 import type { Expression } from '../../lib/expression/expression';
-import type { parseInput } from '../../lib/input/parseInput';
+import { parseInput } from '../../lib/input/parseInput';
 
 /** The longest that an export keeps the JavaScript thread before it lets the interface update. */
 const TIME_SLICE_MS = 12;
 
-const EXPORT_GENERATORS = {};
+const EXPORT_GENERATORS = {
+  latex: generateLatexDocument,
+};
 
 interface ExportArguments {
   readonly derivation: Derivation;
@@ -59,6 +61,8 @@ async function exportDerivation(
 const HANDLERS: {
   [Op in InProcessOp]: (args: InProcessOperations[Op]['args'], signal: AbortSignal) => unknown;
 } = {
+  parseInput: ({ text, knownNames }) => parseInput(text, knownNames),
+  diffTrees: ({ previous, next }) => diffTrees(previous, next),
   exportDerivation,
 };
 

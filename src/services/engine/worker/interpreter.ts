@@ -1,4 +1,5 @@
-import { loadPyodide, type Lockfile, type PyodideAPI, version } from 'pyodide';
+import { loadPyodide, type Lockfile, type PyodideAPI } from 'pyodide';
+import { info } from 'pyodide/pyodide-lock.json';
 import type { PythonRequest, PythonResponse } from '../transport';
 import { installLibraries } from './libraries';
 import type { WorkerResources } from './messages';
@@ -9,7 +10,7 @@ const INTERRUPT_INTERVAL_MS = 20;
 
 /** Never requested: `serveResources` answers for it. The `invalid` domain is reserved. */
 const INDEX_URL = 'https://pyodide.invalid/';
-const EMPTY_LOCK_FILE = { info: { version }, packages: {} } as Lockfile;
+const EMPTY_LOCK_FILE = { info, packages: {} } as Lockfile;
 
 export interface Interpreter {
   /** Returns null if the request was interrupted at its deadline. Throws on a fatal error. */
