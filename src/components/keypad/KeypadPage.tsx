@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import type { KeyDefinition } from './keyDefinition';
+import { KeyGrid } from './KeyGrid';
+import { useKeypadMetrics } from './keypadMetrics';
+import type { KeypadTab } from './KeypadTabs';
+import { listGreekKeys, listLatinKeys } from './letterKeys';
+import { LetterPage } from './LetterPage';
+import { MathKey } from './MathKey';
+import { CALCULUS_KEYS, FUNCTION_KEYS, NUMBER_KEYS, WIDE_NUMBER_KEYS } from './mathKeys';
+import { MatrixPage } from './MatrixPage';
+
+interface KeypadPageProps {
+  tab: KeypadTab;
+  onPress: (definition: KeyDefinition) => void;
+}
+
+export function KeypadPage({ tab, onPress }: KeypadPageProps): ReactElement {
+  const { isWide, rowCount } = useKeypadMetrics();
+
+  function renderGrid(definitions: readonly KeyDefinition[]): ReactElement {
+    const keys = definitions.map((definition) => (
+      <MathKey key={definition.label} definition={definition} onPress={onPress} />
+    ));
+    return <KeyGrid keys={keys} rowCount={rowCount} />;
+  }
+
+  switch (tab) {
+    case 'numbers':
+      return renderGrid(isWide ? WIDE_NUMBER_KEYS : NUMBER_KEYS);
+    case 'functions':
+      return renderGrid(FUNCTION_KEYS);
+    case 'calculus':
+      return renderGrid(CALCULUS_KEYS);
+    case 'matrix':
+      return <MatrixPage onPress={onPress} />;
+    case 'latin':
+      return <LetterPage key={tab} listKeys={listLatinKeys} onPress={onPress} />;
+    case 'greek':
+      return <LetterPage key={tab} listKeys={listGreekKeys} onPress={onPress} />;
+  }
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../ui/Text';
+import { radii, sizes, spacing } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
+import { useTheme } from '../ui/useTheme';
+
+export type KeypadTab = 'numbers' | 'functions' | 'calculus' | 'matrix' | 'latin' | 'greek';
+
+/** `system` is the system keyboard, which takes the place of a page. */
+export type KeyboardTab = KeypadTab | 'system';
+
+const TABS: Record<KeyboardTab, { readonly title: string; readonly label: string }> = {
+  numbers: { title: '123', label: '123, numbers' },
+  functions: { title: 'f(x)', label: 'f(x), functions' },
+  calculus: { title: 'Calculus', label: 'Calculus' },
+  matrix: { title: 'Matrix', label: 'Matrix' },
+  latin: { title: 'xyz', label: 'xyz, Latin letters' },
+  greek: { title: 'αβγ', label: 'αβγ, Greek letters' },
+  system: { title: 'abc', label: 'abc, system keyboard' },
+};
+
+/** Seven tabs have to fit a 320 pt phone. */
+const MAX_TAB_FONT_SCALE = 1.15;
+
+interface KeypadTabsProps {
+  tabs: readonly KeyboardTab[];
+  selectedTab: KeyboardTab;
+  onSelect: (tab: KeyboardTab) => void;
+}
+
+export function KeypadTabs({ tabs, selectedTab, onSelect }: KeypadTabsProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {tabs.map((tab) => {
+        const isSelected = tab === selectedTab;
+        return (
+          <Touchable
+            key={tab}
+            role="tab"
+            tabIndex={-1}
+            aria-label={TABS[tab].label}
+            aria-selected={isSelected}
+            onPress={() => onSelect(tab)}
+            style={styles.tab}
+          >
+            <Text
+              variant="captionStrong"
+              color={isSelected ? 'accent' : 'textMuted'}
+              maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
+            >
+              {TABS[tab].title}
+            </Text>
+            {isSelected && <View style={[styles.indicator, { backgroundColor: colors.accent }]} />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flex: 1, flexDirection: 'row' },
+  tab: { flexGrow: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  indicator: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    width: spacing.lg,
+    height: spacing.xxs,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,43 @@
+import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up';
+import { useState, type ReactElement } from 'react';
+import { sizes } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
+import { KeyButton } from './KeyButton';
+import type { KeyDefinition } from './keyDefinition';
+import { KeyGrid } from './KeyGrid';
+import { useKeypadMetrics } from './keypadMetrics';
+import { MathKey } from './MathKey';
+
+interface LetterPageProps {
+  listKeys: (isShifted: boolean) => KeyDefinition[];
+  onPress: (definition: KeyDefinition) => void;
+}
+
+/** An alphabet with a Shift key that applies to the next letter. */
+export function LetterPage({ listKeys, onPress }: LetterPageProps): ReactElement {
+  const { colors } = useTheme();
+  const { rowCount } = useKeypadMetrics();
+  const [isShifted, setIsShifted] = useState(false);
+
+  function pressLetter(definition: KeyDefinition): void {
+    setIsShifted(false);
+    onPress(definition);
+  }
+
+  const letterKeys = listKeys(isShifted).map((definition, index) => (
+    <MathKey key={index} definition={definition} onPress={pressLetter} />
+  ));
+  const shiftKey = (
+    <KeyButton
+      key="shift"
+      label="Shift"
+      role="switch"
+      aria-checked={isShifted}
+      background={isShifted ? 'accent' : 'background'}
+      onPress={() => setIsShifted(!isShifted)}
+    >
+      <ArrowBigUp size={sizes.icon} color={isShifted ? colors.onAccent : colors.text} />
+    </KeyButton>
+  );
+  return <KeyGrid keys={[...letterKeys, shiftKey]} rowCount={rowCount} />;
+}

@@ -1,0 +1,36 @@
+import { GREEK_LETTER_NAMES } from '../../lib/expression/names';
+import { createTemplateKey, type KeyDefinition } from './keyDefinition';
+
+const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+/** In the order of `GREEK_LETTER_NAMES`. */
+const GREEK_LETTERS = [...'αβγδεζηθικλμνξοπρστυφχψω'];
+/** The other capitals look like Latin ones. */
+const DISTINCT_GREEK_CAPITALS = 'ΓΔΘΛΞΠΣΥΦΨΩ';
+
+const SUBSCRIPT_KEY: KeyDefinition = {
+  label: 'Subscript',
+  face: { source: 'a_n' },
+  command: { kind: 'text', text: '_' },
+};
+
+export function listLatinKeys(isShifted: boolean): KeyDefinition[] {
+  const letterKeys = LATIN_LETTERS.map((letter) => {
+    const capital = letter.toUpperCase();
+    return isShifted
+      ? createTemplateKey(`Capital ${capital}`, capital)
+      : createTemplateKey(letter, letter);
+  });
+  return [...letterKeys, SUBSCRIPT_KEY];
+}
+
+export function listGreekKeys(isShifted: boolean): KeyDefinition[] {
+  return GREEK_LETTER_NAMES.flatMap((name, index) => {
+    const letter = GREEK_LETTERS[index];
+    if (!letter || name === 'omicron') return [];
+    const capital = letter.toUpperCase();
+    const capitalName = name.charAt(0).toUpperCase() + name.slice(1);
+    return isShifted && DISTINCT_GREEK_CAPITALS.includes(capital)
+      ? createTemplateKey(`Capital ${name}`, capital, { source: capitalName })
+      : createTemplateKey(name, letter, { source: name });
+  });
+}

@@ -1,0 +1,113 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  type TextInputKeyPressEvent,
+  type TextInputSelectionChangeEvent,
+} from 'react-native';
+import {
+  CAPTURE_PADDING,
+  getArrowCommands,
+  getTextCommands,
+  INITIAL_CAPTURE,
+  isPaddingLow,
+} from '../../lib/typing/keyboardCapture';
+import type { TextRange } from '../../lib/typing/textBuffer';
+import { useEditorStore, useTypingStore } from '../app/AppContext';
+import { LITERAL_INPUT_PROPS } from '../ui/TextField';
+import { useFieldFocus } from './useFieldFocus';
+import { useKeyboardCommands } from './useKeyboardCommands';
+
+const CENTER_OFFSET = INITIAL_CAPTURE.lengthAfterCursor;
+const CENTER: TextRange = { start: CENTER_OFFSET, end: CENTER_OFFSET };
+
+interface PaddedFieldProps {
+  onPaddingLost: () => void;
+}
+
+function PaddedField({ onPaddingLost }: PaddedFieldProps): ReactElement {
+  const fieldRef = useFieldFocus(true);
+  const showsSystemKeyboard = useTypingStore((state) => state.keyboard === 'system');
+  const selection = useEditorStore((state) => state.selection);
+  const { handleCommand, handleEnter, handleEscape } = useKeyboardCommands();
+  const capture = useRef(INITIAL_CAPTURE);
+  // Cursor events from before the field has taken its initial selection are not arrow keys.
+  const [isCentered, setIsCentered] = useState(false);
+
+  useEffect(() => fieldRef.current?.focus(), [fieldRef, selection]);
+
+  function handleChangeText(text: string): void {
+    const commands = getTextCommands(capture.current, text);
+    capture.current = { ...capture.current, text };
+    setIsCentered(true);
+    commands.forEach(handleCommand);
+    if (isPaddingLow(capture.current)) onPaddingLost();
+  }
+
+  function handleSelectionChange({ nativeEvent }: TextInputSelectionChangeEvent): void {
+    const { start, end } = nativeEvent.selection;
+    // iOS can select the character that Backspace is about to delete. Longer ranges are padding.
+    if (end - start > 1) onPaddingLost();
+    if (start !== end) return;
+    if (!isCentered && Math.abs(end - CENTER_OFFSET) > 1) return;
+    setIsCentered(true);
+    const lengthAfterCursor = capture.current.text.length - end;
+    const commands = getArrowCommands(capture.current, lengthAfterCursor);
+    capture.current = { ...capture.current, lengthAfterCursor };
+    commands.forEach(handleCommand);
+    if (isPaddingLow(capture.current)) onPaddingLost();
+  }
+
+  function handleKeyPress({ nativeEvent }: TextInputKeyPressEvent): void {
+    if (nativeEvent.key === 'Escape') handleEscape();
+  }
+
+  return (
+    <TextInput
+      ref={fieldRef}
+      testID="key-capture"
+      aria-hidden
+      tabIndex={-1}
+      {...LITERAL_INPUT_PROPS}
+      defaultValue={CAPTURE_PADDING}
+      selection={isCentered ? undefined : CENTER}
+      showSoftInputOnFocus={showsSystemKeyboard}
+      caretHidden
+      contextMenuHidden
+      disableFullscreenUI
+      enterKeyHint="done"
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      onChangeText={handleChangeText}
+      onSelectionChange={handleSelectionChange}
+      onKeyPress={handleKeyPress}
+      onSubmitEditing={handleEnter}
+      style={styles.field}
+    />
+  );
+}
+
+/** The invisible field through which a hardware or system keyboard types in the formula. */
+export function KeyCaptureField(): ReactElement | null {
+  const isScreenFocused = useIsFocused();
+  const hasTarget = useEditorStore((state) => state.selection !== null || state.caret !== null);
+  const isListening = useTypingStore(
+    ({ mode, run, isSelectionTypable }) =>
+      mode === 'formula' || (mode === 'off' && !run && hasTarget && isSelectionTypable),
+  );
+  const keyboard = useTypingStore((state) => state.keyboard);
+  const [resetCount, setResetCount] = useState(0);
+  if (!isScreenFocused || !isListening) return null;
+  // Focusing again would move the cursor on iOS, so a change of keyboard mounts a new field.
+  return (
+    <PaddedField
+      key={`${keyboard}-${resetCount}`}
+      onPaddingLost={() => setResetCount(resetCount + 1)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { printSourceWithSpans } from '../../lib/expression/printSource';
+import { getSelectionRange } from '../../lib/typing/sourceRange';
+import type { TextRange } from '../../lib/typing/textBuffer';
+import { getCurrentStep } from '../../services/store/sessionStore';
+import { useEditorStore, useSessionStore, useTypingStore } from '../app/AppContext';
+
+interface DisplayedSource {
+  readonly text: string;
+  /** The selected part of the formula. */
+  readonly mark: TextRange | null;
+}
+
+/** The user's own text while it is in the field or invalid, and canonical source otherwise. */
+export function useDisplayedSource(): DisplayedSource {
+  const typedText = useTypingStore(({ run, error }) =>
+    run && (run.display === 'text' || error) ? run.buffer.text : null,
+  );
+  const preview = useTypingStore((state) => state.preview);
+  const currentExpression = useEditorStore((state) => state.expression);
+  const currentSelection = useEditorStore((state) => state.selection);
+  const storedSource = useSessionStore((state) => getCurrentStep(state)?.source ?? '');
+  const expression = typedText === null ? (preview?.expression ?? currentExpression) : null;
+  const selection = preview ? preview.selection : currentSelection;
+  const printed = useMemo(() => expression && printSourceWithSpans(expression), [expression]);
+
+  if (!expression || !printed) return { text: typedText ?? storedSource, mark: null };
+  return {
+    text: printed.source,
+    mark: selection && getSelectionRange(expression, printed, selection),
+  };
+}

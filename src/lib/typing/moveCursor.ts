@@ -1,0 +1,68 @@
+import { findTokenAfter, findTokenBefore, scanTokens, type Token } from './scanTokens';
+import { findSlot, listTemplates, type SlotPosition } from './templates';
+import {
+  getSelectedText,
+  placeCursor,
+  PLACEHOLDER_TEXT,
+  selectRange,
+  type TextBuffer,
+  type TextRange,
+} from './textBuffer';
+
+export type Direction = 'left' | 'right';
+
+function isPlaceholder(text: string, { start, end }: TextRange): boolean {
+  return text.slice(start, end) === PLACEHOLDER_TEXT;
+}
+
+/** Puts the cursor at `offset`, or selects the placeholder that touches it. */
+export function settleCursor(text: string, offset: number): TextBuffer {
+  const tokens = scanTokens(text);
+  const placeholder = [findTokenBefore(tokens, offset), findTokenAfter(tokens, offset)].find(
+    (token) => token?.kind === 'placeholder',
+  );
+  return placeholder ? selectRange(text, placeholder) : placeCursor(text, offset);
+}
+
+function leaveSlot(text: string, position: SlotPosition, direction: Direction): TextBuffer {
+  const { template, slotIndex } = position;
+  const isRight = direction === 'right';
+  const slotsAhead = isRight
+    ? template.slots.slice(slotIndex + 1)
+    : template.slots.slice(0, slotIndex).reverse();
+  // Moving right passes over prefilled slots, such as the variable of an integral.
+  const emptySlot = isRight ? slotsAhead.find((slot) => isPlaceholder(text, slot)) : undefined;
+  const slot = emptySlot ?? slotsAhead[0];
+  if (!slot) return settleCursor(text, isRight ? template.end : template.start);
+  const isSingleArgument =
+    template.opener !== '{' && scanTokens(text.slice(slot.start, slot.end)).length === 1;
+  if (isSingleArgument) return selectRange(text, slot);
+  return settleCursor(text, isRight ? slot.start : slot.end);
+}
+
+/** The offset past `token`, or inside the template that `token` opens or closes. */
+function getOffsetPast(tokens: readonly Token[], token: Token, direction: Direction): number {
+  const templates = listTemplates(tokens);
+  return direction === 'right'
+    ? (templates.find(({ start }) => start === token.start)?.slots[0]?.start ?? token.end)
+    : (templates.find(({ end }) => end === token.end)?.slots.at(-1)?.end ?? token.start);
+}
+
+/**
+ * Moves over one token, into a template, to its next slot or out of it. Returns null if the cursor
+ * is already at that end of the text.
+ */
+export function moveCursor(buffer: TextBuffer, direction: Direction): TextBuffer | null {
+  const { text } = buffer;
+  const isRight = direction === 'right';
+  const offset = isRight ? buffer.end : buffer.start;
+  const tokens = scanTokens(text);
+  const position = findSlot(tokens, buffer);
+  if (position && (isRight ? offset >= position.slot.end : offset <= position.slot.start)) {
+    return leaveSlot(text, position, direction);
+  }
+  const selectedText = getSelectedText(buffer);
+  if (selectedText !== '' && selectedText !== PLACEHOLDER_TEXT) return placeCursor(text, offset);
+  const token = isRight ? findTokenAfter(tokens, offset) : findTokenBefore(tokens, offset);
+  return token ? settleCursor(text, getOffsetPast(tokens, token, direction)) : null;
+}

@@ -1,0 +1,39 @@
+export const PLACEHOLDER_TEXT = '□';
+
+/** Character offsets. `end` is exclusive. */
+export interface TextRange {
+  readonly start: number;
+  readonly end: number;
+}
+
+/** Text under edit. The range is its selection, or its cursor if `start` equals `end`. */
+export interface TextBuffer extends TextRange {
+  readonly text: string;
+}
+
+/**
+ * How the user sees a buffer: as `text` in the source line, or `typeset` in the formula. A typeset
+ * buffer holds exponents, numerators and denominators in braces, which group without being drawn.
+ */
+export type BufferDisplay = 'text' | 'typeset';
+
+export function placeCursor(text: string, offset: number): TextBuffer {
+  return { text, start: offset, end: offset };
+}
+
+export function selectRange(text: string, { start, end }: TextRange): TextBuffer {
+  return { text, start, end };
+}
+
+export function selectAll(text: string): TextBuffer {
+  return { text, start: 0, end: text.length };
+}
+
+export function getSelectedText({ text, start, end }: TextBuffer): string {
+  return text.slice(start, end);
+}
+
+/** Replaces the selection with `insertion` and puts the cursor after it. */
+export function insertText({ text, start, end }: TextBuffer, insertion: string): TextBuffer {
+  return placeCursor(text.slice(0, start) + insertion + text.slice(end), start + insertion.length);
+}

@@ -1,0 +1,184 @@
+import fc from 'fast-check';
+import { ALL_KEYS, parseKeys } from '../../../test/support/typingFixtures';
+import { parseSource } from '../expression/parseSource';
+import { getNode } from '../expression/path';
+import { printSource } from '../expression/printSource';
+import { applyKey, createRun, readRun, type AcceptedReading, type TypingRun } from './typingRun';
+import { WHOLE_FORMULA, type TypingTarget } from './typingTarget';
+
+const select = (path: string): TypingTarget => ({ kind: 'selection', selection: { path } });
+const placeCaret = (index: number): TypingTarget => ({ kind: 'caret', caret: { path: '', index } });
+
+function pressKeys(keys: string, source = '□', target = WHOLE_FORMULA): TypingRun {
+  return parseKeys(keys).reduce(applyKey, createRun(parseSource(source), target, []));
+}
+
+function readAccepted(run: TypingRun): AcceptedReading {
+  const reading = readRun(run);
+  if (!reading.ok) throw new Error(`"${run.buffer.text}" was refused: ${reading.error.message}`);
+  return reading;
+}
+
+const getSource = (run: TypingRun): string => printSource(readAccepted(run).draft.expression);
+
+describe('keypad keys in an empty formula', () => {
+  it.each([
+    ['x ^ 2 + 2 x + 1', 'x**2 + 2*x + 1'],
+    ['x Squared − 4 = 0', 'x**2 - 4 = 0'],
+    ['e ^ 2 x', 'e**(2*x)'],
+    ['e ^ − x ^ 2', printSource(parseSource('e**-x**2'))],
+    ['x ^ 2 → y', 'x**2*y'],
+    ['2 ^ ( n + 1 )', '2**(n + 1)'],
+    ['1 / x + 1', '1/(x + 1)'],
+    ['1 / x → + 1', '1/x + 1'],
+    ['1 / 2 x', '1/(2*x)'],
+    ['1 + 2 x / 3', '1 + 2*x/3'],
+    ['( x + 1 ) / ( x − 1 )', '(x + 1)/(x - 1)'],
+    ['/ x + 1 → 2', '(x + 1)/2'],
+    ['x / 2 ← ← + 1', '(x + 1)/2'],
+    ['1 / x = 2', '1/x = 2'],
+    ['1 / 2 / 3', '1/(2/3)'],
+    ['√ x + 1 → + 2', 'sqrt(x + 1) + 2'],
+    ['√ x = 2', 'sqrt(x) = 2'],
+    ['2 ( x + 3 ) Squared', '2*(x + 3)**2'],
+    ['( 1 / 2 ) x', '(1/2)*x'],
+    ['sin x ) cos x', 'sin(x)*cos(x)'],
+    ['x sin x', 'x*sin(x)'],
+    ['2 pi r', '2*pi*r'],
+    ['2 e − 3', '2*e - 3'],
+    ['x 2', 'x*2'],
+    ['a b c d', 'a*b*c*d'],
+    ['1 . 5 x', '1.5*x'],
+    ['x Subscript 1 2 y', 'x_12*y'],
+    ['5 !', 'factorial(5)'],
+    ['5 ! = x', 'factorial(5) = x'],
+    ['x ≠ 2', 'x != 2'],
+    ['gamma ( x + 1', 'gamma*(x + 1)'],
+    ['Absolute_value x − 1 → < 2', 'Abs(x - 1) < 2'],
+    ['x + y = 3 , x − y = 1', 'x + y = 3, x - y = 1'],
+    ['∫ x Squared', 'Integral(x**2, x)'],
+    ['∫ t → t → + 1', 'Integral(t, t) + 1'],
+    ['Definite_integral x → 0 → Infinity → = 1', 'Integral(x, (x, 0, oo)) = 1'],
+    ['Summation 1 / n → → 1 → 9', 'Sum(1/n, (n, 1, 9))'],
+    ['Two-sided_limit x → 0', 'Limit(x, x, 0)'],
+    ['log 8 → 2', 'log(8, 2)'],
+    ['2×2 1 → 2 → 3 → 4 → Transposed', 'Matrix([[1, 2], [3, 4]]).T'],
+    ['Piecewise x → x > 0 → 0', 'Piecewise((x, x > 0), (0, True))'],
+  ])('reads %s as %s', (keys, expectedSource) => {
+    expect(getSource(pressKeys(keys))).toBe(expectedSource);
+  });
+
+  it.each(
+    ALL_KEYS.filter(
+      ({ label }) => !['Close bracket', 'Subscript', 'Decimal point', 'Comma'].includes(label),
+    ),
+  )('accepts $label as the first key', ({ command }) => {
+    const run = applyKey(createRun(parseSource('□'), WHOLE_FORMULA, []), command);
+    expect(readRun(run)).toMatchObject({ ok: true });
+  });
+});
+
+describe('Backspace', () => {
+  it.each([
+    ['1 2 3 ⌫', '12'],
+    ['2 pi ⌫', '2'],
+    ['x + ⌫', 'x'],
+    ['x sin ⌫', 'x'],
+    ['x ^ ⌫', 'x'],
+    ['x Squared ⌫', 'x**□'],
+    ['x + 1 / ⌫', 'x + 1'],
+    ['√ x ⌫', 'sqrt(□)'],
+    ['√ x + 1 ← ← ← ⌫', 'x + 1'],
+    ['2 Definite_integral ⌫', '2'],
+    ['2×2 1 → ⌫ ⌫', 'Matrix([[□, □], [□, □]])'],
+    ['2×2 → 7 ← ← ⌫', 'Matrix([[□, 7], [□, □]])'],
+    ['2×2 → 7 ← ← ⌫ ⌫', '□'],
+  ])('leaves of %s only %s', (keys, expectedSource) => {
+    expect(getSource(pressKeys(keys))).toBe(expectedSource);
+  });
+});
+
+describe('keys in an existing formula', () => {
+  it.each([
+    ['x + y', select('1'), 'z', 'x + z'],
+    ['x*y', select('1'), 'a + b', 'x*(a + b)'],
+    ['x - y', select('1'), 'a + b', 'x - (a + b)'],
+    ['x + 1', WHOLE_FORMULA, '√', 'sqrt(x + 1)'],
+    ['x + 1', WHOLE_FORMULA, 'Squared', '(x + 1)**2'],
+    ['x + 1', WHOLE_FORMULA, '/ 2', '(x + 1)/2'],
+    ['x + y', select('1'), '√ 2', 'x + sqrt(2)'],
+    ['x**2', select('1'), '3 → + 1', 'x**3 + 1'],
+    ['x + y', select('1'), '⌫', 'x + □'],
+    ['x + y', select('1'), '⌫ ⌫', 'x'],
+    ['Matrix([[□, □]])', select('0'), '1 → 2', 'Matrix([[1, 2]])'],
+    ['Sum(n, (i, 1, n))', select('0'), 'i', 'Sum(i, (i, 1, n))'],
+    ['a + b', placeCaret(1), '3', 'a + 3 + b'],
+    ['a + b', placeCaret(1), '− 3', 'a - 3 + b'],
+    ['a + b', placeCaret(1), '^ 2', 'a**2 + b'],
+    ['a + 25', placeCaret(2), '⌫', 'a + 2'],
+  ])('in %s at %j reads %s as %s', (source, target, keys, expectedSource) => {
+    expect(getSource(pressKeys(keys, source, target))).toBe(expectedSource);
+  });
+
+  it('refuses an equation below the top level', () => {
+    expect(readRun(pressKeys('a = b', 'x*y', select('1')))).toMatchObject({
+      error: { message: 'An equation can only be at the top level' },
+    });
+  });
+
+  it.each([
+    ['x + y', select('1'), 'z', 'Replace y with z'],
+    ['x + □', select('1'), '2', 'Fill in 2'],
+    ['a + b', placeCaret(1), '− 3', 'Insert − 3'],
+    ['x + y', select('0'), '→ → → ⌫ z', 'Replace y with z'],
+    ['x + y', WHOLE_FORMULA, 'a', 'New formula'],
+    ['x + y', WHOLE_FORMULA, '→ + 1', 'Edit formula'],
+  ])('labels %s at %j after %s "%s"', (source, target, keys, expectedLabel) => {
+    expect(readAccepted(pressKeys(keys, source, target)).draft.label).toBe(expectedLabel);
+  });
+});
+
+describe('the preview', () => {
+  it.each([
+    ['x ^ 2', 'after', '2'],
+    ['x ^ 2 →', 'after', 'x**2'],
+    ['1 / x →', 'after', '1/x'],
+    ['√ x ←', 'before', 'x'],
+    ['√ x →', 'after', 'sqrt(x)'],
+    ['2 ( x + 1 )', 'after', '2*(x + 1)'],
+    ['a + b ←', 'before', 'b'],
+  ])('draws the cursor of %s %s %s', (keys, expectedSide, expectedSource) => {
+    const { expression, cursor } = readAccepted(pressKeys(keys)).preview;
+    expect(cursor?.side).toBe(expectedSide);
+    expect(printSource(getNode(expression, cursor?.path ?? ''))).toBe(expectedSource);
+  });
+
+  it.each([
+    ['x ^', '1'],
+    ['x +', '1'],
+    ['2×2 → →', '2'],
+    ['Definite_integral x →', '1.1'],
+  ])('selects the placeholder that follows %s', (keys, expectedPath) => {
+    expect(readAccepted(pressKeys(keys)).preview.selection).toEqual({ path: expectedPath });
+  });
+});
+
+it('keeps the cursor inside the text and gives a reading after any key sequence', () => {
+  const commands = fc.oneof(
+    fc.constantFrom(...ALL_KEYS.map(({ command }) => command)),
+    fc.constantFrom(...parseKeys('← → ⌫ ^ / ( ) + x 2')),
+  );
+  const targets = fc.constantFrom(WHOLE_FORMULA, select('0.1'), select('1'), placeCaret(1));
+  fc.assert(
+    fc.property(targets, fc.array(commands, { maxLength: 25, size: 'max' }), (target, sequence) => {
+      let run = createRun(parseSource('x**2 + 1/y'), target, []);
+      for (const command of sequence) {
+        run = applyKey(run, command);
+        const { text, start, end } = run.buffer;
+        expect(0 <= start && start <= end && end <= text.length).toBe(true);
+        expect(readRun(run)).toHaveProperty('ok');
+      }
+    }),
+    { seed: 1, numRuns: 400 },
+  );
+});

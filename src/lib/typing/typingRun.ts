@@ -1,0 +1,184 @@
+import type { StepDraft, SymbolDefinition } from '../derivation/model';
+import { formatLabelText } from '../edits/labelText';
+import { getSelectedExpression, type Selection } from '../edits/selection';
+import { PLACEHOLDER } from '../expression/builders';
+import type { Expression } from '../expression/expression';
+import { getBoundNamesAt, listSymbolNames } from '../expression/symbols';
+import { parseInput, parsePartialInput, type ReadingHint } from '../input/parseInput';
+import { applyKeyCommand, type KeyCommand } from './keyCommand';
+import { getCaretCursor, locateBuffer, type TypingPreview } from './preview';
+import {
+  getSelectedText,
+  placeCursor,
+  PLACEHOLDER_TEXT,
+  selectAll,
+  type BufferDisplay,
+  type TextBuffer,
+  type TextRange,
+} from './textBuffer';
+import { createTypesetBuffer } from './typesetBuffer';
+import {
+  completeInput,
+  getTargetPath,
+  isUnrelated,
+  isWholeFormula,
+  placeInput,
+  WHOLE_FORMULA,
+  type TypingTarget,
+} from './typingTarget';
+
+/** The typing between two other actions. It becomes at most one step. */
+export interface TypingRun {
+  /** The formula before the run. */
+  readonly base: Expression;
+  readonly target: TypingTarget;
+  readonly display: BufferDisplay;
+  readonly buffer: TextBuffer;
+  /** Text that stands for `base` itself. */
+  readonly initialText: string;
+  /** Names that read as one symbol, never as a product of letters. */
+  readonly knownNames: ReadonlySet<string>;
+  /** Definitions that came with pasted text. */
+  readonly addedSymbols: readonly SymbolDefinition[];
+  /** The whole text came from the clipboard. */
+  readonly isPasted: boolean;
+}
+
+/** The range locates the cause in `text`. */
+export interface TypingError extends TextRange {
+  readonly message: string;
+  readonly text: string;
+}
+
+export interface AcceptedReading {
+  readonly ok: true;
+  readonly draft: StepDraft;
+  /** The part of the draft's formula that the text became. */
+  readonly selection: Selection | null;
+  readonly preview: TypingPreview;
+  readonly hints: readonly ReadingHint[];
+}
+
+export type Reading = AcceptedReading | { readonly ok: false; readonly error: TypingError };
+
+/** Starts with the target's text selected, so that keys replace or wrap it. */
+export function createRun(
+  base: Expression,
+  target: TypingTarget,
+  symbols: readonly SymbolDefinition[],
+): TypingRun {
+  const text =
+    target.kind === 'selection'
+      ? createTypesetBuffer(getSelectedExpression(base, target.selection), { path: '' }).text
+      : '';
+  return {
+    base,
+    target,
+    display: 'typeset',
+    buffer: selectAll(text),
+    initialText: text,
+    knownNames: new Set([...listSymbolNames(base), ...symbols.map(({ name }) => name)]),
+    addedSymbols: [],
+    isPasted: false,
+  };
+}
+
+function createTypedDraft(
+  { base, addedSymbols }: TypingRun,
+  expression: Expression,
+  label: string,
+): StepDraft {
+  const operation = { name: 'type', claimsEquivalence: true };
+  const resetsConditions = isUnrelated(base, expression);
+  return { expression, label, operation, resetsConditions, addedSymbols };
+}
+
+/** The reading of a run that changes nothing. Its draft never becomes a step. */
+export function readUnchangedRun(run: TypingRun): AcceptedReading {
+  const { base, target, display } = run;
+  const selection = target.kind === 'selection' && display === 'typeset' ? target.selection : null;
+  const cursor = target.kind === 'caret' ? getCaretCursor(base, target.caret) : null;
+  const draft = createTypedDraft({ ...run, addedSymbols: [] }, base, '');
+  return {
+    ok: true,
+    draft,
+    selection,
+    preview: { expression: base, selection, cursor },
+    hints: [],
+  };
+}
+
+function isUnchanged({ buffer, initialText, display, target }: TypingRun): boolean {
+  const isEmpty = buffer.text.trim() === '';
+  if (display === 'text') return isEmpty || buffer.text === initialText;
+  return target.kind === 'caret'
+    ? isEmpty
+    : getSelectedText(buffer) === initialText && buffer.text === initialText;
+}
+
+/** Parses the run's text and puts it at its target. In the formula, operands may still be missing. */
+export function readRun(run: TypingRun): Reading {
+  if (isUnchanged(run)) return readUnchangedRun(run);
+  const { base, target, display, buffer, knownNames } = run;
+  const text = buffer.text.trim() === '' ? PLACEHOLDER_TEXT : completeInput(target, buffer.text);
+  const parse = display === 'typeset' ? parsePartialInput : parseInput;
+  const input = parse(text, knownNames, getBoundNamesAt(base, getTargetPath(target)));
+  if (!input.ok) return { ok: false, error: { ...input.error, text } };
+
+  const edit = placeInput(base, target, input.expression);
+  if (!edit.ok) {
+    return { ok: false, error: { message: edit.message, text, start: 0, end: text.length } };
+  }
+  const { expression, selection } = edit;
+  const label = run.isPasted ? `Paste ${formatLabelText(input.expression)}` : edit.label;
+  const typedPart = isWholeFormula(target) && input.expression !== PLACEHOLDER ? null : selection;
+  const shift = text.length - buffer.text.length;
+  const location =
+    display === 'typeset'
+      ? locateBuffer(expression, input.spans, {
+          text,
+          start: buffer.text === '' ? 0 : buffer.start + shift,
+          end: buffer.end + shift,
+        })
+      : null;
+  return {
+    ok: true,
+    draft: createTypedDraft(run, expression, label),
+    selection,
+    preview: {
+      expression,
+      selection: location?.selection ?? typedPart,
+      cursor: location?.cursor ?? null,
+    },
+    hints: input.hints,
+  };
+}
+
+/** Continues the run in the whole formula, with the cursor at one edge of the typed part. */
+function widenRun(run: TypingRun, edge: 'start' | 'end'): TypingRun | null {
+  if (run.display === 'text' || isWholeFormula(run.target)) return null;
+  const reading = readRun(run);
+  if (!reading.ok) return null;
+  const { expression, cursor } = reading.preview;
+  const part = createTypesetBuffer(expression, reading.selection ?? { path: cursor?.path ?? '' });
+  const caretEdge = cursor?.side === 'before' ? 'start' : 'end';
+  const offset = part[reading.selection ? edge : caretEdge];
+  const buffer = getSelectedText(part) === PLACEHOLDER_TEXT ? part : placeCursor(part.text, offset);
+  const initialText = createTypesetBuffer(run.base, { path: '' }).text;
+  return { ...run, target: WHOLE_FORMULA, buffer, initialText };
+}
+
+/** Applies one key. An arrow or Backspace at the edge of the typed part goes on in the formula. */
+export function applyKey(run: TypingRun, command: KeyCommand): TypingRun {
+  const attachesToCaretOperand =
+    (command.kind === 'power' || command.kind === 'postfix') &&
+    run.target.kind === 'caret' &&
+    run.target.caret.index > 0 &&
+    run.buffer.text === '';
+  const startBuffer = attachesToCaretOperand ? placeCursor(PLACEHOLDER_TEXT, 1) : run.buffer;
+  const buffer = applyKeyCommand(startBuffer, command, run.display);
+  if (buffer) return { ...run, buffer };
+  const isForward = command.kind === 'move' && command.direction === 'right';
+  const widenedRun = widenRun(run, isForward ? 'end' : 'start');
+  return widenedRun ? applyKey(widenedRun, command) : run;
+}

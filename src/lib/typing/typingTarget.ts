@@ -1,0 +1,75 @@
+import { insertAtCaret, prefixCaretInput, type Caret } from '../edits/caret';
+import { createEditResult, type EditResult } from '../edits/editResult';
+import { formatLabelText } from '../edits/labelText';
+import { getSelectedExpression, replaceSelection, type Selection } from '../edits/selection';
+import { areExpressionsEqual } from '../expression/equality';
+import type { Expression } from '../expression/expression';
+import { getChildren, withChildren } from '../expression/path';
+import { listSymbolNames } from '../expression/symbols';
+
+/** Where typed or pasted input lands in a formula. */
+export type TypingTarget =
+  | { readonly kind: 'selection'; readonly selection: Selection }
+  | { readonly kind: 'caret'; readonly caret: Caret };
+
+export const WHOLE_FORMULA: TypingTarget = { kind: 'selection', selection: { path: '' } };
+
+export function isWholeFormula(target: TypingTarget): boolean {
+  return target.kind === 'selection' && target.selection.path === '' && !target.selection.range;
+}
+
+export function getTargetPath(target: TypingTarget): string {
+  return target.kind === 'caret' ? target.caret.path : target.selection.path;
+}
+
+/** The text to parse for `text` typed at `target`. It ends with `text`. */
+export function completeInput(target: TypingTarget, text: string): string {
+  return target.kind === 'caret' ? prefixCaretInput(target.caret, text) : text;
+}
+
+/** Whether `next` is a new problem rather than a new form of `previous`. */
+export function isUnrelated(previous: Expression, next: Expression): boolean {
+  const previousNames = new Set(listSymbolNames(previous));
+  return !listSymbolNames(next).some((name) => previousNames.has(name));
+}
+
+/** The only pair of children in which two nodes differ, followed down as far as there is one. */
+function findChangedPair(previous: Expression, next: Expression): [Expression, Expression] {
+  const [previousChildren, nextChildren] = [getChildren(previous), getChildren(next)];
+  const hasSameShape =
+    previousChildren.length === nextChildren.length &&
+    areExpressionsEqual(withChildren(previous, nextChildren), next);
+  const changedPairs = previousChildren.flatMap((child, index) => {
+    const nextChild = nextChildren[index];
+    return nextChild && !areExpressionsEqual(child, nextChild) ? [[child, nextChild] as const] : [];
+  });
+  const [pair] = changedPairs;
+  return hasSameShape && pair && changedPairs.length === 1
+    ? findChangedPair(...pair)
+    : [previous, next];
+}
+
+function describeReplacement(previous: Expression, next: Expression): string {
+  if (next.kind === 'placeholder') return `Delete ${formatLabelText(previous)}`;
+  if (previous.kind === 'placeholder') return `Fill in ${formatLabelText(next)}`;
+  return `Replace ${formatLabelText(previous)} with ${formatLabelText(next)}`;
+}
+
+function describeInput(root: Expression, target: TypingTarget, input: Expression): string {
+  if (target.kind === 'caret') return `Insert ${formatLabelText(input).replace(/^□ ?| ?□$/g, '')}`;
+  if (!isWholeFormula(target)) {
+    return describeReplacement(getSelectedExpression(root, target.selection), input);
+  }
+  const [previous, next] = findChangedPair(root, input);
+  if (previous !== root) return describeReplacement(previous, next);
+  return isUnrelated(root, input) ? 'New formula' : 'Edit formula';
+}
+
+/** Puts `input` at `target`, in brackets where the meaning needs them. */
+export function placeInput(root: Expression, target: TypingTarget, input: Expression): EditResult {
+  const replacement =
+    target.kind === 'caret'
+      ? insertAtCaret(root, target.caret, input)
+      : replaceSelection(root, target.selection, input);
+  return createEditResult(replacement, describeInput(root, target, input));
+}

@@ -1,0 +1,111 @@
+import { isBlankStep } from '../../lib/derivation/blankStep';
+import { placeCursor, PLACEHOLDER_TEXT, selectAll, selectRange } from '../../lib/typing/textBuffer';
+import { applyKey, type TypingRun } from '../../lib/typing/typingRun';
+import { WHOLE_FORMULA, type TypingTarget } from '../../lib/typing/typingTarget';
+import type { EditorState } from './editorStore';
+import { getCurrentStep } from './sessionStore';
+import type { TypingRunner } from './typingRunner';
+import type { TypingDependencies, TypingInputActions, TypingStore } from './typingState';
+
+export function getEditorTarget({ selection, caret }: EditorState): TypingTarget | null {
+  if (selection) return { kind: 'selection', selection };
+  return caret && { kind: 'caret', caret };
+}
+
+export function createTypingInputActions(
+  { getState, setState }: TypingStore,
+  { sessionStore, editorStore }: TypingDependencies,
+  runner: TypingRunner,
+): TypingInputActions {
+  const isBlank = (): boolean => isBlankStep(getCurrentStep(sessionStore.getState()));
+
+  function createFormulaRun(): TypingRun {
+    const target = getEditorTarget(editorStore.getState());
+    const run = runner.createRun(target ?? WHOLE_FORMULA);
+    const { text } = run.buffer;
+    return target ? run : { ...run, buffer: placeCursor(text, text.length) };
+  }
+
+  /** The field starts empty in a blank session, so that typing replaces its 0. */
+  function createSourceRun(): TypingRun {
+    const source = getCurrentStep(sessionStore.getState())?.source ?? '';
+    const text = isBlank() ? '' : source;
+    const buffer = placeCursor(text, text.length);
+    return { ...runner.createRun(WHOLE_FORMULA), display: 'text', buffer, initialText: source };
+  }
+
+  function startTyping(): void {
+    if (!runner.commitRun() || !editorStore.getState().expression) return;
+    runner.startRun(createFormulaRun());
+    setState({ mode: 'formula' });
+  }
+
+  function startSourceTyping(): void {
+    const { mode, run } = getState();
+    if (mode === 'source') return;
+    setState({ mode: 'source' });
+    if (run?.display === 'text') return;
+    if (run && !runner.commitRun()) {
+      runner.updateRun({ ...run, display: 'text' });
+    } else {
+      runner.startRun(createSourceRun());
+      editorStore.getState().select(null);
+    }
+  }
+
+  return {
+    startTyping,
+    startSourceTyping,
+
+    pressKey(command) {
+      if (!getState().run) startTyping();
+      const { run, mode } = getState();
+      if (!run) return;
+      // Templates wrap the selection, but the 0 of a blank session is not worth keeping.
+      const isBlankSelected =
+        run.buffer.text === run.initialText && run.buffer.start < run.buffer.end && isBlank();
+      const wrapsSelection = command.kind !== 'move' && command.kind !== 'backspace';
+      const buffer = isBlankSelected && wrapsSelection ? selectAll(PLACEHOLDER_TEXT) : run.buffer;
+      const nextRun = applyKey({ ...run, buffer }, command);
+      const { start, end } = nextRun.buffer;
+      const isInSource = run.display === 'text';
+      runner.updateRun(nextRun, {
+        mode: mode === 'off' && !isInSource ? 'formula' : mode,
+        requestedSelection: isInSource ? { start, end } : null,
+      });
+    },
+
+    changeSourceText(text) {
+      startSourceTyping();
+      const { run } = getState();
+      if (!run) return;
+      const lengthAfterCursor = run.buffer.text.length - run.buffer.end;
+      const buffer = placeCursor(text, Math.max(text.length - lengthAfterCursor, 0));
+      runner.updateRun({ ...run, buffer }, { requestedSelection: null });
+    },
+
+    changeSourceSelection(selection) {
+      const { run, mode } = getState();
+      if (!run || mode !== 'source') return;
+      const buffer = selectRange(run.buffer.text, selection);
+      runner.updateRun({ ...run, buffer }, { requestedSelection: null });
+    },
+
+    applyHint({ alternativeText }) {
+      const hasEnded = getState().run === null;
+      runner.resumeRun();
+      const { run } = getState();
+      if (!run) return;
+      const end = alternativeText.length;
+      const buffer = placeCursor(alternativeText, end);
+      runner.updateRun({ ...run, buffer }, { requestedSelection: { start: end, end } });
+      if (hasEnded) runner.commitRun();
+      else runner.syncRun();
+      getState().requestFocus();
+    },
+
+    setKeyboard: (keyboard) => setState({ keyboard }),
+
+    requestFocus: () => setState({ focusRequestCount: getState().focusRequestCount + 1 }),
+  };
+}

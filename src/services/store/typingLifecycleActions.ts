@@ -1,0 +1,52 @@
+import { isBlankStep } from '../../lib/derivation/blankStep';
+import type { TypingRun } from '../../lib/typing/typingRun';
+import { getCurrentStep } from './sessionStore';
+import { KEYBOARD_CLOSED, type TypingRunner } from './typingRunner';
+import type { TypingDependencies, TypingLifecycleActions, TypingStore } from './typingState';
+
+export function createTypingLifecycleActions(
+  { getState, setState }: TypingStore,
+  { sessionStore }: TypingDependencies,
+  runner: TypingRunner,
+): TypingLifecycleActions {
+  const invalidRunsBySessionId = new Map<string, TypingRun>();
+  let enteredSessionId = '';
+
+  /** Text typed from an earlier step cannot replace later steps unasked, so it is backed up. */
+  function commitWithBackup(): void {
+    runner.commitRun();
+    sessionStore.getState().backUpPendingCommit();
+  }
+
+  return {
+    enterEditor() {
+      const state = sessionStore.getState();
+      if (!state.open) return;
+      enteredSessionId = state.open.session.id;
+      const invalidRun = invalidRunsBySessionId.get(enteredSessionId);
+      invalidRunsBySessionId.delete(enteredSessionId);
+      if (invalidRun) {
+        runner.startRun(invalidRun);
+        runner.syncRun();
+      } else if (state.open.steps.length === 1 && isBlankStep(getCurrentStep(state))) {
+        getState().startTyping();
+      }
+    },
+
+    leaveEditor() {
+      if (sessionStore.getState().open?.session.id === enteredSessionId) commitWithBackup();
+      const { run, error } = getState();
+      if (run && error) invalidRunsBySessionId.set(enteredSessionId, run);
+      runner.dropRun();
+      setState({ ...KEYBOARD_CLOSED, hints: [] });
+    },
+
+    saveForBackground() {
+      runner.syncRun();
+      if (runner.hasUnsavedText() && !getState().error) {
+        commitWithBackup();
+        setState(KEYBOARD_CLOSED);
+      }
+    },
+  };
+}

@@ -1,0 +1,279 @@
+import { createDraft, listOpenSources, listTitles } from '../../../test/support/sessionFixtures';
+import { openEditor } from '../../../test/support/typingFixtures';
+import { printSource } from '../../lib/expression/printSource';
+import { SYNC_DELAY_MS } from './typingRunner';
+import type { TypingState } from './typingStore';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const pause = (): void => jest.advanceTimersByTime(SYNC_DELAY_MS);
+const getPreviewSource = ({ preview }: TypingState): string | null =>
+  preview && printSource(preview.expression);
+
+describe('the source line', () => {
+  it('adds a step 400 ms after the last keystroke', async () => {
+    const { sessionStore, getTyping } = await openEditor();
+    getTyping().changeSourceText('x');
+    jest.advanceTimersByTime(399);
+    getTyping().changeSourceText('x^2');
+    jest.advanceTimersByTime(399);
+    expect(listOpenSources(sessionStore)).toEqual(['0']);
+    jest.advanceTimersByTime(1);
+    expect(listOpenSources(sessionStore)).toEqual(['0', 'x**2']);
+  });
+
+  it('amends the step at later pauses of the same run', async () => {
+    const { sessionStore, getTyping } = await openEditor();
+    for (const text of ['x', 'x+1', 'x+12']) {
+      getTyping().changeSourceText(text);
+      pause();
+    }
+    expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 12']);
+  });
+
+  it('adds another step after the run has ended', async () => {
+    const { sessionStore, getTyping } = await openEditor();
+    for (const text of ['x', 'x+1']) {
+      getTyping().changeSourceText(text);
+      getTyping().submitTyping();
+    }
+    expect(listOpenSources(sessionStore)).toEqual(['0', 'x', 'x + 1']);
+  });
+
+  it('keeps the text as typed while the run lasts', async () => {
+    const { getTyping } = await openEditor();
+    getTyping().changeSourceText('2x^2');
+    pause();
+    expect(getTyping().run?.buffer.text).toBe('2x^2');
+  });
+
+  it('leaves no step if the text returns to the formula', async () => {
+    const { sessionStore, getTyping } = await openEditor('x + 1');
+    for (const text of ['x + 12', 'x+1']) {
+      getTyping().changeSourceText(text);
+      pause();
+    }
+    expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 1']);
+  });
+
+  it('removes the step of a cancelled run', async () => {
+    const { sessionStore, getTyping } = await openEditor('x');
+    getTyping().changeSourceText('x + 1');
+    pause();
+    getTyping().cancelTyping();
+    expect(listOpenSources(sessionStore)).toEqual(['0', 'x']);
+  });
+
+  it('inserts keypad keys at the cursor as plain text', async () => {
+    const { getTyping, pressKeys } = await openEditor('x + 1');
+    getTyping().startSourceTyping();
+    getTyping().changeSourceSelection({ start: 1, end: 1 });
+    pressKeys('^ 2');
+    expect(getTyping().run?.buffer.text).toBe('x^2 + 1');
+    expect(getTyping().requestedSelection).toEqual({ start: 3, end: 3 });
+  });
+
+  it.each([
+    ['x + 2', ['x != 0']],
+    ['y + 2', []],
+  ])('gives %s typed over x + 1 the conditions %j', async (text, expectedConditions) => {
+    const { getSession, getTyping, getLastStep } = await openEditor();
+    getSession().commitSteps([createDraft('x + 1', { addedConditions: ['x != 0'] })]);
+    getTyping().changeSourceText(text);
+    pause();
+    expect(getLastStep()?.conditions).toEqual(expectedConditions);
+  });
+
+  it('amends the step when a hint is applied after the run', async () => {
+    const { sessionStore, getTyping } = await openEditor();
+    getTyping().changeSourceText('1/2x');
+    getTyping().submitTyping();
+    getTyping().applyHint(getTyping().hints[0]!);
+    expect(listOpenSources(sessionStore)).toEqual(['0', '1/(2*x)']);
+  });
+});
+
+describe('invalid text', () => {
+  async function typeInvalidText() {
+    const editor = await openEditor('x');
+    editor.getTyping().changeSourceText('x + 1)');
+    pause();
+    return editor;
+  }
+
+  it('gives a positioned error and no step', async () => {
+    const { sessionStore, getTyping } = await typeInvalidText();
+    expect(getTyping().error).toMatchObject({ text: 'x + 1)', start: 5, end: 6 });
+    expect(listOpenSources(sessionStore)).toEqual(['0', 'x']);
+  });
+
+  it('keeps the keyboard open on Enter', async () => {
+    const { getTyping } = await typeInvalidText();
+    getTyping().submitTyping();
+    expect(getTyping().mode).toBe('source');
+  });
+
+  it('stays in the field after the keyboard closes', async () => {
+    const { getTyping } = await typeInvalidText();
+    getTyping().closeKeyboard();
+    expect(getTyping()).toMatchObject({ mode: 'off', run: { buffer: { text: 'x + 1)' } } });
+  });
+
+  it('stops another action and says why', async () => {
+    const { getTyping, getEditor } = await typeInvalidText();
+    expect(getTyping().finishTyping()).toBe(false);
+    expect(getEditor().notice?.message).toBe('Correct or discard what you typed first');
+  });
+
+  it('survives a step that something else adds', async () => {
+    const { getSession, getTyping } = await typeInvalidText();
+    getSession().commitSteps([createDraft('y')]);
+    expect(getTyping().run?.buffer.text).toBe('x + 1)');
+  });
+
+  it('is back when the Editor is opened again', async () => {
+    const { getTyping } = await typeInvalidText();
+    getTyping().leaveEditor();
+    getTyping().enterEditor();
+    expect(getTyping().error?.text).toBe('x + 1)');
+  });
+
+  it('does not follow the user into another session', async () => {
+    const { getSession, getTyping } = await typeInvalidText();
+    getSession().createSession();
+    getTyping().leaveEditor();
+    getTyping().enterEditor();
+    expect(getTyping()).toMatchObject({ error: null, run: { buffer: { text: '0' } } });
+  });
+
+  it('is discarded without the step that the run saved before it', async () => {
+    const { sessionStore, getTyping } = await openEditor();
+    for (const text of ['x + 1', 'x + 1)']) {
+      getTyping().changeSourceText(text);
+      pause();
+    }
+    getTyping().discardText();
+    expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 1']);
+  });
+});
+
+describe('typing from an earlier step', () => {
+  async function typeFromEarlierStep() {
+    const editor = await openEditor('a', 'b');
+    editor.getSession().undo();
+    editor.getTyping().changeSourceText('a + 1');
+    pause();
+    return editor;
+  }
+
+  it('only previews until the run ends', async () => {
+    const { getSession, getTyping } = await typeFromEarlierStep();
+    expect(getPreviewSource(getTyping())).toBe('a + 1');
+    expect(getSession().pendingCommit).toBeNull();
+  });
+
+  it('ends the run once the truncation is confirmed', async () => {
+    const { sessionStore, getSession, getTyping } = await typeFromEarlierStep();
+    getTyping().submitTyping();
+    getSession().confirmTruncation({ keepsCopy: false });
+    expect(listOpenSources(sessionStore)).toEqual(['0', 'a', 'a + 1']);
+    expect(getTyping()).toMatchObject({ mode: 'off', run: null, preview: null });
+  });
+
+  it('keeps the text if the confirmation is cancelled', async () => {
+    const { getSession, getTyping } = await typeFromEarlierStep();
+    getTyping().submitTyping();
+    getSession().cancelPendingCommit();
+    expect(getTyping().run?.buffer.text).toBe('a + 1');
+  });
+
+  it.each(['saveForBackground', 'leaveEditor'] as const)(
+    'backs the text up on %s and keeps the later steps',
+    async (action) => {
+      const { sessionStore, getSession, getTyping } = await typeFromEarlierStep();
+      getTyping()[action]();
+      expect(listOpenSources(sessionStore)).toEqual(['0', 'a', 'b']);
+      expect(listTitles(sessionStore)).toHaveLength(2);
+      expect(getSession().summaries.map(({ currentSource }) => currentSource)).toContain('a + 1');
+    },
+  );
+});
+
+describe('typing in the formula', () => {
+  it('opens the keypad in a new session, with its 0 selected', async () => {
+    const { getTyping } = await openEditor();
+    expect(getTyping()).toMatchObject({ mode: 'formula', preview: { selection: { path: '' } } });
+  });
+
+  it('does not wrap the 0 of a new session in a template', async () => {
+    const { getTyping, pressKeys } = await openEditor();
+    pressKeys('√');
+    expect(getPreviewSource(getTyping())).toBe('sqrt(□)');
+  });
+
+  it('previews a key typed over the selection at once', async () => {
+    const { getEditor, getTyping, typeText } = await openEditor('x + y');
+    getEditor().select({ path: '1' });
+    typeText('z');
+    expect(getPreviewSource(getTyping())).toBe('x + z');
+  });
+
+  it('makes one step of a run with pauses', async () => {
+    const { sessionStore, getEditor, getLastStep, typeText } = await openEditor('x*y');
+    getEditor().select({ path: '1' });
+    for (const text of ['a', '+', 'b']) {
+      typeText(text);
+      pause();
+    }
+    expect(listOpenSources(sessionStore)).toEqual(['0', 'x*y', 'x*(a + b)']);
+    expect(getLastStep()?.label).toBe('Replace y with a + b');
+  });
+
+  it.each([
+    'x**2 + 2*x + 1',
+    'sin(x)/2 = (a+b)(a-b)',
+    'x >= 1/2 + y',
+    'Integral(x, (x, 0, 1))',
+    'x != 5!',
+  ])('reads %s from a keyboard as the source line does', async (text) => {
+    const [formula, source] = [await openEditor(), await openEditor()];
+    formula.typeText(text);
+    source.getTyping().changeSourceText(text);
+    pause();
+    expect(formula.getLastStep()).toMatchObject({ index: 1, source: source.getLastStep()?.source });
+  });
+
+  it('keeps the selection if nothing was typed', async () => {
+    const { getEditor, getTyping } = await openEditor('x + y');
+    getEditor().select({ path: '1' });
+    getTyping().startTyping();
+    getTyping().finishTyping();
+    expect(getEditor().selection).toEqual({ path: '1' });
+  });
+
+  it('moves invalid text to the source field, for the same target', async () => {
+    const { getEditor, getTyping, getLastStep, typeText } = await openEditor('x*y');
+    getEditor().select({ path: '1' });
+    typeText('2 3');
+    getTyping().startSourceTyping();
+    getTyping().changeSourceText('2 + 3');
+    getTyping().submitTyping();
+    expect(getLastStep()?.source).toBe('x*(2 + 3)');
+  });
+});
+
+it('saves at once for the background and goes on with the run', async () => {
+  const { sessionStore, getTyping } = await openEditor();
+  getTyping().changeSourceText('x + 1');
+  getTyping().saveForBackground();
+  expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 1']);
+  expect(getTyping().mode).toBe('source');
+});
+
+it('saves at once when the user leaves the Editor', async () => {
+  const { sessionStore, getTyping } = await openEditor();
+  getTyping().changeSourceText('x + 1');
+  getTyping().leaveEditor();
+  expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 1']);
+});
