@@ -3,8 +3,16 @@ import type { Expression } from '../expression/expression';
 import { getChildPath, getChildren, getNode, type Path } from '../expression/path';
 import { parseSource } from '../expression/parseSource';
 import { printSource, printSourceWithSpans } from '../expression/printSource';
+import { isRelational } from '../expression/validation';
 import { createSumOfTerms, getFactors, getSignedTerms, isOperandList } from './operands';
-import { placeNode, replaceSelection, selectSpan, type Replacement } from './selection';
+import {
+  getOperandSpan,
+  placeNode,
+  replaceSelection,
+  selectSpan,
+  type Replacement,
+  type Selection,
+} from './selection';
 
 /**
  * The gap before child `index` of the sum or product at `path`. Any other node counts as a product
@@ -65,6 +73,14 @@ export function insertAtCaret(root: Expression, caret: Caret, input: Expression)
   const start = caret.index - Number(continuesLeft);
   const end = joined.children.length - (operandCount - caret.index - Number(continuesRight));
   return { expression, selection: selectSpan(expression, { path: selection.path, start, end }) };
+}
+
+export function getCaretAfter(root: Expression, selection: Selection): Caret {
+  const span = getOperandSpan(root, selection);
+  if (span) return { path: span.path, index: span.end };
+  const node = getNode(root, selection.path);
+  if (!isRelational(node)) return { path: selection.path, index: getOperandCount(node) };
+  return getCaretAfter(root, { path: getChildPath(selection.path, getChildren(node).length - 1) });
 }
 
 /** The number of operands that a caret in `node` can stand between or beside. */

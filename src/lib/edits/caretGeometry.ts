@@ -7,8 +7,8 @@ import { isOperandList } from './operands';
 
 const NO_BOX: Box = { x: 0, y: 0, width: 0, height: 0 };
 
-/** In em. Keeps a caret at either end of a line clear of the ink. */
-const END_GAP = 0.08;
+/** In em. Keeps a caret clear of the ink. */
+const END_GAP = 0.06;
 
 /** Decides between carets at the same distance, such as those after an exponent and its power. */
 const CENTER_DISTANCE_WEIGHT = 0.1;
@@ -54,24 +54,36 @@ export function findNearestCaret(
   });
 }
 
+/** The index of the term or factor of the node at `path` that is nearest to `point`, in em. */
+export function findNearestOperandIndex(
+  root: Expression,
+  layout: FormulaLayout,
+  path: Path,
+  point: Point,
+): number {
+  const getDistanceToOperand = (index: number): number => {
+    const boxes = layout.nodeBoxes.get(getChildPath(path, index)) ?? [];
+    return Math.min(...boxes.map((box) => getDistanceToBox(point, box)));
+  };
+  return findMinimum(getChildren(getNode(root, path)).keys(), getDistanceToOperand) ?? 0;
+}
+
 /** The zero-width box in which `caret` is drawn: before the sign of the term that follows it. */
 export function getCaretBox(root: Expression, layout: FormulaLayout, caret: Caret): Box {
   const gap = getGapBox(root, layout, caret);
   return { ...gap, x: gap.x + Math.min(END_GAP, gap.width / 2), width: 0 };
 }
 
+/** The zero-width box of a caret directly before or after the node at `path`. */
+export function getEdgeBox(layout: FormulaLayout, path: Path, side: 'before' | 'after'): Box {
+  const box = layout.nodeBoxes.get(path)?.at(side === 'before' ? 0 : -1) ?? NO_BOX;
+  return { ...box, x: side === 'before' ? box.x - END_GAP : box.x + box.width + END_GAP, width: 0 };
+}
+
 /** The space between the operands on both sides of `caret`, their operator included. */
 function getGapBox(root: Expression, layout: FormulaLayout, { path, index }: Caret): Box {
-  const node = getNode(root, path);
-  const boxes = layout.nodeBoxes.get(path);
-  if (index === 0) {
-    const box = boxes?.[0] ?? NO_BOX;
-    return { ...box, x: box.x - END_GAP, width: 0 };
-  }
-  if (index === getOperandCount(node)) {
-    const box = boxes?.at(-1) ?? NO_BOX;
-    return { ...box, x: box.x + box.width + END_GAP, width: 0 };
-  }
+  if (index === 0) return getEdgeBox(layout, path, 'before');
+  if (index === getOperandCount(getNode(root, path))) return getEdgeBox(layout, path, 'after');
   const left = layout.nodeBoxes.get(getChildPath(path, index - 1))?.at(-1) ?? NO_BOX;
   const right = layout.nodeBoxes.get(getChildPath(path, index))?.[0] ?? NO_BOX;
   const x = left.x + left.width;

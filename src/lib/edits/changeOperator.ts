@@ -1,10 +1,11 @@
 import { createProduct } from '../expression/builders';
 import type { Expression, RelationNode, RelationOperator } from '../expression/expression';
 import { getChildren, getNode, type Path } from '../expression/path';
+import { needsBrackets } from '../expression/precedence';
 import { NESTED_EQUATION_MESSAGE } from '../expression/validation';
 import { createEditResult, refuseEdit, type EditResult } from './editResult';
 import { joinOperands } from './joinOperands';
-import { createSumOfTerms, getSignedTerms, type SignedTerm } from './operands';
+import { createSumOfTerms, getSignedTerms, isOperandList, type SignedTerm } from './operands';
 import { getOperator, type Operator, type OperatorPosition } from './operators';
 import { replaceSelection } from './selection';
 
@@ -49,8 +50,8 @@ export function changeOperator(
 export function deleteOperator(root: Expression, position: OperatorPosition): EditResult {
   const label = `Delete ${formatOperator(getOperator(root, position) ?? '+')}`;
   if (position.index === 0) return changeLeadingSign(root, position.path, '+', label);
-  const [left, right] = getChildren(getNode(root, position.path)).slice(position.index - 1);
-  if (isNumberAtEdge(left, -1) && isNumberAtEdge(right, 0)) {
+  const node = getNode(root, position.path);
+  if (hasNumberAtEdge(node, position.index - 1, -1) && hasNumberAtEdge(node, position.index, 0)) {
     return refuseEdit('Two numbers need an operator between them');
   }
   return acceptFormula(joinOperands(root, position, '*'), label);
@@ -73,11 +74,12 @@ function changeLeadingSign(
   return acceptFormula(replaceSelection(root, { path }, createSumOfTerms(terms)).expression, label);
 }
 
-/** Whether the first (0) or last (-1) operand in the line of `node` is a number. */
-function isNumberAtEdge(node: Expression | undefined, edgeIndex: 0 | -1): boolean {
-  if (node?.kind === 'product') return node.children.at(edgeIndex)?.kind === 'number';
-  if (node?.kind === 'sum') return isNumberAtEdge(node.children.at(edgeIndex), edgeIndex);
-  return node?.kind === 'number';
+/** Whether the first (0) or last (-1) operand of child `index` is a number outside brackets. */
+function hasNumberAtEdge(parent: Expression, index: number, edge: 0 | -1): boolean {
+  const child = getChildren(parent).at(index);
+  if (!child || !isOperandList(child)) return child?.kind === 'number';
+  const edgeIndex = edge === 0 ? 0 : getChildren(child).length - 1;
+  return !needsBrackets(parent, index) && hasNumberAtEdge(child, edgeIndex, edge);
 }
 
 /** Makes the operator before child `index` of `node` a relation sign. */

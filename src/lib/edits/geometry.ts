@@ -38,3 +38,11 @@ export function findMinimum<Item>(
   }
   return minimum;
 }
+
+/** Grows `box` about its centre until both sides are at least `minSize`. */
+export function growBox(box: Box, minSize: number): Box {
+  const center = getBoxCenter(box);
+  const width = Math.max(box.width, minSize);
+  const height = Math.max(box.height, minSize);
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}

@@ -1,5 +1,5 @@
 import { createSum } from '../expression/builders';
-import type { Expression, Sign, SumNode } from '../expression/expression';
+import type { Expression, Sign } from '../expression/expression';
 
 export interface SignedTerm {
   readonly sign: Sign;
@@ -12,7 +12,7 @@ export function getSignedTerms(expression: Expression): SignedTerm[] {
   return expression.children.map((term, index) => ({ sign: expression.signs[index] ?? '+', term }));
 }
 
-/** `terms` must not be empty. */
+/** No terms give 0. */
 export function createSumOfTerms(terms: readonly SignedTerm[]): Expression {
   return createSum(
     terms.map(({ sign }) => sign),
@@ -26,7 +26,7 @@ export function getFactors(expression: Expression): readonly Expression[] {
 }
 
 /** Whether `expression` is a sign in front of one term, such as `-x`. */
-export function isSingleTermSum(expression: Expression): expression is SumNode {
+export function isSingleTermSum(expression: Expression): boolean {
   return expression.kind === 'sum' && expression.children.length === 1;
 }
 

@@ -1,6 +1,6 @@
 import type { Expression, RelationOperator, Sign } from '../expression/expression';
-import { getChildren, getNode, type Path } from '../expression/path';
-import { getOperandSpan, type Selection } from './selection';
+import { getChildIndex, getChildren, getNode, getParentPath, type Path } from '../expression/path';
+import type { Selection } from './selection';
 
 /** The operator of the node at `path` that precedes its child `index`. */
 export interface OperatorPosition {
@@ -34,26 +34,28 @@ export function getOperator(root: Expression, { path, index }: OperatorPosition)
   }
 }
 
-/** The operators between the parts of the selection, in reading order. */
-export function listSelectedOperators(root: Expression, selection: Selection): OperatorPosition[] {
-  const { path, range } = selection;
-  return getChildren(getNode(root, path))
-    .map((_, index) => ({ path, index }))
-    .slice(range?.start, range?.end)
-    .filter((position) => getOperator(root, position) !== null);
+/** The operator directly left of the selection, or the fraction bar above it. */
+export function findPrecedingOperator(
+  root: Expression,
+  { path, range }: Selection,
+): OperatorPosition | null {
+  const parentPath = range ? path : getParentPath(path);
+  if (parentPath === null) return null;
+  const position = { path: parentPath, index: range?.start ?? getChildIndex(path) };
+  return getOperator(root, position) === null ? null : position;
 }
 
-/**
- * The operator that a selection stands for: its only one, or for a term or factor with none, the
- * one before it. This reaches the operators that have no glyph to tap, as in `2x` and `x²`.
- */
-export function findSelectedOperator(
+/** A product or power in or before the selection. These have no glyph to tap. */
+export function findInvisibleOperator(
   root: Expression,
   selection: Selection,
 ): OperatorPosition | null {
-  const [firstOperator] = listSelectedOperators(root, selection);
-  if (firstOperator) return firstOperator;
-  const span = getOperandSpan(root, selection);
-  const position = span && { path: span.path, index: span.start };
-  return position && getOperator(root, position) !== null ? position : null;
+  const innerPosition = { path: selection.path, index: (selection.range?.start ?? 0) + 1 };
+  const invisiblePosition = [innerPosition, findPrecedingOperator(root, selection)].find(
+    (position) => {
+      const operator = position && getOperator(root, position);
+      return operator === '*' || operator === '^';
+    },
+  );
+  return invisiblePosition ?? null;
 }

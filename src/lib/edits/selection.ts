@@ -46,11 +46,15 @@ export function areSelectionsEqual(first: Selection | null, second: Selection | 
 }
 
 export function getSelectedExpression(root: Expression, { path, range }: Selection): Expression {
+  return range ? getSpanExpression(root, { path, ...range }) : getNode(root, path);
+}
+
+/** Terms keep their signs. */
+export function getSpanExpression(root: Expression, { path, start, end }: OperandSpan): Expression {
   const node = getNode(root, path);
-  if (!range) return node;
   return node.kind === 'sum'
-    ? createSumOfTerms(getSignedTerms(node).slice(range.start, range.end))
-    : createProduct(getFactors(node).slice(range.start, range.end));
+    ? createSumOfTerms(getSignedTerms(node).slice(start, end))
+    : createProduct(getFactors(node).slice(start, end));
 }
 
 /** Returns null unless `selection` consists of terms or factors. */

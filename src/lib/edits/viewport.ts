@@ -23,6 +23,8 @@ export const INITIAL_VIEWPORT: Viewport = { zoom: 1, scrollX: 0, scrollY: 0 };
 
 const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 4;
+/** In square points. The formula is drawn into bitmaps, so this bounds their memory. */
+const MAX_ZOOMED_AREA = 1_500_000;
 
 // Gestures call the functions marked 'worklet' on the UI thread. A worklet is not hoisted, so each
 // is declared before its callers.
@@ -32,14 +34,21 @@ function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
+export function clampZoom({ width, height }: FormulaFrame, zoom: number): number {
+  'worklet';
+  return clamp(zoom, MIN_ZOOM, clamp(Math.sqrt(MAX_ZOOMED_AREA / (width * height)), 1, MAX_ZOOM));
+}
+
 /** How far the formula can scroll on each axis. */
 export function getScrollRange({ width, height, area }: FormulaFrame, zoom: number): Point {
   'worklet';
   return { x: Math.max(width * zoom - area.width, 0), y: Math.max(height * zoom - area.height, 0) };
 }
 
-export function clampViewport(frame: FormulaFrame, { zoom, scrollX, scrollY }: Viewport): Viewport {
+export function clampViewport(frame: FormulaFrame, viewport: Viewport): Viewport {
   'worklet';
+  const { scrollX, scrollY } = viewport;
+  const zoom = clampZoom(frame, viewport.zoom);
   const range = getScrollRange(frame, zoom);
   return { zoom, scrollX: clamp(scrollX, 0, range.x), scrollY: clamp(scrollY, 0, range.y) };
 }
@@ -68,20 +77,14 @@ export function zoomViewport(
   focus: Point,
 ): Viewport {
   'worklet';
-  const zoom = clamp(viewport.zoom * factor, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clampZoom(frame, viewport.zoom * factor);
   const box = getFormulaBox(frame, viewport);
-  const ratio = zoom / viewport.zoom;
+  const ratio = (frame.width * zoom) / box.width;
   return clampViewport(frame, {
     zoom,
     scrollX: (focus.x - box.x) * ratio - (focus.x - frame.area.x),
     scrollY: (focus.y - box.y) * ratio - (focus.y - frame.area.y),
   });
-}
-
-/** Converts a point on the canvas to points from the formula's top left corner at zoom 1. */
-export function getFormulaPoint(frame: FormulaFrame, viewport: Viewport, point: Point): Point {
-  const box = getFormulaBox(frame, viewport);
-  return { x: (point.x - box.x) / viewport.zoom, y: (point.y - box.y) / viewport.zoom };
 }
 
 /** Scrolls as little as possible to show `box`, which is in the formula's points at zoom 1. */

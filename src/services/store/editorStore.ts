@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isBlankStep } from '../../lib/derivation/blankStep';
 import type { Step } from '../../lib/derivation/model';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import type { Caret } from '../../lib/edits/caret';
@@ -77,12 +78,11 @@ export function createEditorStore(sessionStore: SessionStore): EditorStore {
   return store;
 }
 
-/** The `0` that a session starts with is selected, so that typing replaces it. */
+/** A blank step is selected, so that typing replaces it. */
 function getDataForStep(step: Step | null): EditorData {
-  const isBlank = step?.index === 0 && step.source === '0';
   return {
     expression: step && getStepExpression(step),
-    selection: isBlank ? { path: '' } : null,
+    selection: isBlankStep(step) ? { path: '' } : null,
     caret: null,
     notice: null,
   };

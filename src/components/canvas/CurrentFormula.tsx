@@ -1,0 +1,56 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { Selection } from '../../lib/edits/selection';
+import { areExpressionsEqual, getStructuralHash } from '../../lib/expression/equality';
+import type { Expression } from '../../lib/expression/expression';
+import type { SizedLayout } from '../../lib/typeset/layout';
+import { FormulaSvg } from '../formula/FormulaSvg';
+import { FormulaTransition } from '../formula/FormulaTransition';
+
+interface CurrentFormulaProps {
+  expression: Expression;
+  sized: SizedLayout;
+  selection: Selection | null;
+  /** Typed changes appear at once. */
+  isTyping: boolean;
+}
+
+interface DrawnFormula {
+  readonly expression: Expression;
+  readonly sized: SizedLayout;
+}
+
+/** Draws the formula with its selection, and animates each change of step. */
+export function CurrentFormula({
+  expression,
+  sized,
+  selection,
+  isTyping,
+}: CurrentFormulaProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const [drawn, setDrawn] = useState<DrawnFormula>({ expression, sized });
+  const [origin, setOrigin] = useState<DrawnFormula | null>(null);
+  if (drawn.expression !== expression || drawn.sized !== sized) {
+    setDrawn({ expression, sized });
+    if (!areExpressionsEqual(drawn.expression, expression)) {
+      setOrigin(isTyping || isMotionReduced ? null : drawn);
+    }
+  }
+  const highlights = useMemo(
+    () => (selection ? [{ region: selection, tone: 'selected' as const }] : []),
+    [selection],
+  );
+
+  return origin ? (
+    <FormulaTransition
+      key={getStructuralHash(expression)}
+      from={origin.sized}
+      to={sized}
+      fromExpression={origin.expression}
+      toExpression={expression}
+      onEnd={() => setOrigin(null)}
+    />
+  ) : (
+    <FormulaSvg layout={sized.layout} fontSize={sized.fontSize} highlights={highlights} />
+  );
+}

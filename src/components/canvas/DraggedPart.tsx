@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { scaleBox } from '../../lib/edits/geometry';
+import { padBox } from '../../lib/typeset/box';
+import type { SizedLayout } from '../../lib/typeset/layout';
+import { getRegionBoxes, getRegionGlyphs, type FormulaRegion } from '../../lib/typeset/regions';
+import { FormulaPainting } from '../formula/FormulaPainting';
+import { radii, shadows, sizes, spacing } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
+import { getBoxStyle } from './boxStyle';
+
+interface DraggedPartProps {
+  sized: SizedLayout;
+  region: FormulaRegion;
+}
+
+/** A copy of `region` on a card, raised above the finger so that both it and the formula show. */
+export function DraggedPart({
+  sized: { layout, fontSize },
+  region,
+}: DraggedPartProps): ReactElement | null {
+  const { colors } = useTheme();
+  const regionBox = getRegionBoxes(layout, region).at(-1);
+  if (!regionBox) return null;
+  const layers = [{ tone: null, boxes: [], glyphs: getRegionGlyphs(layout, region) }];
+  const card = padBox(scaleBox(regionBox, fontSize), spacing.sm, spacing.xs);
+  const cardColors = { backgroundColor: colors.surface, borderColor: colors.accent };
+  return (
+    <View style={styles.part}>
+      <View style={[styles.card, getBoxStyle(card), cardColors]} />
+      <FormulaPainting layers={layers} bounds={regionBox} fontSize={fontSize} color="accent" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { top: -sizes.touchTarget },
+  card: { borderWidth: sizes.focusBorder, borderRadius: radii.key, boxShadow: shadows.floating },
+});

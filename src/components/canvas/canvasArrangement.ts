@@ -1,0 +1,85 @@
+import type { FormulaFrame } from '../../lib/edits/viewport';
+import { sizes, spacing } from '../ui/tokens';
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export type PreviousStepDetail = 'formula' | 'label' | 'none';
+
+export interface CanvasArrangement {
+  readonly frame: FormulaFrame;
+  readonly previousStepDetail: PreviousStepDetail;
+  /** Whether the selection's actions share one row. */
+  readonly isCompact: boolean;
+  /** The lowest position of the top edge of the selection's actions. */
+  readonly maxActionsTop: number;
+}
+
+interface CanvasContent {
+  readonly canvas: Size;
+  readonly formula: Size;
+  readonly footerHeight: number;
+  readonly isTyping: boolean;
+  readonly hasPreviousStep: boolean;
+}
+
+export const FONT_SIZES = { maxFontSize: 34, minFontSize: 22 } as const;
+export const CANVAS_MARGIN = spacing.lg;
+/** Leaves room for the selection handles. */
+export const ACTIONS_GAP = spacing.xl + spacing.xs;
+export const SELECTION_BAR_HEIGHT = 56;
+
+export const PREVIOUS_STEP_HEIGHTS: Record<PreviousStepDetail, number> = {
+  formula: 112,
+  label: 50,
+  none: 0,
+};
+
+/** The height of a row of result previews, which come and go with the selection. */
+const TYPICAL_FOOTER_HEIGHT = 76;
+const COMPACT_CANVAS_HEIGHT = 300;
+const RESTING_CENTER_RATIO = 0.46;
+
+/**
+ * Positions the formula independently of the selection: room for the actions is always reserved,
+ * so that a second tap on the same spot reaches the same part.
+ */
+export function arrangeCanvas(content: CanvasContent): CanvasArrangement {
+  const { canvas, formula, footerHeight, isTyping } = content;
+  const isCompact = canvas.height < COMPACT_CANVAS_HEIGHT;
+  const actionsHeight = SELECTION_BAR_HEIGHT + (isCompact ? spacing.xs : sizes.touchTarget);
+  const reservedHeight = isTyping ? spacing.md : ACTIONS_GAP + actionsHeight;
+  const top = spacing.md;
+  const bottom = Math.max(canvas.height - footerHeight - reservedHeight, top + sizes.touchTarget);
+
+  const typicalFooterHeight = isTyping || isCompact ? 0 : TYPICAL_FOOTER_HEIGHT;
+  const restingBottom = Math.min(bottom, canvas.height - typicalFooterHeight - reservedHeight);
+  const previousStepDetail =
+    content.hasPreviousStep && !isTyping
+      ? choosePreviousStepDetail(restingBottom - top - formula.height)
+      : 'none';
+  const areaTop = top + PREVIOUS_STEP_HEIGHTS[previousStepDetail];
+
+  return {
+    frame: {
+      ...formula,
+      area: {
+        x: CANVAS_MARGIN,
+        y: areaTop,
+        width: canvas.width - 2 * CANVAS_MARGIN,
+        height: bottom - areaTop,
+      },
+      centerY: Math.min(canvas.height * RESTING_CENTER_RATIO, restingBottom - formula.height / 2),
+    },
+    previousStepDetail,
+    isCompact,
+    maxActionsTop: canvas.height - footerHeight - actionsHeight,
+  };
+}
+
+function choosePreviousStepDetail(spareHeight: number): PreviousStepDetail {
+  if (spareHeight >= PREVIOUS_STEP_HEIGHTS.formula) return 'formula';
+  return spareHeight >= PREVIOUS_STEP_HEIGHTS.label ? 'label' : 'none';
+}

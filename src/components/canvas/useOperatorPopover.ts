@@ -1,0 +1,44 @@
+import { useRef, useState, type RefObject } from 'react';
+import type { View } from 'react-native';
+import { scaleBox } from '../../lib/edits/geometry';
+import type { OperatorPosition } from '../../lib/edits/operators';
+import type { Expression } from '../../lib/expression/expression';
+import { getLayoutBounds } from '../../lib/typeset/box';
+import type { Box, FormulaLayout } from '../../lib/typeset/layout';
+import type { PopoverTarget } from './OperatorPopover';
+
+interface OperatorPopoverControl {
+  /** For the view that `getFormulaBox` is relative to. */
+  readonly canvasRef: RefObject<View | null>;
+  /** Kept after closing, while the popover fades out. */
+  readonly target: PopoverTarget | null;
+  readonly isVisible: boolean;
+  open(position: OperatorPosition): void;
+  close(): void;
+}
+
+export function useOperatorPopover(
+  root: Expression,
+  layout: FormulaLayout,
+  getFormulaBox: () => Box,
+): OperatorPopoverControl {
+  const canvasRef = useRef<View>(null);
+  const [target, setTarget] = useState<PopoverTarget | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  if (isOpen && target?.root !== root) setIsOpen(false);
+
+  function open(position: OperatorPosition): void {
+    const operator = layout.operators.find(
+      ({ path, index }) => path === position.path && index === position.index,
+    );
+    const formulaBox = getFormulaBox();
+    const box = scaleBox(operator?.box ?? getLayoutBounds(layout), formulaBox.width / layout.width);
+    canvasRef.current?.measureInWindow((x, y) => {
+      const anchor = { ...box, x: x + formulaBox.x + box.x, y: y + formulaBox.y + box.y };
+      setTarget({ root, position, anchor });
+      setIsOpen(true);
+    });
+  }
+
+  return { canvasRef, target, isVisible: isOpen, open, close: () => setIsOpen(false) };
+}

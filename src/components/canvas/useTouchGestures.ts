@@ -1,0 +1,77 @@
+import { Gesture, type LongPressGesture, type TapGesture } from 'react-native-gesture-handler';
+import { findNearestCaret, listCarets } from '../../lib/edits/caretGeometry';
+import { getDistanceToBox, type Point } from '../../lib/edits/geometry';
+import { findTapTarget } from '../../lib/edits/hitTest';
+import type { OperatorPosition } from '../../lib/edits/operators';
+import type { Selection } from '../../lib/edits/selection';
+import type { Expression } from '../../lib/expression/expression';
+import type { Box, FormulaLayout } from '../../lib/typeset/layout';
+import { getRegionBoxes } from '../../lib/typeset/regions';
+import { useStores } from '../app/AppContext';
+import type { CanvasActions } from './useCanvasActions';
+import { TAP_SLOP } from './useViewport';
+
+interface TouchOptions {
+  expression: Expression;
+  layout: FormulaLayout;
+  selection: Selection | null;
+  actions: CanvasActions;
+  getFormulaBox: () => Box;
+  onOperatorPress: (position: OperatorPosition) => void;
+}
+
+const LONG_PRESS_MS = 380;
+const GRAB_MARGIN_EM = 0.25;
+
+export function useTouchGestures(options: TouchOptions): {
+  tap: TapGesture;
+  longPress: LongPressGesture;
+} {
+  const { expression, layout, selection, actions, getFormulaBox, onOperatorPress } = options;
+  const { editor } = useStores();
+
+  /** Converts a point on the canvas to em, and gives the font size on screen. */
+  function locateTouch({ x, y }: Point): { point: Point; fontSize: number } {
+    const box = getFormulaBox();
+    const fontSize = box.width / layout.width;
+    return { point: { x: (x - box.x) / fontSize, y: (y - box.y) / fontSize }, fontSize };
+  }
+
+  function placeCaret(point: Point): void {
+    const caret = findNearestCaret(expression, layout, listCarets(expression), point);
+    if (caret) actions.placeCaret(caret);
+  }
+
+  const tap = Gesture.Tap()
+    .withTestId('formula-tap')
+    .runOnJS(true)
+    .maxDistance(TAP_SLOP)
+    .onEnd((event, isSuccess) => {
+      if (!isSuccess) return;
+      const { point, fontSize } = locateTouch(event);
+      const target = findTapTarget(expression, layout, fontSize, point);
+      if (target?.kind === 'node') return actions.tapNode(target.path);
+      if (!actions.finishTyping()) return;
+      actions.select(null);
+      if (target) onOperatorPress(target.position);
+    });
+
+  const longPress = Gesture.LongPress()
+    .runOnJS(true)
+    .minDuration(LONG_PRESS_MS)
+    .maxDistance(TAP_SLOP)
+    .onStart((event) => {
+      // Holding the selection may be the start of a drag, so there the caret waits for the release.
+      const { point } = locateTouch(event);
+      const selectedBoxes = selection ? getRegionBoxes(layout, selection) : [];
+      if (selectedBoxes.every((box) => getDistanceToBox(point, box) > GRAB_MARGIN_EM))
+        placeCaret(point);
+    })
+    .onEnd((event, isSuccess) => {
+      if (!isSuccess) return;
+      if (editor.getState().selection) placeCaret(locateTouch(event).point);
+      if (editor.getState().caret) actions.startTyping();
+    });
+
+  return { tap, longPress };
+}

@@ -1,0 +1,67 @@
+import { expect, test, type Page } from '@playwright/test';
+import { expectSource, expectStepNumber, startSession } from './support/app';
+import { locateCaret, locatePart, selectFormulaPart, startTouch } from './support/formula';
+
+/** Selects the marked part and drags it to the marked gap, without releasing it. */
+async function startDrag(page: Page, markedSource: string, markedTarget: string) {
+  await selectFormulaPart(page, markedSource);
+  const target = await locateCaret(page, markedTarget);
+  const touch = await startTouch(page, await locatePart(page, markedSource));
+  await touch.moveTo(target);
+  return touch;
+}
+
+test('a term dragged across the equals sign changes its sign in one step', async ({ page }) => {
+  await startSession(page, 'x + 5 = 3');
+  const touch = await startDrag(page, 'x + «5» = 3', 'x + 5 = 3‸');
+  await touch.release();
+  await expectSource(page, 'x = 3 - 5');
+  await expectStepNumber(page, 2);
+  await expect(page.getByTestId('canvas').getByText('Move 5 to the right')).toBeVisible();
+});
+
+test('a term is reordered within its sum', async ({ page }) => {
+  await startSession(page, '5 + 6*x + x**2');
+  const touch = await startDrag(page, '5 + 6*x + «x**2»', '‸5 + 6*x + x**2');
+  await touch.release();
+  await expectSource(page, 'x**2 + 5 + 6*x');
+});
+
+test('the drop position, the result and its condition show before the release', async ({
+  page,
+}) => {
+  await startSession(page, 'a*x = b');
+  await startDrag(page, '«a»*x = b', 'a*x = b‸');
+  await expect(page.getByTestId('caret')).toBeVisible();
+  await expect(page.getByTestId('drop-preview')).toHaveText('Move a to the right, if a ≠ 0');
+  await expectStepNumber(page, 1);
+});
+
+test('an invalid move is refused with its reason', async ({ page }) => {
+  await startSession(page, 'a*x < b');
+  const touch = await startDrag(page, '«a»*x < b', 'a*x < b‸');
+  await touch.release();
+  await expect(page.getByRole('alert')).toContainText('The sign of a is unknown');
+  await expectSource(page, 'a*x < b');
+});
+
+test('a drop far from the formula changes nothing', async ({ page }) => {
+  await startSession(page, 'x + 5 = 3');
+  const touch = await startDrag(page, 'x + «5» = 3', 'x + 5 = 3‸');
+  await touch.moveTo({ x: 300, y: 640 });
+  await expect(page.getByTestId('drop-preview')).toBeHidden();
+  await touch.release();
+  await expect(page.getByRole('toolbar', { name: 'Selection' })).toBeVisible();
+  await expectSource(page, 'x + 5 = 3');
+});
+
+test('a part that is held first can still be dragged', async ({ page }) => {
+  await startSession(page, 'x + 5 = 3');
+  await selectFormulaPart(page, 'x + «5» = 3');
+  const target = await locateCaret(page, 'x + 5 = 3‸');
+  const touch = await startTouch(page, await locatePart(page, 'x + «5» = 3'));
+  await page.waitForTimeout(700);
+  await touch.moveTo(target);
+  await touch.release();
+  await expectSource(page, 'x = 3 - 5');
+});
