@@ -3,6 +3,7 @@ import type { Expression } from '../expression/expression';
 import { getChildren } from '../expression/path';
 import { alignKeys, type Alignment, type IndexPair } from './diffAlignment';
 import { createNotationMark, createOperatorMark, type DiffMark } from './diffMarks';
+import { alignEntries } from './diffMatrix';
 import {
   getOperatorBefore,
   isInfix,
@@ -81,13 +82,15 @@ function getName(node: Expression): string | null {
 }
 
 function getShape(node: Expression): string | null {
-  if (node.kind === 'matrix') return `${node.rowCount},${node.columnCount}`;
   if (node.kind === 'array') return node.shape.join();
   return node.kind === 'quotient' || node.kind === 'power' ? node.kind : null;
 }
 
 /** Children of a fixed shape align by position, and all others by hash. */
 function alignChildren(previous: Expression, next: Expression): Alignment {
+  if (previous.kind === 'matrix' && next.kind === 'matrix') {
+    return { aligned: alignEntries(previous, next), moved: [] };
+  }
   const shape = getShape(previous);
   if (shape !== null && shape === getShape(next)) {
     return { aligned: getChildren(next).map((_, index): IndexPair => [index, index]), moved: [] };

@@ -15,7 +15,7 @@ import { typesetExpression } from '../typeset/typesetExpression';
 export type GlyphIds = Map<string, string>;
 
 /** About what a phone shows at the smallest size that the page's styles allow. */
-const MAX_WIDTH_EM = 20;
+const MAX_WIDTH_EM = 17;
 
 function renderGlyph({ outline, origin: { x, y }, fallbackText }: Glyph, ids: GlyphIds): string {
   if (fallbackText) {

@@ -6,7 +6,7 @@ function declareColors(colors: Colors): string {
 }
 
 /** A formula shrinks to this fraction of its size before it scrolls. */
-const MIN_FORMULA_SCALE = 0.65;
+const MIN_FORMULA_SCALE = 0.6;
 
 export const WEB_PAGE_STYLES = `
 ${declareColors(lightColors)}
@@ -51,7 +51,7 @@ code { font-size: 14px; }
 }
 .glyphs { position: absolute; width: 0; height: 0; }
 @media print {
-  body { max-width: none; padding: 0; background: none; print-color-adjust: exact; }
+  body { max-width: none; padding: 0 8px; background: var(--surface); print-color-adjust: exact; }
   li { margin: 0; padding: 10px 0; border-width: 1px 0 0; border-radius: 0; }
   .formula { overflow: visible; font-size: 18px; }
   .previous { font-size: 14px; }

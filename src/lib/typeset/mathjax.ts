@@ -32,7 +32,9 @@ function createRenderer(): Renderer {
   const mathjax: typeof MathjaxBundle = require('../../../generated/mathjax');
   const adaptor = mathjax.liteAdaptor();
   const output = new mathjax.SVG({ fontCache: 'none', displayOverflow: 'linebreak' });
-  const document = new mathjax.HTMLDocument(adaptor.document, adaptor, { OutputJax: output });
+  const document = new mathjax.HTMLDocument(adaptor.createDocument(), adaptor, {
+    OutputJax: output,
+  });
   const factory = document.mmlFactory;
   const pixelsPerEx = PIXELS_PER_EM * output.font.params.x_height;
 

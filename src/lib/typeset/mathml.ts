@@ -52,8 +52,8 @@ export interface MathmlNode {
 
 export const INVISIBLE_TIMES = '\u2062';
 
-/** MathJax scans a row once per operator in it, so longer rows are nested to stay linear. */
-const MAX_FLAT_ITEM_COUNT = 16;
+/** MathJax scans a row once per operator in it, so longer rows are split to stay linear. */
+const MAX_ROW_ITEM_COUNT = 12;
 
 const TALL_TAGS: ReadonlySet<MathmlTag> = new Set(['mfrac', 'mtable', 'munder', 'munderover']);
 
@@ -141,13 +141,19 @@ export function createSeparatedRow(
   items: readonly MathmlNode[],
   getSeparator: (index: number) => MathmlNode | null,
 ): MathmlNode {
-  const isNested = items.length > MAX_FLAT_ITEM_COUNT;
-  const children = items.flatMap((item, index) => {
+  const parts = items.map((item, index) => {
     const separator = getSeparator(index);
-    if (separator === null) return item;
-    return isNested ? createRow(separator, item) : [separator, item];
+    return separator ? [separator, item] : [item];
   });
-  return createElement('mrow', children);
+  if (parts.length <= MAX_ROW_ITEM_COUNT) return createElement('mrow', parts.flat());
+
+  const chunks = Array.from({ length: Math.ceil(parts.length / MAX_ROW_ITEM_COUNT) }, (_, index) =>
+    parts.slice(index * MAX_ROW_ITEM_COUNT, (index + 1) * MAX_ROW_ITEM_COUNT),
+  );
+  return createElement(
+    'mrow',
+    chunks.map((chunk) => createElement('mrow', chunk.flat())),
+  );
 }
 
 export function createCommaSeparatedRow(items: readonly MathmlNode[]): MathmlNode {

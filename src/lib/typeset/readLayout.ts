@@ -8,7 +8,7 @@ import {
   type OperatorBox,
 } from './layout';
 import { MARK_ATTRIBUTE, type RenderedSvg, type SvgElement } from './mathjax';
-import { INVISIBLE_TIMES, type MathmlNode } from './mathml';
+import type { MathmlNode } from './mathml';
 import { convertToEm, readShape, readViewBox } from './svgShapes';
 import { appendTransform, type Transform } from './svgTransform';
 
@@ -26,10 +26,10 @@ interface LayoutDraft {
   isWrapped: boolean;
 }
 
-function extendToLineHeight(inkBox: Box | null, { x, y, scaleX: scale }: Transform): Box {
-  const left = inkBox ? inkBox.x * FONT_UNITS_PER_EM : x;
-  const strut = convertToEm(left, y - MIN_ASCENT * scale, 0, (MIN_ASCENT + MIN_DESCENT) * scale);
-  return inkBox ? uniteBoxes(inkBox, strut) : strut;
+function extendToLineHeight(inkBox: Box, { y, scaleX: scale }: Transform): Box {
+  const height = (MIN_ASCENT + MIN_DESCENT) * scale;
+  const strut = convertToEm(inkBox.x * FONT_UNITS_PER_EM, y - MIN_ASCENT * scale, 0, height);
+  return uniteBoxes(inkBox, strut);
 }
 
 function recordBoxes(draft: LayoutDraft, { tag, path, operator }: MathmlNode, box: Box): void {
@@ -38,16 +38,10 @@ function recordBoxes(draft: LayoutDraft, { tag, path, operator }: MathmlNode, bo
     if (boxes) boxes.push(box);
     else draft.nodeBoxes.set(path, [box]);
   }
-  if (!operator) return;
-
-  if (tag === 'mo') {
-    draft.operators.push({ ...operator, box });
-  } else if (tag === 'mfrac') {
-    // MathJax draws the bar last.
-    draft.operators.push({ ...operator, box: draft.glyphs.at(-1)?.box ?? box });
-  } else {
-    const joint = { x: box.x, y: box.y + box.height, width: 0, height: 0 };
-    draft.operators.push({ ...operator, box: joint });
+  if (operator) {
+    // MathJax draws a fraction's bar last.
+    const barBox = tag === 'mfrac' ? draft.glyphs.at(-1)?.box : undefined;
+    draft.operators.push({ ...operator, box: barBox ?? box });
   }
 }
 
@@ -79,8 +73,7 @@ function readGroup(
     if (childBox) box = box ? uniteBoxes(box, childBox) : childBox;
   }
 
-  const isVisibleToken = box && TOKEN_TAGS.has(attributes['data-mml-node']);
-  if (isVisibleToken || node?.text === INVISIBLE_TIMES) box = extendToLineHeight(box, transform);
+  if (box && TOKEN_TAGS.has(attributes['data-mml-node'])) box = extendToLineHeight(box, transform);
   if (node && box) recordBoxes(draft, node, box);
   return box;
 }

@@ -4,8 +4,9 @@ import type { Expression } from '../expression/expression';
 import { buildMathml } from './buildMathml';
 import type { FormulaLayout } from './layout';
 import { renderMathml } from './mathjax';
-import { completeNodeBoxes } from './nodeBoxes';
+
 import { readLayout } from './readLayout';
+import { addUndrawnBoxes } from './undrawnBoxes';
 
 export interface TypesetOptions {
   /** A wider formula wraps at operators. It stays wider if it has nowhere to wrap. */
@@ -43,8 +44,8 @@ export function typesetExpression(
   );
   if (cachedEntry) return cachedEntry.layout;
 
-  const drawn = readLayout(renderMathml(buildMathml(expression), maxWidthEm));
-  const layout = { ...drawn, nodeBoxes: completeNodeBoxes(expression, drawn.nodeBoxes) };
+  const svg = renderMathml(buildMathml(expression), maxWidthEm);
+  const layout = addUndrawnBoxes(expression, readLayout(svg));
   cache.set(expression, [{ maxWidthEm, layout }, ...entries].slice(0, MAX_WIDTHS_PER_EXPRESSION));
   return layout;
 }

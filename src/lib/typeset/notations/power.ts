@@ -1,11 +1,4 @@
-import {
-  createElement,
-  createIdentifier,
-  createRow,
-  withOperator,
-  withPath,
-  type MathmlNode,
-} from '../mathml';
+import { createElement, createIdentifier, withPath, type MathmlNode } from '../mathml';
 import {
   buildOperand,
   defineUnary,
@@ -34,7 +27,7 @@ export function attachSuperscript(base: Operand, superscript: MathmlNode): Notat
 export function buildPower(power: Operand): Notation {
   const base = getChildOperand(power, 0);
   const exponent = getChildOperand(power, 1);
-  const superscript = withOperator(createRow(buildUngrouped(exponent)), power.path, 1);
+  const superscript = buildUngrouped(exponent);
   return (
     buildTrigonometricPower(base, exponent, superscript) ?? attachSuperscript(base, superscript)
   );

@@ -1,7 +1,6 @@
 import {
   createOperator,
   createParenthesized,
-  createRow,
   createSeparatedRow,
   createThinSpace,
   getLeadingElement,
@@ -9,7 +8,6 @@ import {
   INVISIBLE_TIMES,
   withOperator,
   withPath,
-  type MathmlAttributes,
   type MathmlNode,
 } from '../mathml';
 import { isCallTo, Precedence, type Notation, type Operand } from '../notation';
@@ -21,6 +19,11 @@ interface Factor extends Notation {
 
 /** Letters that read as a function before a bracket. */
 const FUNCTION_LETTERS: ReadonlySet<string> = new Set(['f', 'g', 'h', 'Γ', 'ζ', 'δ', 'O']);
+
+const DOT = createOperator('⋅', 'BIN');
+
+/** A line may end after a bracketed factor. The next line then starts with a dot. */
+const BREAKABLE_JUXTAPOSITION = createOperator(INVISIBLE_TIMES, 'NONE', { linebreakmultchar: '⋅' });
 
 function isWord({ tag, text, texClass }: MathmlNode): boolean {
   return tag === 'mtext' || (tag === 'mi' && texClass === 'ORD' && [...text].length > 1);
@@ -54,20 +57,13 @@ function needsDotBetween(left: Factor, right: Factor): boolean {
   return leftName === 'd' && rightKind === 'symbol';
 }
 
-function createMultiplication(left: Factor, right: Factor): MathmlNode {
-  if (
+function needsDot(left: Factor, right: Factor): boolean {
+  return (
     needsDotOnBothSides(left) ||
     needsDotOnBothSides(right) ||
     needsDotBefore(right) ||
     needsDotBetween(left, right)
-  ) {
-    return createOperator('⋅', 'BIN');
-  }
-  // A line may end after a bracketed factor. The next one then starts with a dot.
-  const attributes: MathmlAttributes = left.mathml.isFenced
-    ? { linebreakmultchar: '⋅' }
-    : { linebreak: 'nobreak' };
-  return createOperator(INVISIBLE_TIMES, 'NONE', attributes);
+  );
 }
 
 /** Adds the brackets that stop `factor` from absorbing, or being absorbed by, its neighbours. */
@@ -104,9 +100,9 @@ export function buildProduct({ path, children }: Operand): Notation {
     const left = factors[index - 1];
     const right = factors[index];
     if (!left || !right) return null;
-    const operator = withOperator(createMultiplication(left, right), path, index);
-    const isSpaced = operator.text === INVISIBLE_TIMES && needsSpaceBetween(left, right);
-    return isSpaced ? createRow(createThinSpace(), operator) : operator;
+    if (needsDot(left, right)) return withOperator(DOT, path, index);
+    if (needsSpaceBetween(left, right)) return createThinSpace();
+    return left.mathml.isFenced ? withOperator(BREAKABLE_JUXTAPOSITION, path, index) : null;
   });
   return { mathml, precedence: Precedence.product };
 }

@@ -1,0 +1,77 @@
+import { parseSource } from '../expression/parseSource';
+import { printLatex } from './printLatex';
+
+// LaTeX derives from the MathML that the app draws, so these cases also specify the notation.
+const tex = String.raw;
+
+function expectLatex(source: string, expected: string) {
+  expect(printLatex(parseSource(source))).toBe(expected);
+}
+
+describe('textbook notation', () => {
+  it.each([
+    ['x**2 + 6*x + 9 = -5', 'x^2 + 6x + 9 = -5'],
+    ['(-b ± sqrt(b**2 - 4*a*c))/(2*a)', tex`\frac{-b \pm \sqrt{b^2 - 4ac}}{2a}`],
+    ['x_1**2 + theta0 + v_max', tex`x_1^2 + \theta_0 + v_{\mathrm{max}}`],
+    ['root(x, n) + cbrt(2)', tex`\sqrt[n]{x} + \sqrt[3]{2}`],
+    ['1 < x <= 3', tex`1 < x \le 3`],
+    ['1.5e-7', tex`1.5 \times 10^{-7}`],
+    ['Float("-1.5", 3)', '-1.5'],
+    ['sin(x)**2 + sin(x)*cos(x)', tex`\sin^2 x + \sin x\cos x`],
+    ['log(Abs(x)) + log(x, 2) + exp(2*x)', tex`\ln\left|x\right| + \log_2 x + e^{2x}`],
+    ['factorial(n - 1) + binomial(n, k)', tex`(n - 1)! + \binom{n}{k}`],
+    ['floor(x) + conjugate(z)', tex`\lfloor x\rfloor + \overline{z}`],
+    ['Integral(x + 1, (x, 0, oo))', tex`\int_0^{\infty}(x + 1)\,dx`],
+    ['Integral(x*y, x, y)', tex`\int\int xy\,dx\,dy`],
+    ['Sum(k, (k, 1, n))', tex`\sum_{k = 1}^n k`],
+    ['Limit(1/x, x, 0, dir="+")', tex`\lim_{x \to 0^{+}}\frac{1}{x}`],
+    ['Derivative(y, (x, 2))', tex`\frac{d^2 y}{dx^2}`],
+    ['Derivative(f(x, y), x, y)', tex`\frac{\partial^2}{\partial y\,\partial x}f(x, y)`],
+    ['Subs(x + 1, x, 2)', tex`\left.(x + 1)\right|_{x = 2}`],
+    ['Matrix([[1, 2], [3, 4]])', tex`\begin{bmatrix} 1 & 2 \\ 3 & 4 \end{bmatrix}`],
+    ['det(Matrix([[a, b], [c, d]]))', tex`\begin{vmatrix} a & b \\ c & d \end{vmatrix}`],
+    ['Inverse(A) + A.T + Trace(A)', tex`A^{-1} + A^{\mathrm{T}} + \operatorname{tr}A`],
+    [
+      'Piecewise((x, x > 0), (0, True))',
+      tex`\begin{cases} x & \text{if }x > 0 \\ 0 & \text{otherwise} \end{cases}`,
+    ],
+    ['x + y = 3, x = 1', tex`\begin{cases} x + y = 3 \\ x = 1 \end{cases}`],
+    ['x = -5 or x = 1', tex`x = -5 \quad\text{or}\quad x = 1`],
+    ['Union(Interval(-oo, 1), Interval(2, 3, True))', tex`(-\infty, 1] \cup (2, 3]`],
+    ['ImageSet(Lambda(n, 2*n), Integers)', tex`\{2n \mid n \in \mathbb{Z}\}`],
+    ['ConditionSet(x, x > 0, Reals)', tex`\{x \in \mathbb{R} \mid x > 0\}`],
+    ['Or(And(a, b), Not(c))', tex`(a \land b) \lor \lnot c`],
+    ['Dict((x, 1))', tex`\{x: 1\}`],
+    ['x + Order(x**3)', 'x + O(x^3)'],
+    ['EmptySet', tex`\text{no solution}`],
+    ['FiniteSet(EmptySet)', tex`\{\emptyset\}`],
+    ['erf(x)', tex`\operatorname{erf}(x)`],
+    ['e**(x**2)', 'e^{x^2}'],
+    ['(a*b) + c', '(ab) + c'],
+  ])('prints %s as %s', expectLatex);
+});
+
+describe('brackets and dots that the meaning needs', () => {
+  it.each([
+    ['y - (-6)', 'y - (-6)'],
+    ['(-3)**4', '(-3)^4'],
+    ['(a**b)**c', '(a^b)^c'],
+    ['(1/2)**2', tex`\left(\frac{1}{2}\right)^2`],
+    ['sin(x)**(-1)', tex`(\sin x)^{-1}`],
+    ['factorial(factorial(n))', '(n!)!'],
+    ['2*3', tex`2 \cdot 3`],
+    ['x*2**n', tex`x \cdot 2^n`],
+    ['2*(1/2)', tex`2 \cdot \frac{1}{2}`],
+    ['2*cbrt(x)', tex`2 \cdot \sqrt[3]{x}`],
+    ['sin(x)*y', tex`\sin(x) \cdot y`],
+    ['mass*g', tex`\mathrm{mass} \cdot g`],
+    ['f*(x + 1)', tex`f \cdot (x + 1)`],
+    ['d*x', tex`d \cdot x`],
+    ['Abs(a)*b*Abs(c)', tex`\left|a\right| \cdot b\left|c\right|`],
+    ['Sum(k, (k, 1, n))*x', tex`\left(\sum_{k = 1}^n k\right)x`],
+    [
+      'Derivative(f(x), x)*Derivative(g(x), x)',
+      tex`\left(\frac{d}{dx}f(x)\right)\left(\frac{d}{dx}g(x)\right)`,
+    ],
+  ])('prints %s as %s', expectLatex);
+});
