@@ -48,7 +48,7 @@ function getAnchorPath({ path, operatorIndex }: Glyph): Path {
 }
 
 function getGlyphKey(glyph: Glyph, anchorPath: Path): string {
-  return `${anchorPath} ${glyph.operatorIndex === null} ${glyph.outline}`;
+  return `${anchorPath} ${glyph.operatorIndex === null}`;
 }
 
 function findPreviousPath(matches: ReadonlyMap<Path, NodeMatch>, nextPath: Path): Path | null {
@@ -78,7 +78,9 @@ function listSlides(previous: FormulaLayout, next: FormulaLayout, matches: NodeM
   for (const glyph of next.glyphs) {
     const previousPath = findPreviousPath(matchesByNextPath, getAnchorPath(glyph));
     if (previousPath === null) continue;
-    const previousGlyph = candidatesByKey.get(getGlyphKey(glyph, previousPath))?.shift();
+    const candidates = candidatesByKey.get(getGlyphKey(glyph, previousPath)) ?? [];
+    const index = candidates.findIndex((candidate) => candidate.outline === glyph.outline);
+    const [previousGlyph] = index === -1 ? [] : candidates.splice(index, 1);
     if (!previousGlyph) continue;
 
     const x = glyph.origin.x - previousGlyph.origin.x;

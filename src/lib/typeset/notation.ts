@@ -3,23 +3,21 @@ import type { Path } from '../expression/path';
 import { createCommaSeparatedRow, createParenthesized, withPath, type MathmlNode } from './mathml';
 
 /** How tightly a typeset notation holds together, loosest first. */
-export const Precedence = {
+export enum Precedence {
   /** `p or q`, `p ∧ q`, `x ↦ y`. */
-  connective: 0,
-  relation: 1,
+  connective,
+  relation,
   /** `a + b`, `−a`, `A ∪ B`. */
-  sum: 2,
-  product: 3,
+  sum,
+  product,
   /** `∑ k`, `lim f`, `d/dx f`: the operand would absorb a following factor. */
-  prefixOperator: 4,
+  prefixOperator,
   /** `sin x`, `ln(x + 1)`. */
-  application: 5,
+  application,
   /** `x²`, `n!`, a fraction or a root: a factor without brackets, but not the base of a power. */
-  factor: 6,
-  atom: 7,
-} as const;
-
-export type Precedence = (typeof Precedence)[keyof typeof Precedence];
+  factor,
+  atom,
+}
 
 export interface Notation {
   readonly mathml: MathmlNode;
