@@ -35,6 +35,17 @@ export function hasNode(root: Expression, predicate: (node: Expression) => boole
   return predicate(root) || getChildren(root).some((child) => hasNode(child, predicate));
 }
 
+/** Every node of the tree, in pre-order. */
+export function listNodes(root: Expression): Expression[] {
+  const nodes: Expression[] = [];
+  function visitNode(node: Expression): void {
+    nodes.push(node);
+    getChildren(node).forEach(visitNode);
+  }
+  visitNode(root);
+  return nodes;
+}
+
 export function splitPath(path: Path): number[] {
   return path === '' ? [] : path.split('.').map(Number);
 }

@@ -1,4 +1,4 @@
-import { createCall, createNumber } from './builders';
+import { createCall } from './builders';
 import type {
   CallNode,
   CompoundNode,
@@ -9,7 +9,6 @@ import type {
 } from './expression';
 import { needsBrackets } from './precedence';
 import { getPunctuation } from './punctuation';
-import { listFreeSymbols } from './symbols';
 
 /** How Python text refers to variables and to SymPy. */
 export interface PythonDialect {
@@ -67,17 +66,10 @@ function printRelation(node: RelationNode, dialect: PythonDialect): string {
   return links.length > 1 ? dialect.printCall('And', links) : links.join('');
 }
 
-/** Rewrites the calls whose meaning in a formula differs from SymPy's default. */
-function applyConventions(call: CallNode): CallNode {
-  const { name, children } = call;
-  if ((name === 'Limit' || name === 'limit') && children.length === 3) {
-    return createCall(name, [...children, TWO_SIDED_OPTION]);
-  }
-  const isRoot = name === 'cbrt' ? children.length === 1 : name === 'root' && children.length === 2;
-  if (isRoot && listFreeSymbols(call).length === 0) {
-    return createCall('real_root', name === 'cbrt' ? [...children, createNumber(3)] : children);
-  }
-  return call;
+/** A limit in a formula is two-sided, while SymPy's default is from the right. */
+function addLimitDirection(call: CallNode): CallNode {
+  const isTwoSided = /^[Ll]imit$/.test(call.name) && call.children.length === 3;
+  return isTwoSided ? createCall(call.name, [...call.children, TWO_SIDED_OPTION]) : call;
 }
 
 function printCall({ name, children }: CallNode, dialect: PythonDialect): string {
@@ -119,7 +111,7 @@ export function printPython(node: Expression, dialect: PythonDialect = ENGINE_DI
     case 'disjunction':
       return printCall(createCall('Or', node.children), dialect);
     case 'call':
-      return printCall(applyConventions(node), dialect);
+      return printCall(addLimitDirection(node), dialect);
     case 'undefinedCall':
       return dialect.printUndefinedFunction(node.name) + printChildren(node, dialect);
     case 'keyword':

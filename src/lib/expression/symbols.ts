@@ -1,6 +1,6 @@
 import { listBinderNames, listBinderVariables } from './binders';
 import type { CallNode, Expression } from './expression';
-import { getChildren, getNode, hasNode, splitPath, type Path } from './path';
+import { getChildren, getNode, hasNode, listNodes, splitPath, type Path } from './path';
 
 function collectCallSymbols(
   call: CallNode,
@@ -42,13 +42,7 @@ export function listFreeSymbols(node: Expression): string[] {
 
 /** Every symbol's name, bound or free, in order of first appearance. */
 export function listSymbolNames(root: Expression): string[] {
-  const names = new Set<string>();
-  function visitNode(node: Expression): void {
-    if (node.kind === 'symbol') names.add(node.name);
-    getChildren(node).forEach(visitNode);
-  }
-  visitNode(root);
-  return [...names];
+  return [...new Set(listNodes(root).flatMap((node) => (node.kind === 'symbol' ? node.name : [])))];
 }
 
 /** The variables of every integral, sum, limit, derivative or the like that encloses `path`. */

@@ -73,7 +73,7 @@ export class TokenCursor {
       if (isClosingBracket(next)) return this.createUnexpectedTokenError();
       return new ParseError(`Something is missing before ${this.quoteToken(next)}`, next);
     }
-    if (next.kind === 'end') {
+    if (next.kind === 'end' || this.isAt('}')) {
       return new ParseError(`Something is missing after ${this.quoteToken(previous)}`, previous);
     }
     return new ParseError(

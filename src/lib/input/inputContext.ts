@@ -7,5 +7,7 @@ export interface InputContext {
   readonly knownNames: ReadonlySet<string>;
   /** Whether a missing operand is a placeholder instead of an error. */
   readonly isPartial: boolean;
+  /** Whether the text was translated from LaTeX, where `y(x)` is a function. */
+  readonly isLatex: boolean;
   readonly hints: HintCollector;
 }

@@ -1,5 +1,11 @@
 import { getMinimumArity } from '../expression/arity';
-import { createCall, createConstant, createNumber, createSymbol } from '../expression/builders';
+import {
+  createCall,
+  createConstant,
+  createNumber,
+  createSymbol,
+  createTuple,
+} from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { isConstantName } from '../expression/names';
 import { ParseError, type TextSpan } from '../expression/parseError';
@@ -19,7 +25,7 @@ import { parseRadical } from './notations/functions';
 import { getSpanThroughFactors } from './notations/lookahead';
 import { parseMixedNumber } from './notations/mixedNumbers';
 import { parseTypedName } from './notations/names';
-import { convertToSet, SET_OPERATIONS } from './notations/sets';
+import { parseInfixCalls, parseNegation } from './notations/setsAndLogic';
 import { isAtIndex, isAtModulo, parseTypedSuffix } from './notations/suffixes';
 import { bracketSpan } from './readingHints';
 import { reinterpretNode, stripDelimiters } from './reinterpretNode';
@@ -36,6 +42,7 @@ const NOTATIONS: readonly ((parser: InputParser) => Expression | null)[] = [
   parseIntegral,
   parseSeries,
   parseLimit,
+  parseNegation,
 ];
 
 /** The grammar of source, extended with implicit products and textbook notation. */
@@ -73,32 +80,16 @@ export class InputParser extends Parser {
     );
   }
 
+  /** As an argument, `x -> 0` is the pair `(x, 0)`: `limit(f, x -> 0)`. */
+  override parseElement(): Expression {
+    const first = this.peek();
+    const element = super.parseElement();
+    const isApproach = this.isAt('->') && !isOpeningBracket(this.peek(-2)) && this.accept('->');
+    return isApproach ? this.finishNode(createTuple([element, this.parseSum()]), first) : element;
+  }
+
   protected override parseRelation(): Expression {
-    const first = this.peek();
-    const parts = [this.parseMembership()];
-    while (this.accept('and')) parts.push(this.parseMembership());
-    const [firstPart] = parts;
-    return firstPart && parts.length === 1 ? firstPart : this.finishCall('And', parts, first);
-  }
-
-  private parseMembership(): Expression {
-    const first = this.peek();
-    const element = this.parseSetOperations(super.parseRelation(), first);
-    if (!this.accept('∈')) return element;
-    const set = convertToSet(this.parseSetOperations(this.parseSum(), first));
-    return this.finishCall('Contains', [element, set], first);
-  }
-
-  private parseSetOperations(firstSet: Expression, first: Token): Expression {
-    let set = firstSet;
-    for (let operator; (operator = this.acceptAny(['∪', '∩', '∖'] as const));) {
-      set = this.finishCall(
-        SET_OPERATIONS[operator],
-        [set, this.parseSum()].map(convertToSet),
-        first,
-      );
-    }
-    return set;
+    return parseInfixCalls(this, () => super.parseRelation());
   }
 
   override parseTerm(): Expression {

@@ -5,9 +5,11 @@ import { ParseError, type TextSpan } from '../expression/parseError';
 import { findSizeError, findTreeError } from '../expression/validation';
 import type { InputContext } from './inputContext';
 import { InputParser } from './inputParser';
+import { hasLatex } from './latex/delimiters';
+import { translateLatex } from './latex/translateLatex';
 import { HintCollector, type ReadingHint } from './readingHints';
 import { convertNestedList, convertToSystem } from './reinterpretNode';
-import { applyDependencies, applySeriesIndexes } from './resolveSymbols';
+import { applyDependencies, applyIndexes } from './resolveSymbols';
 import { tokenizeInput } from './tokens/tokenizeInput';
 
 export type { ReadingHint };
@@ -37,9 +39,16 @@ const NO_NAMES: ReadonlySet<string> = new Set();
 function parseTypedText(
   text: string,
   { knownNames, boundNames, isPartial }: InputOptions,
+  isLatex: boolean,
 ): ParsedInput {
   const span = { start: 0, end: text.length };
-  const context: InputContext = { text, knownNames, isPartial, hints: new HintCollector(text) };
+  const context: InputContext = {
+    text,
+    knownNames,
+    isPartial,
+    isLatex,
+    hints: new HintCollector(text),
+  };
   const parser = new InputParser(tokenizeInput(context), context);
   const root = convertToSystem(convertNestedList(parser.parseFormula(), span));
   // The passes below recurse, so the depth is checked before them as well as after.
@@ -47,13 +56,24 @@ function parseTypedText(
   if (sizeError) throw new ParseError(sizeError, span);
 
   const boundRoot = bindConstants(root, [...boundNames]);
-  const expression = applySeriesIndexes(
-    applyDependencies(boundRoot, parser.dependencies),
-    knownNames,
-  );
+  const expression = applyIndexes(applyDependencies(boundRoot, parser.dependencies), knownNames);
   const treeError = findTreeError(expression);
   if (treeError) throw new ParseError(treeError, span);
   return { ok: true, expression, hints: context.hints.listHints(), spans: parser.spans };
+}
+
+function parseLatex(latex: string, options: InputOptions): ParsedInput {
+  const { typedText, names } = translateLatex(latex);
+  const knownNames = new Set([...options.knownNames, ...names]);
+  try {
+    return {
+      ...parseTypedText(typedText.text, { ...options, knownNames }, true),
+      spans: new Map(),
+    };
+  } catch (error) {
+    if (!(error instanceof ParseError)) throw error;
+    throw new ParseError(error.message, typedText.getOriginalSpan(error));
+  }
 }
 
 function readInput(text: string, options: InputOptions): InputResult {
@@ -64,7 +84,7 @@ function readInput(text: string, options: InputOptions): InputResult {
     };
   }
   try {
-    return parseTypedText(text, options);
+    return hasLatex(text) ? parseLatex(text, options) : parseTypedText(text, options, false);
   } catch (error) {
     if (!(error instanceof ParseError)) throw error;
     return { ok: false, error: { message: error.message, start: error.start, end: error.end } };

@@ -1,6 +1,6 @@
 import { createCall, createPower, createRelation, createTuple } from '../expression/builders';
 import { createCallNode } from '../expression/constructors';
-import type { CallNode, Expression } from '../expression/expression';
+import type { CallNode, DisjunctionNode, Expression } from '../expression/expression';
 import { MATRIX_METHOD_NAMES } from '../expression/names';
 import type { TextSpan } from '../expression/parseError';
 import { getChildren, mapChildren } from '../expression/path';
@@ -52,10 +52,19 @@ export function convertToSystem(node: Expression): Expression {
   return isSystem ? { kind: 'system', children: parts } : node;
 }
 
+/** `p or q`, with variables for its operands, is logic instead of a list of solutions. */
+function reinterpretDisjunction(node: DisjunctionNode): Expression {
+  const isLogic = node.children.some(({ kind }) => kind === 'symbol');
+  return isLogic ? createCall('Or', node.children) : mapChildren(node, convertToSystem);
+}
+
 /** Calculators write `sum(f, k, 1, n)` and `pow(x, 2)`. */
 function reinterpretCall(call: CallNode, span: TextSpan): Expression {
   const [first, second, third] = call.children;
-  if (call.name === 'Pow' && first && second && !third) return createPower(first, second);
+  if (/^pow$/i.test(call.name) && first && second && !third) return createPower(first, second);
+  if (/^limit$/i.test(call.name) && first && second?.kind === 'tuple' && !third) {
+    return createCall(call.name, [first, ...second.children]);
+  }
   if (RANGE_FUNCTION_PATTERN.test(call.name) && first && call.children.length === 4) {
     const range = call.children.slice(1);
     const isVariableList = /^int/i.test(call.name) && range.every(({ kind }) => kind === 'symbol');
@@ -76,7 +85,7 @@ export function reinterpretNode(node: Expression, span: TextSpan): Expression {
     case 'system':
       return expandValueList(node.children) ?? node;
     case 'disjunction':
-      return expandValueList(node.children) ?? mapChildren(node, convertToSystem);
+      return expandValueList(node.children) ?? reinterpretDisjunction(node);
     case 'call':
       return reinterpretCall(node, span);
     default:

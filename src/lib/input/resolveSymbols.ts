@@ -1,44 +1,62 @@
 import { listBinderNames } from '../expression/binders';
 import { createSymbol } from '../expression/builders';
 import type { Expression } from '../expression/expression';
-import { mapChildren } from '../expression/path';
+import { listNodes, mapChildren } from '../expression/path';
+import { listSymbolNames } from '../expression/symbols';
 
 /**
- * Turns each differentiated symbol into a function of its variables, throughout the formula.
- * Otherwise SymPy would evaluate `dy/dx` to 0.
+ * Turns each differentiated symbol into a function of its variables. Otherwise SymPy would evaluate
+ * `dy/dx` to 0. A name that is also differentiated or integrated by changes only as an operand.
  */
 export function applyDependencies(
-  node: Expression,
+  root: Expression,
   dependencies: ReadonlyMap<string, ReadonlySet<string>>,
 ): Expression {
-  if (node.kind === 'symbol') {
-    const variableNames = dependencies.get(node.name);
-    if (!variableNames) return node;
-    return {
-      kind: 'undefinedCall',
-      name: node.name,
-      children: [...variableNames].map(createSymbol),
-    };
+  const variableNames = new Set(listNodes(root).flatMap(listBinderNames));
+  function applyAt(node: Expression, isDifferentiated: boolean): Expression {
+    if (node.kind !== 'symbol') {
+      const isDerivative = node.kind === 'call' && node.name === 'Derivative';
+      return mapChildren(node, (child, index) => applyAt(child, isDerivative && index === 0));
+    }
+    const names = dependencies.get(node.name);
+    if (!names || (variableNames.has(node.name) && !isDifferentiated)) return node;
+    return { kind: 'undefinedCall', name: node.name, children: [...names].map(createSymbol) };
   }
-  return mapChildren(node, (child) => applyDependencies(child, dependencies));
+  return applyAt(root, false);
 }
 
-/** Turns `x_k` into the entry `x[k]` inside a sum or product over k, where it varies with k. */
-export function applySeriesIndexes(
-  node: Expression,
-  knownNames: ReadonlySet<string>,
-  indexNames: readonly string[] = [],
-): Expression {
-  if (node.kind === 'symbol') {
-    const [, stem, subscript = ''] = /^([^_]+)_([A-Za-z]{1,2})$/.exec(node.name) ?? [];
-    const letters = [...subscript];
-    const isEntry =
-      letters.some((letter) => indexNames.includes(letter)) && !knownNames.has(node.name);
-    return stem && isEntry
-      ? { kind: 'index', children: [stem, ...letters].map(createSymbol) }
-      : node;
+/** The letters that each name is indexed by: n for the a of `a_{n+1}`. */
+function listIndexLetters(root: Expression): Map<string, Set<string>> {
+  const lettersByStem = new Map<string, Set<string>>();
+  for (const node of listNodes(root)) {
+    const [stem, ...indexes] = node.kind === 'index' ? node.children : [];
+    if (stem?.kind !== 'symbol') continue;
+    const letters = lettersByStem.get(stem.name) ?? new Set();
+    indexes.flatMap(listSymbolNames).forEach((name) => letters.add(name));
+    lettersByStem.set(stem.name, letters);
   }
-  const isSeries = node.kind === 'call' && /^(Sum|summation|[Pp]roduct)$/.test(node.name);
-  const innerNames = isSeries ? [...indexNames, ...listBinderNames(node)] : indexNames;
-  return mapChildren(node, (child) => applySeriesIndexes(child, knownNames, innerNames));
+  return lettersByStem;
+}
+
+/**
+ * Turns the name `x_k` into the entry `x[k]` where it varies with k: inside a sum or product over
+ * k, and beside another entry such as `x_{k+1}`.
+ */
+export function applyIndexes(root: Expression, knownNames: ReadonlySet<string>): Expression {
+  const lettersByStem = listIndexLetters(root);
+  function applyAt(node: Expression, indexNames: readonly string[]): Expression {
+    if (node.kind !== 'symbol') {
+      const isSeries = node.kind === 'call' && /^(Sum|summation|[Pp]roduct)$/.test(node.name);
+      const innerNames = isSeries ? [...indexNames, ...listBinderNames(node)] : indexNames;
+      return mapChildren(node, (child) => applyAt(child, innerNames));
+    }
+    const [, stem = '', subscript = ''] = /^([^_]+)_([A-Za-z]{1,2})$/.exec(node.name) ?? [];
+    const letters = [...subscript];
+    const isEntry = letters.some(
+      (letter) => indexNames.includes(letter) || lettersByStem.get(stem)?.has(letter),
+    );
+    if (!isEntry || knownNames.has(node.name)) return node;
+    return { kind: 'index', children: [stem, ...letters].map(createSymbol) };
+  }
+  return applyAt(root, []);
 }

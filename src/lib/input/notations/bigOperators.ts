@@ -6,6 +6,7 @@ import { listFreeSymbols } from '../../expression/symbols';
 import { isOpeningBracket, isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import type { InputParser } from '../inputParser';
+import { bracketSpan } from '../readingHints';
 import {
   areAdjacent,
   DIFFERENTIAL,
@@ -55,14 +56,19 @@ function isNameInNextTerm(parser: InputParser, name: string): boolean {
 }
 
 /** One term, and each later one that uses the variable: `lim x->2 x^2 + 3x`. */
-function parseBody(parser: InputParser, variable: Expression): Expression {
+function parseBody(parser: InputParser, variable: Expression, operator: Token): Expression {
   const first = parser.peek();
   const name = 'name' in variable ? variable.name : '';
   const signs: Sign[] = [parser.acceptAny(SIGNS) ?? '+'];
   const children = [parser.parseTerm()];
+  const firstTermSpan = parser.getSpanFrom(operator);
   while (isSign(parser.peek()) && isNameInNextTerm(parser, name)) {
     signs.push(parser.acceptAny(SIGNS) ?? '+');
     children.push(parser.parseTerm());
+  }
+  if (children.length > 1) {
+    const message = `Read ${parser.getText(operator)} as covering every term with ${name}`;
+    parser.context.hints.add(message, 'Cover the first term only', bracketSpan(firstTermSpan));
   }
   return parser.finishSum(signs, children, first);
 }
@@ -112,7 +118,7 @@ export function parseSeries(parser: InputParser): Expression | null {
   }
   return parser.finishCall(
     name,
-    [parseBody(parser, variable), createTuple([variable, start, upper])],
+    [parseBody(parser, variable, first), createTuple([variable, start, upper])],
     first,
   );
 }
@@ -136,7 +142,7 @@ export function parseLimit(parser: InputParser): Expression | null {
     : [];
   return parser.finishCall(
     'Limit',
-    [parseBody(parser, variable), variable, point, ...options],
+    [parseBody(parser, variable, first), variable, point, ...options],
     first,
   );
 }

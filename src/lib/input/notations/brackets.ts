@@ -1,7 +1,8 @@
-import { createCall, createConstant } from '../../expression/builders';
+import { createCall } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
+import { ParseError } from '../../expression/parseError';
 import type { InputParser } from '../inputParser';
-import { createInterval } from './sets';
+import { createInterval } from './setsAndLogic';
 import { skipAtom } from './lookahead';
 
 const FENCES: ReadonlyMap<string, { closing: string; functionName: string }> = new Map([
@@ -46,7 +47,7 @@ export function parseBraces(parser: InputParser): Expression | null {
   if (!parser.isAt('{')) return null;
   const elements = parser.parseList('}');
   const [content] = elements;
-  if (!content) return createConstant('EmptySet');
+  if (!content) throw new ParseError('These braces are empty', parser.getSpanFrom(opening));
   return elements.length === 1
     ? content
     : parser.finishNode(createCall('FiniteSet', elements), opening);

@@ -13,6 +13,8 @@ export function findCalledFunction(parser: InputParser, token: Token): string | 
 function isUndefinedFunction(parser: InputParser, name: string): boolean {
   // A name that has a derivative is a function in `y(0)`, and a factor in `y(y + 1)`.
   if (parser.differentiatedNames.has(name) && parser.isAt(')', 3)) return true;
+  const hasOneLetter = parser.peek(2).kind === 'name' && parser.isAt(')', 3);
+  if (parser.context.isLatex && hasOneLetter && !isConstantName(name)) return true;
   const isKnownQuantity =
     name.length > 1 && parser.context.knownNames.has(name) && !/^[fgh][\d_]/.test(name);
   return isUndefinedFunctionName(name) && !isKnownQuantity;

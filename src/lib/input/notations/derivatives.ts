@@ -95,7 +95,7 @@ function getPrimeVariable(parser: InputParser): string {
 }
 
 /** `f'(x)` is a derivative, and `f'(2)` is its value at a point. */
-function parsePrimedCall(
+export function parsePrimedCall(
   parser: InputParser,
   name: string,
   order: Expression | null,

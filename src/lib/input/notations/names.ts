@@ -8,6 +8,7 @@ import type { InputParser } from '../inputParser';
 import { insertAt, replaceSpan } from '../readingHints';
 import { areAdjacent, isOperandStart } from '../tokens/tokenKinds';
 import { findCalledFunction, isCalledName } from './calledNames';
+import { parsePrimedCall } from './derivatives';
 import { parseCommonFunction } from './functions';
 import { skipExponent } from './lookahead';
 
@@ -32,23 +33,27 @@ function parseCalledName(parser: InputParser): Expression {
   const call = functionName
     ? parser.parseCall(functionName, token)
     : parser.parseUndefinedCall(token.text, token);
-  if (!functionName || token.text.length === 1 || isGreekLetterName(token.text)) {
+  const isShortName = functionName === token.text && functionName.length <= 2;
+  if (!functionName || isShortName || isGreekLetterName(token.text)) {
     addProductHint(parser, token, call);
   }
   return call;
 }
 
-/** `f^2(x)`. */
+/** `f^2(x)` is a power, and `f^(2)(x)` is a derivative. */
 function parseFunctionPower(parser: InputParser): Expression {
   const token = parser.advance();
   parser.advance();
+  const isOrder = parser.isAt('(', parser.isAt('{') ? 1 : 0);
   const exponent = parser.parseScript();
-  if (exponent.kind !== 'number') {
+  if (exponent.kind === 'sum' && exponent.signs[0] === '-') {
     throw new ParseError(
       'Give an inverse function its own name, such as g(x)',
       parser.getSpanFrom(token),
     );
   }
+  if (!parser.isAt('(')) throw parser.createUnexpectedTokenError();
+  if (isOrder) return parsePrimedCall(parser, token.text, exponent, token);
   return parser.finishNode(
     createPower(parser.parseUndefinedCall(token.text, token), exponent),
     token,
@@ -81,7 +86,11 @@ function parseQuantity(parser: InputParser): Expression {
       replaceSpan(token, ` ${name.toLowerCase()} `),
     );
   }
-  return createSymbol(name);
+  // `x2` is typeset as x₂, so that spelling refers to it.
+  const unscriptedName = name.replace(/_(?=\d+$)/, '');
+  return createSymbol(
+    !knownNames.has(name) && knownNames.has(unscriptedName) ? unscriptedName : name,
+  );
 }
 
 /** Resolves the name at the cursor to a call, a constant or a symbol. */

@@ -1,5 +1,7 @@
+import { bindConstants } from '../../expression/binders';
 import { createConstant, createNumber, createQuotient } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
+import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import { findFunction } from '../functionNames';
@@ -29,13 +31,21 @@ export function isAtIndex(parser: InputParser): boolean {
   return end === 3 || (isName(parser.peek(1), 'Symbol') && end === 6);
 }
 
-/** `a_{n+1}` and `A_{i,j}`. A subscript of one word is already part of the name. */
+/** `a_{n+1}` and `A_{i,j}`. A name's one-word subscript is already part of that name. */
 function parseSubscript(parser: InputParser, operand: Expression, first: Token): Expression | null {
-  if (!parser.isAt('_') || !isOperator(parser.peek(1), '{', '(')) return null;
+  if (!parser.isAt('_')) return null;
+  if (operand.kind === 'list') {
+    throw new ParseError('Write this as the upper value minus the lower value', parser.peek());
+  }
   parser.advance();
+  if (!isOperator(parser.peek(), '{', '(')) {
+    return parser.finishNode({ kind: 'index', children: [operand, parser.parseVariable()] }, first);
+  }
   const indexes = parser.parseList(parser.isAt('{') ? '}' : ')');
   if (indexes.length === 0) throw parser.createMissingOperandError();
-  return parser.finishNode({ kind: 'index', children: [operand, ...indexes] }, first);
+  // In a subscript, i is an index and never the imaginary unit.
+  const children = [operand, ...indexes.map((index) => bindConstants(index, ['i']))];
+  return parser.finishNode({ kind: 'index', children }, first);
 }
 
 /** `A.det()`, as in Python. */

@@ -25,7 +25,8 @@ interface OpenIntegral {
 
 function isDifferentialAt(tokens: readonly Token[], index: number): boolean {
   const variable = tokens[index + 1];
-  if (!isName(tokens[index], 'd') || variable?.kind !== 'name') return false;
+  if (!isName(tokens[index], 'd') || !variable) return false;
+  if (variable.kind !== 'name') return isOperator(variable, '□');
   const isInDerivative =
     isOperator(tokens[index - 1], '/') ||
     (isOperator(tokens[index + 2], '/') && isName(tokens[index + 3], 'd'));

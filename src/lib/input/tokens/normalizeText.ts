@@ -16,7 +16,7 @@ const CHARACTERS_BY_REPLACEMENT: Record<string, string> = {
   "'": '′‘’ʹ´',
   '"': '“”„',
   '|': '∣│',
-  '°': 'º˚∘',
+  '°': 'º˚',
   '=': '≡≔',
   '<=': '≤⩽≦',
   '>=': '≥⩾≧',

@@ -87,6 +87,16 @@ function addNumberHint(token: Token, { text, hints }: InputContext): void {
   }
 }
 
+/** `5!=120` may be a factorial and an equals sign. */
+function addFactorialHint(
+  token: Token,
+  next: Token | undefined,
+  { text, hints }: InputContext,
+): void {
+  if (!next || text.slice(token.end, next.end) !== '!=') return;
+  hints.add('Read != as ≠', `Use ${token.text}! =`, replaceSpan(next, '! = '));
+}
+
 /** Joins digit groups (`1,000`, `1 000`), normalizes each number, and refuses a decimal comma. */
 export function resolveNumbers(tokens: readonly Token[], context: InputContext): Token[] {
   const result: Token[] = [];
@@ -96,6 +106,7 @@ export function resolveNumbers(tokens: readonly Token[], context: InputContext):
     if (token.kind === 'number') {
       const number = readNumber(tokens, token, index, depth);
       addNumberHint(number.token, context);
+      addFactorialHint(number.token, tokens[number.endIndex], context);
       result.push(number.token);
       index = number.endIndex;
       continue;

@@ -5,14 +5,15 @@ import { createStringToken, type Token } from '../../expression/tokens';
 import { normalizeText } from './normalizeText';
 import { createToken, isOperandEnd } from './tokenKinds';
 
-const GREEK_LETTERS = 'αβγδεζηθικλμνξοπρστυφχψω';
+/** In the order of `GREEK_LETTER_NAMES`. */
+export const GREEK_LETTERS = 'αβγδεζηθικλμνξοπρστυφχψω';
 
 const TOKEN_PATTERN = new RegExp(
   [
     /((?:\d+\.?\d*|\.\d+)(?:[eE][+-]?\d+)?)/,
     /((?:np|numpy|math|Math|cmath|sp|sym|sympy|scipy|S)\.(?:linalg\.|special\.)?(?!T\b))?([A-Za-z]\w*)/,
     /([Α-ΡΣ-Ωα-ω])(\d*)/,
-    /(\*\*|->|\+\/-|-\/\+|=\/=|[<>!=:~]=|=<|<>|&&|\.\.\.|__|[-+±∓*/^=<>()[\]{},;:.□|‖!'"°%_&?√∛∜∫∑∏∂⌊⌋⌈⌉∈∪∩∖\n])/,
+    /(\*\*|->|\+\/-|-\/\+|=\/=|[<>!=:~]=|=<|<>|&&|\.\.\.|__|[-+±∓*/^=<>()[\]{},;:.□|‖!'"°%_&?√∛∜∫∑∏∂⌊⌋⌈⌉∈∪∩∖△⊗⊕⇒⇔↦¬\n])/,
     /\S/,
   ]
     .map(({ source }) => source)
@@ -56,6 +57,8 @@ function readTokens(match: RegExpExecArray, span: TextSpan, originalText: string
   const refusal = REFUSALS.get(word?.includes('__') ? '__' : text);
   if (refusal) throw new ParseError(refusal, span);
   if (number) return [createToken('number', number, span)];
+  if (word && /^(or|and|OR|AND)$/.test(word))
+    return [createToken('operator', word.toLowerCase(), span)];
   if (word) return [createToken('name', modulePrefix ? getMemberName(word) : word, span)];
   if (greekLetter) return [createToken('name', getGreekName(greekLetter) + greekDigits, span)];
   if (operator === '"')

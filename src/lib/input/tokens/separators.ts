@@ -4,7 +4,6 @@ import {
   areAdjacent,
   createToken,
   getDepthChange,
-  isName,
   isOperandEnd,
   isOperandStart,
   isRelationOperator,
@@ -90,17 +89,15 @@ export function expandMatrixRows(tokens: readonly Token[]): Token[] {
   return result;
 }
 
-/** Turns `or`, `and` and `;` into the grammar's separators. At the top level, `and` is a comma. */
+/** Turns `;`, and `and` at the top level, into the grammar's comma. */
 export function resolveConjunctions(tokens: readonly Token[]): Token[] {
   let depth = 0;
   return tokens.flatMap((token, index) => {
     depth += getDepthChange(token);
-    if (isOperator(token, ',') && isName(tokens[index + 1], 'or', 'and')) return [];
-    if (isName(token, 'or', 'OR')) return [createToken('operator', 'or', token)];
-    const isAnd = isName(token, 'and', 'AND') || isOperator(token, 'and');
-    if (isAnd) return [createToken('operator', depth === 0 ? ',' : 'and', token)];
+    if (isOperator(token, ',', ';') && isOperator(tokens[index + 1], 'or', 'and')) return [];
+    const isComma = isOperator(token, ';') || (depth === 0 && isOperator(token, 'and'));
     // An empty span keeps this comma from looking like part of a number.
     const emptySpan = { start: token.start, end: token.start };
-    return [isOperator(token, ';') ? createToken('operator', ',', emptySpan) : token];
+    return [isComma ? createToken('operator', ',', emptySpan) : token];
   });
 }

@@ -35,7 +35,9 @@ function isWholeName(name: string, knownNames: ReadonlySet<string>): boolean {
 
 function splitLetters(letters: string, knownNames: ReadonlySet<string>): string[] {
   if (isWholeName(letters, knownNames)) return [letters];
-  const casedLetters = letters.replace(/^[A-Z](?=[a-z]{2})/, (initial) => initial.toLowerCase());
+  const casedLetters = letters.replace(/^[A-Z](?=[a-z]{2})|^[A-Z]{3}(?=[A-Z]$)/, (name) =>
+    name.toLowerCase(),
+  );
   const application = [letters, casedLetters].find((candidate) =>
     APPLICATION_PATTERN.test(candidate),
   );

@@ -18,6 +18,7 @@ const PREFIX_OPERATORS = [
   '∂',
   '⌊',
   '⌈',
+  '¬',
   'lim',
   MOVED_DIFFERENTIAL,
 ];

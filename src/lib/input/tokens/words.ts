@@ -3,7 +3,7 @@ import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import { findCommonFunction, findFunction } from '../functionNames';
 import type { InputContext } from '../inputContext';
-import { replaceSpan } from '../readingHints';
+import { insertAt, replaceSpan } from '../readingHints';
 import { splitWord } from './splitWord';
 import { areAdjacent, createToken, isName, isOperandEnd, isOperandStart } from './tokenKinds';
 
@@ -108,7 +108,8 @@ function listWordParts({ token, getNeighbor }: Word, context: WordContext): stri
     return [...stem, ...(differentials[0].match(/theta|phi|./g) ?? [])];
   }
   const parts = splitWord(token.text, context.knownNames);
-  if (parts.length > 1) addSplitHint(token, parts, isOperator(next, '('), context);
+  if (parts.length > 1 && !token.text.includes('_'))
+    addSplitHint(token, parts, isOperator(next, '('), context);
   // In `mg(h + 1)`, g is a quantity and not a function.
   return isOperator(next, '(') && /(mg|gh|bh)$/.test(token.text) ? [...parts, '*'] : parts;
 }
@@ -121,8 +122,12 @@ function addSplitHint(
 ): void {
   const { text } = token;
   if (parts.some(findCommonFunction)) {
-    if (text !== 'cost') return;
-    hints.add('Read cost as cos t', 'Use one name, cost', replaceSpan(token, 'Symbol("cost")'));
+    if (text === 'cost') {
+      hints.add('Read cost as cos t', 'Use one name, cost', replaceSpan(token, 'Symbol("cost")'));
+    } else if (/^a(sin|cos|tan)$/.test(parts[0] ?? '')) {
+      const label = `Use a·${text.slice(1)}`;
+      hints.add(`Read ${parts[0]} as an inverse function`, label, insertAt(token.start + 1, ' '));
+    }
     return;
   }
   const [label, constructorName] = isBeforeBracket

@@ -1,0 +1,145 @@
+import { isPlainSymbol } from '../derivation/stepSymbols';
+import { listBinderVariables } from '../expression/binders';
+import {
+  createCall,
+  createNumber,
+  createPower,
+  createQuotient,
+  createTuple,
+} from '../expression/builders';
+import type { CallNode, Expression, PowerNode, QuotientNode } from '../expression/expression';
+import { MATRIX_METHOD_NAMES } from '../expression/names';
+import { mapChildren } from '../expression/path';
+import { getPlusMinusBranches, hasPlusMinus } from '../expression/plusMinus';
+import { printPython } from '../expression/printPython';
+import { isRelational } from '../expression/validation';
+import type { ScriptNames } from './scriptNames';
+import { getMatrixShape, type Definitions } from './scriptShapes';
+
+/** CPython refuses to convert longer integers to or from text by default. */
+export const MAX_PYTHON_DIGIT_COUNT = 4300;
+
+function isIntegerLiteral(node: Expression): boolean {
+  return node.kind === 'number' && /^\d+$/.test(node.text);
+}
+
+/** Whether Python computes `node` with its own ints, whose division gives a float. */
+function isPythonInteger(node: Expression): boolean {
+  const isOperation =
+    node.kind === 'group' ||
+    node.kind === 'sum' ||
+    node.kind === 'product' ||
+    node.kind === 'power';
+  return isOperation ? node.children.every(isPythonInteger) : isIntegerLiteral(node);
+}
+
+function makeQuotientExact(node: QuotientNode): Expression {
+  const [numerator, denominator] = node.children;
+  if (!node.children.every(isPythonInteger)) return node;
+  if (node.children.every(isIntegerLiteral)) return createCall('Rational', node.children);
+  return createQuotient(createCall('Integer', [numerator]), denominator);
+}
+
+function adaptPower(node: PowerNode, definitions: Definitions): Expression {
+  const [base, exponent] = node.children;
+  if (base.kind === 'constant' && base.name === 'e' && getMatrixShape(exponent, definitions)) {
+    return createCall('exp', [createCall('Matrix', [exponent])]);
+  }
+  const mayBeFractional = node.children.every(isPythonInteger) && !isIntegerLiteral(exponent);
+  return mayBeFractional ? createPower(createCall('Integer', [base]), exponent) : node;
+}
+
+/** A variable that ranges between bounds ignores its declared assumptions, as in the engine. */
+function releaseRangeVariables(call: CallNode, definitions: Definitions): Expression {
+  const ranges = listBinderVariables(call).filter(({ node, staysFree }) => {
+    const definition = node.kind === 'symbol' ? definitions.get(node.name) : undefined;
+    return !staysFree && definition !== undefined && !isPlainSymbol(definition);
+  });
+  if (ranges.length === 0 || !/^(Integral|integrate|Sum|summation|[Pp]roduct)$/.test(call.name))
+    return call;
+  const names = ranges.map(({ node }) => (node.kind === 'symbol' ? node.name : ''));
+  const release = (node: Expression): Expression =>
+    node.kind === 'symbol' && names.includes(node.name)
+      ? createCall('Symbol', [{ kind: 'string', value: node.name }])
+      : mapChildren(node, release);
+  return mapChildren(call, (argument, index) =>
+    index === 0
+      ? release(argument)
+      : mapChildren(argument, (part, partIndex) => (partIndex === 0 ? release(part) : part)),
+  );
+}
+
+function adaptCall(call: CallNode, definitions: Definitions): Expression {
+  const [operand, ...others] = call.children;
+  const [degree] = others;
+  if (!operand) return call;
+  if (call.name === 'cbrt') return createCall('real_root', [operand, createNumber(3)]);
+  if (
+    call.name === 'root' &&
+    others.length === 1 &&
+    degree?.kind === 'number' &&
+    /^\d*[13579]$/.test(degree.text)
+  ) {
+    return createCall('real_root', call.children);
+  }
+  if (!MATRIX_METHOD_NAMES.has(call.name)) return releaseRangeVariables(call, definitions);
+  // Most methods need explicit entries, and every receiver must bind tighter than the dot.
+  const isExplicit = operand.kind === 'matrix' || operand.kind === 'array';
+  const isSymbolic = call.name === 'inv' || !getMatrixShape(operand, definitions);
+  const receiver: Expression = isSymbolic
+    ? { kind: 'group', children: [operand] }
+    : createCall('Matrix', [operand]);
+  return isExplicit || (isSymbolic && operand.kind === 'symbol')
+    ? call
+    : createCall(call.name, [receiver, ...others]);
+}
+
+/** Rewrites the tree so that plain Python and SymPy give it the meaning that the engine does. */
+function adaptTree(root: Expression, definitions: Definitions): Expression {
+  const node = mapChildren(root, (child) => adaptTree(child, definitions));
+  switch (node.kind) {
+    case 'number':
+      return isIntegerLiteral(node) && node.text.length > MAX_PYTHON_DIGIT_COUNT
+        ? createCall('Integer', [{ kind: 'string', value: node.text }])
+        : node;
+    case 'quotient':
+      return makeQuotientExact(node);
+    case 'power':
+      return adaptPower(node, definitions);
+    case 'call':
+      return adaptCall(node, definitions);
+    case 'index':
+      return mapChildren(node, (child, index) =>
+        index === 0 && child.kind === 'symbol' && !getMatrixShape(child, definitions)
+          ? createCall('IndexedBase', [child])
+          : child,
+      );
+    default:
+      return node;
+  }
+}
+
+/** Both branches of a `±`: either of two relations, or a pair of values. */
+function expandPlusMinus(root: Expression): Expression {
+  if (!hasPlusMinus(root)) return root;
+  const branches = getPlusMinusBranches(root);
+  return isRelational(root) ? createCall('Or', branches) : createTuple(branches);
+}
+
+/** The Python expression of one step, in terms of the identifiers that `names` hands out. */
+export function printScriptExpression(
+  root: Expression,
+  definitions: Definitions,
+  names: ScriptNames,
+): string {
+  const tree = adaptTree(expandPlusMinus(root), definitions);
+  return printPython(isPythonInteger(tree) ? createCall('Integer', [tree]) : tree, {
+    printSymbol: (name) => names.useSymbol(name, definitions.get(name)),
+    printUndefinedFunction: (name) => names.useFunction(name),
+    printSympyName: (name) => `sp.${name}`,
+    printCall: (name, args) =>
+      MATRIX_METHOD_NAMES.has(name) && args.length > 0
+        ? `${args[0]}.${name}(${args.slice(1).join(', ')})`
+        : `sp.${name}(${args.join(', ')})`,
+  });
+}
