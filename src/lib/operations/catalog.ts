@@ -1,0 +1,122 @@
+import type { Expression } from '../expression/expression';
+import { isRelational } from '../expression/validation';
+import {
+  BOTH_SIDES_ARITHMETIC_OPERATIONS,
+  REARRANGING_OPERATIONS,
+} from './definitions/bothSidesArithmetic';
+import { applyToBothSides } from './definitions/bothSidesFunction';
+import { BOTH_SIDES_POWER_OPERATIONS } from './definitions/bothSidesPowers';
+import { CALCULUS_OPERATIONS } from './definitions/calculus';
+import { REWRITE_OPERATIONS } from './definitions/rewrites';
+import { isolate, solve } from './definitions/solving';
+import { substituteOperation } from './definitions/substitute';
+import {
+  ARRAY_OPERATIONS,
+  INTEGRAL_OPERATIONS,
+  MATRIX_OPERATIONS,
+  NUMBER_OPERATIONS,
+} from './definitions/typeOperations';
+import { removeGroups } from './nodes';
+import { getOperand, type OperationDefinition, type OperationTarget } from './operation';
+import { listRelations } from './statements';
+import { getValueType } from './valueType';
+
+export type TypeMenuKind =
+  | 'matrix'
+  | 'array'
+  | 'integral'
+  | 'sum'
+  | 'derivative'
+  | 'limit'
+  | 'equation'
+  | 'inequality'
+  | 'generic';
+
+export interface TypeMenu {
+  readonly kind: TypeMenuKind;
+  readonly title: string;
+  readonly operations: readonly OperationDefinition[];
+}
+
+const TRANSFORMS = [...REWRITE_OPERATIONS, ...CALCULUS_OPERATIONS, solve, substituteOperation];
+
+const BOTH_SIDES_OPERATIONS = [
+  ...BOTH_SIDES_ARITHMETIC_OPERATIONS,
+  ...BOTH_SIDES_POWER_OPERATIONS,
+  applyToBothSides,
+];
+
+export const OPERATIONS: readonly OperationDefinition[] = [
+  ...TRANSFORMS,
+  ...MATRIX_OPERATIONS,
+  ...ARRAY_OPERATIONS,
+  ...INTEGRAL_OPERATIONS,
+  ...NUMBER_OPERATIONS,
+  ...REARRANGING_OPERATIONS,
+  ...BOTH_SIDES_OPERATIONS,
+  isolate,
+];
+
+export function getOperation(id: string): OperationDefinition {
+  const operation = OPERATIONS.find((candidate) => candidate.id === id);
+  if (!operation) throw new RangeError(`getOperation: no operation has the id "${id}"`);
+  return operation;
+}
+
+const EVALUATIONS = ['evaluate', 'numericValue'].map(getOperation);
+const RELATION_OPERATIONS = [...REARRANGING_OPERATIONS, solve, ...BOTH_SIDES_OPERATIONS];
+
+const TYPE_MENUS: Record<TypeMenuKind, Omit<TypeMenu, 'kind'>> = {
+  matrix: { title: 'Matrix', operations: MATRIX_OPERATIONS },
+  array: { title: 'Array', operations: ARRAY_OPERATIONS },
+  integral: { title: 'Integral', operations: [...EVALUATIONS, ...INTEGRAL_OPERATIONS] },
+  sum: { title: 'Sum', operations: EVALUATIONS },
+  derivative: { title: 'Derivative', operations: EVALUATIONS },
+  limit: { title: 'Limit', operations: EVALUATIONS },
+  equation: { title: 'Equation', operations: RELATION_OPERATIONS },
+  inequality: { title: 'Inequality', operations: RELATION_OPERATIONS },
+  generic: {
+    title: 'Expression',
+    operations: [
+      ...NUMBER_OPERATIONS,
+      ...['simplify', 'expand', 'factor'].map(getOperation),
+      ...EVALUATIONS,
+      isolate,
+      ...BOTH_SIDES_OPERATIONS,
+    ],
+  },
+};
+
+const CALL_KINDS = new Map<string, TypeMenuKind>([
+  ['Integral', 'integral'],
+  ['integrate', 'integral'],
+  ['Sum', 'sum'],
+  ['summation', 'sum'],
+  ['Product', 'sum'],
+  ['product', 'sum'],
+  ['Derivative', 'derivative'],
+  ['diff', 'derivative'],
+  ['Limit', 'limit'],
+  ['limit', 'limit'],
+]);
+
+function getMenuKind(operand: Expression, target: OperationTarget): TypeMenuKind {
+  if (isRelational(operand)) {
+    const operators = listRelations(operand).flatMap((relation) => relation.operators);
+    return operators.every((operator) => operator === '=') ? 'equation' : 'inequality';
+  }
+  const callKind = operand.kind === 'call' ? CALL_KINDS.get(operand.name) : undefined;
+  const valueType = getValueType(operand, target.symbols);
+  return callKind ?? (valueType === 'matrix' || valueType === 'array' ? valueType : 'generic');
+}
+
+/** The operations of the Transform sheet that can apply to `target`. */
+export function listTransforms(target: OperationTarget): OperationDefinition[] {
+  return TRANSFORMS.filter((operation) => operation.isApplicable(target));
+}
+
+export function getTypeMenu(target: OperationTarget): TypeMenu {
+  const kind = getMenuKind(removeGroups(getOperand(target)), target);
+  const { title, operations } = TYPE_MENUS[kind];
+  return { kind, title, operations: operations.filter((item) => item.isApplicable(target)) };
+}

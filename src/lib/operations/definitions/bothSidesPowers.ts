@@ -1,0 +1,207 @@
+import { formatLabelText } from '../../edits/labelText';
+import {
+  createCall,
+  createNumber,
+  createPower,
+  createProduct,
+  createQuotient,
+  createSum,
+  negate,
+} from '../../expression/builders';
+import type { Expression, RelationNode } from '../../expression/expression';
+import { getChildren } from '../../expression/path';
+import { hasPlusMinus } from '../../expression/plusMinus';
+import { listFreeSymbols } from '../../expression/symbols';
+import { createComparison, getLiteralValue, removeGroups } from '../nodes';
+import type { OperationDefinition, OperationTarget } from '../operation';
+import { OperationError } from '../operationError';
+import type { SignDependentPlan } from '../plan';
+import { isOrdering, listSides } from '../sides';
+import { listRelations } from '../statements';
+import type { ValueSign } from '../transformProtocol';
+import {
+  getStatement,
+  isInStatement,
+  mapRelationSides,
+  planRelationStep,
+  type RelationStep,
+} from './relationStep';
+
+type SignLookup = (operand: Expression) => ValueSign;
+
+const NONNEGATIVE_SIGNS: readonly ValueSign[] = ['positive', 'zero', 'nonnegative'];
+const NONPOSITIVE_SIGNS: readonly ValueSign[] = ['negative', 'zero', 'nonpositive'];
+
+const UNKNOWN_SIGNS_MESSAGE =
+  'This keeps an inequality true only if the signs of both sides are known and the same';
+
+function planWithSideSigns(
+  target: OperationTarget,
+  label: string,
+  sides: readonly Expression[],
+  rewriteRelation: (relation: RelationNode, getSign: SignLookup) => RelationStep,
+): SignDependentPlan {
+  return {
+    kind: 'signDependent',
+    operands: sides,
+    createWrittenPlan: (getSign) => ({
+      ...planRelationStep(target, label, (relation) => rewriteRelation(relation, getSign)),
+      contradictionMessage: 'With the signs that these sides have, this step would be false',
+    }),
+  };
+}
+
+function hasSigns(
+  { children }: RelationNode,
+  getSign: SignLookup,
+  signs: readonly ValueSign[],
+): boolean {
+  return children.every((side) => signs.includes(getSign(side)));
+}
+
+/** Equal even powers imply equal sides only if the sides have the same sign. */
+function listSameSignConditions({ children }: RelationNode, getSign: SignLookup): Expression[] {
+  const isSigned = (side: Expression): boolean =>
+    side.kind === 'sum' && side.children.length === 1 && '±∓'.includes(side.signs[0] ?? '+');
+  if (children.some((side) => isSigned(side) || getSign(side) === 'zero')) return [];
+  for (const [signs, operator] of [
+    [NONNEGATIVE_SIGNS, '>='],
+    [NONPOSITIVE_SIGNS, '<='],
+  ] as const) {
+    const otherSides = children.filter((side) => !signs.includes(getSign(side)));
+    if (otherSides.length < children.length) {
+      return otherSides.map((side) => createComparison(side, operator));
+    }
+  }
+  return children
+    .slice(1)
+    .map((side, index) => createComparison(createProduct([children[index] ?? side, side]), '>='));
+}
+
+function raiseRelation(
+  relation: RelationNode,
+  exponent: Expression,
+  getSign: SignLookup,
+): RelationStep {
+  const value = getLiteralValue(exponent);
+  if (!value) throw new OperationError('Enter a number other than 0', 'exponent');
+  const isOdd = Math.abs(value % 2) === 1;
+  const isEven = value % 2 === 0;
+  const raiseSide = (side: Expression): Expression => createPower(side, exponent);
+  const nonzeroConditions =
+    value < 0 ? relation.children.map((side) => createComparison(side, '!=')) : [];
+
+  if (!isOrdering(relation)) {
+    const signConditions = isEven
+      ? listSameSignConditions(relation, getSign)
+      : relation.children.flatMap((side) => (isOdd ? [] : [createComparison(side, '>=')]));
+    const conditions = [...signConditions, ...nonzeroConditions];
+    return { result: mapRelationSides(relation, raiseSide), conditions };
+  }
+  const isIncreasingEverywhere = isOdd && value > 0;
+  const isNonnegative = hasSigns(relation, getSign, NONNEGATIVE_SIGNS);
+  const isNonpositive = (isOdd || isEven) && hasSigns(relation, getSign, NONPOSITIVE_SIGNS);
+  if (!isIncreasingEverywhere && !isNonnegative && !isNonpositive) {
+    throw new OperationError(UNKNOWN_SIGNS_MESSAGE);
+  }
+  const isReversed = isEven && !isNonnegative ? value > 0 : value < 0;
+  return {
+    result: mapRelationSides(relation, raiseSide, isReversed),
+    conditions: nonzeroConditions,
+  };
+}
+
+const raiseBothSides: OperationDefinition = {
+  id: 'raiseBothSides',
+  label: 'Raise both sides to a power',
+  section: 'bothSides',
+  parameters: [
+    { name: 'exponent', label: 'Power', kind: 'expression', getInitialValue: () => '2' },
+  ],
+  isApplicable: isInStatement,
+  createPlan({ target, values }) {
+    const exponent = values.getExpression('exponent');
+    const label =
+      getLiteralValue(exponent) === 2
+        ? 'Square both sides'
+        : `Raise both sides to the power ${formatLabelText(exponent)}`;
+    return planWithSideSigns(target, label, listSides(getStatement(target)), (relation, getSign) =>
+      raiseRelation(relation, exponent, getSign),
+    );
+  },
+};
+
+function findWrittenBase(node: Expression): Expression | null {
+  if (node.kind === 'number') {
+    const root = Math.sqrt(Number(node.text));
+    return /^\d{1,15}$/.test(node.text) && Number.isInteger(root) ? createNumber(root) : null;
+  }
+  if (node.kind === 'power') {
+    const exponent = getLiteralValue(node.children[1]);
+    if (exponent === null || exponent <= 0 || exponent % 2 !== 0) return null;
+    const base = removeGroups(node.children[0]);
+    return exponent === 2 ? base : createPower(base, createNumber(exponent / 2));
+  }
+  if (node.kind !== 'group' && node.kind !== 'product' && node.kind !== 'quotient') return null;
+  const bases = getChildren(node).map(findWrittenBase);
+  if (!bases.every((base) => base !== null)) return null;
+  const [numerator, denominator] = bases;
+  const isQuotient = node.kind === 'quotient' && numerator && denominator;
+  return isQuotient ? createQuotient(numerator, denominator) : createProduct(bases);
+}
+
+/** The expression that `side` is visibly the square of: `2*x` for `4*x**2`. Null for a number. */
+export function findSquaredBase(side: Expression): Expression | null {
+  return listFreeSymbols(side).length > 0 ? findWrittenBase(side) : null;
+}
+
+function createSquareRoot(side: Expression): Expression {
+  return createCall('sqrt', [removeGroups(side)]);
+}
+
+function takeSquareRoot(
+  relation: RelationNode,
+  getSign: SignLookup,
+  root: Expression,
+): RelationStep {
+  const [left, right] = relation.children;
+  const isEquation = relation.operators.join() === '=';
+  const [leftBase, rightBase] = relation.children.map(findSquaredBase);
+  if (isEquation && left && right && (leftBase || rightBase)) {
+    const fixedSide = leftBase ?? rightBase ?? left;
+    const magnitude = leftBase ? (rightBase ?? createSquareRoot(right)) : createSquareRoot(left);
+    // A second ± would be correlated with the first, and lose two of the four combinations.
+    if (!hasPlusMinus(root) && listRelations(root).length === 1) {
+      return { result: createComparison(fixedSide, '=', createSum(['±'], [magnitude])) };
+    }
+    const children = [magnitude, negate(magnitude)].map((side) =>
+      createComparison(fixedSide, '=', side),
+    );
+    return { result: { kind: 'disjunction', children } };
+  }
+  if (isOrdering(relation) && !hasSigns(relation, getSign, NONNEGATIVE_SIGNS)) {
+    throw new OperationError('This keeps an inequality true only if neither side can be negative');
+  }
+  const result = mapRelationSides(relation, (side) => {
+    const base = findSquaredBase(side);
+    return base ? createCall('Abs', [base]) : createSquareRoot(side);
+  });
+  const sides = isEquation ? relation.children.slice(-1) : relation.children;
+  return { result, conditions: sides.map((side) => createComparison(side, '>=')) };
+}
+
+const squareRootOfBothSides: OperationDefinition = {
+  id: 'squareRootOfBothSides',
+  label: 'Square root of both sides',
+  section: 'bothSides',
+  parameters: [],
+  isApplicable: isInStatement,
+  createPlan({ target }) {
+    const sides = listRelations(getStatement(target)).filter(isOrdering).flatMap(listSides);
+    return planWithSideSigns(target, 'Square root of both sides', sides, (relation, getSign) =>
+      takeSquareRoot(relation, getSign, target.root),
+    );
+  },
+};
+
+export const BOTH_SIDES_POWER_OPERATIONS = [raiseBothSides, squareRootOfBothSides];

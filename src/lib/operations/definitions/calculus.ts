@@ -1,0 +1,215 @@
+import { formatLabelText } from '../../edits/labelText';
+import { createCall, createSymbol, createTuple } from '../../expression/builders';
+import { bindConstants } from '../../expression/binders';
+import type { Expression } from '../../expression/expression';
+import { hasNode } from '../../expression/path';
+import { listFreeSymbols } from '../../expression/symbols';
+import { isRelational } from '../../expression/validation';
+import { getLiteralValue } from '../nodes';
+import {
+  getOperand,
+  getSelection,
+  type OperationDefinition,
+  type OperationInput,
+  type OperationTarget,
+} from '../operation';
+import type { ParameterDefinition } from '../parameters';
+import type { OperationPlan } from '../plan';
+import { listSides, mapSides } from '../sides';
+import { listRelations } from '../statements';
+import { getValueType } from '../valueType';
+import { createUnusedName, createVariableParameter, listLikelyVariables } from '../variables';
+
+const MAX_ORDER = 100;
+
+function createField(
+  name: string,
+  label: string,
+  initialValue: string,
+  options: Partial<ParameterDefinition> = {},
+): ParameterDefinition {
+  return { name, label, kind: 'expression', getInitialValue: () => initialValue, ...options };
+}
+
+/** Calculus applies to a quantity, or to both sides of an equation. It does not keep an ordering. */
+function isQuantityOrEquation(target: OperationTarget): boolean {
+  const operand = getOperand(target);
+  return (
+    listRelations(operand).every(({ operators }) => operators.every((sign) => sign === '=')) &&
+    listSides(operand).every((side) => getValueType(side, target.symbols) !== 'other')
+  );
+}
+
+/** Wraps each side with `createForm`, and evaluates the result unless Unevaluated is on. */
+function planCalculus(
+  { target, evaluate }: OperationInput,
+  label: string,
+  variable: string,
+  createForm: (side: Expression) => Expression,
+): OperationPlan {
+  const operand = getOperand(target);
+  const description = { label, selection: getSelection(target), claimsEquivalence: false };
+  if (!evaluate) {
+    const replacement = mapSides(operand, createForm);
+    return { ...description, kind: 'written', replacement, isUnevaluated: true };
+  }
+  // In `y = x**2`, `y` depends on `x`: its derivative is not 0.
+  const isDependentVariable = (side: Expression): boolean =>
+    isRelational(operand) && side.kind === 'symbol' && side.name !== variable;
+  const constantNames = listSides(operand)
+    .filter((side) => !isDependentVariable(side))
+    .flatMap(listFreeSymbols)
+    .filter((name) => name !== variable);
+  const hasConstants = isRelational(operand) && constantNames.length > 0;
+  return {
+    ...description,
+    kind: 'transform',
+    transform: 'evaluate',
+    note: hasConstants ? `Held constant: ${[...new Set(constantNames)].join(', ')}` : undefined,
+    getSideTask: (side) =>
+      isDependentVariable(side) ? { written: createForm(side) } : { operand: createForm(side) },
+  };
+}
+
+const differentiate: OperationDefinition = {
+  id: 'differentiate',
+  label: 'Differentiate',
+  section: 'calculus',
+  parameters: [
+    createVariableParameter('With respect to'),
+    createField('order', 'Order', '1', { kind: 'integer' }),
+  ],
+  isApplicable: isQuantityOrEquation,
+  createPlan(input) {
+    const name = input.values.getVariable('variable');
+    const order = input.values.getInteger('order', 1, MAX_ORDER);
+    const variable = createSymbol(name);
+    const isFirstOrder = getLiteralValue(order) === 1;
+    const repetition = isFirstOrder ? '' : ` ${formatLabelText(order)} times`;
+    return planCalculus(input, `Differentiate${repetition} with respect to ${name}`, name, (side) =>
+      createCall('Derivative', [side, isFirstOrder ? variable : createTuple([variable, order])]),
+    );
+  },
+};
+
+const integrate: OperationDefinition = {
+  id: 'integrate',
+  label: 'Integrate',
+  section: 'calculus',
+  parameters: [
+    createVariableParameter('With respect to'),
+    createField('lower', 'From', '', { isOptional: true }),
+    createField('upper', 'To', '', { isOptional: true }),
+  ],
+  isApplicable: isQuantityOrEquation,
+  createPlan(input) {
+    const { values } = input;
+    const name = values.getVariable('variable');
+    const variable = createSymbol(name);
+    if (values.isBlank('lower') && values.isBlank('upper')) {
+      return planCalculus(input, `Integrate with respect to ${name}`, name, (side) =>
+        createCall('Integral', [side, variable]),
+      );
+    }
+    const [lower, upper] = [values.getExpression('lower'), values.getExpression('upper')];
+    const label = `Integrate from ${name} = ${formatLabelText(lower)} to ${formatLabelText(upper)}`;
+    return planCalculus(input, label, name, (side) =>
+      createCall('Integral', [side, createTuple([variable, lower, upper])]),
+    );
+  },
+};
+
+const LIMIT_SIDES = [
+  { value: 'both', label: 'Both sides' },
+  { value: '-', label: 'From the left' },
+  { value: '+', label: 'From the right' },
+];
+
+const limit: OperationDefinition = {
+  id: 'limit',
+  label: 'Limit',
+  section: 'calculus',
+  parameters: [
+    createVariableParameter('Variable'),
+    createField('point', 'Approaches', '0'),
+    createField('side', 'Side', 'both', { kind: 'choice', choices: LIMIT_SIDES }),
+  ],
+  isApplicable: isQuantityOrEquation,
+  createPlan(input) {
+    const name = input.values.getVariable('variable');
+    const point = input.values.getExpression('point');
+    const direction = input.values.getText('side');
+    const options: Expression[] =
+      direction === 'both'
+        ? []
+        : [{ kind: 'keyword', name: 'dir', children: [{ kind: 'string', value: direction }] }];
+    const superscript = { '-': '⁻', '+': '⁺' }[direction] ?? '';
+    const label = `Limit as ${name} → ${formatLabelText(point)}${superscript}`;
+    return planCalculus(input, label, name, (side) =>
+      createCall('Limit', [side, createSymbol(name), point, ...options]),
+    );
+  },
+};
+
+const series: OperationDefinition = {
+  id: 'series',
+  label: 'Series',
+  section: 'calculus',
+  parameters: [
+    createVariableParameter('Variable'),
+    createField('point', 'Around', '0'),
+    createField('order', 'Up to order', '6', { kind: 'integer' }),
+  ],
+  isApplicable: isQuantityOrEquation,
+  createPlan({ target, values }) {
+    const name = values.getVariable('variable');
+    const point = values.getExpression('point');
+    const order = values.getInteger('order', 1, MAX_ORDER);
+    return {
+      kind: 'transform',
+      transform: 'series',
+      label: `Series around ${name} = ${formatLabelText(point)}`,
+      selection: getSelection(target),
+      claimsEquivalence: false,
+      parameters: { variable: createSymbol(name), point, order },
+      getSideTask: (side) =>
+        listFreeSymbols(side).includes(name) ? { operand: side } : { written: side },
+    };
+  },
+};
+
+function getLikelyIndex(target: OperationTarget): string {
+  const operand = getOperand(target);
+  const names = listLikelyVariables(operand);
+  const hasLetterI = hasNode(operand, (node) => node.kind === 'constant' && node.name === 'i');
+  const conventionalName = ['k', 'j', 'n', 'm'].find((name) => names.includes(name));
+  return conventionalName ?? (hasLetterI ? 'i' : names[0]) ?? 'k';
+}
+
+const sum: OperationDefinition = {
+  id: 'sum',
+  label: 'Sum',
+  section: 'calculus',
+  parameters: [
+    { ...createVariableParameter('Index'), getInitialValue: getLikelyIndex },
+    createField('lower', 'From', '1'),
+    createField('upper', 'To', '', {
+      getInitialValue: (target) => createUnusedName(['n', 'N'], [getLikelyIndex(target)]),
+    }),
+  ],
+  isApplicable: isQuantityOrEquation,
+  createPlan(input) {
+    const { values } = input;
+    const name = values.getText('variable') === 'i' ? 'i' : values.getVariable('variable');
+    const [lower, upper] = [values.getExpression('lower'), values.getExpression('upper')];
+    const label = `Sum from ${name} = ${formatLabelText(lower)} to ${formatLabelText(upper)}`;
+    return planCalculus(input, label, name, (side) =>
+      createCall('Sum', [
+        bindConstants(side, [name]),
+        createTuple([createSymbol(name), lower, upper]),
+      ]),
+    );
+  },
+};
+
+export const CALCULUS_OPERATIONS = [differentiate, integrate, limit, series, sum];

@@ -1,0 +1,57 @@
+import type { Expression, RelationNode } from '../../expression/expression';
+import { getNode, mapChildren } from '../../expression/path';
+import { createRelation } from '../../expression/builders';
+import type { OperationTarget } from '../operation';
+import type { WrittenPlan } from '../plan';
+import { reverseRelationOperator } from '../sides';
+import { findEnclosingStatement } from '../statements';
+
+/** What a step makes of one relation. */
+export interface RelationStep {
+  readonly result: Expression;
+  readonly conditions?: readonly Expression[];
+}
+
+export function isInStatement(target: OperationTarget): boolean {
+  return findEnclosingStatement(target) !== null;
+}
+
+/** The relation around the selection, or the whole system or disjunction if none is selected. */
+export function getStatement(target: OperationTarget): Expression {
+  return getNode(target.root, findEnclosingStatement(target)?.path ?? '');
+}
+
+export function mapRelationSides(
+  relation: RelationNode,
+  mapSide: (side: Expression) => Expression,
+  isReversed = false,
+): RelationNode {
+  const operators = isReversed
+    ? relation.operators.map(reverseRelationOperator)
+    : relation.operators;
+  return createRelation(operators, relation.children.map(mapSide));
+}
+
+/** Writes out `rewriteRelation` for each relation of `getStatement(target)`. */
+export function planRelationStep(
+  target: OperationTarget,
+  label: string,
+  rewriteRelation: (relation: RelationNode) => RelationStep,
+): WrittenPlan {
+  const requiredConditions: Expression[] = [];
+  function visitNode(node: Expression): Expression {
+    if (node.kind === 'system' || node.kind === 'disjunction') return mapChildren(node, visitNode);
+    if (node.kind !== 'relation') return node;
+    const { result, conditions = [] } = rewriteRelation(node);
+    requiredConditions.push(...conditions);
+    return result;
+  }
+  return {
+    kind: 'written',
+    label,
+    selection: findEnclosingStatement(target) ?? { path: '' },
+    claimsEquivalence: true,
+    replacement: visitNode(getStatement(target)),
+    requiredConditions,
+  };
+}

@@ -1,0 +1,159 @@
+import type { Expression } from '../../expression/expression';
+import { getChildPath, getNode, hasNode, listPaths, type Path } from '../../expression/path';
+import { hasPlusMinus } from '../../expression/plusMinus';
+import { createSymbol } from '../../expression/builders';
+import { getLiteralValue, hasCallOf, isCallOf } from '../nodes';
+import { getOperand, getSelection, type OperationDefinition } from '../operation';
+import { createVariableParameter } from '../variables';
+
+const TRIGONOMETRIC_NAMES = ['sin', 'cos', 'tan', 'cot', 'sec', 'csc'];
+const HYPERBOLIC_NAMES = ['sinh', 'cosh', 'tanh', 'coth', 'sech', 'csch'];
+
+type SidePredicate = (side: Expression) => boolean;
+
+const isAnySide: SidePredicate = () => true;
+const hasSymbol: SidePredicate = (side) => hasNode(side, ({ kind }) => kind === 'symbol');
+const hasLogarithm: SidePredicate = (side) => hasCallOf(side, ['log']);
+const hasCircularFunction: SidePredicate = (side) => hasCallOf(side, TRIGONOMETRIC_NAMES);
+
+const hasTrigonometry: SidePredicate = (side) =>
+  hasCallOf(side, [...TRIGONOMETRIC_NAMES, ...HYPERBOLIC_NAMES]);
+
+const hasPower: SidePredicate = (side) =>
+  hasNode(side, (node) => node.kind === 'power' || isCallOf(node, ['sqrt', 'cbrt', 'root', 'exp']));
+
+const hasFraction: SidePredicate = (side) =>
+  hasNode(
+    side,
+    (node) =>
+      node.kind === 'quotient' ||
+      (node.kind === 'power' && (getLiteralValue(node.children[1]) ?? 0) < 0),
+  );
+
+const hasFractionInSum: SidePredicate = (side) =>
+  hasNode(side, (node) => node.kind === 'sum' && node.children.length > 1 && hasFraction(node));
+
+const hasPowerLaw: SidePredicate = (side) =>
+  hasNode(
+    side,
+    (node) =>
+      (node.kind === 'product' || node.kind === 'quotient' || node.kind === 'power') &&
+      node.children.some(hasPower),
+  );
+
+const hasCircularForm: SidePredicate = (side) =>
+  hasCircularFunction(side) ||
+  (hasPower(side) && hasNode(side, (node) => node.kind === 'constant' && node.name === 'i'));
+
+/**
+ * A value-preserving transform with no parameters, whose Python function is registered as `id`.
+ * Sides that fail `isRelevant` stay as written.
+ */
+export function defineRewrite(
+  id: string,
+  label: string,
+  isRelevant: SidePredicate = isAnySide,
+): OperationDefinition {
+  return {
+    id,
+    label,
+    section: 'rewrite',
+    parameters: [],
+    isApplicable: (target) => isRelevant(getOperand(target)),
+    createPlan: ({ target }) => ({
+      kind: 'transform',
+      transform: id,
+      label,
+      selection: getSelection(target),
+      claimsEquivalence: true,
+      getSideTask: (side) => (isRelevant(side) ? { operand: side } : { written: side }),
+    }),
+  };
+}
+
+const collect: OperationDefinition = {
+  id: 'collect',
+  label: 'Collect',
+  section: 'rewrite',
+  parameters: [createVariableParameter('Collect the powers of')],
+  isApplicable: (target) => hasSymbol(getOperand(target)),
+  createPlan: ({ target, values }) => ({
+    kind: 'transform',
+    transform: 'collect',
+    label: 'Collect',
+    selection: getSelection(target),
+    claimsEquivalence: true,
+    parameters: { variable: createSymbol(values.getVariable('variable')) },
+  }),
+};
+
+/** The path of the square root after the formula's only ±, which can absorb a factor's sign. */
+function findSignedRoot(root: Expression): Path | null {
+  if (!hasPlusMinus(root)) return null;
+  const termPaths = listPaths(root).flatMap((path) => {
+    const node = getNode(root, path);
+    const signs = node.kind === 'sum' ? node.signs : [];
+    return signs.flatMap((sign, index) => ('±∓'.includes(sign) ? [getChildPath(path, index)] : []));
+  });
+  const [path] = termPaths;
+  const isOnlyRoot = path !== undefined && termPaths.length === 1;
+  return isOnlyRoot && isCallOf(getNode(root, path), ['sqrt']) ? path : null;
+}
+
+const simplifyRoot: OperationDefinition = {
+  id: 'simplifyRoot',
+  label: 'Simplify the root',
+  section: 'rewrite',
+  parameters: [],
+  isApplicable: (target) =>
+    findSignedRoot(target.root)?.startsWith(getSelection(target).path) ?? false,
+  createPlan: ({ target }) => ({
+    kind: 'transform',
+    transform: 'simplifyRoot',
+    label: 'Simplify the root',
+    selection: { path: findSignedRoot(target.root) ?? '' },
+    claimsEquivalence: true,
+  }),
+};
+
+const numericValue: OperationDefinition = {
+  ...defineRewrite('numericValue', 'Numeric value'),
+  createPlan: ({ target }) => ({
+    kind: 'transform',
+    transform: 'numericValue',
+    label: 'Numeric value',
+    selection: getSelection(target),
+    claimsEquivalence: false,
+  }),
+};
+
+const factor: OperationDefinition = {
+  ...defineRewrite('factor', 'Factor'),
+  isApplicable: (target) => hasSymbol(getOperand(target)) || hasPower(getOperand(target)),
+};
+
+export const REWRITE_OPERATIONS: readonly OperationDefinition[] = [
+  defineRewrite('simplify', 'Simplify'),
+  defineRewrite('expand', 'Expand'),
+  factor,
+  simplifyRoot,
+  defineRewrite('partialFractions', 'Partial fractions', hasFraction),
+  defineRewrite('commonDenominator', 'Common denominator', hasFractionInSum),
+  defineRewrite('reduceFraction', 'Reduce fraction', hasFraction),
+  defineRewrite('completeSquare', 'Complete the square', hasSymbol),
+  defineRewrite('nestedForm', 'Nested form', hasSymbol),
+  defineRewrite('rationalize', 'Rationalize', hasFraction),
+  defineRewrite('trigSimplify', 'Trig simplify', hasTrigonometry),
+  defineRewrite('trigExpand', 'Trig expand', hasTrigonometry),
+  defineRewrite('rewriteAsExp', 'Rewrite as exp', hasTrigonometry),
+  defineRewrite('rewriteAsSin', 'Rewrite as sin', hasCircularForm),
+  defineRewrite('rewriteAsCos', 'Rewrite as cos', hasCircularForm),
+  defineRewrite('rewriteAsTan', 'Rewrite as tan', hasCircularFunction),
+  defineRewrite('expandLogarithms', 'Expand logarithms', hasLogarithm),
+  defineRewrite('combineLogarithms', 'Combine logarithms', hasLogarithm),
+  defineRewrite('expandPowers', 'Expand powers', hasPower),
+  defineRewrite('combinePowers', 'Combine powers', hasPowerLaw),
+  defineRewrite('evaluate', 'Evaluate'),
+  numericValue,
+  collect,
+];

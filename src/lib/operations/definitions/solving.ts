@@ -1,0 +1,115 @@
+import { formatLabelText } from '../../edits/labelText';
+import { getSelectedExpression, replaceSelection } from '../../edits/selection';
+import { createSymbol } from '../../expression/builders';
+import type { Expression } from '../../expression/expression';
+import { getNode } from '../../expression/path';
+import { getBoundNamesAt, listFreeSymbols } from '../../expression/symbols';
+import { isRelational } from '../../expression/validation';
+import { createComparison } from '../nodes';
+import { getOperand, type OperationDefinition, type OperationTarget } from '../operation';
+import { OperationError } from '../operationError';
+import type { ParameterDefinition } from '../parameters';
+import { listSides } from '../sides';
+import { findEnclosingStatement, listAlternatives } from '../statements';
+import { substitute } from '../substitution';
+import { getValueType } from '../valueType';
+import { createUnusedName, listLikelyVariables, listUsedNames } from '../variables';
+
+export const COMPLEX_PARAMETER: ParameterDefinition = {
+  name: 'isComplex',
+  label: 'Include complex solutions',
+  kind: 'switch',
+  getInitialValue: () => 'false',
+};
+
+function isEquation(node: Expression): boolean {
+  return node.kind === 'relation' && node.operators.every((operator) => operator === '=');
+}
+
+/** One unknown for each equation, starting with the selected symbol. */
+function listLikelyUnknowns(target: OperationTarget): string[] {
+  const operand = getOperand(target);
+  const selectedNames = operand.kind === 'symbol' ? [operand.name] : [];
+  const names = [...new Set([...selectedNames, ...listLikelyVariables(target.root)])];
+  const isMatrix = (side: Expression): boolean => getValueType(side, target.symbols) === 'matrix';
+  if (listSides(target.root).some(isMatrix)) return names;
+  const counts = listAlternatives(target.root).map((parts) => parts.filter(isEquation).length);
+  const unknowns = names.slice(0, Math.max(1, ...counts));
+  return unknowns.length > 1 && selectedNames.length === 0 ? unknowns.sort() : unknowns;
+}
+
+export const solve: OperationDefinition = {
+  id: 'solve',
+  label: 'Solve',
+  section: 'calculus',
+  parameters: [
+    {
+      name: 'variables',
+      label: 'Solve for',
+      kind: 'variables',
+      getInitialValue: (target) => listLikelyUnknowns(target).join(', '),
+    },
+    COMPLEX_PARAMETER,
+  ],
+  isApplicable: ({ root, symbols }) =>
+    listFreeSymbols(root).length > 0 &&
+    (isRelational(root) || getValueType(root, symbols) === 'scalar'),
+  createPlan({ target: { root }, values }) {
+    const variables = values.getVariables('variables');
+    const absentName = variables.find((name) => !listFreeSymbols(root).includes(name));
+    if (absentName !== undefined) {
+      throw new OperationError(`${absentName} doesn't appear in the formula`, 'variables');
+    }
+    const isStatement = isRelational(root);
+    return {
+      kind: 'solve',
+      label: `${isStatement ? 'Solve' : 'Set to 0 and solve'} for ${variables.join(', ')}`,
+      selection: { path: '' },
+      claimsEquivalence: isStatement,
+      statement: isStatement ? root : createComparison(root, '='),
+      variables,
+      isComplex: values.isOn(COMPLEX_PARAMETER.name),
+    };
+  },
+};
+
+function canIsolate(target: OperationTarget): boolean {
+  const { root, selection, symbols } = target;
+  const statement = findEnclosingStatement(target);
+  if (!selection || !statement || !isEquation(getNode(root, statement.path))) return false;
+  const term = getOperand(target);
+  const boundNames = getBoundNamesAt(root, selection.path);
+  return (
+    getValueType(term, symbols) === 'scalar' &&
+    !listFreeSymbols(term).some((name) => boundNames.has(name))
+  );
+}
+
+export const isolate: OperationDefinition = {
+  id: 'isolate',
+  label: 'Isolate',
+  section: 'type',
+  parameters: [],
+  isApplicable: canIsolate,
+  createPlan({ target, values }) {
+    const selection = findEnclosingStatement(target) ?? { path: '' };
+    const term = getOperand(target);
+    const plan = {
+      kind: 'solve',
+      label: `Isolate ${formatLabelText(term)}`,
+      selection,
+      claimsEquivalence: true,
+      isComplex: values.isOn(COMPLEX_PARAMETER.name),
+    } as const;
+    if (term.kind === 'symbol') {
+      return { ...plan, statement: getNode(target.root, selection.path), variables: [term.name] };
+    }
+    const unknown = createSymbol(createUnusedName(['term'], listUsedNames(target)));
+    const { expression } = replaceSelection(target.root, target.selection ?? selection, unknown);
+    const equation = getSelectedExpression(expression, selection);
+    // Another 2 in the equation is not the selected one, but another sin(x) is the same quantity.
+    const statement =
+      listFreeSymbols(term).length > 0 ? substitute(equation, term, unknown) : equation;
+    return { ...plan, statement, variables: [unknown.name], isolatedTerm: term };
+  },
+};

@@ -1,0 +1,58 @@
+import type { StepDraft, SymbolDefinition } from '../derivation/model';
+import { getSelectedExpression, type Selection } from '../edits/selection';
+import type { Expression } from '../expression/expression';
+import type { ParameterDefinition, ParameterTexts, ParameterValues } from './parameters';
+import type { OperationPlan } from './plan';
+
+/** What an operation is applied to. A null `selection` stands for the whole formula. */
+export interface OperationTarget {
+  readonly root: Expression;
+  readonly selection: Selection | null;
+  readonly symbols: readonly SymbolDefinition[];
+  /** Canonical source of the current step's conditions. */
+  readonly conditions: readonly string[];
+}
+
+export interface OperationInput {
+  readonly target: OperationTarget;
+  readonly values: ParameterValues;
+  /** False while the Unevaluated toggle is on. */
+  readonly evaluate: boolean;
+}
+
+export interface OperationDefinition {
+  readonly id: string;
+  readonly label: string;
+  /** `rewrite` and `calculus` are in the Transform sheet, the others in the type menu. */
+  readonly section: 'rewrite' | 'calculus' | 'type' | 'bothSides';
+  readonly parameters: readonly ParameterDefinition[];
+  isApplicable(target: OperationTarget): boolean;
+  /** Describes the work without doing it. Throws `OperationError` to refuse. */
+  createPlan(input: OperationInput): OperationPlan;
+}
+
+/** An operation with its parameters filled in, which one tap can run. */
+export interface OperationCall {
+  readonly label: string;
+  readonly operationId: string;
+  readonly parameters: ParameterTexts;
+}
+
+export interface ChangedOutcome {
+  readonly status: 'changed';
+  readonly draft: StepDraft;
+  /** The part of the formula that the operation produced. */
+  readonly replacement: Expression;
+  readonly selection: Selection | null;
+  readonly note?: string;
+  /** An alternative to this outcome: it runs on the same target and amends this step. */
+  readonly followUp?: OperationCall;
+}
+
+export function getSelection(target: OperationTarget): Selection {
+  return target.selection ?? { path: '' };
+}
+
+export function getOperand(target: OperationTarget): Expression {
+  return getSelectedExpression(target.root, getSelection(target));
+}

@@ -1,0 +1,106 @@
+import { createNumber } from '../expression/builders';
+import type { Expression } from '../expression/expression';
+import { getBoundNamesAt, hasPlaceholder, listSymbolNames } from '../expression/symbols';
+import { isRelational } from '../expression/validation';
+import { parseInput } from '../input/parseInput';
+import { getSelection, type OperationTarget } from './operation';
+import { OperationError } from './operationError';
+
+export interface ParameterChoice {
+  readonly value: string;
+  readonly label: string;
+}
+
+export interface ParameterDefinition {
+  readonly name: string;
+  readonly label: string;
+  /** The plural kinds are comma-separated. The text of a `switch` is `true` or `false`. */
+  readonly kind:
+    'expression' | 'variable' | 'variables' | 'integer' | 'integers' | 'choice' | 'switch';
+  readonly isOptional?: boolean;
+  readonly choices?: readonly ParameterChoice[];
+  getInitialValue(target: OperationTarget): string;
+}
+
+/** The texts of the form's fields, by parameter name. */
+export type ParameterTexts = Readonly<Record<string, string>>;
+
+/** Reads the fields. Each method throws an `OperationError` that names the field if it is invalid. */
+export interface ParameterValues {
+  getText(name: string): string;
+  isBlank(name: string): boolean;
+  isOn(name: string): boolean;
+  getExpression(name: string): Expression;
+  getVariable(name: string): string;
+  getVariables(name: string): string[];
+  getInteger(name: string, min: number, max: number): Expression;
+  getIntegers(name: string): Expression[];
+}
+
+export function getInitialTexts(
+  definitions: readonly ParameterDefinition[],
+  target: OperationTarget,
+): ParameterTexts {
+  return Object.fromEntries(
+    definitions.map((definition) => [definition.name, definition.getInitialValue(target)]),
+  );
+}
+
+function splitItems(text: string): string[] {
+  return text.split(/[\s,;()[\]×]+/).filter((item) => item !== '');
+}
+
+export function createParameterValues(
+  texts: ParameterTexts,
+  target: OperationTarget,
+): ParameterValues {
+  const formulaNames = listSymbolNames(target.root);
+  const knownNames = new Set([...formulaNames, ...target.symbols.map(({ name }) => name)]);
+  const boundNames = getBoundNamesAt(target.root, getSelection(target).path);
+  const getText = (name: string): string => texts[name]?.trim() ?? '';
+
+  function parseText(name: string, text: string): Expression {
+    if (text === '') throw new OperationError('Enter a value', name);
+    const result = parseInput(text, knownNames, boundNames);
+    if (!result.ok) throw new OperationError(result.error.message, name);
+    if (hasPlaceholder(result.expression)) throw new OperationError('Fill in every □', name);
+    if (isRelational(result.expression)) {
+      throw new OperationError('Enter a value, not an equation', name);
+    }
+    return result.expression;
+  }
+
+  function parseVariable(name: string, text: string): string {
+    if (knownNames.has(text)) return text;
+    const node = parseText(name, text);
+    if (node.kind === 'symbol') return node.name;
+    throw new OperationError('Enter a variable, such as x', name);
+  }
+
+  function parseInteger(name: string, text: string): number {
+    if (!/^\d{1,9}$/.test(text)) throw new OperationError('Enter a whole number', name);
+    return Number(text);
+  }
+
+  function listItems(name: string): string[] {
+    const items = splitItems(getText(name));
+    return items.length > 0 ? items : [''];
+  }
+
+  return {
+    getText,
+    isBlank: (name) => getText(name) === '',
+    isOn: (name) => getText(name) === 'true',
+    getExpression: (name) => parseText(name, getText(name)),
+    getVariable: (name) => parseVariable(name, getText(name)),
+    getVariables: (name) => [...new Set(listItems(name).map((item) => parseVariable(name, item)))],
+    getInteger(name, min, max) {
+      const value = parseInteger(name, getText(name));
+      if (value < min || value > max) {
+        throw new OperationError(`Enter a whole number from ${min} to ${max}`, name);
+      }
+      return createNumber(value);
+    },
+    getIntegers: (name) => listItems(name).map((item) => createNumber(parseInteger(name, item))),
+  };
+}

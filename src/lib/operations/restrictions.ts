@@ -1,0 +1,92 @@
+import { listBinderNames } from '../expression/binders';
+import { createCall, negate } from '../expression/builders';
+import type { CallNode, Expression, PowerNode } from '../expression/expression';
+import { getChildren } from '../expression/path';
+import { hasPlusMinus } from '../expression/plusMinus';
+import { printSource } from '../expression/printSource';
+import { hasPlaceholder, listFreeSymbols } from '../expression/symbols';
+import { createComparison, getLiteralValue, isCallOf, ONE, removeGroups } from './nodes';
+
+function listPowerRestrictions({ children: [base, exponent] }: PowerNode): Expression[] {
+  const value = getLiteralValue(exponent);
+  if (value === null) return [];
+  if (Number.isInteger(value)) return value < 0 ? [createComparison(base, '!=')] : [];
+  return [createComparison(base, value < 0 ? '>' : '>=')];
+}
+
+function listCallRestrictions({ name, children }: CallNode): Expression[] {
+  const [argument, second] = children.map(removeGroups);
+  if (!argument) return [];
+  switch (name) {
+    case 'sqrt':
+      return [createComparison(argument, '>=')];
+    case 'root': {
+      const degree = second ? getLiteralValue(second) : null;
+      return degree !== null && degree % 2 === 0 ? [createComparison(argument, '>=')] : [];
+    }
+    case 'log':
+      return [
+        createComparison(argument, '>'),
+        ...(second ? [createComparison(second, '>'), createComparison(second, '!=', ONE)] : []),
+      ];
+    case 'tan':
+    case 'sec':
+      return [createComparison(createCall('cos', [argument]), '!=')];
+    case 'cot':
+    case 'csc':
+      return [createComparison(createCall('sin', [argument]), '!=')];
+    case 'coth':
+    case 'csch':
+      return [createComparison(argument, '!=')];
+    case 'asin':
+    case 'acos':
+      return [createComparison(argument, '>=', negate(ONE)), createComparison(argument, '<=', ONE)];
+    case 'atanh':
+      return [createComparison(argument, '>', negate(ONE)), createComparison(argument, '<', ONE)];
+    case 'acosh':
+      return [createComparison(argument, '>=', ONE)];
+    default:
+      return [];
+  }
+}
+
+/** What the outermost operation of `node` requires of its operands. */
+export function listOwnRestrictions(node: Expression): Expression[] {
+  if (node.kind === 'quotient') return [createComparison(removeGroups(node.children[1]), '!=')];
+  if (node.kind === 'power') return listPowerRestrictions(node);
+  return node.kind === 'call' ? listCallRestrictions(node) : [];
+}
+
+function collectRestrictions(node: Expression): Expression[] {
+  // Each piece needs to be defined only where its own condition holds.
+  if (isCallOf(node, ['Piecewise'])) return [];
+  const restrictions = [
+    ...getChildren(node).flatMap(collectRestrictions),
+    ...listOwnRestrictions(node),
+  ];
+  const binderNames = listBinderNames(node);
+  if (binderNames.length === 0) return restrictions;
+  const freeNames = listFreeSymbols(node);
+  return restrictions.filter((restriction) =>
+    listFreeSymbols(restriction).every((name) => freeNames.includes(name)),
+  );
+}
+
+/** Removes the later copies of each relation. */
+export function removeDuplicates(relations: readonly Expression[]): Expression[] {
+  return [...new Map(relations.map((relation) => [printSource(relation), relation])).values()];
+}
+
+/**
+ * The relations between free symbols that must hold for `root` to have a real value, innermost
+ * first: `x - 1 != 0` for `1/(x - 1)`. They are read from the syntax because SymPy cancels `x/x`
+ * as it builds it.
+ */
+export function listRestrictions(root: Expression): Expression[] {
+  return removeDuplicates(collectRestrictions(root)).filter(
+    (restriction) =>
+      listFreeSymbols(restriction).length > 0 &&
+      !hasPlusMinus(restriction) &&
+      !hasPlaceholder(restriction),
+  );
+}

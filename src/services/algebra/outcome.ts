@@ -1,0 +1,101 @@
+import type { SymbolDefinition } from '../../lib/derivation/model';
+import { replaceSelection, type Replacement } from '../../lib/edits/selection';
+import { areExpressionsEqual } from '../../lib/expression/equality';
+import type { Expression } from '../../lib/expression/expression';
+import { ParseError } from '../../lib/expression/parseError';
+import { printSource } from '../../lib/expression/printSource';
+import { findTreeError, isRelational } from '../../lib/expression/validation';
+import type {
+  ChangedOutcome,
+  OperationCall,
+  OperationTarget,
+} from '../../lib/operations/operation';
+import { OperationError } from '../../lib/operations/operationError';
+import type { StepDescription } from '../../lib/operations/plan';
+import { flattenStatement } from '../../lib/operations/statements';
+import type { FailureReason } from '../engine/protocol';
+import { EngineFailureError, type AlgebraClient } from './algebraClient';
+import { findStepConditions } from './stepConditions';
+
+export type OperationOutcome =
+  | ChangedOutcome
+  | { readonly status: 'unchanged'; readonly note: string }
+  | {
+      readonly status: 'failed';
+      readonly message: string;
+      readonly reason: FailureReason;
+      readonly parameterName?: string;
+    };
+
+/** A computed or written result, before it is placed in the formula. */
+export interface StepResult extends StepDescription {
+  readonly replacement: Expression;
+  /** True if restrictions that the step removes or adds become conditions. */
+  readonly tracksDomain?: boolean;
+  readonly addedSymbols?: readonly SymbolDefinition[];
+  readonly followUp?: OperationCall;
+}
+
+function placeResult(
+  { root }: OperationTarget,
+  { selection, replacement }: StepResult,
+): Replacement {
+  const placed = replaceSelection(root, selection, replacement);
+  if (placed.expression.kind !== 'system' && placed.expression.kind !== 'disjunction')
+    return placed;
+  // The answer to one equation of a system may itself be a disjunction, or no solution.
+  const expression = flattenStatement(placed.expression);
+  return areExpressionsEqual(expression, placed.expression)
+    ? placed
+    : { expression, selection: { path: '' } };
+}
+
+/** Places `result` in the formula, leaving the rest as written, and works out the conditions. */
+export async function createOutcome(
+  client: AlgebraClient,
+  target: OperationTarget,
+  operationName: string,
+  result: StepResult,
+): Promise<OperationOutcome> {
+  const { expression, selection } = placeResult(target, result);
+  if (areExpressionsEqual(expression, target.root)) {
+    return { status: 'unchanged', note: result.note ?? 'Nothing changed' };
+  }
+  const treeError = findTreeError(expression);
+  if (treeError !== null) throw new OperationError(treeError);
+
+  const conditions = await findStepConditions(client, target, result, expression);
+  const keepsSelection = target.selection !== null && !isRelational(result.replacement);
+  return {
+    status: 'changed',
+    draft: {
+      expression,
+      label: result.label,
+      operation: { name: operationName, claimsEquivalence: result.claimsEquivalence },
+      addedConditions: conditions.map(printSource),
+      resetsConditions: result.resetsConditions,
+      addedSymbols: result.addedSymbols,
+      unevaluated: result.isUnevaluated,
+    },
+    replacement: result.replacement,
+    selection: keepsSelection ? selection : null,
+    note: result.note,
+    followUp: result.followUp,
+  };
+}
+
+/** Converts a refusal into an outcome. Any other `error` is a bug, and is rethrown. */
+export function createFailedOutcome(error: unknown): OperationOutcome {
+  if (error instanceof EngineFailureError) {
+    return { status: 'failed', message: error.failure.error, reason: error.failure.reason };
+  }
+  if (error instanceof OperationError) {
+    const { message, parameterName } = error;
+    return { status: 'failed', message, reason: 'refused', parameterName };
+  }
+  if (error instanceof ParseError) {
+    const message = `The result can't be shown as a formula. ${error.message}`;
+    return { status: 'failed', message, reason: 'refused' };
+  }
+  throw error;
+}

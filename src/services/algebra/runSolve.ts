@@ -1,0 +1,105 @@
+import type { SymbolDefinition } from '../../lib/derivation/model';
+import { formatLabelText } from '../../lib/edits/labelText';
+import { createConstant, createSymbol, createTuple } from '../../lib/expression/builders';
+import type { Expression } from '../../lib/expression/expression';
+import { parseSource } from '../../lib/expression/parseSource';
+import { getPlusMinusBranches, hasPlusMinus } from '../../lib/expression/plusMinus';
+import { printPython } from '../../lib/expression/printPython';
+import { printSource } from '../../lib/expression/printSource';
+import { listFreeSymbols, listSymbolNames } from '../../lib/expression/symbols';
+import { COMPLEX_PARAMETER } from '../../lib/operations/definitions/solving';
+import { mergeBranches } from '../../lib/operations/mergeBranches';
+import { createList } from '../../lib/operations/nodes';
+import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
+import type { SolvePlan } from '../../lib/operations/plan';
+import { listRestrictions } from '../../lib/operations/restrictions';
+import { listAlternatives, listRelations } from '../../lib/operations/statements';
+import { substitute } from '../../lib/operations/substitution';
+import { createUnusedName } from '../../lib/operations/variables';
+import type { AlgebraClient } from './algebraClient';
+import type { StepResult } from './outcome';
+import { parseConditions } from './stepConditions';
+
+function createIntegerDefinition(name: string): SymbolDefinition {
+  return { name, kind: 'scalar', assumptions: ['integer', 'commutative'], rows: null, cols: null };
+}
+
+/** One name for each unknown. A name that is declared as a plain integer may be used again. */
+function listIntegerNames({ root, symbols }: OperationTarget, count: number): string[] {
+  const isPlainInteger = ({ name, assumptions }: SymbolDefinition): boolean =>
+    assumptions.join() === createIntegerDefinition(name).assumptions.join();
+  const usedNames = [
+    ...listSymbolNames(root),
+    ...symbols.filter((symbol) => !isPlainInteger(symbol)).map(({ name }) => name),
+  ];
+  const names: string[] = [];
+  while (names.length < count)
+    names.push(createUnusedName(['n', 'k', 'm'], [...usedNames, ...names]));
+  return names;
+}
+
+/** A `(relations, restrictions)` tuple for each alternative of the statement and each sign of ±. */
+function createProblems({ statement }: SolvePlan, conditions: Expression[]): Expression {
+  const branches = hasPlusMinus(statement) ? getPlusMinusBranches(statement) : [statement];
+  const knownConditions = conditions.filter((condition) =>
+    listFreeSymbols(condition).some((name) => listFreeSymbols(statement).includes(name)),
+  );
+  const problems = branches.flatMap(listAlternatives).map((relations) => {
+    const restrictions = [...knownConditions, ...listRestrictions(createList(relations))];
+    return createTuple([createList(relations), createList(restrictions)]);
+  });
+  return createList(problems);
+}
+
+/** Writes the two answers to an equation with ± as one, where they differ only in signs. */
+function restorePlusMinus(answer: Expression, target: OperationTarget): Expression {
+  const isOnlyRelation = hasPlusMinus(target.root) && listRelations(target.root).length === 1;
+  const [upper, lower, third] = answer.kind === 'disjunction' ? answer.children : [];
+  if (!isOnlyRelation || !upper || !lower || third) return answer;
+  const merged = [mergeBranches(upper, lower), mergeBranches(lower, upper)];
+  return merged.find((node) => node && !printSource(node).includes('∓')) ?? answer;
+}
+
+export async function runSolve(
+  client: AlgebraClient,
+  target: OperationTarget,
+  plan: SolvePlan,
+  call: OperationCall,
+): Promise<StepResult> {
+  const { variables, isolatedTerm } = plan;
+  const { results } = await client.request('applyTransform', {
+    transform: 'solve',
+    operands: [printPython(createProblems(plan, parseConditions(target)))],
+    parameters: {
+      variables: printPython(createList(variables.map(createSymbol))),
+      integer_symbols: printPython(
+        createList(listIntegerNames(target, variables.length).map(createSymbol)),
+      ),
+      is_complex: printPython(createConstant(plan.isComplex ? 'True' : 'False')),
+    },
+  });
+  const [result] = results;
+  if (!result?.source) throw new TypeError('runSolve: the engine returned no source');
+
+  const [unknown = ''] = variables;
+  const readSource = (source: string): Expression =>
+    isolatedTerm
+      ? substitute(parseSource(source), createSymbol(unknown), isolatedTerm)
+      : parseSource(source);
+  const note = isolatedTerm
+    ? result.note?.replaceAll(unknown, formatLabelText(isolatedTerm))
+    : result.note;
+  const complexCall: OperationCall = {
+    ...call,
+    label: 'Show complex solutions',
+    parameters: { ...call.parameters, [COMPLEX_PARAMETER.name]: 'true' },
+  };
+  return {
+    ...plan,
+    replacement: restorePlusMinus(readSource(result.source), target),
+    requiredConditions: result.conditions.map(readSource),
+    addedSymbols: result.integerNames.map(createIntegerDefinition),
+    note: note ?? undefined,
+    followUp: result.hasComplexSolutions ? complexCall : undefined,
+  };
+}

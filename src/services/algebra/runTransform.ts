@@ -1,0 +1,103 @@
+import { getSelectedExpression, replaceSelection } from '../../lib/edits/selection';
+import { areExpressionsEqual } from '../../lib/expression/equality';
+import type { Expression } from '../../lib/expression/expression';
+import { parseSource } from '../../lib/expression/parseSource';
+import { getPlusMinusBranches, hasPlusMinus } from '../../lib/expression/plusMinus';
+import { printPython } from '../../lib/expression/printPython';
+import { isRelational } from '../../lib/expression/validation';
+import { mergeBranches } from '../../lib/operations/mergeBranches';
+import { createList } from '../../lib/operations/nodes';
+import type { OperationTarget } from '../../lib/operations/operation';
+import { OperationError } from '../../lib/operations/operationError';
+import type { SideTask, TransformPlan } from '../../lib/operations/plan';
+import { isMereReordering } from '../../lib/operations/reordering';
+import { listSides, mapSides } from '../../lib/operations/sides';
+import { flattenStatement } from '../../lib/operations/statements';
+import type { OperandResult } from '../../lib/operations/transformProtocol';
+import type { AlgebraClient } from './algebraClient';
+import type { StepResult } from './outcome';
+
+/** A side with every upper sign of ±, and with every lower sign. The two are equal if it has no ±. */
+type Branches = readonly [upper: Expression, lower: Expression];
+
+function listOperands(task: SideTask): readonly Expression[] {
+  if ('written' in task) return [];
+  return hasPlusMinus(task.operand) ? getPlusMinusBranches(task.operand) : [task.operand];
+}
+
+function printParameters({ parameters = {} }: TransformPlan): Record<string, string> {
+  if (Object.values(parameters).some(hasPlusMinus)) {
+    throw new OperationError('This value can’t contain ±');
+  }
+  return Object.fromEntries(
+    Object.entries(parameters).map(([name, value]) => [name, printPython(value)]),
+  );
+}
+
+function readBranch(original: Expression, result: OperandResult | undefined): Expression {
+  if (!result?.source) return original;
+  const expression = parseSource(result.source);
+  return isMereReordering(expression, original) ? original : expression;
+}
+
+/** Returns null if neither branch changed, so that `side` stays as written. */
+function readBranches(side: Expression, results: readonly OperandResult[]): Branches | null {
+  const [upperSide, lowerSide] = getPlusMinusBranches(side);
+  const upper = readBranch(upperSide, results[0]);
+  const lower = readBranch(lowerSide, results.at(-1));
+  const isUnchanged =
+    areExpressionsEqual(upper, upperSide) && areExpressionsEqual(lower, lowerSide);
+  return isUnchanged ? null : [upper, lower];
+}
+
+/** The whole formula once for each sign, for results that no single ± can express. */
+function splitFormula(target: OperationTarget, plan: TransformPlan, parts: Branches): Expression {
+  const formulas = ([0, 1] as const).map((index) => {
+    const { expression } = replaceSelection(target.root, plan.selection, parts[index]);
+    return getPlusMinusBranches(expression)[index];
+  });
+  return isRelational(target.root)
+    ? flattenStatement({ kind: 'disjunction', children: formulas })
+    : createList(formulas);
+}
+
+/** Runs the Python transform of `plan` on each side, and on each branch of ±, in one request. */
+export async function runTransform(
+  client: AlgebraClient,
+  target: OperationTarget,
+  plan: TransformPlan,
+): Promise<StepResult> {
+  const operand = getSelectedExpression(target.root, plan.selection);
+  const sides = listSides(operand);
+  const tasks = sides.map((side) => plan.getSideTask?.(side) ?? { operand: side });
+  const { results } = await client.request('applyTransform', {
+    transform: plan.transform,
+    operands: tasks.flatMap(listOperands).map((node) => printPython(node)),
+    parameters: printParameters(plan),
+  });
+
+  const unreadResults = [...results];
+  const sideBranches = sides.map((side, index): Branches => {
+    const task = tasks[index] ?? { written: side };
+    if ('written' in task) return [task.written, task.written];
+    return readBranches(side, unreadResults.splice(0, listOperands(task).length)) ?? [side, side];
+  });
+  const conditions = results.flatMap((result) =>
+    result.conditions.map((source) => parseSource(source)),
+  );
+  const step = {
+    ...plan,
+    requiredConditions: [...(plan.requiredConditions ?? []), ...conditions],
+    note: results.find(({ note }) => note !== null)?.note ?? plan.note,
+  };
+
+  const mergedSides = sideBranches.map(([upper, lower]) => mergeBranches(upper, lower));
+  if (mergedSides.every((side) => side !== null)) {
+    const replacement = mapSides(operand, (side, index) => mergedSides[index] ?? side);
+    return { ...step, replacement, tracksDomain: plan.claimsEquivalence };
+  }
+  const getBranch = (branchIndex: 0 | 1): Expression =>
+    mapSides(operand, (side, index) => sideBranches[index]?.[branchIndex] ?? side);
+  const replacement = splitFormula(target, plan, [getBranch(0), getBranch(1)]);
+  return { ...step, replacement, selection: { path: '' }, tracksDomain: plan.claimsEquivalence };
+}

@@ -1,0 +1,163 @@
+"""Builds SymPy objects from `printPython` text by walking its syntax tree. Nothing is evaluated
+as Python, and no text reaches a SymPy function that would parse it."""
+
+import ast
+import re
+from collections.abc import Callable, Mapping
+from typing import Any
+
+from sympy import Float, Function, Integer, Rational, S, Symbol
+
+from . import arithmetic
+from .calls import call_function
+from .context import RequestContext
+from .errors import RefusalError
+from .names import CONSTANTS
+
+NOT_MATHEMATICS_MESSAGE = "This isn't mathematics that Termwise can compute"
+
+_OPERATORS: dict[type[ast.operator], Callable[[Any, Any], Any]] = {
+    ast.Add: arithmetic.add,
+    ast.Sub: arithmetic.subtract,
+    ast.Mult: arithmetic.multiply,
+    ast.Div: arithmetic.divide,
+    ast.Pow: arithmetic.raise_to_power,
+}
+
+# The assumptions that each binder gives its variable, in place of the declared ones.
+_BINDER_ASSUMPTIONS: dict[str, dict[str, bool]] = {
+    **dict.fromkeys(("Integral", "integrate"), {}),
+    **dict.fromkeys(("Sum", "summation", "Product", "product"), {"integer": True}),
+}
+
+_DIRECTIONS = frozenset({"+", "-", "+-"})
+_OPTION_KEYWORDS = frozenset({"domain", "hint", "method", "ord", "order"})
+_OPTION_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9_-]*")
+_DECIMAL_PATTERN = re.compile(r"(\d+\.?\d*|\.\d+)([eE][+-]?\d{1,5})?")
+
+Scope = Mapping[str, Any]
+
+
+def build_object(python_text: str, context: RequestContext) -> Any:
+    """Return the object that `python_text` denotes, or raise `RefusalError`."""
+    return _Builder(context).build(ast.parse(python_text, mode="eval").body, {})
+
+
+def _get_symbol_name(node: ast.expr) -> str | None:
+    match node:
+        case ast.Call(func=ast.Name(id="Symbol"), args=[ast.Constant(value=str(name))]):
+            return name
+        case _:
+            return None
+
+
+class _Builder:
+    def __init__(self, context: RequestContext) -> None:
+        self._context = context
+
+    def build(self, node: ast.expr, scope: Scope) -> Any:
+        """Build `node`. `scope` maps the names of the enclosing bound variables to symbols."""
+        match node:
+            case ast.Constant(value=bool() | None as value):
+                return value
+            case ast.Constant(value=int(value)):
+                return Integer(value)
+            case ast.Constant(value=str(text)) if text in _DIRECTIONS:
+                return text
+            case ast.Name(id=name) if name in CONSTANTS:
+                return CONSTANTS[name]
+            case ast.UnaryOp(op=ast.USub(), operand=operand):
+                return -self._build_operand(operand, scope)
+            case ast.UnaryOp(op=ast.UAdd(), operand=operand):
+                return self._build_operand(operand, scope)
+            case ast.BinOp():
+                return self._build_operation(node, scope)
+            case ast.Tuple(elts=elements):
+                return tuple(self.build(element, scope) for element in elements)
+            case ast.List(elts=elements):
+                return [self.build(element, scope) for element in elements]
+            case ast.Attribute(value=operand, attr="T"):
+                return call_function("transpose", [self.build(operand, scope)], {}, self._context)
+            case ast.Subscript(value=operand, slice=index):
+                return self._build_entry(self.build(operand, scope), self.build(index, scope))
+            case ast.Call():
+                return self._build_call(node, scope)
+            case _:
+                raise RefusalError(NOT_MATHEMATICS_MESSAGE)
+
+    def _build_operand(self, node: ast.expr, scope: Scope) -> Any:
+        return arithmetic.to_operand(self.build(node, scope))
+
+    def _build_operation(self, node: ast.expr, scope: Scope) -> Any:
+        # A sum of n terms is a left-nested tree of depth n, which recursion would not survive.
+        operations: list[ast.BinOp] = []
+        while isinstance(node, ast.BinOp):
+            operations.append(node)
+            node = node.left
+        result = self._build_operand(node, scope)
+        for operation in reversed(operations):
+            operator = _OPERATORS.get(type(operation.op))
+            if operator is None:
+                raise RefusalError(NOT_MATHEMATICS_MESSAGE)
+            result = operator(result, self._build_operand(operation.right, scope))
+            if result is S.NaN:
+                raise RefusalError("This is undefined: it has an indeterminate form")
+        return result
+
+    def _build_entry(self, operand: Any, index: Any) -> Any:
+        if isinstance(operand, Symbol):
+            return call_function("IndexedBase", [operand], {}, self._context)[index]
+        return operand[index]
+
+    def _build_call(self, node: ast.Call, scope: Scope) -> Any:
+        if (symbol_name := _get_symbol_name(node)) is not None:
+            if symbol_name in scope:
+                return scope[symbol_name]
+            return self._context.create_symbol(symbol_name)
+        match node.func, node.args:
+            case ast.Name(id="Rational" | "Float" as name), [ast.Constant(value=str(text)), *_]:
+                return self._build_decimal(name, text)
+            case ast.Call(func=ast.Name(id="Function"), args=[ast.Constant(value=str(name))]), _:
+                function: Any = Function(name)
+                return function(*(self._build_operand(item, scope) for item in node.args))
+            case ast.Name(id=name), _:
+                arguments = self._build_arguments(name, node.args, scope)
+                keywords = dict(self._build_keyword(keyword, scope) for keyword in node.keywords)
+                return call_function(name, arguments, keywords, self._context)
+            case _:
+                raise RefusalError(NOT_MATHEMATICS_MESSAGE)
+
+    def _build_decimal(self, constructor_name: str, text: str) -> Any:
+        if not _DECIMAL_PATTERN.fullmatch(text):
+            raise RefusalError(f"The number {text} is out of range")
+        self._context.uses_decimals = True
+        return Rational(text) if constructor_name == "Rational" else Float(text)
+
+    def _build_keyword(self, keyword: ast.keyword, scope: Scope) -> tuple[str, Any]:
+        match keyword.arg, keyword.value:
+            case None, _:
+                raise RefusalError(NOT_MATHEMATICS_MESSAGE)
+            case str(name), ast.Constant(value=str(text)) if (
+                name in _OPTION_KEYWORDS and _OPTION_PATTERN.fullmatch(text)
+            ):
+                return name, text
+            case str(name), value:
+                return name, self.build(value, scope)
+
+    def _build_arguments(self, name: str, nodes: list[ast.expr], scope: Scope) -> list[Any]:
+        """Build a call's arguments. A variable that ranges between limits ignores its declared
+        assumptions: a positive `x` must not make `Abs(x)` equal `x` between -1 and 1."""
+        if name not in _BINDER_ASSUMPTIONS or not nodes:
+            return [self.build(node, scope) for node in nodes]
+        limits: list[Any] = []
+        for node in reversed(nodes[1:]):
+            match node:
+                case ast.Tuple(elts=[variable, lower, upper]) if variable_name := _get_symbol_name(
+                    variable
+                ):
+                    symbol = Symbol(variable_name, **_BINDER_ASSUMPTIONS[name])
+                    limits.append((symbol, self.build(lower, scope), self.build(upper, scope)))
+                    scope = {**scope, variable_name: symbol}
+                case _:
+                    limits.append(self.build(node, scope))
+        return [self.build(nodes[0], scope), *reversed(limits)]

@@ -1,0 +1,1 @@
+"""Evaluation of limits, integrals, sums and derivatives."""

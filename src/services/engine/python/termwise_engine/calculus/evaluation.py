@@ -1,0 +1,53 @@
+"""Computes every unevaluated construct of an expression, innermost first."""
+
+from typing import Any
+
+from sympy import (
+    Basic,
+    Derivative,
+    Determinant,
+    Integral,
+    Limit,
+    MatrixBase,
+    NDimArray,
+    Product,
+    Sum,
+    Tuple,
+)
+
+from .derivatives import differentiate
+from .integrals import evaluate_integral
+from .limits import evaluate_limit
+from .sums import evaluate_sum
+
+
+def evaluate_calculus(value: Any) -> Any:
+    """Return `value` evaluated, or raise `RefusalError` if a part has no value or closed form."""
+    if isinstance(value, MatrixBase | NDimArray):
+        return value.applyfunc(evaluate_calculus)
+    if not isinstance(value, Basic) or not value.args:
+        return value
+    arguments = tuple(_evaluate_argument(value, argument) for argument in value.args)
+    node: Any = value if arguments == value.args else value.func(*arguments)
+    match node:
+        case Limit():
+            return evaluate_limit(node)
+        case Integral():
+            return evaluate_integral(node)
+        case Sum() | Product():
+            return evaluate_sum(node)
+        case Derivative():
+            return differentiate(node.expr, node.variable_count)
+        case Determinant():
+            return node.doit()
+        case Tuple():
+            return node
+        case _:
+            return node.doit(deep=False)
+
+
+def _evaluate_argument(parent: Any, argument: Any) -> Any:
+    # The derivative of an integral needs no antiderivative.
+    if isinstance(parent, Derivative) and isinstance(argument, Integral):
+        return argument
+    return evaluate_calculus(argument)

@@ -1,0 +1,66 @@
+"""Limits, which are two-sided unless a side is given."""
+
+from typing import Any
+
+from sympy import AccumBounds, Limit, Piecewise, S, ceiling, floor, limit, simplify
+
+from ..errors import RefusalError
+from ..printer import print_source
+from ..real_root import expand_real_roots
+
+_NO_CLOSED_FORM_MESSAGE = "No closed form was found for this limit"
+
+
+def evaluate_limit(node: Any) -> Any:
+    expression, variable, point, direction = node.args
+    expression = expand_real_roots(expression)
+    if str(direction) != "+-" or point.is_infinite:
+        return _evaluate_one_side(expression, variable, point, str(direction))
+    left, right = (_evaluate_one_side(expression, variable, point, side) for side in "-+")
+    if left == right or (left.is_finite and simplify(left - right) == 0):
+        return right
+    raise RefusalError(
+        f"The limit does not exist: {_describe(left)} from the left, "
+        f"{_describe(right)} from the right"
+    )
+
+
+def _evaluate_one_side(expression: Any, variable: Any, point: Any, side: str) -> Any:
+    expression = expression.replace(
+        lambda node: isinstance(node, Piecewise),
+        lambda node: _select_piece(node, variable, point, side),
+    )
+    try:
+        value: Any = limit(expression, variable, point, side)
+    except NotImplementedError as error:
+        raise RefusalError(
+            "This limit depends on the values of the other symbols; declare them in Symbols"
+            if expression.free_symbols - {variable}
+            else _NO_CLOSED_FORM_MESSAGE
+        ) from error
+    if value.has(AccumBounds) and not expression.has(floor, ceiling):
+        raise RefusalError("The limit does not exist: the values oscillate")
+    if value.has(Limit, AccumBounds, S.NaN, S.ComplexInfinity):
+        raise RefusalError(_NO_CLOSED_FORM_MESSAGE)
+    return value
+
+
+def _select_piece(piecewise: Any, variable: Any, point: Any, side: str) -> Any:
+    """Return the piece that applies beside `point`. SymPy takes the one that applies at it."""
+    for piece, condition in piecewise.args:
+        if condition.free_symbols - {variable} or not point.is_number:
+            break
+        region = condition.as_set()
+        if point.is_infinite:
+            is_approached = point in (region.inf, region.sup) if region else False
+        else:
+            distances = [abs(bound - point) for bound in region.boundary if bound != point]
+            offset = min(distances, default=S.One) / 2
+            is_approached = (point + offset if side == "+" else point - offset) in region
+        if is_approached:
+            return piece
+    raise RefusalError(_NO_CLOSED_FORM_MESSAGE)
+
+
+def _describe(value: Any) -> str:
+    return print_source(value).replace("oo", "∞") if value.is_infinite else print_source(value)

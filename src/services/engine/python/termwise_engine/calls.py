@@ -1,0 +1,112 @@
+"""Calls an allow-listed SymPy function or method by name."""
+
+from collections.abc import Callable
+from typing import Any
+
+from sympy import (
+    Basic,
+    Derivative,
+    Determinant,
+    ImmutableMatrix,
+    Integer,
+    Integral,
+    Limit,
+    MatrixBase,
+    MatrixExpr,
+    NDimArray,
+    Product,
+    S,
+    Sum,
+)
+
+from .arithmetic import is_matrix
+from .calculus.evaluation import evaluate_calculus
+from .context import RequestContext
+from .errors import TOO_LARGE_MESSAGE, RefusalError
+from .names import FUNCTIONS, METHOD_NAMES
+from .printer import print_source
+from .real_root import create_root
+
+MAX_FACTORIAL_ARGUMENT = 50_000
+_FACTORIAL_NAMES = frozenset({"factorial", "factorial2", "gamma", "subfactorial"})
+_UNDEFINED_VALUES = (S.NaN, S.ComplexInfinity)
+
+
+def create_limit(expression: Any, variable: Any, point: Any, dir: str = "+-") -> Any:
+    """Return a `Limit` that, unlike SymPy's, is two-sided by default."""
+    return Limit(expression, variable, point, dir)
+
+
+# Functions whose meaning in a formula differs from SymPy's default.
+_OVERRIDES: dict[str, Callable[..., Any]] = {
+    "Limit": create_limit,
+    "Matrix": ImmutableMatrix,
+    "cbrt": lambda radicand: create_root(radicand, Integer(3)),
+    "real_root": create_root,
+    "root": create_root,
+}
+
+# Functions that compute, and the constructors of their unevaluated forms.
+_UNEVALUATED_FORMS: dict[str, Callable[..., Any]] = {
+    "det": Determinant,
+    "diff": Derivative,
+    "integrate": Integral,
+    "limit": create_limit,
+    "product": Product,
+    "summation": Sum,
+}
+
+
+def call_function(
+    name: str, arguments: list[Any], keywords: dict[str, Any], context: RequestContext
+) -> Any:
+    """Call the function `name`, or the method `name` of a matrix or array in `arguments[0]`."""
+    if name in _FACTORIAL_NAMES and any(
+        isinstance(argument, Integer) and argument > MAX_FACTORIAL_ARGUMENT
+        for argument in arguments
+    ):
+        raise RefusalError(TOO_LARGE_MESSAGE)
+
+    if name in _UNEVALUATED_FORMS and not (keywords and name != "limit"):
+        form = _UNEVALUATED_FORMS[name](*arguments, **keywords)
+        return evaluate_calculus(form) if context.evaluate else form
+    if _is_method_call(name, arguments):
+        return _call_method(name, arguments, keywords)
+
+    function = _OVERRIDES.get(name) or FUNCTIONS.get(name)
+    if function is None:
+        raise RefusalError(
+            f"{name} needs a matrix or an array"
+            if name in METHOD_NAMES
+            else f"{name} isn't a mathematical function"
+        )
+    result = _convert_result(function(*arguments, **keywords))
+    if any(result is value for value in _UNDEFINED_VALUES):
+        raise RefusalError(f"{name}({', '.join(map(print_source, arguments))}) is undefined")
+    return result
+
+
+def _is_method_call(name: str, arguments: list[Any]) -> bool:
+    if name not in METHOD_NAMES or not arguments:
+        return False
+    # The exported `reshape` is a list utility, and must not hide the method.
+    has_function = name in FUNCTIONS and ".utilities." not in FUNCTIONS[name].__module__
+    return not has_function and (is_matrix(arguments[0]) or isinstance(arguments[0], NDimArray))
+
+
+def _call_method(name: str, arguments: list[Any], keywords: dict[str, Any]) -> Any:
+    receiver, *remaining = arguments
+    if isinstance(receiver, MatrixExpr) and not hasattr(receiver, name):
+        receiver = receiver.as_explicit()
+    if name == "rref":
+        keywords = {"pivots": False, **keywords}
+    member = getattr(receiver, name)
+    is_property = isinstance(member, Basic) or not callable(member)
+    return _convert_result(member if is_property else member(*remaining, **keywords))
+
+
+def _convert_result(result: Any) -> Any:
+    """Keep integer division exact and matrices hashable in the enclosing expression."""
+    if type(result) is int:
+        return Integer(result)
+    return result.as_immutable() if isinstance(result, MatrixBase | NDimArray) else result

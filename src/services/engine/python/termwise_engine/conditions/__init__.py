@@ -1,0 +1,1 @@
+"""Conditions on the symbols of a step: which are needed, and what they imply."""

@@ -1,0 +1,36 @@
+"""The `findConditions` and `findSigns` requests."""
+
+from typing import Any
+
+from ..builder import build_object
+from ..context import RequestContext
+from ..printer import print_source
+from .implication import find_possible_signs, list_relations
+from .reduction import list_facts, reduce_conditions
+
+_SIGN_NAMES: dict[frozenset[int], str] = {
+    frozenset({1}): "positive",
+    frozenset({-1}): "negative",
+    frozenset({0}): "zero",
+    frozenset({0, 1}): "nonnegative",
+    frozenset({-1, 0}): "nonpositive",
+}
+
+
+def find_conditions(args: dict[str, Any], context: RequestContext) -> dict[str, Any]:
+    conditions = reduce_conditions(
+        _build_relations(args["required"], context), _build_relations(args["known"], context)
+    )
+    sources = [print_source(condition, context.uses_decimals) for condition in conditions or []]
+    return {"conditions": sources, "isSatisfiable": conditions is not None}
+
+
+def find_signs(args: dict[str, Any], context: RequestContext) -> dict[str, Any]:
+    facts = list_facts(_build_relations(args["known"], context))
+    operands = [build_object(text, context) for text in args["operands"]]
+    signs = [find_possible_signs(operand, facts) for operand in operands]
+    return {"signs": [_SIGN_NAMES.get(operand_signs, "unknown") for operand_signs in signs]}
+
+
+def _build_relations(texts: list[str], context: RequestContext) -> list[Any]:
+    return [relation for text in texts for relation in list_relations(build_object(text, context))]

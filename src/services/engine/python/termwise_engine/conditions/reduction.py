@@ -1,0 +1,58 @@
+"""Reduces a list of required relations to the ones that a step must state."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from sympy import I, Rel, S
+
+from ..symbols import is_declared_complex, list_variables
+from .implication import is_contradicted, is_implied, split_into_factors
+
+
+def reduce_conditions(required: Sequence[Any], known: Sequence[Any] = ()) -> list[Any] | None:
+    """Return the `required` relations that `known` does not imply, or None if one is false."""
+    facts = list_facts(known)
+    candidates = list_facts(required)
+    # Strict inequalities come first because they imply the others.
+    candidates.sort(key=lambda relation: relation.rel_op not in ("<", ">"))
+    conditions: list[Any] = []
+    for relation in candidates:
+        if is_implied(relation, facts + conditions):
+            continue
+        if is_contradicted(relation, facts + conditions):
+            return None
+        conditions.append(_solve_for_symbol(relation))
+    return conditions
+
+
+def list_facts(relations: Sequence[Any]) -> list[Any]:
+    """Return `relations` in the form that implication works on."""
+    return [
+        part
+        for relation in relations
+        if _is_meaningful(relation)
+        for part in split_into_factors(relation)
+    ]
+
+
+def _is_meaningful(relation: Any) -> bool:
+    """Whether `relation` is about finite scalars, and about real ones if it is an inequality."""
+    if not all(getattr(side, "is_commutative", False) for side in relation.args):
+        return False
+    if relation.rel_op in ("==", "!="):
+        return True
+    return not (relation.has(I) or is_declared_complex(relation))
+
+
+def _solve_for_symbol(relation: Any) -> Any:
+    """Write `2*x - 2 > 0` as `x > 1`, and `a - b != 0` as `a != b`."""
+    difference = relation.lhs - relation.rhs
+    for symbol in list_variables(difference):
+        constant, dependent = difference.as_independent(symbol, as_Add=True)
+        slope, remainder = dependent.as_independent(symbol, as_Add=False)
+        if remainder == symbol and slope.is_number and slope.is_real:
+            solved: Any = Rel(symbol, -constant / slope, relation.rel_op, evaluate=False)
+            if slope.is_negative:
+                return type(solved.reversed)(*solved.args, evaluate=False)
+            return solved
+    return Rel(difference, S.Zero, relation.rel_op, evaluate=False)

@@ -1,0 +1,33 @@
+"""The entry point that the worker calls."""
+
+import json
+from collections.abc import Callable
+from typing import Any
+
+from .checks.handler import check_step
+from .conditions.handler import find_conditions, find_signs
+from .context import RequestContext
+from .errors import describe_error
+from .solutions.handler import list_solution_steps
+from .transforms.handler import apply_transform
+
+Handler = Callable[[dict[str, Any], RequestContext], dict[str, Any]]
+
+HANDLERS: dict[str, Handler] = {
+    "applyTransform": apply_transform,
+    "checkStep": check_step,
+    "findConditions": find_conditions,
+    "findSigns": find_signs,
+    "listSolutionSteps": list_solution_steps,
+}
+
+
+def handle_request(request_json: str) -> str:
+    """Answer one request. `KeyboardInterrupt`, which signals a deadline, propagates."""
+    request = json.loads(request_json)
+    handler = HANDLERS[request["op"]]
+    context = RequestContext(request["symbols"], request["evaluate"])
+    try:
+        return json.dumps({"ok": True, "result": handler(request["args"], context)})
+    except Exception as error:  # SymPy reports unsupported input with arbitrary exception types.
+        return json.dumps({"ok": False, "error": describe_error(error)})

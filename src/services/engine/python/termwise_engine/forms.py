@@ -1,0 +1,36 @@
+"""Textbook forms of fractions and roots that SymPy's constructors do not keep."""
+
+from typing import Any
+
+import sympy
+from sympy import Mul, S
+
+from .printer.ordering import has_minus_sign, order_terms
+
+
+def create_fraction(numerator: Any, denominator: Any) -> Any:
+    """Divide without distributing a numeric denominator over the numerator's terms."""
+    if denominator.is_Add and has_minus_sign(order_terms(denominator)[0]):
+        numerator, denominator = -numerator, -denominator
+    if denominator.is_Number and denominator is not S.One and numerator.is_Add:
+        return Mul(1 / denominator, numerator, evaluate=False)
+    return numerator / denominator
+
+
+def split_square_factors(radicand: Any) -> tuple[Any, Any]:
+    """Return `(outside, inside)` such that `radicand` equals `outside**2 * inside`."""
+    outside: Any = S.One
+    inside: Any = S.One
+    for term in Mul.make_args(sympy.factor(radicand)):
+        base, exponent = term.as_base_exp()
+        if term.is_Rational:
+            square_root, remainder = sympy.sqrt(abs(term)).as_coeff_Mul()
+            outside *= square_root
+            inside *= sympy.sign(term) * remainder**2
+        elif exponent.is_Integer:
+            half = int(exponent / 2)
+            outside *= base**half
+            inside *= base ** (exponent - 2 * half)
+        else:
+            inside *= term
+    return outside, sympy.expand(inside) if sympy.denom(inside) == 1 else inside

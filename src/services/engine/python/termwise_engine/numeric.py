@@ -1,0 +1,54 @@
+"""Fast floating-point evaluation, used to cross-check symbolic results."""
+
+import math
+from collections.abc import Callable
+from typing import Any
+
+from sympy import Float
+
+from .real_root import expand_real_roots
+
+RealFunction = Callable[[float], float]
+
+_FUNCTIONS: dict[str, Callable[..., float]] = {
+    **{
+        name: getattr(math, name)
+        for name in "sin cos tan asin acos atan sinh cosh tanh asinh acosh atanh exp log".split()
+    },
+    "Abs": abs,
+    "Add": lambda *terms: math.fsum(terms),
+    "Max": max,
+    "Min": min,
+    "Mul": lambda *factors: math.prod(factors),
+    "Pow": math.pow,
+    "cot": lambda angle: 1 / math.tan(angle),
+    "csc": lambda angle: 1 / math.sin(angle),
+    "sec": lambda angle: 1 / math.cos(angle),
+    "sign": lambda value: (value > 0) - (value < 0),
+}
+
+
+def compile_real_function(expression: Any, variable: Any) -> RealFunction:
+    """Return `expression` as a function of `variable` that gives NaN where it is not real."""
+    function = _compile(expand_real_roots(expression), variable)
+
+    def evaluate(value: float) -> float:
+        try:
+            return function(value)
+        except (ArithmeticError, TypeError, ValueError):
+            return math.nan
+
+    return evaluate
+
+
+def _compile(expression: Any, variable: Any) -> RealFunction:
+    if expression == variable:
+        return lambda value: value
+    if expression.is_number and expression.is_real:
+        constant = float(expression)
+        return lambda _value: constant
+    function = _FUNCTIONS.get(type(expression).__name__)
+    if function is None:
+        return lambda value: float(expression.xreplace({variable: Float(value)}))
+    operands = [_compile(argument, variable) for argument in expression.args]
+    return lambda value: function(*(operand(value) for operand in operands))

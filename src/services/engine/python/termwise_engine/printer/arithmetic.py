@@ -1,0 +1,138 @@
+"""The notation of numbers, sums, products and powers, with the fewest brackets."""
+
+from abc import ABC, abstractmethod
+from typing import Any
+
+from sympy import Expr, Integer, MatPow, Mul, Pow, Rational, S, UnevaluatedExpr, exp
+
+from .numbers import print_float, print_integer, print_terminating_decimal
+from .ordering import has_minus_sign, order_factors, order_terms
+
+SUM, PRODUCT, POWER, ATOM = range(4)
+
+# Source, and the precedence of its outermost operator.
+Printed = tuple[str, int]
+
+
+class ArithmeticPrinter(ABC):
+    def __init__(self, uses_decimals: bool) -> None:
+        self._uses_decimals = uses_decimals
+
+    @abstractmethod
+    def print_other(self, value: Any) -> str:
+        """Print a value that has no arithmetic operator at its top."""
+
+    def print(self, value: Any) -> str:
+        return self._print_with_precedence(value)[0]
+
+    def print_operand(self, value: Any, precedence: int) -> str:
+        """Print `value`, in brackets if it binds looser than `precedence`."""
+        return _bracket(self._print_with_precedence(value), precedence)
+
+    def _print_with_precedence(self, value: Any) -> Printed:
+        if not isinstance(value, Expr):
+            return self.print_other(value), ATOM
+        if isinstance(value, UnevaluatedExpr):
+            return self._print_with_precedence(value.args[0])
+        if value.is_Add or getattr(value, "is_MatAdd", False):
+            return self._print_sum(value), SUM
+        if has_minus_sign(value):
+            return f"-{self._print_magnitude(value)}", SUM
+        if value.is_Float:
+            return print_float(value), ATOM
+        if value.is_Integer:
+            return print_integer(int(value)), ATOM
+        if value.is_Rational or value.is_Mul or _is_reciprocal(value):
+            return self._print_product(*_split_coefficient(value))
+        if isinstance(value, Pow | MatPow | exp):
+            return self._print_power(value.base, value.exp)
+        return self.print_other(value), ATOM
+
+    def _print_sum(self, value: Any) -> str:
+        first, *remaining = order_terms(value)
+        return self.print(first) + "".join(
+            f" - {self._print_magnitude(term)}"
+            if has_minus_sign(term)
+            else f" + {self.print_operand(term, PRODUCT)}"
+            for term in remaining
+        )
+
+    def _print_magnitude(self, term: Any) -> str:
+        coefficient, factors = _split_coefficient(term)
+        return _bracket(self._print_product(-coefficient, factors), PRODUCT)
+
+    def _print_product(self, coefficient: Any, factors: list[Any]) -> Printed:
+        numerator, denominator = self._split_number(coefficient)
+        for factor in order_factors(factors):
+            if _is_reciprocal(factor):
+                denominator.append(self._print_power(factor.base, -factor.exp))
+            else:
+                numerator.append(self._print_with_precedence(factor))
+        if not denominator:
+            return _join_factors(numerator)
+        dividend = _bracket(_join_factors(numerator), PRODUCT)
+        return f"{dividend}/{_bracket(_join_factors(denominator), POWER)}", PRODUCT
+
+    def _split_number(self, coefficient: Any) -> tuple[list[Printed], list[Printed]]:
+        """Return the factors that a positive `coefficient` adds above and below the bar."""
+        if not coefficient.is_Rational:
+            numerator, denominator = self.print(coefficient), "1"
+        elif (
+            self._uses_decimals
+            and coefficient.q != 1
+            and (decimal := print_terminating_decimal(coefficient))
+        ):
+            numerator, denominator = decimal, "1"
+        else:
+            numerator, denominator = print_integer(coefficient.p), print_integer(coefficient.q)
+        return (
+            [] if numerator == "1" else [(numerator, ATOM)],
+            [] if denominator == "1" else [(denominator, ATOM)],
+        )
+
+    def _print_power(self, base: Any, exponent: Any) -> Printed:
+        if exponent == 1:
+            return self._print_with_precedence(base)
+        if exponent is S.Half:
+            return f"sqrt({self.print(base)})", ATOM
+        # `cbrt` and `root` denote the real root, which is the principal one only for these bases.
+        if exponent.is_Rational and exponent.p == 1 and base.is_nonnegative:
+            if exponent.q == 3:
+                return f"cbrt({self.print(base)})", ATOM
+            return f"root({self.print(base)}, {exponent.q})", ATOM
+        return f"{self.print_operand(base, ATOM)}**{self._print_exponent(exponent)}", POWER
+
+    def _print_exponent(self, exponent: Any) -> str:
+        if isinstance(exponent, Rational) and exponent.q != 1:
+            return f"({exponent.p}/{exponent.q})"
+        return self.print_operand(exponent, POWER)
+
+
+def _bracket(printed: Printed, precedence: int) -> str:
+    source, own_precedence = printed
+    return source if own_precedence >= precedence else f"({source})"
+
+
+def _join_factors(factors: list[Printed]) -> Printed:
+    if len(factors) <= 1:
+        return factors[0] if factors else ("1", ATOM)
+    return "*".join(_bracket(factor, POWER) for factor in factors), PRODUCT
+
+
+def _is_reciprocal(value: Any) -> bool:
+    return bool(value.is_Pow and value.is_commutative and value.exp.is_Rational and value.exp < 0)
+
+
+def _split_coefficient(value: Any) -> tuple[Any, list[Any]]:
+    """Return the numeric coefficient and the other factors, without distributing over a sum."""
+    if value.is_Number:
+        return value, []
+    if not isinstance(value, Mul):
+        return Integer(1), [value]
+    coefficient: Any = Integer(1)
+    factors: list[Any] = []
+    for argument in value.args:
+        argument_coefficient, argument_factors = _split_coefficient(argument)
+        coefficient *= argument_coefficient
+        factors += argument_factors
+    return coefficient, factors

@@ -1,0 +1,96 @@
+"""The order in which a textbook writes terms and factors."""
+
+from typing import Any
+
+from sympy import I, Order, S, default_sort_key
+
+from ..symbols import VARIABLE_NAMES, list_variables
+
+# Sorts `sin(x)` after `x` and before a constant.
+_FUNCTION_DEGREE = 0.25
+
+
+def has_minus_sign(term: Any) -> bool:
+    coefficient = term.args[0] if term.is_Mul else term
+    return bool(coefficient.is_Number and coefficient.is_extended_negative)
+
+
+def order_terms(expression: Any) -> list[Any]:
+    """Return the terms of a sum in descending powers, or in ascending powers for a series."""
+    if expression.is_Matrix:
+        terms = list(expression.args)
+    elif expression.has(Order):
+        return expression.as_ordered_terms()
+    else:
+        symbols = list_variables(expression)
+        variables = [symbol for symbol in symbols if symbol.name in VARIABLE_NAMES]
+        coefficients = [symbol for symbol in symbols if symbol not in variables]
+        terms = sorted(
+            sorted(expression.args, key=default_sort_key),
+            key=lambda term: _get_term_key(term, variables, coefficients),
+        )
+    if len(terms) == 2 and has_minus_sign(terms[0]) and _can_lead(terms[1]):
+        terms.reverse()
+    return terms
+
+
+def order_factors(factors: list[Any]) -> list[Any]:
+    """Return constants, then symbols, sums and functions. Noncommutative factors keep order."""
+    commutative = [factor for factor in factors if factor.is_commutative]
+    commutative.sort(key=lambda factor: (_get_factor_rank(factor), _get_base_key(factor)))
+    return commutative + [factor for factor in factors if not factor.is_commutative]
+
+
+def _can_lead(term: Any) -> bool:
+    """Whether `term` moves ahead of a negative term: `1 - x`, but `-b + sqrt(d)`."""
+    return not (has_minus_sign(term) or term.has(I) or _is_radical_term(term))
+
+
+def _is_radical_term(term: Any) -> bool:
+    return any(
+        factor.is_Pow and factor.exp is S.Half and (term.is_number or not factor.is_number)
+        for factor in (term.args if term.is_Mul else (term,))
+    )
+
+
+def _get_term_key(term: Any, variables: list[Any], coefficients: list[Any]) -> tuple[Any, ...]:
+    return (
+        _get_degree_key(term, variables),
+        term.is_Mul and I in term.args or term is I,
+        _is_radical_term(term),
+        _get_degree_key(term, coefficients),
+        not term.is_Number if _is_radical_term(term) else bool(term.is_Number),
+    )
+
+
+def _get_degree_key(term: Any, symbols: list[Any]) -> list[float]:
+    return [-_get_degree(term, group) for group in (symbols, *([symbol] for symbol in symbols))]
+
+
+def _get_degree(expression: Any, symbols: list[Any]) -> float:
+    if expression.is_Atom:
+        return 1 if expression in symbols else 0
+    if expression.is_Add:
+        return max(_get_degree(term, symbols) for term in expression.args)
+    if expression.is_Mul:
+        return sum(_get_degree(factor, symbols) for factor in expression.args)
+    if expression.is_Pow and expression.exp.is_Rational:
+        return _get_degree(expression.base, symbols) * float(expression.exp)
+    return 0 if expression.free_symbols.isdisjoint(symbols) else _FUNCTION_DEGREE
+
+
+def _get_factor_rank(factor: Any) -> int:
+    base, exponent = factor.as_base_exp()
+    if factor is I:
+        return 1
+    if factor.is_number and base.is_Atom:
+        return 0
+    if base.is_Symbol:
+        return 2 if exponent is not S.Half else 4
+    if base.is_Add and exponent.is_Integer:
+        return 3
+    return 5 if base.is_Atom or base.is_Add else 6
+
+
+def _get_base_key(factor: Any) -> Any:
+    return default_sort_key(factor.as_base_exp()[0])

@@ -1,0 +1,192 @@
+"""The printer's entry point and the notation of everything but arithmetic."""
+
+import re
+from collections.abc import Iterable, Iterator, Mapping
+from itertools import islice
+from typing import Any
+
+import sympy
+from sympy import Basic, Dummy, Indexed, Symbol, default_sort_key
+from sympy.core.function import AppliedUndef
+from sympy.matrices.expressions.matexpr import MatrixElement
+from sympy.polys.rootoftools import ComplexRootOf
+
+from ..errors import TOO_LARGE_MESSAGE, RefusalError
+from ..names import CONSTANTS, FUNCTIONS
+from ..real_root import RealRoot
+from ..statement import Alternatives, Chain
+from ..symbols import create_unused_name
+from .arithmetic import ATOM, ArithmeticPrinter
+from .numbers import MAX_SOURCE_LENGTH, print_integer
+
+_MAX_ITEM_COUNT = 10_000
+_UNPRINTABLE_MESSAGE = "The result can't be written as a formula"
+
+_CONSTANT_SPELLINGS = {"E": "e", "I": "i", "true": "True", "false": "False"}
+_CONSTANT_NAMES = {value: _CONSTANT_SPELLINGS.get(name, name) for name, value in CONSTANTS.items()}
+# A variable with one of these names must be spelled `Symbol("i")`.
+_RESERVED_NAMES = frozenset({*_CONSTANT_NAMES.values(), "None", "and", "or"})
+_CLASS_NAMES = {value: name for name, value in FUNCTIONS.items() if isinstance(value, type)}
+
+
+def print_source(value: Any, uses_decimals: bool = False) -> str:
+    """Return `value` as source that `parseSource` reads, or raise `RefusalError`.
+
+    With `uses_decimals`, a rational coefficient that terminates prints as a decimal.
+    """
+    source = _SourcePrinter(uses_decimals).print_statement(_rename_dummies(value))
+    if len(source) > MAX_SOURCE_LENGTH:
+        raise RefusalError(TOO_LARGE_MESSAGE)
+    return source
+
+
+def _rename_dummies(value: Any) -> Any:
+    """Give each `Dummy` a name that differs from every other symbol's."""
+    if not isinstance(value, Basic) or not value.has(Dummy):
+        return value
+    symbols = sorted(value.atoms(Symbol), key=default_sort_key)
+    used_names = {symbol.name for symbol in symbols if not symbol.is_Dummy}
+    replacements: dict[Any, Any] = {}
+    for dummy in (symbol for symbol in symbols if symbol.is_Dummy):
+        stem = re.sub(r"^Dummy.*|[^A-Za-z]", "", dummy.name) or "t"
+        name = create_unused_name([stem], used_names)
+        used_names.add(name)
+        replacements[dummy] = Symbol(name, **dummy.assumptions0)
+    return value.xreplace(replacements)
+
+
+class _SourcePrinter(ArithmeticPrinter):
+    def print_statement(self, value: Any) -> str:
+        """Print the whole formula, the only position where `or` and commas join relations."""
+        if isinstance(value, Alternatives):
+            return " or ".join(map(self._join, value.branches)) or self.print(sympy.EmptySet)
+        if isinstance(value, sympy.Or) and all(map(_is_conjunction, value.args)):
+            return " or ".join(map(self.print_statement, value.args))
+        if isinstance(value, sympy.And) and _is_conjunction(value):
+            return self._join(value.args)
+        return self.print(value)
+
+    def print_other(self, value: Any) -> str:
+        match value:
+            case bool() | None:
+                return str(value)
+            case int():
+                return print_integer(value)
+            case float():
+                return self.print(sympy.Float(value))
+            case str() if re.fullmatch(r"[\w +-]*", value):
+                return f'"{value}"'
+            case sympy.MatrixBase() if 0 not in value.shape:
+                return f"Matrix({self._print_nested_list(value.tolist())})"
+            case sympy.MatrixBase():
+                return self._print_call("zeros", value.shape)
+            case sympy.NDimArray() if value.shape:
+                return f"Array({self._print_nested_list(value.tolist())})"
+            case sympy.NDimArray():
+                return self.print(value[()])
+            case Chain(operands=(first, *remaining), operators=operators):
+                links = zip(operators, map(self.print, remaining), strict=True)
+                return self.print(first) + "".join(f" {sign} {side}" for sign, side in links)
+            case tuple() | sympy.Tuple():
+                items = list(value)
+                return f"({self._join(items)}{',' if len(items) == 1 else ''})"
+            case Mapping() | sympy.Dict():
+                return self._print_call("Dict", sorted(value.items(), key=default_sort_key))
+            case set() | frozenset():
+                return self.print(sympy.FiniteSet(*value))
+            case Basic():
+                return self._print_basic(value)
+            case list() | range() | Iterator():
+                # A list of lists would be read as a matrix.
+                items = (tuple(item) if isinstance(item, list) else item for item in value)
+                return f"[{self._join(items)}]"
+            case _ if hasattr(value, "_sympy_"):
+                return self.print(value._sympy_())
+            case _:
+                raise RefusalError(_UNPRINTABLE_MESSAGE)
+
+    def _print_basic(self, value: Any) -> str:
+        match value:
+            case Symbol() | sympy.MatrixSymbol():
+                name = str(value.name).lstrip("_")
+                return f'Symbol("{name}")' if name in _RESERVED_NAMES else name
+            case _ if value in _CONSTANT_NAMES:
+                return _CONSTANT_NAMES[value]
+            case sympy.Rel():
+                operator = "=" if value.rel_op == "==" else value.rel_op
+                return f"{self.print(value.lhs)} {operator} {self.print(value.rhs)}"
+            case AppliedUndef():
+                return self._print_call(f'Function("{value.func.__name__}")', value.args)
+            case RealRoot(args=(radicand, 3)):
+                return self._print_call("cbrt", [radicand])
+            case RealRoot():
+                return self._print_call("root", value.args)
+            case sympy.Transpose():
+                return f"{self.print_operand(value.arg, ATOM)}.T"
+            case MatrixElement() | Indexed():
+                return f"{self.print_operand(value.args[0], ATOM)}[{self._join(value.args[1:])}]"
+            case sympy.IndexedBase():
+                return self.print(value.label)
+            case sympy.Limit(args=(expression, variable, point, direction)):
+                is_default = str(direction) == "+-" or point.is_infinite
+                option = "" if is_default else f', dir="{direction}"'
+                return f"Limit({self._join([expression, variable, point])}{option})"
+            case _:
+                return self._print_call(_get_class_name(value), _list_arguments(value))
+
+    def _print_nested_list(self, value: Any) -> str:
+        if not isinstance(value, list):
+            return self.print(value)
+        return f"[{', '.join(map(self._print_nested_list, value))}]"
+
+    def _print_call(self, name: str, arguments: Iterable[Any]) -> str:
+        return f"{name}({self._join(arguments)})"
+
+    def _join(self, values: Iterable[Any]) -> str:
+        items = list(islice(values, _MAX_ITEM_COUNT + 1))
+        if len(items) > _MAX_ITEM_COUNT:
+            raise RefusalError(TOO_LARGE_MESSAGE)
+        return ", ".join(map(self.print, items))
+
+
+def _is_conjunction(value: Any) -> bool:
+    relations = value.args if isinstance(value, sympy.And) else [value]
+    return all(relation.is_Relational for relation in relations)
+
+
+def _get_class_name(value: Any) -> str:
+    if isinstance(value, ComplexRootOf):
+        return "CRootOf"
+    value_type = type(value)
+    name = value_type.__name__ if value_type.__name__ in FUNCTIONS else _CLASS_NAMES.get(value_type)
+    if name is None:
+        raise RefusalError(_UNPRINTABLE_MESSAGE)
+    return name
+
+
+def _list_arguments(value: Any) -> Iterable[Any]:
+    """Return the shortest arguments from which the class of `value` rebuilds it."""
+    match value:
+        case sympy.Integral() | sympy.Sum() | sympy.Product():
+            return [value.function, *(limit if limit[1:] else limit[0] for limit in value.limits)]
+        case sympy.Derivative():
+            variables = [pair[0] if pair[1] == 1 else pair for pair in value.variable_count]
+            return [value.expr, *variables]
+        case sympy.Poly():
+            return [value.as_expr(), *value.gens]
+        case ComplexRootOf():
+            return [value.expr.xreplace({value.poly.gen: Symbol("x")}), value.index]
+        case sympy.RootSum():
+            return [value.expr, value.fun]
+        case sympy.Order() if value.expr.free_symbols == set(value.variables) and not any(
+            value.point
+        ):
+            return [value.expr]
+        case sympy.Interval() if not value.left_open and not value.right_open:
+            return value.args[:2]
+        case sympy.Lambda() if len(value.signature) == 1:
+            return [value.signature[0], value.expr]
+        case sympy.FiniteSet():
+            return list(value)
+        case _:
+            return value.args

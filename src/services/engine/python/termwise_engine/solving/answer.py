@@ -1,0 +1,79 @@
+"""Writes the branches of a solution the way that a textbook does."""
+
+from collections.abc import Sequence
+from typing import Any
+
+import sympy
+from sympy import Eq
+
+from ..forms import create_fraction
+from ..statement import Chain
+from .model import Branch
+from .truth import approximate_number
+
+
+def sort_branches(branches: Sequence[Branch]) -> list[Branch]:
+    """Remove repeated branches, and sort them if all are numeric points."""
+    distinct: list[Branch] = []
+    for branch in branches:
+        if not any(_are_equal(branch, other) for other in distinct):
+            distinct.append(branch)
+    if all(map(_is_numeric_point, distinct)):
+        distinct.sort(key=_get_coordinates)
+    return distinct
+
+
+def rewrite_statement(statement: Any, names: dict[Any, Any]) -> Any:
+    """Restore the user's symbols with `names`, and put each value in its simplest form."""
+    if isinstance(statement, Chain):
+        operands = tuple(_rewrite_value(operand, names) for operand in statement.operands)
+        return Chain(operands, statement.operators)
+    return statement.func(*(_rewrite_value(side, names) for side in statement.args), evaluate=False)
+
+
+def list_operands(statement: Any) -> Sequence[Any]:
+    return statement.operands if isinstance(statement, Chain) else statement.args
+
+
+def _is_numeric_point(branch: Branch) -> bool:
+    return all(isinstance(item, Eq) and item.args[1].is_number for item in branch.statements)
+
+
+def _get_coordinates(branch: Branch) -> list[tuple[Any, ...]]:
+    """Sort real values first, then complex ones by their real and imaginary parts."""
+    parts = [approximate_number(item.rhs).evalf(15).as_real_imag() for item in branch.statements]
+    return [(imaginary != 0, real, imaginary) for real, imaginary in parts]
+
+
+def _are_equal(first: Branch, second: Branch) -> bool:
+    if not (_is_numeric_point(first) and _is_numeric_point(second)):
+        return first == second
+    return (
+        first.conditions == second.conditions
+        and [item.lhs for item in first.statements] == [item.lhs for item in second.statements]
+        and all(
+            approximate_number(left.rhs - right.rhs).is_zero
+            for left, right in zip(first.statements, second.statements, strict=True)
+        )
+    )
+
+
+def _rewrite_value(value: Any, names: dict[Any, Any]) -> Any:
+    has_integer_parameter = any(
+        symbol.is_integer and symbol.is_Dummy for symbol in value.free_symbols
+    )
+    value = value.xreplace(names)
+    if value.is_Atom or value.has(sympy.CRootOf):
+        return value
+    if has_integer_parameter or value.has(sympy.I):
+        return sympy.expand(value, power_exp=False)
+    if value.is_number:
+        value = min(sympy.radsimp(sympy.simplify(value)), value, key=sympy.count_ops)
+    numerator, denominator = sympy.fraction(sympy.together(value))
+    if denominator == 1:
+        return min(sympy.expand_mul(value), value, key=sympy.count_ops)
+    fraction = create_fraction(sympy.expand_mul(numerator, deep=False), denominator)
+    has_root = any(not power.exp.is_integer for power in numerator.atoms(sympy.Pow))
+    if has_root:
+        return fraction
+    return min(fraction, sympy.factor(value), value, key=sympy.count_ops)

@@ -1,0 +1,78 @@
+"""SymPy's general solvers, for the equations that no elementary method solves."""
+
+import math
+from itertools import pairwise
+from typing import Any
+
+import sympy
+from sympy import FiniteSet, ImageSet, LambertW, S, Union
+from sympy.functions.elementary.trigonometric import TrigonometricFunction
+
+from ..numeric import RealFunction, compile_real_function
+from .model import INTEGER_PARAMETER, Candidate, UnsolvableError
+from .truth import is_real_number
+
+# From about -1500 to 1500, densest near 0.
+_SAMPLE_POINTS = [math.sinh(index / 100 + 0.001) for index in range(-800, 801)]
+_BISECTION_COUNT = 60
+_TOLERANCE = 1e-6
+
+
+def find_complex_zeros(expression: Any, variable: Any) -> list[Candidate]:
+    return _list_members(sympy.solveset(expression, variable, S.Complexes))
+
+
+def find_lambert_zeros(expression: Any, variable: Any) -> list[Candidate]:
+    """Solve a numeric equation such as `x*exp(x) = 1`, and confirm that no zero is missing."""
+    if expression.free_symbols != {variable} or expression.has(TrigonometricFunction):
+        raise UnsolvableError
+    try:
+        solutions: Any = sympy.solve(expression, variable)
+    except NotImplementedError as error:
+        raise UnsolvableError from error
+    if not solutions:
+        raise UnsolvableError
+    other_branches = [
+        solution.replace(LambertW, lambda argument, *_: LambertW(argument, -1))
+        for solution in solutions
+    ]
+    values = [value for value in {*solutions, *other_branches} if is_real_number(value)]
+    for zero in locate_sign_changes(expression, variable):
+        if not any(math.isclose(zero, value, abs_tol=_TOLERANCE) for value in values):
+            raise UnsolvableError
+    return [Candidate(value) for value in values]
+
+
+def locate_sign_changes(expression: Any, variable: Any) -> list[float]:
+    """Return approximate zeros of `expression`. Zeros where it keeps its sign are not found."""
+    function = compile_real_function(expression, variable)
+    samples = [(point, function(point)) for point in _SAMPLE_POINTS]
+    points = [
+        _bisect(function, lower, upper)
+        for (lower, lower_value), (upper, upper_value) in pairwise(samples)
+        if lower_value * upper_value < 0
+    ]
+    # The sign also changes at a pole.
+    return [point for point in points if abs(function(point)) < _TOLERANCE]
+
+
+def _bisect(function: RealFunction, lower: float, upper: float) -> float:
+    is_lower_negative = function(lower) < 0
+    for _ in range(_BISECTION_COUNT):
+        middle = (lower + upper) / 2
+        if (function(middle) < 0) == is_lower_negative:
+            lower = middle
+        else:
+            upper = middle
+    return lower
+
+
+def _list_members(solutions: Any) -> list[Candidate]:
+    if solutions is S.EmptySet or isinstance(solutions, FiniteSet):
+        return [Candidate(value) for value in solutions]
+    if isinstance(solutions, Union):
+        return [candidate for part in solutions.args for candidate in _list_members(part)]
+    if isinstance(solutions, ImageSet) and solutions.base_sets == (S.Integers,):
+        family: Any = solutions.lamda
+        return [Candidate(family(INTEGER_PARAMETER))]
+    raise UnsolvableError

@@ -1,0 +1,80 @@
+"""Periodic families of solutions, `offset + period*n`."""
+
+from collections.abc import Sequence
+from typing import Any
+
+import sympy
+from sympy.functions.elementary.trigonometric import TrigonometricFunction
+
+from .model import INTEGER_PARAMETER, UnsolvableError
+from .rewrites import find_nodes
+from .truth import approximate_number
+
+MAX_MEMBER_COUNT = 200
+
+
+def get_spacing(value: Any) -> Any:
+    """Return the distance between the members of a numeric linear family, or None."""
+    if value.free_symbols != {INTEGER_PARAMETER}:
+        return None
+    slope = value.diff(INTEGER_PARAMETER)
+    return abs(slope) if slope.is_number and slope.is_real else None
+
+
+def find_common_period(spacings: Sequence[Any], relations: Sequence[Any], variable: Any) -> Any:
+    """Return a multiple of `spacings` and of the period of every function in `relations`."""
+    periods = list(spacings)
+    for relation in relations:
+        for function in find_nodes(relation, variable, TrigonometricFunction):
+            frequency = function.args[0].diff(variable)
+            if frequency.is_number:
+                periods.append(2 * sympy.pi / abs(frequency))
+    ratios = [sympy.cancel(period / periods[0]) for period in periods]
+    if not all(ratio.is_Rational for ratio in ratios):
+        raise UnsolvableError
+    return periods[0] * sympy.ilcm(1, *(ratio.p for ratio in ratios))
+
+
+def list_members(family: Any, lower: Any, upper: Any) -> list[Any]:
+    """Return the members of a linear `family` in the closed interval from `lower` to `upper`."""
+    spacing, offset = get_spacing(family), family.subs(INTEGER_PARAMETER, 0)
+    first = int(sympy.ceiling((lower - offset) / spacing))
+    last = int(sympy.floor((upper - offset) / spacing))
+    if last - first > MAX_MEMBER_COUNT:
+        raise UnsolvableError
+    return [sympy.expand(offset + spacing * index) for index in range(first, last + 1)]
+
+
+def sort_distinct(numbers: Sequence[Any]) -> list[Any]:
+    """Sort real numbers, keeping the shortest spelling of those that are equal."""
+    distinct: list[Any] = []
+    for number in sorted(numbers, key=lambda value: value.evalf(30)):
+        if distinct and approximate_number(number - distinct[-1]).is_zero:
+            distinct[-1] = min(distinct[-1], number, key=sympy.count_ops)
+        else:
+            distinct.append(number)
+    return distinct
+
+
+def merge_families(offsets: Sequence[Any], period: Any) -> list[Any]:
+    """Return few families that cover the sorted `offsets`, which lie within one `period`."""
+    remaining = {offset: float(offset / period) for offset in offsets}
+    families: list[tuple[Any, Any]] = []
+    for member_count in range(len(offsets), 0, -1):
+        for offset, phase in list(remaining.items()):
+            members = [
+                other
+                for other, other_phase in remaining.items()
+                if abs((steps := (other_phase - phase) * member_count) - round(steps)) < 1e-12
+            ]
+            if offset in remaining and len(members) == member_count:
+                families.append((offset, period / member_count))
+                remaining = {key: value for key, value in remaining.items() if key not in members}
+    families.sort(key=lambda family: float(family[0]))
+    return [_shorten_offset(*family) + family[1] * INTEGER_PARAMETER for family in families]
+
+
+def _shorten_offset(offset: Any, spacing: Any) -> Any:
+    """Prefer `-acos(1/3)` to `2*pi - acos(1/3)`."""
+    shifted = offset - spacing
+    return shifted if offset.is_Add and not shifted.is_Add else offset

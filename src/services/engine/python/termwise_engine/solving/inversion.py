@@ -1,0 +1,130 @@
+"""The real inverses of the elementary functions."""
+
+from typing import Any
+
+import sympy
+from sympy import Ge, Gt, Le, Lt, Ne, S, pi
+
+from ..real_root import RealRoot, create_root
+from .model import INTEGER_PARAMETER, Candidate, SolverLog, UnsolvableError
+
+_RECIPROCALS = {sympy.sec: sympy.cos, sympy.csc: sympy.sin}
+
+
+def invert_outermost(
+    expression: Any, target: Any, variable: Any, log: SolverLog
+) -> tuple[Any, list[Candidate]]:
+    """Undo the outermost operation of `expression = target`.
+
+    Return the operand that contains `variable`, and every value that this operand can take.
+    """
+    if expression.is_Add:
+        constant, operand = expression.as_independent(variable, as_Add=True)
+        return _require_progress(expression, operand), [Candidate(target - constant)]
+    if expression.is_Mul:
+        constant, operand = expression.as_independent(variable, as_Add=False)
+        log.assumptions.append(_relate(Ne, constant, 0))
+        return _require_progress(expression, operand), [Candidate(target / constant)]
+    if expression.is_Pow and not expression.exp.has(variable):
+        return expression.base, _invert_power(expression.exp, target)
+    if expression.is_Pow and not expression.base.has(variable):
+        if expression.base.is_nonpositive:
+            raise UnsolvableError
+        log.assumptions += [_relate(Gt, expression.base, 0), _relate(Ne, expression.base, 1)]
+        exponent = sympy.log(target) / sympy.log(expression.base)
+        return expression.exp, [Candidate(exponent, (_relate(Gt, target, 0),))]
+    if isinstance(expression, RealRoot):
+        return expression.args[0], [Candidate(target ** expression.args[1])]
+    if len(expression.args) != 1:
+        raise UnsolvableError
+    return expression.args[0], _invert_function(expression.func, target)
+
+
+def _require_progress(expression: Any, operand: Any) -> Any:
+    if operand == expression:
+        raise UnsolvableError
+    return operand
+
+
+def _relate(relation_type: Any, left: Any, right: Any) -> Any:
+    return relation_type(left, right, evaluate=False)
+
+
+def _invert_power(exponent: Any, target: Any) -> list[Candidate]:
+    if exponent.is_negative:
+        if target.is_zero:
+            return []
+        return [
+            Candidate(candidate.value, (*candidate.conditions, _relate(Ne, target, 0)))
+            for candidate in _invert_power(-exponent, 1 / target)
+        ]
+    if exponent.is_Integer and exponent.is_odd:
+        return [Candidate(create_root(target, exponent))]
+    conditions = (_relate(Ge, target, 0),)
+    root = target ** (1 / exponent)
+    if exponent.is_Integer:
+        return [Candidate(-root, conditions), Candidate(root, conditions)]
+    if not exponent.is_number:
+        # Whether a negative base is a solution depends on the parity of the exponent.
+        raise UnsolvableError
+    return [Candidate(root, conditions)]
+
+
+def _invert_function(function: Any, target: Any) -> list[Candidate]:
+    if function in _RECIPROCALS:
+        return [] if target.is_zero else _invert_function(_RECIPROCALS[function], 1 / target)
+    if function in (sympy.sin, sympy.cos, sympy.tan, sympy.cot):
+        return _invert_periodic_function(function, target)
+
+    def within(lower: Any, upper: Any, relation_type: Any = Le) -> tuple[Any, ...]:
+        return _relate(relation_type, lower, target), _relate(relation_type, target, upper)
+
+    match function:
+        case sympy.Abs:
+            values, conditions = [-target, target], (_relate(Ge, target, 0),)
+        case sympy.exp:
+            values, conditions = [sympy.log(target)], (_relate(Gt, target, 0),)
+        case sympy.log:
+            values, conditions = [sympy.exp(target)], ()
+        case sympy.asin:
+            values, conditions = [sympy.sin(target)], within(-pi / 2, pi / 2)
+        case sympy.acos:
+            values, conditions = [sympy.cos(target)], within(0, pi)
+        case sympy.atan:
+            values, conditions = [sympy.tan(target)], within(-pi / 2, pi / 2, Lt)
+        case sympy.sinh:
+            values, conditions = [sympy.asinh(target)], ()
+        case sympy.cosh:
+            angle = sympy.acosh(target)
+            values, conditions = [-angle, angle], (_relate(Ge, target, 1),)
+        case sympy.tanh:
+            values, conditions = [sympy.atanh(target)], within(-1, 1, Lt)
+        case sympy.asinh:
+            values, conditions = [sympy.sinh(target)], ()
+        case sympy.acosh:
+            values, conditions = [sympy.cosh(target)], (_relate(Ge, target, 0),)
+        case sympy.atanh:
+            values, conditions = [sympy.tanh(target)], ()
+        case _:
+            raise UnsolvableError
+    return [Candidate(value, conditions) for value in values]
+
+
+def _invert_periodic_function(function: Any, target: Any) -> list[Candidate]:
+    if target.has(INTEGER_PARAMETER):
+        raise UnsolvableError
+    half_turns = pi * INTEGER_PARAMETER
+    if function is sympy.tan:
+        return [Candidate(sympy.atan(target) + half_turns)]
+    if function is sympy.cot:
+        return [Candidate(sympy.acot(target) + half_turns)]
+    if function is sympy.sin:
+        angles = [sympy.asin(target), pi - sympy.asin(target)]
+    else:
+        angles = [sympy.acos(target), -sympy.acos(target)]
+    if target.is_zero:
+        return [Candidate(angles[0] + half_turns)]
+    if target in (S.One, S.NegativeOne):
+        angles = angles[:1]
+    conditions = (_relate(Ge, target, -1), _relate(Le, target, 1))
+    return [Candidate(angle + 2 * half_turns, conditions) for angle in angles]

@@ -1,0 +1,133 @@
+"""Solves systems of equations by elimination."""
+
+from collections.abc import Sequence
+from typing import Any
+
+import sympy
+from sympy import Dummy, Eq, Ne, S
+
+from ..conditions.reduction import reduce_conditions
+from ..errors import RefusalError
+from .model import INTEGER_PARAMETER, Branch, SolverLog, UnsolvableError
+from .truth import substitute
+from .univariate import find_conditions_at, solve_univariate
+
+# The values of some unknowns in terms of the others, and the conditions under which they exist.
+Assignment = tuple[dict[Any, Any], list[Any]]
+
+
+def solve_system(
+    relations: Sequence[Any], restrictions: Sequence[Any], unknowns: Sequence[Any], log: SolverLog
+) -> list[Branch]:
+    """Return a branch for each solution. An unknown that stays free has no statement."""
+    equations = [relation for relation in relations if isinstance(relation, Eq)]
+    if not equations:
+        raise RefusalError("Inequalities can be solved for one variable at a time")
+    constraints = [*restrictions, *(r for r in relations if r not in equations)]
+    expressions = [equation.lhs - equation.rhs for equation in equations]
+    branches: list[Branch] = []
+    for values, conditions in _eliminate(expressions, unknowns, log):
+        remaining = find_conditions_at([*constraints, *conditions], values)
+        reduced = None if remaining is None else reduce_conditions(remaining)
+        if reduced is None:
+            continue
+        solved = [unknown for unknown in unknowns if unknown in values]
+        if not solved:
+            raise RefusalError("These equations hold for all values")
+        statements = tuple(Eq(unknown, values[unknown], evaluate=False) for unknown in solved)
+        branches.append(Branch(statements, tuple(reduced)))
+    return branches
+
+
+def _eliminate(
+    expressions: Sequence[Any], unknowns: Sequence[Any], log: SolverLog
+) -> list[Assignment]:
+    """Solve `expressions = 0`: solve one equation for one unknown, substitute, and repeat."""
+    numerators = [sympy.expand(sympy.numer(sympy.together(item))) for item in expressions]
+    constants = [Eq(item, 0, evaluate=False) for item in numerators if not item.has(*unknowns)]
+    conditions = find_conditions_at(constants, {})
+    if conditions is None:
+        return []
+    numerators = [numerator for numerator in numerators if numerator.has(*unknowns)]
+    if not numerators:
+        return [({}, conditions)]
+
+    assignments: list[Assignment] = []
+    remaining, steps = _solve_one_step(numerators, unknowns, log)
+    for values, step_conditions in steps:
+        substituted = [expression.xreplace(values) for expression in remaining]
+        for later_values, later_conditions in _eliminate(substituted, unknowns, log):
+            resolved = {unknown: value.xreplace(later_values) for unknown, value in values.items()}
+            assignments.append(
+                (resolved | later_values, conditions + step_conditions + later_conditions)
+            )
+    return assignments
+
+
+def _solve_one_step(
+    expressions: list[Any], unknowns: Sequence[Any], log: SolverLog
+) -> tuple[list[Any], list[Assignment]]:
+    """Return the equations that remain, and the alternatives for what the others determine."""
+    present = [unknown for unknown in unknowns if any(item.has(unknown) for item in expressions)]
+    if (values := _apply_cramer_rule(expressions, present, log)) is not None:
+        return [], [(values, [])]
+
+    pivots = [
+        (expression, unknown, slope)
+        for unknown in present
+        for expression in expressions
+        if expression.is_polynomial(unknown)
+        and (slope := expression.diff(unknown)) != 0
+        and not slope.has(*present)
+    ]
+    if pivots:
+        expression, unknown, slope = min(pivots, key=lambda pivot: not pivot[2].is_number)
+        log.assumptions.append(Ne(slope, 0, evaluate=False))
+        value = -expression.subs(unknown, 0) / slope
+        return _omit(expressions, expression), [({unknown: value}, [])]
+
+    for expression in expressions:
+        own_unknowns = [unknown for unknown in present if expression.has(unknown)]
+        if len(own_unknowns) == 1:
+            return _omit(expressions, expression), _solve_equation(expression, *own_unknowns, log)
+
+    if all(expression.is_polynomial(*present) for expression in expressions):
+        if any(expression.free_symbols - set(present) for expression in expressions):
+            raise UnsolvableError
+        basis: Any = sympy.groebner(expressions, *present, order="lex").exprs
+        if set(basis) != set(expressions):
+            return list(basis), [({}, [])]
+    raise UnsolvableError
+
+
+def _apply_cramer_rule(
+    expressions: list[Any], unknowns: list[Any], log: SolverLog
+) -> dict[Any, Any] | None:
+    """Solve a square linear system, whose only condition is a nonzero determinant."""
+    matrix: Any = sympy.Matrix(expressions).jacobian(unknowns)
+    is_linear = all(item.is_polynomial(*unknowns) for item in expressions)
+    if not is_linear or not matrix.is_square or matrix.has(*unknowns):
+        return None
+    determinant = sympy.simplify(matrix.det())
+    if determinant == 0:
+        return None
+    log.assumptions.append(Ne(determinant, 0, evaluate=False))
+    constants = -sympy.Matrix(expressions).xreplace(dict.fromkeys(unknowns, S.Zero))
+    return dict(zip(unknowns, matrix.cramer_solve(constants), strict=True))
+
+
+def _solve_equation(expression: Any, unknown: Any, log: SolverLog) -> list[Assignment]:
+    # Each periodic unknown needs a parameter of its own.
+    parameter = {INTEGER_PARAMETER: Dummy("n", integer=True)}
+    assignments: list[Assignment] = []
+    for branch in solve_univariate([Eq(expression, 0, evaluate=False)], [], unknown, log):
+        statement = branch.statements[0]
+        if not isinstance(statement, Eq):
+            raise UnsolvableError
+        conditions = [substitute(condition, parameter) for condition in branch.conditions]
+        assignments.append(({unknown: statement.args[1].xreplace(parameter)}, conditions))
+    return assignments
+
+
+def _omit(expressions: list[Any], omitted: Any) -> list[Any]:
+    return [expression for expression in expressions if expression is not omitted]

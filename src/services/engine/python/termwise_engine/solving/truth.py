@@ -1,0 +1,45 @@
+"""The truth of relations between numbers."""
+
+from typing import Any
+
+from sympy import S
+from sympy.core.evalf import PrecisionExhausted
+
+from ..conditions.implication import SIGNS_BY_OPERATOR
+
+_DIGIT_COUNT = 20
+# A value below this, after cancellation exhausted the working precision, is zero.
+_ZERO_THRESHOLD = S(10) ** -40
+
+
+def approximate_number(number: Any) -> Any:
+    """Return `number` as a float whose real and imaginary parts are exactly 0 if they vanish."""
+    if number.is_Rational:
+        return number
+    try:
+        return number.evalf(_DIGIT_COUNT, strict=True)
+    except PrecisionExhausted:
+        parts = number.evalf(_DIGIT_COUNT).as_real_imag()
+        real, imaginary = (0 if abs(part) < _ZERO_THRESHOLD else part for part in parts)
+        return real + imaginary * S.ImaginaryUnit
+
+
+def is_real_number(number: Any) -> bool:
+    return bool(approximate_number(number).is_real)
+
+
+def is_true(relation: Any) -> bool:
+    """Decide a relation with no free symbol. It is false where a side is undefined."""
+    difference = relation.lhs - relation.rhs
+    if difference.has(S.NaN, S.ComplexInfinity):
+        return False
+    value = approximate_number(difference)
+    if not value.is_extended_real:
+        return relation.rel_op == "!="
+    sign = 0 if value.is_zero else 1 if value.is_extended_positive else -1
+    return sign in SIGNS_BY_OPERATOR[relation.rel_op]
+
+
+def substitute(relation: Any, values: dict[Any, Any]) -> Any:
+    """Substitute into both sides, keeping the relation unevaluated."""
+    return relation.func(*(side.xreplace(values) for side in relation.args), evaluate=False)

@@ -1,0 +1,189 @@
+"""Solves relations that hold together for one variable."""
+
+from collections.abc import Sequence
+from typing import Any
+
+import sympy
+from sympy import Eq, Ne, Rel
+
+from ..conditions.implication import find_possible_signs
+from ..conditions.reduction import reduce_conditions
+from ..errors import RefusalError
+from ..printer import print_source
+from .families import find_common_period, get_spacing, list_members, merge_families, sort_distinct
+from .model import INTEGER_PARAMETER, Branch, Candidate, SolverLog
+from .regions import solve_region
+from .truth import is_real_number, is_true, substitute
+from .zeros import find_zeros
+
+
+def solve_univariate(
+    relations: Sequence[Any], restrictions: Sequence[Any], variable: Any, log: SolverLog
+) -> list[Branch]:
+    """Solve `relations` where `restrictions`, the domain and the known conditions, hold."""
+    equation = next((r for r in relations if isinstance(r, Eq) and r.has(variable)), None)
+    if equation is None and any(not relation.has(variable) for relation in relations):
+        return _solve_without_variable(relations, restrictions, variable, log)
+    zeros = equation is not None and find_zeros(equation.lhs - equation.rhs, variable, log)
+    if not zeros or zeros.has_intervals:
+        return _solve_inequalities(relations, restrictions, variable)
+
+    tests = [relation for relation in relations if relation is not equation or not zeros.is_exact]
+    candidates = _normalize_families(zeros.candidates, [*restrictions, *relations], variable)
+    branches: list[Branch] = []
+    for candidate in candidates:
+        values = {variable: candidate.value}
+        statement = Eq(variable, candidate.value, evaluate=False)
+        domain_conditions = find_conditions_at(restrictions, values)
+        if domain_conditions is None:
+            if zeros.is_exact:
+                log.exclusions.append(statement)
+            continue
+        # A numeric candidate is cheap to test, so even an exact one is.
+        conditions = find_conditions_at(relations if candidate.value.is_number else tests, values)
+        if conditions is None or not _is_admissible(candidate.value, log):
+            continue
+        reduced = reduce_conditions([*candidate.conditions, *domain_conditions, *conditions])
+        if reduced is not None:
+            branches += _expand_bounded_family(Branch((statement,), tuple(reduced)))
+    return branches
+
+
+def find_conditions_at(relations: Sequence[Any], values: dict[Any, Any]) -> list[Any] | None:
+    """Substitute `values`. Return the relations that stay undecided, or None if one is false."""
+    undecided: list[Any] = []
+    for relation in relations:
+        instance = substitute(relation, values)
+        if instance.has(sympy.nan, sympy.zoo):
+            return None
+        if instance.free_symbols:
+            difference = instance.lhs - instance.rhs
+            simplify = sympy.simplify if isinstance(relation, Eq) else sympy.together
+            instance = relation.func(simplify(sympy.expand(difference)), 0, evaluate=False)
+        if instance.free_symbols:
+            undecided.append(instance)
+        elif not is_true(instance):
+            return None
+    return undecided
+
+
+def _is_admissible(value: Any, log: SolverLog) -> bool:
+    return log.is_complex or not value.is_number or is_real_number(value)
+
+
+def _solve_without_variable(
+    relations: Sequence[Any], restrictions: Sequence[Any], variable: Any, log: SolverLog
+) -> list[Branch]:
+    """Handle relations from which the variable cancelled: they hold for all values or none."""
+    conditions = find_conditions_at([r for r in relations if not r.has(variable)], {})
+    if conditions is None:
+        return []
+    remaining = [relation for relation in relations if relation.has(variable)]
+    branches = solve_univariate(remaining, restrictions, variable, log)
+    return [Branch(branch.statements, (*branch.conditions, *conditions)) for branch in branches]
+
+
+def _normalize_families(
+    candidates: list[Candidate], relations: Sequence[Any], variable: Any
+) -> list[Candidate]:
+    """Drop the members of linear families that fail in every period, and merge the others."""
+    families = [
+        candidate
+        for candidate in candidates
+        if get_spacing(candidate.value) is not None and not candidate.conditions
+    ]
+    if not families:
+        return candidates
+    spacings = [get_spacing(family.value) for family in families]
+    period = find_common_period(spacings, relations, variable)
+    members = [member for family in families for member in list_members(family.value, 0, period)]
+    offsets = [
+        offset
+        for offset in sort_distinct([*members, period])[:-1]
+        if find_conditions_at(relations, {variable: offset + period * INTEGER_PARAMETER})
+        is not None
+    ]
+    merged = merge_families(offsets, period)
+    others = [
+        candidate
+        for candidate in candidates
+        if candidate not in families and not _is_member(candidate.value, merged)
+    ]
+    return others + [Candidate(family) for family in merged]
+
+
+def _is_member(value: Any, families: list[Any]) -> bool:
+    is_comparable = value.is_number and value.is_real
+    return is_comparable and any(list_members(family, value, value) for family in families)
+
+
+def _expand_bounded_family(branch: Branch) -> list[Branch]:
+    """Round the bounds on the integer parameter, and list the members if they are finite."""
+    bounds = [
+        condition
+        for condition in branch.conditions
+        if condition.lhs == INTEGER_PARAMETER and condition.rhs.is_number
+        if condition.rel_op not in ("==", "!=")
+    ]
+    others = tuple(condition for condition in branch.conditions if condition not in bounds)
+    rounded = list(map(_round_bound, bounds))
+    lower = max((bound.rhs for bound in rounded if bound.rel_op == ">="), default=None)
+    upper = min((bound.rhs for bound in rounded if bound.rel_op == "<="), default=None)
+    if lower is None or upper is None:
+        tightest = {bound for bound in rounded if bound.rhs in (lower, upper)}
+        return [Branch(branch.statements, (*tightest, *others))]
+    members: list[Branch] = []
+    for index in list_members(INTEGER_PARAMETER, lower, upper):
+        values = {INTEGER_PARAMETER: index}
+        if (conditions := find_conditions_at(others, values)) is not None:
+            members.append(Branch((substitute(branch.statements[0], values),), tuple(conditions)))
+    return members
+
+
+def _round_bound(bound: Any) -> Any:
+    match bound.rel_op:
+        case ">":
+            return sympy.Ge(bound.lhs, sympy.floor(bound.rhs) + 1)
+        case ">=":
+            return sympy.Ge(bound.lhs, sympy.ceiling(bound.rhs))
+        case "<":
+            return sympy.Le(bound.lhs, sympy.ceiling(bound.rhs) - 1)
+        case _:
+            return sympy.Le(bound.lhs, sympy.floor(bound.rhs))
+
+
+def _solve_inequalities(
+    relations: Sequence[Any], restrictions: Sequence[Any], variable: Any
+) -> list[Branch]:
+    constraints = [restriction for restriction in restrictions if restriction.has(variable)]
+    known = [restriction for restriction in restrictions if not restriction.has(variable)]
+    statements = [*constraints, *relations]
+    numeric = [relation for relation in statements if relation.free_symbols == {variable}]
+    symbolic = [
+        _isolate_linear(relation, variable, known)
+        for relation in statements
+        if relation not in numeric and not _is_identity(relation)
+    ]
+    if symbolic and not numeric:
+        return [Branch(tuple(symbolic))]
+    return [Branch((*branch.statements, *symbolic)) for branch in solve_region(numeric, variable)]
+
+
+def _is_identity(relation: Any) -> bool:
+    return isinstance(relation, Eq) and sympy.simplify(relation.lhs - relation.rhs) == 0
+
+
+def _isolate_linear(relation: Any, variable: Any, known: Sequence[Any]) -> Any:
+    """Solve an inequality with symbolic coefficients, which is possible if it is linear."""
+    difference = sympy.expand(relation.lhs - relation.rhs)
+    slope = difference.diff(variable)
+    if slope.has(variable) or not difference.is_polynomial(variable):
+        raise RefusalError("The solution depends on the values of the other symbols")
+    signs = find_possible_signs(slope, known)
+    if signs not in ({1}, {-1}) and not (isinstance(relation, Ne) and 0 not in signs):
+        raise RefusalError(
+            f"The solution depends on the sign of {print_source(slope)}; "
+            "declare it positive or negative in Symbols"
+        )
+    operator = relation.rel_op if signs == {1} else relation.reversed.rel_op
+    return Rel(variable, -difference.subs(variable, 0) / slope, operator, evaluate=False)

@@ -1,0 +1,145 @@
+"""Finds a superset of the isolated zeros of an expression in one variable."""
+
+from dataclasses import dataclass, field
+from typing import Any
+
+import sympy
+from sympy import Dummy, Mul, Ne, Poly
+from sympy.polys.polyerrors import BasePolynomialError
+
+from .fallback import find_complex_zeros, find_lambert_zeros
+from .inversion import invert_outermost
+from .model import Candidate, SolverLog, UnsolvableError
+from .polynomial_roots import find_polynomial_roots
+from .rewrites import REWRITES
+from .truth import approximate_number, is_true
+
+_MAX_REWRITE_DEPTH = 8
+
+
+@dataclass
+class Zeros:
+    candidates: list[Candidate] = field(default_factory=list)
+    # False if a rewrite, such as squaring, may have added values that are not zeros.
+    is_exact: bool = True
+    # True if the expression may also be zero on whole intervals.
+    has_intervals: bool = False
+
+
+def find_zeros(expression: Any, variable: Any, log: SolverLog) -> Zeros:
+    """Return every zero of `expression`, or raise `UnsolvableError`."""
+    finder = _ZeroFinder(variable, log)
+    finder.add_zeros(expression, conditions=(), depth=0)
+    return finder.zeros
+
+
+class _ZeroFinder:
+    def __init__(self, variable: Any, log: SolverLog) -> None:
+        self.zeros = Zeros()
+        self._variable = variable
+        self._log = log
+
+    def add_zeros(self, expression: Any, conditions: tuple[Any, ...], depth: int) -> None:
+        if depth > _MAX_REWRITE_DEPTH:
+            raise UnsolvableError
+        if self._can_invert(expression) and not expression.is_rational_function(self._variable):
+            self._add_inverses(expression, sympy.S.Zero, conditions, depth)
+            return
+        numerator = sympy.numer(sympy.together(expression))
+        for factor in Mul.make_args(sympy.factor(numerator)):
+            base = factor.base if factor.is_Pow and factor.exp.is_Rational else factor
+            if base.has(self._variable):
+                self._add_factor_zeros(base, conditions, depth)
+            elif base.free_symbols:
+                self._log.assumptions.append(Ne(base, 0, evaluate=False))
+            elif approximate_number(base).is_zero:
+                self.zeros.has_intervals = True
+
+    def _add_factor_zeros(self, factor: Any, conditions: tuple[Any, ...], depth: int) -> None:
+        variable = self._variable
+        if factor.is_polynomial(variable):
+            self._add_polynomial_zeros(Poly(factor, variable), conditions, depth)
+        elif self._log.is_complex:
+            self._add_candidates(find_complex_zeros(factor, variable), conditions)
+        elif factor.is_positive or factor.is_negative:
+            return
+        elif (kernel := self._find_kernel(factor)) is not None:
+            self._add_kernel_zeros(factor, kernel, conditions, depth)
+        else:
+            self._add_rewritten_zeros(factor, conditions, depth)
+
+    def _add_polynomial_zeros(
+        self, polynomial: Any, conditions: tuple[Any, ...], depth: int
+    ) -> None:
+        (step,), _ = polynomial.deflate()
+        if polynomial.degree() > 2 and step > 1 and not self._log.is_complex:
+            self._add_kernel_zeros(polynomial.as_expr(), self._variable**step, conditions, depth)
+        else:
+            self._add_candidates(find_polynomial_roots(polynomial, self._log), conditions)
+
+    def _add_kernel_zeros(
+        self, factor: Any, kernel: Any, conditions: tuple[Any, ...], depth: int
+    ) -> None:
+        """Solve a polynomial in `kernel`, such as `sin(x)`, then solve `kernel` for each root."""
+        unknown = Dummy(real=True)
+        polynomial = sympy.expand(factor).subs(kernel, unknown)
+        for root in find_zeros(polynomial, unknown, self._log).candidates:
+            if (merged := _merge_conditions(conditions, root.conditions)) is not None:
+                self._add_inverses(kernel, root.value, merged, depth)
+
+    def _add_inverses(
+        self, expression: Any, target: Any, conditions: tuple[Any, ...], depth: int
+    ) -> None:
+        operand, candidates = invert_outermost(expression, target, self._variable, self._log)
+        for candidate in candidates:
+            merged = _merge_conditions(conditions, candidate.conditions)
+            if merged is None:
+                continue
+            if operand == self._variable:
+                self._add_candidates([Candidate(candidate.value)], merged)
+            elif self._can_invert(operand):
+                self._add_inverses(operand, candidate.value, merged, depth)
+            else:
+                self.add_zeros(operand - candidate.value, merged, depth + 1)
+
+    def _add_rewritten_zeros(self, factor: Any, conditions: tuple[Any, ...], depth: int) -> None:
+        self.zeros.is_exact = False
+        for rewrite in REWRITES:
+            if (expressions := rewrite(factor, self._variable)) is not None:
+                for expression in expressions:
+                    self.add_zeros(expression, conditions, depth + 1)
+                return
+        if sympy.simplify(factor) == 0:
+            self.zeros.has_intervals = True
+        else:
+            self._add_candidates(find_lambert_zeros(factor, self._variable), conditions)
+
+    def _add_candidates(self, candidates: list[Candidate], conditions: tuple[Any, ...]) -> None:
+        for candidate in candidates:
+            if (merged := _merge_conditions(conditions, candidate.conditions)) is not None:
+                self.zeros.candidates.append(Candidate(candidate.value, merged))
+
+    def _can_invert(self, expression: Any) -> bool:
+        has_cases = expression.has(sympy.Piecewise, sympy.sign, sympy.Max, sympy.Min)
+        return not (self._log.is_complex or has_cases) and expression.count(self._variable) == 1
+
+    def _find_kernel(self, factor: Any) -> Any:
+        """Return the only function of the variable in which `factor` is a polynomial, or None."""
+        try:
+            generators: Any = Poly(factor).gens
+        except BasePolynomialError:
+            return None
+        kernels = [generator for generator in generators if generator.has(self._variable)]
+        if len(kernels) != 1:
+            return None
+        kernel = kernels[0]
+        is_variable_power = kernel.is_Pow and all(part.has(self._variable) for part in kernel.args)
+        has_cases = isinstance(kernel, sympy.Piecewise | sympy.sign | sympy.Max | sympy.Min)
+        return None if is_variable_power or has_cases else kernel
+
+
+def _merge_conditions(inherited: tuple[Any, ...], added: tuple[Any, ...]) -> tuple[Any, ...] | None:
+    """Return the undecided conditions, or None if a numeric one is false."""
+    if not all(is_true(relation) for relation in added if not relation.free_symbols):
+        return None
+    return inherited + tuple(relation for relation in added if relation.free_symbols)

@@ -1,0 +1,43 @@
+"""Helpers for naming and replacing symbols."""
+
+from collections.abc import Collection, Sequence
+from itertools import chain, count
+from typing import Any
+
+from sympy import Dummy
+
+# Letters that are variables by convention, most significant first. Other letters are coefficients.
+VARIABLE_NAMES = ("x", "y", "z", "t", "u", "v", "w", "s", "r", "theta")
+
+
+def create_unused_name(preferred_names: Sequence[str], used_names: Collection[str]) -> str:
+    """Return the first of `preferred_names` that is unused, or the first with a subscript."""
+    subscripted_names = (f"{preferred_names[0]}_{index}" for index in count(1))
+    return next(
+        name for name in chain(preferred_names, subscripted_names) if name not in used_names
+    )
+
+
+def create_real_dummies(symbols: Collection[Any]) -> dict[Any, Any]:
+    """Map each scalar in `symbols` whose realness is unknown to a real `Dummy` of the same name."""
+    return {
+        symbol: Dummy(symbol.name, real=True)
+        for symbol in symbols
+        if symbol.is_Symbol and symbol.is_commutative and symbol.is_real is None
+    }
+
+
+def invert_mapping(mapping: dict[Any, Any]) -> dict[Any, Any]:
+    return {value: key for key, value in mapping.items()}
+
+
+def is_declared_complex(expression: Any) -> bool:
+    """Whether `expression` has a symbol that is declared complex without being real."""
+    return any(symbol.is_complex and not symbol.is_real for symbol in expression.free_symbols)
+
+
+def list_variables(expression: Any) -> list[Any]:
+    """Return the free scalars of `expression`, with the conventional variables first."""
+    ranks = {name: rank for rank, name in enumerate(VARIABLE_NAMES)}
+    symbols = [symbol for symbol in expression.free_symbols if symbol.is_Symbol]
+    return sorted(symbols, key=lambda symbol: (ranks.get(symbol.name, len(ranks)), symbol.name))

@@ -1,0 +1,1 @@
+"""The operations of the Transform sheet and the type menus."""

@@ -1,0 +1,112 @@
+"""Series, and the techniques of integration.
+
+Differentiate, Integrate, Limit and Sum need no function here: the catalog writes their
+unevaluated forms, and `evaluate` computes them.
+"""
+
+from typing import Any
+
+import sympy
+from sympy import Eq, Integral, Limit
+
+from ..calculus.evaluation import evaluate_calculus
+from ..errors import RefusalError
+from ..printer import print_source
+from ..real_root import expand_real_roots
+from ..solving.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
+from ..solving.zeros import find_zeros
+from .output import TransformOutput, apply_to_entries
+
+
+@apply_to_entries
+def expand_series(operand: Any, variable: Any, point: Any, order: Any) -> Any:
+    function = expand_real_roots(evaluate_calculus(operand))
+    try:
+        series = function.series(variable, point, int(order))
+    except sympy.PoleError as error:
+        raise RefusalError("This has no series at that point") from error
+    if series == function and not function.is_rational_function(variable):
+        raise RefusalError("This has no series at that point")
+    if point.is_finite and function.has(sympy.Abs, sympy.sign, sympy.floor, sympy.Piecewise):
+        left_series = function.series(variable, point, int(order), dir="-")
+        if sympy.expand(left_series.removeO() - series.removeO()) != 0:
+            raise RefusalError("This has different series from the left and from the right")
+    return series
+
+
+def integrate_by_parts(operand: Any, part: Any) -> Any:
+    """Apply ∫u dv = uv − ∫v du with `part` as u."""
+    variable, *bounds = _get_only_limit(operand)
+    part = _bind_variable(part, variable)
+    if not part.has(variable):
+        raise RefusalError(f"u must depend on {variable}")
+    antiderivative = evaluate_calculus(Integral(sympy.cancel(operand.function / part), variable))
+    boundary_term = part * antiderivative
+    if bounds:
+        lower_value, upper_value = _evaluate_at_bounds(boundary_term, variable, *bounds)
+        if lower_value.is_infinite or upper_value.is_infinite:
+            raise RefusalError("With this u, the boundary term is infinite")
+        boundary_term = upper_value - lower_value
+    coefficient, integrand = (antiderivative * part.diff(variable)).as_coeff_Mul()
+    return boundary_term - coefficient * Integral(integrand, *operand.limits)
+
+
+def change_variable(operand: Any, inner: Any, new_variable: Any) -> TransformOutput:
+    """Substitute `new_variable` for the expression `inner` in an integral."""
+    variable, *bounds = _get_only_limit(operand)
+    inner = _bind_variable(inner, variable)
+    if not inner.has(variable):
+        raise RefusalError(f"The expression must depend on {variable}")
+    if operand.has(new_variable) or inner.has(new_variable):
+        raise RefusalError(f"{new_variable} is already in use; choose another letter")
+    integrand = _rewrite_integrand(operand.function, variable, inner, new_variable)
+    if not bounds:
+        relation = Eq(new_variable, inner, evaluate=False)
+        return TransformOutput(Integral(integrand, new_variable), [relation])
+    new_bounds = _evaluate_at_bounds(inner, variable, *bounds)
+    return TransformOutput(Integral(integrand, (new_variable, *new_bounds)))
+
+
+def _get_only_limit(operand: Any) -> Any:
+    if not isinstance(operand, Integral) or len(operand.limits) != 1:
+        raise RefusalError("Select a single integral")
+    return operand.limits[0]
+
+
+def _bind_variable(expression: Any, variable: Any) -> Any:
+    """Replace the declared symbol that has the name of the bound `variable` with that variable."""
+    namesakes = [symbol for symbol in expression.free_symbols if symbol.name == variable.name]
+    return expression.xreplace(dict.fromkeys(namesakes, variable))
+
+
+def _rewrite_integrand(integrand: Any, variable: Any, inner: Any, new_variable: Any) -> Any:
+    quotient = integrand / inner.diff(variable)
+    for form in (quotient, sympy.cancel(quotient), sympy.simplify(quotient)):
+        substituted = form.subs(inner, new_variable)
+        is_exact = sympy.simplify(substituted.subs(new_variable, inner) - quotient) == 0
+        if not substituted.has(variable) and is_exact:
+            return substituted
+    try:
+        inverses = find_zeros(inner - new_variable, variable, SolverLog()).candidates
+    except UnsolvableError:
+        inverses = []
+    if len(inverses) != 1 or inverses[0].value.has(INTEGER_PARAMETER):
+        raise RefusalError(
+            f"The integrand can't be written in terms of {print_source(inner)} alone"
+        )
+    inverse = inverses[0].value
+    substituted = integrand.subs(inner, new_variable).subs(variable, inverse)
+    return substituted * inverse.diff(new_variable)
+
+
+def _evaluate_at_bounds(expression: Any, variable: Any, lower: Any, upper: Any) -> list[Any]:
+    """Return the limits from inside at both bounds. `expression` must have no pole between."""
+    is_reversed = bool((upper - lower).is_extended_negative)
+    if expression.free_symbols == {variable} and lower.is_comparable and upper.is_comparable:
+        interior = sympy.Interval.open(*sorted([lower, upper]))
+        if sympy.singularities(expression, variable, interior) is not sympy.EmptySet:
+            raise RefusalError(f"{print_source(expression)} is undefined between the limits")
+    return [
+        evaluate_calculus(Limit(expression, variable, bound, side))
+        for bound, side in zip((lower, upper), "-+" if is_reversed else "+-", strict=True)
+    ]

@@ -1,0 +1,35 @@
+"""The `applyTransform` request."""
+
+from typing import Any
+
+from sympy import Basic, S
+
+from ..builder import build_object
+from ..context import RequestContext
+from ..errors import RefusalError
+from ..printer import print_source
+from .output import TransformOutput
+from .registry import TRANSFORMS
+
+
+def apply_transform(args: dict[str, Any], context: RequestContext) -> dict[str, Any]:
+    transform = TRANSFORMS[args["transform"]]
+    parameters = {name: build_object(text, context) for name, text in args["parameters"].items()}
+    operands = [build_object(text, context) for text in args["operands"]]
+    results = [transform(operand, **parameters) for operand in operands]
+    return {"results": [serialize_result(result, context) for result in results]}
+
+
+def serialize_result(result: Any, context: RequestContext) -> dict[str, Any]:
+    """Return a bare value or a `TransformOutput` as the protocol's `OperandResult`."""
+    output = result if isinstance(result, TransformOutput) else TransformOutput(result)
+    if isinstance(output.value, Basic) and output.value.has(S.NaN, S.ComplexInfinity):
+        raise RefusalError("The result is undefined")
+    uses_decimals = context.uses_decimals and output.keeps_decimals
+    return {
+        "source": None if output.value is None else print_source(output.value, uses_decimals),
+        "conditions": [print_source(relation, uses_decimals) for relation in output.conditions],
+        "note": output.note,
+        "integerNames": list(output.integer_names),
+        "hasComplexSolutions": output.has_complex_solutions,
+    }

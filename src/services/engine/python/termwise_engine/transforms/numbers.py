@@ -1,0 +1,86 @@
+"""Exact and numeric evaluation, and the operations on single numbers."""
+
+from typing import Any
+
+import sympy
+from sympy import Float, Integral, Limit, Mul, Piecewise, Pow, Product, Sum
+from sympy.core.evalf import PrecisionExhausted
+
+from ..calculus.evaluation import evaluate_calculus
+from ..calculus.sums import is_divergent
+from ..errors import RefusalError
+from ..real_root import RealRoot
+from .output import TransformOutput, apply_to_entries
+
+SIGNIFICANT_DIGIT_COUNT = 15
+
+
+def evaluate(operand: Any) -> TransformOutput:
+    value = _evaluate_entries(operand)
+    if isinstance(value, Piecewise) and len(value.args) == 2:
+        # SymPy's form for "this value where it converges, and unevaluated elsewhere".
+        (closed_form, condition), (fallback, _) = value.args
+        if fallback.has(Integral, Sum) and condition.is_Relational:
+            return TransformOutput(closed_form, [condition])
+    return TransformOutput(value)
+
+
+@apply_to_entries
+def _evaluate_entries(operand: Any) -> Any:
+    value = evaluate_calculus(operand)
+    if not isinstance(value, sympy.Expr) or not value.is_number:
+        return value
+    candidates = [value, sympy.expand(value), sympy.simplify(value)]
+    if value.has(sympy.I):
+        candidates = [sympy.expand_complex(value)] if value.is_algebraic else candidates
+    return min(candidates, key=sympy.count_ops)
+
+
+@apply_to_entries
+def approximate(operand: Any) -> Any:
+    """Replace the numbers of `operand` by decimals, keeping integers and exponents exact."""
+    if operand.is_number and isinstance(operand, sympy.Expr):
+        return _approximate_number(operand)
+    if not operand.args:
+        return operand
+    if operand.is_Add or (operand.is_Mul and operand.is_commutative):
+        number, remainder = operand.as_independent(*operand.free_symbols, as_Add=operand.is_Add)
+        parts = operand.func.make_args(remainder)
+        return operand.func(approximate(number), *map(approximate, parts))
+    if operand.is_Pow:
+        is_exact = operand.exp.is_Rational
+        return Pow(approximate(operand.base), operand.exp if is_exact else approximate(operand.exp))
+    if operand.is_Function and not isinstance(operand, RealRoot | Piecewise):
+        return operand.func(*map(approximate, operand.args))
+    return operand
+
+
+def _approximate_number(number: Any) -> Any:
+    if number.is_Integer and abs(number) < 10**SIGNIFICANT_DIGIT_COUNT:
+        return number
+    number = number.replace(lambda node: isinstance(node, Limit), evaluate_calculus)
+    if any(map(is_divergent, number.atoms(Sum, Product))):
+        raise RefusalError("This has no numeric value because it does not converge")
+    try:
+        value = number.evalf(SIGNIFICANT_DIGIT_COUNT, strict=True)
+    except PrecisionExhausted:
+        # Quadrature of a singular or oscillating integrand, or a difference that is exactly zero.
+        value = _evaluate_entries(number).evalf(SIGNIFICANT_DIGIT_COUNT, chop=True)
+    if value.has(Integral, Sum, Product, sympy.Derivative, sympy.Determinant):
+        value = _evaluate_entries(number).evalf(SIGNIFICANT_DIGIT_COUNT)
+    return value
+
+
+def factor_into_primes(operand: Any) -> TransformOutput:
+    if abs(operand) <= 1 and operand.is_Integer:
+        return TransformOutput(None, note=f"{operand} has no prime factors")
+    if sympy.isprime(abs(operand)):
+        return TransformOutput(None, note=f"{abs(operand)} is a prime number")
+    exponents = sympy.factorrat(abs(operand))
+    powers = [sympy.UnevaluatedExpr(prime) ** exponent for prime, exponent in exponents.items()]
+    return TransformOutput(sympy.sign(operand) * Mul(*powers))
+
+
+def convert_to_fraction(operand: Any) -> TransformOutput:
+    value = sympy.nsimplify(operand, rational=True) if operand.has(Float) else operand
+    return TransformOutput(value, keeps_decimals=False)

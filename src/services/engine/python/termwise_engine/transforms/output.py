@@ -1,0 +1,48 @@
+"""What a transform returns."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from functools import wraps
+from typing import Any
+
+
+@dataclass(frozen=True)
+class TransformOutput:
+    """A result with remarks. A transform that has none returns the bare value instead."""
+
+    # None if the transform does not apply to the operand.
+    value: Any
+    conditions: Sequence[Any] = ()
+    note: str | None = None
+    integer_names: Sequence[str] = ()
+    has_complex_solutions: bool = False
+    # Whether a result computed from decimals is printed with decimals.
+    keeps_decimals: bool = True
+
+
+Transform = Callable[..., Any]
+
+
+def skip_if_unchanged(transform: Transform) -> Transform:
+    """Make `transform` return None, not what SymPy simplified while building the operand."""
+
+    @wraps(transform)
+    def apply(operand: Any, **parameters: Any) -> Any:
+        result = transform(operand, **parameters)
+        return None if result == operand else result
+
+    return apply
+
+
+def apply_to_entries(transform: Transform) -> Transform:
+    """Extend a scalar `transform` to the entries of matrices and arrays and the items of lists."""
+
+    @wraps(transform)
+    def apply(operand: Any, **parameters: Any) -> Any:
+        if isinstance(operand, list | tuple):
+            return type(operand)(apply(item, **parameters) for item in operand)
+        if hasattr(operand, "applyfunc") and hasattr(operand, "tolist"):
+            return operand.applyfunc(lambda entry: transform(entry, **parameters))
+        return transform(operand, **parameters)
+
+    return apply

@@ -1,0 +1,103 @@
+"""The laws of logarithms and powers.
+
+Most hold only for positive operands. The conditions that a logarithm or a square root puts on its
+operand are read from the syntax tree by the caller, so only those of other powers are returned.
+"""
+
+from collections.abc import Callable
+from typing import Any
+
+import sympy
+from sympy import Gt, Integer, Mul, Pow, log
+from sympy.concrete.expr_with_limits import ExprWithLimits
+
+from ..conditions.reduction import reduce_conditions
+from .output import TransformOutput, apply_to_entries, skip_if_unchanged
+
+
+@skip_if_unchanged
+@apply_to_entries
+def expand_logarithms(operand: Any) -> Any:
+    if operand.has(ExprWithLimits, sympy.I):
+        return sympy.expand_log(operand)
+    return sympy.expand_mul(operand.replace(log, _expand_logarithm), deep=False)
+
+
+def _expand_logarithm(argument: Any) -> Any:
+    if argument.is_Rational and argument.is_positive:
+        return sympy.Add(
+            *(count * log(prime) for prime, count in sympy.factorrat(argument).items())
+        )
+    base, exponent = argument.as_base_exp()
+    if argument.is_Mul and not any(factor.is_negative for factor in argument.args):
+        return sympy.Add(*map(_expand_logarithm, argument.args))
+    if exponent.is_even and base.is_real:
+        return exponent * log(sympy.Abs(base))
+    if exponent != 1 and not base.is_negative:
+        return exponent * _expand_logarithm(base)
+    return log(argument)
+
+
+@skip_if_unchanged
+@apply_to_entries
+def combine_logarithms(operand: Any) -> Any:
+    arguments = [logarithm.args[0] for logarithm in operand.atoms(log)]
+    is_real = not operand.has(ExprWithLimits, sympy.I)
+    return sympy.logcombine(operand, force=is_real and not any(a.is_negative for a in arguments))
+
+
+def expand_powers(operand: Any) -> TransformOutput:
+    def rewrite(expression: Any, force: bool) -> Any:
+        with_split_bases = sympy.expand_power_base(expression, force=force)
+        return with_split_bases.replace(_has_sum_exponent, _split_exponent)
+
+    return _apply_power_law(operand, rewrite)
+
+
+def combine_powers(operand: Any) -> TransformOutput:
+    def rewrite(expression: Any, force: bool) -> Any:
+        combined = sympy.powsimp(expression, force=force, deep=True)
+        return combined.replace(_is_nested_power, _multiply_exponents) if force else combined
+
+    output = _apply_power_law(operand, rewrite)
+    # Building the operand already combined `x*x**2`.
+    return output if output.value is not None else TransformOutput(operand)
+
+
+def _has_sum_exponent(node: Any) -> bool:
+    return isinstance(node, Pow | sympy.exp) and node.exp.is_Add and bool(node.is_commutative)
+
+
+def _split_exponent(power: Any) -> Any:
+    return Mul(*(power.base**term for term in power.exp.args))
+
+
+def _is_nested_power(node: Any) -> bool:
+    return bool(node.is_Pow and isinstance(node.base, Pow | sympy.exp))
+
+
+def _multiply_exponents(power: Any) -> Any:
+    return power.base.base ** (power.base.exp * power.exp)
+
+
+def _apply_power_law(operand: Any, rewrite: Callable[[Any, bool], Any]) -> TransformOutput:
+    """Apply `rewrite`, forcing it under the condition that the affected bases are positive."""
+    rewrite_entries = apply_to_entries(rewrite)
+    unconditional = rewrite_entries(operand, force=False)
+    if isinstance(operand, sympy.Expr) and not operand.has(ExprWithLimits, sympy.I):
+        forced = rewrite_entries(operand, force=True)
+        changed_powers = forced.atoms(Pow) ^ unconditional.atoms(Pow)
+        conditions = reduce_conditions(
+            [relation for power in changed_powers for relation in _list_base_conditions(power)]
+        )
+        if forced != unconditional and conditions is not None:
+            return TransformOutput(forced, sorted(conditions, key=str))
+    return TransformOutput(None if unconditional == operand else unconditional)
+
+
+def _list_base_conditions(power: Any) -> list[Any]:
+    if power.exp.is_integer:
+        return []
+    relation = sympy.Ge if power.exp.is_positive else Gt
+    bases = [factor.as_base_exp()[0] for factor in Mul.make_args(power.base)]
+    return [relation(base, Integer(0), evaluate=False) for base in bases]
