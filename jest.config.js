@@ -9,6 +9,7 @@ const transformedPackages = [
   'lucide-react-native',
   'standard-navigation',
   '@unified-latex',
+  '@shopify',
 ];
 
 const commonOptions = {

@@ -1,0 +1,27 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { AppRoot } from '../src/components/app/AppRoot';
+import { createHostedTransport } from '../src/services/engine/hostedTransport';
+import { createMathEngine } from '../src/services/engine/mathEngine';
+import { createDeviceServices } from '../src/services/services';
+import { downloadShareService } from './downloadShareService';
+import { IframeEngineHost } from './IframeEngineHost';
+
+const { transport, link } = createHostedTransport();
+const services = {
+  ...createDeviceServices(createMathEngine(transport)),
+  sharing: downloadShareService,
+};
+const routes = require.context('../app');
+
+// End-to-end tests and benchmarks write large sessions through this.
+Object.assign(globalThis, { previewStorage: services.storage });
+
+function Preview(): ReactElement {
+  return (
+    <AppRoot services={services} routes={routes} engineHost={<IframeEngineHost link={link} />} />
+  );
+}
+
+registerRootComponent(Preview);

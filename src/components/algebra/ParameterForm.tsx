@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getOperand, type OperationTarget } from '../../lib/operations/operation';
+import type { ParameterTexts } from '../../lib/operations/parameters';
+import type { AlgebraFailure, AlgebraTask } from '../../services/algebra/algebraTask';
+import { useAlgebraStore, useStores } from '../app/AppContext';
+import { Formula } from '../formula/Formula';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { SheetPanel } from '../ui/Sheet';
+import { radii, spacing } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
+import { EngineStatus } from './EngineStatus';
+import { ParameterField, type FieldDefinition } from './ParameterField';
+
+const OPERAND_FONT_SIZE = 22;
+
+interface ParameterFormProps {
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  target: OperationTarget;
+  fields: readonly FieldDefinition[];
+  initialTexts: ParameterTexts;
+  createTask: (texts: ParameterTexts) => AlgebraTask;
+  onBack: () => void;
+  onClose: () => void;
+}
+
+/** Asks for a task's parameters and runs it. After a failure it stays open with what was typed. */
+export function ParameterForm(props: ParameterFormProps): ReactElement {
+  const { title, subtitle, submitLabel, target, fields, initialTexts, onBack, onClose } = props;
+  const { colors } = useTheme();
+  const { algebra } = useStores();
+  const isRunning = useAlgebraStore((state) => state.runningTask !== null);
+  const isUnevaluated = useAlgebraStore((state) => state.isUnevaluated);
+  const [texts, setTexts] = useState(initialTexts);
+  const [failure, setFailure] = useState<AlgebraFailure | null>(null);
+
+  async function submitForm(): Promise<void> {
+    setFailure(null);
+    const result = await algebra.getState().tryTask(props.createTask(texts));
+    if (result === null) onClose();
+    else if (result.reason !== 'cancelled') setFailure(result);
+  }
+
+  const invalidName = failure && 'parameterName' in failure ? failure.parameterName : undefined;
+  const hasFieldError = fields.some(({ name }) => name === invalidName);
+  const firstBlankField = fields.find(({ name, isOptional }) => !isOptional && !initialTexts[name]);
+
+  return (
+    <SheetPanel
+      title={title}
+      subtitle={subtitle}
+      onBack={onBack}
+      onClose={onClose}
+      footer={
+        <>
+          {failure && !hasFieldError && <Banner tone="error" message={failure.message} />}
+          <EngineStatus />
+          <Button label={submitLabel} disabled={isRunning} onPress={submitForm} />
+        </>
+      }
+    >
+      <View style={styles.fields}>
+        <View style={[styles.operand, { backgroundColor: colors.background }]}>
+          <Formula expression={getOperand(target)} fontSize={OPERAND_FONT_SIZE} align="center" />
+        </View>
+        {isUnevaluated && <Banner tone="info" message="Unevaluated is on" />}
+        {fields.map((field) => (
+          <ParameterField
+            key={field.name}
+            definition={field}
+            text={texts[field.name] ?? ''}
+            error={failure && field.name === invalidName ? failure.message : null}
+            autoFocus={field === firstBlankField}
+            onChange={(text) => {
+              setTexts({ ...texts, [field.name]: text });
+              setFailure(null);
+            }}
+            onSubmit={submitForm}
+          />
+        ))}
+      </View>
+    </SheetPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  operand: { padding: spacing.md, borderRadius: radii.field },
+});

@@ -1,0 +1,82 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { listTransforms } from '../../lib/operations/catalog';
+import type { OperationDefinition } from '../../lib/operations/operation';
+import { isPreviewedTransform } from '../../lib/operations/previewCalls';
+import type { PreviewState } from '../../services/store/previewStore';
+import { useStores } from '../app/AppContext';
+import { Chip } from '../ui/Chip';
+import { SectionTitle } from '../ui/SectionTitle';
+import { SheetPanel } from '../ui/Sheet';
+import { durations, spacing } from '../ui/tokens';
+import { CommandGrid } from './CommandGrid';
+import {
+  createOperationCommands,
+  describeTarget,
+  listFeaturedCommands,
+  type OperationMenuProps,
+} from './operationMenu';
+import { PreviewRow } from './PreviewRow';
+import { createPreviewedTask, usePreviewOutcomes } from './usePreviews';
+
+/** Follows `outcomes` while the sheet slides in, then stays fixed so that no row moves. */
+function useOpeningOutcomes(outcomes: PreviewState['outcomes']): PreviewState['outcomes'] {
+  const { previews } = useStores();
+  const [fixedOutcomes, setFixedOutcomes] = useState<PreviewState['outcomes'] | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setFixedOutcomes(previews.getState().outcomes),
+      durations.medium,
+    );
+    return () => clearTimeout(timer);
+  }, [previews]);
+  return fixedOutcomes ?? outcomes;
+}
+
+export function TransformPanel(props: OperationMenuProps): ReactElement {
+  const { target, onRun, onClose } = props;
+  const outcomes = usePreviewOutcomes(target);
+  const openingOutcomes = useOpeningOutcomes(outcomes);
+  const transforms = useMemo(() => listTransforms(target), [target]);
+
+  const previewed = transforms.filter(isPreviewedTransform);
+  const unchanged = previewed.filter(({ id }) => openingOutcomes[id]?.status === 'unchanged');
+  const rows = previewed.filter((operation) => !unchanged.includes(operation));
+  const parameterized = transforms.filter((operation) => !previewed.includes(operation));
+
+  function applyPreview({ id, label }: OperationDefinition): void {
+    onRun(createPreviewedTask({ label, operationId: id, parameters: {} }, outcomes[id]));
+  }
+
+  return (
+    <SheetPanel title="Transform" subtitle={describeTarget(target)} height="tall" onClose={onClose}>
+      <CommandGrid commands={listFeaturedCommands(props)} />
+      {rows.map((operation) => (
+        <PreviewRow
+          key={operation.id}
+          label={operation.label}
+          outcome={outcomes[operation.id]}
+          onPress={() => applyPreview(operation)}
+        />
+      ))}
+      <CommandGrid
+        title="Calculus and solving"
+        commands={createOperationCommands(parameterized, props)}
+      />
+      {unchanged.length > 0 && <SectionTitle>No change here</SectionTitle>}
+      <View style={styles.chips}>
+        {unchanged.map((operation) => (
+          <Chip
+            key={operation.id}
+            label={operation.label}
+            onPress={() => applyPreview(operation)}
+          />
+        ))}
+      </View>
+    </SheetPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { listMoves } from '../../lib/edits/moves';
+import { getTypeMenu } from '../../lib/operations/catalog';
+import { useStores } from '../app/AppContext';
+import { SheetPanel } from '../ui/Sheet';
+import { CommandGrid } from './CommandGrid';
+import {
+  createOperationCommands,
+  describeTarget,
+  listFeaturedCommands,
+  type OperationMenuProps,
+} from './operationMenu';
+
+export function TypeMenuPanel(props: OperationMenuProps): ReactElement {
+  const { target, onClose } = props;
+  const { editor } = useStores();
+  const { title, operations } = getTypeMenu(target);
+  const bothSides = operations.filter(({ section }) => section === 'bothSides');
+  const others = operations.filter((operation) => !bothSides.includes(operation));
+  const moves = listMoves(target.root, target.selection, target.symbols).map(
+    ({ label, result }) => ({
+      label,
+      onPress() {
+        editor.getState().applyEdit(result);
+        onClose();
+      },
+    }),
+  );
+
+  return (
+    <SheetPanel title={title} subtitle={describeTarget(target)} onClose={onClose}>
+      <CommandGrid commands={listFeaturedCommands(props)} />
+      <CommandGrid commands={createOperationCommands(others, props)} />
+      <CommandGrid title="Move" commands={moves} />
+      <CommandGrid title="Both sides" commands={createOperationCommands(bothSides, props)} />
+    </SheetPanel>
+  );
+}

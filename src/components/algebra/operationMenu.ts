@@ -1,0 +1,41 @@
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { formatLabelText } from '../../lib/edits/labelText';
+import {
+  getOperand,
+  type OperationDefinition,
+  type OperationTarget,
+} from '../../lib/operations/operation';
+import { canShowSteps } from '../../lib/solutions/findProblem';
+import { SHOW_STEPS_TASK, type AlgebraTask } from '../../services/algebra/algebraTask';
+import type { Command } from './CommandGrid';
+
+/** What the Transform sheet and the type menu receive. */
+export interface OperationMenuProps {
+  readonly target: OperationTarget;
+  /** Opens the operation's form, or runs it if it has no parameters. */
+  readonly onChoose: (operation: OperationDefinition) => void;
+  /** Closes the sheet and runs `task`. */
+  readonly onRun: (task: AlgebraTask) => void;
+  readonly onClose: () => void;
+}
+
+export function describeTarget(target: OperationTarget): string {
+  const operand = getOperand(target);
+  return operand === target.root ? 'Whole expression' : `Selection: ${formatLabelText(operand)}`;
+}
+
+export function createOperationCommands(
+  operations: readonly OperationDefinition[],
+  { onChoose }: OperationMenuProps,
+): Command[] {
+  return operations.map((operation) => ({
+    label: operation.parameters.length > 0 ? `${operation.label}…` : operation.label,
+    onPress: () => onChoose(operation),
+  }));
+}
+
+export function listFeaturedCommands({ target, onRun }: OperationMenuProps): Command[] {
+  if (!canShowSteps(target)) return [];
+  const onPress = (): void => onRun(SHOW_STEPS_TASK);
+  return [{ label: SHOW_STEPS_TASK.label, icon: ListOrdered, onPress }];
+}

@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
+import {
+  createOperationTask,
+  type AlgebraOutcome,
+  type AlgebraTask,
+} from '../../services/algebra/algebraTask';
+import type { PreviewState } from '../../services/store/previewStore';
+import { useAlgebraStore, usePreviewStore, useStores } from '../app/AppContext';
+
+const NO_OUTCOMES: PreviewState['outcomes'] = {};
+
+/** Keeps the previews of `target` computing. Null stops them. */
+export function usePreviewScheduler(target: OperationTarget | null): void {
+  const { startPreviews, stopPreviews } = useStores().previews.getState();
+  const evaluate = useAlgebraStore((state) => !state.isUnevaluated);
+  useEffect(() => {
+    if (target) void startPreviews({ target, evaluate });
+    return stopPreviews;
+  }, [target, evaluate, startPreviews, stopPreviews]);
+}
+
+export function usePreviewOutcomes(target: OperationTarget): PreviewState['outcomes'] {
+  return usePreviewStore((state) =>
+    state.subject?.target === target ? state.outcomes : NO_OUTCOMES,
+  );
+}
+
+/** Reuses the previewed result. A failed preview runs again, this time with no deadline. */
+export function createPreviewedTask(call: OperationCall, outcome?: AlgebraOutcome): AlgebraTask {
+  if (!outcome || outcome.status === 'failed') return createOperationTask(call);
+  return { label: call.label, run: async () => outcome };
+}

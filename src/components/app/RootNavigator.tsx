@@ -1,0 +1,47 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement } from 'react';
+import { fonts } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
+
+const FONT_ASSETS = {
+  [fonts.regular]: Inter_400Regular,
+  [fonts.medium]: Inter_500Medium,
+  [fonts.semibold]: Inter_600SemiBold,
+  [fonts.bold]: Inter_700Bold,
+  [fonts.mono]: JetBrainsMono_400Regular,
+};
+
+void preventAutoHideAsync();
+
+export function RootNavigator(): ReactElement | null {
+  const { colors } = useTheme();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  // After a font error the app remains usable in the system font.
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background);
+  }, [colors]);
+
+  if (!isReady) return null;
+  return (
+    <>
+      <StatusBar style="auto" />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { startStepChecks } from '../../services/checks/startStepChecks';
+import type { AppContextValue } from './AppContext';
+
+/** Loads the sessions at launch, checks steps in the background, and saves before suspension. */
+export function useAppLifecycle({ services, stores: { sessions } }: AppContextValue): void {
+  useEffect(() => {
+    void sessions.getState().loadSessions();
+    return startStepChecks({ engine: services.engine, sessionStore: sessions });
+  }, [services, sessions]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') return;
+      sessions.getState().backUpPendingCommit();
+      void sessions.getState().flushWrites();
+    });
+    return () => subscription.remove();
+  }, [sessions]);
+}

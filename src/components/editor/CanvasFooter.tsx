@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { OperationTarget } from '../../lib/operations/operation';
+import { EngineStatus } from '../algebra/EngineStatus';
+import { SuggestionRow } from '../algebra/SuggestionRow';
+import { useAlgebraStore, useEditorStore, useSessionStore } from '../app/AppContext';
+import { StepConditions } from '../history/StepConditions';
+import { sizes, spacing } from '../ui/tokens';
+import { EditorNotice } from './EditorNotice';
+
+/** Below this window height the suggestions would cover the formula or the selection's actions. */
+const MIN_SUGGESTION_WINDOW_HEIGHT = 540;
+
+/** What floats over the bottom of the canvas. `target` is null while the user types. */
+export function CanvasFooter({ target }: { target: OperationTarget | null }): ReactElement {
+  const { height } = useWindowDimensions();
+  const removeCondition = useSessionStore((state) => state.removeCondition);
+  const hasNotice = useEditorStore((state) => state.notice !== null);
+  const isRunning = useAlgebraStore((state) => state.runningTask !== null);
+  const hasRoom = height >= MIN_SUGGESTION_WINDOW_HEIGHT && !hasNotice && !isRunning;
+  return (
+    <View style={styles.footer}>
+      <View style={styles.messages}>
+        {target && (
+          <StepConditions
+            conditions={target.conditions}
+            onRemove={removeCondition}
+            style={styles.conditions}
+          />
+        )}
+        <EngineStatus />
+        <EditorNotice />
+      </View>
+      {target && hasRoom && <SuggestionRow target={target} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    pointerEvents: 'box-none',
+  },
+  messages: { gap: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+  conditions: { justifyContent: 'center', pointerEvents: 'box-none' },
+});

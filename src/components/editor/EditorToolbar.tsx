@@ -1,0 +1,94 @@
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import Box from 'lucide-react-native/icons/box';
+import Brackets from 'lucide-react-native/icons/brackets';
+import ChartArea from 'lucide-react-native/icons/chart-area';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Equal from 'lucide-react-native/icons/equal';
+import Radical from 'lucide-react-native/icons/radical';
+import Sigma from 'lucide-react-native/icons/sigma';
+import Tangent from 'lucide-react-native/icons/tangent';
+import Variable from 'lucide-react-native/icons/variable';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getTypeMenu, type TypeMenuKind } from '../../lib/operations/catalog';
+import type { OperationTarget } from '../../lib/operations/operation';
+import { useAlgebraStore } from '../app/AppContext';
+import type { IconComponent } from '../ui/icon';
+import { sizes, spacing } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
+import type { SheetName } from './EditorSheet';
+import { ToolbarButton } from './ToolbarButton';
+
+const TYPE_MENU_ICONS: Record<TypeMenuKind, IconComponent> = {
+  matrix: Brackets,
+  array: Box,
+  integral: ChartArea,
+  sum: Sigma,
+  derivative: Tangent,
+  limit: ArrowRightToLine,
+  equation: Equal,
+  inequality: ChevronLeft,
+  generic: Radical,
+};
+
+interface EditorToolbarProps {
+  target: OperationTarget;
+  onOpen: (sheetName: SheetName) => void;
+}
+
+export function EditorToolbar({ target, onOpen }: EditorToolbarProps): ReactElement {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const isUnevaluated = useAlgebraStore((state) => state.isUnevaluated);
+  const toggleUnevaluated = useAlgebraStore((state) => state.toggleUnevaluated);
+  const typeMenu = getTypeMenu(target);
+  return (
+    <View
+      style={[
+        styles.toolbar,
+        {
+          backgroundColor: colors.surface,
+          borderTopColor: colors.border,
+          paddingBottom: Math.max(bottom, spacing.sm),
+        },
+      ]}
+    >
+      <View role="toolbar" style={styles.buttons}>
+        <ToolbarButton
+          label="Transform"
+          icon={WandSparkles}
+          emphasis="primary"
+          onPress={() => onOpen('transform')}
+        />
+        <ToolbarButton
+          label={typeMenu.title}
+          icon={TYPE_MENU_ICONS[typeMenu.kind]}
+          accessibilityHint="Opens the operations for this type"
+          onPress={() => onOpen('typeMenu')}
+        />
+        <ToolbarButton
+          label="Unevaluated"
+          icon={CirclePause}
+          emphasis={isUnevaluated ? 'active' : 'none'}
+          aria-selected={isUnevaluated}
+          accessibilityHint="Writes the next operation out instead of computing it"
+          onPress={toggleUnevaluated}
+        />
+        <ToolbarButton label="Symbols" icon={Variable} onPress={() => onOpen('symbols')} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { alignItems: 'center', paddingTop: spacing.sm, borderTopWidth: sizes.border },
+  buttons: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+  },
+});

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createOperationTask } from '../../services/algebra/algebraTask';
+import { getCurrentStep } from '../../services/store/sessionStore';
+import { useOperationTarget } from '../algebra/useOperationTarget';
+import { usePreviewScheduler } from '../algebra/usePreviews';
+import { useSessionStore, useStores, useTypingStore } from '../app/AppContext';
+import { FormulaCanvas } from '../canvas/FormulaCanvas';
+import { VerdictBadge } from '../checks/VerdictBadge';
+import { KeyboardPanel } from '../keypad/KeyboardPanel';
+import { SourceLine } from '../source/SourceLine';
+import { sizes, spacing } from '../ui/tokens';
+import { CanvasFooter } from './CanvasFooter';
+import { EditorSheet, type SheetName } from './EditorSheet';
+import { EditorToolbar } from './EditorToolbar';
+
+const ISOLATE_TASK = createOperationTask({
+  label: 'Isolate',
+  operationId: 'isolate',
+  parameters: {},
+});
+
+function CurrentVerdict(): ReactElement {
+  const verdict = useSessionStore((state) => getCurrentStep(state)?.verdict ?? null);
+  return <VerdictBadge verdict={verdict} />;
+}
+
+/** The formula with its source line, and under them the keypad or the toolbar. */
+export function EditorWorkspace(): ReactElement {
+  const { algebra, typing } = useStores();
+  const target = useOperationTarget();
+  const isTyping = useTypingStore((state) => state.mode !== 'off');
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  usePreviewScheduler(target);
+
+  function openSheet(name: SheetName): void {
+    if (typing.getState().finishTyping()) setSheetName(name);
+  }
+
+  return (
+    <>
+      <FormulaCanvas
+        onIsolate={() => void algebra.getState().runTask(ISOLATE_TASK)}
+        badge={<CurrentVerdict />}
+        footer={<CanvasFooter target={target} />}
+      />
+      <View style={styles.sourceLine}>
+        <SourceLine />
+      </View>
+      {isTyping && <KeyboardPanel />}
+      {target && <EditorToolbar target={target} onOpen={openSheet} />}
+      <EditorSheet name={sheetName} target={target} onClose={() => setSheetName(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sourceLine: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,110 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Variable from 'lucide-react-native/icons/variable';
+import { useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import type { SymbolDefinition } from '../../lib/derivation/model';
+import type { SymbolEntry } from '../../lib/symbols/symbolEntries';
+import { useStores } from '../app/AppContext';
+import { useLastDefined } from '../sessions/useLastDefined';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { EmptyState } from '../ui/EmptyState';
+import { SheetPanel } from '../ui/Sheet';
+import { SymbolFormPage } from './SymbolFormPage';
+import { SymbolRow } from './SymbolRow';
+import { useSymbolEntries } from './useSymbolEntries';
+
+export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement {
+  const { sessions, typing } = useStores();
+  const entries = useSymbolEntries();
+  const [edited, setEdited] = useState<SymbolDefinition | 'new' | null>(null);
+  const [nameToDelete, setNameToDelete] = useState<string | null>(null);
+  const dialogName = useLastDefined(nameToDelete);
+
+  /** The confirmation of a step is a sibling overlay, so this one must close for it. */
+  function closeIfConfirming(): void {
+    if (sessions.getState().pendingCommit) onClose();
+  }
+
+  function saveSymbol(definition: SymbolDefinition): void {
+    sessions.getState().saveSymbol(definition);
+    setEdited(null);
+    closeIfConfirming();
+  }
+
+  function deleteSymbol(name: string): void {
+    sessions.getState().deleteSymbol(name);
+    setNameToDelete(null);
+    closeIfConfirming();
+  }
+
+  function insertSymbol(name: string): void {
+    typing.getState().pressKey({ kind: 'template', text: name });
+    typing.getState().finishTyping();
+    onClose();
+  }
+
+  function renderRow({ item: entry }: { item: SymbolEntry }): ReactElement {
+    const { name } = entry.definition;
+    return (
+      <SymbolRow
+        entry={entry}
+        onEdit={() => setEdited(entry.definition)}
+        onInsert={() => insertSymbol(name)}
+        onDelete={() => (entry.isUsed ? setNameToDelete(name) : deleteSymbol(name))}
+      />
+    );
+  }
+
+  if (edited) {
+    return (
+      <SymbolFormPage
+        definition={edited === 'new' ? null : edited}
+        declaredNames={entries
+          .filter((entry) => entry.isDeclared)
+          .map((entry) => entry.definition.name)}
+        onSave={saveSymbol}
+        onBack={() => setEdited(null)}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <SheetPanel
+      title="Symbols"
+      subtitle="Assumptions and matrix shapes"
+      height="tall"
+      isScrollable={false}
+      onClose={onClose}
+      footer={<Button label="Add symbol" icon={Plus} onPress={() => setEdited('new')} />}
+    >
+      <FlatList
+        data={entries}
+        keyExtractor={(entry) => entry.definition.name}
+        renderItem={renderRow}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <EmptyState
+            icon={Variable}
+            title="No symbols yet"
+            message="The letters in your formula appear here. Add a symbol to declare a matrix."
+          />
+        }
+      />
+      <Dialog
+        isVisible={nameToDelete !== null}
+        title={`${dialogName} is still in use`}
+        message="It will stay in the formula as a plain symbol, without its assumptions or shape."
+        actions={[
+          {
+            label: 'Delete',
+            variant: 'destructive',
+            onPress: () => nameToDelete && deleteSymbol(nameToDelete),
+          },
+        ]}
+        onClose={() => setNameToDelete(null)}
+      />
+    </SheetPanel>
+  );
+}

@@ -1,0 +1,48 @@
+import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
+import type { MathEngine } from '../engine/mathEngine';
+import { createFailure, createRequestId, type FailureReason } from '../engine/protocol';
+import { runWorkedSolution, type WorkedSolutionOutcome } from '../solutions/runWorkedSolution';
+import type { OperationOutcome } from './outcome';
+import { runOperation } from './runOperation';
+
+export type AlgebraOutcome = OperationOutcome | WorkedSolutionOutcome;
+
+export type AlgebraFailure = Extract<AlgebraOutcome, { status: 'failed' }>;
+
+export interface TaskRequest {
+  readonly target: OperationTarget;
+  readonly evaluate: boolean;
+  readonly signal: AbortSignal;
+  /** Set for a preview. */
+  readonly deadlineMs?: number;
+}
+
+/** `run` computes an outcome and changes nothing. */
+export interface AlgebraTask {
+  readonly label: string;
+  run(engine: MathEngine, request: TaskRequest): Promise<AlgebraOutcome>;
+}
+
+export const SHOW_STEPS_TASK: AlgebraTask = { label: 'Show steps', run: runWorkedSolution };
+
+export function createOperationTask({ label, ...call }: OperationCall): AlgebraTask {
+  return { label, run: (engine, request) => runOperation(engine, { ...call, ...request }) };
+}
+
+export function createTaskFailure(reason: FailureReason): AlgebraFailure {
+  return { status: 'failed', reason, message: createFailure(createRequestId(), reason).error };
+}
+
+/** Logs an exception from `task` and returns it as a failure, so that no spinner is left running. */
+export async function runTaskSafely(
+  task: AlgebraTask,
+  engine: MathEngine,
+  request: TaskRequest,
+): Promise<AlgebraOutcome> {
+  try {
+    return await task.run(engine, request);
+  } catch (error) {
+    console.error(`runTaskSafely: task "${task.label}" threw`, error);
+    return createTaskFailure('refused');
+  }
+}

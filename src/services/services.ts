@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { createClipboardService, type ClipboardService } from './clipboardService';
+import type { MathEngine } from './engine/mathEngine';
+import { createHapticsService, type HapticsService } from './hapticsService';
+import { createShareService, type ShareService } from './sharing/shareService';
+import type { SessionStorage } from './storage/sessionStorage';
+import { createSqliteStorage } from './storage/sqliteStorage';
+
+const DATABASE_NAME = 'termwise.db';
+
+/** Every dependency that does I/O. An entry point creates them and passes them to the app. */
+export interface Services {
+  readonly engine: MathEngine;
+  readonly storage: SessionStorage;
+  readonly sharing: ShareService;
+  readonly clipboard: ClipboardService;
+  readonly haptics: HapticsService;
+  readonly createId: () => string;
+}
+
+export function createDeviceServices(engine: MathEngine): Services {
+  return {
+    engine,
+    storage: createSqliteStorage(() => openDatabaseAsync(DATABASE_NAME)),
+    sharing: createShareService(),
+    clipboard: createClipboardService(),
+    haptics: createHapticsService(),
+    createId: randomUUID,
+  };
+}
