@@ -50,3 +50,8 @@ it('ends with each glyph of the next formula drawn once', () => {
   });
   fc.assert(property, { seed: 2027, numRuns: 100 });
 });
+
+it("paints an unchanged radicand over the new root's highlight", () => {
+  const roles = planSources('x + 1', 'sqrt(x + 1)').map((part) => part.role);
+  expect(roles.indexOf('kept')).toBeGreaterThan(roles.indexOf('added'));
+});

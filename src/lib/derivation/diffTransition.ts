@@ -130,5 +130,9 @@ export function planTransition(previous: TypesetFormula, next: TypesetFormula): 
     if (!layer.tone) return createPart('entering', plainLayer);
     return [...createPart('addedPlain', plainLayer), ...createPart('added', layer)];
   });
-  return [...outgoingParts, ...slidingParts, ...incomingParts];
+  const parts = [...outgoingParts, ...incomingParts, ...slidingParts];
+  // A highlight's fill can lie behind plain glyphs, as a new root's does behind its radicand.
+  const isHighlighted = ({ role }: TransitionPart): boolean =>
+    role === 'removed' || role === 'added';
+  return [...parts.filter(isHighlighted), ...parts.filter((part) => !isHighlighted(part))];
 }

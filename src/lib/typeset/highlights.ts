@@ -17,7 +17,7 @@ export interface PaintLayer {
 }
 
 /** In em. */
-const HORIZONTAL_PADDING = 0.1;
+const HORIZONTAL_PADDING = 0.13;
 const VERTICAL_PADDING = 0.17;
 const CORNER_RADIUS = 0.22;
 

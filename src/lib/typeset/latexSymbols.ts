@@ -4,7 +4,6 @@ import { GREEK_LETTERS } from './greekLetters';
 export const LATEX_SYMBOLS: ReadonlyMap<string, string> = new Map([
   ...[...GREEK_LETTERS].map(([name, letter]) => [letter, `\\${name}`] as const),
   ...Object.entries({
-    φ: '\\varphi',
     '−': '-',
     '±': '\\pm',
     '∓': '\\mp',
@@ -33,7 +32,7 @@ export const LATEX_SYMBOLS: ReadonlyMap<string, string> = new Map([
     '¬': '\\lnot',
     '⊕': '\\oplus',
     '⊗': '\\otimes',
-    '∘': '\\circ',
+
     '∈': '\\in',
     '∣': '\\mid',
     '∪': '\\cup',

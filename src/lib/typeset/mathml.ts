@@ -48,6 +48,8 @@ export interface MathmlNode {
   /** The expression node that this element draws, or draws a piece of. */
   readonly path?: Path;
   readonly operator?: OperatorReference;
+  /** Builds the form that LaTeX uses instead, if this one would paste back as something else. */
+  readonly buildSpelledOut?: () => MathmlNode;
 }
 
 export const INVISIBLE_TIMES = '\u2062';

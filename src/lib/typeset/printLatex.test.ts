@@ -1,4 +1,6 @@
 import { parseSource } from '../expression/parseSource';
+import { printSource } from '../expression/printSource';
+import { parseInput } from '../input/parseInput';
 import { printLatex } from './printLatex';
 
 // LaTeX derives from the MathML that the app draws, so these cases also specify the notation.
@@ -25,7 +27,7 @@ describe('textbook notation', () => {
     ['Integral(x*y, x, y)', tex`\int\int xy\,dx\,dy`],
     ['Sum(k, (k, 1, n))', tex`\sum_{k = 1}^n k`],
     ['Limit(1/x, x, 0, dir="+")', tex`\lim_{x \to 0^{+}}\frac{1}{x}`],
-    ['Derivative(y, (x, 2))', tex`\frac{d^2 y}{dx^2}`],
+    ['Derivative(y, (x, 2))', tex`\frac{d^2}{dx^2}y`],
     ['Derivative(f(x, y), x, y)', tex`\frac{\partial^2}{\partial y\,\partial x}f(x, y)`],
     ['Subs(x + 1, x, 2)', tex`\left.(x + 1)\right|_{x = 2}`],
     ['Matrix([[1, 2], [3, 4]])', tex`\begin{bmatrix} 1 & 2 \\ 3 & 4 \end{bmatrix}`],
@@ -47,7 +49,7 @@ describe('textbook notation', () => {
     ['FiniteSet(EmptySet)', tex`\{\emptyset\}`],
     ['erf(x)', tex`\operatorname{erf}(x)`],
     ['e**(x**2)', 'e^{x^2}'],
-    ['(a*b) + c', '(ab) + c'],
+    ['(a*b) + c', '(a b) + c'],
   ])('prints %s as %s', expectLatex);
 });
 
@@ -66,6 +68,8 @@ describe('brackets and dots that the meaning needs', () => {
     ['sin(x)*y', tex`\sin(x) \cdot y`],
     ['mass*g', tex`\mathrm{mass} \cdot g`],
     ['f*(x + 1)', tex`f \cdot (x + 1)`],
+    ['Limit(x, x, 0) + x', tex`\left(\lim_{x \to 0}x\right) + x`],
+    ['A[0] + A_0', 'A[0] + A_0'],
     ['d*x', tex`d \cdot x`],
     ['Abs(a)*b*Abs(c)', tex`\left|a\right| \cdot b\left|c\right|`],
     ['Sum(k, (k, 1, n))*x', tex`\left(\sum_{k = 1}^n k\right)x`],
@@ -74,4 +78,29 @@ describe('brackets and dots that the meaning needs', () => {
       tex`\left(\frac{d}{dx}f(x)\right)\left(\frac{d}{dx}g(x)\right)`,
     ],
   ])('prints %s as %s', expectLatex);
+});
+
+describe('pasting the LaTeX back', () => {
+  it.each([
+    'x = (-b ± sqrt(b**2 - 4*a*c))/(2*a)',
+    'm*a*s*s + p*i',
+    '2*mass*x_1 + Delta*x + v_max',
+    'sin(x)*y - cos(x + 1)**2 + log(x, 2) + log(Abs(x))',
+    'factorial(n)*binomial(n, k)',
+    'Integral(e**(-x**2), (x, 0, oo))',
+    'Sum(k, (k, 1, n)) + Sum(k**2, (k, 1, n))',
+    'Limit(sin(x)/x, x, 0, dir="+")',
+    'Derivative(y, x) + Derivative(f(x), (x, 2))',
+    'Function("y")(x + 1) + y*(x + 1)',
+    'Matrix([[1/2, a], [3, 4]])**(-1) + A.T + A[0, 1]',
+    'Piecewise((x, x > 0), (0, True))',
+    'x = 1, y = 2 or x = 2, y = 1',
+    'ImageSet(Lambda(n, 2*n*pi), Integers)',
+    'besselj(0, x) + LambertW(x) + EulerGamma',
+    'EmptySet',
+  ])('gives %s', (source) => {
+    const expression = parseSource(source);
+    const result = parseInput(printLatex(expression), new Set());
+    expect(result.ok ? printSource(result.expression) : result.error).toBe(printSource(expression));
+  });
 });

@@ -15,7 +15,9 @@ const SYMMETRIC_FENCES: ReadonlySet<string> = new Set(['|', '‖', '']);
 
 /** Math-mode LaTeX for amsmath and amssymb, in the notation that the app shows. */
 export function printLatex(expression: Expression): string {
-  return printNode(buildMathml(expression)).replace(/ {2,}/g, ' ').trim();
+  const latex = printNode(buildMathml(expression)).replace(/ {2,}/g, ' ').trim();
+  // With no command in it, the text would paste back as typed input, in which `pi` is one name.
+  return latex.includes('\\') ? latex : latex.replace(/([A-Za-z])(?=[A-Za-z])/g, '$1 ');
 }
 
 /** Concatenates `parts`, with a space wherever a command would run into a letter or digit. */
@@ -87,6 +89,7 @@ function printScripted(base: MathmlNode, subscript?: MathmlNode, superscript?: M
 }
 
 function printNode(node: MathmlNode): string {
+  if (node.buildSpelledOut) return printNode(node.buildSpelledOut());
   const { tag, text, children } = node;
   const [first = node, second = node, third = node] = children;
   switch (tag) {

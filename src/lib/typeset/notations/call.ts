@@ -1,4 +1,11 @@
-import { createFunctionName, createOperator, createRow, createText } from '../mathml';
+import { isUndefinedFunctionName } from '../../expression/names';
+import {
+  createFunctionName,
+  createOperator,
+  createRow,
+  createText,
+  type MathmlNode,
+} from '../mathml';
 import {
   buildOperand,
   getChildOperand,
@@ -24,7 +31,11 @@ import { POWER_NOTATIONS } from './power';
 import { ROOT_NOTATIONS } from './root';
 import { SERIES_NOTATIONS } from './series';
 import { SET_NOTATIONS } from './set';
-import { applyToArguments, SPECIAL_FUNCTION_NOTATIONS } from './specialFunction';
+import {
+  applyToArguments,
+  LETTER_FUNCTION_NOTATIONS,
+  SPECIAL_FUNCTION_NOTATIONS,
+} from './specialFunction';
 
 const CALL_NOTATIONS: ReadonlyMap<string, CallNotationBuilder> = new Map(
   [
@@ -35,6 +46,7 @@ const CALL_NOTATIONS: ReadonlyMap<string, CallNotationBuilder> = new Map(
     FRACTION_NOTATIONS,
     INFIX_NOTATIONS,
     INTEGRAL_NOTATIONS,
+    LETTER_FUNCTION_NOTATIONS,
     LIMIT_NOTATIONS,
     MAPPING_NOTATIONS,
     MATRIX_NOTATIONS,
@@ -48,15 +60,24 @@ const CALL_NOTATIONS: ReadonlyMap<string, CallNotationBuilder> = new Map(
   ].flatMap((notations) => Object.entries(notations)),
 );
 
+function buildNamedCall(call: Operand, name: string): Notation {
+  return applyToArguments(createFunctionName(name), call.children);
+}
+
 /** The function's own notation, or `name(arguments)` if it has none that fits the arguments. */
 export function buildCall(call: Operand, name: string): Notation {
-  return (
-    CALL_NOTATIONS.get(name)?.(call) ?? applyToArguments(createFunctionName(name), call.children)
-  );
+  const notation = CALL_NOTATIONS.get(name)?.(call);
+  if (!notation) return buildNamedCall(call, name);
+  if (!(name in LETTER_FUNCTION_NOTATIONS)) return notation;
+  const buildSpelledOut = (): MathmlNode => buildNamedCall(call, name).mathml;
+  return { ...notation, mathml: { ...createRow(notation.mathml), buildSpelledOut } };
 }
 
 export function buildUndefinedCall(call: Operand, name: string): Notation {
-  return applyToArguments(createName(name), call.children);
+  const head = createName(name);
+  const readsAsFactor = /^[A-Za-z]$/.test(name) && !isUndefinedFunctionName(name);
+  const buildSpelledOut = readsAsFactor ? () => createFunctionName(name) : undefined;
+  return applyToArguments({ ...head, buildSpelledOut }, call.children);
 }
 
 export function buildKeyword(keyword: Operand, name: string): Notation {

@@ -12,6 +12,11 @@ import { Precedence, type Notation } from '../notation';
 
 export const PLACEHOLDER_CHARACTER = '□';
 
+/** A constant whose conventional letter could also be a name of the user's. */
+function createLetterConstant(letter: MathmlNode, name: ConstantName): MathmlNode {
+  return { ...letter, buildSpelledOut: () => createUprightIdentifier(name) };
+}
+
 const CONSTANTS: Readonly<Record<ConstantName, MathmlNode>> = {
   pi: createIdentifier('π'),
   e: createIdentifier('e'),
@@ -21,10 +26,10 @@ const CONSTANTS: Readonly<Record<ConstantName, MathmlNode>> = {
     accent: true,
   }),
   nan: createText('undefined'),
-  EulerGamma: createIdentifier('γ'),
-  GoldenRatio: createIdentifier('φ'),
+  EulerGamma: createLetterConstant(createIdentifier('γ'), 'EulerGamma'),
+  GoldenRatio: createLetterConstant(createIdentifier('φ'), 'GoldenRatio'),
   TribonacciConstant: createUprightIdentifier('TribonacciConstant'),
-  Catalan: createUprightIdentifier('G'),
+  Catalan: createLetterConstant(createUprightIdentifier('G'), 'Catalan'),
   True: createText('True'),
   False: createText('False'),
   None: createText('None'),

@@ -84,10 +84,6 @@ function buildDerivative({ children }: Operand): Notation | null {
   if (!numerator) return null;
   const denominator = createDenominator(sign, differentials);
 
-  if (body.expression.kind === 'symbol') {
-    const mathml = createElement('mfrac', [createRow(numerator, buildOperand(body)), denominator]);
-    return { mathml, precedence: Precedence.factor };
-  }
   const mathml = createRow(
     createElement('mfrac', [numerator, denominator]),
     buildOperand(body, Precedence.prefixOperator),

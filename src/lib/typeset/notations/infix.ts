@@ -62,6 +62,6 @@ export const INFIX_NOTATIONS: CallNotations = {
   SymmetricDifference: defineOperation('△', 2),
   ProductSet: defineOperation('×'),
   KroneckerProduct: defineOperation('⊗'),
-  HadamardProduct: defineOperation('∘'),
+
   Mod: defineOperation('mod', 2),
 };

@@ -73,15 +73,14 @@ export function buildTranspose(transpose: Operand): Notation {
   return attachSuperscript(getChildOperand(transpose, 0), TRANSPOSE_SIGN);
 }
 
+/** Indexes are a subscript, unless that would read as a name: `A[0]` is not A₀. */
 export function buildIndex(index: Operand): Notation {
-  const base = getChildOperand(index, 0);
-  const baseMathml = buildOperand(base, Precedence.atom);
-  const mathml = createElement('msub', [
-    baseMathml.tag === 'msub'
-      ? withPath(createFenced('(', baseMathml, ')'), base.path)
-      : baseMathml,
-    buildOperandList(index.children.slice(1)),
-  ]);
+  const base = buildOperand(getChildOperand(index, 0), Precedence.atom);
+  const indexes = index.children.slice(1);
+  const mathml =
+    indexes.length === 1 || base.tag === 'msub'
+      ? createRow(base, createFenced('[', buildOperandList(indexes), ']'))
+      : createElement('msub', [base, buildOperandList(indexes)]);
   return { mathml, precedence: Precedence.atom };
 }
 

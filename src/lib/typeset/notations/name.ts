@@ -1,6 +1,5 @@
 import { GREEK_LETTERS } from '../greekLetters';
 import {
-  createCommaSeparatedRow,
   createElement,
   createIdentifier,
   createNumeral,
@@ -9,7 +8,7 @@ import {
 } from '../mathml';
 import { Precedence, type Notation } from '../notation';
 
-const UNDERSCORE_SUBSCRIPT_PATTERN = /^([^_]+)_([^_]+(?:_[^_]+)*)$/;
+const UNDERSCORE_SUBSCRIPT_PATTERN = /^([^_]+)_(.+)$/;
 const DIGIT_SUBSCRIPT_PATTERN = /^([^\d_]+)(\d+)$/;
 const GREEK_CAPITAL_PATTERN = /^[Α-Ω]$/;
 
@@ -19,15 +18,12 @@ function createNamePart(part: string): MathmlNode {
   return GREEK_CAPITAL_PATTERN.test(text) ? createUprightIdentifier(text) : createIdentifier(text);
 }
 
-/** `theta` is θ, `x1` and `x_1` are x₁, and `a_i_j` has the subscript i, j. */
+/** `theta` is θ, and `x1` and `x_1` are x₁. */
 export function createName(name: string): MathmlNode {
   const match = UNDERSCORE_SUBSCRIPT_PATTERN.exec(name) ?? DIGIT_SUBSCRIPT_PATTERN.exec(name);
   const [, base, subscript] = match ?? [];
   if (base === undefined || subscript === undefined) return createNamePart(name);
-  return createElement('msub', [
-    createNamePart(base),
-    createCommaSeparatedRow(subscript.split('_').map(createNamePart)),
-  ]);
+  return createElement('msub', [createNamePart(base), createNamePart(subscript)]);
 }
 
 export function buildSymbol(name: string): Notation {

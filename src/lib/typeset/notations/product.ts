@@ -20,6 +20,9 @@ interface Factor extends Notation {
 /** Letters that read as a function before a bracket. */
 const FUNCTION_LETTERS: ReadonlySet<string> = new Set(['f', 'g', 'h', 'Γ', 'ζ', 'δ', 'O']);
 
+/** Letters that read as one quantity with the next letter: dx, Δx. */
+const DIFFERENTIAL_LETTERS: ReadonlySet<string> = new Set(['d', 'Δ', 'δ']);
+
 const DOT = createOperator('⋅', 'BIN');
 
 /** A line may end after a bracketed factor. The next line then starts with a dot. */
@@ -53,8 +56,7 @@ function needsDotBetween(left: Factor, right: Factor): boolean {
   if (getLeadingElement(right.mathml).text === '(') {
     return FUNCTION_LETTERS.has(leftName) || rightKind === 'group';
   }
-  // d·x is a product, and dx is a differential.
-  return leftName === 'd' && rightKind === 'symbol';
+  return DIFFERENTIAL_LETTERS.has(leftName) && rightKind === 'symbol';
 }
 
 function needsDot(left: Factor, right: Factor): boolean {

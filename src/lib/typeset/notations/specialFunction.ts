@@ -34,9 +34,10 @@ function defineRenamed(head: MathmlNode): CallNotationBuilder {
 /** A family whose first argument is written as a subscript: Jₙ(x). */
 function defineFamily(letter: string): CallNotationBuilder {
   return defineBinary((order, argument) =>
-    applyToArguments(createElement('msub', [createIdentifier(letter), buildOperand(order)]), [
-      argument,
-    ]),
+    applyToArguments(
+      createElement('msub', [createUprightIdentifier(letter), buildOperand(order)]),
+      [argument],
+    ),
   );
 }
 
@@ -67,12 +68,20 @@ function buildOrder({ children }: Operand): Notation | null {
 
 export const SPECIAL_FUNCTION_NOTATIONS: CallNotations = {
   gamma: defineRenamed(createUprightIdentifier('Γ')),
-  uppergamma: defineRenamed(createUprightIdentifier('Γ')),
-  lowergamma: defineRenamed(createIdentifier('γ')),
   zeta: defineRenamed(createIdentifier('ζ')),
-  LambertW: defineRenamed(createUprightIdentifier('W')),
   Max: defineRenamed(createFunctionName('max')),
   Min: defineRenamed(createFunctionName('min')),
+  RootOf: buildRootOf,
+  CRootOf: buildRootOf,
+  Order: buildOrder,
+  O: buildOrder,
+};
+
+/** Functions whose conventional letter could also be a name of the user's. */
+export const LETTER_FUNCTION_NOTATIONS: CallNotations = {
+  uppergamma: defineRenamed(createUprightIdentifier('Γ')),
+  lowergamma: defineRenamed(createIdentifier('γ')),
+  LambertW: defineRenamed(createUprightIdentifier('W')),
   DiracDelta: defineUnary((argument) => applyToArguments(createIdentifier('δ'), [argument])),
   KroneckerDelta: defineBinary((first, second) => ({
     mathml: createElement('msub', [createIdentifier('δ'), buildOperandList([first, second])]),
@@ -87,8 +96,4 @@ export const SPECIAL_FUNCTION_NOTATIONS: CallNotations = {
   laguerre: defineFamily('L'),
   chebyshevt: defineFamily('T'),
   chebyshevu: defineFamily('U'),
-  RootOf: buildRootOf,
-  CRootOf: buildRootOf,
-  Order: buildOrder,
-  O: buildOrder,
 };
