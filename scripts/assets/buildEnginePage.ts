@@ -7,9 +7,19 @@ import writeFileAtomic from 'write-file-atomic';
 import { bundleScript } from './bundleScript';
 import { GENERATED_FILES, WORKER_RESOURCE_FILES } from './paths';
 
-async function createDataBlock([id, file]: [string, string]): Promise<string> {
-  const compressed = await promisify(gzip)(await readFile(file));
-  return `<script type="application/gzip" id="${id}">${compressed.toString('base64')}</script>`;
+/** WebKit's parse time is quadratic in a token's length: 16 s for the snapshot as one token. */
+const CHUNK_SIZE = 96 * 1024;
+
+/** Returns the element that `readEmbeddedFile` reads. */
+async function embedFile([id, file]: [string, string]): Promise<string> {
+  const content = await readFile(file);
+  const compressed = await promisify(gzip)(content);
+  const chunks: string[] = [];
+  for (let offset = 0; offset < compressed.length; offset += CHUNK_SIZE) {
+    const base64 = compressed.toString('base64', offset, offset + CHUNK_SIZE);
+    chunks.push(`<data value="${base64}"></data>`);
+  }
+  return `<div id="${id}" data-size="${content.length}">${chunks.join('')}</div>`;
 }
 
 async function buildEnginePage(): Promise<void> {
@@ -22,7 +32,7 @@ async function buildEnginePage(): Promise<void> {
     '<meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
     '<title>Termwise math engine</title>',
-    ...(await Promise.all(Object.entries(files).map(createDataBlock))),
+    ...(await Promise.all(Object.entries(files).map(embedFile))),
     `<script>${script}</script>`,
   ];
   await writeFileAtomic(GENERATED_FILES.enginePage, lines.join('\n'));

@@ -1,6 +1,6 @@
-"""Usage: list_sympy_names.py OUTPUT_FILE.
+"""Usage: list_sympy_names.py NAMES_FILE METHOD_NAMES_FILE.
 
-Writes the names that the parser reads as SymPy calls, as a sorted JSON array.
+Writes the names that the parser reads as SymPy calls, and those of them that exist only as methods.
 """
 
 import inspect
@@ -23,14 +23,14 @@ def is_matrix_or_array_method(name: str) -> bool:
     return is_method and not hasattr(sympy.Expr, name)
 
 
-def list_names() -> list[str]:
-    return sorted(
-        {*FUNCTIONS, *CONSTRUCTOR_NAMES, *filter(is_matrix_or_array_method, METHOD_NAMES)}
-    )
+def write_names(output_file: Path, names: set[str]) -> None:
+    temporary_file = output_file.with_suffix(".tmp")
+    temporary_file.write_text(json.dumps(sorted(names)))
+    temporary_file.replace(output_file)
 
 
 if __name__ == "__main__":
-    output_file = Path(sys.argv[1])
-    temporary_file = output_file.with_suffix(".tmp")
-    temporary_file.write_text(json.dumps(list_names()))
-    temporary_file.replace(output_file)
+    names_file, method_names_file = map(Path, sys.argv[1:])
+    method_names = set(filter(is_matrix_or_array_method, METHOD_NAMES)).difference(FUNCTIONS)
+    write_names(names_file, method_names.union(FUNCTIONS, CONSTRUCTOR_NAMES))
+    write_names(method_names_file, method_names)

@@ -47,7 +47,7 @@ const sympyNames = createScriptStage('scripts/assets/list_sympy_names.py', {
   name: 'sympy-names',
   dependencies: [pythonPackages],
   inputs: [`${ENGINE_PYTHON_DIRECTORY}/termwise_engine/names.py`],
-  outputs: [GENERATED_FILES.sympyNames],
+  outputs: [GENERATED_FILES.sympyNames, GENERATED_FILES.sympyMethodNames],
 });
 
 const mathjax = createScriptStage('scripts/buildMathjax.ts', {
@@ -81,7 +81,12 @@ const engineSnapshot = createScriptStage('scripts/assets/buildEngineSnapshot.ts'
 const workerScript = createScriptStage('scripts/assets/buildWorkerScript.ts', {
   name: 'worker-script',
   dependencies: [],
-  inputs: [`${ENGINE_DIRECTORY}/worker`, 'scripts/assets/bundleScript.ts', PYODIDE_MANIFEST],
+  inputs: [
+    `${ENGINE_DIRECTORY}/worker`,
+    'src/utils/releaseBuffer.ts',
+    'scripts/assets/bundleScript.ts',
+    PYODIDE_MANIFEST,
+  ],
   outputs: [GENERATED_FILES.workerScript],
 });
 

@@ -4,7 +4,8 @@ export const QUADRATIC = 'Symbol("x")**2 + 2*Symbol("x") + 1';
 export const FACTORED_QUADRATIC = '(x + 1)**2';
 
 /** Expanding this runs for minutes. */
-export const RUNAWAY_POWER = '(Symbol("a") + Symbol("b") + Symbol("c") + Symbol("d") + 1)**150';
+export const RUNAWAY_SOURCE = '(a + b + c + d + 1)**50';
+const RUNAWAY_OPERAND = RUNAWAY_SOURCE.replace(/[a-z]/g, 'Symbol("$&")');
 
 export function createTransformRequest(
   transform: string,
@@ -26,7 +27,7 @@ export function createFactorRequest(deadlineMs?: number): EngineRequest<'applyTr
 }
 
 export function createRunawayRequest(deadlineMs?: number): EngineRequest<'applyTransform'> {
-  return createTransformRequest('expand', RUNAWAY_POWER, deadlineMs);
+  return createTransformRequest('expand', RUNAWAY_OPERAND, deadlineMs);
 }
 
 /** Matches the response to `createFactorRequest`. */

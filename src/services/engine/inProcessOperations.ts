@@ -1,8 +1,8 @@
 import { diffTrees } from '../../lib/derivation/diffTrees';
 import type { Derivation } from '../../lib/derivation/model';
 import { generateLatexDocument } from '../../lib/export/latex';
-import type { generateScript } from '../../lib/export/script';
-import type { generateWebPage } from '../../lib/export/webPage';
+import { generateScript } from '../../lib/export/script';
+import { generateWebPage } from '../../lib/export/webPage';
 import type { Expression } from '../../lib/expression/expression';
 import { parseInput } from '../../lib/input/parseInput';
 
@@ -10,6 +10,8 @@ import { parseInput } from '../../lib/input/parseInput';
 const TIME_SLICE_MS = 12;
 
 const EXPORT_GENERATORS = {
+  html: generateWebPage,
+  python: generateScript,
   latex: generateLatexDocument,
 };
 

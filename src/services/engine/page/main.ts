@@ -1,7 +1,7 @@
 /** Entry point of the engine page: relays messages between the app's WebView and the worker. */
 import type { PageCommand, PageEvent } from '../transport';
 import type { WorkerCommand, WorkerEvent, WorkerResources } from '../worker/messages';
-import { decompress, takeDataBlock } from './dataBlocks';
+import { readEmbeddedFile } from './embeddedFiles';
 import {
   createWorkerSupervisor,
   type WorkerCallbacks,
@@ -17,38 +17,35 @@ function postEvent(event: PageEvent): void {
   ReactNativeWebView.postMessage(JSON.stringify(event));
 }
 
+async function sendResources(worker: Worker): Promise<void> {
+  const resources: WorkerResources = {
+    snapshot: await readEmbeddedFile('snapshot'),
+    wasm: await readEmbeddedFile('wasm'),
+    standardLibrary: await readEmbeddedFile('standardLibrary'),
+    libraries: await readEmbeddedFile('libraries'),
+  };
+  const command: WorkerCommand = { type: 'start', resources };
+  worker.postMessage(command, Object.values(resources));
+}
+
+function startWorker(scriptUrl: string, { onEvent, onError }: WorkerCallbacks): WorkerHandle {
+  // A classic worker: Chromium refuses a module worker from a blob: URL on a file: page.
+  const worker = new Worker(scriptUrl);
+  worker.onmessage = ({ data }: MessageEvent<WorkerEvent>) => onEvent(data);
+  worker.onerror = (event) => {
+    event.preventDefault();
+    onError(event.message);
+  };
+  sendResources(worker).catch((error: unknown) => onError(String(error)));
+  return { run: (command) => worker.postMessage(command), terminate: () => worker.terminate() };
+}
+
 async function startPage(): Promise<void> {
-  const script = new Blob([await decompress(takeDataBlock('workerScript'))]);
-  const scriptUrl = URL.createObjectURL(script);
-  const snapshot = takeDataBlock('snapshot');
-  const wasm = takeDataBlock('wasm');
-  const standardLibrary = takeDataBlock('standardLibrary');
-  const libraries = takeDataBlock('libraries');
-
-  async function sendResources(worker: Worker): Promise<void> {
-    const resources: WorkerResources = {
-      snapshot: await decompress(snapshot),
-      wasm: await decompress(wasm),
-      standardLibrary: await decompress(standardLibrary),
-      libraries: await decompress(libraries),
-    };
-    const command: WorkerCommand = { type: 'start', resources };
-    worker.postMessage(command, Object.values(resources));
-  }
-
-  function startWorker({ onEvent, onError }: WorkerCallbacks): WorkerHandle {
-    // A classic worker: Chromium refuses a module worker from a blob: URL on a file: page.
-    const worker = new Worker(scriptUrl);
-    worker.onmessage = ({ data }: MessageEvent<WorkerEvent>) => onEvent(data);
-    worker.onerror = (event) => {
-      event.preventDefault();
-      onError(event.message);
-    };
-    sendResources(worker).catch((error: unknown) => onError(String(error)));
-    return { run: (command) => worker.postMessage(command), terminate: () => worker.terminate() };
-  }
-
-  const supervisor = createWorkerSupervisor(startWorker, postEvent);
+  const scriptUrl = URL.createObjectURL(new Blob([await readEmbeddedFile('workerScript')]));
+  const supervisor = createWorkerSupervisor(
+    (callbacks) => startWorker(scriptUrl, callbacks),
+    postEvent,
+  );
   // Messages are dispatched on `window` on iOS and on `document` on Android. Capturing gets both.
   window.addEventListener(
     'message',

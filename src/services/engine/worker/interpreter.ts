@@ -1,5 +1,6 @@
 import { loadPyodide, type Lockfile, type PyodideAPI } from 'pyodide';
 import { info } from 'pyodide/pyodide-lock.json';
+import { releaseBuffer } from '../../../utils/releaseBuffer';
 import type { PythonRequest, PythonResponse } from '../transport';
 import { installLibraries } from './libraries';
 import type { WorkerResources } from './messages';
@@ -72,7 +73,7 @@ export async function restoreInterpreter(resources: WorkerResources): Promise<In
     _loadSnapshot: resources.snapshot,
   });
   installLibraries(pyodide, new Uint8Array(resources.libraries));
-  // Pyodide keeps a reference to its options. Detaching the snapshot frees its memory regardless.
-  structuredClone(null, { transfer: Object.values(resources) });
+  // Pyodide has copied every resource, but keeps a reference to the snapshot.
+  Object.values(resources).forEach(releaseBuffer);
   return createInterpreter(pyodide);
 }
