@@ -7,10 +7,7 @@ import {
   NUMBER_KEYS,
 } from '../../src/components/keypad/mathKeys';
 import type { KeyCommand } from '../../src/lib/typing/keyCommand';
-import type { ClipboardService } from '../../src/services/clipboardService';
-import { createEditorStore } from '../../src/services/store/editorStore';
-import { createTypingStore } from '../../src/services/store/typingStore';
-import { createDraft, launchStore } from './sessionFixtures';
+import { openTestSession } from './testApp';
 
 export const ALL_KEYS = [
   ...MATH_ROW_KEYS,
@@ -43,26 +40,14 @@ export function parseKeys(keys: string): KeyCommand[] {
   });
 }
 
-function createMemoryClipboard(): ClipboardService {
-  let clipboardText = '';
-  return {
-    getText: async () => clipboardText,
-    setText: async (text) => void (clipboardText = text),
-  };
-}
-
 /** The stores of an Editor that is open on a session with `sources` as its steps after Start. */
-export async function openEditor(...sources: string[]) {
-  const sessionStore = await launchStore();
-  const editorStore = createEditorStore(sessionStore);
-  const clipboard = createMemoryClipboard();
-  const typingStore = createTypingStore({ sessionStore, editorStore, clipboard });
-  sessionStore.getState().createSession();
-  sessionStore.getState().commitSteps(sources.map((source) => createDraft(source)));
+export function openEditor(...sources: string[]) {
+  const { services, stores } = openTestSession(sources);
+  const { sessions: sessionStore, editor: editorStore, typing: typingStore } = stores;
   typingStore.getState().enterEditor();
   return {
     sessionStore,
-    clipboard,
+    clipboard: services.clipboard,
     getSession: sessionStore.getState,
     getEditor: editorStore.getState,
     getTyping: typingStore.getState,

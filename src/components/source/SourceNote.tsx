@@ -88,7 +88,7 @@ function HintNote({ hints }: { hints: readonly ReadingHint[] }): ReactElement | 
 
   if (!hint) return null;
   return (
-    <View style={styles.note}>
+    <View testID="reading-hint" style={styles.note}>
       <View role="status" style={styles.message}>
         <NoteText color="textMuted">{hint.message}</NoteText>
       </View>

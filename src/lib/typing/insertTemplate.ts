@@ -95,16 +95,24 @@ export function openBracket(buffer: TextBuffer): TextBuffer {
     : insertTemplate(buffer, '(□)');
 }
 
+function hasUnclosedBracket(text: string, opening: string, closing: string): boolean {
+  return text.split(opening).length > text.split(closing).length;
+}
+
+/** Whether the cursor is in an exponent or a fraction. */
+export function isInBraces({ text, start }: TextBuffer): boolean {
+  return hasUnclosedBracket(text.slice(0, start), '{', '}');
+}
+
 /** Moves past the enclosing round bracket, or inserts one if an opening bracket still needs it. */
 export function closeBracket(buffer: TextBuffer): TextBuffer {
   const { text } = buffer;
-  const isBalanced = text.split('(').length === text.split(')').length;
-  const tokens = scanTokens(text);
-  let position = isBalanced ? findSlot(tokens, buffer) : null;
-  while (position && !position.template.opener.endsWith('(')) {
-    position = findSlot(tokens, position.template);
-  }
-  return position ? placeCursor(text, position.template.end) : insertText(buffer, ')');
+  const template = findSlot(scanTokens(text), buffer)?.template;
+  if (!template) return insertText(buffer, ')');
+  const afterTemplate = placeCursor(text, template.end);
+  if (template.opener.endsWith('{')) return closeBracket(afterTemplate);
+  const isBalanced = isInBraces(buffer) || !hasUnclosedBracket(text, '(', ')');
+  return isBalanced && template.opener.endsWith('(') ? afterTemplate : insertText(buffer, ')');
 }
 
 /**

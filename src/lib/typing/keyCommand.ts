@@ -5,6 +5,7 @@ import {
   insertOperator,
   insertPostfix,
   insertTemplate,
+  isInBraces,
   openBracket,
 } from './insertTemplate';
 import { moveCursor, type Direction } from './moveCursor';
@@ -23,6 +24,8 @@ export type KeyCommand =
   | { readonly kind: 'move'; readonly direction: Direction };
 
 function insertCharacters(buffer: TextBuffer, text: string): TextBuffer {
+  // A lone bracket would pair with the closing brace.
+  if (text === '(' && isInBraces(buffer)) return openBracket(buffer);
   if (text === ')') return closeBracket(buffer);
   return /^[-+=<>]$/.test(text) ? insertOperator(buffer, text) : insertText(buffer, text);
 }

@@ -38,6 +38,8 @@ export interface TypingRun {
   readonly initialText: string;
   /** Names that read as one symbol, never as a product of letters. */
   readonly knownNames: ReadonlySet<string>;
+  /** The variables of the sums and integrals around the target. */
+  readonly boundNames: ReadonlySet<string>;
   /** Definitions that came with pasted text. */
   readonly addedSymbols: readonly SymbolDefinition[];
   /** The whole text came from the clipboard. */
@@ -78,6 +80,7 @@ export function createRun(
     buffer: selectAll(text),
     initialText: text,
     knownNames: new Set([...listSymbolNames(base), ...symbols.map(({ name }) => name)]),
+    boundNames: getBoundNamesAt(base, getTargetPath(target)),
     addedSymbols: [],
     isPasted: false,
   };
@@ -109,20 +112,22 @@ export function readUnchangedRun(run: TypingRun): AcceptedReading {
 }
 
 function isUnchanged({ buffer, initialText, display, target }: TypingRun): boolean {
-  const isEmpty = buffer.text.trim() === '';
-  if (display === 'text') return isEmpty || buffer.text === initialText;
-  return target.kind === 'caret'
-    ? isEmpty
-    : getSelectedText(buffer) === initialText && buffer.text === initialText;
+  if (buffer.text.trim() === '') {
+    // Emptied text otherwise leaves a placeholder.
+    const isBlankFormula = isWholeFormula(target) && initialText === '0';
+    return display === 'text' || target.kind === 'caret' || isBlankFormula;
+  }
+  const isUntouched = display === 'text' || getSelectedText(buffer) === buffer.text;
+  return isUntouched && buffer.text === initialText;
 }
 
 /** Parses the run's text and puts it at its target. In the formula, operands may still be missing. */
 export function readRun(run: TypingRun): Reading {
   if (isUnchanged(run)) return readUnchangedRun(run);
-  const { base, target, display, buffer, knownNames } = run;
+  const { base, target, display, buffer, knownNames, boundNames } = run;
   const text = buffer.text.trim() === '' ? PLACEHOLDER_TEXT : completeInput(target, buffer.text);
   const parse = display === 'typeset' ? parsePartialInput : parseInput;
-  const input = parse(text, knownNames, getBoundNamesAt(base, getTargetPath(target)));
+  const input = parse(text, knownNames, boundNames);
   if (!input.ok) return { ok: false, error: { ...input.error, text } };
 
   const edit = placeInput(base, target, input.expression);
@@ -165,7 +170,7 @@ function widenRun(run: TypingRun, edge: 'start' | 'end'): TypingRun | null {
   const offset = part[reading.selection ? edge : caretEdge];
   const buffer = getSelectedText(part) === PLACEHOLDER_TEXT ? part : placeCursor(part.text, offset);
   const initialText = createTypesetBuffer(run.base, { path: '' }).text;
-  return { ...run, target: WHOLE_FORMULA, buffer, initialText };
+  return { ...run, target: WHOLE_FORMULA, boundNames: new Set(), buffer, initialText };
 }
 
 /** Applies one key. An arrow or Backspace at the edge of the typed part goes on in the formula. */

@@ -5,20 +5,20 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('copies the source of the selection', async () => {
-  const { clipboard, getEditor, getTyping } = await openEditor('x**2 + 1');
+  const { clipboard, getEditor, getTyping } = openEditor('x**2 + 1');
   getEditor().select({ path: '0' });
   await getTyping().copySelection();
   expect(await clipboard.getText()).toBe('x**2');
 });
 
 it('copies the whole formula if nothing is selected', async () => {
-  const { clipboard, getTyping } = await openEditor('x**2 + 1');
+  const { clipboard, getTyping } = openEditor('x**2 + 1');
   await getTyping().copySelection();
   expect(await clipboard.getText()).toBe('x**2 + 1');
 });
 
 it('pastes over the selection as one labelled step, in brackets where needed', async () => {
-  const { clipboard, getEditor, getTyping, getLastStep } = await openEditor('x*y');
+  const { clipboard, getEditor, getTyping, getLastStep } = openEditor('x*y');
   await clipboard.setText('a+b');
   getEditor().select({ path: '1' });
   await getTyping().paste();
@@ -26,14 +26,14 @@ it('pastes over the selection as one labelled step, in brackets where needed', a
 });
 
 it('reads pasted LaTeX', async () => {
-  const { clipboard, getTyping, getLastStep } = await openEditor();
+  const { clipboard, getTyping, getLastStep } = openEditor();
   await clipboard.setText('\\frac{x+1}{2}');
   await getTyping().paste();
   expect(getLastStep()?.source).toBe('(x + 1)/2');
 });
 
 it('pastes at the cursor while the user types', async () => {
-  const { clipboard, getTyping } = await openEditor();
+  const { clipboard, getTyping } = openEditor();
   await clipboard.setText('y^2');
   getTyping().changeSourceText('x + ');
   await getTyping().paste();
@@ -41,7 +41,7 @@ it('pastes at the cursor while the user types', async () => {
 });
 
 it('reports text that is not a formula and adds no step', async () => {
-  const { sessionStore, clipboard, getEditor, getTyping } = await openEditor('x');
+  const { sessionStore, clipboard, getEditor, getTyping } = openEditor('x');
   await clipboard.setText('x + 1)');
   await getTyping().paste();
   expect(getEditor().notice).toEqual({
@@ -52,13 +52,13 @@ it('reports text that is not a formula and adds no step', async () => {
 });
 
 it('reports an empty clipboard', async () => {
-  const { getEditor, getTyping } = await openEditor('x');
+  const { getEditor, getTyping } = openEditor('x');
   await getTyping().paste();
   expect(getEditor().notice?.message).toMatch(/^Nothing to paste/);
 });
 
 it('pastes the in-memory item if the system clipboard cannot be read', async () => {
-  const { clipboard, getEditor, getTyping, getLastStep } = await openEditor('x + y');
+  const { clipboard, getEditor, getTyping, getLastStep } = openEditor('x + y');
   await getTyping().copySelection();
   jest.spyOn(clipboard, 'getText').mockRejectedValue(new Error('permission denied'));
   getEditor().select({ path: '0' });
@@ -66,9 +66,18 @@ it('pastes the in-memory item if the system clipboard cannot be read', async () 
   expect(getLastStep()?.source).toBe('x + y + y');
 });
 
+it('keeps a copied imaginary unit apart from the index of a sum', async () => {
+  const { getEditor, getTyping, getLastStep } = openEditor('i + Sum(n, (i, 1, 3))');
+  getEditor().select({ path: '0' });
+  await getTyping().copySelection();
+  getEditor().select({ path: '1.0' });
+  await getTyping().paste();
+  expect(getLastStep()?.source).toBe('i + Sum(sqrt(-1), (i, 1, 3))');
+});
+
 describe('pasting into another session', () => {
   async function copyIntoNewSession(source: string) {
-    const editor = await openEditor(source);
+    const editor = openEditor(source);
     editor.getSession().saveSymbol(createScalar('x', 'positive'));
     await editor.getTyping().copySelection();
     editor.getSession().createSession();

@@ -72,8 +72,11 @@ export function createTypingClipboardActions(
 
   function pasteAsStep(item: ClipboardItem): void {
     const target = getEditorTarget(editorStore.getState()) ?? WHOLE_FORMULA;
+    const targetRun = addItemSymbols(runner.createRun(target), item);
     const run: TypingRun = {
-      ...addItemSymbols(runner.createRun(target), item),
+      ...targetRun,
+      // A copied imaginary unit must not become the index of a sum over i.
+      boundNames: item === copiedItem ? new Set() : targetRun.boundNames,
       display: 'text',
       buffer: placeCursor(item.source, item.source.length),
       isPasted: true,

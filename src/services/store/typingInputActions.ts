@@ -1,6 +1,7 @@
 import { isBlankStep } from '../../lib/derivation/blankStep';
+import { printSource } from '../../lib/expression/printSource';
 import { placeCursor, PLACEHOLDER_TEXT, selectAll, selectRange } from '../../lib/typing/textBuffer';
-import { applyKey, type TypingRun } from '../../lib/typing/typingRun';
+import { applyKey, readRun, type TypingRun } from '../../lib/typing/typingRun';
 import { WHOLE_FORMULA, type TypingTarget } from '../../lib/typing/typingTarget';
 import type { EditorState } from './editorStore';
 import { getCurrentStep } from './sessionStore';
@@ -27,11 +28,12 @@ export function createTypingInputActions(
   }
 
   /** The field starts empty in a blank session, so that typing replaces its 0. */
-  function createSourceRun(): TypingRun {
-    const source = getCurrentStep(sessionStore.getState())?.source ?? '';
-    const text = isBlank() ? '' : source;
+  function createSourceRun(unsavedSource?: string): TypingRun {
+    const initialText = getCurrentStep(sessionStore.getState())?.source ?? '';
+    const source = unsavedSource ?? initialText;
+    const text = isBlank() && source === initialText ? '' : source;
     const buffer = placeCursor(text, text.length);
-    return { ...runner.createRun(WHOLE_FORMULA), display: 'text', buffer, initialText: source };
+    return { ...runner.createRun(WHOLE_FORMULA), display: 'text', buffer, initialText };
   }
 
   function startTyping(): void {
@@ -45,12 +47,16 @@ export function createTypingInputActions(
     if (mode === 'source') return;
     setState({ mode: 'source' });
     if (run?.display === 'text') return;
-    if (run && !runner.commitRun()) {
+    const reading = run && readRun(run);
+    if (run && !reading?.ok) {
       runner.updateRun({ ...run, display: 'text' });
-    } else {
-      runner.startRun(createSourceRun());
-      editorStore.getState().select(null);
+      return;
     }
+    // From an earlier step the run goes on in the field, so that the confirmation comes once.
+    const isUnsaved = reading?.ok && (runner.hasLaterSteps() || !runner.commitRun());
+    runner.startRun(createSourceRun(isUnsaved ? printSource(reading.draft.expression) : undefined));
+    if (isUnsaved) runner.syncRun();
+    editorStore.getState().select(null);
   }
 
   return {

@@ -39,6 +39,8 @@ export interface TypingRunner {
   commitRun(): boolean;
   dropRun(): void;
   hasUnsavedText(): boolean;
+  /** Whether saving would have to ask first, because it replaces later steps. */
+  hasLaterSteps(): boolean;
 }
 
 export function createTypingRunner(
@@ -66,9 +68,9 @@ export function createTypingRunner(
     return result;
   }
 
-  function canSaveUnasked(): boolean {
+  function hasLaterSteps(): boolean {
     const { open } = sessionStore.getState();
-    return open !== null && open.session.currentStepIndex === open.steps.length - 1;
+    return open !== null && open.session.currentStepIndex < open.steps.length - 1;
   }
 
   function syncRun(): void {
@@ -77,7 +79,7 @@ export function createTypingRunner(
     if (!run) return;
     const reading = readRun(run);
     showReading(reading);
-    if (reading.ok && canSaveUnasked()) saveDraft(reading.draft);
+    if (reading.ok && !hasLaterSteps()) saveDraft(reading.draft);
   }
 
   function updateRun(run: TypingRun, data?: Partial<TypingData>): void {
@@ -156,5 +158,6 @@ export function createTypingRunner(
     commitRun,
     dropRun,
     hasUnsavedText,
+    hasLaterSteps,
   };
 }

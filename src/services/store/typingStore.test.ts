@@ -12,8 +12,8 @@ const getPreviewSource = ({ preview }: TypingState): string | null =>
   preview && printSource(preview.expression);
 
 describe('the source line', () => {
-  it('adds a step 400 ms after the last keystroke', async () => {
-    const { sessionStore, getTyping } = await openEditor();
+  it('adds a step 400 ms after the last keystroke', () => {
+    const { sessionStore, getTyping } = openEditor();
     getTyping().changeSourceText('x');
     jest.advanceTimersByTime(399);
     getTyping().changeSourceText('x^2');
@@ -23,8 +23,8 @@ describe('the source line', () => {
     expect(listOpenSources(sessionStore)).toEqual(['0', 'x**2']);
   });
 
-  it('amends the step at later pauses of the same run', async () => {
-    const { sessionStore, getTyping } = await openEditor();
+  it('amends the step at later pauses of the same run', () => {
+    const { sessionStore, getTyping } = openEditor();
     for (const text of ['x', 'x+1', 'x+12']) {
       getTyping().changeSourceText(text);
       pause();
@@ -32,8 +32,8 @@ describe('the source line', () => {
     expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 12']);
   });
 
-  it('adds another step after the run has ended', async () => {
-    const { sessionStore, getTyping } = await openEditor();
+  it('adds another step after the run has ended', () => {
+    const { sessionStore, getTyping } = openEditor();
     for (const text of ['x', 'x+1']) {
       getTyping().changeSourceText(text);
       getTyping().submitTyping();
@@ -41,15 +41,15 @@ describe('the source line', () => {
     expect(listOpenSources(sessionStore)).toEqual(['0', 'x', 'x + 1']);
   });
 
-  it('keeps the text as typed while the run lasts', async () => {
-    const { getTyping } = await openEditor();
+  it('keeps the text as typed while the run lasts', () => {
+    const { getTyping } = openEditor();
     getTyping().changeSourceText('2x^2');
     pause();
     expect(getTyping().run?.buffer.text).toBe('2x^2');
   });
 
-  it('leaves no step if the text returns to the formula', async () => {
-    const { sessionStore, getTyping } = await openEditor('x + 1');
+  it('leaves no step if the text returns to the formula', () => {
+    const { sessionStore, getTyping } = openEditor('x + 1');
     for (const text of ['x + 12', 'x+1']) {
       getTyping().changeSourceText(text);
       pause();
@@ -57,16 +57,16 @@ describe('the source line', () => {
     expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 1']);
   });
 
-  it('removes the step of a cancelled run', async () => {
-    const { sessionStore, getTyping } = await openEditor('x');
+  it('removes the step of a cancelled run', () => {
+    const { sessionStore, getTyping } = openEditor('x');
     getTyping().changeSourceText('x + 1');
     pause();
     getTyping().cancelTyping();
     expect(listOpenSources(sessionStore)).toEqual(['0', 'x']);
   });
 
-  it('inserts keypad keys at the cursor as plain text', async () => {
-    const { getTyping, pressKeys } = await openEditor('x + 1');
+  it('inserts keypad keys at the cursor as plain text', () => {
+    const { getTyping, pressKeys } = openEditor('x + 1');
     getTyping().startSourceTyping();
     getTyping().changeSourceSelection({ start: 1, end: 1 });
     pressKeys('^ 2');
@@ -77,16 +77,16 @@ describe('the source line', () => {
   it.each([
     ['x + 2', ['x != 0']],
     ['y + 2', []],
-  ])('gives %s typed over x + 1 the conditions %j', async (text, expectedConditions) => {
-    const { getSession, getTyping, getLastStep } = await openEditor();
+  ])('gives %s typed over x + 1 the conditions %j', (text, expectedConditions) => {
+    const { getSession, getTyping, getLastStep } = openEditor();
     getSession().commitSteps([createDraft('x + 1', { addedConditions: ['x != 0'] })]);
     getTyping().changeSourceText(text);
     pause();
     expect(getLastStep()?.conditions).toEqual(expectedConditions);
   });
 
-  it('amends the step when a hint is applied after the run', async () => {
-    const { sessionStore, getTyping } = await openEditor();
+  it('amends the step when a hint is applied after the run', () => {
+    const { sessionStore, getTyping } = openEditor();
     getTyping().changeSourceText('1/2x');
     getTyping().submitTyping();
     getTyping().applyHint(getTyping().hints[0]!);
@@ -95,60 +95,60 @@ describe('the source line', () => {
 });
 
 describe('invalid text', () => {
-  async function typeInvalidText() {
-    const editor = await openEditor('x');
+  function typeInvalidText() {
+    const editor = openEditor('x');
     editor.getTyping().changeSourceText('x + 1)');
     pause();
     return editor;
   }
 
-  it('gives a positioned error and no step', async () => {
-    const { sessionStore, getTyping } = await typeInvalidText();
+  it('gives a positioned error and no step', () => {
+    const { sessionStore, getTyping } = typeInvalidText();
     expect(getTyping().error).toMatchObject({ text: 'x + 1)', start: 5, end: 6 });
     expect(listOpenSources(sessionStore)).toEqual(['0', 'x']);
   });
 
-  it('keeps the keyboard open on Enter', async () => {
-    const { getTyping } = await typeInvalidText();
+  it('keeps the keyboard open on Enter', () => {
+    const { getTyping } = typeInvalidText();
     getTyping().submitTyping();
     expect(getTyping().mode).toBe('source');
   });
 
-  it('stays in the field after the keyboard closes', async () => {
-    const { getTyping } = await typeInvalidText();
+  it('stays in the field after the keyboard closes', () => {
+    const { getTyping } = typeInvalidText();
     getTyping().closeKeyboard();
     expect(getTyping()).toMatchObject({ mode: 'off', run: { buffer: { text: 'x + 1)' } } });
   });
 
-  it('stops another action and says why', async () => {
-    const { getTyping, getEditor } = await typeInvalidText();
+  it('stops another action and says why', () => {
+    const { getTyping, getEditor } = typeInvalidText();
     expect(getTyping().finishTyping()).toBe(false);
     expect(getEditor().notice?.message).toBe('Correct or discard what you typed first');
   });
 
-  it('survives a step that something else adds', async () => {
-    const { getSession, getTyping } = await typeInvalidText();
+  it('survives a step that something else adds', () => {
+    const { getSession, getTyping } = typeInvalidText();
     getSession().commitSteps([createDraft('y')]);
     expect(getTyping().run?.buffer.text).toBe('x + 1)');
   });
 
-  it('is back when the Editor is opened again', async () => {
-    const { getTyping } = await typeInvalidText();
+  it('is back when the Editor is opened again', () => {
+    const { getTyping } = typeInvalidText();
     getTyping().leaveEditor();
     getTyping().enterEditor();
     expect(getTyping().error?.text).toBe('x + 1)');
   });
 
-  it('does not follow the user into another session', async () => {
-    const { getSession, getTyping } = await typeInvalidText();
+  it('does not follow the user into another session', () => {
+    const { getSession, getTyping } = typeInvalidText();
     getSession().createSession();
     getTyping().leaveEditor();
     getTyping().enterEditor();
     expect(getTyping()).toMatchObject({ error: null, run: { buffer: { text: '0' } } });
   });
 
-  it('is discarded without the step that the run saved before it', async () => {
-    const { sessionStore, getTyping } = await openEditor();
+  it('is discarded without the step that the run saved before it', () => {
+    const { sessionStore, getTyping } = openEditor();
     for (const text of ['x + 1', 'x + 1)']) {
       getTyping().changeSourceText(text);
       pause();
@@ -159,30 +159,39 @@ describe('invalid text', () => {
 });
 
 describe('typing from an earlier step', () => {
-  async function typeFromEarlierStep() {
-    const editor = await openEditor('a', 'b');
+  function typeFromEarlierStep() {
+    const editor = openEditor('a', 'b');
     editor.getSession().undo();
     editor.getTyping().changeSourceText('a + 1');
     pause();
     return editor;
   }
 
-  it('only previews until the run ends', async () => {
-    const { getSession, getTyping } = await typeFromEarlierStep();
+  it('only previews until the run ends', () => {
+    const { getSession, getTyping } = typeFromEarlierStep();
     expect(getPreviewSource(getTyping())).toBe('a + 1');
     expect(getSession().pendingCommit).toBeNull();
   });
 
-  it('ends the run once the truncation is confirmed', async () => {
-    const { sessionStore, getSession, getTyping } = await typeFromEarlierStep();
+  it('ends the run once the truncation is confirmed', () => {
+    const { sessionStore, getSession, getTyping } = typeFromEarlierStep();
     getTyping().submitTyping();
     getSession().confirmTruncation({ keepsCopy: false });
     expect(listOpenSources(sessionStore)).toEqual(['0', 'a', 'a + 1']);
     expect(getTyping()).toMatchObject({ mode: 'off', run: null, preview: null });
   });
 
-  it('keeps the text if the confirmation is cancelled', async () => {
-    const { getSession, getTyping } = await typeFromEarlierStep();
+  it('carries typing from the formula into the source field without asking', () => {
+    const { getSession, getTyping, pressKeys } = openEditor('a', 'b');
+    getSession().undo();
+    pressKeys('+ 1');
+    getTyping().startSourceTyping();
+    expect(getTyping().run?.buffer.text).toBe('a + 1');
+    expect(getSession().pendingCommit).toBeNull();
+  });
+
+  it('keeps the text if the confirmation is cancelled', () => {
+    const { getSession, getTyping } = typeFromEarlierStep();
     getTyping().submitTyping();
     getSession().cancelPendingCommit();
     expect(getTyping().run?.buffer.text).toBe('a + 1');
@@ -190,8 +199,8 @@ describe('typing from an earlier step', () => {
 
   it.each(['saveForBackground', 'leaveEditor'] as const)(
     'backs the text up on %s and keeps the later steps',
-    async (action) => {
-      const { sessionStore, getSession, getTyping } = await typeFromEarlierStep();
+    (action) => {
+      const { sessionStore, getSession, getTyping } = typeFromEarlierStep();
       getTyping()[action]();
       expect(listOpenSources(sessionStore)).toEqual(['0', 'a', 'b']);
       expect(listTitles(sessionStore)).toHaveLength(2);
@@ -201,26 +210,35 @@ describe('typing from an earlier step', () => {
 });
 
 describe('typing in the formula', () => {
-  it('opens the keypad in a new session, with its 0 selected', async () => {
-    const { getTyping } = await openEditor();
+  it('opens the keypad in a new session, with its 0 selected', () => {
+    const { getTyping } = openEditor();
     expect(getTyping()).toMatchObject({ mode: 'formula', preview: { selection: { path: '' } } });
   });
 
-  it('does not wrap the 0 of a new session in a template', async () => {
-    const { getTyping, pressKeys } = await openEditor();
+  it('does not wrap the 0 of a new session in a template', () => {
+    const { getTyping, pressKeys } = openEditor();
     pressKeys('√');
     expect(getPreviewSource(getTyping())).toBe('sqrt(□)');
   });
 
-  it('previews a key typed over the selection at once', async () => {
-    const { getEditor, getTyping, typeText } = await openEditor('x + y');
+  it('leaves no step in a new session if everything typed is deleted', () => {
+    const { sessionStore, pressKeys } = openEditor();
+    for (const key of ['7', '⌫']) {
+      pressKeys(key);
+      pause();
+    }
+    expect(listOpenSources(sessionStore)).toEqual(['0']);
+  });
+
+  it('previews a key typed over the selection at once', () => {
+    const { getEditor, getTyping, typeText } = openEditor('x + y');
     getEditor().select({ path: '1' });
     typeText('z');
     expect(getPreviewSource(getTyping())).toBe('x + z');
   });
 
-  it('makes one step of a run with pauses', async () => {
-    const { sessionStore, getEditor, getLastStep, typeText } = await openEditor('x*y');
+  it('makes one step of a run with pauses', () => {
+    const { sessionStore, getEditor, getLastStep, typeText } = openEditor('x*y');
     getEditor().select({ path: '1' });
     for (const text of ['a', '+', 'b']) {
       typeText(text);
@@ -236,24 +254,32 @@ describe('typing in the formula', () => {
     'x >= 1/2 + y',
     'Integral(x, (x, 0, 1))',
     'x != 5!',
-  ])('reads %s from a keyboard as the source line does', async (text) => {
-    const [formula, source] = [await openEditor(), await openEditor()];
+  ])('reads %s from a keyboard as the source line does', (text) => {
+    const [formula, source] = [openEditor(), openEditor()];
     formula.typeText(text);
     source.getTyping().changeSourceText(text);
     pause();
     expect(formula.getLastStep()).toMatchObject({ index: 1, source: source.getLastStep()?.source });
   });
 
-  it('keeps the selection if nothing was typed', async () => {
-    const { getEditor, getTyping } = await openEditor('x + y');
+  it('closes a bracket from the keyboard around a fraction from the keypad', () => {
+    const { getTyping, pressKeys, typeText } = openEditor();
+    typeText('2(x+1');
+    pressKeys('/');
+    typeText('y(y+1))^2');
+    expect(getPreviewSource(getTyping())).toBe('2*(x + 1/(y*(y + 1)))**2');
+  });
+
+  it('keeps the selection if nothing was typed', () => {
+    const { getEditor, getTyping } = openEditor('x + y');
     getEditor().select({ path: '1' });
     getTyping().startTyping();
     getTyping().finishTyping();
     expect(getEditor().selection).toEqual({ path: '1' });
   });
 
-  it('moves invalid text to the source field, for the same target', async () => {
-    const { getEditor, getTyping, getLastStep, typeText } = await openEditor('x*y');
+  it('moves invalid text to the source field, for the same target', () => {
+    const { getEditor, getTyping, getLastStep, typeText } = openEditor('x*y');
     getEditor().select({ path: '1' });
     typeText('2 3');
     getTyping().startSourceTyping();
@@ -263,16 +289,16 @@ describe('typing in the formula', () => {
   });
 });
 
-it('saves at once for the background and goes on with the run', async () => {
-  const { sessionStore, getTyping } = await openEditor();
+it('saves at once for the background and goes on with the run', () => {
+  const { sessionStore, getTyping } = openEditor();
   getTyping().changeSourceText('x + 1');
   getTyping().saveForBackground();
   expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 1']);
   expect(getTyping().mode).toBe('source');
 });
 
-it('saves at once when the user leaves the Editor', async () => {
-  const { sessionStore, getTyping } = await openEditor();
+it('saves at once when the user leaves the Editor', () => {
+  const { sessionStore, getTyping } = openEditor();
   getTyping().changeSourceText('x + 1');
   getTyping().leaveEditor();
   expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 1']);
