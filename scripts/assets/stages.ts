@@ -97,8 +97,15 @@ const enginePage = createScriptStage('scripts/assets/buildEnginePage.ts', {
   outputs: [GENERATED_FILES.enginePage],
 });
 
+const licenses = createScriptStage('scripts/assets/buildLicenses.ts', {
+  name: 'licenses',
+  dependencies: [pythonPackages],
+  inputs: ['package-lock.json'],
+  outputs: [GENERATED_FILES.licenses],
+});
+
 /** Everything that the app imports from generated/. */
-export const APP_STAGES: readonly Stage[] = [sympyNames, mathjax, enginePage];
+export const APP_STAGES: readonly Stage[] = [sympyNames, mathjax, enginePage, licenses];
 
 /** The stages that can be named on the command line. */
 export const NAMED_STAGES: readonly Stage[] = [
