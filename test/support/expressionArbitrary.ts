@@ -69,13 +69,11 @@ function createArithmeticArbitrary(operand: ExpressionArbitrary): ExpressionArbi
 
 function createCallArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
   const range = fc.tuple(variable, leaf, operand).map(createTuple);
-  const direction = fc
-    .constantFrom('+', '-')
-    .map((value): Expression => ({
-      kind: 'keyword',
-      name: 'dir',
-      children: [{ kind: 'string', value }],
-    }));
+  const direction = fc.constantFrom('+', '-').map((value): Expression => ({
+    kind: 'keyword',
+    name: 'dir',
+    children: [{ kind: 'string', value }],
+  }));
   const piece = fc.tuple(operand, createRelationArbitrary(leaf)).map(createTuple);
   const createNamedCall = (names: string[], args: fc.Arbitrary<Expression[]>) =>
     fc.tuple(fc.constantFrom(...names), args).map(([name, children]) => createCall(name, children));

@@ -1,3 +1,4 @@
+import sympyMethodNames from '../../../generated/sympyMethodNames.json';
 import sympyNames from '../../../generated/sympyNames.json';
 import type { ConstantName } from './expression';
 
@@ -35,12 +36,7 @@ export const GREEK_LETTER_NAMES: readonly string[] = splitWords(`
   upsilon phi chi psi omega`);
 
 /** Methods of SymPy's matrices and arrays, which source spells as functions: `rref(A)`. */
-export const MATRIX_METHOD_NAMES: ReadonlySet<string> = new Set(
-  splitWords(`
-    adjugate charpoly cholesky cofactor cofactor_matrix columnspace cross diagonalize dot
-    echelon_form eigenvals eigenvects inv jacobian jordan_form LUdecomposition minor norm nullspace
-    pinv QRdecomposition rank rowspace rref singular_values tomatrix`),
-);
+export const MATRIX_METHOD_NAMES: ReadonlySet<string> = new Set(sympyMethodNames);
 
 /** Functions that people apply without brackets (`sin x`, `sinx`), and their other spellings. */
 export const COMMON_FUNCTIONS: ReadonlyMap<string, string> = new Map([
@@ -65,7 +61,7 @@ export const COMMON_FUNCTIONS: ReadonlyMap<string, string> = new Map([
 
 const constantNames: ReadonlySet<string> = new Set(CONSTANT_NAMES);
 const greekLetterNames: ReadonlySet<string> = new Set(GREEK_LETTER_NAMES);
-const functionNames: ReadonlySet<string> = new Set([...sympyNames, ...MATRIX_METHOD_NAMES]);
+const functionNames: ReadonlySet<string> = new Set(sympyNames);
 
 export function isIdentifier(name: string): boolean {
   return /^[A-Za-z]\w*$/.test(name);

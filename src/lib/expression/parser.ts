@@ -9,7 +9,7 @@ import {
 } from './builders';
 import { createCallNode, readQuotedName, RELATION_OPERATORS } from './constructors';
 import type { Expression, RelationOperator, Sign } from './expression';
-import { MAX_DEPTH, TOO_DEEP_MESSAGE } from './limits';
+import { MAX_BRACKET_DEPTH, TOO_DEEP_MESSAGE } from './limits';
 import { isConstantName, isFunctionName } from './names';
 import { ParseError, type TextSpan } from './parseError';
 import { dropRequiredGroups } from './precedence';
@@ -18,9 +18,6 @@ import type { Token } from './tokens';
 import { findNodeError, isCondition, isRelational } from './validation';
 
 export const SIGNS: readonly Sign[] = ['+', '-', '±', '∓'];
-
-/** Bounds the call stack. A matrix entry is three brackets deep but one level of the tree. */
-const MAX_RECURSION_DEPTH = 3 * MAX_DEPTH;
 
 /** Calls in which `y=2` is an equation. Their options all have longer names. */
 const EQUATION_CALL_PATTERN = /solve|^(And|Or|Xor|Implies|Equivalent|FiniteSet)$/;
@@ -129,7 +126,7 @@ export class Parser extends TokenCursor {
 
   /** Every cycle of the grammar passes through here, so that no input overflows the stack. */
   parseNested(parse: () => Expression): Expression {
-    if (++this.recursionDepth > MAX_RECURSION_DEPTH) {
+    if (++this.recursionDepth > MAX_BRACKET_DEPTH) {
       throw new ParseError(TOO_DEEP_MESSAGE, this.peek());
     }
     const node = parse();

@@ -55,7 +55,10 @@ export function convertToSystem(node: Expression): Expression {
 /** `p or q`, with variables for its operands, is logic instead of a list of solutions. */
 function reinterpretDisjunction(node: DisjunctionNode): Expression {
   const isLogic = node.children.some(({ kind }) => kind === 'symbol');
-  return isLogic ? createCall('Or', node.children) : mapChildren(node, convertToSystem);
+  if (isLogic) return createCall('Or', node.children);
+  return mapChildren(node, (part) =>
+    part.kind === 'group' ? part.children[0] : convertToSystem(part),
+  );
 }
 
 /** Calculators write `sum(f, k, 1, n)` and `pow(x, 2)`. */

@@ -10,7 +10,7 @@ const SUPERSCRIPT_SUFFIXES: ReadonlyMap<string, string> = new Map([
   ['\\prime\\prime', "''"],
   ['\\dagger', '.adjoint()'],
   ...['\\top', '\\intercal', '\\mathrmT', '\\mathsfT', '\\textT', '\\rmT'].map(
-    (superscript): [string, string] => [superscript, '.T'],
+    (superscript): [string, string] => [superscript, ' .T'],
   ),
 ]);
 
@@ -43,7 +43,7 @@ function translateSuperscript(
   // `A^T` is a transpose, and `(1 + r)^T` is a power.
   const isMatrixBase =
     base?.kind === 'environment' || (isLetter(base) && /[A-Z]/.test(base?.name ?? ''));
-  const suffix = text === 'T' && isMatrixBase ? '.T' : SUPERSCRIPT_SUFFIXES.get(text);
+  const suffix = text === 'T' && isMatrixBase ? ' .T' : SUPERSCRIPT_SUFFIXES.get(text);
   const superscript = suffix ? compose(item, suffix) : compose(item, '^{', translate(script), '}');
   if (!isCharacter(reader.peekVisible(), '_')) return superscript;
   // The subscript of `x^2_1` belongs to the name, so it goes first.

@@ -59,7 +59,7 @@ export function translateLatex(latex: string): TranslatedLatex {
       return translation;
     },
   };
-  const typedText = new MappedText(latex.length);
+  const typedText = new MappedText(latex);
   for (const { text, origin } of translator.translate(parseLatexItems(extractMath(latex)))) {
     typedText.append(text, origin);
   }

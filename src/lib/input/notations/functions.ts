@@ -8,6 +8,7 @@ import type { InputParser } from '../inputParser';
 import { bracketSpan, replaceSpan } from '../readingHints';
 import { areAdjacent, isName } from '../tokens/tokenKinds';
 import { isAtDerivative } from './derivatives';
+import { skipExponent } from './lookahead';
 import { isCalledName } from './calledNames';
 
 const MINUS_ONE = negate(createNumber(1));
@@ -52,13 +53,18 @@ function parseRadicand(parser: InputParser): Expression {
   return radicand;
 }
 
-/** `√x`, `∛x` and `∜x`. */
+/** `√x`, `∛x`, `∜x` and `ⁿ√x`. */
 export function parseRadical(parser: InputParser): Expression | null {
   const first = parser.peek();
   if (parser.accept('√')) return parser.finishCall('sqrt', [parseRadicand(parser)], first);
   if (parser.accept('∛')) return parser.finishCall('cbrt', [parseRadicand(parser)], first);
-  if (!parser.accept('∜')) return null;
-  return parser.finishCall('root', [parseRadicand(parser), createNumber(4)], first);
+  if (parser.accept('∜'))
+    return parser.finishCall('root', [parseRadicand(parser), createNumber(4)], first);
+  if (!parser.isAt('**') || !parser.isAt('√', skipExponent(parser, 0))) return null;
+  parser.advance();
+  const index = parser.parseScript();
+  if (!parser.accept('√')) throw parser.createUnexpectedTokenError();
+  return parser.finishCall('root', [parseRadicand(parser), index], first);
 }
 
 function parseApplication(parser: InputParser, name: string, first: Token): Expression {

@@ -1,16 +1,16 @@
 import { createConstant, createPower, createSymbol } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
-import { isConstantName, isGreekLetterName } from '../../expression/names';
+import { isConstantName, isFunctionName, isGreekLetterName } from '../../expression/names';
 import { ParseError } from '../../expression/parseError';
 import type { Token } from '../../expression/tokens';
 import { findCommonFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
-import { insertAt, replaceSpan } from '../readingHints';
-import { areAdjacent, isOperandStart } from '../tokens/tokenKinds';
+import { bracketSpan, insertAt, replaceSpan } from '../readingHints';
+import { areAdjacent, isName, isOperandStart } from '../tokens/tokenKinds';
 import { findCalledFunction, isCalledName } from './calledNames';
 import { parsePrimedCall } from './derivatives';
 import { parseCommonFunction } from './functions';
-import { skipExponent } from './lookahead';
+import { getSpanThroughFactors, skipExponent } from './lookahead';
 
 /** Capitals that SymPy reads as constants, and that are variables here. */
 const CONSTANT_ALTERNATIVES: ReadonlyMap<string, string> = new Map([
@@ -64,6 +64,13 @@ function hasTwoArguments(parser: InputParser): boolean {
   return parser.isAt('(') && parser.isAt(',', 2) && areAdjacent(parser.peek(-1), parser.peek());
 }
 
+/** `floor` in `floor x`. */
+function isUncalledFunction(name: string, knownNames: ReadonlySet<string>): boolean {
+  return (
+    name.length > 1 && isFunctionName(name) && !isGreekLetterName(name) && !knownNames.has(name)
+  );
+}
+
 function parseQuantity(parser: InputParser): Expression {
   const token = parser.advance();
   const name = token.text;
@@ -78,6 +85,13 @@ function parseQuantity(parser: InputParser): Expression {
       `Read ${name}(…) as a product`,
       `Use a function, ${name}`,
       replaceSpan(token, ` Function("${name}")`),
+    );
+  } else if (isName(parser.peek()) && isUncalledFunction(name, knownNames)) {
+    const span = getSpanThroughFactors(parser, parser.peek());
+    hints.add(
+      `Read ${name} as a variable`,
+      `Use ${name}(${parser.getText(span)})`,
+      bracketSpan(span),
     );
   } else if (alternativeLabel) {
     hints.add(

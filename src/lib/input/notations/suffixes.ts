@@ -1,6 +1,7 @@
 import { bindConstants } from '../../expression/binders';
 import { createConstant, createNumber, createQuotient } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
+import { MATRIX_METHOD_NAMES } from '../../expression/names';
 import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
@@ -51,7 +52,7 @@ function parseSubscript(parser: InputParser, operand: Expression, first: Token):
 /** `A.det()`, as in Python. */
 function parseMethod(parser: InputParser, operand: Expression, first: Token): Expression | null {
   const name = parser.isAt('.') && parser.isAt('(', 2) && findFunction(parser.peek(1).text);
-  if (!name) return null;
+  if (!name || (/^[A-Z]/.test(name) && !MATRIX_METHOD_NAMES.has(name))) return null;
   parser.advance();
   parser.advance();
   return parser.finishCall(name, [operand, ...parser.parseList(')')], first);

@@ -55,7 +55,7 @@ const SUPERSCRIPT_RUN = '[⁰¹²³⁴-⁹⁺⁻⁽⁾ⁿⁱᵃᵇᶜᵈᵉᶠ�
 const SUBSCRIPT_RUN = '[₀-₎ₐ-ₓₕ-ₜᵢᵣᵤᵥⱼ]+';
 const VULGAR_FRACTION = '[¼-¾⅐-⅞]';
 const UNIT_PATTERN = new RegExp(
-  `(${SUPERSCRIPT_RUN})|(${SUBSCRIPT_RUN})|(${VULGAR_FRACTION})|[\\ud800-\\udbff][\\udc00-\\udfff]|[^]`,
+  `(${SUPERSCRIPT_RUN})|(${SUBSCRIPT_RUN})|(${VULGAR_FRACTION})|[\\ud800-\\udbff][\\udc00-\\udfff]|[^ -~]|[@\`]`,
   'g',
 );
 
@@ -69,20 +69,20 @@ function normalizeUnit([unit, superscript, subscript, fraction]: RegExpMatchArra
   if (superscript) return `^{${foldCharacters(superscript)}}`;
   if (subscript) return `_{${foldCharacters(subscript)}}`;
   if (fraction) return `{${foldCharacters(fraction)}}`;
-  return REPLACEMENTS.get(unit) ?? (unit <= '~' ? unit : foldCharacters(unit));
+  return foldCharacters(unit);
 }
 
 /** Reduces the many Unicode spellings of each sign to one: `x² − ½` becomes `x^{2} - {1/2}`. */
 export function normalizeText(text: string): MappedText {
-  const normalized = new MappedText(text.length);
-  // A dropped character joins the span of the next, so that it never looks like a space.
-  let start = 0;
+  const normalized = new MappedText(text);
+  let end = 0;
   for (const match of text.matchAll(UNIT_PATTERN)) {
+    normalized.copy(end, match.index);
+    end = match.index + match[0].length;
     const replacement = normalizeUnit(match);
-    if (replacement === '') continue;
-    const end = match.index + match[0].length;
-    normalized.append(replacement, { start, end });
-    start = end;
+    if (replacement === '') normalized.absorb(end);
+    else normalized.append(replacement, { start: match.index, end });
   }
+  normalized.copy(end, text.length);
   return normalized;
 }

@@ -104,6 +104,9 @@ export function resolveNumbers(tokens: readonly Token[], context: InputContext):
   for (let index = 0, token; (token = tokens[index]);) {
     depth += getDepthChange(token);
     if (token.kind === 'number') {
+      if (token.text.endsWith('.') && isOperator(tokens[index + 1], '(')) {
+        throw new ParseError('Write a repeating decimal as a fraction, such as 1/3', token);
+      }
       const number = readNumber(tokens, token, index, depth);
       addNumberHint(number.token, context);
       addFactorialHint(number.token, tokens[number.endIndex], context);

@@ -1,16 +1,21 @@
-import { MAX_NODE_COUNT, TOO_MANY_NODES_MESSAGE } from '../../expression/limits';
+import {
+  MAX_BRACKET_DEPTH,
+  MAX_NODE_COUNT,
+  TOO_DEEP_MESSAGE,
+  TOO_MANY_NODES_MESSAGE,
+} from '../../expression/limits';
 import { GREEK_LETTER_NAMES } from '../../expression/names';
 import { ParseError, type TextSpan } from '../../expression/parseError';
 import { createStringToken, type Token } from '../../expression/tokens';
 import { normalizeText } from './normalizeText';
-import { createToken, isOperandEnd } from './tokenKinds';
+import { createToken, getDepthChange, isOperandEnd } from './tokenKinds';
 
 /** In the order of `GREEK_LETTER_NAMES`. */
 export const GREEK_LETTERS = 'αβγδεζηθικλμνξοπρστυφχψω';
 
 const TOKEN_PATTERN = new RegExp(
   [
-    /((?:\d+\.?\d*|\.\d+)(?:[eE][+-]?\d+)?)/,
+    /((?:\d+(?:[_']\d{3}(?!\d))*\.?\d*|\.\d+)(?:[eE][+-]?\d+)?)/,
     /((?:np|numpy|math|Math|cmath|sp|sym|sympy|scipy|S)\.(?:linalg\.|special\.)?(?!T\b))?([A-Za-z]\w*)/,
     /([Α-ΡΣ-Ωα-ω])(\d*)/,
     /(\*\*|->|\+\/-|-\/\+|=\/=|[<>!=:~]=|=<|<>|&&|\.\.\.|__|[-+±∓*/^=<>()[\]{},;:.□|‖!'"°%_&?√∛∜∫∑∏∂⌊⌋⌈⌉∈∪∩∖△⊗⊕⇒⇔↦¬\n])/,
@@ -39,7 +44,6 @@ const REFUSALS: ReadonlyMap<string, string> = new Map([
   ['__', 'This isn’t mathematics, so nothing was run'],
   ['...', 'Write out every term, or use Sum(…) for a pattern'],
   ['≈', 'Formulas here are exact, so use = instead of ≈'],
-  [':', 'For a ratio or a division, use /'],
 ]);
 
 function getGreekName(letter: string): string {
@@ -56,7 +60,7 @@ function readTokens(match: RegExpExecArray, span: TextSpan, originalText: string
   const [text, number, modulePrefix, word, greekLetter, greekDigits, operator] = match;
   const refusal = REFUSALS.get(word?.includes('__') ? '__' : text);
   if (refusal) throw new ParseError(refusal, span);
-  if (number) return [createToken('number', number, span)];
+  if (number) return [createToken('number', number.replace(/[_']/g, ''), span)];
   if (word && /^(or|and|OR|AND)$/.test(word))
     return [createToken('operator', word.toLowerCase(), span)];
   if (word) return [createToken('name', modulePrefix ? getMemberName(word) : word, span)];
@@ -74,6 +78,7 @@ export function scanTokens(text: string): Token[] {
   const pattern = new RegExp(TOKEN_PATTERN);
   const tokens: Token[] = [];
   let operandCount = 0;
+  let depth = 0;
   for (let match; (match = pattern.exec(normalized.text));) {
     const start = match.index;
     const span = normalized.getOriginalSpan({ start, end: pattern.lastIndex });
@@ -86,10 +91,14 @@ export function scanTokens(text: string): Token[] {
       pattern.lastIndex = end;
       continue;
     }
-    tokens.push(...readTokens(match, span, text));
-    if (/^\w/.test(match[0]) && ++operandCount > MAX_NODE_COUNT) {
-      throw new ParseError(TOO_MANY_NODES_MESSAGE, span);
+    for (const token of readTokens(match, span, text)) {
+      tokens.push(token);
+      depth += getDepthChange(token);
+      if (token.kind !== 'operator') operandCount++;
     }
+    // Refusing here spares oversized input every later pass.
+    if (operandCount > MAX_NODE_COUNT) throw new ParseError(TOO_MANY_NODES_MESSAGE, span);
+    if (depth > MAX_BRACKET_DEPTH) throw new ParseError(TOO_DEEP_MESSAGE, span);
   }
   return tokens;
 }

@@ -1,3 +1,4 @@
+import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import {
@@ -95,6 +96,7 @@ export function resolveConjunctions(tokens: readonly Token[]): Token[] {
   return tokens.flatMap((token, index) => {
     depth += getDepthChange(token);
     if (isOperator(token, ',', ';') && isOperator(tokens[index + 1], 'or', 'and')) return [];
+    if (isOperator(token, ':')) throw new ParseError('For a ratio or a division, use /', token);
     const isComma = isOperator(token, ';') || (depth === 0 && isOperator(token, 'and'));
     // An empty span keeps this comma from looking like part of a number.
     const emptySpan = { start: token.start, end: token.start };

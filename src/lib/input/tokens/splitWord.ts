@@ -12,11 +12,11 @@ const FUNCTION = [...COMMON_FUNCTIONS.keys()]
   .sort((left, right) => right.length - left.length)
   .join('|');
 const GREEK = GREEK_LETTER_NAMES.filter((name) => name.length > 3).join('|');
-const ARGUMENT = `(?:${GREEK}|phi|pi|[abnt-zA-C])`;
+const ARGUMENT = `(?:${GREEK}|phi|pi|[abnt-zA-CX])`;
 
 /** `sinx`, `xlnx`, `sinxcosx`, `sintheta`, `xcos`: short enough to exclude words like `distance`. */
 const APPLICATION_PATTERN = new RegExp(
-  `^(?:pi|[A-Za-z])?(?:(?:${FUNCTION})(?:${ARGUMENT}[tx-z]?)?){1,3}$`,
+  `^(?:pi|[A-Za-z][xyz]?)?(?:(?:${FUNCTION})(?:${ARGUMENT}[tx-z]?)?){1,3}$`,
 );
 const APPLICATION_PART_PATTERN = new RegExp(`${FUNCTION}|${GREEK}|phi|pi|.`, 'g');
 const PI_PRODUCT_PATTERN = /^(?:[a-z]?pi|pi[a-z]|pi(?:rh|ft|nx|kx)|ipi[a-z])$/;

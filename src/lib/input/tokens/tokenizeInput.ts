@@ -2,6 +2,7 @@ import type { Token } from '../../expression/tokens';
 import type { InputContext } from '../inputContext';
 import { markDifferentials, markLimitSides } from './calculusTokens';
 import { resolveNumbers } from './numbers';
+import { removeProse } from './prose';
 import { scanTokens } from './scanTokens';
 import {
   expandMatrixRows,
@@ -15,6 +16,7 @@ import { resolveWords } from './words';
 /** Settles everything about typed text that needs no tree, in linear passes over its tokens. */
 export function tokenizeInput(context: InputContext): Token[] {
   let tokens = trimPunctuation(scanTokens(context.text), context.isPartial);
+  tokens = removeProse(tokens, context.knownNames);
   tokens = resolveConjunctions(expandMatrixRows(resolveLineBreaks(tokens)));
   tokens = resolveNumbers(joinSubscripts(tokens, context.text), context);
   tokens = resolveWords(tokens, context);

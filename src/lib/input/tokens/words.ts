@@ -4,8 +4,9 @@ import type { Token } from '../../expression/tokens';
 import { findCommonFunction, findFunction } from '../functionNames';
 import type { InputContext } from '../inputContext';
 import { insertAt, replaceSpan } from '../readingHints';
+import { findWordOperator, INTEGRAL_WORDS, type Word } from './operatorWords';
 import { splitWord } from './splitWord';
-import { areAdjacent, createToken, isName, isOperandEnd, isOperandStart } from './tokenKinds';
+import { areAdjacent, createToken, isName, isOperandStart } from './tokenKinds';
 
 const NAME_ALIASES: ReadonlyMap<string, string> = new Map([
   ['pi', 'pi'],
@@ -14,48 +15,13 @@ const NAME_ALIASES: ReadonlyMap<string, string> = new Map([
   ['infinity', 'oo'],
 ]);
 
-const BIG_OPERATORS: ReadonlyMap<string, string> = new Map([
-  ['sum', '∑'],
-  ['Sigma', '∑'],
-  ['prod', '∏'],
-  ['Pi', '∏'],
-]);
-
 const TRAILING_DIFFERENTIALS_PATTERN = /(?:d(?:theta|phi|[A-Za-z])){1,3}$/;
-
-/** A word and the tokens around it: `getNeighbor(1)` is the next one. */
-interface Word {
-  readonly token: Token;
-  readonly getNeighbor: (offset: number) => Token | undefined;
-}
 
 /** Properties of the whole input that decide how a word reads. */
 interface WordContext extends InputContext {
   readonly hasDifferentials: boolean;
   /** Whether `cost` is cos t. */
   readonly hasVariableT: boolean;
-}
-
-/** The operator that a word stands for in this position, such as `lim` in `lim x->0`. */
-function findWordOperator(
-  { token: { text }, getNeighbor }: Word,
-  context: WordContext,
-): string | undefined {
-  const next = getNeighbor(1);
-  const hasSubscript = isOperator(next, '_');
-  if (/^lim(it)?$/i.test(text)) {
-    const isApproach =
-      hasSubscript || [2, 3].some((offset) => isOperator(getNeighbor(offset), '->'));
-    return isApproach ? 'lim' : undefined;
-  }
-  if (text === 'int' || text === 'integral') {
-    const hasOperand = isOperandStart(next) && !areAdjacent(getNeighbor(0), next);
-    return hasSubscript || (hasOperand && context.hasDifferentials) ? '∫' : undefined;
-  }
-  if (hasSubscript && isOperator(getNeighbor(4), '=')) return BIG_OPERATORS.get(text);
-  if (text === 'mod' && isOperandEnd(getNeighbor(-1)) && !areAdjacent(getNeighbor(0), next))
-    return 'mod';
-  return text === 'of' && isOperator(getNeighbor(-1), '%') ? '*' : undefined;
 }
 
 /** Option names, method names, known names and function names are never split. */
@@ -166,7 +132,7 @@ export function resolveWords(tokens: readonly Token[], context: InputContext): T
     hasDifferentials: tokens.some(
       (token, index) =>
         isOperator(token, '∫') ||
-        isName(token, 'int', 'integral') ||
+        isName(token, ...INTEGRAL_WORDS) ||
         (isOperator(tokens[index - 1], '/') && /^d([A-Za-z]|theta|phi)$/.test(token.text)),
     ),
     hasVariableT:

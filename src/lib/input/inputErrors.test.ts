@@ -1,0 +1,79 @@
+import { readAsSource, readError } from '../../../test/support/typedInput';
+import { TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE, TOO_MANY_NODES_MESSAGE } from '../expression/limits';
+
+describe('parseInput errors', () => {
+  it.each([
+    ['x+1)', 'This closing bracket has no opening one', ')'],
+    ['x +* 2', 'Something is missing between “+” and “*”', '+*'],
+    ['x² −', 'Something is missing after “−”', '−'],
+    ['1,5+2', 'Decimals use a point', ','],
+    ['2 3', 'There is no operator between these two numbers', '2 3'],
+    ['(x = 1) + 2', 'An equation can only be at the top level', '(x = 1) + 2'],
+    ['Matrix([[1,2],[3]])', 'The rows have different lengths', 'Matrix([[1,2],[3]])'],
+    ['1 + sin(1, 2)', 'sin takes one argument', 'sin(1, 2)'],
+    ['__import__("os")', 'This isn’t mathematics, so nothing was run', '__'],
+    ['factor("exit()")', 'Quoted text can only hold', '"exit()"'],
+    ['(x+1]', '“]” doesn’t match the “(” before it', ']'],
+    ['x + 😀', '“😀” can’t be used in a formula', '😀'],
+    ['(1,5)*2', 'A list can’t be used in arithmetic', '(1,5)*2'],
+    ['1 + 2 + … + n', 'Write out every term', '…'],
+    ['0.(3)', 'Write a repeating decimal as a fraction', '0.'],
+    ['∫ xy', 'End this integral with its variable', '∫ xy'],
+    ['f^-1(x)', 'Give an inverse function its own name', 'f^-1'],
+  ])('refuses %j with "%s"', (input, message, markedText) => {
+    expect(readError(input)).toMatchObject({
+      message: expect.stringContaining(message),
+      markedText,
+    });
+  });
+
+  it('asks for a formula when the text is blank', () => {
+    expect(readError(' ').message).toBe('Type a formula');
+  });
+});
+
+describe('parseInput limits', () => {
+  it('refuses more than 50,000 characters', () => {
+    expect(readError('1'.repeat(50_001)).message).toBe(TOO_LONG_MESSAGE);
+  });
+
+  it('refuses short text whose canonical source is too long', () => {
+    expect(readError(`${'x!+'.repeat(4000)}x`).message).toBe(TOO_LONG_MESSAGE);
+  });
+
+  it('accepts 10,000 nodes', () => {
+    const source = Array(9999).fill('x').join(' + ');
+    expect(readAsSource(source)).toBe(source);
+  });
+
+  it('refuses 10,001 nodes', () => {
+    expect(readError(Array(10_000).fill('x').join('+')).message).toBe(TOO_MANY_NODES_MESSAGE);
+  });
+
+  it('accepts a depth of 100', () => {
+    const source = `${'sin('.repeat(99)}x${')'.repeat(99)}`;
+    expect(readAsSource(source)).toBe(source);
+  });
+
+  it('refuses a depth of 101', () => {
+    expect(readError(`${'sin('.repeat(100)}x`).message).toBe(TOO_DEEP_MESSAGE);
+  });
+
+  it.each([
+    '(',
+    '[',
+    '-',
+    'x^',
+    'x/',
+    '√',
+    '|',
+    '∫',
+    'sin ',
+    'log_{',
+    'd/dx ',
+    '\\sqrt{',
+    'x\\over ',
+  ])('refuses %j repeated 4,000 times without overflowing the stack', (unit) => {
+    expect(readError(`${unit.repeat(4000)}x`).message).toMatch(/nested too deeply|too many parts/);
+  });
+});

@@ -1,0 +1,47 @@
+import { readAsSource, requireParsed } from '../../../test/support/typedInput';
+import { parseInput } from './parseInput';
+
+function listHints(text: string, knownNames: string[] = []) {
+  return requireParsed(parseInput(text, new Set(knownNames))).hints;
+}
+
+describe('reading hints', () => {
+  it.each([
+    ['ax+ax^2', 'Read ax as a·x', 'ax + ax**2'],
+    ['1/2x', 'Read the denominator as 2', '1/(2*x)'],
+    ['6÷2(1+2)', 'Read the denominator as 2', '6/(2*(1 + 2))'],
+    ['e^2x', 'Read the exponent as 2', 'e**(2*x)'],
+    ['√2x', 'Read the root as 2', 'sqrt(2*x)'],
+    ['E^x', 'Read E as a variable', 'e**x'],
+    ['2+3I', 'Read I as a variable', '2 + 3*i'],
+    ['log x', 'Read log as the natural logarithm', 'log(x, 10)'],
+    ['f(x+1)', 'Read f(…) as a function', 'f*(x + 1)'],
+    ['y(x)', 'Read y(…) as a product', 'Function("y")(x)'],
+    ['sin pi/2', 'Read sin as applying to pi alone', 'sin(pi/2)'],
+    ['asinx', 'Read asin as an inverse function', 'a*sin(x)'],
+    ['floor x', 'Read floor as a variable', 'floor(x)'],
+    ['1,500', 'Read 1,500 as 1500', '1.500'],
+    ['2e+1', 'Read 2e+1 as scientific notation', '2*e + 1'],
+    ['5!=120', 'Read != as ≠', 'factorial(5) = 120'],
+    ['2 x 3', 'Read x as a multiplication sign', '2*x*3'],
+    ['2½', 'Read 2 1/2 as 2 + 1/2', '2*(1/2)'],
+    ['lim x->0 x+x', 'Read lim as covering every term with x', '(Limit(x, x, 0)) + x'],
+  ])('on %j say "%s" and offer %s', (input, message, alternative) => {
+    const hints = listHints(input).map((hint) => [
+      hint.message,
+      readAsSource(hint.alternativeText),
+    ]);
+    expect(hints).toEqual([[message, alternative]]);
+  });
+
+  it.each(['x^2+2x+1', '1/(2x)', 'ln x', 'x(x+1)', 'sinx', '∫ x dx'])(
+    'are absent for %j',
+    (input) => {
+      expect(listHints(input)).toEqual([]);
+    },
+  );
+
+  it('are absent for a name that the formula already uses', () => {
+    expect(listHints('2E', ['E'])).toEqual([]);
+  });
+});

@@ -1,0 +1,49 @@
+import { isOperator } from '../../expression/tokenCursor';
+import type { Token } from '../../expression/tokens';
+import type { InputContext } from '../inputContext';
+import { areAdjacent, isOperandEnd, isOperandStart } from './tokenKinds';
+
+/** A word and the tokens around it: `getNeighbor(1)` is the next one. */
+export interface Word {
+  readonly token: Token;
+  readonly getNeighbor: (offset: number) => Token | undefined;
+}
+
+const BIG_OPERATORS: ReadonlyMap<string, string> = new Map([
+  ['sum', '∑'],
+  ['Sigma', '∑'],
+  ['prod', '∏'],
+  ['Pi', '∏'],
+]);
+
+export const INTEGRAL_WORDS = ['int', 'integral', 'integrate', 'Integrate'];
+
+/** The operator that a word stands for in this position, such as `lim` in `lim x->0`. */
+export function findWordOperator(
+  { token: { text }, getNeighbor }: Word,
+  context: InputContext,
+): string | undefined {
+  const next = getNeighbor(1);
+  const hasSubscript = isOperator(next, '_');
+  if (/^lim(it)?$/i.test(text)) {
+    const isApproach =
+      hasSubscript || [2, 3].some((offset) => isOperator(getNeighbor(offset), '->'));
+    return isApproach ? 'lim' : undefined;
+  }
+  if (
+    /^deg(rees?)?$/.test(text) &&
+    getNeighbor(-1)?.kind === 'number' &&
+    !isOperator(next, '(') &&
+    !context.knownNames.has(text)
+  )
+    return '°';
+  if (INTEGRAL_WORDS.includes(text)) {
+    const hasOperand = isOperandStart(next) && !areAdjacent(getNeighbor(0), next);
+    const isCall = isOperator(next, '(') && text === 'integrate';
+    return hasSubscript || (hasOperand && !isCall) ? '∫' : undefined;
+  }
+  if (hasSubscript && isOperator(getNeighbor(4), '=')) return BIG_OPERATORS.get(text);
+  if (text === 'mod' && isOperandEnd(getNeighbor(-1)) && !areAdjacent(getNeighbor(0), next))
+    return 'mod';
+  return text === 'of' && isOperator(getNeighbor(-1), '%') ? '*' : undefined;
+}

@@ -1,0 +1,183 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { VENV_PYTHON } from '../../scripts/assets/paths';
+import { generateScript } from '../../src/lib/export/script';
+import {
+  createSourceDerivation,
+  defineMatrix,
+  defineScalar,
+  type SourceStep,
+} from '../support/sourceDerivation';
+
+interface ScriptCase {
+  readonly name: string;
+  readonly title?: string;
+  readonly steps: (string | SourceStep)[];
+  /** The last step, written independently in SymPy. */
+  readonly expected: string;
+}
+
+const MATRICES = [defineMatrix('A', 2, 3), defineMatrix('B', 3, 2)];
+
+const CASES: ScriptCase[] = [
+  { name: 'a factorization', steps: ['x**2 + 2*x + 1', '(x + 1)**2'], expected: '(x + 1)**2' },
+  { name: 'only the starting step', steps: [], expected: 'S(0)' },
+  {
+    name: 'exact fractions',
+    steps: ['1/2*x + (1 + 2)/4 + 2**(-1) + 4**(1/2) - 2*3/9'],
+    expected: 'x/2 + S(31)/12',
+  },
+  { name: 'exact decimals', steps: ['0.7 + 0.1 - 0.8 + 1e-3*x'], expected: 'x/1000' },
+  {
+    name: 'a numeric value',
+    steps: ['pi', '3.14159265358979'],
+    expected: 'Float("3.14159265358979")',
+  },
+  { name: 'an equation that is true', steps: ['2 + 2 = 4'], expected: 'Eq(4, 4, evaluate=False)' },
+  { name: 'a chain of inequalities', steps: ['1 < x <= 3'], expected: 'And(Lt(1, x), Le(x, 3))' },
+  {
+    name: 'a system',
+    steps: ['x + y = 3, x - y = 1', 'x = 2, y = 1'],
+    expected: 'Eq(x, 2) & Eq(y, 1)',
+  },
+  { name: 'two solutions', steps: ['x = -5 or x = -1'], expected: 'Eq(x, -5) | Eq(x, -1)' },
+  { name: 'no solution', steps: ['x**2/x = 0', 'EmptySet'], expected: 'S.EmptySet' },
+  {
+    name: 'an equation with ±',
+    steps: ['x = -3 ± sqrt(2)'],
+    expected: 'Eq(x, -3 + sqrt(2)) | Eq(x, -3 - sqrt(2))',
+  },
+  { name: 'a value with ±', steps: ['(1 ± 2)/2 ∓ x'], expected: '(S(3)/2 - x, x - S(1)/2)' },
+  {
+    name: 'an assumption made midway',
+    steps: ['sqrt(x**2)', { source: 'sqrt(x**2)', addedSymbols: [defineScalar('x', 'positive')] }],
+    expected: 'Symbol("x", positive=True)',
+  },
+  {
+    name: 'a noncommutative symbol',
+    steps: [{ source: 'x*y', addedSymbols: [{ ...defineScalar('x'), assumptions: [] }] }],
+    expected: 'Symbol("x", commutative=False)*y',
+  },
+  {
+    name: 'a positive symbol as an integration variable',
+    steps: [
+      { source: 'Integral(Abs(x), (x, -1, 1))', addedSymbols: [defineScalar('x', 'positive')] },
+    ],
+    expected: 'Integral(Abs(x), (x, -1, 1))',
+  },
+  {
+    name: 'names that Python or SymPy use',
+    steps: ['lambda + 2*lambda_ + gamma*gamma(x) + E*e + I*i + sp + print + step_0'],
+    expected:
+      'Symbol("lambda") + 2*Symbol("lambda_") + Symbol("gamma")*gamma(x) + Symbol("E")*E + Symbol("I")*I + Add(*symbols("sp print step_0"))',
+  },
+  {
+    name: 'an unevaluated integral',
+    steps: ['Integral(e**(-x**2), (x, -oo, oo))'],
+    expected: 'Integral(exp(-x**2), (x, -oo, oo))',
+  },
+  {
+    name: 'a two-sided limit',
+    steps: ['Limit(1/x, x, 0)'],
+    expected: 'Limit(1/x, x, 0, dir="+-")',
+  },
+  {
+    name: 'a sum of entries over i',
+    steps: ['Sum(x[i]**2, (i, 1, y))'],
+    expected: 'Sum(IndexedBase(x)[Symbol("i")]**2, (Symbol("i"), 1, y))',
+  },
+  {
+    name: 'a function named like a symbol',
+    steps: ['Derivative(Function("y")(x), (x, 2)) + y'],
+    expected: 'Function("y")(x).diff(x, 2) + y',
+  },
+  { name: 'real odd roots', steps: ['cbrt(-27) + root(-32, 5)'], expected: 'S(-5)' },
+  {
+    name: 'a piecewise function',
+    steps: ['Piecewise((1/2, x > 0), (0, True))'],
+    expected: 'Piecewise((S.Half, x > 0), (0, True))',
+  },
+  {
+    name: 'sets',
+    steps: ['Union(Interval(0, 1, True, False), FiniteSet(2))'],
+    expected: 'Interval.Lopen(0, 1) | FiniteSet(2)',
+  },
+  {
+    name: 'a matrix inverse',
+    steps: ['Matrix([[1, 2], [3, 4]])**(-1)'],
+    expected: 'Matrix([[-4, 2], [3, -1]])/2',
+  },
+  { name: 'a matrix method', steps: ['rank(2*Matrix([[1, 2], [2, 4]]).T)*x'], expected: 'x' },
+  {
+    name: 'a matrix exponential',
+    steps: ['e**Matrix([[0, 1], [0, 0]])'],
+    expected: 'Matrix([[1, 1], [0, 1]])',
+  },
+  {
+    name: 'matrix symbols after a step with mismatched shapes',
+    steps: [
+      { source: 'A*A', addedSymbols: MATRICES },
+      { source: 'Determinant(A*B)', addedSymbols: MATRICES },
+    ],
+    expected: 'Determinant(MatrixSymbol("A", 2, 3)*MatrixSymbol("B", 3, 2))',
+  },
+  {
+    name: 'an array',
+    steps: ['Array([[[1/2], [x]], [[3], [4]]])'],
+    expected: 'Array([[[S.Half], [x]], [[3], [4]]])',
+  },
+  {
+    name: 'steps that cannot be built',
+    steps: ['x + □', '9**9**9', 'inv(Matrix([[1, 2], [2, 4]]))', '1/0', 'x'],
+    expected: 'x',
+  },
+  {
+    name: 'an integer of 5,001 digits',
+    steps: [`1${'0'.repeat(5000)}/10**4999`],
+    expected: 'S(10)',
+  },
+  {
+    name: 'a title and a label that look like code',
+    title: 'coding: utf-16 """\nraise SystemExit(1) \\',
+    steps: [{ source: 'x', label: '\rraise SystemExit(1)\u2028 é\\' }],
+    expected: 'x',
+  },
+];
+
+/** Runs the script, then prints the structure of what it printed and of the expected value. */
+const COMPARISON_PROGRAM = `
+import runpy, sys
+from sympy import *
+x, y = symbols("x y")
+printed = []
+runpy.run_path(sys.argv[1], {"print": printed.append})
+for value in (*printed, eval(sys.argv[2])):
+    print(srepr(sympify(value)))
+`;
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'termwise-scripts-'));
+
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+describe('an exported script in CPython', () => {
+  it.concurrent.each(CASES)(
+    'prints the last step of $name',
+    async ({ name, title = name, steps, expected }) => {
+      const scriptFile = path.join(outputDirectory, `${name.replace(/\W+/g, '_')}.py`);
+      writeFileSync(scriptFile, [...generateScript(createSourceDerivation(title, steps))].join(''));
+
+      const { stdout } = await promisify(execFile)(VENV_PYTHON, [
+        '-c',
+        COMPARISON_PROGRAM,
+        scriptFile,
+        expected,
+      ]);
+
+      const structures = stdout.trim().split('\n');
+      expect(structures.slice(0, -1)).toEqual(structures.slice(-1));
+    },
+  );
+});
