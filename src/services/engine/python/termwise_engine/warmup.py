@@ -28,6 +28,8 @@ _TRANSFORM_SAMPLES: tuple[tuple[str, str], ...] = (
 
 _EQUATION_SAMPLES = ("Eq(x**2 + 6*x + 4, 0)", "Eq(2*sin(x), 1)", "Eq(sqrt(3*x), x)", "Lt(x**2, 4)")
 
+_STEP_SAMPLES = (("sin(2*x)", "2*sin(x)*cos(x)"), ("sqrt(x**2 + 2)", "x + sqrt(2)"))
+
 
 def warm_up() -> None:
     for transform, operand in _TRANSFORM_SAMPLES:
@@ -44,6 +46,16 @@ def warm_up() -> None:
         "known": [_quote_symbols("Gt(x, 0)")],
     }
     _run_request("findConditions", conditions)
+    for step_sources in _STEP_SAMPLES:
+        previous, following = (
+            [{"expression": _quote_symbols(source), "restrictions": []}] for source in step_sources
+        )
+        pair = {"kind": "values", "previous": previous, "next": following}
+        _run_request("checkStep", {**pair, "conditions": [], "hasComplexVariables": False})
+    integral = _quote_symbols("Integral(x*sin(x), x)")
+    _run_request(
+        "listSolutionSteps", {"method": "integral", "expression": integral, "usedNames": ["x"]}
+    )
 
 
 def _run_transform(transform: str, operand: str, parameters: dict[str, str]) -> None:

@@ -1,0 +1,83 @@
+import type { Step } from '../../lib/derivation/model';
+import type { MathEngine } from '../engine/mathEngine';
+import type { OpenSession, SessionState, SessionStore } from '../store/sessionState';
+import { checkStep } from './checkStep';
+
+/** After an edit, the engine is left to the previews of the new formula for this long. */
+export const IDLE_DELAY_MS = 250;
+/** A user's request waits for a running check, so only the steps that need it get more time. */
+export const FIRST_DEADLINE_MS = 400;
+export const RETRY_DEADLINE_MS = 1500;
+
+interface StepCheckDependencies {
+  readonly engine: MathEngine;
+  readonly sessionStore: SessionStore;
+}
+
+/**
+ * Gives a verdict to every step of the open session that has none, one request at a time.
+ * Returns a function that stops the checks.
+ */
+export function startStepChecks({ engine, sessionStore }: StepCheckDependencies): () => void {
+  const slowStepIds = new Set<string>();
+  let timer: ReturnType<typeof setTimeout> | null = null;
+  let isChecking = false;
+  let isStopped = false;
+
+  function scheduleCheck(delayMs: number): void {
+    if (timer !== null) clearTimeout(timer);
+    timer = setTimeout(() => {
+      timer = null;
+      void checkNextStep();
+    }, delayMs);
+  }
+
+  async function checkNextStep(): Promise<void> {
+    const { open } = sessionStore.getState();
+    if (!open || isChecking || isStopped || engine.status.getState().state !== 'ready') return;
+    const step = findNextStep(open, slowStepIds);
+    const previous = step && open.steps[step.index - 1];
+    if (!step || !previous) return;
+
+    const isRetry = slowStepIds.delete(step.id);
+    isChecking = true;
+    const deadlineMs = isRetry ? RETRY_DEADLINE_MS : FIRST_DEADLINE_MS;
+    const { verdict, failureReason } = await checkStep(engine, previous, step, deadlineMs);
+    isChecking = false;
+    if (isStopped) return;
+
+    if (failureReason === 'deadline' && !isRetry) slowStepIds.add(step.id);
+    // An amended step has a new id, so the store ignores a verdict on the step that it replaced.
+    else if (failureReason !== 'unavailable')
+      sessionStore.getState().setStepVerdict(step.id, verdict);
+    if (timer === null) scheduleCheck(0);
+  }
+
+  const unsubscribeSessions = sessionStore.subscribe((state, previousState) => {
+    if (getCurrentStepId(state) !== getCurrentStepId(previousState)) scheduleCheck(IDLE_DELAY_MS);
+  });
+  const unsubscribeEngine = engine.status.subscribe(() => scheduleCheck(IDLE_DELAY_MS));
+  scheduleCheck(IDLE_DELAY_MS);
+
+  return () => {
+    isStopped = true;
+    if (timer !== null) clearTimeout(timer);
+    unsubscribeSessions();
+    unsubscribeEngine();
+  };
+}
+
+function getCurrentStepId({ open }: SessionState): string | undefined {
+  return open?.steps[open.session.currentStepIndex]?.id;
+}
+
+/** The unchecked step nearest to the current one. Other slow steps wait for all quick ones. */
+function findNextStep(open: OpenSession, slowStepIds: ReadonlySet<string>): Step | undefined {
+  function getRank({ id, index }: Step): number {
+    const distance = Math.abs(index - open.session.currentStepIndex);
+    return distance > 0 && slowStepIds.has(id) ? open.steps.length + distance : distance;
+  }
+  return open.steps
+    .filter((step) => step.index > 0 && step.verdict === null)
+    .sort((first, second) => getRank(first) - getRank(second))[0];
+}

@@ -1,0 +1,1 @@
+"""Compares a step with the previous one."""

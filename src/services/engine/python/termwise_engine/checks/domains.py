@@ -1,0 +1,53 @@
+"""Proofs of identities that hold on part of the variables' range."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from sympy import Dummy, Expr
+
+from .identities import list_sign_cases, prove_zero
+from .implication import refute_by_signs
+from .signs import Sign
+from .statements import Constraint, list_variables, substitute_constraints
+
+_MAX_SPLIT_VARIABLE_COUNT = 2
+
+
+def prove_zero_on_domain(expression: Expr, constraints: Sequence[Constraint]) -> bool:
+    """True only if `expression` is zero wherever it is defined and all `constraints` hold."""
+    return prove_zero(_narrow_variables(expression, constraints)) or _prove_by_signs(
+        expression, constraints
+    )
+
+
+def _prove_by_signs(expression: Any, constraints: Sequence[Constraint]) -> bool:
+    """Proves each combination of signs that a constraint such as `x/y > 0` allows."""
+    variables = list_variables(item.expression for item in constraints if item.is_inequality)
+    if not 0 < len(variables) <= _MAX_SPLIT_VARIABLE_COUNT or not all(
+        item.is_real for item in variables
+    ):
+        return False
+    return all(
+        refute_by_signs(substitute_constraints(constraints, case))
+        or prove_zero(expression.xreplace(case))
+        for case in list_sign_cases(variables)
+    )
+
+
+def _narrow_variables(expression: Any, constraints: Sequence[Constraint]) -> Expr:
+    """Turns each bound such as `x > 3` into an assumption, by substituting x = 3 + p with p > 0."""
+    bounds = [item for item in constraints if item.is_inequality]
+    while bounds:
+        bound = bounds.pop()
+        variables = list_variables([bound.expression])
+        if len(variables) != 1 or not (slope := bound.expression.diff(variables[0])).is_Rational:
+            continue
+        direction = 1 if Sign.POSITIVE in bound.signs else -1
+        if (direction * bound.expression).is_positive:
+            continue
+        distance = Dummy(nonnegative=True) if Sign.ZERO in bound.signs else Dummy(positive=True)
+        offset = bound.expression.subs(variables[0], 0)
+        shift = {variables[0]: (direction * distance - offset) / slope}
+        expression = expression.xreplace(shift)
+        bounds = substitute_constraints(bounds, shift)
+    return expression

@@ -1,0 +1,30 @@
+"""Treats scalars, matrices and arrays alike, as a shape and a flat list of scalars."""
+
+from dataclasses import dataclass
+from typing import Any
+
+from sympy import Basic, Expr, MatrixBase, MatrixExpr, NDimArray, flatten
+
+from ..calculus.evaluation import evaluate_calculus
+from .variables import expand_matrix_symbols
+
+
+@dataclass(frozen=True)
+class Entries:
+    shape: tuple[int, ...]
+    """Empty for a scalar."""
+    values: list[Expr]
+
+
+def list_entries(formula: Any) -> Entries | None:
+    """Returns None if `formula` has no scalar entries: a set, or a large matrix symbol."""
+    if not isinstance(formula, Basic | MatrixBase | NDimArray):
+        return None
+    formula = expand_matrix_symbols(formula)
+    if isinstance(formula, MatrixExpr) or formula.has(MatrixBase, NDimArray):
+        formula = evaluate_calculus(formula).doit()
+    if isinstance(formula, MatrixBase | NDimArray):
+        return Entries(tuple(formula.shape), flatten(formula.tolist()))
+    if isinstance(formula, Expr) and not formula.has(MatrixExpr):
+        return Entries((), [formula])
+    return None

@@ -1,0 +1,185 @@
+"""Reduces a question about one variable to finitely many points.
+
+Between consecutive zeros and discontinuities an elementary function keeps its sign, so a statement
+is decided by its value at each of them and at one point of each interval between them.
+"""
+
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass, field
+from itertools import count, pairwise
+from typing import Any
+
+import sympy
+from sympy import (
+    Expr,
+    Function,
+    Integer,
+    Mul,
+    Pow,
+    Rational,
+    S,
+    Symbol,
+    cacheit,
+    ceiling,
+    factor,
+    floor,
+)
+
+from ..real_root import RealRoot
+from ..solving.families import find_common_period, get_spacing, list_members
+from ..solving.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
+from ..solving.zeros import find_zeros
+from .points import get_complexity
+
+_DIGIT_COUNT = 30
+_MIN_INTERVAL_LENGTH = Rational(1, 10**20)
+
+_ENTIRE_FUNCTIONS = (sympy.exp, sympy.sin, sympy.cos, sympy.sinh, sympy.cosh)
+_CONTINUOUS_REAL_FUNCTIONS = (sympy.atan, sympy.tanh, sympy.asinh)
+
+
+@dataclass(frozen=True)
+class SignChart:
+    values: list[Expr]
+    """Simplest first."""
+    is_complete: bool
+    """Whether `values` represents every combination of signs that the expressions take."""
+
+
+@dataclass
+class _Zeros:
+    """A superset of the zeros of some expressions, if `is_complete`."""
+
+    isolated: set[Expr] = field(default_factory=set)
+    families: set[Any] = field(default_factory=set)
+    is_complete: bool = True
+
+
+def build_sign_chart(expressions: Iterable[Any], variable: Symbol) -> SignChart:
+    """`variable` must be the only free symbol of `expressions`."""
+    zeros = _Zeros()
+    if variable.is_positive or variable.is_negative or variable.is_nonzero:
+        zeros.isolated.add(S.Zero)
+    # The zeros outside the variable's assumptions still separate the intervals.
+    unknown = sympy.Dummy(real=True) if variable.is_real else sympy.Dummy()
+    boundaries: set[Expr] = set()
+    for expression in set(expressions):
+        renamed = expression.xreplace({variable: unknown})
+        boundaries |= {renamed, *_list_discontinuities(renamed, unknown, zeros)}
+    for base in {base for boundary in boundaries for base, _ in list_factors(boundary)}:
+        if base.has(unknown):
+            _add_zeros(base, unknown, zeros)
+
+    values = zeros.isolated.union(_list_periodic_zeros(zeros))
+    # One cycle of a periodic function does not represent the integers of all its other cycles.
+    is_complete = zeros.is_complete and not (zeros.families and variable.is_rational)
+    real_values = set(filter(_is_real, values))
+    values = (real_values if variable.is_real else values) | set(_list_values_between(real_values))
+    return SignChart(sorted(values, key=get_complexity), is_complete)
+
+
+@cacheit
+def list_factors(expression: Expr) -> list[tuple[Expr, int]]:
+    """The irreducible factors of `expression`, each with its integer exponent.
+
+    `a - b` and `b - a` give the same factor, one of them along with -1.
+    """
+    factors: list[tuple[Expr, int]] = []
+    for part in Mul.make_args(factor(expression)):
+        is_power = isinstance(part, Pow) and part.exp.is_Integer
+        base, exponent = part.as_base_exp() if is_power else (part, 1)
+        is_negated = base.is_Add and base.could_extract_minus_sign()
+        factors += [
+            (item, int(exponent)) for item in ((S.NegativeOne, -base) if is_negated else (base,))
+        ]
+    return factors
+
+
+def _approximate(value: Expr) -> Expr:
+    """Drops the rounding error of a real root that is written with complex radicals."""
+    return value.evalf(_DIGIT_COUNT, chop=value.has(S.ImaginaryUnit))
+
+
+def _is_real(value: Expr) -> bool:
+    return bool(_approximate(value).is_real)
+
+
+def _list_discontinuities(expression: Any, unknown: Symbol, zeros: _Zeros) -> Iterator[Expr]:
+    """Yields expressions that are zero wherever `expression` jumps, bends or stops being real."""
+    for node in expression.atoms(Pow, Function):
+        if not node.has(unknown) or isinstance(node, _ENTIRE_FUNCTIONS):
+            continue
+        argument = node.args[0]
+        if isinstance(node, Pow | RealRoot | sympy.log | sympy.Abs | sympy.sign):
+            yield argument
+        elif isinstance(node, sympy.tan | sympy.sec):
+            yield sympy.cos(argument)
+        elif isinstance(node, sympy.cot | sympy.csc):
+            yield sympy.sin(argument)
+        elif isinstance(node, sympy.asin | sympy.acos):
+            yield argument**2 - 1
+        elif not (unknown.is_real and isinstance(node, _CONTINUOUS_REAL_FUNCTIONS)):
+            zeros.is_complete = False
+
+
+def _add_zeros(expression: Expr, unknown: Symbol, zeros: _Zeros) -> None:
+    try:
+        found = find_zeros(expression, unknown, SolverLog(is_complex=not unknown.is_real))
+    except UnsolvableError:
+        zeros.is_complete = False
+        return
+    # The ends of an interval of zeros are known only if an absolute value causes it.
+    if found.has_intervals and not expression.has(sympy.Abs, sympy.sign):
+        zeros.is_complete = False
+    for value in (candidate.value for candidate in found.candidates):
+        # The solver finds the branches of Lambert's function by sampling, which proves nothing.
+        if value.has(sympy.LambertW):
+            zeros.is_complete = False
+        if value.is_number:
+            zeros.isolated.add(value)
+        elif get_spacing(value) is not None and _is_real(value.subs(INTEGER_PARAMETER, 0)):
+            zeros.families.add(value)
+        else:
+            zeros.isolated |= {value.subs(INTEGER_PARAMETER, index) for index in (0, 1, -1)}
+            zeros.is_complete = False
+
+
+def _list_periodic_zeros(zeros: _Zeros) -> list[Expr]:
+    """The members of the families, up to one full cycle of signs beyond the isolated zeros."""
+    if not zeros.families:
+        return []
+    positions = [floor(_approximate(value)) for value in zeros.isolated if _is_real(value)]
+    try:
+        period = find_common_period([get_spacing(family) for family in zeros.families], [], None)
+        # A function can change sign at each zero, so its signs repeat after two periods at most.
+        margin = 2 * period + 1 if positions else period
+        start, end = min([0, *positions]) - margin, max([0, *positions]) + margin
+        return [member for family in zeros.families for member in list_members(family, start, end)]
+    except UnsolvableError:
+        zeros.is_complete = False
+        return [family.subs(INTEGER_PARAMETER, 0) for family in zeros.families]
+
+
+def _list_values_between(values: Iterable[Expr]) -> Iterator[Expr]:
+    """Yields the simplest rational number of each open interval that `values` delimit."""
+    positions = sorted(
+        value if value.is_Rational else Rational(_approximate(value)) for value in values
+    )
+    if not positions:
+        yield S.Zero
+        return
+    yield min(S.Zero, ceiling(positions[0]) - 1)
+    yield max(S.Zero, floor(positions[-1]) + 1)
+    for start, end in pairwise(positions):
+        if end - start > _MIN_INTERVAL_LENGTH:
+            yield _find_simplest_rational(start, end)
+
+
+def _find_simplest_rational(start: Expr, end: Expr) -> Expr:
+    if start < 0 < end:
+        return S.Zero
+    if end <= 0:
+        return -_find_simplest_rational(-end, -start)
+    denominators = (base * 10**exponent for exponent in count() for base in (1, 2, 3, 4, 5))
+    candidates = (Integer(floor(start * size) + 1) / size for size in denominators)
+    return next(candidate for candidate in candidates if candidate < end)

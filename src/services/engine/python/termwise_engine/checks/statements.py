@@ -1,0 +1,127 @@
+"""Relations in disjunctive normal form, and their truth value at a point."""
+
+from collections.abc import Callable, Iterable, Iterator, Mapping
+from dataclasses import dataclass
+from typing import Any
+
+from sympy import Expr, Symbol
+
+from .signs import Sign, evaluate_sign
+
+Point = Mapping[Symbol, Expr]
+
+ZERO = frozenset({Sign.ZERO})
+NONZERO = frozenset({Sign.NEGATIVE, Sign.POSITIVE, Sign.NONREAL})
+REAL = frozenset({Sign.NEGATIVE, Sign.ZERO, Sign.POSITIVE})
+
+SIGNS_BY_OPERATOR = {
+    "=": ZERO,
+    "!=": NONZERO,
+    "<": frozenset({Sign.NEGATIVE}),
+    "<=": frozenset({Sign.NEGATIVE, Sign.ZERO}),
+    ">": frozenset({Sign.POSITIVE}),
+    ">=": frozenset({Sign.POSITIVE, Sign.ZERO}),
+}
+
+_ASSUMPTIONS = ("positive", "negative", "nonzero", "integer", "rational")
+
+
+@dataclass(frozen=True)
+class Constraint:
+    """Holds where the sign of `expression` is one of `signs`."""
+
+    expression: Any
+    signs: frozenset[Sign]
+
+    @property
+    def is_inequality(self) -> bool:
+        return self.signs not in (ZERO, NONZERO)
+
+    def negate(self) -> "Constraint":
+        """The opposite, wherever `expression` is defined (and real, for an inequality)."""
+        universe = REAL if self.is_inequality else ZERO | NONZERO
+        return Constraint(self.expression, universe - self.signs)
+
+
+@dataclass(frozen=True)
+class Alternative:
+    """A conjunction of `comparisons`, on the domain that `restrictions` describe."""
+
+    comparisons: tuple[Constraint, ...]
+    restrictions: tuple[Constraint, ...] = ()
+
+    @property
+    def constraints(self) -> tuple[Constraint, ...]:
+        return self.restrictions + self.comparisons
+
+
+Statement = tuple[Alternative, ...]
+"""A disjunction of alternatives."""
+
+
+def list_constraints(statements: Iterable[Statement]) -> Iterator[Constraint]:
+    for statement in statements:
+        for alternative in statement:
+            yield from alternative.constraints
+
+
+def list_certain_constraints(statements: Iterable[Statement]) -> list[Constraint]:
+    """The constraints of the statements that have no `or`."""
+    return list(list_constraints(statement for statement in statements if len(statement) == 1))
+
+
+def list_variables(expressions: Iterable[Expr]) -> list[Symbol]:
+    symbols = {symbol for expression in expressions for symbol in expression.free_symbols}
+    return sorted((symbol for symbol in symbols if isinstance(symbol, Symbol)), key=str)
+
+
+def map_constraints(
+    constraints: Iterable[Constraint], transform: Callable[[Expr], Expr]
+) -> tuple[Constraint, ...]:
+    return tuple(Constraint(transform(item.expression), item.signs) for item in constraints)
+
+
+def substitute_constraints(constraints: Iterable[Constraint], point: Point) -> list[Constraint]:
+    return [Constraint(item.expression.xreplace(point), item.signs) for item in constraints]
+
+
+def map_statement(statement: Statement, transform: Callable[[Expr], Expr]) -> Statement:
+    return tuple(
+        Alternative(
+            map_constraints(alternative.comparisons, transform),
+            map_constraints(alternative.restrictions, transform),
+        )
+        for alternative in statement
+    )
+
+
+def evaluate_constraints(constraints: Iterable[Constraint], point: Point) -> bool | None:
+    """Whether every constraint holds at `point`, or None if that cannot be established."""
+    result: bool | None = True
+    for constraint in constraints:
+        sign = evaluate_sign(constraint.expression.xreplace(point))
+        if sign is None:
+            result = None
+        elif sign not in constraint.signs:
+            return False
+    return result
+
+
+def evaluate_statement(statement: Statement, point: Point) -> bool | None:
+    """Whether `statement` holds at `point`, or None if that cannot be established."""
+    results = [evaluate_constraints(alternative.constraints, point) for alternative in statement]
+    if True in results:
+        return True
+    return None if None in results else False
+
+
+def evaluate_admissibility(conditions: Iterable[Statement], point: Point) -> bool | None:
+    """Whether `point` satisfies `conditions` and its variables' assumptions, or None if unknown."""
+    results = [evaluate_statement(condition, point) for condition in conditions]
+    for variable, value in point.items():
+        results += [
+            getattr(value, f"is_{name}") for name in _ASSUMPTIONS if variable.assumptions0.get(name)
+        ]
+    if False in results:
+        return False
+    return None if None in results else True

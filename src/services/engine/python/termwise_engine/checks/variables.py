@@ -1,0 +1,80 @@
+"""Turns everything that a counterexample can assign into a scalar symbol."""
+
+from collections import Counter
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from typing import Any
+
+from sympy import Derivative, ImmutableMatrix, Limit, MatrixSymbol, Symbol
+from sympy.concrete.expr_with_limits import ExprWithLimits
+from sympy.core.function import AppliedUndef
+
+from ..context import RequestContext
+from ..printer import print_source
+
+_MAX_MATRIX_ENTRY_COUNT = 16
+
+
+@dataclass
+class RealContext(RequestContext):
+    """Makes a variable real, unless it is declared complex or noncommutative."""
+
+    def create_symbol(self, name: str) -> Any:
+        symbol = super().create_symbol(name)
+        is_open = isinstance(symbol, Symbol) and symbol.is_commutative and not symbol.is_complex
+        return Symbol(name, real=True) if is_open else symbol
+
+
+class _NamedValue(Symbol):
+    """Stands for a function value or a matrix entry. Its name is the source of that."""
+
+
+def print_variable(variable: Symbol) -> str:
+    return variable.name if isinstance(variable, _NamedValue) else print_source(variable)
+
+
+def expand_matrix_symbols(formula: Any) -> Any:
+    """Replaces each small matrix symbol with a matrix of real variables."""
+
+    def create_entries(symbol: Any) -> Any:
+        return ImmutableMatrix(
+            *symbol.shape,
+            lambda row, column: _NamedValue(print_source(symbol[row, column]), real=True),
+        )
+
+    return formula.xreplace(
+        {
+            symbol: create_entries(symbol)
+            for symbol in formula.atoms(MatrixSymbol)
+            if symbol.rows * symbol.cols <= _MAX_MATRIX_ENTRY_COUNT
+        }
+    )
+
+
+def create_function_renaming(expressions: Sequence[Any]) -> Callable[[Any], Any]:
+    """Replaces `f(x)` and its derivatives with variables: at one point, their values are free.
+
+    A function that is applied to two different arguments is kept, because its values depend on
+    each other where the arguments coincide.
+    """
+    calls = {call for expression in expressions for call in expression.atoms(AppliedUndef)}
+    call_counts = Counter(call.func for call in calls)
+    # Inside an integral or a sum, a function takes more than one value.
+    ranges = {
+        node for expression in expressions for node in expression.atoms(ExprWithLimits, Limit)
+    }
+    free_calls = {
+        call
+        for call in calls
+        if call_counts[call.func] == 1 and not any(node.has(call) for node in ranges)
+    }
+    derivatives = {
+        derivative
+        for expression in expressions
+        for derivative in expression.atoms(Derivative)
+        if derivative.expr in free_calls
+    }
+    replacements = {
+        node: _NamedValue(print_source(node), real=True) for node in free_calls | derivatives
+    }
+    return lambda expression: expression.xreplace(replacements)

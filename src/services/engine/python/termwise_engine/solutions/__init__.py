@@ -1,0 +1,1 @@
+"""Derivations that apply one textbook rule per step."""

@@ -1,0 +1,52 @@
+"""Linear equations and inequalities."""
+
+from typing import Any
+
+from sympy import cancel
+
+from ..checks.signs import evaluate_sign
+from ..checks.statements import SIGNS_BY_OPERATOR
+from .equation import Equation
+from .step_log import NoStepsError
+from .terms import Bracket, Term, add_terms
+
+
+def solve_linear(equation: Equation) -> list[Any]:
+    """Returns the solution of an equation that has exactly one, and otherwise an empty list."""
+    equation.simplify_sides()
+    if any(map(equation.has_unknown, equation.left + equation.right)):
+        equation.isolate_unknown_terms()
+    if not any(map(equation.has_unknown, equation.left)):
+        _conclude_without_unknown(equation)
+        return []
+    solution = isolate_power(equation, equation.unknown)
+    return [solution] if equation.operator == "=" else []
+
+
+def isolate_power(equation: Equation, power: Any) -> Any:
+    """Divides by the coefficient of `power`, the only thing on the left. Returns the right side."""
+    coefficients = [term.scale(1 / power) for term in equation.left]
+    if len(coefficients) > 1:
+        equation.left = [Term(power, [Bracket(coefficients)])]
+        equation.add_step(f"Factor out {equation.log.quote(power)}")
+    divisor = add_terms(coefficients)
+    value = divide_values(add_terms(equation.right), divisor)
+    equation.divide_sides(divisor, [Term(power)], [Term(value)])
+    return value
+
+
+def divide_values(dividend: Any, divisor: Any) -> Any:
+    """The quotient as one fraction."""
+    return cancel(dividend / divisor).together()
+
+
+def _conclude_without_unknown(equation: Equation) -> None:
+    sign = evaluate_sign(equation.difference)
+    if sign is None:
+        raise NoStepsError(f"the sign of {equation.difference} is unknown")
+    log = equation.log
+    if sign in SIGNS_BY_OPERATOR[equation.operator]:
+        label = f"This is always true, so every {log.quote(equation.unknown)} is a solution"
+        log.add_step(label, f"Contains({log.print(equation.unknown)}, Reals)")
+    else:
+        log.add_step("This is never true, so there is no solution", "EmptySet")
