@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import type { Expression } from '../../lib/expression/expression';
 import { printSource } from '../../lib/expression/printSource';
 import { fitFormulaInBox } from '../../lib/typeset/fitFormulaInBox';
+import type { FormulaHighlight } from '../../lib/typeset/highlights';
 import { Text } from '../ui/Text';
 import { FormulaErrorBoundary } from './FormulaErrorBoundary';
 import { FormulaSvg } from './FormulaSvg';
@@ -15,6 +16,7 @@ interface BoxedFormulaProps {
   width: number;
   height: number;
   fontSize: number;
+  highlights?: readonly FormulaHighlight[];
 }
 
 export function SourceExcerpt({ source }: { source: string }): ReactElement {
@@ -25,9 +27,9 @@ export function SourceExcerpt({ source }: { source: string }): ReactElement {
   );
 }
 
-function BoxedSvg({ expression, fontSize, ...box }: BoxedFormulaProps): ReactElement {
+function BoxedSvg({ expression, fontSize, highlights, ...box }: BoxedFormulaProps): ReactElement {
   const options = { ...box, maxFontSize: fontSize, minFontSize: fontSize * MIN_FONT_SCALE };
-  return <FormulaSvg {...fitFormulaInBox(expression, options)} />;
+  return <FormulaSvg {...fitFormulaInBox(expression, options)} highlights={highlights} />;
 }
 
 /** A formula that shrinks until it fits `width` and `height`, for rows and cards of a fixed size. */

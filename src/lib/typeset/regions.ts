@@ -1,6 +1,7 @@
 import { getChildPath, type Path } from '../expression/path';
 import { mergeAdjacentBoxes } from './box';
 import type { Box, FormulaLayout, Glyph } from './layout';
+import { getLayoutIndex } from './layoutIndex';
 
 /**
  * A node, or its children from `range.start` up to but excluding `range.end`. A range of terms
@@ -40,41 +41,49 @@ export function getChildSlot(childIndex: number): number {
   return 2 * childIndex + 1;
 }
 
-/** Returns null if `region` is a whole node. */
-function convertToSlots(
-  layout: FormulaLayout,
-  region: FormulaRegion | SlotRegion,
-): SlotRegion | null {
-  if ('firstSlot' in region) return region;
-  const { path, range } = region;
-  if (!range) return null;
-  const hasLeadingSign = layout.operators.some(
-    (operator) => operator.isSign && operator.index === range.start && operator.path === path,
-  );
-  const firstSlot = hasLeadingSign ? getOperatorSlot(range.start) : getChildSlot(range.start);
-  return { path, firstSlot, lastSlot: getChildSlot(range.end - 1) };
+/** The node at `path`, or the operator before it. */
+interface Part {
+  readonly path: Path;
+  readonly isOperator: boolean;
 }
 
-/** The slot of the node at `path` that holds `glyph`, or null if none does. */
-function findSlot(glyph: Glyph, path: Path): number | null {
-  if (glyph.path === path) {
-    return glyph.operatorIndex === null ? null : getOperatorSlot(glyph.operatorIndex);
-  }
-  const prefix = path === '' ? '' : `${path}.`;
-  if (!glyph.path.startsWith(prefix)) return null;
-  return getChildSlot(Number.parseInt(glyph.path.slice(prefix.length), 10));
-}
-
-export function getRegionGlyphs(layout: FormulaLayout, region: Region): Glyph[] {
-  const { path } = region;
-  if ('isNotationOnly' in region) return layout.glyphs.filter((glyph) => glyph.path === path);
-
-  const slots = convertToSlots(layout, region);
-  return layout.glyphs.filter((glyph) => {
-    const slot = findSlot(glyph, path);
-    if (!slots) return slot !== null || glyph.path === path;
-    return slot !== null && slot >= slots.firstSlot && slot <= slots.lastSlot;
+function listSlotParts({ path, firstSlot, lastSlot }: SlotRegion): Part[] {
+  return Array.from({ length: lastSlot - firstSlot + 1 }, (_, offset) => {
+    const slot = firstSlot + offset;
+    return { path: getChildPath(path, Math.floor(slot / 2)), isOperator: slot % 2 === 0 };
   });
+}
+
+function listParts(layout: FormulaLayout, region: FormulaRegion | SlotRegion): Part[] {
+  if ('firstSlot' in region) return listSlotParts(region);
+  const { path, range } = region;
+  if (!range) return [{ path, isOperator: false }];
+  const leadingOperator = getLayoutIndex(layout).operators.get(getChildPath(path, range.start));
+  const firstSlot = leadingOperator?.isSign
+    ? getOperatorSlot(range.start)
+    : getChildSlot(range.start);
+  return listSlotParts({ path, firstSlot, lastSlot: getChildSlot(range.end - 1) });
+}
+
+function listGlyphIndexes(layout: FormulaLayout, { path, isOperator }: Part): readonly number[] {
+  const { nodeGlyphs, operatorGlyphs } = getLayoutIndex(layout);
+  if (isOperator) return operatorGlyphs.get(path) ?? [];
+  let childCount = 0;
+  while (layout.nodeBoxes.has(getChildPath(path, childCount))) childCount += 1;
+  const childParts = listSlotParts({ path, firstSlot: 0, lastSlot: getChildSlot(childCount - 1) });
+  const childIndexes = childParts.flatMap((part) => listGlyphIndexes(layout, part));
+  return [...(nodeGlyphs.get(path) ?? []), ...childIndexes];
+}
+
+/** The glyphs of `region`, in the order of `layout.glyphs`. */
+export function getRegionGlyphs(layout: FormulaLayout, region: Region): Glyph[] {
+  const glyphIndexes =
+    'isNotationOnly' in region
+      ? [...(getLayoutIndex(layout).nodeGlyphs.get(region.path) ?? [])]
+      : listParts(layout, region).flatMap((part) => listGlyphIndexes(layout, part));
+  return glyphIndexes
+    .sort((first, second) => first - second)
+    .flatMap((index) => layout.glyphs[index] ?? []);
 }
 
 /** The boxes that cover `region`, one per line. Empty if `layout` has no such region. */
@@ -83,21 +92,11 @@ export function getRegionBoxes(layout: FormulaLayout, region: Region): readonly 
     const glyphBoxes = getRegionGlyphs(layout, region).map((glyph) => glyph.box);
     return mergeAdjacentBoxes(glyphBoxes, MAX_NOTATION_GAP);
   }
-  const slots = convertToSlots(layout, region);
-  if (!slots) return layout.nodeBoxes.get(region.path) ?? [];
-
-  const operatorBoxes = new Map(
-    layout.operators
-      .filter((operator) => operator.path === region.path)
-      .map((operator) => [getOperatorSlot(operator.index), [operator.box]]),
+  const parts = listParts(layout, region);
+  const boxes = parts.flatMap(({ path, isOperator }) =>
+    isOperator
+      ? (getLayoutIndex(layout).operators.get(path)?.box ?? [])
+      : (layout.nodeBoxes.get(path) ?? []),
   );
-  const boxes: Box[] = [];
-  for (let slot = slots.firstSlot; slot <= slots.lastSlot; slot += 1) {
-    const slotBoxes =
-      slot % 2 === 0
-        ? operatorBoxes.get(slot)
-        : layout.nodeBoxes.get(getChildPath(region.path, (slot - 1) / 2));
-    boxes.push(...(slotBoxes ?? []));
-  }
-  return mergeAdjacentBoxes(boxes, layout.width);
+  return parts.length === 1 ? boxes : mergeAdjacentBoxes(boxes, layout.width);
 }
