@@ -6,6 +6,7 @@ import type { Expression } from '../../lib/expression/expression';
 import type { SizedLayout } from '../../lib/typeset/layout';
 import { FormulaSvg } from '../formula/FormulaSvg';
 import { FormulaTransition } from '../formula/FormulaTransition';
+import { isLongFormula } from './canvasArrangement';
 
 interface CurrentFormulaProps {
   expression: Expression;
@@ -33,7 +34,8 @@ export function CurrentFormula({
   if (drawn.expression !== expression || drawn.sized !== sized) {
     setDrawn({ expression, sized });
     if (!areExpressionsEqual(drawn.expression, expression)) {
-      setOrigin(isTyping || isMotionReduced ? null : drawn);
+      const isLong = isLongFormula(drawn.sized.layout) || isLongFormula(sized.layout);
+      setOrigin(isTyping || isMotionReduced || isLong ? null : drawn);
     }
   }
   const highlights = useMemo(

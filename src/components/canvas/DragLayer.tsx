@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type LongPressGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -12,7 +12,7 @@ import { listDropTargets, moveSelection } from '../../lib/edits/moves';
 import type { Selection } from '../../lib/edits/selection';
 import type { Expression } from '../../lib/expression/expression';
 import { getLayoutBounds } from '../../lib/typeset/box';
-import type { SizedLayout } from '../../lib/typeset/layout';
+import type { Box, SizedLayout } from '../../lib/typeset/layout';
 import { getRegionBoxes } from '../../lib/typeset/regions';
 import { useServices, useStores } from '../app/AppContext';
 import { durations, sizes } from '../ui/tokens';
@@ -23,7 +23,7 @@ import { TAP_SLOP } from './useViewport';
 
 export interface Drag {
   /** Null while dropping would change nothing. */
-  readonly drop: { readonly target: Caret; readonly result: EditResult } | null;
+  readonly drop: { readonly target: Caret; readonly box: Box; readonly result: EditResult } | null;
 }
 
 interface DragLayerProps {
@@ -54,6 +54,7 @@ export function DragLayer(props: DragLayerProps): ReactElement | null {
     transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }],
   }));
   const targets = useMemo(() => listDropTargets(expression, selection), [expression, selection]);
+  useEffect(() => () => onDragChange(null), [onDragChange]);
 
   const [box, ...otherBoxes] = getRegionBoxes(layout, selection);
   if (!box || otherBoxes.length > 0 || box.width * fontSize > maxWidth || targets.length === 0) {
@@ -69,7 +70,7 @@ export function DragLayer(props: DragLayerProps): ReactElement | null {
     if (target === drag?.drop?.target) return drag.drop;
     const symbols = sessions.getState().open?.symbols ?? [];
     const result = moveSelection(expression, selection, target, symbols);
-    return result && { target, result };
+    return result && { target, result, box: getCaretBox(expression, layout, target) };
   }
 
   function updateDrag(x: number, y: number): void {
@@ -83,7 +84,6 @@ export function DragLayer(props: DragLayerProps): ReactElement | null {
   function endDrag(x: number, y: number, isReleased: boolean): void {
     const drop = isReleased ? findDrop(x, y) : null;
     onDragChange(null);
-    if (drop?.result.ok) setIsLifted(false);
     if (drop) onDrop(drop.result);
   }
 
@@ -111,7 +111,7 @@ export function DragLayer(props: DragLayerProps): ReactElement | null {
     <>
       {drag?.drop && (
         <CaretMark
-          box={getCaretBox(expression, layout, drag.drop.target)}
+          box={drag.drop.box}
           fontSize={fontSize}
           color={drag.drop.result.ok ? 'accent' : 'removed'}
         />

@@ -18,10 +18,11 @@ const FORMULA_LIMITS = { height: 52, maxFontSize: 22, minFontSize: 14 };
 interface DropPreviewProps {
   result: EditResult;
   width: number;
+  showsFormula: boolean;
 }
 
 /** What dropping the dragged part would give, or why it cannot be dropped there. */
-export function DropPreview({ result, width }: DropPreviewProps): ReactElement {
+export function DropPreview({ result, width, showsFormula }: DropPreviewProps): ReactElement {
   return (
     <View style={styles.container}>
       <Card testID="drop-preview" style={[styles.card, { maxWidth: width }]}>
@@ -30,7 +31,7 @@ export function DropPreview({ result, width }: DropPreviewProps): ReactElement {
             <Text variant="captionStrong" color="textMuted" numberOfLines={1}>
               {[result.label, ...(result.addedConditions ?? []).map(formatCondition)].join(', ')}
             </Text>
-            <ResultFormula result={result} width={width - 2 * spacing.xl} />
+            {showsFormula && <ResultFormula result={result} width={width - 2 * spacing.xl} />}
           </>
         ) : (
           <Text variant="caption" color="removed" style={styles.reason}>

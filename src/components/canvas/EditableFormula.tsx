@@ -1,22 +1,12 @@
-import Scan from 'lucide-react-native/icons/scan';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { getEdgeBox } from '../../lib/edits/caretGeometry';
 import type { Selection } from '../../lib/edits/selection';
+import { getStructuralHash } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
-import { fitFormula } from '../../lib/typeset/fitFormula';
 import type { FormulaCursor } from '../../lib/typing/preview';
-import { Chip } from '../ui/Chip';
-import { spacing } from '../ui/tokens';
-import {
-  ACTIONS_GAP,
-  arrangeCanvas,
-  CANVAS_MARGIN,
-  FONT_SIZES,
-  PREVIOUS_STEP_HEIGHTS,
-  type Size,
-} from './canvasArrangement';
+import { ACTIONS_GAP, isLongFormula, PREVIOUS_STEP_HEIGHTS, type Size } from './canvasArrangement';
 import { CaretMark } from './CaretMark';
 import { CurrentFormula } from './CurrentFormula';
 import { DragLayer, type Drag } from './DragLayer';
@@ -28,10 +18,11 @@ import { PreviousStep, usePreviousStep } from './PreviousStep';
 import { SelectionActions } from './SelectionActions';
 import { SelectionHandles } from './SelectionHandles';
 import { useCanvasActions } from './useCanvasActions';
+import { useCanvasLayout } from './useCanvasLayout';
 import { useOperatorPopover } from './useOperatorPopover';
 import { useRevealEditedPart } from './useRevealEditedPart';
 import { useTouchGestures } from './useTouchGestures';
-import { useViewport } from './useViewport';
+import { ZoomChip } from './ZoomChip';
 import { ZoomLayer } from './ZoomLayer';
 
 interface EditableFormulaProps {
@@ -47,33 +38,16 @@ interface EditableFormulaProps {
 
 export function EditableFormula(props: EditableFormulaProps): ReactElement {
   const { expression, selection, cursor, isTyping, canvas, footerHeight, badge, onIsolate } = props;
-  const width = canvas.width - 2 * CANVAS_MARGIN;
-  const fitted = useMemo(
-    () => fitFormula(expression, { width, ...FONT_SIZES }),
-    [expression, width],
-  );
-  const { layout, fontSize } = fitted;
   const previousStep = usePreviousStep();
-  const { frame, previousStepDetail, isCompact, maxActionsTop } = arrangeCanvas({
-    canvas,
-    formula: { width: layout.width * fontSize, height: layout.height * fontSize },
-    footerHeight,
-    isTyping,
-    hasPreviousStep: previousStep !== null,
-  });
-  const control = useViewport(frame);
-  const { viewport, settledZoom, getCurrentBox, reveal } = control;
-  const sized = useMemo(
-    () => ({ layout, fontSize: fontSize * settledZoom }),
-    [layout, fontSize, settledZoom],
+  const content = { canvas, footerHeight, isTyping, hasPreviousStep: previousStep !== null };
+  const { sized, control, frame, previousStepDetail, isCompact, maxActionsTop } = useCanvasLayout(
+    expression,
+    content,
   );
-  useRevealEditedPart({
-    sized: fitted,
-    selection,
-    cursor,
-    visibleHeight: frame.area.height,
-    reveal,
-  });
+  const { layout } = sized;
+  const { viewport, getCurrentBox, reveal } = control;
+  const { width, height: visibleHeight } = frame.area;
+  useRevealEditedPart({ sized, selection, cursor, visibleHeight, reveal });
 
   const actions = useCanvasActions(expression);
   const { canvasRef, ...popover } = useOperatorPopover(expression, layout, getCurrentBox);
@@ -117,21 +91,28 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
               />
             )}
             {editable && (
-              <DragLayer
-                {...editable}
-                maxWidth={width}
-                drag={drag}
-                onDragChange={setDrag}
-                onDrop={actions.applyEdit}
-              />
+              // A new formula ends any drag, whose paths refer to the old one.
+              <Fragment key={getStructuralHash(expression)}>
+                <DragLayer
+                  {...editable}
+                  maxWidth={width}
+                  drag={drag}
+                  onDragChange={setDrag}
+                  onDrop={actions.applyEdit}
+                />
+                {!drag && <SelectionHandles {...editable} onSelect={actions.select} />}
+              </Fragment>
             )}
-            {editable && !drag && <SelectionHandles {...editable} onSelect={actions.select} />}
           </ZoomLayer>
         </View>
       </GestureDetector>
       {drag?.drop && (
         <FormulaAttachment {...attachment} edge="top" offset={DROP_PREVIEW_OFFSET} minTop={0}>
-          <DropPreview result={drag.drop.result} width={width} />
+          <DropPreview
+            result={drag.drop.result}
+            width={width}
+            showsFormula={!isLongFormula(layout)}
+          />
         </FormulaAttachment>
       )}
       {(selection || cursor) && !isTyping && !drag && (
@@ -149,16 +130,7 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
           />
         </FormulaAttachment>
       )}
-      {settledZoom !== 1 && (
-        <View style={styles.zoomChip}>
-          <Chip
-            icon={Scan}
-            label={`${Math.round(settledZoom * 100)}%`}
-            aria-label="Reset zoom"
-            onPress={control.resetZoom}
-          />
-        </View>
-      )}
+      <ZoomChip control={control} />
       {popover.target && (
         <OperatorPopover
           target={popover.target}
@@ -170,5 +142,3 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ zoomChip: { position: 'absolute', top: 0, right: spacing.lg } });

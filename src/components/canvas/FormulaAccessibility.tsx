@@ -52,12 +52,8 @@ export function FormulaAccessibility(props: FormulaAccessibilityProps): ReactEle
     const run = (): void => {
       const part = navigate(expression, selection);
       if (part && actions.finishTyping()) actions.select(part);
-      // The screen reader speaks the new value by itself only after an increment or a decrement.
-      if (!part || (name !== 'increment' && name !== 'decrement')) {
-        AccessibilityInfo.announceForAccessibility(
-          part ? describeSelection(part) : 'No more parts',
-        );
-      }
+      // VoiceOver reads the value before React has updated it.
+      AccessibilityInfo.announceForAccessibility(part ? describeSelection(part) : 'No more parts');
     };
     return { name, label, run };
   }
@@ -100,6 +96,8 @@ export function FormulaAccessibility(props: FormulaAccessibilityProps): ReactEle
       aria-valuetext={describeSelection(selection)}
       accessibilityActions={formulaActions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={runAction}
+      // iOS reports a double tap here, and not as the activate action.
+      onAccessibilityTap={typeOverSelection}
     >
       {children}
     </View>

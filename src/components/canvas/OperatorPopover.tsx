@@ -56,6 +56,7 @@ const RELATION_CHOICES: readonly OperatorChoice[] = [
 
 const POPOVER_WIDTH = (MAIN_CHOICES.length + 1) * sizes.touchTarget + 2 * spacing.xs;
 const MIN_RING_SIZE = 20;
+const SYMBOL_FONT_SIZE = 26;
 
 export function OperatorPopover({
   target: { root, position, anchor },
@@ -140,5 +141,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.field,
   },
-  symbol: { fontFamily: fonts.medium },
+  symbol: { fontFamily: fonts.medium, fontSize: SYMBOL_FONT_SIZE, lineHeight: spacing.xxl },
 });

@@ -13,7 +13,7 @@ import { spacing } from '../ui/tokens';
 import { CANVAS_MARGIN, PREVIOUS_STEP_HEIGHTS, type PreviousStepDetail } from './canvasArrangement';
 
 interface StepOrigin {
-  /** Null if the previous step is unreadable. */
+  /** Null if the previous step is unreadable or too long to show. */
   expression: Expression | null;
   /** The label of the step that leads from it to the current formula. */
   label: string;
@@ -25,6 +25,7 @@ interface PreviousStepProps extends StepOrigin {
   width: number;
 }
 
+const MAX_SOURCE_LENGTH = 150;
 const MAX_FONT_SIZE = 21;
 const MIN_FONT_SIZE = 11;
 const MAX_FORMULA_HEIGHT = PREVIOUS_STEP_HEIGHTS.formula - PREVIOUS_STEP_HEIGHTS.label - spacing.md;
@@ -34,7 +35,8 @@ export function usePreviousStep(): StepOrigin | null {
   const step = useSessionStore(getCurrentStep);
   const previousStep = useSessionStore((state) => step && state.open?.steps[step.index - 1]);
   if (!step || !previousStep || isBlankStep(previousStep)) return null;
-  return { expression: getStepExpression(previousStep), label: step.label };
+  const isShort = previousStep.source.length <= MAX_SOURCE_LENGTH;
+  return { expression: isShort ? getStepExpression(previousStep) : null, label: step.label };
 }
 
 export function PreviousStep({

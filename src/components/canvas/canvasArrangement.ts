@@ -1,4 +1,5 @@
 import type { FormulaFrame } from '../../lib/edits/viewport';
+import type { FormulaLayout } from '../../lib/typeset/layout';
 import { sizes, spacing } from '../ui/tokens';
 
 export interface Size {
@@ -17,7 +18,7 @@ export interface CanvasArrangement {
   readonly maxActionsTop: number;
 }
 
-interface CanvasContent {
+export interface CanvasContent {
   readonly canvas: Size;
   readonly formula: Size;
   readonly footerHeight: number;
@@ -41,6 +42,12 @@ export const PREVIOUS_STEP_HEIGHTS: Record<PreviousStepDetail, number> = {
 const TYPICAL_FOOTER_HEIGHT = 76;
 const COMPACT_CANVAS_HEIGHT = 300;
 const RESTING_CENTER_RATIO = 0.46;
+const LONG_FORMULA_GLYPH_COUNT = 200;
+
+/** A long formula is drawn only once: a second copy, animated or previewed, would delay input. */
+export function isLongFormula(layout: FormulaLayout): boolean {
+  return layout.glyphs.length > LONG_FORMULA_GLYPH_COUNT;
+}
 
 /**
  * Positions the formula independently of the selection: room for the actions is always reserved,

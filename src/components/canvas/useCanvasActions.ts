@@ -61,9 +61,11 @@ export function useCanvasActions(displayedExpression: Expression): CanvasActions
       if (isNewPlaceholder || mode === 'formula') startTyping();
     },
     placeCaret(caret) {
+      const { mode } = typing.getState();
       if (!finishTyping()) return;
       haptics.signalSelection();
       editor.getState().placeCaret(caret);
+      if (mode === 'formula') startTyping();
     },
     applyEdit(result) {
       if (finishTyping() && editor.getState().applyEdit(result)) haptics.signalCommit();

@@ -2,6 +2,7 @@ import { useRef, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { scaleBox } from '../../lib/edits/geometry';
 import type { OperatorPosition } from '../../lib/edits/operators';
+import { areExpressionsEqual } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
 import { getLayoutBounds } from '../../lib/typeset/box';
 import type { Box, FormulaLayout } from '../../lib/typeset/layout';
@@ -25,7 +26,7 @@ export function useOperatorPopover(
   const canvasRef = useRef<View>(null);
   const [target, setTarget] = useState<PopoverTarget | null>(null);
   const [isOpen, setIsOpen] = useState(false);
-  if (isOpen && target?.root !== root) setIsOpen(false);
+  if (isOpen && target && !areExpressionsEqual(target.root, root)) setIsOpen(false);
 
   function open(position: OperatorPosition): void {
     const operator = layout.operators.find(

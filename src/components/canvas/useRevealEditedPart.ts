@@ -26,5 +26,5 @@ export function useRevealEditedPart(part: EditedPart): void {
       : selectedBoxes;
     if (box && otherBoxes.length === 0) reveal(scaleBox(box, fontSize));
   });
-  useEffect(() => revealPart(), [sized, selection, cursor, visibleHeight]);
+  useEffect(() => revealPart(), [sized.layout, selection, cursor, visibleHeight]);
 }

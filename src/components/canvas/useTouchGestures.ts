@@ -69,7 +69,7 @@ export function useTouchGestures(options: TouchOptions): {
     })
     .onEnd((event, isSuccess) => {
       if (!isSuccess) return;
-      if (editor.getState().selection) placeCaret(locateTouch(event).point);
+      if (selection) placeCaret(locateTouch(event).point);
       if (editor.getState().caret) actions.startTyping();
     });
 

@@ -8,6 +8,7 @@ import {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { scaleBox } from '../../lib/edits/geometry';
 import {
   clampViewport,
   clampZoom,
@@ -29,7 +30,7 @@ export interface ViewportControl {
   readonly gesture: ComposedGesture;
   /** The formula's box on the canvas at this moment. */
   getCurrentBox(): Box;
-  /** Scrolls to `box`, which is in the formula's points at zoom 1. */
+  /** Scrolls to `box`, which is in the formula's points at the settled zoom. */
   reveal(box: Box): void;
   resetZoom(): void;
 }
@@ -95,7 +96,7 @@ export function useViewport(frame: FormulaFrame): ViewportControl {
     getCurrentBox: () => getFormulaBox(frame, getViewport()),
     reveal(box) {
       const current = getViewport();
-      const next = revealBox(frame, current, box);
+      const next = revealBox(frame, current, scaleBox(box, 1 / settledZoom));
       const timing = { duration: durations.short };
       if (next.scrollX !== current.scrollX) scrollX.set(withTiming(next.scrollX, timing));
       if (next.scrollY !== current.scrollY) scrollY.set(withTiming(next.scrollY, timing));

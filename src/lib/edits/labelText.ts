@@ -1,17 +1,21 @@
+import { createCall } from '../expression/builders';
 import type { Expression } from '../expression/expression';
+import { mapChildren } from '../expression/path';
 import { printSource } from '../expression/printSource';
+import { GREEK_LETTERS } from '../typeset/greekLetters';
 
-const MAX_LENGTH = 24;
+const MAX_LENGTH = 32;
 
 /** Applied in order to canonical source. */
 const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\*\*2(?![\w.]|\*\*)/g, '²'],
   [/\*\*3(?![\w.]|\*\*)/g, '³'],
   [/\*\*/g, '^'],
+  [/\bAbs\(([^()]*)\)/g, '|$1|'],
+  [/\bsqrt\((\w+)\)/g, '√$1'],
   [/\bsqrt\(/g, '√('],
-  [/\bpi\b/g, 'π'],
   [/\boo\b/g, '∞'],
-  [/(^|[ (-])([\d.]+)\*(?=[A-Za-z(π√])/g, '$1$2'],
+  [/(^|[ (-])([\d.]+)\*(?=[A-Za-z(√])/g, '$1$2'],
   [/\*/g, '·'],
   [/-/g, '−'],
   [/!=/g, '≠'],
@@ -19,11 +23,23 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/>=/g, '≥'],
 ];
 
+const LETTERS = new Map([...GREEK_LETTERS, ['pi', 'π']]);
+
 /** Short plain text that names `expression` in a step label: `x² + 6x`. */
 export function formatLabelText(expression: Expression): string {
   const text = REPLACEMENTS.reduce(
     (source, [pattern, replacement]) => source.replace(pattern, replacement),
-    printSource(expression),
-  );
+    printSource(rewriteForLabel(expression)),
+  ).replace(/[A-Za-z]+(?![A-Za-z(])/g, (name) => LETTERS.get(name) ?? name);
   return text.length > MAX_LENGTH ? `${text.slice(0, MAX_LENGTH - 1).trimEnd()}…` : text;
+}
+
+/** Names the natural logarithm as it is typeset, and brackets a power in an exponent. */
+function rewriteForLabel(original: Expression): Expression {
+  const node = mapChildren(original, rewriteForLabel);
+  if (node.kind === 'call' && node.name === 'log' && node.children.length === 1) {
+    return createCall('ln', node.children);
+  }
+  if (node.kind !== 'power' || node.children[1].kind !== 'power') return node;
+  return { ...node, children: [node.children[0], { kind: 'group', children: [node.children[1]] }] };
 }

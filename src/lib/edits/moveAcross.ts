@@ -1,5 +1,6 @@
 import type { SymbolDefinition } from '../derivation/model';
-import { createNumber, createRelation, getOppositeSign } from '../expression/builders';
+import { createRelation, getOppositeSign } from '../expression/builders';
+import { areExpressionsEqual } from '../expression/equality';
 import type { Expression } from '../expression/expression';
 import {
   getChildIndex,
@@ -11,7 +12,8 @@ import {
 import { hasPlusMinus } from '../expression/plusMinus';
 import { printSource } from '../expression/printSource';
 import { getKnownSign } from '../operations/knownSign';
-import { divideSide, multiplySide, reverseRelationOperator } from '../operations/sides';
+import { createComparison, ONE, ZERO } from '../operations/nodes';
+import { divideSide, isOrdering, multiplySide, reverseRelationOperator } from '../operations/sides';
 import { isNoncommutative } from '../operations/valueType';
 import type { Crossing } from './crossing';
 import { getRemainingOperands } from './deleteSelection';
@@ -27,8 +29,6 @@ import {
 } from './selection';
 
 const MOVE_ACROSS = { name: 'moveAcross', claimsEquivalence: true };
-const ZERO = createNumber(0);
-const ONE = createNumber(1);
 
 /**
  * Moves the selection to the other side of its relation. A term changes sign and lands in the gap
@@ -73,7 +73,7 @@ function moveTerms(
     .splice(start, end - start)
     .map(({ sign, term }) => ({ sign: getOppositeSign(sign), term }));
   const otherSide = getNode(root, otherSidePath);
-  const otherTerms = isZero(otherSide) ? [] : getSignedTerms(otherSide);
+  const otherTerms = areExpressionsEqual(otherSide, ZERO) ? [] : getSignedTerms(otherSide);
   const index = Math.min(gapIndex, otherTerms.length);
   otherTerms.splice(index, 0, ...movedTerms);
 
@@ -101,12 +101,11 @@ function moveFactors(
   const factor = getSelectedExpression(root, selection);
   const name = formatLabelText(factor);
   const sign = getKnownSign(factor, symbols);
-  const isInequality = relation.operators.some((operator) => operator !== '=' && operator !== '!=');
   if (isNoncommutative(factor, symbols)) {
     return refuseEdit(`You can’t divide by ${name}. Multiply both sides by its inverse instead`);
   }
   if (sign === 'zero') return refuseEdit('You can’t divide by zero');
-  if (isInequality && sign !== 'positive' && sign !== 'negative') {
+  if (isOrdering(relation) && sign !== 'positive' && sign !== 'negative') {
     return refuseEdit(`The sign of ${name} is unknown, so the inequality might have to reverse`);
   }
   if (sign === 'unknown' && hasPlusMinus(factor)) {
@@ -120,8 +119,7 @@ function moveFactors(
     sign === 'negative' ? relation.operators.map(reverseRelationOperator) : relation.operators,
     crossing.direction === 'right' ? [side, otherSide] : [otherSide, side],
   );
-  const conditions =
-    sign === 'unknown' ? [printSource(createRelation(['!='], [factor, ZERO]))] : undefined;
+  const conditions = sign === 'unknown' ? [printSource(createComparison(factor, '!='))] : undefined;
   const expression = replaceNode(root, relationPath, newRelation);
   const newSelection = { path: otherSidePath };
   return createEditResult({ expression, selection: newSelection }, label, MOVE_ACROSS, conditions);
@@ -139,10 +137,6 @@ function removeFactor(root: Expression, selection: Selection): Expression {
   return parent.kind === 'quotient' && getChildIndex(selection.path) === 1
     ? replaceSelection(root, { path: parentPath }, parent.children[0]).expression
     : replaceSelection(root, selection, ONE).expression;
-}
-
-function isZero(node: Expression): boolean {
-  return node.kind === 'number' && Number(node.text) === 0;
 }
 
 /** An infinite bound of an integral, sum or limit does not make its value infinite. */
