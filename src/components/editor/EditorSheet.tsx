@@ -3,7 +3,7 @@ import type { OperationTarget } from '../../lib/operations/operation';
 import { OperationPanel } from '../algebra/OperationPanel';
 import { TransformPanel } from '../algebra/TransformPanel';
 import { TypeMenuPanel } from '../algebra/TypeMenuPanel';
-import { useLastDefined } from '../sessions/useLastDefined';
+import { useLastDefined } from '../ui/useLastDefined';
 import { SymbolsPanel } from '../symbols/SymbolsPanel';
 import { Overlay } from '../ui/Overlay';
 

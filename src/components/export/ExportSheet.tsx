@@ -71,7 +71,7 @@ function ExportOptions({ derivation, onShared }: ExportOptionsProps): ReactEleme
           status={status}
           icon={Sigma}
           label={selection ? 'Copy the selection' : 'Copy the current formula'}
-          description="To paste into a document or a message."
+          description="For a document or message."
           onPress={() =>
             copyFormula(selection ? getSelectedExpression(expression, selection) : expression)
           }
@@ -82,7 +82,7 @@ function ExportOptions({ derivation, onShared }: ExportOptionsProps): ReactEleme
         status={status}
         icon={ListOrdered}
         label="Copy all steps"
-        description="The whole derivation, with its labels."
+        description="Aligned, with their labels."
         onPress={() => exportDerivation(derivation, 'latex')}
       />
     </>

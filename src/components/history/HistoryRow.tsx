@@ -15,6 +15,8 @@ import { StepConditions } from './StepConditions';
 import { UnreadableStep } from './UnreadableStep';
 
 const NUMBER_SIZE = 28;
+/** The verdict moves below the label rather than leave it less room than this. */
+const MIN_LABEL_WIDTH = 120;
 const FORMULA_SIZES = { fontSize: 22, minFontSize: 17 };
 const PREVIOUS_FORMULA_SIZES = { fontSize: 16, minFontSize: 13 };
 
@@ -101,13 +103,13 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm + spacing.xxs,
     borderRadius: radii.pill,
   },
-  card: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md },
+  card: { flex: 1, gap: spacing.md, paddingTop: spacing.md },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'flex-start',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
-  label: { flexShrink: 1 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH },
 });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SourceExcerpt } from '../formula/BoxedFormula';
 import { Text } from '../ui/Text';
 import { radii, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 
 export const UNREADABLE_STEP_MESSAGE = 'This step can’t be read. It is kept as it was saved.';
-const MAX_SOURCE_LENGTH = 400;
 
 /** Stands in for the formula of a step whose stored row is damaged. */
 export function UnreadableStep({ source }: { source: string }): ReactElement {
@@ -15,11 +15,7 @@ export function UnreadableStep({ source }: { source: string }): ReactElement {
       <Text variant="captionStrong" color="warning">
         {UNREADABLE_STEP_MESSAGE}
       </Text>
-      {source !== '' && (
-        <Text variant="source" color="warning" numberOfLines={3}>
-          {source.slice(0, MAX_SOURCE_LENGTH)}
-        </Text>
-      )}
+      <SourceExcerpt source={source} />
     </View>
   );
 }

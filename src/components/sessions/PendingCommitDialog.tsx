@@ -4,7 +4,7 @@ import { MAX_STEP_COUNT } from '../../lib/derivation/sessionRecord';
 import { formatCount } from '../../utils/formatCount';
 import { useSessionStore, useStores } from '../app/AppContext';
 import { Dialog } from '../ui/Dialog';
-import { useLastDefined } from './useLastDefined';
+import { useLastDefined } from '../ui/useLastDefined';
 
 /** Asks before a commit replaces later steps or exceeds the step limit. */
 export function PendingCommitDialog(): ReactElement {

@@ -9,7 +9,7 @@ import { Dialog } from '../ui/Dialog';
 import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
 import { RenameSessionDialog } from './RenameSessionDialog';
-import { useLastDefined } from './useLastDefined';
+import { useLastDefined } from '../ui/useLastDefined';
 
 interface SessionMenuProps {
   /** Null hides the menu. */

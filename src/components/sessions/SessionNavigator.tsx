@@ -2,17 +2,17 @@ import { router, Stack, useFocusEffect, useLocalSearchParams } from 'expo-router
 import FileX from 'lucide-react-native/icons/file-x';
 import { useCallback, type ReactElement } from 'react';
 import { useSessionStore } from '../app/AppContext';
+import { useStackOptions } from '../app/useStackOptions';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
-import { useTheme } from '../ui/useTheme';
 import { LoadingIndicator } from './LoadingIndicator';
 import { PendingCommitDialog } from './PendingCommitDialog';
 
 /** Opens the session in the route, and mounts its screens only while it is the open one. */
 export function SessionNavigator(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { colors } = useTheme();
+  const stackOptions = useStackOptions();
   const isOpen = useSessionStore((state) => state.open?.session.id === id);
   const openError = useSessionStore((state) => state.openError);
   const openSession = useSessionStore((state) => state.openSession);
@@ -22,13 +22,12 @@ export function SessionNavigator(): ReactElement {
   if (isOpen) {
     return (
       <>
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            contentStyle: { backgroundColor: colors.background },
-          }}
-        >
+        <Stack screenOptions={stackOptions}>
           <Stack.Screen name="index" />
+          <Stack.Screen
+            name="slideshow"
+            options={{ animation: 'fade', autoHideHomeIndicator: true }}
+          />
         </Stack>
         <PendingCommitDialog />
       </>

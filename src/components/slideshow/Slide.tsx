@@ -52,7 +52,11 @@ export const Slide = memo(function Slide({
           </FormulaErrorBoundary>
         )}
         <View style={[styles.label, labelPadding, { backgroundColor: colors.surfaceMuted }]}>
-          {step.index > 1 && <ArrowDown size={labelFontSize} color={colors.text} />}
+          {step.index > 1 && (
+            <View>
+              <ArrowDown size={labelFontSize} color={colors.text} />
+            </View>
+          )}
           <Text
             variant="heading"
             numberOfLines={2}

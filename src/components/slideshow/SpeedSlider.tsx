@@ -26,6 +26,7 @@ export function SpeedSlider({ secondsPerStep, onChange }: SpeedSliderProps): Rea
       <Timer size={sizes.smallIcon} color={colors.textMuted} />
       <Slider
         accessibilityLabel="Seconds per step"
+        aria-valuetext={String(secondsPerStep)}
         minimumValue={MIN_SECONDS}
         maximumValue={MAX_SECONDS}
         step={SECONDS_INCREMENT}

@@ -5,7 +5,7 @@ import { FlatList } from 'react-native';
 import type { SymbolDefinition } from '../../lib/derivation/model';
 import type { SymbolEntry } from '../../lib/symbols/symbolEntries';
 import { useStores } from '../app/AppContext';
-import { useLastDefined } from '../sessions/useLastDefined';
+import { useLastDefined } from '../ui/useLastDefined';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { EmptyState } from '../ui/EmptyState';

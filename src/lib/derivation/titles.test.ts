@@ -10,9 +10,7 @@ describe('findTitleError', () => {
   });
 
   it('names the length of a title that is too long', () => {
-    expect(findTitleError('x'.repeat(81))).toBe(
-      'A title can have up to 80 characters; this one has 81',
-    );
+    expect(findTitleError('x'.repeat(81))).toBe('Use up to 80 characters; this has 81');
   });
 });
 

@@ -1,4 +1,4 @@
-export const MAX_TITLE_LENGTH = 80;
+const MAX_TITLE_LENGTH = 80;
 
 /** Turns pasted line breaks, tabs and control characters into single spaces, and trims. */
 export function normalizeTitle(text: string): string {
@@ -10,7 +10,7 @@ export function findTitleError(text: string): string | null {
   const length = [...normalizeTitle(text)].length;
   if (length === 0) return 'Enter a title';
   if (length > MAX_TITLE_LENGTH) {
-    return `A title can have up to ${MAX_TITLE_LENGTH} characters; this one has ${length}`;
+    return `Use up to ${MAX_TITLE_LENGTH} characters; this has ${length}`;
   }
   return null;
 }

@@ -47,9 +47,7 @@ const stepJsonSchema = v.object({
   verdict: v.nullable(createJsonSchema(verdictSchema)),
 });
 
-/** An empty source never parses, so the step is unreadable wherever it is used. */
-const UNREADABLE_FIELDS: Pick<Step, StepJsonField | 'source' | 'verdict'> = {
-  source: '',
+const UNREADABLE_FIELDS: Pick<Step, StepJsonField | 'verdict'> = {
   diffRemoved: [],
   diffAdded: [],
   operation: { name: 'unreadable', claimsEquivalence: false },
@@ -58,14 +56,16 @@ const UNREADABLE_FIELDS: Pick<Step, StepJsonField | 'source' | 'verdict'> = {
   verdict: null,
 };
 
-/** A damaged row gives an unreadable step, so that the rest of its session still opens. */
+/**
+ * A damaged row gives an unreadable step, so that the rest of its session still opens. Its source
+ * is commented out: that never parses, and the user can still see what it was.
+ */
 export function decodeStep(row: StepRow): Step {
   const result = v.safeParse(stepJsonSchema, row);
-  return {
-    ...row,
-    unevaluated: row.unevaluated === 1,
-    ...(result.success ? result.output : UNREADABLE_FIELDS),
-  };
+  const fields = result.success
+    ? result.output
+    : { ...UNREADABLE_FIELDS, source: `# ${row.source}` };
+  return { ...row, unevaluated: row.unevaluated === 1, ...fields };
 }
 
 /** Throws if the row is damaged. */

@@ -49,6 +49,16 @@ it('lists the most recently edited session first', async () => {
   expect(listTitles(store)).toEqual(['A', 'C', 'B']);
 });
 
+it('keeps a session that is created while the list loads', async () => {
+  const { store, actions } = await launchWithSessions('A');
+
+  const loading = actions.loadSessions();
+  actions.createSession();
+  await loading;
+
+  expect(listTitles(store)).toEqual(['Session 1', 'A']);
+});
+
 it('opens the session that was requested last', async () => {
   const { store, actions, ids } = await launchWithSessions('A', 'B');
 

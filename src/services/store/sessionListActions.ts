@@ -46,7 +46,7 @@ export function createSessionListActions(
     async loadSessions() {
       if (getState().listStatus === 'failed') setState({ listStatus: 'loading', listError: null });
       try {
-        setState({ ...(await repository.readList()), listStatus: 'ready' });
+        await repository.loadList();
       } catch (error) {
         setState({ listStatus: 'failed', listError: reportReadError(error, 'Your sessions') });
       }

@@ -4,7 +4,7 @@ import { getCurrentRecordStep, summarizeRecord } from '../../lib/derivation/sess
 import { areSymbolsEqual, getSymbolsAtStep } from '../../lib/derivation/stepSymbols';
 import { createSessionWrite, type SessionStorage } from '../storage/sessionStorage';
 import { createWriteQueue } from '../storage/writeQueue';
-import type { OpenSession, SessionData, SessionStore } from './sessionState';
+import type { OpenSession, SessionStore } from './sessionState';
 
 export interface SessionDependencies {
   readonly storage: SessionStorage;
@@ -15,7 +15,8 @@ export interface SessionDependencies {
 export interface SessionRepository {
   createChangeContext(): ChangeContext;
   listTitles(): string[];
-  readList(): Promise<Pick<SessionData, 'summaries' | 'preferences'>>;
+  /** Loads the summaries and the preferences into the state. */
+  loadList(): Promise<void>;
   /**
    * Calls `handleRecord` with the latest record, and resolves to false if there is none. It takes a
    * callback because a record returned through a promise could be stale when it arrives.
@@ -29,15 +30,8 @@ export interface SessionRepository {
   flushWrites(): Promise<void>;
 }
 
-type RecordChanges = ReadonlyMap<string, SessionRecord | null>;
-
-function mergeSummaries(
-  summaries: readonly SessionSummary[],
-  changes: RecordChanges,
-): SessionSummary[] {
-  const changed = [...changes.values()].filter((record) => record !== null).map(summarizeRecord);
-  const unchanged = summaries.filter(({ id }) => !changes.has(id));
-  return [...changed, ...unchanged].sort(
+function sortSummaries(summaries: SessionSummary[]): SessionSummary[] {
+  return summaries.sort(
     (first, second) =>
       Number(first.updatedAt < second.updatedAt) - Number(first.updatedAt > second.updatedAt),
   );
@@ -56,12 +50,13 @@ export function createSessionRepository(
 ): SessionRepository {
   /** Null marks a deleted session. */
   const unsavedRecords = new Map<string, SessionRecord | null>();
-  const unsavedPreferences = new Map<string, string>();
+  /** For what has changed since launch, the state is at least as recent as any read. */
+  const changedIds = new Set<string>();
+  const changedPreferences = new Map<string, string>();
 
   const queue = createWriteQueue(storage, {
     onDrained() {
       unsavedRecords.clear();
-      unsavedPreferences.clear();
       if (getState().saveError) setState({ saveError: null });
     },
     onError(error) {
@@ -78,9 +73,13 @@ export function createSessionRepository(
 
   function publishChange(sessionId: string, record: SessionRecord | null): void {
     unsavedRecords.set(sessionId, record);
+    changedIds.add(sessionId);
     const { open, summaries } = getState();
+    const otherSummaries = summaries.filter(({ id }) => id !== sessionId);
     setState({
-      summaries: mergeSummaries(summaries, new Map([[sessionId, record]])),
+      summaries: record
+        ? sortSummaries([summarizeRecord(record), ...otherSummaries])
+        : otherSummaries,
       open: open?.session.id === sessionId ? record && createOpenSession(record, open) : open,
     });
   }
@@ -89,15 +88,18 @@ export function createSessionRepository(
     createChangeContext: () => ({ timestamp: new Date().toISOString(), createId }),
     listTitles: () => getState().summaries.map(({ title }) => title),
 
-    async readList() {
-      const [preferences, summaries] = await Promise.all([
+    async loadList() {
+      const [storedPreferences, storedSummaries] = await Promise.all([
         storage.readPreferences(),
         storage.listSessions(),
       ]);
-      return {
-        summaries: mergeSummaries(summaries, unsavedRecords),
-        preferences: { ...preferences, ...Object.fromEntries(unsavedPreferences) },
-      };
+      const changedSummaries = getState().summaries.filter(({ id }) => changedIds.has(id));
+      const otherSummaries = storedSummaries.filter(({ id }) => !changedIds.has(id));
+      setState({
+        summaries: sortSummaries([...changedSummaries, ...otherSummaries]),
+        preferences: { ...storedPreferences, ...Object.fromEntries(changedPreferences) },
+        listStatus: 'ready',
+      });
     },
 
     async applyToRecord(sessionId, handleRecord) {
@@ -126,7 +128,7 @@ export function createSessionRepository(
 
     savePreference(key, value) {
       queue.enqueue({ kind: 'savePreference', key, value });
-      unsavedPreferences.set(key, value);
+      changedPreferences.set(key, value);
       setState({ preferences: { ...getState().preferences, [key]: value } });
     },
 

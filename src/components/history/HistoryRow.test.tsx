@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import { renderWithServices } from '../../../test/support/renderWithServices';
+import { openTestSession } from '../../../test/support/testApp';
+import type { Step } from '../../lib/derivation/model';
+import { HistoryRow } from './HistoryRow';
+
+function renderLastRow(sources: string[], fields: Partial<Step> = {}) {
+  const app = openTestSession(sources);
+  const { steps } = app.stores.sessions.getState().open!;
+  const step = { ...steps.at(-1)!, ...fields };
+  renderWithServices(
+    <HistoryRow step={step} previousStep={steps.at(-2)} isCurrent width={358} onPress={() => {}} />,
+    app,
+  );
+}
+
+it('speaks the label, formula, conditions and verdict', () => {
+  renderLastRow(['x + 1'], { conditions: ['x > 0'], verdict: { status: 'checked' } });
+
+  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName(
+    'Step 1, Edit, x plus 1, where x is greater than 0, Checked',
+  );
+});
+
+it('shows the previous formula if the step removed a part of it', () => {
+  renderLastRow(['a + b', 'a + c']);
+
+  expect(screen.getByLabelText('a plus b')).toBeTruthy();
+});
+
+it('omits the previous formula if the step only added to it', () => {
+  renderLastRow(['a + b', 'a + b + c']);
+
+  expect(screen.queryByLabelText('a plus b')).toBeNull();
+});
+
+it('shows a message for a step that cannot be read', () => {
+  renderLastRow(['x'], { source: 'x +* ?' });
+
+  expect(screen.getByText(/^This step can’t be read/)).toBeTruthy();
+});

@@ -1,0 +1,77 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { createMemoryStorage } from '../../../test/support/memoryStorage';
+import { renderWithServices } from '../../../test/support/renderWithServices';
+import { createTestApp, openTestSession, type TestApp } from '../../../test/support/testApp';
+import { NewerDatabaseError } from '../../services/storage/sessionStorage';
+import { SessionsScreen } from './SessionsScreen';
+
+jest.mock('expo-router', () => ({
+  router: { push: jest.fn() },
+  useNavigation: () => ({ isFocused: () => true }),
+  useFocusEffect: (effect: () => void) => jest.requireActual('react').useEffect(effect, [effect]),
+}));
+
+async function renderScreen(app: TestApp) {
+  await app.stores.sessions.getState().loadSessions();
+  return renderWithServices(<SessionsScreen />, app);
+}
+
+const pressButton = async (name: string) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+it('opens a new session from the empty state', async () => {
+  const { stores } = await renderScreen(createTestApp());
+
+  await pressButton('New session');
+
+  expect(router.push).toHaveBeenCalledWith(
+    `/session/${stores.sessions.getState().open?.session.id}`,
+  );
+});
+
+it('updates the last-edited time while the list is shown', async () => {
+  await renderScreen(openTestSession(['x']));
+
+  await act(() => jest.advanceTimersByTimeAsync(3 * 60_000));
+
+  expect(screen.getByText('3 minutes ago · 2 steps')).toBeTruthy();
+});
+
+it('keeps the Rename dialog open for an empty title', async () => {
+  await renderScreen(openTestSession(['x']));
+  await pressButton('Actions for Session 1');
+  await pressButton('Rename');
+  fireEvent.changeText(await screen.findByLabelText('Title'), ' ');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a title')).toBeTruthy();
+});
+
+it('lists an unsaved session under the save error', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const storage = Object.assign(createMemoryStorage(), { isFull: true });
+
+  await renderScreen(openTestSession(['x'], { storage }));
+
+  expect(await screen.findByText('Could not save; free some space')).toBeTruthy();
+  expect(screen.getByText('Session 1')).toBeTruthy();
+});
+
+it('offers no new session in a database from a newer version', async () => {
+  const listSessions = () => Promise.reject(new NewerDatabaseError(2, 1));
+  const storage = { ...createMemoryStorage(), listSessions };
+
+  await renderScreen(createTestApp({ storage }));
+
+  expect(await screen.findByText(/newer version of Termwise/)).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'New session' })).toBeNull();
+});

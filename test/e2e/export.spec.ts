@@ -1,0 +1,73 @@
+import { execFileSync } from 'node:child_process';
+import { expect, test, type Page } from '@playwright/test';
+import { applyTransform, expectSource, getButton, startSession } from './support/app';
+import { createSeedRecord, openRecord } from './support/seeding';
+
+async function chooseExport(page: Page, option: string) {
+  await getButton(page, 'History').tap();
+  await getButton(page, 'Export').tap();
+  await getButton(page, option).tap();
+}
+
+/** The preview downloads the file that a phone hands to the share sheet. */
+async function exportFile(page: Page, option: string) {
+  const downloadEvent = page.waitForEvent('download');
+  await chooseExport(page, option);
+  const download = await downloadEvent;
+  const filePath = test.info().outputPath(download.suggestedFilename());
+  await download.saveAs(filePath);
+  return filePath;
+}
+
+const runScript = (filePath: string) =>
+  execFileSync('.venv/bin/python', [filePath], { encoding: 'utf8' }).trim();
+
+const readClipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
+
+test('acceptance 11: the exported script prints the last step', async ({ page }) => {
+  await startSession(page, 'x**2 + 2*x + 1');
+  await applyTransform(page, 'Factor');
+  await expectSource(page, '(x + 1)**2');
+
+  const filePath = await exportFile(page, 'Script (.py)');
+
+  expect(runScript(filePath)).toBe('(x + 1)**2');
+});
+
+test('a script runs when its title is a module that SymPy imports', async ({ page }) => {
+  await openRecord(page, createSeedRecord('fractions', ['1/3 + 1/6', '1/2']));
+
+  const filePath = await exportFile(page, 'Script (.py)');
+
+  expect(runScript(filePath)).toBe('1/2');
+});
+
+test('the exported web page opens offline with its title as text', async ({ page, context }) => {
+  const title = '</title><b>"Roots" & more';
+  await openRecord(page, createSeedRecord(title, ['x + x', '2*x']));
+  const filePath = await exportFile(page, 'Web page (.html)');
+  await context.setOffline(true);
+
+  await page.goto(`file://${filePath}`);
+
+  await expect(page).toHaveTitle(title);
+  await expect(page.getByRole('img').last()).toBeVisible();
+});
+
+test('the current formula is copied as LaTeX', async ({ page }) => {
+  await openRecord(page, createSeedRecord('Halves', ['a/b']));
+
+  await chooseExport(page, 'Copy the current formula');
+
+  await expect(page.getByText('Copied')).toBeVisible();
+  expect(await readClipboard(page)).toBe('\\frac{a}{b}');
+});
+
+test('all steps are copied as LaTeX', async ({ page }) => {
+  await openRecord(page, createSeedRecord('Halves', ['a/b', 'sqrt(c)']));
+
+  await chooseExport(page, 'Copy all steps');
+
+  await expect(page.getByText('Copied')).toBeVisible();
+  expect(await readClipboard(page)).toMatch(/\\frac\{a\}\{b\}[^]*\\sqrt\{c\}/);
+});
