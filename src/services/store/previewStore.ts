@@ -36,11 +36,16 @@ export function createPreviewStore(engine: MathEngine): PreviewStore {
       controller = new AbortController();
       const { signal } = controller;
       set({ subject, outcomes: {} });
-      for (const call of listPreviewCalls(subject.target)) {
-        const request = { ...subject, signal, deadlineMs: PREVIEW_DEADLINE_MS };
+      const request = { ...subject, signal, deadlineMs: PREVIEW_DEADLINE_MS };
+      const queue = listPreviewCalls(subject.target);
+      const firstAttemptCount = queue.length;
+      for (const [index, call] of queue.entries()) {
         const outcome = await runTaskSafely(createOperationTask(call), engine, request);
         if (signal.aborted) return;
-        set({ outcomes: { ...get().outcomes, [call.operationId]: outcome } });
+        // A cold engine is slow, and SymPy's cache keeps the interrupted work: try once more.
+        const isOverdue = outcome.status === 'failed' && outcome.reason === 'deadline';
+        if (isOverdue && index < firstAttemptCount) queue.push(call);
+        else set({ outcomes: { ...get().outcomes, [call.operationId]: outcome } });
       }
     },
 

@@ -48,3 +48,21 @@ export async function applyTransform(page: Page, label: string): Promise<void> {
   await chooseOperation(page, 'Transform', label);
   await expect(getSheet(page)).toBeHidden();
 }
+
+/** Opens an operation's form, fills the `fields` by label, and applies it. */
+export async function submitOperation(
+  page: Page,
+  sheetName: string,
+  label: string,
+  fields: Record<string, string> = {},
+): Promise<void> {
+  await chooseOperation(page, sheetName, label);
+  for (const [name, text] of Object.entries(fields)) {
+    await getSheet(page).getByRole('textbox', { name, exact: true }).fill(text);
+  }
+  await getButton(page, 'Apply').tap();
+}
+
+export function getSuggestion(page: Page, label: string): Locator {
+  return page.getByTestId('suggestions').getByRole('button', { name: new RegExp(`^${label}:`) });
+}

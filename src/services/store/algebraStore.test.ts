@@ -1,0 +1,105 @@
+import { QUADRATIC } from '../../../test/support/engineRequests';
+import {
+  createFakeEngine,
+  createTransformResponse,
+  type CannedRequest,
+} from '../../../test/support/fakeEngine';
+import { createDraft, listOpenSources } from '../../../test/support/sessionFixtures';
+import { openTestSession } from '../../../test/support/testApp';
+import { createOperationTask } from '../algebra/algebraTask';
+
+const SOURCE = 'x**2 + 2*x + 1';
+const FACTOR = createOperationTask({ label: 'Factor', operationId: 'factor', parameters: {} });
+const FACTORED = createTransformResponse('(x + 1)**2');
+
+function openSession(canned: Partial<CannedRequest> = {}, source = SOURCE) {
+  const args = { transform: 'factor', operands: [QUADRATIC] };
+  const { engine } = createFakeEngine({
+    cannedRequests: [{ op: 'applyTransform', args, response: FACTORED, ...canned }],
+  });
+  return openTestSession([source], { engine }).stores;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('runTask', () => {
+  it('adds a step that is labelled with the transform', async () => {
+    const { algebra, sessions } = openSession();
+
+    await algebra.getState().runTask(FACTOR);
+
+    expect(sessions.getState().open?.steps.at(-1)).toMatchObject({
+      source: '(x + 1)**2',
+      label: 'Factor',
+    });
+  });
+
+  it('replaces only the selection', async () => {
+    const { algebra, editor, sessions } = openSession({}, `${SOURCE} = -5 + 9`);
+    editor.getState().select({ path: '0' });
+
+    await algebra.getState().runTask(FACTOR);
+
+    expect(listOpenSources(sessions)?.at(-1)).toBe('(x + 1)**2 = -5 + 9');
+  });
+
+  it('shows a refusal and adds no step', async () => {
+    const { algebra, editor, sessions } = openSession({ response: { ok: false, error: 'No' } });
+
+    await algebra.getState().runTask(FACTOR);
+
+    expect(editor.getState().notice).toMatchObject({ tone: 'error', message: 'No' });
+    expect(listOpenSources(sessions)).toEqual(['0', SOURCE]);
+  });
+
+  it('shows the timeout message after 30 seconds', async () => {
+    const { algebra, editor } = openSession({ response: 'never' });
+
+    void algebra.getState().runTask(FACTOR);
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(editor.getState().notice?.message).toBe('Computation took too long; try a smaller step');
+  });
+
+  it('drops a result that arrives after the step has changed', async () => {
+    const { algebra, sessions } = openSession({ delayMs: 1000 });
+
+    void algebra.getState().runTask(FACTOR);
+    sessions.getState().commitSteps([createDraft('y')]);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(listOpenSources(sessions)).toEqual(['0', SOURCE, 'y']);
+  });
+
+  it('turns Unevaluated off after one use', async () => {
+    const { algebra } = openSession();
+    algebra.getState().toggleUnevaluated();
+
+    await algebra.getState().runTask(FACTOR);
+
+    expect(algebra.getState().isUnevaluated).toBe(false);
+  });
+
+  it('ends the task when it throws', async () => {
+    const { algebra } = openSession();
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+    await algebra.getState().runTask({ label: 'Throw', run: () => Promise.reject(new Error()) });
+
+    expect(algebra.getState().runningTask).toBeNull();
+  });
+});
+
+describe('cancelTask', () => {
+  it('ends the task with no notice', async () => {
+    const { algebra, editor } = openSession({ response: 'never' });
+    const run = algebra.getState().runTask(FACTOR);
+
+    algebra.getState().cancelTask();
+    await run;
+
+    expect(algebra.getState().runningTask).toBeNull();
+    expect(editor.getState().notice).toBeNull();
+  });
+});
