@@ -1,5 +1,5 @@
 import { isPlainSymbol } from '../derivation/stepSymbols';
-import { listBinderVariables } from '../expression/binders';
+import { isIntegral, isSeries, listBinderVariables } from '../expression/binders';
 import {
   createCall,
   createNumber,
@@ -55,8 +55,7 @@ function releaseRangeVariables(call: CallNode, definitions: Definitions): Expres
     const definition = node.kind === 'symbol' ? definitions.get(node.name) : undefined;
     return !staysFree && definition !== undefined && !isPlainSymbol(definition);
   });
-  if (ranges.length === 0 || !/^(Integral|integrate|Sum|summation|[Pp]roduct)$/.test(call.name))
-    return call;
+  if (ranges.length === 0 || !(isIntegral(call) || isSeries(call))) return call;
   const names = ranges.map(({ node }) => (node.kind === 'symbol' ? node.name : ''));
   const release = (node: Expression): Expression =>
     node.kind === 'symbol' && names.includes(node.name)

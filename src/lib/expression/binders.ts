@@ -11,6 +11,15 @@ export interface BinderVariable {
   readonly staysFree: boolean;
 }
 
+/** A sum or a product over an index, evaluated or not. */
+export function isSeries(node: Expression): boolean {
+  return node.kind === 'call' && ['Sum', 'summation', 'Product', 'product'].includes(node.name);
+}
+
+export function isIntegral(node: Expression): boolean {
+  return node.kind === 'call' && (node.name === 'Integral' || node.name === 'integrate');
+}
+
 /** Variables that follow the body, each bare or at the head of a `(variable, …)` tuple. */
 function listRangeVariables(args: readonly Expression[], isDerivative: boolean): BinderVariable[] {
   return args.flatMap((argument, argumentIndex) => {
@@ -33,14 +42,8 @@ function listArgumentVariables(
 
 export function listBinderVariables(node: Expression): BinderVariable[] {
   if (node.kind !== 'call') return [];
+  if (isSeries(node) || isIntegral(node)) return listRangeVariables(node.children, false);
   switch (node.name) {
-    case 'Integral':
-    case 'integrate':
-    case 'Sum':
-    case 'summation':
-    case 'Product':
-    case 'product':
-      return listRangeVariables(node.children, false);
     case 'Derivative':
     case 'diff':
       return listRangeVariables(node.children, true);

@@ -11,7 +11,7 @@ import { needsBrackets } from './precedence';
 import { getPunctuation } from './punctuation';
 
 /** How Python text refers to variables and to SymPy. */
-export interface PythonDialect {
+interface PythonDialect {
   printSymbol(name: string): string;
   printUndefinedFunction(name: string): string;
   printSympyName(name: string): string;

@@ -172,6 +172,7 @@ describe('parseInput', () => {
     ['∫_0^2pi sin θ dθ', 'Integral(sin(theta), (theta, 0, 2*pi))'],
     ['∫ x dx/(1+x^2) + 2', 'Integral(x/(1 + x**2), x) + 2'],
     ['∬ xy dxdy', 'Integral(Integral(x*y, x), y)'],
+    ['∫ λ domega', 'Integral(lambda, omega)'],
     ['integrate x^2', 'Integral(x**2, x)'],
     ['sum(i^2,i,1,n)', 'Sum(i**2, (i, 1, n))'],
     ['∑_{i=1}^{n} x_i', 'Sum(x[i], (i, 1, n))'],
@@ -197,6 +198,7 @@ describe('parseInput', () => {
     ['x+y=3\n-x+y=1', 'x + y = 3, -x + y = 1'],
     ['x +\n 1', 'x + 1'],
     ['x>0 and x<1', 'x > 0, x < 1'],
+    ['x=0 or (x=2,y=1)', 'x = 0 or x = 2, y = 1'],
     ['x = 1, 2', 'x = 1 or x = 2'],
     ['(x=1,y=2) or (x=2,y=1)', 'x = 1, y = 2 or x = 2, y = 1'],
   ])('reads the sentence %j as %s', (input, expected) => {

@@ -23,6 +23,7 @@ describe('reading hints', () => {
     ['1,500', 'Read 1,500 as 1500', '1.500'],
     ['2e+1', 'Read 2e+1 as scientific notation', '2*e + 1'],
     ['5!=120', 'Read != as ≠', 'factorial(5) = 120'],
+    ['2. x', 'Read 2. as an exercise’s number', '2*x'],
     ['2 x 3', 'Read x as a multiplication sign', '2*x*3'],
     ['2½', 'Read 2 1/2 as 2 + 1/2', '2*(1/2)'],
     ['lim x->0 x+x', 'Read lim as covering every term with x', '(Limit(x, x, 0)) + x'],

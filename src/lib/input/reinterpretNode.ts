@@ -1,3 +1,4 @@
+import { isIntegral, isSeries } from '../expression/binders';
 import { createCall, createPower, createRelation, createTuple } from '../expression/builders';
 import { createCallNode } from '../expression/constructors';
 import type { CallNode, DisjunctionNode, Expression } from '../expression/expression';
@@ -7,7 +8,6 @@ import { getChildren, mapChildren } from '../expression/path';
 import { isArithmetic, isCondition } from '../expression/validation';
 
 const MATRIX_FUNCTION_PATTERN = /^(det|trace|transpose|Determinant|Trace|Transpose|Inverse)$/;
-const RANGE_FUNCTION_PATTERN = /^(Sum|summation|Product|product|Integral|integrate)$/;
 
 function isSet(node: Expression): node is CallNode {
   return node.kind === 'call' && node.name === 'FiniteSet';
@@ -52,12 +52,15 @@ export function convertToSystem(node: Expression): Expression {
   return isSystem ? { kind: 'system', children: parts } : node;
 }
 
-/** `p or q`, with variables for its operands, is logic instead of a list of solutions. */
-function reinterpretDisjunction(node: DisjunctionNode): Expression {
-  const isLogic = node.children.some(({ kind }) => kind === 'symbol');
-  if (isLogic) return createCall('Or', node.children);
-  return mapChildren(node, (part) =>
+function reinterpretDisjunction({ children }: DisjunctionNode): Expression {
+  const parts = children.map((part) =>
     part.kind === 'group' ? part.children[0] : convertToSystem(part),
+  );
+  // `p or q`, with variables for its operands, is logic instead of a list of solutions.
+  const isLogic = parts.some(({ kind }) => kind === 'symbol');
+  return (
+    expandValueList(parts) ??
+    (isLogic ? createCall('Or', parts) : { kind: 'disjunction', children: parts })
   );
 }
 
@@ -68,9 +71,9 @@ function reinterpretCall(call: CallNode, span: TextSpan): Expression {
   if (/^limit$/i.test(call.name) && first && second?.kind === 'tuple' && !third) {
     return createCall(call.name, [first, ...second.children]);
   }
-  if (RANGE_FUNCTION_PATTERN.test(call.name) && first && call.children.length === 4) {
+  if ((isSeries(call) || isIntegral(call)) && first && call.children.length === 4) {
     const range = call.children.slice(1);
-    const isVariableList = /^int/i.test(call.name) && range.every(({ kind }) => kind === 'symbol');
+    const isVariableList = isIntegral(call) && range.every(({ kind }) => kind === 'symbol');
     const isFlatRange =
       !isVariableList && range.every(({ kind }) => kind !== 'tuple' && kind !== 'keyword');
     if (isFlatRange) return createCall(call.name, [first, createTuple(range)]);
@@ -88,7 +91,7 @@ export function reinterpretNode(node: Expression, span: TextSpan): Expression {
     case 'system':
       return expandValueList(node.children) ?? node;
     case 'disjunction':
-      return expandValueList(node.children) ?? reinterpretDisjunction(node);
+      return reinterpretDisjunction(node);
     case 'call':
       return reinterpretCall(node, span);
     default:

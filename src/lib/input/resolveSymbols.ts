@@ -1,4 +1,4 @@
-import { listBinderNames } from '../expression/binders';
+import { isSeries, listBinderNames } from '../expression/binders';
 import { createSymbol } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { listNodes, mapChildren } from '../expression/path';
@@ -46,8 +46,7 @@ export function applyIndexes(root: Expression, knownNames: ReadonlySet<string>):
   const lettersByStem = listIndexLetters(root);
   function applyAt(node: Expression, indexNames: readonly string[]): Expression {
     if (node.kind !== 'symbol') {
-      const isSeries = node.kind === 'call' && /^(Sum|summation|[Pp]roduct)$/.test(node.name);
-      const innerNames = isSeries ? [...indexNames, ...listBinderNames(node)] : indexNames;
+      const innerNames = isSeries(node) ? [...indexNames, ...listBinderNames(node)] : indexNames;
       return mapChildren(node, (child) => applyAt(child, innerNames));
     }
     const [, stem = '', subscript = ''] = /^([^_]+)_([A-Za-z]{1,2})$/.exec(node.name) ?? [];

@@ -1,9 +1,9 @@
 import { ParseError } from '../../expression/parseError';
 import type { Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
+import { SYMBOL_COMMANDS } from './symbols';
 import {
   compose,
-  getText,
   isCharacter,
   isCommand,
   joinWithCommas,
@@ -17,7 +17,10 @@ type Cell = readonly LatexItem[];
 const MATRIX_PATTERN = /^([pbBvV]?matrix|smallmatrix)$/;
 const LINES_PATTERN =
   /^(align|aligned|alignat|alignedat|eqnarray|equation|displaymath|math|gather|gathered|split|multline)$/;
-const RELATION_PATTERN = /[=<>]/;
+
+function isRelationSign({ kind, name }: LatexItem): boolean {
+  return /^([=<>]|[<>!]=)$/.test((kind === 'command' ? SYMBOL_COMMANDS.get(name) : name) ?? '');
+}
 
 /** Drops the spaces and the sentence's punctuation at the end of a cell. */
 function trimCell(cell: Cell): Cell {
@@ -61,11 +64,15 @@ function translateGrid(item: LatexItem, translator: Translator): Translation {
 
 /** A piecewise function if each row has a value and a condition, and a system otherwise. */
 export function translateCases(item: LatexItem, { translate }: Translator): Translation {
-  const rows = readRows(item).map((row) => row.map(translate));
-  const isPiecewise = rows.every(([value = [], ...condition]) => {
-    const conditionText = getText(condition.flat()).trim();
-    return /^[^=<>+]/.test(conditionText) && !RELATION_PATTERN.test(getText(value));
+  const cells = readRows(item);
+  // In an aligned system, the second cell continues the first: `x &= 1`.
+  const isPiecewise = cells.every(([value = [], ...condition]) => {
+    const first = condition.flat().find((part) => !isCharacter(part, ' '));
+    return (
+      first && !isRelationSign(first) && !isCharacter(first, '+') && !value.some(isRelationSign)
+    );
   });
+  const rows = cells.map((row) => row.map(translate));
   if (!isPiecewise)
     return compose(
       item,
@@ -84,7 +91,7 @@ export function translateCases(item: LatexItem, { translate }: Translator): Tran
 
 export function translateEnvironment(item: LatexItem, translator: Translator): Translation {
   if (/^[dr]?cases$/.test(item.name)) return translateCases(item, translator);
-  const hasRelation = item.name === 'array' && RELATION_PATTERN.test(printItems(item.children));
+  const hasRelation = item.name === 'array' && item.children.some(isRelationSign);
   if (LINES_PATTERN.test(item.name) || hasRelation) {
     return readRows(item).flatMap((row) => compose(item, translator.translate(row.flat()), '\n'));
   }

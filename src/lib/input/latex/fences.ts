@@ -156,7 +156,8 @@ export function translateLeftRight(
   }
   if (left === '.' && right === '|')
     return translateSubstitution(item, translate(content), reader, translator);
-  if (table && (left === '(' || left === '[')) return translate(content);
+  const isBareTable = table?.name === 'array' || table?.name === 'matrix';
+  if (isBareTable && (left === '(' || left === '[')) return translate(content);
   const [open, close] = [opening, closing].map((fence) =>
     printItems(fence) === '.' ? [] : translate(fence),
   );

@@ -1,5 +1,5 @@
 import { ParseError } from '../../expression/parseError';
-import { findCommonFunction } from '../functionNames';
+import { findCommonFunction, findFunction } from '../functionNames';
 import { readBracketContent } from './fences';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
@@ -27,7 +27,13 @@ export function translateFunction(
 ): Translation {
   if (findCommonFunction(name) || name === 'lg' || name === 'lim')
     return compose(item, ` ${name} `);
-  if (isBeforeBracket(reader)) return compose(item, ` ${name}`);
+  const head = findFunction(name) ? ` ${name}` : ` Function("${name}")`;
+  const fence = isCommand(reader.peekVisible(), 'left') ? reader.peek(1) : undefined;
+  if (isCharacter(fence, '(', '[') || isCommand(fence, '{')) {
+    return compose(item, head, '(', translate(readBracketContent(item, reader)), ')');
+  }
+  if (fence) throw new ParseError(`Put round brackets after ${name}`, item.span);
+  if (isBeforeBracket(reader)) return compose(item, head);
   if (name === 'RootOf' && isCharacter(reader.peek(), '_')) {
     reader.read();
     const index = translate(reader.readArgument(item));
@@ -43,7 +49,7 @@ export function translateFunction(
   if (isCharacter(reader.peek(), '_', '^')) {
     throw new ParseError(`Termwise can’t read a subscript or power on ${name}`, item.span);
   }
-  return compose(item, ` ${name}(`, translate(reader.readArgument(item)), ')');
+  return compose(item, head, '(', translate(reader.readArgument(item)), ')');
 }
 
 /** `\text{…}` and the font commands: a word, one name, or just their content. */

@@ -20,6 +20,17 @@ describe('pasted LaTeX', () => {
     [String.raw`\left.x^2\right|_{x=2}`, 'Subs(x**2, x, 2)'],
     [String.raw`\sqrt[n]{x} + \sqrt\frac12`, 'root(x, n) + sqrt(1/2)'],
     [String.raw`\sin{\left(x \right)} y`, 'sin(x)*y'],
+    [String.raw`\operatorname{y}(x + 1)`, 'Function("y")(x + 1)'],
+    [
+      String.raw`\operatorname{rank}\left(\begin{array}{c}1\end{array}\right)`,
+      'rank(Matrix([[1]]))',
+    ],
+    [String.raw`\max\left\{a, b\right\}`, 'Max(a, b)'],
+    [
+      String.raw`\begin{cases}\sum_{k=1}^n k & n \ge 1\end{cases}`,
+      'Piecewise((Sum(k, (k, 1, n)), n >= 1))',
+    ],
+    [String.raw`\begin{cases}x &\le 1 \\ y &= 2\end{cases}`, 'x <= 1, y = 2'],
     [String.raw`\operatorname{tr} A`, 'trace(A)'],
     [String.raw`\mathrm{ab} + mass\,`, 'ab + m*a*s*s'],
     [String.raw`v_\text{max} + x^2_1`, 'v_max + x_1**2'],

@@ -13,6 +13,15 @@ export function skipAtom(cursor: TokenCursor, offset: number): number {
   return end;
 }
 
+/** Whether the brackets that open at the cursor directly hold a comma. */
+export function hasCommaInBrackets(cursor: TokenCursor): boolean {
+  const end = skipAtom(cursor, 0);
+  for (let offset = 1; offset < end; offset = skipAtom(cursor, offset)) {
+    if (cursor.isAt(',', offset)) return true;
+  }
+  return false;
+}
+
 /** The offset after the `^2`, `^-1` or `^{n}` at `offset`, or `offset` if there is none. */
 export function skipExponent(cursor: TokenCursor, offset: number): number {
   if (!cursor.isAt('**', offset)) return offset;

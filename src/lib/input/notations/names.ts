@@ -10,7 +10,7 @@ import { areAdjacent, isName, isOperandStart } from '../tokens/tokenKinds';
 import { findCalledFunction, isCalledName } from './calledNames';
 import { parsePrimedCall } from './derivatives';
 import { parseCommonFunction } from './functions';
-import { getSpanThroughFactors, skipExponent } from './lookahead';
+import { getSpanThroughFactors, hasCommaInBrackets, skipExponent } from './lookahead';
 
 /** Capitals that SymPy reads as constants, and that are variables here. */
 const CONSTANT_ALTERNATIVES: ReadonlyMap<string, string> = new Map([
@@ -60,10 +60,6 @@ function parseFunctionPower(parser: InputParser): Expression {
   );
 }
 
-function hasTwoArguments(parser: InputParser): boolean {
-  return parser.isAt('(') && parser.isAt(',', 2) && areAdjacent(parser.peek(-1), parser.peek());
-}
-
 /** `floor` in `floor x`. */
 function isUncalledFunction(name: string, knownNames: ReadonlySet<string>): boolean {
   return (
@@ -76,11 +72,12 @@ function parseQuantity(parser: InputParser): Expression {
   const name = token.text;
   const { hints, knownNames } = parser.context;
   if (isConstantName(name)) return createConstant(name);
+  const isBeforeBracket = parser.isAt('(') && areAdjacent(token, parser.peek());
   // `u(x, t)` cannot be a product.
-  if (hasTwoArguments(parser)) return parser.parseUndefinedCall(name, token);
+  if (isBeforeBracket && hasCommaInBrackets(parser)) return parser.parseUndefinedCall(name, token);
 
   const alternativeLabel = knownNames.has(name) ? undefined : CONSTANT_ALTERNATIVES.get(name);
-  if (parser.isAt('(') && parser.isAt(')', 2) && areAdjacent(token, parser.peek())) {
+  if (isBeforeBracket && parser.isAt(')', 2)) {
     hints.add(
       `Read ${name}(…) as a product`,
       `Use a function, ${name}`,

@@ -9,7 +9,7 @@ import { findFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
 import { areAdjacent, isName, isOperandStart } from '../tokens/tokenKinds';
 import { parsePrimes } from './derivatives';
-import { skipAtom } from './lookahead';
+import { hasCommaInBrackets, skipAtom } from './lookahead';
 
 /** `%` is the remainder between two operands that are spaced alike: `7 % 3`, but not `20% x`. */
 export function isAtModulo(parser: InputParser): boolean {
@@ -26,10 +26,7 @@ export function isAtIndex(parser: InputParser): boolean {
   if (!parser.isAt('[') || previous.kind === 'number' || !areAdjacent(previous, parser.peek()))
     return false;
   const end = skipAtom(parser, 0);
-  for (let offset = 1; offset < end; offset = skipAtom(parser, offset)) {
-    if (parser.isAt(',', offset)) return true;
-  }
-  return end === 3 || (isName(parser.peek(1), 'Symbol') && end === 6);
+  return hasCommaInBrackets(parser) || end === 3 || (isName(parser.peek(1), 'Symbol') && end === 6);
 }
 
 /** `a_{n+1}` and `A_{i,j}`. A name's one-word subscript is already part of that name. */

@@ -1,6 +1,8 @@
 import { isFunctionName } from '../../expression/names';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
+import type { InputContext } from '../inputContext';
+import { replaceSpan } from '../readingHints';
 import {
   areAdjacent,
   createToken,
@@ -14,43 +16,60 @@ const INSTRUCTION_PATTERN =
   /^(solve|simplify|evaluate|calculate|compute|expand|factor|factori[sz]e|find|what|is|let)$/i;
 const CONNECTIVE_PATTERN = /^(if|for|where|when|with)$/;
 
-/** The token count of an exercise's number (`1.` or `1)`) and its instruction (`Solve for x:`). */
-function countLeadingProse(tokens: readonly Token[], knownNames: ReadonlySet<string>): number {
-  const isProseEnd = (index: number): boolean => {
-    const next = tokens[index + 1];
-    const isBeforeFormula =
-      isOperandStart(next) ||
-      isOperator(next, '|') ||
-      (isSign(next) && areAdjacent(next, tokens[index + 2]));
-    return isOperator(next, ':') || (isBeforeFormula && !areAdjacent(tokens[index], next));
-  };
-  let count = 0;
-  if (/^\d+\.$/.test(tokens[0]?.text ?? '') && isOperandStart(tokens[1]) && isProseEnd(0))
-    count = 1;
-  else if (tokens[0]?.kind === 'number' && isOperator(tokens[1], ')') && isProseEnd(1)) count = 2;
+/** Whether a colon, or a space and then a formula, follows the token at `index`. */
+function isBeforeFormula(tokens: readonly Token[], index: number): boolean {
+  const next = tokens[index + 1];
+  const isSigned = isSign(next) && areAdjacent(next, tokens[index + 2]);
+  const startsFormula = isOperandStart(next) || isOperator(next, '|') || isSigned;
+  return isOperator(next, ':') || (startsFormula && !areAdjacent(tokens[index], next));
+}
 
-  const numberTokenCount = count;
-  for (let word; (word = tokens[count]) && INSTRUCTION_PATTERN.test(word.text); count++) {
+/** Drops a leading `1.` or `1)`. Mathematica writes a coefficient as `2. x`, hence the hint. */
+function removeExerciseNumber(tokens: readonly Token[], { hints }: InputContext): readonly Token[] {
+  const [first, second] = tokens;
+  if (first?.kind !== 'number') return tokens;
+  if (isOperator(second, ')') && isBeforeFormula(tokens, 1)) return tokens.slice(2);
+  if (!first.text.endsWith('.') || !isOperandStart(second) || !isBeforeFormula(tokens, 0))
+    return tokens;
+  const value = first.text.slice(0, -1);
+  hints.add(
+    `Read ${first.text} as an exercise’s number`,
+    `Multiply by ${value}`,
+    replaceSpan(first, `${value}*`),
+  );
+  return tokens.slice(1);
+}
+
+/** Drops a leading `Simplify`, `What is` or `Solve for x:`. */
+function removeInstruction(
+  tokens: readonly Token[],
+  { knownNames }: InputContext,
+): readonly Token[] {
+  const isInstruction = ({ text }: Token, index: number): boolean => {
     const isCall =
-      isFunctionName(word.text) &&
-      isOperator(tokens[count + 1], '(') &&
-      isOperator(tokens.at(-1), ')');
-    if (knownNames.has(word.text) || isCall || !isProseEnd(count)) break;
-  }
-  if (count === numberTokenCount) return count;
-  if (isName(tokens[count], 'for')) count += 2;
-  return isOperator(tokens[count], ':') ? count + 1 : count;
+      isFunctionName(text) && isOperator(tokens[index + 1], '(') && isOperator(tokens.at(-1), ')');
+    return (
+      INSTRUCTION_PATTERN.test(text) &&
+      !knownNames.has(text) &&
+      !isCall &&
+      isBeforeFormula(tokens, index)
+    );
+  };
+  let start = tokens.findIndex((token, index) => !isInstruction(token, index));
+  if (start <= 0) return tokens;
+  if (isName(tokens[start], 'for')) start += 2;
+  return tokens.slice(isOperator(tokens[start], ':') ? start + 1 : start);
 }
 
 /** Drops the words of an exercise around its formula, and reads `for x > 0` as another part. */
-export function removeProse(tokens: readonly Token[], knownNames: ReadonlySet<string>): Token[] {
+export function removeProse(sentence: readonly Token[], context: InputContext): Token[] {
+  const tokens = removeInstruction(removeExerciseNumber(sentence, context), context);
   const isConnective = (token: Token | undefined): boolean =>
-    token?.kind === 'name' && CONNECTIVE_PATTERN.test(token.text) && !knownNames.has(token.text);
+    token?.kind === 'name' &&
+    CONNECTIVE_PATTERN.test(token.text) &&
+    !context.knownNames.has(token.text);
   const endsWithUnknown = tokens.length > 2 && isConnective(tokens.at(-2)) && isName(tokens.at(-1));
-  const formula = tokens.slice(
-    countLeadingProse(tokens, knownNames),
-    endsWithUnknown ? -2 : undefined,
-  );
+  const formula = endsWithUnknown ? tokens.slice(0, -2) : tokens;
   return formula.flatMap((token, index) => {
     if (!isConnective(token) || !isOperandStart(formula[index + 1])) return [token];
     if (isOperator(formula[index - 1], ',')) return [];

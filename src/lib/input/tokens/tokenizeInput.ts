@@ -16,7 +16,7 @@ import { resolveWords } from './words';
 /** Settles everything about typed text that needs no tree, in linear passes over its tokens. */
 export function tokenizeInput(context: InputContext): Token[] {
   let tokens = trimPunctuation(scanTokens(context.text), context.isPartial);
-  tokens = removeProse(tokens, context.knownNames);
+  tokens = removeProse(tokens, context);
   tokens = resolveConjunctions(expandMatrixRows(resolveLineBreaks(tokens)));
   tokens = resolveNumbers(joinSubscripts(tokens, context.text), context);
   tokens = resolveWords(tokens, context);

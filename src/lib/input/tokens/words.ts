@@ -1,4 +1,9 @@
-import { isConstantName, isUndefinedFunctionName } from '../../expression/names';
+import {
+  GREEK_LETTER_NAMES,
+  isConstantName,
+  isGreekLetterName,
+  isUndefinedFunctionName,
+} from '../../expression/names';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import { findCommonFunction, findFunction } from '../functionNames';
@@ -15,7 +20,10 @@ const NAME_ALIASES: ReadonlyMap<string, string> = new Map([
   ['infinity', 'oo'],
 ]);
 
-const TRAILING_DIFFERENTIALS_PATTERN = /(?:d(?:theta|phi|[A-Za-z])){1,3}$/;
+const VARIABLE = `(?:${GREEK_LETTER_NAMES.join('|')}|[A-Za-z])`;
+const DIFFERENTIAL_PATTERN = new RegExp(`^d${VARIABLE}$`);
+const TRAILING_DIFFERENTIALS_PATTERN = new RegExp(`(?:d${VARIABLE}){1,3}$`);
+const DIFFERENTIAL_PART_PATTERN = new RegExp(VARIABLE, 'g');
 
 /** Properties of the whole input that decide how a word reads. */
 interface WordContext extends InputContext {
@@ -30,6 +38,7 @@ function isWholeWord({ token, getNeighbor }: Word, context: WordContext): boolea
   const [previous, next] = [getNeighbor(-1), getNeighbor(1)];
   if (context.knownNames.has(text) || isConstantName(text) || isOperator(previous, '.'))
     return true;
+  if (isGreekLetterName(text)) return true;
   if (isOperator(next, '(')) {
     const isNamedFunction =
       isUndefinedFunctionName(text) && !/^([fgh]\d+|[fgh]_\d+)[A-Za-z]/.test(text);
@@ -71,7 +80,7 @@ function listWordParts({ token, getNeighbor }: Word, context: WordContext): stri
   const differentials = context.hasDifferentials && TRAILING_DIFFERENTIALS_PATTERN.exec(token.text);
   if (differentials) {
     const stem = splitWord(token.text.slice(0, differentials.index), context.knownNames);
-    return [...stem, ...(differentials[0].match(/theta|phi|./g) ?? [])];
+    return [...stem, ...(differentials[0].match(DIFFERENTIAL_PART_PATTERN) ?? [])];
   }
   const parts = splitWord(token.text, context.knownNames);
   if (parts.length > 1 && !token.text.includes('_'))
@@ -133,7 +142,7 @@ export function resolveWords(tokens: readonly Token[], context: InputContext): T
       (token, index) =>
         isOperator(token, '∫') ||
         isName(token, ...INTEGRAL_WORDS) ||
-        (isOperator(tokens[index - 1], '/') && /^d([A-Za-z]|theta|phi)$/.test(token.text)),
+        (isOperator(tokens[index - 1], '/') && DIFFERENTIAL_PATTERN.test(token.text)),
     ),
     hasVariableT:
       context.knownNames.has('t') || tokens.some((token) => isName(token, 't', 'sint', 'dt')),
