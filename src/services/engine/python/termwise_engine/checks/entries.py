@@ -3,7 +3,16 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sympy import Basic, Expr, MatrixBase, MatrixExpr, NDimArray, flatten
+from sympy import (
+    Basic,
+    Expr,
+    ImmutableDenseNDimArray,
+    MatrixBase,
+    MatrixExpr,
+    MatrixSymbol,
+    NDimArray,
+    flatten,
+)
 
 from ..calculus.evaluation import evaluate_calculus
 from .variables import expand_matrix_symbols
@@ -21,8 +30,14 @@ def list_entries(formula: Any) -> Entries | None:
     if not isinstance(formula, Basic | MatrixBase | NDimArray):
         return None
     formula = expand_matrix_symbols(formula)
-    if isinstance(formula, MatrixExpr) or formula.has(MatrixBase, NDimArray):
+    if formula.has(MatrixSymbol):
+        return None
+    if isinstance(formula, MatrixBase | NDimArray) or formula.has(
+        MatrixExpr, ImmutableDenseNDimArray
+    ):
         formula = evaluate_calculus(formula).doit()
+    if isinstance(formula, MatrixExpr):
+        formula = formula.as_explicit()
     if isinstance(formula, MatrixBase | NDimArray):
         return Entries(tuple(formula.shape), flatten(formula.tolist()))
     if isinstance(formula, Expr) and not formula.has(MatrixExpr):

@@ -73,9 +73,9 @@ def refute_by_signs(constraints: Sequence[Constraint]) -> bool:
 
 def _list_possible_signs(base: Expr) -> list[int]:
     """A nonreal value counts as either nonzero sign, which equations cannot tell apart."""
-    if base.is_extended_real is False:
-        return [-1, 1]
     facts = {-1: base.is_extended_negative, 0: base.is_zero, 1: base.is_extended_positive}
+    if facts[-1] is False and facts[1] is False and not base.is_zero:
+        facts = {-1: None, 0: facts[0], 1: None}
     return [sign for sign, is_possible in facts.items() if is_possible is not False]
 
 
