@@ -66,7 +66,7 @@ export function PreviewRow({ label, outcome, onPress }: PreviewRowProps): ReactE
       >
         {label}
       </Text>
-      <View style={[styles.result, { width }]}>{renderResult()}</View>
+      <View style={[styles.result, { maxWidth: width }]}>{renderResult()}</View>
     </Touchable>
   );
 }
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   },
   label: { flex: 1 },
   result: { height: RESULT_HEIGHT, alignItems: 'flex-end', justifyContent: 'center' },
-  skeleton: { width: '40%', height: spacing.lg, borderRadius: radii.highlight },
+  skeleton: { width: 2 * sizes.touchTarget, height: spacing.lg, borderRadius: radii.highlight },
 });

@@ -11,6 +11,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 import { fonts } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
+import { useStackOptions } from './useStackOptions';
 
 const FONT_ASSETS = {
   [fonts.regular]: Inter_400Regular,
@@ -24,6 +25,7 @@ void preventAutoHideAsync();
 
 export function RootNavigator(): ReactElement | null {
   const { colors } = useTheme();
+  const screenOptions = useStackOptions();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   // After a font error the app remains usable in the system font.
   const isReady = areFontsLoaded || fontError !== null;
@@ -39,9 +41,7 @@ export function RootNavigator(): ReactElement | null {
   return (
     <>
       <StatusBar style="auto" />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      />
+      <Stack screenOptions={screenOptions} />
     </>
   );
 }

@@ -8,16 +8,13 @@ import { StepConditions } from '../history/StepConditions';
 import { sizes, spacing } from '../ui/tokens';
 import { EditorNotice } from './EditorNotice';
 
-/** Below this window height the suggestions would cover the formula or the selection's actions. */
-const MIN_SUGGESTION_WINDOW_HEIGHT = 540;
-
 /** What floats over the bottom of the canvas. `target` is null while the user types. */
 export function CanvasFooter({ target }: { target: OperationTarget | null }): ReactElement {
   const { height } = useWindowDimensions();
   const removeCondition = useSessionStore((state) => state.removeCondition);
   const hasNotice = useEditorStore((state) => state.notice !== null);
   const isRunning = useAlgebraStore((state) => state.runningTask !== null);
-  const hasRoom = height >= MIN_SUGGESTION_WINDOW_HEIGHT && !hasNotice && !isRunning;
+  const hasRoom = height >= sizes.shortHeight && !hasNotice && !isRunning;
   return (
     <View style={styles.footer}>
       <View style={styles.messages}>

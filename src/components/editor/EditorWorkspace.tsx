@@ -13,6 +13,9 @@ import { sizes, spacing } from '../ui/tokens';
 import { CanvasFooter } from './CanvasFooter';
 import { EditorSheet, type SheetName } from './EditorSheet';
 import { EditorToolbar } from './EditorToolbar';
+import { GestureTip } from './GestureTip';
+import { SheetBackdropFormula } from './SheetBackdropFormula';
+import { useStepAnnouncement } from './useStepAnnouncement';
 
 const ISOLATE_TASK = createOperationTask({
   label: 'Isolate',
@@ -32,13 +35,15 @@ export function EditorWorkspace(): ReactElement {
   const isTyping = useTypingStore((state) => state.mode !== 'off');
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   usePreviewScheduler(target);
+  useStepAnnouncement(target);
 
   function openSheet(name: SheetName): void {
     if (typing.getState().finishTyping()) setSheetName(name);
   }
 
   return (
-    <>
+    <View style={styles.workspace}>
+      {!isTyping && <GestureTip />}
       <FormulaCanvas
         onIsolate={() => void algebra.getState().runTask(ISOLATE_TASK)}
         badge={<CurrentVerdict />}
@@ -49,12 +54,14 @@ export function EditorWorkspace(): ReactElement {
       </View>
       {isTyping && <KeyboardPanel />}
       {target && <EditorToolbar target={target} onOpen={openSheet} />}
+      {target && sheetName && <SheetBackdropFormula target={target} />}
       <EditorSheet name={sheetName} target={target} onClose={() => setSheetName(null)} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  workspace: { flex: 1 },
   sourceLine: {
     alignSelf: 'center',
     width: '100%',

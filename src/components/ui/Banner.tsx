@@ -21,11 +21,19 @@ interface BannerProps {
   tone: keyof typeof TONES;
   message: string;
   action?: { label: string; onPress: () => void };
+  dismissLabel?: string;
   onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ tone, message, action, onDismiss, style }: BannerProps): ReactElement {
+export function Banner({
+  tone,
+  message,
+  action,
+  dismissLabel = 'Dismiss',
+  onDismiss,
+  style,
+}: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { Icon, foreground, background } = TONES[tone];
   useAnnouncement(message);
@@ -53,7 +61,7 @@ export function Banner({ tone, message, action, onDismiss, style }: BannerProps)
         <IconButton
           icon={X}
           iconSize={sizes.smallIcon}
-          label="Dismiss"
+          label={dismissLabel}
           color={foreground}
           onPress={onDismiss}
           style={styles.dismiss}

@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   content: {},
-  tall: { height: sizes.compactHeight },
+  tall: { height: sizes.tallSheet },
   full: { flexGrow: 1 },
   handle: {
     alignSelf: 'center',

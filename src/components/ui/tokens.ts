@@ -9,6 +9,8 @@ export const radii = { highlight: 6, key: 10, field: 14, card: 18, sheet: 26, pi
 export const sizes = {
   touchTarget: 44,
   button: 52,
+  header: 52,
+  tallSheet: 600,
   smallIcon: 16,
   icon: 22,
   border: 1,
@@ -20,6 +22,8 @@ export const sizes = {
   twoPaneWidth: 740,
   /** Below this window height, secondary content is dropped. */
   compactHeight: 600,
+  /** Below this window height, as on a phone in landscape, only the essentials remain. */
+  shortHeight: 540,
 } as const;
 
 export const durations = { short: 150, medium: 220 } as const;

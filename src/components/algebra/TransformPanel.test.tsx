@@ -1,0 +1,38 @@
+import { act, screen } from '@testing-library/react-native';
+import { renderWithServices } from '../../../test/support/renderWithServices';
+import { parseSource } from '../../lib/expression/parseSource';
+import { TransformPanel } from './TransformPanel';
+
+const TARGET = { root: parseSource('x + 1'), selection: null, symbols: [], conditions: [] };
+
+function renderPanel() {
+  const { stores } = renderWithServices(
+    <TransformPanel target={TARGET} onChoose={jest.fn()} onRun={jest.fn()} onClose={jest.fn()} />,
+  );
+  return function deliverUnchangedOutcome() {
+    const outcomes = { expand: { status: 'unchanged', note: 'Nothing changed' } } as const;
+    act(() => stores.previews.setState({ subject: { target: TARGET, evaluate: true }, outcomes }));
+  };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('TransformPanel', () => {
+  it('sets aside a transform that is known to change nothing when the sheet opens', () => {
+    const deliverUnchangedOutcome = renderPanel();
+
+    deliverUnchangedOutcome();
+
+    expect(screen.getByText('No change here')).toBeOnTheScreen();
+  });
+
+  it('keeps a row in position when its outcome arrives after the sheet has opened', () => {
+    const deliverUnchangedOutcome = renderPanel();
+    act(() => jest.advanceTimersByTime(1000));
+
+    deliverUnchangedOutcome();
+
+    expect(screen.getByRole('button', { name: 'Expand: No change' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+import { speakExpression } from '../../lib/speech/speakExpression';
+import type { OperationTarget } from '../../lib/operations/operation';
+import { getCurrentStep } from '../../services/store/sessionStore';
+import { useSessionStore } from '../app/AppContext';
+import { useAnnouncement } from '../ui/useAnnouncement';
+
+/** Speaks each new step. `target` is null while the user types, so keystrokes stay silent. */
+export function useStepAnnouncement(target: OperationTarget | null): void {
+  const label = useSessionStore((state) => getCurrentStep(state)?.label);
+  const root = target?.root;
+  useAnnouncement(useMemo(() => root && `${label}: ${speakExpression(root)}`, [label, root]));
+}

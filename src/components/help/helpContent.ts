@@ -1,0 +1,93 @@
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import Check from 'lucide-react-native/icons/check';
+import Divide from 'lucide-react-native/icons/divide';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import Pointer from 'lucide-react-native/icons/pointer';
+import Presentation from 'lucide-react-native/icons/presentation';
+import TextCursor from 'lucide-react-native/icons/text-cursor';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import type { IconComponent } from '../ui/icon';
+
+export interface HelpTopic {
+  readonly icon: IconComponent;
+  readonly title: string;
+  readonly description: string;
+}
+
+export const GESTURE_TOPICS: readonly HelpTopic[] = [
+  {
+    icon: Pointer,
+    title: 'Tap a part',
+    description: 'Selects it. Type over it, or transform just that part.',
+  },
+  {
+    icon: Maximize2,
+    title: 'Tap again',
+    description: 'Widens the selection. Its handles take in the terms next to it.',
+  },
+  {
+    icon: TextCursor,
+    title: 'Touch and hold between terms',
+    description: 'Places a caret, so you can insert something new.',
+  },
+  {
+    icon: Divide,
+    title: 'Tap an operator',
+    description: 'Changes it to +, ·, −, /, = or ^, or removes it.',
+  },
+  {
+    icon: MoveHorizontal,
+    title: 'Drag a selected term',
+    description: 'Reorders it, or moves it across the equals sign.',
+  },
+  { icon: ZoomIn, title: 'Pinch', description: 'Zooms the formula. Drag beside it to pan.' },
+];
+
+export const WORKFLOW_TOPICS: readonly HelpTopic[] = [
+  {
+    icon: WandSparkles,
+    title: 'Choose by the result',
+    description:
+      'Transform shows each result first. The rest of the formula stays as you wrote it.',
+  },
+  {
+    icon: Check,
+    title: 'Every step is checked',
+    description: '“Checked” is proved. “Differs” comes with a value that shows the difference.',
+  },
+  {
+    icon: ChartSpline,
+    title: 'Show steps and Plot',
+    description: 'Both are in Transform, whenever the selection allows them.',
+  },
+  {
+    icon: Presentation,
+    title: 'Replay and share',
+    description: 'History plays as a slideshow, and exports a web page, a script or LaTeX.',
+  },
+];
+
+/** Each is shown beside what the parser makes of it. */
+export const INPUT_EXAMPLES = [
+  '2x^2 + 3x - 1',
+  '(a+b)/(2c)',
+  'sqrt(x) + |y|',
+  'sin^2 x + ln x',
+  'e^(i pi)',
+  'x_1 + theta',
+  '0 < x <= 5',
+  'd/dx(x^3)',
+  '∫ x^2 dx',
+  'Sum(k, (k, 1, n))',
+  '[[1,2],[3,4]]',
+  '\\frac{1}{\\sqrt{2}}',
+] as const;
+
+export const PRIVACY_TOPIC = {
+  title: 'Nothing leaves this device',
+  description:
+    'Termwise has no account, no ads and no tracking, and never uses the network. Your sessions ' +
+    'are left out of cloud backups, so export the ones you want to keep elsewhere.',
+};
