@@ -7,12 +7,12 @@ import {
 import { applyToBothSides } from './definitions/bothSidesFunction';
 import { BOTH_SIDES_POWER_OPERATIONS } from './definitions/bothSidesPowers';
 import { CALCULUS_OPERATIONS } from './definitions/calculus';
+import { INTEGRAL_OPERATIONS } from './definitions/integrals';
 import { REWRITE_OPERATIONS } from './definitions/rewrites';
 import { isolate, solve } from './definitions/solving';
 import { substituteOperation } from './definitions/substitute';
 import {
   ARRAY_OPERATIONS,
-  INTEGRAL_OPERATIONS,
   MATRIX_OPERATIONS,
   NUMBER_OPERATIONS,
 } from './definitions/typeOperations';

@@ -41,7 +41,9 @@ function mergeSums(upper: Expression, lower: Expression): Expression | null {
   }
   if (unmatchedTerms.length > 0) return null;
   const isFixed = ({ sign }: SignedTerm): boolean => sign === '+' || sign === '-';
-  return createSumOfTerms([...terms.filter(isFixed), ...terms.filter((term) => !isFixed(term))]);
+  // `-b ± c` reads better than `±c - b`.
+  const firstFixedIndex = Math.max(0, terms.findIndex(isFixed));
+  return createSumOfTerms([...terms.slice(firstFixedIndex), ...terms.slice(0, firstFixedIndex)]);
 }
 
 /** Everything that identifies a node other than its children. */

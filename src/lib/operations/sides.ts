@@ -3,6 +3,7 @@ import { createProduct, createQuotient, createSum } from '../expression/builders
 import type { Expression, RelationNode, RelationOperator } from '../expression/expression';
 import { getChildren, mapChildren } from '../expression/path';
 import { isRelational } from '../expression/validation';
+import { getLiteralValue } from './nodes';
 
 const REVERSED_OPERATORS: Record<RelationOperator, RelationOperator> = {
   '=': '=',
@@ -27,7 +28,7 @@ export function isOrdering(relation: RelationNode): boolean {
 export function multiplySide(side: Expression, factor: Expression): Expression {
   const [term] = getChildren(factor);
   if (factor.kind === 'sum' && factor.children.length === 1 && term) {
-    return createSum(factor.signs, [multiplySide(side, term)]);
+    return createSum(factor.signs, [getLiteralValue(term) === 1 ? side : multiplySide(side, term)]);
   }
   return createProduct([...getFactors(factor), ...getFactors(side)]);
 }

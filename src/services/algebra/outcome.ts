@@ -85,7 +85,9 @@ export async function createOutcome(
 }
 
 /** Converts a refusal into an outcome. Any other `error` is a bug, and is rethrown. */
-export function createFailedOutcome(error: unknown): OperationOutcome {
+export function createFailedOutcome(
+  error: unknown,
+): Extract<OperationOutcome, { status: 'failed' }> {
   if (error instanceof EngineFailureError) {
     return { status: 'failed', message: error.failure.error, reason: error.failure.reason };
   }

@@ -1,4 +1,5 @@
 import { formatLabelText } from '../../edits/labelText';
+import { isSingleTermSum } from '../../edits/operands';
 import {
   createCall,
   createNumber,
@@ -61,9 +62,12 @@ function hasSigns(
 
 /** Equal even powers imply equal sides only if the sides have the same sign. */
 function listSameSignConditions({ children }: RelationNode, getSign: SignLookup): Expression[] {
-  const isSigned = (side: Expression): boolean =>
-    side.kind === 'sum' && side.children.length === 1 && '±∓'.includes(side.signs[0] ?? '+');
-  if (children.some((side) => isSigned(side) || getSign(side) === 'zero')) return [];
+  // In `x = ±a`, the ± already covers both signs.
+  const signedSides = children.filter(hasPlusMinus);
+  const coversBothSigns = (side: Expression): boolean =>
+    isSingleTermSum(side) && !side.children.some(hasPlusMinus);
+  if (signedSides.length === 1 && signedSides.every(coversBothSigns)) return [];
+  if (children.some((side) => getSign(side) === 'zero')) return [];
   for (const [signs, operator] of [
     [NONNEGATIVE_SIGNS, '>='],
     [NONPOSITIVE_SIGNS, '<='],

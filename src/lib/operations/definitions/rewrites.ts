@@ -1,12 +1,22 @@
+import { getSignedTerms } from '../../edits/operands';
 import type { Expression } from '../../expression/expression';
-import { getChildPath, getNode, hasNode, listPaths, type Path } from '../../expression/path';
+import {
+  getChildPath,
+  getChildren,
+  getNode,
+  hasNode,
+  listPaths,
+  type Path,
+} from '../../expression/path';
 import { hasPlusMinus } from '../../expression/plusMinus';
 import { createSymbol } from '../../expression/builders';
-import { getLiteralValue, hasCallOf, isCallOf } from '../nodes';
+import { getLiteralValue, hasCallOf, isCallOf, removeGroups } from '../nodes';
 import { getOperand, getSelection, type OperationDefinition } from '../operation';
+import { listSides } from '../sides';
 import { createVariableParameter } from '../variables';
 
 const TRIGONOMETRIC_NAMES = ['sin', 'cos', 'tan', 'cot', 'sec', 'csc'];
+const ROOT_NAMES = ['sqrt', 'cbrt', 'root'];
 const HYPERBOLIC_NAMES = ['sinh', 'cosh', 'tanh', 'coth', 'sech', 'csch'];
 
 type SidePredicate = (side: Expression) => boolean;
@@ -16,11 +26,14 @@ const hasSymbol: SidePredicate = (side) => hasNode(side, ({ kind }) => kind === 
 const hasLogarithm: SidePredicate = (side) => hasCallOf(side, ['log']);
 const hasCircularFunction: SidePredicate = (side) => hasCallOf(side, TRIGONOMETRIC_NAMES);
 
+const hasImaginaryUnit: SidePredicate = (side) =>
+  hasNode(side, (node) => node.kind === 'constant' && node.name === 'i');
+
 const hasTrigonometry: SidePredicate = (side) =>
   hasCallOf(side, [...TRIGONOMETRIC_NAMES, ...HYPERBOLIC_NAMES]);
 
 const hasPower: SidePredicate = (side) =>
-  hasNode(side, (node) => node.kind === 'power' || isCallOf(node, ['sqrt', 'cbrt', 'root', 'exp']));
+  hasNode(side, (node) => node.kind === 'power' || isCallOf(node, [...ROOT_NAMES, 'exp']));
 
 const hasFraction: SidePredicate = (side) =>
   hasNode(
@@ -33,23 +46,46 @@ const hasFraction: SidePredicate = (side) =>
 const hasFractionInSum: SidePredicate = (side) =>
   hasNode(side, (node) => node.kind === 'sum' && node.children.length > 1 && hasFraction(node));
 
-const hasPowerLaw: SidePredicate = (side) =>
+const isSingleFraction: SidePredicate = (side) =>
+  getSignedTerms(side).length === 1 && hasFraction(side);
+
+const hasIrrationalDenominator: SidePredicate = (side) =>
   hasNode(
     side,
     (node) =>
-      (node.kind === 'product' || node.kind === 'quotient' || node.kind === 'power') &&
-      node.children.some(hasPower),
+      node.kind === 'quotient' &&
+      (hasCallOf(node.children[1], ROOT_NAMES) || hasImaginaryUnit(node.children[1])),
   );
 
+const hasCombinablePowers: SidePredicate = (side) =>
+  hasNode(side, (node) => {
+    if (node.kind === 'power' || isCallOf(node, ROOT_NAMES)) {
+      return getChildren(node).slice(0, 1).some(hasPower);
+    }
+    if (node.kind !== 'product' && node.kind !== 'quotient') return false;
+    return node.children.filter((part) => part.kind === 'symbol' || hasPower(part)).length > 1;
+  });
+
+const hasExpandablePower: SidePredicate = (side) =>
+  hasNode(side, (node) => {
+    const [first, last = first] = getChildren(node).map(removeGroups);
+    const isPower = node.kind === 'power';
+    const hasCompoundBase = first?.kind === 'product' || first?.kind === 'quotient';
+    const hasSumExponent = last !== undefined && getSignedTerms(last).length > 1;
+    return (
+      ((isPower || isCallOf(node, ROOT_NAMES)) && hasCompoundBase) ||
+      ((isPower || isCallOf(node, ['exp'])) && hasSumExponent)
+    );
+  });
+
 const hasCircularForm: SidePredicate = (side) =>
-  hasCircularFunction(side) ||
-  (hasPower(side) && hasNode(side, (node) => node.kind === 'constant' && node.name === 'i'));
+  hasCircularFunction(side) || (hasPower(side) && hasImaginaryUnit(side));
 
 /**
  * A value-preserving transform with no parameters, whose Python function is registered as `id`.
  * Sides that fail `isRelevant` stay as written.
  */
-export function defineRewrite(
+function defineRewrite(
   id: string,
   label: string,
   isRelevant: SidePredicate = isAnySide,
@@ -59,7 +95,7 @@ export function defineRewrite(
     label,
     section: 'rewrite',
     parameters: [],
-    isApplicable: (target) => isRelevant(getOperand(target)),
+    isApplicable: (target) => listSides(getOperand(target)).some(isRelevant),
     createPlan: ({ target }) => ({
       kind: 'transform',
       transform: id,
@@ -139,10 +175,10 @@ export const REWRITE_OPERATIONS: readonly OperationDefinition[] = [
   simplifyRoot,
   defineRewrite('partialFractions', 'Partial fractions', hasFraction),
   defineRewrite('commonDenominator', 'Common denominator', hasFractionInSum),
-  defineRewrite('reduceFraction', 'Reduce fraction', hasFraction),
+  defineRewrite('reduceFraction', 'Reduce fraction', isSingleFraction),
   defineRewrite('completeSquare', 'Complete the square', hasSymbol),
   defineRewrite('nestedForm', 'Nested form', hasSymbol),
-  defineRewrite('rationalize', 'Rationalize', hasFraction),
+  defineRewrite('rationalize', 'Rationalize', hasIrrationalDenominator),
   defineRewrite('trigSimplify', 'Trig simplify', hasTrigonometry),
   defineRewrite('trigExpand', 'Trig expand', hasTrigonometry),
   defineRewrite('rewriteAsExp', 'Rewrite as exp', hasTrigonometry),
@@ -151,8 +187,8 @@ export const REWRITE_OPERATIONS: readonly OperationDefinition[] = [
   defineRewrite('rewriteAsTan', 'Rewrite as tan', hasCircularFunction),
   defineRewrite('expandLogarithms', 'Expand logarithms', hasLogarithm),
   defineRewrite('combineLogarithms', 'Combine logarithms', hasLogarithm),
-  defineRewrite('expandPowers', 'Expand powers', hasPower),
-  defineRewrite('combinePowers', 'Combine powers', hasPowerLaw),
+  defineRewrite('expandPowers', 'Expand powers', hasExpandablePower),
+  defineRewrite('combinePowers', 'Combine powers', hasCombinablePowers),
   defineRewrite('evaluate', 'Evaluate'),
   numericValue,
   collect,

@@ -1,64 +1,14 @@
-import { getFactors } from '../../edits/operands';
-import { createCall, createSymbol } from '../../expression/builders';
-import type { Expression } from '../../expression/expression';
-import { getChildren, hasNode } from '../../expression/path';
+import { createSymbol } from '../../expression/builders';
 import { printSource } from '../../expression/printSource';
-import { listFreeSymbols, listSymbolNames } from '../../expression/symbols';
-import { createList, isCallOf, removeGroups } from '../nodes';
-import {
-  getOperand,
-  getSelection,
-  type OperationDefinition,
-  type OperationInput,
-  type OperationTarget,
-} from '../operation';
-import type { ParameterDefinition } from '../parameters';
+import { createList, removeGroups } from '../nodes';
+import { getOperand, type OperationTarget } from '../operation';
 import { getValueType } from '../valueType';
 import { createUnusedName, listLikelyVariables, listUsedNames } from '../variables';
-
-interface TypeOperationOptions {
-  readonly parameters?: readonly ParameterDefinition[];
-  readonly claimsEquivalence?: boolean;
-  readonly getArguments?: (input: OperationInput) => Record<string, Expression>;
-  /** The call that Unevaluated writes in place of the result. */
-  readonly unevaluatedName?: string;
-}
-
-type TargetPredicate = (target: OperationTarget) => boolean;
-
-/** An operation whose Python function is registered as `id`. */
-function defineTypeOperation(
-  id: string,
-  label: string,
-  isApplicable: TargetPredicate,
-  {
-    parameters = [],
-    claimsEquivalence = false,
-    getArguments,
-    unevaluatedName,
-  }: TypeOperationOptions = {},
-): OperationDefinition {
-  return {
-    id,
-    label,
-    section: 'type',
-    parameters,
-    isApplicable,
-    createPlan(input) {
-      const description = { label, selection: getSelection(input.target), claimsEquivalence };
-      if (input.evaluate || unevaluatedName === undefined) {
-        return {
-          ...description,
-          kind: 'transform',
-          transform: id,
-          parameters: getArguments?.(input),
-        };
-      }
-      const replacement = createCall(unevaluatedName, [getOperand(input.target)]);
-      return { ...description, kind: 'written', replacement, isUnevaluated: true };
-    },
-  };
-}
+import {
+  defineTypeOperation,
+  type TargetPredicate,
+  type TypeOperationOptions,
+} from './defineTypeOperation';
 
 const isMatrix: TargetPredicate = (target) =>
   getValueType(getOperand(target), target.symbols) === 'matrix';
@@ -153,87 +103,6 @@ export const ARRAY_OPERATIONS = [
     }),
   }),
   defineTypeOperation('toMatrix', 'Convert to a matrix', isArray),
-];
-
-const isIntegral: TargetPredicate = (target) =>
-  isCallOf(removeGroups(getOperand(target)), ['Integral']);
-
-/** The parts of the selected integrand, outermost first, that depend on the integral's variable. */
-function listIntegrandParts(
-  target: OperationTarget,
-  getParts: (node: Expression) => readonly Expression[],
-): Expression[] {
-  const [integrand, limits] = getChildren(removeGroups(getOperand(target)));
-  if (!integrand || !limits) return [];
-  const [variable = 'x'] = listSymbolNames(limits);
-  return getParts(integrand)
-    .map(removeGroups)
-    .filter((part) => listFreeSymbols(part).includes(variable));
-}
-
-/** The LIATE rule: logarithms, inverse functions, algebraic, trigonometric, exponential. */
-function getPartRank(factor: Expression): number {
-  if (hasNode(factor, (node) => isCallOf(node, ['log']))) return 0;
-  if (isCallOf(factor, ['asin', 'acos', 'atan'])) return 1;
-  if (factor.kind === 'power' && listFreeSymbols(factor.children[1]).length > 0) return 4;
-  return factor.kind === 'call' ? 3 : 2;
-}
-
-function suggestPart(target: OperationTarget): string {
-  const factors = listIntegrandParts(target, (integrand) =>
-    getFactors(integrand.kind === 'quotient' ? integrand.children[0] : integrand),
-  );
-  const [part] = factors.sort((first, second) => getPartRank(first) - getPartRank(second));
-  return part ? printSource(part) : '';
-}
-
-/** Arguments, bases, exponents and denominators that are more than a lone symbol. */
-function listInnerFunctions(node: Expression): Expression[] {
-  const children = getChildren(node);
-  const isComposition = node.kind === 'call' || node.kind === 'power';
-  const ownParts = isComposition ? children : node.kind === 'quotient' ? children.slice(1) : [];
-  const compoundParts = ownParts.filter((part) => part.kind !== 'symbol');
-  return [...children.flatMap(listInnerFunctions), ...compoundParts];
-}
-
-function suggestInnerFunction(target: OperationTarget): string {
-  const parts = listIntegrandParts(target, listInnerFunctions);
-  const part = parts.find(({ kind }) => kind === 'sum') ?? parts[0];
-  return part ? printSource(part) : '';
-}
-
-export const INTEGRAL_OPERATIONS = [
-  defineTypeOperation('integrateByParts', 'Integrate by parts', isIntegral, {
-    parameters: [
-      {
-        name: 'part',
-        label: 'u, the part to differentiate',
-        kind: 'expression',
-        getInitialValue: suggestPart,
-      },
-    ],
-    getArguments: ({ values }) => ({ part: values.getExpression('part') }),
-  }),
-  defineTypeOperation('changeVariable', 'Change of variable', isIntegral, {
-    parameters: [
-      {
-        name: 'variable',
-        label: 'New variable',
-        kind: 'variable',
-        getInitialValue: (target) => createUnusedName(['u', 'v', 'w'], listUsedNames(target)),
-      },
-      {
-        name: 'inner',
-        label: 'Stands for',
-        kind: 'expression',
-        getInitialValue: suggestInnerFunction,
-      },
-    ],
-    getArguments: ({ values }) => ({
-      inner: values.getExpression('inner'),
-      new_variable: createSymbol(values.getVariable('variable')),
-    }),
-  }),
 ];
 
 function isNumberMatching(pattern: RegExp): TargetPredicate {

@@ -1,9 +1,10 @@
 """Arithmetic operators that refuse undefined and oversized results."""
 
 import math
+from functools import reduce
 from typing import Any
 
-from sympy import Basic, MatrixBase, NDimArray, Poly, Rational, S
+from sympy import Add, Basic, Expr, MatrixBase, NDimArray, Poly, Rational, S
 
 from .errors import DIVISION_BY_ZERO_MESSAGE, TOO_LARGE_MESSAGE, RefusalError
 
@@ -36,7 +37,16 @@ def to_operand(value: Any) -> Any:
     return value
 
 
-def add(left: Any, right: Any) -> Any:
+def add_terms(terms: list[Any]) -> Any:
+    """Add all `terms` at once, since adding scalars in pairs takes quadratic time."""
+    are_scalars = all(isinstance(term, Expr) and not is_matrix(term) for term in terms)
+    total = Add(*terms) if are_scalars and len(terms) > 1 else reduce(_add, terms)
+    if total is S.NaN:
+        raise RefusalError("This is undefined: it has an indeterminate form")
+    return total
+
+
+def _add(left: Any, right: Any) -> Any:
     if is_matrix(left) != is_matrix(right):
         matrix, scalar = (left, right) if is_matrix(left) else (right, left)
         if scalar == 0:
@@ -47,10 +57,6 @@ def add(left: Any, right: Any) -> Any:
             f"A {describe_shape(left)} matrix can't be added to a {describe_shape(right)} matrix"
         )
     return left + right
-
-
-def subtract(left: Any, right: Any) -> Any:
-    return add(left, -right)
 
 
 def multiply(left: Any, right: Any) -> Any:

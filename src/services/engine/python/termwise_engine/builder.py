@@ -1,12 +1,12 @@
 """Builds SymPy objects from `printPython` text by walking its syntax tree. Nothing is evaluated
-as Python, and no text reaches a SymPy function that would parse it."""
+as Python, and the only strings that reach SymPy are names, numbers and option words."""
 
 import ast
 import re
 from collections.abc import Callable, Mapping
 from typing import Any
 
-from sympy import Float, Function, Integer, Rational, S, Symbol
+from sympy import Float, Function, Integer, Rational, Symbol
 
 from . import arithmetic
 from .calls import call_function
@@ -17,8 +17,6 @@ from .names import CONSTANTS
 NOT_MATHEMATICS_MESSAGE = "This isn't mathematics that Termwise can compute"
 
 _OPERATORS: dict[type[ast.operator], Callable[[Any, Any], Any]] = {
-    ast.Add: arithmetic.add,
-    ast.Sub: arithmetic.subtract,
     ast.Mult: arithmetic.multiply,
     ast.Div: arithmetic.divide,
     ast.Pow: arithmetic.raise_to_power,
@@ -94,15 +92,16 @@ class _Builder:
         while isinstance(node, ast.BinOp):
             operations.append(node)
             node = node.left
-        result = self._build_operand(node, scope)
+        terms = [self._build_operand(node, scope)]
         for operation in reversed(operations):
-            operator = _OPERATORS.get(type(operation.op))
-            if operator is None:
+            operand = self._build_operand(operation.right, scope)
+            if isinstance(operation.op, ast.Add | ast.Sub):
+                terms.append(operand if isinstance(operation.op, ast.Add) else -operand)
+            elif (operator := _OPERATORS.get(type(operation.op))) is not None:
+                terms = [operator(arithmetic.add_terms(terms), operand)]
+            else:
                 raise RefusalError(NOT_MATHEMATICS_MESSAGE)
-            result = operator(result, self._build_operand(operation.right, scope))
-            if result is S.NaN:
-                raise RefusalError("This is undefined: it has an indeterminate form")
-        return result
+        return arithmetic.add_terms(terms)
 
     def _build_entry(self, operand: Any, index: Any) -> Any:
         if isinstance(operand, Symbol):

@@ -100,7 +100,7 @@ def _call_method(name: str, arguments: list[Any], keywords: dict[str, Any]) -> A
         receiver = receiver.as_explicit()
     if name == "rref":
         keywords = {"pivots": False, **keywords}
-    member = getattr(receiver, name)
+    member: Any = getattr(receiver, name)
     is_property = isinstance(member, Basic) or not callable(member)
     return _convert_result(member if is_property else member(*remaining, **keywords))
 

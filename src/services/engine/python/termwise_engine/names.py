@@ -30,17 +30,48 @@ _EXCLUDED_MODULE_PREFIXES = (
 
 # Exports that take text or Python callables, or that change global state.
 _EXCLUDED_FUNCTION_NAMES = frozenset(
-    """
-    Dummy EPath Function FunctionClass MatrixSymbol Symbol Wild WildFunction assuming capture
-    epath field register_handler remove_handler ring sfield sring symarray symbols var vfield
-    vring xfield xring
-    """.split()
+    [
+        "Dummy",
+        "EPath",
+        "Function",
+        "FunctionClass",
+        "MatrixSymbol",
+        "Symbol",
+        "Wild",
+        "WildFunction",
+        "assuming",
+        "capture",
+        "epath",
+        "field",
+        "register_handler",
+        "remove_handler",
+        "ring",
+        "sfield",
+        "sring",
+        "symarray",
+        "symbols",
+        "var",
+        "vfield",
+        "vring",
+        "xfield",
+        "xring",
+    ]
 )
 
 _EXCLUDED_METHOD_NAMES = frozenset(
-    """
-    applyfunc class_key compare copy fromiter print_nonzero rcall replace sort_key table xreplace
-    """.split()
+    [
+        "applyfunc",
+        "class_key",
+        "compare",
+        "copy",
+        "fromiter",
+        "print_nonzero",
+        "rcall",
+        "replace",
+        "sort_key",
+        "table",
+        "xreplace",
+    ]
 )
 
 
@@ -71,8 +102,26 @@ METHOD_NAMES = frozenset(
 
 CONSTANTS: dict[str, Any] = {
     name: getattr(sympy, name)
-    for name in """
-    E I pi oo zoo nan EulerGamma GoldenRatio TribonacciConstant Catalan true false EmptySet
-    UniversalSet Naturals Naturals0 Integers Rationals Reals Complexes
-    """.split()
+    for name in [
+        "E",
+        "I",
+        "pi",
+        "oo",
+        "zoo",
+        "nan",
+        "EulerGamma",
+        "GoldenRatio",
+        "TribonacciConstant",
+        "Catalan",
+        "true",
+        "false",
+        "EmptySet",
+        "UniversalSet",
+        "Naturals",
+        "Naturals0",
+        "Integers",
+        "Rationals",
+        "Reals",
+        "Complexes",
+    ]
 }

@@ -10,10 +10,25 @@ from .real_root import expand_real_roots
 
 RealFunction = Callable[[float], float]
 
-_FUNCTIONS: dict[str, Callable[..., float]] = {
+_FUNCTIONS: dict[str, Callable[..., Any]] = {
     **{
         name: getattr(math, name)
-        for name in "sin cos tan asin acos atan sinh cosh tanh asinh acosh atanh exp log".split()
+        for name in [
+            "sin",
+            "cos",
+            "tan",
+            "asin",
+            "acos",
+            "atan",
+            "sinh",
+            "cosh",
+            "tanh",
+            "asinh",
+            "acosh",
+            "atanh",
+            "exp",
+            "log",
+        ]
     },
     "Abs": abs,
     "Add": lambda *terms: math.fsum(terms),

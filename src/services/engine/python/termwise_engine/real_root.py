@@ -11,8 +11,6 @@ class RealRoot(Function):
     SymPy's `real_root` returns a `Piecewise` for such a radicand, which no longer reads as a root.
     """
 
-    args: tuple[Any, ...]
-
     @classmethod
     def eval(cls, *args: Any) -> Any:
         radicand, degree = args

@@ -7,7 +7,7 @@ from typing import Any
 from sympy import Dummy
 
 # Letters that are variables by convention, most significant first. Other letters are coefficients.
-VARIABLE_NAMES = ("x", "y", "z", "t", "u", "v", "w", "s", "r", "theta")
+VARIABLE_NAMES = ("x", "y", "z", "t", "u", "v", "w", "s", "r", "theta", "lambda")
 
 
 def create_unused_name(preferred_names: Sequence[str], used_names: Collection[str]) -> str:

@@ -3,15 +3,21 @@
 from typing import Any
 
 from sympy import (
+    Add,
     Basic,
     Derivative,
     Determinant,
     Integral,
     Limit,
     MatrixBase,
+    MatrixExpr,
+    Mul,
     NDimArray,
+    Pow,
     Product,
+    Subs,
     Sum,
+    Trace,
     Tuple,
 )
 
@@ -38,9 +44,10 @@ def evaluate_calculus(value: Any) -> Any:
             return evaluate_sum(node)
         case Derivative():
             return differentiate(node.expr, node.variable_count)
-        case Determinant():
+        case Determinant() | Subs() | MatrixExpr() | Trace():
             return node.doit()
-        case Tuple():
+        case Add() | Mul() | Pow() | Tuple():
+            # `doit` would multiply out the `2*(x + 3)` that a call of `factor` returned.
             return node
         case _:
             return node.doit(deep=False)

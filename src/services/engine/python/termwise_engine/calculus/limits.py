@@ -2,13 +2,14 @@
 
 from typing import Any
 
-from sympy import AccumBounds, Limit, Piecewise, S, ceiling, floor, limit, simplify
+from sympy import AccumBounds, Limit, Piecewise, Pow, S, ceiling, exp, floor, limit, simplify
 
 from ..errors import RefusalError
 from ..printer import print_source
 from ..real_root import expand_real_roots
 
 _NO_CLOSED_FORM_MESSAGE = "No closed form was found for this limit"
+_DEPENDENCE_MESSAGE = "This limit depends on the other symbols; declare their signs in Symbols"
 
 
 def evaluate_limit(node: Any) -> Any:
@@ -33,11 +34,12 @@ def _evaluate_one_side(expression: Any, variable: Any, point: Any, side: str) ->
     try:
         value: Any = limit(expression, variable, point, side)
     except NotImplementedError as error:
+        has_parameters = bool(expression.free_symbols - {variable})
         raise RefusalError(
-            "This limit depends on the values of the other symbols; declare them in Symbols"
-            if expression.free_symbols - {variable}
-            else _NO_CLOSED_FORM_MESSAGE
+            _DEPENDENCE_MESSAGE if has_parameters else _NO_CLOSED_FORM_MESSAGE
         ) from error
+    if any(power.has(S.Infinity, S.NegativeInfinity) for power in value.atoms(Pow, exp)):
+        raise RefusalError(_DEPENDENCE_MESSAGE)
     if value.has(AccumBounds) and not expression.has(floor, ceiling):
         raise RefusalError("The limit does not exist: the values oscillate")
     if value.has(Limit, AccumBounds, S.NaN, S.ComplexInfinity):

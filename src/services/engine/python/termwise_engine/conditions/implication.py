@@ -4,23 +4,25 @@ from collections.abc import Sequence
 from typing import Any
 
 from sympy import (
+    Abs,
     And,
-    Dummy,
     I,
     Mul,
     Ne,
-    Rel,
     S,
     cos,
     factor_list,
+    factorial,
     fraction,
-    reduce_inequalities,
+    gamma,
     sin,
+    tan,
     together,
 )
 from sympy.polys.polyerrors import BasePolynomialError
 
 from ..symbols import create_real_dummies, is_declared_complex
+from .sign_chart import is_univariate_rational, list_sign_combinations
 
 # The signs of `lhs - rhs` that satisfy each relation operator.
 SIGNS_BY_OPERATOR: dict[str, frozenset[int]] = {
@@ -58,26 +60,30 @@ def find_possible_signs(expression: Any, known: Sequence[Any]) -> frozenset[int]
     signs = _get_assumed_signs(expression)
     if len(signs) == 1 or not expression.free_symbols:
         return signs
+    if is_univariate_rational(expression) and not is_declared_complex(expression):
+        return signs & _get_univariate_signs(expression, known)
     for relation in known:
-        signs &= _get_stated_signs(expression, relation)
-    if len(signs) > 1:
-        signs &= _get_univariate_signs(expression, known)
+        signs &= _get_stated_signs(expression, relation, known)
     if len(signs) > 1 and not expression.has(I) and not is_declared_complex(expression):
         signs &= _get_composed_signs(expression, known)
     return signs
 
 
 def split_into_factors(relation: Any) -> list[Any]:
-    """Split `a*b**2 != 0` into `a != 0` and `b != 0`. Other relations stay whole."""
-    if not isinstance(relation, Ne) or not relation.free_symbols:
+    """Split `a*b**2 != 0` into `a != 0` and `b != 0`, and write `a**2 > 0` as `a != 0`."""
+    difference = relation.lhs - relation.rhs
+    is_inequation = isinstance(relation, Ne) or (
+        relation.rel_op == ">" and _get_assumed_signs(difference) == {0, 1}
+    )
+    if not is_inequation or not relation.free_symbols:
         return [relation]
     # A tangent is zero where the sine is.
-    difference = (relation.lhs - relation.rhs).replace(
-        lambda node: type(node).__name__ == "tan", lambda node: sin(*node.args) / cos(*node.args)
-    )
+    difference = difference.replace(tan, lambda angle: sin(angle) / cos(angle))
     factors = _list_factors(fraction(together(difference))[0])
     bases = [base for base, _ in factors if base.free_symbols or base.is_zero]
-    return [Ne(base, 0, evaluate=False) for base in bases]
+    return [
+        Ne(base.args[0] if isinstance(base, Abs) else base, 0, evaluate=False) for base in bases
+    ]
 
 
 def _list_factors(expression: Any) -> list[tuple[Any, Any]]:
@@ -91,6 +97,8 @@ def _list_factors(expression: Any) -> list[tuple[Any, Any]]:
 def _get_assumed_signs(expression: Any) -> frozenset[int]:
     if not is_declared_complex(expression):
         expression = expression.xreplace(create_real_dummies(expression.free_symbols))
+    if isinstance(expression, factorial | gamma) and not expression.is_positive:
+        return _ALL_SIGNS - {0}
     if expression.is_number and expression.is_zero is None and expression.equals(0):
         return frozenset({0})
     if not expression.is_extended_real:
@@ -103,7 +111,7 @@ def _get_assumed_signs(expression: Any) -> frozenset[int]:
     return frozenset(sign for sign, fact in facts.items() if fact is not False)
 
 
-def _get_stated_signs(expression: Any, relation: Any) -> frozenset[int]:
+def _get_stated_signs(expression: Any, relation: Any, known: Sequence[Any]) -> frozenset[int]:
     """Return the signs that `relation` allows if it compares a multiple of `expression` to 0."""
     difference = relation.lhs - relation.rhs
     if difference.free_symbols != expression.free_symbols:
@@ -111,47 +119,26 @@ def _get_stated_signs(expression: Any, relation: Any) -> frozenset[int]:
     ratio = together(expression) / together(difference)
     if not ratio.is_number and ratio.is_rational_function():
         ratio = ratio.cancel()
-    if not (ratio.is_number and ratio.is_nonzero):
+    if not (ratio.free_symbols < expression.free_symbols and ratio.is_real is not False):
         return _ALL_SIGNS
-    ratio_sign = 1 if ratio.is_positive else -1
-    return frozenset(sign * ratio_sign for sign in SIGNS_BY_OPERATOR[relation.rel_op])
+    ratio_signs = find_possible_signs(ratio, known)
+    stated_signs = SIGNS_BY_OPERATOR[relation.rel_op]
+    return frozenset(sign * ratio_sign for sign in stated_signs for ratio_sign in ratio_signs)
 
 
 def _get_univariate_signs(expression: Any, known: Sequence[Any]) -> frozenset[int]:
-    if not _is_univariate_rational(expression) or is_declared_complex(expression):
-        return _ALL_SIGNS
     (symbol,) = expression.free_symbols
-    real_symbol = Dummy(real=True)
-
-    def find_region(difference: Any, operator: str) -> Any:
-        relation = Rel(difference.xreplace({symbol: real_symbol}), 0, operator)
-        solution: Any = reduce_inequalities(relation, real_symbol)
-        return solution.as_set() & S.Reals
-
-    region: Any = S.Reals
-    for operator, signs in SIGNS_BY_OPERATOR.items():
-        if _get_assumed_signs(symbol) == signs:
-            region = find_region(symbol, operator)
-    for relation in known:
-        difference = relation.lhs - relation.rhs
-        if difference.free_symbols == {symbol} and _is_univariate_rational(difference):
-            region &= find_region(difference, relation.rel_op)
-    if region == S.Reals and expression.is_polynomial() and expression.as_poly().degree() == 1:
-        return _ALL_SIGNS
-    operators = {-1: "<", 0: "==", 1: ">"}
+    constraints = [(symbol, _get_assumed_signs(symbol))] + [
+        (difference, SIGNS_BY_OPERATOR[relation.rel_op])
+        for relation in known
+        if is_univariate_rational(difference := relation.lhs - relation.rhs)
+        and difference.has(symbol)
+    ]
+    expressions = [expression, *(constrained for constrained, _ in constraints)]
     return frozenset(
         sign
-        for sign, operator in operators.items()
-        if not (region & find_region(expression, operator)).is_empty
-    )
-
-
-def _is_univariate_rational(expression: Any) -> bool:
-    return (
-        len(expression.free_symbols) == 1
-        and bool(expression.is_rational_function())
-        and all(atom.is_Symbol or atom.is_Rational for atom in expression.atoms())
-        and all(power.exp.is_Integer for power in expression.find(lambda node: node.is_Pow))
+        for sign, *others in list_sign_combinations(expressions, symbol)
+        if all(other in allowed for other, (_, allowed) in zip(others, constraints, strict=True))
     )
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sympy import I, Rel, S
+from sympy import I, Rel, S, expand_mul
 
 from ..symbols import is_declared_complex, list_variables
 from .implication import is_contradicted, is_implied, split_into_factors
@@ -21,7 +21,7 @@ def reduce_conditions(required: Sequence[Any], known: Sequence[Any] = ()) -> lis
             continue
         if is_contradicted(relation, facts + conditions):
             return None
-        conditions.append(_solve_for_symbol(relation))
+        conditions.append(_normalize(relation))
     return conditions
 
 
@@ -44,15 +44,18 @@ def _is_meaningful(relation: Any) -> bool:
     return not (relation.has(I) or is_declared_complex(relation))
 
 
-def _solve_for_symbol(relation: Any) -> Any:
-    """Write `2*x - 2 > 0` as `x > 1`, and `a - b != 0` as `a != b`."""
+def _normalize(relation: Any) -> Any:
+    """Write `2*x - 2 > 0` as `x > 1`, and `4 - x**2 > 0` as `x**2 < 4`."""
     difference = relation.lhs - relation.rhs
-    for symbol in list_variables(difference):
-        constant, dependent = difference.as_independent(symbol, as_Add=True)
-        slope, remainder = dependent.as_independent(symbol, as_Add=False)
-        if remainder == symbol and slope.is_number and slope.is_real:
-            solved: Any = Rel(symbol, -constant / slope, relation.rel_op, evaluate=False)
-            if slope.is_negative:
-                return type(solved.reversed)(*solved.args, evaluate=False)
-            return solved
+    expanded = expand_mul(difference)
+    symbols = list_variables(expanded)
+    for group in (*([symbol] for symbol in symbols), symbols):
+        constant, dependent = expanded.as_independent(*group, as_Add=True)
+        slope, subject = dependent.as_independent(*group, as_Add=False)
+        is_isolated = subject in group or (
+            group is symbols and constant != 0 and not subject.is_Add
+        )
+        if is_isolated and slope.is_number and slope.is_nonzero:
+            relation_type = type(relation.reversed if slope.is_negative else relation)
+            return relation_type(subject, expand_mul(-constant / slope), evaluate=False)
     return Rel(difference, S.Zero, relation.rel_op, evaluate=False)

@@ -3,7 +3,7 @@
 from abc import ABC, abstractmethod
 from typing import Any
 
-from sympy import Expr, Integer, MatPow, Mul, Pow, Rational, S, UnevaluatedExpr, exp
+from sympy import Expr, Integer, MatPow, Mul, Pow, Rational, S, UnevaluatedExpr, exp, log
 
 from .numbers import print_float, print_integer, print_terminating_decimal
 from .ordering import has_minus_sign, order_factors, order_terms
@@ -40,8 +40,6 @@ class ArithmeticPrinter(ABC):
             return f"-{self._print_magnitude(value)}", SUM
         if value.is_Float:
             return print_float(value), ATOM
-        if value.is_Integer:
-            return print_integer(int(value)), ATOM
         if value.is_Rational or value.is_Mul or _is_reciprocal(value):
             return self._print_product(*_split_coefficient(value))
         if isinstance(value, Pow | MatPow | exp):
@@ -63,7 +61,7 @@ class ArithmeticPrinter(ABC):
 
     def _print_product(self, coefficient: Any, factors: list[Any]) -> Printed:
         numerator, denominator = self._split_number(coefficient)
-        for factor in order_factors(factors):
+        for factor in order_factors(_restore_logarithm_base(factors)):
             if _is_reciprocal(factor):
                 denominator.append(self._print_power(factor.base, -factor.exp))
             else:
@@ -77,11 +75,7 @@ class ArithmeticPrinter(ABC):
         """Return the factors that a positive `coefficient` adds above and below the bar."""
         if not coefficient.is_Rational:
             numerator, denominator = self.print(coefficient), "1"
-        elif (
-            self._uses_decimals
-            and coefficient.q != 1
-            and (decimal := print_terminating_decimal(coefficient))
-        ):
+        elif self._uses_decimals and (decimal := print_terminating_decimal(coefficient)):
             numerator, denominator = decimal, "1"
         else:
             numerator, denominator = print_integer(coefficient.p), print_integer(coefficient.q)
@@ -117,6 +111,16 @@ def _join_factors(factors: list[Printed]) -> Printed:
     if len(factors) <= 1:
         return factors[0] if factors else ("1", ATOM)
     return "*".join(_bracket(factor, POWER) for factor in factors), PRODUCT
+
+
+def _restore_logarithm_base(factors: list[Any]) -> list[Any]:
+    """Write `log(x)/log(2)`, which SymPy makes of `log(x, 2)`, as one factor again."""
+    logarithms = [factor for factor in factors if isinstance(factor, log)]
+    divisors = [f for f in factors if f.is_Pow and f.exp == -1 and isinstance(f.base, log)]
+    if len(logarithms) != 1 or len(divisors) != 1 or not divisors[0].base.args[0].is_Integer:
+        return factors
+    others = [factor for factor in factors if factor not in logarithms + divisors]
+    return [*others, log(*logarithms[0].args, *divisors[0].base.args, evaluate=False)]
 
 
 def _is_reciprocal(value: Any) -> bool:

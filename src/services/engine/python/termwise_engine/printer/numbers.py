@@ -36,4 +36,6 @@ def print_terminating_decimal(value: Any) -> str | None:
     is_exact = decimal.as_integer_ratio() == (value.p, value.q)
     if not is_exact or len(decimal.as_tuple().digits) > _MAX_EXACT_DIGIT_COUNT:
         return None
-    return str(decimal).lower()
+    if value.q == 1 and decimal.adjusted() < _MAX_EXACT_DIGIT_COUNT:
+        return str(value.p)
+    return str(decimal).lower().replace("e+", "e")

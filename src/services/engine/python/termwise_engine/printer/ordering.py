@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sympy import I, Order, S, default_sort_key
+from sympy import I, MatPow, Mul, Order, S, UnevaluatedExpr, default_sort_key, exp, pi
 
 from ..symbols import VARIABLE_NAMES, list_variables
 
@@ -18,9 +18,9 @@ def has_minus_sign(term: Any) -> bool:
 def order_terms(expression: Any) -> list[Any]:
     """Return the terms of a sum in descending powers, or in ascending powers for a series."""
     if expression.is_Matrix:
-        terms = list(expression.args)
-    elif expression.has(Order):
-        return expression.as_ordered_terms()
+        terms = sorted(expression.args, key=_get_matrix_term_key)
+    elif (remainder := expression.getO()) is not None:
+        return _order_series_terms(expression, remainder)
     else:
         symbols = list_variables(expression)
         variables = [symbol for symbol in symbols if symbol.name in VARIABLE_NAMES]
@@ -41,25 +41,59 @@ def order_factors(factors: list[Any]) -> list[Any]:
     return commutative + [factor for factor in factors if not factor.is_commutative]
 
 
+def _get_matrix_term_key(term: Any) -> tuple[bool, str]:
+    """Sort `A**2`, `A*B`, `B**2` like AA, AB, BB, with a multiple of the identity last."""
+    factors: list[Any] = term.as_coeff_matrices()[1]
+    words = [
+        str(factor.base) * 2 if isinstance(factor, MatPow) and factor.exp == 2 else str(factor)
+        for factor in factors
+    ]
+    return all(factor.is_Identity for factor in factors), "".join(words)
+
+
+def _order_series_terms(series: Any, remainder: Any) -> list[Any]:
+    terms = [term for term in series.args if not isinstance(term, Order)]
+    direction = -1 if any(point.is_infinite for point in remainder.point) else 1
+    variables = list(remainder.variables)
+    return [*sorted(terms, key=lambda term: direction * _get_degree(term, variables)), remainder]
+
+
+def _is_period_term(term: Any) -> bool:
+    """Whether `term` is the `2*pi*n` that ends a periodic solution."""
+    factors = Mul.make_args(term)
+    return pi in factors and any(factor.is_Symbol and factor.is_integer for factor in factors)
+
+
 def _can_lead(term: Any) -> bool:
     """Whether `term` moves ahead of a negative term: `1 - x`, but `-b + sqrt(d)`."""
-    return not (has_minus_sign(term) or term.has(I) or _is_radical_term(term))
+    return not (
+        has_minus_sign(term)
+        or _is_imaginary_term(term)
+        or _is_radical_term(term)
+        or _is_period_term(term)
+    )
+
+
+def _is_imaginary_term(term: Any) -> bool:
+    return I in Mul.make_args(term)
 
 
 def _is_radical_term(term: Any) -> bool:
     return any(
         factor.is_Pow and factor.exp is S.Half and (term.is_number or not factor.is_number)
-        for factor in (term.args if term.is_Mul else (term,))
+        for factor in Mul.make_args(term)
     )
 
 
 def _get_term_key(term: Any, variables: list[Any], coefficients: list[Any]) -> tuple[Any, ...]:
     return (
+        _is_period_term(term),
         _get_degree_key(term, variables),
-        term.is_Mul and I in term.args or term is I,
+        _is_imaginary_term(term),
         _is_radical_term(term),
         _get_degree_key(term, coefficients),
         not term.is_Number if _is_radical_term(term) else bool(term.is_Number),
+        any(has_minus_sign(power.exp) for power in term.atoms(exp)),
     )
 
 
@@ -70,7 +104,7 @@ def _get_degree_key(term: Any, symbols: list[Any]) -> list[float]:
 def _get_degree(expression: Any, symbols: list[Any]) -> float:
     if expression.is_Atom:
         return 1 if expression in symbols else 0
-    if expression.is_Add:
+    if expression.is_Add or isinstance(expression, UnevaluatedExpr):
         return max(_get_degree(term, symbols) for term in expression.args)
     if expression.is_Mul:
         return sum(_get_degree(factor, symbols) for factor in expression.args)
@@ -85,11 +119,12 @@ def _get_factor_rank(factor: Any) -> int:
         return 1
     if factor.is_number and base.is_Atom:
         return 0
-    if base.is_Symbol:
-        return 2 if exponent is not S.Half else 4
+    has_variable = any(str(symbol) in VARIABLE_NAMES for symbol in base.free_symbols)
+    if base.is_Symbol and exponent is not S.Half:
+        return 4 if has_variable else 2
     if base.is_Add and exponent.is_Integer:
-        return 3
-    return 5 if base.is_Atom or base.is_Add else 6
+        return 5 if has_variable else 3
+    return 6 if base.is_Atom or base.is_Add else 7
 
 
 def _get_base_key(factor: Any) -> Any:

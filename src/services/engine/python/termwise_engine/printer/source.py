@@ -127,6 +127,9 @@ class _SourcePrinter(ArithmeticPrinter):
                 return f"{self.print_operand(value.args[0], ATOM)}[{self._join(value.args[1:])}]"
             case sympy.IndexedBase():
                 return self.print(value.label)
+            case sympy.Poly():
+                arguments = self._join([value.as_expr(), *value.gens])
+                return f"Poly({arguments}{_print_domain_option(value)})"
             case sympy.Limit(args=(expression, variable, point, direction)):
                 is_default = str(direction) == "+-" or point.is_infinite
                 option = "" if is_default else f', dir="{direction}"'
@@ -154,6 +157,15 @@ def _is_conjunction(value: Any) -> bool:
     return all(relation.is_Relational for relation in relations)
 
 
+def _print_domain_option(polynomial: Any) -> str:
+    """Return the option that restores the domain, unless the coefficients imply it."""
+    domain = polynomial.domain
+    if domain.is_FiniteField:
+        return f", modulus={domain.mod}"
+    is_implied = domain == sympy.Poly(polynomial.as_expr(), *polynomial.gens).domain
+    return "" if is_implied or not str(domain).isidentifier() else f', domain="{domain}"'
+
+
 def _get_class_name(value: Any) -> str:
     if isinstance(value, ComplexRootOf):
         return "CRootOf"
@@ -172,8 +184,6 @@ def _list_arguments(value: Any) -> Iterable[Any]:
         case sympy.Derivative():
             variables = [pair[0] if pair[1] == 1 else pair for pair in value.variable_count]
             return [value.expr, *variables]
-        case sympy.Poly():
-            return [value.as_expr(), *value.gens]
         case ComplexRootOf():
             return [value.expr.xreplace({value.poly.gen: Symbol("x")}), value.index]
         case sympy.RootSum():

@@ -65,9 +65,15 @@ def _rewrite_value(value: Any, names: dict[Any, Any]) -> Any:
     value = value.xreplace(names)
     if value.is_Atom or value.has(sympy.CRootOf):
         return value
+    if value.is_number and value.has(sympy.I) and value.is_algebraic:
+        return sympy.expand_complex(value)
     if has_integer_parameter or value.has(sympy.I):
         return sympy.expand(value, power_exp=False)
-    if value.is_number:
+    if value.is_number and value.has(sympy.log):
+        # Any other result of `simplify` may have moved a coefficient into an exponent.
+        simplified = sympy.simplify(value)
+        value = simplified if simplified.is_Rational else value
+    elif value.is_number:
         value = min(sympy.radsimp(sympy.simplify(value)), value, key=sympy.count_ops)
     numerator, denominator = sympy.fraction(sympy.together(value))
     if denominator == 1:

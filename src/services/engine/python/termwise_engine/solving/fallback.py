@@ -9,6 +9,7 @@ from sympy import FiniteSet, ImageSet, LambertW, S, Union
 from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from ..numeric import RealFunction, compile_real_function
+from ..real_root import RealRoot
 from .model import INTEGER_PARAMETER, Candidate, UnsolvableError
 from .truth import is_real_number
 
@@ -19,12 +20,18 @@ _TOLERANCE = 1e-6
 
 
 def find_complex_zeros(expression: Any, variable: Any) -> list[Candidate]:
+    if expression.has(sympy.Abs, sympy.sign, RealRoot):
+        raise UnsolvableError
     return _list_members(sympy.solveset(expression, variable, S.Complexes))
 
 
 def find_lambert_zeros(expression: Any, variable: Any) -> list[Candidate]:
     """Solve a numeric equation such as `x*exp(x) = 1`, and confirm that no zero is missing."""
     if expression.free_symbols != {variable} or expression.has(TrigonometricFunction):
+        raise UnsolvableError
+    exponentials = [power for power in expression.atoms(sympy.Pow) if power.exp.has(variable)]
+    # SymPy searches without end when the bases differ, as in `2**x + 3**x = 5`.
+    if len({power.base for power in exponentials}) > 1:
         raise UnsolvableError
     try:
         solutions: Any = sympy.solve(expression, variable)
@@ -36,11 +43,19 @@ def find_lambert_zeros(expression: Any, variable: Any) -> list[Candidate]:
         solution.replace(LambertW, lambda argument, *_: LambertW(argument, -1))
         for solution in solutions
     ]
-    values = [value for value in {*solutions, *other_branches} if is_real_number(value)]
+    values = [
+        value
+        for value in {*solutions, *other_branches}
+        if is_real_number(value) and not _is_zero_to_the_zero(exponentials, variable, value)
+    ]
     for zero in locate_sign_changes(expression, variable):
         if not any(math.isclose(zero, value, abs_tol=_TOLERANCE) for value in values):
             raise UnsolvableError
     return [Candidate(value) for value in values]
+
+
+def _is_zero_to_the_zero(powers: list[Any], variable: Any, value: Any) -> bool:
+    return any(all(part.subs(variable, value) == 0 for part in power.args) for power in powers)
 
 
 def locate_sign_changes(expression: Any, variable: Any) -> list[float]:

@@ -11,6 +11,7 @@ from .rewrites import find_nodes
 from .truth import approximate_number
 
 MAX_MEMBER_COUNT = 200
+_MAX_DENOMINATOR = 360
 
 
 def get_spacing(value: Any) -> Any:
@@ -18,7 +19,7 @@ def get_spacing(value: Any) -> Any:
     if value.free_symbols != {INTEGER_PARAMETER}:
         return None
     slope = value.diff(INTEGER_PARAMETER)
-    return abs(slope) if slope.is_number and slope.is_real else None
+    return abs(slope) if slope.is_number and slope.is_real and not value.has(sympy.I) else None
 
 
 def find_common_period(spacings: Sequence[Any], relations: Sequence[Any], variable: Any) -> Any:
@@ -35,6 +36,17 @@ def find_common_period(spacings: Sequence[Any], relations: Sequence[Any], variab
     return periods[0] * sympy.ilcm(1, *(ratio.p for ratio in ratios))
 
 
+def is_periodic(relation: Any, variable: Any) -> bool:
+    """Whether `variable` occurs only in the linear arguments of trigonometric functions."""
+    functions = [
+        function
+        for function in find_nodes(relation, variable, TrigonometricFunction)
+        if function.args[0].diff(variable).is_number
+    ]
+    placeholders = {function: sympy.Dummy() for function in functions}
+    return not any(side.xreplace(placeholders).has(variable) for side in relation.args)
+
+
 def list_members(family: Any, lower: Any, upper: Any) -> list[Any]:
     """Return the members of a linear `family` in the closed interval from `lower` to `upper`."""
     spacing, offset = get_spacing(family), family.subs(INTEGER_PARAMETER, 0)
@@ -48,7 +60,7 @@ def list_members(family: Any, lower: Any, upper: Any) -> list[Any]:
 def sort_distinct(numbers: Sequence[Any]) -> list[Any]:
     """Sort real numbers, keeping the shortest spelling of those that are equal."""
     distinct: list[Any] = []
-    for number in sorted(numbers, key=lambda value: value.evalf(30)):
+    for number in sorted(numbers, key=approximate_number):
         if distinct and approximate_number(number - distinct[-1]).is_zero:
             distinct[-1] = min(distinct[-1], number, key=sympy.count_ops)
         else:
@@ -75,6 +87,9 @@ def merge_families(offsets: Sequence[Any], period: Any) -> list[Any]:
 
 
 def _shorten_offset(offset: Any, spacing: Any) -> Any:
-    """Prefer `-acos(1/3)` to `2*pi - acos(1/3)`."""
+    """Prefer `pi/12` to an arccosine of nested roots, and `-acos(1/3)` to `2*pi - acos(1/3)`."""
+    angle = sympy.pi * sympy.Rational(float(offset / sympy.pi)).limit_denominator(_MAX_DENOMINATOR)
+    if approximate_number(offset - angle).is_zero:
+        return angle
     shifted = offset - spacing
     return shifted if offset.is_Add and not shifted.is_Add else offset

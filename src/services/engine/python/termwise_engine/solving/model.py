@@ -8,6 +8,9 @@ from sympy import Dummy
 # The parameter of a periodic family of solutions, until the final answer names it.
 INTEGER_PARAMETER: Any = Dummy("n", integer=True)
 
+# Relations that hold together, and the restrictions on their symbols.
+Problem = tuple[list[Any], list[Any]]
+
 
 class UnsolvableError(Exception):
     """No method is certain to find every solution."""

@@ -64,11 +64,7 @@ def _solve_periodic_region(
     relations: Sequence[Any], variable: Any, families: list[Any], period: Any
 ) -> list[Branch]:
     def has_period(candidate: Any) -> bool:
-        shifted = (substitute(relation, {variable: variable + candidate}) for relation in relations)
-        return all(
-            sympy.expand(left.lhs - left.rhs) == sympy.expand(right.lhs - right.rhs)
-            for left, right in zip(shifted, relations, strict=True)
-        )
+        return all(_is_periodic(relation, variable, candidate) for relation in relations)
 
     if not has_period(period):
         raise UnsolvableError
@@ -90,6 +86,12 @@ def _solve_periodic_region(
         if span.lower.is_finite and start <= span.lower < start + period
     ]
     return [Branch((_describe_span(span, variable),)) for span in shifted_spans]
+
+
+def _is_periodic(relation: Any, variable: Any, period: Any) -> bool:
+    difference = sympy.expand(relation.lhs - relation.rhs)
+    shifted = sympy.expand(difference.xreplace({variable: variable + period}))
+    return shifted == difference or (isinstance(relation, Eq | Ne) and shifted == -difference)
 
 
 def _list_critical_points(relations: Sequence[Any], variable: Any) -> list[Any]:

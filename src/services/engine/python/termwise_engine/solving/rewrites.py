@@ -67,15 +67,21 @@ def _combine_logarithms(expression: Any, variable: Any) -> list[Any] | None:
     if len(find_nodes(combined, variable, log)) <= 1:
         return [combined.replace(log, lambda argument: log(sympy.cancel(argument))) + constant]
     # `log(x**2)` is `2*log(Abs(x))`, whose cases are split next.
-    expanded = expression.replace(log, _expand_logarithm)
+    expanded = expression.replace(log, lambda argument: _expand_logarithm(argument, expression))
     return None if expanded == expression else [expanded]
 
 
-def _expand_logarithm(argument: Any) -> Any:
+def _expand_logarithm(argument: Any, expression: Any) -> Any:
     powers = [factor.as_base_exp() for factor in sympy.Mul.make_args(argument)]
     if len(powers) == 1 and powers[0][1] == 1:
         return log(argument)
-    return sympy.Add(*(exponent * log(Abs(base)) for base, exponent in powers))
+    # A base whose own logarithm is in `expression` is positive.
+    return sympy.Add(
+        *(
+            exponent * log(base if expression.has(log(base)) else Abs(base))
+            for base, exponent in powers
+        )
+    )
 
 
 def _unify_exponentials(expression: Any, variable: Any) -> list[Any] | None:
@@ -116,12 +122,8 @@ def _convert_sum_to_product(expression: Any, variable: Any) -> list[Any] | None:
 def _eliminate_sine_or_cosine(expression: Any, variable: Any) -> list[Any] | None:
     """Reduce a polynomial in trigonometric functions of multiples of one angle to one function."""
     angles = {node.args[0] for node in find_nodes(expression, variable, TrigonometricFunction)}
-    if not angles:
-        return None
-    base_angle = sympy.gcd_list(
-        [angle.as_independent(variable, as_Add=True)[1] for angle in angles]
-    )
-    if not base_angle.has(variable):
+    base_angle = _find_base_angle(angles, variable)
+    if base_angle is None:
         return None
     angle, sine, cosine = Dummy(real=True), Dummy(), Dummy()
     expanded = expression.rewrite([TrigonometricFunction], "sincos").replace(
@@ -139,6 +141,15 @@ def _eliminate_sine_or_cosine(expression: Any, variable: Any) -> list[Any] | Non
         resultant: Any = sympy.resultant(factor, sine**2 + cosine**2 - 1, eliminated)
         results.append(resultant.subs({sine: sin(base_angle), cosine: cos(base_angle)}))
     return results
+
+
+def _find_base_angle(angles: set[Any], variable: Any) -> Any:
+    """Return the largest angle of which all `angles` are shifted whole multiples, or None."""
+    parts = [angle.as_independent(variable, as_Add=True)[1] for angle in angles]
+    ratios = [sympy.cancel(part / parts[0]) for part in parts]
+    if not ratios or not all(ratio.is_Rational for ratio in ratios):
+        return None
+    return parts[0] / sympy.ilcm(1, *(ratio.q for ratio in ratios))
 
 
 def _measure_angle(function: Any, base_angle: Any, symbol: Any) -> Any:

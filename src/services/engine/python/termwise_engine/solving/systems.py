@@ -89,7 +89,15 @@ def _solve_one_step(
     for expression in expressions:
         own_unknowns = [unknown for unknown in present if expression.has(unknown)]
         if len(own_unknowns) == 1:
-            return _omit(expressions, expression), _solve_equation(expression, *own_unknowns, log)
+            return _omit(expressions, expression), _solve_equation(expression, own_unknowns[0], log)
+
+    for expression in expressions:
+        # In `x*y - 1`, the coefficient of `x` cannot be zero.
+        constant, term = expression.as_independent(*present, as_Add=True)
+        for unknown in present:
+            if constant.is_nonzero and not (slope := sympy.cancel(term / unknown)).has(unknown):
+                step = {unknown: -constant / slope}, [Ne(slope, 0, evaluate=False)]
+                return _omit(expressions, expression), [step]
 
     if all(expression.is_polynomial(*present) for expression in expressions):
         if any(expression.free_symbols - set(present) for expression in expressions):

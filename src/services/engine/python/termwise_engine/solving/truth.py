@@ -7,7 +7,7 @@ from sympy.core.evalf import PrecisionExhausted
 
 from ..conditions.implication import SIGNS_BY_OPERATOR
 
-_DIGIT_COUNT = 20
+_DIGIT_COUNT = 50
 # A value below this, after cancellation exhausted the working precision, is zero.
 _ZERO_THRESHOLD = S(10) ** -40
 
@@ -17,11 +17,15 @@ def approximate_number(number: Any) -> Any:
     if number.is_Rational:
         return number
     try:
-        return number.evalf(_DIGIT_COUNT, strict=True)
+        value = number.evalf(_DIGIT_COUNT, strict=True)
+        # An imaginary part that cancels, as in the cubic formula, leaves a rounding error.
+        threshold = abs(value) * _ZERO_THRESHOLD if value.is_finite else 0
     except PrecisionExhausted:
-        parts = number.evalf(_DIGIT_COUNT).as_real_imag()
-        real, imaginary = (0 if abs(part) < _ZERO_THRESHOLD else part for part in parts)
-        return real + imaginary * S.ImaginaryUnit
+        value, threshold = number.evalf(_DIGIT_COUNT), _ZERO_THRESHOLD
+    if not value.is_finite:
+        return value
+    real, imaginary = (0 if abs(part) < threshold else part for part in value.as_real_imag())
+    return real + imaginary * S.ImaginaryUnit
 
 
 def is_real_number(number: Any) -> bool:

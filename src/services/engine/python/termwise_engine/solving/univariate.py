@@ -10,7 +10,14 @@ from ..conditions.implication import find_possible_signs
 from ..conditions.reduction import reduce_conditions
 from ..errors import RefusalError
 from ..printer import print_source
-from .families import find_common_period, get_spacing, list_members, merge_families, sort_distinct
+from .families import (
+    find_common_period,
+    get_spacing,
+    is_periodic,
+    list_members,
+    merge_families,
+    sort_distinct,
+)
 from .model import INTEGER_PARAMETER, Branch, Candidate, SolverLog
 from .regions import solve_region
 from .truth import is_real_number, is_true, substitute
@@ -29,24 +36,36 @@ def solve_univariate(
         return _solve_inequalities(relations, restrictions, variable)
 
     tests = [relation for relation in relations if relation is not equation or not zeros.is_exact]
-    candidates = _normalize_families(zeros.candidates, [*restrictions, *relations], variable)
-    branches: list[Branch] = []
-    for candidate in candidates:
-        values = {variable: candidate.value}
-        statement = Eq(variable, candidate.value, evaluate=False)
-        domain_conditions = find_conditions_at(restrictions, values)
-        if domain_conditions is None:
-            if zeros.is_exact:
-                log.exclusions.append(statement)
+    families = [
+        c for c in zeros.candidates if get_spacing(c.value) is not None and not c.conditions
+    ]
+    merged, undecided = _merge_valid_members(families, [*restrictions, *relations], variable)
+    branches = [_test_candidate(Candidate(family), undecided, variable) for family in merged]
+    for candidate in zeros.candidates:
+        value = candidate.value
+        if (
+            candidate in families
+            or (not undecided and _is_member(value, merged))
+            or not _is_admissible(value, log)
+        ):
             continue
         # A numeric candidate is cheap to test, so even an exact one is.
-        conditions = find_conditions_at(relations if candidate.value.is_number else tests, values)
-        if conditions is None or not _is_admissible(candidate.value, log):
-            continue
-        reduced = reduce_conditions([*candidate.conditions, *domain_conditions, *conditions])
-        if reduced is not None:
-            branches += _expand_bounded_family(Branch((statement,), tuple(reduced)))
-    return branches
+        statements = [*restrictions, *(relations if value.is_number else tests)]
+        branches.append(_test_candidate(candidate, statements, variable))
+        if zeros.is_exact and find_conditions_at(restrictions, {variable: value}) is None:
+            log.exclusions.append(Eq(variable, value, evaluate=False))
+    return [member for branch in branches if branch for member in _expand_bounded_family(branch)]
+
+
+def _test_candidate(candidate: Candidate, relations: Sequence[Any], variable: Any) -> Branch | None:
+    """Return the branch of `candidate`, or None if it fails one of `relations`."""
+    conditions = find_conditions_at(relations, {variable: candidate.value})
+    reduced = (
+        None if conditions is None else reduce_conditions([*candidate.conditions, *conditions])
+    )
+    if reduced is None:
+        return None
+    return Branch((Eq(variable, candidate.value, evaluate=False),), tuple(reduced))
 
 
 def find_conditions_at(relations: Sequence[Any], values: dict[Any, Any]) -> list[Any] | None:
@@ -83,33 +102,32 @@ def _solve_without_variable(
     return [Branch(branch.statements, (*branch.conditions, *conditions)) for branch in branches]
 
 
-def _normalize_families(
-    candidates: list[Candidate], relations: Sequence[Any], variable: Any
-) -> list[Candidate]:
-    """Drop the members of linear families that fail in every period, and merge the others."""
-    families = [
-        candidate
-        for candidate in candidates
-        if get_spacing(candidate.value) is not None and not candidate.conditions
-    ]
+def _merge_valid_members(
+    families: list[Candidate], relations: Sequence[Any], variable: Any
+) -> tuple[list[Any], list[Any]]:
+    """Test the members of linear `families` over one period, and merge those that pass.
+
+    Return the merged families, and the relations whose truth differs from period to period.
+    """
     if not families:
-        return candidates
+        return [], []
     spacings = [get_spacing(family.value) for family in families]
     period = find_common_period(spacings, relations, variable)
     members = [member for family in families for member in list_members(family.value, 0, period)]
-    offsets = [
-        offset
-        for offset in sort_distinct([*members, period])[:-1]
-        if find_conditions_at(relations, {variable: offset + period * INTEGER_PARAMETER})
-        is not None
-    ]
-    merged = merge_families(offsets, period)
-    others = [
-        candidate
-        for candidate in candidates
-        if candidate not in families and not _is_member(candidate.value, merged)
-    ]
-    return others + [Candidate(family) for family in merged]
+    offsets: list[Any] = []
+    undecided: list[Any] = []
+    for offset in sort_distinct([*members, period])[:-1]:
+        family = offset + period * INTEGER_PARAMETER
+        outcomes = {
+            relation: find_conditions_at(
+                [relation], {variable: offset if is_periodic(relation, variable) else family}
+            )
+            for relation in relations
+        }
+        if None not in outcomes.values():
+            offsets.append(offset)
+            undecided += [relation for relation in relations if outcomes[relation]]
+    return merge_families(offsets, period), list(dict.fromkeys(undecided))
 
 
 def _is_member(value: Any, families: list[Any]) -> bool:

@@ -4,15 +4,15 @@ from dataclasses import dataclass, field
 from typing import Any
 
 import sympy
-from sympy import Dummy, Mul, Ne, Poly
+from sympy import Dummy, Mul, Ne, Poly, Pow
 from sympy.polys.polyerrors import BasePolynomialError
 
 from .fallback import find_complex_zeros, find_lambert_zeros
 from .inversion import invert_outermost
 from .model import Candidate, SolverLog, UnsolvableError
 from .polynomial_roots import find_polynomial_roots
-from .rewrites import REWRITES
-from .truth import approximate_number, is_true
+from .rewrites import REWRITES, find_nodes
+from .truth import approximate_number, is_true, substitute
 
 _MAX_REWRITE_DEPTH = 8
 
@@ -42,7 +42,7 @@ class _ZeroFinder:
     def add_zeros(self, expression: Any, conditions: tuple[Any, ...], depth: int) -> None:
         if depth > _MAX_REWRITE_DEPTH:
             raise UnsolvableError
-        if self._can_invert(expression) and not expression.is_rational_function(self._variable):
+        if self._can_invert(expression) and not self._has_low_degree(expression):
             self._add_inverses(expression, sympy.S.Zero, conditions, depth)
             return
         numerator = sympy.numer(sympy.together(expression))
@@ -65,6 +65,8 @@ class _ZeroFinder:
             return
         elif (kernel := self._find_kernel(factor)) is not None:
             self._add_kernel_zeros(factor, kernel, conditions, depth)
+        elif (equation := self._isolate_root(factor)) is not None:
+            self._add_inverses(*equation, conditions, depth)
         else:
             self._add_rewritten_zeros(factor, conditions, depth)
 
@@ -95,7 +97,9 @@ class _ZeroFinder:
             merged = _merge_conditions(conditions, candidate.conditions)
             if merged is None:
                 continue
-            if operand == self._variable:
+            if candidate.value.has(self._variable):
+                self.add_zeros(operand - candidate.value, merged, depth + 1)
+            elif operand == self._variable:
                 self._add_candidates([Candidate(candidate.value)], merged)
             elif self._can_invert(operand):
                 self._add_inverses(operand, candidate.value, merged, depth)
@@ -116,8 +120,32 @@ class _ZeroFinder:
 
     def _add_candidates(self, candidates: list[Candidate], conditions: tuple[Any, ...]) -> None:
         for candidate in candidates:
-            if (merged := _merge_conditions(conditions, candidate.conditions)) is not None:
+            values = {self._variable: candidate.value}
+            inherited = tuple(substitute(condition, values) for condition in conditions)
+            if (merged := _merge_conditions((), inherited + candidate.conditions)) is not None:
                 self.zeros.candidates.append(Candidate(candidate.value, merged))
+
+    def _has_low_degree(self, expression: Any) -> bool:
+        """Whether the linear or the quadratic formula solves `expression`."""
+        variable = self._variable
+        return bool(expression.is_rational_function(variable)) and all(
+            abs(power.exp) <= 2 for power in find_nodes(expression, variable, Pow)
+        )
+
+    def _isolate_root(self, factor: Any) -> tuple[Any, Any] | None:
+        """Write `factor = 0` as `root = value`, for its only square root or absolute value."""
+        roots = [
+            node
+            for node in find_nodes(factor, self._variable, Pow, sympy.Abs)
+            if not (node.is_Pow and node.exp.is_Integer)
+        ]
+        if len(roots) != 1 or (roots[0].is_Pow and roots[0].exp != sympy.S.Half):
+            return None
+        slope = factor.coeff(roots[0])
+        remainder = sympy.expand(factor - slope * roots[0])
+        if not slope.is_number or slope == 0 or not remainder.is_polynomial(self._variable):
+            return None
+        return roots[0], -remainder / slope
 
     def _can_invert(self, expression: Any) -> bool:
         has_cases = expression.has(sympy.Piecewise, sympy.sign, sympy.Max, sympy.Min)

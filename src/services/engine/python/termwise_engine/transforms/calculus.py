@@ -31,7 +31,14 @@ def expand_series(operand: Any, variable: Any, point: Any, order: Any) -> Any:
         left_series = function.series(variable, point, int(order), dir="-")
         if sympy.expand(left_series.removeO() - series.removeO()) != 0:
             raise RefusalError("This has different series from the left and from the right")
-    return series
+    remainder = series.getO()
+    if point == 0 or point.is_infinite or remainder is None:
+        return series
+    # Keeps the linear term a multiple of `x - 1`, which SymPy would merge with the constant.
+    offset = sympy.Dummy()
+    shifted = sympy.expand_mul(series.removeO().subs(variable, offset + point))
+    powers = shifted.xreplace({offset: sympy.UnevaluatedExpr(variable - point)})
+    return sympy.Add(*sympy.Add.make_args(powers), remainder, evaluate=False)
 
 
 def integrate_by_parts(operand: Any, part: Any) -> Any:

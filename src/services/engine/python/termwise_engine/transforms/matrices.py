@@ -8,6 +8,8 @@ from sympy import MatrixBase, Ne, Symbol
 from ..arithmetic import is_matrix, require_square
 from ..conditions.reduction import reduce_conditions
 from ..errors import SINGULAR_MATRIX_MESSAGE, RefusalError
+from ..solving.model import Candidate, SolverLog, UnsolvableError
+from ..solving.polynomial_roots import find_polynomial_roots
 from .output import TransformOutput
 
 MAX_EXPLICIT_ENTRY_COUNT = 400
@@ -62,7 +64,7 @@ def compute_null_space(operand: Any) -> TransformOutput:
 def compute_eigenvalues(operand: Any) -> TransformOutput:
     matrix = show_entries(operand)
     require_square(matrix, "An eigenvalue")
-    eigenvalues = sorted(matrix.eigenvals(multiple=True), key=_get_eigenvalue_key)
+    eigenvalues = sorted(_list_eigenvalues(matrix), key=_get_eigenvalue_key)
     is_repeated = len(set(eigenvalues)) < len(eigenvalues)
     note = "Each eigenvalue is repeated as often as its multiplicity" if is_repeated else None
     return TransformOutput(eigenvalues, note=note)
@@ -71,11 +73,9 @@ def compute_eigenvalues(operand: Any) -> TransformOutput:
 def compute_eigenvectors(operand: Any) -> TransformOutput:
     matrix = show_entries(operand)
     require_square(matrix, "An eigenvector")
-    spaces = sorted(matrix.eigenvects(), key=lambda space: _get_eigenvalue_key(space[0]))
+    eigenvalues = sorted(set(_list_eigenvalues(matrix)), key=_get_eigenvalue_key)
     pairs = [
-        (eigenvalue, vector.applyfunc(sympy.simplify))
-        for eigenvalue, _, vectors in spaces
-        for vector in vectors
+        (value, vector) for value in eigenvalues for vector in _list_eigenvectors(matrix, value)
     ]
     denominators = [sympy.denom(entry) for _, vector in pairs for entry in vector]
     note = "Each pair is an eigenvalue and an eigenvector"
@@ -126,6 +126,38 @@ def _reduce_rows(operand: Any) -> tuple[Any, Any, list[Any]]:
     pivot_rows = columns.T.rref(iszerofunc=_is_zero, simplify=True)[1]
     minor = compute_determinant(columns[list(pivot_rows), :])
     return reduced.applyfunc(sympy.simplify), pivot_columns, _require_nonzero([minor])
+
+
+def _list_eigenvalues(matrix: Any) -> list[Any]:
+    """Return the eigenvalues, with `CRootOf` where the cubic or quartic formula would be needed."""
+    return [
+        root.value
+        for factor, multiplicity in matrix.charpoly().factor_list()[1]
+        for root in _find_roots(factor) * multiplicity
+    ]
+
+
+def _find_roots(factor: Any) -> list[Candidate]:
+    try:
+        return find_polynomial_roots(factor, SolverLog(is_complex=True))
+    except UnsolvableError as error:
+        raise RefusalError("No closed form was found for the eigenvalues") from error
+
+
+def _list_eigenvectors(matrix: Any, eigenvalue: Any) -> list[Any]:
+    identity = sympy.eye(matrix.rows)
+    if isinstance(eigenvalue, sympy.CRootOf):
+        # For a simple eigenvalue, every nonzero column of this adjugate is an eigenvector.
+        minimal: Any = eigenvalue.poly
+        adjugate = (minimal.gen * identity - matrix).adjugate()
+        reduced = adjugate.applyfunc(lambda entry: sympy.rem(entry, minimal.as_expr(), minimal.gen))
+        for column in map(reduced.col, range(reduced.cols)):
+            if not column.is_zero_matrix:
+                return [column.subs(minimal.gen, eigenvalue)]
+    vectors = (matrix - eigenvalue * identity).nullspace(simplify=True, iszerofunc=_is_zero)
+    return [
+        vector.applyfunc(lambda entry: sympy.radsimp(sympy.simplify(entry))) for vector in vectors
+    ]
 
 
 def _get_eigenvalue_key(value: Any) -> Any:

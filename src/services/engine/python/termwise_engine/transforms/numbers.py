@@ -21,8 +21,16 @@ def evaluate(operand: Any) -> TransformOutput:
         # SymPy's form for "this value where it converges, and unevaluated elsewhere".
         (closed_form, condition), (fallback, _) = value.args
         if fallback.has(Integral, Sum) and condition.is_Relational:
-            return TransformOutput(closed_form, [condition])
+            return TransformOutput(closed_form, [_restate_for_reals(condition)])
     return TransformOutput(value)
+
+
+def _restate_for_reals(condition: Any) -> Any:
+    """Replace "`a` lies in the right half-plane" with `a > 0`, which implies it."""
+    for angle in condition.atoms(sympy.arg):
+        if condition == sympy.Lt(sympy.Abs(angle), sympy.pi / 2):
+            return sympy.Gt(angle.args[0], 0)
+    return condition
 
 
 @apply_to_entries
@@ -30,7 +38,7 @@ def _evaluate_entries(operand: Any) -> Any:
     value = evaluate_calculus(operand)
     if not isinstance(value, sympy.Expr) or not value.is_number:
         return value
-    candidates = [value, sympy.expand(value), sympy.simplify(value)]
+    candidates = [sympy.expand(value, log=False), value, sympy.simplify(value)]
     if value.has(sympy.I):
         candidates = [sympy.expand_complex(value)] if value.is_algebraic else candidates
     return min(candidates, key=sympy.count_ops)
@@ -39,7 +47,7 @@ def _evaluate_entries(operand: Any) -> Any:
 @apply_to_entries
 def approximate(operand: Any) -> Any:
     """Replace the numbers of `operand` by decimals, keeping integers and exponents exact."""
-    if operand.is_number and isinstance(operand, sympy.Expr):
+    if not operand.free_symbols:
         return _approximate_number(operand)
     if not operand.args:
         return operand
@@ -63,7 +71,7 @@ def _approximate_number(number: Any) -> Any:
         raise RefusalError("This has no numeric value because it does not converge")
     try:
         value = number.evalf(SIGNIFICANT_DIGIT_COUNT, strict=True)
-    except PrecisionExhausted:
+    except (PrecisionExhausted, TypeError, ZeroDivisionError):
         # Quadrature of a singular or oscillating integrand, or a difference that is exactly zero.
         value = _evaluate_entries(number).evalf(SIGNIFICANT_DIGIT_COUNT, chop=True)
     if value.has(Integral, Sum, Product, sympy.Derivative, sympy.Determinant):

@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from functools import wraps
 from typing import Any
 
+from sympy import Expr, MatrixBase, NDimArray
+
 
 @dataclass(frozen=True)
 class TransformOutput:
@@ -41,8 +43,8 @@ def apply_to_entries(transform: Transform) -> Transform:
     def apply(operand: Any, **parameters: Any) -> Any:
         if isinstance(operand, list | tuple):
             return type(operand)(apply(item, **parameters) for item in operand)
-        if hasattr(operand, "applyfunc") and hasattr(operand, "tolist"):
+        if isinstance(operand, MatrixBase | NDimArray):
             return operand.applyfunc(lambda entry: transform(entry, **parameters))
-        return transform(operand, **parameters)
+        return transform(operand, **parameters) if isinstance(operand, Expr) else operand
 
     return apply

@@ -3,7 +3,7 @@
 from typing import Any
 
 import sympy
-from sympy import Add, Expr, Poly, Pow
+from sympy import Add, Mul, Poly, Pow, S
 from sympy.polys.polyerrors import BasePolynomialError
 
 from ..forms import create_fraction, split_square_factors
@@ -14,13 +14,21 @@ from .output import apply_to_entries, skip_if_unchanged
 @apply_to_entries
 def simplify(operand: Any) -> Any:
     simplified: Any = sympy.simplify(operand, doit=False)
-    candidates = [simplified, simplified.replace(Pow, _factor_radicand)]
-    if isinstance(simplified, Expr) and simplified.is_polynomial() and operand.is_Add:
+    candidates = [simplified, simplified.replace(Pow, _factor_radicand), operand]
+    if operand.is_Add and simplified.is_polynomial():
         # Simplifying a sum collects its terms; taking out a common factor is Factor's job.
         expanded = sympy.expand(simplified)
         if sympy.count_ops(expanded) <= sympy.count_ops(operand):
-            return expanded
+            return _share_denominator(expanded)
     return min(candidates, key=sympy.count_ops)
+
+
+def _share_denominator(polynomial: Any) -> Any:
+    """Write `x/2 + 1/2`, which SymPy makes of `(x + 1)/2`, as one fraction again."""
+    denominators = {sympy.denom(term) for term in Add.make_args(polynomial)}
+    if len(denominators) > 1:
+        return polynomial
+    return create_fraction(*polynomial.as_numer_denom())
 
 
 def _factor_radicand(base: Any, exponent: Any) -> Any:
@@ -30,21 +38,40 @@ def _factor_radicand(base: Any, exponent: Any) -> Any:
 
 @apply_to_entries
 def expand(operand: Any) -> Any:
-    """Multiply out. Denominators, exponentials and logarithms keep their form."""
-    denominators = {
-        power: sympy.Dummy()
-        for power in operand.atoms(Pow)
-        if power.exp.is_negative and power.base.is_Add and power.free_symbols
-    }
-    if operand.is_Matrix or operand.has(sympy.Derivative, sympy.Integral, sympy.Sum):
-        denominators = {}
-    expanded = sympy.expand(operand.xreplace(denominators), power_exp=False, log=False)
-    return expanded.xreplace({dummy: power for power, dummy in denominators.items()})
+    if operand.is_Matrix:
+        return operand.replace(_is_power_of_matrix_sum, _repeat_factor).expand()
+    return Add(*map(_expand_term, Add.make_args(operand)))
+
+
+def _expand_term(term: Any) -> Any:
+    """Multiply out `term`. A fraction whose denominator has a sum stays one fraction."""
+    numerator, denominator = sympy.fraction(term)
+    if denominator.has(Add) and denominator.free_symbols:
+        return _multiply_out(numerator) / _multiply_out(denominator)
+    return _multiply_out(term)
+
+
+def _multiply_out(expression: Any) -> Any:
+    return sympy.expand(expression, power_exp=False, log=False)
+
+
+def _is_power_of_matrix_sum(node: Any) -> bool:
+    is_natural_power = isinstance(node, sympy.MatPow) and node.exp.is_Integer and node.exp > 1
+    return bool(is_natural_power and node.base.is_MatAdd)
+
+
+def _repeat_factor(power: Any) -> Any:
+    product = power.base
+    for _ in range(power.exp - 1):
+        product = sympy.MatAdd(
+            *(left * right for left in product.args for right in power.base.args)
+        )
+    return product.doit()
 
 
 @apply_to_entries
 def factor(operand: Any) -> Any:
-    if not isinstance(operand, Expr) or operand.is_Matrix:
+    if operand.is_Matrix:
         return operand
     if operand.is_number:
         return sympy.factor_terms(operand)
@@ -64,26 +91,29 @@ def split_into_partial_fractions(operand: Any) -> Any:
 @apply_to_entries
 def combine_fractions(operand: Any) -> Any:
     numerator, denominator = sympy.fraction(sympy.together(operand))
-    return create_fraction(sympy.expand(numerator, power_exp=False, log=False), denominator)
+    return create_fraction(_multiply_out(numerator), denominator)
 
 
 @apply_to_entries
 def reduce_fraction(operand: Any) -> Any:
-    """Cancel the common factors of each term's numerator and denominator."""
-    return Add(*map(_reduce_term, Add.make_args(operand)))
+    numerator, denominator = operand.as_numer_denom()
+    if operand.is_commutative and sympy.gcd(numerator, denominator) != 1:
+        numerator, denominator = sympy.fraction(sympy.cancel(operand).together())
+    return create_fraction(numerator, denominator)
 
 
-def _reduce_term(term: Any) -> Any:
-    numerator, denominator = term.as_numer_denom()
-    if denominator == 1 or not term.is_commutative or sympy.gcd(numerator, denominator) == 1:
-        return term
-    return create_fraction(*sympy.fraction(sympy.cancel(term)))
-
-
-@skip_if_unchanged
 @apply_to_entries
 def rationalize_denominator(operand: Any) -> Any:
-    return sympy.radsimp(operand)
+    if operand.is_number and operand.has(sympy.I):
+        return sympy.expand_complex(operand)
+    rationalized = sympy.radsimp(operand)
+    numerator, denominator = sympy.fraction(rationalized)
+    factors = Mul.make_args(denominator)
+    roots = Mul(*(sympy.sqrt(f.base) for f in factors if f.is_Pow and (f.exp - S.Half).is_integer))
+    if roots == 1:
+        return rationalized
+    # Evaluating the product would cancel `sqrt(x)/x` back to `1/sqrt(x)`.
+    return Mul(numerator * roots, 1 / (denominator * roots), evaluate=False)
 
 
 @skip_if_unchanged
@@ -106,7 +136,7 @@ def nest_polynomial(operand: Any) -> Any:
 @apply_to_entries
 def complete_square(operand: Any) -> Any:
     """Complete the square of every quadratic sum, in each of its variables."""
-    if not operand.args or not isinstance(operand, Expr):
+    if not operand.args:
         return operand
     if operand.is_Add:
         completed = _complete_sum(operand)

@@ -4,6 +4,7 @@ Most hold only for positive operands. The conditions that a logarithm or a squar
 operand are read from the syntax tree by the caller, so only those of other powers are returned.
 """
 
+from collections import defaultdict
 from collections.abc import Callable
 from typing import Any
 
@@ -43,7 +44,18 @@ def _expand_logarithm(argument: Any) -> Any:
 def combine_logarithms(operand: Any) -> Any:
     arguments = [logarithm.args[0] for logarithm in operand.atoms(log)]
     is_real = not operand.has(ExprWithLimits, sympy.I)
-    return sympy.logcombine(operand, force=is_real and not any(a.is_negative for a in arguments))
+    force = is_real and not any(argument.is_negative for argument in arguments)
+    # SymPy stores `log(x, 2)` as `log(x)/log(2)`, and would move the divisor into an exponent.
+    terms_by_divisor: dict[Any, list[Any]] = defaultdict(list)
+    for term in sympy.Add.make_args(operand):
+        divisor = Mul(*(f for f in Mul.make_args(sympy.denom(term)) if isinstance(f, log)))
+        terms_by_divisor[divisor].append(term * divisor)
+    return sympy.Add(
+        *(
+            sympy.logcombine(sympy.Add(*terms), force=force) / divisor
+            for divisor, terms in terms_by_divisor.items()
+        )
+    )
 
 
 def expand_powers(operand: Any) -> TransformOutput:
@@ -59,9 +71,7 @@ def combine_powers(operand: Any) -> TransformOutput:
         combined = sympy.powsimp(expression, force=force, deep=True)
         return combined.replace(_is_nested_power, _multiply_exponents) if force else combined
 
-    output = _apply_power_law(operand, rewrite)
-    # Building the operand already combined `x*x**2`.
-    return output if output.value is not None else TransformOutput(operand)
+    return _apply_power_law(operand, rewrite)
 
 
 def _has_sum_exponent(node: Any) -> bool:
@@ -92,7 +102,7 @@ def _apply_power_law(operand: Any, rewrite: Callable[[Any, bool], Any]) -> Trans
         )
         if forced != unconditional and conditions is not None:
             return TransformOutput(forced, sorted(conditions, key=str))
-    return TransformOutput(None if unconditional == operand else unconditional)
+    return TransformOutput(unconditional)
 
 
 def _list_base_conditions(power: Any) -> list[Any]:

@@ -1,32 +1,26 @@
 """Solve and Isolate."""
 
 from collections.abc import Iterable, Sequence
+from dataclasses import replace
 from itertools import chain
 from typing import Any
 
 import sympy
-from sympy import And, Dummy, Eq, Gt, Lt, Ne, S
+from sympy import And, Dummy, Eq, Gt, Lt, Ne
 
 from ..calculus.evaluation import evaluate_calculus
 from ..conditions.implication import list_relations
 from ..conditions.reduction import list_facts, reduce_conditions
 from ..errors import RefusalError
-from ..printer import print_source
 from ..solving.answer import list_operands, rewrite_statement, sort_branches
-from ..solving.fallback import locate_sign_changes
-from ..solving.model import Branch, SolverLog, UnsolvableError
+from ..solving.model import Branch, Problem, SolverLog, UnsolvableError
+from ..solving.remarks import describe_solution, describe_unsolvable, has_complex_solutions
 from ..solving.systems import solve_system
 from ..solving.truth import substitute
 from ..solving.univariate import solve_univariate
-from ..statement import Alternatives, Chain
+from ..statement import Alternatives
 from ..symbols import create_real_dummies, invert_mapping, is_declared_complex
 from .output import TransformOutput
-
-_MAX_LISTED_ZERO_COUNT = 3
-
-
-# Relations that hold together, and the restrictions on their symbols.
-Problem = tuple[list[Any], list[Any]]
 
 
 def solve(
@@ -53,13 +47,14 @@ def solve(
     try:
         output = _solve_over_domain(problems, variables, integer_symbols, is_complex)
     except UnsolvableError as error:
-        raise RefusalError(_describe_unsolvable(statement, variables)) from error
+        raise RefusalError(describe_unsolvable(statement, variables)) from error
     if is_complex or not has_only_equations:
         return output
-    if not any(_has_complex_solutions(problem, variables) for problem in problems):
+    if not any(has_complex_solutions(problem, variables) for problem in problems):
         return output
-    note = "There are also complex solutions" if output.value.branches else "No real solution"
-    return TransformOutput(output.value, output.conditions, note, output.integer_names, True)
+    notes = [output.note, "There are also complex solutions"]
+    note = ". ".join(filter(None, notes)) if output.value.branches else "No real solution"
+    return replace(output, note=note, has_complex_solutions=True)
 
 
 def _flatten(lists: Iterable[list[Any]]) -> list[Any]:
@@ -154,15 +149,16 @@ def _create_output(
         raise UnsolvableError
 
     rows: list[list[Any]] = []
+    integers = [sympy.Symbol(symbol.name, integer=True) for symbol in integer_symbols]
     parameter_count = 0
     for branch in branches:
         statements = [*branch.statements, *(c for c in branch.conditions if c not in shared)]
         parameters = _list_integer_parameters(statements)
         parameter_count = max(parameter_count, len(parameters))
-        row_names = names | dict(zip(parameters, integer_symbols, strict=False))
+        row_names = names | dict(zip(parameters, integers, strict=False))
         rows.append([rewrite_statement(statement, row_names) for statement in statements])
     integer_names = [symbol.name for symbol in integer_symbols[:parameter_count]]
-    note = _describe_solution(rows, integer_names, [substitute(e, names) for e in log.exclusions])
+    note = describe_solution(rows, integer_names, [substitute(e, names) for e in log.exclusions])
     return TransformOutput(Alternatives(rows), conditions, note, integer_names)
 
 
@@ -175,57 +171,3 @@ def _list_integer_parameters(statements: Sequence[Any]) -> list[Any]:
         if symbol.is_Dummy and symbol.is_integer
     }
     return sorted(parameters, key=lambda symbol: symbol.dummy_index)
-
-
-def _describe_solution(
-    rows: list[list[Any]], integer_names: list[str], exclusions: list[Any]
-) -> str | None:
-    if not rows and exclusions:
-        values = " and ".join(map(print_source, exclusions))
-        return f"No solution: the equation is undefined or ruled out at {values}"
-    if not rows:
-        return "No solution"
-    if integer_names:
-        return f"{' and '.join(integer_names)} can be any integer"
-    first = rows[0][0]
-    if len(rows[0]) == 1 and isinstance(first, Chain) and first.operands[0] is S.NegativeInfinity:
-        return "Every real number is a solution"
-    if any(operand.has(sympy.CRootOf) for row in rows for operand in list_operands(row[0])):
-        return "These roots have no simple closed form; Numeric value gives their decimals"
-    return None
-
-
-def _has_complex_solutions(problem: Problem, variables: list[Any]) -> bool:
-    """Whether numeric polynomial equations have a solution that is not real."""
-    relations, facts = problem
-    statement = sympy.Tuple(*relations)
-    if statement.free_symbols != set(variables) or any(item.is_real for item in variables):
-        return False
-    numerators = [sympy.numer(sympy.together(item.lhs - item.rhs)) for item in statement]
-    if not all(numerator.is_polynomial(*variables) for numerator in numerators):
-        return False
-    if len(variables) > 1:
-        basis: Any = sympy.groebner(numerators, *variables, order="lex")
-        numerators = basis.exprs[-1:] if basis.is_zero_dimensional else []
-    poles = [fact.lhs - fact.rhs for fact in facts if isinstance(fact, Ne)]
-    for numerator in numerators:
-        polynomial = sympy.Poly(numerator, variables[-1])
-        if polynomial.degree() < 2 or not (polynomial.domain.is_QQ or polynomial.domain.is_ZZ):
-            continue
-        for factor, _ in polynomial.factor_list()[1]:
-            is_pole = any(sympy.cancel(pole / factor.as_expr()).is_number for pole in poles)
-            if not is_pole and factor.count_roots() < factor.degree():
-                return True
-    return False
-
-
-def _describe_unsolvable(statement: Any, variables: list[Any]) -> str:
-    message = "No closed form was found for the solutions"
-    if len(statement) != 1 or not isinstance(statement[0], Eq):
-        return message
-    if statement.free_symbols != {variables[0]} or statement.has(sympy.core.function.AppliedUndef):
-        return message
-    zeros = locate_sign_changes(statement[0].lhs - statement[0].rhs, variables[0])
-    nearest = sorted(sorted(zeros, key=abs)[:_MAX_LISTED_ZERO_COUNT])
-    values = ", ".join(f"{variables[0]} ≈ {round(zero, 12) + 0:.10g}" for zero in nearest)
-    return f"{message}. They include {values}" if zeros else message

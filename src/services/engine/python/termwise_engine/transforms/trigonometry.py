@@ -47,6 +47,11 @@ def rewrite_as_cosine(operand: Any) -> Any:
 @skip_if_unchanged
 @apply_to_entries
 def rewrite_as_tangent(operand: Any) -> Any:
+    # `sin(x)/cos(x)` needs no half angles.
+    simplified = sympy.trigsimp(operand)
+    functions = simplified.atoms(TrigonometricFunction)
+    if functions and all(isinstance(function, sympy.tan) for function in functions):
+        return simplified
     return operand.rewrite([TrigonometricFunction], sympy.tan)
 
 

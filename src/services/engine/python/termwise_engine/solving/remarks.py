@@ -1,0 +1,68 @@
+"""What the user is told beside an answer, or in place of one."""
+
+from typing import Any
+
+import sympy
+from sympy import Eq, Ne, S
+from sympy.core.function import AppliedUndef
+
+from ..printer import print_source
+from ..statement import Chain
+from .answer import list_operands
+from .fallback import locate_sign_changes
+from .model import Problem
+
+_MAX_LISTED_ZERO_COUNT = 3
+
+
+def describe_solution(
+    rows: list[list[Any]], integer_names: list[str], exclusions: list[Any]
+) -> str | None:
+    if not rows and exclusions:
+        values = " and ".join(map(print_source, exclusions))
+        return f"No solution: at {values} the equation is undefined, or a condition fails"
+    if not rows:
+        return "No solution"
+    if integer_names:
+        return f"{' and '.join(integer_names)} can be any integer"
+    first = rows[0][0]
+    if len(rows[0]) == 1 and isinstance(first, Chain) and first.operands[0] is S.NegativeInfinity:
+        return "Every real number is a solution"
+    if any(operand.has(sympy.CRootOf) for row in rows for operand in list_operands(row[0])):
+        return "These roots have no simple closed form; Numeric value gives their decimals"
+    return None
+
+
+def has_complex_solutions(problem: Problem, variables: list[Any]) -> bool:
+    """Whether numeric polynomial equations have a solution that is not real."""
+    relations, facts = problem
+    statement = sympy.Tuple(*relations)
+    if statement.free_symbols != set(variables) or any(item.is_real for item in variables):
+        return False
+    numerators = [sympy.numer(sympy.together(item.lhs - item.rhs)) for item in statement]
+    if not all(numerator.is_polynomial(*variables) for numerator in numerators):
+        return False
+    poles = [fact.lhs - fact.rhs for fact in facts if isinstance(fact, Ne)]
+    for variable in variables:
+        others = [other for other in variables if other != variable]
+        # The last polynomial of this basis has exactly the values of `variable` as its roots.
+        basis: Any = sympy.groebner(numerators, *others, variable, order="lex")
+        if not basis.is_zero_dimensional or not (basis.domain.is_QQ or basis.domain.is_ZZ):
+            return False
+        for factor, _ in sympy.Poly(basis.exprs[-1], variable).factor_list()[1]:
+            is_pole = any(sympy.cancel(pole / factor.as_expr()).is_number for pole in poles)
+            if not is_pole and factor.count_roots() < factor.degree():
+                return True
+    return False
+
+
+def describe_unsolvable(statement: Any, variables: list[Any]) -> str:
+    message = "No closed form was found for the solutions"
+    if len(statement) != 1 or not isinstance(statement[0], Eq):
+        return message
+    if statement.free_symbols != {variables[0]} or statement.has(AppliedUndef):
+        return message
+    zeros = locate_sign_changes(statement[0].lhs - statement[0].rhs, variables[0])
+    nearest = sorted(sorted(zeros, key=abs)[:_MAX_LISTED_ZERO_COUNT])
+    values = ", ".join(f"{variables[0]} ≈ {round(zero, 12) + 0:.10g}" for zero in nearest)
+    return f"{message}. They include {values}" if zeros else message

@@ -1,0 +1,51 @@
+import type { Assumption, SymbolDefinition } from '../../src/lib/derivation/model';
+import { parseSource } from '../../src/lib/expression/parseSource';
+import { printSource } from '../../src/lib/expression/printSource';
+import type { OperationTarget } from '../../src/lib/operations/operation';
+import type { OperationOutcome } from '../../src/services/algebra/outcome';
+import { runOperation } from '../../src/services/algebra/runOperation';
+import type { MathEngine } from '../../src/services/engine/mathEngine';
+import { parseSelection } from './markedSource';
+
+export interface CaseOptions {
+  readonly parameters?: Readonly<Record<string, string>>;
+  /** `matrix` declares a 2×2 matrix. */
+  readonly symbols?: Readonly<Record<string, Assumption | 'matrix'>>;
+  readonly conditions?: readonly string[];
+  readonly evaluate?: boolean;
+}
+
+/** `source` may mark a selection with «». `expected` is in the format of `describeOutcome`. */
+export type OperationCase = readonly [source: string, expected: string, options?: CaseOptions];
+
+export function createTarget(source: string, options: CaseOptions = {}): OperationTarget {
+  const symbols = Object.entries(options.symbols ?? {}).map(([name, type]): SymbolDefinition =>
+    type === 'matrix'
+      ? { name, kind: 'matrix', assumptions: [], rows: 2, cols: 2 }
+      : { name, kind: 'scalar', assumptions: [type, 'commutative'], rows: null, cols: null },
+  );
+  const formula = source.includes('«')
+    ? parseSelection(source)
+    : { root: parseSource(source), selection: null };
+  return { ...formula, symbols, conditions: options.conditions ?? [] };
+}
+
+export function runCase(
+  engine: MathEngine,
+  operationId: string,
+  source: string,
+  options: CaseOptions = {},
+): Promise<OperationOutcome> {
+  const { parameters = {}, evaluate = true } = options;
+  const target = createTarget(source, options);
+  return runOperation(engine, { operationId, target, parameters, evaluate });
+}
+
+/** `x + 1 if x != 1`, `unchanged`, or `refused: <message>`. */
+export function describeOutcome(outcome: OperationOutcome): string {
+  if (outcome.status === 'unchanged') return 'unchanged';
+  if (outcome.status === 'failed') return `${outcome.reason}: ${outcome.message}`;
+  const { expression, addedConditions = [] } = outcome.draft;
+  const suffix = addedConditions.length > 0 ? ` if ${addedConditions.join(' and ')}` : '';
+  return printSource(expression) + suffix;
+}
