@@ -1,4 +1,4 @@
-"""Compiles Python packages to a bytecode archive. Runs in Pyodide, whose bytecode format it needs."""
+"""Compiles Python packages to an archive. Runs in Pyodide, whose bytecode format it needs."""
 
 import ast
 import importlib.util
