@@ -71,6 +71,19 @@ test('Undo waits until an invalid line is discarded', async ({ page }) => {
   await expectSource(page, '0');
 });
 
+test('typing from an earlier step asks once, when the run ends', async ({ page }) => {
+  await startSession(page, 'a');
+  await enterSource(page, 'b');
+  await getButton(page, 'Undo').tap();
+  await getSourceField(page).fill('a+1');
+  await expect(getFormula(page)).toHaveAccessibleName('a plus 1');
+  await expect(getButton(page, 'Cancel')).toBeHidden();
+  await page.keyboard.press('Enter');
+  await getButton(page, 'Cancel').tap();
+  await expect(page.getByText('This change isn’t saved yet')).toBeVisible();
+  await expectSource(page, 'a+1');
+});
+
 test('a hint switches to the other reading in one tap', async ({ page }) => {
   await startSession(page, '1/2x');
   await expectSource(page, '1/2*x');

@@ -55,7 +55,7 @@ function DoneKey(): ReactElement {
   }
 
   return (
-    <KeyButton label="Done" background="accent" onPress={submit}>
+    <KeyButton label="Done" tone="accent" onPress={submit}>
       <Check size={sizes.icon} color={colors.onAccent} />
     </KeyButton>
   );

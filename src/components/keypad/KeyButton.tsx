@@ -1,25 +1,27 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
-import { opacities, radii, shadows, type ColorName } from '../ui/tokens';
+import { opacities, radii, shadows } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
+import { useKeypadColors, type KeyTone } from './keypadColors';
 import { KEY_GAP } from './keypadMetrics';
 
 interface KeyButtonProps extends Omit<PressableProps, 'children' | 'style'> {
   label: string;
-  background?: ColorName;
+  tone?: KeyTone;
   children: ReactNode;
 }
 
 /** A key cap whose touch target also covers the gaps around it. */
 export function KeyButton({
   label,
-  background = 'background',
+  tone = 'plain',
   children,
   ...props
 }: KeyButtonProps): ReactElement {
   const { colors } = useTheme();
+  const keypadColors = useKeypadColors();
   const pressedStyle =
-    background === 'accent'
+    tone === 'accent'
       ? { opacity: opacities.pressed }
       : { backgroundColor: colors.accentBackground };
   return (
@@ -28,7 +30,7 @@ export function KeyButton({
         <View
           style={[
             styles.cap,
-            { backgroundColor: colors[background] },
+            { backgroundColor: keypadColors[tone] },
             pressed && pressedStyle,
             props.disabled && { opacity: opacities.disabled },
           ]}

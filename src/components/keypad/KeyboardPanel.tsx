@@ -5,10 +5,10 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores, useTypingStore } from '../app/AppContext';
 import { sizes, spacing } from '../ui/tokens';
-import { useTheme } from '../ui/useTheme';
 import { ControlKeys } from './ControlKeys';
 import type { KeyDefinition } from './keyDefinition';
 import { KeyGrid } from './KeyGrid';
+import { useKeypadColors } from './keypadColors';
 import { KEY_GAP, MAX_KEYPAD_WIDTH, useKeypadMetrics } from './keypadMetrics';
 import { KeypadPage } from './KeypadPage';
 import { KeypadTabs, type KeyboardTab, type KeypadTab } from './KeypadTabs';
@@ -39,7 +39,7 @@ function BottomSpacer(): ReactElement {
 
 /** The keypad, or the math row above the system keyboard. Keystrokes do not re-render it. */
 export const KeyboardPanel = memo(function KeyboardPanel(): ReactElement {
-  const { colors } = useTheme();
+  const colors = useKeypadColors();
   const { isWide, rowHeight, rowCount } = useKeypadMetrics();
   const { requestFocus, setKeyboard } = useStores().typing.getState();
   const isSystem = useTypingStore((state) => state.keyboard === 'system');
@@ -65,7 +65,7 @@ export const KeyboardPanel = memo(function KeyboardPanel(): ReactElement {
       testID="keypad"
       tabIndex={-1}
       onFocus={requestFocus}
-      style={[styles.panel, { backgroundColor: colors.surfaceMuted }]}
+      style={[styles.panel, { backgroundColor: colors.panel }]}
     >
       <View style={[styles.content, !isWide && styles.narrowContent]}>
         <View style={isWide && styles.row}>

@@ -33,7 +33,7 @@ export function LetterPage({ listKeys, onPress }: LetterPageProps): ReactElement
       label="Shift"
       role="switch"
       aria-checked={isShifted}
-      background={isShifted ? 'accent' : 'background'}
+      tone={isShifted ? 'accent' : 'plain'}
       onPress={() => setIsShifted(!isShifted)}
     >
       <ArrowBigUp size={sizes.icon} color={isShifted ? colors.onAccent : colors.text} />

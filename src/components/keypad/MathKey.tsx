@@ -12,6 +12,8 @@ import { isNumeralKey } from './mathKeys';
 
 const FACE_FONT_SIZE = 20;
 const WORD_FONT_SIZE = 15;
+/** A wider typeset face is set at the size of a word. */
+const MAX_SYMBOL_WIDTH_EM = 1.4;
 
 interface MathKeyProps {
   definition: KeyDefinition;
@@ -29,7 +31,8 @@ function Face({ face }: { face: KeyFace }): ReactElement {
     );
   }
   const layout = typesetExpression(parseSource(face.source));
-  const fontSize = Math.min(FACE_FONT_SIZE, (rowHeight - spacing.sm) / layout.height);
+  const maxFontSize = layout.width > MAX_SYMBOL_WIDTH_EM ? WORD_FONT_SIZE : FACE_FONT_SIZE;
+  const fontSize = Math.min(maxFontSize, (rowHeight - spacing.sm) / layout.height);
   return <FormulaSvg layout={layout} fontSize={fontSize} />;
 }
 
@@ -37,7 +40,7 @@ export function MathKey({ definition, onPress }: MathKeyProps): ReactElement {
   return (
     <KeyButton
       label={definition.label}
-      background={isNumeralKey(definition) ? 'surface' : 'background'}
+      tone={isNumeralKey(definition) ? 'bright' : 'plain'}
       onPress={() => onPress(definition)}
     >
       <Face face={definition.face} />

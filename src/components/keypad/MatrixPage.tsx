@@ -66,7 +66,7 @@ export function MatrixPage({ onPress }: MatrixPageProps): ReactElement {
         </View>
         <KeyButton
           label={`Insert ${sizedKey.label}`}
-          background="surface"
+          tone="bright"
           onPress={() => onPress(sizedKey)}
         >
           <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

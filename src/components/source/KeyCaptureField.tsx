@@ -29,13 +29,15 @@ interface PaddedFieldProps {
 function PaddedField({ onPaddingLost }: PaddedFieldProps): ReactElement {
   const fieldRef = useFieldFocus(true);
   const showsSystemKeyboard = useTypingStore((state) => state.keyboard === 'system');
-  const selection = useEditorStore((state) => state.selection);
+  const target = useEditorStore((state) => state.selection ?? state.caret);
+  const mode = useTypingStore((state) => state.mode);
   const { handleCommand, handleEnter, handleEscape } = useKeyboardCommands();
   const capture = useRef(INITIAL_CAPTURE);
   // Cursor events from before the field has taken its initial selection are not arrow keys.
   const [isCentered, setIsCentered] = useState(false);
 
-  useEffect(() => fieldRef.current?.focus(), [fieldRef, selection]);
+  // The button that changed either of these may have taken the focus.
+  useEffect(() => fieldRef.current?.focus(), [fieldRef, target, mode]);
 
   function handleChangeText(text: string): void {
     const commands = getTextCommands(capture.current, text);

@@ -9,6 +9,7 @@ const MAX_LINE_LENGTH = 240;
 
 interface MarkedSourceProps {
   text: string;
+  /** An empty range marks nothing, but is still brought into view. */
   mark: TextRange | null;
   tone: 'accent' | 'removed';
   /** The number of characters that fit. Text before the mark is cut so that the mark is visible. */
@@ -28,14 +29,14 @@ export function MarkedSource({ text, mark, tone, columnCount }: MarkedSourceProp
     <Text variant="source" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
       {lineStart > 0 && '…'}
       {getPart(lineStart, start)}
-      {mark && (
+      {start < end && (
         <Text
           testID={`source-mark-${tone}`}
           variant="source"
           color={tone}
           style={{ backgroundColor: colors[`${tone}Background`] }}
         >
-          {getPart(start, end) || ' '}
+          {getPart(start, end)}
         </Text>
       )}
       {getPart(end, text.length)}

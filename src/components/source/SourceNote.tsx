@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '45%',
+    maxWidth: '55%',
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
   },

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { printSourceWithSpans } from '../../lib/expression/printSource';
-import { getSelectionRange } from '../../lib/typing/sourceRange';
+import { getSelectionRange, getSpan } from '../../lib/typing/sourceRange';
 import type { TextRange } from '../../lib/typing/textBuffer';
 import { getCurrentStep } from '../../services/store/sessionStore';
 import { useEditorStore, useSessionStore, useTypingStore } from '../app/AppContext';
 
 interface DisplayedSource {
   readonly text: string;
-  /** The selected part of the formula. */
+  /** The selected part of the formula, or else the position of the typing cursor. */
   readonly mark: TextRange | null;
 }
 
@@ -25,8 +25,10 @@ export function useDisplayedSource(): DisplayedSource {
   const printed = useMemo(() => expression && printSourceWithSpans(expression), [expression]);
 
   if (!expression || !printed) return { text: typedText ?? storedSource, mark: null };
-  return {
-    text: printed.source,
-    mark: selection && getSelectionRange(expression, printed, selection),
-  };
+  const text = printed.source;
+  if (selection) return { text, mark: getSelectionRange(expression, printed, selection) };
+  if (!preview?.cursor) return { text, mark: null };
+  const { start, end } = getSpan(printed, preview.cursor.path);
+  const offset = preview.cursor.side === 'before' ? start : end;
+  return { text, mark: { start: offset, end: offset } };
 }

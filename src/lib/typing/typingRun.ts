@@ -96,12 +96,12 @@ function createTypedDraft(
   return { expression, label, operation, resetsConditions, addedSymbols };
 }
 
-/** The reading of a run that changes nothing. Its draft never becomes a step. */
+/** The reading of a run that changes nothing. Its draft takes back the step that the run saved. */
 export function readUnchangedRun(run: TypingRun): AcceptedReading {
   const { base, target, display } = run;
   const selection = target.kind === 'selection' && display === 'typeset' ? target.selection : null;
   const cursor = target.kind === 'caret' ? getCaretCursor(base, target.caret) : null;
-  const draft = createTypedDraft({ ...run, addedSymbols: [] }, base, '');
+  const draft = createTypedDraft({ ...run, addedSymbols: [] }, base, 'Edit formula');
   return {
     ok: true,
     draft,
@@ -111,14 +111,19 @@ export function readUnchangedRun(run: TypingRun): AcceptedReading {
   };
 }
 
-function isUnchanged({ buffer, initialText, display, target }: TypingRun): boolean {
+/** Whether the run still has the text and selection that it started with. */
+export function isUntouched({ buffer, initialText }: TypingRun): boolean {
+  return buffer.text === initialText && getSelectedText(buffer) === initialText;
+}
+
+function isUnchanged(run: TypingRun): boolean {
+  const { buffer, initialText, display, target } = run;
   if (buffer.text.trim() === '') {
     // Emptied text otherwise leaves a placeholder.
     const isBlankFormula = isWholeFormula(target) && initialText === '0';
     return display === 'text' || target.kind === 'caret' || isBlankFormula;
   }
-  const isUntouched = display === 'text' || getSelectedText(buffer) === buffer.text;
-  return isUntouched && buffer.text === initialText;
+  return display === 'text' ? buffer.text === initialText : isUntouched(run);
 }
 
 /** Parses the run's text and puts it at its target. In the formula, operands may still be missing. */

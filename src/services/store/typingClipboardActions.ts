@@ -5,7 +5,7 @@ import { getSelectedExpression } from '../../lib/edits/selection';
 import { printSource } from '../../lib/expression/printSource';
 import { listSymbolNames } from '../../lib/expression/symbols';
 import { getSelectedText, placeCursor } from '../../lib/typing/textBuffer';
-import { readRun, type TypingRun } from '../../lib/typing/typingRun';
+import { isUntouched, readRun, type TypingRun } from '../../lib/typing/typingRun';
 import { WHOLE_FORMULA } from '../../lib/typing/typingTarget';
 import type { Notice } from './editorStore';
 import { getEditorTarget } from './typingInputActions';
@@ -116,7 +116,7 @@ export function createTypingClipboardActions(
         return;
       }
       const { run, mode } = getState();
-      const isMidRun = run && (mode === 'source' || run.buffer.text !== run.initialText);
+      const isMidRun = run && (mode === 'source' || !isUntouched(run));
       if (!isMidRun) {
         pasteAsStep(item);
         return;

@@ -1,7 +1,7 @@
 import { isBlankStep } from '../../lib/derivation/blankStep';
 import { printSource } from '../../lib/expression/printSource';
 import { placeCursor, PLACEHOLDER_TEXT, selectAll, selectRange } from '../../lib/typing/textBuffer';
-import { applyKey, readRun, type TypingRun } from '../../lib/typing/typingRun';
+import { applyKey, isUntouched, readRun, type TypingRun } from '../../lib/typing/typingRun';
 import { WHOLE_FORMULA, type TypingTarget } from '../../lib/typing/typingTarget';
 import type { EditorState } from './editorStore';
 import { getCurrentStep } from './sessionStore';
@@ -68,8 +68,7 @@ export function createTypingInputActions(
       const { run, mode } = getState();
       if (!run) return;
       // Templates wrap the selection, but the 0 of a blank session is not worth keeping.
-      const isBlankSelected =
-        run.buffer.text === run.initialText && run.buffer.start < run.buffer.end && isBlank();
+      const isBlankSelected = isBlank() && isUntouched(run);
       const wrapsSelection = command.kind !== 'move' && command.kind !== 'backspace';
       const buffer = isBlankSelected && wrapsSelection ? selectAll(PLACEHOLDER_TEXT) : run.buffer;
       const nextRun = applyKey({ ...run, buffer }, command);

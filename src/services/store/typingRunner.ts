@@ -59,8 +59,11 @@ export function createTypingRunner(
   }
 
   function saveDraft(draft: StepDraft): CommitResult {
+    const hasNothingToSave = stepId === undefined && draft.expression === getState().run?.base;
     isSaving = true;
-    const result = sessionStore.getState().commitSteps([draft], { amendStepId: stepId });
+    const result: CommitResult = hasNothingToSave
+      ? { status: 'unchanged' }
+      : sessionStore.getState().commitSteps([draft], { amendStepId: stepId });
     isSaving = false;
     if (result.status === 'pending') return result;
     stepId = result.status === 'committed' ? result.stepId : undefined;

@@ -14,7 +14,7 @@ export interface TypingDependencies {
   readonly clipboard: ClipboardService;
 }
 
-export type Keyboard = 'keypad' | 'system';
+type Keyboard = 'keypad' | 'system';
 
 export interface TypingData {
   /** Where keys go. */

@@ -132,6 +132,13 @@ describe('invalid text', () => {
     expect(getTyping().run?.buffer.text).toBe('x + 1)');
   });
 
+  it('is cancelled without undoing a step that something else added', () => {
+    const { sessionStore, getSession, getTyping } = typeInvalidText();
+    getSession().commitSteps([createDraft('y')]);
+    getTyping().cancelTyping();
+    expect(listOpenSources(sessionStore)).toEqual(['0', 'x', 'y']);
+  });
+
   it('is back when the Editor is opened again', () => {
     const { getTyping } = typeInvalidText();
     getTyping().leaveEditor();

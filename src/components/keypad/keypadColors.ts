@@ -1,0 +1,12 @@
+import { useTheme } from '../ui/useTheme';
+
+export type KeyTone = 'plain' | 'bright' | 'accent';
+
+/** Keys are lighter than the panel in both themes, so the two themes use different tokens. */
+export function useKeypadColors(): Record<KeyTone | 'panel', string> {
+  const { colors, isDark } = useTheme();
+  const { accent, background, border, surface, surfaceMuted } = colors;
+  return isDark
+    ? { panel: background, plain: surface, bright: border, accent }
+    : { panel: surfaceMuted, plain: background, bright: surface, accent };
+}
