@@ -1,4 +1,5 @@
 import type { Step } from '../../lib/derivation/model';
+import { getStepExpression } from '../../lib/derivation/stepExpression';
 import type { MathEngine } from '../engine/mathEngine';
 import type { OpenSession, SessionState, SessionStore } from '../store/sessionState';
 import { checkStep } from './checkStep';
@@ -71,7 +72,10 @@ function getCurrentStepId({ open }: SessionState): string | undefined {
   return open?.steps[open.session.currentStepIndex]?.id;
 }
 
-/** The unchecked step nearest to the current one. Other slow steps wait for all quick ones. */
+/**
+ * The unchecked step nearest to the current one. Other slow steps wait for all quick ones. An
+ * unreadable step is skipped, because the store keeps no verdict on it.
+ */
 function findNextStep(open: OpenSession, slowStepIds: ReadonlySet<string>): Step | undefined {
   function getRank({ id, index }: Step): number {
     const distance = Math.abs(index - open.session.currentStepIndex);
@@ -79,5 +83,6 @@ function findNextStep(open: OpenSession, slowStepIds: ReadonlySet<string>): Step
   }
   return open.steps
     .filter((step) => step.index > 0 && step.verdict === null)
-    .sort((first, second) => getRank(first) - getRank(second))[0];
+    .sort((first, second) => getRank(first) - getRank(second))
+    .find((step) => getStepExpression(step) !== null);
 }
