@@ -1,14 +1,12 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { listTransforms } from '../../lib/operations/catalog';
 import type { OperationDefinition } from '../../lib/operations/operation';
 import { isPreviewedTransform } from '../../lib/operations/previewCalls';
+import { groupByOutcome } from '../../services/algebra/groupByOutcome';
 import type { PreviewState } from '../../services/store/previewStore';
 import { useStores } from '../app/AppContext';
-import { Chip } from '../ui/Chip';
-import { SectionTitle } from '../ui/SectionTitle';
 import { SheetPanel } from '../ui/Sheet';
-import { durations, spacing } from '../ui/tokens';
+import { durations } from '../ui/tokens';
 import { CommandGrid } from './CommandGrid';
 import {
   createOperationCommands,
@@ -16,6 +14,7 @@ import {
   listFeaturedCommands,
   type OperationMenuProps,
 } from './operationMenu';
+import { OperationChips } from './OperationChips';
 import { PreviewRow } from './PreviewRow';
 import { createPreviewedTask, usePreviewOutcomes } from './usePreviews';
 
@@ -40,8 +39,7 @@ export function TransformPanel(props: OperationMenuProps): ReactElement {
   const transforms = useMemo(() => listTransforms(target), [target]);
 
   const previewed = transforms.filter(isPreviewedTransform);
-  const unchanged = previewed.filter(({ id }) => openingOutcomes[id]?.status === 'unchanged');
-  const rows = previewed.filter((operation) => !unchanged.includes(operation));
+  const { distinct, repeated, unchanged } = groupByOutcome(previewed, openingOutcomes);
   const parameterized = transforms.filter((operation) => !previewed.includes(operation));
 
   function applyPreview({ id, label }: OperationDefinition): void {
@@ -51,7 +49,7 @@ export function TransformPanel(props: OperationMenuProps): ReactElement {
   return (
     <SheetPanel title="Transform" subtitle={describeTarget(target)} height="tall" onClose={onClose}>
       <CommandGrid commands={listFeaturedCommands(props)} />
-      {rows.map((operation) => (
+      {distinct.map((operation) => (
         <PreviewRow
           key={operation.id}
           label={operation.label}
@@ -63,20 +61,8 @@ export function TransformPanel(props: OperationMenuProps): ReactElement {
         title="Calculus and solving"
         commands={createOperationCommands(parameterized, props)}
       />
-      {unchanged.length > 0 && <SectionTitle>No change here</SectionTitle>}
-      <View style={styles.chips}>
-        {unchanged.map((operation) => (
-          <Chip
-            key={operation.id}
-            label={operation.label}
-            onPress={() => applyPreview(operation)}
-          />
-        ))}
-      </View>
+      <OperationChips title="Same result as above" operations={repeated} onPress={applyPreview} />
+      <OperationChips title="No change here" operations={unchanged} onPress={applyPreview} />
     </SheetPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

@@ -46,7 +46,7 @@ export function Overlay({
   useEffect(() => () => queue.getState().remove(id), [id, queue]);
 
   if (!isFirstInQueue) return null;
-  const dimmedOpacity = isDark ? 2 * opacities.backdrop : opacities.backdrop;
+  const dimmedOpacity = isDark ? opacities.darkBackdrop : opacities.backdrop;
   return (
     <Modal
       isVisible={isVisible}

@@ -28,7 +28,12 @@ export const sizes = {
 
 export const durations = { short: 150, medium: 220 } as const;
 
-export const opacities = { pressed: 0.6, disabled: 0.35, backdrop: 0.3 } as const;
+export const opacities = {
+  pressed: 0.6,
+  disabled: 0.35,
+  backdrop: 0.25,
+  darkBackdrop: 0.45,
+} as const;
 
 export const shadows = {
   key: '0 1px 1px rgba(0, 0, 0, 0.08)',

@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import { darkColors, lightColors, type Colors } from './tokens';
 
 export interface Theme {
@@ -9,6 +10,15 @@ export interface Theme {
 const lightTheme: Theme = { colors: lightColors, isDark: false };
 const darkTheme: Theme = { colors: darkColors, isDark: true };
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+function getTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useSyncExternalStore(subscribeToAppearance, getTheme);
 }
