@@ -60,7 +60,12 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
   return (
     <View ref={canvasRef} collapsable={false} style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={Gesture.Race(control.gesture, longPress, tap)}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          // The gestures handle this touch, so it must not also move the keyboard focus.
+          onTouchEnd={(event) => event.preventDefault()}
+        >
           {previousStep && previousStepDetail !== 'none' && !drag && (
             <FormulaAttachment
               {...attachment}

@@ -25,7 +25,6 @@ export function FormulaCanvas({ onIsolate, badge, footer }: FormulaCanvasProps):
   const caret = useEditorStore((state) => state.caret);
   const preview = useTypingStore((state) => state.preview);
   const isTyping = useTypingStore((state) => state.mode !== 'off');
-  const requestFocus = useTypingStore((state) => state.requestFocus);
   const formula = useMemo(
     () =>
       preview ??
@@ -37,11 +36,6 @@ export function FormulaCanvas({ onIsolate, badge, footer }: FormulaCanvasProps):
     <View
       testID="canvas"
       style={styles.canvas}
-      // A touch on the canvas must not take the keyboard focus from the formula's input.
-      tabIndex={-1}
-      onFocus={({ target, currentTarget }) => {
-        if (target === currentTarget) requestFocus();
-      }}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen under another one in the stack can report an empty size.
         if (layout.width > 0) setCanvas({ width: layout.width, height: layout.height });
@@ -79,6 +73,6 @@ export function FormulaCanvas({ onIsolate, badge, footer }: FormulaCanvasProps):
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, overflow: 'hidden', outlineWidth: 0, outlineStyle: 'solid' },
+  canvas: { flex: 1, overflow: 'hidden' },
   footer: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
 });
