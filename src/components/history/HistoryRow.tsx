@@ -17,6 +17,8 @@ import { UnreadableStep } from './UnreadableStep';
 const NUMBER_SIZE = 28;
 /** The verdict moves below the label rather than leave it less room than this. */
 const MIN_LABEL_WIDTH = 120;
+/** Kept free for "Checked", so that a row keeps its height when its verdict arrives. */
+const VERDICT_WIDTH = 76;
 const FORMULA_SIZES = { fontSize: 22, minFontSize: 17 };
 const PREVIOUS_FORMULA_SIZES = { fontSize: 16, minFontSize: 13 };
 
@@ -66,7 +68,11 @@ export const HistoryRow = memo(function HistoryRow({
           <Text variant="heading" style={styles.label}>
             {step.label}
           </Text>
-          <VerdictBadge verdict={step.verdict} />
+          {step.verdict === null && step.operation.claimsEquivalence ? (
+            <View style={styles.pendingVerdict} />
+          ) : (
+            <VerdictBadge verdict={step.verdict} />
+          )}
         </View>
         {previousExpression && (
           <Formula
@@ -111,5 +117,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  pendingVerdict: { width: VERDICT_WIDTH },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH },
 });

@@ -11,6 +11,8 @@ import { useTheme } from '../ui/useTheme';
 
 const DEFAULT_FONT_SIZE = 15;
 const MAX_FORMULA_WIDTH_EM = 12;
+/** The interface font looks larger than the math font at the same size. */
+const WORD_SCALE = 0.87;
 
 interface StepConditionsProps {
   conditions: readonly string[];
@@ -62,7 +64,10 @@ export function StepConditions({
 
   return (
     <View style={[styles.row, style]}>
-      <Text variant="caption" color="textMuted">
+      <Text
+        color="textMuted"
+        style={{ fontSize: WORD_SCALE * fontSize, lineHeight: 1.4 * fontSize }}
+      >
         where
       </Text>
       {conditions.map(renderCondition)}

@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's `SQLiteDatabase` that the storage uses. */
 export interface Database {

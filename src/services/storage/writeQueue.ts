@@ -2,7 +2,7 @@ import type { SessionStorage, StorageWrite } from './sessionStorage';
 
 export const RETRY_DELAY_MS = 3000;
 
-export interface WriteQueue {
+interface WriteQueue {
   enqueue(write: StorageWrite): void;
   /** Writes now. Resolves when the queue is empty or an attempt has failed; never rejects. */
   flush(): Promise<void>;
