@@ -8,6 +8,7 @@ export const ENGINE_PYTHON_DIRECTORY = 'src/services/engine/python';
 export const GENERATED_FILES = {
   sympyNames: 'generated/sympyNames.json',
   sympyMethodNames: 'generated/sympyMethodNames.json',
+  functionCatalog: 'generated/functionCatalog.json',
   licenses: 'generated/licenses.json',
   mathjax: 'generated/mathjax.js',
   libraryArchive: 'generated/engine/libraries.zip',

@@ -50,6 +50,13 @@ const sympyNames = createScriptStage('scripts/assets/list_sympy_names.py', {
   outputs: [GENERATED_FILES.sympyNames, GENERATED_FILES.sympyMethodNames],
 });
 
+const functionCatalog = createScriptStage('scripts/assets/build_function_catalog.py', {
+  name: 'function-catalog',
+  dependencies: [sympyNames],
+  inputs: ['scripts/assets/function_catalog'],
+  outputs: [GENERATED_FILES.functionCatalog],
+});
+
 const mathjax = createScriptStage('scripts/buildMathjax.ts', {
   name: 'mathjax',
   dependencies: [],
@@ -105,7 +112,13 @@ const licenses = createScriptStage('scripts/assets/buildLicenses.ts', {
 });
 
 /** Everything that the app imports from generated/. */
-export const APP_STAGES: readonly Stage[] = [sympyNames, mathjax, enginePage, licenses];
+export const APP_STAGES: readonly Stage[] = [
+  sympyNames,
+  functionCatalog,
+  mathjax,
+  enginePage,
+  licenses,
+];
 
 /** The stages that can be named on the command line. */
 export const NAMED_STAGES: readonly Stage[] = [

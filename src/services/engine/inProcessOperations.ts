@@ -4,6 +4,7 @@ import { generateLatexDocument } from '../../lib/export/latex';
 import { generateScript } from '../../lib/export/script';
 import { generateWebPage } from '../../lib/export/webPage';
 import type { Expression } from '../../lib/expression/expression';
+import { loadFunctionCatalog, type CatalogFunction } from '../../lib/functions/catalog';
 import { parseInput } from '../../lib/input/parseInput';
 
 /** The longest that an export keeps the JavaScript thread before it lets the interface update. */
@@ -33,6 +34,7 @@ export interface InProcessOperations {
     result: ReturnType<typeof diffTrees>;
   };
   exportDerivation: { args: ExportArguments; result: string };
+  listFunctions: { args: Record<string, never>; result: readonly CatalogFunction[] };
 }
 
 type InProcessOp = keyof InProcessOperations;
@@ -66,6 +68,7 @@ const HANDLERS: {
   parseInput: ({ text, knownNames }) => parseInput(text, knownNames),
   diffTrees: ({ previous, next }) => diffTrees(previous, next),
   exportDerivation,
+  listFunctions: loadFunctionCatalog,
 };
 
 export function isInProcessRequest(request: {

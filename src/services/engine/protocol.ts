@@ -1,5 +1,6 @@
 import type { CheckArguments, CheckResult } from '../../lib/checks/checkProtocol';
 import type { SymbolDefinition } from '../../lib/derivation/model';
+import type { FunctionArguments } from '../../lib/functions/functionProtocol';
 import type {
   ConditionArguments,
   ConditionResult,
@@ -14,6 +15,7 @@ import type { InProcessOperations } from './inProcessOperations';
 /** The operations that SymPy answers. Each has a handler in `termwise_engine.dispatch`. */
 interface WorkerOperations {
   applyTransform: { args: TransformArguments; result: TransformResult };
+  runFunction: { args: FunctionArguments; result: TransformResult };
   findConditions: { args: ConditionArguments; result: ConditionResult };
   findSigns: { args: SignArguments; result: SignResult };
   checkStep: { args: CheckArguments; result: CheckResult };

@@ -1,8 +1,8 @@
 import type { PageCommand, PageEvent, RunCommand } from '../transport';
 import type { WorkerEvent } from '../worker/messages';
 
-/** The user can cancel after 2 s. A standby worker that starts now is ready by then. */
-const STANDBY_DELAY_MS = 1000;
+/** The user can cancel after 2 s. That leaves a slow phone 1.5 s to start a standby worker. */
+const STANDBY_DELAY_MS = 500;
 
 export interface WorkerHandle {
   run(command: RunCommand): void;

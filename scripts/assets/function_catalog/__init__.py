@@ -1,0 +1,1 @@
+"""Describes SymPy's functions for Search."""

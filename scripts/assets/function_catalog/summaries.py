@@ -1,0 +1,75 @@
+"""One plain sentence about a function, from its docstring."""
+
+import inspect
+import re
+import textwrap
+import unicodedata
+from pathlib import Path
+
+from .members import Member
+
+_MAX_SUMMARY_LENGTH = 130
+_WRITTEN_SUMMARIES_FILE = Path(__file__).with_name("written_summaries.txt")
+
+_MARKUP_REPLACEMENTS = (
+    (r"\s*\[\d+\]_", ""),
+    (r":[a-z:]+:`~?\.?(?:[\w.]*\.)?(\w+)(?:\(\))?`", r"\1"),
+    (r":[a-z]+:", ""),
+    (r"\\(?:operatorname|mathrm|mathbb|text|mathbf)\{([^{}]*)\}", r"\1"),
+    (r"\\left|\\right|[`$]", ""),
+    (r"\\times", "×"),
+    (r"\\(?:ldots|dots|cdots)", "…"),
+    (r"\\(sin|cos|log|exp)\b", r"\1"),
+    (r"(?<![\w*])\*{1,2}(\w[\w ]*)\*{1,2}(?![\w*])", r"\1"),
+    (r"(?<=[_^])\{(\w+)\}", r"\1"),
+    (r"\*\*", "^"),
+    (r"\bself\b", "the matrix"),
+    (r"\b((the|an) )?(expression |sentence )?expr\b", "the expression"),
+    (r"^\w+\([^)]*\) (is|gives) ", ""),
+    (
+        r"^(Returns? True if|Returns? whether|Checks? if|Tests? if)(.*?)(, else False|$)",
+        r"Whether\2",
+    ),
+    (r"^Class (representing|for) ", ""),
+    (r",? (is )?(defined|given) (as|by)$", ""),
+)
+_OPENING_PATTERN = re.compile(
+    r"^(this (function|class|method|routine) |function (to|which|that) )?"
+    r"((returns?|represents?|computes?|calculates?) (?=(the|an?) )|represents )?",
+    re.IGNORECASE,
+)
+_SENTENCE_END_PATTERN = re.compile(r"(?<!e\.g)(?<!i\.e)(?<!w\.r\.t)\.\s+(?=[A-Z])")
+_LEFTOVER_MARKUP_PATTERN = re.compile(r"[\\{}]|>>>|==|\.\. |:$")
+
+
+def _read_written_summaries() -> dict[str, str]:
+    lines = _WRITTEN_SUMMARIES_FILE.read_text(encoding="utf-8").splitlines()
+    entries = (line.split(": ", 1) for line in lines if line and not line.startswith("#"))
+    return {name: summary for names, summary in entries for name in names.split()}
+
+
+_WRITTEN_SUMMARIES = _read_written_summaries()
+
+
+def get_summary(member: Member) -> str:
+    """Raise `ValueError` if the docstring has no plain first sentence and none is written."""
+    if member.name in _WRITTEN_SUMMARIES:
+        return _WRITTEN_SUMMARIES[member.name]
+    paragraph = " ".join((inspect.getdoc(member.value) or "").strip().split("\n\n")[0].split())
+    for pattern, replacement in _MARKUP_REPLACEMENTS:
+        paragraph = re.sub(pattern, replacement, paragraph)
+    paragraph = re.sub(r"\\([A-Za-z]+)", _replace_greek_letter, paragraph)
+    sentence = _OPENING_PATTERN.sub("", _SENTENCE_END_PATTERN.split(paragraph)[0]).rstrip(" .,")
+    summary = textwrap.shorten(sentence, _MAX_SUMMARY_LENGTH, placeholder="…")
+    if not summary or _LEFTOVER_MARKUP_PATTERN.search(summary):
+        raise ValueError(f"{member.name} needs a line in written_summaries.txt, got {summary!r}")
+    return summary[0].upper() + summary[1:]
+
+
+def _replace_greek_letter(match: re.Match[str]) -> str:
+    command = match[1]
+    letter_case = "CAPITAL" if command[0].isupper() else "SMALL"
+    try:
+        return unicodedata.lookup(f"GREEK {letter_case} LETTER {command}")
+    except KeyError:
+        return match[0]
