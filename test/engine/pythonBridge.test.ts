@@ -32,6 +32,13 @@ function toPython(source: string): string {
   return printPython(parseSource(source));
 }
 
+/** A set of two structurally equal objects has one element. */
+async function expectEqualObjects(firstText: string, secondText: string): Promise<void> {
+  const singleton = await buildAndPrint(`FiniteSet(${firstText})`);
+  expect(singleton).toMatch(/^FiniteSet\(/);
+  expect(await buildAndPrint(`FiniteSet(${firstText}, ${secondText})`)).toBe(singleton);
+}
+
 describe('a SymPy result that is printed, parsed and rebuilt', () => {
   it.each([
     '-2*x/3 + 1/(x + 1)**2 - sqrt(2)*i',
@@ -50,11 +57,7 @@ describe('a SymPy result that is printed, parsed and rebuilt', () => {
     'Poly(x**2 + y, x)',
     'Poly(x**2 + 1, x, modulus=5)',
     'Poly(x + 1, x, domain="QQ")',
-    'real_roots(x**5 - x - 1)',
-    'solve(x**2 - 2, x)',
-    'factor_list(2*x**2 - 2)',
     'div(x**2 + 1, x)',
-    'divisors(12)',
     'isprime(7)',
     'solveset(x**2 - 1, x)',
     'solveset(x**2 > 1, x, Reals)',
@@ -83,23 +86,28 @@ describe('a SymPy result that is printed, parsed and rebuilt', () => {
   ])('equals the original: %s', async (source) => {
     const original = toPython(source);
     const rebuilt = toPython(await buildAndPrint(original));
-    expect(await buildAndPrint(`has_dups([${original}, ${rebuilt}])`)).toBe('True');
+    await expectEqualObjects(original, rebuilt);
   });
 
+  // A Python dictionary or list cannot be an element of a set until it is converted.
   it.each([
-    'solve([x + y - 3, x - y - 1], [x, y])',
-    'roots(x**3 - x**2)',
-    'factorint(360)',
-    'eigenvals(Matrix([[2, 1], [1, 2]]))',
-  ])('equals the original dictionary: %s', async (source) => {
+    ['solve([x + y - 3, x - y - 1], [x, y])', 'Dict'],
+    ['roots(x**3 - x**2)', 'Dict'],
+    ['factorint(360)', 'Dict'],
+    ['eigenvals(Matrix([[2, 1], [1, 2]]))', 'Dict'],
+    ['real_roots(x**5 - x - 1)', 'Array'],
+    ['solve(x**2 - 2, x)', 'Array'],
+    ['divisors(12)', 'Array'],
+  ])('has the items of the original: %s', async (source, className) => {
     const original = toPython(source);
     const rebuilt = toPython(await buildAndPrint(original));
-    expect(await buildAndPrint(`has_dups([Dict(${original}), ${rebuilt}])`)).toBe('True');
+    await expectEqualObjects(`${className}(${original})`, `${className}(${rebuilt})`);
   });
 
   // A Float is rounded to its displayed digits, and a Dummy becomes an ordinary symbol.
   it.each([
     'N(pi, 30)',
+    'factor_list(2*x**2 - 2)',
     'N(1/3)*x',
     'N(e**(-100))',
     'integrate(1/(x**5 + x + 3), x)',
@@ -132,7 +140,11 @@ describe('the builder', () => {
   });
 
   it('builds a sum of 4,000 terms', async () => {
-    expect(await buildAndPrint(Array(4000).fill('Symbol("x")').join(' + '))).toBe('4000*x');
+    expect(await buildAndPrint(toPython(Array(4000).fill('x').join(' + ')))).toBe('4000*x');
+  });
+
+  it('reads 0 opposite a matrix as the zero matrix', async () => {
+    expect(await buildAndPrint(toPython('0 = B - A'))).toBe('ZeroMatrix(2, 2) = B - A');
   });
 
   it('describes a failure inside SymPy without naming a class', async () => {

@@ -1,4 +1,4 @@
-import { createCall } from './builders';
+import { createCall, createSum } from './builders';
 import type {
   CallNode,
   CompoundNode,
@@ -6,6 +6,7 @@ import type {
   Expression,
   RelationNode,
   RelationOperator,
+  SumNode,
 } from './expression';
 import { needsBrackets } from './precedence';
 import { getPunctuation } from './punctuation';
@@ -36,6 +37,7 @@ export const RELATION_CLASS_NAMES: Record<RelationOperator, string> = {
 };
 
 const MAX_EXACT_DIGIT_COUNT = 12;
+const MAX_FLAT_TERM_COUNT = 200;
 
 const TWO_SIDED_OPTION: Expression = {
   kind: 'keyword',
@@ -88,6 +90,17 @@ function printChildren(node: CompoundNode, dialect: PythonDialect): string {
   return opening + parts.join('') + (node.kind === 'index' ? ']' : closing);
 }
 
+/** Brackets runs of terms, because Python's parser recurses once for each term of a flat sum. */
+function splitLongSum(sum: SumNode): SumNode {
+  if (sum.children.length <= MAX_FLAT_TERM_COUNT) return sum;
+  const runs: Expression[] = [];
+  for (let start = 0; start < sum.children.length; start += MAX_FLAT_TERM_COUNT) {
+    const end = start + MAX_FLAT_TERM_COUNT;
+    runs.push(createSum(sum.signs.slice(start, end), sum.children.slice(start, end)));
+  }
+  return { kind: 'sum', signs: runs.map(() => '+'), children: runs };
+}
+
 /**
  * A Python expression that builds `node` in SymPy, with relations left unevaluated.
  * Throws if the tree has a placeholder or a `±`.
@@ -124,7 +137,7 @@ export function printPython(node: Expression, dialect: PythonDialect = ENGINE_DI
       if (node.signs.some((sign) => sign !== '+' && sign !== '-')) {
         throw new TypeError('printPython: split ± with getPlusMinusBranches before printing');
       }
-      return printChildren(node, dialect);
+      return printChildren(splitLongSum(node), dialect);
     default:
       return printChildren(node, dialect);
   }

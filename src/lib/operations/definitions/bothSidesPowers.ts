@@ -65,7 +65,7 @@ function listSameSignConditions({ children }: RelationNode, getSign: SignLookup)
   // In `x = ±a`, the ± already covers both signs.
   const signedSides = children.filter(hasPlusMinus);
   const coversBothSigns = (side: Expression): boolean =>
-    isSingleTermSum(side) && !side.children.some(hasPlusMinus);
+    isSingleTermSum(side) && !getChildren(side).some(hasPlusMinus);
   if (signedSides.length === 1 && signedSides.every(coversBothSigns)) return [];
   if (children.some((side) => getSign(side) === 'zero')) return [];
   for (const [signs, operator] of [

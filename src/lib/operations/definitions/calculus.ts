@@ -66,8 +66,12 @@ function planCalculus(
     kind: 'transform',
     transform: 'evaluate',
     note: hasConstants ? `Held constant: ${[...new Set(constantNames)].join(', ')}` : undefined,
-    getSideTask: (side) =>
-      isDependentVariable(side) ? { written: createForm(side) } : { operand: createForm(side) },
+    getSideTask(side) {
+      if (side.kind !== 'symbol' || !isDependentVariable(side))
+        return { operand: createForm(side) };
+      const children = [createSymbol(variable)];
+      return { written: createForm({ kind: 'undefinedCall', name: side.name, children }) };
+    },
   };
 }
 

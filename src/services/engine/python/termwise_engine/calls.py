@@ -1,6 +1,7 @@
 """Calls an allow-listed SymPy function or method by name."""
 
 from collections.abc import Callable
+from functools import partial
 from typing import Any
 
 from sympy import (
@@ -17,13 +18,14 @@ from sympy import (
     Product,
     S,
     Sum,
+    ZeroMatrix,
 )
 
 from .arithmetic import is_matrix
 from .calculus.evaluation import evaluate_calculus
 from .context import RequestContext
 from .errors import TOO_LARGE_MESSAGE, RefusalError
-from .names import FUNCTIONS, METHOD_NAMES
+from .names import FUNCTIONS, MATRIX_CONSTRUCTORS, METHOD_NAMES
 from .printer import print_source
 from .real_root import create_root
 
@@ -39,11 +41,14 @@ def create_limit(expression: Any, variable: Any, point: Any, dir: str = "+-") ->
 
 # Functions whose meaning in a formula differs from SymPy's default.
 _OVERRIDES: dict[str, Callable[..., Any]] = {
+    **MATRIX_CONSTRUCTORS,
     "Limit": create_limit,
     "Matrix": ImmutableMatrix,
     "cbrt": lambda radicand: create_root(radicand, Integer(3)),
     "real_root": create_root,
     "root": create_root,
+    # By default, SymPy silently leaves out the roots that it can't write in radicals.
+    "roots": partial(FUNCTIONS["roots"], strict=True),
 }
 
 # Functions that compute, and the constructors of their unevaluated forms.
@@ -67,6 +72,8 @@ def call_function(
     ):
         raise RefusalError(TOO_LARGE_MESSAGE)
 
+    if name in ("Eq", "Ne"):
+        arguments = _widen_zero_to_matrix(arguments)
     if name in _UNEVALUATED_FORMS and not (keywords and name != "limit"):
         form = _UNEVALUATED_FORMS[name](*arguments, **keywords)
         return evaluate_calculus(form) if context.evaluate else form
@@ -86,12 +93,19 @@ def call_function(
     return result
 
 
+def _widen_zero_to_matrix(sides: list[Any]) -> list[Any]:
+    """Read the 0 of `A - B = 0` as the zero matrix."""
+    matrix = next(filter(is_matrix, sides), None)
+    return [
+        ZeroMatrix(*matrix.shape) if matrix is not None and side is S.Zero else side
+        for side in sides
+    ]
+
+
 def _is_method_call(name: str, arguments: list[Any]) -> bool:
-    if name not in METHOD_NAMES or not arguments:
+    if name not in METHOD_NAMES or name in FUNCTIONS or name in _OVERRIDES or not arguments:
         return False
-    # The exported `reshape` is a list utility, and must not hide the method.
-    has_function = name in FUNCTIONS and ".utilities." not in FUNCTIONS[name].__module__
-    return not has_function and (is_matrix(arguments[0]) or isinstance(arguments[0], NDimArray))
+    return is_matrix(arguments[0]) or isinstance(arguments[0], NDimArray)
 
 
 def _call_method(name: str, arguments: list[Any], keywords: dict[str, Any]) -> Any:

@@ -13,15 +13,16 @@ def is_univariate_rational(expression: Any) -> bool:
     if len(expression.free_symbols) != 1:
         return False
     (symbol,) = expression.free_symbols
-    return bool(symbol.is_Symbol and _has_only_field_operations(expression))
+    return bool(symbol.is_Symbol and has_only_field_operations(expression))
 
 
-def _has_only_field_operations(expression: Any) -> bool:
+def has_only_field_operations(expression: Any) -> bool:
+    """Whether `expression` is a rational function with rational coefficients."""
     if expression.is_Pow:
-        return expression.exp.is_Integer and _has_only_field_operations(expression.base)
+        return expression.exp.is_Integer and has_only_field_operations(expression.base)
     if expression.is_Add or expression.is_Mul:
-        return all(map(_has_only_field_operations, expression.args))
-    return expression.is_Symbol or expression.is_Rational
+        return all(map(has_only_field_operations, expression.args))
+    return bool(expression.is_Rational or (expression.is_Symbol and expression.is_commutative))
 
 
 def list_sign_combinations(expressions: Sequence[Any], symbol: Any) -> set[tuple[int, ...]]:

@@ -6,6 +6,8 @@ from sympy import I, MatPow, Mul, Order, S, UnevaluatedExpr, default_sort_key, e
 
 from ..symbols import VARIABLE_NAMES, list_variables
 
+_INTEGER_NAMES = ("n", "k", "m")
+
 # Sorts `sin(x)` after `x` and before a constant.
 _FUNCTION_DEGREE = 0.25
 
@@ -43,7 +45,7 @@ def order_factors(factors: list[Any]) -> list[Any]:
 
 def _get_matrix_term_key(term: Any) -> tuple[bool, str]:
     """Sort `A**2`, `A*B`, `B**2` like AA, AB, BB, with a multiple of the identity last."""
-    factors: list[Any] = term.as_coeff_matrices()[1]
+    factors: list[Any] = term.as_coeff_mmul()[1].args
     words = [
         str(factor.base) * 2 if isinstance(factor, MatPow) and factor.exp == 2 else str(factor)
         for factor in factors
@@ -61,7 +63,9 @@ def _order_series_terms(series: Any, remainder: Any) -> list[Any]:
 def _is_period_term(term: Any) -> bool:
     """Whether `term` is the `2*pi*n` that ends a periodic solution."""
     factors = Mul.make_args(term)
-    return pi in factors and any(factor.is_Symbol and factor.is_integer for factor in factors)
+    return pi in factors and any(
+        factor.is_Symbol and factor.name in _INTEGER_NAMES for factor in factors
+    )
 
 
 def _can_lead(term: Any) -> bool:

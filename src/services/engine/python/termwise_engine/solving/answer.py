@@ -1,6 +1,6 @@
 """Writes the branches of a solution the way that a textbook does."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from typing import Any
 
 import sympy
@@ -25,10 +25,14 @@ def sort_branches(branches: Sequence[Branch]) -> list[Branch]:
 
 def rewrite_statement(statement: Any, names: dict[Any, Any]) -> Any:
     """Restore the user's symbols with `names`, and put each value in its simplest form."""
+    return map_operands(statement, lambda operand: _rewrite_value(operand, names))
+
+
+def map_operands(statement: Any, function: Callable[[Any], Any]) -> Any:
+    operands = tuple(map(function, list_operands(statement)))
     if isinstance(statement, Chain):
-        operands = tuple(_rewrite_value(operand, names) for operand in statement.operands)
         return Chain(operands, statement.operators)
-    return statement.func(*(_rewrite_value(side, names) for side in statement.args), evaluate=False)
+    return statement.func(*operands, evaluate=False)
 
 
 def list_operands(statement: Any) -> Sequence[Any]:

@@ -8,7 +8,7 @@ from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from .model import INTEGER_PARAMETER, UnsolvableError
 from .rewrites import find_nodes
-from .truth import approximate_number
+from .truth import approximate_number, is_real_number
 
 MAX_MEMBER_COUNT = 200
 _MAX_DENOMINATOR = 360
@@ -19,7 +19,8 @@ def get_spacing(value: Any) -> Any:
     if value.free_symbols != {INTEGER_PARAMETER}:
         return None
     slope = value.diff(INTEGER_PARAMETER)
-    return abs(slope) if slope.is_number and slope.is_real and not value.has(sympy.I) else None
+    is_linear = slope.is_number and slope.is_real
+    return abs(slope) if is_linear and is_real_number(value.subs(INTEGER_PARAMETER, 0)) else None
 
 
 def find_common_period(spacings: Sequence[Any], relations: Sequence[Any], variable: Any) -> Any:

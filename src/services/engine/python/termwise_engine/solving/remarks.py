@@ -11,6 +11,7 @@ from ..statement import Chain
 from .answer import list_operands
 from .fallback import locate_sign_changes
 from .model import Problem
+from .truth import make_exact
 
 _MAX_LISTED_ZERO_COUNT = 3
 
@@ -36,7 +37,7 @@ def describe_solution(
 def has_complex_solutions(problem: Problem, variables: list[Any]) -> bool:
     """Whether numeric polynomial equations have a solution that is not real."""
     relations, facts = problem
-    statement = sympy.Tuple(*relations)
+    statement = sympy.Tuple(*map(make_exact, relations))
     if statement.free_symbols != set(variables) or any(item.is_real for item in variables):
         return False
     numerators = [sympy.numer(sympy.together(item.lhs - item.rhs)) for item in statement]

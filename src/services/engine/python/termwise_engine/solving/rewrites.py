@@ -115,8 +115,20 @@ def _take_logarithms(expression: Any, variable: Any) -> list[Any] | None:
 def _convert_sum_to_product(expression: Any, variable: Any) -> list[Any] | None:
     if not expression.is_Add or len(find_nodes(expression, variable, sin, cos)) < 2:
         return None
+    angles = [_get_sine_angle(term) for term in expression.args]
+    if len(angles) == 2 and None not in angles:
+        first, second = angles
+        return [sin(sympy.expand((first + second) / 2)), cos(sympy.expand((first - second) / 2))]
     product: Any = TR9(expression)
     return [product] if product.is_Mul else None
+
+
+def _get_sine_angle(term: Any) -> Any:
+    """Return the angle whose sine is `term`, if `term` is a signed sine or cosine."""
+    sign, function = term.as_coeff_Mul()
+    if abs(sign) != 1 or not isinstance(function, sin | cos):
+        return None
+    return sign * (function.args[0] + (sympy.pi / 2 if isinstance(function, cos) else 0))
 
 
 def _eliminate_sine_or_cosine(expression: Any, variable: Any) -> list[Any] | None:

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sympy import S
+from sympy import Float, Rational, S
 from sympy.core.evalf import PrecisionExhausted
 
 from ..conditions.implication import SIGNS_BY_OPERATOR
@@ -42,6 +42,15 @@ def is_true(relation: Any) -> bool:
         return relation.rel_op == "!="
     sign = 0 if value.is_zero else 1 if value.is_extended_positive else -1
     return sign in SIGNS_BY_OPERATOR[relation.rel_op]
+
+
+def get_exact_values(expression: Any) -> dict[Any, Any]:
+    """Map each Float to the rational that its digits spell. Only exact residuals can be 0."""
+    return {value: Rational(str(value)) for value in expression.atoms(Float)}
+
+
+def make_exact(relation: Any) -> Any:
+    return substitute(relation, get_exact_values(relation))
 
 
 def substitute(relation: Any, values: dict[Any, Any]) -> Any:

@@ -1,5 +1,6 @@
 """The matrix menu."""
 
+from dataclasses import replace
 from typing import Any
 
 import sympy
@@ -10,6 +11,8 @@ from ..conditions.reduction import reduce_conditions
 from ..errors import SINGULAR_MATRIX_MESSAGE, RefusalError
 from ..solving.model import Candidate, SolverLog, UnsolvableError
 from ..solving.polynomial_roots import find_polynomial_roots
+from ..solving.truth import get_exact_values
+from .numbers import approximate
 from .output import TransformOutput
 
 MAX_EXPLICIT_ENTRY_COUNT = 400
@@ -73,6 +76,9 @@ def compute_eigenvalues(operand: Any) -> TransformOutput:
 def compute_eigenvectors(operand: Any) -> TransformOutput:
     matrix = show_entries(operand)
     require_square(matrix, "An eigenvector")
+    if exact_values := get_exact_values(matrix):
+        output = compute_eigenvectors(matrix.xreplace(exact_values))
+        return replace(output, value=approximate(output.value))
     eigenvalues = sorted(set(_list_eigenvalues(matrix)), key=_get_eigenvalue_key)
     pairs = [
         (value, vector) for value in eigenvalues for vector in _list_eigenvectors(matrix, value)

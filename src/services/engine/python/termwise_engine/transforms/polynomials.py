@@ -6,21 +6,32 @@ import sympy
 from sympy import Add, Mul, Poly, Pow, S
 from sympy.polys.polyerrors import BasePolynomialError
 
+from ..conditions.sign_chart import has_only_field_operations
 from ..forms import create_fraction, split_square_factors
 from ..symbols import list_variables
 from .output import apply_to_entries, skip_if_unchanged
 
+_MAX_EXPANDED_EXPONENT = 12
+
 
 @apply_to_entries
 def simplify(operand: Any) -> Any:
-    simplified: Any = sympy.simplify(operand, doit=False)
-    candidates = [simplified, simplified.replace(Pow, _factor_radicand), operand]
-    if operand.is_Add and simplified.is_polynomial():
-        # Simplifying a sum collects its terms; taking out a common factor is Factor's job.
-        expanded = sympy.expand(simplified)
-        if sympy.count_ops(expanded) <= sympy.count_ops(operand):
-            return _share_denominator(expanded)
-    return min(candidates, key=sympy.count_ops)
+    # `sympy.simplify` tries every kind of rewrite, most of which a rational function cannot need.
+    if not has_only_field_operations(operand):
+        simplified: Any = sympy.simplify(operand, doit=False)
+        candidates = [simplified, simplified.replace(Pow, _factor_radicand)]
+    elif operand.is_polynomial():
+        candidates = [_share_denominator(sympy.expand(operand))] if _is_small(operand) else []
+    else:
+        candidates = [sympy.cancel(operand)] if _is_small(operand) else []
+        candidates.append(sympy.together(operand))
+    return min([*candidates, operand], key=sympy.count_ops)
+
+
+def _is_small(expression: Any) -> bool:
+    """Whether multiplying out is quick. It is not for `(x + y + z)**100`."""
+    sums = [power for power in expression.atoms(Pow) if power.base.is_Add]
+    return all(abs(power.exp) <= _MAX_EXPANDED_EXPONENT for power in sums)
 
 
 def _share_denominator(polynomial: Any) -> Any:

@@ -12,14 +12,15 @@ from ..calculus.evaluation import evaluate_calculus
 from ..conditions.implication import list_relations
 from ..conditions.reduction import list_facts, reduce_conditions
 from ..errors import RefusalError
-from ..solving.answer import list_operands, rewrite_statement, sort_branches
+from ..solving.answer import list_operands, map_operands, rewrite_statement, sort_branches
 from ..solving.model import Branch, Problem, SolverLog, UnsolvableError
 from ..solving.remarks import describe_solution, describe_unsolvable, has_complex_solutions
 from ..solving.systems import solve_system
-from ..solving.truth import substitute
+from ..solving.truth import make_exact, substitute
 from ..solving.univariate import solve_univariate
 from ..statement import Alternatives
 from ..symbols import create_real_dummies, invert_mapping, is_declared_complex
+from .numbers import approximate
 from .output import TransformOutput
 
 
@@ -48,6 +49,8 @@ def solve(
         output = _solve_over_domain(problems, variables, integer_symbols, is_complex)
     except UnsolvableError as error:
         raise RefusalError(describe_unsolvable(statement, variables)) from error
+    if statement.has(sympy.Float):
+        output = replace(output, value=_approximate_answer(output.value))
     if is_complex or not has_only_equations:
         return output
     if not any(has_complex_solutions(problem, variables) for problem in problems):
@@ -55,6 +58,11 @@ def solve(
     notes = [output.note, "There are also complex solutions"]
     note = ". ".join(filter(None, notes)) if output.value.branches else "No real solution"
     return replace(output, note=note, has_complex_solutions=True)
+
+
+def _approximate_answer(answer: Alternatives) -> Alternatives:
+    rows = [[map_operands(item, approximate) for item in branch] for branch in answer.branches]
+    return Alternatives(rows)
 
 
 def _flatten(lists: Iterable[list[Any]]) -> list[Any]:
@@ -82,8 +90,7 @@ def _split_matrix_equation(relation: Any) -> list[Any]:
     left, right = relation.args
     if not left.is_Matrix and not right.is_Matrix:
         return [relation]
-    difference = left if right == 0 else left - right
-    return [relation.func(entry, 0, evaluate=False) for entry in difference]
+    return [relation.func(entry, 0, evaluate=False) for entry in left - right]
 
 
 def _solve_over_domain(
@@ -106,8 +113,11 @@ def _solve_over_domain(
     for originals, facts in problems:
         # The domain of a real root or logarithm does not restrict complex solutions.
         facts = [fact for fact in facts if not is_complex or isinstance(fact, Eq | Ne)]
-        domain = [substitute(fact, dummies) for fact in facts + _list_assumed_bounds(variables)]
-        relations = [substitute(relation, dummies) for relation in originals]
+        domain = [
+            substitute(make_exact(fact), dummies)
+            for fact in facts + _list_assumed_bounds(variables)
+        ]
+        relations = [substitute(make_exact(relation), dummies) for relation in originals]
         if len(unknowns) == 1:
             branches += solve_univariate(relations, domain, unknowns[0], log)
         else:
@@ -149,13 +159,12 @@ def _create_output(
         raise UnsolvableError
 
     rows: list[list[Any]] = []
-    integers = [sympy.Symbol(symbol.name, integer=True) for symbol in integer_symbols]
     parameter_count = 0
     for branch in branches:
         statements = [*branch.statements, *(c for c in branch.conditions if c not in shared)]
         parameters = _list_integer_parameters(statements)
         parameter_count = max(parameter_count, len(parameters))
-        row_names = names | dict(zip(parameters, integers, strict=False))
+        row_names = names | dict(zip(parameters, integer_symbols, strict=False))
         rows.append([rewrite_statement(statement, row_names) for statement in statements])
     integer_names = [symbol.name for symbol in integer_symbols[:parameter_count]]
     note = describe_solution(rows, integer_names, [substitute(e, names) for e in log.exclusions])
