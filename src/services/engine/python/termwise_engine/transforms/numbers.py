@@ -3,6 +3,7 @@
 from typing import Any
 
 import sympy
+from mpmath.libmp import to_str
 from sympy import Float, Integral, Limit, Mul, Piecewise, Pow, Product, Sum
 from sympy.core.evalf import PrecisionExhausted
 
@@ -13,6 +14,7 @@ from ..real_root import RealRoot
 from .output import TransformOutput, apply_to_entries
 
 SIGNIFICANT_DIGIT_COUNT = 15
+_WORKING_DIGIT_COUNT = 20
 
 
 def evaluate(operand: Any) -> TransformOutput:
@@ -70,13 +72,18 @@ def _approximate_number(number: Any) -> Any:
     if any(map(is_divergent, number.atoms(Sum, Product))):
         raise RefusalError("This has no numeric value because it does not converge")
     try:
-        value = number.evalf(SIGNIFICANT_DIGIT_COUNT, strict=True)
+        value = number.evalf(_WORKING_DIGIT_COUNT, strict=True)
     except (PrecisionExhausted, TypeError, ZeroDivisionError):
         # Quadrature of a singular or oscillating integrand, or a difference that is exactly zero.
-        value = _evaluate_entries(number).evalf(SIGNIFICANT_DIGIT_COUNT, chop=True)
+        value = _evaluate_entries(number).evalf(_WORKING_DIGIT_COUNT, chop=True)
     if value.has(Integral, Sum, Product, sympy.Derivative, sympy.Determinant):
-        value = _evaluate_entries(number).evalf(SIGNIFICANT_DIGIT_COUNT)
-    return value
+        value = _evaluate_entries(number).evalf(_WORKING_DIGIT_COUNT)
+    return value.xreplace({part: _round_in_decimal(part) for part in value.atoms(Float)})
+
+
+def _round_in_decimal(value: Any) -> Any:
+    """Round to the displayed digits. Rounding in binary first can change the last one."""
+    return Float(to_str(value._mpf_, SIGNIFICANT_DIGIT_COUNT), SIGNIFICANT_DIGIT_COUNT)
 
 
 def factor_into_primes(operand: Any) -> TransformOutput:
