@@ -7,6 +7,7 @@ import {
   type FormulaFrame,
   type Viewport,
 } from '../../lib/edits/viewport';
+import { clamp } from '../../utils/clamp';
 
 interface FormulaAttachmentProps {
   frame: FormulaFrame;
@@ -33,7 +34,7 @@ export function FormulaAttachment({
     'worklet';
     const box = getFormulaBox(frame, current);
     const top = box.y + (edge === 'bottom' ? box.height : 0) + offset;
-    return Math.min(Math.max(top, minTop), maxTop);
+    return clamp(top, minTop, maxTop);
   }
   const restingTop = getTop(INITIAL_VIEWPORT);
   const liveStyle = useAnimatedStyle(() => ({

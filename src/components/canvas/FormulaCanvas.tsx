@@ -24,7 +24,7 @@ export function FormulaCanvas({ onIsolate, badge, footer }: FormulaCanvasProps):
   const selection = useEditorStore((state) => state.selection);
   const caret = useEditorStore((state) => state.caret);
   const preview = useTypingStore((state) => state.preview);
-  const isTyping = useTypingStore((state) => state.mode !== 'off');
+  const isTyping = useTypingStore((state) => state.mode !== 'off' || state.run !== null);
   const formula = useMemo(
     () =>
       preview ??

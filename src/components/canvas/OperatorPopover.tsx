@@ -12,6 +12,7 @@ import { getBoxCenter, growBox } from '../../lib/edits/geometry';
 import { getOperator, type Operator, type OperatorPosition } from '../../lib/edits/operators';
 import type { Expression } from '../../lib/expression/expression';
 import type { Box } from '../../lib/typeset/layout';
+import { clamp } from '../../utils/clamp';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
@@ -26,6 +27,8 @@ export interface PopoverTarget {
   readonly position: OperatorPosition;
   /** The operator's box in the window. */
   readonly anchor: Box;
+  /** The y coordinate of the formula's bottom edge in the window. */
+  readonly formulaBottom: number;
 }
 
 interface OperatorPopoverProps {
@@ -59,7 +62,7 @@ const MIN_RING_SIZE = 20;
 const SYMBOL_FONT_SIZE = 26;
 
 export function OperatorPopover({
-  target: { root, position, anchor },
+  target: { root, position, anchor, formulaBottom },
   isVisible,
   onEdit,
   onClose,
@@ -70,7 +73,10 @@ export function OperatorPopover({
   const ring = growBox(anchor, Math.max(MIN_RING_SIZE, anchor.height + spacing.sm));
   const margin = Math.min(spacing.lg, (windowWidth - POPOVER_WIDTH) / 2);
   const centeredLeft = getBoxCenter(anchor).x - POPOVER_WIDTH / 2;
-  const left = Math.min(Math.max(centeredLeft, margin), windowWidth - POPOVER_WIDTH - margin);
+  const left = clamp(centeredLeft, margin, windowWidth - POPOVER_WIDTH - margin);
+  // The popover stays near its operator, and clear of the formula unless that is tall.
+  const ringBottom = ring.y + ring.height;
+  const top = clamp(formulaBottom, ringBottom, ringBottom + sizes.touchTarget) + spacing.md;
 
   function applyEdit(result: EditResult): void {
     onClose();
@@ -103,11 +109,7 @@ export function OperatorPopover({
   return (
     <Overlay isVisible={isVisible} onClose={onClose} animation="fade" isBackdropClear>
       <View style={[styles.ring, getBoxStyle(ring), { borderColor: colors.accent }]} />
-      <Card
-        role="toolbar"
-        aria-label="Change operator"
-        style={[styles.popover, { left, top: ring.y + ring.height + spacing.xl }]}
-      >
+      <Card role="toolbar" aria-label="Change operator" style={[styles.popover, { left, top }]}>
         <View style={styles.row}>
           {MAIN_CHOICES.map(renderChoice)}
           <IconButton

@@ -85,5 +85,13 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
     pointerEvents: 'none',
   },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    maxWidth: '100%',
+  },
 });

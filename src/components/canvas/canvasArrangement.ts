@@ -41,6 +41,7 @@ export const PREVIOUS_STEP_HEIGHTS: Record<PreviousStepDetail, number> = {
 /** The height of a row of result previews, which come and go with the selection. */
 const TYPICAL_FOOTER_HEIGHT = 76;
 const COMPACT_CANVAS_HEIGHT = 300;
+const MIN_SINGLE_ROW_WIDTH = 520;
 const RESTING_CENTER_RATIO = 0.46;
 const LONG_FORMULA_GLYPH_COUNT = 200;
 
@@ -55,7 +56,7 @@ export function isLongFormula(layout: FormulaLayout): boolean {
  */
 export function arrangeCanvas(content: CanvasContent): CanvasArrangement {
   const { canvas, formula, footerHeight, isTyping } = content;
-  const isCompact = canvas.height < COMPACT_CANVAS_HEIGHT;
+  const isCompact = canvas.height < COMPACT_CANVAS_HEIGHT && canvas.width >= MIN_SINGLE_ROW_WIDTH;
   const actionsHeight = SELECTION_BAR_HEIGHT + (isCompact ? spacing.xs : sizes.touchTarget);
   const reservedHeight = isTyping ? spacing.md : ACTIONS_GAP + actionsHeight;
   const top = spacing.md;

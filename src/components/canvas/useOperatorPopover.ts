@@ -36,7 +36,7 @@ export function useOperatorPopover(
     const box = scaleBox(operator?.box ?? getLayoutBounds(layout), formulaBox.width / layout.width);
     canvasRef.current?.measureInWindow((x, y) => {
       const anchor = { ...box, x: x + formulaBox.x + box.x, y: y + formulaBox.y + box.y };
-      setTarget({ root, position, anchor });
+      setTarget({ root, position, anchor, formulaBottom: y + formulaBox.y + formulaBox.height });
       setIsOpen(true);
     });
   }

@@ -5,12 +5,11 @@ import {
   getChildren,
   getNode,
   getParentPath,
-  listPaths,
   type Path,
 } from '../expression/path';
 import type { Selection } from './selection';
 
-export type Direction = 'next' | 'previous';
+type Direction = 'next' | 'previous';
 
 /** Whether the node only arranges the arguments of a call: `(x, 0, 1)`, `dir="+"`. */
 function isArgumentSyntax(node: Expression, parent: Expression): boolean {
@@ -84,28 +83,13 @@ function getAdjacentSelection(
   return parent.path === '' ? null : getAdjacentSelection(root, parent, direction);
 }
 
-/** The nearest placeholder in `direction`, wrapping around. Returns null if there is none. */
-export function findPlaceholder(
-  root: Expression,
-  selection: Selection | null,
-  direction: Direction,
-): Selection | null {
-  const paths = [...listPaths(root)];
-  if (direction === 'previous') paths.reverse();
-  const startIndex = selection ? paths.indexOf(getEdgePath(selection, direction)) + 1 : 0;
-  const path = [...paths.slice(startIndex), ...paths.slice(0, startIndex)].find(
-    (candidate) => getNode(root, candidate).kind === 'placeholder',
-  );
-  return path === undefined ? null : { path };
-}
-
 /** The selected node, or the outermost node of a range in `direction`. */
 function getEdgePath({ path, range }: Selection, direction: Direction): Path {
   if (!range) return path;
   return getChildPath(path, direction === 'next' ? range.end - 1 : range.start);
 }
 
-export function isWithinSelection(path: Path, selection: Selection): boolean {
+function isWithinSelection(path: Path, selection: Selection): boolean {
   const parentPath = getParentPath(path);
   if (path === selection.path) return !selection.range;
   if (parentPath === null) return false;

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/clamp';
 import type { Box } from '../typeset/layout';
 import type { Point } from './geometry';
 
@@ -28,11 +29,6 @@ const MAX_ZOOMED_AREA = 1_500_000;
 
 // Gestures call the functions marked 'worklet' on the UI thread. A worklet is not hoisted, so each
 // is declared before its callers.
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 export function clampZoom({ width, height }: FormulaFrame, zoom: number): number {
   'worklet';
