@@ -7,7 +7,10 @@ import { TextField } from '../ui/TextField';
 import { sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 
-export type FieldDefinition = Omit<ParameterDefinition, 'getInitialValue'>;
+export interface FieldDefinition extends Omit<ParameterDefinition, 'getInitialValue'> {
+  /** The form shows it only on request. */
+  readonly isAdvanced?: boolean;
+}
 
 interface ParameterFieldProps {
   definition: FieldDefinition;

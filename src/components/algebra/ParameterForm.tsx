@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getOperand, type OperationTarget } from '../../lib/operations/operation';
@@ -8,6 +9,7 @@ import { Formula } from '../formula/Formula';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { SheetPanel } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { radii, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { EngineStatus } from './EngineStatus';
@@ -20,6 +22,8 @@ interface ParameterFormProps {
   subtitle?: string;
   submitLabel: string;
   target: OperationTarget;
+  /** Names the parameter that receives the selection. */
+  operandLabel?: string;
   fields: readonly FieldDefinition[];
   initialTexts: ParameterTexts;
   createTask: (texts: ParameterTexts) => AlgebraTask;
@@ -36,6 +40,7 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
   const isUnevaluated = useAlgebraStore((state) => state.isUnevaluated);
   const [texts, setTexts] = useState(initialTexts);
   const [failure, setFailure] = useState<AlgebraFailure | null>(null);
+  const [showsAllFields, setShowsAllFields] = useState(false);
 
   async function submitForm(): Promise<void> {
     setFailure(null);
@@ -45,6 +50,7 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
   }
 
   const invalidName = failure && 'parameterName' in failure ? failure.parameterName : undefined;
+  const shownFields = fields.filter(({ isAdvanced }) => showsAllFields || !isAdvanced);
   const hasFieldError = fields.some(({ name }) => name === invalidName);
   const firstBlankField = fields.find(({ name, isOptional }) => !isOptional && !initialTexts[name]);
 
@@ -64,10 +70,15 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
     >
       <View style={styles.fields}>
         <View style={[styles.operand, { backgroundColor: colors.background }]}>
+          {props.operandLabel !== undefined && (
+            <Text variant="captionStrong" color="textMuted">
+              {props.operandLabel}
+            </Text>
+          )}
           <Formula expression={getOperand(target)} fontSize={OPERAND_FONT_SIZE} align="center" />
         </View>
         {isUnevaluated && <Banner tone="info" message="Unevaluated is on" />}
-        {fields.map((field) => (
+        {shownFields.map((field) => (
           <ParameterField
             key={field.name}
             definition={field}
@@ -81,6 +92,14 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
             onSubmit={submitForm}
           />
         ))}
+        {shownFields.length < fields.length && (
+          <Button
+            label="More options"
+            variant="plain"
+            icon={ChevronDown}
+            onPress={() => setShowsAllFields(true)}
+          />
+        )}
       </View>
     </SheetPanel>
   );

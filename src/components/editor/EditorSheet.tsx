@@ -3,11 +3,12 @@ import type { OperationTarget } from '../../lib/operations/operation';
 import { OperationPanel } from '../algebra/OperationPanel';
 import { TransformPanel } from '../algebra/TransformPanel';
 import { TypeMenuPanel } from '../algebra/TypeMenuPanel';
+import { SearchPanel } from '../functions/SearchPanel';
 import { useLastDefined } from '../ui/useLastDefined';
 import { SymbolsPanel } from '../symbols/SymbolsPanel';
 import { Overlay } from '../ui/Overlay';
 
-export type SheetName = 'transform' | 'typeMenu' | 'symbols';
+export type SheetName = 'transform' | 'typeMenu' | 'search' | 'symbols';
 
 interface EditorSheetProps {
   /** Null closes the sheet. */
@@ -22,6 +23,8 @@ function renderPanel(name: SheetName, target: OperationTarget, onClose: () => vo
       return <OperationPanel key={name} menu={TransformPanel} target={target} onClose={onClose} />;
     case 'typeMenu':
       return <OperationPanel key={name} menu={TypeMenuPanel} target={target} onClose={onClose} />;
+    case 'search':
+      return <SearchPanel target={target} onClose={onClose} />;
     case 'symbols':
       return <SymbolsPanel onClose={onClose} />;
   }

@@ -6,6 +6,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Equal from 'lucide-react-native/icons/equal';
 import Radical from 'lucide-react-native/icons/radical';
+import Search from 'lucide-react-native/icons/search';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Tangent from 'lucide-react-native/icons/tangent';
 import Variable from 'lucide-react-native/icons/variable';
@@ -69,6 +70,7 @@ export function EditorToolbar({ target, onOpen }: EditorToolbarProps): ReactElem
           accessibilityHint="Opens the operations for this type"
           onPress={() => onOpen('typeMenu')}
         />
+        <ToolbarButton label="Search" icon={Search} onPress={() => onOpen('search')} />
         <ToolbarButton
           label="Unevaluated"
           icon={CirclePause}

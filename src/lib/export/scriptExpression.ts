@@ -19,6 +19,16 @@ import { getMatrixShape, type Definitions } from './scriptShapes';
 /** CPython refuses to convert longer integers to or from text by default. */
 export const MAX_PYTHON_DIGIT_COUNT = 4300;
 
+/** Called on a matrix, these would ignore it. */
+const CLASS_METHOD_NAMES = [
+  'companion',
+  'hstack',
+  'jordan_block',
+  'orthogonalize',
+  'vstack',
+  'wilkinson',
+];
+
 function isIntegerLiteral(node: Expression): boolean {
   return node.kind === 'number' && /^\d+$/.test(node.text);
 }
@@ -136,9 +146,11 @@ export function printScriptExpression(
     printSymbol: (name) => names.useSymbol(name, definitions.get(name)),
     printUndefinedFunction: (name) => names.useFunction(name),
     printSympyName: (name) => `sp.${name}`,
-    printCall: (name, args) =>
-      MATRIX_METHOD_NAMES.has(name) && args.length > 0
+    printCall(name, args) {
+      if (CLASS_METHOD_NAMES.includes(name)) return `sp.Matrix.${name}(${args.join(', ')})`;
+      return MATRIX_METHOD_NAMES.has(name) && args.length > 0
         ? `${args[0]}.${name}(${args.slice(1).join(', ')})`
-        : `sp.${name}(${args.join(', ')})`,
+        : `sp.${name}(${args.join(', ')})`;
+    },
   });
 }

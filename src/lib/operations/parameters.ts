@@ -1,5 +1,6 @@
 import { createNumber } from '../expression/builders';
 import type { Expression } from '../expression/expression';
+import { getChildren } from '../expression/path';
 import { getBoundNamesAt, hasPlaceholder, listSymbolNames } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
 import { parseInput } from '../input/parseInput';
@@ -31,6 +32,8 @@ export interface ParameterValues {
   isBlank(name: string): boolean;
   isOn(name: string): boolean;
   getExpression(name: string): Expression;
+  /** The comma-separated items of the field, which may be relations. */
+  getArguments(name: string): readonly Expression[];
   getVariable(name: string): string;
   getVariables(name: string): string[];
   getInteger(name: string, min: number, max: number): Expression;
@@ -59,15 +62,25 @@ export function createParameterValues(
   const boundNames = getBoundNamesAt(target.root, getSelection(target).path);
   const getText = (name: string): string => texts[name]?.trim() ?? '';
 
-  function parseText(name: string, text: string): Expression {
+  function parseAnyText(name: string, text: string): Expression {
     if (text === '') throw new OperationError('Enter a value', name);
     const result = parseInput(text, knownNames, boundNames);
     if (!result.ok) throw new OperationError(result.error.message, name);
     if (hasPlaceholder(result.expression)) throw new OperationError('Fill in every □', name);
-    if (isRelational(result.expression)) {
-      throw new OperationError('Enter a value, not an equation', name);
-    }
     return result.expression;
+  }
+
+  function parseText(name: string, text: string): Expression {
+    const node = parseAnyText(name, text);
+    if (isRelational(node)) throw new OperationError('Enter a value, not an equation', name);
+    return node;
+  }
+
+  function parseArguments(name: string, text: string): readonly Expression[] {
+    const node = parseAnyText(name, text);
+    if (node.kind === 'system') return node.children;
+    // `x, y` and `(x, y)` parse alike, but only the first is two arguments.
+    return node.kind === 'tuple' ? getChildren(parseAnyText(name, `Tuple(${text})`)) : [node];
   }
 
   function parseVariable(name: string, text: string): string {
@@ -92,6 +105,7 @@ export function createParameterValues(
     isBlank: (name) => getText(name) === '',
     isOn: (name) => getText(name) === 'true',
     getExpression: (name) => parseText(name, getText(name)),
+    getArguments: (name) => parseArguments(name, getText(name)),
     getVariable: (name) => parseVariable(name, getText(name)),
     getVariables: (name) => [...new Set(listItems(name).map((item) => parseVariable(name, item)))],
     getInteger(name, min, max) {

@@ -13,12 +13,14 @@ import type { SideTask, TransformPlan } from '../../lib/operations/plan';
 import { isMereReordering } from '../../lib/operations/reordering';
 import { listSides, mapSides } from '../../lib/operations/sides';
 import { flattenStatement } from '../../lib/operations/statements';
-import type { OperandResult } from '../../lib/operations/transformProtocol';
+import type { OperandResult, TransformResult } from '../../lib/operations/transformProtocol';
 import type { AlgebraClient } from './algebraClient';
 import type { StepResult } from './outcome';
 
 /** A side with every upper sign of ±, and with every lower sign. The two are equal if it has no ±. */
 type Branches = readonly [upper: Expression, lower: Expression];
+
+type SidePlan = Omit<TransformPlan, 'kind' | 'transform' | 'parameters'>;
 
 function listOperands(task: SideTask): readonly Expression[] {
   if ('written' in task) return [];
@@ -51,7 +53,7 @@ function readBranches(side: Expression, results: readonly OperandResult[]): Bran
 }
 
 /** The whole formula once for each sign, for results that no single ± can express. */
-function splitFormula(target: OperationTarget, plan: TransformPlan, parts: Branches): Expression {
+function splitFormula(target: OperationTarget, plan: SidePlan, parts: Branches): Expression {
   const formulas = ([0, 1] as const).map((index) => {
     const { expression } = replaceSelection(target.root, plan.selection, parts[index]);
     return getPlusMinusBranches(expression)[index];
@@ -61,20 +63,18 @@ function splitFormula(target: OperationTarget, plan: TransformPlan, parts: Branc
     : createList(formulas);
 }
 
-/** Runs the Python transform of `plan` on each side, and on each branch of ±, in one request. */
-export async function runTransform(
-  client: AlgebraClient,
+/** Computes each side, and each branch of ±, with one call of `requestResults`. */
+export async function transformSides(
   target: OperationTarget,
-  plan: TransformPlan,
+  plan: SidePlan,
+  requestResults: (operands: string[]) => Promise<TransformResult>,
 ): Promise<StepResult> {
   const operand = getSelectedExpression(target.root, plan.selection);
   const sides = listSides(operand);
   const tasks = sides.map((side) => plan.getSideTask?.(side) ?? { operand: side });
-  const { results } = await client.request('applyTransform', {
-    transform: plan.transform,
-    operands: tasks.flatMap(listOperands).map((node) => printPython(node)),
-    parameters: printParameters(plan),
-  });
+  const { results } = await requestResults(
+    tasks.flatMap(listOperands).map((node) => printPython(node)),
+  );
 
   const unreadResults = [...results];
   const sideBranches = sides.map((side, index): Branches => {
@@ -100,4 +100,18 @@ export async function runTransform(
     mapSides(operand, (side, index) => sideBranches[index]?.[branchIndex] ?? side);
   const replacement = splitFormula(target, plan, [getBranch(0), getBranch(1)]);
   return { ...step, replacement, selection: { path: '' }, tracksDomain: plan.claimsEquivalence };
+}
+
+export function runTransform(
+  client: AlgebraClient,
+  target: OperationTarget,
+  plan: TransformPlan,
+): Promise<StepResult> {
+  return transformSides(target, plan, (operands) =>
+    client.request('applyTransform', {
+      transform: plan.transform,
+      operands,
+      parameters: printParameters(plan),
+    }),
+  );
 }

@@ -29,7 +29,7 @@ _BINDER_ASSUMPTIONS: dict[str, dict[str, bool]] = {
 }
 
 _DIRECTIONS = frozenset({"+", "-", "+-"})
-_OPTION_KEYWORDS = frozenset({"domain", "hint", "method", "ord", "order"})
+OPTION_KEYWORDS = frozenset({"domain", "hint", "method", "ord", "order"})
 _OPTION_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9_-]*")
 _DECIMAL_PATTERN = re.compile(r"(\d+\.?\d*|\.\d+)([eE][+-]?\d{1,5})?")
 
@@ -137,7 +137,7 @@ class _Builder:
             case None, _:
                 raise RefusalError(NOT_MATHEMATICS_MESSAGE)
             case str(name), ast.Constant(value=str(text)) if (
-                name in _OPTION_KEYWORDS and _OPTION_PATTERN.fullmatch(text)
+                name in OPTION_KEYWORDS and _OPTION_PATTERN.fullmatch(text)
             ):
                 return name, text
             case str(name), value:

@@ -31,6 +31,8 @@ from .real_root import create_root
 
 MAX_FACTORIAL_ARGUMENT = 50_000
 _FACTORIAL_NAMES = frozenset({"factorial", "factorial2", "gamma", "subfactorial"})
+# These refuse SymPy's own integers.
+_PYTHON_INTEGER_NAMES = frozenset({"POSform", "SOPform", "rot_givens", "subsets", "variations"})
 _UNDEFINED_VALUES = (S.NaN, S.ComplexInfinity)
 
 
@@ -87,6 +89,9 @@ def call_function(
             if name in METHOD_NAMES
             else f"{name} isn't a mathematical function"
         )
+    if name in _PYTHON_INTEGER_NAMES:
+        arguments = _convert_integers(arguments)
+        keywords = {key: _convert_integers(value) for key, value in keywords.items()}
     result = _convert_result(function(*arguments, **keywords))
     if any(result is value for value in _UNDEFINED_VALUES):
         raise RefusalError(f"{name}({', '.join(map(print_source, arguments))}) is undefined")
@@ -117,6 +122,12 @@ def _call_method(name: str, arguments: list[Any], keywords: dict[str, Any]) -> A
     member: Any = getattr(receiver, name)
     is_property = isinstance(member, Basic) or not callable(member)
     return _convert_result(member if is_property else member(*remaining, **keywords))
+
+
+def _convert_integers(value: Any) -> Any:
+    if isinstance(value, list | tuple):
+        return [_convert_integers(item) for item in value]
+    return int(value) if isinstance(value, Integer) else value
 
 
 def _convert_result(result: Any) -> Any:

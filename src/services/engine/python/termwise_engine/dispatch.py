@@ -8,6 +8,7 @@ from .checks.handler import check_step
 from .conditions.handler import find_conditions, find_signs
 from .context import RequestContext
 from .errors import describe_error
+from .functions.handler import run_function
 from .solutions.handler import list_solution_steps
 from .transforms.handler import apply_transform
 
@@ -19,6 +20,7 @@ HANDLERS: dict[str, Handler] = {
     "findConditions": find_conditions,
     "findSigns": find_signs,
     "listSolutionSteps": list_solution_steps,
+    "runFunction": run_function,
 }
 
 

@@ -28,50 +28,39 @@ _EXCLUDED_MODULE_PREFIXES = (
     "sympy.utilities.timeutils",
 )
 
-# Exports that take text or Python callables, or that change global state.
 _EXCLUDED_FUNCTION_NAMES = frozenset(
-    [
-        "Dummy",
-        "EPath",
-        "Function",
-        "FunctionClass",
-        "MatrixSymbol",
-        "Symbol",
-        "Wild",
-        "WildFunction",
-        "assuming",
-        "capture",
-        "epath",
-        "field",
-        "register_handler",
-        "remove_handler",
-        "ring",
-        "sfield",
-        "sring",
-        "symarray",
-        "symbols",
-        "var",
-        "vfield",
-        "vring",
-        "xfield",
-        "xring",
-    ]
+    " ".join(
+        [
+            # They take text or Python callables, or change global state.
+            "Dummy EPath Function FunctionClass MatrixSymbol Symbol Wild WildFunction assuming",
+            "capture epath field register_handler remove_handler ring seterr sfield sring",
+            "symarray symbols var vfield vring xfield xring DeferredVector cycle_length sift",
+            # Abstract classes and SymPy's own machinery.
+            "AppliedPredicate AssumptionsContext Atom AtomicExpr Basic DenseNDimArray Domain Expr",
+            "MatrixBase MatrixExpr NumberSymbol Options Predicate PythonRational Set Sieve",
+            "SparseNDimArray arity check_assumptions failing_assumptions default_sort_key ordered",
+            # Utilities for Python's and NumPy's containers.
+            "dict_merge group has_dups has_variety list2numpy matrix2numpy numbered_symbols",
+            "reshape take unflatten",
+        ]
+    ).split()
 )
 
 _EXCLUDED_METHOD_NAMES = frozenset(
-    [
-        "applyfunc",
-        "class_key",
-        "compare",
-        "copy",
-        "fromiter",
-        "print_nonzero",
-        "rcall",
-        "replace",
-        "sort_key",
-        "table",
-        "xreplace",
-    ]
+    " ".join(
+        [
+            # They print, or take Python callables.
+            "applyfunc class_key compare copy fromiter print_nonzero rcall replace sort_key table",
+            "xreplace",
+            # They deal with how SymPy stores a matrix.
+            "as_coeff_mmul as_immutable as_mutable canonicalize from_dok from_index_summation",
+            "irregular iter_items iter_values key2bounds key2ij to_DM todod todok valid_index",
+            # Deprecated spellings of other methods.
+            "berkowitz berkowitz_charpoly berkowitz_det berkowitz_eigenvals berkowitz_minors",
+            "cofactorMatrix det_LU_decomposition det_bareis jordan_cells minorEntry minorMatrix",
+            "permuteBkwd permuteFwd",
+        ]
+    ).split()
 )
 
 
@@ -99,6 +88,12 @@ METHOD_NAMES = frozenset(
     for name in dir(owner)
     if not name.startswith("_") and name not in _EXCLUDED_METHOD_NAMES
 )
+
+# Class methods, which take all their operands as arguments and ignore the receiver.
+MATRIX_CONSTRUCTORS: dict[str, Callable[..., Any]] = {
+    name: getattr(ImmutableMatrix, name)
+    for name in ["companion", "hstack", "jordan_block", "orthogonalize", "vstack", "wilkinson"]
+}
 
 CONSTANTS: dict[str, Any] = {
     name: getattr(sympy, name)

@@ -1,0 +1,55 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { CatalogFunction } from '../../lib/functions/catalog';
+import { EmptyState } from '../ui/EmptyState';
+import { SectionTitle } from '../ui/SectionTitle';
+import { spacing } from '../ui/tokens';
+import { FunctionRow } from './FunctionRow';
+
+/** A string is the title of a section. */
+export type FunctionListItem = CatalogFunction | string;
+
+interface FunctionListProps {
+  items: readonly FunctionListItem[];
+  onChoose: (definition: CatalogFunction) => void;
+}
+
+export function FunctionList({ items, onChoose }: FunctionListProps): ReactElement {
+  const list = useRef<FlashListRef<FunctionListItem>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [items]);
+
+  if (items.length === 0) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <EmptyState
+          icon={SearchX}
+          title="No function matches"
+          message="Check the spelling, or say what it does, such as “derivative” or “prime”."
+        />
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      getItemType={(item) => typeof item}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <SectionTitle>{item}</SectionTitle>
+        ) : (
+          <FunctionRow definition={item} onChoose={onChoose} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,62 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeEngine, createTransformResponse } from '../../../test/support/fakeEngine';
+import { createFunctionTarget } from '../../../test/support/functionCalls';
+import { renderWithServices } from '../../../test/support/renderWithServices';
+import { openTestSession } from '../../../test/support/testApp';
+import { getCurrentStep } from '../../services/store/sessionStore';
+import { SearchPanel } from './SearchPanel';
+
+async function renderPanel(query: string) {
+  const cannedRequests = [{ op: 'runFunction', response: createTransformResponse('10') }];
+  const app = openTestSession(['5'], { engine: createFakeEngine({ cannedRequests }).engine });
+  const onClose = jest.fn();
+  renderWithServices(<SearchPanel target={createFunctionTarget('5')} onClose={onClose} />, app);
+  await screen.findByText('Suggested');
+  fireEvent.changeText(screen.getByLabelText('Search functions'), query);
+  return { app, onClose };
+}
+
+function pressButton(name: string | RegExp): void {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('SearchPanel', () => {
+  it('says what to try when nothing matches', async () => {
+    await renderPanel('qqzz');
+
+    expect(screen.getByText('No function matches')).toBeOnTheScreen();
+  });
+
+  it('runs the chosen function and adds a step', async () => {
+    const { app, onClose } = await renderPanel('choose');
+
+    pressButton(/^binomial:/);
+    fireEvent.changeText(screen.getByLabelText('k'), '2');
+    pressButton('Run');
+
+    await waitFor(() => expect(onClose).toHaveBeenCalled());
+    expect(getCurrentStep(app.stores.sessions.getState())?.source).toBe('10');
+  });
+
+  it('shows the advanced options only on request', async () => {
+    await renderPanel('factor');
+    pressButton(/^factor:/);
+    expect(screen.queryByLabelText('Modulus')).toBeNull();
+
+    pressButton('More options');
+
+    expect(screen.getByLabelText('Modulus')).toBeOnTheScreen();
+  });
+
+  it('keeps the query after going back from a form', async () => {
+    await renderPanel('choose');
+
+    pressButton(/^binomial:/);
+    pressButton('Back');
+
+    expect(screen.getByLabelText('Search functions')).toHaveDisplayValue('choose');
+  });
+});

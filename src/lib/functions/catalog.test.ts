@@ -1,0 +1,29 @@
+import { getCatalogFunction } from '../../../test/support/functionCalls';
+import { formatParameterList, loadFunctionCatalog } from './catalog';
+import { COMMON_WORDS } from './commonWords';
+
+const catalog = loadFunctionCatalog();
+const names = catalog.map(({ name }) => name);
+
+describe('the function catalog', () => {
+  it('has functions, matrix methods and array methods', () => {
+    expect(names).toEqual(expect.arrayContaining(['besselj', 'cholesky', 'tomatrix']));
+  });
+
+  it.each(['pprint', 'plot', 'lambdify', 'sympify', 'test', 'seterr', 'Basic'])(
+    'leaves out %s',
+    (name) => expect(names).not.toContain(name),
+  );
+
+  it('has no markup in a summary', () => {
+    expect(catalog.filter(({ summary }) => /[\\`${}\n]|:\w+:|\]_/.test(summary))).toEqual([]);
+  });
+
+  it('has every function that has common words', () => {
+    expect(Object.keys(COMMON_WORDS).filter((name) => !names.includes(name))).toEqual([]);
+  });
+
+  it('names the parameters of a function that SymPy declares with *args', () => {
+    expect(formatParameterList(getCatalogFunction('besselj'))).toBe('(nu, z)');
+  });
+});

@@ -1,0 +1,54 @@
+/** How a function treats an equation or an inequality as its first argument. */
+export type FunctionUsage =
+  /** Keeps the value, so it applies to each side of any relation. */
+  | 'rewrite'
+  /** Nearly keeps the value: like `rewrite`, but the step claims no equivalence. */
+  | 'approximation'
+  /** Depends on the value alone, so it applies to both sides of an equation. */
+  | 'value'
+  /** Takes a relation whole. */
+  | 'statement'
+  /** Takes a relation whole, and a system as a list. */
+  | 'system'
+  /** Takes an equation as its left side minus its right side. */
+  | 'zeroForm'
+  /** Depends on how its argument is written, as `numer` does, so it takes no relation. */
+  | 'expression';
+
+export interface CatalogParameter {
+  readonly name: string;
+  /** `values` is variadic. `text` is a word, such as the name of a method. */
+  readonly kind: 'value' | 'values' | 'switch' | 'text';
+  readonly isRequired: boolean;
+  readonly isKeyword: boolean;
+  /**
+   * The default of an optional parameter. For a required one, a suggestion that may contain
+   * `$variable`, `$variables` and `$unused_n` (`n`, unless that is in use).
+   */
+  readonly initialText: string;
+}
+
+export interface CatalogFunction {
+  readonly name: string;
+  /** One sentence in plain text. */
+  readonly summary: string;
+  /** What the first argument must be, or null if it need be no matrix or array. */
+  readonly receiver: 'matrix' | 'array' | null;
+  readonly usage: FunctionUsage;
+  /** The first parameter receives the selection. */
+  readonly parameters: readonly [CatalogParameter, ...CatalogParameter[]];
+}
+
+/** Every function that Search offers, in alphabetical order. */
+export function loadFunctionCatalog(): readonly CatalogFunction[] {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- evaluated on first use, not at launch
+  return require('../../../generated/functionCatalog.json');
+}
+
+/** The required parameters as a call shows them: `(nu, z)`. */
+export function formatParameterList({ parameters }: CatalogFunction): string {
+  const names = parameters
+    .filter(({ isRequired }) => isRequired)
+    .map(({ name, kind }) => (kind === 'values' ? `${name}…` : name));
+  return `(${names.join(', ')})`;
+}

@@ -1,0 +1,60 @@
+import { createFunctionTarget, getCatalogFunction } from '../../../test/support/functionCalls';
+import { printSource } from '../expression/printSource';
+import { getOperand } from '../operations/operation';
+import { getInitialTexts, type ParameterTexts } from '../operations/parameters';
+import { listFunctionFields } from './functionFields';
+import { planFunction } from './planFunction';
+
+function createPlan(name: string, source: string, texts: ParameterTexts = {}) {
+  const definition = getCatalogFunction(name);
+  const target = createFunctionTarget(source);
+  const initialTexts = getInitialTexts(listFunctionFields(definition, target), target);
+  const plan = planFunction(definition, target, { ...initialTexts, ...texts }, true);
+  return { ...plan, callSource: printSource(plan.createCall(getOperand(target))) };
+}
+
+describe('planFunction', () => {
+  it('leaves out the options that are at their defaults', () => {
+    expect(createPlan('expand', 'x').callSource).toBe('expand(x)');
+  });
+
+  it('passes a changed option by keyword', () => {
+    expect(createPlan('N', 'pi', { n: '30' }).callSource).toBe('N(pi, n=30)');
+  });
+
+  it('reads several values in a single field as a list', () => {
+    expect(createPlan('hessian', 'x*y', { variables: 'y, x' }).callSource).toBe(
+      'hessian(x*y, [y, x])',
+    );
+  });
+
+  it('prefills a new variable that the selection lacks', () => {
+    expect(createPlan('fourier_transform', 'k*x').callSource).toBe(
+      'fourier_transform(k*x, x, k_1)',
+    );
+  });
+
+  it('refuses a new variable that is in use', () => {
+    expect(() => createPlan('laplace_transform', 't', { 'new variable': 't' })).toThrow(
+      expect.objectContaining({ parameterName: 'new variable' }),
+    );
+  });
+
+  it('names the required field that is blank', () => {
+    expect(() => createPlan('binomial', '5')).toThrow(
+      expect.objectContaining({ parameterName: 'k', message: 'Enter a value' }),
+    );
+  });
+
+  it('claims equivalence for a rewrite', () => {
+    expect(createPlan('factor', 'x**2 - 1').claimsEquivalence).toBe(true);
+  });
+
+  it('claims no equivalence for a rewrite with a changed option', () => {
+    expect(createPlan('factor', 'x**2 + 1', { modulus: '2' }).claimsEquivalence).toBe(false);
+  });
+
+  it('names the selected part in the label', () => {
+    expect(createPlan('sin', '«x» + 1').label).toBe('Apply sin to x');
+  });
+});

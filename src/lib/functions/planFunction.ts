@@ -1,0 +1,112 @@
+import { formatLabelText } from '../edits/labelText';
+import { createCall } from '../expression/builders';
+import type { Expression } from '../expression/expression';
+import { isFunctionName } from '../expression/names';
+import { getChildren } from '../expression/path';
+import { hasPlaceholder } from '../expression/symbols';
+import { findNodeError, isRelational } from '../expression/validation';
+import { createList } from '../operations/nodes';
+import { getOperand, type OperationTarget } from '../operations/operation';
+import { OperationError } from '../operations/operationError';
+import type { ParameterTexts } from '../operations/parameters';
+import { listSides, subtractFromSide } from '../operations/sides';
+import { listRelations } from '../operations/statements';
+import { getValueType } from '../operations/valueType';
+import type { CatalogFunction } from './catalog';
+import { spreadsOperand } from './functionFields';
+import { readArguments } from './readArguments';
+
+export interface FunctionPlan {
+  readonly label: string;
+  readonly claimsEquivalence: boolean;
+  /** True if the function applies to each side of the selection, and not to the whole of it. */
+  readonly appliesToSides: boolean;
+  /** True if the call is written into the formula instead of being computed. */
+  readonly isUnevaluated: boolean;
+  readonly note?: string;
+  createCall(operand: Expression): Expression;
+}
+
+const UNEVALUATED_NAMES = new Map([
+  ['per', 'Permanent'],
+  ['product', 'Product'],
+]);
+
+function isEquation(statement: Expression): boolean {
+  return listRelations(statement).every(({ operators }) => operators.every((sign) => sign === '='));
+}
+
+/** Refuses a selection of which the function has no meaningful result. */
+function checkOperand({ name, usage, receiver }: CatalogFunction, target: OperationTarget): void {
+  const operand = getOperand(target);
+  if (hasPlaceholder(operand)) throw new OperationError('Fill in every □ first');
+  if (isRelational(operand) && usage === 'expression') {
+    throw new OperationError(`${name} applies to an expression. Select one side first`);
+  }
+  const isSingleEquation = isEquation(operand) && listSides(operand).length === 2;
+  if (isRelational(operand) && usage === 'zeroForm' && !isSingleEquation) {
+    throw new OperationError(`${name} applies to an expression or to one equation`);
+  }
+  if (isRelational(operand) && usage === 'value' && !isEquation(operand)) {
+    throw new OperationError(`${name} may not keep the inequality true. Select one side first`);
+  }
+  const isScalar = (side: Expression): boolean =>
+    side.kind !== 'call' && getValueType(side, target.symbols) === 'scalar';
+  if (receiver !== null && listSides(operand).some(isScalar)) {
+    throw new OperationError(`${name} needs ${receiver === 'array' ? 'an array' : 'a matrix'}`);
+  }
+}
+
+/** The arguments that `operand` becomes. A system is no value, so it needs another form. */
+function listLeadingArguments(
+  definition: CatalogFunction,
+  target: OperationTarget,
+  operand: Expression,
+): readonly Expression[] {
+  if (operand === getOperand(target) && spreadsOperand(definition, target))
+    return getChildren(operand);
+  if (definition.usage === 'zeroForm' && isRelational(operand)) {
+    return [listSides(operand).reduce(subtractFromSide)];
+  }
+  if (operand.kind !== 'system') return [operand];
+  const { children } = operand;
+  return [definition.usage === 'system' ? createList(children) : createCall('And', children)];
+}
+
+/** Describes the call without making it. Throws `OperationError` to refuse. */
+export function planFunction(
+  definition: CatalogFunction,
+  target: OperationTarget,
+  texts: ParameterTexts,
+  evaluate: boolean,
+): FunctionPlan {
+  checkOperand(definition, target);
+  const { name, usage } = definition;
+  const operand = getOperand(target);
+  const trailingArguments = readArguments(definition, target, texts);
+  // A property, such as `is_square`, has no notation to write out.
+  const isUnevaluated = !evaluate && isFunctionName(name);
+  const calledName = isUnevaluated ? (UNEVALUATED_NAMES.get(name) ?? name) : name;
+
+  function createCheckedCall(part: Expression): Expression {
+    const leadingArguments = listLeadingArguments(definition, target, part);
+    const call = createCall(calledName, [...leadingArguments, ...trailingArguments]);
+    const error = findNodeError(call);
+    if (error !== null) throw new OperationError(error);
+    return call;
+  }
+
+  const keepsValue = usage === 'rewrite' || usage === 'approximation';
+  const isBothSides = usage === 'value' && isRelational(operand);
+  const part = operand === target.root ? '' : ` to ${formatLabelText(operand)}`;
+  return {
+    label: `Apply ${name}${isBothSides ? ' to both sides' : part}`,
+    // An option such as `modulus` or `force` can change the value.
+    claimsEquivalence:
+      usage === 'rewrite' && trailingArguments.every(({ kind }) => kind !== 'keyword'),
+    appliesToSides: keepsValue || isBothSides,
+    isUnevaluated,
+    note: isBothSides ? 'This can change the solutions, so check them in the original' : undefined,
+    createCall: createCheckedCall,
+  };
+}

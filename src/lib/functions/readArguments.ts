@@ -1,0 +1,70 @@
+import { createConstant } from '../expression/builders';
+import type { Expression } from '../expression/expression';
+import { hasPlusMinus } from '../expression/plusMinus';
+import { listFreeSymbols } from '../expression/symbols';
+import { createList } from '../operations/nodes';
+import { getOperand, type OperationTarget } from '../operations/operation';
+import { OperationError } from '../operations/operationError';
+import {
+  createParameterValues,
+  type ParameterTexts,
+  type ParameterValues,
+} from '../operations/parameters';
+import type { CatalogFunction, CatalogParameter } from './catalog';
+import { listOpenParameters } from './functionFields';
+
+const NEW_VARIABLE_PARAMETER = 'new variable';
+
+function readWord(name: string, text: string): Expression {
+  const word = /^["'“‘]?([A-Za-z0-9][\w-]*)["'”’]?$/.exec(text)?.[1];
+  if (word === undefined) throw new OperationError('Enter one word', name);
+  return { kind: 'string', value: word };
+}
+
+function readParameter(
+  { name, kind }: CatalogParameter,
+  values: ParameterValues,
+): readonly Expression[] {
+  if (kind === 'switch') return [createConstant(values.isOn(name) ? 'True' : 'False')];
+  if (kind === 'text') return [readWord(name, values.getText(name))];
+  const items = values.getArguments(name);
+  if (items.some(hasPlusMinus)) throw new OperationError('This value can’t contain ±', name);
+  return kind === 'values' || items.length === 1 ? items : [createList(items)];
+}
+
+/** An integral transform into a variable that it also integrates over returns nonsense. */
+function checkNewVariable(target: OperationTarget, values: ParameterValues): void {
+  if (values.isBlank(NEW_VARIABLE_PARAMETER)) return;
+  const name = values.getText(NEW_VARIABLE_PARAMETER);
+  if ([values.getText('variable'), ...listFreeSymbols(getOperand(target))].includes(name)) {
+    throw new OperationError(`${name} is in use; choose another letter`, NEW_VARIABLE_PARAMETER);
+  }
+}
+
+/** The arguments that follow the selection. An option that is blank or at its default is left out. */
+export function readArguments(
+  definition: CatalogFunction,
+  target: OperationTarget,
+  texts: ParameterTexts,
+): Expression[] {
+  const values = createParameterValues(texts, target);
+  checkNewVariable(target, values);
+  const isGiven = ({ name, isRequired, initialText }: CatalogParameter): boolean =>
+    isRequired || !(values.isBlank(name) || values.getText(name) === initialText);
+
+  const parameters = listOpenParameters(definition, target);
+  // Python can name no parameter that precedes a variadic one that has values.
+  const lastIndex = parameters.findLastIndex((item) => !item.isKeyword && isGiven(item));
+  const positional = parameters.slice(0, lastIndex + 1);
+  const keywords = parameters.slice(lastIndex + 1).filter(isGiven);
+  return [
+    ...positional.flatMap((parameter) => readParameter(parameter, values)),
+    ...keywords.flatMap((parameter) =>
+      readParameter(parameter, values).map((value): Expression => ({
+        kind: 'keyword',
+        name: parameter.name,
+        children: [value],
+      })),
+    ),
+  ];
+}

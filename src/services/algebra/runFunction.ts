@@ -1,0 +1,106 @@
+import type { Expression } from '../../lib/expression/expression';
+import { isCondition, isRelational } from '../../lib/expression/validation';
+import type { CatalogFunction } from '../../lib/functions/catalog';
+import { findDelegation } from '../../lib/functions/delegation';
+import { planFunction, type FunctionPlan } from '../../lib/functions/planFunction';
+import { listRangeVariablesAt } from '../../lib/operations/boundVariables';
+import { getOperand, getSelection, type OperationTarget } from '../../lib/operations/operation';
+import type { ParameterTexts } from '../../lib/operations/parameters';
+import type { SideTask } from '../../lib/operations/plan';
+import { mapSides } from '../../lib/operations/sides';
+import type { TransformResult } from '../../lib/operations/transformProtocol';
+import { getValueType } from '../../lib/operations/valueType';
+import type { MathEngine } from '../engine/mathEngine';
+import { createAlgebraClient, type AlgebraClient, type RequestOptions } from './algebraClient';
+import type { AlgebraTask } from './algebraTask';
+import {
+  createFailedOutcome,
+  createOutcome,
+  type OperationOutcome,
+  type StepResult,
+} from './outcome';
+import { runOperation } from './runOperation';
+import { transformSides } from './runTransform';
+
+interface FunctionRequest extends RequestOptions {
+  readonly definition: CatalogFunction;
+  readonly target: OperationTarget;
+  /** The texts of the fields that `listFunctionFields` returns. */
+  readonly parameters: ParameterTexts;
+  /** False while the Unevaluated toggle is on. */
+  readonly evaluate: boolean;
+}
+
+const WHOLE_FORMULA = { path: '' };
+
+/** Whether `result` can stand where the selection stood: a list is no term of a sum. */
+function fitsSelection(result: Expression, target: OperationTarget): boolean {
+  const operand = getOperand(target);
+  if (operand === target.root) return true;
+  if (isRelational(operand)) return isCondition(result);
+  const isQuantity = (node: Expression): boolean => getValueType(node, target.symbols) !== 'other';
+  return isQuantity(result) || !isQuantity(operand);
+}
+
+async function computeResult(
+  client: AlgebraClient,
+  target: OperationTarget,
+  name: string,
+  plan: FunctionPlan,
+): Promise<StepResult> {
+  const { label, claimsEquivalence, appliesToSides, isUnevaluated, note, createCall } = plan;
+  const operand = getOperand(target);
+  const step = { label, claimsEquivalence, isUnevaluated, note, selection: getSelection(target) };
+  const requestResults = (calls: string[]): Promise<TransformResult> =>
+    client.request('runFunction', { name, calls });
+
+  if (isUnevaluated) {
+    const replacement = appliesToSides ? mapSides(operand, createCall) : createCall(operand);
+    return { ...step, replacement };
+  }
+  if (appliesToSides) {
+    const getSideTask = (side: Expression): SideTask => ({ operand: createCall(side) });
+    return transformSides(target, { ...step, getSideTask }, requestResults);
+  }
+  const callTarget = { ...target, root: createCall(operand), selection: null };
+  const callStep = { ...step, selection: WHOLE_FORMULA };
+  const result = await transformSides(callTarget, callStep, requestResults);
+  if (fitsSelection(result.replacement, target)) return { ...result, selection: step.selection };
+  return { ...result, note: result.note ?? 'The result replaced the whole formula' };
+}
+
+/** Runs one catalog function. It changes nothing: committing the draft is up to the caller. */
+export async function runFunction(
+  engine: MathEngine,
+  request: FunctionRequest,
+): Promise<OperationOutcome> {
+  const { definition, target, parameters, evaluate } = request;
+  const delegation = findDelegation(definition.name, target);
+  if (delegation) {
+    return runOperation(engine, {
+      ...request,
+      operationId: delegation.operation.id,
+      evaluate: evaluate && !delegation.isUnevaluated,
+    });
+  }
+  try {
+    const plan = planFunction(definition, target, parameters, evaluate);
+    const rangeVariables = listRangeVariablesAt(target.root, getSelection(target).path);
+    const symbols = [...rangeVariables.map((variable) => variable.definition), ...target.symbols];
+    const client = createAlgebraClient(engine, symbols, request);
+    const result = await computeResult(client, target, definition.name, plan);
+    return await createOutcome(client, target, `function:${definition.name}`, result);
+  } catch (error) {
+    return createFailedOutcome(error);
+  }
+}
+
+export function createFunctionTask(
+  definition: CatalogFunction,
+  parameters: ParameterTexts,
+): AlgebraTask {
+  return {
+    label: `Running ${definition.name}`,
+    run: (engine, request) => runFunction(engine, { definition, parameters, ...request }),
+  };
+}

@@ -1,0 +1,1 @@
+"""Runs the function that the user chose in Search."""

@@ -1,0 +1,92 @@
+"""The `runFunction` request."""
+
+from itertools import islice
+from typing import Any
+
+from sympy import Basic, ConditionSet, GroebnerBasis, PermutationMatrix, S, Tuple
+from sympy.combinatorics import PermutationGroup
+from sympy.integrals.transforms import IntegralTransform
+from sympy.polys.polyerrors import UnsolvableFactorError
+from sympy.series.formal import FormalPowerSeries
+from sympy.series.fourier import FourierSeries
+
+from ..builder import build_object
+from ..context import RequestContext
+from ..errors import RefusalError
+from ..transforms.handler import serialize_result
+from ..transforms.output import TransformOutput
+
+_SERIES_TERM_COUNT = 6
+_ITERATOR_ITEM_COUNT = 12
+# Their iterators never end for an irrational number.
+_ENDLESS_ITERATOR_NAMES = frozenset(
+    {"continued_fraction_convergents", "continued_fraction_iterator"}
+)
+
+
+def run_function(args: dict[str, Any], context: RequestContext) -> dict[str, Any]:
+    outputs = [_run_call(args["name"], call_text, context) for call_text in args["calls"]]
+    return {"results": [serialize_result(output, context) for output in outputs]}
+
+
+def _run_call(name: str, call_text: str, context: RequestContext) -> TransformOutput:
+    try:
+        return _create_output(name, build_object(call_text, context))
+    except UnsolvableFactorError as error:
+        raise RefusalError("Some roots have no formula; try all_roots or nroots") from error
+    except (AttributeError, TypeError, ValueError) as error:
+        # SymPy has no exception type for this, the most common wrong argument.
+        if "integer" in str(error):
+            raise RefusalError(f"{name} needs whole numbers in its range") from error
+        raise
+
+
+def _create_output(name: str, result: Any) -> TransformOutput:
+    """Turn `result` into a finite value, with a note if it is less than the whole answer."""
+    match result:
+        case None:
+            raise RefusalError(f"{name} found no answer")
+        case FourierSeries():
+            return _truncate_fourier_series(result)
+        case FormalPowerSeries():
+            return TransformOutput(result.truncate(_SERIES_TERM_COUNT))
+        case GroebnerBasis():
+            return TransformOutput(list(result.exprs))
+        case (PermutationMatrix() as permutation, blocks):
+            return TransformOutput((permutation.as_explicit(), blocks.as_explicit()))
+        case (PermutationGroup() as group, _):
+            return TransformOutput(
+                [generator.array_form for generator in group.generators],
+                note=f"These permutations generate the group, which has {group.order()} elements",
+            )
+        case _ if name in _ENDLESS_ITERATOR_NAMES:
+            return _truncate_iterator(result)
+    parts = [part for part in _list_parts(result) if isinstance(part, Basic)]
+    if any(part.has(S.NaN, S.ComplexInfinity) for part in parts):
+        raise RefusalError("The result is undefined")
+    # A capitalized name is the constructor of the unevaluated form.
+    is_unsolved = name.islower() and any(
+        part.has(IntegralTransform, ConditionSet) for part in parts
+    )
+    return TransformOutput(result, note="No closed form was found" if is_unsolved else None)
+
+
+def _list_parts(result: Any) -> list[Any]:
+    if isinstance(result, list | tuple | Tuple):
+        return [part for item in result for part in _list_parts(item)]
+    return [result]
+
+
+def _truncate_fourier_series(series: Any) -> TransformOutput:
+    partial_sum = series.truncate(_SERIES_TERM_COUNT)
+    is_complete = partial_sum == series.function.expand()
+    return TransformOutput(
+        partial_sum, note=None if is_complete else "These are only the first terms of the series"
+    )
+
+
+def _truncate_iterator(iterator: Any) -> TransformOutput:
+    items = list(islice(iterator, _ITERATOR_ITEM_COUNT + 1))
+    if len(items) <= _ITERATOR_ITEM_COUNT:
+        return TransformOutput(items)
+    return TransformOutput(items[:-1], note=f"These are only the first {_ITERATOR_ITEM_COUNT}")
