@@ -65,7 +65,7 @@ export const KeyboardPanel = memo(function KeyboardPanel(): ReactElement {
       testID="keypad"
       tabIndex={-1}
       onFocus={requestFocus}
-      style={[styles.panel, { backgroundColor: colors.panel }]}
+      style={[styles.panel, { backgroundColor: colors.panel, borderTopColor: colors.edge }]}
     >
       <View style={[styles.content, !isWide && styles.narrowContent]}>
         <View style={isWide && styles.row}>
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   panel: {
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
+    borderTopWidth: sizes.border,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

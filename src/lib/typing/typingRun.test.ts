@@ -139,6 +139,13 @@ describe('keys in an existing formula', () => {
 });
 
 describe('the preview', () => {
+  it('shows a cursor and no selection after typing over a part', () => {
+    expect(readAccepted(pressKeys('z', 'x + y', select('1'))).preview).toMatchObject({
+      selection: null,
+      cursor: { path: '1', side: 'after' },
+    });
+  });
+
   it.each([
     ['x ^ 2', 'after', '2'],
     ['x ^ 2 →', 'after', 'x**2'],

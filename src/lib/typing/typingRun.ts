@@ -1,7 +1,6 @@
 import type { StepDraft, SymbolDefinition } from '../derivation/model';
 import { formatLabelText } from '../edits/labelText';
 import { getSelectedExpression, type Selection } from '../edits/selection';
-import { PLACEHOLDER } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { getBoundNamesAt, listSymbolNames } from '../expression/symbols';
 import { parseInput, parsePartialInput, type ReadingHint } from '../input/parseInput';
@@ -141,27 +140,19 @@ export function readRun(run: TypingRun): Reading {
   }
   const { expression, selection } = edit;
   const label = run.isPasted ? `Paste ${formatLabelText(input.expression)}` : edit.label;
-  const typedPart = isWholeFormula(target) && input.expression !== PLACEHOLDER ? null : selection;
-  const shift = text.length - buffer.text.length;
-  const location =
-    display === 'typeset'
-      ? locateBuffer(expression, input.spans, {
-          text,
-          start: buffer.text === '' ? 0 : buffer.start + shift,
-          end: buffer.end + shift,
-        })
-      : null;
-  return {
-    ok: true,
-    draft: createTypedDraft(run, expression, label),
-    selection,
-    preview: {
-      expression,
-      selection: location?.selection ?? typedPart,
-      cursor: location?.cursor ?? null,
-    },
-    hints: input.hints,
-  };
+  const draft = createTypedDraft(run, expression, label);
+  const accepted = { ok: true, draft, selection, hints: input.hints } as const;
+  if (display === 'text') {
+    return { ...accepted, preview: { expression, selection: null, cursor: null } };
+  }
+
+  const prefixLength = text.length - buffer.text.length;
+  const range = { start: buffer.start + prefixLength, end: buffer.end + prefixLength };
+  const location = locateBuffer(expression, input.spans, { text, ...range });
+  // Where the cursor has no node to stand beside, the typed part shows where keys land.
+  const isLocated = buffer.text !== '' && (location.selection ?? location.cursor) !== null;
+  const preview = isLocated ? { expression, ...location } : { expression, selection, cursor: null };
+  return { ...accepted, preview };
 }
 
 /** Continues the run in the whole formula, with the cursor at one edge of the typed part. */
