@@ -15,6 +15,12 @@ export const lightColors = {
   removedBackground: '#FCE3E1',
   warning: '#7A4B00',
   warningBackground: '#FFF0CC',
+  gridMinor: '#F1EFEA',
+  gridMajor: '#D9D6CD',
+  curveBlue: '#3346D3',
+  curveOrange: '#C26400',
+  curvePurple: '#9A35C2',
+  curveSlate: '#40566B',
 };
 
 export type Colors = typeof lightColors;
@@ -37,4 +43,10 @@ export const darkColors: Colors = {
   removedBackground: '#42191A',
   warning: '#FFCF70',
   warningBackground: '#3A2C0C',
+  gridMinor: '#23262C',
+  gridMajor: '#363A43',
+  curveBlue: '#9AA8FF',
+  curveOrange: '#FFB454',
+  curvePurple: '#E59BFF',
+  curveSlate: '#B9CCDD',
 };

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { formatLabelText } from '../../lib/edits/labelText';
 import {
@@ -5,6 +7,7 @@ import {
   type OperationDefinition,
   type OperationTarget,
 } from '../../lib/operations/operation';
+import { canPlot } from '../../lib/plot/plotDefinition';
 import { canShowSteps } from '../../lib/solutions/findProblem';
 import { SHOW_STEPS_TASK, type AlgebraTask } from '../../services/algebra/algebraTask';
 import type { Command } from './CommandGrid';
@@ -34,8 +37,19 @@ export function createOperationCommands(
   }));
 }
 
-export function listFeaturedCommands({ target, onRun }: OperationMenuProps): Command[] {
-  if (!canShowSteps(target)) return [];
-  const onPress = (): void => onRun(SHOW_STEPS_TASK);
-  return [{ label: SHOW_STEPS_TASK.label, icon: ListOrdered, onPress }];
+export function listFeaturedCommands({ target, onRun, onClose }: OperationMenuProps): Command[] {
+  const showSteps: Command = {
+    label: SHOW_STEPS_TASK.label,
+    icon: ListOrdered,
+    onPress: () => onRun(SHOW_STEPS_TASK),
+  };
+  const plot: Command = {
+    label: 'Plot',
+    icon: ChartSpline,
+    onPress() {
+      onClose();
+      router.navigate('./plot', { relativeToDirectory: true });
+    },
+  };
+  return [...(canShowSteps(target) ? [showSteps] : []), ...(canPlot(target) ? [plot] : [])];
 }

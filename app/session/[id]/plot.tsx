@@ -1,0 +1,1 @@
+export { PlotScreen as default } from '../../../src/components/plot/PlotScreen';

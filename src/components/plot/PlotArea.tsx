@@ -1,0 +1,86 @@
+import { useEffect, useReducer, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PlotDefinition } from '../../lib/plot/plotDefinition';
+import { useServices } from '../app/AppContext';
+import { radii, sizes, spacing } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
+import { MarkedPointRow } from './MarkedPointRow';
+import { PlotCanvas } from './PlotCanvas';
+import {
+  createInteractionState,
+  reduceInteraction,
+  type InteractionAction,
+  type InteractionState,
+} from './plotInteraction';
+import type { PlotVariables } from './usePlotVariables';
+
+interface PlotAreaProps {
+  definition: PlotDefinition;
+  variables: PlotVariables;
+}
+
+const UNIT_SCALE = { x: 1, y: 1 };
+
+/** The canvas, and under it the marked points. The first window is fitted to the measured size. */
+export function PlotArea({ definition, variables }: PlotAreaProps): ReactElement {
+  const { plot, variable, sliders } = variables;
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const [state, dispatch] = useReducer(
+    (current: InteractionState | null, action: InteractionAction) => {
+      if (current) return reduceInteraction(current, action);
+      return action.type === 'resize' ? createInteractionState(plot, action.size) : null;
+    },
+    null,
+  );
+  if (state && state.plot !== plot) dispatch({ type: 'setPlot', plot });
+
+  const selectedPoint = state?.trace?.kind ? state.trace : null;
+  const selectedX = selectedPoint?.x;
+  useEffect(() => {
+    if (selectedX !== undefined) haptics.signalSelection();
+  }, [selectedX, haptics]);
+
+  const remedy = sliders.length > 0 ? 'Reset the view or move a slider' : 'Try Reset view';
+  return (
+    <View style={styles.area}>
+      <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+        <View
+          testID="plot-area"
+          style={styles.area}
+          onLayout={({ nativeEvent: { layout } }) => {
+            const size = { width: layout.width, height: layout.height };
+            if (size.width > 0 && size.height > 0) dispatch({ type: 'resize', size });
+          }}
+        >
+          {state && (
+            <PlotCanvas
+              definition={definition}
+              variable={variable}
+              state={state}
+              dispatch={dispatch}
+              emptyMessage={`No real values in this view. ${remedy}.`}
+            />
+          )}
+        </View>
+      </View>
+      <MarkedPointRow
+        points={state?.markedPoints ?? []}
+        selectedPoint={selectedPoint}
+        scale={state?.frame.scale ?? UNIT_SCALE}
+        dispatch={dispatch}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  card: {
+    flex: 1,
+    marginHorizontal: spacing.sm,
+    borderWidth: sizes.border,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+});

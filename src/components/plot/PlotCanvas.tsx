@@ -1,0 +1,68 @@
+import { useMemo, type Dispatch, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { PlotDefinition } from '../../lib/plot/plotDefinition';
+import { printCurves } from '../../lib/plot/svgPaths';
+import { getAxisTicks } from '../../lib/plot/ticks';
+import { Banner } from '../ui/Banner';
+import { sizes, spacing } from '../ui/tokens';
+import { AxisLabels } from './AxisLabels';
+import { AxisNames } from './AxisNames';
+import { describePlot } from './describePoints';
+import { PlotDrawing } from './PlotDrawing';
+import type { InteractionAction, InteractionState } from './plotInteraction';
+import { TraceReadout } from './TraceReadout';
+import { usePlotGesture } from './usePlotGesture';
+import { ZoomButtons } from './ZoomButtons';
+
+interface PlotCanvasProps {
+  definition: PlotDefinition;
+  variable: string;
+  state: InteractionState;
+  dispatch: Dispatch<InteractionAction>;
+  /** Shown while no curve is in view. */
+  emptyMessage: string;
+}
+
+export function PlotCanvas(props: PlotCanvasProps): ReactElement {
+  const { definition, variable, state, dispatch, emptyMessage } = props;
+  const { plot, frame, markedPoints, trace } = state;
+  const gesture = usePlotGesture(dispatch);
+  const ticks = useMemo(() => getAxisTicks(frame), [frame]);
+  const curvePaths = useMemo(
+    () => printCurves(plot, definition.curves, frame),
+    [plot, definition, frame],
+  );
+  const summary = useMemo(
+    () => describePlot(markedPoints, frame.scale),
+    [markedPoints, frame.scale],
+  );
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View accessible role="img" aria-label={summary} testID="plot" style={styles.layer}>
+          <PlotDrawing state={state} ticks={ticks} curvePaths={curvePaths} />
+          <AxisLabels frame={frame} ticks={ticks} />
+          <AxisNames
+            frame={frame}
+            variable={variable}
+            dependentVariable={definition.dependentVariable}
+          />
+        </View>
+      </GestureDetector>
+      {!curvePaths.some(({ isVisible }) => isVisible) && (
+        <View style={styles.notice}>
+          <Banner tone="info" message={emptyMessage} style={styles.banner} />
+        </View>
+      )}
+      <ZoomButtons dispatch={dispatch} />
+      {trace && <TraceReadout frame={frame} trace={trace} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, userSelect: 'none' },
+  notice: { alignItems: 'center', padding: spacing.lg, pointerEvents: 'none' },
+  banner: { width: '100%', maxWidth: sizes.maxDialogWidth },
+});

@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCoordinates, type TracePoint } from '../../lib/plot/trace';
+import {
+  getVisibleInterval,
+  isInInterval,
+  toScreenPoint,
+  type PlotFrame,
+  type Size,
+} from '../../lib/plot/viewport';
+import { clamp } from '../../utils/clamp';
+import { Text } from '../ui/Text';
+import { MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
+import { getCurveStyle } from './curveStyles';
+import { POINT_KIND_LABELS } from './describePoints';
+
+interface TraceReadoutProps {
+  frame: PlotFrame;
+  trace: TracePoint;
+}
+
+const DOT_SIZE = 16;
+/** Keeps the readout clear of the finger on the dot. */
+const READOUT_DISTANCE = 28;
+
+/** The traced point, with its coordinates above it. */
+export function TraceReadout({ frame, trace }: TraceReadoutProps): ReactElement | null {
+  const { colors } = useTheme();
+  const [size, setSize] = useState<Size | null>(null);
+  if (!isInInterval(getVisibleInterval(frame, 'x'), trace.x)) return null;
+
+  const color = colors[getCurveStyle(trace.curveIndex).color];
+  const isDefined = Number.isFinite(trace.y);
+  const point = toScreenPoint(frame, { x: trace.x, y: isDefined ? trace.y : 0 });
+  const { width, height } = size ?? { width: 0, height: 0 };
+  const hasRoomAbove = point.y > height + READOUT_DISTANCE + spacing.sm;
+  const top = hasRoomAbove ? point.y - READOUT_DISTANCE - height : point.y + READOUT_DISTANCE;
+  const readoutTransform = [
+    { translateX: clamp(point.x - width / 2, spacing.sm, frame.width - width - spacing.sm) },
+    { translateY: clamp(top, spacing.sm, frame.height - height - spacing.sm) },
+  ];
+  const dotTransform = [{ translateX: point.x }, { translateY: clamp(point.y, 0, frame.height) }];
+  return (
+    <View aria-hidden style={styles.layer}>
+      <View
+        testID="trace-dot"
+        style={[
+          styles.dot,
+          {
+            backgroundColor: isDefined ? color : colors.surface,
+            borderColor: isDefined ? colors.surface : color,
+            transform: dotTransform,
+          },
+        ]}
+      />
+      <View
+        testID="trace-readout"
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        style={[
+          styles.readout,
+          { backgroundColor: colors.text, opacity: size ? 1 : 0, transform: readoutTransform },
+        ]}
+      >
+        {trace.kind && (
+          <Text variant="toolbar" color="border" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {POINT_KIND_LABELS[trace.kind]}
+          </Text>
+        )}
+        <Text
+          variant="heading"
+          color="surface"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.coordinates}
+        >
+          {formatCoordinates(trace, frame.scale)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  dot: {
+    position: 'absolute',
+    left: -DOT_SIZE / 2,
+    top: -DOT_SIZE / 2,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.pill,
+    borderWidth: 2 * sizes.border,
+    boxShadow: shadows.key,
+  },
+  readout: {
+    position: 'absolute',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs + spacing.xxs,
+    borderRadius: radii.key,
+    boxShadow: shadows.floating,
+  },
+  coordinates: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,50 @@
+import type { Point } from '../edits/geometry';
+import type { CompiledPlot, Crossing } from './compilePlot';
+import { findRoots, findTurningPoints, type TurningPoint } from './findRoots';
+import type { RealFunction } from './realFunctions';
+import type { Interval } from './viewport';
+
+export interface MarkedPoint extends Point {
+  readonly kind: Crossing['kind'] | TurningPoint['kind'];
+  readonly curveIndex: number;
+}
+
+/** Points closer than this, relative to the interval and to their height, are the same point. */
+const COINCIDENCE_TOLERANCE = 1e-6;
+/** The relative error of a position that bisection found. */
+const POSITION_ERROR = 1e-13;
+
+/** The height at `x`, or 0 if the error in `x` accounts for all of it, as in `sin(3.14159…)`. */
+function getHeight(evaluate: RealFunction, x: number): number {
+  const y = evaluate(x);
+  const errors = [-POSITION_ERROR, POSITION_ERROR].map((error) => evaluate(x * (1 + error)) - y);
+  return errors.some((error) => Math.abs(error) > Math.abs(y)) && Math.abs(y) < 1e-6 ? 0 : y;
+}
+
+function listCurvePoints(plot: CompiledPlot, interval: Interval): MarkedPoint[] {
+  return plot.functions.flatMap((evaluate, curveIndex) => {
+    const crossings = plot.crossings
+      .filter((crossing) => crossing.curveIndex === curveIndex)
+      .flatMap(({ kind, getDifference }) =>
+        findRoots(getDifference, interval).map((x) => ({ kind, x })),
+      );
+    const turningPoints = plot.marksTurningPoints ? findTurningPoints(evaluate, interval) : [];
+    return [...crossings, ...turningPoints].map(({ kind, x }) => ({
+      kind,
+      curveIndex,
+      x,
+      y: kind === 'root' ? 0 : getHeight(evaluate, x),
+    }));
+  });
+}
+
+/** The roots, intersections and turning points above `interval`, from left to right. */
+export function findMarkedPoints(plot: CompiledPlot, interval: Interval): MarkedPoint[] {
+  const areCoincident = (first: Point, second: Point): boolean =>
+    Math.abs(first.x - second.x) <= COINCIDENCE_TOLERANCE * (interval.max - interval.min) &&
+    Math.abs(first.y - second.y) <= COINCIDENCE_TOLERANCE * Math.max(1, Math.abs(first.y));
+  return listCurvePoints(plot, interval)
+    .filter(({ x }) => !plot.isDiscrete || Number.isInteger(x))
+    .filter((point, index, all) => all.findIndex((other) => areCoincident(point, other)) === index)
+    .sort((first, second) => first.x - second.x);
+}

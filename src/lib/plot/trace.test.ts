@@ -1,0 +1,38 @@
+import { compileSourcePlot, TEST_FRAME } from '../../../test/support/plotFixtures';
+import { findMarkedPoints } from './markedPoints';
+import { findTappedPoint, formatCoordinates } from './trace';
+import { getVisibleInterval, toScreenPoint } from './viewport';
+
+function tapAt(source: string, x: number, y: number) {
+  const plot = compileSourcePlot(source);
+  const points = findMarkedPoints(plot, getVisibleInterval(TEST_FRAME, 'x'));
+  return findTappedPoint(plot, TEST_FRAME, points, toScreenPoint(TEST_FRAME, { x, y }));
+}
+
+describe('findTappedPoint', () => {
+  it('prefers a marked point', () => {
+    expect(tapAt('x - 1', 1.3, 0.3)).toMatchObject({ kind: 'root', x: 1, y: 0 });
+  });
+
+  it('selects a round position on the nearest curve', () => {
+    expect(tapAt('x = 3', -2.01, 2.8)).toEqual({ curveIndex: 1, x: -2, y: 3 });
+  });
+
+  it('returns null far from every curve', () => {
+    expect(tapAt('x', -3, 3)).toBeNull();
+  });
+});
+
+describe('formatCoordinates', () => {
+  it('shows more digits at a higher zoom', () => {
+    const point = { x: Math.PI, y: 0 };
+    expect([40, 1e6].map((scale) => formatCoordinates(point, { x: scale, y: scale }))).toEqual([
+      '(3.1416, 0)',
+      '(3.1415927, 0)',
+    ]);
+  });
+
+  it('names an undefined value', () => {
+    expect(formatCoordinates({ x: -1, y: NaN }, TEST_FRAME.scale)).toBe('(−1, undefined)');
+  });
+});

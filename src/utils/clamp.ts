@@ -1,0 +1,4 @@
+export function clamp(value: number, minimum: number, maximum: number): number {
+  'worklet';
+  return Math.min(Math.max(value, minimum), maximum);
+}
