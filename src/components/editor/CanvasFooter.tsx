@@ -3,7 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { EngineStatus } from '../algebra/EngineStatus';
 import { SuggestionRow } from '../algebra/SuggestionRow';
-import { useAlgebraStore, useEditorStore, useSessionStore } from '../app/AppContext';
+import {
+  useAlgebraStore,
+  useEditorStore,
+  useSessionStore,
+  useTypingStore,
+} from '../app/AppContext';
 import { StepConditions } from '../history/StepConditions';
 import { sizes, spacing } from '../ui/tokens';
 import { EditorNotice } from './EditorNotice';
@@ -14,7 +19,8 @@ export function CanvasFooter({ target }: { target: OperationTarget | null }): Re
   const removeCondition = useSessionStore((state) => state.removeCondition);
   const hasNotice = useEditorStore((state) => state.notice !== null);
   const isRunning = useAlgebraStore((state) => state.runningTask !== null);
-  const hasRoom = height >= sizes.shortHeight && !hasNotice && !isRunning;
+  const hasUnsavedText = useTypingStore((state) => state.run !== null);
+  const canSuggest = height >= sizes.shortHeight && !hasNotice && !isRunning && !hasUnsavedText;
   return (
     <View style={styles.footer}>
       <View style={styles.messages}>
@@ -28,7 +34,7 @@ export function CanvasFooter({ target }: { target: OperationTarget | null }): Re
         <EngineStatus />
         <EditorNotice />
       </View>
-      {target && hasRoom && <SuggestionRow target={target} />}
+      {target && canSuggest && <SuggestionRow target={target} />}
     </View>
   );
 }
