@@ -69,7 +69,7 @@ describe('every catalog function, with sample arguments', () => {
 
   it('returns only source that parses', () => {
     const unparsed = calls.filter(({ outcome }) =>
-      describeOutcome(outcome).startsWith("The result can't be shown"),
+      describeOutcome(outcome).startsWith('The result can’t be shown'),
     );
 
     expect(unparsed.map(describeCall)).toEqual([]);

@@ -149,7 +149,7 @@ describe('the builder', () => {
 
   it('describes a failure inside SymPy without naming a class', async () => {
     expect(await buildAndPrint(toPython('factorint(x)'))).toBe(
-      "refused: This operation can't be applied to this formula",
+      'refused: This operation can’t be applied to this formula',
     );
   });
 });

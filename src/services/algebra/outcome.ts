@@ -96,7 +96,7 @@ export function createFailedOutcome(
     return { status: 'failed', message, reason: 'refused', parameterName };
   }
   if (error instanceof ParseError) {
-    const message = `The result can't be shown as a formula. ${error.message}`;
+    const message = `The result can’t be shown as a formula. ${error.message}`;
     return { status: 'failed', message, reason: 'refused' };
   }
   throw error;

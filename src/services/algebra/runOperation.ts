@@ -85,7 +85,7 @@ export async function runOperation(
   const { operationId, target, evaluate } = request;
   const operation = getOperation(operationId);
   if (!operation.isApplicable(target)) {
-    return { status: 'unchanged', note: `${operation.label} doesn't apply here` };
+    return { status: 'unchanged', note: `${operation.label} doesn’t apply here` };
   }
   try {
     const parameters = { ...getInitialTexts(operation.parameters, target), ...request.parameters };

@@ -87,7 +87,7 @@ export async function findStepConditions(
     .find((condition) => condition.kind !== 'relation' || condition.operators[0] !== '!=');
   if (localCondition) {
     throw new OperationError(
-      `This holds only where ${formatLabelText(localCondition)}, which the limits don't guarantee`,
+      `This holds only where ${formatLabelText(localCondition)}, which the limits don’t guarantee`,
     );
   }
 

@@ -58,7 +58,7 @@ export const solve: OperationDefinition = {
     const variables = values.getVariables('variables');
     const absentName = variables.find((name) => !listFreeSymbols(root).includes(name));
     if (absentName !== undefined) {
-      throw new OperationError(`${absentName} doesn't appear in the formula`, 'variables');
+      throw new OperationError(`${absentName} doesn’t appear in the formula`, 'variables');
     }
     const isStatement = isRelational(root);
     return {

@@ -33,7 +33,7 @@ def to_operand(value: Any) -> Any:
     if isinstance(value, Poly):
         return value.as_expr()
     if not isinstance(value, Basic | MatrixBase | NDimArray):
-        raise RefusalError("A list can't be used in arithmetic; use a matrix")
+        raise RefusalError("A list can’t be used in arithmetic; use a matrix")
     return value
 
 
@@ -51,10 +51,10 @@ def _add(left: Any, right: Any) -> Any:
         matrix, scalar = (left, right) if is_matrix(left) else (right, left)
         if scalar == 0:
             return matrix
-        raise RefusalError("A matrix and a number can't be added")
+        raise RefusalError("A matrix and a number can’t be added")
     if is_matrix(left) and left.shape != right.shape:
         raise RefusalError(
-            f"A {describe_shape(left)} matrix can't be added to a {describe_shape(right)} matrix"
+            f"A {describe_shape(left)} matrix can’t be added to a {describe_shape(right)} matrix"
         )
     return left + right
 
@@ -62,7 +62,7 @@ def _add(left: Any, right: Any) -> Any:
 def multiply(left: Any, right: Any) -> Any:
     if is_matrix(left) and is_matrix(right) and left.cols != right.rows:
         raise RefusalError(
-            f"A {describe_shape(left)} matrix can't be multiplied by "
+            f"A {describe_shape(left)} matrix can’t be multiplied by "
             f"a {describe_shape(right)} matrix"
         )
     return left * right

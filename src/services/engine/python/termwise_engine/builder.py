@@ -14,7 +14,7 @@ from .context import RequestContext
 from .errors import RefusalError
 from .names import CONSTANTS
 
-NOT_MATHEMATICS_MESSAGE = "This isn't mathematics that Termwise can compute"
+NOT_MATHEMATICS_MESSAGE = "This isn’t mathematics that Termwise can compute"
 
 _OPERATORS: dict[type[ast.operator], Callable[[Any, Any], Any]] = {
     ast.Mult: arithmetic.multiply,

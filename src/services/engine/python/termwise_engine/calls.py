@@ -49,7 +49,7 @@ _OVERRIDES: dict[str, Callable[..., Any]] = {
     "cbrt": lambda radicand: create_root(radicand, Integer(3)),
     "real_root": create_root,
     "root": create_root,
-    # By default, SymPy silently leaves out the roots that it can't write in radicals.
+    # By default, SymPy silently leaves out the roots that it can’t write in radicals.
     "roots": partial(FUNCTIONS["roots"], strict=True),
 }
 
@@ -87,7 +87,7 @@ def call_function(
         raise RefusalError(
             f"{name} needs a matrix or an array"
             if name in METHOD_NAMES
-            else f"{name} isn't a mathematical function"
+            else f"{name} isn’t a mathematical function"
         )
     if name in _PYTHON_INTEGER_NAMES:
         arguments = _convert_integers(arguments)

@@ -11,7 +11,7 @@ TOO_LARGE_MESSAGE = "The result is too large to show"
 _MESSAGES: tuple[tuple[type[Exception], str], ...] = (
     (NonInvertibleMatrixError, SINGULAR_MATRIX_MESSAGE),
     (NonSquareMatrixError, "This needs a square matrix"),
-    (ShapeError, "The shapes of these matrices don't match"),
+    (ShapeError, "The shapes of these matrices don’t match"),
     (ZeroDivisionError, DIVISION_BY_ZERO_MESSAGE),
     (PolynomialError, "This needs a polynomial"),
     (NotImplementedError, "No method is known for this formula"),
@@ -37,4 +37,4 @@ def describe_error(error: Exception) -> str:
     for error_type, message in _MESSAGES:
         if isinstance(error, error_type):
             return message
-    return "This operation can't be applied to this formula"
+    return "This operation can’t be applied to this formula"

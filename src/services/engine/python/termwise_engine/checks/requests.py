@@ -76,7 +76,7 @@ def _build_comparisons(
         if not (
             left and right and left.shape == right.shape and (operator == "=" or not left.shape)
         ):
-            raise RefusalError("These sides can't be compared")
+            raise RefusalError("These sides can’t be compared")
         constraints += [
             Constraint(first - second, SIGNS_BY_OPERATOR[operator])
             for first, second in zip(left.values, right.values, strict=True)

@@ -20,7 +20,7 @@ from .arithmetic import ATOM, ArithmeticPrinter
 from .numbers import MAX_SOURCE_LENGTH, print_integer
 
 _MAX_ITEM_COUNT = 10_000
-_UNPRINTABLE_MESSAGE = "The result can't be written as a formula"
+_UNPRINTABLE_MESSAGE = "The result can’t be written as a formula"
 
 _CONSTANT_SPELLINGS = {"E": "e", "I": "i", "true": "True", "false": "False"}
 _CONSTANT_NAMES = {value: _CONSTANT_SPELLINGS.get(name, name) for name, value in CONSTANTS.items()}

@@ -63,7 +63,7 @@ def change_variable(operand: Any, inner: Any, new_variable: Any) -> TransformOut
     variable, *bounds = _get_only_limit(operand)
     inner = _bind_variable(inner, variable)
     if not inner.has(variable):
-        raise RefusalError(f"The expression must depend on {variable}")
+        raise RefusalError(f"The formula must depend on {variable}")
     if operand.has(new_variable) or inner.has(new_variable):
         raise RefusalError(f"{new_variable} is already in use; choose another letter")
     integrand = _rewrite_integrand(operand.function, variable, inner, new_variable)
@@ -99,7 +99,7 @@ def _rewrite_integrand(integrand: Any, variable: Any, inner: Any, new_variable: 
         inverses = []
     if len(inverses) != 1 or inverses[0].value.has(INTEGER_PARAMETER):
         raise RefusalError(
-            f"The integrand can't be written in terms of {print_source(inner)} alone"
+            f"The integrand can’t be written in terms of {print_source(inner)} alone"
         )
     inverse = inverses[0].value
     substituted = integrand.subs(inner, new_variable).subs(variable, inverse)
