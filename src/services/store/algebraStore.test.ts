@@ -91,6 +91,38 @@ describe('runTask', () => {
   });
 });
 
+describe('typing during a task', () => {
+  it('cancels the task, so that the typed text cannot overwrite its result', async () => {
+    const { algebra, sessions, typing } = openSession({ delayMs: 100 });
+
+    void algebra.getState().runTask(FACTOR);
+    typing.getState().changeSourceText(`${SOURCE} + y`);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(listOpenSources(sessions)).toEqual(['0', SOURCE, `${SOURCE} + y`]);
+  });
+
+  it('withdraws the follow-up of an earlier task', () => {
+    const { editor, typing } = openSession();
+    const action = { label: 'Solve over the complex numbers', onPress: jest.fn() };
+    editor.getState().showNotice({ tone: 'info', message: 'No real solution', action });
+
+    typing.getState().changeSourceText(`${SOURCE})`);
+
+    expect(editor.getState().notice).toBeNull();
+  });
+
+  it('keeps the task if the keyboard opens and nothing is typed', async () => {
+    const { algebra, sessions, typing } = openSession({ delayMs: 100 });
+
+    void algebra.getState().runTask(FACTOR);
+    typing.getState().startTyping();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(listOpenSources(sessions)).toEqual(['0', SOURCE, '(x + 1)**2']);
+  });
+});
+
 describe('cancelTask', () => {
   it('ends the task with no notice', async () => {
     const { algebra, editor } = openSession({ response: 'never' });

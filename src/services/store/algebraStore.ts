@@ -14,6 +14,7 @@ import type { HapticsService } from '../hapticsService';
 import type { EditorStore, Notice } from './editorStore';
 import { getOperationTarget } from './operationTarget';
 import { getCurrentStep, type SessionStore } from './sessionStore';
+import type { TypingStore } from './typingStore';
 
 export interface AlgebraState {
   readonly isUnevaluated: boolean;
@@ -33,10 +34,11 @@ interface AlgebraDependencies {
   readonly haptics: HapticsService;
   readonly sessionStore: SessionStore;
   readonly editorStore: EditorStore;
+  readonly typingStore: TypingStore;
 }
 
 export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraStore {
-  const { engine, haptics, sessionStore, editorStore } = dependencies;
+  const { engine, haptics, sessionStore, editorStore, typingStore } = dependencies;
   let controller: AbortController | null = null;
 
   /** Returns the id of the last new step, or null if no step was added. */
@@ -143,6 +145,13 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
     if (state.open?.session.id !== previous.open?.session.id) {
       store.setState({ isUnevaluated: false });
     }
+  });
+
+  // Typed text builds on the formula that its run started from, and would overwrite a later result.
+  typingStore.subscribe(({ run }, previous) => {
+    if (!run || run === previous.run || run.buffer.text === run.initialText) return;
+    if (controller) store.getState().cancelTask();
+    if (editorStore.getState().notice?.action) editorStore.getState().dismissNotice();
   });
   return store;
 }

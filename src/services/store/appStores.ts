@@ -17,11 +17,12 @@ export function createAppStores(services: Services): AppStores {
   const { engine, storage, clipboard, haptics, createId } = services;
   const sessionStore = createSessionStore({ storage, createId });
   const editorStore = createEditorStore(sessionStore);
+  const typingStore = createTypingStore({ sessionStore, editorStore, clipboard });
   return {
     sessions: sessionStore,
     editor: editorStore,
-    typing: createTypingStore({ sessionStore, editorStore, clipboard }),
-    algebra: createAlgebraStore({ engine, haptics, sessionStore, editorStore }),
+    typing: typingStore,
+    algebra: createAlgebraStore({ engine, haptics, sessionStore, editorStore, typingStore }),
     previews: createPreviewStore(engine),
   };
 }

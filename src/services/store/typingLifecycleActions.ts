@@ -9,7 +9,7 @@ export function createTypingLifecycleActions(
   { sessionStore }: TypingDependencies,
   runner: TypingRunner,
 ): TypingLifecycleActions {
-  const invalidRunsBySessionId = new Map<string, TypingRun>();
+  const unsavedRunsBySessionId = new Map<string, TypingRun>();
   let enteredSessionId = '';
 
   /** Text typed from an earlier step cannot replace later steps unasked, so it is backed up. */
@@ -23,10 +23,10 @@ export function createTypingLifecycleActions(
       const state = sessionStore.getState();
       if (!state.open) return;
       enteredSessionId = state.open.session.id;
-      const invalidRun = invalidRunsBySessionId.get(enteredSessionId);
-      invalidRunsBySessionId.delete(enteredSessionId);
-      if (invalidRun) {
-        runner.startRun(invalidRun);
+      const unsavedRun = unsavedRunsBySessionId.get(enteredSessionId);
+      unsavedRunsBySessionId.delete(enteredSessionId);
+      if (unsavedRun) {
+        runner.startRun(unsavedRun);
         runner.syncRun();
       } else if (state.open.steps.length === 1 && isBlankStep(getCurrentStep(state))) {
         getState().startTyping();
@@ -35,8 +35,8 @@ export function createTypingLifecycleActions(
 
     leaveEditor() {
       if (sessionStore.getState().open?.session.id === enteredSessionId) commitWithBackup();
-      const { run, error } = getState();
-      if (run && error) invalidRunsBySessionId.set(enteredSessionId, run);
+      const { run } = getState();
+      if (run) unsavedRunsBySessionId.set(enteredSessionId, run);
       runner.dropRun();
       setState({ ...KEYBOARD_CLOSED, hints: [] });
     },

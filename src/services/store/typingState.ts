@@ -68,7 +68,7 @@ export interface TypingEndActions {
 export interface TypingLifecycleActions {
   /** Restores the open session's unsaved text, or opens the keypad in a blank session. */
   enterEditor(): void;
-  /** Saves valid text. Invalid text is kept in memory for `enterEditor`. */
+  /** Saves the text. If it is invalid or awaits confirmation, it is kept for `enterEditor`. */
   leaveEditor(): void;
   /** Saves valid text without ending the run, because the app may be killed. */
   saveForBackground(): void;

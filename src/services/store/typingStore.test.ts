@@ -204,6 +204,14 @@ describe('typing from an earlier step', () => {
     expect(getTyping().run?.buffer.text).toBe('a + 1');
   });
 
+  it('keeps the text if the confirmation is cancelled after the Editor was left', () => {
+    const { getSession, getTyping } = typeFromEarlierStep();
+    getTyping().leaveEditor();
+    getTyping().enterEditor();
+    getSession().cancelPendingCommit();
+    expect(getTyping().run?.buffer.text).toBe('a + 1');
+  });
+
   it.each(['saveForBackground', 'leaveEditor'] as const)(
     'backs the text up on %s and keeps the later steps',
     (action) => {
