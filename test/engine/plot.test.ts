@@ -111,6 +111,7 @@ describe('preparePlot', () => {
 
   it.each([
     ['besselj(0, x)', /can’t compute values of besselj\(0, x\)/],
+    ['Sum(sin(k*x), (k, 1, 600))', /too many terms/],
     ['x + i', /complex values/],
   ])('says why %s cannot be plotted', async (source, expectedMessage) => {
     expect(await preparePlot(node.engine, createPlotTarget(source))).toMatchObject({

@@ -5,7 +5,7 @@ import type { Expression } from '../../lib/expression/expression';
 import { toScreenPoint, type PlotFrame } from '../../lib/plot/viewport';
 import { clamp } from '../../utils/clamp';
 import { BoxedFormula } from '../formula/BoxedFormula';
-import { spacing } from '../ui/tokens';
+import { sizes, spacing } from '../ui/tokens';
 
 interface AxisNamesProps {
   frame: PlotFrame;
@@ -16,6 +16,7 @@ interface AxisNamesProps {
 const NAME_BOX = { width: 64, height: 22, fontSize: 17 };
 /** Keeps a name clear of the numbers when they stay at the canvas's edge. */
 const EDGE_CLEARANCE = 48;
+const ZOOM_BUTTONS_BOTTOM = sizes.touchTarget + spacing.lg;
 
 const VariableName = memo(function VariableName({ name }: { name: string }): ReactElement {
   return <BoxedFormula expression={createSymbol(name)} {...NAME_BOX} />;
@@ -24,7 +25,7 @@ const VariableName = memo(function VariableName({ name }: { name: string }): Rea
 /** The variables' names, at the positive ends of their axes. */
 export function AxisNames({ frame, variable, dependentVariable }: AxisNamesProps): ReactElement {
   const origin = toScreenPoint(frame, { x: 0, y: 0 });
-  const top = clamp(origin.y - NAME_BOX.height, NAME_BOX.height, frame.height - EDGE_CLEARANCE);
+  const top = clamp(origin.y - NAME_BOX.height, ZOOM_BUTTONS_BOTTOM, frame.height - EDGE_CLEARANCE);
   const left = clamp(origin.x + spacing.sm, EDGE_CLEARANCE, frame.width - NAME_BOX.width);
   return (
     <View aria-hidden style={styles.layer}>

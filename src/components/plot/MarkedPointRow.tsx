@@ -35,7 +35,7 @@ export const MarkedPointRow = memo(function MarkedPointRow({
     >
       {points.length === 0 && (
         <Text variant="caption" color="textMuted">
-          No marked points in view. Tap a curve to trace it.
+          Tap a curve to read its values.
         </Text>
       )}
       {points.slice(skippedCount, skippedCount + MAX_CHIP_COUNT).map((point, index) => {

@@ -41,7 +41,8 @@ export function PlotArea({ definition, variables }: PlotAreaProps): ReactElement
     if (selectedX !== undefined) haptics.signalSelection();
   }, [selectedX, haptics]);
 
-  const remedy = sliders.length > 0 ? 'Reset the view or move a slider' : 'Try Reset view';
+  const remedy =
+    sliders.length > 0 ? 'Reset the view or move a slider' : 'Zoom out or reset the view';
   return (
     <View style={styles.area}>
       <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}>

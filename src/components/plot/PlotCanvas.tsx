@@ -9,7 +9,8 @@ import { sizes, spacing } from '../ui/tokens';
 import { AxisLabels } from './AxisLabels';
 import { AxisNames } from './AxisNames';
 import { describePlot } from './describePoints';
-import { PlotDrawing } from './PlotDrawing';
+import { PlotCurves } from './PlotCurves';
+import { PlotGrid } from './PlotGrid';
 import type { InteractionAction, InteractionState } from './plotInteraction';
 import { TraceReadout } from './TraceReadout';
 import { usePlotGesture } from './usePlotGesture';
@@ -41,8 +42,9 @@ export function PlotCanvas(props: PlotCanvasProps): ReactElement {
     <>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={summary} testID="plot" style={styles.layer}>
-          <PlotDrawing state={state} ticks={ticks} curvePaths={curvePaths} />
+          <PlotGrid frame={frame} ticks={ticks} />
           <AxisLabels frame={frame} ticks={ticks} />
+          <PlotCurves state={state} curvePaths={curvePaths} />
           <AxisNames
             frame={frame}
             variable={variable}
@@ -63,6 +65,12 @@ export function PlotCanvas(props: PlotCanvasProps): ReactElement {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, userSelect: 'none' },
-  notice: { alignItems: 'center', padding: spacing.lg, pointerEvents: 'none' },
+  notice: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: spacing.xl,
+    pointerEvents: 'none',
+  },
   banner: { width: '100%', maxWidth: sizes.maxDialogWidth },
 });

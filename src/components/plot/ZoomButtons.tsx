@@ -29,8 +29,8 @@ export const ZoomButtons = memo(function ZoomButtons({ dispatch }: ZoomButtonsPr
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    right: spacing.md,
-    bottom: spacing.xl,
+    top: spacing.sm,
+    right: spacing.sm,
     flexDirection: 'row',
     borderWidth: sizes.border,
     borderRadius: radii.field,

@@ -33,7 +33,7 @@ export interface CompiledPlot {
   readonly isSolution: Predicate | null;
 }
 
-export interface PlotBinding {
+interface PlotBinding {
   readonly variable: string;
   readonly domain: VariableDomain;
   /** The value of every other symbol. */

@@ -6,6 +6,7 @@ import { isInInterval, type Interval, type PlotViewport, type Size } from './vie
 /** Half the widths of the intervals about the origin that are searched, narrowest first. */
 const SEARCH_RADII = [10, 100, 1e3, 1e4, 1e6];
 const PREFERRED_WIDTH = 8;
+const MAX_GAP_RATIO = 1.5;
 const MAX_FRAMED_POINT_COUNT = 7;
 const DEFAULT_INTERVAL: Interval = { min: -5, max: 5 };
 const SEQUENCE_INTERVAL: Interval = { min: -2, max: 12 };
@@ -49,6 +50,12 @@ function hasIdentity(plot: CompiledPlot): boolean {
   );
 }
 
+function isEvenlySpaced(points: readonly MarkedPoint[]): boolean {
+  const gaps = points.slice(1).map(({ x }, index) => x - (points[index]?.x ?? x));
+  const { min, max } = getBounds(gaps);
+  return max < MAX_GAP_RATIO * min;
+}
+
 /** The marked points nearest to the origin, from the first search that finds a crossing. */
 function findFramedPoints(plot: CompiledPlot): MarkedPoint[] {
   let points: MarkedPoint[] = [];
@@ -58,7 +65,11 @@ function findFramedPoints(plot: CompiledPlot): MarkedPoint[] {
     if (hasCrossing || points.length === 0) points = found;
     if (hasCrossing || points.length >= MAX_FRAMED_POINT_COUNT) break;
   }
-  return points
+  // A periodic curve has more points than fit, and a few periods show it best.
+  const central = points.filter(({ x }) => isInInterval(DEFAULT_INTERVAL, x));
+  const isPeriodic =
+    points.length >= MAX_FRAMED_POINT_COUNT && central.length > 2 && isEvenlySpaced(points);
+  return (isPeriodic ? central : points)
     .filter(({ y }) => Math.abs(y) < MAX_HEIGHT)
     .sort((first, second) => Math.abs(first.x) - Math.abs(second.x))
     .slice(0, MAX_FRAMED_POINT_COUNT);

@@ -13,7 +13,7 @@ export interface VariableDomain {
   readonly hasPositives: boolean;
 }
 
-export interface SliderRange {
+interface SliderRange {
   readonly minimum: number;
   readonly maximum: number;
   readonly step: number;

@@ -58,8 +58,11 @@ describe('fitViewport', () => {
     expect(getVisibleInterval(fitSource('1/x**2'), 'y').max).toBeLessThan(20);
   });
 
-  it('shows a few periods of a fast oscillation', () => {
-    expect(getVisibleInterval(fitSource('sin(50*x)'), 'x').max).toBeLessThan(0.5);
+  it.each([
+    ['sin(50*x)', 0.5],
+    ['tan(x)', 2 * Math.PI],
+  ])('shows only a few periods of %s', (source, maximum) => {
+    expect(getVisibleInterval(fitSource(source), 'x').max).toBeLessThan(maximum);
   });
 
   it('stays near the origin for an identity', () => {

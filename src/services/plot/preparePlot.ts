@@ -10,6 +10,7 @@ import { getOperand, type OperationTarget } from '../../lib/operations/operation
 import { OperationError } from '../../lib/operations/operationError';
 import { mapSides } from '../../lib/operations/sides';
 import { compileCondition, findUnsupportedNode } from '../../lib/plot/compileExpression';
+import { isTooCostly } from '../../lib/plot/evaluationCost';
 import {
   definePlot,
   listBranchRelations,
@@ -88,7 +89,9 @@ async function evaluateCurves(
   symbols: readonly SymbolDefinition[],
   options: RequestOptions,
 ): Promise<PlotDefinition> {
-  const bodies = plot.curves.map(({ body }) => body).filter((body) => findUnsupportedNode(body));
+  const bodies = plot.curves
+    .map(({ body }) => body)
+    .filter((body) => findUnsupportedNode(body) !== null);
   if (bodies.length === 0) return plot;
   const client = createAlgebraClient(engine, assumeReal(plot, symbols), options);
   const { results } = await client.request('applyTransform', {
@@ -113,10 +116,16 @@ function expandPlusMinus(statement: Expression): Expression {
   return { kind: 'disjunction', children: getPlusMinusBranches(statement) };
 }
 
-function assertDrawable({ curves }: PlotDefinition): void {
+function assertWithinLimits({ curves }: PlotDefinition): void {
   if (curves.length > MAX_CURVE_COUNT) {
     throw new OperationError(`A plot can show up to ${MAX_CURVE_COUNT} curves. Select fewer.`);
   }
+  if (curves.some(({ body }) => isTooCostly(body))) {
+    throw new OperationError('It has too many terms to draw. Select a part of it.');
+  }
+}
+
+function assertCompilable({ curves }: PlotDefinition): void {
   const [node] = curves.flatMap(({ body }) => findUnsupportedNode(body) ?? []);
   if (!node) return;
   if (node.kind === 'constant' && node.name === 'i') {
@@ -146,8 +155,10 @@ export async function preparePlot(
   try {
     const written =
       (await solveForVertical(engine, target, options)) ?? definePlot(getOperand(target));
+    assertWithinLimits(written);
     const evaluated = await evaluateCurves(engine, written, target.symbols, options);
-    assertDrawable(evaluated);
+    assertWithinLimits(evaluated);
+    assertCompilable(evaluated);
     return { status: 'ready', definition: addConditions(evaluated, parseConditions(target)) };
   } catch (error) {
     return createFailedOutcome(error);
