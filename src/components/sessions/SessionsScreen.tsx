@@ -5,7 +5,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import { createExampleDrafts, type Example } from '../../lib/derivation/examples';
 import type { SessionSummary } from '../../lib/derivation/model';
-import type { SessionSeed } from '../../services/store/sessionState';
+import type { SessionSeed } from '../../services/store/session/sessionState';
 import { useStores } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import type { SessionData } from '../../services/store/sessionState';
+import type { SessionData } from '../../services/store/session/sessionState';
 import { useStores } from '../app/AppContext';
 
 const CLOCK_INTERVAL_MS = 60_000;

@@ -1,14 +1,15 @@
 import type { Step } from '../../lib/derivation/model';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import type { MathEngine } from '../engine/mathEngine';
-import type { OpenSession, SessionState, SessionStore } from '../store/sessionState';
+import type { OpenSession, SessionState, SessionStore } from '../store/session/sessionState';
 import { checkStep } from './checkStep';
 
 /** After an edit, the engine is left to the previews of the new formula for this long. */
 export const IDLE_DELAY_MS = 250;
-/** A user's request waits for a running check, so only the steps that need it get more time. */
-export const FIRST_DEADLINE_MS = 400;
-export const RETRY_DEADLINE_MS = 1500;
+/** A user's request waits for a running check, so no attempt takes longer than a preview. */
+export const CHECK_DEADLINE_MS = 400;
+/** Each attempt gets further than the one before, because SymPy caches its partial results. */
+export const MAX_ATTEMPT_COUNT = 4;
 
 interface StepCheckDependencies {
   readonly engine: MathEngine;
@@ -20,7 +21,7 @@ interface StepCheckDependencies {
  * Returns a function that stops the checks.
  */
 export function startStepChecks({ engine, sessionStore }: StepCheckDependencies): () => void {
-  const slowStepIds = new Set<string>();
+  const timeoutCounts = new Map<string, number>();
   let timer: ReturnType<typeof setTimeout> | null = null;
   let isChecking = false;
   let isStopped = false;
@@ -36,18 +37,19 @@ export function startStepChecks({ engine, sessionStore }: StepCheckDependencies)
   async function checkNextStep(): Promise<void> {
     const { open } = sessionStore.getState();
     if (!open || isChecking || isStopped || engine.status.getState().state !== 'ready') return;
-    const step = findNextStep(open, slowStepIds);
+    const step = findNextStep(open, timeoutCounts);
     const previous = step && open.steps[step.index - 1];
     if (!step || !previous) return;
 
-    const isRetry = slowStepIds.delete(step.id);
+    const attemptCount = (timeoutCounts.get(step.id) ?? 0) + 1;
+    timeoutCounts.delete(step.id);
     isChecking = true;
-    const deadlineMs = isRetry ? RETRY_DEADLINE_MS : FIRST_DEADLINE_MS;
-    const { verdict, failureReason } = await checkStep(engine, previous, step, deadlineMs);
+    const { verdict, failureReason } = await checkStep(engine, previous, step, CHECK_DEADLINE_MS);
     isChecking = false;
     if (isStopped) return;
 
-    if (failureReason === 'deadline' && !isRetry) slowStepIds.add(step.id);
+    if (failureReason === 'deadline' && attemptCount < MAX_ATTEMPT_COUNT)
+      timeoutCounts.set(step.id, attemptCount);
     // An amended step has a new id, so the store ignores a verdict on the step that it replaced.
     else if (failureReason !== 'unavailable')
       sessionStore.getState().setStepVerdict(step.id, verdict);
@@ -76,10 +78,10 @@ function getCurrentStepId({ open }: SessionState): string | undefined {
  * The unchecked step nearest to the current one. Other slow steps wait for all quick ones. An
  * unreadable step is skipped, because the store keeps no verdict on it.
  */
-function findNextStep(open: OpenSession, slowStepIds: ReadonlySet<string>): Step | undefined {
+function findNextStep(open: OpenSession, timeoutCounts: ReadonlyMap<string, number>): Step | undefined {
   function getRank({ id, index }: Step): number {
     const distance = Math.abs(index - open.session.currentStepIndex);
-    return distance > 0 && slowStepIds.has(id) ? open.steps.length + distance : distance;
+    return distance > 0 && timeoutCounts.has(id) ? open.steps.length + distance : distance;
   }
   return open.steps
     .filter((step) => step.index > 0 && step.verdict === null)

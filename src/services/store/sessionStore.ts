@@ -2,13 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Step } from '../../lib/derivation/model';
 import { getCurrentRecordStep } from '../../lib/derivation/sessionRecord';
-import { createSessionListActions } from './sessionListActions';
-import { createPendingCommitActions } from './sessionPendingActions';
-import { createSessionRepository, type SessionDependencies } from './sessionRepository';
-import type { SessionData, SessionState, SessionStore } from './sessionState';
-import { createStepActions } from './sessionStepActions';
+import { createSessionListActions } from './session/sessionListActions';
+import { createPendingCommitActions } from './session/sessionPendingActions';
+import { createSessionRepository, type SessionDependencies } from './session/sessionRepository';
+import type { SessionData, SessionState, SessionStore } from './session/sessionState';
+import { createStepActions } from './session/sessionStepActions';
 
-export type { CommitResult, OpenSession, SessionState, SessionStore } from './sessionState';
+export type { CommitResult, OpenSession, SessionState, SessionStore } from './session/sessionState';
 
 const INITIAL_DATA: SessionData = {
   summaries: [],

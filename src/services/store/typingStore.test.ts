@@ -1,7 +1,7 @@
 import { createDraft, listOpenSources, listTitles } from '../../../test/support/sessionFixtures';
 import { openEditor } from '../../../test/support/typingFixtures';
 import { printSource } from '../../lib/expression/printSource';
-import { SYNC_DELAY_MS } from './typingRunner';
+import { SYNC_DELAY_MS } from './typing/typingRunner';
 import type { TypingState } from './typingStore';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import { createTypingClipboardActions } from './typingClipboardActions';
-import { createTypingEndActions } from './typingEndActions';
-import { createTypingInputActions } from './typingInputActions';
-import { createTypingLifecycleActions } from './typingLifecycleActions';
-import { createTypingRunner, INITIAL_TYPING_DATA } from './typingRunner';
-import type { TypingDependencies, TypingState, TypingStore } from './typingState';
+import { createTypingClipboardActions } from './typing/typingClipboardActions';
+import { createTypingEndActions } from './typing/typingEndActions';
+import { createTypingInputActions } from './typing/typingInputActions';
+import { createTypingLifecycleActions } from './typing/typingLifecycleActions';
+import { createTypingRunner, INITIAL_TYPING_DATA } from './typing/typingRunner';
+import type { TypingDependencies, TypingState, TypingStore } from './typing/typingState';
 
-export type { TypingState, TypingStore } from './typingState';
+export type { TypingState, TypingStore } from './typing/typingState';
 
 /** Typing in the source line and in the formula. `editorStore` must be created before this store. */
 export function createTypingStore(dependencies: TypingDependencies): TypingStore {

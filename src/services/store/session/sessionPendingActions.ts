@@ -1,11 +1,11 @@
-import type { SessionRecord, StepDraft } from '../../lib/derivation/model';
+import type { SessionRecord, StepDraft } from '../../../lib/derivation/model';
 import {
   appendSteps,
   continueRecord,
   copyRecord,
   updateSession,
-} from '../../lib/derivation/sessionRecord';
-import { createUniqueTitle } from '../../lib/derivation/titles';
+} from '../../../lib/derivation/sessionRecord';
+import { createUniqueTitle } from '../../../lib/derivation/titles';
 import type { SessionRepository } from './sessionRepository';
 import type { PendingCommitActions, SessionStore } from './sessionState';
 

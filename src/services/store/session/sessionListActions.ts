@@ -1,17 +1,17 @@
-import type { SessionRecord } from '../../lib/derivation/model';
+import type { SessionRecord } from '../../../lib/derivation/model';
 import {
   appendSteps,
   copyRecord,
   createRecord,
   updateSession,
-} from '../../lib/derivation/sessionRecord';
+} from '../../../lib/derivation/sessionRecord';
 import {
   createDefaultTitle,
   createUniqueTitle,
   findTitleError,
   normalizeTitle,
-} from '../../lib/derivation/titles';
-import { NewerDatabaseError } from '../storage/sessionStorage';
+} from '../../../lib/derivation/titles';
+import { NewerDatabaseError } from '../../storage/sessionStorage';
 import type { SessionRepository } from './sessionRepository';
 import type { SessionListActions, SessionStore } from './sessionState';
 

@@ -1,12 +1,12 @@
-import { createMemoryStorage } from '../../../test/support/memoryStorage';
+import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 import {
   createDraft,
   createScalar,
   launchStore,
   listOpenSources,
-} from '../../../test/support/sessionFixtures';
-import { getStepExpression } from '../../lib/derivation/stepExpression';
-import { getCurrentStep } from './sessionStore';
+} from '../../../../test/support/sessionFixtures';
+import { getStepExpression } from '../../../lib/derivation/stepExpression';
+import { getCurrentStep } from '../sessionStore';
 
 async function openSession(...sources: string[]) {
   const storage = createMemoryStorage();

@@ -6,8 +6,8 @@ import type {
   StepDraft,
   StepVerdict,
   SymbolDefinition,
-} from '../../lib/derivation/model';
-import type { Preferences } from '../storage/sessionStorage';
+} from '../../../lib/derivation/model';
+import type { Preferences } from '../../storage/sessionStorage';
 
 export interface OpenSession extends SessionRecord {
   /** The definitions in force at the current step. */

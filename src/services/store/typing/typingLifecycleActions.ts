@@ -1,6 +1,6 @@
-import { isBlankStep } from '../../lib/derivation/blankStep';
-import type { TypingRun } from '../../lib/typing/typingRun';
-import { getCurrentStep } from './sessionStore';
+import { isBlankStep } from '../../../lib/derivation/blankStep';
+import type { TypingRun } from '../../../lib/typing/typingRun';
+import { getCurrentStep } from '../sessionStore';
 import { KEYBOARD_CLOSED, type TypingRunner } from './typingRunner';
 import type { TypingDependencies, TypingLifecycleActions, TypingStore } from './typingState';
 

@@ -1,9 +1,9 @@
-import type { StepDraft } from '../../lib/derivation/model';
-import { PLACEHOLDER } from '../../lib/expression/builders';
-import { areExpressionsEqual } from '../../lib/expression/equality';
-import { createRun, readRun, type Reading, type TypingRun } from '../../lib/typing/typingRun';
-import type { TypingTarget } from '../../lib/typing/typingTarget';
-import { getCurrentStep, type CommitResult } from './sessionStore';
+import type { StepDraft } from '../../../lib/derivation/model';
+import { PLACEHOLDER } from '../../../lib/expression/builders';
+import { areExpressionsEqual } from '../../../lib/expression/equality';
+import { createRun, readRun, type Reading, type TypingRun } from '../../../lib/typing/typingRun';
+import type { TypingTarget } from '../../../lib/typing/typingTarget';
+import { getCurrentStep, type CommitResult } from '../sessionStore';
 import type { TypingData, TypingDependencies, TypingStore } from './typingState';
 
 /** The pause after a keystroke that saves the text, or shows why it is invalid. */

@@ -1,4 +1,4 @@
-import { createMemoryStorage } from '../../../test/support/memoryStorage';
+import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 import {
   createDraft,
   createEquationDrafts,
@@ -6,7 +6,7 @@ import {
   launchStore,
   listOpenSources,
   listTitles,
-} from '../../../test/support/sessionFixtures';
+} from '../../../../test/support/sessionFixtures';
 
 describe('an edit from an earlier step', () => {
   async function editEarlierStep() {

@@ -1,9 +1,9 @@
-import type { ChangeContext } from '../../lib/derivation/deriveStep';
-import type { SessionRecord, SessionSummary } from '../../lib/derivation/model';
-import { getCurrentRecordStep, summarizeRecord } from '../../lib/derivation/sessionRecord';
-import { areSymbolsEqual, getSymbolsAtStep } from '../../lib/derivation/stepSymbols';
-import { createSessionWrite, type SessionStorage } from '../storage/sessionStorage';
-import { createWriteQueue } from '../storage/writeQueue';
+import type { ChangeContext } from '../../../lib/derivation/deriveStep';
+import type { SessionRecord, SessionSummary } from '../../../lib/derivation/model';
+import { getCurrentRecordStep, summarizeRecord } from '../../../lib/derivation/sessionRecord';
+import { areSymbolsEqual, getSymbolsAtStep } from '../../../lib/derivation/stepSymbols';
+import { createSessionWrite, type SessionStorage } from '../../storage/sessionStorage';
+import { createWriteQueue } from '../../storage/writeQueue';
 import type { OpenSession, SessionStore } from './sessionState';
 
 export interface SessionDependencies {

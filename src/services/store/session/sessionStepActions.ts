@@ -2,9 +2,9 @@ import {
   createConditionRemovalDraft,
   createSymbolDraft,
   createSymbolRemovalDraft,
-} from '../../lib/derivation/assumptionDrafts';
-import { haveSameContent } from '../../lib/derivation/deriveStep';
-import type { SessionRecord, StepDraft, SymbolDefinition } from '../../lib/derivation/model';
+} from '../../../lib/derivation/assumptionDrafts';
+import { haveSameContent } from '../../../lib/derivation/deriveStep';
+import type { SessionRecord, StepDraft, SymbolDefinition } from '../../../lib/derivation/model';
 import {
   appendSteps,
   getCurrentRecordStep,
@@ -12,10 +12,10 @@ import {
   removeLastStep,
   setVerdict,
   updateSession,
-} from '../../lib/derivation/sessionRecord';
-import { getStepExpression } from '../../lib/derivation/stepExpression';
-import { mergeSymbols } from '../../lib/derivation/stepSymbols';
-import type { Expression } from '../../lib/expression/expression';
+} from '../../../lib/derivation/sessionRecord';
+import { getStepExpression } from '../../../lib/derivation/stepExpression';
+import { mergeSymbols } from '../../../lib/derivation/stepSymbols';
+import type { Expression } from '../../../lib/expression/expression';
 import type { SessionRepository } from './sessionRepository';
 import type { CommitResult, PendingCommit, SessionStore, StepActions } from './sessionState';
 

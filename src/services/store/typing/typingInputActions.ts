@@ -1,10 +1,15 @@
-import { isBlankStep } from '../../lib/derivation/blankStep';
-import { printSource } from '../../lib/expression/printSource';
-import { placeCursor, PLACEHOLDER_TEXT, selectAll, selectRange } from '../../lib/typing/textBuffer';
-import { applyKey, isUntouched, readRun, type TypingRun } from '../../lib/typing/typingRun';
-import { WHOLE_FORMULA, type TypingTarget } from '../../lib/typing/typingTarget';
-import type { EditorState } from './editorStore';
-import { getCurrentStep } from './sessionStore';
+import { isBlankStep } from '../../../lib/derivation/blankStep';
+import { printSource } from '../../../lib/expression/printSource';
+import {
+  placeCursor,
+  PLACEHOLDER_TEXT,
+  selectAll,
+  selectRange,
+} from '../../../lib/typing/textBuffer';
+import { applyKey, isUntouched, readRun, type TypingRun } from '../../../lib/typing/typingRun';
+import { WHOLE_FORMULA, type TypingTarget } from '../../../lib/typing/typingTarget';
+import type { EditorState } from '../editorStore';
+import { getCurrentStep } from '../sessionStore';
 import type { TypingRunner } from './typingRunner';
 import type { TypingDependencies, TypingInputActions, TypingStore } from './typingState';
 

@@ -1,10 +1,10 @@
-import { createMemoryStorage } from '../../../test/support/memoryStorage';
+import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 import {
   createDraft,
   launchStore,
   listOpenSources,
   listTitles,
-} from '../../../test/support/sessionFixtures';
+} from '../../../../test/support/sessionFixtures';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

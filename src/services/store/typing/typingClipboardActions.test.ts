@@ -1,5 +1,5 @@
-import { createScalar, listOpenSources } from '../../../test/support/sessionFixtures';
-import { openEditor } from '../../../test/support/typingFixtures';
+import { createScalar, listOpenSources } from '../../../../test/support/sessionFixtures';
+import { openEditor } from '../../../../test/support/typingFixtures';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

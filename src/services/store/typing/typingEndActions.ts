@@ -1,4 +1,4 @@
-import { readUnchangedRun } from '../../lib/typing/typingRun';
+import { readUnchangedRun } from '../../../lib/typing/typingRun';
 import { KEYBOARD_CLOSED, type TypingRunner } from './typingRunner';
 import type { TypingDependencies, TypingEndActions, TypingStore } from './typingState';
 

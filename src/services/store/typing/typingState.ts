@@ -1,12 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { ReadingHint } from '../../lib/input/parseInput';
-import type { KeyCommand } from '../../lib/typing/keyCommand';
-import type { TypingPreview } from '../../lib/typing/preview';
-import type { TextRange } from '../../lib/typing/textBuffer';
-import type { TypingError, TypingRun } from '../../lib/typing/typingRun';
-import type { ClipboardService } from '../clipboardService';
-import type { EditorStore } from './editorStore';
-import type { SessionStore } from './sessionStore';
+import type { ReadingHint } from '../../../lib/input/parseInput';
+import type { KeyCommand } from '../../../lib/typing/keyCommand';
+import type { TypingPreview } from '../../../lib/typing/preview';
+import type { TextRange } from '../../../lib/typing/textBuffer';
+import type { TypingError, TypingRun } from '../../../lib/typing/typingRun';
+import type { ClipboardService } from '../../clipboardService';
+import type { EditorStore } from '../editorStore';
+import type { SessionStore } from '../sessionStore';
 
 export interface TypingDependencies {
   readonly sessionStore: SessionStore;
