@@ -1,4 +1,4 @@
-export interface PausableTimer {
+interface PausableTimer {
   /** Replaces the pending callback, if any. The delay elapses only while the timer is not paused. */
   start(delayMs: number, callback: () => void): void;
   stop(): void;

@@ -2,7 +2,7 @@ import type { SessionRecord } from '../../src/lib/derivation/model';
 import { summarizeRecord } from '../../src/lib/derivation/sessionRecord';
 import type { SessionStorage, SessionWrite } from '../../src/services/storage/sessionStorage';
 
-export interface MemoryStorage extends SessionStorage {
+interface MemoryStorage extends SessionStorage {
   /** While true, every write is rejected. */
   isFull: boolean;
 }

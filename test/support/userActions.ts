@@ -13,7 +13,7 @@ import { createScalar } from './sessionFixtures';
 export type Picker = <Item>(items: readonly Item[]) => Item;
 
 /** One thing that a user does in the Editor, through the store calls that the components make. */
-export type UserAction = (stores: AppStores, pick: Picker, target: OperationTarget) => unknown;
+type UserAction = (stores: AppStores, pick: Picker, target: OperationTarget) => unknown;
 
 const TYPED_LINES = [
   'x^2 + 6x + 5 = 0',

@@ -23,7 +23,7 @@ export interface TransitionPart {
   readonly shift: { readonly x: number; readonly y: number };
 }
 
-export interface TypesetFormula {
+interface TypesetFormula {
   readonly expression: Expression;
   readonly layout: FormulaLayout;
 }

@@ -5,7 +5,7 @@ import { findMinimum, getBoxCenter, getDistance, getDistanceToBox, type Point } 
 import { getSelectablePath } from './navigation';
 import type { OperatorPosition } from './operators';
 
-export type TapTarget =
+type TapTarget =
   | { readonly kind: 'node'; readonly path: Path }
   | { readonly kind: 'operator'; readonly position: OperatorPosition };
 

@@ -5,7 +5,7 @@ import { createSumOfTerms, getFactors, getSignedTerms } from './operands';
 import type { OperatorPosition } from './operators';
 import { getOperandSpan, replaceSelection } from './selection';
 
-export type ArithmeticOperator = Sign | '*' | '/' | '^';
+type ArithmeticOperator = Sign | '*' | '/' | '^';
 
 /** A term with its factors listed, so that an operator can bind to a single factor. */
 interface FactoredTerm {

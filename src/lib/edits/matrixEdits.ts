@@ -13,7 +13,7 @@ import type { Selection } from './selection';
 
 export type MatrixAxis = 'row' | 'column';
 
-export interface MatrixEntry {
+interface MatrixEntry {
   readonly matrixPath: Path;
   readonly matrix: MatrixNode;
   readonly row: number;

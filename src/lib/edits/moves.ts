@@ -9,7 +9,7 @@ import { moveAcross } from './moveAcross';
 import { reorderOperands } from './reorder';
 import { getOperandSpan, type Selection } from './selection';
 
-export interface Move {
+interface Move {
   readonly label: string;
   readonly result: AcceptedEdit;
 }

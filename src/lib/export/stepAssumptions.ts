@@ -3,7 +3,7 @@ import { isPlainSymbol } from '../derivation/stepSymbols';
 import { createSymbol } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 
-export interface StepAssumption {
+interface StepAssumption {
   readonly symbol: Expression;
   /** Follows the symbol: "positive, integer" or "a 2×2 matrix". */
   readonly description: string;

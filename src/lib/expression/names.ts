@@ -6,7 +6,7 @@ function splitWords(words: string): string[] {
   return words.trim().split(/\s+/);
 }
 
-export const CONSTANT_NAMES: readonly ConstantName[] = [
+const CONSTANT_NAMES: readonly ConstantName[] = [
   'pi',
   'e',
   'i',

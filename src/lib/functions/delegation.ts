@@ -1,7 +1,7 @@
 import { getOperation } from '../operations/catalog';
 import type { OperationDefinition, OperationTarget } from '../operations/operation';
 
-export interface Delegation {
+interface Delegation {
   readonly operation: OperationDefinition;
   /** True for the constructor of an unevaluated form, such as `Integral`. */
   readonly isUnevaluated: boolean;

@@ -4,7 +4,7 @@ import { createUnusedName, listLikelyVariables } from '../operations/variables';
 import type { CatalogFunction, CatalogParameter } from './catalog';
 import { findDelegation } from './delegation';
 
-export interface FunctionField extends ParameterDefinition {
+interface FunctionField extends ParameterDefinition {
   /** The form shows it only on request. */
   readonly isAdvanced?: boolean;
 }

@@ -5,7 +5,7 @@ import { getChildren, getNode, splitPath, type Path } from '../expression/path';
 import { createComparison, getLiteralValue, isCallOf } from './nodes';
 
 /** The variable of a sum, product or definite integral. */
-export interface RangeVariable {
+interface RangeVariable {
   readonly definition: SymbolDefinition;
   /** The relations that its numeric limits imply. */
   readonly bounds: readonly Expression[];

@@ -32,7 +32,7 @@ export type TypeMenuKind =
   | 'inequality'
   | 'generic';
 
-export interface TypeMenu {
+interface TypeMenu {
   readonly kind: TypeMenuKind;
   readonly title: string;
   readonly operations: readonly OperationDefinition[];

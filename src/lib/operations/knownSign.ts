@@ -2,7 +2,7 @@ import type { SymbolDefinition } from '../derivation/model';
 import type { Expression, PowerNode, SumNode } from '../expression/expression';
 import { getLiteralValue } from './nodes';
 
-export type KnownSign = 'positive' | 'negative' | 'zero' | 'nonzero' | 'unknown';
+type KnownSign = 'positive' | 'negative' | 'zero' | 'nonzero' | 'unknown';
 
 const POSITIVE_CONSTANT_NAMES = ['pi', 'e', 'EulerGamma', 'GoldenRatio', 'Catalan'];
 

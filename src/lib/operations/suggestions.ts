@@ -16,7 +16,7 @@ import { getInitialTexts } from './parameters';
 import { isMereReordering } from './reordering';
 import { findSquareCompletingTerm } from './squareCompletion';
 
-export const MAX_SUGGESTION_COUNT = 3;
+const MAX_SUGGESTION_COUNT = 3;
 
 /** A result with more than this many times the formula's nodes is not worth suggesting. */
 const MAX_GROWTH_FACTOR = 8;

@@ -4,7 +4,7 @@ import type { CallNode, Expression } from '../expression/expression';
 const MAX_DERIVATIVE_ORDER = 6;
 
 /** A derivative or an integral, however it was spelled. */
-export interface CalculusCall {
+interface CalculusCall {
   readonly name: 'Derivative' | 'Integral';
   readonly operand: Expression;
   /** Innermost first. A derivative has one symbol per order; an integral may have tuples. */

@@ -17,7 +17,7 @@ export interface SymbolForm {
 
 export type SymbolFormErrors = Partial<Record<keyof SymbolForm, string | null>>;
 
-export type SymbolFormResult =
+type SymbolFormResult =
   | { readonly ok: true; readonly definition: SymbolDefinition }
   | { readonly ok: false; readonly errors: SymbolFormErrors };
 

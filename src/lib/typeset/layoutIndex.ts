@@ -2,7 +2,7 @@ import { getChildPath, type Path } from '../expression/path';
 import type { FormulaLayout, OperatorBox } from './layout';
 
 /** Finds a node's parts in constant time, because a diff can highlight thousands of nodes. */
-export interface LayoutIndex {
+interface LayoutIndex {
   /** Indexes into `layout.glyphs` of what each node draws itself, apart from its operators. */
   readonly nodeGlyphs: ReadonlyMap<Path, readonly number[]>;
   /** The same for each operator, by the path of the child that it precedes. */

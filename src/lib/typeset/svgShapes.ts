@@ -4,7 +4,7 @@ import { createOutline, getGlyphOutline, type Outline } from './outline';
 import { appendTransform, transformBox, translateTransform, type Transform } from './svgTransform';
 
 /** A glyph without its owner. */
-export type Shape = Omit<Glyph, 'path' | 'operatorIndex'>;
+type Shape = Omit<Glyph, 'path' | 'operatorIndex'>;
 
 /** The extent, in font units, that MathJax reserves for a character outside the font. */
 const FALLBACK_METRICS = { width: 600, ascent: 750, descent: 200 };

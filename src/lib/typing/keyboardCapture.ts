@@ -11,7 +11,7 @@ const MAX_ARROW_COUNT = 16;
 
 export const CAPTURE_PADDING = ' '.repeat(2 * PADDING_LENGTH);
 
-export interface CaptureState {
+interface CaptureState {
   readonly text: string;
   /** Typing and Backspace leave this unchanged, so only arrow keys change it. */
   readonly lengthAfterCursor: number;

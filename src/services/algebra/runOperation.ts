@@ -27,7 +27,7 @@ import { runSolve } from './runSolve';
 import { runTransform } from './runTransform';
 import { listCertainRestrictions, parseConditions } from './stepConditions';
 
-export interface OperationRequest extends RequestOptions {
+interface OperationRequest extends RequestOptions {
   readonly operationId: string;
   readonly target: OperationTarget;
   /** A parameter that is left out has its initial value. */

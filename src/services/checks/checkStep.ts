@@ -6,7 +6,7 @@ import { mergeSymbols } from '../../lib/derivation/stepSymbols';
 import type { MathEngine } from '../engine/mathEngine';
 import { createRequestId, type FailureReason } from '../engine/protocol';
 
-export interface CheckOutcome {
+interface CheckOutcome {
   readonly verdict: StepVerdict;
   /** Why the engine gave no answer, if it gave none. Another attempt may then do better. */
   readonly failureReason: FailureReason | null;

@@ -16,7 +16,7 @@ export interface EngineStatus {
   readonly cause: string | null;
 }
 
-export interface WorkerClient {
+interface WorkerClient {
   readonly status: StoreApi<EngineStatus>;
   request(request: EngineRequest): Promise<UntypedResponse>;
   cancel(id: string): void;

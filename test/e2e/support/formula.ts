@@ -127,7 +127,7 @@ export async function expectNoSelection(page: Page): Promise<void> {
   await expect(getFormula(page)).toHaveAttribute('aria-valuetext', 'Nothing selected');
 }
 
-export interface Touch {
+interface Touch {
   /** Moves each finger in a straight line to its new position. */
   moveTo(...points: Point[]): Promise<void>;
   release(): Promise<void>;

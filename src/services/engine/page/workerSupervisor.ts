@@ -21,7 +21,7 @@ interface SupervisedWorker {
   startEvent: PageEvent | null;
 }
 
-export interface WorkerSupervisor {
+interface WorkerSupervisor {
   handleCommand(command: PageCommand): void;
 }
 
