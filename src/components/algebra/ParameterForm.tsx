@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getOperand, type OperationTarget } from '../../lib/operations/operation';
 import type { ParameterTexts } from '../../lib/operations/parameters';
-import type { AlgebraFailure, AlgebraTask } from '../../services/algebra/algebraTask';
-import { useAlgebraStore, useStores } from '../app/AppContext';
+import type { AlgebraTask } from '../../services/algebra/algebraTask';
+import { useAlgebraStore } from '../app/AppContext';
 import { Formula } from '../formula/Formula';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -14,6 +14,7 @@ import { radii, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { EngineStatus } from './EngineStatus';
 import { ParameterField, type FieldDefinition } from './ParameterField';
+import { useTaskSubmission } from './useTaskSubmission';
 
 const OPERAND_FONT_SIZE = 22;
 
@@ -35,19 +36,13 @@ interface ParameterFormProps {
 export function ParameterForm(props: ParameterFormProps): ReactElement {
   const { title, subtitle, submitLabel, target, fields, initialTexts, onBack, onClose } = props;
   const { colors } = useTheme();
-  const { algebra } = useStores();
   const isRunning = useAlgebraStore((state) => state.runningTask !== null);
   const isUnevaluated = useAlgebraStore((state) => state.isUnevaluated);
   const [texts, setTexts] = useState(initialTexts);
-  const [failure, setFailure] = useState<AlgebraFailure | null>(null);
+  const { failure, clearFailure, submitTask } = useTaskSubmission(onClose);
   const [showsAllFields, setShowsAllFields] = useState(false);
 
-  async function submitForm(): Promise<void> {
-    setFailure(null);
-    const result = await algebra.getState().tryTask(props.createTask(texts));
-    if (result === null) onClose();
-    else if (result.reason !== 'cancelled') setFailure(result);
-  }
+  const submitForm = (): Promise<void> => submitTask(props.createTask(texts));
 
   const invalidName = failure && 'parameterName' in failure ? failure.parameterName : undefined;
   const shownFields = fields.filter(({ isAdvanced }) => showsAllFields || !isAdvanced);
@@ -87,7 +82,7 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
             autoFocus={field === firstBlankField}
             onChange={(text) => {
               setTexts({ ...texts, [field.name]: text });
-              setFailure(null);
+              clearFailure();
             }}
             onSubmit={submitForm}
           />
