@@ -13,11 +13,11 @@ from termwise_engine.printer import print_source
 from .members import Member
 from .signatures import SIGNATURES
 
-# Options that take Python callables, print, or choose a Python type for the result.
+# Options that take Python callables or text, print, or choose a Python type for the result.
 _OMITTED_NAMES = """
     F all_symbols cls context dict dotprodsimp evaluate filter generator iszerofunc key
     legacy_matrix list measure optimizations polys postprocess predicate prep prng simpfunc
-    solvefun verbose visual
+    solvefun verbose visual algorithm conjugate_convention dkeys error_when_incomplete ex form place
 """
 _TEXT_OPTION_NAMES = frozenset({"hint", "method"})
 _VARIABLE_NAMES = frozenset({"gen", "sym", "symbol", "var", "x"})
@@ -50,10 +50,11 @@ def list_parameters(member: Member) -> list[Parameter]:
     """Return the parameters of `member`. The first one receives the selection."""
     if member.name in SIGNATURES:
         return [_parse_specification(text) for text in SIGNATURES[member.name].split("; ")]
+    value = member.value
     if member.receiver is not None and not callable(member.value):
         return [Parameter(member.receiver)]
-    has_eval = _has_own_eval(member.value)
-    signature = inspect.signature(member.value.eval if has_eval else member.value)
+    has_eval = _has_own_eval(value)
+    signature = inspect.signature(value.eval if has_eval else value)
     first, *remaining = (
         parameter
         for parameter in signature.parameters.values()

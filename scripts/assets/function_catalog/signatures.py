@@ -1,9 +1,9 @@
 """Signatures for the functions whose own say too little, most often `*args`.
 
 Parameters are separated by semicolons, and the first one receives the selection. `*name` takes
-several values, `name?` is optional, `name=text` is prefilled, `name!` is a required keyword, and `name:` is a keyword option
-followed by its default. In a prefill, `$variable` and `$variables` stand for those of the
-selection, and `$unused_n` for `n`, or another name if the selection has an `n`.
+several values, `name?` is optional, `name=text` is prefilled, `name!` is a required keyword, and
+`name:` is a keyword option followed by its default. In a prefill, `$variable` and `$variables`
+stand for those of the selection, and `$unused_n` for `n`, or another name if that one is in use.
 """
 
 _SIGNATURE_GROUPS = {
@@ -22,7 +22,7 @@ _SIGNATURE_GROUPS = {
     "degree": "polynomial; variable=$variable",
     "discriminant roots LC LM LT monic": "polynomial; *variables=$variable",
     "div rem quo pdiv prem pquo resultant": "f; g; *variables=$variable",
-    "gcd lcm": "f; g?",
+    "gcd lcm": "f; g",
     "apart": "f; variable=$variable; full:false",
     "collect": "expr; variables=$variable",
     "rcollect": "expr; *variables=$variable",

@@ -2,7 +2,6 @@
 
 import inspect
 import re
-import textwrap
 import unicodedata
 from pathlib import Path
 
@@ -30,12 +29,13 @@ _MARKUP_REPLACEMENTS = (
         r"^(Returns? True if|Returns? whether|Checks? if|Tests? if)(.*?)(, else False|$)",
         r"Whether\2",
     ),
+    (r",? \w+_[nk]\(x\)$", ""),
     (r"^Class (representing|for) ", ""),
     (r",? (is )?(defined|given) (as|by)$", ""),
 )
 _OPENING_PATTERN = re.compile(
     r"^(this (function|class|method|routine) |function (to|which|that) )?"
-    r"((returns?|represents?|computes?|calculates?) (?=(the|an?) )|represents )?",
+    r"((returns?|represents?|computes?|calculates?|generates?) (?=(the|an?) )|represents )?",
     re.IGNORECASE,
 )
 _SENTENCE_END_PATTERN = re.compile(r"(?<!e\.g)(?<!i\.e)(?<!w\.r\.t)\.\s+(?=[A-Z])")
@@ -52,16 +52,15 @@ _WRITTEN_SUMMARIES = _read_written_summaries()
 
 
 def get_summary(member: Member) -> str:
-    """Raise `ValueError` if the docstring has no plain first sentence and none is written."""
+    """Raise `ValueError` if the docstring lacks a short, plain opening and none is written."""
     if member.name in _WRITTEN_SUMMARIES:
         return _WRITTEN_SUMMARIES[member.name]
     paragraph = " ".join((inspect.getdoc(member.value) or "").strip().split("\n\n")[0].split())
     for pattern, replacement in _MARKUP_REPLACEMENTS:
         paragraph = re.sub(pattern, replacement, paragraph)
     paragraph = re.sub(r"\\([A-Za-z]+)", _replace_greek_letter, paragraph)
-    sentence = _OPENING_PATTERN.sub("", _SENTENCE_END_PATTERN.split(paragraph)[0]).rstrip(" .,")
-    summary = textwrap.shorten(sentence, _MAX_SUMMARY_LENGTH, placeholder="…")
-    if not summary or _LEFTOVER_MARKUP_PATTERN.search(summary):
+    summary = _OPENING_PATTERN.sub("", _SENTENCE_END_PATTERN.split(paragraph)[0]).rstrip(" .,")
+    if not 0 < len(summary) <= _MAX_SUMMARY_LENGTH or _LEFTOVER_MARKUP_PATTERN.search(summary):
         raise ValueError(f"{member.name} needs a line in written_summaries.txt, got {summary!r}")
     return summary[0].upper() + summary[1:]
 

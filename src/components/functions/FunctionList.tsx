@@ -1,12 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { CatalogFunction } from '../../lib/functions/catalog';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionTitle } from '../ui/SectionTitle';
 import { spacing } from '../ui/tokens';
 import { FunctionRow } from './FunctionRow';
+
+/** About two rows: each query renders every row within this distance of the visible ones. */
+const DRAW_DISTANCE = 120;
 
 /** A string is the title of a section. */
 export type FunctionListItem = CatalogFunction | string;
@@ -16,7 +19,10 @@ interface FunctionListProps {
   onChoose: (definition: CatalogFunction) => void;
 }
 
-export function FunctionList({ items, onChoose }: FunctionListProps): ReactElement {
+export const FunctionList = memo(function FunctionList({
+  items,
+  onChoose,
+}: FunctionListProps): ReactElement {
   const list = useRef<FlashListRef<FunctionListItem>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [items]);
 
@@ -35,6 +41,7 @@ export function FunctionList({ items, onChoose }: FunctionListProps): ReactEleme
     <FlashList
       ref={list}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       getItemType={(item) => typeof item}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -48,7 +55,7 @@ export function FunctionList({ items, onChoose }: FunctionListProps): ReactEleme
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },

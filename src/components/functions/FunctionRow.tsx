@@ -26,7 +26,7 @@ export const FunctionRow = memo(function FunctionRow({
       onPress={() => onChoose(definition)}
     >
       <View style={styles.heading}>
-        <Text variant="heading" numberOfLines={1} style={styles.signature}>
+        <Text variant="heading" style={styles.signature}>
           {name}
           <Text color="textMuted">{formatParameterList(definition)}</Text>
         </Text>

@@ -6,6 +6,11 @@ import { openTestSession } from '../../../test/support/testApp';
 import { getCurrentStep } from '../../services/store/sessionStore';
 import { SearchPanel } from './SearchPanel';
 
+// With no layout, FlashList would mount a row for every function.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
+
 async function renderPanel(query: string) {
   const cannedRequests = [{ op: 'runFunction', response: createTransformResponse('10') }];
   const app = openTestSession(['5'], { engine: createFakeEngine({ cannedRequests }).engine });

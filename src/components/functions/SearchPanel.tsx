@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
+import { createStore } from 'zustand';
 import type { CatalogFunction } from '../../lib/functions/catalog';
 import { getOperandLabel, listFunctionFields } from '../../lib/functions/functionFields';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { getInitialTexts } from '../../lib/operations/parameters';
 import { createFunctionTask } from '../../services/algebra/runFunction';
+import { describeTarget } from '../algebra/operationMenu';
 import { ParameterForm } from '../algebra/ParameterForm';
-import { SearchPage } from './SearchPage';
+import { SheetPanel } from '../ui/Sheet';
+import { FunctionSearch } from './FunctionSearch';
 import { useFunctionCatalog } from './useFunctionCatalog';
 
 interface SearchPanelProps {
@@ -16,19 +19,26 @@ interface SearchPanelProps {
 /** The function search, followed by the form of the chosen function. */
 export function SearchPanel({ target, onClose }: SearchPanelProps): ReactElement {
   const catalogState = useFunctionCatalog();
-  const [query, setQuery] = useState('');
+  // In a store, the query outlives the search page, and a keystroke does not render the sheet.
+  const [queryStore] = useState(() => createStore(() => ''));
   const [definition, setDefinition] = useState<CatalogFunction | null>(null);
 
   if (!definition) {
     return (
-      <SearchPage
-        catalogState={catalogState}
-        target={target}
-        query={query}
-        onChangeQuery={setQuery}
-        onChoose={setDefinition}
+      <SheetPanel
+        title="Search"
+        subtitle={describeTarget(target)}
+        height="full"
+        isScrollable={false}
         onClose={onClose}
-      />
+      >
+        <FunctionSearch
+          catalogState={catalogState}
+          target={target}
+          queryStore={queryStore}
+          onChoose={setDefinition}
+        />
+      </SheetPanel>
     );
   }
   const fields = listFunctionFields(definition, target);

@@ -41,7 +41,7 @@ export interface CatalogFunction {
 
 /** Every function that Search offers, in alphabetical order. */
 export function loadFunctionCatalog(): readonly CatalogFunction[] {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- evaluated on first use, not at launch
+  // Unlike an import, this evaluates the file on first use and not at launch.
   return require('../../../generated/functionCatalog.json');
 }
 

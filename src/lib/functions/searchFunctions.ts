@@ -36,10 +36,15 @@ function normalizeText(text: string): string {
   return words?.map((word) => ` ${word}`).join('') ?? '';
 }
 
+/** `FiniteSet` becomes `Finite Set`, and `LUsolve` becomes `LU solve`. */
+function splitName(name: string): string {
+  return name.replace(/[a-z](?=[A-Z])|[A-Z]{2}(?=[a-z])/g, '$& ');
+}
+
 export function createSearchIndex(catalog: readonly CatalogFunction[]): SearchIndex {
   const commonNames = Object.keys(COMMON_WORDS);
   return catalog.map((definition) => {
-    const name = normalizeText(definition.name.replace(/([a-z])([A-Z])/g, '$1 $2'));
+    const name = normalizeText(splitName(definition.name));
     const phrases = (COMMON_WORDS[definition.name] ?? []).map(normalizeText);
     const commonIndex = commonNames.indexOf(definition.name);
     return {

@@ -13,7 +13,7 @@ const SUGGESTED_NAMES = {
   differentialEquation: 'dsolve classify_ode checkodesol simplify',
   system: 'solve linsolve nonlinsolve linear_eq_to_matrix groebner',
   relation: 'solve solveset nsolve simplify factor expand',
-  list: 'Max Min Add Mul gcd lcm interpolate fft',
+  list: 'Max Min Add Mul gcd_list lcm_list interpolate fft',
   integer: 'factorint isprime divisors gcd lcm binomial factorial nextprime',
   number: 'N nsimplify continued_fraction minimal_polynomial floor Abs',
   polynomial: 'roots discriminant div gcd diff integrate stationary_points degree',

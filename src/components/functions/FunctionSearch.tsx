@@ -1,35 +1,32 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
 import type { CatalogFunction } from '../../lib/functions/catalog';
 import { searchFunctions } from '../../lib/functions/searchFunctions';
 import { listSuggestedFunctions } from '../../lib/functions/suggestedFunctions';
 import { getOperand, type OperationTarget } from '../../lib/operations/operation';
 import { getValueType } from '../../lib/operations/valueType';
-import { describeTarget } from '../algebra/operationMenu';
 import { EmptyState } from '../ui/EmptyState';
-import { SheetPanel } from '../ui/Sheet';
 import { spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { FunctionList, type FunctionListItem } from './FunctionList';
 import { SearchField } from './SearchField';
 import type { CatalogState } from './useFunctionCatalog';
 
-interface SearchPageProps {
+interface FunctionSearchProps {
   catalogState: CatalogState;
   target: OperationTarget;
-  query: string;
-  onChangeQuery: (query: string) => void;
+  queryStore: StoreApi<string>;
   onChoose: (definition: CatalogFunction) => void;
-  onClose: () => void;
 }
 
 function listItems(
   state: CatalogState,
   target: OperationTarget,
   query: string,
-): FunctionListItem[] {
-  if (state.status !== 'ready') return [];
+): FunctionListItem[] | null {
+  if (state.status !== 'ready') return null;
   if (query.trim() !== '') {
     return searchFunctions(state.index, query, getValueType(getOperand(target), target.symbols));
   }
@@ -41,29 +38,26 @@ function listItems(
   ];
 }
 
-export function SearchPage(props: SearchPageProps): ReactElement {
-  const { catalogState, target, query, onChangeQuery, onChoose, onClose } = props;
+export function FunctionSearch(props: FunctionSearchProps): ReactElement {
+  const { catalogState, target, queryStore, onChoose } = props;
+  const query = useStore(queryStore);
   const { colors } = useTheme();
   const items = useMemo(
     () => listItems(catalogState, target, query),
     [catalogState, target, query],
   );
+  // A typed character appears first, and its rows follow.
+  const shownItems = useDeferredValue(items);
 
   function chooseBestMatch(): void {
-    const [firstItem] = items;
+    const firstItem = items?.[0];
     if (typeof firstItem === 'object') onChoose(firstItem);
   }
 
   return (
-    <SheetPanel
-      title="Search"
-      subtitle={describeTarget(target)}
-      height="full"
-      isScrollable={false}
-      onClose={onClose}
-    >
-      <SearchField query={query} onChange={onChangeQuery} onSubmit={chooseBestMatch} />
-      {catalogState.status === 'ready' && <FunctionList items={items} onChoose={onChoose} />}
+    <>
+      <SearchField query={query} onChange={queryStore.setState} onSubmit={chooseBestMatch} />
+      {shownItems && <FunctionList items={shownItems} onChoose={onChoose} />}
       {catalogState.status === 'loading' && (
         <ActivityIndicator
           aria-label="Loading functions"
@@ -78,7 +72,7 @@ export function SearchPage(props: SearchPageProps): ReactElement {
           message="Close Search and open it again."
         />
       )}
-    </SheetPanel>
+    </>
   );
 }
 
