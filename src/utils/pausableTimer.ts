@@ -10,14 +10,14 @@ export function createPausableTimer(): PausableTimer {
   let scheduled: { handle: ReturnType<typeof setTimeout>; startTime: number } | null = null;
   let isPaused = false;
 
-  function unschedule(): void {
+  function cancelTimeout(): void {
     if (!scheduled) return;
     clearTimeout(scheduled.handle);
     if (pending) pending.remainingMs -= Date.now() - scheduled.startTime;
     scheduled = null;
   }
 
-  function schedule(): void {
+  function scheduleTimeout(): void {
     if (!pending || isPaused) return;
     const { remainingMs, callback } = pending;
     const handle = setTimeout(() => {
@@ -28,21 +28,21 @@ export function createPausableTimer(): PausableTimer {
   }
 
   function stop(): void {
-    unschedule();
+    cancelTimeout();
     pending = null;
   }
 
   return {
     start(delayMs, callback) {
-      unschedule();
+      cancelTimeout();
       pending = { remainingMs: delayMs, callback };
-      schedule();
+      scheduleTimeout();
     },
     stop,
     setPaused(value) {
-      unschedule();
+      cancelTimeout();
       isPaused = value;
-      schedule();
+      scheduleTimeout();
     },
   };
 }

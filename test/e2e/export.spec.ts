@@ -9,7 +9,7 @@ async function chooseExport(page: Page, option: string) {
   await getButton(page, option).tap();
 }
 
-/** The preview downloads the file that a phone hands to the share sheet. */
+/** The preview downloads the file that a phone passes to the share sheet. */
 async function exportFile(page: Page, option: string) {
   const downloadEvent = page.waitForEvent('download');
   await chooseExport(page, option);

@@ -12,7 +12,7 @@ import {
   tapFormulaPart,
 } from './support/formula';
 
-test('acceptance check 4: typing replaces the tapped term', async ({ page }) => {
+test('acceptance 4: typing replaces the tapped term', async ({ page }) => {
   await startSession(page, 'x + y');
   await tapFormulaPart(page, 'x + «y»');
   await expectSelection(page, 'x + «y»');
@@ -22,7 +22,7 @@ test('acceptance check 4: typing replaces the tapped term', async ({ page }) => 
   await expectStepNumber(page, 2);
 });
 
-test('each further tap on the same spot widens the selection', async ({ page }) => {
+test('each further tap on the same point widens the selection', async ({ page }) => {
   await startSession(page, 'x**2 + 6*x = 7');
   const { x, y } = await locatePart(page, 'x**«2» + 6*x = 7');
   for (const expected of ['x**«2» + 6*x = 7', '«x**2» + 6*x = 7', '«x**2 + 6*x» = 7']) {

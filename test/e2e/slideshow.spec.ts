@@ -61,7 +61,7 @@ test('a swipe to the left shows the next step', async ({ page }) => {
   await expectSlide(page, 1);
 });
 
-test('the controls recede while it plays, and return when it is paused', async ({ page }) => {
+test('the controls fade while it plays, and return when it is paused', async ({ page }) => {
   await openSlowSlideshow(page);
   const controls = page.getByTestId('slideshow-controls');
   await expect(controls).toHaveCSS('opacity', '0.15');

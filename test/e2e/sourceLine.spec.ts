@@ -125,7 +125,7 @@ test.describe('the clipboard', () => {
   const writeClipboard = (page: Page, text: string) =>
     page.evaluate((value) => navigator.clipboard.writeText(value), text);
 
-  test('Copy hands the source to other apps', async ({ page }) => {
+  test('Copy puts the source on the system clipboard', async ({ page }) => {
     await startSession(page, 'x^2 + 1');
     await getButton(page, 'Copy').tap();
     await expect(page.getByText('Copied x² + 1')).toBeVisible();

@@ -1,6 +1,6 @@
 import {
   createFactorRequest,
-  createRunawayRequest,
+  createLongRunningRequest,
   createTransformRequest,
   FACTOR_RESPONSE,
 } from '../support/engineRequests';
@@ -38,7 +38,7 @@ it('restores the snapshot under an iPhone user agent', async () => {
 
 it('interrupts a background request at its deadline without a restart', async () => {
   const { engine, states } = await startEngine();
-  expect(await engine.request(createRunawayRequest(100))).toMatchObject({ reason: 'deadline' });
+  expect(await engine.request(createLongRunningRequest(100))).toMatchObject({ reason: 'deadline' });
   expect(states).toEqual([]);
 });
 
@@ -53,9 +53,9 @@ it('gives correct results after interrupts at many different points', async () =
   });
 });
 
-it('factors after a runaway computation is cancelled', async () => {
+it('factors after a long-running computation is cancelled', async () => {
   const { engine } = await startEngine();
-  const request = createRunawayRequest();
+  const request = createLongRunningRequest();
   void engine.request(request);
   engine.cancel(request.id);
   expect(await engine.request(createFactorRequest())).toMatchObject(FACTOR_RESPONSE);

@@ -5,7 +5,7 @@ export const FACTORED_QUADRATIC = '(x + 1)**2';
 
 /** Expanding this runs for minutes. */
 export const RUNAWAY_SOURCE = '(a + b + c + d + 1)**50';
-const RUNAWAY_OPERAND = RUNAWAY_SOURCE.replace(/[a-z]/g, 'Symbol("$&")');
+const LONG_RUNNING_OPERAND = RUNAWAY_SOURCE.replace(/[a-z]/g, 'Symbol("$&")');
 
 export function createTransformRequest(
   transform: string,
@@ -26,8 +26,8 @@ export function createFactorRequest(deadlineMs?: number): EngineRequest<'applyTr
   return createTransformRequest('factor', QUADRATIC, deadlineMs);
 }
 
-export function createRunawayRequest(deadlineMs?: number): EngineRequest<'applyTransform'> {
-  return createTransformRequest('expand', RUNAWAY_OPERAND, deadlineMs);
+export function createLongRunningRequest(deadlineMs?: number): EngineRequest<'applyTransform'> {
+  return createTransformRequest('expand', LONG_RUNNING_OPERAND, deadlineMs);
 }
 
 /** Matches the response to `createFactorRequest`. */

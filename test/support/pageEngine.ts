@@ -23,7 +23,7 @@ export interface BrowserDriver {
 }
 
 export interface EnginePage {
-  send(command: PageCommand): Promise<void>;
+  sendCommand(command: PageCommand): Promise<void>;
   run(request: EngineRequest): Promise<void>;
   readEvent(): Promise<PageEvent>;
 }
@@ -47,7 +47,7 @@ export async function openEnginePage(
   writeFileSync(pageFile, Buffer.concat([prefix, readFileSync(GENERATED_FILES.enginePage)]));
   await driver.goto(pathToFileURL(pageFile).href);
 
-  async function send(command: PageCommand): Promise<void> {
+  async function sendCommand(command: PageCommand): Promise<void> {
     const eventOptions = JSON.stringify({ data: JSON.stringify(command) });
     await driver.evaluate(
       `${messageTarget}.dispatchEvent(new MessageEvent('message', ${eventOptions}))`,
@@ -55,8 +55,8 @@ export async function openEnginePage(
   }
 
   return {
-    send,
-    run: ({ id, deadlineMs, ...request }) => send({ type: 'run', id, request, deadlineMs }),
+    sendCommand,
+    run: ({ id, deadlineMs, ...request }) => sendCommand({ type: 'run', id, request, deadlineMs }),
     readEvent: () =>
       driver.evaluate('eventReader.read().then(({ value }) => value)') as Promise<PageEvent>,
   };

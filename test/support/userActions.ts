@@ -12,7 +12,7 @@ import { createScalar } from './sessionFixtures';
 
 export type Picker = <Item>(items: readonly Item[]) => Item;
 
-/** One thing that a user does in the Editor, through the store calls that the components make. */
+/** One user action in the Editor, through the store calls that the components make. */
 type UserAction = (stores: AppStores, pick: Picker, target: OperationTarget) => unknown;
 
 const TYPED_LINES = [

@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import {
   createFactorRequest,
-  createRunawayRequest,
+  createLongRunningRequest,
   FACTOR_RESPONSE,
 } from '../support/engineRequests';
 import { type EnginePage, openEnginePage } from '../support/pageEngine';
@@ -49,15 +49,15 @@ for (const { name, launch, messageTarget } of WEB_VIEWS) {
 
     test('interrupts a background request at its deadline', async () => {
       const page = await openReadyPage();
-      const request = createRunawayRequest(100);
+      const request = createLongRunningRequest(100);
       await page.run(request);
       expect(await page.readEvent()).toEqual({ type: 'interrupted', id: request.id });
     });
 
-    test('factors after a restart during a runaway computation', async () => {
+    test('factors after a restart during a long-running computation', async () => {
       const page = await openReadyPage();
-      await page.run(createRunawayRequest());
-      await page.send({ type: 'restartWorker' });
+      await page.run(createLongRunningRequest());
+      await page.sendCommand({ type: 'restartWorker' });
       expect(await page.readEvent()).toEqual({ type: 'ready' });
       await expectFactorToWork(page);
     });

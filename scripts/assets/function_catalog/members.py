@@ -38,7 +38,7 @@ _SCALAR_METHOD_NAMES = frozenset({"doit", "evalf", "subs"})
 # The other attributes that every expression has are about SymPy's representation.
 _EXPRESSION_METHOD_NAMES = _SCALAR_METHOD_NAMES | {"as_real_imag", "is_hermitian"}
 
-# Some of these would accept a scalar and return nonsense.
+# Some of these would accept a scalar and return a meaningless result.
 _MATRIX_FUNCTION_NAMES = """
     Adjoint Determinant DiagonalMatrix DiagonalOf Inverse Permanent Trace Transpose det det_quick
     inv_quick per trace

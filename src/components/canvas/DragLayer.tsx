@@ -47,10 +47,10 @@ export function DragLayer(props: DragLayerProps): ReactElement | null {
   const { layout, fontSize } = sized;
   const { sessions } = useStores();
   const { haptics } = useServices();
-  const [isLifted, setIsLifted] = useState(false);
+  const [isDragging, setIsDragging] = useState(false);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
-  const liftedStyle = useAnimatedStyle(() => ({
+  const draggedPartStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }],
   }));
   const targets = useMemo(() => listDropTargets(expression, selection), [expression, selection]);
@@ -60,10 +60,10 @@ export function DragLayer(props: DragLayerProps): ReactElement | null {
   if (!box || otherBoxes.length > 0 || box.width * fontSize > maxWidth || targets.length === 0) {
     return null;
   }
-  const grabBox = growBox(scaleBox(box, fontSize), sizes.touchTarget);
+  const hitBox = growBox(scaleBox(box, fontSize), sizes.touchTarget);
 
   function findDrop(x: number, y: number): Drag['drop'] {
-    const point: Point = { x: (grabBox.x + x) / fontSize, y: (grabBox.y + y) / fontSize };
+    const point: Point = { x: (hitBox.x + x) / fontSize, y: (hitBox.y + y) / fontSize };
     const distance = getDistanceToBox(point, getLayoutBounds(layout)) * fontSize;
     const target = findNearestCaret(expression, layout, targets, point);
     if (!target || distance > CANCEL_DISTANCE) return null;
@@ -77,7 +77,7 @@ export function DragLayer(props: DragLayerProps): ReactElement | null {
     const drop = findDrop(x, y);
     if (drag && drop === drag.drop) return;
     haptics.signalSelection();
-    setIsLifted(true);
+    setIsDragging(true);
     onDragChange({ drop });
   }
 
@@ -102,7 +102,7 @@ export function DragLayer(props: DragLayerProps): ReactElement | null {
       offsetX.set(withSpring(0, spring));
       offsetY.set(
         withSpring(0, spring, (isFinished) => {
-          if (isFinished) scheduleOnRN(setIsLifted, false);
+          if (isFinished) scheduleOnRN(setIsDragging, false);
         }),
       );
     });
@@ -116,16 +116,16 @@ export function DragLayer(props: DragLayerProps): ReactElement | null {
           color={drag.drop.result.ok ? 'accent' : 'removed'}
         />
       )}
-      {isLifted && (
-        <Animated.View style={[styles.lifted, liftedStyle]}>
+      {isDragging && (
+        <Animated.View style={[styles.draggedPart, draggedPartStyle]}>
           <DraggedPart sized={sized} region={getSignedSelection(expression, selection)} />
         </Animated.View>
       )}
       <GestureDetector gesture={pan}>
-        <View collapsable={false} style={getBoxStyle(grabBox)} />
+        <View collapsable={false} style={getBoxStyle(hitBox)} />
       </GestureDetector>
     </>
   );
 }
 
-const styles = StyleSheet.create({ lifted: { position: 'absolute', pointerEvents: 'none' } });
+const styles = StyleSheet.create({ draggedPart: { position: 'absolute', pointerEvents: 'none' } });

@@ -72,7 +72,7 @@ export function FormulaAccessibility(props: FormulaAccessibilityProps): ReactEle
   ];
   if (selection) {
     const insertAfter = (): void => {
-      actions.placeCaret(getCaretAfter(expression, selection));
+      actions.setCaret(getCaretAfter(expression, selection));
       actions.startTyping();
     };
     formulaActions.push({ name: 'insert', label: 'Type after this part', run: insertAfter });

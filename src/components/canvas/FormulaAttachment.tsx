@@ -36,12 +36,12 @@ export function FormulaAttachment({
     const top = box.y + (edge === 'bottom' ? box.height : 0) + offset;
     return clamp(top, minTop, maxTop);
   }
-  const restingTop = getTop(INITIAL_VIEWPORT);
+  const initialTop = getTop(INITIAL_VIEWPORT);
   const liveStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: getTop(viewport.get()) - restingTop }],
+    transform: [{ translateY: getTop(viewport.get()) - initialTop }],
   }));
   return (
-    <Animated.View style={[styles.row, { top: restingTop }, liveStyle]}>{children}</Animated.View>
+    <Animated.View style={[styles.row, { top: initialTop }, liveStyle]}>{children}</Animated.View>
   );
 }
 

@@ -27,7 +27,7 @@ interface HandleDrag {
 }
 
 const EDGES = ['start', 'end'] as const;
-const KNOB_SIZE = 14;
+const THUMB_SIZE = 14;
 /** With two operands, extending is the same as widening. */
 const MIN_OPERAND_COUNT = 3;
 
@@ -71,7 +71,7 @@ export function SelectionHandles(props: SelectionHandlesProps): ReactElement | n
         <View collapsable={false} style={[styles.target, position]}>
           <View
             testID={`selection-handle-${edge}`}
-            style={[styles.knob, styles[edge], { backgroundColor: colors.accent }]}
+            style={[styles.thumb, styles[edge], { backgroundColor: colors.accent }]}
           />
         </View>
       </GestureDetector>
@@ -83,12 +83,12 @@ export function SelectionHandles(props: SelectionHandlesProps): ReactElement | n
 
 const styles = StyleSheet.create({
   target: { position: 'absolute', width: sizes.touchTarget, height: sizes.touchTarget },
-  knob: {
+  thumb: {
     position: 'absolute',
     top: spacing.xs,
-    width: KNOB_SIZE,
-    height: KNOB_SIZE,
-    borderRadius: KNOB_SIZE / 2,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE / 2,
   },
   start: { right: spacing.sm, borderTopRightRadius: 0 },
   end: { left: spacing.sm, borderTopLeftRadius: 0 },

@@ -28,7 +28,7 @@ export interface CanvasContent {
 
 export const FONT_SIZES = { maxFontSize: 34, minFontSize: 22 } as const;
 export const CANVAS_MARGIN = spacing.lg;
-/** Leaves room for the selection handles. */
+/** Leaves space for the selection handles. */
 export const ACTIONS_GAP = spacing.xl + spacing.xs;
 export const SELECTION_BAR_HEIGHT = 56;
 
@@ -42,7 +42,7 @@ export const PREVIOUS_STEP_HEIGHTS: Record<PreviousStepDetail, number> = {
 const TYPICAL_FOOTER_HEIGHT = 76;
 const COMPACT_CANVAS_HEIGHT = 300;
 const MIN_SINGLE_ROW_WIDTH = 520;
-const RESTING_CENTER_RATIO = 0.46;
+const DEFAULT_CENTER_RATIO = 0.46;
 const LONG_FORMULA_GLYPH_COUNT = 200;
 
 /** A long formula is drawn only once: a second copy, animated or previewed, would delay input. */
@@ -51,8 +51,8 @@ export function isLongFormula(layout: FormulaLayout): boolean {
 }
 
 /**
- * Positions the formula independently of the selection: room for the actions is always reserved,
- * so that a second tap on the same spot reaches the same part.
+ * Positions the formula independently of the selection: space for the actions is always reserved,
+ * so that a second tap on the same point reaches the same part.
  */
 export function arrangeCanvas(content: CanvasContent): CanvasArrangement {
   const { canvas, formula, footerHeight, isTyping } = content;
@@ -63,10 +63,10 @@ export function arrangeCanvas(content: CanvasContent): CanvasArrangement {
   const bottom = Math.max(canvas.height - footerHeight - reservedHeight, top + sizes.touchTarget);
 
   const typicalFooterHeight = isTyping || isCompact ? 0 : TYPICAL_FOOTER_HEIGHT;
-  const restingBottom = Math.min(bottom, canvas.height - typicalFooterHeight - reservedHeight);
+  const defaultBottom = Math.min(bottom, canvas.height - typicalFooterHeight - reservedHeight);
   const previousStepDetail =
     content.hasPreviousStep && !isTyping
-      ? choosePreviousStepDetail(restingBottom - top - formula.height)
+      ? choosePreviousStepDetail(defaultBottom - top - formula.height)
       : 'none';
   const areaTop = top + PREVIOUS_STEP_HEIGHTS[previousStepDetail];
 
@@ -79,7 +79,7 @@ export function arrangeCanvas(content: CanvasContent): CanvasArrangement {
         width: canvas.width - 2 * CANVAS_MARGIN,
         height: bottom - areaTop,
       },
-      centerY: Math.min(canvas.height * RESTING_CENTER_RATIO, restingBottom - formula.height / 2),
+      centerY: Math.min(canvas.height * DEFAULT_CENTER_RATIO, defaultBottom - formula.height / 2),
     },
     previousStepDetail,
     isCompact,

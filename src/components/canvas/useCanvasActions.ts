@@ -14,7 +14,7 @@ export interface CanvasActions {
   startTyping(): void;
   select(selection: Selection | null): void;
   tapNode(path: Path): void;
-  placeCaret(caret: Caret): void;
+  setCaret(caret: Caret): void;
   applyEdit(result: EditResult): void;
 }
 
@@ -60,11 +60,11 @@ export function useCanvasActions(displayedExpression: Expression): CanvasActions
       previousTapPath.current = path;
       if (isNewPlaceholder || mode === 'formula') startTyping();
     },
-    placeCaret(caret) {
+    setCaret(caret) {
       const { mode } = typing.getState();
       if (!finishTyping()) return;
       haptics.signalSelection();
-      editor.getState().placeCaret(caret);
+      editor.getState().setCaret(caret);
       if (mode === 'formula') startTyping();
     },
     applyEdit(result) {

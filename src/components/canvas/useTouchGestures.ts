@@ -21,7 +21,7 @@ interface TouchOptions {
 }
 
 const LONG_PRESS_MS = 380;
-const GRAB_MARGIN_EM = 0.25;
+const DRAG_MARGIN_EM = 0.25;
 
 export function useTouchGestures(options: TouchOptions): {
   tap: TapGesture;
@@ -37,9 +37,9 @@ export function useTouchGestures(options: TouchOptions): {
     return { point: { x: (x - box.x) / fontSize, y: (y - box.y) / fontSize }, fontSize };
   }
 
-  function placeCaret(point: Point): void {
+  function setCaret(point: Point): void {
     const caret = findNearestCaret(expression, layout, listCarets(expression), point);
-    if (caret) actions.placeCaret(caret);
+    if (caret) actions.setCaret(caret);
   }
 
   const tap = Gesture.Tap()
@@ -64,12 +64,12 @@ export function useTouchGestures(options: TouchOptions): {
       // Holding the selection may be the start of a drag, so there the caret waits for the release.
       const { point } = locateTouch(event);
       const selectedBoxes = selection ? getRegionBoxes(layout, selection) : [];
-      if (selectedBoxes.every((box) => getDistanceToBox(point, box) > GRAB_MARGIN_EM))
-        placeCaret(point);
+      if (selectedBoxes.every((box) => getDistanceToBox(point, box) > DRAG_MARGIN_EM))
+        setCaret(point);
     })
     .onEnd((event, isSuccess) => {
       if (!isSuccess) return;
-      if (selection) placeCaret(locateTouch(event).point);
+      if (selection) setCaret(locateTouch(event).point);
       if (editor.getState().caret) actions.startTyping();
     });
 

@@ -28,7 +28,7 @@ function EnginePageView({ page }: { page: PageInstance }): ReactElement | null {
       // iOS may report the page's own URL in another form (/private/var for /var).
       onShouldStartLoadWithRequest={({ url }) => url.endsWith(uri.slice(uri.lastIndexOf('/')))}
       allowFileAccess
-      // Pyodide adapts to iOS by the user agent, which an iPad's desktop mode would disguise.
+      // Pyodide adapts to iOS by the user agent, which an iPad's desktop mode would replace.
       contentMode="mobile"
       fraudulentWebsiteWarningEnabled={false}
       onMessage={({ nativeEvent }) => page.receiveMessage(nativeEvent.data)}

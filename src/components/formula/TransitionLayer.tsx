@@ -44,9 +44,9 @@ export function TransitionLayer({
   // Where the part's origin is while it stands in `from`, which is centred on `to`.
   const fromLeft = (to.layout.width * to.fontSize - from.layout.width * from.fontSize) / 2;
   const fromTop = (to.layout.height * to.fontSize - from.layout.height * from.fontSize) / 2;
-  const isPlacedInFrom = isOutgoing || role === 'kept';
-  const startX = isPlacedInFrom ? fromLeft - shift.x * from.fontSize : 0;
-  const startY = isPlacedInFrom ? fromTop - shift.y * from.fontSize : 0;
+  const usesFromLayout = isOutgoing || role === 'kept';
+  const startX = usesFromLayout ? fromLeft - shift.x * from.fontSize : 0;
+  const startY = usesFromLayout ? fromTop - shift.y * from.fontSize : 0;
   const startScale = role === 'kept' ? from.fontSize / to.fontSize : 1;
 
   const animatedStyle = useAnimatedStyle(() => {

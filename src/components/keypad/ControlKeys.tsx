@@ -50,12 +50,12 @@ function DoneKey(): ReactElement {
   const { typing } = useStores();
   const { haptics } = useServices();
 
-  function submit(): void {
+  function handleDone(): void {
     if (typing.getState().submitTyping()) haptics.signalCommit();
   }
 
   return (
-    <KeyButton label="Done" tone="accent" onPress={submit}>
+    <KeyButton label="Done" tone="accent" onPress={handleDone}>
       <Check size={sizes.icon} color={colors.onAccent} />
     </KeyButton>
   );

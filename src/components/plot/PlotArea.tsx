@@ -41,7 +41,7 @@ export function PlotArea({ definition, variables }: PlotAreaProps): ReactElement
     if (selectedX !== undefined) haptics.signalSelection();
   }, [selectedX, haptics]);
 
-  const remedy =
+  const suggestion =
     sliders.length > 0 ? 'Reset the view or move a slider' : 'Zoom out or reset the view';
   return (
     <View style={styles.area}>
@@ -60,7 +60,7 @@ export function PlotArea({ definition, variables }: PlotAreaProps): ReactElement
               variable={variable}
               state={state}
               dispatch={dispatch}
-              emptyMessage={`No real values in this view. ${remedy}.`}
+              emptyMessage={`No real values in this view. ${suggestion}.`}
             />
           )}
         </View>

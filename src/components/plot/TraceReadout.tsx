@@ -34,8 +34,8 @@ export function TraceReadout({ frame, trace }: TraceReadoutProps): ReactElement 
   const isDefined = Number.isFinite(trace.y);
   const point = toScreenPoint(frame, { x: trace.x, y: isDefined ? trace.y : 0 });
   const { width, height } = size ?? { width: 0, height: 0 };
-  const hasRoomAbove = point.y > height + READOUT_DISTANCE + spacing.sm;
-  const top = hasRoomAbove ? point.y - READOUT_DISTANCE - height : point.y + READOUT_DISTANCE;
+  const fitsAbove = point.y > height + READOUT_DISTANCE + spacing.sm;
+  const top = fitsAbove ? point.y - READOUT_DISTANCE - height : point.y + READOUT_DISTANCE;
   const readoutTransform = [
     { translateX: clamp(point.x - width / 2, spacing.sm, frame.width - width - spacing.sm) },
     { translateY: clamp(top, spacing.sm, frame.height - height - spacing.sm) },

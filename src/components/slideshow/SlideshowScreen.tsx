@@ -19,7 +19,7 @@ import { useIdleState } from './useIdleState';
 import { usePlayback } from './usePlayback';
 
 /** The controls stay faintly visible and usable, so that pausing always takes one tap. */
-const RECEDED_OPACITY = 0.15;
+const IDLE_OPACITY = 0.15;
 
 export function SlideshowScreen(): ReactElement | null {
   const open = useSessionStore((state) => state.open);
@@ -34,7 +34,7 @@ function Slideshow({ open: { session, steps } }: { open: OpenSession }): ReactEl
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const controlsStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isIdle ? RECEDED_OPACITY : 1, { duration: durations.medium }),
+    opacity: withTiming(isIdle ? IDLE_OPACITY : 1, { duration: durations.medium }),
   }));
 
   return (

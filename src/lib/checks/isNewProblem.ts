@@ -32,7 +32,7 @@ export function isNewProblem(previous: Expression, next: Expression): boolean {
   );
 }
 
-/** A mistake can lose a variable, as cancelling across a sum does, but it invents none. */
+/** A mistake can lose a variable, as cancelling across a sum does, but it adds none. */
 function hasNewVariable(previous: Expression, next: Expression): boolean {
   const hasCalculus = listTopics(previous).includes('calculus');
   const knownNames = [...listFreeSymbols(previous), ...(hasCalculus ? CONSTANT_NAMES : [])];

@@ -7,7 +7,7 @@ import { isRelational } from '../expression/validation';
 import { createSumOfTerms, getFactors, getSignedTerms, isOperandList } from './operands';
 import {
   getOperandSpan,
-  placeNode,
+  replaceAndSelectNode,
   replaceSelection,
   selectSpan,
   type Replacement,
@@ -50,7 +50,7 @@ export function insertAtCaret(root: Expression, caret: Caret, input: Expression)
     canContinue && caret.index < operandCount && TRAILING_MISSING_OPERAND.test(inputSource);
 
   if (!continuesLeft && !continuesRight) {
-    const { expression, selection } = placeNode(root, caret.path, list);
+    const { expression, selection } = replaceAndSelectNode(root, caret.path, list);
     return replaceSelection(expression, { path: getChildPath(selection.path, caret.index) }, input);
   }
 
@@ -69,7 +69,7 @@ export function insertAtCaret(root: Expression, caret: Caret, input: Expression)
   if (node.kind !== 'sum' || joined.kind !== 'sum') {
     return replaceSelection(root, { path: caret.path }, joined);
   }
-  const { expression, selection } = placeNode(root, caret.path, joined);
+  const { expression, selection } = replaceAndSelectNode(root, caret.path, joined);
   const start = caret.index - Number(continuesLeft);
   const end = joined.children.length - (operandCount - caret.index - Number(continuesRight));
   return { expression, selection: selectSpan(expression, { path: selection.path, start, end }) };

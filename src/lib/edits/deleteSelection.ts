@@ -13,7 +13,7 @@ import { createSumOfTerms, getFactors, getSignedTerms } from './operands';
 import {
   getOperandSpan,
   getSelectedExpression,
-  placeNode,
+  replaceAndSelectNode,
   replaceSelection,
   type OperandSpan,
   type Selection,
@@ -47,7 +47,7 @@ function removeSelection(root: Expression, selection: Selection): Deletion {
   if (span && remainingOperands) return keepOnly(root, { path: span.path }, remainingOperands);
 
   const parentPath = getParentPath(selection.path);
-  if (parentPath === null) return placeNode(root, selection.path, PLACEHOLDER);
+  if (parentPath === null) return replaceAndSelectNode(root, selection.path, PLACEHOLDER);
   const parent = getNode(root, parentPath);
   const index = getChildIndex(selection.path);
   const siblings = getChildren(parent).filter((_, childIndex) => childIndex !== index);
@@ -58,7 +58,7 @@ function removeSelection(root: Expression, selection: Selection): Deletion {
     return keepOnly(root, { path: parentPath }, remainder);
   }
   if (getNode(root, selection.path).kind !== 'placeholder' || !canCollapse(parent)) {
-    return placeNode(root, selection.path, PLACEHOLDER);
+    return replaceAndSelectNode(root, selection.path, PLACEHOLDER);
   }
   return replaceSelection(root, { path: parentPath }, firstSibling);
 }
@@ -67,7 +67,7 @@ function keepOnly(root: Expression, selection: Selection, remainder: Expression)
   return { expression: replaceSelection(root, selection, remainder).expression, selection: null };
 }
 
-/** Whether `node` can give way to its other operand, or to a placeholder if it has only one. */
+/** Whether `node` can be replaced by its other operand, or by a placeholder if it has only one. */
 function canCollapse(node: Expression): boolean {
   switch (node.kind) {
     case 'quotient':

@@ -14,11 +14,11 @@ const GLYPH_CENTER_RADIUS = 8;
 const INVISIBLE_PRODUCT_RADIUS = 3;
 const NEAR_MISS_DISTANCE = 28;
 
-/** Among glyphs whose boxes overlap, as a radical's and its radicand's do, the nearer centre wins. */
+/** Among glyphs whose boxes overlap, as a radical's and its radicand's do, the nearer centre is used. */
 const CENTER_DISTANCE_WEIGHT = 0.01;
 
 /**
- * What a tap at `point`, in em, aims at. `fontSize` is the size on screen, zoom included. Returns
+ * The target of a tap at `point`, in em. `fontSize` is the size on screen, zoom included. Returns
  * null for a tap on empty canvas.
  */
 export function findTapTarget(

@@ -31,7 +31,7 @@ import {
 const MOVE_ACROSS = { name: 'moveAcross', claimsEquivalence: true };
 
 /**
- * Moves the selection to the other side of its relation. A term changes sign and lands in the gap
+ * Moves the selection to the other side of its relation. A term changes sign and is put in the gap
  * `gapIndex` of that side. A factor divides that side, and a divisor multiplies it.
  */
 export function moveAcross(

@@ -28,7 +28,7 @@ const COMPARISONS: Record<RelationOperator, (difference: bigint) => boolean> = {
   '>=': (difference) => difference >= 0n,
 };
 
-function multiply([a, b]: Fraction, [c, d]: Fraction): Fraction {
+function multiplyFractions([a, b]: Fraction, [c, d]: Fraction): Fraction {
   return d < 0n ? [-a * c, -b * d] : [a * c, b * d];
 }
 
@@ -52,12 +52,12 @@ function evaluateNumber(node: Expression, point: Point): Fraction | null {
         [0n, 1n],
       );
     case 'quotient':
-      return second[0] === 0n ? null : multiply(first, [second[1], second[0]]);
+      return second[0] === 0n ? null : multiplyFractions(first, [second[1], second[0]]);
     case 'power':
       return [first[0] ** second[0], first[1] ** second[0]];
     case 'product':
     case 'group':
-      return values.reduce(multiply);
+      return values.reduce(multiplyFractions);
     default:
       throw new TypeError(`evaluateNumber: unexpected kind ${node.kind}`);
   }

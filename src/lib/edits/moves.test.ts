@@ -9,7 +9,7 @@ function createMatrix(name: string): SymbolDefinition {
 
 const SYMBOLS = [createScalar('p', 'positive'), createMatrix('A'), createMatrix('B')];
 
-function drop(markedSource: string, markedTarget: string) {
+function dropSelection(markedSource: string, markedTarget: string) {
   const { root, selection } = parseSelection(markedSource);
   return moveSelection(root, selection, parseCaret(markedTarget).caret, SYMBOLS);
 }
@@ -34,7 +34,7 @@ describe('moveSelection', () => {
     ['x*(«-2») <= 6', 'x*(-2) <= 6‸', 'x >= «6/(-2)»'],
     ['x + «1» = 0 or x = 2', 'x + 1 = 0‸ or x = 2', 'x = «-1» or x = 2'],
   ])('drops %s at %s as %s', (markedSource, markedTarget, expected) => {
-    expect(printEditResult(drop(markedSource, markedTarget)!)).toBe(expected);
+    expect(printEditResult(dropSelection(markedSource, markedTarget)!)).toBe(expected);
   });
 
   it.each([
@@ -45,19 +45,19 @@ describe('moveSelection', () => {
     ['«2»*x + 1 = 5', '2*x + 1 = 5‸', 'Only a term, or a factor of the whole side'],
     ['x + «oo» = 5', 'x + oo = 5‸', 'Only a finite value'],
   ])('refuses to drop %s at %s', (markedSource, markedTarget, reason) => {
-    expect(printEditResult(drop(markedSource, markedTarget)!)).toContain(reason);
+    expect(printEditResult(dropSelection(markedSource, markedTarget)!)).toContain(reason);
   });
 
   it('changes nothing in a gap beside the selection', () => {
-    expect(drop('a + «b» + c', 'a‸ + b + c')).toBeNull();
+    expect(dropSelection('a + «b» + c', 'a‸ + b + c')).toBeNull();
   });
 
   it('states that a divisor which might be zero is not', () => {
-    expect(drop('«a»*x = 1', 'a*x = 1‸')).toMatchObject({ addedConditions: ['a != 0'] });
+    expect(dropSelection('«a»*x = 1', 'a*x = 1‸')).toMatchObject({ addedConditions: ['a != 0'] });
   });
 
   it('states no condition for a divisor that is known not to be zero', () => {
-    expect(drop('«p»*x = 1', 'p*x = 1‸')).toMatchObject({ addedConditions: undefined });
+    expect(dropSelection('«p»*x = 1', 'p*x = 1‸')).toMatchObject({ addedConditions: undefined });
   });
 });
 

@@ -6,7 +6,7 @@ import { isNoncommutative } from '../operations/valueType';
 import { createEditResult, refuseEdit, type EditResult } from './editResult';
 import { formatLabelText } from './labelText';
 import { createSumOfTerms, getFactors, getSignedTerms } from './operands';
-import { getSpanExpression, placeNode, selectSpan, type OperandSpan } from './selection';
+import { getSpanExpression, replaceAndSelectNode, selectSpan, type OperandSpan } from './selection';
 
 const REORDER = { name: 'reorder', claimsEquivalence: true };
 
@@ -32,16 +32,16 @@ export function reorderOperands(
   }
 
   const newStart = isForward ? gapIndex - (end - start) : gapIndex;
-  function reorder<Operand>(operands: readonly Operand[]): Operand[] {
+  function reorderList<Operand>(operands: readonly Operand[]): Operand[] {
     const reordered = [...operands];
     reordered.splice(newStart, 0, ...reordered.splice(start, end - start));
     return reordered;
   }
   const reorderedList =
     list.kind === 'sum'
-      ? createSumOfTerms(reorder(getSignedTerms(list)))
-      : createProduct(reorder(getFactors(list)));
-  const { expression } = placeNode(root, path, reorderedList);
+      ? createSumOfTerms(reorderList(getSignedTerms(list)))
+      : createProduct(reorderList(getFactors(list)));
+  const { expression } = replaceAndSelectNode(root, path, reorderedList);
   const selection = selectSpan(expression, { path, start: newStart, end: newStart + end - start });
 
   const neighborIndex = isForward ? gapIndex - 1 : gapIndex;

@@ -85,12 +85,13 @@ export function replaceSelection(
   replacement: Expression,
 ): Replacement {
   const span = getOperandSpan(root, selection);
-  if (!span) return placeNode(root, selection.path, replacement);
+  if (!span) return replaceAndSelectNode(root, selection.path, replacement);
   const list = getNode(root, span.path);
   if (!selection.range) {
     const isInBrackets = getNode(root, selection.path).kind === replacement.kind;
     const isSubtracted = list.kind === 'sum' && list.signs[span.start] !== '+';
-    if (isInBrackets || isSubtracted) return placeNode(root, selection.path, replacement);
+    if (isInBrackets || isSubtracted)
+      return replaceAndSelectNode(root, selection.path, replacement);
   }
   return list.kind === 'sum'
     ? replaceTerms(root, span, replacement)
@@ -98,7 +99,7 @@ export function replaceSelection(
 }
 
 /** Puts `node` at `path` as it is. Its path shortens if it absorbs the group around it. */
-export function placeNode(root: Expression, path: Path, node: Expression): Replacement {
+export function replaceAndSelectNode(root: Expression, path: Path, node: Expression): Replacement {
   const expression = replaceNode(root, path, node);
   const parentPath = getParentPath(path);
   const isGroupAbsorbed =
@@ -111,18 +112,20 @@ export function placeNode(root: Expression, path: Path, node: Expression): Repla
 function replaceTerms(root: Expression, span: OperandSpan, replacement: Expression): Replacement {
   const terms = getSignedTerms(getNode(root, span.path));
   const newTerms = getSignedTerms(replacement);
-  if (span.end - span.start === terms.length) return placeNode(root, span.path, replacement);
+  if (span.end - span.start === terms.length)
+    return replaceAndSelectNode(root, span.path, replacement);
   const sum = createSumOfTerms([
     ...terms.slice(0, span.start),
     ...newTerms,
     ...terms.slice(span.end),
   ]);
-  return placeOperandList(root, span, sum, newTerms.length);
+  return replaceOperandList(root, span, sum, newTerms.length);
 }
 
 function replaceFactors(root: Expression, span: OperandSpan, replacement: Expression): Replacement {
   const factors = getFactors(getNode(root, span.path));
-  if (span.end - span.start === factors.length) return placeNode(root, span.path, replacement);
+  if (span.end - span.start === factors.length)
+    return replaceAndSelectNode(root, span.path, replacement);
   const followingFactors = factors.slice(span.end);
   if (span.start === 0 && isSingleTermSum(replacement)) {
     // The sign of a first factor leads the whole product: -3*x, not (-3)*x.
@@ -138,16 +141,16 @@ function replaceFactors(root: Expression, span: OperandSpan, replacement: Expres
     ...newFactors,
     ...followingFactors,
   ]);
-  return placeOperandList(root, span, product, newFactors.length);
+  return replaceOperandList(root, span, product, newFactors.length);
 }
 
-function placeOperandList(
+function replaceOperandList(
   root: Expression,
   { path, start }: OperandSpan,
   list: Expression,
   newOperandCount: number,
 ): Replacement {
-  const { expression, selection } = placeNode(root, path, list);
+  const { expression, selection } = replaceAndSelectNode(root, path, list);
   const newSpan = { path: selection.path, start, end: start + newOperandCount };
   return { expression, selection: selectSpan(expression, newSpan) };
 }

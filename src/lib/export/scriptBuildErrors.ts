@@ -114,7 +114,7 @@ function isSingularInverse(node: Expression): boolean {
   );
 }
 
-function isHugePower(node: Expression): boolean {
+function isOversizedPower(node: Expression): boolean {
   if (node.kind !== 'power') return false;
   const [base = NaN, exponent = NaN] = node.children.map(estimateValue);
   const digitCount = Math.abs(exponent * Math.log10(Math.abs(base)));
@@ -136,6 +136,6 @@ export function findBuildError(root: Expression, definitions: Definitions): stri
   if (hasNode(root, (node) => hasShapeMismatch(node, definitions)))
     return 'its matrix shapes don’t fit';
   if (hasNode(root, isSingularInverse)) return 'it inverts a matrix that has no inverse';
-  if (hasNode(root, isHugePower)) return 'it is too large to compute';
+  if (hasNode(root, isOversizedPower)) return 'it is too large to compute';
   return hasNode(root, hasInvalidVariable) ? 'it has a number where a variable belongs' : null;
 }

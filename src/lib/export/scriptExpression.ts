@@ -67,14 +67,16 @@ function releaseRangeVariables(call: CallNode, definitions: Definitions): Expres
   });
   if (ranges.length === 0 || !(isIntegral(call) || isSeries(call))) return call;
   const names = ranges.map(({ node }) => (node.kind === 'symbol' ? node.name : ''));
-  const release = (node: Expression): Expression =>
+  const removeAssumptions = (node: Expression): Expression =>
     node.kind === 'symbol' && names.includes(node.name)
       ? createCall('Symbol', [{ kind: 'string', value: node.name }])
-      : mapChildren(node, release);
+      : mapChildren(node, removeAssumptions);
   return mapChildren(call, (argument, index) =>
     index === 0
-      ? release(argument)
-      : mapChildren(argument, (part, partIndex) => (partIndex === 0 ? release(part) : part)),
+      ? removeAssumptions(argument)
+      : mapChildren(argument, (part, partIndex) =>
+          partIndex === 0 ? removeAssumptions(part) : part,
+        ),
   );
 }
 
@@ -135,7 +137,7 @@ function expandPlusMinus(root: Expression): Expression {
   return isRelational(root) ? createCall('Or', branches) : createTuple(branches);
 }
 
-/** The Python expression of one step, in terms of the identifiers that `names` hands out. */
+/** The Python expression of one step, in terms of the identifiers that `names` assigns. */
 export function printScriptExpression(
   root: Expression,
   definitions: Definitions,

@@ -34,7 +34,7 @@ function renderLayer({ tone, glyphs, boxes }: PaintLayer, ids: GlyphIds): string
   return `<g class="${tone}"><path class="highlight" d="${outline}"/>${content}</g>`;
 }
 
-/** An inline SVG that sits on the text's baseline. It adds the outlines that it uses to `ids`. */
+/** An inline SVG aligned to the text's baseline. It adds the outlines that it uses to `ids`. */
 export function renderFormula(
   expression: Expression,
   ids: GlyphIds,

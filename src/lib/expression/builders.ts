@@ -23,7 +23,7 @@ export function getOppositeSign(sign: Sign): Sign {
   return OPPOSITE_SIGNS[sign];
 }
 
-/** `value` is unsigned: a negative number is `negate(createNumber(…))`. */
+/** `value` is unsigned: a negative number is `createNegation(createNumber(…))`. */
 export function createNumber(value: string | number): NumberNode {
   return { kind: 'number', text: String(value) };
 }
@@ -74,6 +74,6 @@ export function createRelation(
 }
 
 /** Writes a minus sign before `node` without simplifying: `-x` gives `-(-x)`. */
-export function negate(node: Expression): Expression {
+export function createNegation(node: Expression): Expression {
   return createSum(['-'], [node]);
 }

@@ -4,7 +4,7 @@ import {
   createProduct,
   createQuotient,
   createSymbol,
-  negate,
+  createNegation,
 } from './builders';
 import { TOO_DEEP_MESSAGE } from './limits';
 import { ParseError, parseSource } from './parseSource';
@@ -15,7 +15,7 @@ const x = createSymbol('x');
 
 describe('parseSource', () => {
   it('reads a leading minus as the sign of the whole term', () => {
-    expect(parseSource('-2*x')).toEqual(negate(createProduct([createNumber(2), x])));
+    expect(parseSource('-2*x')).toEqual(createNegation(createProduct([createNumber(2), x])));
   });
 
   it('reads products and quotients left to right', () => {

@@ -32,7 +32,7 @@ function readParameter(
   return kind === 'values' || items.length === 1 ? items : [createList(items)];
 }
 
-/** An integral transform into a variable that it also integrates over returns nonsense. */
+/** An integral transform into a variable that it also integrates over gives a wrong result. */
 function checkNewVariable(target: OperationTarget, values: ParameterValues): void {
   if (values.isBlank(NEW_VARIABLE_PARAMETER)) return;
   const name = values.getText(NEW_VARIABLE_PARAMETER);

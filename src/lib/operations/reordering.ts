@@ -21,6 +21,6 @@ function getOrderFreeKey(node: Expression): string {
  * Whether two expressions differ only in the order of terms and factors, in redundant brackets, or
  * in writing `exp(x)` as `e**x`. SymPy does all three unasked, so they are not worth a step.
  */
-export function isMereReordering(first: Expression, second: Expression): boolean {
+export function isReordering(first: Expression, second: Expression): boolean {
   return getOrderFreeKey(first) === getOrderFreeKey(second);
 }

@@ -1,5 +1,5 @@
 import { listBinderNames } from '../expression/binders';
-import { createCall, negate } from '../expression/builders';
+import { createCall, createNegation } from '../expression/builders';
 import type { CallNode, Expression, PowerNode } from '../expression/expression';
 import { getChildren } from '../expression/path';
 import { hasPlusMinus } from '../expression/plusMinus';
@@ -40,9 +40,15 @@ function listCallRestrictions({ name, children }: CallNode): Expression[] {
       return [createComparison(argument, '!=')];
     case 'asin':
     case 'acos':
-      return [createComparison(argument, '>=', negate(ONE)), createComparison(argument, '<=', ONE)];
+      return [
+        createComparison(argument, '>=', createNegation(ONE)),
+        createComparison(argument, '<=', ONE),
+      ];
     case 'atanh':
-      return [createComparison(argument, '>', negate(ONE)), createComparison(argument, '<', ONE)];
+      return [
+        createComparison(argument, '>', createNegation(ONE)),
+        createComparison(argument, '<', ONE),
+      ];
     case 'acosh':
       return [createComparison(argument, '>=', ONE)];
     default:

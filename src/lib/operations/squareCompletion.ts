@@ -4,7 +4,7 @@ import {
   createPower,
   createProduct,
   createQuotient,
-  negate,
+  createNegation,
 } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { listFreeSymbols } from '../expression/symbols';
@@ -50,15 +50,18 @@ function invertMonomial(monomial: Monomial): Monomial {
 
 /** The degree is NaN if `node` is not a monomial in `variable`. */
 function readMonomial(node: Expression, variable: string): Monomial {
-  const read = (child: Expression): Monomial => readMonomial(child, variable);
+  const readChild = (child: Expression): Monomial => readMonomial(child, variable);
   if (node.kind === 'number' && /^\d+$/.test(node.text)) {
     return { ...UNIT, numerator: Number(node.text) };
   }
   if (node.kind === 'group' || node.kind === 'product') {
-    return node.children.map(read).reduce(multiplyMonomials);
+    return node.children.map(readChild).reduce(multiplyMonomials);
   }
   if (node.kind === 'quotient') {
-    return multiplyMonomials(read(node.children[0]), invertMonomial(read(node.children[1])));
+    return multiplyMonomials(
+      readChild(node.children[0]),
+      invertMonomial(readChild(node.children[1])),
+    );
   }
   if (!listFreeSymbols(node).includes(variable)) return { ...UNIT, upperFactors: [node] };
   if (node.kind === 'symbol') return { ...UNIT, degree: 1 };
@@ -97,7 +100,7 @@ function writeCoefficient(monomial: Monomial): Expression | null {
   const lowerParts = writePart(denominator, lowerFactors);
   const magnitude =
     lowerParts.length > 0 ? createQuotient(upper, createProduct(lowerParts)) : upper;
-  return numerator * denominator < 0 ? negate(magnitude) : magnitude;
+  return numerator * denominator < 0 ? createNegation(magnitude) : magnitude;
 }
 
 function findNumericAddend(a: Monomial, b: Monomial, c: Monomial): Expression | null {

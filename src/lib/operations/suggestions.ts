@@ -13,7 +13,7 @@ import {
   type OperationTarget,
 } from './operation';
 import { getInitialTexts } from './parameters';
-import { isMereReordering } from './reordering';
+import { isReordering } from './reordering';
 import { findSquareCompletingTerm } from './squareCompletion';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -73,9 +73,7 @@ export function rankSuggestions<Preview extends { readonly outcome: ChangedOutco
   return previews
     .filter((preview) => listPaths(getResult(preview)).length <= maxNodeCount)
     .filter((preview, index, all) =>
-      all
-        .slice(0, index)
-        .every((earlier) => !isMereReordering(getResult(earlier), getResult(preview))),
+      all.slice(0, index).every((earlier) => !isReordering(getResult(earlier), getResult(preview))),
     )
     .slice(0, MAX_SUGGESTION_COUNT);
 }

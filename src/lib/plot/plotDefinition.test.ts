@@ -52,7 +52,7 @@ describe('canPlot', () => {
     },
   );
 
-  it('judges the selection, not the whole formula', () => {
+  it('tests the selection, not the whole formula', () => {
     const target = createPlotTarget('Matrix([[x**2, 1]])', { selection: { path: '0' } });
     expect(canPlot(target)).toBe(true);
   });

@@ -17,7 +17,7 @@ describe('getAxisTicks', () => {
     expect(getAxisTicks(TEST_FRAME).x.major).toEqual([-4, -2, 0, 2, 4]);
   });
 
-  it('leaves more room for longer labels', () => {
+  it('leaves more space for longer labels', () => {
     const frame = { ...TEST_FRAME, scale: { x: 50, y: 50 } };
     const distantFrame = { ...frame, center: { x: 1234567, y: 0 } };
     expect(getAxisTicks(distantFrame).x.major.length).toBeLessThan(

@@ -74,9 +74,9 @@ export function findTappedPoint(
 
 /** `(1.4142, 2)`, with more digits once the zoom resolves them. */
 export function formatCoordinates({ x, y }: Point, scale: Point): string {
-  const format = (value: number, pointsPerUnit: number): string => {
+  const formatCoordinate = (value: number, pointsPerUnit: number): string => {
     const resolvedDigitCount = Math.ceil(Math.log10(Math.abs(value) * pointsPerUnit)) + 1;
     return formatNumber(value, Math.max(MIN_DIGIT_COUNT, resolvedDigitCount));
   };
-  return `(${format(x, scale.x)}, ${Number.isFinite(y) ? format(y, scale.y) : 'undefined'})`;
+  return `(${formatCoordinate(x, scale.x)}, ${Number.isFinite(y) ? formatCoordinate(y, scale.y) : 'undefined'})`;
 }

@@ -17,7 +17,7 @@ export function createDrafts(
   for (const step of steps) {
     const { expression } = replaceSelection(root, scope, step.expression);
     if (areExpressionsEqual(expression, drafts.at(-1)?.expression ?? root)) continue;
-    // Every step states its conditions afresh, because a substitution ends when it is undone, and
+    // Every step states its conditions in full, because a substitution ends when it is undone, and
     // the conditions on the original variable then apply again.
     const names = listFreeSymbols(expression);
     const inherited = conditions.filter((condition) =>

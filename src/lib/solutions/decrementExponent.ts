@@ -1,5 +1,5 @@
 import { getSignedTerms } from '../edits/operands';
-import { createNumber, createQuotient, createSum, negate } from '../expression/builders';
+import { createNumber, createQuotient, createSum, createNegation } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 
 /** `exponent - 1`, worked out if `exponent` is an integer or a fraction of integers. */
@@ -10,7 +10,7 @@ export function decrementExponent(exponent: Expression): Expression {
   const top = createNumber(Math.abs(numerator));
   const magnitude =
     fraction.denominator === 1 ? top : createQuotient(top, createNumber(fraction.denominator));
-  return numerator < 0 ? negate(magnitude) : magnitude;
+  return numerator < 0 ? createNegation(magnitude) : magnitude;
 }
 
 function readFraction(node: Expression): { numerator: number; denominator: number } | null {

@@ -8,7 +8,7 @@ import {
   createQuotient,
   createSum,
   createSymbol,
-  negate,
+  createNegation,
 } from '../expression/builders';
 import type { CallNode, Expression, PowerNode, QuotientNode } from '../expression/expression';
 import { listFreeSymbols } from '../expression/symbols';
@@ -109,7 +109,7 @@ function findQuotientRule(quotient: QuotientNode, variable: string): DerivativeR
   const [base, exponent] =
     denominator.kind === 'power' ? denominator.children : [denominator, createNumber(1)];
   if (!dependsOn(numerator, variable) && exponent.kind === 'number') {
-    const power = createPower(base, negate(exponent));
+    const power = createPower(base, createNegation(exponent));
     const isOne = numerator.kind === 'number' && numerator.text === '1';
     const result = createDerivative(isOne ? power : createProduct([numerator, power]), variable);
     return { label: 'Write the fraction with a negative power', result };

@@ -2,7 +2,7 @@ import type { Expression } from '../expression/expression';
 import { getChildren, hasNode, mapChildren } from '../expression/path';
 import { isUndefinedFunction, readCalculusCall } from './calculusCalls';
 import { findDerivativeRule, type DerivativeRule } from './derivativeRules';
-import { tidyBrackets } from './tidyBrackets';
+import { removeRedundantBrackets } from './removeRedundantBrackets';
 import type { WorkedStep } from './workedStep';
 
 const MAX_STEP_COUNT = 100;
@@ -13,14 +13,14 @@ const MAX_STEP_COUNT = 100;
  */
 export function listDerivativeSteps(derivative: Expression): WorkedStep[] | null {
   const steps: WorkedStep[] = [];
-  let expression = tidyBrackets(derivative);
+  let expression = removeRedundantBrackets(derivative);
   while (steps.length < MAX_STEP_COUNT) {
     const rules = listPendingDerivatives(expression).map(findRule);
     if (!rules.every((rule) => rule !== null)) return null;
     // Rules that split a derivative come first, so that the parts can be finished together.
     const rule = rules.find(({ result }) => hasNode(result, isPendingDerivative)) ?? rules[0];
     if (!rule) return steps;
-    expression = tidyBrackets(applyRule(expression, rule.label));
+    expression = removeRedundantBrackets(applyRule(expression, rule.label));
     steps.push({ label: rule.label, expression, conditions: [] });
   }
   return null;

@@ -2,8 +2,8 @@ import { formatLabelText } from '../edits/labelText';
 import type { Expression } from '../expression/expression';
 import { parseSource } from '../expression/parseSource';
 import { printSource } from '../expression/printSource';
+import { removeRedundantBrackets } from './removeRedundantBrackets';
 import type { SolutionStep } from './solutionProtocol';
-import { tidyBrackets } from './tidyBrackets';
 
 export interface WorkedStep {
   readonly label: string;
@@ -16,7 +16,7 @@ export interface WorkedStep {
 export function readSolutionStep({ label, source, conditions }: SolutionStep): WorkedStep {
   return {
     label: label.replace(/\$([^$]+)\$/g, (_, math: string) => formatLabelText(parseSource(math))),
-    expression: tidyBrackets(parseSource(source)),
+    expression: removeRedundantBrackets(parseSource(source)),
     conditions: conditions.map((condition) => printSource(parseSource(condition))),
   };
 }

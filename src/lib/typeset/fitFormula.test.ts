@@ -3,25 +3,28 @@ import { fitFormula } from './fitFormula';
 
 const OPTIONS = { width: 300, maxFontSize: 34, minFontSize: 22 };
 
-function fit(source: string) {
+function fitSource(source: string) {
   return fitFormula(parseSource(source), OPTIONS);
 }
 
 it('draws a short formula at maxFontSize', () => {
-  expect(fit('x + 1').fontSize).toBe(34);
+  expect(fitSource('x + 1').fontSize).toBe(34);
 });
 
 it('shrinks a longer formula to the width', () => {
-  const { layout, fontSize } = fit('a + b + c + d + x + y + z');
+  const { layout, fontSize } = fitSource('a + b + c + d + x + y + z');
   expect(layout.width * fontSize).toBeCloseTo(300);
 });
 
 it('wraps at minFontSize once shrinking is not enough', () => {
-  expect(fit('x + '.repeat(20) + '1')).toMatchObject({ fontSize: 22, layout: { isWrapped: true } });
+  expect(fitSource('x + '.repeat(20) + '1')).toMatchObject({
+    fontSize: 22,
+    layout: { isWrapped: true },
+  });
 });
 
 it('overflows the width if the formula has nowhere to wrap', () => {
-  const { layout, fontSize } = fit(`Matrix([[${'10, '.repeat(12)}1]])`);
+  const { layout, fontSize } = fitSource(`Matrix([[${'10, '.repeat(12)}1]])`);
   expect(fontSize).toBe(22);
   expect(layout.width * fontSize).toBeGreaterThan(300);
 });

@@ -6,7 +6,7 @@ export interface BoxFitOptions extends FitOptions {
   readonly height: number;
 }
 
-/** Like `fitFormula`, for a place that cannot scroll: it goes below `minFontSize` if it must. */
+/** Like `fitFormula`, for a view that cannot scroll: it goes below `minFontSize` if it must. */
 export function fitFormulaInBox(expression: Expression, options: BoxFitOptions): SizedLayout {
   const { width, height } = options;
   let fitted = fitFormula(expression, options);

@@ -48,15 +48,15 @@ export function listPaintLayers(
 
 /** One SVG path of rounded rectangles, with `unitsPerEm` path units to the em. */
 export function createHighlightOutline(boxes: readonly Box[], unitsPerEm: number): string {
-  const scale = (length: number): number => Math.round(length * unitsPerEm);
+  const scaleLength = (length: number): number => Math.round(length * unitsPerEm);
   return boxes
     .map((box) => {
-      const radius = scale(Math.min(CORNER_RADIUS, box.width / 2, box.height / 2));
-      const width = scale(box.width) - 2 * radius;
-      const height = scale(box.height) - 2 * radius;
+      const radius = scaleLength(Math.min(CORNER_RADIUS, box.width / 2, box.height / 2));
+      const width = scaleLength(box.width) - 2 * radius;
+      const height = scaleLength(box.height) - 2 * radius;
       const arc = `a${radius} ${radius} 0 0 1 `;
       return [
-        `M${scale(box.x) + radius} ${scale(box.y)}`,
+        `M${scaleLength(box.x) + radius} ${scaleLength(box.y)}`,
         `h${width}${arc}${radius} ${radius}`,
         `v${height}${arc}${-radius} ${radius}`,
         `h${-width}${arc}${-radius} ${-radius}`,

@@ -23,7 +23,10 @@ export function readViewBox(element: SvgElement): Box {
   return { x, y, width, height };
 }
 
-function placeOutline({ pathData, startX, startY, bounds }: Outline, { x, y }: Transform): Shape {
+function translateOutline(
+  { pathData, startX, startY, bounds }: Outline,
+  { x, y }: Transform,
+): Shape {
   return {
     outline: pathData,
     origin: { x: Math.round(x + startX), y: Math.round(y + startY) },
@@ -39,7 +42,7 @@ function readRule({ attributes }: SvgElement, transform: Transform): Shape {
   const right = left + Number(attributes.width);
   const top = bottom + Number(attributes.height);
   const pathData = `M${left} ${bottom}L${right} ${bottom}L${right} ${top}L${left} ${top}`;
-  return placeOutline(createOutline(pathData, transform.scaleX, transform.scaleY), transform);
+  return translateOutline(createOutline(pathData, transform.scaleX, transform.scaleY), transform);
 }
 
 /** A nested `<svg>` clips one stretched glyph to its viewBox. */
@@ -53,7 +56,7 @@ function readExtender(element: SvgElement, transform: Transform): Shape {
   );
   const { scaleX, scaleY } = appendTransform(viewport, attributes.transform);
   const clip = transformBox({ ...viewport, x: 0, y: 0 }, viewBox);
-  return placeOutline(createOutline(attributes.d, scaleX, scaleY, clip), viewport);
+  return translateOutline(createOutline(attributes.d, scaleX, scaleY, clip), viewport);
 }
 
 function readFallbackText(element: SvgElement, { x, y, scaleX: scale }: Transform): Shape {
@@ -73,7 +76,9 @@ export function readShape(element: SvgElement, transform: Transform): Shape | nu
   switch (element.kind) {
     case 'path': {
       const pathData: string = element.attributes.d;
-      return pathData ? placeOutline(getGlyphOutline(pathData, transform.scaleX), transform) : null;
+      return pathData
+        ? translateOutline(getGlyphOutline(pathData, transform.scaleX), transform)
+        : null;
     }
     case 'rect':
       return readRule(element, transform);

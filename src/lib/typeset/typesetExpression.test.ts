@@ -15,7 +15,7 @@ const INK_TOLERANCE = 0.15;
 
 const LONG_SUM = Array.from({ length: 30 }, (_, index) => `x**${index + 2}`).join(' + ');
 
-function typeset(source: string, maxWidthEm?: number): FormulaLayout {
+function typesetSource(source: string, maxWidthEm?: number): FormulaLayout {
   return typesetExpression(parseSource(source), { maxWidthEm });
 }
 
@@ -121,34 +121,34 @@ describe('calls with any arguments', () => {
 
 describe('geometry', () => {
   it('puts an exponent above and to the right of its base', () => {
-    const layout = typeset('x**2');
+    const layout = typesetSource('x**2');
     expect(getBox(layout, '1').x).toBeGreaterThan(getBox(layout, '0').x);
     expect(getBox(layout, '1').y).toBeLessThan(getBox(layout, '0').y);
   });
 
   it('puts the fraction bar between the numerator and the denominator', () => {
-    const layout = typeset('a/b');
+    const layout = typesetSource('a/b');
     const bar = layout.operators[0]!.box;
     expect(bar.y).toBeGreaterThan(getBox(layout, '0').y + getBox(layout, '0').height);
     expect(bar.y + bar.height).toBeLessThan(getBox(layout, '1').y);
   });
 
   it('gives an invisible product a zero-width box at its right factor', () => {
-    const layout = typeset('2*x');
+    const layout = typesetSource('2*x');
     expect(layout.operators[0]!.box).toMatchObject({ x: getBox(layout, '1').x, width: 0 });
   });
 
   it('assigns required brackets to the node that they enclose', () => {
-    const paths = typeset('(a + b)*c').glyphs.map((glyph) => glyph.path);
+    const paths = typesetSource('(a + b)*c').glyphs.map((glyph) => glyph.path);
     expect(paths).toEqual(['0', '0.0', '0', '0.1', '0', '1']);
   });
 
   it('gives a subscripted base of a power one box', () => {
-    expect(typeset('x_1**2').nodeBoxes.get('0')).toHaveLength(1);
+    expect(typesetSource('x_1**2').nodeBoxes.get('0')).toHaveLength(1);
   });
 
   it('clips the extenders of tall brackets to the height of the matrix', () => {
-    const layout = typeset('Matrix([[1], [2], [3], [4], [5], [6], [7], [8]])');
+    const layout = typesetSource('Matrix([[1], [2], [3], [4], [5], [6], [7], [8]])');
     expect(getBox(layout, '').height).toBeCloseTo(layout.height, 1);
   });
 
@@ -158,32 +158,32 @@ describe('geometry', () => {
   });
 
   it('typesets a tree nested 100 deep', () => {
-    const layout = typeset(`${'sin('.repeat(99)}x${')'.repeat(99)}`);
+    const layout = typesetSource(`${'sin('.repeat(99)}x${')'.repeat(99)}`);
     expect(layout.nodeBoxes.size).toBe(100);
   });
 });
 
 describe('wrapping', () => {
   it('wraps a long sum within maxWidthEm', () => {
-    expect(typeset(LONG_SUM, 15).width).toBeLessThanOrEqual(15);
+    expect(typesetSource(LONG_SUM, 15).width).toBeLessThanOrEqual(15);
   });
 
   it('gives a wrapped node one box per line', () => {
-    const layout = typeset('a + b + c + d + x + y', 8);
+    const layout = typesetSource('a + b + c + d + x + y', 8);
     expect(layout.nodeBoxes.get('')).toHaveLength(2);
   });
 
   it('wraps a long integer', () => {
-    expect(typeset('9'.repeat(200), 15).width).toBeLessThanOrEqual(15);
+    expect(typesetSource('9'.repeat(200), 15).width).toBeLessThanOrEqual(15);
   });
 
   it('breaks a disjunction at "or" rather than inside an equation', () => {
-    const layout = typeset('x = -1/2 - sqrt(3)*i/2 or x = -1/2 + sqrt(3)*i/2', 14);
+    const layout = typesetSource('x = -1/2 - sqrt(3)*i/2 or x = -1/2 + sqrt(3)*i/2', 14);
     expect([layout.nodeBoxes.get('0')!.length, layout.nodeBoxes.get('1')!.length]).toEqual([1, 1]);
   });
 
   it('does not wrap the entries of a matrix', () => {
-    expect(typeset(`Matrix([[${LONG_SUM}, 1]])`, 15).isWrapped).toBe(false);
+    expect(typesetSource(`Matrix([[${LONG_SUM}, 1]])`, 15).isWrapped).toBe(false);
   });
 });
 

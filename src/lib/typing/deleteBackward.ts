@@ -1,11 +1,11 @@
 import { insertOperand } from './insertTemplate';
-import { settleCursor } from './moveCursor';
+import { snapCursor } from './moveCursor';
 import { findTokenBefore, isSpelledOut, scanTokens } from './scanTokens';
 import { findSlot, isFraction, listTemplates, type SlotPosition } from './templates';
 import {
   getSelectedText,
   insertText,
-  placeCursor,
+  createBufferWithCursor,
   PLACEHOLDER_TEXT,
   selectRange,
   type BufferDisplay,
@@ -18,7 +18,7 @@ function deleteSelection(buffer: TextBuffer): TextBuffer {
   const slot = findSlot(scanTokens(buffer.text), buffer)?.slot;
   if (slot && buffer.start <= slot.start && buffer.end >= slot.end) {
     const { text, end } = insertText(buffer, PLACEHOLDER_TEXT);
-    return settleCursor(text, end);
+    return snapCursor(text, end);
   }
   const isAtEnd = /^\s*([)\]},]|$)/.test(buffer.text.slice(buffer.end));
   const start = isAtEnd ? buffer.text.slice(0, buffer.start).trimEnd().length : buffer.start;
@@ -34,7 +34,7 @@ function getSlotContent(text: string, slot: TextRange | undefined): string {
 function deleteAtSlotStart(text: string, { template, slot, slotIndex }: SlotPosition): TextBuffer {
   const previousSlot = template.slots[slotIndex - 1];
   const isEmptyDenominator = isFraction(template) && getSlotContent(text, slot) === '';
-  if (previousSlot && !isEmptyDenominator) return settleCursor(text, previousSlot.end);
+  if (previousSlot && !isEmptyDenominator) return snapCursor(text, previousSlot.end);
 
   const [content = '', ...otherContents] = template.slots.map((each) => getSlotContent(text, each));
   const wholeTemplate = selectRange(text, template);
@@ -43,7 +43,9 @@ function deleteAtSlotStart(text: string, { template, slot, slotIndex }: SlotPosi
   if (holdsOtherInput) return wholeTemplate;
   if (content === '') return deleteSelection(wholeTemplate);
   const unwrapped = insertOperand(wholeTemplate, content);
-  return previousSlot ? unwrapped : placeCursor(unwrapped.text, unwrapped.end - content.length);
+  return previousSlot
+    ? unwrapped
+    : createBufferWithCursor(unwrapped.text, unwrapped.end - content.length);
 }
 
 /**
@@ -70,7 +72,7 @@ export function deleteBackward(buffer: TextBuffer, display: BufferDisplay): Text
     .find((template) => template.end === token.end)
     ?.slots.at(-1);
   if (lastSlot && display === 'typeset') {
-    return deleteBackward(settleCursor(text, lastSlot.end), display);
+    return deleteBackward(snapCursor(text, lastSlot.end), display);
   }
   const isPartial = isSpelledOut(token) || start < token.end;
   const deletionStart = isPartial ? Math.min(start, token.end) - 1 : token.start;

@@ -3,7 +3,7 @@ import { findSlot, isExponent } from './templates';
 import {
   getSelectedText,
   insertText,
-  placeCursor,
+  createBufferWithCursor,
   PLACEHOLDER_TEXT,
   selectRange,
   type TextBuffer,
@@ -25,7 +25,7 @@ export function insertOperand(buffer: TextBuffer, operand: string): TextBuffer {
   const space = needsSpace(buffer.text.slice(0, buffer.start), operand) ? ' ' : '';
   const { text, end } = insertText(buffer, space + operand);
   const [before, after] = [text.slice(0, end), text.slice(end)];
-  return placeCursor(needsSpace(before, after) ? `${before} ${after}` : text, end);
+  return createBufferWithCursor(needsSpace(before, after) ? `${before} ${after}` : text, end);
 }
 
 /**
@@ -109,7 +109,7 @@ export function closeBracket(buffer: TextBuffer): TextBuffer {
   const { text } = buffer;
   const template = findSlot(scanTokens(text), buffer)?.template;
   if (!template) return insertText(buffer, ')');
-  const afterTemplate = placeCursor(text, template.end);
+  const afterTemplate = createBufferWithCursor(text, template.end);
   if (template.opener.endsWith('{')) return closeBracket(afterTemplate);
   const isBalanced = isInBraces(buffer) || !hasUnclosedBracket(text, '(', ')');
   return isBalanced && template.opener.endsWith('(') ? afterTemplate : insertText(buffer, ')');
@@ -131,6 +131,6 @@ export function insertOperator(buffer: TextBuffer, operator: string): TextBuffer
     ? isComplete && template.opener !== 'Piecewise('
     : operator !== '*' && isExponent(template);
   return leavesTemplate
-    ? insertOperator(placeCursor(text, template.end), operator)
+    ? insertOperator(createBufferWithCursor(text, template.end), operator)
     : insertText(buffer, operator);
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expressionArbitrary } from '../../../test/support/expressionArbitrary';
 import { parseKeys } from '../../../test/support/typingFixtures';
 import { applyKeyCommand, type KeyCommand } from './keyCommand';
-import { placeCursor, type TextBuffer } from './textBuffer';
+import { createBufferWithCursor, type TextBuffer } from './textBuffer';
 import { createTypesetBuffer } from './typesetBuffer';
 
 function parseMarkedText(markedText: string): TextBuffer {
@@ -40,7 +40,7 @@ describe('in the source line', () => {
 
 describe('holding a key in any formula', () => {
   /** Returns null if the key still has an effect after two presses for each character. */
-  function holdKey(start: TextBuffer, command: KeyCommand): TextBuffer | null {
+  function repeatKey(start: TextBuffer, command: KeyCommand): TextBuffer | null {
     let buffer = start;
     for (let pressCount = 0; pressCount <= 2 * start.text.length; pressCount += 1) {
       const next = applyKeyCommand(buffer, command, 'typeset');
@@ -57,18 +57,26 @@ describe('holding a key in any formula', () => {
 
   it('reaches the end with the right arrow', () =>
     assertForFormulas((text) => {
-      const buffer = holdKey(placeCursor(text, 0), { kind: 'move', direction: 'right' });
+      const buffer = repeatKey(createBufferWithCursor(text, 0), {
+        kind: 'move',
+        direction: 'right',
+      });
       expect(buffer?.end).toBe(text.length);
     }));
 
   it('reaches the start with the left arrow', () =>
     assertForFormulas((text) => {
-      const buffer = holdKey(placeCursor(text, text.length), { kind: 'move', direction: 'left' });
+      const buffer = repeatKey(createBufferWithCursor(text, text.length), {
+        kind: 'move',
+        direction: 'left',
+      });
       expect(buffer?.start).toBe(0);
     }));
 
   it('reaches the start with Backspace', () =>
     assertForFormulas((text) => {
-      expect(holdKey(placeCursor(text, text.length), { kind: 'backspace' })?.start).toBe(0);
+      expect(
+        repeatKey(createBufferWithCursor(text, text.length), { kind: 'backspace' })?.start,
+      ).toBe(0);
     }));
 });

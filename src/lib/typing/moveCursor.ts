@@ -2,7 +2,7 @@ import { findTokenAfter, findTokenBefore, scanTokens, type Token } from './scanT
 import { findSlot, listTemplates, type SlotPosition } from './templates';
 import {
   getSelectedText,
-  placeCursor,
+  createBufferWithCursor,
   PLACEHOLDER_TEXT,
   selectRange,
   type TextBuffer,
@@ -16,28 +16,28 @@ function isPlaceholder(text: string, { start, end }: TextRange): boolean {
 }
 
 /** Puts the cursor at `offset`, or selects the placeholder that touches it. */
-export function settleCursor(text: string, offset: number): TextBuffer {
+export function snapCursor(text: string, offset: number): TextBuffer {
   const tokens = scanTokens(text);
   const placeholder = [findTokenBefore(tokens, offset), findTokenAfter(tokens, offset)].find(
     (token) => token?.kind === 'placeholder',
   );
-  return placeholder ? selectRange(text, placeholder) : placeCursor(text, offset);
+  return placeholder ? selectRange(text, placeholder) : createBufferWithCursor(text, offset);
 }
 
 function leaveSlot(text: string, position: SlotPosition, direction: Direction): TextBuffer {
   const { template, slotIndex } = position;
   const isRight = direction === 'right';
-  const slotsAhead = isRight
+  const nextSlots = isRight
     ? template.slots.slice(slotIndex + 1)
     : template.slots.slice(0, slotIndex).reverse();
   // Moving right passes over prefilled slots, such as the variable of an integral.
-  const emptySlot = isRight ? slotsAhead.find((slot) => isPlaceholder(text, slot)) : undefined;
-  const slot = emptySlot ?? slotsAhead[0];
-  if (!slot) return settleCursor(text, isRight ? template.end : template.start);
+  const emptySlot = isRight ? nextSlots.find((slot) => isPlaceholder(text, slot)) : undefined;
+  const slot = emptySlot ?? nextSlots[0];
+  if (!slot) return snapCursor(text, isRight ? template.end : template.start);
   const isSingleArgument =
     template.opener !== '{' && scanTokens(text.slice(slot.start, slot.end)).length === 1;
   if (isSingleArgument) return selectRange(text, slot);
-  return settleCursor(text, isRight ? slot.start : slot.end);
+  return snapCursor(text, isRight ? slot.start : slot.end);
 }
 
 /** The offset past `token`, or inside the template that `token` opens or closes. */
@@ -62,7 +62,8 @@ export function moveCursor(buffer: TextBuffer, direction: Direction): TextBuffer
     return leaveSlot(text, position, direction);
   }
   const selectedText = getSelectedText(buffer);
-  if (selectedText !== '' && selectedText !== PLACEHOLDER_TEXT) return placeCursor(text, offset);
+  if (selectedText !== '' && selectedText !== PLACEHOLDER_TEXT)
+    return createBufferWithCursor(text, offset);
   const token = isRight ? findTokenAfter(tokens, offset) : findTokenBefore(tokens, offset);
-  return token ? settleCursor(text, getOffsetPast(tokens, token, direction)) : null;
+  return token ? snapCursor(text, getOffsetPast(tokens, token, direction)) : null;
 }

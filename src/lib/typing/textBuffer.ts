@@ -17,7 +17,7 @@ export interface TextBuffer extends TextRange {
  */
 export type BufferDisplay = 'text' | 'typeset';
 
-export function placeCursor(text: string, offset: number): TextBuffer {
+export function createBufferWithCursor(text: string, offset: number): TextBuffer {
   return { text, start: offset, end: offset };
 }
 
@@ -35,5 +35,8 @@ export function getSelectedText({ text, start, end }: TextBuffer): string {
 
 /** Replaces the selection with `insertion` and puts the cursor after it. */
 export function insertText({ text, start, end }: TextBuffer, insertion: string): TextBuffer {
-  return placeCursor(text.slice(0, start) + insertion + text.slice(end), start + insertion.length);
+  return createBufferWithCursor(
+    text.slice(0, start) + insertion + text.slice(end),
+    start + insertion.length,
+  );
 }

@@ -6,8 +6,11 @@ import { printSource } from '../expression/printSource';
 import { applyKey, createRun, readRun, type AcceptedReading, type TypingRun } from './typingRun';
 import { WHOLE_FORMULA, type TypingTarget } from './typingTarget';
 
-const select = (path: string): TypingTarget => ({ kind: 'selection', selection: { path } });
-const placeCaret = (index: number): TypingTarget => ({ kind: 'caret', caret: { path: '', index } });
+const createSelectionTarget = (path: string): TypingTarget => ({
+  kind: 'selection',
+  selection: { path },
+});
+const setCaret = (index: number): TypingTarget => ({ kind: 'caret', caret: { path: '', index } });
 
 function pressKeys(keys: string, source = '□', target = WHOLE_FORMULA): TypingRun {
   return parseKeys(keys).reduce(applyKey, createRun(parseSource(source), target, []));
@@ -100,37 +103,37 @@ describe('Backspace', () => {
 
 describe('keys in an existing formula', () => {
   it.each([
-    ['x + y', select('1'), 'z', 'x + z'],
-    ['x*y', select('1'), 'a + b', 'x*(a + b)'],
-    ['x - y', select('1'), 'a + b', 'x - (a + b)'],
+    ['x + y', createSelectionTarget('1'), 'z', 'x + z'],
+    ['x*y', createSelectionTarget('1'), 'a + b', 'x*(a + b)'],
+    ['x - y', createSelectionTarget('1'), 'a + b', 'x - (a + b)'],
     ['x + 1', WHOLE_FORMULA, '√', 'sqrt(x + 1)'],
     ['x + 1', WHOLE_FORMULA, 'Squared', '(x + 1)**2'],
     ['x + 1', WHOLE_FORMULA, '/ 2', '(x + 1)/2'],
-    ['x + y', select('1'), '√ 2', 'x + sqrt(2)'],
-    ['x**2', select('1'), '3 → + 1', 'x**3 + 1'],
-    ['x + y', select('1'), '⌫', 'x + □'],
-    ['x + y', select('1'), '⌫ ⌫', 'x'],
-    ['Matrix([[□, □]])', select('0'), '1 → 2', 'Matrix([[1, 2]])'],
-    ['Sum(n, (i, 1, n))', select('0'), 'i', 'Sum(i, (i, 1, n))'],
-    ['a + b', placeCaret(1), '3', 'a + 3 + b'],
-    ['a + b', placeCaret(1), '− 3', 'a - 3 + b'],
-    ['a + b', placeCaret(1), '^ 2', 'a**2 + b'],
-    ['a + 25', placeCaret(2), '⌫', 'a + 2'],
+    ['x + y', createSelectionTarget('1'), '√ 2', 'x + sqrt(2)'],
+    ['x**2', createSelectionTarget('1'), '3 → + 1', 'x**3 + 1'],
+    ['x + y', createSelectionTarget('1'), '⌫', 'x + □'],
+    ['x + y', createSelectionTarget('1'), '⌫ ⌫', 'x'],
+    ['Matrix([[□, □]])', createSelectionTarget('0'), '1 → 2', 'Matrix([[1, 2]])'],
+    ['Sum(n, (i, 1, n))', createSelectionTarget('0'), 'i', 'Sum(i, (i, 1, n))'],
+    ['a + b', setCaret(1), '3', 'a + 3 + b'],
+    ['a + b', setCaret(1), '− 3', 'a - 3 + b'],
+    ['a + b', setCaret(1), '^ 2', 'a**2 + b'],
+    ['a + 25', setCaret(2), '⌫', 'a + 2'],
   ])('in %s at %j reads %s as %s', (source, target, keys, expectedSource) => {
     expect(getSource(pressKeys(keys, source, target))).toBe(expectedSource);
   });
 
   it('refuses an equation below the top level', () => {
-    expect(readRun(pressKeys('a = b', 'x*y', select('1')))).toMatchObject({
+    expect(readRun(pressKeys('a = b', 'x*y', createSelectionTarget('1')))).toMatchObject({
       error: { message: 'An equation can only be at the top level' },
     });
   });
 
   it.each([
-    ['x + y', select('1'), 'z', 'Replace y with z'],
-    ['x + □', select('1'), '2', 'Fill in 2'],
-    ['a + b', placeCaret(1), '− 3', 'Insert − 3'],
-    ['x + y', select('0'), '→ → → ⌫ z', 'Replace y with z'],
+    ['x + y', createSelectionTarget('1'), 'z', 'Replace y with z'],
+    ['x + □', createSelectionTarget('1'), '2', 'Fill in 2'],
+    ['a + b', setCaret(1), '− 3', 'Insert − 3'],
+    ['x + y', createSelectionTarget('0'), '→ → → ⌫ z', 'Replace y with z'],
     ['x + y', WHOLE_FORMULA, 'a', 'New formula'],
     ['x + y', WHOLE_FORMULA, '→ + 1', 'Edit formula'],
   ])('labels %s at %j after %s "%s"', (source, target, keys, expectedLabel) => {
@@ -140,10 +143,12 @@ describe('keys in an existing formula', () => {
 
 describe('the preview', () => {
   it('shows a cursor and no selection after typing over a part', () => {
-    expect(readAccepted(pressKeys('z', 'x + y', select('1'))).preview).toMatchObject({
-      selection: null,
-      cursor: { path: '1', side: 'after' },
-    });
+    expect(readAccepted(pressKeys('z', 'x + y', createSelectionTarget('1'))).preview).toMatchObject(
+      {
+        selection: null,
+        cursor: { path: '1', side: 'after' },
+      },
+    );
   });
 
   it.each([
@@ -175,7 +180,12 @@ it('keeps the cursor inside the text and gives a reading after any key sequence'
     fc.constantFrom(...ALL_KEYS.map(({ command }) => command)),
     fc.constantFrom(...parseKeys('← → ⌫ ^ / ( ) + x 2')),
   );
-  const targets = fc.constantFrom(WHOLE_FORMULA, select('0.1'), select('1'), placeCaret(1));
+  const targets = fc.constantFrom(
+    WHOLE_FORMULA,
+    createSelectionTarget('0.1'),
+    createSelectionTarget('1'),
+    setCaret(1),
+  );
   fc.assert(
     fc.property(targets, fc.array(commands, { maxLength: 25, size: 'max' }), (target, sequence) => {
       let run = createRun(parseSource('x**2 + 1/y'), target, []);

@@ -8,7 +8,7 @@ import { applyKeyCommand, type KeyCommand } from './keyCommand';
 import { getCaretCursor, locateBuffer, type TypingPreview } from './preview';
 import {
   getSelectedText,
-  placeCursor,
+  createBufferWithCursor,
   PLACEHOLDER_TEXT,
   selectAll,
   type BufferDisplay,
@@ -21,7 +21,7 @@ import {
   getTargetPath,
   isUnrelated,
   isWholeFormula,
-  placeInput,
+  insertInput,
   WHOLE_FORMULA,
   type TypingTarget,
 } from './typingTarget';
@@ -134,7 +134,7 @@ export function readRun(run: TypingRun): Reading {
   const input = parse(text, knownNames, boundNames);
   if (!input.ok) return { ok: false, error: { ...input.error, text } };
 
-  const edit = placeInput(base, target, input.expression);
+  const edit = insertInput(base, target, input.expression);
   if (!edit.ok) {
     return { ok: false, error: { message: edit.message, text, start: 0, end: text.length } };
   }
@@ -149,7 +149,7 @@ export function readRun(run: TypingRun): Reading {
   const prefixLength = text.length - buffer.text.length;
   const range = { start: buffer.start + prefixLength, end: buffer.end + prefixLength };
   const location = locateBuffer(expression, input.spans, { text, ...range });
-  // Where the cursor has no node to stand beside, the typed part shows where keys land.
+  // If the cursor is adjacent to no node, the typed part is selected instead.
   const isLocated = buffer.text !== '' && (location.selection ?? location.cursor) !== null;
   const preview = isLocated ? { expression, ...location } : { expression, selection, cursor: null };
   return { ...accepted, preview };
@@ -164,7 +164,8 @@ function widenRun(run: TypingRun, edge: 'start' | 'end'): TypingRun | null {
   const part = createTypesetBuffer(expression, reading.selection ?? { path: cursor?.path ?? '' });
   const caretEdge = cursor?.side === 'before' ? 'start' : 'end';
   const offset = part[reading.selection ? edge : caretEdge];
-  const buffer = getSelectedText(part) === PLACEHOLDER_TEXT ? part : placeCursor(part.text, offset);
+  const buffer =
+    getSelectedText(part) === PLACEHOLDER_TEXT ? part : createBufferWithCursor(part.text, offset);
   const initialText = createTypesetBuffer(run.base, { path: '' }).text;
   return { ...run, target: WHOLE_FORMULA, boundNames: new Set(), buffer, initialText };
 }
@@ -176,7 +177,9 @@ export function applyKey(run: TypingRun, command: KeyCommand): TypingRun {
     run.target.kind === 'caret' &&
     run.target.caret.index > 0 &&
     run.buffer.text === '';
-  const startBuffer = attachesToCaretOperand ? placeCursor(PLACEHOLDER_TEXT, 1) : run.buffer;
+  const startBuffer = attachesToCaretOperand
+    ? createBufferWithCursor(PLACEHOLDER_TEXT, 1)
+    : run.buffer;
   const buffer = applyKeyCommand(startBuffer, command, run.display);
   if (buffer) return { ...run, buffer };
   const isForward = command.kind === 'move' && command.direction === 'right';

@@ -7,7 +7,7 @@ import type { Expression } from '../expression/expression';
 import { getChildren, withChildren } from '../expression/path';
 import { listSymbolNames } from '../expression/symbols';
 
-/** Where typed or pasted input lands in a formula. */
+/** Where typed or pasted input is inserted in a formula. */
 export type TypingTarget =
   | { readonly kind: 'selection'; readonly selection: Selection }
   | { readonly kind: 'caret'; readonly caret: Caret };
@@ -66,7 +66,7 @@ function describeInput(root: Expression, target: TypingTarget, input: Expression
 }
 
 /** Puts `input` at `target`, in brackets where the meaning needs them. */
-export function placeInput(root: Expression, target: TypingTarget, input: Expression): EditResult {
+export function insertInput(root: Expression, target: TypingTarget, input: Expression): EditResult {
   const replacement =
     target.kind === 'caret'
       ? insertAtCaret(root, target.caret, input)

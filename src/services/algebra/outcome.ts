@@ -36,7 +36,7 @@ export interface StepResult extends StepDescription {
   readonly followUp?: OperationCall;
 }
 
-function placeResult(
+function insertResult(
   { root }: OperationTarget,
   { selection, replacement }: StepResult,
 ): Replacement {
@@ -57,7 +57,7 @@ export async function createOutcome(
   operationName: string,
   result: StepResult,
 ): Promise<OperationOutcome> {
-  const { expression, selection } = placeResult(target, result);
+  const { expression, selection } = insertResult(target, result);
   if (areExpressionsEqual(expression, target.root)) {
     return { status: 'unchanged', note: result.note ?? 'Nothing changed' };
   }

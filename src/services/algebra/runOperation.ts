@@ -36,7 +36,7 @@ interface OperationRequest extends RequestOptions {
   readonly evaluate: boolean;
 }
 
-/** Asks the engine only for the signs that the syntax does not settle. */
+/** Asks the engine only for the signs that the syntax does not determine. */
 async function resolveSigns(
   client: AlgebraClient,
   target: OperationTarget,

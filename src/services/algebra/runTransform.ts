@@ -10,7 +10,7 @@ import { createList } from '../../lib/operations/nodes';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { OperationError } from '../../lib/operations/operationError';
 import type { SideTask, TransformPlan } from '../../lib/operations/plan';
-import { isMereReordering } from '../../lib/operations/reordering';
+import { isReordering } from '../../lib/operations/reordering';
 import { listSides, mapSides } from '../../lib/operations/sides';
 import { flattenStatement } from '../../lib/operations/statements';
 import type { OperandResult, TransformResult } from '../../lib/operations/transformProtocol';
@@ -39,7 +39,7 @@ function printParameters({ parameters = {} }: TransformPlan): Record<string, str
 function readBranch(original: Expression, result: OperandResult | undefined): Expression {
   if (!result?.source) return original;
   const expression = parseSource(result.source);
-  return isMereReordering(expression, original) ? original : expression;
+  return isReordering(expression, original) ? original : expression;
 }
 
 /** Returns null if neither branch changed, so that `side` stays as written. */

@@ -28,7 +28,7 @@ function createStep(index: number): Step {
 const derivation: Derivation = { title: 'Sums', steps: [0, 1, 2, 3].map(createStep) };
 
 /** Makes every chunk of an export outlast its time slice. */
-function slowDownClock() {
+function mockSlowClock() {
   let time = 0;
   jest.spyOn(performance, 'now').mockImplementation(() => (time += 100));
 }
@@ -65,7 +65,7 @@ describe('while Python is loading', () => {
 });
 
 it('reports the progress of a slow export', async () => {
-  slowDownClock();
+  mockSlowClock();
   const onProgress = jest.fn();
   const request = createRequest('exportDerivation', { derivation, format: 'python', onProgress });
   await createLoadingEngine().request(request);
@@ -73,7 +73,7 @@ it('reports the progress of a slow export', async () => {
 });
 
 it('stops an export that is cancelled', async () => {
-  slowDownClock();
+  mockSlowClock();
   const engine = createLoadingEngine();
   const onProgress = jest.fn();
   const request = createRequest('exportDerivation', { derivation, format: 'python', onProgress });

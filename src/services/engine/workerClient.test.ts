@@ -1,6 +1,6 @@
 import {
   createFactorRequest,
-  createRunawayRequest,
+  createLongRunningRequest,
   createTransformRequest,
   FACTOR_RESPONSE,
 } from '../../../test/support/engineRequests';
@@ -64,7 +64,7 @@ describe('responses', () => {
     const slowRequest = createTransformRequest('simplify', '1');
     void engine.request(slowRequest);
     engine.cancel(slowRequest.id);
-    const onResponse = trackResponse(engine.request(createRunawayRequest()));
+    const onResponse = trackResponse(engine.request(createLongRunningRequest()));
     await jest.advanceTimersByTimeAsync(5000);
     expect(onResponse).not.toHaveBeenCalled();
   });
@@ -90,7 +90,7 @@ describe('scheduling', () => {
 
   it('makes a user request wait for one background deadline at most', async () => {
     const { engine } = createReadyEngine();
-    for (let index = 0; index < 5; index += 1) void engine.request(createRunawayRequest(100));
+    for (let index = 0; index < 5; index += 1) void engine.request(createLongRunningRequest(100));
     const onResponse = trackResponse(engine.request(createFactorRequest()));
     await jest.advanceTimersByTimeAsync(100);
     expect(onResponse).toHaveBeenCalledWith(expect.objectContaining({ ok: true }));
@@ -98,7 +98,7 @@ describe('scheduling', () => {
 
   it('ends a background request at its deadline without a restart', async () => {
     const fake = createReadyEngine();
-    const request = createRunawayRequest(100);
+    const request = createLongRunningRequest(100);
     const response = fake.engine.request(request);
     await jest.advanceTimersByTimeAsync(60_000);
     expect(await response).toMatchObject({ reason: 'deadline' });
@@ -109,7 +109,7 @@ describe('scheduling', () => {
 describe('cancel', () => {
   it('resolves a running user request as cancelled', async () => {
     const { engine } = createReadyEngine();
-    const request = createRunawayRequest();
+    const request = createLongRunningRequest();
     const response = engine.request(request);
     engine.cancel(request.id);
     expect(await response).toMatchObject({ ok: false, reason: 'cancelled' });
@@ -117,12 +117,12 @@ describe('cancel', () => {
 
   it('restarts the worker before the next request after a running user request', async () => {
     const fake = createReadyEngine();
-    const [runaway, next] = [createRunawayRequest(), createFactorRequest()];
-    void fake.engine.request(runaway);
+    const [longRunning, next] = [createLongRunningRequest(), createFactorRequest()];
+    void fake.engine.request(longRunning);
     const response = fake.engine.request(next);
-    fake.engine.cancel(runaway.id);
+    fake.engine.cancel(longRunning.id);
     await response;
-    expect(listCommands(fake)).toEqual([runaway.id, 'restartWorker', next.id]);
+    expect(listCommands(fake)).toEqual([longRunning.id, 'restartWorker', next.id]);
   });
 
   it('removes a queued request without a restart', async () => {
@@ -136,7 +136,7 @@ describe('cancel', () => {
 
   it('resolves a running background request at once without a restart', async () => {
     const fake = createReadyEngine();
-    const request = createRunawayRequest(100);
+    const request = createLongRunningRequest(100);
     const response = fake.engine.request(request);
     fake.engine.cancel(request.id);
     expect(await response).toMatchObject({ reason: 'cancelled' });
@@ -168,19 +168,19 @@ describe('timeout', () => {
 
   it('ends a user request after 30 s', async () => {
     const { engine } = createReadyEngine();
-    await expectTimeoutAfter(30_000, trackResponse(engine.request(createRunawayRequest())));
+    await expectTimeoutAfter(30_000, trackResponse(engine.request(createLongRunningRequest())));
   });
 
   it('restarts the worker', async () => {
     const fake = createReadyEngine();
-    void fake.engine.request(createRunawayRequest());
+    void fake.engine.request(createLongRunningRequest());
     await jest.advanceTimersByTimeAsync(30_000);
     expect(listCommands(fake)).toContain('restartWorker');
   });
 
   it('does not count loading time', async () => {
     const { engine, emitEvent } = createLoadingEngine();
-    const onResponse = trackResponse(engine.request(createRunawayRequest()));
+    const onResponse = trackResponse(engine.request(createLongRunningRequest()));
     await jest.advanceTimersByTimeAsync(20_000);
     emitEvent({ type: 'ready' });
     await expectTimeoutAfter(30_000, onResponse);
@@ -188,7 +188,7 @@ describe('timeout', () => {
 
   it('does not count time in the background', async () => {
     const { engine, emitEvent } = createReadyEngine();
-    const onResponse = trackResponse(engine.request(createRunawayRequest()));
+    const onResponse = trackResponse(engine.request(createLongRunningRequest()));
     await jest.advanceTimersByTimeAsync(10_000);
     emitEvent({ type: 'appStateChanged', isInBackground: true });
     await jest.advanceTimersByTimeAsync(600_000);
@@ -200,7 +200,7 @@ describe('timeout', () => {
 describe('crashes', () => {
   it('fails the running request and answers the next one', async () => {
     const { engine, emitEvent } = createReadyEngine();
-    const request = createRunawayRequest();
+    const request = createLongRunningRequest();
     const responses = Promise.all([engine.request(request), engine.request(createFactorRequest())]);
     emitEvent({ type: 'crashed', id: request.id });
     expect(await responses).toMatchObject([{ reason: 'crashed' }, FACTOR_RESPONSE]);

@@ -13,7 +13,7 @@ import { createAlgebraClient } from '../algebra/algebraClient';
 import { createFailedOutcome } from '../algebra/outcome';
 import type { MathEngine } from '../engine/mathEngine';
 import type { FailureReason } from '../engine/protocol';
-import { workCalculus, type StepRequester } from './workCalculus';
+import { evaluateCalculusCalls, type StepRequester } from './evaluateCalculusCalls';
 
 export type WorkedSolutionOutcome =
   | { readonly status: 'steps'; readonly drafts: StepDraft[] }
@@ -45,7 +45,7 @@ export async function runWorkedSolution(
     return steps && steps.map(readSolutionStep);
   };
   try {
-    return createOutcome(problem, target, await workProblem(problem, target, requestSteps));
+    return createOutcome(problem, target, await solveProblem(problem, target, requestSteps));
   } catch (error) {
     return createFailedOutcome(error);
   }
@@ -70,7 +70,7 @@ function createOutcome(
   return message ? { status: 'failed', message, reason: 'refused' } : { status: 'steps', drafts };
 }
 
-async function workProblem(
+async function solveProblem(
   problem: Problem,
   { root, conditions }: OperationTarget,
   requestSteps: StepRequester,
@@ -78,7 +78,7 @@ async function workProblem(
   const part = getSelectedExpression(root, problem.scope);
   switch (problem.kind) {
     case 'calculus':
-      return workCalculus(part, [...listUsedNames(root, conditions)], requestSteps);
+      return evaluateCalculusCalls(part, [...listUsedNames(root, conditions)], requestSteps);
     case 'equation': {
       const statements = createConditionStatements(conditions);
       return requestSteps({ method: 'equation', conditions: statements, ...problem.equation });

@@ -64,8 +64,8 @@ describe('a full disk', () => {
     const tablesBefore = dumpTables(database);
     actions.commitSteps(createEquationDrafts(100));
     await actions.flushWrites();
-    const freeSpace = () => database.sqlite.exec('PRAGMA max_page_count = 100000');
-    return { ...context, tablesBefore, freeSpace };
+    const removeSizeLimit = () => database.sqlite.exec('PRAGMA max_page_count = 100000');
+    return { ...context, tablesBefore, removeSizeLimit };
   }
 
   it('shows the save error and logs its cause', async () => {
@@ -99,14 +99,14 @@ describe('a full disk', () => {
   });
 
   it('stores every change in order once there is space, after leaving the session', async () => {
-    const { database, store, actions, id, freeSpace } = await createSessionOnFullDisk();
+    const { database, store, actions, id, removeSizeLimit } = await createSessionOnFullDisk();
     actions.goToStep(50);
     actions.commitSteps([createDraft('a + b')]);
     actions.confirmTruncation({ keepsCopy: true });
     actions.createSession();
     await jest.advanceTimersByTimeAsync(3 * RETRY_DELAY_MS);
 
-    freeSpace();
+    removeSizeLimit();
     await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
 
     expect(store.getState().saveError).toBeNull();

@@ -16,7 +16,7 @@ interface WriteQueueListener {
 
 /**
  * Deletions go first, and a deleted session's other writes are skipped, so that deleting sessions
- * makes room on a full disk. The stored result is the same as in queue order.
+ * frees space on a full disk. The stored result is the same as in queue order.
  */
 function planBatch(writes: readonly StorageWrite[]): StorageWrite[] {
   const deletions = writes.filter((write) => write.kind === 'deleteSession');

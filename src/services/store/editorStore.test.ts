@@ -68,7 +68,7 @@ describe('editorStore', () => {
   it('replaces the selection by a caret', async () => {
     const { editor } = await openEditor('x + y');
     editor.getState().select({ path: '1' });
-    editor.getState().placeCaret({ path: '', index: 1 });
+    editor.getState().setCaret({ path: '', index: 1 });
     expect(editor.getState()).toMatchObject({ selection: null, caret: { path: '', index: 1 } });
   });
 

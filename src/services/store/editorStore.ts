@@ -27,7 +27,7 @@ interface EditorData {
 export interface EditorState extends EditorData {
   /** Null clears the selection and the caret. */
   select(selection: Selection | null): void;
-  placeCaret(caret: Caret): void;
+  setCaret(caret: Caret): void;
   /** Commits an accepted edit as one step, or shows why it was refused. True if it added a step. */
   applyEdit(result: EditResult): boolean;
   deleteSelection(): void;
@@ -43,7 +43,7 @@ export function createEditorStore(sessionStore: SessionStore): EditorStore {
 
     select: (selection) => set({ selection, caret: null }),
 
-    placeCaret: (caret) => set({ caret, selection: null }),
+    setCaret: (caret) => set({ caret, selection: null }),
 
     applyEdit(result) {
       if (!result.ok) {

@@ -7,7 +7,7 @@ import type { TypingState } from './typingStore';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-const pause = (): void => jest.advanceTimersByTime(SYNC_DELAY_MS);
+const advanceToSync = (): void => jest.advanceTimersByTime(SYNC_DELAY_MS);
 const getPreviewSource = ({ preview }: TypingState): string | null =>
   preview && printSource(preview.expression);
 
@@ -27,7 +27,7 @@ describe('the source line', () => {
     const { sessionStore, getTyping } = openEditor();
     for (const text of ['x', 'x+1', 'x+12']) {
       getTyping().changeSourceText(text);
-      pause();
+      advanceToSync();
     }
     expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 12']);
   });
@@ -44,7 +44,7 @@ describe('the source line', () => {
   it('keeps the text as typed while the run lasts', () => {
     const { getTyping } = openEditor();
     getTyping().changeSourceText('2x^2');
-    pause();
+    advanceToSync();
     expect(getTyping().run?.buffer.text).toBe('2x^2');
   });
 
@@ -52,7 +52,7 @@ describe('the source line', () => {
     const { sessionStore, getTyping } = openEditor('x + 1');
     for (const text of ['x + 12', 'x+1']) {
       getTyping().changeSourceText(text);
-      pause();
+      advanceToSync();
     }
     expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 1']);
   });
@@ -60,7 +60,7 @@ describe('the source line', () => {
   it('removes the step of a cancelled run', () => {
     const { sessionStore, getTyping } = openEditor('x');
     getTyping().changeSourceText('x + 1');
-    pause();
+    advanceToSync();
     getTyping().cancelTyping();
     expect(listOpenSources(sessionStore)).toEqual(['0', 'x']);
   });
@@ -81,7 +81,7 @@ describe('the source line', () => {
     const { getSession, getTyping, getLastStep } = openEditor();
     getSession().commitSteps([createDraft('x + 1', { addedConditions: ['x != 0'] })]);
     getTyping().changeSourceText(text);
-    pause();
+    advanceToSync();
     expect(getLastStep()?.conditions).toEqual(expectedConditions);
   });
 
@@ -98,7 +98,7 @@ describe('invalid text', () => {
   function typeInvalidText() {
     const editor = openEditor('x');
     editor.getTyping().changeSourceText('x + 1)');
-    pause();
+    advanceToSync();
     return editor;
   }
 
@@ -158,7 +158,7 @@ describe('invalid text', () => {
     const { sessionStore, getTyping } = openEditor();
     for (const text of ['x + 1', 'x + 1)']) {
       getTyping().changeSourceText(text);
-      pause();
+      advanceToSync();
     }
     getTyping().discardText();
     expect(listOpenSources(sessionStore)).toEqual(['0', 'x + 1']);
@@ -170,7 +170,7 @@ describe('typing from an earlier step', () => {
     const editor = openEditor('a', 'b');
     editor.getSession().undo();
     editor.getTyping().changeSourceText('a + 1');
-    pause();
+    advanceToSync();
     return editor;
   }
 
@@ -240,7 +240,7 @@ describe('typing in the formula', () => {
     const { sessionStore, pressKeys } = openEditor();
     for (const key of ['7', '⌫']) {
       pressKeys(key);
-      pause();
+      advanceToSync();
     }
     expect(listOpenSources(sessionStore)).toEqual(['0']);
   });
@@ -257,7 +257,7 @@ describe('typing in the formula', () => {
     getEditor().select({ path: '1' });
     for (const text of ['a', '+', 'b']) {
       typeText(text);
-      pause();
+      advanceToSync();
     }
     expect(listOpenSources(sessionStore)).toEqual(['0', 'x*y', 'x*(a + b)']);
     expect(getLastStep()?.label).toBe('Replace y with a + b');
@@ -273,7 +273,7 @@ describe('typing in the formula', () => {
     const [formula, source] = [openEditor(), openEditor()];
     formula.typeText(text);
     source.getTyping().changeSourceText(text);
-    pause();
+    advanceToSync();
     expect(formula.getLastStep()).toMatchObject({ index: 1, source: source.getLastStep()?.source });
   });
 

@@ -1,7 +1,7 @@
 import { findCommonFunction, findFunction } from '../functionNames';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
-import { compose, isCharacter, printItems, type Translation } from './translation';
+import { joinTranslations, isCharacter, printItems, type Translation } from './translation';
 
 /** Superscripts that are not exponents, and the typed suffix of each. */
 const SUPERSCRIPT_SUFFIXES: ReadonlyMap<string, string> = new Map([
@@ -27,9 +27,9 @@ function translateLetters(first: LatexItem, reader: ItemReader): Translation {
   const isWord = isCall || findCommonFunction(word) || word === 'or' || word === 'and';
   const gap = /\d/.test(reader.peek()?.name ?? '') ? ' ' : '';
   const parts = letters.map((letter, index) =>
-    compose(letter, index > 0 && isWord ? '' : ' ', letter.name),
+    joinTranslations(letter, index > 0 && isWord ? '' : ' ', letter.name),
   );
-  return compose(first, parts.flat(), gap);
+  return joinTranslations(first, parts.flat(), gap);
 }
 
 function translateSuperscript(
@@ -44,11 +44,13 @@ function translateSuperscript(
   const isMatrixBase =
     base?.kind === 'environment' || (isLetter(base) && /[A-Z]/.test(base?.name ?? ''));
   const suffix = text === 'T' && isMatrixBase ? ' .T' : SUPERSCRIPT_SUFFIXES.get(text);
-  const superscript = suffix ? compose(item, suffix) : compose(item, '^{', translate(script), '}');
+  const superscript = suffix
+    ? joinTranslations(item, suffix)
+    : joinTranslations(item, '^{', translate(script), '}');
   if (!isCharacter(reader.peekVisible(), '_')) return superscript;
   // The subscript of `x^2_1` belongs to the name, so it goes first.
   reader.read();
-  return compose(item, '_{', translate(reader.readArgument(item)), '}', superscript);
+  return joinTranslations(item, '_{', translate(reader.readArgument(item)), '}', superscript);
 }
 
 /** Translates the character that `reader` has just read, and whatever belongs with it. */
@@ -62,14 +64,14 @@ export function translateCharacter(
     case '^':
       return translateSuperscript(item, reader, translator);
     case '_':
-      return compose(item, '_{', translator.translate(reader.readArgument(item)), '}');
+      return joinTranslations(item, '_{', translator.translate(reader.readArgument(item)), '}');
     case '~':
     case '&':
-      return compose(item, ' ');
+      return joinTranslations(item, ' ');
     case '[':
       // An entry is written as a subscript, so a square bracket is never an index.
-      return compose(item, ' [');
+      return joinTranslations(item, ' [');
     default:
-      return compose(item, item.name);
+      return joinTranslations(item, item.name);
   }
 }

@@ -5,7 +5,13 @@ import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { translateAccent, translateBlackboard, translateFunction, translateStyled } from './names';
 import { SYMBOL_COMMANDS } from './symbols';
-import { compose, getText, isCharacter, printItems, type Translation } from './translation';
+import {
+  joinTranslations,
+  getText,
+  isCharacter,
+  printItems,
+  type Translation,
+} from './translation';
 
 const DIFFERENTIAL_PATTERN = /^\s*[d∂]\s*[A-Za-zΑ-ω]/;
 
@@ -23,13 +29,13 @@ export function translateFraction(
     : undefined;
   if (head !== undefined) {
     const operand = top.slice(head.length).trim();
-    if (operand === '') return compose(item, ` ${head}/`, denominator, ' ');
-    return compose(item, `{${head}{${operand}}/`, denominator, '}');
+    if (operand === '') return joinTranslations(item, ` ${head}/`, denominator, ' ');
+    return joinTranslations(item, `{${head}{${operand}}/`, denominator, '}');
   }
   // Without inner braces, `2\frac{1}{2}` reads as a mixed number.
   if (/^\d+\/\d+$/.test(`${top}/${bottom}`))
-    return compose(item, '{', numerator, '/', denominator, '}');
-  return compose(item, '{{', numerator, '}/{', denominator, '}}');
+    return joinTranslations(item, '{', numerator, '/', denominator, '}');
+  return joinTranslations(item, '{{', numerator, '}/{', denominator, '}}');
 }
 
 function translateRoot(
@@ -38,7 +44,7 @@ function translateRoot(
   { translate }: Translator,
 ): Translation {
   if (!isCharacter(reader.peekVisible(), '[')) {
-    return compose(item, '√{', translate(reader.readArgument(item)), '}');
+    return joinTranslations(item, '√{', translate(reader.readArgument(item)), '}');
   }
   reader.read();
   const index = reader.readEnclosed(
@@ -47,8 +53,8 @@ function translateRoot(
     (part) => isCharacter(part, ']'),
   );
   const radicand = translate(reader.readArgument(item));
-  if (printItems(index) === '3') return compose(item, '∛{', radicand, '}');
-  return compose(item, '{root(', radicand, ', ', translate(index), ')}');
+  if (printItems(index) === '3') return joinTranslations(item, '∛{', radicand, '}');
+  return joinTranslations(item, '{root(', radicand, ', ', translate(index), ')}');
 }
 
 /** Translates the command that `reader` has just read, consuming its arguments. */
@@ -67,7 +73,7 @@ export function translateCommand(
     case 'binom':
     case 'dbinom':
     case 'tbinom':
-      return compose(item, '{binomial(', readArgument(), ', ', readArgument(), ')}');
+      return joinTranslations(item, '{binomial(', readArgument(), ', ', readArgument(), ')}');
     case 'sqrt':
       return translateRoot(item, reader, translator);
     case 'left':
@@ -106,16 +112,16 @@ export function translateCommand(
     case 'tilde':
       return translateAccent(item, reader, translator);
     case 'overline':
-      return compose(item, '{conjugate(', readArgument(), ')}');
+      return joinTranslations(item, '{conjugate(', readArgument(), ')}');
     case 'dot':
-      return compose(item, '{d{', readArgument(), '}/d t}');
+      return joinTranslations(item, '{d{', readArgument(), '}/d t}');
     case 'ddot':
-      return compose(item, '{d^2{', readArgument(), '}/d t^2}');
+      return joinTranslations(item, '{d^2{', readArgument(), '}/d t^2}');
     case 'Delta':
       // Δx is one name.
       return /^[A-Za-z]$/.test(reader.peekVisible()?.name ?? '')
-        ? compose(item, ` Δ${reader.read()?.name}`)
-        : compose(item, ' Δ');
+        ? joinTranslations(item, ` Δ${reader.read()?.name}`)
+        : joinTranslations(item, ' Δ');
     case 'begin':
     case 'end':
     case 'right':
@@ -130,7 +136,7 @@ export function translateCommand(
       return [];
   }
   const symbol = SYMBOL_COMMANDS.get(item.name);
-  if (symbol !== undefined) return compose(item, symbol);
+  if (symbol !== undefined) return joinTranslations(item, symbol);
   if (item.name === 'lg' || findFunction(item.name))
     return translateFunction(item, item.name, reader, translator);
   throw new ParseError(`Termwise can’t read the LaTeX command \\${item.name}`, item.span);

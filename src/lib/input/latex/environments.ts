@@ -3,7 +3,7 @@ import type { Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { SYMBOL_COMMANDS } from './symbols';
 import {
-  compose,
+  joinTranslations,
   isCharacter,
   isCommand,
   joinWithCommas,
@@ -50,16 +50,16 @@ function isArray(rows: readonly Cell[][]): boolean {
 function translateGrid(item: LatexItem, translator: Translator): Translation {
   const rows = readRows(item);
   const hasBlocks = isArray(rows);
-  const enclose = (parts: Translation[]): Translation =>
-    compose(item, '[', joinWithCommas(item, parts), ']');
+  const encloseParts = (parts: Translation[]): Translation =>
+    joinTranslations(item, '[', joinWithCommas(item, parts), ']');
   const translateCell = (cell: Cell): Translation => {
     const block = hasBlocks ? getNestedMatrix(cell) : undefined;
     return block
       ? translateGrid(block, translator)
-      : compose(item, cell.length > 0 ? translator.translate(cell) : '□');
+      : joinTranslations(item, cell.length > 0 ? translator.translate(cell) : '□');
   };
-  const lists = rows.map((row) => enclose(row.map(translateCell)));
-  return hasBlocks && lists.length === 1 ? lists.flat() : enclose(lists);
+  const lists = rows.map((row) => encloseParts(row.map(translateCell)));
+  return hasBlocks && lists.length === 1 ? lists.flat() : encloseParts(lists);
 }
 
 /** A piecewise function if each row has a value and a condition, and a system otherwise. */
@@ -74,7 +74,7 @@ export function translateCases(item: LatexItem, { translate }: Translator): Tran
   });
   const rows = cells.map((row) => row.map(translate));
   if (!isPiecewise)
-    return compose(
+    return joinTranslations(
       item,
       '(',
       joinWithCommas(
@@ -84,28 +84,30 @@ export function translateCases(item: LatexItem, { translate }: Translator): Tran
       ')',
     );
   const pieces = rows.map(([value = [], ...condition]) =>
-    compose(item, '(', value, ', ', condition.flat(), ')'),
+    joinTranslations(item, '(', value, ', ', condition.flat(), ')'),
   );
-  return compose(item, ' Piecewise(', joinWithCommas(item, pieces), ')');
+  return joinTranslations(item, ' Piecewise(', joinWithCommas(item, pieces), ')');
 }
 
 export function translateEnvironment(item: LatexItem, translator: Translator): Translation {
   if (/^[dr]?cases$/.test(item.name)) return translateCases(item, translator);
   const hasRelation = item.name === 'array' && item.children.some(isRelationSign);
   if (LINES_PATTERN.test(item.name) || hasRelation) {
-    return readRows(item).flatMap((row) => compose(item, translator.translate(row.flat()), '\n'));
+    return readRows(item).flatMap((row) =>
+      joinTranslations(item, translator.translate(row.flat()), '\n'),
+    );
   }
   if (!MATRIX_PATTERN.test(item.name) && item.name !== 'array') {
     throw new ParseError(`Termwise can’t read the LaTeX environment ${item.name}`, item.span);
   }
-  const matrix = compose(
+  const matrix = joinTranslations(
     item,
     isArray(readRows(item)) ? 'Array(' : 'Matrix(',
     translateGrid(item, translator),
     ')',
   );
-  if (item.name === 'vmatrix') return compose(item, '{Determinant(', matrix, ')}');
+  if (item.name === 'vmatrix') return joinTranslations(item, '{Determinant(', matrix, ')}');
   return item.name === 'Vmatrix'
-    ? compose(item, '{norm(', matrix, ')}')
-    : compose(item, '{', matrix, '}');
+    ? joinTranslations(item, '{norm(', matrix, ')}')
+    : joinTranslations(item, '{', matrix, '}');
 }

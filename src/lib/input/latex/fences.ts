@@ -3,7 +3,7 @@ import { translateCases } from './environments';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import {
-  compose,
+  joinTranslations,
   isCharacter,
   isCommand,
   joinWithCommas,
@@ -49,8 +49,8 @@ function translateSetBuilder(
   const [variable = [], baseSet] = splitItems(element, isMembership);
   const memberships = splitItems(condition, isComma).map((part) => splitItems(part, isMembership));
   if (baseSet || memberships.some((membership) => membership.length !== 2)) {
-    const base = baseSet ? compose(item, ', ', translate(baseSet)) : [];
-    return compose(
+    const base = baseSet ? joinTranslations(item, ', ', translate(baseSet)) : [];
+    return joinTranslations(
       item,
       ' ConditionSet(',
       translate(variable),
@@ -66,8 +66,9 @@ function translateSetBuilder(
       memberships.map((membership) => translate(membership[side] ?? [])),
     ),
   );
-  const signature = memberships.length > 1 ? compose(item, '(', variables ?? [], ')') : variables;
-  return compose(
+  const signature =
+    memberships.length > 1 ? joinTranslations(item, '(', variables ?? [], ')') : variables;
+  return joinTranslations(
     item,
     ' ImageSet(Lambda(',
     signature ?? [],
@@ -91,13 +92,13 @@ function translateSet(
   );
   if (entries.every((entry) => entry.length === 2)) {
     const pairs = entries.map((entry) =>
-      compose(item, '(', joinWithCommas(item, entry.map(translator.translate)), ')'),
+      joinTranslations(item, '(', joinWithCommas(item, entry.map(translator.translate)), ')'),
     );
-    return compose(item, ' Dict(', joinWithCommas(item, pairs), ')');
+    return joinTranslations(item, ' Dict(', joinWithCommas(item, pairs), ')');
   }
   return printItems(content) === ''
-    ? compose(item, '∅')
-    : compose(item, ' FiniteSet(', translator.translate(content), ')');
+    ? joinTranslations(item, '∅')
+    : joinTranslations(item, ' FiniteSet(', translator.translate(content), ')');
 }
 
 /** `\{ … \}`. */
@@ -134,7 +135,14 @@ function translateSubstitution(
   }
   return assignments.reduce(
     (inner, sides) =>
-      compose(item, '{Subs(', inner, ', ', joinWithCommas(item, sides.map(translate)), ')}'),
+      joinTranslations(
+        item,
+        '{Subs(',
+        inner,
+        ', ',
+        joinWithCommas(item, sides.map(translate)),
+        ')}',
+      ),
     body,
   );
 }
@@ -163,7 +171,7 @@ export function translateLeftRight(
   );
   // Braces keep a bar inside the content from closing this one.
   const isBar = /\||vert/i.test(left);
-  return compose(
+  return joinTranslations(
     item,
     open ?? [],
     isBar ? '{' : '',

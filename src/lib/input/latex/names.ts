@@ -5,7 +5,7 @@ import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { BLACKBOARD_LETTERS, TEXT_WORDS } from './symbols';
 import {
-  compose,
+  joinTranslations,
   getText,
   isCharacter,
   isCommand,
@@ -26,18 +26,18 @@ export function translateFunction(
   { translate }: Translator,
 ): Translation {
   if (findCommonFunction(name) || name === 'lg' || name === 'lim')
-    return compose(item, ` ${name} `);
+    return joinTranslations(item, ` ${name} `);
   const head = findFunction(name) ? ` ${name}` : ` Function("${name}")`;
   const fence = isCommand(reader.peekVisible(), 'left') ? reader.peek(1) : undefined;
   if (isCharacter(fence, '(', '[') || isCommand(fence, '{')) {
-    return compose(item, head, '(', translate(readBracketContent(item, reader)), ')');
+    return joinTranslations(item, head, '(', translate(readBracketContent(item, reader)), ')');
   }
   if (fence) throw new ParseError(`Put round brackets after ${name}`, item.span);
-  if (isBeforeBracket(reader)) return compose(item, head);
+  if (isBeforeBracket(reader)) return joinTranslations(item, head);
   if (name === 'RootOf' && isCharacter(reader.peek(), '_')) {
     reader.read();
     const index = translate(reader.readArgument(item));
-    return compose(
+    return joinTranslations(
       item,
       ' CRootOf(',
       translate(readBracketContent(item, reader)),
@@ -49,7 +49,7 @@ export function translateFunction(
   if (isCharacter(reader.peek(), '_', '^')) {
     throw new ParseError(`Termwise can’t read a subscript or power on ${name}`, item.span);
   }
-  return compose(item, head, '(', translate(reader.readArgument(item)), ')');
+  return joinTranslations(item, head, '(', translate(reader.readArgument(item)), ')');
 }
 
 /** `\text{…}` and the font commands: a word, one name, or just their content. */
@@ -61,9 +61,9 @@ export function translateStyled(
   const content = reader.readArgument(item);
   const text = printItems(content).replaceAll('\\_', '_');
   const word = TEXT_WORDS.get(text.toLowerCase().replace(/[.,]$/, ''));
-  if (word) return compose(item, word);
+  if (word) return joinTranslations(item, word);
   const quotedText = /^``(.*)''$/.exec(text)?.[1];
-  if (quotedText !== undefined) return compose(item, `"${quotedText}"`);
+  if (quotedText !== undefined) return joinTranslations(item, `"${quotedText}"`);
   if (!/^[A-Za-z]\w+$/.test(text) || /^d[a-z]$/.test(text)) {
     if (/[a-z]{2} [a-z]{2}/i.test(text) && item.name.startsWith('text')) {
       throw new ParseError(`“${text}” is text, not mathematics`, item.span);
@@ -71,7 +71,7 @@ export function translateStyled(
     return translator.translate(content);
   }
   if (!isBeforeBracket(reader) && !findCommonFunction(text)) translator.declareName(text);
-  return compose(item, ` ${text} `);
+  return joinTranslations(item, ` ${text} `);
 }
 
 export function translateAccent(
@@ -81,11 +81,11 @@ export function translateAccent(
 ): Translation {
   const content = translate(reader.readArgument(item));
   const text = getText(content).trim();
-  if (item.name === 'tilde' && text === '∞') return compose(item, ' zoo ');
+  if (item.name === 'tilde' && text === '∞') return joinTranslations(item, ' zoo ');
   if (!/^[A-Za-zΑ-ω]$/.test(text)) {
     throw new ParseError(`Termwise can only read \\${item.name} on one letter`, item.span);
   }
-  return compose(item, ` ${text}_{${item.name}}`);
+  return joinTranslations(item, ` ${text}_{${item.name}}`);
 }
 
 export function translateBlackboard(
@@ -99,8 +99,8 @@ export function translateBlackboard(
     reader.read();
     const subscript = translate(reader.readArgument(item));
     return letter === 'N'
-      ? compose(item, ' Naturals', subscript, ' ')
-      : compose(item, ' Identity(', subscript, ')');
+      ? joinTranslations(item, ' Naturals', subscript, ' ')
+      : joinTranslations(item, ' Identity(', subscript, ')');
   }
-  return compose(item, BLACKBOARD_LETTERS.get(letter) ?? translate(content));
+  return joinTranslations(item, BLACKBOARD_LETTERS.get(letter) ?? translate(content));
 }

@@ -7,7 +7,7 @@ import { extractMath } from './delimiters';
 import { translateEnvironment } from './environments';
 import { ItemReader, type Translator } from './itemReader';
 import { MAX_LATEX_DEPTH, parseLatexItems, type LatexItem } from './latexItems';
-import { compose, isCommand, type Translation } from './translation';
+import { joinTranslations, isCommand, type Translation } from './translation';
 
 interface TranslatedLatex {
   readonly typedText: MappedText;
@@ -36,7 +36,7 @@ function translateSequence(items: readonly LatexItem[], translator: Translator):
     const top = translator.translate(items.slice(0, infixIndex));
     const bottom = translator.translate(items.slice(infixIndex + 1));
     if (infix.name === 'over') return translateFraction(infix, top, bottom);
-    return compose(infix, '{binomial(', top, ', ', bottom, ')}');
+    return joinTranslations(infix, '{binomial(', top, ', ', bottom, ')}');
   }
   const reader = new ItemReader(items);
   const parts: Translation[] = [];

@@ -10,14 +10,17 @@ interface Fragment {
 export type Translation = readonly Fragment[];
 
 /** Joins translations and literal text. The literal text maps back to `item`. */
-export function compose(item: LatexItem, ...parts: readonly (string | Translation)[]): Translation {
+export function joinTranslations(
+  item: LatexItem,
+  ...parts: readonly (string | Translation)[]
+): Translation {
   return parts.flatMap((part) =>
     typeof part === 'string' ? { text: part, origin: item.span } : part,
   );
 }
 
 export function joinWithCommas(item: LatexItem, parts: readonly Translation[]): Translation {
-  return parts.flatMap((part, index) => (index === 0 ? part : compose(item, ', ', part)));
+  return parts.flatMap((part, index) => (index === 0 ? part : joinTranslations(item, ', ', part)));
 }
 
 export function getText(translation: Translation): string {

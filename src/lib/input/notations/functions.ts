@@ -1,4 +1,4 @@
-import { createNumber, createPower, negate } from '../../expression/builders';
+import { createNumber, createPower, createNegation } from '../../expression/builders';
 import { areExpressionsEqual } from '../../expression/equality';
 import type { Expression } from '../../expression/expression';
 import { isOperator } from '../../expression/tokenCursor';
@@ -11,7 +11,7 @@ import { isAtDerivative } from './derivatives';
 import { skipExponent } from './lookahead';
 import { isCalledName } from './calledNames';
 
-const MINUS_ONE = negate(createNumber(1));
+const MINUS_ONE = createNegation(createNumber(1));
 const TRIGONOMETRIC_PATTERN = /^(sin|cos|tan|cot|sec|csc)h?$/;
 
 /** Whether the factor at the cursor still belongs to an argument written without brackets. */

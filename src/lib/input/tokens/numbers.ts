@@ -47,7 +47,7 @@ function getGroupTokenCount(tokens: readonly Token[], index: number, depth: numb
   }
   if (!next || !isCommaBetweenDigits(tokens, index) || !THOUSANDS_GROUP_PATTERN.test(next.text))
     return 0;
-  // `max(1,200)` has two arguments, but nobody writes an argument as `000`.
+  // `max(1,200)` has two arguments, but `000` is not a plausible argument.
   const canSeparate = depth > 0 || isBetweenRelations(tokens, index);
   return canSeparate && !next.text.startsWith('0') ? 0 : 2;
 }

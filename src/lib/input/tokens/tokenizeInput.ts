@@ -13,7 +13,7 @@ import {
 import { joinSubscripts } from './subscripts';
 import { resolveWords } from './words';
 
-/** Settles everything about typed text that needs no tree, in linear passes over its tokens. */
+/** Resolves everything about typed text that needs no tree, in linear passes over its tokens. */
 export function tokenizeInput(context: InputContext): Token[] {
   let tokens = trimPunctuation(scanTokens(context.text), context.isPartial);
   tokens = removeProse(tokens, context);

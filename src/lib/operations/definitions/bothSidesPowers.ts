@@ -7,7 +7,7 @@ import {
   createProduct,
   createQuotient,
   createSum,
-  negate,
+  createNegation,
 } from '../../expression/builders';
 import type { Expression, RelationNode } from '../../expression/expression';
 import { getChildren } from '../../expression/path';
@@ -178,7 +178,7 @@ function takeSquareRoot(
     if (!hasPlusMinus(root) && listRelations(root).length === 1) {
       return { result: createComparison(fixedSide, '=', createSum(['±'], [magnitude])) };
     }
-    const children = [magnitude, negate(magnitude)].map((side) =>
+    const children = [magnitude, createNegation(magnitude)].map((side) =>
       createComparison(fixedSide, '=', side),
     );
     return { result: { kind: 'disjunction', children } };

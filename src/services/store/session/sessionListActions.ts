@@ -67,11 +67,11 @@ export function createSessionListActions(
       requestedSessionId = sessionId;
       if (getState().open?.session.id === sessionId) return;
       setState({ open: null, openError: null, pendingCommit: null });
-      const isAwaited = (): boolean => requestedSessionId === sessionId && !getState().open;
+      const isStillRequested = (): boolean => requestedSessionId === sessionId && !getState().open;
       const openError = await applyToRecord(sessionId, (record) => {
-        if (isAwaited()) repository.openRecord(record);
+        if (isStillRequested()) repository.openRecord(record);
       });
-      if (isAwaited()) setState({ openError });
+      if (isStillRequested()) setState({ openError });
     },
 
     renameSession: async (sessionId, title) =>

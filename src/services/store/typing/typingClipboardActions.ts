@@ -4,7 +4,7 @@ import { formatLabelText } from '../../../lib/edits/labelText';
 import { getSelectedExpression } from '../../../lib/edits/selection';
 import { printSource } from '../../../lib/expression/printSource';
 import { listSymbolNames } from '../../../lib/expression/symbols';
-import { getSelectedText, placeCursor } from '../../../lib/typing/textBuffer';
+import { getSelectedText, createBufferWithCursor } from '../../../lib/typing/textBuffer';
 import { isUntouched, readRun, type TypingRun } from '../../../lib/typing/typingRun';
 import { WHOLE_FORMULA } from '../../../lib/typing/typingTarget';
 import type { Notice } from '../editorStore';
@@ -78,7 +78,7 @@ export function createTypingClipboardActions(
       // A copied imaginary unit must not become the index of a sum over i.
       boundNames: item === copiedItem ? new Set() : targetRun.boundNames,
       display: 'text',
-      buffer: placeCursor(item.source, item.source.length),
+      buffer: createBufferWithCursor(item.source, item.source.length),
       isPasted: true,
     };
     const reading = readRun(run);

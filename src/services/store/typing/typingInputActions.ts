@@ -1,7 +1,7 @@
 import { isBlankStep } from '../../../lib/derivation/blankStep';
 import { printSource } from '../../../lib/expression/printSource';
 import {
-  placeCursor,
+  createBufferWithCursor,
   PLACEHOLDER_TEXT,
   selectAll,
   selectRange,
@@ -29,7 +29,7 @@ export function createTypingInputActions(
     const target = getEditorTarget(editorStore.getState());
     const run = runner.createRun(target ?? WHOLE_FORMULA);
     const { text } = run.buffer;
-    return target ? run : { ...run, buffer: placeCursor(text, text.length) };
+    return target ? run : { ...run, buffer: createBufferWithCursor(text, text.length) };
   }
 
   /** The field starts empty in a blank session, so that typing replaces its 0. */
@@ -37,7 +37,7 @@ export function createTypingInputActions(
     const initialText = getCurrentStep(sessionStore.getState())?.source ?? '';
     const source = unsavedSource ?? initialText;
     const text = isBlank() && source === initialText ? '' : source;
-    const buffer = placeCursor(text, text.length);
+    const buffer = createBufferWithCursor(text, text.length);
     return { ...runner.createRun(WHOLE_FORMULA), display: 'text', buffer, initialText };
   }
 
@@ -90,7 +90,7 @@ export function createTypingInputActions(
       const { run } = getState();
       if (!run) return;
       const lengthAfterCursor = run.buffer.text.length - run.buffer.end;
-      const buffer = placeCursor(text, Math.max(text.length - lengthAfterCursor, 0));
+      const buffer = createBufferWithCursor(text, Math.max(text.length - lengthAfterCursor, 0));
       runner.updateRun({ ...run, buffer }, { requestedSelection: null });
     },
 
@@ -107,7 +107,7 @@ export function createTypingInputActions(
       const { run } = getState();
       if (!run) return;
       const end = alternativeText.length;
-      const buffer = placeCursor(alternativeText, end);
+      const buffer = createBufferWithCursor(alternativeText, end);
       runner.updateRun({ ...run, buffer }, { requestedSelection: { start: end, end } });
       if (hasEnded) runner.commitRun();
       else runner.syncRun();

@@ -21,7 +21,7 @@ export const INITIAL_TYPING_DATA: TypingData = {
   focusRequestCount: 0,
 };
 
-/** Keeps the run of a typing store in step with the session. */
+/** Synchronizes the run of a typing store with the session. */
 export interface TypingRunner {
   /** A run on the current formula. */
   createRun(target: TypingTarget): TypingRun;
@@ -29,9 +29,9 @@ export interface TypingRunner {
   startRun(run: TypingRun): void;
   /** Makes the last committed run active again, so that it amends its step. */
   resumeRun(): void;
-  /** Applies a keystroke, and restarts the pause if the text changed. */
+  /** Applies a keystroke, and restarts the sync timer if the text changed. */
   updateRun(run: TypingRun, data?: Partial<TypingData>): void;
-  /** Does at once what the pause does. */
+  /** Shows the run's reading now, and saves it unless that needs a confirmation. */
   syncRun(): void;
   /** Adds or amends the run's step. */
   saveDraft(draft: StepDraft): CommitResult;

@@ -40,13 +40,13 @@ def to_operand(value: Any) -> Any:
 def add_terms(terms: list[Any]) -> Any:
     """Add all `terms` at once, since adding scalars in pairs takes quadratic time."""
     are_scalars = all(isinstance(term, Expr) and not is_matrix(term) for term in terms)
-    total = Add(*terms) if are_scalars and len(terms) > 1 else reduce(_add, terms)
+    total = Add(*terms) if are_scalars and len(terms) > 1 else reduce(_add_values, terms)
     if total is S.NaN:
         raise RefusalError("This is undefined: it has an indeterminate form")
     return total
 
 
-def _add(left: Any, right: Any) -> Any:
+def _add_values(left: Any, right: Any) -> Any:
     if is_matrix(left) != is_matrix(right):
         matrix, scalar = (left, right) if is_matrix(left) else (right, left)
         if scalar == 0:

@@ -7,7 +7,7 @@ DIVISION_BY_ZERO_MESSAGE = "Division by zero is undefined"
 SINGULAR_MATRIX_MESSAGE = "This matrix has no inverse because its determinant is 0"
 TOO_LARGE_MESSAGE = "The result is too large to show"
 
-# Ordered from subclass to base class: the first match wins.
+# Ordered from subclass to base class: the first match is used.
 _MESSAGES: tuple[tuple[type[Exception], str], ...] = (
     (NonInvertibleMatrixError, SINGULAR_MATRIX_MESSAGE),
     (NonSquareMatrixError, "This needs a square matrix"),

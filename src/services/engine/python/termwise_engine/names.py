@@ -52,7 +52,7 @@ _EXCLUDED_METHOD_NAMES = frozenset(
             # They print, or take Python callables.
             "applyfunc class_key compare copy fromiter print_nonzero rcall replace sort_key table",
             "xreplace",
-            # They deal with how SymPy stores a matrix.
+            # They expose how SymPy stores a matrix.
             "as_coeff_mmul as_immutable as_mutable canonicalize from_dok from_index_summation",
             "irregular iter_items iter_values key2bounds key2ij to_DM todod todok valid_index",
             # Deprecated spellings of other methods.

@@ -1,4 +1,4 @@
-"""Helpers for naming and replacing symbols."""
+"""Naming and replacement of symbols."""
 
 from collections.abc import Collection, Sequence
 from itertools import chain, count

@@ -90,7 +90,7 @@ def _are_equal_matrix_expressions(first: Value, second: Value) -> bool:
 
 def _compare_entries(pairs: Sequence[tuple[Expr, Expr]], domain: _Domain) -> Verdict:
     substitutions = _find_substitutions(domain.conditions)
-    differences = [_subtract(first, second, substitutions) for first, second in pairs]
+    differences = [_compute_difference(first, second, substitutions) for first, second in pairs]
     differences = [item for item in differences if not prove_zero_by_expansion(item)]
     if not differences:
         return CHECKED
@@ -133,7 +133,7 @@ def _find_substitutions(conditions: Sequence[Statement]) -> dict[Symbol, Expr]:
     return substitutions
 
 
-def _subtract(first: Expr, second: Expr, substitutions: dict[Symbol, Expr]) -> Expr:
+def _compute_difference(first: Expr, second: Expr, substitutions: dict[Symbol, Expr]) -> Expr:
     """An expression that is zero exactly if the two agree (antiderivatives up to a constant)."""
     variables = list_integration_variables([first, second])
     # After u = a*x, an integral over u alone is an antiderivative in x, the later letter.

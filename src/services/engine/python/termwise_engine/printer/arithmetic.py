@@ -27,7 +27,7 @@ class ArithmeticPrinter(ABC):
 
     def print_operand(self, value: Any, precedence: int) -> str:
         """Print `value`, in brackets if it binds looser than `precedence`."""
-        return _bracket(self._print_with_precedence(value), precedence)
+        return _add_brackets(self._print_with_precedence(value), precedence)
 
     def _print_with_precedence(self, value: Any) -> Printed:
         if not isinstance(value, Expr):
@@ -57,7 +57,7 @@ class ArithmeticPrinter(ABC):
 
     def _print_magnitude(self, term: Any) -> str:
         coefficient, factors = _split_coefficient(term)
-        return _bracket(self._print_product(-coefficient, factors), PRODUCT)
+        return _add_brackets(self._print_product(-coefficient, factors), PRODUCT)
 
     def _print_product(self, coefficient: Any, factors: list[Any]) -> Printed:
         numerator, denominator = self._split_number(coefficient)
@@ -68,8 +68,8 @@ class ArithmeticPrinter(ABC):
                 numerator.append(self._print_with_precedence(factor))
         if not denominator:
             return _join_factors(numerator)
-        dividend = _bracket(_join_factors(numerator), PRODUCT)
-        return f"{dividend}/{_bracket(_join_factors(denominator), POWER)}", PRODUCT
+        dividend = _add_brackets(_join_factors(numerator), PRODUCT)
+        return f"{dividend}/{_add_brackets(_join_factors(denominator), POWER)}", PRODUCT
 
     def _split_number(self, coefficient: Any) -> tuple[list[Printed], list[Printed]]:
         """Return the factors that a positive `coefficient` adds above and below the bar."""
@@ -102,7 +102,7 @@ class ArithmeticPrinter(ABC):
         return self.print_operand(exponent, POWER)
 
 
-def _bracket(printed: Printed, precedence: int) -> str:
+def _add_brackets(printed: Printed, precedence: int) -> str:
     source, own_precedence = printed
     return source if own_precedence >= precedence else f"({source})"
 
@@ -110,7 +110,7 @@ def _bracket(printed: Printed, precedence: int) -> str:
 def _join_factors(factors: list[Printed]) -> Printed:
     if len(factors) <= 1:
         return factors[0] if factors else ("1", ATOM)
-    return "*".join(_bracket(factor, POWER) for factor in factors), PRODUCT
+    return "*".join(_add_brackets(factor, POWER) for factor in factors), PRODUCT
 
 
 def _restore_logarithm_base(factors: list[Any]) -> list[Any]:

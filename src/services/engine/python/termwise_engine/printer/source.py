@@ -63,7 +63,7 @@ class _SourcePrinter(ArithmeticPrinter):
         if isinstance(value, sympy.Or) and all(map(_is_conjunction, value.args)):
             return " or ".join(map(self.print_statement, value.args))
         if isinstance(value, sympy.And) and _is_conjunction(value):
-            return self._join(value.args)
+            return self._join_values(value.args)
         return self.print(value)
 
     def print_other(self, value: Any) -> str:
@@ -89,7 +89,7 @@ class _SourcePrinter(ArithmeticPrinter):
                 return self.print(first) + "".join(f" {sign} {side}" for sign, side in links)
             case tuple() | sympy.Tuple():
                 items = list(value)
-                return f"({self._join(items)}{',' if len(items) == 1 else ''})"
+                return f"({self._join_values(items)}{',' if len(items) == 1 else ''})"
             case Mapping() | sympy.Dict():
                 return self._print_call("Dict", sorted(value.items(), key=default_sort_key))
             case set() | frozenset():
@@ -99,7 +99,7 @@ class _SourcePrinter(ArithmeticPrinter):
             case list() | range() | Iterator():
                 # A list of lists would be read as a matrix.
                 items = (tuple(item) if isinstance(item, list) else item for item in value)
-                return f"[{self._join(items)}]"
+                return f"[{self._join_values(items)}]"
             case _ if hasattr(value, "_sympy_"):
                 return self.print(value._sympy_())
             case _:
@@ -124,16 +124,16 @@ class _SourcePrinter(ArithmeticPrinter):
             case sympy.Transpose():
                 return f"{self.print_operand(value.arg, ATOM)}.T"
             case MatrixElement() | Indexed():
-                return f"{self.print_operand(value.args[0], ATOM)}[{self._join(value.args[1:])}]"
+                return f"{self.print_operand(value.args[0], ATOM)}[{self._join_values(value.args[1:])}]"
             case sympy.IndexedBase():
                 return self.print(value.label)
             case sympy.Poly():
-                arguments = self._join([value.as_expr(), *value.gens])
+                arguments = self._join_values([value.as_expr(), *value.gens])
                 return f"Poly({arguments}{_print_domain_option(value)})"
             case sympy.Limit(args=(expression, variable, point, direction)):
                 is_default = str(direction) == "+-" or point.is_infinite
                 option = "" if is_default else f', dir="{direction}"'
-                return f"Limit({self._join([expression, variable, point])}{option})"
+                return f"Limit({self._join_values([expression, variable, point])}{option})"
             case _:
                 return self._print_call(_get_class_name(value), _list_arguments(value))
 
@@ -143,9 +143,9 @@ class _SourcePrinter(ArithmeticPrinter):
         return f"[{', '.join(map(self._print_nested_list, value))}]"
 
     def _print_call(self, name: str, arguments: Iterable[Any]) -> str:
-        return f"{name}({self._join(arguments)})"
+        return f"{name}({self._join_values(arguments)})"
 
-    def _join(self, values: Iterable[Any]) -> str:
+    def _join_values(self, values: Iterable[Any]) -> str:
         items = list(islice(values, _MAX_ITEM_COUNT + 1))
         if len(items) > _MAX_ITEM_COUNT:
             raise RefusalError(TOO_LARGE_MESSAGE)

@@ -24,7 +24,7 @@ def solve_linear(equation: Equation) -> list[Any]:
 
 
 def isolate_power(equation: Equation, power: Any) -> Any:
-    """Divides by the coefficient of `power`, the only thing on the left. Returns the right side."""
+    """Divides by the coefficient of `power`, the only term on the left. Returns the right side."""
     coefficients = [term.scale(1 / power) for term in equation.left]
     if len(coefficients) > 1:
         equation.left = [Term(power, [Bracket(coefficients)])]

@@ -29,7 +29,7 @@ def solve_quadratic(equation: Equation) -> list[Any]:
     polynomial = _write_standard_form(equation)
     factors = [base for base, count in factor_list(polynomial.as_expr())[1] for _ in range(count)]
     if len(factors) == 2 and all(base.has(equation.unknown) for base in factors):
-        return _solve_product(_factor(polynomial, factors, equation), equation)
+        return _solve_product(_list_factor_terms(polynomial, factors, equation), equation)
     return apply_quadratic_formula(polynomial, equation.log)
 
 
@@ -124,7 +124,9 @@ def _list_descending_terms(polynomial: Poly) -> list[Term]:
     return [Term(value * polynomial.gen**degree) for (degree,), value in polynomial.terms()]
 
 
-def _factor(polynomial: Poly, factors: Sequence[Any], equation: Equation) -> list[list[Term]]:
+def _list_factor_terms(
+    polynomial: Poly, factors: Sequence[Any], equation: Equation
+) -> list[list[Term]]:
     """Logs the factorization, and returns the terms of both factors."""
     log, unknown = equation.log, equation.unknown
     leading, _, constant = polynomial.all_coeffs()

@@ -26,7 +26,7 @@ def solve_system(
     constraints = [*restrictions, *(r for r in relations if r not in equations)]
     expressions = [equation.lhs - equation.rhs for equation in equations]
     branches: list[Branch] = []
-    for values, conditions in _eliminate(expressions, unknowns, log):
+    for values, conditions in _eliminate_unknowns(expressions, unknowns, log):
         remaining = find_conditions_at([*constraints, *conditions], values)
         reduced = None if remaining is None else reduce_conditions(remaining)
         if reduced is None:
@@ -39,7 +39,7 @@ def solve_system(
     return branches
 
 
-def _eliminate(
+def _eliminate_unknowns(
     expressions: Sequence[Any], unknowns: Sequence[Any], log: SolverLog
 ) -> list[Assignment]:
     """Solve `expressions = 0`: solve one equation for one unknown, substitute, and repeat."""
@@ -56,7 +56,7 @@ def _eliminate(
     remaining, steps = _solve_one_step(numerators, unknowns, log)
     for values, step_conditions in steps:
         substituted = [expression.xreplace(values) for expression in remaining]
-        for later_values, later_conditions in _eliminate(substituted, unknowns, log):
+        for later_values, later_conditions in _eliminate_unknowns(substituted, unknowns, log):
             resolved = {unknown: value.xreplace(later_values) for unknown, value in values.items()}
             assignments.append(
                 (resolved | later_values, conditions + step_conditions + later_conditions)
@@ -84,12 +84,14 @@ def _solve_one_step(
         expression, unknown, slope = min(pivots, key=lambda pivot: not pivot[2].is_number)
         log.assumptions.append(Ne(slope, 0, evaluate=False))
         value = -expression.subs(unknown, 0) / slope
-        return _omit(expressions, expression), [({unknown: value}, [])]
+        return _omit_expression(expressions, expression), [({unknown: value}, [])]
 
     for expression in expressions:
         own_unknowns = [unknown for unknown in present if expression.has(unknown)]
         if len(own_unknowns) == 1:
-            return _omit(expressions, expression), _solve_equation(expression, own_unknowns[0], log)
+            return _omit_expression(expressions, expression), _solve_equation(
+                expression, own_unknowns[0], log
+            )
 
     for expression in expressions:
         # In `x*y - 1`, the coefficient of `x` cannot be zero.
@@ -97,7 +99,7 @@ def _solve_one_step(
         for unknown in present:
             if constant.is_nonzero and not (slope := sympy.cancel(term / unknown)).has(unknown):
                 step = {unknown: -constant / slope}, [Ne(slope, 0, evaluate=False)]
-                return _omit(expressions, expression), [step]
+                return _omit_expression(expressions, expression), [step]
 
     if all(expression.is_polynomial(*present) for expression in expressions):
         if any(expression.free_symbols - set(present) for expression in expressions):
@@ -137,5 +139,5 @@ def _solve_equation(expression: Any, unknown: Any, log: SolverLog) -> list[Assig
     return assignments
 
 
-def _omit(expressions: list[Any], omitted: Any) -> list[Any]:
+def _omit_expression(expressions: list[Any], omitted: Any) -> list[Any]:
     return [expression for expression in expressions if expression is not omitted]

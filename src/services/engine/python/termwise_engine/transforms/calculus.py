@@ -82,8 +82,10 @@ def _get_only_limit(operand: Any) -> Any:
 
 def _bind_variable(expression: Any, variable: Any) -> Any:
     """Replace the declared symbol that has the name of the bound `variable` with that variable."""
-    namesakes = [symbol for symbol in expression.free_symbols if symbol.name == variable.name]
-    return expression.xreplace(dict.fromkeys(namesakes, variable))
+    same_name_symbols = [
+        symbol for symbol in expression.free_symbols if symbol.name == variable.name
+    ]
+    return expression.xreplace(dict.fromkeys(same_name_symbols, variable))
 
 
 def _rewrite_integrand(integrand: Any, variable: Any, inner: Any, new_variable: Any) -> Any:

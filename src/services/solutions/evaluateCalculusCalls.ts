@@ -21,21 +21,21 @@ const NESTING_LABELS = {
  * Works out every derivative and integral of `part`, innermost first, and leaves the rest as
  * written. Resolves to null if one of them has no steps.
  */
-export async function workCalculus(
+export async function evaluateCalculusCalls(
   part: Expression,
   usedNames: readonly string[],
   requestSteps: StepRequester,
 ): Promise<WorkedStep[] | null> {
   const path = findCalculusPath(part);
   if (path === null) return [];
-  const callSteps = await workCall(getNode(part, path), usedNames, requestSteps);
+  const callSteps = await evaluateCall(getNode(part, path), usedNames, requestSteps);
   const steps = callSteps?.map((step) => ({
     ...step,
     expression: replaceSelection(part, { path }, step.expression).expression,
   }));
   const lastStep = steps?.at(-1);
   if (!steps || !lastStep) return null;
-  const laterSteps = await workCalculus(lastStep.expression, usedNames, requestSteps);
+  const laterSteps = await evaluateCalculusCalls(lastStep.expression, usedNames, requestSteps);
   return (
     laterSteps && [
       ...steps,
@@ -47,7 +47,7 @@ export async function workCalculus(
   );
 }
 
-async function workCall(
+async function evaluateCall(
   node: Expression,
   usedNames: readonly string[],
   requestSteps: StepRequester,

@@ -7,9 +7,9 @@ import { mapChildren } from '../expression/path';
  * Removes the brackets that a textbook would not write, from a formula that was assembled from
  * parts: `a + (-b)` becomes `a - b`, and `2*(3*x)` becomes `2*3*x`. Nothing is computed.
  */
-export function tidyBrackets(root: Expression): Expression {
-  if (root.kind === 'group') return tidyBrackets(root.children[0]);
-  const node = mapChildren(root, tidyBrackets);
+export function removeRedundantBrackets(root: Expression): Expression {
+  if (root.kind === 'group') return removeRedundantBrackets(root.children[0]);
+  const node = mapChildren(root, removeRedundantBrackets);
   if (node.kind === 'sum') {
     return createSumOfTerms(
       getSignedTerms(node).flatMap((entry) =>
