@@ -19,6 +19,7 @@ describe('parseInput errors', () => {
     ['1 + 2 + … + n', 'Write out every term', '…'],
     ['0.(3)', 'Write a repeating decimal as a fraction', '0.'],
     ['∫ xy', 'End this integral with its variable', '∫ xy'],
+    ['∫ x dx from 0 to 1', 'Give the limits like this', 'from'],
     ['f^-1(x)', 'Give an inverse function its own name', 'f^-1'],
   ])('refuses %j with "%s"', (input, message, markedText) => {
     expect(readError(input)).toMatchObject({
@@ -53,6 +54,11 @@ describe('parseInput limits', () => {
   it('accepts a depth of 100', () => {
     const source = `${'sin('.repeat(99)}x${')'.repeat(99)}`;
     expect(readAsSource(source)).toBe(source);
+  });
+
+  it('refuses LaTeX with too many parts before parsing it', () => {
+    const latex = `\\unknown ${'x+'.repeat(10_000)}x`;
+    expect(readError(latex).message).toBe(TOO_MANY_NODES_MESSAGE);
   });
 
   it('refuses a depth of 101', () => {

@@ -111,7 +111,8 @@ export class InputParser extends Parser {
     if (this.accept('*')) return true;
     this.accept(MOVED_DIFFERENTIAL);
     const [previous, next] = [this.peek(-1), this.peek()];
-    if (previous.kind === 'number' && next.kind === 'number') {
+    const isBetweenPowers = this.isAt('**', -2) && this.isAt('**', 1);
+    if (previous.kind === 'number' && next.kind === 'number' && !isBetweenPowers) {
       const span = { start: previous.start, end: next.end };
       throw new ParseError('There is no operator between these two numbers', span);
     }

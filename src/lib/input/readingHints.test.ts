@@ -19,6 +19,7 @@ describe('reading hints', () => {
     ['y(x)', 'Read y(…) as a product', 'Function("y")(x)'],
     ['sin pi/2', 'Read sin as applying to pi alone', 'sin(pi/2)'],
     ['asinx', 'Read asin as an inverse function', 'a*sin(x)'],
+    ['Asin(x)', 'Read Asin as A·sin', 'asin(x)'],
     ['floor x', 'Read floor as a variable', 'floor(x)'],
     ['1,500', 'Read 1,500 as 1500', '1.500'],
     ['2e+1', 'Read 2e+1 as scientific notation', '2*e + 1'],

@@ -5,7 +5,9 @@ import type { CallNode, DisjunctionNode, Expression } from '../expression/expres
 import { MATRIX_METHOD_NAMES } from '../expression/names';
 import type { TextSpan } from '../expression/parseError';
 import { getChildren, mapChildren } from '../expression/path';
+import { listFreeSymbols } from '../expression/symbols';
 import { isArithmetic, isCondition } from '../expression/validation';
+import { getLiteralValue } from '../operations/nodes';
 
 const MATRIX_FUNCTION_PATTERN = /^(det|trace|transpose|Determinant|Trace|Transpose|Inverse)$/;
 
@@ -43,6 +45,27 @@ function expandValueList(parts: readonly Expression[]): Expression | null {
   if (!first || variable?.kind !== 'symbol' || values.some(isCondition)) return null;
   const equations = values.map((value) => createRelation(['='], [variable, value]));
   return { kind: 'disjunction', children: [first, ...equations] };
+}
+
+/** The symbol that `node` compares with a constant, as in `x = 2`, with the operator and value. */
+function readBound(node: Expression): { name: string; operator: string; value: Expression } | null {
+  if (node.kind !== 'relation' || node.operators.length !== 1) return null;
+  const [subject, value] = node.children;
+  if (subject?.kind !== 'symbol' || !value || listFreeSymbols(value).length > 0) return null;
+  return { name: subject.name, operator: node.operators.join(), value };
+}
+
+/** `x = 2, x = 3` and `x < -2, x > 2` list solutions, since the parts cannot hold together. */
+function areAlternatives(parts: readonly Expression[]): boolean {
+  const bounds = parts.flatMap((part) => readBound(part) ?? []);
+  if (bounds.length < parts.length || new Set(bounds.map(({ name }) => name)).size > 1)
+    return false;
+  if (bounds.every(({ operator }) => operator === '=')) return true;
+  const [upper = NaN, lower = NaN] = ['<', '>'].map((sign) => {
+    const bound = bounds.find(({ operator }) => operator.startsWith(sign));
+    return (bound && getLiteralValue(bound.value)) ?? NaN;
+  });
+  return bounds.length === 2 && upper < lower;
 }
 
 /** `(x = 1, y = 2)` and `{x = 1, y = 2}` are systems where a system can stand. */
@@ -89,7 +112,9 @@ export function reinterpretNode(node: Expression, span: TextSpan): Expression {
     case 'relation':
       return mapChildren(node, (child) => convertNestedList(child, span));
     case 'system':
-      return expandValueList(node.children) ?? node;
+      return areAlternatives(node.children)
+        ? { kind: 'disjunction', children: node.children }
+        : (expandValueList(node.children) ?? node);
     case 'disjunction':
       return reinterpretDisjunction(node);
     case 'call':

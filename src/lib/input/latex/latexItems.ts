@@ -1,5 +1,10 @@
 import type * as LatexParser from '@unified-latex/unified-latex-util-parse';
-import { MAX_DEPTH, TOO_DEEP_MESSAGE } from '../../expression/limits';
+import {
+  MAX_DEPTH,
+  MAX_NODE_COUNT,
+  TOO_DEEP_MESSAGE,
+  TOO_MANY_NODES_MESSAGE,
+} from '../../expression/limits';
 import { ParseError, type TextSpan } from '../../expression/parseError';
 
 type LatexNode = ReturnType<typeof LatexParser.parseMathMinimal>[number];
@@ -35,6 +40,12 @@ function countOpenBraces(latex: string): number {
     }
   }
   return braceCount;
+}
+
+/** A low estimate of the node count: numbers, words, powers, fractions and roots. */
+function estimateNodeCount(latex: string): number {
+  const body = latex.replace(/_\{?\w+|\\(?:begin|end)\{\w+|\\(?!frac|sqrt)[A-Za-z]+/g, ' ');
+  return body.match(/[\d.]+|[A-Za-z]+|\^/g)?.length ?? 0;
 }
 
 function convertNodes(nodes: readonly LatexNode[], latex: string): LatexItem[] {
@@ -77,6 +88,10 @@ function convertNodes(nodes: readonly LatexNode[], latex: string): LatexItem[] {
 
 /** Parses math-mode LaTeX. Braces that are still open at the end close there. */
 export function parseLatexItems(latex: string): LatexItem[] {
+  // The parser takes about a second on the longest text, so refuse before it runs.
+  if (estimateNodeCount(latex) > MAX_NODE_COUNT) {
+    throw new ParseError(TOO_MANY_NODES_MESSAGE, { start: 0, end: latex.length });
+  }
   const closedLatex = latex + '}'.repeat(countOpenBraces(latex));
   const { parseMathMinimal } = loadLatexParser();
   try {

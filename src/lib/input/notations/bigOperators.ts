@@ -36,7 +36,9 @@ function parseBound(parser: InputParser): Expression {
 /** `_a^b` in either order. Returns no bounds if there is neither. */
 function parseBounds(parser: InputParser, first: Token): Expression[] {
   let upper = parser.accept('**') ? parseBound(parser) : null;
-  const lower = parser.accept('_') ? parseBound(parser) : null;
+  // Pasted text often loses the underscore, and nobody means the power in `∫0^1`.
+  const isBareLower = /^[01]$/.test(parser.peek().text) && parser.isAt('**', 1);
+  const lower = parser.accept('_') || isBareLower ? parseBound(parser) : null;
   if (!upper && parser.accept('**')) upper = parseBound(parser);
   if (!lower && !upper) return [];
   const message = `${parser.getText(first)} needs a lower and an upper limit`;

@@ -28,8 +28,8 @@ function addProductHint(parser: InputParser, token: Token, call: Expression): vo
 }
 
 function parseCalledName(parser: InputParser): Expression {
+  const functionName = findCalledFunction(parser);
   const token = parser.advance();
-  const functionName = findCalledFunction(parser, token);
   const call = functionName
     ? parser.parseCall(functionName, token)
     : parser.parseUndefinedCall(token.text, token);

@@ -1,4 +1,5 @@
 import { isFunctionName } from '../../expression/names';
+import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import type { InputContext } from '../inputContext';
@@ -61,8 +62,17 @@ function removeInstruction(
   return tokens.slice(isOperator(tokens[start], ':') ? start + 1 : start);
 }
 
+/** Refuses `from 0 to 1`, which would otherwise read as a product of variables. */
+function refuseSpokenLimits(tokens: readonly Token[]): void {
+  const word = tokens.find((token) => isName(token, 'from'));
+  if (word && tokens.some((token) => isName(token, 'to'))) {
+    throw new ParseError('Give the limits like this: ∫_0^1 or ∑_{k=1}^n', word);
+  }
+}
+
 /** Drops the words of an exercise around its formula, and reads `for x > 0` as another part. */
 export function removeProse(sentence: readonly Token[], context: InputContext): Token[] {
+  refuseSpokenLimits(sentence);
   const tokens = removeInstruction(removeExerciseNumber(sentence, context), context);
   const isConnective = (token: Token | undefined): boolean =>
     token?.kind === 'name' &&

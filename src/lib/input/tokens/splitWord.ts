@@ -18,6 +18,9 @@ const ARGUMENT = `(?:${GREEK}|phi|pi|[abnt-zA-CX])`;
 const APPLICATION_PATTERN = new RegExp(
   `^(?:pi|[A-Za-z][xyz]?)?(?:(?:${FUNCTION})(?:${ARGUMENT}[tx-z]?)?){1,3}$`,
 );
+/** `mgsin` before its argument, and `RTlnK`, whose inner capital no English word has. */
+const COEFFICIENT_PATTERN =
+  /^[A-Za-z]{2,3}(?:sin|cos|tan|ln)$|^[A-Za-z]{1,2}[A-Z](?:sin|cos|tan|ln)[A-Za-z]$/;
 const APPLICATION_PART_PATTERN = new RegExp(`${FUNCTION}|${GREEK}|phi|pi|.`, 'g');
 const PI_PRODUCT_PATTERN = /^(?:[a-z]?pi|pi[a-z]|pi(?:rh|ft|nx|kx)|ipi[a-z])$/;
 
@@ -38,8 +41,8 @@ function splitLetters(letters: string, knownNames: ReadonlySet<string>): string[
   const casedLetters = letters.replace(/^[A-Z](?=[a-z]{2})|^[A-Z]{3}(?=[A-Z]$)/, (name) =>
     name.toLowerCase(),
   );
-  const application = [letters, casedLetters].find((candidate) =>
-    APPLICATION_PATTERN.test(candidate),
+  const application = [letters, casedLetters].find(
+    (candidate) => APPLICATION_PATTERN.test(candidate) || COEFFICIENT_PATTERN.test(candidate),
   );
   if (application) return application.match(APPLICATION_PART_PATTERN) ?? [];
   if (PI_PRODUCT_PATTERN.test(letters)) return letters.match(/pi|./g) ?? [];

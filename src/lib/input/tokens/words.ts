@@ -75,6 +75,13 @@ function listWordParts({ token, getNeighbor }: Word, context: WordContext): stri
     );
     return ['*'];
   }
+  // `Acos(ωt)` has an amplitude, unlike `acos(x)`.
+  if (/^A(sin|cos|tan)$/.test(token.text)) {
+    const inverseName = token.text.toLowerCase();
+    const message = `Read ${token.text} as A·${token.text.slice(1)}`;
+    context.hints.add(message, 'Use the inverse function', replaceSpan(token, inverseName));
+    return ['A', token.text.slice(1)];
+  }
   if (isWholeWord({ token, getNeighbor }, context)) return [token.text];
 
   const differentials = context.hasDifferentials && TRAILING_DIFFERENTIALS_PATTERN.exec(token.text);
