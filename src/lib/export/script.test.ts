@@ -61,6 +61,12 @@ print(step_2)
     expect(script).toContain(`# Left out because ${reason}:\n# ${source}\n\nprint(step_0)`);
   });
 
+  it('continues past an earlier call that SymPy may reject', () => {
+    expect(exportScript('totient(x, 2)', 'x')).toContain(
+      'try:\n    step_1 = sp.totient(x, 2)\nexcept Exception as error:',
+    );
+  });
+
   it('keeps a label with line breaks in one comment', () => {
     expect(exportScript({ source: '1', label: 'a\nexit()\rb\u0000' })).toContain(
       '# Step 1: a exit() b\n',

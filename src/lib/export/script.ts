@@ -1,5 +1,10 @@
 import type { Derivation, Step } from '../derivation/model';
 import { getStepExpression } from '../derivation/stepExpression';
+import { hasKnownArity } from '../expression/arity';
+import type { Expression } from '../expression/expression';
+import { MATRIX_METHOD_NAMES } from '../expression/names';
+import { hasNode } from '../expression/path';
+import { OPERATIONS } from '../operations/catalog';
 import { findBuildError } from './scriptBuildErrors';
 import { MAX_PYTHON_DIGIT_COUNT, printScriptExpression } from './scriptExpression';
 import { ScriptNames } from './scriptNames';
@@ -12,7 +17,28 @@ function printComment(text: string): string {
   return `# ${text.replace(UNSAFE_TEXT_PATTERN, ' ')}`.trim();
 }
 
-function printStep(step: Step, names: ScriptNames): { text: string; variable: string | null } {
+/** Whether SymPy may reject a call in `expression`: no operation ran on it, and nothing checks it. */
+function mayBeRejected(expression: Expression, nextStep: Step): boolean {
+  const isUncheckedCall = (node: Expression): boolean =>
+    node.kind === 'call' && !hasKnownArity(node.name) && !MATRIX_METHOD_NAMES.has(node.name);
+  const wasComputed = OPERATIONS.some(({ id }) => id === nextStep.operation.name);
+  return !wasComputed && hasNode(expression, isUncheckedCall);
+}
+
+function printGuarded(assignment: string, stepIndex: number): string {
+  return [
+    'try:',
+    `    ${assignment}`,
+    'except Exception as error:',
+    `    print("SymPy rejected step ${stepIndex}:", error)`,
+  ].join('\n');
+}
+
+function printStep(
+  step: Step,
+  nextStep: Step | undefined,
+  names: ScriptNames,
+): { text: string; variable: string | null } {
   const lines = [
     printComment(`Step ${step.index}: ${step.label}`),
     ...step.conditions.map((condition) => printComment(`Holds if ${condition}`)),
@@ -26,7 +52,12 @@ function printStep(step: Step, names: ScriptNames): { text: string; variable: st
   }
   const variable = `step_${step.index}`;
   const value = printScriptExpression(expression, definitions, names);
-  lines.push(...names.takeRedeclarations(), `${variable} = ${value}`);
+  const assignment = `${variable} = ${value}`;
+  const isGuarded = nextStep !== undefined && mayBeRejected(expression, nextStep);
+  lines.push(
+    ...names.takeRedeclarations(),
+    isGuarded ? printGuarded(assignment, step.index) : assignment,
+  );
   return { text: lines.join('\n'), variable };
 }
 
@@ -38,8 +69,8 @@ export function* generateScript({ title, steps }: Derivation): Generator<string>
   const names = new ScriptNames();
   const stepTexts: string[] = [];
   let lastVariable: string | null = null;
-  for (const step of steps) {
-    const { text, variable } = printStep(step, names);
+  for (const [index, step] of steps.entries()) {
+    const { text, variable } = printStep(step, steps[index + 1], names);
     stepTexts.push(text);
     lastVariable = variable ?? lastVariable;
     yield '';

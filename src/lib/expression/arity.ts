@@ -36,6 +36,10 @@ export function isNumericFunction(name: string): boolean {
   return NUMERIC_ARITIES.has(name);
 }
 
+export function hasKnownArity(name: string): boolean {
+  return NUMERIC_ARITIES.has(name) || OTHER_ARITIES.has(name);
+}
+
 function getArity(name: string): Arity {
   return NUMERIC_ARITIES.get(name) ?? OTHER_ARITIES.get(name) ?? [0, Infinity];
 }
