@@ -62,6 +62,11 @@ describe('the remarks of Solve', () => {
     expect(requireChange(outcome).note).toContain('at y = 5 the equation is undefined');
   });
 
+  it('names a value that it leaves out beside other solutions', async () => {
+    const outcome = await runCase(node.engine, 'solve', 'x**2 = 1', { conditions: ['x != 1'] });
+    expect(requireChange(outcome).note).toContain('Left out: at x = 1');
+  });
+
   it('declares the parameter of a periodic family as an integer', async () => {
     const { draft } = requireChange(await runCase(node.engine, 'solve', 'sin(x) = 0'));
     expect(draft.addedSymbols).toMatchObject([

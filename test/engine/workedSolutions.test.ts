@@ -133,6 +133,11 @@ describe('the written solution', () => {
     expect(await getLastSource(source, { selection })).toBe('Derivative(x**2, x) + 3*x**2');
   });
 
+  it('states the condition that keeps a pole outside the limits', async () => {
+    const drafts = await listDrafts('Integral(1/t, (t, 1, x))');
+    expect(drafts.at(-1)?.addedConditions).toEqual(['x > 0']);
+  });
+
   it('states the condition of a division by a parameter', async () => {
     expect((await listDrafts('a*x + b = c')).at(-1)?.addedConditions).toEqual(['a != 0']);
   });

@@ -12,6 +12,7 @@ describe('formatLabelText', () => {
     ['log(Abs(theta))', 'ln(|θ|)'],
     ['log(x, 2)', 'log(x, 2)'],
     ['e**x**2', 'e^(x²)'],
+    ['Derivative(Function("y")(x), x)', 'dy/dx'],
     ['x != 0', 'x ≠ 0'],
     ['length + width + height + depth + radius', 'length + width + height + depth…'],
   ])('writes %s as %s', (source, expected) => {

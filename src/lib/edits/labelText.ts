@@ -8,6 +8,8 @@ const MAX_LENGTH = 32;
 
 /** Applied in order to canonical source. */
 const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  [/\bFunction\("(\w+)"\)/g, '$1'],
+  [/\bDerivative\((\w+)\((\w+)\), \2\)/g, 'd$1/d$2'],
   [/\*\*2(?![\w.]|\*\*)/g, '²'],
   [/\*\*3(?![\w.]|\*\*)/g, '³'],
   [/\*\*/g, '^'],

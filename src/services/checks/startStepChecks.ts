@@ -78,7 +78,10 @@ function getCurrentStepId({ open }: SessionState): string | undefined {
  * The unchecked step nearest to the current one. Other slow steps wait for all quick ones. An
  * unreadable step is skipped, because the store keeps no verdict on it.
  */
-function findNextStep(open: OpenSession, timeoutCounts: ReadonlyMap<string, number>): Step | undefined {
+function findNextStep(
+  open: OpenSession,
+  timeoutCounts: ReadonlyMap<string, number>,
+): Step | undefined {
   function getRank({ id, index }: Step): number {
     const distance = Math.abs(index - open.session.currentStepIndex);
     return distance > 0 && timeoutCounts.has(id) ? open.steps.length + distance : distance;

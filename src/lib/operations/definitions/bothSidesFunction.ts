@@ -1,7 +1,8 @@
 import { createCall, createConstant, createNumber, createPower } from '../../expression/builders';
 import type { Expression, RelationNode } from '../../expression/expression';
 import { parseSource } from '../../expression/parseSource';
-import { createComparison, hasCallOf, isCallOf, removeGroups } from '../nodes';
+import { hasNode } from '../../expression/path';
+import { createComparison, getLiteralValue, hasCallOf, isCallOf, removeGroups } from '../nodes';
 import type { OperationDefinition, OperationTarget } from '../operation';
 import { OperationError } from '../operationError';
 import { listOwnRestrictions } from '../restrictions';
@@ -67,6 +68,11 @@ function applyToRelation(relation: RelationNode, definition: ApplicableFunction)
 
 /** The function that undoes one in the statement, or the logarithm. */
 function suggestFunction(target: OperationTarget): string {
+  const isCommonLogarithm = (node: Expression): boolean =>
+    node.kind === 'call' &&
+    node.name === 'log' &&
+    node.children.slice(1).some((base) => getLiteralValue(base) === 10);
+  if (hasNode(getStatement(target), isCommonLogarithm)) return 'exp10';
   const inverses = { log: 'exp', asin: 'sin', acos: 'cos', atan: 'tan' };
   const entry = Object.entries(inverses).find(([name]) => hasCallOf(getStatement(target), [name]));
   return entry?.[1] ?? 'log';

@@ -17,10 +17,16 @@ import type { ParameterDefinition } from '../parameters';
 import type { OperationPlan } from '../plan';
 import { listSides, mapSides } from '../sides';
 import { listRelations } from '../statements';
+import { substitute } from '../substitution';
 import { getValueType } from '../valueType';
 import { createUnusedName, createVariableParameter, listLikelyVariables } from '../variables';
 
 const MAX_ORDER = 100;
+const CONSTANT_NAMES = ['a', 'b', 'c', 'k', 'C'];
+const CUSTOMARY_DEPENDENT_NAMES: ReadonlyMap<string, string[]> = new Map([
+  ['x', ['y']],
+  ['t', ['x', 'y', 'z']],
+]);
 
 function createField(
   name: string,
@@ -40,6 +46,22 @@ function isQuantityOrEquation(target: OperationTarget): boolean {
   );
 }
 
+/**
+ * The symbols of an equation that depend on `variable`, so that their derivatives are not 0: a lone
+ * side, as in `z = x*y`, or else the customary ones, as y is in `x**2 + y**2 = 25`.
+ */
+function listDependentNames(operand: Expression, variable: string): string[] {
+  if (!isRelational(operand)) return [];
+  const loneNames = listSides(operand).flatMap((side) =>
+    side.kind === 'symbol' && side.name !== variable ? [side.name] : [],
+  );
+  const customaryNames = CUSTOMARY_DEPENDENT_NAMES.get(variable) ?? [];
+  const isCurve = listFreeSymbols(operand).some((name) => customaryNames.includes(name));
+  // In `x**2 + y**2 = c`, the lone `c` is a constant.
+  const isConstantSide = isCurve && loneNames.every((name) => CONSTANT_NAMES.includes(name));
+  return isConstantSide ? customaryNames : loneNames;
+}
+
 /** Wraps each side with `createForm`, and evaluates the result unless Unevaluated is on. */
 function planCalculus(
   { target, evaluate }: OperationInput,
@@ -48,29 +70,41 @@ function planCalculus(
   createForm: (side: Expression) => Expression,
 ): OperationPlan {
   const operand = getOperand(target);
-  const description = { label, selection: getSelection(target), claimsEquivalence: false };
+  const dependentNames = listDependentNames(operand, variable);
+  const createSideForm = (side: Expression): Expression =>
+    createForm(
+      dependentNames.reduce(
+        (node, name) =>
+          substitute(node, createSymbol(name), {
+            kind: 'undefinedCall',
+            name,
+            children: [createSymbol(variable)],
+          }),
+        side,
+      ),
+    );
+  const constantNames = listFreeSymbols(operand).filter(
+    (name) => name !== variable && !dependentNames.includes(name),
+  );
+  const hasConstants = isRelational(operand) && constantNames.length > 0;
+  const description = {
+    label,
+    selection: getSelection(target),
+    claimsEquivalence: false,
+    note: hasConstants ? `Held constant: ${constantNames.join(', ')}` : undefined,
+  };
   if (!evaluate) {
-    const replacement = mapSides(operand, createForm);
+    const replacement = mapSides(operand, createSideForm);
     return { ...description, kind: 'written', replacement, isUnevaluated: true };
   }
-  // In `y = x**2`, `y` depends on `x`: its derivative is not 0.
-  const isDependentVariable = (side: Expression): boolean =>
-    isRelational(operand) && side.kind === 'symbol' && side.name !== variable;
-  const constantNames = listSides(operand)
-    .filter((side) => !isDependentVariable(side))
-    .flatMap(listFreeSymbols)
-    .filter((name) => name !== variable);
-  const hasConstants = isRelational(operand) && constantNames.length > 0;
   return {
     ...description,
     kind: 'transform',
     transform: 'evaluate',
-    note: hasConstants ? `Held constant: ${[...new Set(constantNames)].join(', ')}` : undefined,
     getSideTask(side) {
-      if (side.kind !== 'symbol' || !isDependentVariable(side))
-        return { operand: createForm(side) };
-      const children = [createSymbol(variable)];
-      return { written: createForm({ kind: 'undefinedCall', name: side.name, children }) };
+      const form = createSideForm(side);
+      const isUnknownFunction = side.kind === 'symbol' && dependentNames.includes(side.name);
+      return isUnknownFunction ? { written: form } : { operand: form };
     },
   };
 }

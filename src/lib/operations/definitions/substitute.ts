@@ -2,6 +2,7 @@ import { formatLabelText } from '../../edits/labelText';
 import { areExpressionsEqual } from '../../expression/equality';
 import type { Expression } from '../../expression/expression';
 import { parseSource } from '../../expression/parseSource';
+import { hasNode } from '../../expression/path';
 import { getBoundNamesAt, listFreeSymbols } from '../../expression/symbols';
 import { getOperand, getSelection, type OperationDefinition } from '../operation';
 import { OperationError } from '../operationError';
@@ -37,7 +38,16 @@ export const substituteOperation: OperationDefinition = {
     // SymPy also finds a compound part that is not written as such, as `x**2` is in `x**4`.
     const isAlgebraic = isComputed && original.kind !== 'symbol';
     if (areExpressionsEqual(written, operand) && !isAlgebraic) {
-      throw new OperationError(`${formatLabelText(original)} doesn't appear here`, 'original');
+      throw new OperationError(`${formatLabelText(original)} doesn’t appear here`, 'original');
+    }
+
+    const isChangedRemainder = (node: Expression): boolean =>
+      node.kind === 'call' &&
+      ['O', 'Order'].includes(node.name) &&
+      !areExpressionsEqual(replaceIn(node), node);
+    // SymPy absorbs every term of a series into the O(1) that a number leaves.
+    if (listFreeSymbols(replacement).length === 0 && hasNode(operand, isChangedRemainder)) {
+      throw new OperationError('Delete the O(…) term first: it has no value at a point');
     }
 
     const conditions = target.conditions.map((source) => parseSource(source));

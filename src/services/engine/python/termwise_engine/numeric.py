@@ -4,7 +4,7 @@ import math
 from collections.abc import Callable
 from typing import Any
 
-from sympy import Float
+from sympy import Float, Integral, Product, Sum
 
 from .real_root import expand_real_roots
 
@@ -26,7 +26,9 @@ _FUNCTIONS: dict[str, Callable[..., Any]] = {
             "asinh",
             "acosh",
             "atanh",
+            "erf",
             "exp",
+            "gamma",
             "log",
         ]
     },
@@ -38,6 +40,7 @@ _FUNCTIONS: dict[str, Callable[..., Any]] = {
     "Pow": math.pow,
     "cot": lambda angle: 1 / math.tan(angle),
     "csc": lambda angle: 1 / math.sin(angle),
+    "factorial": lambda value: math.gamma(value + 1),
     "sec": lambda angle: 1 / math.cos(angle),
     "sign": lambda value: (value > 0) - (value < 0),
 }
@@ -62,6 +65,9 @@ def _compile(expression: Any, variable: Any) -> RealFunction:
     if expression.is_number and expression.is_real:
         constant = float(expression)
         return lambda _value: constant
+    # A sum or an integral takes too long at each of hundreds of points.
+    if expression.has(Integral, Product, Sum):
+        return lambda _value: math.nan
     function = _FUNCTIONS.get(type(expression).__name__)
     if function is None:
         return lambda value: float(expression.xreplace({variable: Float(value)}))

@@ -3,13 +3,55 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sympy import Abs, Mul, diff, sign
+from sympy import (
+    Abs,
+    Add,
+    Expr,
+    Function,
+    Mul,
+    cot,
+    csc,
+    denom,
+    diff,
+    expand,
+    factor,
+    fraction,
+    powsimp,
+    sec,
+    sign,
+    tan,
+)
 
 from ..symbols import create_real_dummies, invert_mapping
 
 
+class _Tangent(Function):
+    """`tan` with the derivative `sec(x)**2`. SymPy's is `tan(x)**2 + 1`."""
+
+    def fdiff(self, argindex: int = 1) -> Any:
+        return sec(self.args[0]) ** 2
+
+
+class _Cotangent(Function):
+    def fdiff(self, argindex: int = 1) -> Any:
+        return -(csc(self.args[0]) ** 2)
+
+
 def differentiate(expression: Any, variable_counts: Sequence[Any]) -> Any:
     """Differentiate along the real line, by each `(variable, order)` of `variable_counts`."""
+    renamed = expression.replace(tan, _Tangent).replace(cot, _Cotangent)
+    derivative = _differentiate_on_reals(renamed, variable_counts)
+    derivative = derivative.replace(_Tangent, tan).replace(_Cotangent, cot)
+    if not expression.is_commutative or not isinstance(expression, Expr):
+        return derivative
+    if expression.is_Mul and denom(expression).has(Add) and expression.is_rational_function():
+        numerator, denominator = fraction(factor(derivative))
+        return expand(numerator) / denominator
+    # SymPy's power rule gives `n*x**n/x`.
+    return powsimp(derivative, combine="exp")
+
+
+def _differentiate_on_reals(expression: Any, variable_counts: Sequence[Any]) -> Any:
     if not expression.has(Abs, sign):
         return diff(expression, *variable_counts)
     # Over the complex plane, the derivative of `Abs` is a formula in `re` and `im`.
@@ -22,7 +64,7 @@ def differentiate(expression: Any, variable_counts: Sequence[Any]) -> Any:
 def _cancel_sign_over_abs(*factors: Any) -> Any:
     """Rewrite `sign(u)/Abs(u)`, the derivative of `log(Abs(u))`, as `1/u`."""
     product: Any = Mul(*factors)
-    for factor in factors:
-        if isinstance(factor, sign) and 1 / Abs(factor.args[0]) in factors:
-            product *= Abs(factor.args[0]) / factor / factor.args[0]
+    for part in factors:
+        if isinstance(part, sign) and 1 / Abs(part.args[0]) in factors:
+            product *= Abs(part.args[0]) / part / part.args[0]
     return product

@@ -2,7 +2,19 @@
 
 from typing import Any
 
-from sympy import AccumBounds, Limit, Piecewise, Pow, S, ceiling, exp, floor, limit, simplify
+from sympy import (
+    AccumBounds,
+    Limit,
+    Piecewise,
+    Pow,
+    S,
+    ceiling,
+    exp,
+    floor,
+    limit,
+    limit_seq,
+    simplify,
+)
 
 from ..errors import RefusalError
 from ..printer import print_source
@@ -32,7 +44,7 @@ def _evaluate_one_side(expression: Any, variable: Any, point: Any, side: str) ->
         lambda node: _select_piece(node, variable, point, side),
     )
     try:
-        value: Any = limit(expression, variable, point, side)
+        value = _compute_limit(expression, variable, point, side)
     except NotImplementedError as error:
         has_parameters = bool(expression.free_symbols - {variable})
         raise RefusalError(
@@ -45,6 +57,17 @@ def _evaluate_one_side(expression: Any, variable: Any, point: Any, side: str) ->
     if value.has(Limit, AccumBounds, S.NaN, S.ComplexInfinity):
         raise RefusalError(_NO_CLOSED_FORM_MESSAGE)
     return value
+
+
+def _compute_limit(expression: Any, variable: Any, point: Any, side: str) -> Any:
+    """Take a limit with `(-1)**n` as that of a sequence, since only integers make it real."""
+    alternates = any(
+        power.base.is_negative and power.exp.has(variable) for power in expression.atoms(Pow)
+    )
+    if not (alternates and point is S.Infinity):
+        return limit(expression, variable, point, side)
+    value = limit_seq(expression, variable)
+    return S.NaN if value is None else value
 
 
 def _select_piece(piecewise: Any, variable: Any, point: Any, side: str) -> Any:

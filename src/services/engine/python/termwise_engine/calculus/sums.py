@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sympy import AccumBounds, Piecewise, Product, S, Sum, factor
+from sympy import AccumBounds, Dummy, Piecewise, Product, S, Sum, factor
 
 from ..errors import RefusalError
 
@@ -10,6 +10,13 @@ from ..errors import RefusalError
 def evaluate_sum(node: Any) -> Any:
     noun = "sum" if isinstance(node, Sum) else "product"
     value = node.doit()
+    upper = node.limits[-1][2]
+    if value.has(Sum) and upper.is_Symbol and upper.is_real is None:
+        # An upper limit such as `n` counts terms, but SymPy answers for every complex `n`.
+        count = Dummy(integer=True, nonnegative=True)
+        closed_form = node.xreplace({upper: count}).doit().xreplace({count: upper})
+        if not closed_form.has(Sum):
+            value = Piecewise((closed_form, upper >= 0), (node, True))
     if value.has(S.NaN, S.ComplexInfinity):
         raise RefusalError(f"This {noun} is undefined")
     if value.has(AccumBounds) or (value.has(Sum, Product) and not isinstance(value, Piecewise)):
@@ -18,7 +25,7 @@ def evaluate_sum(node: Any) -> Any:
             if is_divergent(node)
             else f"No closed form was found for this {noun}"
         )
-    upper_symbols = node.limits[-1][2].free_symbols
+    upper_symbols = upper.free_symbols
     return factor(value) if upper_symbols and value.is_polynomial(*upper_symbols) else value
 
 

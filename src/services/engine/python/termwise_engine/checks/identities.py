@@ -11,6 +11,7 @@ from sympy import (
     Pow,
     S,
     Symbol,
+    cacheit,
     cancel,
     exp,
     expand,
@@ -40,6 +41,7 @@ def prove_zero_by_expansion(expression: Expr) -> bool:
     return expression == 0 or get_numerator(expression) == 0
 
 
+@cacheit
 def prove_zero(expression: Expr) -> bool:
     """True only if `expression` is zero wherever it is defined. False means no proof was found."""
     if prove_zero_by_expansion(expression):

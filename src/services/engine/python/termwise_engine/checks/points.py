@@ -46,7 +46,11 @@ def list_sample_points(
     if len(variables) > 2:
         # With many variables, each of the simplest points has a zero coordinate.
         points.append(dict.fromkeys(variables, Integer(1)))
-        points.append({variable: Integer(axis + 1) for axis, variable in enumerate(variables)})
+        # A factor of 1 hides a misplaced division, so the last point has none.
+        points += [
+            {variable: Integer(axis + start) for axis, variable in enumerate(variables)}
+            for start in (1, 2)
+        ]
     return points
 
 

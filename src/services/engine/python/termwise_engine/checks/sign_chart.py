@@ -25,7 +25,7 @@ from sympy import (
     floor,
 )
 
-from ..real_root import RealRoot
+from ..solving.breakpoints import get_breakpoint_expression, list_breakpoint_expressions
 from ..solving.families import find_common_period, get_spacing, list_members
 from ..solving.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
 from ..solving.zeros import find_zeros
@@ -65,7 +65,9 @@ def build_sign_chart(expressions: Iterable[Any], variable: Symbol) -> SignChart:
     boundaries: set[Expr] = set()
     for expression in set(expressions):
         renamed = expression.xreplace({variable: unknown})
-        boundaries |= {renamed, *_list_discontinuities(renamed, unknown, zeros)}
+        boundaries |= {renamed, *list_breakpoint_expressions(renamed, unknown)}
+        if not all(_has_known_breakpoints(call, unknown) for call in renamed.atoms(Function)):
+            zeros.is_complete = False
     for base in {base for boundary in boundaries for base, _ in list_factors(boundary)}:
         if base.has(unknown):
             _add_zeros(base, unknown, zeros)
@@ -104,22 +106,13 @@ def _is_real(value: Expr) -> bool:
     return bool(_approximate(value).is_real)
 
 
-def _list_discontinuities(expression: Any, unknown: Symbol, zeros: _Zeros) -> Iterator[Expr]:
-    """Yields expressions that are zero wherever `expression` jumps, bends or stops being real."""
-    for node in expression.atoms(Pow, Function):
-        if not node.has(unknown) or isinstance(node, _ENTIRE_FUNCTIONS):
-            continue
-        argument = node.args[0]
-        if isinstance(node, Pow | RealRoot | sympy.log | sympy.Abs | sympy.sign):
-            yield argument
-        elif isinstance(node, sympy.tan | sympy.sec):
-            yield sympy.cos(argument)
-        elif isinstance(node, sympy.cot | sympy.csc):
-            yield sympy.sin(argument)
-        elif isinstance(node, sympy.asin | sympy.acos):
-            yield argument**2 - 1
-        elif not (unknown.is_real and isinstance(node, _CONTINUOUS_REAL_FUNCTIONS)):
-            zeros.is_complete = False
+def _has_known_breakpoints(function: Any, unknown: Symbol) -> bool:
+    return (
+        not function.has(unknown)
+        or isinstance(function, _ENTIRE_FUNCTIONS)
+        or (bool(unknown.is_real) and isinstance(function, _CONTINUOUS_REAL_FUNCTIONS))
+        or get_breakpoint_expression(function) is not None
+    )
 
 
 def _add_zeros(expression: Expr, unknown: Symbol, zeros: _Zeros) -> None:

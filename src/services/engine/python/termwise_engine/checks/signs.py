@@ -2,7 +2,7 @@
 
 from enum import Enum, auto
 
-from sympy import Expr, Float, S
+from sympy import Expr, Float, S, cacheit
 from sympy.core.evalf import PrecisionExhausted
 
 from .identities import is_undefined, prove_zero
@@ -20,6 +20,7 @@ class Sign(Enum):
     UNDEFINED = auto()
 
 
+@cacheit
 def evaluate_sign(number: Expr) -> Sign | None:
     """Returns None if `number` is neither verifiably nonzero nor provably zero."""
     if is_undefined(number):

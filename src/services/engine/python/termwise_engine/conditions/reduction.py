@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sympy import I, Rel, S, expand_mul
+from sympy import I, Ne, Rel, S, expand_mul
 
 from ..symbols import is_declared_complex, list_variables
 from .implication import is_contradicted, is_implied, split_into_factors
@@ -13,6 +13,7 @@ def reduce_conditions(required: Sequence[Any], known: Sequence[Any] = ()) -> lis
     """Return the `required` relations that `known` does not imply, or None if one is false."""
     facts = list_facts(known)
     candidates = list_facts(required)
+    candidates = [_make_strict(relation, candidates) for relation in candidates]
     # Strict inequalities come first because they imply the others.
     candidates.sort(key=lambda relation: relation.rel_op not in ("<", ">"))
     conditions: list[Any] = []
@@ -23,6 +24,15 @@ def reduce_conditions(required: Sequence[Any], known: Sequence[Any] = ()) -> lis
             return None
         conditions.append(_normalize(relation))
     return conditions
+
+
+def _make_strict(relation: Any, others: Sequence[Any]) -> Any:
+    """Write `x >= 0` as `x > 0` if `x != 0` is among `others`."""
+    if relation.rel_op not in ("<=", ">="):
+        return relation
+    exclusions = [other for other in others if other.rel_op == "!="]
+    is_strict = exclusions and is_implied(Ne(*relation.args, evaluate=False), exclusions)
+    return Rel(*relation.args, relation.rel_op[0], evaluate=False) if is_strict else relation
 
 
 def list_facts(relations: Sequence[Any]) -> list[Any]:
@@ -58,4 +68,4 @@ def _normalize(relation: Any) -> Any:
         if is_isolated and slope.is_number and slope.is_nonzero:
             relation_type = type(relation.reversed if slope.is_negative else relation)
             return relation_type(subject, expand_mul(-constant / slope), evaluate=False)
-    return Rel(difference, S.Zero, relation.rel_op, evaluate=False)
+    return Rel(difference.primitive()[1], S.Zero, relation.rel_op, evaluate=False)

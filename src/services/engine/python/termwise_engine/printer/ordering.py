@@ -31,7 +31,7 @@ def order_terms(expression: Any) -> list[Any]:
             sorted(expression.args, key=default_sort_key),
             key=lambda term: _get_term_key(term, variables, coefficients),
         )
-    if len(terms) == 2 and has_minus_sign(terms[0]) and _can_lead(terms[1]):
+    if len(terms) == 2 and has_minus_sign(terms[0]) and _can_lead(terms[1], terms[0]):
         terms.reverse()
     return terms
 
@@ -68,12 +68,12 @@ def _is_period_term(term: Any) -> bool:
     )
 
 
-def _can_lead(term: Any) -> bool:
+def _can_lead(term: Any, negative_term: Any) -> bool:
     """Whether `term` moves ahead of a negative term: `1 - x`, but `-b + sqrt(d)`."""
     return not (
         has_minus_sign(term)
         or _is_imaginary_term(term)
-        or _is_radical_term(term)
+        or (_is_radical_term(term) and not _is_radical_term(negative_term))
         or _is_period_term(term)
     )
 

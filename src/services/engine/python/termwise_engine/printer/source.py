@@ -59,7 +59,7 @@ class _SourcePrinter(ArithmeticPrinter):
     def print_statement(self, value: Any) -> str:
         """Print the whole formula, the only position where `or` and commas join relations."""
         if isinstance(value, Alternatives):
-            return " or ".join(map(self._join, value.branches)) or self.print(sympy.EmptySet)
+            return " or ".join(map(self._join_values, value.branches)) or self.print(sympy.EmptySet)
         if isinstance(value, sympy.Or) and all(map(_is_conjunction, value.args)):
             return " or ".join(map(self.print_statement, value.args))
         if isinstance(value, sympy.And) and _is_conjunction(value):
@@ -124,7 +124,8 @@ class _SourcePrinter(ArithmeticPrinter):
             case sympy.Transpose():
                 return f"{self.print_operand(value.arg, ATOM)}.T"
             case MatrixElement() | Indexed():
-                return f"{self.print_operand(value.args[0], ATOM)}[{self._join_values(value.args[1:])}]"
+                base, *indexes = value.args
+                return f"{self.print_operand(base, ATOM)}[{self._join_values(indexes)}]"
             case sympy.IndexedBase():
                 return self.print(value.label)
             case sympy.Poly():

@@ -8,7 +8,9 @@ from sympy import Add, Symbol, asin, atan, sin, tan
 from sympy.integrals import manualintegrate as rules
 
 from ..calculus.integrals import evaluate_integral
+from ..calculus.poles import list_pole_conditions
 from ..checks.identities import prove_zero
+from ..conditions.reduction import reduce_conditions
 from ..printer.ordering import has_minus_sign, order_terms
 from .integral_limits import evaluate_at_limit
 from .integral_rules import (
@@ -33,12 +35,13 @@ _MAX_RULE_DEPTH = 16
 def solve_integral(integral: Any, used_names: Sequence[str], log: StepLog) -> None:
     variable, *limits = integral.limits[0]
     planner = _Planner(variable, (limits[0], limits[1]) if limits else None, used_names, log)
+    # This refuses a divergent integral, so the conditions below can hold.
+    expected = evaluate_integral(integral) if limits else None
+    log.conditions += map(log.print, reduce_conditions(list_pole_conditions(integral)) or [])
     root = planner.plan_integral(integral.function)
-    if limits:
-        # The rules ignore discontinuities between the limits.
-        expected = evaluate_integral(integral)
-        if root.value != expected and not prove_zero(root.value - expected):
-            raise NoStepsError(f"the steps give {root.value}, but the integral is {expected}")
+    # The rules ignore discontinuities between the limits.
+    if limits and root.value != expected and not prove_zero(root.value - expected):
+        raise NoStepsError(f"the steps give {root.value}, but the integral is {expected}")
     log_rewrites(root, log)
     log.add_step("Simplify", log.print(simplify_answer(root.value)))
 

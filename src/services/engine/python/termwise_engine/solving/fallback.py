@@ -29,6 +29,8 @@ def find_lambert_zeros(expression: Any, variable: Any) -> list[Candidate]:
     """Solve a numeric equation such as `x*exp(x) = 1`, and confirm that no zero is missing."""
     if expression.free_symbols != {variable} or expression.has(TrigonometricFunction):
         raise UnsolvableError
+    if expression.has(sympy.Sum, sympy.Integral, sympy.Product):
+        raise UnsolvableError
     exponentials = [power for power in expression.atoms(sympy.Pow) if power.exp.has(variable)]
     # SymPy searches without end when the bases differ, as in `2**x + 3**x = 5`.
     if len({power.base for power in exponentials}) > 1:
@@ -48,7 +50,7 @@ def find_lambert_zeros(expression: Any, variable: Any) -> list[Candidate]:
         for value in {*solutions, *other_branches}
         if is_real_number(value) and not _is_zero_to_the_zero(exponentials, variable, value)
     ]
-    for zero in locate_sign_changes(expression, variable):
+    for zero in locate_zeros(expression, variable):
         if not any(math.isclose(zero, value, abs_tol=_TOLERANCE) for value in values):
             raise UnsolvableError
     return [Candidate(value) for value in values]
@@ -58,10 +60,34 @@ def _is_zero_to_the_zero(powers: list[Any], variable: Any, value: Any) -> bool:
     return any(all(part.subs(variable, value) == 0 for part in power.args) for power in powers)
 
 
-def locate_sign_changes(expression: Any, variable: Any) -> list[float]:
-    """Return approximate zeros of `expression`. Zeros where it keeps its sign are not found."""
+def locate_zeros(expression: Any, variable: Any) -> list[float]:
+    """Return approximate zeros of `expression`, including those where it only touches zero."""
     function = compile_real_function(expression, variable)
-    samples = [(point, function(point)) for point in _SAMPLE_POINTS]
+    extrema = _locate_extrema(function)
+    double_zeros = [point for point in extrema if abs(function(point)) < _TOLERANCE**2]
+    # An extremum separates two zeros that lie between the same sample points.
+    points = sorted({*_SAMPLE_POINTS, *extrema} - {*double_zeros})
+    return sorted([*double_zeros, *_locate_sign_changes(function, points)])
+
+
+def _locate_extrema(function: RealFunction) -> list[float]:
+    """Return the points where `function` turns away from zero."""
+
+    def estimate_slope(point: float) -> float:
+        return function(point + _TOLERANCE) - function(point - _TOLERANCE)
+
+    values = [function(point) for point in _SAMPLE_POINTS]
+    return [
+        _bisect(estimate_slope, _SAMPLE_POINTS[index], _SAMPLE_POINTS[index + 2])
+        for index, (left, middle, right) in enumerate(
+            zip(values, values[1:], values[2:], strict=False)
+        )
+        if left * right > 0 and abs(left) > abs(middle) < abs(right)
+    ]
+
+
+def _locate_sign_changes(function: RealFunction, sample_points: list[float]) -> list[float]:
+    samples = [(point, function(point)) for point in sample_points]
     points = [
         _bisect(function, lower, upper)
         for (lower, lower_value), (upper, upper_value) in pairwise(samples)

@@ -26,6 +26,11 @@ def invert_outermost(
         log.assumptions.append(_relate(Ne, constant, 0))
         return _require_progress(expression, operand), [Candidate(target / constant)]
     if expression.is_Pow and not expression.exp.has(variable):
+        if not expression.exp.is_number:
+            # Whether a negative base is a solution depends on the parity of the exponent.
+            log.assumptions += [_relate(Gt, expression.base, 0), _relate(Ne, expression.exp, 0)]
+            root = target ** (1 / expression.exp)
+            return expression.base, [Candidate(root, (_relate(Gt, target, 0),))]
         return expression.base, _invert_power(expression.exp, target)
     if expression.is_Pow and not expression.base.has(variable):
         if expression.base.is_nonpositive:
@@ -64,9 +69,6 @@ def _invert_power(exponent: Any, target: Any) -> list[Candidate]:
     root = target ** (1 / exponent)
     if exponent.is_Integer:
         return [Candidate(-root, conditions), Candidate(root, conditions)]
-    if not exponent.is_number:
-        # Whether a negative base is a solution depends on the parity of the exponent.
-        raise UnsolvableError
     return [Candidate(root, conditions)]
 
 
@@ -85,7 +87,7 @@ def _invert_function(function: Any, target: Any) -> list[Candidate]:
         case sympy.exp:
             values, conditions = [sympy.log(target)], (_relate(Gt, target, 0),)
         case sympy.log:
-            values, conditions = [sympy.exp(target)], ()
+            values, conditions = [_exponentiate(target)], ()
         case sympy.asin:
             values, conditions = [sympy.sin(target)], within(-pi / 2, pi / 2)
         case sympy.acos:
@@ -108,6 +110,14 @@ def _invert_function(function: Any, target: Any) -> list[Candidate]:
         case _:
             raise UnsolvableError
     return [Candidate(value, conditions) for value in values]
+
+
+def _exponentiate(exponent: Any) -> Any:
+    """Return `exp(exponent)`, as `10**y` for the `y*log(10)` that a base-10 logarithm leaves."""
+    for factor in sympy.Mul.make_args(exponent):
+        if isinstance(factor, sympy.log) and factor.args[0].is_Rational:
+            return factor.args[0] ** (exponent / factor)
+    return sympy.exp(exponent)
 
 
 def _invert_periodic_function(function: Any, target: Any) -> list[Candidate]:

@@ -16,6 +16,7 @@ from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from ..real_root import RealRoot
 from ..statement import Chain
+from .breakpoints import list_breakpoint_expressions
 from .families import find_common_period, get_spacing, list_members, sort_distinct
 from .model import INTEGER_PARAMETER, Branch, SolverLog, UnsolvableError
 from .rewrites import find_nodes
@@ -107,20 +108,11 @@ def _list_critical_points(relations: Sequence[Any], variable: Any) -> list[Any]:
 
 def _list_boundaries(relation: Any, variable: Any) -> list[Any]:
     """Return expressions whose zeros include every point where `relation` can change truth."""
-    boundaries = [inner.lhs - inner.rhs for inner in find_nodes(relation, variable, Rel)]
-    for power in find_nodes(relation, variable, sympy.Pow):
-        if not (power.exp.is_Integer and power.exp > 0):
-            boundaries.append(power.base)
-    for function in find_nodes(relation, variable, sympy.Function):
-        if not isinstance(function, _SUPPORTED_FUNCTIONS):
-            raise UnsolvableError
-        if isinstance(function, sympy.Abs | sympy.sign | sympy.log | sympy.coth | sympy.csch):
-            boundaries.append(function.args[0])
-        elif isinstance(function, sympy.tan | sympy.sec):
-            boundaries.append(sympy.cos(function.args[0]))
-        elif isinstance(function, sympy.cot | sympy.csc):
-            boundaries.append(sympy.sin(function.args[0]))
-    return boundaries
+    functions = find_nodes(relation, variable, sympy.Function)
+    if not all(isinstance(function, _SUPPORTED_FUNCTIONS) for function in functions):
+        raise UnsolvableError
+    differences = [inner.lhs - inner.rhs for inner in find_nodes(relation, variable, Rel)]
+    return differences + list_breakpoint_expressions(relation, variable)
 
 
 def _find_spans(relations: Sequence[Any], variable: Any, points: Sequence[Any]) -> list[_Span]:

@@ -9,7 +9,7 @@ from sympy.core.function import AppliedUndef
 from ..printer import print_source
 from ..statement import Chain
 from .answer import list_operands
-from .fallback import locate_sign_changes
+from .fallback import locate_zeros
 from .model import Problem
 from .truth import make_exact
 
@@ -19,9 +19,10 @@ _MAX_LISTED_ZERO_COUNT = 3
 def describe_solution(
     rows: list[list[Any]], integer_names: list[str], exclusions: list[Any]
 ) -> str | None:
-    if not rows and exclusions:
+    if exclusions and not integer_names:
         values = " and ".join(map(print_source, exclusions))
-        return f"No solution: at {values} the equation is undefined, or a condition fails"
+        cause = f"at {values} the equation is undefined, or a condition fails"
+        return f"Left out: {cause}" if rows else f"No solution: {cause}"
     if not rows:
         return "No solution"
     if integer_names:
@@ -63,7 +64,7 @@ def describe_unsolvable(statement: Any, variables: list[Any]) -> str:
         return message
     if statement.free_symbols != {variables[0]} or statement.has(AppliedUndef):
         return message
-    zeros = locate_sign_changes(statement[0].lhs - statement[0].rhs, variables[0])
+    zeros = locate_zeros(statement[0].lhs - statement[0].rhs, variables[0])
     nearest = sorted(sorted(zeros, key=abs)[:_MAX_LISTED_ZERO_COUNT])
     values = ", ".join(f"{variables[0]} ≈ {round(zero, 12) + 0:.10g}" for zero in nearest)
     return f"{message}. They include {values}" if zeros else message

@@ -8,6 +8,7 @@ from sympy import Float, Integral, Limit, Mul, Piecewise, Pow, Product, Sum
 from sympy.core.evalf import PrecisionExhausted
 
 from ..calculus.evaluation import evaluate_calculus
+from ..calculus.generic_case import evaluate_generic_case
 from ..calculus.sums import is_divergent
 from ..errors import RefusalError
 from ..real_root import RealRoot
@@ -18,26 +19,16 @@ _WORKING_DIGIT_COUNT = 20
 
 
 def evaluate(operand: Any) -> TransformOutput:
-    value = _evaluate_entries(operand)
-    if isinstance(value, Piecewise) and len(value.args) == 2:
-        # SymPy's form for "this value where it converges, and unevaluated elsewhere".
-        (closed_form, condition), (fallback, _) = value.args
-        if fallback.has(Integral, Sum) and condition.is_Relational:
-            return TransformOutput(closed_form, [_restate_for_reals(condition)])
-    return TransformOutput(value)
-
-
-def _restate_for_reals(condition: Any) -> Any:
-    """Replace "`a` lies in the right half-plane" with `a > 0`, which implies it."""
-    for angle in condition.atoms(sympy.arg):
-        if condition == sympy.Lt(sympy.Abs(angle), sympy.pi / 2):
-            return sympy.Gt(angle.args[0], 0)
-    return condition
+    conditions: list[Any] = []
+    return TransformOutput(_evaluate_entries(operand, conditions=conditions), conditions)
 
 
 @apply_to_entries
-def _evaluate_entries(operand: Any) -> Any:
-    value = evaluate_calculus(operand)
+def _evaluate_entries(operand: Any, conditions: list[Any]) -> Any:
+    return _tidy_number(evaluate_generic_case(operand, conditions))
+
+
+def _tidy_number(value: Any) -> Any:
     if not isinstance(value, sympy.Expr) or not value.is_number:
         return value
     candidates = [sympy.expand(value, log=False), value, sympy.simplify(value)]
@@ -75,9 +66,9 @@ def _approximate_number(number: Any) -> Any:
         value = number.evalf(_WORKING_DIGIT_COUNT, strict=True)
     except (PrecisionExhausted, TypeError, ZeroDivisionError):
         # Quadrature of a singular or oscillating integrand, or a difference that is exactly zero.
-        value = _evaluate_entries(number).evalf(_WORKING_DIGIT_COUNT, chop=True)
+        value = _tidy_number(evaluate_calculus(number)).evalf(_WORKING_DIGIT_COUNT, chop=True)
     if value.has(Integral, Sum, Product, sympy.Derivative, sympy.Determinant):
-        value = _evaluate_entries(number).evalf(_WORKING_DIGIT_COUNT)
+        value = _tidy_number(evaluate_calculus(number)).evalf(_WORKING_DIGIT_COUNT)
     return value.xreplace({part: _round_in_decimal(part) for part in value.atoms(Float)})
 
 

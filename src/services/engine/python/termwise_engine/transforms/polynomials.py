@@ -3,12 +3,14 @@
 from typing import Any
 
 import sympy
-from sympy import Add, Mul, Poly, Pow, S
+from sympy import Add, Mul, Poly, Pow, S, log
 from sympy.polys.polyerrors import BasePolynomialError
 
 from ..conditions.sign_chart import has_only_field_operations
 from ..forms import create_fraction, split_square_factors
-from ..symbols import list_variables
+from ..printer.ordering import has_minus_sign, order_terms
+from ..real_root import RealRoot
+from ..symbols import create_real_dummies, invert_mapping, is_declared_complex, list_variables
 from .output import apply_to_entries, skip_if_unchanged
 
 _MAX_EXPANDED_EXPONENT = 12
@@ -18,7 +20,8 @@ _MAX_EXPANDED_EXPONENT = 12
 def simplify(operand: Any) -> Any:
     # `sympy.simplify` tries every kind of rewrite, most of which a rational function cannot need.
     if not has_only_field_operations(operand):
-        simplified: Any = sympy.simplify(operand, doit=False)
+        cancelled = operand.replace(lambda node: isinstance(node, log | RealRoot), _cancel_inverse)
+        simplified: Any = sympy.simplify(cancelled, doit=False)
         candidates = [simplified, simplified.replace(Pow, _factor_radicand)]
     elif operand.is_polynomial():
         candidates = [_share_denominator(sympy.expand(operand))] if _is_small(operand) else []
@@ -26,6 +29,15 @@ def simplify(operand: Any) -> Any:
         candidates = [sympy.cancel(operand)] if _is_small(operand) else []
         candidates.append(sympy.together(operand))
     return min([*candidates, operand], key=sympy.count_ops)
+
+
+def _cancel_inverse(node: Any) -> Any:
+    """Reduce `log(exp(x))` and `cbrt(x**3)` to `x`, unless `x` is declared complex."""
+    if is_declared_complex(node):
+        return node
+    dummies = create_real_dummies(node.free_symbols)
+    real_form = node.xreplace(dummies)
+    return node if real_form.has(sympy.Abs) else real_form.xreplace(invert_mapping(dummies))
 
 
 def _is_small(expression: Any) -> bool:
@@ -86,7 +98,21 @@ def factor(operand: Any) -> Any:
         return operand
     if operand.is_number:
         return sympy.factor_terms(operand)
-    return sympy.factor(operand, deep=not operand.is_Add)
+    product = sympy.factor(operand, deep=not operand.is_Add)
+    starts_with_plus = operand.is_Add and not has_minus_sign(order_terms(operand)[0])
+    return _absorb_minus_sign(product) if starts_with_plus and has_minus_sign(product) else product
+
+
+def _absorb_minus_sign(product: Any) -> Any:
+    """Write `-(x - 2)*(x + 2)` as `(2 - x)*(x + 2)`."""
+    coefficient, *factors = product.args
+    # A lone bracket keeps the sign outside, as factoring by grouping needs.
+    if len(factors) == 1:
+        return product
+    for index, part in enumerate(factors):
+        if part.is_Add and len(part.args) == 2 and any(map(has_minus_sign, part.args)):
+            return Mul(-coefficient, *factors[:index], -part, *factors[index + 1 :], evaluate=False)
+    return product
 
 
 @skip_if_unchanged
