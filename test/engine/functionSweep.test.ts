@@ -8,8 +8,9 @@ import {
   SAMPLES_BY_NAME,
   type FunctionSample,
 } from '../fixtures/functionSamples';
-import { callFunction, createFunctionTarget, describeOutcome } from '../support/functionCalls';
+import { callFunction, describeOutcome } from '../support/functionCalls';
 import { createNodeEngine } from '../support/nodeEngine';
+import { createTarget } from '../support/operationCases';
 
 const CALL_DEADLINE_MS = 15_000;
 const SWEEP_TIMEOUT_MS = 600_000;
@@ -32,7 +33,7 @@ function listSamples({ name, receiver }: CatalogFunction): readonly FunctionSamp
 }
 
 function callWithSample(definition: CatalogFunction, [selection, ...values]: FunctionSample) {
-  const target = createFunctionTarget(selection);
+  const target = createTarget(selection);
   const blankFields = listFunctionFields(definition, target).filter(
     (field) => !field.isOptional && field.getInitialValue(target) === '',
   );

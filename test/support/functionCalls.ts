@@ -1,13 +1,11 @@
 import { printSource } from '../../src/lib/expression/printSource';
 import { loadFunctionCatalog, type CatalogFunction } from '../../src/lib/functions/catalog';
 import { listFunctionFields } from '../../src/lib/functions/functionFields';
-import type { OperationTarget } from '../../src/lib/operations/operation';
 import { getInitialTexts, type ParameterTexts } from '../../src/lib/operations/parameters';
-import { parseSource } from '../../src/lib/expression/parseSource';
 import type { OperationOutcome } from '../../src/services/algebra/outcome';
 import { runFunction } from '../../src/services/algebra/runFunction';
 import type { MathEngine } from '../../src/services/engine/mathEngine';
-import { parseSelection } from './markedSource';
+import { createTarget } from './operationCases';
 
 interface CallOptions {
   readonly texts?: ParameterTexts;
@@ -21,14 +19,6 @@ export function getCatalogFunction(name: string): CatalogFunction {
   return definition;
 }
 
-/** `source` may mark a selection with « and ». */
-export function createFunctionTarget(source: string): OperationTarget {
-  const marked = source.includes('«')
-    ? parseSelection(source)
-    : { root: parseSource(source), selection: null };
-  return { ...marked, symbols: [], conditions: [] };
-}
-
 /** Runs a function as its form does: `texts` replace the prefilled ones. */
 export function callFunction(
   engine: MathEngine,
@@ -37,7 +27,7 @@ export function callFunction(
   { texts, evaluate = true, deadlineMs }: CallOptions = {},
 ): Promise<OperationOutcome> {
   const definition = getCatalogFunction(name);
-  const target = createFunctionTarget(source);
+  const target = createTarget(source);
   const parameters = {
     ...getInitialTexts(listFunctionFields(definition, target), target),
     ...texts,

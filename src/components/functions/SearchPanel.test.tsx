@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeEngine, createTransformResponse } from '../../../test/support/fakeEngine';
-import { createFunctionTarget } from '../../../test/support/functionCalls';
+import { createTarget } from '../../../test/support/operationCases';
 import { renderWithServices } from '../../../test/support/renderWithServices';
 import { openTestSession } from '../../../test/support/testApp';
 import { getCurrentStep } from '../../services/store/sessionStore';
@@ -15,7 +15,7 @@ async function renderPanel(query: string) {
   const cannedRequests = [{ op: 'runFunction', response: createTransformResponse('10') }];
   const app = openTestSession(['5'], { engine: createFakeEngine({ cannedRequests }).engine });
   const onClose = jest.fn();
-  renderWithServices(<SearchPanel target={createFunctionTarget('5')} onClose={onClose} />, app);
+  renderWithServices(<SearchPanel target={createTarget('5')} onClose={onClose} />, app);
   await screen.findByText('Suggested');
   fireEvent.changeText(screen.getByLabelText('Search functions'), query);
   return { app, onClose };

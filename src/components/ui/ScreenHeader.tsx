@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HeaderTitles } from './HeaderTitles';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from './tokens';
+import { sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 interface ScreenHeaderProps {
@@ -24,26 +24,7 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactElement {
   const titles = (
-    <>
-      <Text
-        role="heading"
-        variant="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
-        {title}
-      </Text>
-      {subtitle !== undefined && (
-        <Text
-          variant="caption"
-          color="textMuted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {subtitle}
-        </Text>
-      )}
-    </>
+    <HeaderTitles title={title} subtitle={subtitle} variant="heading" numberOfLines={1} />
   );
   return (
     <View style={styles.header}>

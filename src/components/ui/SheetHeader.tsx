@@ -2,9 +2,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HeaderTitles } from './HeaderTitles';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
-import { MAX_BAR_FONT_SCALE, spacing } from './tokens';
+import { spacing } from './tokens';
 
 export interface SheetHeaderProps {
   title: string;
@@ -19,24 +19,7 @@ export function SheetHeader({ title, subtitle, onClose, onBack }: SheetHeaderPro
     <View style={styles.header}>
       {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
       <View style={[styles.titles, !onBack && styles.leadingTitles]}>
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text
-            variant="caption"
-            color="textMuted"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
-        )}
+        <HeaderTitles title={title} subtitle={subtitle} variant="title" numberOfLines={2} />
       </View>
       <IconButton icon={X} label="Close" onPress={onClose} />
     </View>

@@ -25,20 +25,6 @@ export function scaleBox({ x, y, width, height }: Box, factor: number): Box {
   return { x: x * factor, y: y * factor, width: width * factor, height: height * factor };
 }
 
-/** The first item with the lowest cost, or undefined if `items` is empty. */
-export function findMinimum<Item>(
-  items: Iterable<Item>,
-  getCost: (item: Item) => number,
-): Item | undefined {
-  let minimum: Item | undefined;
-  let minimumCost = Infinity;
-  for (const item of items) {
-    const cost = getCost(item);
-    if (cost < minimumCost) [minimum, minimumCost] = [item, cost];
-  }
-  return minimum;
-}
-
 /** Grows `box` about its centre until both sides are at least `minSize`. */
 export function growBox(box: Box, minSize: number): Box {
   const center = getBoxCenter(box);

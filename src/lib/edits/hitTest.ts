@@ -1,7 +1,8 @@
+import { findMinimum } from '../../utils/findMinimum';
 import type { Expression } from '../expression/expression';
 import { getNode, type Path } from '../expression/path';
 import type { FormulaLayout, Glyph, OperatorBox } from '../typeset/layout';
-import { findMinimum, getBoxCenter, getDistance, getDistanceToBox, type Point } from './geometry';
+import { getBoxCenter, getDistance, getDistanceToBox, type Point } from './geometry';
 import { getSelectablePath } from './navigation';
 import type { OperatorPosition } from './operators';
 

@@ -1,4 +1,5 @@
-import { createFunctionTarget, getCatalogFunction } from '../../../test/support/functionCalls';
+import { getCatalogFunction } from '../../../test/support/functionCalls';
+import { createTarget } from '../../../test/support/operationCases';
 import { printSource } from '../expression/printSource';
 import { getOperand } from '../operations/operation';
 import { getInitialTexts, type ParameterTexts } from '../operations/parameters';
@@ -7,7 +8,7 @@ import { planFunction } from './planFunction';
 
 function createPlan(name: string, source: string, texts: ParameterTexts = {}) {
   const definition = getCatalogFunction(name);
-  const target = createFunctionTarget(source);
+  const target = createTarget(source);
   const initialTexts = getInitialTexts(listFunctionFields(definition, target), target);
   const plan = planFunction(definition, target, { ...initialTexts, ...texts }, true);
   return { ...plan, callSource: printSource(plan.createCall(getOperand(target))) };

@@ -1,4 +1,4 @@
-import { createFunctionTarget } from '../../../test/support/functionCalls';
+import { createTarget } from '../../../test/support/operationCases';
 import type { ValueType } from '../operations/valueType';
 import { loadFunctionCatalog } from './catalog';
 import { createSearchIndex, searchFunctions } from './searchFunctions';
@@ -57,6 +57,6 @@ describe('listSuggestedFunctions', () => {
     ['Matrix([[1, 2], [3, 4]])', 'diagonalize'],
     ['Derivative(f(x), x) = f(x)', 'dsolve'],
   ])('starts, for %s, with %s', (source, expected) => {
-    expect(listSuggestedFunctions(catalog, createFunctionTarget(source))[0]?.name).toBe(expected);
+    expect(listSuggestedFunctions(catalog, createTarget(source))[0]?.name).toBe(expected);
   });
 });

@@ -1,11 +1,5 @@
-import type { Selection } from '../edits/selection';
-import { parseSource } from '../expression/parseSource';
-import type { OperationTarget } from '../operations/operation';
+import { createTarget } from '../../../test/support/operationCases';
 import { canShowSteps, findProblem } from './findProblem';
-
-function createTarget(source: string, selection: Selection | null = null): OperationTarget {
-  return { root: parseSource(source), selection, symbols: [], conditions: [] };
-}
 
 it.each([
   ['1 + Derivative(x**2, x)', 'calculus'],
@@ -26,15 +20,15 @@ it.each(['x**2 + 1', 'x = 2', 'x**3 = 8', 'x**2 < 4', '1/x = 2', 'Derivative(f(x
 );
 
 it('uses the whole formula if the selection holds no problem', () => {
-  const target = createTarget('Integral(x**2, x)', { path: '0' });
+  const target = createTarget('Integral(«x**2», x)');
   expect(findProblem(target)?.scope).toEqual({ path: '' });
 });
 
 it('solves for the selected variable', () => {
-  const target = createTarget('a*x = 1', { path: '0.0' });
+  const target = createTarget('«a»*x = 1');
   expect(findProblem(target)).toMatchObject({ equation: { unknown: 'a' } });
 });
 
 it('does not row reduce a matrix that is part of a formula', () => {
-  expect(canShowSteps(createTarget('2*Matrix([[1, 2], [3, 4]])', { path: '1' }))).toBe(false);
+  expect(canShowSteps(createTarget('2*«Matrix([[1, 2], [3, 4]])»'))).toBe(false);
 });

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/clamp';
 import type { Box, Glyph } from './layout';
 
 /** An outline in font units, positioned relative to the glyph's reference point. */
@@ -11,10 +12,6 @@ export interface Outline {
 
 const COMMAND_PATTERN = /([MLC])([^MLCZ]+)/g;
 const NUMBER_PATTERN = /-?[\d.]+/g;
-
-function clamp(value: number, start: number, length: number): number {
-  return Math.min(Math.max(value, start), start + length);
-}
 
 /**
  * Scales `absolutePathData`, which has only the TeX font's commands (M, L, C and Z). Points are
@@ -41,8 +38,8 @@ export function createOutline(
     for (let index = 0; index < coordinates.length; index += 2) {
       x = (coordinates[index] ?? 0) * scaleX;
       y = (coordinates[index + 1] ?? 0) * scaleY;
-      x = Math.round(clip ? clamp(x, clip.x, clip.width) : x);
-      y = Math.round(clip ? clamp(y, clip.y, clip.height) : y);
+      x = Math.round(clip ? clamp(x, clip.x, clip.x + clip.width) : x);
+      y = Math.round(clip ? clamp(y, clip.y, clip.y + clip.height) : y);
       offsets.push(x - currentX, y - currentY);
     }
     // The font has an end point at every extreme, so control points do not widen the bounds.
