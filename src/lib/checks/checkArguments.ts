@@ -1,7 +1,7 @@
 import { parseStoredSource } from '../derivation/stepExpression';
 import type { Expression } from '../expression/expression';
 import { hasNode } from '../expression/path';
-import { getPlusMinusBranches, hasPlusMinus } from '../expression/plusMinus';
+import { listPlusMinusBranches } from '../expression/plusMinus';
 import { printPython } from '../expression/printPython';
 import { hasPlaceholder } from '../expression/symbols';
 import { listRestrictions } from '../operations/restrictions';
@@ -50,12 +50,8 @@ export function createConditionStatements(conditions: readonly string[]): Statem
     .filter((statement) => statement !== null);
 }
 
-function listBranches(node: Expression): readonly Expression[] {
-  return hasPlusMinus(node) ? getPlusMinusBranches(node) : [node];
-}
-
 function createValues(node: Expression): Value[] {
-  return listBranches(node).map((branch) => ({
+  return listPlusMinusBranches(node).map((branch) => ({
     expression: printPython(branch),
     restrictions: listRestrictions(branch).flatMap(listComparisons),
   }));
@@ -63,7 +59,7 @@ function createValues(node: Expression): Value[] {
 
 /** Returns null if `node` is not made of comparisons. */
 function createStatement(node: Expression): Statement | null {
-  const alternatives = listBranches(node).flatMap(listAlternatives);
+  const alternatives = listPlusMinusBranches(node).flatMap(listAlternatives);
   if (!alternatives.flat().every((part) => part.kind === 'relation' || isAlwaysTrue(part))) {
     return null;
   }

@@ -1,10 +1,10 @@
 import {
   createConstant,
+  createNegation,
   createNumber,
   createProduct,
   createQuotient,
   createSymbol,
-  createNegation,
 } from './builders';
 import { TOO_DEEP_MESSAGE } from './limits';
 import { ParseError, parseSource } from './parseSource';

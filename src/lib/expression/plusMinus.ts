@@ -24,3 +24,8 @@ function selectBranch(node: Expression, branchSigns: Record<Sign, Sign>): Expres
 export function getPlusMinusBranches(root: Expression): [Expression, Expression] {
   return [selectBranch(root, UPPER_SIGNS), selectBranch(root, LOWER_SIGNS)];
 }
+
+/** Both branches of a formula with `±`, or else the formula alone. */
+export function listPlusMinusBranches(root: Expression): Expression[] {
+  return hasPlusMinus(root) ? getPlusMinusBranches(root) : [root];
+}

@@ -1,10 +1,10 @@
 import { getSignedTerms, type SignedTerm } from '../edits/operands';
 import {
+  createNegation,
   createNumber,
   createPower,
   createProduct,
   createQuotient,
-  createNegation,
 } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { listFreeSymbols } from '../expression/symbols';

@@ -2,7 +2,7 @@ import type { SymbolDefinition } from '../derivation/model';
 import { areExpressionsEqual } from '../expression/equality';
 import type { Expression, RelationNode, RelationOperator } from '../expression/expression';
 import { getChildren, hasNode } from '../expression/path';
-import { getPlusMinusBranches, hasPlusMinus } from '../expression/plusMinus';
+import { listPlusMinusBranches } from '../expression/plusMinus';
 import { hasPlaceholder, listFreeSymbols } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
 import { createList } from '../operations/nodes';
@@ -52,10 +52,6 @@ const SHADED_SIDES: Partial<Record<RelationOperator, Curve['shadedSide']>> = {
   '>': 'above',
   '>=': 'above',
 };
-
-function listBranches(node: Expression): Expression[] {
-  return hasPlusMinus(node) ? getPlusMinusBranches(node) : [node];
-}
 
 function isConventionallyDependent(side: Expression): boolean {
   return side.kind === 'undefinedCall'
@@ -110,7 +106,7 @@ function listDistinct(nodes: readonly Expression[]): Expression[] {
 
 /** The relations of `statement`, once for each sign of ±. */
 export function listBranchRelations(statement: Expression): RelationNode[] {
-  return listRelations(statement).flatMap(listBranches).flatMap(listRelations);
+  return listRelations(statement).flatMap(listPlusMinusBranches).flatMap(listRelations);
 }
 
 export function definePlot(formula: Expression): PlotDefinition {
@@ -120,7 +116,7 @@ export function definePlot(formula: Expression): PlotDefinition {
   const isSequence = formula.kind === 'list' || formula.kind === 'tuple';
   const bodies = statement
     ? listBranchRelations(statement).flatMap(getChildren)
-    : (isSequence ? formula.children : [formula]).flatMap(listBranches);
+    : (isSequence ? formula.children : [formula]).flatMap(listPlusMinusBranches);
   const curves = listDistinct(bodies).map((body) => ({ label: body, body }));
   return createDefinition(curves, statement, null);
 }

@@ -1,5 +1,5 @@
 import { getSignedTerms } from '../edits/operands';
-import { createNumber, createQuotient, createSum, createNegation } from '../expression/builders';
+import { createNegation, createNumber, createQuotient, createSum } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 
 /** `exponent - 1`, worked out if `exponent` is an integer or a fraction of integers. */

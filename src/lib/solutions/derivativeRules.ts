@@ -2,13 +2,13 @@ import { formatLabelText } from '../edits/labelText';
 import {
   createCall,
   createConstant,
+  createNegation,
   createNumber,
   createPower,
   createProduct,
   createQuotient,
   createSum,
   createSymbol,
-  createNegation,
 } from '../expression/builders';
 import type { CallNode, Expression, PowerNode, QuotientNode } from '../expression/expression';
 import { listFreeSymbols } from '../expression/symbols';

@@ -3,9 +3,9 @@ import { snapCursor } from './moveCursor';
 import { findTokenBefore, isSpelledOut, scanTokens } from './scanTokens';
 import { findSlot, isFraction, listTemplates, type SlotPosition } from './templates';
 import {
+  createBufferWithCursor,
   getSelectedText,
   insertText,
-  createBufferWithCursor,
   PLACEHOLDER_TEXT,
   selectRange,
   type BufferDisplay,

@@ -1,9 +1,9 @@
 import { findTokenAfter, findTokenBefore, scanTokens, type Token } from './scanTokens';
 import { findSlot, isExponent } from './templates';
 import {
+  createBufferWithCursor,
   getSelectedText,
   insertText,
-  createBufferWithCursor,
   PLACEHOLDER_TEXT,
   selectRange,
   type TextBuffer,

@@ -1,8 +1,8 @@
 import { findTokenAfter, findTokenBefore, scanTokens, type Token } from './scanTokens';
 import { findSlot, listTemplates, type SlotPosition } from './templates';
 import {
-  getSelectedText,
   createBufferWithCursor,
+  getSelectedText,
   PLACEHOLDER_TEXT,
   selectRange,
   type TextBuffer,

@@ -7,8 +7,8 @@ import { parseInput, parsePartialInput, type ReadingHint } from '../input/parseI
 import { applyKeyCommand, type KeyCommand } from './keyCommand';
 import { getCaretCursor, locateBuffer, type TypingPreview } from './preview';
 import {
-  getSelectedText,
   createBufferWithCursor,
+  getSelectedText,
   PLACEHOLDER_TEXT,
   selectAll,
   type BufferDisplay,
@@ -19,9 +19,9 @@ import { createTypesetBuffer } from './typesetBuffer';
 import {
   completeInput,
   getTargetPath,
+  insertInput,
   isUnrelated,
   isWholeFormula,
-  insertInput,
   WHOLE_FORMULA,
   type TypingTarget,
 } from './typingTarget';

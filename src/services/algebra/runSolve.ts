@@ -3,7 +3,7 @@ import { formatLabelText } from '../../lib/edits/labelText';
 import { createConstant, createSymbol, createTuple } from '../../lib/expression/builders';
 import type { Expression } from '../../lib/expression/expression';
 import { parseSource } from '../../lib/expression/parseSource';
-import { getPlusMinusBranches, hasPlusMinus } from '../../lib/expression/plusMinus';
+import { hasPlusMinus, listPlusMinusBranches } from '../../lib/expression/plusMinus';
 import { printPython } from '../../lib/expression/printPython';
 import { printSource } from '../../lib/expression/printSource';
 import { listFreeSymbols, listSymbolNames } from '../../lib/expression/symbols';
@@ -40,7 +40,7 @@ function listIntegerNames({ root, symbols }: OperationTarget, count: number): st
 
 /** A `(relations, restrictions)` tuple for each alternative of the statement and each sign of ±. */
 function createProblems({ statement }: SolvePlan, conditions: Expression[]): Expression {
-  const branches = hasPlusMinus(statement) ? getPlusMinusBranches(statement) : [statement];
+  const branches = listPlusMinusBranches(statement);
   const knownConditions = conditions.filter((condition) =>
     listFreeSymbols(condition).some((name) => listFreeSymbols(statement).includes(name)),
   );

@@ -2,7 +2,11 @@ import { getSelectedExpression, replaceSelection } from '../../lib/edits/selecti
 import { areExpressionsEqual } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
 import { parseSource } from '../../lib/expression/parseSource';
-import { getPlusMinusBranches, hasPlusMinus } from '../../lib/expression/plusMinus';
+import {
+  getPlusMinusBranches,
+  hasPlusMinus,
+  listPlusMinusBranches,
+} from '../../lib/expression/plusMinus';
 import { printPython } from '../../lib/expression/printPython';
 import { isRelational } from '../../lib/expression/validation';
 import { mergeBranches } from '../../lib/operations/mergeBranches';
@@ -24,7 +28,7 @@ type SidePlan = Omit<TransformPlan, 'kind' | 'transform' | 'parameters'>;
 
 function listOperands(task: SideTask): readonly Expression[] {
   if ('written' in task) return [];
-  return hasPlusMinus(task.operand) ? getPlusMinusBranches(task.operand) : [task.operand];
+  return listPlusMinusBranches(task.operand);
 }
 
 function printParameters({ parameters = {} }: TransformPlan): Record<string, string> {

@@ -1,5 +1,6 @@
 import { createCheckArguments } from '../../lib/checks/checkArguments';
 import { isNewProblem } from '../../lib/checks/isNewProblem';
+import { isBlankStep } from '../../lib/derivation/blankStep';
 import type { Step, StepVerdict } from '../../lib/derivation/model';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import { mergeSymbols } from '../../lib/derivation/stepSymbols';
@@ -23,7 +24,7 @@ export async function checkStep(
 ): Promise<CheckOutcome> {
   const before = getStepExpression(previous);
   const after = getStepExpression(step);
-  const isFirstFormula = previous.index === 0 && previous.source === '0';
+  const isFirstFormula = isBlankStep(previous);
   if (!step.operation.claimsEquivalence || isFirstFormula || !before || !after) return UNRELATED;
   const conditions = [...new Set([...previous.conditions, ...step.conditions])];
   const args = createCheckArguments(before, after, conditions);

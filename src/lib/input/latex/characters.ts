@@ -1,7 +1,7 @@
 import { findCommonFunction, findFunction } from '../functionNames';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
-import { joinTranslations, isCharacter, printItems, type Translation } from './translation';
+import { isCharacter, joinTranslations, printItems, type Translation } from './translation';
 
 /** Superscripts that are not exponents, and the typed suffix of each. */
 const SUPERSCRIPT_SUFFIXES: ReadonlyMap<string, string> = new Map([

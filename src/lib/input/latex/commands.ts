@@ -6,9 +6,9 @@ import type { LatexItem } from './latexItems';
 import { translateAccent, translateBlackboard, translateFunction, translateStyled } from './names';
 import { SYMBOL_COMMANDS } from './symbols';
 import {
-  joinTranslations,
   getText,
   isCharacter,
+  joinTranslations,
   printItems,
   type Translation,
 } from './translation';

@@ -3,9 +3,9 @@ import type { Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { SYMBOL_COMMANDS } from './symbols';
 import {
-  joinTranslations,
   isCharacter,
   isCommand,
+  joinTranslations,
   joinWithCommas,
   printItems,
   splitItems,

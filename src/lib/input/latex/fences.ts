@@ -3,9 +3,9 @@ import { translateCases } from './environments';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import {
-  joinTranslations,
   isCharacter,
   isCommand,
+  joinTranslations,
   joinWithCommas,
   printItems,
   splitItems,

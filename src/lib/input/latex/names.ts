@@ -5,10 +5,10 @@ import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { BLACKBOARD_LETTERS, TEXT_WORDS } from './symbols';
 import {
-  joinTranslations,
   getText,
   isCharacter,
   isCommand,
+  joinTranslations,
   printItems,
   type Translation,
 } from './translation';

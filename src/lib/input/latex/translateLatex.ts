@@ -7,7 +7,7 @@ import { extractMath } from './delimiters';
 import { translateEnvironment } from './environments';
 import { ItemReader, type Translator } from './itemReader';
 import { MAX_LATEX_DEPTH, parseLatexItems, type LatexItem } from './latexItems';
-import { joinTranslations, isCommand, type Translation } from './translation';
+import { isCommand, joinTranslations, type Translation } from './translation';
 
 interface TranslatedLatex {
   readonly typedText: MappedText;

@@ -1,4 +1,4 @@
-import { createNumber, createPower, createNegation } from '../../expression/builders';
+import { createNegation, createNumber, createPower } from '../../expression/builders';
 import { areExpressionsEqual } from '../../expression/equality';
 import type { Expression } from '../../expression/expression';
 import { isOperator } from '../../expression/tokenCursor';

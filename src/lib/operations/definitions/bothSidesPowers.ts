@@ -2,12 +2,12 @@ import { formatLabelText } from '../../edits/labelText';
 import { isSingleTermSum } from '../../edits/operands';
 import {
   createCall,
+  createNegation,
   createNumber,
   createPower,
   createProduct,
   createQuotient,
   createSum,
-  createNegation,
 } from '../../expression/builders';
 import type { Expression, RelationNode } from '../../expression/expression';
 import { getChildren } from '../../expression/path';

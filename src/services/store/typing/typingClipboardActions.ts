@@ -4,7 +4,7 @@ import { formatLabelText } from '../../../lib/edits/labelText';
 import { getSelectedExpression } from '../../../lib/edits/selection';
 import { printSource } from '../../../lib/expression/printSource';
 import { listSymbolNames } from '../../../lib/expression/symbols';
-import { getSelectedText, createBufferWithCursor } from '../../../lib/typing/textBuffer';
+import { createBufferWithCursor, getSelectedText } from '../../../lib/typing/textBuffer';
 import { isUntouched, readRun, type TypingRun } from '../../../lib/typing/typingRun';
 import { WHOLE_FORMULA } from '../../../lib/typing/typingTarget';
 import type { Notice } from '../editorStore';
