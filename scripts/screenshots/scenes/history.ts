@@ -1,0 +1,23 @@
+import { getButton } from '../../../test/e2e/support/app';
+import { openRecord } from '../../../test/e2e/support/seeding';
+import { createHomeworkRecord } from '../records';
+import { test } from '../sceneTest';
+
+test('History, Export and the slideshow', async ({ page, captureState }) => {
+  await openRecord(page, createHomeworkRecord());
+  await getButton(page, 'History').tap();
+  await getButton(page, /^Step 5, .*Differs/).waitFor();
+  await captureState('history');
+
+  await getButton(page, 'Export').tap();
+  await captureState('history-export');
+
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Play slideshow').tap();
+  await page
+    .getByTestId('slide')
+    .and(page.getByLabel(/^Step 2, /))
+    .waitFor();
+  await getButton(page, 'Pause').tap();
+  await captureState('history-slideshow');
+});

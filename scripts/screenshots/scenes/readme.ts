@@ -1,0 +1,75 @@
+import { test, type Page } from '@playwright/test';
+import { updateSession } from '../../../src/lib/derivation/sessionRecord';
+import { lightColors } from '../../../src/utils/palette';
+import { getButton, getSheet, getSuggestion } from '../../../test/e2e/support/app';
+import { selectFormulaPart } from '../../../test/e2e/support/formula';
+import { choosePlot } from '../../../test/e2e/support/plot';
+import { createSeedRecord, launchWithRecords } from '../../../test/e2e/support/seeding';
+import { createHomeworkRecord } from '../records';
+import { createEmulator, DEFAULT_VARIANT } from '../variants';
+
+const IMAGE_PATH = 'docs/images/screens.png';
+const IMAGE_SIZE = { width: 1680, height: 892 };
+
+async function saveSideBySide(page: Page, screenshots: readonly Buffer[]): Promise<void> {
+  const images = screenshots.map(
+    (screenshot) => `<img src="data:image/png;base64,${screenshot.toString('base64')}">`,
+  );
+  await page.setViewportSize(IMAGE_SIZE);
+  await page.setContent(`<meta name="viewport" content="width=device-width"><style>
+    body { display: flex; gap: 24px; margin: 24px; background: ${lightColors.gridMajor} }
+    img { border-radius: 40px }
+  </style>${images.join('')}`);
+  await page.screenshot({ path: IMAGE_PATH, scale: 'css' });
+}
+
+test('the README’s picture', async ({ page }) => {
+  const emulateVariant = await createEmulator(page);
+  const screenshots: Buffer[] = [];
+
+  async function captureScreen(): Promise<void> {
+    await emulateVariant(DEFAULT_VARIANT);
+    screenshots.push(await page.screenshot({ scale: 'css' }));
+  }
+
+  async function openSession(title: string): Promise<void> {
+    await getButton(page, new RegExp(`^${title}, `)).tap();
+  }
+
+  await emulateVariant(DEFAULT_VARIANT);
+  await launchWithRecords(page, [
+    updateSession(createHomeworkRecord(), { currentStepIndex: 3 }),
+    createSeedRecord('Partial fractions', ['(3*x + 5)/(x**2 + 4*x + 3)']),
+    createSeedRecord('Intersections', ['x**3 - 3*x = x']),
+  ]);
+
+  await openSession('Completing the square');
+  await getButton(page, 'Dismiss the tip').tap();
+  await page.getByText('Checked', { exact: true }).waitFor();
+  await selectFormulaPart(page, '«x**2 + 6*x + 9» = -5 + 9');
+  await getSuggestion(page, 'Factor').waitFor();
+  await captureScreen();
+
+  await getButton(page, 'Back').tap();
+  await openSession('Partial fractions');
+  await getSuggestion(page, 'Factor').waitFor();
+  await getButton(page, 'Transform').tap();
+  await getSheet(page).locator('[aria-busy="true"]').first().waitFor({ state: 'detached' });
+  await captureScreen();
+
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Back').tap();
+  await openSession('Completing the square');
+  for (const name of ['Redo', 'Redo', 'History']) await getButton(page, name).tap();
+  await getButton(page, /^Step 5, .*Differs/).waitFor();
+  await captureScreen();
+
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Back').tap();
+  await openSession('Intersections');
+  await choosePlot(page);
+  await getButton(page, 'Intersection (2, 2)').tap();
+  await captureScreen();
+
+  await saveSideBySide(await page.context().newPage(), screenshots);
+});

@@ -1,0 +1,49 @@
+import { chooseOperation, getButton, getSheet, startSession } from '../../../test/e2e/support/app';
+import { test } from '../sceneTest';
+
+test('Transform and the type menu', async ({ page, captureState }) => {
+  await startSession(page, '(3x + 5)/(x^2 + 4x + 3) = 1');
+  await getButton(page, 'Equation').tap();
+  await captureState('sheet-type-menu');
+
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Transform').tap();
+  await captureState('sheet-transform');
+
+  await getButton(page, 'Close').tap();
+  await chooseOperation(page, 'Transform', 'Integrate');
+  await getSheet(page).getByRole('textbox').first().fill('2 +');
+  await getButton(page, 'Apply').tap();
+  await getSheet(page).getByRole('alert').waitFor();
+  await captureState('sheet-form-error');
+});
+
+test('Search and Symbols', async ({ page, captureState }) => {
+  await startSession(page, 'sqrt(x^2) + theta y');
+  await getButton(page, 'Search').tap();
+  await captureState('sheet-search');
+
+  await page.getByRole('searchbox').fill('qqqqq');
+  await captureState('sheet-search-empty');
+
+  await page.getByRole('searchbox').fill('expand');
+  await getButton(page, /^expand:/).tap();
+  await getButton(page, 'More options').tap();
+  await captureState('sheet-function');
+
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Symbols').tap();
+  await getButton(page, /^Edit x/).tap();
+  await page.getByRole('checkbox', { name: 'positive' }).tap();
+  await page.getByRole('checkbox', { name: 'integer' }).tap();
+  await captureState('sheet-symbol');
+
+  await getButton(page, 'Save').tap();
+  await captureState('sheet-symbols');
+
+  await getButton(page, 'Add symbol').tap();
+  await page.getByRole('radio', { name: 'Matrix' }).tap();
+  await page.getByRole('textbox', { name: 'Rows' }).fill('101');
+  await getButton(page, 'Save').tap();
+  await captureState('sheet-symbol-error');
+});
