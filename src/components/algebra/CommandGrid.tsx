@@ -9,6 +9,8 @@ import { useTheme } from '../ui/useTheme';
 
 export interface Command {
   readonly label: string;
+  /** Shown instead of `label` where the grid's title says the rest. */
+  readonly shortLabel?: string;
   /** A command with an icon is emphasized. */
   readonly icon?: IconComponent;
   readonly onPress: () => void;
@@ -20,26 +22,23 @@ interface CommandGridProps {
 }
 
 export function CommandGrid({ title, commands }: CommandGridProps): ReactElement | null {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const tileColor = isDark ? colors.surfaceMuted : colors.background;
   if (commands.length === 0) return null;
   return (
     <>
       {title !== undefined && <SectionTitle>{title}</SectionTitle>}
       <View style={[styles.grid, title === undefined && styles.untitledGrid]}>
-        {commands.map(({ label, icon: Icon, onPress }) => (
-          <Touchable
-            key={label}
-            aria-label={label}
-            onPress={onPress}
-            style={[
-              styles.tile,
-              { backgroundColor: Icon ? colors.accentBackground : colors.background },
-            ]}
-          >
-            {Icon && <Icon size={sizes.icon} color={colors.accent} />}
-            <Text variant="label" color={Icon ? 'accent' : 'text'} style={styles.label}>
-              {label}
-            </Text>
+        {commands.map(({ label, shortLabel = label, icon: Icon, onPress }) => (
+          <Touchable key={label} aria-label={label} onPress={onPress} style={styles.cell}>
+            <View
+              style={[styles.tile, { backgroundColor: Icon ? colors.accentBackground : tileColor }]}
+            >
+              {Icon && <Icon size={sizes.icon} color={colors.accent} />}
+              <Text variant="label" color={Icon ? 'accent' : 'text'} style={styles.label}>
+                {shortLabel}
+              </Text>
+            </View>
           </Touchable>
         ))}
       </View>
@@ -48,11 +47,12 @@ export function CommandGrid({ title, commands }: CommandGridProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  untitledGrid: { marginVertical: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  untitledGrid: { marginTop: 0, marginBottom: 0 },
+  // Two cells share a row, unless a label needs more than half of it.
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: spacing.xs },
   tile: {
     flexGrow: 1,
-    flexBasis: '45%',
     minHeight: sizes.touchTarget + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { radii, sizes, spacing } from '../ui/tokens';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { useTheme } from '../ui/useTheme';
 
 /** A spinner that shows for less than this is only a flicker. */
@@ -35,12 +36,13 @@ export function EngineStatus(): ReactElement | null {
   const cancelTask = useAlgebraStore((algebra) => algebra.cancelTask);
   const isBusy = useHasRunFor(task, SPINNER_DELAY_MS);
   const canCancel = useHasRunFor(task, CANCEL_DELAY_MS);
+  useAnnouncement(canCancel ? `${task?.label} is still running. You can cancel it.` : null);
 
   if (state === 'failed') {
     return (
       <Banner
         tone="error"
-        message={`The math engine couldn’t start. ${cause} Editing still works.`}
+        message={`The math engine couldn’t start, but editing still works. ${cause}`}
         action={{ label: 'Retry', onPress: engine.retry }}
       />
     );

@@ -40,10 +40,10 @@ export function ParameterField({
           {label}
         </Text>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={text === 'true'}
-          trackColor={{ true: colors.accent, false: colors.textMuted }}
-          thumbColor={colors.surfaceMuted}
+          trackColor={{ true: colors.accent, false: colors.switchTrack }}
+          thumbColor={colors.switchThumb}
           onValueChange={(isOn) => onChange(String(isOn))}
         />
       </View>

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { speakExpression } from '../../lib/speech/speakExpression';
 import type { AlgebraOutcome } from '../../services/algebra/algebraTask';
 import { BoxedFormula } from '../formula/BoxedFormula';
 import { Text } from '../ui/Text';
 import { radii, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
+import { useSheetLayout } from '../ui/useSheetLayout';
 import { useTheme } from '../ui/useTheme';
 
 const RESULT_HEIGHT = 48;
@@ -28,8 +29,7 @@ function describeOutcome(outcome: AlgebraOutcome): string {
 /** A transform and its result. The height is the same before and after the result arrives. */
 export function PreviewRow({ label, outcome, onPress }: PreviewRowProps): ReactElement {
   const { colors } = useTheme();
-  const sheetWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
-  const width = sheetWidth * RESULT_WIDTH_RATIO;
+  const width = useSheetLayout().width * RESULT_WIDTH_RATIO;
 
   function renderResult(): ReactElement {
     if (!outcome) {

@@ -7,11 +7,11 @@ import { useStores } from '../app/AppContext';
 import { BoxedFormula } from '../formula/BoxedFormula';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { MAX_BAR_FONT_SCALE, radii, spacing } from '../ui/tokens';
+import { radii, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { createPreviewedTask, usePreviewOutcomes } from './usePreviews';
 
-const RESULT_BOX = { width: 220, height: 34, fontSize: 18 };
+const RESULT_BOX = { width: 220, height: 36, fontSize: 18 };
 
 /** The best few results for the selection, each one tap away. */
 export function SuggestionRow({ target }: { target: OperationTarget }): ReactElement | null {
@@ -45,12 +45,7 @@ export function SuggestionRow({ target }: { target: OperationTarget }): ReactEle
           }}
         >
           <Card style={styles.card}>
-            <Text
-              variant="caption"
-              color="textMuted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
               {outcome.draft.label}
             </Text>
             <View style={styles.result}>
@@ -71,5 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs + spacing.xxs,
     borderRadius: radii.field,
   },
-  result: { minHeight: RESULT_BOX.height, justifyContent: 'center' },
+  result: { minHeight: RESULT_BOX.height, justifyContent: 'center', marginVertical: spacing.xxs },
 });

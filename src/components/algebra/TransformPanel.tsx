@@ -40,7 +40,12 @@ export function TransformPanel(props: OperationMenuProps): ReactElement {
 
   const previewed = transforms.filter(isPreviewedTransform);
   const { distinct, repeated, unchanged } = groupByOutcome(previewed, openingOutcomes);
-  const parameterized = transforms.filter((operation) => !previewed.includes(operation));
+  // Rewrites that need a parameter, such as Collect, are used least, so they come last.
+  const parameterized = transforms
+    .filter((operation) => !previewed.includes(operation))
+    .sort(
+      (left, right) => Number(left.section === 'rewrite') - Number(right.section === 'rewrite'),
+    );
 
   function applyPreview({ id, label }: OperationDefinition): void {
     onRun(createPreviewedTask({ label, operationId: id, parameters: {} }, outcomes[id]));

@@ -3,13 +3,18 @@ import { listMoves } from '../../lib/edits/moves';
 import { getTypeMenu } from '../../lib/operations/catalog';
 import { useStores } from '../app/AppContext';
 import { SheetPanel } from '../ui/Sheet';
-import { CommandGrid } from './CommandGrid';
+import { CommandGrid, type Command } from './CommandGrid';
 import {
   createOperationCommands,
   describeTarget,
   listFeaturedCommands,
   type OperationMenuProps,
 } from './operationMenu';
+
+/** "Divide both sides…" reads "Divide…" under the title "Both sides". */
+function shortenBothSidesLabel(command: Command): Command {
+  return { ...command, shortLabel: command.label.replace(/( to| from| of)? both sides/, '') };
+}
 
 export function TypeMenuPanel(props: OperationMenuProps): ReactElement {
   const { target, onClose } = props;
@@ -32,7 +37,10 @@ export function TypeMenuPanel(props: OperationMenuProps): ReactElement {
       <CommandGrid commands={listFeaturedCommands(props)} />
       <CommandGrid commands={createOperationCommands(others, props)} />
       <CommandGrid title="Move" commands={moves} />
-      <CommandGrid title="Both sides" commands={createOperationCommands(bothSides, props)} />
+      <CommandGrid
+        title="Both sides"
+        commands={createOperationCommands(bothSides, props).map(shortenBothSidesLabel)}
+      />
     </SheetPanel>
   );
 }

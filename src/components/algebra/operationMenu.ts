@@ -24,7 +24,7 @@ export interface OperationMenuProps {
 
 export function describeTarget(target: OperationTarget): string {
   const operand = getOperand(target);
-  return operand === target.root ? 'Whole expression' : `Selection: ${formatLabelText(operand)}`;
+  return operand === target.root ? 'Whole formula' : `Selection: ${formatLabelText(operand)}`;
 }
 
 export function createOperationCommands(

@@ -17,7 +17,7 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
 import { Text } from '../ui/Text';
-import { fonts, MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '../ui/tokens';
+import { fonts, radii, shadows, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
 import { getBoxStyle } from './boxStyle';
@@ -94,12 +94,7 @@ export function OperatorPopover({
         onPress={() => applyEdit(changeOperator(root, position, operator))}
         style={[styles.choice, isCurrent && { backgroundColor: colors.accentBackground }]}
       >
-        <Text
-          variant="title"
-          color={isCurrent ? 'accent' : 'text'}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.symbol}
-        >
+        <Text variant="title" color={isCurrent ? 'accent' : 'text'} style={styles.symbol}>
           {formatOperator(operator)}
         </Text>
       </Touchable>

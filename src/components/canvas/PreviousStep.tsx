@@ -39,7 +39,7 @@ export function usePreviousStep(): StepOrigin | null {
   return { expression: isShort ? getStepExpression(previousStep) : null, label: step.label };
 }
 
-export function PreviousStep({
+export const PreviousStep = memo(function PreviousStep({
   expression,
   label,
   badge,
@@ -50,12 +50,12 @@ export function PreviousStep({
     <View style={[styles.container, { height: PREVIOUS_STEP_HEIGHTS[detail] }]}>
       {detail === 'formula' && expression && <MutedFormula expression={expression} width={width} />}
       <View style={styles.labelRow}>
-        <Chip icon={ArrowDown} label={label} />
+        <Chip icon={ArrowDown} label={label} numberOfLines={1} />
         {badge}
       </View>
     </View>
   );
-}
+});
 
 /** Shows nothing if the formula would be too small to read. History has it in full. */
 const MutedFormula = memo(function MutedFormula({

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
-import { MAX_BAR_FONT_SCALE, shadows, sizes, spacing } from '../ui/tokens';
+import { shadows, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
 import { SELECTION_BAR_HEIGHT } from './canvasArrangement';
@@ -40,12 +40,7 @@ export function SelectionBar({
             style={[styles.button, { width: buttonWidth }]}
           >
             <Icon size={ICON_SIZE} color={colors.text} />
-            <Text
-              variant="toolbar"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
+            <Text variant="toolbar" numberOfLines={1} adjustsFontSizeToFit>
               {label}
             </Text>
           </Touchable>

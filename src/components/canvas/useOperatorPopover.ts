@@ -1,5 +1,5 @@
-import { useRef, useState, type RefObject } from 'react';
-import type { View } from 'react-native';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { Dimensions, type View } from 'react-native';
 import { scaleBox } from '../../lib/edits/geometry';
 import type { OperatorPosition } from '../../lib/edits/operators';
 import { areExpressionsEqual } from '../../lib/expression/equality';
@@ -27,6 +27,12 @@ export function useOperatorPopover(
   const [target, setTarget] = useState<PopoverTarget | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   if (isOpen && target && !areExpressionsEqual(target.root, root)) setIsOpen(false);
+
+  // The anchor is in window coordinates, which a rotation invalidates.
+  useEffect(() => {
+    const subscription = Dimensions.addEventListener('change', () => setIsOpen(false));
+    return () => subscription.remove();
+  }, []);
 
   function open(position: OperatorPosition): void {
     const operator = layout.operators.find(

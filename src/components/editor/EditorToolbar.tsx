@@ -11,14 +11,14 @@ import Sigma from 'lucide-react-native/icons/sigma';
 import Tangent from 'lucide-react-native/icons/tangent';
 import Variable from 'lucide-react-native/icons/variable';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getTypeMenu, type TypeMenuKind } from '../../lib/operations/catalog';
-import type { OperationTarget } from '../../lib/operations/operation';
+import type { TypeMenuKind } from '../../lib/operations/catalog';
 import { useAlgebraStore } from '../app/AppContext';
 import type { IconComponent } from '../ui/icon';
 import { sizes, spacing } from '../ui/tokens';
+import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
 import { useTheme } from '../ui/useTheme';
 import type { SheetName } from './EditorSheet';
 import { ToolbarButton } from './ToolbarButton';
@@ -36,25 +36,29 @@ const TYPE_MENU_ICONS: Record<TypeMenuKind, IconComponent> = {
 };
 
 interface EditorToolbarProps {
-  target: OperationTarget;
+  typeMenuKind: TypeMenuKind;
+  typeMenuTitle: string;
   onOpen: (sheetName: SheetName) => void;
 }
 
-export function EditorToolbar({ target, onOpen }: EditorToolbarProps): ReactElement {
+export const EditorToolbar = memo(function EditorToolbar({
+  typeMenuKind,
+  typeMenuTitle,
+  onOpen,
+}: EditorToolbarProps): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const isLandscape = useIsPhoneLandscape();
   const isUnevaluated = useAlgebraStore((state) => state.isUnevaluated);
   const toggleUnevaluated = useAlgebraStore((state) => state.toggleUnevaluated);
-  const typeMenu = getTypeMenu(target);
   return (
     <View
       style={[
         styles.toolbar,
-        {
-          backgroundColor: colors.surface,
-          borderTopColor: colors.border,
-          paddingBottom: Math.max(bottom, spacing.sm),
-        },
+        { paddingBottom: Math.max(bottom, spacing.sm) },
+        isLandscape
+          ? styles.besideSourceLine
+          : [styles.bar, { backgroundColor: colors.surface, borderTopColor: colors.border }],
       ]}
     >
       <View role="toolbar" style={styles.buttons}>
@@ -65,8 +69,8 @@ export function EditorToolbar({ target, onOpen }: EditorToolbarProps): ReactElem
           onPress={() => onOpen('transform')}
         />
         <ToolbarButton
-          label={typeMenu.title}
-          icon={TYPE_MENU_ICONS[typeMenu.kind]}
+          label={typeMenuTitle}
+          icon={TYPE_MENU_ICONS[typeMenuKind]}
           accessibilityHint="Opens the operations for this type"
           onPress={() => onOpen('typeMenu')}
         />
@@ -75,7 +79,8 @@ export function EditorToolbar({ target, onOpen }: EditorToolbarProps): ReactElem
           label="Unevaluated"
           icon={CirclePause}
           emphasis={isUnevaluated ? 'active' : 'none'}
-          aria-selected={isUnevaluated}
+          role="switch"
+          aria-checked={isUnevaluated}
           accessibilityHint="Writes the next operation out instead of computing it"
           onPress={toggleUnevaluated}
         />
@@ -83,10 +88,12 @@ export function EditorToolbar({ target, onOpen }: EditorToolbarProps): ReactElem
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  toolbar: { alignItems: 'center', paddingTop: spacing.sm, borderTopWidth: sizes.border },
+  toolbar: { alignItems: 'center', paddingTop: spacing.sm },
+  bar: { borderTopWidth: sizes.border },
+  besideSourceLine: { flex: 1, justifyContent: 'flex-end' },
   buttons: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getTypeMenu } from '../../lib/operations/catalog';
 import { createOperationTask } from '../../services/algebra/algebraTask';
 import { getCurrentStep } from '../../services/store/sessionStore';
 import { useOperationTarget } from '../algebra/useOperationTarget';
@@ -9,7 +10,9 @@ import { FormulaCanvas } from '../canvas/FormulaCanvas';
 import { VerdictBadge } from '../checks/VerdictBadge';
 import { KeyboardPanel } from '../keypad/KeyboardPanel';
 import { SourceLine } from '../source/SourceLine';
-import { sizes, spacing } from '../ui/tokens';
+import { MaxFontScaleContext } from '../ui/Text';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
+import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
 import { CanvasFooter } from './CanvasFooter';
 import { EditorSheet, type SheetName } from './EditorSheet';
 import { EditorToolbar } from './EditorToolbar';
@@ -28,32 +31,55 @@ function CurrentVerdict(): ReactElement {
   return <VerdictBadge verdict={verdict} />;
 }
 
-/** The formula with its source line, and under them the keypad or the toolbar. */
+/** One element for every render, so that a change of selection skips the previous step. */
+const VERDICT_BADGE = <CurrentVerdict />;
+
+/**
+ * The formula with its source line, and under them the keypad or the toolbar. On a phone in
+ * landscape, the source line shares a row with the toolbar, or with the formula while typing.
+ */
 export function EditorWorkspace(): ReactElement {
   const { algebra, typing } = useStores();
   const target = useOperationTarget();
   const isTyping = useTypingStore((state) => state.mode !== 'off');
+  const isLandscape = useIsPhoneLandscape();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   usePreviewScheduler(target);
   useStepAnnouncement(target);
 
-  function openSheet(name: SheetName): void {
-    if (typing.getState().finishTyping()) setSheetName(name);
-  }
+  const typeMenu = target && getTypeMenu(target);
+  const openSheet = useCallback(
+    (name: SheetName) => {
+      if (typing.getState().finishTyping()) setSheetName(name);
+    },
+    [typing],
+  );
 
   return (
     <View style={styles.workspace}>
       {!isTyping && <GestureTip />}
-      <FormulaCanvas
-        onIsolate={() => void algebra.getState().runTask(ISOLATE_TASK)}
-        badge={<CurrentVerdict />}
-        footer={<CanvasFooter target={target} />}
-      />
-      <View style={styles.sourceLine}>
-        <SourceLine />
+      <View style={[styles.workspace, isLandscape && isTyping && styles.row]}>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <FormulaCanvas
+            onIsolate={() => void algebra.getState().runTask(ISOLATE_TASK)}
+            badge={VERDICT_BADGE}
+            footer={<CanvasFooter target={target} />}
+          />
+        </MaxFontScaleContext>
+        <View style={isLandscape && [styles.row, isTyping && styles.sideColumn]}>
+          <View style={[styles.sourceLine, isLandscape && styles.sharedSourceLine]}>
+            <SourceLine />
+          </View>
+          {typeMenu && (
+            <EditorToolbar
+              typeMenuKind={typeMenu.kind}
+              typeMenuTitle={typeMenu.title}
+              onOpen={openSheet}
+            />
+          )}
+        </View>
       </View>
       {isTyping && <KeyboardPanel />}
-      {target && <EditorToolbar target={target} onOpen={openSheet} />}
       {target && sheetName && <SheetBackdropFormula target={target} />}
       <EditorSheet name={sheetName} target={target} onClose={() => setSheetName(null)} />
     </View>
@@ -62,6 +88,8 @@ export function EditorWorkspace(): ReactElement {
 
 const styles = StyleSheet.create({
   workspace: { flex: 1 },
+  row: { flexDirection: 'row' },
+  sideColumn: { width: '45%', alignItems: 'flex-end' },
   sourceLine: {
     alignSelf: 'center',
     width: '100%',
@@ -69,4 +97,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  sharedSourceLine: { flex: 1, alignSelf: 'auto', paddingHorizontal: spacing.sm },
 });

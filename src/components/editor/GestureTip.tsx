@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSessionStore } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
 import { sizes, spacing } from '../ui/tokens';
 
 const PREFERENCE_KEY = 'isGestureTipDismissed';
-const TIP = 'Tap a part to select it, and again for more. Touch and hold between terms to insert.';
+const TIP = 'Tap a part to select it, and again to widen. Touch and hold between terms to insert.';
 
-export function GestureTip(): ReactElement | null {
+export const GestureTip = memo(function GestureTip(): ReactElement | null {
   const { height } = useWindowDimensions();
   const setPreference = useSessionStore((state) => state.setPreference);
   const isPending = useSessionStore(
@@ -23,6 +23,6 @@ export function GestureTip(): ReactElement | null {
       style={styles.tip}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ tip: { marginHorizontal: spacing.lg } });

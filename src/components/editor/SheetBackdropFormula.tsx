@@ -3,36 +3,53 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { OperationTarget } from '../../lib/operations/operation';
+import type { Size } from '../canvas/canvasArrangement';
 import { BoxedFormula } from '../formula/BoxedFormula';
 import { durations, sizes, spacing } from '../ui/tokens';
+import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
+import { useSheetLayout } from '../ui/useSheetLayout';
 import { useTheme } from '../ui/useTheme';
 
 const FONT_SIZE = 30;
 
-/** Keeps the formula and its selection in view above a tall sheet, which covers the canvas. */
-export function SheetBackdropFormula({ target }: { target: OperationTarget }): ReactElement | null {
-  const { colors } = useTheme();
+/** The part of a phone's canvas that a tall sheet leaves uncovered, or null if it is too small. */
+function useUncoveredSize(): Size | null {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const sheet = useSheetLayout();
+  const isLandscape = useIsPhoneLandscape();
+  const height = window.height - insets.top - sizes.header;
+  if (isLandscape && sheet.isAtSide) {
+    return { width: window.width - insets.left - insets.right - sheet.width, height };
+  }
+  const heightAboveSheet = height - sizes.tallSheet;
+  const isTablet = window.width > sizes.maxContentWidth;
+  if (isTablet || heightAboveSheet < 2 * sizes.touchTarget) return null;
+  return { width: window.width, height: heightAboveSheet };
+}
+
+/** Keeps the formula and its selection in view while a sheet covers the canvas. */
+export function SheetBackdropFormula({ target }: { target: OperationTarget }): ReactElement | null {
+  const { colors } = useTheme();
+  const size = useUncoveredSize();
   const { root, selection } = target;
   const highlights = useMemo(
     () => (selection ? [{ region: selection, tone: 'selected' as const }] : []),
     [selection],
   );
-  const height = window.height - sizes.tallSheet - insets.top - sizes.header;
-  if (height < 2 * sizes.touchTarget || window.width > sizes.maxContentWidth) return null;
+  if (!size) return null;
   return (
     <Animated.View
       aria-hidden
       entering={FadeIn.duration(durations.short)}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
     >
-      <View style={[styles.visibleArea, { height }]}>
+      <View style={[styles.visibleArea, size]}>
         <BoxedFormula
           expression={root}
           highlights={highlights}
-          width={window.width - 2 * spacing.lg}
-          height={height - spacing.xl}
+          width={size.width - 2 * spacing.lg}
+          height={size.height - spacing.xl}
           fontSize={FONT_SIZE}
         />
       </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconComponent } from '../ui/icon';
 import { Text } from '../ui/Text';
-import { radii, sizes, spacing, type ColorName } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing, type ColorName } from '../ui/tokens';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
 
@@ -14,10 +14,10 @@ interface ToolbarButtonProps extends Omit<TouchableProps, 'children' | 'style'> 
   emphasis?: Emphasis;
 }
 
-const EMPHASIS_COLORS: Record<Emphasis, { icon: ColorName; label: ColorName; pill: ColorName }> = {
+const EMPHASIS_COLORS: Record<Emphasis, { icon: ColorName; label: ColorName; pill?: ColorName }> = {
   primary: { icon: 'onAccent', label: 'accent', pill: 'accent' },
   active: { icon: 'accent', label: 'accent', pill: 'accentBackground' },
-  none: { icon: 'text', label: 'textMuted', pill: 'surface' },
+  none: { icon: 'text', label: 'textMuted' },
 };
 
 export function ToolbarButton({
@@ -30,10 +30,16 @@ export function ToolbarButton({
   const colorNames = EMPHASIS_COLORS[emphasis];
   return (
     <Touchable aria-label={label} {...props} style={styles.button}>
-      <View style={[styles.pill, { backgroundColor: colors[colorNames.pill] }]}>
+      <View style={[styles.pill, colorNames.pill && { backgroundColor: colors[colorNames.pill] }]}>
         <Icon size={sizes.icon} color={colors[colorNames.icon]} />
       </View>
-      <Text variant="toolbar" color={colorNames.label} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="toolbar"
+        color={colorNames.label}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

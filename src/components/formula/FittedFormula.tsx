@@ -1,11 +1,18 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import type { Expression } from '../../lib/expression/expression';
 import { speakExpression } from '../../lib/speech/speakExpression';
 import { fitFormula } from '../../lib/typeset/fitFormula';
 import { PAINT_OVERFLOW, type FormulaHighlight } from '../../lib/typeset/highlights';
 import { typesetExpression } from '../../lib/typeset/typesetExpression';
+import { clamp } from '../../utils/clamp';
 import type { ColorName } from '../ui/tokens';
 import { FormulaSvg } from './FormulaSvg';
 
@@ -23,6 +30,8 @@ export interface FittedFormulaProps {
 }
 
 const DEFAULT_MIN_FONT_SCALE = 0.7;
+/** Where it has room, a formula follows the system's text size up to this factor. */
+const MAX_FONT_SCALE = 1.5;
 
 /** In points: layout rounds sizes to whole pixels. */
 const WIDTH_TOLERANCE = 1;
@@ -32,14 +41,15 @@ const ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } a
 /** Shrinks a formula, then wraps it, then scrolls it horizontally. */
 export function FittedFormula({
   expression,
-  fontSize: maxFontSize,
-  minFontSize = maxFontSize * DEFAULT_MIN_FONT_SCALE,
+  fontSize: baseFontSize,
+  minFontSize = baseFontSize * DEFAULT_MIN_FONT_SCALE,
   maxWidth,
   color,
   highlights,
   align,
 }: FittedFormulaProps): ReactElement {
   const [clampedWidth, setClampedWidth] = useState<number | null>(null);
+  const maxFontSize = baseFontSize * clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   const label = useMemo(() => speakExpression(expression), [expression]);
 
   const requestedWidth = maxWidth ?? typesetExpression(expression).width * maxFontSize;

@@ -4,6 +4,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
 import { Screen } from '../ui/Screen';
@@ -17,10 +18,11 @@ import { InputExampleRow } from './InputExampleRow';
 
 export function HelpScreen(): ReactElement {
   const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <Screen>
+    <Screen edges={['top', 'left', 'right']}>
       <ScreenHeader title="Help" onBack={router.back} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}>
         <SectionTitle>Edit by touch</SectionTitle>
         <Card style={styles.card}>
           {GESTURE_TOPICS.map((topic) => (
@@ -63,8 +65,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.maxContentWidth,
-    padding: spacing.lg,
-    paddingTop: 0,
+    paddingHorizontal: spacing.lg,
   },
   card: { gap: spacing.lg },
   linkCard: { paddingVertical: spacing.xs },

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadingIndicator } from '../sessions/LoadingIndicator';
 import { MenuRow } from '../ui/MenuRow';
 import { Screen } from '../ui/Screen';
@@ -9,6 +11,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { sizes, spacing } from '../ui/tokens';
 import { useLastDefined } from '../ui/useLastDefined';
+import { useTheme } from '../ui/useTheme';
 
 type LicenseEntry = (typeof import('../../../generated/licenses.json'))[number];
 
@@ -18,6 +21,8 @@ function unwrapLines(text: string): string {
 }
 
 export function LicensesScreen(): ReactElement {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
   const [entries, setEntries] = useState<readonly LicenseEntry[] | null>(null);
   const [openEntry, setOpenEntry] = useState<LicenseEntry | null>(null);
   const shownEntry = useLastDefined(openEntry);
@@ -27,17 +32,18 @@ export function LicensesScreen(): ReactElement {
   }, []);
 
   return (
-    <Screen>
+    <Screen edges={['top', 'left', 'right']}>
       <ScreenHeader title="Third-party licences" onBack={router.back} />
       {entries ? (
         <FlatList
           data={entries}
           keyExtractor={(entry) => entry.name}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={[styles.list, { paddingBottom: bottom }]}
           renderItem={({ item }) => (
             <MenuRow
               label={item.name}
               description={item.license}
+              trailing={<ChevronRight size={sizes.smallIcon} color={colors.textMuted} />}
               onPress={() => setOpenEntry(item)}
             />
           )}

@@ -15,10 +15,8 @@ import { StepConditions } from './StepConditions';
 import { UnreadableStep } from './UnreadableStep';
 
 const NUMBER_SIZE = 28;
-/** The verdict moves below the label rather than leave it less room than this. */
-const MIN_LABEL_WIDTH = 120;
 /** Kept free for "Checked", so that a row keeps its height when its verdict arrives. */
-const VERDICT_WIDTH = 76;
+const VERDICT_SIZE = { width: 76, height: 22 };
 const FORMULA_SIZES = { fontSize: 22, minFontSize: 17 };
 const PREVIOUS_FORMULA_SIZES = { fontSize: 16, minFontSize: 13 };
 
@@ -63,7 +61,12 @@ export const HistoryRow = memo(function HistoryRow({
           {step.index}
         </Text>
       </View>
-      <Card isSelected={isCurrent} style={styles.card}>
+      {/* TalkBack would stop on each formula again, after reading the row's label. */}
+      <Card
+        importantForAccessibility="no-hide-descendants"
+        isSelected={isCurrent}
+        style={styles.card}
+      >
         <View style={styles.header}>
           <Text variant="heading" style={styles.label}>
             {step.label}
@@ -117,6 +120,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  pendingVerdict: { width: VERDICT_WIDTH },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH },
+  pendingVerdict: VERDICT_SIZE,
+  label: { flexGrow: 1, flexShrink: 1 },
 });

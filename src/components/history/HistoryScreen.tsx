@@ -2,7 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSessionStore } from '../app/AppContext';
 import { ExportSheet } from '../export/ExportSheet';
 import { SaveErrorBanner } from '../sessions/SaveErrorBanner';
@@ -12,6 +12,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { sizes, spacing } from '../ui/tokens';
+import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
 import { HistoryList } from './HistoryList';
 
 export function HistoryScreen(): ReactElement {
@@ -19,8 +20,7 @@ export function HistoryScreen(): ReactElement {
   const hasOnlyStart = useSessionStore((state) => state.open?.steps.length === 1);
   const [isExportVisible, setIsExportVisible] = useState(false);
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
-  const isPhoneLandscape = width > height && height < sizes.compactHeight;
+  const isPhoneLandscape = useIsPhoneLandscape();
 
   // Without the focus check, a double tap would also leave the Editor.
   const returnToEditor = useCallback(() => {

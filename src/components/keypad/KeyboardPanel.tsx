@@ -4,7 +4,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores, useTypingStore } from '../app/AppContext';
-import { sizes, spacing } from '../ui/tokens';
+import { sizes } from '../ui/tokens';
 import { ControlKeys } from './ControlKeys';
 import type { KeyDefinition } from './keyDefinition';
 import { KeyGrid } from './KeyGrid';
@@ -40,6 +40,7 @@ function BottomSpacer(): ReactElement {
 /** The keypad, or the math row above the system keyboard. Keystrokes do not re-render it. */
 export const KeyboardPanel = memo(function KeyboardPanel(): ReactElement {
   const colors = useKeypadColors();
+  const { left, right } = useSafeAreaInsets();
   const { isWide, rowHeight, rowCount } = useKeypadMetrics();
   const { requestFocus, setKeyboard } = useStores().typing.getState();
   const isSystem = useTypingStore((state) => state.keyboard === 'system');
@@ -65,7 +66,17 @@ export const KeyboardPanel = memo(function KeyboardPanel(): ReactElement {
       testID="keypad"
       tabIndex={-1}
       onFocus={requestFocus}
-      style={[styles.panel, { backgroundColor: colors.panel, borderTopColor: colors.edge }]}
+      style={[
+        styles.panel,
+        { backgroundColor: colors.panel, borderTopColor: colors.edge },
+        // The background extends to the window's edges, and the keys stay in the safe area.
+        {
+          marginLeft: -left,
+          marginRight: -right,
+          paddingLeft: left + KEY_GAP,
+          paddingRight: right + KEY_GAP,
+        },
+      ]}
     >
       <View style={[styles.content, !isWide && styles.narrowContent]}>
         <View style={isWide && styles.row}>
@@ -98,7 +109,6 @@ export const KeyboardPanel = memo(function KeyboardPanel(): ReactElement {
 const styles = StyleSheet.create({
   panel: {
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
     borderTopWidth: sizes.border,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -16,6 +16,9 @@ function createFunctionKey(label: string, name: string, faceText = name): KeyDef
   return createTemplateKey(label, `${name}(□)`, { text: faceText });
 }
 
+const PLUS_KEY = createOperatorKey('Plus', '+');
+const MINUS_KEY = createOperatorKey('Minus', '-', '−');
+const TIMES_KEY = createOperatorKey('Times', '*', '×');
 const DECIMAL_POINT_KEY = createTemplateKey('Decimal point', '.', { text: '.' });
 const COMMA_KEY: KeyDefinition = {
   label: 'Comma',
@@ -39,17 +42,17 @@ export const NUMBER_KEYS: readonly KeyDefinition[] = [
   createTemplateKey('x', 'x'),
   createTemplateKey('y', 'y'),
   ...createDigitKeys('789'),
-  createOperatorKey('Times', '*', '×'),
+  TIMES_KEY,
 
   createPowerKey('Squared', '2', { source: '□**2' }),
   createTemplateKey('e', 'e'),
   ...createDigitKeys('456'),
-  createOperatorKey('Minus', '-', '−'),
+  MINUS_KEY,
 
   createTemplateKey('Absolute value', 'Abs(□)'),
   createTemplateKey('Infinity', '∞', { source: 'oo' }),
   ...createDigitKeys('123'),
-  createOperatorKey('Plus', '+'),
+  PLUS_KEY,
 
   createOperatorKey('Less than', '<'),
   createOperatorKey('Greater than', '>'),
@@ -63,12 +66,15 @@ export function isNumeralKey(key: KeyDefinition): boolean {
   return isDigitKey(key) || key === DECIMAL_POINT_KEY || key === COMMA_KEY;
 }
 
+const OPERATOR_KEYS = [PLUS_KEY, MINUS_KEY, TIMES_KEY];
+
 /** The same keys for two rows, with the digits in one row as on a keyboard. */
 export const WIDE_NUMBER_KEYS: readonly KeyDefinition[] = [
   ...createDigitKeys('1234567890'),
   DECIMAL_POINT_KEY,
   COMMA_KEY,
-  ...NUMBER_KEYS.filter((key) => !isNumeralKey(key)),
+  ...NUMBER_KEYS.filter((key) => !isNumeralKey(key) && !OPERATOR_KEYS.includes(key)),
+  ...OPERATOR_KEYS,
 ];
 
 export const FUNCTION_KEYS: readonly KeyDefinition[] = [

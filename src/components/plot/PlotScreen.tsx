@@ -9,7 +9,7 @@ import { describeTarget } from '../algebra/operationMenu';
 import { useStores } from '../app/AppContext';
 import { LoadingIndicator } from '../sessions/LoadingIndicator';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { PlotView } from './PlotView';
@@ -25,10 +25,10 @@ interface PlotMessageProps {
 function PlotMessage({ title, message, onRetry, onBack }: PlotMessageProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.message}>
-      <EmptyState icon={ChartSpline} title={title} message={message}>
+      <ErrorState icon={ChartSpline} title={title} message={message}>
         {onRetry && <Button label="Try again" onPress={onRetry} />}
         <Button label="Back to the formula" variant="secondary" onPress={onBack} />
-      </EmptyState>
+      </ErrorState>
     </ScrollView>
   );
 }

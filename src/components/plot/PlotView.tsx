@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SymbolDefinition } from '../../lib/derivation/model';
 import type { PlotDefinition } from '../../lib/plot/plotDefinition';
-import { spacing } from '../ui/tokens';
+import { MaxFontScaleContext } from '../ui/Text';
+import { MAX_BAR_FONT_SCALE, spacing } from '../ui/tokens';
 import { PlotArea } from './PlotArea';
 import { PlotLegend } from './PlotLegend';
 import { SymbolSlider } from './SymbolSlider';
@@ -23,22 +24,28 @@ export function PlotView({ definition, symbols }: PlotViewProps): ReactElement {
   const { variable, sliders, setVariable, setValue } = variables;
   const isLandscape = width > height;
   return (
-    <View style={isLandscape ? styles.row : styles.column}>
-      <PlotArea key={variable} definition={definition} variables={variables} />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={isLandscape ? styles.sidePanel : styles.bottomPanel}
-        contentContainerStyle={styles.panelContent}
-      >
-        <PlotLegend definition={definition} />
-        {sliders.map((slider) => (
-          <SymbolSlider key={`${variable} ${slider.name}`} {...slider} onChange={setValue} />
-        ))}
-        {definition.variables.length > 1 && (
-          <VariablePicker names={definition.variables} variable={variable} onChange={setVariable} />
-        )}
-      </ScrollView>
-    </View>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <View style={isLandscape ? styles.row : styles.column}>
+        <PlotArea key={variable} definition={definition} variables={variables} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={isLandscape ? styles.sidePanel : styles.bottomPanel}
+          contentContainerStyle={styles.panelContent}
+        >
+          <PlotLegend definition={definition} />
+          {sliders.map((slider) => (
+            <SymbolSlider key={`${variable} ${slider.name}`} {...slider} onChange={setValue} />
+          ))}
+          {definition.variables.length > 1 && (
+            <VariablePicker
+              names={definition.variables}
+              variable={variable}
+              onChange={setVariable}
+            />
+          )}
+        </ScrollView>
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

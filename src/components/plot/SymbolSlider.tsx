@@ -1,13 +1,12 @@
-import Slider from '@react-native-community/slider';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createSymbol } from '../../lib/expression/builders';
 import { formatNumber } from '../../lib/plot/ticks';
 import { getSliderRange, snapSliderValue } from '../../lib/plot/variableDomains';
 import { BoxedFormula } from '../formula/BoxedFormula';
+import { Slider } from '../ui/Slider';
 import { Text } from '../ui/Text';
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
-import { useTheme } from '../ui/useTheme';
+import { spacing } from '../ui/tokens';
 import type { SliderState } from './usePlotVariables';
 
 interface SymbolSliderProps extends SliderState {
@@ -19,37 +18,20 @@ const NAME_BOX = { width: 64, height: 28, fontSize: 19 };
 const VALUE_WIDTH = 52;
 
 export function SymbolSlider({ name, domain, value, onChange }: SymbolSliderProps): ReactElement {
-  const { colors } = useTheme();
   const symbol = useMemo(() => createSymbol(name), [name]);
-  // The native slider keeps its own value; passing updates back makes the thumb jump in a drag.
-  const [initialValue] = useState(value);
-  const { minimum, maximum, step } = getSliderRange(domain);
   return (
     <View style={styles.row}>
       <View aria-hidden style={styles.name}>
         <BoxedFormula expression={symbol} {...NAME_BOX} />
       </View>
       <Slider
-        accessibilityLabel={`Value of ${name}`}
-        aria-valuetext={formatNumber(value)}
-        minimumValue={minimum}
-        maximumValue={maximum}
-        step={step}
-        value={initialValue}
-        onValueChange={(position) => onChange(name, snapSliderValue(domain, position))}
-        tapToSeek
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.accent}
-        style={styles.slider}
+        label={`Value of ${name}`}
+        valueText={formatNumber(value)}
+        initialValue={value}
+        {...getSliderRange(domain)}
+        onChange={(position) => onChange(name, snapSliderValue(domain, position))}
       />
-      <Text
-        aria-hidden
-        testID={`slider-value-${name}`}
-        variant="label"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.value}
-      >
+      <Text aria-hidden testID={`slider-value-${name}`} variant="label" style={styles.value}>
         {formatNumber(value)}
       </Text>
     </View>
@@ -59,6 +41,5 @@ export function SymbolSlider({ name, domain, value, onChange }: SymbolSliderProp
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { minWidth: spacing.xl },
-  slider: { flex: 1, height: sizes.touchTarget },
   value: { minWidth: VALUE_WIDTH, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

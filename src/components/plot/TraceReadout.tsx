@@ -10,7 +10,7 @@ import {
 } from '../../lib/plot/viewport';
 import { clamp } from '../../utils/clamp';
 import { Text } from '../ui/Text';
-import { MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '../ui/tokens';
+import { radii, shadows, sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { getCurveStyle } from './curveStyles';
 import { POINT_KIND_LABELS } from './describePoints';
@@ -63,16 +63,11 @@ export function TraceReadout({ frame, trace }: TraceReadoutProps): ReactElement 
         ]}
       >
         {trace.kind && (
-          <Text variant="toolbar" color="border" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Text variant="toolbar" color="border">
             {POINT_KIND_LABELS[trace.kind]}
           </Text>
         )}
-        <Text
-          variant="heading"
-          color="surface"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.coordinates}
-        >
+        <Text variant="heading" color="surface" style={styles.coordinates}>
           {formatCoordinates(trace, frame.scale)}
         </Text>
       </View>

@@ -4,7 +4,7 @@ import { useCallback, type ReactElement } from 'react';
 import { useSessionStore } from '../app/AppContext';
 import { useStackOptions } from '../app/useStackOptions';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { Screen } from '../ui/Screen';
 import { LoadingIndicator } from './LoadingIndicator';
 import { PendingCommitDialog } from './PendingCommitDialog';
@@ -39,9 +39,9 @@ export function SessionNavigator(): ReactElement {
       {openError === null ? (
         <LoadingIndicator label="Opening the session" />
       ) : (
-        <EmptyState icon={FileX} title="Couldn’t open this session" message={openError}>
+        <ErrorState icon={FileX} title="Couldn’t open this session" message={openError}>
           <Button label="Back to sessions" onPress={() => router.dismissTo('/')} />
-        </EmptyState>
+        </ErrorState>
       )}
     </Screen>
   );

@@ -9,7 +9,7 @@ import type { SessionSeed } from '../../services/store/session/sessionState';
 import { useStores } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -50,9 +50,9 @@ export function SessionsScreen(): ReactElement {
     if (listStatus === 'loading') return <LoadingIndicator label="Loading sessions" />;
     if (listError !== null) {
       return (
-        <EmptyState icon={TriangleAlert} title="Couldn’t load your sessions" message={listError}>
+        <ErrorState icon={TriangleAlert} title="Couldn’t load your sessions" message={listError}>
           <Button label="Try again" onPress={loadSessions} />
-        </EmptyState>
+        </ErrorState>
       );
     }
     if (summaries.length === 0) {

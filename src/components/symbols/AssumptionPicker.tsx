@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ASSUMPTIONS, type Assumption } from '../../lib/derivation/model';
@@ -25,7 +26,8 @@ export function AssumptionPicker({
   function renderChip(assumption: Assumption): ReactElement {
     const isChecked = assumptions.includes(assumption);
     const isImplied = impliedAssumptions.includes(assumption);
-    const uncheckedIcon = isImplied ? CornerDownRight : undefined;
+    // Every state has an icon, so a tap does not move the chips.
+    const uncheckedIcon = isImplied ? CornerDownRight : Plus;
     return (
       <Chip
         key={assumption}

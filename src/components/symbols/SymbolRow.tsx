@@ -7,8 +7,8 @@ import { BoxedFormula } from '../formula/BoxedFormula';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
-import { sizes, spacing } from '../ui/tokens';
+import { MaxFontScaleContext, Text } from '../ui/Text';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
 
@@ -27,35 +27,37 @@ export function SymbolRow({ entry, onEdit, onInsert, onDelete }: SymbolRowProps)
   const symbol = useMemo(() => createSymbol(name), [name]);
   const properties = listSymbolProperties(entry.definition);
   return (
-    <View style={[styles.row, { borderBottomColor: colors.border }]}>
-      <Touchable
-        aria-label={`Edit ${name}: ${properties.join(', ') || 'no assumptions'}`}
-        onPress={onEdit}
-        style={styles.summary}
-      >
-        <View style={styles.name}>
-          <BoxedFormula expression={symbol} {...NAME_BOX} />
-        </View>
-        <View style={styles.properties}>
-          {properties.map((property) => (
-            <Chip key={property} label={property} tone="accent" />
-          ))}
-          {properties.length === 0 && (
-            <Text variant="caption" color="textMuted">
-              Tap to add assumptions
-            </Text>
-          )}
-        </View>
-      </Touchable>
-      <Button label="Insert" aria-label={`Insert ${name}`} variant="plain" onPress={onInsert} />
-      <IconButton
-        icon={Trash2}
-        label={`Delete ${name}`}
-        color="textMuted"
-        disabled={!entry.isDeclared}
-        onPress={onDelete}
-      />
-    </View>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <View style={[styles.row, { borderBottomColor: colors.border }]}>
+        <Touchable
+          aria-label={`Edit ${name}: ${properties.join(', ') || 'no assumptions'}`}
+          onPress={onEdit}
+          style={styles.summary}
+        >
+          <View style={styles.name}>
+            <BoxedFormula expression={symbol} {...NAME_BOX} />
+          </View>
+          <View style={styles.properties}>
+            {properties.map((property) => (
+              <Chip key={property} label={property} tone="accent" />
+            ))}
+            {properties.length === 0 && (
+              <Text variant="caption" color="textMuted">
+                Tap to add assumptions
+              </Text>
+            )}
+          </View>
+        </Touchable>
+        <Button label="Insert" aria-label={`Insert ${name}`} variant="plain" onPress={onInsert} />
+        <IconButton
+          icon={Trash2}
+          label={`Delete ${name}`}
+          color="textMuted"
+          disabled={!entry.isDeclared}
+          onPress={onDelete}
+        />
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

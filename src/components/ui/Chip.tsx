@@ -12,6 +12,7 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   tone?: ChipTone;
   icon?: IconComponent;
+  numberOfLines?: number;
 }
 
 const TONE_COLORS: Record<ChipTone, { foreground: ColorName; background: ColorName }> = {
@@ -21,7 +22,13 @@ const TONE_COLORS: Record<ChipTone, { foreground: ColorName; background: ColorNa
 };
 
 /** A small label. With `onPress` it is a button whose touch target has the full height. */
-export function Chip({ label, tone = 'neutral', icon: Icon, ...props }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  tone = 'neutral',
+  icon: Icon,
+  numberOfLines,
+  ...props
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   const body = (
@@ -33,7 +40,12 @@ export function Chip({ label, tone = 'neutral', icon: Icon, ...props }: ChipProp
       ]}
     >
       {Icon && <Icon size={sizes.smallIcon} color={colors[foreground]} />}
-      <Text variant="captionStrong" color={foreground} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={foreground}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -51,6 +63,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
   chip: {

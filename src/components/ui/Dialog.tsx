@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonVariant } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { radii, sizes, spacing } from './tokens';
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from './tokens';
 import { useTheme } from './useTheme';
 
 interface DialogAction {
@@ -41,7 +41,7 @@ export function Dialog({
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View style={[styles.panel, { backgroundColor: colors.surface }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {title}
             </Text>
             {message !== undefined && <Text color="textMuted">{message}</Text>}
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxDialogWidth,
     borderRadius: radii.sheet,
+    overflow: 'hidden',
   },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
   actions: { gap: spacing.sm, marginTop: spacing.sm },

@@ -1,12 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useImperativeHandle, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Overlay } from './Overlay';
+import { Overlay, PageBackContext } from './Overlay';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { durations, radii, sizes, spacing } from './tokens';
+import { useIsPhoneLandscape } from './useIsPhoneLandscape';
+import { useSheetLayout } from './useSheetLayout';
 import { useTheme } from './useTheme';
 
 const DISMISS_DISTANCE = 80;
@@ -16,7 +18,7 @@ interface SheetPanelProps extends SheetHeaderProps {
   height?: 'content' | 'tall' | 'full';
   /** False if the children scroll on their own, as a virtualized list does. */
   isScrollable?: boolean;
-  /** Stays visible below the scrolling content. */
+  /** Stays visible below the scrolling content, except where the keyboard would leave no room. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -42,7 +44,10 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { onClose } = headerProps;
+  const { isAtSide, width } = useSheetLayout();
+  const isFooterScrolled = useIsPhoneLandscape() && isScrollable;
+  const { onClose, onBack } = headerProps;
+  useImperativeHandle(use(PageBackContext), () => onBack);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dismissGesture = Gesture.Pan()
@@ -57,8 +62,9 @@ export function SheetPanel({
     <View
       style={[
         styles.container,
+        isAtSide && styles.sideContainer,
         {
-          paddingTop: insets.top + spacing.md,
+          paddingTop: insets.top + spacing.sm,
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },
@@ -68,7 +74,7 @@ export function SheetPanel({
         style={[
           styles.panel,
           styles[height],
-          { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+          { maxWidth: width, backgroundColor: colors.surface, paddingBottom: insets.bottom },
           dragStyle,
         ]}
       >
@@ -81,11 +87,14 @@ export function SheetPanel({
         {isScrollable ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
+            {footer && isFooterScrolled ? <View style={styles.footer}>{footer}</View> : null}
           </ScrollView>
         ) : (
           children
         )}
-        {footer ? <View style={[styles.body, styles.footer]}>{footer}</View> : null}
+        {footer && !isFooterScrolled ? (
+          <View style={[styles.body, styles.footer]}>{footer}</View>
+        ) : null}
       </Animated.View>
     </View>
   );
@@ -98,10 +107,10 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
+  sideContainer: { alignItems: 'flex-end', marginRight: spacing.sm },
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: sizes.maxContentWidth,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
@@ -116,5 +125,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.md },
 });

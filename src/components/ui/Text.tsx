@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typography, type ColorName, type TextVariant } from './tokens';
 import { useTheme } from './useTheme';
@@ -8,6 +8,9 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
+/** Limits how far the text inside an area of fixed size follows the system's text size. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -15,5 +18,12 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  return <NativeText {...props} style={[typography[variant], { color: colors[color] }, style]} />;
+  const maxFontScale = use(MaxFontScaleContext);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale}
+      {...props}
+      style={[typography[variant], { color: colors[color] }, style]}
+    />
+  );
 }

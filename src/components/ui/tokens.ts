@@ -11,6 +11,7 @@ export const sizes = {
   button: 52,
   header: 52,
   tallSheet: 600,
+  sideSheet: 400,
   smallIcon: 16,
   icon: 22,
   border: 1,
@@ -45,7 +46,8 @@ export const fonts = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
-  mono: 'JetBrainsMono_400Regular',
+  /** Must have no ligatures, which would draw `!=` as ≠: React Native cannot turn them off. */
+  mono: 'RobotoMono_400Regular',
 } as const;
 
 export const typography = {
@@ -57,12 +59,7 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
   toolbar: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
-  source: {
-    fontFamily: fonts.mono,
-    fontSize: 14,
-    lineHeight: 20,
-    fontVariant: ['no-common-ligatures', 'no-contextual'],
-  },
+  source: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

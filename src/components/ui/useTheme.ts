@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { create } from 'zustand';
 import { darkColors, lightColors, type Colors } from './tokens';
 
 export interface Theme {
@@ -7,18 +7,15 @@ export interface Theme {
   readonly isDark: boolean;
 }
 
-const lightTheme: Theme = { colors: lightColors, isDark: false };
-const darkTheme: Theme = { colors: darkColors, isDark: true };
-
-function subscribeToAppearance(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
+function getSystemTheme(): Theme {
+  const isDark = Appearance.getColorScheme() === 'dark';
+  return { colors: isDark ? darkColors : lightColors, isDark };
 }
 
-function getTheme(): Theme {
-  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
-}
+/** One subscription serves every component, so all of them change colour in the same render. */
+const useThemeStore = create(getSystemTheme);
+Appearance.addChangeListener(() => useThemeStore.setState(getSystemTheme()));
 
 export function useTheme(): Theme {
-  return useSyncExternalStore(subscribeToAppearance, getTheme);
+  return useThemeStore();
 }

@@ -64,7 +64,7 @@ export function getOperation(id: string): OperationDefinition {
 }
 
 const EVALUATIONS = ['evaluate', 'numericValue'].map(getOperation);
-const RELATION_OPERATIONS = [...REARRANGING_OPERATIONS, solve, ...BOTH_SIDES_OPERATIONS];
+const RELATION_OPERATIONS = [solve, ...REARRANGING_OPERATIONS, ...BOTH_SIDES_OPERATIONS];
 
 const TYPE_MENUS: Record<TypeMenuKind, Omit<TypeMenu, 'kind'>> = {
   matrix: { title: 'Matrix', operations: MATRIX_OPERATIONS },

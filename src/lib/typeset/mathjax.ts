@@ -18,6 +18,8 @@ export interface RenderedSvg {
 type Renderer = (mathml: MathmlNode, maxWidthEm: number) => RenderedSvg;
 
 const PIXELS_PER_EM = 16;
+/** Twice MathJax's default, with which a denominator nearly touches the next line's numerator. */
+const LINE_GAP_EM = 0.4;
 
 const MATH_ATTRIBUTES = {
   display: 'block',
@@ -31,7 +33,11 @@ function createRenderer(): Renderer {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- evaluated on first use, not at launch
   const mathjax: typeof MathjaxBundle = require('../../../generated/mathjax');
   const adaptor = mathjax.liteAdaptor();
-  const output = new mathjax.SVG({ fontCache: 'none', displayOverflow: 'linebreak' });
+  const output = new mathjax.SVG({
+    fontCache: 'none',
+    displayOverflow: 'linebreak',
+    linebreaks: { lineleading: LINE_GAP_EM },
+  });
   const document = new mathjax.HTMLDocument(adaptor.createDocument(), adaptor, {
     OutputJax: output,
   });

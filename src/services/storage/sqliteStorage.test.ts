@@ -227,6 +227,6 @@ it('refuses to open a session with a missing step', async () => {
   await store.getState().openSession('session-1');
 
   expect(store.getState().openError).toBe(
-    'This session could not be read. Nothing has been changed.',
+    'This device’s storage couldn’t be read. Nothing has been changed.',
   );
 });

@@ -15,12 +15,12 @@ import { NewerDatabaseError } from '../../storage/sessionStorage';
 import type { SessionRepository } from './sessionRepository';
 import type { SessionListActions, SessionStore } from './sessionState';
 
-function reportReadError(error: unknown, subject: string): string {
+function reportReadError(error: unknown): string {
   if (error instanceof NewerDatabaseError) {
     return 'Your sessions were saved by a newer version of Termwise. Update the app to open them. Nothing has been changed.';
   }
   console.warn('storage read failed', error);
-  return `${subject} could not be read. Nothing has been changed.`;
+  return 'This device’s storage couldn’t be read. Nothing has been changed.';
 }
 
 export function createSessionListActions(
@@ -38,7 +38,7 @@ export function createSessionListActions(
       const isFound = await repository.applyToRecord(sessionId, handleRecord);
       return isFound ? null : 'This session no longer exists.';
     } catch (error) {
-      return reportReadError(error, 'This session');
+      return reportReadError(error);
     }
   }
 
@@ -48,7 +48,7 @@ export function createSessionListActions(
       try {
         await repository.loadList();
       } catch (error) {
-        setState({ listStatus: 'failed', listError: reportReadError(error, 'Your sessions') });
+        setState({ listStatus: 'failed', listError: reportReadError(error) });
       }
     },
 
