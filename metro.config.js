@@ -9,4 +9,9 @@ config.resolver.blockList = [
   /(^|[\\/])generated[\\/](engine|stamps)[\\/]/,
 ];
 
+// A module is evaluated on first use instead of at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

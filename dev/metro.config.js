@@ -1,7 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const appConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
+
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 // The browser build of SQLite, and the engine page.
 config.resolver.assetExts.push('wasm', 'html');
