@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
 import {
   createOperationTask,
@@ -10,14 +10,15 @@ import { useAlgebraStore, usePreviewStore, useStores } from '../app/AppContext';
 
 const NO_OUTCOMES: PreviewState['outcomes'] = {};
 
-/** Keeps the previews of `target` computing. Null stops them. */
+/** Keeps the previews of `target` computing, from after the render that shows it. Null stops them. */
 export function usePreviewScheduler(target: OperationTarget | null): void {
   const { startPreviews, stopPreviews } = useStores().previews.getState();
   const evaluate = useAlgebraStore((state) => !state.isUnevaluated);
+  const deferredTarget = useDeferredValue(target);
   useEffect(() => {
-    if (target) void startPreviews({ target, evaluate });
+    if (deferredTarget) void startPreviews({ target: deferredTarget, evaluate });
     return stopPreviews;
-  }, [target, evaluate, startPreviews, stopPreviews]);
+  }, [deferredTarget, evaluate, startPreviews, stopPreviews]);
 }
 
 export function usePreviewOutcomes(target: OperationTarget): PreviewState['outcomes'] {

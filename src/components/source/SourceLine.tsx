@@ -1,6 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStores, useTypingStore } from '../app/AppContext';
 import { IconButton } from '../ui/IconButton';
@@ -14,7 +14,7 @@ import { useTypingLifecycle } from './useTypingLifecycle';
 const ICON_SIZE = 18;
 
 /** The formula as editable text. It also hosts the keyboard input of the formula itself. */
-export function SourceLine(): ReactElement {
+export const SourceLine = memo(function SourceLine(): ReactElement {
   const { colors } = useTheme();
   const { copySelection, paste } = useStores().typing.getState();
   const outlineColor = useTypingStore(({ error, mode }): ColorName => {
@@ -49,7 +49,7 @@ export function SourceLine(): ReactElement {
       <SourceNote />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {
