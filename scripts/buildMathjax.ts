@@ -19,6 +19,8 @@ export { SVG } from '@mathjax/src/js/output/svg.js';
 const { outputFiles } = buildSync({
   stdin: { contents: ENTRY_SOURCE, resolveDir: process.cwd() },
   alias: { '#default-font': '@mathjax/mathjax-tex-font/js' },
+  // MathJax takes any `window` for a browser's, and throws on React Native's `navigator`.
+  define: { window: 'undefined' },
   bundle: true,
   format: 'cjs',
   minify: true,

@@ -17,7 +17,7 @@ test('acceptance 6: Integrate builds an integral sign while Unevaluated is on', 
 }) => {
   await startSession(page, 'x');
 
-  await getButton(page, 'Unevaluated').tap();
+  await page.getByRole('switch', { name: 'Unevaluated' }).tap();
   await submitOperation(page, 'Transform', 'Integrate');
 
   await expectSource(page, 'Integral(x, x)');

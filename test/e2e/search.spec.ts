@@ -12,7 +12,7 @@ test('acceptance 6: integrate builds an integral sign while Unevaluated is on', 
 }) => {
   await startSession(page, 'x');
 
-  await getButton(page, 'Unevaluated').tap();
+  await page.getByRole('switch', { name: 'Unevaluated' }).tap();
   await chooseFunction(page, 'integrate', 'integrate');
   await getButton(page, 'Run').tap();
 

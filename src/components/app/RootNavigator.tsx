@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { RobotoMono_400Regular } from '@expo-google-fonts/roboto-mono/400Regular';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
@@ -18,7 +18,7 @@ const FONT_ASSETS = {
   [fonts.medium]: Inter_500Medium,
   [fonts.semibold]: Inter_600SemiBold,
   [fonts.bold]: Inter_700Bold,
-  [fonts.mono]: JetBrainsMono_400Regular,
+  [fonts.mono]: RobotoMono_400Regular,
 };
 
 void preventAutoHideAsync();

@@ -80,7 +80,7 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
               />
             </FormulaAttachment>
           )}
-          <ZoomLayer frame={frame} control={control}>
+          <ZoomLayer frame={frame} control={control} layoutWidth={layout.width}>
             <FormulaAccessibility {...part}>
               <CurrentFormula
                 expression={expression}

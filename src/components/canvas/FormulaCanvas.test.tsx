@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import Svg from 'react-native-svg';
 import { printSelection } from '../../../test/support/markedSource';
 import { renderWithServices } from '../../../test/support/renderWithServices';
 import { openTestSession, type TestApp } from '../../../test/support/testApp';
@@ -41,6 +42,12 @@ describe('FormulaCanvas', () => {
     );
     expect(printEditor(app)).toBe('«x»');
     expect(app.services.haptics.signalSelection).toHaveBeenCalledTimes(1);
+  });
+
+  it('paints only the part of a long formula that is near the screen', () => {
+    renderCanvas(['1234567890'.repeat(500)]);
+    const tiles = screen.getByTestId('formula').findAllByType(Svg);
+    expect(tiles).toHaveLength(2);
   });
 
   it('does not typeset again when the selection changes', () => {

@@ -2,11 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getFormulaBox, INITIAL_VIEWPORT, type FormulaFrame } from '../../lib/edits/viewport';
+import { PaintedRegionContext } from '../formula/FormulaPainting';
+import { usePaintedRegion } from './usePaintedRegion';
 import type { ViewportControl } from './useViewport';
 
 interface ZoomLayerProps {
   frame: FormulaFrame;
   control: ViewportControl;
+  /** The formula's width in em. */
+  layoutWidth: number;
   /** Drawn at `control.settledZoom`. */
   children: ReactNode;
 }
@@ -15,9 +19,10 @@ interface ZoomLayerProps {
  * Positions the formula. The outer view follows the fingers. The inner view is laid out at the
  * settled zoom and scaled back by it, so that at rest the scales cancel and the glyphs are sharp.
  */
-export function ZoomLayer({ frame, control, children }: ZoomLayerProps): ReactElement {
+export function ZoomLayer({ frame, control, layoutWidth, children }: ZoomLayerProps): ReactElement {
   const { viewport, settledZoom } = control;
   const { width, height } = frame;
+  const paintedRegion = usePaintedRegion(frame, viewport, width / layoutWidth);
   const restingBox = getFormulaBox(frame, INITIAL_VIEWPORT);
   const liveStyle = useAnimatedStyle(() => {
     const box = getFormulaBox(frame, viewport.get());
@@ -40,7 +45,9 @@ export function ZoomLayer({ frame, control, children }: ZoomLayerProps): ReactEl
     <Animated.View
       style={[styles.layer, { left: restingBox.x, top: restingBox.y, width, height }, liveStyle]}
     >
-      <View style={[styles.layer, settledStyle]}>{children}</View>
+      <View style={[styles.layer, settledStyle]}>
+        <PaintedRegionContext value={paintedRegion}>{children}</PaintedRegionContext>
+      </View>
     </Animated.View>
   );
 }

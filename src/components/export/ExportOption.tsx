@@ -36,7 +36,7 @@ export function ExportOption({
       <Text variant="captionStrong" color="accent" style={styles.percentage}>
         {percentage}%
       </Text>
-      <ActivityIndicator aria-label="Exporting" color={colors.accent} />
+      <ActivityIndicator accessibilityLabel="Exporting" color={colors.accent} />
     </View>
   );
   return (

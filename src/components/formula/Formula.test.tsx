@@ -57,3 +57,8 @@ it('shows unreadable source as text', () => {
   render(<Formula source="x +* (" fontSize={24} />);
   expect(screen.getByText('x +* (')).toBeTruthy();
 });
+
+it('shows the start of a very long formula as text', () => {
+  render(<Formula source={'9'.repeat(45_000)} fontSize={24} />);
+  expect(screen.getByText(/^9{5000}$/)).toBeTruthy();
+});

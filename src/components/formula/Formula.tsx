@@ -13,24 +13,29 @@ type FormulaContent =
 type FormulaProps = FormulaContent & Omit<FittedFormulaProps, 'expression'>;
 
 const MAX_FALLBACK_LINE_COUNT = 3;
+/** The bitmaps of a formula take about 10 kB for each character of its source. */
+const MAX_TYPESET_SOURCE_LENGTH = 5000;
 
-function SourceText({ source, expression }: FormulaContent): ReactElement {
+function SourceText({ source }: { source: string }): ReactElement {
   return (
     <Text variant="source" color="textMuted" numberOfLines={MAX_FALLBACK_LINE_COUNT}>
-      {expression ? printSource(expression) : source}
+      {source.slice(0, MAX_TYPESET_SOURCE_LENGTH)}
     </Text>
   );
 }
 
-/** Typesets a tree or canonical source. One that cannot be typeset shows as source text. */
+/** Typesets a tree or canonical source. One that is too long or fails to typeset shows as text. */
 export function Formula(props: FormulaProps): ReactElement {
   const { expression, source } = props;
-  const tree = useMemo(
-    () => (source === undefined ? expression : parseStoredSource(source)),
+  const { tree, text } = useMemo(
+    () =>
+      source === undefined
+        ? { tree: expression, text: printSource(expression) }
+        : { tree: parseStoredSource(source), text: source },
     [expression, source],
   );
-  const fallback = <SourceText {...props} />;
-  if (!tree) return fallback;
+  const fallback = <SourceText source={text} />;
+  if (!tree || text.length > MAX_TYPESET_SOURCE_LENGTH) return fallback;
   return (
     <FormulaErrorBoundary expression={tree} fallback={fallback}>
       <FittedFormula {...props} expression={tree} />

@@ -1,6 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, use, useMemo, type ReactElement } from 'react';
 
-import { padBox } from '../../lib/typeset/box';
+import { doBoxesIntersect, padBox } from '../../lib/typeset/box';
 import { PAINT_OVERFLOW, type PaintLayer } from '../../lib/typeset/highlights';
 import type { Box } from '../../lib/typeset/layout';
 import { splitIntoTiles } from '../../lib/typeset/tiles';
@@ -9,6 +9,9 @@ import { FormulaTile } from './FormulaTile';
 
 /** In points. Android draws an SVG view into one bitmap, and refuses a bitmap over 100 MB. */
 const MAX_TILE_SIZE = 1024;
+
+/** The part of the layout that must be painted, in em. Null paints all of it. */
+export const PaintedRegionContext = createContext<Box | null>(null);
 
 interface FormulaPaintingProps {
   layers: readonly PaintLayer[];
@@ -25,12 +28,19 @@ export const FormulaPainting = memo(function FormulaPainting({
   fontSize,
   color,
 }: FormulaPaintingProps): ReactElement {
-  const paintedBounds = padBox(bounds, PAINT_OVERFLOW, PAINT_OVERFLOW);
+  const region = use(PaintedRegionContext);
+  const tiles = useMemo(() => {
+    const paintedBounds = padBox(bounds, PAINT_OVERFLOW, PAINT_OVERFLOW);
+    return splitIntoTiles(layers, paintedBounds, MAX_TILE_SIZE / fontSize);
+  }, [layers, bounds, fontSize]);
   return (
     <>
-      {splitIntoTiles(layers, paintedBounds, MAX_TILE_SIZE / fontSize).map((tile, index) => (
-        <FormulaTile key={index} tile={tile} fontSize={fontSize} color={color} />
-      ))}
+      {tiles.map(
+        (tile, index) =>
+          (!region || doBoxesIntersect(tile.bounds, region)) && (
+            <FormulaTile key={index} tile={tile} fontSize={fontSize} color={color} />
+          ),
+      )}
     </>
   );
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
@@ -52,7 +52,11 @@ function GlyphRun({ glyphs, fill }: { glyphs: readonly Glyph[]; fill: string }):
  * Paints `tile` at its position in the parent view. Each SVG element is a native view, so there is
  * one path per colour.
  */
-export function FormulaTile({ tile, fontSize, color }: FormulaTileProps): ReactElement {
+export const FormulaTile = memo(function FormulaTile({
+  tile,
+  fontSize,
+  color,
+}: FormulaTileProps): ReactElement {
   const { colors } = useTheme();
   const { bounds, layers } = tile;
   const unitsPerPoint = FONT_UNITS_PER_EM / fontSize;
@@ -88,6 +92,6 @@ export function FormulaTile({ tile, fontSize, color }: FormulaTileProps): ReactE
       ))}
     </Svg>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { position: 'absolute' } });

@@ -60,7 +60,8 @@ export function FunctionSearch(props: FunctionSearchProps): ReactElement {
       {shownItems && <FunctionList items={shownItems} onChoose={onChoose} />}
       {catalogState.status === 'loading' && (
         <ActivityIndicator
-          aria-label="Loading functions"
+          accessible
+          accessibilityLabel="Loading functions"
           color={colors.textMuted}
           style={styles.spinner}
         />

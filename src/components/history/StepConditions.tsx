@@ -39,7 +39,7 @@ export function StepConditions({
   function renderCondition(condition: string): ReactElement {
     const pill = (
       <View key={condition} style={[styles.pill, { backgroundColor: colors.surfaceMuted }]}>
-        <View>
+        <View importantForAccessibility={onRemove ? 'no-hide-descendants' : 'auto'}>
           <Formula
             source={condition}
             fontSize={fontSize}

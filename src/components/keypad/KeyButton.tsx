@@ -25,7 +25,7 @@ export function KeyButton({
       ? { opacity: opacities.pressed }
       : { backgroundColor: colors.accentBackground };
   return (
-    <Pressable role="button" aria-label={label} tabIndex={-1} {...props} style={styles.target}>
+    <Pressable role="button" aria-label={label} {...props} style={styles.target}>
       {({ pressed }) => (
         <View
           style={[

@@ -39,7 +39,6 @@ export function KeypadTabs({ tabs, selectedTab, onSelect }: KeypadTabsProps): Re
           <Touchable
             key={tab}
             role="tab"
-            tabIndex={-1}
             aria-label={TABS[tab].label}
             aria-selected={isSelected}
             onPress={() => onSelect(tab)}

@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../utils/formatCount';
 import { Text } from '../ui/Text';
 import { MAX_BAR_FONT_SCALE, sizes } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
@@ -22,18 +23,25 @@ interface SizeStepperProps {
 
 function SizeStepper({ unit, count, onChange }: SizeStepperProps): ReactElement {
   const { colors } = useTheme();
+  const countText = formatCount(count, unit);
   return (
     <View style={styles.stepper}>
-      <KeyButton label={`Fewer ${unit}s`} disabled={count <= 1} onPress={() => onChange(count - 1)}>
+      <KeyButton
+        label={`Fewer ${unit}s`}
+        aria-valuetext={countText}
+        disabled={count <= 1}
+        onPress={() => onChange(count - 1)}
+      >
         <Minus size={sizes.icon} color={colors.text} />
       </KeyButton>
-      <View aria-live="polite" style={styles.count}>
+      <View style={styles.count}>
         <Text variant="captionStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {count} {count === 1 ? unit : `${unit}s`}
+          {countText}
         </Text>
       </View>
       <KeyButton
         label={`More ${unit}s`}
+        aria-valuetext={countText}
         disabled={count >= MAX_SIZE}
         onPress={() => onChange(count + 1)}
       >

@@ -1,3 +1,4 @@
+import NativeSlider from '@react-native-community/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   createFakeEngine,
@@ -39,7 +40,7 @@ describe('PlotScreen', () => {
     renderPlot('x - a');
     await layOutCanvas();
 
-    fireEvent(screen.getByLabelText('Value of a'), 'valueChange', 2.5);
+    fireEvent(screen.getByLabelText('Value of a').findByType(NativeSlider), 'valueChange', 2.5);
 
     expect(screen.getByRole('button', { name: 'Root (2.5, 0)' })).toBeOnTheScreen();
   });

@@ -45,7 +45,7 @@ export function EmptySessionList({ onCreate, onOpenExample }: EmptySessionListPr
             aria-label={`Example: ${example.title}`}
             onPress={() => onOpenExample(example)}
           >
-            <Card style={styles.example}>
+            <Card importantForAccessibility="no-hide-descendants" style={styles.example}>
               <View style={styles.texts}>
                 <Text variant="heading">{example.title}</Text>
                 <Text variant="caption" color="textMuted">

@@ -4,7 +4,14 @@ import { useTheme } from '../ui/useTheme';
 
 export function LoadingIndicator({ label }: { label: string }): ReactElement {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={label} color={colors.textMuted} style={styles.indicator} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={label}
+      color={colors.textMuted}
+      style={styles.indicator}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ indicator: { flex: 1 } });

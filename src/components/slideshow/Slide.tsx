@@ -39,7 +39,7 @@ export const Slide = memo(function Slide({
   const labelPadding = { paddingHorizontal: labelFontSize, paddingVertical: labelFontSize / 4 };
 
   return (
-    <View style={[styles.slide, { gap }]}>
+    <View importantForAccessibility="no-hide-descendants" style={[styles.slide, { gap }]}>
       <View style={[styles.upperPart, { gap }]}>
         {previousExpression && step.index > 1 && (
           <FormulaErrorBoundary expression={previousExpression} fallback={null}>

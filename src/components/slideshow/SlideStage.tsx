@@ -20,7 +20,7 @@ export function SlideStage({ steps, playback }: SlideStageProps): ReactElement {
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   const step = steps[playback.stepIndex];
   const description = step && describeStep(step);
-  useAnnouncement(description);
+  useAnnouncement(description, { interrupts: true });
 
   const swipe = Gesture.Pan()
     .withTestId('slide-swipe')

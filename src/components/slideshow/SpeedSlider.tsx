@@ -1,7 +1,7 @@
-import Slider from '@react-native-community/slider';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Slider } from '../ui/Slider';
 import { Text } from '../ui/Text';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
@@ -19,26 +19,20 @@ interface SpeedSliderProps {
 
 export function SpeedSlider({ secondsPerStep, onChange }: SpeedSliderProps): ReactElement {
   const { colors } = useTheme();
-  // The native slider keeps its own value; passing updates back makes the thumb jump in a drag.
-  const [initialSeconds] = useState(secondsPerStep);
   return (
     <View style={styles.row}>
       <Timer size={sizes.smallIcon} color={colors.textMuted} />
       <Slider
-        accessibilityLabel="Seconds per step"
-        aria-valuetext={String(secondsPerStep)}
-        minimumValue={MIN_SECONDS}
-        maximumValue={MAX_SECONDS}
+        label="Seconds per step"
+        valueText={String(secondsPerStep)}
+        initialValue={secondsPerStep}
+        minimum={MIN_SECONDS}
+        maximum={MAX_SECONDS}
         step={SECONDS_INCREMENT}
-        value={initialSeconds}
-        onValueChange={onChange}
-        tapToSeek
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.accent}
-        style={styles.slider}
+        onChange={onChange}
       />
       <Text
+        aria-hidden
         variant="caption"
         color="textMuted"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -52,6 +46,5 @@ export function SpeedSlider({ secondsPerStep, onChange }: SpeedSliderProps): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  slider: { flex: 1, height: sizes.touchTarget },
   label: { minWidth: LABEL_WIDTH, textAlign: 'right' },
 });

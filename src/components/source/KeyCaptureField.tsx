@@ -111,5 +111,5 @@ export function KeyCaptureField(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  field: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+  field: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 });

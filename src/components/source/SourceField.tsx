@@ -17,7 +17,7 @@ import { useFieldFocus } from './useFieldFocus';
 
 /** A change of keyboard and a press on the keypad blur the field only for a moment. */
 const BLUR_DELAY_MS = 120;
-/** JetBrains Mono's advance width. */
+/** The advance width of `fonts.mono`. */
 const CHARACTER_WIDTH_EM = 0.6;
 const MAX_LINE_COUNT = 4;
 /** Enough text to fill `MAX_LINE_COUNT` lines of the widest screen. */

@@ -80,6 +80,7 @@ function HintNote({ hints }: { hints: readonly ReadingHint[] }): ReactElement | 
   const [advanceCount, setAdvanceCount] = useState(0);
   const hintIndex = advanceCount % hints.length;
   const hint = hints[hintIndex];
+  useAnnouncement(hint?.message);
 
   function showNextHint(): void {
     setAdvanceCount(hintIndex + 1);

@@ -1,17 +1,22 @@
-import { use, useEffect, useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { createContext, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useStore } from 'zustand';
-import { createOverlayQueue, OverlayQueueContext } from './overlayQueue';
+import { OverlayQueueContext } from './overlayQueue';
 import { durations, opacities } from './tokens';
+import { useOverlayPresentation } from './useOverlayPresentation';
 import { useTheme } from './useTheme';
+
+type BackHandler = (() => void) | undefined;
+
+/** A page inside an overlay sets this ref to have the back button return to the previous page. */
+export const PageBackContext = createContext<Ref<BackHandler>>(null);
 
 interface OverlayProps {
   isVisible: boolean;
-  /** Called for a tap on the backdrop, Android's back button and Escape. */
+  /** Called for a tap on the backdrop, and for Android's back button on the first page. */
   onClose: () => void;
   animation: 'slide' | 'fade';
   /** A popover leaves the content behind it at full brightness. */
@@ -30,35 +35,24 @@ export function Overlay({
   isBackdropClear = false,
   children,
 }: OverlayProps): ReactElement | null {
-  const id = useId();
-  const queue = use(OverlayQueueContext);
-  const [childQueue] = useState(createOverlayQueue);
-  const isFirstInQueue = useStore(queue, (state) => state.overlayIds[0] === id);
-  const isPresented = useRef(false);
+  const { isFirstInQueue, childQueue, modalProps } = useOverlayPresentation(isVisible);
+  const pageBackRef = useRef<BackHandler>(undefined);
   const { width, height } = useWindowDimensions();
   const { isDark } = useTheme();
   const isSliding = !useReducedMotion() && animation === 'slide';
 
-  useEffect(() => {
-    if (isVisible) queue.getState().enqueue(id);
-    else if (!isPresented.current) queue.getState().remove(id);
-  }, [id, isVisible, isFirstInQueue, queue]);
-  useEffect(() => () => queue.getState().remove(id), [id, queue]);
+  function goBack(): void {
+    (pageBackRef.current ?? onClose)();
+  }
 
   if (!isFirstInQueue) return null;
   const dimmedOpacity = isDark ? opacities.darkBackdrop : opacities.backdrop;
   return (
     <Modal
-      isVisible={isVisible}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
-      onModalWillShow={() => {
-        isPresented.current = true;
-      }}
-      onModalHide={() => {
-        isPresented.current = false;
-        queue.getState().remove(id);
-      }}
+      {...modalProps}
+      onBackButtonPress={goBack}
+      // The default backdrop is an unnamed button, on which a screen reader would start.
+      customBackdrop={<View style={styles.backdrop} />}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={isSliding ? durations.medium : durations.short}
@@ -73,18 +67,34 @@ export function Overlay({
       statusBarTranslucent
       style={styles.modal}
     >
-      <OverlayQueueContext value={childQueue}>
-        <GestureHandlerRootView style={styles.layer} onAccessibilityEscape={onClose}>
-          <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-            {children}
-          </KeyboardAvoidingView>
-        </GestureHandlerRootView>
-      </OverlayQueueContext>
+      <GestureHandlerRootView onAccessibilityEscape={goBack}>
+        {/* On Android the root view ignores `pointerEvents`, so no tap reaches the backdrop. */}
+        <Pressable
+          testID="overlay-backdrop"
+          accessible={false}
+          importantForAccessibility="no"
+          tabIndex={-1}
+          disabled={!isVisible}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={isVisible ? styles.content : styles.closingContent}
+        >
+          <OverlayQueueContext value={childQueue}>
+            <PageBackContext value={pageBackRef}>{children}</PageBackContext>
+          </OverlayQueueContext>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  layer: { flex: 1, pointerEvents: 'box-none' },
+  backdrop: { flex: 1, backgroundColor: 'black' },
+  content: { flex: 1, pointerEvents: 'box-none' },
+  // The second tap of a double tap must not repeat the action that closed the overlay.
+  closingContent: { flex: 1, pointerEvents: 'none' },
 });

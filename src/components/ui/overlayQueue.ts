@@ -8,11 +8,13 @@ interface OverlayQueueState {
   remove(id: string): void;
 }
 
+export type OverlayQueue = StoreApi<OverlayQueueState>;
+
 /**
  * iOS ignores a modal that opens while a sibling modal is open or still closing, so siblings are
  * presented one at a time.
  */
-export function createOverlayQueue(): StoreApi<OverlayQueueState> {
+export function createOverlayQueue(): OverlayQueue {
   return createStore<OverlayQueueState>((set, get) => ({
     overlayIds: [],
     enqueue(id) {

@@ -1,4 +1,10 @@
-import { getFormulaBox, INITIAL_VIEWPORT, revealBox, zoomViewport } from './viewport';
+import {
+  getFormulaBox,
+  getNearbyRegion,
+  INITIAL_VIEWPORT,
+  revealBox,
+  zoomViewport,
+} from './viewport';
 
 const area = { x: 10, y: 10, width: 300, height: 200 };
 const smallFrame = { width: 100, height: 40, area, centerY: 100 };
@@ -17,6 +23,19 @@ describe('getFormulaBox', () => {
   it('stops scrolling at the end of the formula', () => {
     const box = getFormulaBox(wideFrame, { zoom: 1, scrollX: 5000, scrollY: 0 });
     expect(box.x + box.width).toBe(area.x + area.width);
+  });
+});
+
+describe('getNearbyRegion', () => {
+  const tallFrame = { ...smallFrame, height: 40_000 };
+
+  it('extends beyond both ends of the visible part', () => {
+    const { y, height } = getNearbyRegion(tallFrame, { zoom: 1, scrollX: 0, scrollY: 20_399 });
+    expect([y, y + height]).toEqual([19_600, 21_200]);
+  });
+
+  it('is in points at zoom 1', () => {
+    expect(getNearbyRegion(tallFrame, { zoom: 0.5, scrollX: 0, scrollY: 10_000 }).y).toBe(19_600);
   });
 });
 

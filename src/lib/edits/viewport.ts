@@ -26,6 +26,7 @@ const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 4;
 /** In square points. The formula is drawn into bitmaps, so this bounds their memory. */
 const MAX_ZOOMED_AREA = 1_500_000;
+const REGION_GRID_SIZE = 400;
 
 // Gestures call the functions marked 'worklet' on the UI thread. A worklet is not hoisted, so each
 // is declared before its callers.
@@ -62,6 +63,25 @@ export function getFormulaBox(frame: FormulaFrame, viewport: Viewport): Box {
     y: clamp(frame.centerY - height / 2, area.y, area.y + spareHeight) - scrollY,
     width,
     height,
+  };
+}
+
+/**
+ * The part of the formula in `frame.area`, in its points at zoom 1, with a margin of at least
+ * `REGION_GRID_SIZE`. Its edges lie on a grid of that size, so it changes rarely during a scroll.
+ */
+export function getNearbyRegion(frame: FormulaFrame, viewport: Viewport): Box {
+  'worklet';
+  const { zoom, scrollX, scrollY } = clampViewport(frame, viewport);
+  const getStart = (scroll: number): number =>
+    (Math.floor(scroll / zoom / REGION_GRID_SIZE) - 1) * REGION_GRID_SIZE;
+  const getLength = (visibleLength: number): number =>
+    (Math.ceil(visibleLength / zoom / REGION_GRID_SIZE) + 3) * REGION_GRID_SIZE;
+  return {
+    x: getStart(scrollX),
+    y: getStart(scrollY),
+    width: getLength(frame.area.width),
+    height: getLength(frame.area.height),
   };
 }
 

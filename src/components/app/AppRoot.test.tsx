@@ -1,0 +1,80 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { Path } from 'react-native-svg';
+import { createTestApp } from '../../../test/support/testApp';
+import { AppRoot } from './AppRoot';
+
+// Expo Router's testing library installs Reanimated's mock, which lacks `useReducedMotion`.
+jest.dontMock('react-native-reanimated');
+
+const runTimers = () => act(() => jest.advanceTimersByTimeAsync(1000));
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await runTimers();
+}
+
+async function layOutView(testId: string) {
+  const layout = { x: 0, y: 0, width: 390, height: 500 };
+  fireEvent(await screen.findByTestId(testId), 'layout', { nativeEvent: { layout } });
+}
+
+function launchApp() {
+  const { services } = createTestApp();
+  render(<AppRoot services={services} routes={getMockContext('./app')} engineHost={null} />);
+}
+
+async function openExample() {
+  launchApp();
+  await pressButton(/Example: Completing the square/i);
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+it('draws the formula of a session opened from the list', async () => {
+  await openExample();
+
+  await layOutView('canvas');
+
+  expect(screen.getByTestId('formula').findAllByType(Path)).not.toHaveLength(0);
+});
+
+it('goes from the Editor through History to the slideshow', async () => {
+  await openExample();
+
+  await pressButton('History');
+  await pressButton('Play slideshow');
+  await layOutView('slide');
+
+  expect(screen.getByRole('img', { name: /^Step \d/ })).toBeTruthy();
+});
+
+it('opens the plot from the Transform sheet', async () => {
+  await openExample();
+
+  await pressButton('Transform');
+  await pressButton('Plot');
+
+  expect(screen.getByRole('heading', { name: 'Plot' })).toBeTruthy();
+});
+
+it('returns from the Editor to the list', async () => {
+  await openExample();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Sessions' })).toBeTruthy();
+});
+
+it('presents Unevaluated as a switch', async () => {
+  await openExample();
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Unevaluated', checked: false }));
+  await runTimers();
+
+  expect(screen.getByRole('switch', { name: 'Unevaluated' })).toBeChecked();
+});
