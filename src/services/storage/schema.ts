@@ -9,7 +9,9 @@ const MIGRATIONS: readonly string[] = [
      created_at TEXT NOT NULL,
      updated_at TEXT NOT NULL,
      current_step_index INTEGER NOT NULL,
-     slideshow_seconds_per_step REAL NOT NULL
+     slideshow_seconds_per_step REAL NOT NULL,
+     step_count INTEGER NOT NULL,
+     current_source TEXT NOT NULL
    ) STRICT;
 
    CREATE TABLE steps (

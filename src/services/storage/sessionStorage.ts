@@ -5,6 +5,7 @@ import type {
   Step,
   SymbolDefinition,
 } from '../../lib/derivation/model';
+import { getCurrentRecordStep } from '../../lib/derivation/sessionRecord';
 
 export type Preferences = Readonly<Record<string, string>>;
 
@@ -14,6 +15,8 @@ export interface SessionWrite {
   readonly session: Session;
   /** Stored steps at this index and above are deleted. */
   readonly stepCount: number;
+  /** Copied to the session's row, so that listing the sessions reads no step. */
+  readonly currentSource: string;
   /** Each replaces the stored step at its index. No other step is rewritten. */
   readonly changedSteps: readonly Step[];
   readonly declaredSymbols: readonly SymbolDefinition[];
@@ -53,6 +56,7 @@ export function createSessionWrite(
     kind: 'saveSession',
     session: next.session,
     stepCount: next.steps.length,
+    currentSource: getCurrentRecordStep(next).source,
     changedSteps: next.steps.filter((step, index) => step !== previous?.steps[index]),
     declaredSymbols: next.declaredSymbols,
   };

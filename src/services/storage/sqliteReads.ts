@@ -7,12 +7,8 @@ const SESSION_COLUMNS = `
   id, title, created_at AS createdAt, updated_at AS updatedAt,
   current_step_index AS currentStepIndex, slideshow_seconds_per_step AS slideshowSecondsPerStep`;
 
-// Both subqueries are primary key look-ups, so the cost does not depend on the step count.
 const SELECT_SUMMARIES = `
-  SELECT ${SESSION_COLUMNS},
-    ifnull((SELECT max(step_index) + 1 FROM steps WHERE session_id = sessions.id), 0) AS stepCount,
-    ifnull((SELECT source FROM steps
-            WHERE session_id = sessions.id AND step_index = current_step_index), '') AS currentSource
+  SELECT ${SESSION_COLUMNS}, step_count AS stepCount, current_source AS currentSource
   FROM sessions`;
 
 const SELECT_STEPS = `

@@ -4,13 +4,16 @@ import type { SessionWrite, StorageWrite } from './sessionStorage';
 // INSERT OR REPLACE would delete the row first, and with it the session's steps and symbols.
 const UPSERT_SESSION = `
   INSERT INTO sessions
-    (id, title, created_at, updated_at, current_step_index, slideshow_seconds_per_step)
-  VALUES (?, ?, ?, ?, ?, ?)
+    (id, title, created_at, updated_at, current_step_index, slideshow_seconds_per_step,
+     step_count, current_source)
+  VALUES (?, ?, ?, ?, ?, ?, ?, ?)
   ON CONFLICT (id) DO UPDATE SET
     title = excluded.title,
     updated_at = excluded.updated_at,
     current_step_index = excluded.current_step_index,
-    slideshow_seconds_per_step = excluded.slideshow_seconds_per_step`;
+    slideshow_seconds_per_step = excluded.slideshow_seconds_per_step,
+    step_count = excluded.step_count,
+    current_source = excluded.current_source`;
 
 // Rows are passed as one JSON array, so that 1,000 steps take one native call.
 const REPLACE_STEPS = `
@@ -32,7 +35,7 @@ const INSERT_SYMBOLS = `
   FROM json_each(?)`;
 
 async function saveSession(database: Database, write: SessionWrite): Promise<void> {
-  const { session, stepCount, changedSteps, declaredSymbols } = write;
+  const { session, stepCount, currentSource, changedSteps, declaredSymbols } = write;
   await database.runAsync(UPSERT_SESSION, [
     session.id,
     session.title,
@@ -40,6 +43,8 @@ async function saveSession(database: Database, write: SessionWrite): Promise<voi
     session.updatedAt,
     session.currentStepIndex,
     session.slideshowSecondsPerStep,
+    stepCount,
+    currentSource,
   ]);
   await database.runAsync('DELETE FROM steps WHERE session_id = ? AND step_index >= ?', [
     session.id,
