@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getBoxCenter } from '../../src/lib/edits/geometry';
+import { getBoxCenter } from '../../src/utils/geometry';
 import { expectSource, expectStepNumber, getButton, startSession } from './support/app';
 import {
   dragTouch,

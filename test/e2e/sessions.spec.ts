@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
-import { createDraft, createScalar } from '../support/sessionFixtures';
+import { createDraft } from '../support/sessionFixtures';
+import { createScalar } from '../support/symbolFixtures';
 import { enterSource, expectSource, getButton, startSession } from './support/app';
 import { createSeedRecord, launchWithRecords, readStoredSession } from './support/seeding';
 

@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { getBoxCenter } from '../../src/lib/edits/geometry';
+import { getBoxCenter } from '../../src/utils/geometry';
 import { getButton, startSession } from './support/app';
 import {
   dragTouch,

@@ -5,12 +5,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { VENV_PYTHON } from '../../scripts/assets/paths';
 import { generateScript } from '../../src/lib/export/script';
-import {
-  createSourceDerivation,
-  defineMatrix,
-  defineScalar,
-  type SourceStep,
-} from '../support/sourceDerivation';
+import { createSourceDerivation, type SourceStep } from '../support/sourceDerivation';
+import { createMatrixSymbol, createScalar } from '../support/symbolFixtures';
 
 interface ScriptCase {
   readonly name: string;
@@ -20,7 +16,7 @@ interface ScriptCase {
   readonly expected: string;
 }
 
-const MATRICES = [defineMatrix('A', 2, 3), defineMatrix('B', 3, 2)];
+const MATRICES = [createMatrixSymbol('A', 2, 3), createMatrixSymbol('B', 3, 2)];
 
 const CASES: ScriptCase[] = [
   { name: 'a factorization', steps: ['x**2 + 2*x + 1', '(x + 1)**2'], expected: '(x + 1)**2' },
@@ -53,18 +49,18 @@ const CASES: ScriptCase[] = [
   { name: 'a value with ±', steps: ['(1 ± 2)/2 ∓ x'], expected: '(S(3)/2 - x, x - S(1)/2)' },
   {
     name: 'an assumption made midway',
-    steps: ['sqrt(x**2)', { source: 'sqrt(x**2)', addedSymbols: [defineScalar('x', 'positive')] }],
+    steps: ['sqrt(x**2)', { source: 'sqrt(x**2)', addedSymbols: [createScalar('x', 'positive')] }],
     expected: 'Symbol("x", positive=True)',
   },
   {
     name: 'a noncommutative symbol',
-    steps: [{ source: 'x*y', addedSymbols: [{ ...defineScalar('x'), assumptions: [] }] }],
+    steps: [{ source: 'x*y', addedSymbols: [{ ...createScalar('x'), assumptions: [] }] }],
     expected: 'Symbol("x", commutative=False)*y',
   },
   {
     name: 'a positive symbol as an integration variable',
     steps: [
-      { source: 'Integral(Abs(x), (x, -1, 1))', addedSymbols: [defineScalar('x', 'positive')] },
+      { source: 'Integral(Abs(x), (x, -1, 1))', addedSymbols: [createScalar('x', 'positive')] },
     ],
     expected: 'Integral(Abs(x), (x, -1, 1))',
   },

@@ -12,8 +12,9 @@ import {
   MATRICES,
 } from '../fixtures/textbookProblems';
 import { createNodeEngine, type NodeEngine } from '../support/nodeEngine';
-import { createDraft, createScalar } from '../support/sessionFixtures';
+import { createDraft } from '../support/sessionFixtures';
 import { checkDrafts } from '../support/stepChecking';
+import { createScalar } from '../support/symbolFixtures';
 
 const CHECKED = { status: 'checked' };
 

@@ -1,4 +1,4 @@
-import type { Assumption, SymbolDefinition } from '../../src/lib/derivation/model';
+import type { Assumption } from '../../src/lib/derivation/model';
 import { parseSource } from '../../src/lib/expression/parseSource';
 import { printSource } from '../../src/lib/expression/printSource';
 import type { OperationTarget } from '../../src/lib/operations/operation';
@@ -6,6 +6,7 @@ import type { OperationOutcome } from '../../src/services/algebra/outcome';
 import { runOperation } from '../../src/services/algebra/runOperation';
 import type { MathEngine } from '../../src/services/engine/mathEngine';
 import { parseSelection } from './markedSource';
+import { createMatrixSymbol, createScalar } from './symbolFixtures';
 
 export interface CaseOptions {
   readonly parameters?: Readonly<Record<string, string>>;
@@ -19,10 +20,8 @@ export interface CaseOptions {
 export type OperationCase = readonly [source: string, expected: string, options?: CaseOptions];
 
 export function createTarget(source: string, options: CaseOptions = {}): OperationTarget {
-  const symbols = Object.entries(options.symbols ?? {}).map(([name, type]): SymbolDefinition =>
-    type === 'matrix'
-      ? { name, kind: 'matrix', assumptions: [], rows: 2, cols: 2 }
-      : { name, kind: 'scalar', assumptions: [type, 'commutative'], rows: null, cols: null },
+  const symbols = Object.entries(options.symbols ?? {}).map(([name, type]) =>
+    type === 'matrix' ? createMatrixSymbol(name, 2, 2) : createScalar(name, type),
   );
   const formula = source.includes('«')
     ? parseSelection(source)

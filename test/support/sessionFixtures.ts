@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Assumption, StepDraft, SymbolDefinition } from '../../src/lib/derivation/model';
+import type { StepDraft } from '../../src/lib/derivation/model';
 import { parseSource } from '../../src/lib/expression/parseSource';
 import type { SessionStorage } from '../../src/services/storage/sessionStorage';
 import { createSessionStore, type SessionStore } from '../../src/services/store/sessionStore';
@@ -19,16 +19,6 @@ export function createEquationDrafts(count: number): StepDraft[] {
   return Array.from({ length: count }, (_, index) =>
     createDraft(`x**2 + ${index + 2}*x + ${(index % 7) + 1} = ${index % 3 ? 'y' : '(y + 1)/2'}`),
   );
-}
-
-export function createScalar(name: string, ...assumptions: Assumption[]): SymbolDefinition {
-  return {
-    name,
-    kind: 'scalar',
-    assumptions: ['commutative', ...assumptions],
-    rows: null,
-    cols: null,
-  };
 }
 
 /** Creates a store as the app does at launch. */

@@ -1,20 +1,6 @@
-import type { Assumption, Derivation, SymbolDefinition } from '../../src/lib/derivation/model';
+import type { Derivation, SymbolDefinition } from '../../src/lib/derivation/model';
 import { parseSource } from '../../src/lib/expression/parseSource';
 import { createDerivation } from './derivationFixtures';
-
-export function defineScalar(name: string, ...assumptions: Assumption[]): SymbolDefinition {
-  return {
-    name,
-    kind: 'scalar',
-    assumptions: [...assumptions, 'commutative'],
-    rows: null,
-    cols: null,
-  };
-}
-
-export function defineMatrix(name: string, rows: number, cols: number): SymbolDefinition {
-  return { name, kind: 'matrix', assumptions: [], rows, cols };
-}
 
 export interface SourceStep {
   readonly source: string;

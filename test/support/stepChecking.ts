@@ -2,7 +2,8 @@ import type { Step, StepDraft, StepVerdict } from '../../src/lib/derivation/mode
 import { checkStep } from '../../src/services/checks/checkStep';
 import type { MathEngine } from '../../src/services/engine/mathEngine';
 import type { StepPairCase } from '../fixtures/stepPairs';
-import { createDraft, createScalar, launchStore } from './sessionFixtures';
+import { createDraft, launchStore } from './sessionFixtures';
+import { createScalar } from './symbolFixtures';
 
 /** Long enough that a verdict never depends on the speed of the machine. */
 const DEADLINE_MS = 20_000;

@@ -8,7 +8,7 @@ import type { OperationTarget } from '../../src/lib/operations/operation';
 import { createOperationTask, SHOW_STEPS_TASK } from '../../src/services/algebra/algebraTask';
 import type { AppStores } from '../../src/services/store/appStores';
 import { getOperationTarget } from '../../src/services/store/operationTarget';
-import { createScalar } from './sessionFixtures';
+import { createScalar } from './symbolFixtures';
 
 export type Picker = <Item>(items: readonly Item[]) => Item;
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getBoxCenter, scaleBox } from '../../lib/edits/geometry';
-import type { Box } from '../../lib/typeset/layout';
+import { getBoxCenter, scaleBox, type Box } from '../../utils/geometry';
 import { radii, spacing, type ColorName } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { getBoxStyle } from './boxStyle';

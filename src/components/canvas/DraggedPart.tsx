@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { scaleBox } from '../../lib/edits/geometry';
-import { padBox } from '../../lib/typeset/box';
 import type { SizedLayout } from '../../lib/typeset/layout';
 import { getRegionBoxes, getRegionGlyphs, type FormulaRegion } from '../../lib/typeset/regions';
+import { padBox, scaleBox } from '../../utils/geometry';
 import { FormulaPainting } from '../formula/FormulaPainting';
 import { radii, shadows, sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';

@@ -2,10 +2,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCaretCursor } from '../../lib/typing/preview';
+import type { Size } from '../../utils/geometry';
 import { useEditorStore, useTypingStore } from '../app/AppContext';
 import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
 import { EmptyState } from '../ui/EmptyState';
-import type { Size } from './canvasArrangement';
 import { EditableFormula } from './EditableFormula';
 
 interface FormulaCanvasProps {

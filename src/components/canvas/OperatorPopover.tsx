@@ -8,11 +8,10 @@ import {
   isRelationOperator,
 } from '../../lib/edits/changeOperator';
 import type { EditResult } from '../../lib/edits/editResult';
-import { getBoxCenter, growBox } from '../../lib/edits/geometry';
 import { getOperator, type Operator, type OperatorPosition } from '../../lib/edits/operators';
 import type { Expression } from '../../lib/expression/expression';
-import type { Box } from '../../lib/typeset/layout';
 import { clamp } from '../../utils/clamp';
+import { getBoxCenter, growBox, type Box } from '../../utils/geometry';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type LongPressGesture } from 'react-native-gesture-handler';
 import { findNearestOperandIndex } from '../../lib/edits/caretGeometry';
 import { moveSpanEdge, type SelectionEdge } from '../../lib/edits/extendSelection';
-import type { Point } from '../../lib/edits/geometry';
 import { getOperandSpan, type OperandSpan, type Selection } from '../../lib/edits/selection';
 import type { Expression } from '../../lib/expression/expression';
 import { getChildren, getNode } from '../../lib/expression/path';
 import type { SizedLayout } from '../../lib/typeset/layout';
 import { getRegionBoxes } from '../../lib/typeset/regions';
+import type { Point } from '../../utils/geometry';
 import { sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 

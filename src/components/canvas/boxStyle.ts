@@ -1,5 +1,5 @@
 import type { ViewStyle } from 'react-native';
-import type { Box } from '../../lib/typeset/layout';
+import type { Box } from '../../utils/geometry';
 
 /** Positions a view over `box`, which is in points. */
 export function getBoxStyle({ x, y, width, height }: Box): ViewStyle {

@@ -1,11 +1,7 @@
 import type { FormulaFrame } from '../../lib/edits/viewport';
 import type { FormulaLayout } from '../../lib/typeset/layout';
+import type { Size } from '../../utils/geometry';
 import { sizes, spacing } from '../ui/tokens';
-
-export interface Size {
-  readonly width: number;
-  readonly height: number;
-}
 
 export type PreviousStepDetail = 'formula' | 'label' | 'none';
 

@@ -1,11 +1,10 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { Dimensions, type View } from 'react-native';
-import { scaleBox } from '../../lib/edits/geometry';
 import type { OperatorPosition } from '../../lib/edits/operators';
 import { areExpressionsEqual } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
-import { getLayoutBounds } from '../../lib/typeset/box';
-import type { Box, FormulaLayout } from '../../lib/typeset/layout';
+import { getLayoutBounds, type FormulaLayout } from '../../lib/typeset/layout';
+import { scaleBox, type Box } from '../../utils/geometry';
 import type { PopoverTarget } from './OperatorPopover';
 
 interface OperatorPopoverControl {

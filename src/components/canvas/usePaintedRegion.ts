@@ -1,14 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useAnimatedReaction, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { scaleBox } from '../../lib/edits/geometry';
 import {
   getNearbyRegion,
   INITIAL_VIEWPORT,
   type FormulaFrame,
   type Viewport,
 } from '../../lib/edits/viewport';
-import type { Box } from '../../lib/typeset/layout';
+import { scaleBox, type Box } from '../../utils/geometry';
 
 /**
  * The part of the formula that is on or near the screen, in em. `fontSize` is that at zoom 1.

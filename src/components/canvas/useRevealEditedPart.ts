@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { getEdgeBox } from '../../lib/edits/caretGeometry';
-import { scaleBox } from '../../lib/edits/geometry';
 import type { Selection } from '../../lib/edits/selection';
-import type { Box, SizedLayout } from '../../lib/typeset/layout';
+import type { SizedLayout } from '../../lib/typeset/layout';
 import { getRegionBoxes } from '../../lib/typeset/regions';
 import type { FormulaCursor } from '../../lib/typing/preview';
+import { scaleBox, type Box } from '../../utils/geometry';
 
 interface EditedPart {
   sized: SizedLayout;

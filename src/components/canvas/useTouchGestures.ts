@@ -1,12 +1,12 @@
 import { Gesture, type LongPressGesture, type TapGesture } from 'react-native-gesture-handler';
 import { findNearestCaret, listCarets } from '../../lib/edits/caretGeometry';
-import { getDistanceToBox, type Point } from '../../lib/edits/geometry';
 import { findTapTarget } from '../../lib/edits/hitTest';
 import type { OperatorPosition } from '../../lib/edits/operators';
 import type { Selection } from '../../lib/edits/selection';
 import type { Expression } from '../../lib/expression/expression';
-import type { Box, FormulaLayout } from '../../lib/typeset/layout';
+import type { FormulaLayout } from '../../lib/typeset/layout';
 import { getRegionBoxes } from '../../lib/typeset/regions';
+import { getDistanceToBox, type Box, type Point } from '../../utils/geometry';
 import { useStores } from '../app/AppContext';
 import type { CanvasActions } from './useCanvasActions';
 import { TAP_SLOP } from './useViewport';

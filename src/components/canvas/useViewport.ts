@@ -8,7 +8,6 @@ import {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { scaleBox } from '../../lib/edits/geometry';
 import {
   clampViewport,
   clampZoom,
@@ -19,7 +18,7 @@ import {
   type FormulaFrame,
   type Viewport,
 } from '../../lib/edits/viewport';
-import type { Box } from '../../lib/typeset/layout';
+import { scaleBox, type Box } from '../../utils/geometry';
 import { durations } from '../ui/tokens';
 
 export interface ViewportControl {

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { OperationTarget } from '../../lib/operations/operation';
-import type { Size } from '../canvas/canvasArrangement';
+import type { Size } from '../../utils/geometry';
 import { BoxedFormula } from '../formula/BoxedFormula';
 import { durations, sizes, spacing } from '../ui/tokens';
 import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';

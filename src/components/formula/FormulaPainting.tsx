@@ -1,9 +1,8 @@
 import { createContext, memo, use, useMemo, type ReactElement } from 'react';
 
-import { doBoxesIntersect, padBox } from '../../lib/typeset/box';
 import { PAINT_OVERFLOW, type PaintLayer } from '../../lib/typeset/highlights';
-import type { Box } from '../../lib/typeset/layout';
 import { splitIntoTiles } from '../../lib/typeset/tiles';
+import { doBoxesIntersect, padBox, type Box } from '../../utils/geometry';
 import type { ColorName } from '../ui/tokens';
 import { FormulaTile } from './FormulaTile';
 

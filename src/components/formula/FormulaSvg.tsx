@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getLayoutBounds } from '../../lib/typeset/box';
 import { listPaintLayers, type FormulaHighlight } from '../../lib/typeset/highlights';
-import type { FormulaLayout } from '../../lib/typeset/layout';
+import { getLayoutBounds, type FormulaLayout } from '../../lib/typeset/layout';
 import type { ColorName } from '../ui/tokens';
 import { FormulaPainting } from './FormulaPainting';
 

@@ -1,7 +1,7 @@
 import { memo, type Dispatch, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { Point } from '../../lib/edits/geometry';
 import type { MarkedPoint } from '../../lib/plot/markedPoints';
+import type { Point } from '../../utils/geometry';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 import { sizes, spacing } from '../ui/tokens';

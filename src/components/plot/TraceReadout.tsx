@@ -6,9 +6,9 @@ import {
   isInInterval,
   toScreenPoint,
   type PlotFrame,
-  type Size,
 } from '../../lib/plot/viewport';
 import { clamp } from '../../utils/clamp';
+import type { Size } from '../../utils/geometry';
 import { Text } from '../ui/Text';
 import { radii, shadows, sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';

@@ -1,6 +1,6 @@
-import type { Point } from '../../lib/edits/geometry';
 import type { MarkedPoint } from '../../lib/plot/markedPoints';
 import { formatCoordinates, type TracePoint } from '../../lib/plot/trace';
+import type { Point } from '../../utils/geometry';
 
 export const POINT_KIND_LABELS: Record<MarkedPoint['kind'], string> = {
   root: 'Root',

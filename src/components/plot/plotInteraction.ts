@@ -1,4 +1,3 @@
-import { getDistance, type Point } from '../../lib/edits/geometry';
 import type { CompiledPlot } from '../../lib/plot/compilePlot';
 import { fitViewport } from '../../lib/plot/fitViewport';
 import { findMarkedPoints, type MarkedPoint } from '../../lib/plot/markedPoints';
@@ -10,9 +9,9 @@ import {
   toScreenPoint,
   zoomViewport,
   type PlotFrame,
-  type Size,
 } from '../../lib/plot/viewport';
 import { clamp } from '../../utils/clamp';
+import { getDistance, type Point, type Size } from '../../utils/geometry';
 
 export interface InteractionState {
   readonly plot: CompiledPlot;

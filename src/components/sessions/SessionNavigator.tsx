@@ -5,8 +5,8 @@ import { useSessionStore } from '../app/AppContext';
 import { useStackOptions } from '../app/useStackOptions';
 import { Button } from '../ui/Button';
 import { ErrorState } from '../ui/ErrorState';
+import { LoadingIndicator } from '../ui/LoadingIndicator';
 import { Screen } from '../ui/Screen';
-import { LoadingIndicator } from './LoadingIndicator';
 import { PendingCommitDialog } from './PendingCommitDialog';
 
 /** Opens the session in the route, and mounts its screens only while it is the open one. */

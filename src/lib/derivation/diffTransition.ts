@@ -1,8 +1,8 @@
+import { uniteBoxes, type Box } from '../../utils/geometry';
 import type { Expression } from '../expression/expression';
 import { getChildPath, getParentPath, type Path } from '../expression/path';
-import { uniteBoxes } from '../typeset/box';
 import { listPaintLayers, type PaintLayer } from '../typeset/highlights';
-import { FONT_UNITS_PER_EM, type Box, type FormulaLayout, type Glyph } from '../typeset/layout';
+import { FONT_UNITS_PER_EM, type FormulaLayout, type Glyph } from '../typeset/layout';
 import { getDiffHighlights } from './diffMarks';
 import type { NodeMatch } from './diffNode';
 import { diffTrees } from './diffTrees';

@@ -1,9 +1,9 @@
 import { findMinimum } from '../../utils/findMinimum';
+import { getBoxCenter, getDistanceToBox, type Box, type Point } from '../../utils/geometry';
 import type { Expression } from '../expression/expression';
 import { getChildPath, getChildren, getNode, type Path } from '../expression/path';
-import type { Box, FormulaLayout } from '../typeset/layout';
+import type { FormulaLayout } from '../typeset/layout';
 import { getOperandCount, type Caret } from './caret';
-import { getBoxCenter, getDistanceToBox, type Point } from './geometry';
 import { isOperandList } from './operands';
 
 const NO_BOX: Box = { x: 0, y: 0, width: 0, height: 0 };

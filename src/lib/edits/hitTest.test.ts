@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expressionArbitrary } from '../../../test/support/expressionArbitrary';
 import { parseCaret, parseSelection, printCaret } from '../../../test/support/markedSource';
+import { getBoxCenter, getDistance, type Point } from '../../utils/geometry';
 import { parseSource } from '../expression/parseSource';
 import { getRegionGlyphs } from '../typeset/regions';
 import { typesetExpression } from '../typeset/typesetExpression';
 import { findNearestCaret, getCaretBox, listCarets } from './caretGeometry';
-import { getBoxCenter, getDistance, type Point } from './geometry';
 import { findTapTarget, getGlyphTarget } from './hitTest';
 
 const FONT_SIZE = 34;

@@ -1,8 +1,8 @@
 import { findMinimum } from '../../utils/findMinimum';
+import { getBoxCenter, getDistance, getDistanceToBox, type Point } from '../../utils/geometry';
 import type { Expression } from '../expression/expression';
 import { getNode, type Path } from '../expression/path';
 import type { FormulaLayout, Glyph, OperatorBox } from '../typeset/layout';
-import { getBoxCenter, getDistance, getDistanceToBox, type Point } from './geometry';
 import { getSelectablePath } from './navigation';
 import type { OperatorPosition } from './operators';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { listSelections } from '../../../test/support/markedSource';
-import { createScalar } from '../../../test/support/sessionFixtures';
+import { createScalar } from '../../../test/support/symbolFixtures';
 import type { Expression, RelationOperator } from '../expression/expression';
 import { parseSource } from '../expression/parseSource';
 import { printSource } from '../expression/printSource';

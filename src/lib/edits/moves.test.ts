@@ -1,13 +1,12 @@
 import { parseCaret, parseSelection, printEditResult } from '../../../test/support/markedSource';
-import { createScalar } from '../../../test/support/sessionFixtures';
-import type { SymbolDefinition } from '../derivation/model';
+import { createMatrixSymbol, createScalar } from '../../../test/support/symbolFixtures';
 import { listDropTargets, listMoves, moveSelection } from './moves';
 
-function createMatrix(name: string): SymbolDefinition {
-  return { name, kind: 'matrix', assumptions: [], rows: 2, cols: 2 };
-}
-
-const SYMBOLS = [createScalar('p', 'positive'), createMatrix('A'), createMatrix('B')];
+const SYMBOLS = [
+  createScalar('p', 'positive'),
+  createMatrixSymbol('A', 2, 2),
+  createMatrixSymbol('B', 2, 2),
+];
 
 function dropSelection(markedSource: string, markedTarget: string) {
   const { root, selection } = parseSelection(markedSource);

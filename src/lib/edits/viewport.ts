@@ -1,6 +1,5 @@
 import { clamp } from '../../utils/clamp';
-import type { Box } from '../typeset/layout';
-import type { Point } from './geometry';
+import type { Box, Point } from '../../utils/geometry';
 
 /** How the user has moved the formula. Scroll offsets are in points, from its top left corner. */
 export interface Viewport {

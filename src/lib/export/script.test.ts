@@ -1,9 +1,5 @@
-import {
-  createSourceDerivation,
-  defineMatrix,
-  defineScalar,
-  type SourceStep,
-} from '../../../test/support/sourceDerivation';
+import { createSourceDerivation, type SourceStep } from '../../../test/support/sourceDerivation';
+import { createMatrixSymbol, createScalar } from '../../../test/support/symbolFixtures';
 import { generateScript } from './script';
 
 function exportScript(...steps: (string | SourceStep)[]): string {
@@ -13,7 +9,7 @@ function exportScript(...steps: (string | SourceStep)[]): string {
 describe('generateScript', () => {
   it('declares the symbols, assigns each step under its label and prints the last', () => {
     const script = exportScript(
-      { source: '(x**2 - 1)/(x - 1) + a*y/2', addedSymbols: [defineScalar('a', 'positive')] },
+      { source: '(x**2 - 1)/(x - 1) + a*y/2', addedSymbols: [createScalar('a', 'positive')] },
       { source: 'x + 1 + 1/2*a*y', label: 'Simplify', addedConditions: ['x != 1'] },
     );
     expect(script).toBe(`"""A derivation exported from Termwise. Running it needs SymPy."""
@@ -43,7 +39,7 @@ print(step_2)
     const script = exportScript('x', {
       source: 'x',
       label: 'Assume',
-      addedSymbols: [defineScalar('x', 'real')],
+      addedSymbols: [createScalar('x', 'real')],
     });
     expect(script).toContain('# Step 2: Assume\nx = sp.Symbol("x", real=True)\nstep_2 = x');
   });
@@ -57,7 +53,7 @@ print(step_2)
     ['9**9**9', 'it is too large to compute'],
     ['Integral(x, 2)', 'it has a number where a variable belongs'],
   ])('lists %s as a comment', (source, reason) => {
-    const script = exportScript({ source, addedSymbols: [defineMatrix('A', 2, 3)] });
+    const script = exportScript({ source, addedSymbols: [createMatrixSymbol('A', 2, 3)] });
     expect(script).toContain(`# Left out because ${reason}:\n# ${source}\n\nprint(step_0)`);
   });
 

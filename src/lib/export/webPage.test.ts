@@ -1,5 +1,6 @@
 import { createDerivation } from '../../../test/support/derivationFixtures';
-import { createDraft, createScalar } from '../../../test/support/sessionFixtures';
+import { createDraft } from '../../../test/support/sessionFixtures';
+import { createScalar } from '../../../test/support/symbolFixtures';
 import type { StepDraft } from '../derivation/model';
 import { parseSource } from '../expression/parseSource';
 import { speakExpression } from '../speech/speakExpression';

@@ -1,4 +1,4 @@
-import type { Point } from '../edits/geometry';
+import type { Point } from '../../utils/geometry';
 import type { RealFunction } from './realFunctions';
 import { findBoundary, findDomainEdge, findLocalMinimum } from './search';
 import { getRoundStep, listMultiples, widenInterval } from './ticks';

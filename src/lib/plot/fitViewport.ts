@@ -1,7 +1,8 @@
+import type { Size } from '../../utils/geometry';
 import type { CompiledPlot } from './compilePlot';
 import { findMarkedPoints, type MarkedPoint } from './markedPoints';
 import { listMultiples, widenInterval } from './ticks';
-import { isInInterval, type Interval, type PlotViewport, type Size } from './viewport';
+import { isInInterval, type Interval, type PlotViewport } from './viewport';
 
 /** Half the widths of the intervals about the origin that are searched, narrowest first. */
 const SEARCH_RADII = [10, 100, 1e3, 1e4, 1e6];

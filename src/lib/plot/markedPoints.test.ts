@@ -1,5 +1,5 @@
 import { compileSourcePlot } from '../../../test/support/plotFixtures';
-import { createScalar } from '../../../test/support/sessionFixtures';
+import { createScalar } from '../../../test/support/symbolFixtures';
 import type { SymbolDefinition } from '../derivation/model';
 import { findMarkedPoints, type MarkedPoint } from './markedPoints';
 

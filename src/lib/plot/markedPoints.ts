@@ -1,4 +1,4 @@
-import type { Point } from '../edits/geometry';
+import type { Point } from '../../utils/geometry';
 import type { CompiledPlot, Crossing } from './compilePlot';
 import { findRoots, findTurningPoints, type TurningPoint } from './findRoots';
 import type { RealFunction } from './realFunctions';

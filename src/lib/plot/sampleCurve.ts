@@ -1,5 +1,5 @@
 import { clamp } from '../../utils/clamp';
-import type { Point } from '../edits/geometry';
+import type { Point } from '../../utils/geometry';
 import type { Predicate } from './compileExpression';
 import type { RealFunction } from './realFunctions';
 import { findBoundary, findDomainEdge } from './search';

@@ -1,4 +1,4 @@
-import type { Point } from '../edits/geometry';
+import type { Point } from '../../utils/geometry';
 import type { CompiledPlot } from './compilePlot';
 import type { Curve } from './plotDefinition';
 import { sampleCurve, sampleIntervals, sampleSequence, type Polyline } from './sampleCurve';

@@ -1,6 +1,6 @@
 import { clamp } from '../../utils/clamp';
 import { findMinimum } from '../../utils/findMinimum';
-import { getDistance, type Point } from '../edits/geometry';
+import { getDistance, type Point } from '../../utils/geometry';
 import type { CompiledPlot } from './compilePlot';
 import type { MarkedPoint } from './markedPoints';
 import { sampleCurve, sampleSequence } from './sampleCurve';

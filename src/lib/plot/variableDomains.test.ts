@@ -1,4 +1,4 @@
-import { createScalar } from '../../../test/support/sessionFixtures';
+import { createScalar } from '../../../test/support/symbolFixtures';
 import type { Assumption } from '../derivation/model';
 import { parseSource } from '../expression/parseSource';
 import { definePlot } from './plotDefinition';

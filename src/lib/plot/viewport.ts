@@ -1,14 +1,9 @@
 import { clamp } from '../../utils/clamp';
-import type { Point } from '../edits/geometry';
+import type { Point, Size } from '../../utils/geometry';
 
 export interface Interval {
   readonly min: number;
   readonly max: number;
-}
-
-export interface Size {
-  readonly width: number;
-  readonly height: number;
 }
 
 /** The visible part of the plane. Resizing the canvas keeps its centre and its scale. */

@@ -1,4 +1,4 @@
-import { createScalar } from '../../../test/support/sessionFixtures';
+import { createScalar } from '../../../test/support/symbolFixtures';
 import { listSymbolEntries } from './symbolEntries';
 
 describe('listSymbolEntries', () => {

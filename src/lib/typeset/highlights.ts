@@ -1,5 +1,5 @@
-import { padBox } from './box';
-import type { Box, FormulaLayout, Glyph } from './layout';
+import { padBox, type Box } from '../../utils/geometry';
+import type { FormulaLayout, Glyph } from './layout';
 import { getRegionBoxes, getRegionGlyphs, type Region } from './regions';
 
 export type HighlightTone = 'selected' | 'added' | 'removed';

@@ -1,15 +1,8 @@
+import type { Box } from '../../utils/geometry';
 import type { Path } from '../expression/path';
 
 /** Outlines use integer font units, which keeps their path data short. */
 export const FONT_UNITS_PER_EM = 1000;
-
-/** In em, with the origin at the formula's top left corner and y pointing down. */
-export interface Box {
-  readonly x: number;
-  readonly y: number;
-  readonly width: number;
-  readonly height: number;
-}
 
 /** A character, a rule such as a fraction bar, or one piece of a tall bracket. */
 export interface Glyph {
@@ -40,6 +33,7 @@ export interface OperatorBox {
   readonly isSign: boolean;
 }
 
+/** Lengths and boxes are in em, with the origin at the formula's top left corner. */
 export interface FormulaLayout {
   readonly width: number;
   readonly height: number;
@@ -59,4 +53,8 @@ export interface FormulaLayout {
 export interface SizedLayout {
   readonly layout: FormulaLayout;
   readonly fontSize: number;
+}
+
+export function getLayoutBounds({ width, height }: FormulaLayout): Box {
+  return { x: 0, y: 0, width, height };
 }

@@ -1,5 +1,6 @@
 import { clamp } from '../../utils/clamp';
-import type { Box, Glyph } from './layout';
+import type { Box } from '../../utils/geometry';
+import type { Glyph } from './layout';
 
 /** An outline in font units, positioned relative to the glyph's reference point. */
 export interface Outline {

@@ -1,12 +1,6 @@
+import { uniteBoxes, type Box } from '../../utils/geometry';
 import type { Path } from '../expression/path';
-import { uniteBoxes } from './box';
-import {
-  FONT_UNITS_PER_EM,
-  type Box,
-  type FormulaLayout,
-  type Glyph,
-  type OperatorBox,
-} from './layout';
+import { FONT_UNITS_PER_EM, type FormulaLayout, type Glyph, type OperatorBox } from './layout';
 import { MARK_ATTRIBUTE, type RenderedSvg, type SvgElement } from './mathjax';
 import type { MathmlNode } from './mathml';
 import { convertToEm, readShape, readViewBox } from './svgShapes';

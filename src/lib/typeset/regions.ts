@@ -1,6 +1,6 @@
+import { mergeAdjacentBoxes, type Box } from '../../utils/geometry';
 import { getChildPath, type Path } from '../expression/path';
-import { mergeAdjacentBoxes } from './box';
-import type { Box, FormulaLayout, Glyph } from './layout';
+import type { FormulaLayout, Glyph } from './layout';
 import { getLayoutIndex } from './layoutIndex';
 
 /**

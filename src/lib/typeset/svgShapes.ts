@@ -1,4 +1,5 @@
-import { FONT_UNITS_PER_EM, type Box, type Glyph } from './layout';
+import type { Box } from '../../utils/geometry';
+import { FONT_UNITS_PER_EM, type Glyph } from './layout';
 import type { SvgElement } from './mathjax';
 import { createOutline, getGlyphOutline, type Outline } from './outline';
 import { appendTransform, transformBox, translateTransform, type Transform } from './svgTransform';

@@ -1,4 +1,4 @@
-import type { Box } from './layout';
+import type { Box } from '../../utils/geometry';
 
 /** Maps (u, v) to (x + scaleX·u, y + scaleY·v). MathJax only translates and scales. */
 export interface Transform {

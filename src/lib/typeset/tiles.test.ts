@@ -1,6 +1,6 @@
 import { parseSource } from '../expression/parseSource';
-import { getLayoutBounds } from './box';
 import { listPaintLayers } from './highlights';
+import { getLayoutBounds } from './layout';
 import { splitIntoTiles } from './tiles';
 import { typesetExpression } from './typesetExpression';
 

@@ -1,6 +1,5 @@
-import { doBoxesIntersect } from './box';
+import { doBoxesIntersect, type Box } from '../../utils/geometry';
 import type { PaintLayer } from './highlights';
-import type { Box } from './layout';
 
 export interface Tile {
   readonly bounds: Box;

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
 import { expressionArbitrary } from '../../../test/support/expressionArbitrary';
+import type { Box } from '../../utils/geometry';
 import { createCall, createSymbol, PLACEHOLDER } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { parseSource } from '../expression/parseSource';
 import { getChildren, getNode, listPaths } from '../expression/path';
-import type { Box, FormulaLayout } from './layout';
+import type { FormulaLayout } from './layout';
 import { typesetExpression } from './typesetExpression';
 
 const PROPERTY_OPTIONS = { seed: 2027, numRuns: 200 };

@@ -1,7 +1,7 @@
+import { mergeAdjacentBoxes, type Box } from '../../utils/geometry';
 import type { Expression } from '../expression/expression';
 import { getChildPath, getChildren, type Path } from '../expression/path';
-import { mergeAdjacentBoxes } from './box';
-import type { Box, FormulaLayout } from './layout';
+import type { FormulaLayout } from './layout';
 
 /** Pieces of one node that are at most this far apart, in em, share a box: x and ₁ in x₁². */
 const MAX_PIECE_GAP = 0.2;

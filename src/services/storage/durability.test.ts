@@ -2,10 +2,10 @@ import { createNodeDatabase, type NodeDatabase } from '../../../test/support/nod
 import {
   createDraft,
   createEquationDrafts,
-  createScalar,
   launchStore,
   listOpenSources,
 } from '../../../test/support/sessionFixtures';
+import { createScalar } from '../../../test/support/symbolFixtures';
 import type { SessionState, SessionStore } from '../store/sessionStore';
 import { createSqliteStorage } from './sqliteStorage';
 import { RETRY_DELAY_MS } from './writeQueue';

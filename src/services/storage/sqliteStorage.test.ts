@@ -2,12 +2,8 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createNodeDatabase, type NodeDatabase } from '../../../test/support/nodeDatabase';
-import {
-  createDraft,
-  createScalar,
-  launchStore,
-  listOpenSources,
-} from '../../../test/support/sessionFixtures';
+import { createDraft, launchStore, listOpenSources } from '../../../test/support/sessionFixtures';
+import { createScalar } from '../../../test/support/symbolFixtures';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import { createSqliteStorage } from './sqliteStorage';
 

@@ -2,7 +2,6 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { CANVAS_MARGIN, FONT_SIZES } from '../../../src/components/canvas/canvasArrangement';
 import { getCaretBox } from '../../../src/lib/edits/caretGeometry';
 import { extendSelection } from '../../../src/lib/edits/extendSelection';
-import { getBoxCenter, type Point } from '../../../src/lib/edits/geometry';
 import { getParentSelection } from '../../../src/lib/edits/navigation';
 import {
   areSelectionsEqual,
@@ -12,9 +11,10 @@ import {
 import { getChildPath } from '../../../src/lib/expression/path';
 import type { Expression } from '../../../src/lib/expression/expression';
 import { fitFormula } from '../../../src/lib/typeset/fitFormula';
-import type { Box, FormulaLayout } from '../../../src/lib/typeset/layout';
+import type { FormulaLayout } from '../../../src/lib/typeset/layout';
 import { getRegionGlyphs } from '../../../src/lib/typeset/regions';
 import { speakExpression } from '../../../src/lib/speech/speakExpression';
+import { getBoxCenter, type Box, type Point } from '../../../src/utils/geometry';
 import { parseCaret, parseOperator, parseSelection } from '../../support/markedSource';
 import { getButton } from './app';
 

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getBoxCenter, type Point } from '../../../src/lib/edits/geometry';
+import { getBoxCenter, type Point } from '../../../src/utils/geometry';
 import { chooseOperation, getSheet, startSession } from './app';
 import { getStableBox } from './formula';
 

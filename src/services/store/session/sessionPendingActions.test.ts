@@ -2,11 +2,11 @@ import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 import {
   createDraft,
   createEquationDrafts,
-  createScalar,
   launchStore,
   listOpenSources,
   listTitles,
 } from '../../../../test/support/sessionFixtures';
+import { createScalar } from '../../../../test/support/symbolFixtures';
 
 describe('an edit from an earlier step', () => {
   async function editEarlierStep() {

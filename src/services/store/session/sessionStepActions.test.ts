@@ -1,10 +1,10 @@
 import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 import {
   createDraft,
-  createScalar,
   launchStore,
   listOpenSources,
 } from '../../../../test/support/sessionFixtures';
+import { createScalar } from '../../../../test/support/symbolFixtures';
 import { getStepExpression } from '../../../lib/derivation/stepExpression';
 import { getCurrentStep } from '../sessionStore';
 

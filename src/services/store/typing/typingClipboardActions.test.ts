@@ -1,4 +1,5 @@
-import { createScalar, listOpenSources } from '../../../../test/support/sessionFixtures';
+import { listOpenSources } from '../../../../test/support/sessionFixtures';
+import { createScalar } from '../../../../test/support/symbolFixtures';
 import { openEditor } from '../../../../test/support/typingFixtures';
 
 beforeEach(() => jest.useFakeTimers());

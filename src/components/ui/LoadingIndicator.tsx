@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from '../ui/useTheme';
+import { useTheme } from './useTheme';
 
 export function LoadingIndicator({ label }: { label: string }): ReactElement {
   const { colors } = useTheme();
