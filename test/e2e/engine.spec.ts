@@ -8,7 +8,7 @@ import {
   startSession,
 } from './support/app';
 
-const RUNAWAY_SOURCE = 'Integral(sqrt(tan(x)**5 + x**3)*e**(x**2)*log(sin(x) + x)**3, x)';
+const LONG_RUNNING_SOURCE = 'Integral(sqrt(tan(x)**5 + x**3)*e**(x**2)*log(sin(x) + x)**3, x)';
 
 test('acceptance 9: a session is created and factored with the network off', async ({
   page,
@@ -55,7 +55,7 @@ test('a factored session is there after a reload', async ({ page }) => {
 
 test('after Cancel every step remains and the next Factor works', async ({ page }) => {
   await startSession(page, 'x**2 - 1');
-  await enterSource(page, RUNAWAY_SOURCE);
+  await enterSource(page, LONG_RUNNING_SOURCE);
   await applyTransform(page, 'Evaluate');
 
   await getButton(page, 'Cancel').tap();

@@ -1,7 +1,7 @@
 import { listMoves } from '../../src/lib/edits/moves';
 import { parseSource } from '../../src/lib/expression/parseSource';
 import { runOperation } from '../../src/services/algebra/runOperation';
-import { CORRECT_PAIRS, MISTAKEN_PAIRS, UNRELATED_PAIRS } from '../fixtures/stepPairs';
+import { CORRECT_PAIRS, INCORRECT_PAIRS, UNRELATED_PAIRS } from '../fixtures/stepPairs';
 import { createNodeEngine, type NodeEngine } from '../support/nodeEngine';
 import { createDraft } from '../support/sessionFixtures';
 import { checkDrafts, checkPair } from '../support/stepChecking';
@@ -19,7 +19,7 @@ describe('hand edits', () => {
     expect(await checkPair(node.engine, pair)).toEqual({ status: 'checked' });
   });
 
-  it.each(MISTAKEN_PAIRS)('refutes $previous → $next', async (pair) => {
+  it.each(INCORRECT_PAIRS)('refutes $previous → $next', async (pair) => {
     const { counterexample } = pair;
     expect(await checkPair(node.engine, pair)).toEqual({ status: 'differs', counterexample });
   });

@@ -4,8 +4,8 @@ export const QUADRATIC = 'Symbol("x")**2 + 2*Symbol("x") + 1';
 export const FACTORED_QUADRATIC = '(x + 1)**2';
 
 /** Expanding this runs for minutes. */
-export const RUNAWAY_SOURCE = '(a + b + c + d + 1)**50';
-const LONG_RUNNING_OPERAND = RUNAWAY_SOURCE.replace(/[a-z]/g, 'Symbol("$&")');
+export const LONG_RUNNING_SOURCE = '(a + b + c + d + 1)**50';
+const LONG_RUNNING_OPERAND = LONG_RUNNING_SOURCE.replace(/[a-z]/g, 'Symbol("$&")');
 
 export function createTransformRequest(
   transform: string,

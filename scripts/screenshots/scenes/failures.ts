@@ -10,7 +10,7 @@ import { createEquationDrafts } from '../../../test/support/sessionFixtures';
 import { test } from '../sceneTest';
 
 const ENGINE_PAGE_URL = /engine.*\.html/;
-const RUNAWAY_SOURCE = 'Integral(sqrt(tan(x)**5 + x**3)*e**(x**2)*log(sin(x) + x)**3, x)';
+const LONG_RUNNING_SOURCE = 'Integral(sqrt(tan(x)**5 + x**3)*e**(x**2)*log(sin(x) + x)**3, x)';
 
 test('slow and unreadable storage', async ({ page, captureState }) => {
   // The list is read at launch, so its replacement must be installed as the storage is exposed.
@@ -51,7 +51,7 @@ test('an engine that does not start, and a full device', async ({ page, captureS
 });
 
 test('a computation that does not end', async ({ page, captureState }) => {
-  await startSession(page, RUNAWAY_SOURCE);
+  await startSession(page, LONG_RUNNING_SOURCE);
   await getButton(page, 'Dismiss the tip').tap();
   await applyTransform(page, 'Evaluate');
   await getButton(page, 'Cancel').waitFor();

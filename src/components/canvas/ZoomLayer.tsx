@@ -23,13 +23,13 @@ export function ZoomLayer({ frame, control, layoutWidth, children }: ZoomLayerPr
   const { viewport, settledZoom } = control;
   const { width, height } = frame;
   const paintedRegion = usePaintedRegion(frame, viewport, width / layoutWidth);
-  const restingBox = getFormulaBox(frame, INITIAL_VIEWPORT);
+  const unzoomedBox = getFormulaBox(frame, INITIAL_VIEWPORT);
   const liveStyle = useAnimatedStyle(() => {
     const box = getFormulaBox(frame, viewport.get());
     return {
       transform: [
-        { translateX: box.x - restingBox.x + (box.width - width) / 2 },
-        { translateY: box.y - restingBox.y + (box.height - height) / 2 },
+        { translateX: box.x - unzoomedBox.x + (box.width - width) / 2 },
+        { translateY: box.y - unzoomedBox.y + (box.height - height) / 2 },
         { scale: box.width / width },
       ],
     };
@@ -43,7 +43,7 @@ export function ZoomLayer({ frame, control, layoutWidth, children }: ZoomLayerPr
   };
   return (
     <Animated.View
-      style={[styles.layer, { left: restingBox.x, top: restingBox.y, width, height }, liveStyle]}
+      style={[styles.layer, { left: unzoomedBox.x, top: unzoomedBox.y, width, height }, liveStyle]}
     >
       <View style={[styles.layer, settledStyle]}>
         <PaintedRegionContext value={paintedRegion}>{children}</PaintedRegionContext>

@@ -83,7 +83,7 @@ export function arrangeCanvas(content: CanvasContent): CanvasArrangement {
   };
 }
 
-function choosePreviousStepDetail(spareHeight: number): PreviousStepDetail {
-  if (spareHeight >= PREVIOUS_STEP_HEIGHTS.formula) return 'formula';
-  return spareHeight >= PREVIOUS_STEP_HEIGHTS.label ? 'label' : 'none';
+function choosePreviousStepDetail(availableHeight: number): PreviousStepDetail {
+  if (availableHeight >= PREVIOUS_STEP_HEIGHTS.formula) return 'formula';
+  return availableHeight >= PREVIOUS_STEP_HEIGHTS.label ? 'label' : 'none';
 }

@@ -8,7 +8,7 @@ const ROW_HEIGHT = 52;
 export const KEY_GAP = spacing.xs;
 export const MAX_KEYPAD_WIDTH = 560;
 
-export interface KeypadMetrics {
+interface KeypadMetrics {
   /** Whether the keys are rearranged into two rows. */
   readonly isWide: boolean;
   /** The height of a key's touch target, which includes the gap around the key. */

@@ -23,10 +23,10 @@ const CENTER_OFFSET = INITIAL_CAPTURE.lengthAfterCursor;
 const CENTER: TextRange = { start: CENTER_OFFSET, end: CENTER_OFFSET };
 
 interface PaddedFieldProps {
-  onPaddingLost: () => void;
+  onReset: () => void;
 }
 
-function PaddedField({ onPaddingLost }: PaddedFieldProps): ReactElement {
+function PaddedField({ onReset }: PaddedFieldProps): ReactElement {
   const fieldRef = useFieldFocus(true);
   const showsSystemKeyboard = useTypingStore((state) => state.keyboard === 'system');
   const target = useEditorStore((state) => state.selection ?? state.caret);
@@ -44,13 +44,13 @@ function PaddedField({ onPaddingLost }: PaddedFieldProps): ReactElement {
     capture.current = { ...capture.current, text };
     setIsCentered(true);
     commands.forEach(handleCommand);
-    if (isPaddingLow(capture.current)) onPaddingLost();
+    if (isPaddingLow(capture.current)) onReset();
   }
 
   function handleSelectionChange({ nativeEvent }: TextInputSelectionChangeEvent): void {
     const { start, end } = nativeEvent.selection;
     // iOS can select the character that Backspace is about to delete. Longer ranges are padding.
-    if (end - start > 1) onPaddingLost();
+    if (end - start > 1) onReset();
     if (start !== end) return;
     if (!isCentered && Math.abs(end - CENTER_OFFSET) > 1) return;
     setIsCentered(true);
@@ -58,7 +58,7 @@ function PaddedField({ onPaddingLost }: PaddedFieldProps): ReactElement {
     const commands = getArrowCommands(capture.current, lengthAfterCursor);
     capture.current = { ...capture.current, lengthAfterCursor };
     commands.forEach(handleCommand);
-    if (isPaddingLow(capture.current)) onPaddingLost();
+    if (isPaddingLow(capture.current)) onReset();
   }
 
   function handleKeyPress({ nativeEvent }: TextInputKeyPressEvent): void {
@@ -103,10 +103,7 @@ export function KeyCaptureField(): ReactElement | null {
   if (!isScreenFocused || !isListening) return null;
   // Focusing again would move the cursor on iOS, so a change of keyboard mounts a new field.
   return (
-    <PaddedField
-      key={`${keyboard}-${resetCount}`}
-      onPaddingLost={() => setResetCount(resetCount + 1)}
-    />
+    <PaddedField key={`${keyboard}-${resetCount}`} onReset={() => setResetCount(resetCount + 1)} />
   );
 }
 

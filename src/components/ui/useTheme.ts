@@ -2,7 +2,7 @@ import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { darkColors, lightColors, type Colors } from './tokens';
 
-export interface Theme {
+interface Theme {
   readonly colors: Colors;
   readonly isDark: boolean;
 }

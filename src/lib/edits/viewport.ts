@@ -56,10 +56,10 @@ export function getFormulaBox(frame: FormulaFrame, viewport: Viewport): Box {
   const { area } = frame;
   const width = frame.width * zoom;
   const height = frame.height * zoom;
-  const spareHeight = Math.max(area.height - height, 0);
+  const availableHeight = Math.max(area.height - height, 0);
   return {
     x: area.x + Math.max((area.width - width) / 2, 0) - scrollX,
-    y: clamp(frame.centerY - height / 2, area.y, area.y + spareHeight) - scrollY,
+    y: clamp(frame.centerY - height / 2, area.y, area.y + availableHeight) - scrollY,
     width,
     height,
   };

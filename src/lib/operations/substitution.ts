@@ -26,7 +26,7 @@ export function refuseCapture(
  * Replaces each free occurrence of `original` in `root`, and computes nothing.
  * Throws `OperationError` if a bound variable would be captured.
  */
-export function substitute(
+export function substituteExpression(
   root: Expression,
   original: Expression,
   replacement: Expression,

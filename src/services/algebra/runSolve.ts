@@ -14,7 +14,7 @@ import type { OperationCall, OperationTarget } from '../../lib/operations/operat
 import type { SolvePlan } from '../../lib/operations/plan';
 import { listRestrictions } from '../../lib/operations/restrictions';
 import { listAlternatives, listRelations } from '../../lib/operations/statements';
-import { substitute } from '../../lib/operations/substitution';
+import { substituteExpression } from '../../lib/operations/substitution';
 import { createUnusedName } from '../../lib/operations/variables';
 import type { AlgebraClient } from './algebraClient';
 import type { StepResult } from './outcome';
@@ -84,7 +84,7 @@ export async function runSolve(
   const [unknown = ''] = variables;
   const readSource = (source: string): Expression =>
     isolatedTerm
-      ? substitute(parseSource(source), createSymbol(unknown), isolatedTerm)
+      ? substituteExpression(parseSource(source), createSymbol(unknown), isolatedTerm)
       : parseSource(source);
   const note = isolatedTerm
     ? result.note?.replaceAll(unknown, formatLabelText(isolatedTerm))

@@ -97,7 +97,7 @@ export function scanTokens(text: string): Token[] {
       depth += getDepthChange(token);
       if (token.kind !== 'operator') operandCount++;
     }
-    // Refusing here spares oversized input every later pass.
+    // Oversized input is refused here, before any later pass runs.
     if (operandCount > MAX_NODE_COUNT) throw new ParseError(TOO_MANY_NODES_MESSAGE, span);
     if (depth > MAX_BRACKET_DEPTH) throw new ParseError(TOO_DEEP_MESSAGE, span);
   }

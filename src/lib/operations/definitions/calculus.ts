@@ -17,7 +17,7 @@ import type { ParameterDefinition } from '../parameters';
 import type { OperationPlan } from '../plan';
 import { listSides, mapSides } from '../sides';
 import { listRelations } from '../statements';
-import { substitute } from '../substitution';
+import { substituteExpression } from '../substitution';
 import { getValueType } from '../valueType';
 import { createUnusedName, createVariableParameter, listLikelyVariables } from '../variables';
 
@@ -52,14 +52,14 @@ function isQuantityOrEquation(target: OperationTarget): boolean {
  */
 function listDependentNames(operand: Expression, variable: string): string[] {
   if (!isRelational(operand)) return [];
-  const loneNames = listSides(operand).flatMap((side) =>
+  const isolatedNames = listSides(operand).flatMap((side) =>
     side.kind === 'symbol' && side.name !== variable ? [side.name] : [],
   );
   const customaryNames = CUSTOMARY_DEPENDENT_NAMES.get(variable) ?? [];
   const isCurve = listFreeSymbols(operand).some((name) => customaryNames.includes(name));
   // In `x**2 + y**2 = c`, the lone `c` is a constant.
-  const isConstantSide = isCurve && loneNames.every((name) => CONSTANT_NAMES.includes(name));
-  return isConstantSide ? customaryNames : loneNames;
+  const isConstantSide = isCurve && isolatedNames.every((name) => CONSTANT_NAMES.includes(name));
+  return isConstantSide ? customaryNames : isolatedNames;
 }
 
 /** Wraps each side with `createForm`, and evaluates the result unless Unevaluated is on. */
@@ -75,7 +75,7 @@ function planCalculus(
     createForm(
       dependentNames.reduce(
         (node, name) =>
-          substitute(node, createSymbol(name), {
+          substituteExpression(node, createSymbol(name), {
             kind: 'undefinedCall',
             name,
             children: [createSymbol(variable)],

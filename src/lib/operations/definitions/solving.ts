@@ -11,7 +11,7 @@ import { OperationError } from '../operationError';
 import type { ParameterDefinition } from '../parameters';
 import { listSides } from '../sides';
 import { findEnclosingStatement, listAlternatives } from '../statements';
-import { substitute } from '../substitution';
+import { substituteExpression } from '../substitution';
 import { getValueType } from '../valueType';
 import { createUnusedName, listLikelyVariables, listUsedNames } from '../variables';
 
@@ -109,7 +109,7 @@ export const isolate: OperationDefinition = {
     const equation = getSelectedExpression(expression, selection);
     // Another 2 in the equation is not the selected one, but another sin(x) is the same quantity.
     const statement =
-      listFreeSymbols(term).length > 0 ? substitute(equation, term, unknown) : equation;
+      listFreeSymbols(term).length > 0 ? substituteExpression(equation, term, unknown) : equation;
     return { ...plan, statement, variables: [unknown.name], isolatedTerm: term };
   },
 };

@@ -7,7 +7,7 @@ import { getBoundNamesAt, listFreeSymbols } from '../../expression/symbols';
 import { getOperand, getSelection, type OperationDefinition } from '../operation';
 import { OperationError } from '../operationError';
 import type { SideTask, StepDescription } from '../plan';
-import { refuseCapture, substitute } from '../substitution';
+import { refuseCapture, substituteExpression } from '../substitution';
 import { createVariableParameter } from '../variables';
 
 export const substituteOperation: OperationDefinition = {
@@ -30,7 +30,8 @@ export const substituteOperation: OperationDefinition = {
     const replacement = values.getExpression('replacement');
     const selection = getSelection(target);
     const operand = getOperand(target);
-    const replaceIn = (node: Expression): Expression => substitute(node, original, replacement);
+    const replaceIn = (node: Expression): Expression =>
+      substituteExpression(node, original, replacement);
     refuseCapture(getBoundNamesAt(target.root, selection.path), original, replacement);
 
     const written = replaceIn(operand);

@@ -48,7 +48,7 @@ _FUNCTIONS: dict[str, Callable[..., Any]] = {
 
 def compile_real_function(expression: Any, variable: Any) -> RealFunction:
     """Return `expression` as a function of `variable` that gives NaN where it is not real."""
-    function = _compile(expand_real_roots(expression), variable)
+    function = _compile_expression(expand_real_roots(expression), variable)
 
     def evaluate(value: float) -> float:
         try:
@@ -59,7 +59,7 @@ def compile_real_function(expression: Any, variable: Any) -> RealFunction:
     return evaluate
 
 
-def _compile(expression: Any, variable: Any) -> RealFunction:
+def _compile_expression(expression: Any, variable: Any) -> RealFunction:
     if expression == variable:
         return lambda value: value
     if expression.is_number and expression.is_real:
@@ -71,5 +71,5 @@ def _compile(expression: Any, variable: Any) -> RealFunction:
     function = _FUNCTIONS.get(type(expression).__name__)
     if function is None:
         return lambda value: float(expression.xreplace({variable: Float(value)}))
-    operands = [_compile(argument, variable) for argument in expression.args]
+    operands = [_compile_expression(argument, variable) for argument in expression.args]
     return lambda value: function(*(operand(value) for operand in operands))

@@ -33,8 +33,8 @@ def evaluate_limit(node: Any) -> Any:
     if left == right or (left.is_finite and simplify(left - right) == 0):
         return right
     raise RefusalError(
-        f"The limit does not exist: {_describe(left)} from the left, "
-        f"{_describe(right)} from the right"
+        f"The limit does not exist: {_describe_value(left)} from the left, "
+        f"{_describe_value(right)} from the right"
     )
 
 
@@ -87,5 +87,5 @@ def _select_piece(piecewise: Any, variable: Any, point: Any, side: str) -> Any:
     raise RefusalError(_NO_CLOSED_FORM_MESSAGE)
 
 
-def _describe(value: Any) -> str:
+def _describe_value(value: Any) -> str:
     return print_source(value).replace("oo", "∞") if value.is_infinite else print_source(value)

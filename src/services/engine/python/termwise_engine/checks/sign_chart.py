@@ -97,13 +97,13 @@ def list_factors(expression: Expr) -> list[tuple[Expr, int]]:
     return factors
 
 
-def _approximate(value: Expr) -> Expr:
+def _approximate_value(value: Expr) -> Expr:
     """Drops the rounding error of a real root that is written with complex radicals."""
     return value.evalf(_DIGIT_COUNT, chop=value.has(S.ImaginaryUnit))
 
 
 def _is_real(value: Expr) -> bool:
-    return bool(_approximate(value).is_real)
+    return bool(_approximate_value(value).is_real)
 
 
 def _has_known_breakpoints(function: Any, unknown: Symbol) -> bool:
@@ -141,7 +141,7 @@ def _list_periodic_zeros(zeros: _Zeros) -> list[Expr]:
     """The members of the families, up to one full cycle of signs beyond the isolated zeros."""
     if not zeros.families:
         return []
-    positions = [floor(_approximate(value)) for value in zeros.isolated if _is_real(value)]
+    positions = [floor(_approximate_value(value)) for value in zeros.isolated if _is_real(value)]
     try:
         period = find_common_period([get_spacing(family) for family in zeros.families], [], None)
         # A function can change sign at each zero, so its signs repeat after two periods at most.
@@ -156,7 +156,7 @@ def _list_periodic_zeros(zeros: _Zeros) -> list[Expr]:
 def _list_values_between(values: Iterable[Expr]) -> Iterator[Expr]:
     """Yields the simplest rational number of each open interval that `values` delimit."""
     positions = sorted(
-        value if value.is_Rational else Rational(_approximate(value)) for value in values
+        value if value.is_Rational else Rational(_approximate_value(value)) for value in values
     )
     if not positions:
         yield S.Zero

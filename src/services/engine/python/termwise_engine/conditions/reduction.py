@@ -22,7 +22,7 @@ def reduce_conditions(required: Sequence[Any], known: Sequence[Any] = ()) -> lis
             continue
         if is_contradicted(relation, facts + conditions):
             return None
-        conditions.append(_normalize(relation))
+        conditions.append(_normalize_relation(relation))
     return conditions
 
 
@@ -54,7 +54,7 @@ def _is_meaningful(relation: Any) -> bool:
     return not (relation.has(I) or is_declared_complex(relation))
 
 
-def _normalize(relation: Any) -> Any:
+def _normalize_relation(relation: Any) -> Any:
     """Write `2*x - 2 > 0` as `x > 1`, and `4 - x**2 > 0` as `x**2 < 4`."""
     difference = relation.lhs - relation.rhs
     expanded = expand_mul(difference)

@@ -23,21 +23,27 @@ def invert_outermost(
         return _require_progress(expression, operand), [Candidate(target - constant)]
     if expression.is_Mul:
         constant, operand = expression.as_independent(variable, as_Add=False)
-        log.assumptions.append(_relate(Ne, constant, 0))
+        log.assumptions.append(_create_relation(Ne, constant, 0))
         return _require_progress(expression, operand), [Candidate(target / constant)]
     if expression.is_Pow and not expression.exp.has(variable):
         if not expression.exp.is_number:
             # Whether a negative base is a solution depends on the parity of the exponent.
-            log.assumptions += [_relate(Gt, expression.base, 0), _relate(Ne, expression.exp, 0)]
+            log.assumptions += [
+                _create_relation(Gt, expression.base, 0),
+                _create_relation(Ne, expression.exp, 0),
+            ]
             root = target ** (1 / expression.exp)
-            return expression.base, [Candidate(root, (_relate(Gt, target, 0),))]
+            return expression.base, [Candidate(root, (_create_relation(Gt, target, 0),))]
         return expression.base, _invert_power(expression.exp, target)
     if expression.is_Pow and not expression.base.has(variable):
         if expression.base.is_nonpositive:
             raise UnsolvableError
-        log.assumptions += [_relate(Gt, expression.base, 0), _relate(Ne, expression.base, 1)]
+        log.assumptions += [
+            _create_relation(Gt, expression.base, 0),
+            _create_relation(Ne, expression.base, 1),
+        ]
         exponent = sympy.log(target) / sympy.log(expression.base)
-        return expression.exp, [Candidate(exponent, (_relate(Gt, target, 0),))]
+        return expression.exp, [Candidate(exponent, (_create_relation(Gt, target, 0),))]
     if isinstance(expression, RealRoot):
         return expression.args[0], [Candidate(target ** expression.args[1])]
     if len(expression.args) != 1:
@@ -51,7 +57,7 @@ def _require_progress(expression: Any, operand: Any) -> Any:
     return operand
 
 
-def _relate(relation_type: Any, left: Any, right: Any) -> Any:
+def _create_relation(relation_type: Any, left: Any, right: Any) -> Any:
     return relation_type(left, right, evaluate=False)
 
 
@@ -60,12 +66,12 @@ def _invert_power(exponent: Any, target: Any) -> list[Candidate]:
         if target.is_zero:
             return []
         return [
-            Candidate(candidate.value, (*candidate.conditions, _relate(Ne, target, 0)))
+            Candidate(candidate.value, (*candidate.conditions, _create_relation(Ne, target, 0)))
             for candidate in _invert_power(-exponent, 1 / target)
         ]
     if exponent.is_Integer and exponent.is_odd:
         return [Candidate(create_root(target, exponent))]
-    conditions = (_relate(Ge, target, 0),)
+    conditions = (_create_relation(Ge, target, 0),)
     root = target ** (1 / exponent)
     if exponent.is_Integer:
         return [Candidate(-root, conditions), Candidate(root, conditions)]
@@ -78,33 +84,35 @@ def _invert_function(function: Any, target: Any) -> list[Candidate]:
     if function in (sympy.sin, sympy.cos, sympy.tan, sympy.cot):
         return _invert_periodic_function(function, target)
 
-    def within(lower: Any, upper: Any, relation_type: Any = Le) -> tuple[Any, ...]:
-        return _relate(relation_type, lower, target), _relate(relation_type, target, upper)
+    def create_bounds(lower: Any, upper: Any, relation_type: Any = Le) -> tuple[Any, ...]:
+        return _create_relation(relation_type, lower, target), _create_relation(
+            relation_type, target, upper
+        )
 
     match function:
         case sympy.Abs:
-            values, conditions = [-target, target], (_relate(Ge, target, 0),)
+            values, conditions = [-target, target], (_create_relation(Ge, target, 0),)
         case sympy.exp:
-            values, conditions = [sympy.log(target)], (_relate(Gt, target, 0),)
+            values, conditions = [sympy.log(target)], (_create_relation(Gt, target, 0),)
         case sympy.log:
-            values, conditions = [_exponentiate(target)], ()
+            values, conditions = [_compute_exponential(target)], ()
         case sympy.asin:
-            values, conditions = [sympy.sin(target)], within(-pi / 2, pi / 2)
+            values, conditions = [sympy.sin(target)], create_bounds(-pi / 2, pi / 2)
         case sympy.acos:
-            values, conditions = [sympy.cos(target)], within(0, pi)
+            values, conditions = [sympy.cos(target)], create_bounds(0, pi)
         case sympy.atan:
-            values, conditions = [sympy.tan(target)], within(-pi / 2, pi / 2, Lt)
+            values, conditions = [sympy.tan(target)], create_bounds(-pi / 2, pi / 2, Lt)
         case sympy.sinh:
             values, conditions = [sympy.asinh(target)], ()
         case sympy.cosh:
             angle = sympy.acosh(target)
-            values, conditions = [-angle, angle], (_relate(Ge, target, 1),)
+            values, conditions = [-angle, angle], (_create_relation(Ge, target, 1),)
         case sympy.tanh:
-            values, conditions = [sympy.atanh(target)], within(-1, 1, Lt)
+            values, conditions = [sympy.atanh(target)], create_bounds(-1, 1, Lt)
         case sympy.asinh:
             values, conditions = [sympy.sinh(target)], ()
         case sympy.acosh:
-            values, conditions = [sympy.cosh(target)], (_relate(Ge, target, 0),)
+            values, conditions = [sympy.cosh(target)], (_create_relation(Ge, target, 0),)
         case sympy.atanh:
             values, conditions = [sympy.tanh(target)], ()
         case _:
@@ -112,7 +120,7 @@ def _invert_function(function: Any, target: Any) -> list[Candidate]:
     return [Candidate(value, conditions) for value in values]
 
 
-def _exponentiate(exponent: Any) -> Any:
+def _compute_exponential(exponent: Any) -> Any:
     """Return `exp(exponent)`, as `10**y` for the `y*log(10)` that a base-10 logarithm leaves."""
     for factor in sympy.Mul.make_args(exponent):
         if isinstance(factor, sympy.log) and factor.args[0].is_Rational:
@@ -136,5 +144,5 @@ def _invert_periodic_function(function: Any, target: Any) -> list[Candidate]:
         return [Candidate(angles[0] + half_turns)]
     if target in (S.One, S.NegativeOne):
         angles = angles[:1]
-    conditions = (_relate(Ge, target, -1), _relate(Le, target, 1))
+    conditions = (_create_relation(Ge, target, -1), _create_relation(Le, target, 1))
     return [Candidate(angle + 2 * half_turns, conditions) for angle in angles]

@@ -25,10 +25,10 @@ def evaluate(operand: Any) -> TransformOutput:
 
 @apply_to_entries
 def _evaluate_entries(operand: Any, conditions: list[Any]) -> Any:
-    return _tidy_number(evaluate_generic_case(operand, conditions))
+    return _simplify_number(evaluate_generic_case(operand, conditions))
 
 
-def _tidy_number(value: Any) -> Any:
+def _simplify_number(value: Any) -> Any:
     if not isinstance(value, sympy.Expr) or not value.is_number:
         return value
     candidates = [sympy.expand(value, log=False), value, sympy.simplify(value)]
@@ -66,9 +66,9 @@ def _approximate_number(number: Any) -> Any:
         value = number.evalf(_WORKING_DIGIT_COUNT, strict=True)
     except (PrecisionExhausted, TypeError, ZeroDivisionError):
         # Quadrature of a singular or oscillating integrand, or a difference that is exactly zero.
-        value = _tidy_number(evaluate_calculus(number)).evalf(_WORKING_DIGIT_COUNT, chop=True)
+        value = _simplify_number(evaluate_calculus(number)).evalf(_WORKING_DIGIT_COUNT, chop=True)
     if value.has(Integral, Sum, Product, sympy.Derivative, sympy.Determinant):
-        value = _tidy_number(evaluate_calculus(number)).evalf(_WORKING_DIGIT_COUNT)
+        value = _simplify_number(evaluate_calculus(number)).evalf(_WORKING_DIGIT_COUNT)
     return value.xreplace({part: _round_in_decimal(part) for part in value.atoms(Float)})
 
 
