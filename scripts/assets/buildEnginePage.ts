@@ -19,11 +19,14 @@ async function embedFile([id, file]: [string, string]): Promise<string> {
     const base64 = compressed.toString('base64', offset, offset + CHUNK_SIZE);
     chunks.push(`<data value="${base64}"></data>`);
   }
-  return `<div id="${id}" data-size="${content.length}">${chunks.join('')}</div>`;
+  const attributes = `data-size="${content.length}" data-chunk-count="${chunks.length}"`;
+  return `<div id="${id}" ${attributes}>${chunks.join('')}</div>`;
 }
 
 async function buildEnginePage(): Promise<void> {
-  const script = bundleScript('src/services/engine/page/main.ts');
+  const script = bundleScript('src/services/engine/page/main.ts', {
+    UNPACKER_SCRIPT: JSON.stringify(bundleScript('src/services/engine/page/unpacker.ts')),
+  });
   const scriptHash = createHash('sha256').update(script).digest('base64');
   const policy = `default-src 'none'; script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'; worker-src blob:`;
   const files = { workerScript: GENERATED_FILES.workerScript, ...WORKER_RESOURCE_FILES };
@@ -32,8 +35,8 @@ async function buildEnginePage(): Promise<void> {
     '<meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
     '<title>Termwise math engine</title>',
-    ...(await Promise.all(Object.entries(files).map(embedFile))),
     `<script>${script}</script>`,
+    ...(await Promise.all(Object.entries(files).map(embedFile))),
   ];
   await writeFileAtomic(GENERATED_FILES.enginePage, lines.join('\n'));
 }

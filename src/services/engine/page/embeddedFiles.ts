@@ -1,54 +1,54 @@
-import { releaseBuffer } from '../../../utils/releaseBuffer';
+import type { UnpackerCommand } from './unpacker';
 
-function decodeBase64(text: string): Uint8Array<ArrayBuffer> {
-  // iOS has the native decoder, which is several times faster, from 18.2.
-  if (typeof Uint8Array.fromBase64 === 'function') return Uint8Array.fromBase64(text);
-  const characters = atob(text);
-  const bytes = new Uint8Array(characters.length);
-  for (let index = 0; index < bytes.length; index += 1) bytes[index] = characters.charCodeAt(index);
-  return bytes;
+/** The bundle of unpacker.ts, which the build defines. */
+declare const UNPACKER_SCRIPT: string;
+
+const unpackerUrl = URL.createObjectURL(new Blob([UNPACKER_SCRIPT]));
+
+function waitForMutation(): Promise<void> {
+  return new Promise((resolve) => {
+    new MutationObserver((_records, observer) => {
+      observer.disconnect();
+      resolve();
+    }).observe(document, { childList: true, subtree: true });
+  });
 }
 
-async function writeChunks(
-  element: HTMLElement,
-  stream: WritableStream<BufferSource>,
-): Promise<void> {
-  const writer = stream.getWriter();
-  for (const chunk of element.querySelectorAll('data')) {
-    const bytes = decodeBase64(chunk.value);
-    await writer.write(bytes);
-    releaseBuffer(bytes.buffer);
+/** The page's script runs first, so the parser may not have reached the element yet. */
+async function waitForElement(findElement: () => Element | null): Promise<Element> {
+  for (;;) {
+    const element = findElement();
+    if (element) return element;
+    await waitForMutation();
   }
-  await writer.close();
 }
 
-/** Takes a third less time than `Response.arrayBuffer()`, and half the memory. */
-async function readChunks(
-  stream: ReadableStream<Uint8Array<ArrayBuffer>>,
-  size: number,
-): Promise<ArrayBuffer> {
-  const output = new Uint8Array(size);
-  const reader = stream.getReader();
-  for (let offset = 0; ;) {
-    const { done, value: bytes } = await reader.read();
-    if (done) return output.buffer;
-    output.set(bytes, offset);
-    offset += bytes.length;
-    releaseBuffer(bytes.buffer);
+async function sendChunks(element: Element, unpacker: Worker): Promise<void> {
+  const sendCommand = (command: UnpackerCommand): void => unpacker.postMessage(command);
+  sendCommand({ type: 'start', size: Number(element.getAttribute('data-size')) });
+  const chunkCount = Number(element.getAttribute('data-chunk-count'));
+  for (let index = 0; index < chunkCount; index += 1) {
+    const chunk = await waitForElement(() => element.children.item(index));
+    sendCommand({ type: 'write', base64: (chunk as HTMLDataElement).value });
   }
+  sendCommand({ type: 'close' });
 }
 
 /**
- * Returns the file that the element `id` embeds. The element has the file's size in `data-size`,
- * and its gzip data, in base64, in the values of its `<data>` children.
+ * Returns the file that the element `id` embeds, as gzip data in base64 in the values of its
+ * `<data>` children. A worker inflates it while the page is still being parsed, and terminating
+ * that worker frees the intermediate buffers without waiting for a garbage collection.
  */
 export async function readEmbeddedFile(id: string): Promise<ArrayBuffer> {
-  const element = document.getElementById(id);
-  if (!element) throw new Error(`readEmbeddedFile: element "${id}" not found`);
-  const { readable, writable } = new DecompressionStream('gzip');
-  const [content] = await Promise.all([
-    readChunks(readable, Number(element.dataset.size)),
-    writeChunks(element, writable),
-  ]);
-  return content;
+  const element = await waitForElement(() => document.getElementById(id));
+  const unpacker = new Worker(unpackerUrl);
+  try {
+    return await new Promise((resolve, reject) => {
+      unpacker.onmessage = ({ data }: MessageEvent<ArrayBuffer>) => resolve(data);
+      unpacker.onerror = ({ message }) => reject(new Error(`Cannot unpack "${id}": ${message}`));
+      sendChunks(element, unpacker).catch(reject);
+    });
+  } finally {
+    unpacker.terminate();
+  }
 }

@@ -18,12 +18,13 @@ function postEvent(event: PageEvent): void {
 }
 
 async function sendResources(worker: Worker): Promise<void> {
-  const resources: WorkerResources = {
-    snapshot: await readEmbeddedFile('snapshot'),
-    wasm: await readEmbeddedFile('wasm'),
-    standardLibrary: await readEmbeddedFile('standardLibrary'),
-    libraries: await readEmbeddedFile('libraries'),
-  };
+  const [snapshot, wasm, standardLibrary, libraries] = await Promise.all([
+    readEmbeddedFile('snapshot'),
+    readEmbeddedFile('wasm'),
+    readEmbeddedFile('standardLibrary'),
+    readEmbeddedFile('libraries'),
+  ]);
+  const resources: WorkerResources = { snapshot, wasm, standardLibrary, libraries };
   const command: WorkerCommand = { type: 'start', resources };
   worker.postMessage(command, Object.values(resources));
 }
