@@ -83,11 +83,13 @@ function followsFinalAnswer(previous: Expression, next: Expression): boolean {
 }
 
 function isPlainNumber(node: Expression): boolean {
-  return node.kind === 'number' || (isSingleTermSum(node) && node.children.every(isPlainNumber));
+  return (
+    node.kind === 'number' || (isSingleTermSum(node) && getChildren(node).every(isPlainNumber))
+  );
 }
 
 function isPlainFraction(node: Expression): boolean {
-  if (isSingleTermSum(node)) return node.children.every(isPlainFraction);
+  if (isSingleTermSum(node)) return getChildren(node).every(isPlainFraction);
   return node.kind === 'quotient' ? node.children.every(isPlainNumber) : node.kind === 'number';
 }
 

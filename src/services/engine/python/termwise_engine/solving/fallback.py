@@ -29,7 +29,7 @@ def find_lambert_zeros(expression: Any, variable: Any) -> list[Candidate]:
     """Solve a numeric equation such as `x*exp(x) = 1`, and confirm that no zero is missing."""
     if expression.free_symbols != {variable} or expression.has(TrigonometricFunction):
         raise UnsolvableError
-    if expression.has(sympy.Sum, sympy.Integral, sympy.Product):
+    if expression.has(sympy.Sum, sympy.Integral, sympy.Product, sympy.factorial, sympy.gamma):
         raise UnsolvableError
     exponentials = [power for power in expression.atoms(sympy.Pow) if power.exp.has(variable)]
     # SymPy searches without end when the bases differ, as in `2**x + 3**x = 5`.

@@ -84,7 +84,8 @@ def _list_scalar_relations(alternative: list[Any]) -> list[Any]:
 def _evaluate_side(side: Any) -> Any:
     value = evaluate_calculus(side)
     if value.has(sympy.binomial, sympy.factorial):
-        value = sympy.expand_func(sympy.combsimp(value))
+        expanded = sympy.expand_func(sympy.combsimp(value))
+        value = expanded if expanded.is_rational_function() else value
     return value.as_explicit() if isinstance(value, sympy.MatrixExpr) else value
 
 
