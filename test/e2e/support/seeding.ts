@@ -30,7 +30,7 @@ export async function launchWithRecords(
   records: readonly SessionRecord[],
 ): Promise<void> {
   await page.goto('/');
-  await expect(getButton(page, 'New session')).toBeVisible();
+  await getButton(page, 'New session').waitFor();
   const writesJson = JSON.stringify(records.map((record) => createSessionWrite(null, record)));
   await page.evaluate((json) => previewStorage.applyWrites(JSON.parse(json)), writesJson);
   await page.reload();
