@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
 import {
   createOperationTask,
@@ -10,15 +10,19 @@ import { useAlgebraStore, usePreviewStore, useStores } from '../app/AppContext';
 
 const NO_OUTCOMES: PreviewState['outcomes'] = {};
 
-/** Keeps the previews of `target` computing, from after the render that shows it. Null stops them. */
+/** Keeps the previews of `target` computing. Null stops them. */
 export function usePreviewScheduler(target: OperationTarget | null): void {
   const { startPreviews, stopPreviews } = useStores().previews.getState();
   const evaluate = useAlgebraStore((state) => !state.isUnevaluated);
-  const deferredTarget = useDeferredValue(target);
   useEffect(() => {
-    if (deferredTarget) void startPreviews({ target: deferredTarget, evaluate });
-    return stopPreviews;
-  }, [deferredTarget, evaluate, startPreviews, stopPreviews]);
+    if (!target) return;
+    // The effects of a tap run before its paint, which planning the previews must not delay.
+    const timer = setTimeout(() => void startPreviews({ target, evaluate }));
+    return () => {
+      clearTimeout(timer);
+      stopPreviews();
+    };
+  }, [target, evaluate, startPreviews, stopPreviews]);
 }
 
 export function usePreviewOutcomes(target: OperationTarget): PreviewState['outcomes'] {
