@@ -38,3 +38,11 @@ test('an equation below the top level is refused', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('An equation can only be at the top level');
   await expectStepNumber(page, 1);
 });
+
+test('a rotation closes the popover', async ({ page }) => {
+  await startSession(page, 'a + b');
+  await tapOperator(page, 'a ‹+› b');
+  await expect(getButton(page, 'Multiply')).toBeVisible();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(getButton(page, 'Multiply')).toBeHidden();
+});

@@ -128,3 +128,16 @@ test('the fullest selection bar fits a 320 pt screen', async ({ page }) => {
   await expect(buttons).toHaveCount(7);
   for (const button of await buttons.all()) await expect(button).toBeInViewport({ ratio: 1 });
 });
+
+test('repeated taps on one spot of Widen end at the whole formula', async ({ page }) => {
+  await startSession(page, 'sqrt(x + 1) = 2');
+  await tapFormulaPart(page, 'sqrt(«x» + 1) = 2');
+  const { x, y, width, height } = await getStableBox(getButton(page, 'Widen'));
+
+  for (const markedSource of ['sqrt(«x + 1») = 2', '«sqrt(x + 1)» = 2', '«sqrt(x + 1) = 2»']) {
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+    await expectSelection(page, markedSource);
+  }
+
+  await expect(getButton(page, 'Widen')).toBeDisabled();
+});

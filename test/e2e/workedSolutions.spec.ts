@@ -12,7 +12,7 @@ test('adds the steps of a quadratic equation to the history', async ({ page }) =
   await chooseOperation(page, 'Equation', 'Show steps');
   await expectSource(page, 'x = -1 or x = -5');
   await expectStepNumber(page, 4);
-  await getButton(page, 'History').tap();
+  await getButton(page, 'Read the steps').tap();
   await expect(page.getByText('Factor: 1 and 5 add to 6 and multiply to 5')).toBeVisible();
 });
 

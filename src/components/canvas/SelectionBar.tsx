@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { clamp } from '../../utils/clamp';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
@@ -17,7 +18,9 @@ interface SelectionBarProps {
   canvasWidth: number;
 }
 
-const MAX_BUTTON_WIDTH = 60;
+/** Every selection's commands fill this width, so that Widen stays under the finger. */
+const MAX_BAR_WIDTH = 360;
+const MAX_BUTTON_WIDTH = 72;
 const ICON_SIZE = 20;
 
 export function SelectionBar({
@@ -27,8 +30,8 @@ export function SelectionBar({
   canvasWidth,
 }: SelectionBarProps): ReactElement {
   const { colors } = useTheme();
-  const fittingWidth = (canvasWidth - 2 * spacing.lg) / primaryCommands.length;
-  const buttonWidth = Math.max(sizes.touchTarget, Math.min(MAX_BUTTON_WIDTH, fittingWidth));
+  const barWidth = Math.min(MAX_BAR_WIDTH, canvasWidth - 2 * spacing.lg);
+  const buttonWidth = clamp(barWidth / primaryCommands.length, sizes.touchTarget, MAX_BUTTON_WIDTH);
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Card role="toolbar" aria-label="Selection" style={styles.bar}>
@@ -36,6 +39,7 @@ export function SelectionBar({
           <Touchable
             key={accessibleName}
             aria-label={accessibleName}
+            disabled={!run}
             onPress={run}
             style={[styles.button, { width: buttonWidth }]}
           >

@@ -31,7 +31,8 @@ export interface Command {
   /** Set where `label` alone is ambiguous on the screen. */
   readonly accessibleName?: string;
   readonly icon: IconComponent;
-  readonly run: () => void;
+  /** Null disables the command. */
+  readonly run: (() => void) | null;
 }
 
 export interface CommandContext {
@@ -61,7 +62,7 @@ export function listPrimaryCommands(context: CommandContext): Command[] {
   if (!selection) return [typeCommand, pasteCommand];
   const parent = getParentSelection(root, selection);
   return keepAvailable([
-    parent && { label: 'Widen', icon: Maximize2, run: () => actions.select(parent) },
+    { label: 'Widen', icon: Maximize2, run: parent && (() => actions.select(parent)) },
     typeCommand,
     canUnwrapSelection(root, selection) && {
       label: 'Unwrap',

@@ -15,6 +15,7 @@ import {
 import { getInitialTexts } from './parameters';
 import { isReordering } from './reordering';
 import { findSquareCompletingTerm } from './squareCompletion';
+import { listRelations } from './statements';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -28,6 +29,14 @@ const GENERAL_OPERATION_IDS = [
   ...['rationalize', 'trigExpand', 'combineLogarithms', 'expandLogarithms', 'combinePowers'],
   ...['primeFactors', 'toFraction', 'numericValue'],
 ];
+
+/** True for `x = 1 or x = 2`, which Solve would only write in another form. */
+function isSolutionList(operand: Expression): boolean {
+  return (
+    operand.kind === 'disjunction' &&
+    listRelations(operand).every(({ children: [left] }) => left?.kind === 'symbol')
+  );
+}
 
 /** The operations that the shape of `operand` calls for. */
 function listIndicatedIds(operand: Expression): string[] {
@@ -51,7 +60,7 @@ function listIndicatedIds(operand: Expression): string[] {
 export function listSuggestionCandidates(target: OperationTarget): OperationCall[] {
   const operand = getOperand(target);
   const isExcluded = (id: string): boolean =>
-    (id === 'solve' && !isRelational(operand)) ||
+    (id === 'solve' && (!isRelational(operand) || isSolutionList(operand))) ||
     (id === 'numericValue' && !isRelational(operand) && listFreeSymbols(operand).length > 0);
   return [...listIndicatedIds(operand), ...GENERAL_OPERATION_IDS.filter((id) => !isExcluded(id))]
     .map(getOperation)

@@ -37,6 +37,12 @@ interface AlgebraDependencies {
   readonly typingStore: TypingStore;
 }
 
+const STEPS_NOTICE: Notice = {
+  tone: 'info',
+  message: 'The steps that lead here are in History',
+  linksToHistory: true,
+};
+
 export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraStore {
   const { engine, haptics, sessionStore, editorStore, typingStore } = dependencies;
   let controller: AbortController | null = null;
@@ -93,7 +99,7 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
         showNotice('info', outcome.note);
         return null;
       case 'steps':
-        if (commitDrafts(outcome.drafts, null)) showNotice('info', 'The steps are in History');
+        if (commitDrafts(outcome.drafts, null)) editorStore.getState().showNotice(STEPS_NOTICE);
         return null;
       case 'changed': {
         const stepId = commitDrafts([outcome.draft], outcome.selection, amendStepId);

@@ -13,6 +13,8 @@ export interface Notice {
   readonly tone: 'error' | 'info';
   readonly message: string;
   readonly action?: { readonly label: string; readonly onPress: () => void };
+  /** Offers to open History, in place of `action`. */
+  readonly linksToHistory?: true;
 }
 
 interface EditorData {

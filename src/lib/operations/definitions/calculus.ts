@@ -158,9 +158,9 @@ const integrate: OperationDefinition = {
 };
 
 const LIMIT_SIDES = [
-  { value: 'both', label: 'Both sides' },
-  { value: '-', label: 'From the left' },
-  { value: '+', label: 'From the right' },
+  { value: 'both', label: 'Both' },
+  { value: '-', label: 'Left' },
+  { value: '+', label: 'Right' },
 ];
 
 const limit: OperationDefinition = {

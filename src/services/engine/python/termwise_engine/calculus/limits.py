@@ -88,4 +88,5 @@ def _select_piece(piecewise: Any, variable: Any, point: Any, side: str) -> Any:
 
 
 def _describe_value(value: Any) -> str:
-    return print_source(value).replace("oo", "∞") if value.is_infinite else print_source(value)
+    text = print_source(value).replace("-", "−")
+    return text.replace("oo", "∞") if value.is_infinite else text
