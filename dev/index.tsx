@@ -7,6 +7,7 @@ import { createMathEngine } from '../src/services/engine/mathEngine';
 import { createDeviceServices } from '../src/services/services';
 import { downloadShareService } from './downloadShareService';
 import { IframeEngineHost } from './IframeEngineHost';
+import { keepFocusOnFormulaTouch } from './keepFocusOnFormulaTouch';
 
 const { transport, link } = createHostedTransport();
 const services = {
@@ -17,6 +18,8 @@ const routes = require.context('../app');
 
 // End-to-end tests and benchmarks write large sessions through this.
 Object.assign(globalThis, { previewStorage: services.storage });
+
+keepFocusOnFormulaTouch();
 
 function Preview(): ReactElement {
   return (

@@ -61,12 +61,7 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
   return (
     <View ref={canvasRef} collapsable={false} style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={Gesture.Race(control.gesture, longPress, tap)}>
-        <View
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-          // The gestures handle this touch, so it must not also move the keyboard focus.
-          onTouchEnd={(event) => event.preventDefault()}
-        >
+        <View testID="formula-touch-area" collapsable={false} style={StyleSheet.absoluteFill}>
           {previousStep && previousStepDetail !== 'none' && !drag && (
             <FormulaAttachment
               {...attachment}
