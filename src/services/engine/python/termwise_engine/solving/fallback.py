@@ -78,7 +78,7 @@ def _locate_extrema(function: RealFunction) -> list[float]:
 
     values = [function(point) for point in _SAMPLE_POINTS]
     return [
-        _bisect(estimate_slope, _SAMPLE_POINTS[index], _SAMPLE_POINTS[index + 2])
+        _bisect_interval(estimate_slope, _SAMPLE_POINTS[index], _SAMPLE_POINTS[index + 2])
         for index, (left, middle, right) in enumerate(
             zip(values, values[1:], values[2:], strict=False)
         )
@@ -89,7 +89,7 @@ def _locate_extrema(function: RealFunction) -> list[float]:
 def _locate_sign_changes(function: RealFunction, sample_points: list[float]) -> list[float]:
     samples = [(point, function(point)) for point in sample_points]
     points = [
-        _bisect(function, lower, upper)
+        _bisect_interval(function, lower, upper)
         for (lower, lower_value), (upper, upper_value) in pairwise(samples)
         if lower_value * upper_value < 0
     ]
@@ -97,7 +97,7 @@ def _locate_sign_changes(function: RealFunction, sample_points: list[float]) -> 
     return [point for point in points if abs(function(point)) < _TOLERANCE]
 
 
-def _bisect(function: RealFunction, lower: float, upper: float) -> float:
+def _bisect_interval(function: RealFunction, lower: float, upper: float) -> float:
     is_lower_negative = function(lower) < 0
     for _ in range(_BISECTION_COUNT):
         middle = (lower + upper) / 2

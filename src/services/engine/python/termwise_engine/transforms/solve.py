@@ -32,10 +32,13 @@ def solve(
     `integer_symbols` are unused names for the parameters of periodic solutions.
     """
     problems = [
-        (_list_scalar_relations(relations), list_facts(_flatten(map(list_relations, restrictions))))
+        (
+            _list_scalar_relations(relations),
+            list_facts(_flatten_lists(map(list_relations, restrictions))),
+        )
         for relations, restrictions in operand
     ]
-    statement = sympy.Tuple(*_flatten(relations for relations, _ in problems))
+    statement = sympy.Tuple(*_flatten_lists(relations for relations, _ in problems))
     if not all(variable.is_Symbol and variable.is_commutative for variable in variables):
         raise RefusalError("Solve works for numbers, not for matrices")
     has_only_equations = all(isinstance(relation, Eq) for relation in statement)
@@ -65,7 +68,7 @@ def _approximate_answer(answer: Alternatives) -> Alternatives:
     return Alternatives(rows)
 
 
-def _flatten(lists: Iterable[list[Any]]) -> list[Any]:
+def _flatten_lists(lists: Iterable[list[Any]]) -> list[Any]:
     return list(chain.from_iterable(lists))
 
 
@@ -108,7 +111,7 @@ def _solve_over_domain(
         variable: Dummy(variable.name, real=not is_complex or None) for variable in variables
     }
     if not is_complex:
-        relations = sympy.Tuple(*_flatten(relations for relations, _ in problems))
+        relations = sympy.Tuple(*_flatten_lists(relations for relations, _ in problems))
         dummies = create_real_dummies(relations.free_symbols) | dummies
     unknowns = [dummies[variable] for variable in variables]
 
