@@ -69,6 +69,16 @@ test('a session is renamed', async ({ page }) => {
   await expect(getCard(page, 'Week 3')).toBeVisible();
 });
 
+test('a tap outside a sheet closes it', async ({ page }) => {
+  await launchWithRecords(page, [createSeedRecord('Homework', ['x'])]);
+  await getButton(page, 'Actions for Homework').tap();
+  await expect(getButton(page, 'Duplicate')).toBeVisible();
+
+  await page.getByTestId('overlay-backdrop').tap({ position: { x: 20, y: 20 } });
+
+  await expect(getButton(page, 'Duplicate')).toBeHidden();
+});
+
 test('a duplicate has the same steps', async ({ page }) => {
   await launchWithRecords(page, [createSeedRecord('Homework', ['x', 'x + 1'])]);
 

@@ -80,7 +80,9 @@ export function Overlay({
         />
         <KeyboardAvoidingView
           behavior="padding"
-          style={isVisible ? styles.content : styles.closingContent}
+          // The second tap of a double tap must not repeat the action that closed the overlay.
+          pointerEvents={isVisible ? 'box-none' : 'none'}
+          style={styles.content}
         >
           <OverlayQueueContext value={childQueue}>
             <PageBackContext value={pageBackRef}>{children}</PageBackContext>
@@ -94,7 +96,5 @@ export function Overlay({
 const styles = StyleSheet.create({
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: 'black' },
-  content: { flex: 1, pointerEvents: 'box-none' },
-  // The second tap of a double tap must not repeat the action that closed the overlay.
-  closingContent: { flex: 1, pointerEvents: 'none' },
+  content: { flex: 1 },
 });
