@@ -4,8 +4,11 @@ import type { MathEngine } from '../engine/mathEngine';
 import type { OpenSession, SessionState, SessionStore } from '../store/session/sessionState';
 import { checkStep } from './checkStep';
 
-/** After an edit, the engine is left to the previews of the new formula for this long. */
-export const IDLE_DELAY_MS = 250;
+/**
+ * After an edit, the engine is left to the previews of the new formula for this long. They may first
+ * wait 400 ms for a request about the previous formula.
+ */
+export const IDLE_DELAY_MS = 600;
 /** A user's request waits for a running check, so no attempt takes longer than a preview. */
 export const CHECK_DEADLINE_MS = 400;
 /** Each attempt gets further than the one before, because SymPy caches its partial results. */
