@@ -20,6 +20,7 @@ describe('parseInput errors', () => {
     ['0.(3)', 'Write a repeating decimal as a fraction', '0.'],
     ['∫ xy', 'End this integral with its variable', '∫ xy'],
     ['∫ x dx from 0 to 1', 'Give the limits like this', 'from'],
+    ['10 choose 3', 'as binomial(n, k)', 'choose'],
     ['f^-1(x)', 'Give an inverse function its own name', 'f^-1'],
   ])('refuses %j with "%s"', (input, message, markedText) => {
     expect(readError(input)).toMatchObject({

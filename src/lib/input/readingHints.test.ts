@@ -26,6 +26,7 @@ describe('reading hints', () => {
     ['5!=120', 'Read != as ≠', 'factorial(5) = 120'],
     ['2. x', 'Read 2. as an exercise’s number', '2*x'],
     ['2 x 3', 'Read x as a multiplication sign', '2*x*3'],
+    ['5C2', 'Read as 5 times C2', 'binomial(5, 2)'],
     ['2½', 'Read 2 1/2 as 2 + 1/2', '2*(1/2)'],
     ['lim x->0 x+x', 'Read lim as covering every term with x', '(Limit(x, x, 0)) + x'],
   ])('on %j say "%s" and offer %s', (input, message, alternative) => {

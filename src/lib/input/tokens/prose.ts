@@ -70,9 +70,36 @@ function refuseSpokenLimits(tokens: readonly Token[]): void {
   }
 }
 
+/** Refuses `10 choose 3`, which would otherwise read as a product. */
+function refuseSpokenBinomial(tokens: readonly Token[]): void {
+  const word = tokens.find(
+    (token, index) =>
+      isName(token, 'choose') &&
+      isOperandEnd(tokens[index - 1]) &&
+      isOperandStart(tokens[index + 1]),
+  );
+  if (word) throw new ParseError('Write “n choose k” as binomial(n, k)', word);
+}
+
+/** `5C2` is 5 times the constant `C2`, or a calculator's number of combinations. */
+function addCombinationHints(tokens: readonly Token[], { hints }: InputContext): void {
+  tokens.forEach((token, index) => {
+    const total = tokens[index - 1];
+    if (total?.kind !== 'number' || !/^C\d+$/.test(token.text)) return;
+    const binomial = `binomial(${total.text}, ${token.text.slice(1)})`;
+    hints.add(
+      `Read as ${total.text} times ${token.text}`,
+      `Use ${binomial}`,
+      replaceSpan({ start: total.start, end: token.end }, binomial),
+    );
+  });
+}
+
 /** Drops the words of an exercise around its formula, and reads `for x > 0` as another part. */
 export function removeProse(sentence: readonly Token[], context: InputContext): Token[] {
   refuseSpokenLimits(sentence);
+  refuseSpokenBinomial(sentence);
+  addCombinationHints(sentence, context);
   const tokens = removeInstruction(removeExerciseNumber(sentence, context), context);
   const isConnective = (token: Token | undefined): boolean =>
     token?.kind === 'name' &&
