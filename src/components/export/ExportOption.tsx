@@ -28,7 +28,7 @@ export function ExportOption({
   const { colors } = useTheme();
   const isRunning = status.state === 'running' && status.target === target;
   const isCopied = status.state === 'copied' && status.target === target;
-  const percentage = isRunning ? Math.round(100 * status.fraction) : 0;
+  const percentage = isRunning ? status.percentage : 0;
   useAnnouncement(isCopied ? 'Copied' : null);
 
   const progress = (

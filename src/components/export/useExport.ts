@@ -16,7 +16,7 @@ export type ExportTarget = keyof typeof FILE_TYPES | 'latex' | 'formulaLatex';
 
 export type ExportStatus =
   | { readonly state: 'idle' }
-  | { readonly state: 'running'; readonly target: ExportTarget; readonly fraction: number }
+  | { readonly state: 'running'; readonly target: ExportTarget; readonly percentage: number }
   | { readonly state: 'copied'; readonly target: ExportTarget }
   | { readonly state: 'failed'; readonly message: string };
 
@@ -58,8 +58,14 @@ export function useExport(onShared: () => void): ExportControls {
   }
 
   const exportDerivation: ExportControls['exportDerivation'] = async (derivation, format) => {
-    const onProgress = (fraction: number): void =>
-      setStatus({ state: 'running', target: format, fraction });
+    let shownPercentage: number | null = null;
+    const onProgress = (fraction: number): void => {
+      // Progress arrives every few steps, and each new status renders the whole sheet.
+      const percentage = Math.round(100 * fraction);
+      if (percentage !== shownPercentage)
+        setStatus({ state: 'running', target: format, percentage });
+      shownPercentage = percentage;
+    };
     onProgress(0);
     requestId.current = createRequestId();
     const response = await engine.request({
