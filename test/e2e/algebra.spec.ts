@@ -12,9 +12,7 @@ import {
 } from './support/app';
 import { selectFormulaPart } from './support/formula';
 
-test('acceptance 6: Integrate builds an integral sign while Unevaluated is on', async ({
-  page,
-}) => {
+test('acceptance: Integrate builds an integral sign while Unevaluated is on', async ({ page }) => {
   await startSession(page, 'x');
 
   await page.getByRole('switch', { name: 'Unevaluated' }).tap();
@@ -23,7 +21,7 @@ test('acceptance 6: Integrate builds an integral sign while Unevaluated is on', 
   await expectSource(page, 'Integral(x, x)');
 });
 
-test('acceptance 6: Integrate computes while Unevaluated is off', async ({ page }) => {
+test('acceptance: Integrate computes while Unevaluated is off', async ({ page }) => {
   await startSession(page, 'x');
 
   await submitOperation(page, 'Transform', 'Integrate');

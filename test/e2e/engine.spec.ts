@@ -10,7 +10,7 @@ import {
 
 const LONG_RUNNING_SOURCE = 'Integral(sqrt(tan(x)**5 + x**3)*e**(x**2)*log(sin(x) + x)**3, x)';
 
-test('acceptance 9: a session is created and factored with the network off', async ({
+test('acceptance: a session is created and factored with the network off', async ({
   page,
   context,
 }) => {

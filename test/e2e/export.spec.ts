@@ -24,7 +24,7 @@ const runScript = (filePath: string) =>
 
 const readClipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 
-test('acceptance 11: the exported script prints the last step', async ({ page }) => {
+test('acceptance: the exported script prints the last step', async ({ page }) => {
   await startSession(page, 'x**2 + 2*x + 1');
   await applyTransform(page, 'Factor');
   await expectSource(page, '(x + 1)**2');

@@ -15,7 +15,7 @@ import { createSeedRecord, openRecord } from './support/seeding';
 const getRow = (page: Page, stepIndex: number) =>
   getButton(page, new RegExp(`^Step ${stepIndex}, `));
 
-test('acceptance 3: Factor shows its removed part in red and its added part in green', async ({
+test('acceptance: Factor shows its removed part in red and its added part in green', async ({
   page,
 }) => {
   await startSession(page, 'x**2 + 2*x + 1');

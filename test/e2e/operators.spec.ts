@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { expectSource, expectStepNumber, getButton, startSession } from './support/app';
 import { tapFormulaPart, tapOperator } from './support/formula';
 
-test('acceptance 5: the operator popover turns a sum into a product', async ({ page }) => {
+test('acceptance: the operator popover turns a sum into a product', async ({ page }) => {
   await startSession(page, 'a + b');
   await tapOperator(page, 'a ‹+› b');
   await getButton(page, 'Multiply').tap();

@@ -7,9 +7,7 @@ async function chooseFunction(page: Page, query: string, name: string): Promise<
   await getButton(page, new RegExp(`^${name}:`)).tap();
 }
 
-test('acceptance 6: integrate builds an integral sign while Unevaluated is on', async ({
-  page,
-}) => {
+test('acceptance: integrate builds an integral sign while Unevaluated is on', async ({ page }) => {
   await startSession(page, 'x');
 
   await page.getByRole('switch', { name: 'Unevaluated' }).tap();
@@ -19,7 +17,7 @@ test('acceptance 6: integrate builds an integral sign while Unevaluated is on', 
   await expectSource(page, 'Integral(x, x)');
 });
 
-test('acceptance 6: integrate computes while Unevaluated is off', async ({ page }) => {
+test('acceptance: integrate computes while Unevaluated is off', async ({ page }) => {
   await startSession(page, 'x');
 
   await chooseFunction(page, 'integrate', 'integrate');

@@ -12,7 +12,7 @@ import {
   tapFormulaPart,
 } from './support/formula';
 
-test('acceptance 4: typing replaces the tapped term', async ({ page }) => {
+test('acceptance: typing replaces the tapped term', async ({ page }) => {
   await startSession(page, 'x + y');
   await tapFormulaPart(page, 'x + «y»');
   await expectSelection(page, 'x + «y»');

@@ -11,14 +11,14 @@ async function chooseAction(page: Page, title: string, action: string) {
   await getButton(page, action).tap();
 }
 
-test('acceptance 1: a fresh install shows "No sessions yet"', async ({ page }) => {
+test('acceptance: a fresh install shows "No sessions yet"', async ({ page }) => {
   await page.goto('/');
 
   await expect(page.getByText('No sessions yet')).toBeVisible();
   await expect(getButton(page, 'New session')).toBeVisible();
 });
 
-test('acceptance 12: a deleted session leaves the list and the storage', async ({ page }) => {
+test('acceptance: a deleted session leaves the list and the storage', async ({ page }) => {
   const draft = createDraft('x + 1', { addedSymbols: [createScalar('x', 'real')] });
   const record = createSeedRecord('Homework', [draft]);
   await launchWithRecords(page, [record]);

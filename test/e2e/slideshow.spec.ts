@@ -19,7 +19,7 @@ async function expectSlide(page: Page, stepIndex: number) {
   await expect(page.getByTestId('slide')).toHaveAccessibleName(new RegExp(`^Step ${stepIndex}, `));
 }
 
-test('acceptance 10: five steps at 1 s per step play in 5 s', async ({ page }) => {
+test('acceptance: five steps at 1 s per step play in 5 s', async ({ page }) => {
   await page.clock.install();
   await openRecord(page, updateSession(FIVE_STEPS, { slideshowSecondsPerStep: 1 }));
   await playSlideshow(page);

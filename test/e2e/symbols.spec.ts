@@ -9,7 +9,7 @@ async function declarePositiveX(page: Page): Promise<void> {
   await getButton(page, 'Save').tap();
 }
 
-test('acceptance 7: sqrt(x**2) simplifies to x once x is positive', async ({ page }) => {
+test('acceptance: sqrt(x**2) simplifies to x once x is positive', async ({ page }) => {
   await startSession(page, 'sqrt(x**2)');
   await declarePositiveX(page);
   await getButton(page, 'Close').tap();
@@ -19,7 +19,7 @@ test('acceptance 7: sqrt(x**2) simplifies to x once x is positive', async ({ pag
   await expectSource(page, 'x');
 });
 
-test('acceptance 8: a declared matrix has determinant, inverse and transpose', async ({ page }) => {
+test('acceptance: a declared matrix has determinant, inverse and transpose', async ({ page }) => {
   await startSession(page, '2');
   await getButton(page, 'Symbols').tap();
   await getButton(page, 'Add symbol').tap();
