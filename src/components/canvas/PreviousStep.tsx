@@ -49,7 +49,7 @@ export const PreviousStep = memo(function PreviousStep({
   return (
     <View style={[styles.container, { height: PREVIOUS_STEP_HEIGHTS[detail] }]}>
       {detail === 'formula' && expression && <MutedFormula expression={expression} width={width} />}
-      <View style={styles.labelRow}>
+      <View style={[styles.labelRow, detail === 'formula' && styles.wrappingRow]}>
         <Chip icon={ArrowDown} label={label} numberOfLines={1} />
         {badge}
       </View>
@@ -85,9 +85,9 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
     pointerEvents: 'none',
   },
+  wrappingRow: { flexWrap: 'wrap' },
   labelRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,

@@ -11,10 +11,12 @@ import {
 } from '../app/AppContext';
 import { StepConditions } from '../history/StepConditions';
 import { sizes, spacing } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
 import { EditorNotice } from './EditorNotice';
 
 /** What floats over the bottom of the canvas. `target` is null while the user types. */
 export function CanvasFooter({ target }: { target: OperationTarget | null }): ReactElement {
+  const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const removeCondition = useSessionStore((state) => state.removeCondition);
   const hasNotice = useEditorStore((state) => state.notice !== null);
@@ -23,7 +25,8 @@ export function CanvasFooter({ target }: { target: OperationTarget | null }): Re
   const canSuggest = height >= sizes.shortHeight && !hasNotice && !isRunning && !hasUnsavedText;
   return (
     <View style={styles.footer}>
-      <View style={styles.messages}>
+      {/* Opaque, because a tall formula extends under it. */}
+      <View style={[styles.messages, { backgroundColor: colors.background }]}>
         {target && (
           <StepConditions
             conditions={target.conditions}

@@ -4,6 +4,9 @@ import { openTestSession } from '../../../test/support/testApp';
 import type { Step } from '../../lib/derivation/model';
 import { HistoryRow } from './HistoryRow';
 
+/** A screen reader gets the row's name alone, so what the row shows counts as hidden. */
+const SHOWN = { includeHiddenElements: true };
+
 function renderLastRow(sources: string[], fields: Partial<Step> = {}) {
   const app = openTestSession(sources);
   const { steps } = app.stores.sessions.getState().open!;
@@ -25,17 +28,17 @@ it('speaks the label, formula, conditions and verdict', () => {
 it('shows the previous formula if the step removed a part of it', () => {
   renderLastRow(['a + b', 'a + c']);
 
-  expect(screen.getByLabelText('a plus b')).toBeTruthy();
+  expect(screen.getByLabelText('a plus b', SHOWN)).toBeTruthy();
 });
 
 it('omits the previous formula if the step only added to it', () => {
   renderLastRow(['a + b', 'a + b + c']);
 
-  expect(screen.queryByLabelText('a plus b')).toBeNull();
+  expect(screen.queryByLabelText('a plus b', SHOWN)).toBeNull();
 });
 
 it('shows a message for a step that cannot be read', () => {
   renderLastRow(['x'], { source: 'x +* ?' });
 
-  expect(screen.getByText(/^This step can’t be read/)).toBeTruthy();
+  expect(screen.getByText(/^This step can’t be read/, SHOWN)).toBeTruthy();
 });

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ASSUMPTIONS, type Assumption } from '../../lib/derivation/model';
@@ -27,7 +27,7 @@ export function AssumptionPicker({
     const isChecked = assumptions.includes(assumption);
     const isImplied = impliedAssumptions.includes(assumption);
     // Every state has an icon, so a tap does not move the chips.
-    const uncheckedIcon = isImplied ? CornerDownRight : Plus;
+    const uncheckedIcon = isImplied ? CornerDownRight : Circle;
     return (
       <Chip
         key={assumption}
