@@ -16,7 +16,7 @@ async function typeInSource(page: Page, text: string): Promise<void> {
   await page.keyboard.type(text);
 }
 
-test('typing in the source field of a new session typesets the formula and records step 1', async ({
+test('acceptance: typing in the source field of a new session typesets the formula and records step 1', async ({
   page,
 }) => {
   await startSession(page);

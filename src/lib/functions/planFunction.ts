@@ -7,7 +7,7 @@ import { hasPlaceholder } from '../expression/symbols';
 import { findNodeError, isRelational } from '../expression/validation';
 import { createList } from '../operations/nodes';
 import { getOperand, type OperationTarget } from '../operations/operation';
-import { OperationError } from '../operations/operationError';
+import { OperationError, PLACEHOLDER_MESSAGE } from '../operations/operationError';
 import type { ParameterTexts } from '../operations/parameters';
 import { listSides, subtractFromSide } from '../operations/sides';
 import { listRelations } from '../operations/statements';
@@ -39,7 +39,7 @@ function isEquation(statement: Expression): boolean {
 /** Refuses a selection of which the function has no meaningful result. */
 function checkOperand({ name, usage, receiver }: CatalogFunction, target: OperationTarget): void {
   const operand = getOperand(target);
-  if (hasPlaceholder(operand)) throw new OperationError('Fill in every □ first');
+  if (hasPlaceholder(operand)) throw new OperationError(PLACEHOLDER_MESSAGE);
   if (isRelational(operand) && usage === 'expression') {
     throw new OperationError(`${name} applies to an expression. Select one side first`);
   }

@@ -7,7 +7,7 @@ import { listRangeVariablesAt } from '../../lib/operations/boundVariables';
 import { getOperation } from '../../lib/operations/catalog';
 import { getKnownSign } from '../../lib/operations/knownSign';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
-import { OperationError } from '../../lib/operations/operationError';
+import { OperationError, PLACEHOLDER_MESSAGE } from '../../lib/operations/operationError';
 import {
   createParameterValues,
   getInitialTexts,
@@ -70,7 +70,7 @@ async function runPlan(
   if (plan.kind === 'written') return plan;
   if (plan.kind === 'signDependent') return resolveSigns(client, target, plan);
   if (hasPlaceholder(getSelectedExpression(target.root, plan.selection))) {
-    throw new OperationError('Fill in every □ first');
+    throw new OperationError(PLACEHOLDER_MESSAGE);
   }
   return plan.kind === 'solve'
     ? runSolve(client, target, plan, call)

@@ -7,11 +7,11 @@ import { parseSource } from '../../lib/expression/parseSource';
 import { hasNode } from '../../lib/expression/path';
 import { hasPlusMinus } from '../../lib/expression/plusMinus';
 import { printPython } from '../../lib/expression/printPython';
-import { listFreeSymbols } from '../../lib/expression/symbols';
+import { hasPlaceholder, listFreeSymbols } from '../../lib/expression/symbols';
 import { listRangeVariablesAt } from '../../lib/operations/boundVariables';
 import { isKnownTrue } from '../../lib/operations/knownSign';
 import type { OperationTarget } from '../../lib/operations/operation';
-import { OperationError } from '../../lib/operations/operationError';
+import { OperationError, PLACEHOLDER_MESSAGE } from '../../lib/operations/operationError';
 import { listRestrictions, removeDuplicates } from '../../lib/operations/restrictions';
 import type { AlgebraClient } from './algebraClient';
 import type { StepResult } from './outcome';
@@ -39,6 +39,7 @@ async function reduceConditions(
       !known.some((fact) => areExpressionsEqual(fact, relation)),
   );
   if (undecided.length === 0) return [];
+  if (undecided.some(hasPlaceholder)) throw new OperationError(PLACEHOLDER_MESSAGE);
   if (undecided.some(hasPlusMinus)) {
     throw new OperationError('This step needs a different condition for each sign of ±');
   }
