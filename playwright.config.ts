@@ -24,6 +24,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
+        // dev/public/serve.json stops `serve` from redirecting the engine page's .html URL.
         command: `serve dev/dist --single --no-clipboard --listen tcp://localhost:${EXPORT_PORT}`,
         env: { NO_UPDATE_CHECK: '1' },
         port: EXPORT_PORT,
