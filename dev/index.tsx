@@ -2,11 +2,12 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { AppRoot } from '../src/components/app/AppRoot';
+import { launchApp } from '../src/components/app/launchApp';
 import { createHostedTransport } from '../src/services/engine/hostedTransport';
 import { createMathEngine } from '../src/services/engine/mathEngine';
 import { createDeviceServices } from '../src/services/services';
 import { downloadShareService } from './downloadShareService';
-import { IframeEngineHost } from './IframeEngineHost';
+import { startIframeEngineHost } from './iframeEngineHost';
 import { keepFocusOnFormulaTouch } from './keepFocusOnFormulaTouch';
 
 const { transport, link } = createHostedTransport();
@@ -14,6 +15,8 @@ const services = {
   ...createDeviceServices(createMathEngine(transport)),
   sharing: downloadShareService,
 };
+startIframeEngineHost(link);
+const app = launchApp(services);
 const routes = require.context('../app');
 
 // End-to-end tests and benchmarks write large sessions through this.
@@ -22,9 +25,7 @@ Object.assign(globalThis, { previewStorage: services.storage });
 keepFocusOnFormulaTouch();
 
 function Preview(): ReactElement {
-  return (
-    <AppRoot services={services} routes={routes} engineHost={<IframeEngineHost link={link} />} />
-  );
+  return <AppRoot app={app} routes={routes} />;
 }
 
 registerRootComponent(Preview);

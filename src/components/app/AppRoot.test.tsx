@@ -3,6 +3,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { Path } from 'react-native-svg';
 import { createTestApp } from '../../../test/support/testApp';
 import { AppRoot } from './AppRoot';
+import { launchApp } from './launchApp';
 
 // Expo Router's testing library installs Reanimated's mock, which lacks `useReducedMotion`.
 jest.dontMock('react-native-reanimated');
@@ -19,13 +20,13 @@ async function layOutView(testId: string) {
   fireEvent(await screen.findByTestId(testId), 'layout', { nativeEvent: { layout } });
 }
 
-function launchApp() {
+function renderApp() {
   const { services } = createTestApp();
-  render(<AppRoot services={services} routes={getMockContext('./app')} engineHost={null} />);
+  render(<AppRoot app={launchApp(services)} routes={getMockContext('./app')} />);
 }
 
 async function openExample() {
-  launchApp();
+  renderApp();
   await pressButton(/Example: Completing the square/i);
 }
 

@@ -9,6 +9,8 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
+import { PLACEHOLDER } from '../../lib/expression/builders';
+import { typesetExpression } from '../../lib/typeset/typesetExpression';
 import { fonts } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { useStackOptions } from './useStackOptions';
@@ -30,6 +32,11 @@ export function RootNavigator(): ReactElement | null {
   // After a font error the app remains usable in the system font.
   const isReady = areFontsLoaded || fontError !== null;
 
+  // Loads MathJax while the thread would otherwise wait for the fonts and the database.
+  useEffect(() => {
+    const timer = setTimeout(() => typesetExpression(PLACEHOLDER));
+    return () => clearTimeout(timer);
+  }, []);
   useEffect(() => {
     if (isReady) hide();
   }, [isReady]);

@@ -3,12 +3,12 @@ import { AppState } from 'react-native';
 import { startStepChecks } from '../../services/checks/startStepChecks';
 import type { AppContextValue } from './AppContext';
 
-/** Loads the sessions at launch, checks steps in the background, and saves before suspension. */
+/** Checks steps in the background, and saves before suspension. */
 export function useAppLifecycle({ services, stores: { sessions } }: AppContextValue): void {
-  useEffect(() => {
-    void sessions.getState().loadSessions();
-    return startStepChecks({ engine: services.engine, sessionStore: sessions });
-  }, [services, sessions]);
+  useEffect(
+    () => startStepChecks({ engine: services.engine, sessionStore: sessions }),
+    [services, sessions],
+  );
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {

@@ -1,5 +1,3 @@
-import { type ReactElement, useEffect } from 'react';
-import { useStore } from 'zustand';
 import { loadEnginePageUri } from '../src/services/engine/enginePageAsset';
 import type { EngineLink, PageInstance } from '../src/services/engine/hostedTransport';
 
@@ -45,8 +43,10 @@ function mountFrame(page: PageInstance): () => void {
 }
 
 /** The preview's stand-in for WebViewEngineHost: runs the same page in a hidden iframe. */
-export function IframeEngineHost({ link }: { link: EngineLink }): ReactElement | null {
-  const page = useStore(link.pageInstance);
-  useEffect(() => mountFrame(page), [page]);
-  return null;
+export function startIframeEngineHost({ pageInstance }: EngineLink): void {
+  let unmountFrame = mountFrame(pageInstance.getState());
+  pageInstance.subscribe((page) => {
+    unmountFrame();
+    unmountFrame = mountFrame(page);
+  });
 }
