@@ -15,14 +15,14 @@ const services = {
   ...createDeviceServices(createMathEngine(transport)),
   sharing: downloadShareService,
 };
-startIframeEngineHost(link);
-const app = launchApp(services);
-const routes = require.context('../app');
 
 // End-to-end tests and benchmarks write large sessions through this.
 Object.assign(globalThis, { previewStorage: services.storage });
 
 keepFocusOnFormulaTouch();
+startIframeEngineHost(link);
+const app = launchApp(services);
+const routes = require.context('../app');
 
 function Preview(): ReactElement {
   return <AppRoot app={app} routes={routes} />;
