@@ -25,6 +25,15 @@ const FONT_ASSETS = {
 
 void preventAutoHideAsync();
 
+/** No error boundary covers a timer, and an uncaught exception would end the app at launch. */
+function preloadTypesetter(): void {
+  try {
+    typesetExpression(PLACEHOLDER);
+  } catch (error) {
+    console.error('preloadTypesetter: typesetExpression threw', error);
+  }
+}
+
 export function RootNavigator(): ReactElement | null {
   const { colors } = useTheme();
   const screenOptions = useStackOptions();
@@ -34,7 +43,7 @@ export function RootNavigator(): ReactElement | null {
 
   // Loads MathJax while the thread would otherwise wait for the fonts and the database.
   useEffect(() => {
-    const timer = setTimeout(() => typesetExpression(PLACEHOLDER));
+    const timer = setTimeout(preloadTypesetter);
     return () => clearTimeout(timer);
   }, []);
   useEffect(() => {
