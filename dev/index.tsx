@@ -14,6 +14,8 @@ const { transport, link } = createHostedTransport();
 const services = {
   ...createDeviceServices(createMathEngine(transport)),
   sharing: downloadShareService,
+  // A browser cannot detect a screen reader, and react-native-web always reports one.
+  screenReader: { isEnabled: async () => false },
 };
 
 // End-to-end tests and benchmarks write large sessions through this.

@@ -3,6 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { createClipboardService, type ClipboardService } from './clipboardService';
 import type { MathEngine } from './engine/mathEngine';
 import { createHapticsService, type HapticsService } from './hapticsService';
+import { createScreenReaderService, type ScreenReaderService } from './screenReaderService';
 import { createShareService, type ShareService } from './sharing/shareService';
 import type { SessionStorage } from './storage/sessionStorage';
 import { createSqliteStorage } from './storage/sqliteStorage';
@@ -16,6 +17,7 @@ export interface Services {
   readonly sharing: ShareService;
   readonly clipboard: ClipboardService;
   readonly haptics: HapticsService;
+  readonly screenReader: ScreenReaderService;
   readonly createId: () => string;
 }
 
@@ -26,6 +28,7 @@ export function createDeviceServices(engine: MathEngine): Services {
     sharing: createShareService(),
     clipboard: createClipboardService(),
     haptics: createHapticsService(),
+    screenReader: createScreenReaderService(),
     createId: randomUUID,
   };
 }

@@ -24,6 +24,7 @@ export function createTestApp(overrides: Partial<Services> = {}): TestApp {
       },
     },
     haptics: { signalSelection: jest.fn(), signalCommit: jest.fn() },
+    screenReader: { isEnabled: async () => false },
     createId: randomUUID,
     ...overrides,
   };

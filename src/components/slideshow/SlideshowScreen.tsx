@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { OpenSession } from '../../services/store/sessionStore';
-import { useSessionStore } from '../app/AppContext';
+import { useServices, useSessionStore } from '../app/AppContext';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -29,7 +29,8 @@ export function SlideshowScreen(): ReactElement | null {
 function Slideshow({ open: { session, steps } }: { open: OpenSession }): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const setSlideshowSpeed = useSessionStore((state) => state.setSlideshowSpeed);
-  const playback = usePlayback(steps.length, session.slideshowSecondsPerStep);
+  const { screenReader } = useServices();
+  const playback = usePlayback(steps.length, session.slideshowSecondsPerStep, screenReader);
   const { isIdle, reportActivity } = useIdleState(playback.isPlaying);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import type { ScreenReaderService } from '../../services/screenReaderService';
 
 export interface Playback {
   readonly stepIndex: number;
@@ -11,12 +12,25 @@ export interface Playback {
   moveBy(offset: 1 | -1): void;
 }
 
-/** Starts playing at step 0, and stops when the last step has had its time. */
-export function usePlayback(stepCount: number, secondsPerStep: number): Playback {
+/**
+ * Plays from step 0, and stops when the last step has had its time. With a screen reader it starts
+ * paused, because each new step would interrupt the speech of the previous one.
+ */
+export function usePlayback(
+  stepCount: number,
+  secondsPerStep: number,
+  screenReader: ScreenReaderService,
+): Playback {
   const [position, setPosition] = useState({ stepIndex: 0, hasAdvanced: false });
   const [isPlaying, setIsPlaying] = useState(true);
   const { stepIndex } = position;
   const isLastStep = stepIndex >= stepCount - 1;
+
+  useEffect(() => {
+    void screenReader.isEnabled().then((isEnabled) => {
+      if (isEnabled) setIsPlaying(false);
+    });
+  }, [screenReader]);
 
   useEffect(() => {
     if (!isPlaying) return undefined;
