@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createMemoryStorage } from '../../../test/support/memoryStorage';
 import { renderWithServices } from '../../../test/support/renderWithServices';
@@ -17,8 +17,9 @@ async function renderScreen(app: TestApp) {
   return renderWithServices(<SessionsScreen />, app);
 }
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name: string) {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
 
 beforeEach(() => jest.useFakeTimers());
 
