@@ -95,6 +95,8 @@ describe('derivations', () => {
     ['x**2 + 6*x + 5 + 4 = 0 + 4', ['Simplify', 'Factor', 'Solve for x']],
     ['(x + 3)**2 = 4', ['Square root of both sides', 'Expand', 'Solve for x']],
     ['(3*x + 5)/(x**2 + 4*x + 3)', ['Factor', 'Partial fractions', 'Complete the square']],
+    ['2*sin(x) + 3*sin(x)', ['Simplify']],
+    ['sin(x)**4 - cos(x)**4', ['Factor', 'Simplify']],
     ['Integral(x, (x, 0, 1))', ['Evaluate', 'Numeric value']],
   ])('suggests the next steps for %s', async (source, expectedLabels) => {
     const drafts = await listSuggestions(createTarget(source));

@@ -5,7 +5,7 @@ import { isRelational } from '../expression/validation';
 import { listBinderNames } from '../expression/binders';
 import { getOperation } from './catalog';
 import { findSquaredBase } from './definitions/bothSidesPowers';
-import { hasCallOf } from './nodes';
+import { getLiteralValue, hasCallOf } from './nodes';
 import {
   getOperand,
   type ChangedOutcome,
@@ -29,6 +29,25 @@ const GENERAL_OPERATION_IDS = [
   ...['rationalize', 'trigExpand', 'combineLogarithms', 'expandLogarithms', 'combinePowers'],
   ...['primeFactors', 'toFraction', 'numericValue'],
 ];
+
+/** Quick on a formula of any kind, unlike Simplify. */
+const QUICK_OPERATION_IDS = ['factor', 'expand'];
+
+/** True for a function or a symbolic exponent, on which Simplify tries every kind of rewrite. */
+function isSlowToSimplify(operand: Expression): boolean {
+  return hasNode(
+    operand,
+    (node) =>
+      node.kind === 'call' || (node.kind === 'power' && getLiteralValue(node.children[1]) === null),
+  );
+}
+
+function listGeneralIds(operand: Expression): string[] {
+  if (!isSlowToSimplify(operand)) return GENERAL_OPERATION_IDS;
+  return GENERAL_OPERATION_IDS.filter((id) => !QUICK_OPERATION_IDS.includes(id)).flatMap((id) =>
+    id === 'simplify' ? [...QUICK_OPERATION_IDS, id] : [id],
+  );
+}
 
 /** True for `x = 1 or x = 2`, which Solve would only write in another form. */
 function isSolutionList(operand: Expression): boolean {
@@ -54,15 +73,15 @@ function listIndicatedIds(operand: Expression): string[] {
 }
 
 /**
- * The operations to preview for the suggestion row, best first. Previewing can stop once
- * `rankSuggestions` returns `MAX_SUGGESTION_COUNT` of them.
+ * The operations for the suggestion row. They are previewed and shown in this order, so a later
+ * result never moves an earlier one.
  */
 export function listSuggestionCandidates(target: OperationTarget): OperationCall[] {
   const operand = getOperand(target);
   const isExcluded = (id: string): boolean =>
     (id === 'solve' && (!isRelational(operand) || isSolutionList(operand))) ||
     (id === 'numericValue' && !isRelational(operand) && listFreeSymbols(operand).length > 0);
-  return [...listIndicatedIds(operand), ...GENERAL_OPERATION_IDS.filter((id) => !isExcluded(id))]
+  return [...listIndicatedIds(operand), ...listGeneralIds(operand).filter((id) => !isExcluded(id))]
     .map(getOperation)
     .filter((operation) => operation.isApplicable(target))
     .map(({ id, label, parameters }) => ({
@@ -79,10 +98,19 @@ export function rankSuggestions<Preview extends { readonly outcome: ChangedOutco
 ): Preview[] {
   const maxNodeCount = MAX_GROWTH_FACTOR * listPaths(target.root).length;
   const getResult = ({ outcome }: Preview): Expression => outcome.draft.expression;
+  const haveSameResult = (first: Preview, second: Preview): boolean =>
+    isReordering(getResult(first), getResult(second));
+  // An operation that the formula's shape indicates has the index -1, and so comes first.
+  const getNamingRank = ({ outcome }: Preview): number =>
+    GENERAL_OPERATION_IDS.indexOf(outcome.draft.operation.name);
+  const namingOrder = [...previews].sort(
+    (first, second) => getNamingRank(first) - getNamingRank(second),
+  );
   return previews
     .filter((preview) => listPaths(getResult(preview)).length <= maxNodeCount)
     .filter((preview, index, all) =>
-      all.slice(0, index).every((earlier) => !isReordering(getResult(earlier), getResult(preview))),
+      all.slice(0, index).every((earlier) => !haveSameResult(earlier, preview)),
     )
-    .slice(0, MAX_SUGGESTION_COUNT);
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((preview) => namingOrder.find((other) => haveSameResult(other, preview)) ?? preview);
 }

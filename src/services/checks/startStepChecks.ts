@@ -6,7 +6,7 @@ import { checkStep } from './checkStep';
 
 /**
  * After an edit, the engine is left to the previews of the new formula for this long. They may first
- * wait 400 ms for a request about the previous formula.
+ * wait one deadline for a request about the previous formula.
  */
 export const IDLE_DELAY_MS = 600;
 /** A user's request waits for a running check, so no attempt takes longer than a preview. */

@@ -34,7 +34,7 @@ export interface EngineRequest<Op extends EngineOp = EngineOp> {
   readonly evaluate: boolean;
   /**
    * Marks background work: it waits behind every user request, and is interrupted after running
-   * for this long.
+   * for this long. A slow CPU gets longer, to do the same work: see `worker/deadline.ts`.
    */
   readonly deadlineMs?: number;
 }

@@ -1,6 +1,6 @@
 import { createFakeEngine } from '../../../test/support/fakeEngine';
 import { parseSource } from '../../lib/expression/parseSource';
-import { createPreviewStore, PREVIEW_DEADLINE_MS } from './previewStore';
+import { createPreviewStore, MAX_PREVIEW_ATTEMPT_COUNT, PREVIEW_DEADLINE_MS } from './previewStore';
 
 function createSubject(source: string) {
   const target = { root: parseSource(source), selection: null, symbols: [], conditions: [] };
@@ -25,7 +25,7 @@ describe('startPreviews', () => {
     expect(new Set(deadlines)).toEqual(new Set([PREVIEW_DEADLINE_MS]));
   });
 
-  it('gives up on a preview after its second deadline', async () => {
+  it('gives up on a preview after its last attempt', async () => {
     jest.useFakeTimers();
     const { engine, commands } = createFakeEngine({
       cannedRequests: [{ op: 'applyTransform', args: { transform: 'expand' }, response: 'never' }],
@@ -36,7 +36,7 @@ describe('startPreviews', () => {
     jest.useRealTimers();
 
     expect(commands.filter((command) => JSON.stringify(command).includes('expand'))).toHaveLength(
-      2,
+      MAX_PREVIEW_ATTEMPT_COUNT,
     );
   });
 

@@ -6,6 +6,8 @@ import { createOperationTask, runTaskSafely, type AlgebraOutcome } from '../alge
 import type { MathEngine } from '../engine/mathEngine';
 
 export const PREVIEW_DEADLINE_MS = 400;
+/** Each attempt gets further than the one before, because SymPy caches its partial results. */
+export const MAX_PREVIEW_ATTEMPT_COUNT = 3;
 
 interface PreviewSubject {
   readonly target: OperationTarget;
@@ -37,15 +39,16 @@ export function createPreviewStore(engine: MathEngine): PreviewStore {
       const { signal } = controller;
       set({ subject, outcomes: {} });
       const request = { ...subject, signal, deadlineMs: PREVIEW_DEADLINE_MS };
-      const queue = listPreviewCalls(subject.target);
-      const firstAttemptCount = queue.length;
-      for (const [index, call] of queue.entries()) {
+      const queue = listPreviewCalls(subject.target).map((call) => ({ call, attemptCount: 1 }));
+      for (const { call, attemptCount } of queue) {
         const outcome = await runTaskSafely(createOperationTask(call), engine, request);
         if (signal.aborted) return;
-        // A cold engine is slow, and SymPy's cache keeps the interrupted work: try once more.
         const isOverdue = outcome.status === 'failed' && outcome.reason === 'deadline';
-        if (isOverdue && index < firstAttemptCount) queue.push(call);
-        else set({ outcomes: { ...get().outcomes, [call.operationId]: outcome } });
+        if (isOverdue && attemptCount < MAX_PREVIEW_ATTEMPT_COUNT) {
+          queue.push({ call, attemptCount: attemptCount + 1 });
+        } else {
+          set({ outcomes: { ...get().outcomes, [call.operationId]: outcome } });
+        }
       }
     },
 

@@ -2,12 +2,9 @@ import { loadPyodide, type Lockfile, type PyodideAPI } from 'pyodide';
 import { info } from 'pyodide/pyodide-lock.json';
 import { releaseBuffer } from '../../../utils/releaseBuffer';
 import type { PythonRequest, PythonResponse } from '../transport';
+import { createDeadlineBuffer } from './deadline';
 import { installLibraries } from './libraries';
 import type { WorkerResources } from './messages';
-
-const SIGINT = 2;
-/** Python may decline an interrupt, so it is repeated, with time in between for cleanup code. */
-const INTERRUPT_INTERVAL_MS = 20;
 
 /** Never requested: `serveResources` answers for it. The `invalid` domain is reserved. */
 const INDEX_URL = 'https://pyodide.invalid/';
@@ -36,19 +33,6 @@ function installFetch(responses: Map<string, Response>): void {
     responses.delete(url);
     return response;
   };
-}
-
-/** Stands in for a SharedArrayBuffer, which a file: page lacks. Pyodide polls index 0. */
-function createDeadlineBuffer(deadlineMs: number): Int32Array {
-  let interruptTime = performance.now() + deadlineMs;
-  const readSignal = (): number => {
-    const now = performance.now();
-    if (now < interruptTime) return 0;
-    interruptTime = now + INTERRUPT_INTERVAL_MS;
-    return SIGINT;
-  };
-  // Pyodide writes 0 after each read, so the property needs a setter.
-  return Object.defineProperty({} as Int32Array, 0, { get: readSignal, set: () => undefined });
 }
 
 function createInterpreter(pyodide: PyodideAPI): Interpreter {

@@ -1,0 +1,11 @@
+import { createTarget } from '../../../test/support/operationCases';
+import { listSuggestionCandidates } from './suggestions';
+
+it.each([
+  ['(x**2 - 1)/(x - 1)', ['simplify', 'factor', 'expand']],
+  ['sin(x)**2 - 1', ['factor', 'expand', 'simplify']],
+  ['4**x - 1', ['factor', 'expand', 'simplify']],
+])('previews Simplify first only where it is quick: %s', (source, expectedIds) => {
+  const ids = listSuggestionCandidates(createTarget(source)).map((call) => call.operationId);
+  expect(ids.slice(0, 3)).toEqual(expectedIds);
+});
