@@ -14,6 +14,7 @@ export { TEXCLASS } from '@mathjax/src/js/core/MmlTree/MmlNode.js';
 export { HTMLDocument } from '@mathjax/src/js/handlers/html/HTMLDocument.js';
 export { HTMLMathItem } from '@mathjax/src/js/handlers/html/HTMLMathItem.js';
 export { SVG } from '@mathjax/src/js/output/svg.js';
+export { SvgWrapperFactory } from '@mathjax/src/js/output/svg/WrapperFactory.js';
 `;
 
 const { outputFiles } = buildSync({

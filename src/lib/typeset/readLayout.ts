@@ -1,7 +1,7 @@
 import { uniteBoxes, type Box } from '../../utils/geometry';
 import type { Path } from '../expression/path';
 import { FONT_UNITS_PER_EM, type FormulaLayout, type Glyph, type OperatorBox } from './layout';
-import { MARK_ATTRIBUTE, type RenderedSvg, type SvgElement } from './mathjax';
+import { FRAGMENT_ATTRIBUTE, MARK_ATTRIBUTE, type RenderedSvg, type SvgElement } from './mathjax';
 import type { MathmlNode } from './mathml';
 import { convertToEm, readShape, readViewBox } from './svgShapes';
 import { appendTransform, type Transform } from './svgTransform';
@@ -14,6 +14,7 @@ const TOKEN_TAGS: ReadonlySet<string> = new Set(['mi', 'mn', 'mo', 'mtext']);
 
 interface LayoutDraft {
   readonly markedNodes: readonly MathmlNode[];
+  readonly fragments: readonly SvgElement[];
   readonly glyphs: Glyph[];
   readonly nodeBoxes: Map<Path, Box[]>;
   readonly operators: OperatorBox[];
@@ -48,6 +49,11 @@ function readGroup(
 ): Box | null {
   const { attributes } = group;
   const transform = appendTransform(parentTransform, attributes.transform);
+  const fragmentIndex: string | undefined = attributes[FRAGMENT_ATTRIBUTE];
+  const fragment = fragmentIndex !== undefined && draft.fragments[Number(fragmentIndex)];
+  if (fragment)
+    return readGroup(draft, fragment, { ...transform, scaleX: 1, scaleY: 1 }, parentPath);
+
   const mark: string | undefined = attributes[MARK_ATTRIBUTE];
   const node = mark === undefined ? undefined : draft.markedNodes[Number(mark)];
   const path = node?.path ?? parentPath;
@@ -73,12 +79,13 @@ function readGroup(
 }
 
 /** Converts MathJax's SVG to absolute glyphs, with boxes for the nodes that it draws. */
-export function readLayout({ svg, markedNodes }: RenderedSvg): FormulaLayout {
+export function readLayout({ svg, markedNodes, fragments }: RenderedSvg): FormulaLayout {
   const viewBox = readViewBox(svg);
   const ascent = Math.max(-viewBox.y, MIN_ASCENT);
   const descent = Math.max(viewBox.y + viewBox.height, MIN_DESCENT);
   const draft: LayoutDraft = {
     markedNodes,
+    fragments,
     glyphs: [],
     nodeBoxes: new Map(),
     operators: [],

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Expression } from '../expression/expression';
 import { buildMathml } from './buildMathml';
 import type { FormulaLayout } from './layout';
-import { renderMathml } from './mathjax';
+import { renderMathml, UNLIMITED_WIDTH_EM } from './mathjax';
 
 import { readLayout } from './readLayout';
 import { addUndrawnBoxes } from './undrawnBoxes';
@@ -17,8 +17,6 @@ interface CacheEntry {
   readonly maxWidthEm: number;
   readonly layout: FormulaLayout;
 }
-
-const UNLIMITED_WIDTH_EM = 1e6;
 
 /** A formula can be on screen at several widths at once: in the editor, above it and in a list. */
 const MAX_WIDTHS_PER_EXPRESSION = 3;
