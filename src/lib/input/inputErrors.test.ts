@@ -1,5 +1,6 @@
 import { readAsSource, readError } from '../../../test/support/typedInput';
 import { TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE, TOO_MANY_NODES_MESSAGE } from '../expression/limits';
+import { InputParser } from './inputParser';
 
 describe('parseInput errors', () => {
   it.each([
@@ -64,6 +65,12 @@ describe('parseInput limits', () => {
 
   it('refuses a depth of 101', () => {
     expect(readError(`${'sin('.repeat(100)}x`).message).toBe(TOO_DEEP_MESSAGE);
+  });
+
+  it('reports a stack overflow in the parser as too deep', () => {
+    const recurse = (): never => recurse();
+    jest.spyOn(InputParser.prototype, 'parsePrimary').mockImplementationOnce(recurse);
+    expect(readError('x').message).toBe(TOO_DEEP_MESSAGE);
   });
 
   it.each([

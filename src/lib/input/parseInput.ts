@@ -1,6 +1,6 @@
 import { bindConstants } from '../expression/binders';
 import type { Expression } from '../expression/expression';
-import { MAX_SOURCE_LENGTH, TOO_LONG_MESSAGE } from '../expression/limits';
+import { MAX_SOURCE_LENGTH, TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE } from '../expression/limits';
 import { ParseError, type TextSpan } from '../expression/parseError';
 import { findSizeError, findTreeError } from '../expression/validation';
 import type { InputContext } from './inputContext';
@@ -76,6 +76,11 @@ function parseLatex(latex: string, options: InputOptions): ParsedInput {
   }
 }
 
+/** Hermes has a small stack, which can overflow just before `MAX_BRACKET_DEPTH` is reached. */
+function isStackOverflow(error: unknown): boolean {
+  return error instanceof RangeError && error.message.startsWith('Maximum call stack size');
+}
+
 function readInput(text: string, options: InputOptions): InputResult {
   if (text.length > MAX_SOURCE_LENGTH) {
     return {
@@ -86,6 +91,9 @@ function readInput(text: string, options: InputOptions): InputResult {
   try {
     return hasLatex(text) ? parseLatex(text, options) : parseTypedText(text, options, false);
   } catch (error) {
+    if (isStackOverflow(error)) {
+      return { ok: false, error: { message: TOO_DEEP_MESSAGE, start: 0, end: text.length } };
+    }
     if (!(error instanceof ParseError)) throw error;
     return { ok: false, error: { message: error.message, start: error.start, end: error.end } };
   }
