@@ -11,8 +11,10 @@ import {
 } from '../expression/path';
 import { hasPlusMinus } from '../expression/plusMinus';
 import { printSource } from '../expression/printSource';
+import { hasPlaceholder } from '../expression/symbols';
 import { getKnownSign } from '../operations/knownSign';
 import { createComparison, ONE, ZERO } from '../operations/nodes';
+import { PLACEHOLDER_MESSAGE } from '../operations/operationError';
 import { divideSide, isOrdering, multiplySide, reverseRelationOperator } from '../operations/sides';
 import { isNoncommutative } from '../operations/valueType';
 import type { Crossing } from './crossing';
@@ -99,6 +101,7 @@ function moveFactors(
 ): EditResult {
   const { relation, relationPath, sidePath, otherSidePath, role } = crossing;
   const factor = getSelectedExpression(root, selection);
+  if (hasPlaceholder(factor)) return refuseEdit(PLACEHOLDER_MESSAGE);
   const name = formatLabelText(factor);
   const sign = getKnownSign(factor, symbols);
   if (isNoncommutative(factor, symbols)) {

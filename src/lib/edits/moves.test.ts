@@ -42,6 +42,7 @@ describe('moveSelection', () => {
     ['«a»*x < 1', 'a*x < 1‸', 'The sign of a is unknown'],
     ['«0»*x = 1', '0*x = 1‸', 'You can’t divide by zero'],
     ['«2»*x + 1 = 5', '2*x + 1 = 5‸', 'Only a term, or a factor of the whole side'],
+    ['(«□ + y»)*x = 1', '(□ + y)*x = 1‸', 'Fill in every □ first'],
     ['x + «oo» = 5', 'x + oo = 5‸', 'Only a finite value'],
   ])('refuses to drop %s at %s', (markedSource, markedTarget, reason) => {
     expect(printEditResult(dropSelection(markedSource, markedTarget)!)).toContain(reason);
