@@ -13,6 +13,8 @@ describe('formatLabelText', () => {
     ['log(x, 2)', 'log(x, 2)'],
     ['e**x**2', 'e^(x²)'],
     ['Derivative(Function("y")(x), x)', 'dy/dx'],
+    ['sqrt(x)**2', '(√x)²'],
+    ['Symbol("i")**2', 'i²'],
     ['x != 0', 'x ≠ 0'],
     ['length + width + height + depth + radius', 'length + width + height + depth…'],
   ])('writes %s as %s', (source, expected) => {

@@ -8,7 +8,7 @@ const MAX_LENGTH = 32;
 
 /** Applied in order to canonical source. */
 const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
-  [/\bFunction\("(\w+)"\)/g, '$1'],
+  [/\b(?:Function|Symbol)\("(\w+)"\)/g, '$1'],
   [/\bDerivative\((\w+)\((\w+)\), \2\)/g, 'd$1/d$2'],
   [/\*\*2(?![\w.]|\*\*)/g, '²'],
   [/\*\*3(?![\w.]|\*\*)/g, '³'],
@@ -36,12 +36,20 @@ export function formatLabelText(expression: Expression): string {
   return text.length > MAX_LENGTH ? `${text.slice(0, MAX_LENGTH - 1).trimEnd()}…` : text;
 }
 
-/** Names the natural logarithm as it is typeset, and brackets a power in an exponent. */
+/** Names the natural logarithm as it is typeset, and brackets the ambiguous parts of a power. */
 function rewriteForLabel(original: Expression): Expression {
   const node = mapChildren(original, rewriteForLabel);
   if (node.kind === 'call' && node.name === 'log' && node.children.length === 1) {
     return createCall('ln', node.children);
   }
-  if (node.kind !== 'power' || node.children[1].kind !== 'power') return node;
-  return { ...node, children: [node.children[0], { kind: 'group', children: [node.children[1]] }] };
+  if (node.kind !== 'power') return node;
+  const [base, exponent] = node.children;
+  const isRootBase = base.kind === 'call' && base.name === 'sqrt';
+  return {
+    ...node,
+    children: [
+      isRootBase ? { kind: 'group', children: [base] } : base,
+      exponent.kind === 'power' ? { kind: 'group', children: [exponent] } : exponent,
+    ],
+  };
 }
