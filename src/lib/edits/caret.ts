@@ -37,7 +37,8 @@ export function prefixCaretInput(caret: Caret, text: string): string {
 
 /**
  * Inserts `input` as a new term between terms, and as a new factor anywhere else. Input that lacks
- * its first or last operand (`□**2`, `2*□`) takes it from that side of the caret.
+ * its first or last operand (`□**2`, `2*□`) takes it from that side of the caret. Throws a
+ * ParseError if that operand cannot stand there.
  */
 export function insertAtCaret(root: Expression, caret: Caret, input: Expression): Replacement {
   const node = getNode(root, caret.path);

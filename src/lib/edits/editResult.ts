@@ -1,4 +1,5 @@
 import type { StepOperation } from '../derivation/model';
+import { bindConstants } from '../expression/binders';
 import type { Expression } from '../expression/expression';
 import { findTreeError } from '../expression/validation';
 import type { Selection } from './selection';
@@ -23,7 +24,10 @@ export type EditResult = AcceptedEdit | RefusedEdit;
 /** A change by hand is compared with the previous step, because that is where mistakes happen. */
 const HAND_EDIT: StepOperation = { name: 'edit', claimsEquivalence: true };
 
-/** Accepts the edit unless `expression` is not a valid formula. */
+/**
+ * Accepts the edit unless `expression` is not a valid formula. An `i` or `e` that the edit made the
+ * variable of a sum or integral becomes that variable, as it does when the source is read back.
+ */
 export function createEditResult(
   { expression, selection }: Pick<AcceptedEdit, 'expression' | 'selection'>,
   label: string,
@@ -32,7 +36,8 @@ export function createEditResult(
 ): EditResult {
   const message = findTreeError(expression);
   if (message !== null) return refuseEdit(message);
-  return { ok: true, expression, selection, label, operation, addedConditions };
+  const boundExpression = bindConstants(expression, []);
+  return { ok: true, expression: boundExpression, selection, label, operation, addedConditions };
 }
 
 export function refuseEdit(message: string): RefusedEdit {

@@ -1,5 +1,5 @@
 import { findTokenAfter, findTokenBefore, scanTokens, type Token } from './scanTokens';
-import { findSlot, isExponent } from './templates';
+import { findSlot, isExponent, isFraction, listTemplates } from './templates';
 import {
   createBufferWithCursor,
   getSelectedText,
@@ -46,11 +46,21 @@ function endsOperand(token: Token | undefined): boolean {
   return token?.kind === 'operand' || token?.kind === 'closer' || token?.kind === 'placeholder';
 }
 
+/** Selects the fraction that ends at the cursor, if there is one. */
+function selectPrecedingFraction(buffer: TextBuffer): TextBuffer {
+  const fraction = listTemplates(scanTokens(buffer.text)).find(
+    (template) => isFraction(template) && template.end === buffer.start,
+  );
+  return fraction && buffer.start === buffer.end ? selectRange(buffer.text, fraction) : buffer;
+}
+
 /**
  * Appends `suffix`, such as `**{□}` or `!`, to the selection or to the operand before the cursor.
  * Without either it inserts a placeholder for that operand.
  */
-export function insertPostfix(buffer: TextBuffer, suffix: string): TextBuffer {
+export function insertPostfix(original: TextBuffer, suffix: string): TextBuffer {
+  // A suffix directly after a fraction would apply to its denominator alone.
+  const buffer = selectPrecedingFraction(original);
   const selectedText = getSelectedText(buffer);
   const hasOperand = endsOperand(findTokenBefore(scanTokens(buffer.text), buffer.start));
   if (selectedText === PLACEHOLDER_TEXT || (selectedText === '' && !hasOperand)) {

@@ -33,6 +33,12 @@ export function getSelectedText({ text, start, end }: TextBuffer): string {
   return text.slice(start, end);
 }
 
+/** Puts the cursor at `edge` of the selection. A selected placeholder stays selected. */
+export function collapseSelection(buffer: TextBuffer, edge: 'start' | 'end'): TextBuffer {
+  const isPlaceholder = getSelectedText(buffer) === PLACEHOLDER_TEXT;
+  return isPlaceholder ? buffer : createBufferWithCursor(buffer.text, buffer[edge]);
+}
+
 /** Replaces the selection with `insertion` and puts the cursor after it. */
 export function insertText({ text, start, end }: TextBuffer, insertion: string): TextBuffer {
   return createBufferWithCursor(

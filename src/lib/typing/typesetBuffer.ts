@@ -1,9 +1,11 @@
+import type { Caret } from '../edits/caret';
+import { isOperandList } from '../edits/operands';
 import type { Selection } from '../edits/selection';
 import type { Expression } from '../expression/expression';
 import { getChildPath, getChildren, getNode, listPaths, type Path } from '../expression/path';
 import { printSourceWithSpans } from '../expression/printSource';
 import { getChildSpan, getSelectionRange, getSpan, type SpannedSource } from './sourceRange';
-import { selectRange, type TextBuffer, type TextRange } from './textBuffer';
+import { collapseSelection, selectRange, type TextBuffer, type TextRange } from './textBuffer';
 
 interface Splice extends TextRange {
   readonly text: string;
@@ -66,6 +68,16 @@ export function createTypesetBuffer(root: Expression, selection: Selection): Tex
   }
   text += printed.source.slice(sourceOffset);
   return selectRange(text, includeOwnBraces(text, { start, end }));
+}
+
+/** Spells `root` with the cursor at `caret`, outside the brackets of the operand beside it. */
+export function createCaretBuffer(root: Expression, { path, index }: Caret): TextBuffer {
+  const start = Math.max(index - 1, 0);
+  const range = isOperandList(getNode(root, path)) ? { start, end: start + 1 } : undefined;
+  return collapseSelection(
+    createTypesetBuffer(root, { path, range }),
+    index === 0 ? 'start' : 'end',
+  );
 }
 
 /** Extends `range` over the braces whose other half lies inside it. */

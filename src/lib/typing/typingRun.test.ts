@@ -40,6 +40,8 @@ describe('keypad keys in an empty formula', () => {
     ['/ x + 1 → 2', '(x + 1)/2'],
     ['x / 2 ← ← + 1', '(x + 1)/2'],
     ['1 / x = 2', '1/x = 2'],
+    ['1 / 2 Squared', '1/2**2'],
+    ['1 / 2 → Squared', '(1/2)**2'],
     ['1 / 2 / 3', '1/(2/3)'],
     ['√ x + 1 → + 2', 'sqrt(x + 1) + 2'],
     ['√ x = 2', 'sqrt(x) = 2'],
@@ -118,9 +120,29 @@ describe('keys in an existing formula', () => {
     ['a + b', setCaret(1), '3', 'a + 3 + b'],
     ['a + b', setCaret(1), '− 3', 'a - 3 + b'],
     ['a + b', setCaret(1), '^ 2', 'a**2 + b'],
+    ['a + b', setCaret(1), '!', 'factorial(a) + b'],
+    ['2*(a + b)', setCaret(2), 'Squared', '2*(a + b)**2'],
+    ['a/b', setCaret(1), 'Squared', '(a/b)**2'],
+    ['2*(a + b)', setCaret(2), '← + 1', '2*(a + b + 1)'],
+    ['Sum(i, (i, 1, n))', createSelectionTarget('0'), '→ ⌫ k', 'Sum(k, (i, 1, n))'],
     ['a + 25', setCaret(2), '⌫', 'a + 2'],
   ])('in %s at %j reads %s as %s', (source, target, keys, expectedSource) => {
     expect(getSource(pressKeys(keys, source, target))).toBe(expectedSource);
+  });
+
+  it('applies a ! from a keyboard to the operand before the caret', () => {
+    const run = createRun(parseSource('a + b'), setCaret(1), []);
+    expect(getSource(applyKey(run, { kind: 'text', text: '!' }))).toBe('factorial(a) + b');
+  });
+
+  it('binds an i that is typed over the index of a sum', () => {
+    const run = pressKeys('i', 'Sum(i**2, (n, 1, 5))', createSelectionTarget('1.0'));
+    expect(readAccepted(run).draft.expression).toEqual(parseSource('Sum(i**2, (i, 1, 5))'));
+  });
+
+  it('refuses input that cannot continue the operand before the caret', () => {
+    const run = createRun(parseSource('2'), setCaret(1), []);
+    expect(readRun(applyKey(run, { kind: 'text', text: '□.T' }))).toMatchObject({ ok: false });
   });
 
   it('refuses an equation below the top level', () => {

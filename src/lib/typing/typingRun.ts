@@ -7,7 +7,7 @@ import { parseInput, parsePartialInput, type ReadingHint } from '../input/parseI
 import { applyKeyCommand, type KeyCommand } from './keyCommand';
 import { getCaretCursor, locateBuffer, type TypingPreview } from './preview';
 import {
-  createBufferWithCursor,
+  collapseSelection,
   getSelectedText,
   PLACEHOLDER_TEXT,
   selectAll,
@@ -15,7 +15,7 @@ import {
   type TextBuffer,
   type TextRange,
 } from './textBuffer';
-import { createTypesetBuffer } from './typesetBuffer';
+import { createCaretBuffer, createTypesetBuffer } from './typesetBuffer';
 import {
   completeInput,
   getTargetPath,
@@ -62,16 +62,27 @@ export interface AcceptedReading {
 
 export type Reading = AcceptedReading | { readonly ok: false; readonly error: TypingError };
 
+/** Inside its binder, the variable `i` or `e` is typed as the bare letter. */
+function printSelectedText(
+  base: Expression,
+  selection: Selection,
+  boundNames: ReadonlySet<string>,
+): string {
+  const { text } = createTypesetBuffer(getSelectedExpression(base, selection), { path: '' });
+  return text.replace(/Symbol\("([ei])"\)/g, (quotedName, name: string) =>
+    boundNames.has(name) ? name : quotedName,
+  );
+}
+
 /** Starts with the target's text selected, so that keys replace or wrap it. */
 export function createRun(
   base: Expression,
   target: TypingTarget,
   symbols: readonly SymbolDefinition[],
 ): TypingRun {
+  const boundNames = getBoundNamesAt(base, getTargetPath(target));
   const text =
-    target.kind === 'selection'
-      ? createTypesetBuffer(getSelectedExpression(base, target.selection), { path: '' }).text
-      : '';
+    target.kind === 'selection' ? printSelectedText(base, target.selection, boundNames) : '';
   return {
     base,
     target,
@@ -79,7 +90,7 @@ export function createRun(
     buffer: selectAll(text),
     initialText: text,
     knownNames: new Set([...listSymbolNames(base), ...symbols.map(({ name }) => name)]),
-    boundNames: getBoundNamesAt(base, getTargetPath(target)),
+    boundNames,
     addedSymbols: [],
     isPasted: false,
   };
@@ -155,32 +166,39 @@ export function readRun(run: TypingRun): Reading {
   return { ...accepted, preview };
 }
 
-/** Continues the run in the whole formula, with the cursor at one edge of the typed part. */
-function widenRun(run: TypingRun, edge: 'start' | 'end'): TypingRun | null {
-  if (run.display === 'text' || isWholeFormula(run.target)) return null;
+/** The whole formula's text, with the cursor at one edge of the typed part. */
+function createWidenedBuffer(run: TypingRun, edge: 'start' | 'end'): TextBuffer | null {
+  const { base, target } = run;
+  if (target.kind === 'caret' && isUnchanged(run)) return createCaretBuffer(base, target.caret);
   const reading = readRun(run);
   if (!reading.ok) return null;
-  const { expression, cursor } = reading.preview;
-  const part = createTypesetBuffer(expression, reading.selection ?? { path: cursor?.path ?? '' });
-  const caretEdge = cursor?.side === 'before' ? 'start' : 'end';
-  const offset = part[reading.selection ? edge : caretEdge];
-  const buffer =
-    getSelectedText(part) === PLACEHOLDER_TEXT ? part : createBufferWithCursor(part.text, offset);
+  const part = createTypesetBuffer(reading.preview.expression, reading.selection ?? { path: '' });
+  return collapseSelection(part, edge);
+}
+
+/** Continues the run in the whole formula. Returns null if it is there already, or is refused. */
+function widenRun(run: TypingRun, edge: 'start' | 'end'): TypingRun | null {
+  if (run.display === 'text' || isWholeFormula(run.target)) return null;
+  const buffer = createWidenedBuffer(run, edge);
+  if (!buffer) return null;
   const initialText = createTypesetBuffer(run.base, { path: '' }).text;
   return { ...run, target: WHOLE_FORMULA, boundNames: new Set(), buffer, initialText };
 }
 
-/** Applies one key. An arrow or Backspace at the edge of the typed part goes on in the formula. */
+/** Whether `command` applies to the operand left of the run's caret, which is not in the buffer. */
+function isSuffixAtCaret({ target, buffer }: TypingRun, command: KeyCommand): boolean {
+  const isSuffix =
+    command.kind === 'power' ||
+    command.kind === 'postfix' ||
+    (command.kind === 'text' && command.text === '!');
+  return isSuffix && target.kind === 'caret' && target.caret.index > 0 && buffer.text === '';
+}
+
+/** Applies one key. A key that reaches past the edge of the typed part goes on in the formula. */
 export function applyKey(run: TypingRun, command: KeyCommand): TypingRun {
-  const attachesToCaretOperand =
-    (command.kind === 'power' || command.kind === 'postfix') &&
-    run.target.kind === 'caret' &&
-    run.target.caret.index > 0 &&
-    run.buffer.text === '';
-  const startBuffer = attachesToCaretOperand
-    ? createBufferWithCursor(PLACEHOLDER_TEXT, 1)
-    : run.buffer;
-  const buffer = applyKeyCommand(startBuffer, command, run.display);
+  const buffer = isSuffixAtCaret(run, command)
+    ? null
+    : applyKeyCommand(run.buffer, command, run.display);
   if (buffer) return { ...run, buffer };
   const isForward = command.kind === 'move' && command.direction === 'right';
   const widenedRun = widenRun(run, isForward ? 'end' : 'start');

@@ -1,9 +1,10 @@
 import { insertAtCaret, prefixCaretInput, type Caret } from '../edits/caret';
-import { createEditResult, type EditResult } from '../edits/editResult';
+import { createEditResult, refuseEdit, type EditResult } from '../edits/editResult';
 import { formatLabelText } from '../edits/labelText';
 import { getSelectedExpression, replaceSelection, type Selection } from '../edits/selection';
 import { areExpressionsEqual } from '../expression/equality';
 import type { Expression } from '../expression/expression';
+import { ParseError } from '../expression/parseError';
 import { getChildren, withChildren } from '../expression/path';
 import { listSymbolNames } from '../expression/symbols';
 
@@ -67,9 +68,14 @@ function describeInput(root: Expression, target: TypingTarget, input: Expression
 
 /** Puts `input` at `target`, in brackets where the meaning needs them. */
 export function insertInput(root: Expression, target: TypingTarget, input: Expression): EditResult {
-  const replacement =
-    target.kind === 'caret'
-      ? insertAtCaret(root, target.caret, input)
-      : replaceSelection(root, target.selection, input);
-  return createEditResult(replacement, describeInput(root, target, input));
+  const label = describeInput(root, target, input);
+  if (target.kind === 'selection') {
+    return createEditResult(replaceSelection(root, target.selection, input), label);
+  }
+  try {
+    return createEditResult(insertAtCaret(root, target.caret, input), label);
+  } catch (error) {
+    if (error instanceof ParseError) return refuseEdit(error.message);
+    throw error;
+  }
 }
