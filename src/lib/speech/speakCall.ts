@@ -1,13 +1,7 @@
 import type { CallNode, Expression } from '../expression/expression';
-import { getChildren } from '../expression/path';
+import { speakDerivative, speakIntegral, speakLimit, speakSeries } from './speakCalculus';
+import { isSingleValue, speakBracketed, speakItems, type Speaker } from './speaker';
 import { FUNCTION_WORDS } from './vocabulary';
-
-/** The recursive steps of speaking, passed in by `speakExpression`. */
-export interface Speaker {
-  speak(node: Expression): string;
-  /** Speaks `node`, then "end `constructName`" if a listener could not tell where it stops. */
-  speakEnclosed(node: Expression, constructName: string): string;
-}
 
 const INFIX_WORDS: ReadonlyMap<string, string> = new Map([
   ['And', 'and'],
@@ -18,85 +12,58 @@ const INFIX_WORDS: ReadonlyMap<string, string> = new Map([
   ['Contains', 'is in'],
 ]);
 
-const DERIVATIVE_WORDS: ReadonlyMap<string, string> = new Map([
-  ['2', 'the second derivative'],
-  ['3', 'the third derivative'],
-]);
-
-/** A variable and its bounds, from `x` or `(x, a, b)`. */
-function speakRange(range: Expression, speaker: Speaker): string[] {
-  return (range.kind === 'tuple' ? range.children : [range]).map(speaker.speak);
-}
-
-function speakBounds(lower: string | undefined, upper: string | undefined): string {
-  return lower && upper ? ` from ${lower} to ${upper}` : '';
-}
-
-function speakIntegral(body: Expression, ranges: readonly Expression[], speaker: Speaker): string {
-  return ranges.reduce((integrand, range) => {
-    const [variable, lower, upper] = speakRange(range, speaker);
-    return `the integral${speakBounds(lower, upper)} of ${integrand} d ${variable}`;
-  }, speaker.speak(body));
-}
-
-function speakSeries(
-  noun: string,
-  body: Expression,
-  ranges: readonly Expression[],
-  speaker: Speaker,
-): string {
-  const heads = ranges.map((range) => {
-    const [variable, lower, upper] = speakRange(range, speaker);
-    return `the ${noun} over ${variable}${speakBounds(lower, upper)} of `;
-  });
-  return heads.reverse().join('') + speaker.speakEnclosed(body, noun);
-}
-
-function speakDerivative(
-  body: Expression,
-  ranges: readonly Expression[],
-  speaker: Speaker,
-): string {
-  return ranges.reduce((operand, range) => {
-    const [variable, order] = speakRange(range, speaker);
-    const head = order
-      ? (DERIVATIVE_WORDS.get(order) ?? `the derivative of order ${order}`)
-      : 'the derivative';
-    return `${head} of ${operand} with respect to ${variable}`;
-  }, speaker.speak(body));
-}
-
-function speakLimit(body: Expression, args: readonly Expression[], speaker: Speaker): string {
-  const [variable, point] = args.slice(0, 2).map(speaker.speak);
-  const direction = args[2]?.kind === 'keyword' ? args[2].children[0] : args[2];
-  const sign = direction?.kind === 'string' ? direction.value : '';
-  const side = sign === '+' ? ' from the right' : sign === '-' ? ' from the left' : '';
-  return `the limit as ${variable} approaches ${point}${side} of ${speaker.speakEnclosed(body, 'limit')}`;
-}
+const OPEN_FLAG_NAMES = ['left_open', 'right_open'];
 
 function speakPiecewise(pieces: readonly Expression[], speaker: Speaker): string {
   const cases = pieces.map((piece) => {
-    const [value, condition] = speakRange(piece, speaker);
+    const [value, condition] = speakItems(piece, speaker);
+    if (condition === undefined) return value;
     return condition === 'true' ? `${value} otherwise` : `${value} if ${condition}`;
   });
-  return `cases: ${cases.join('; ')}`;
+  return `cases: ${cases.join('; ')}, end cases,`;
+}
+
+/** Whether the flag at `index`, positional or named, is `True`. */
+function isOpenFlagSet(options: readonly Expression[], index: number): boolean {
+  return options.some((option, optionIndex) => {
+    const isNamed = option.kind === 'keyword';
+    const value = isNamed ? option.children[0] : option;
+    const isFlag = isNamed ? option.name === OPEN_FLAG_NAMES[index] : optionIndex === index;
+    return isFlag && value.kind === 'constant' && value.name === 'True';
+  });
 }
 
 function speakInterval(args: readonly Expression[], speaker: Speaker): string {
-  const [lower, upper, ...flags] = args.map(speaker.speak);
-  const describeEnd = (index: number): string =>
-    flags[index] === 'true' ? 'exclusive' : 'inclusive';
-  return `the interval from ${lower} ${describeEnd(0)} to ${upper} ${describeEnd(1)}`;
+  const [lower, upper] = args.slice(0, 2).map((bound, index) => {
+    const text = speaker.speak(bound);
+    if (/^(minus )?infinity$/.test(text)) return text;
+    return `${text} ${isOpenFlagSet(args.slice(2), index) ? 'exclusive' : 'inclusive'}`;
+  });
+  return `the interval from ${lower} to ${upper}`;
+}
+
+function speakInfix({ name, children }: CallNode, speaker: Speaker): string | null {
+  const word = INFIX_WORDS.get(name);
+  if (word === undefined) return null;
+  const operands = children.map((child) => {
+    const isInfix =
+      child.kind === 'disjunction' || (child.kind === 'call' && INFIX_WORDS.has(child.name));
+    return isInfix ? speakBracketed(speaker.speak(child)) : speaker.speak(child);
+  });
+  return operands.join(` ${word} `);
 }
 
 /** The wording of a call that has a notation of its own, or null. */
-function speakNotation({ name, children }: CallNode, speaker: Speaker): string | null {
+function speakNotation(call: CallNode, speaker: Speaker): string | null {
+  const { name, children } = call;
   const [first, ...others] = children;
-  const [second] = others;
+  const [second, third] = others;
   if (!first) return null;
+  if (name === 'Limit') return speakLimit(first, others, speaker);
+  if (name === 'Interval') return speakInterval(children, speaker);
+  if (children.some(({ kind }) => kind === 'keyword')) return null;
   if (name === 'Piecewise') return speakPiecewise(children, speaker);
-  if (name === 'factorial' && getChildren(first).length === 0)
-    return `${speaker.speak(first)} factorial`;
+  if (name === 'factorial' && isSingleValue(first)) return `${speaker.speak(first)} factorial`;
   if (!second) return null;
   switch (name) {
     case 'Integral':
@@ -106,22 +73,17 @@ function speakNotation({ name, children }: CallNode, speaker: Speaker): string |
       return speakSeries(name.toLowerCase(), first, others, speaker);
     case 'Derivative':
       return speakDerivative(first, others, speaker);
-    case 'Limit':
-      return speakLimit(first, others, speaker);
-    case 'Interval':
-      return speakInterval(children, speaker);
     case 'Subs':
-      return `${speaker.speak(first)}, evaluated at ${others.map(speaker.speak).join(' equals ')}`;
+      return `the value at ${others.map(speaker.speak).join(' equals ')} of ${speaker.speakEnclosed(first, 'value')}`;
     case 'log':
       return `log base ${speaker.speak(second)} of ${speaker.speakEnclosed(first, 'log')}`;
     case 'root':
+      if (third) return null;
       return `the root of index ${speaker.speak(second)} of ${speaker.speakEnclosed(first, 'root')}`;
     case 'binomial':
       return `${speaker.speakEnclosed(first, 'top')} choose ${speaker.speakEnclosed(second, 'binomial')}`;
-    default: {
-      const infixWord = INFIX_WORDS.get(name);
-      return infixWord ? children.map(speaker.speak).join(` ${infixWord} `) : null;
-    }
+    default:
+      return speakInfix(call, speaker);
   }
 }
 

@@ -9,7 +9,8 @@ import type {
 import { isGreekLetterName } from '../expression/names';
 import { getChildren } from '../expression/path';
 import { needsBrackets } from '../expression/precedence';
-import { speakApplication, speakCall, type Speaker } from './speakCall';
+import { speakApplication, speakCall } from './speakCall';
+import { isSingleValue, speakBracketed, type Speaker } from './speaker';
 import { CONSTANT_WORDS, RELATION_WORDS, SIGN_WORDS } from './vocabulary';
 
 const POWER_WORDS: ReadonlyMap<string, string> = new Map([
@@ -19,17 +20,9 @@ const POWER_WORDS: ReadonlyMap<string, string> = new Map([
 
 const SPEAKER: Speaker = { speak: speakNode, speakEnclosed };
 
-function isLeaf(node: Expression): boolean {
-  return getChildren(node).length === 0;
-}
-
 function speakEnclosed(node: Expression, constructName: string): string {
   const text = speakNode(node);
-  return isLeaf(node) ? text : `${text}, end ${constructName},`;
-}
-
-function speakBracketed(text: string): string {
-  return `open bracket ${text} close bracket`;
+  return isSingleValue(node) ? text : `${text}, end ${constructName},`;
 }
 
 function speakOperands(parent: Expression): string[] {
@@ -64,7 +57,7 @@ function speakProduct(node: ProductNode): string {
   return node.children
     .map((child, index) => {
       const previous = node.children[index - 1];
-      const isSilent = !previous || (isLeaf(previous) && isLetterFactor(child));
+      const isSilent = !previous || (isSingleValue(previous) && isLetterFactor(child));
       return isSilent ? factors[index] : `times ${factors[index]}`;
     })
     .join(' ');
@@ -72,7 +65,7 @@ function speakProduct(node: ProductNode): string {
 
 function speakQuotient({ children }: QuotientNode): string {
   const [numerator, denominator] = children.map(speakNode);
-  return children.every(isLeaf)
+  return children.every(isSingleValue)
     ? `${numerator} over ${denominator}`
     : `the fraction ${numerator}, over ${denominator}, end fraction,`;
 }
@@ -82,9 +75,11 @@ function speakPower(node: PowerNode): string {
   const baseText = speakNode(base);
   // "sine of x squared" could be either power, so a comma sets a called base apart.
   const isCall = base.kind === 'call' || base.kind === 'undefinedCall';
-  const head = needsBrackets(node, 0)
-    ? speakBracketed(baseText)
-    : `${baseText}${isCall ? ',' : ''}`;
+  const isScientific = base.kind === 'number' && !isSingleValue(base);
+  const head =
+    isScientific || needsBrackets(node, 0)
+      ? speakBracketed(baseText)
+      : `${baseText}${isCall ? ',' : ''}`;
   const powerWord = exponent.kind === 'number' ? POWER_WORDS.get(exponent.text) : undefined;
   return `${head} ${powerWord ?? `to the power ${speakEnclosed(exponent, 'power')}`}`;
 }
@@ -148,7 +143,7 @@ function speakNode(node: Expression): string {
       return `${speakOperands(node).join()} transpose`;
     case 'index': {
       const [operand, ...indexes] = speakOperands(node);
-      const isSimple = node.children.slice(1).every(isLeaf);
+      const isSimple = node.children.slice(1).every(isSingleValue);
       return `${operand} entry ${indexes.join(', ')}${isSimple ? '' : ', end entry,'}`;
     }
   }
