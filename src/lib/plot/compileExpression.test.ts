@@ -1,7 +1,7 @@
 import { compileSource } from '../../../test/support/plotFixtures';
 import { parseSource } from '../expression/parseSource';
 import { printSource } from '../expression/printSource';
-import { findUnsupportedNode } from './compileExpression';
+import { compileExpression, findUnsupportedNode } from './compileExpression';
 
 describe('compileExpression', () => {
   it.each([
@@ -21,6 +21,7 @@ describe('compileExpression', () => {
   });
 
   it.each([
+    ['Sum(k, (k, 1, 2**x))', 11],
     ['x**(1/3)', -8],
     ['root(x, 4)', -16],
     ['sqrt(x)**0', -1],
@@ -29,6 +30,20 @@ describe('compileExpression', () => {
     ['Piecewise((1, x > 0))', -1],
   ])('gives NaN for %s at %d', (source, x) => {
     expect(compileSource(source)(x)).toBeNaN();
+  });
+
+  it.each([
+    ['binomial(200, x)', 100.5, 9.03236e58],
+    ['binomial(-3, x)', 101, -5253],
+    ['binomial(-1/2, x)', 1e6, 5.6419e-4],
+    ['binomial(-1/2, x)', 1e6 + 1, -5.6419e-4],
+  ])('evaluates %s at %d as %d to five digits', (source, x, expected) => {
+    expect(compileSource(source)(x) / expected).toBeCloseTo(1, 4);
+  });
+
+  it('gives NaN for a series to which a slider gives too many terms', () => {
+    const scope = new Map([['n', () => 11]]);
+    expect(compileExpression(parseSource('Sum(k, (k, 1, 2**n))'), scope)(0)).toBeNaN();
   });
 
   it('gives exactly zero for terms that cancel but for rounding', () => {

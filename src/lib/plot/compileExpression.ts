@@ -65,16 +65,27 @@ function compileSum({ signs, children }: SumNode, scope: Scope): RealFunction {
   };
 }
 
+/** Gives every free symbol of `root` the value 1. */
+function createUnitScope(root: Expression): Scope {
+  return new Map(listFreeSymbols(root).map((name) => [name, () => 1]));
+}
+
+/** Ignores the symbols' actual values, so that no slider position makes a series unsupported. */
+function hasTooManyTerms(lower: Expression, upper: Expression): boolean {
+  const estimateLimit = (limit: Expression): number =>
+    compileExpression(limit, createUnitScope(limit))(0);
+  return Math.abs(estimateLimit(upper) - estimateLimit(lower) + 1) > MAX_SERIES_TERM_COUNT;
+}
+
 function compileSeries(node: CallNode, scope: Scope): RealFunction {
   const [body, limits, outerLimits] = node.children;
   const [variable, lower, upper] = limits ? getChildren(limits) : [];
   if (!body || outerLimits || variable?.kind !== 'symbol' || !lower || !upper) {
     throw new UnsupportedNodeError(node);
   }
+  if (hasTooManyTerms(lower, upper)) throw new UnsupportedNodeError(node);
   const getFirstIndex = compileExpression(lower, scope);
   const getLastIndex = compileExpression(upper, scope);
-  const getTermCount = (x: number): number => getLastIndex(x) - getFirstIndex(x) + 1;
-  if (Math.abs(getTermCount(0)) > MAX_SERIES_TERM_COUNT) throw new UnsupportedNodeError(node);
 
   let index = 0;
   const evaluateTerm = compileExpression(
@@ -83,11 +94,11 @@ function compileSeries(node: CallNode, scope: Scope): RealFunction {
   );
   const isProduct = isCallOf(node, ['Product', 'product']);
   return (x) => {
-    const termCount = getTermCount(x);
+    const firstIndex = getFirstIndex(x);
+    const termCount = getLastIndex(x) - firstIndex + 1;
     if (!Number.isInteger(termCount) || termCount < 0 || termCount > MAX_SERIES_TERM_COUNT) {
       return NaN;
     }
-    const firstIndex = getFirstIndex(x);
     let result = isProduct ? 1 : 0;
     for (let offset = 0; offset < termCount; offset += 1) {
       index = firstIndex + offset;
@@ -197,13 +208,21 @@ export function compileCondition(node: Expression, scope: Scope): Predicate {
   return (x) => !parts.some((holds) => holds(x));
 }
 
+/** Whether `compileCondition` accepts `condition` in a scope that has only `variables`. */
+export function isDecidable(condition: Expression, variables: readonly string[]): boolean {
+  return (
+    listFreeSymbols(condition).every((name) => variables.includes(name)) &&
+    findUnsupportedNode(condition, compileCondition) === null
+  );
+}
+
 /** The first part of `root` that `compile` has no implementation for, or null. */
 export function findUnsupportedNode(
   root: Expression,
   compile: typeof compileExpression | typeof compileCondition = compileExpression,
 ): Expression | null {
   try {
-    compile(root, new Map(listFreeSymbols(root).map((name) => [name, () => 1])));
+    compile(root, createUnitScope(root));
     return null;
   } catch (error) {
     if (error instanceof UnsupportedNodeError) return error.node;

@@ -7,6 +7,7 @@ import { listRelations } from '../operations/statements';
 import {
   compileCondition,
   compileExpression,
+  isDecidable,
   type Predicate,
   type Scope,
 } from './compileExpression';
@@ -76,8 +77,12 @@ function listSideCrossings(
   );
 }
 
-function isInequality(statement: Expression): boolean {
-  return !hasPlusMinus(statement) && listRelations(statement).some(isOrdering);
+function isDecidableInequality(statement: Expression, variables: readonly string[]): boolean {
+  return (
+    !hasPlusMinus(statement) &&
+    listRelations(statement).some(isOrdering) &&
+    isDecidable(statement, variables)
+  );
 }
 
 export function compilePlot(definition: PlotDefinition, binding: PlotBinding): CompiledPlot {
@@ -96,7 +101,10 @@ export function compilePlot(definition: PlotDefinition, binding: PlotBinding): C
 
   const functions = curves.map(({ body }) => compileBody(body));
   const isDiscrete = binding.domain.isInteger;
-  const holds = statement && isInequality(statement) && compileCondition(statement, scope);
+  const holds =
+    statement &&
+    isDecidableInequality(statement, [...scope.keys()]) &&
+    compileCondition(statement, scope);
   return {
     functions,
     crossings: statement

@@ -1,13 +1,16 @@
 const STIRLING_MINIMUM = 20;
 const MAX_FINITE_GAMMA_ARGUMENT = 171.62;
+/** Up to here a binomial coefficient is a product, which is exact for small integers. */
+const MAX_BINOMIAL_FACTOR_COUNT = 100;
 /** `erf` is summed as a series up to here, and `erfc` as a continued fraction beyond. */
 const ERF_SERIES_LIMIT = 2;
 const ERFC_FRACTION_DEPTH = 60;
 
-export function computeGamma(x: number): number {
-  if (x > MAX_FINITE_GAMMA_ARGUMENT) return Infinity;
+/** The logarithm of |Γ(x)|, which is finite long after Γ overflows. Infinity at a pole. */
+function computeLogGamma(x: number): number {
   if (x <= 0) {
-    return Number.isInteger(x) ? NaN : Math.PI / (Math.sin(Math.PI * x) * computeGamma(1 - x));
+    if (Number.isInteger(x)) return Infinity;
+    return Math.log(Math.PI / Math.abs(Math.sin(Math.PI * x))) - computeLogGamma(1 - x);
   }
   // Γ(x) = Γ(x + 1)/x moves the argument to where Stirling's series is accurate.
   let shifted = x;
@@ -19,19 +22,35 @@ export function computeGamma(x: number): number {
     1 / (1260 * shifted ** 5) -
     1 / (1680 * shifted ** 7);
   const logarithm = (shifted - 0.5) * Math.log(shifted) - shifted + series;
-  const value = (Math.sqrt(2 * Math.PI) * Math.exp(logarithm)) / divisor;
-  return Number.isInteger(x) ? Math.round(value) : value;
+  return logarithm + Math.log(Math.sqrt(2 * Math.PI) / divisor);
+}
+
+function getGammaSign(x: number): number {
+  return x < 0 && Math.floor(x) % 2 !== 0 ? -1 : 1;
+}
+
+export function computeGamma(x: number): number {
+  if (x > MAX_FINITE_GAMMA_ARGUMENT) return Infinity;
+  const value = getGammaSign(x) * Math.exp(computeLogGamma(x));
+  if (!Number.isInteger(x)) return value;
+  return x > 0 ? Math.round(value) : NaN;
 }
 
 export function computeBinomial(n: number, k: number): number {
-  if (!Number.isInteger(k)) {
-    return computeGamma(n + 1) / (computeGamma(k + 1) * computeGamma(n - k + 1));
+  if (Number.isInteger(k) && k <= MAX_BINOMIAL_FACTOR_COUNT) {
+    let value = k < 0 ? 0 : 1;
+    for (let index = 1; index <= k && value !== 0; index += 1)
+      value = (value * (n - index + 1)) / index;
+    return value;
   }
-  let value = k < 0 ? 0 : 1;
-  for (let index = 1; index <= k && value !== 0 && Number.isFinite(value); index += 1) {
-    value = (value * (n - index + 1)) / index;
+  // The poles of Γ(n + 1) and Γ(n − k + 1) cancel.
+  if (Number.isInteger(k) && Number.isInteger(n) && n < 0) {
+    return (-1) ** k * computeBinomial(k - n - 1, -n - 1);
   }
-  return value;
+  const sign = getGammaSign(n + 1) * getGammaSign(k + 1) * getGammaSign(n - k + 1);
+  return (
+    sign * Math.exp(computeLogGamma(n + 1) - computeLogGamma(k + 1) - computeLogGamma(n - k + 1))
+  );
 }
 
 export function computeErf(x: number): number {

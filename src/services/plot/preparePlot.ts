@@ -9,7 +9,7 @@ import { listFreeSymbols } from '../../lib/expression/symbols';
 import { getOperand, type OperationTarget } from '../../lib/operations/operation';
 import { OperationError } from '../../lib/operations/operationError';
 import { mapSides } from '../../lib/operations/sides';
-import { compileCondition, findUnsupportedNode } from '../../lib/plot/compileExpression';
+import { findUnsupportedNode, isDecidable } from '../../lib/plot/compileExpression';
 import { isTooCostly } from '../../lib/plot/evaluationCost';
 import {
   definePlot,
@@ -18,6 +18,7 @@ import {
   VERTICAL_NAME,
   type PlotDefinition,
 } from '../../lib/plot/plotDefinition';
+import { createPlainSymbol } from '../../lib/symbols/symbolForm';
 import { createAlgebraClient, type RequestOptions } from '../algebra/algebraClient';
 import { createFailedOutcome, type OperationOutcome } from '../algebra/outcome';
 import { runOperation } from '../algebra/runOperation';
@@ -78,7 +79,7 @@ function assumeReal(
   return plot.variables.map((name) => {
     const declared = symbols.find((symbol) => symbol.name === name)?.assumptions ?? [];
     const assumptions = [...new Set([...declared, 'real', 'commutative'] as const)];
-    return { name, kind: 'scalar', assumptions, rows: null, cols: null };
+    return { ...createPlainSymbol(name), assumptions };
   });
 }
 
@@ -136,10 +137,11 @@ function assertCompilable({ curves }: PlotDefinition): void {
 
 /** Keeps the conditions that the plot's own symbols decide. */
 function addConditions(plot: PlotDefinition, conditions: readonly Expression[]): PlotDefinition {
-  const isDecidable = (condition: Expression): boolean =>
-    listFreeSymbols(condition).every((name) => plot.variables.includes(name)) &&
-    findUnsupportedNode(condition, compileCondition) === null;
-  return { ...plot, conditions: [...conditions, ...plot.conditions].filter(isDecidable) };
+  const allConditions = [...conditions, ...plot.conditions];
+  return {
+    ...plot,
+    conditions: allConditions.filter((condition) => isDecidable(condition, plot.variables)),
+  };
 }
 
 /**
