@@ -65,6 +65,26 @@ const CASES: ScriptCase[] = [
     expected: 'Integral(Abs(x), (x, -1, 1))',
   },
   {
+    name: 'a positive symbol as the bound of an inner integral',
+    steps: [
+      {
+        source: 'Integral(x*y, (x, 0, y), (y, 0, 1))',
+        addedSymbols: [createScalar('y', 'positive')],
+      },
+    ],
+    expected: 'Integral(x*y, (x, 0, y), (y, 0, 1))',
+  },
+  {
+    name: 'a symbol named error after a rejected step',
+    steps: ['totient(error, Exception)', 'error + Exception'],
+    expected: 'Symbol("error") + Symbol("Exception")',
+  },
+  {
+    name: 'a derivation whose last two steps fail',
+    steps: ['totient(x, 2)', 'x + □'],
+    expected: 'None',
+  },
+  {
     name: 'names that Python or SymPy use',
     steps: ['lambda + 2*lambda_ + gamma*gamma(x) + E*e + I*i + sp + print + step_0'],
     expected:
@@ -149,7 +169,10 @@ import runpy, sys
 from sympy import *
 x, y = symbols("x y")
 printed = []
-runpy.run_path(sys.argv[1], {"print": printed.append})
+def record_print(value, *error):
+    if not error:
+        printed.append(value)
+runpy.run_path(sys.argv[1], {"print": record_print})
 for value in (*printed, eval(sys.argv[2])):
     print(srepr(sympify(value)))
 `;

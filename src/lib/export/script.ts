@@ -25,11 +25,13 @@ function mayBeRejected(expression: Expression, nextStep: Step): boolean {
   return !wasComputed && hasNode(expression, isUncheckedCall);
 }
 
-function printGuarded(assignment: string, stepIndex: number): string {
+/** A rejected step is `None`, because the script prints it if every later step is left out. */
+function printGuarded(variable: string, value: string, stepIndex: number): string {
   return [
     'try:',
-    `    ${assignment}`,
+    `    ${variable} = ${value}`,
     'except Exception as error:',
+    `    ${variable} = None`,
     `    print("SymPy rejected step ${stepIndex}:", error)`,
   ].join('\n');
 }
@@ -52,11 +54,10 @@ function printStep(
   }
   const variable = `step_${step.index}`;
   const value = printScriptExpression(expression, definitions, names);
-  const assignment = `${variable} = ${value}`;
   const isGuarded = nextStep !== undefined && mayBeRejected(expression, nextStep);
   lines.push(
     ...names.takeRedeclarations(),
-    isGuarded ? printGuarded(assignment, step.index) : assignment,
+    isGuarded ? printGuarded(variable, value, step.index) : `${variable} = ${value}`,
   );
   return { text: lines.join('\n'), variable };
 }

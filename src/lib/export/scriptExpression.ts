@@ -59,24 +59,31 @@ function adaptPower(node: PowerNode, definitions: Definitions): Expression {
   return mayBeFractional ? createPower(createCall('Integer', [base]), exponent) : node;
 }
 
+/** Spells each of `names` as a new symbol, which has no assumptions. */
+function removeAssumptions(node: Expression, names: readonly string[]): Expression {
+  return node.kind === 'symbol' && names.includes(node.name)
+    ? createCall('Symbol', [{ kind: 'string', value: node.name }])
+    : mapChildren(node, (child) => removeAssumptions(child, names));
+}
+
 /** A variable that ranges between bounds ignores its declared assumptions, as in the engine. */
-function releaseRangeVariables(call: CallNode, definitions: Definitions): Expression {
-  const ranges = listBinderVariables(call).filter(({ node, staysFree }) => {
+function removeRangeAssumptions(call: CallNode, definitions: Definitions): Expression {
+  if (!isIntegral(call) && !isSeries(call)) return call;
+  const variables = listBinderVariables(call).flatMap(({ node, argumentIndex, staysFree }) => {
     const definition = node.kind === 'symbol' ? definitions.get(node.name) : undefined;
-    return !staysFree && definition !== undefined && !isPlainSymbol(definition);
+    return !staysFree && definition && !isPlainSymbol(definition)
+      ? { name: definition.name, argumentIndex }
+      : [];
   });
-  if (ranges.length === 0 || !(isIntegral(call) || isSeries(call))) return call;
-  const names = ranges.map(({ node }) => (node.kind === 'symbol' ? node.name : ''));
-  const removeAssumptions = (node: Expression): Expression =>
-    node.kind === 'symbol' && names.includes(node.name)
-      ? createCall('Symbol', [{ kind: 'string', value: node.name }])
-      : mapChildren(node, removeAssumptions);
+  const listNamesFrom = (firstIndex: number): string[] =>
+    variables.filter(({ argumentIndex }) => argumentIndex >= firstIndex).map(({ name }) => name);
+  // A variable's scope is the body and the ranges before its own, but not its own bounds.
   return mapChildren(call, (argument, index) =>
-    index === 0
-      ? removeAssumptions(argument)
-      : mapChildren(argument, (part, partIndex) =>
-          partIndex === 0 ? removeAssumptions(part) : part,
-        ),
+    argument.kind === 'tuple'
+      ? mapChildren(argument, (part, partIndex) =>
+          removeAssumptions(part, listNamesFrom(partIndex === 0 ? index : index + 1)),
+        )
+      : removeAssumptions(argument, listNamesFrom(index)),
   );
 }
 
@@ -93,7 +100,7 @@ function adaptCall(call: CallNode, definitions: Definitions): Expression {
   ) {
     return createCall('real_root', call.children);
   }
-  if (!MATRIX_METHOD_NAMES.has(call.name)) return releaseRangeVariables(call, definitions);
+  if (!MATRIX_METHOD_NAMES.has(call.name)) return removeRangeAssumptions(call, definitions);
   // Most methods need explicit entries, and every receiver must bind tighter than the dot.
   const isExplicit = operand.kind === 'matrix' || operand.kind === 'array';
   const isSymbolic = call.name === 'inv' || !getMatrixShape(operand, definitions);
