@@ -32,3 +32,8 @@ it('solves for the selected variable', () => {
 it('does not row reduce a matrix that is part of a formula', () => {
   expect(canShowSteps(createTarget('2*«Matrix([[1, 2], [3, 4]])»'))).toBe(false);
 });
+
+it('offers no steps for the derivative of a matrix power', () => {
+  const symbols = { A: 'matrix', B: 'matrix' } as const;
+  expect(canShowSteps(createTarget('Derivative((A + x*B)**2, x)', { symbols }))).toBe(false);
+});

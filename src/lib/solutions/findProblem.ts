@@ -1,6 +1,7 @@
+import type { SymbolDefinition } from '../derivation/model';
 import { getSelectedExpression, type Selection } from '../edits/selection';
 import type { Expression } from '../expression/expression';
-import { getChildPath, getChildren, type Path } from '../expression/path';
+import { getChildPath, getChildren, hasNode, type Path } from '../expression/path';
 import { hasPlusMinus } from '../expression/plusMinus';
 import { hasPlaceholder } from '../expression/symbols';
 import type { OperationTarget } from '../operations/operation';
@@ -27,7 +28,9 @@ export function findProblem({ root, selection, symbols }: OperationTarget): Prob
   if (hasPlaceholder(root) || hasPlusMinus(root)) return null;
   for (const scope of selection ? [selection, { path: '' }] : [{ path: '' }]) {
     const part = getSelectedExpression(root, scope);
-    if (findCalculusPath(part) !== null) return { kind: 'calculus', scope };
+    if (findCalculusPath(part) !== null) {
+      return hasNoncommutativeCalculus(part, symbols) ? null : { kind: 'calculus', scope };
+    }
     const matrix = part.kind === 'call' && part.name === 'rref' ? part.children[0] : part;
     // Row operations change a matrix, so they would falsify a formula around it.
     if (matrix && isReducible(matrix) && (matrix !== part || part === root)) {
@@ -38,6 +41,17 @@ export function findProblem({ root, selection, symbols }: OperationTarget): Prob
   const selected = selection && getSelectedExpression(root, selection);
   const equation = readWrittenEquation(root, selected?.kind === 'symbol' ? selected.name : null);
   return equation && { kind: 'equation', scope: { path: '' }, equation };
+}
+
+/** The power, chain and constant multiple rules reorder factors, so they need commuting ones. */
+function hasNoncommutativeCalculus(
+  part: Expression,
+  symbols: readonly SymbolDefinition[],
+): boolean {
+  return hasNode(
+    part,
+    (node) => readCalculusCall(node) !== null && isNoncommutative(node, symbols),
+  );
 }
 
 function isReducible(node: Expression): boolean {
