@@ -98,6 +98,5 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     flexDirection: 'row',
-    paddingHorizontal: spacing.xs,
   },
 });

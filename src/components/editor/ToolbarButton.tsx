@@ -51,6 +51,8 @@ const styles = StyleSheet.create({
   pill: {
     width: sizes.button,
     height: spacing.xxl,
+    // The pill overflows a narrow button, which leaves more width between the labels.
+    marginHorizontal: (sizes.touchTarget - sizes.button) / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

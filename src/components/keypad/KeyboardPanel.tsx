@@ -4,7 +4,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores, useTypingStore } from '../app/AppContext';
-import { sizes } from '../ui/tokens';
+import { sizes, spacing } from '../ui/tokens';
 import { ControlKeys } from './ControlKeys';
 import type { KeyDefinition } from './keyDefinition';
 import { KeyGrid } from './KeyGrid';
@@ -80,7 +80,7 @@ export const KeyboardPanel = memo(function KeyboardPanel(): ReactElement {
     >
       <View style={[styles.content, !isWide && styles.narrowContent]}>
         <View style={isWide && styles.row}>
-          <View style={[styles.row, isWide && styles.fill]}>
+          <View style={[styles.row, isWide && styles.wideTabs]}>
             <KeypadTabs
               tabs={isSystem ? SYSTEM_KEYBOARD_TABS : ALL_TABS}
               selectedTab={isSystem ? 'system' : tab}
@@ -117,5 +117,6 @@ const styles = StyleSheet.create({
   narrowContent: { maxWidth: MAX_KEYPAD_WIDTH },
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
+  wideTabs: { flex: 1, minWidth: ALL_TABS.length * sizes.touchTarget + spacing.lg },
   page: { flex: 6 },
 });

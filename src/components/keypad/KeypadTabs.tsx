@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../ui/Text';
 import { radii, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
@@ -10,10 +10,17 @@ export type KeypadTab = 'numbers' | 'functions' | 'calculus' | 'matrix' | 'latin
 /** `system` is the system keyboard, which takes the place of a page. */
 export type KeyboardTab = KeypadTab | 'system';
 
-const TABS: Record<KeyboardTab, { readonly title: string; readonly label: string }> = {
+interface TabTexts {
+  readonly title: string;
+  /** Replaces `title` in a narrow window. */
+  readonly shortTitle?: string;
+  readonly label: string;
+}
+
+const TABS: Record<KeyboardTab, TabTexts> = {
   numbers: { title: '123', label: '123, numbers' },
   functions: { title: 'f(x)', label: 'f(x), functions' },
-  calculus: { title: 'Calculus', label: 'Calculus' },
+  calculus: { title: 'Calculus', shortTitle: 'Calc', label: 'Calculus' },
   matrix: { title: 'Matrix', label: 'Matrix' },
   latin: { title: 'xyz', label: 'xyz, Latin letters' },
   greek: { title: 'αβγ', label: 'αβγ, Greek letters' },
@@ -22,6 +29,8 @@ const TABS: Record<KeyboardTab, { readonly title: string; readonly label: string
 
 /** Seven tabs have to fit a 320 pt phone. */
 const MAX_TAB_FONT_SCALE = 1.15;
+/** Below this window width, the full titles leave no room for seven touch targets. */
+const MIN_FULL_TITLE_WIDTH = 350;
 
 interface KeypadTabsProps {
   tabs: readonly KeyboardTab[];
@@ -31,15 +40,17 @@ interface KeypadTabsProps {
 
 export function KeypadTabs({ tabs, selectedTab, onSelect }: KeypadTabsProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
   return (
     <View role="tablist" style={styles.tabs}>
       {tabs.map((tab) => {
         const isSelected = tab === selectedTab;
+        const { title, shortTitle = title, label } = TABS[tab];
         return (
           <Touchable
             key={tab}
             role="tab"
-            aria-label={TABS[tab].label}
+            aria-label={label}
             aria-selected={isSelected}
             onPress={() => onSelect(tab)}
             style={styles.tab}
@@ -49,7 +60,7 @@ export function KeypadTabs({ tabs, selectedTab, onSelect }: KeypadTabsProps): Re
               color={isSelected ? 'accent' : 'textMuted'}
               maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
             >
-              {TABS[tab].title}
+              {isNarrow ? shortTitle : title}
             </Text>
             {isSelected && <View style={[styles.indicator, { backgroundColor: colors.accent }]} />}
           </Touchable>
@@ -61,7 +72,13 @@ export function KeypadTabs({ tabs, selectedTab, onSelect }: KeypadTabsProps): Re
 
 const styles = StyleSheet.create({
   tabs: { flex: 1, flexDirection: 'row' },
-  tab: { flexGrow: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  tab: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   indicator: {
     position: 'absolute',
     bottom: spacing.sm,
