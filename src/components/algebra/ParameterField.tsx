@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
 import type { ParameterDefinition } from '../../lib/operations/parameters';
+import { CheckboxRow } from '../ui/CheckboxRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { sizes, spacing } from '../ui/tokens';
-import { useTheme } from '../ui/useTheme';
 
 export interface FieldDefinition extends Omit<ParameterDefinition, 'getInitialValue'> {
   /** The form shows it only on request. */
@@ -29,24 +26,16 @@ export function ParameterField({
   onChange,
   onSubmit,
 }: ParameterFieldProps): ReactElement {
-  const { colors } = useTheme();
   if (kind === 'choice') {
     return <SegmentedControl label={label} options={choices} value={text} onChange={onChange} />;
   }
   if (kind === 'switch') {
     return (
-      <View style={styles.switchRow}>
-        <Text aria-hidden variant="label" style={styles.switchLabel}>
-          {label}
-        </Text>
-        <Switch
-          accessibilityLabel={label}
-          value={text === 'true'}
-          trackColor={{ true: colors.accent, false: colors.switchTrack }}
-          thumbColor={colors.switchThumb}
-          onValueChange={(isOn) => onChange(String(isOn))}
-        />
-      </View>
+      <CheckboxRow
+        label={label}
+        isChecked={text === 'true'}
+        onChange={(isChecked) => onChange(String(isChecked))}
+      />
     );
   }
   return (
@@ -66,13 +55,3 @@ export function ParameterField({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  switchRow: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  switchLabel: { flex: 1 },
-});

@@ -5,18 +5,15 @@ import { getOperand, type OperationTarget } from '../../lib/operations/operation
 import type { ParameterTexts } from '../../lib/operations/parameters';
 import type { AlgebraTask } from '../../services/algebra/algebraTask';
 import { useAlgebraStore } from '../app/AppContext';
-import { Formula } from '../formula/Formula';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { SheetPanel } from '../ui/Sheet';
-import { Text } from '../ui/Text';
-import { radii, spacing } from '../ui/tokens';
-import { useTheme } from '../ui/useTheme';
+import { SheetPanel } from '../ui/SheetPanel';
+import { spacing } from '../ui/tokens';
+import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
 import { EngineStatus } from './EngineStatus';
+import { OperandPreview } from './OperandPreview';
 import { ParameterField, type FieldDefinition } from './ParameterField';
 import { useTaskSubmission } from './useTaskSubmission';
-
-const OPERAND_FONT_SIZE = 22;
 
 interface ParameterFormProps {
   title: string;
@@ -35,7 +32,7 @@ interface ParameterFormProps {
 /** Asks for a task's parameters and runs it. After a failure it stays open with what was typed. */
 export function ParameterForm(props: ParameterFormProps): ReactElement {
   const { title, subtitle, submitLabel, target, fields, initialTexts, onBack, onClose } = props;
-  const { colors } = useTheme();
+  const hasRoomForOperand = !useIsPhoneLandscape();
   const isRunning = useAlgebraStore((state) => state.runningTask !== null);
   const isUnevaluated = useAlgebraStore((state) => state.isUnevaluated);
   const [texts, setTexts] = useState(initialTexts);
@@ -55,23 +52,18 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
       subtitle={subtitle}
       onBack={onBack}
       onClose={onClose}
-      footer={
+      action={{ label: submitLabel, disabled: isRunning, onPress: submitForm }}
+      status={
         <>
           {failure && !hasFieldError && <Banner tone="error" message={failure.message} />}
           <EngineStatus />
-          <Button label={submitLabel} disabled={isRunning} onPress={submitForm} />
         </>
       }
     >
       <View style={styles.fields}>
-        <View style={[styles.operand, { backgroundColor: colors.background }]}>
-          {props.operandLabel !== undefined && (
-            <Text variant="captionStrong" color="textMuted">
-              {props.operandLabel}
-            </Text>
-          )}
-          <Formula expression={getOperand(target)} fontSize={OPERAND_FONT_SIZE} align="center" />
-        </View>
+        {hasRoomForOperand && (
+          <OperandPreview operand={getOperand(target)} label={props.operandLabel} />
+        )}
         {isUnevaluated && <Banner tone="info" message="Unevaluated is on" />}
         {shownFields.map((field) => (
           <ParameterField
@@ -102,5 +94,4 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
-  operand: { padding: spacing.md, borderRadius: radii.field },
 });

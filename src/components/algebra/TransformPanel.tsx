@@ -1,12 +1,9 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { listTransforms } from '../../lib/operations/catalog';
 import type { OperationDefinition } from '../../lib/operations/operation';
 import { isPreviewedTransform } from '../../lib/operations/previewCalls';
 import { groupByOutcome } from '../../services/algebra/groupByOutcome';
-import type { PreviewState } from '../../services/store/previewStore';
-import { useStores } from '../app/AppContext';
-import { SheetPanel } from '../ui/Sheet';
-import { durations } from '../ui/tokens';
+import { SheetPanel } from '../ui/SheetPanel';
 import { CommandGrid } from './CommandGrid';
 import {
   createOperationCommands,
@@ -16,21 +13,8 @@ import {
 } from './operationMenu';
 import { OperationChips } from './OperationChips';
 import { PreviewRow } from './PreviewRow';
+import { useOpeningOutcomes } from './useOpeningOutcomes';
 import { createPreviewedTask, usePreviewOutcomes } from './usePreviews';
-
-/** Follows `outcomes` while the sheet slides in, then stays fixed so that no row moves. */
-function useOpeningOutcomes(outcomes: PreviewState['outcomes']): PreviewState['outcomes'] {
-  const { previews } = useStores();
-  const [fixedOutcomes, setFixedOutcomes] = useState<PreviewState['outcomes'] | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setFixedOutcomes(previews.getState().outcomes),
-      durations.medium,
-    );
-    return () => clearTimeout(timer);
-  }, [previews]);
-  return fixedOutcomes ?? outcomes;
-}
 
 export function TransformPanel(props: OperationMenuProps): ReactElement {
   const { target, onRun, onClose } = props;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { listMoves } from '../../lib/edits/moves';
 import { getTypeMenu } from '../../lib/operations/catalog';
 import { useStores } from '../app/AppContext';
-import { SheetPanel } from '../ui/Sheet';
+import { SheetPanel } from '../ui/SheetPanel';
 import { CommandGrid, type Command } from './CommandGrid';
 import {
   createOperationCommands,

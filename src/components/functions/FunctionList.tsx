@@ -1,11 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import type { CatalogFunction } from '../../lib/functions/catalog';
-import { EmptyState } from '../ui/EmptyState';
+import { ScrollableEmptyState } from '../ui/ScrollableEmptyState';
 import { SectionTitle } from '../ui/SectionTitle';
 import { spacing } from '../ui/tokens';
+import { useSheetLayout } from '../ui/useSheetLayout';
 import { FunctionRow } from './FunctionRow';
 
 /** About two rows: each query renders every row within this distance of the visible ones. */
@@ -23,18 +23,17 @@ export const FunctionList = memo(function FunctionList({
   items,
   onChoose,
 }: FunctionListProps): ReactElement {
+  const { bottomInset } = useSheetLayout();
   const list = useRef<FlashListRef<FunctionListItem>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [items]);
 
   if (items.length === 0) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <EmptyState
-          icon={SearchX}
-          title="No function matches"
-          message="Check the spelling, or say what it does, such as “derivative” or “prime”."
-        />
-      </ScrollView>
+      <ScrollableEmptyState
+        icon={SearchX}
+        title="No function matches"
+        message="Check the spelling, or say what it does, such as “derivative” or “prime”."
+      />
     );
   }
   return (
@@ -45,7 +44,10 @@ export const FunctionList = memo(function FunctionList({
       getItemType={(item) => typeof item}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingBottom: bottomInset + spacing.lg,
+      }}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
           <SectionTitle>{item}</SectionTitle>
@@ -55,8 +57,4 @@ export const FunctionList = memo(function FunctionList({
       }
     />
   );
-});
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -49,8 +49,8 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.button,
     gap: spacing.xxs,
-    paddingVertical: spacing.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
+    paddingVertical: spacing.sm + spacing.xxs,
+    borderBottomWidth: sizes.border,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   signature: { flex: 1 },

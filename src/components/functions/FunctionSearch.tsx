@@ -1,15 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import type { CatalogFunction } from '../../lib/functions/catalog';
 import { searchFunctions } from '../../lib/functions/searchFunctions';
 import { listSuggestedFunctions } from '../../lib/functions/suggestedFunctions';
 import { getOperand, type OperationTarget } from '../../lib/operations/operation';
 import { getValueType } from '../../lib/operations/valueType';
-import { EmptyState } from '../ui/EmptyState';
-import { spacing } from '../ui/tokens';
-import { useTheme } from '../ui/useTheme';
+import { LoadingIndicator } from '../ui/LoadingIndicator';
+import { ScrollableEmptyState } from '../ui/ScrollableEmptyState';
 import { FunctionList, type FunctionListItem } from './FunctionList';
 import { SearchField } from './SearchField';
 import type { CatalogState } from './useFunctionCatalog';
@@ -41,7 +39,6 @@ function listItems(
 export function FunctionSearch(props: FunctionSearchProps): ReactElement {
   const { catalogState, target, queryStore, onChoose } = props;
   const query = useStore(queryStore);
-  const { colors } = useTheme();
   const items = useMemo(
     () => listItems(catalogState, target, query),
     [catalogState, target, query],
@@ -58,16 +55,9 @@ export function FunctionSearch(props: FunctionSearchProps): ReactElement {
     <>
       <SearchField query={query} onChange={queryStore.setState} onSubmit={chooseBestMatch} />
       {shownItems && <FunctionList items={shownItems} onChoose={onChoose} />}
-      {catalogState.status === 'loading' && (
-        <ActivityIndicator
-          accessible
-          accessibilityLabel="Loading functions"
-          color={colors.textMuted}
-          style={styles.spinner}
-        />
-      )}
+      {catalogState.status === 'loading' && <LoadingIndicator label="Loading functions" />}
       {catalogState.status === 'failed' && (
-        <EmptyState
+        <ScrollableEmptyState
           icon={CircleAlert}
           title="The functions couldn’t be loaded"
           message="Close Search and open it again."
@@ -76,5 +66,3 @@ export function FunctionSearch(props: FunctionSearchProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ spinner: { marginTop: spacing.xxl } });

@@ -4,7 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '../ui/IconButton';
 import { LITERAL_INPUT_PROPS, TextField } from '../ui/TextField';
-import { sizes, spacing } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 
 const MAX_QUERY_LENGTH = 80;
@@ -35,6 +35,7 @@ export function SearchField({ query, onChange, onSubmit }: SearchFieldProps): Re
         placeholder="Name, or what it does"
         value={query}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         autoFocus
         returnKeyType="go"
         submitBehavior="submit"

@@ -7,7 +7,7 @@ import { getInitialTexts } from '../../lib/operations/parameters';
 import { createFunctionTask } from '../../services/algebra/runFunction';
 import { describeTarget } from '../algebra/operationMenu';
 import { ParameterForm } from '../algebra/ParameterForm';
-import { SheetPanel } from '../ui/Sheet';
+import { SheetPanel } from '../ui/SheetPanel';
 import { FunctionSearch } from './FunctionSearch';
 import { useFunctionCatalog } from './useFunctionCatalog';
 

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
-import { radii, sizes, spacing } from '../ui/tokens';
-import { useTheme } from '../ui/useTheme';
+import { spacing } from '../ui/tokens';
 import type { HelpTopic } from './helpContent';
 
-export function HelpTopicRow({ icon: Icon, title, description }: HelpTopic): ReactElement {
-  const { colors } = useTheme();
+export function HelpTopicRow({ icon, title, description }: HelpTopic): ReactElement {
   return (
     <View accessible style={styles.row}>
-      <View style={[styles.icon, { backgroundColor: colors.accentBackground }]}>
-        <Icon size={sizes.icon} color={colors.accent} />
-      </View>
+      <IconTile icon={icon} />
       <View style={styles.texts}>
         <Text variant="heading">{title}</Text>
         <Text variant="caption" color="textMuted">
@@ -24,6 +21,5 @@ export function HelpTopicRow({ icon: Icon, title, description }: HelpTopic): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  icon: { padding: spacing.sm, borderRadius: radii.key },
   texts: { flex: 1 },
 });

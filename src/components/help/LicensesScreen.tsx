@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadingIndicator } from '../ui/LoadingIndicator';
 import { MenuRow } from '../ui/MenuRow';
@@ -10,19 +9,22 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { sizes, spacing } from '../ui/tokens';
+import { useGoBack } from '../ui/useGoBack';
 import { useLastDefined } from '../ui/useLastDefined';
 import { useTheme } from '../ui/useTheme';
+import { unwrapLines } from './unwrapLines';
 
 type LicenseEntry = (typeof import('../../../generated/licenses.json'))[number];
 
-/** Joins hard-wrapped lines, so that paragraphs wrap to the screen's width. */
-function unwrapLines(text: string): string {
-  return text.replace(/(\S)[ \r]*\n[ \t]*(?=\S)/g, '$1 ');
+function Separator(): ReactElement {
+  const { colors } = useTheme();
+  return <View style={{ height: sizes.border, backgroundColor: colors.border }} />;
 }
 
 export function LicensesScreen(): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const goBack = useGoBack();
   const [entries, setEntries] = useState<readonly LicenseEntry[] | null>(null);
   const [openEntry, setOpenEntry] = useState<LicenseEntry | null>(null);
   const shownEntry = useLastDefined(openEntry);
@@ -33,12 +35,13 @@ export function LicensesScreen(): ReactElement {
 
   return (
     <Screen edges={['top', 'left', 'right']}>
-      <ScreenHeader title="Third-party licences" onBack={router.back} />
+      <ScreenHeader title="Third-party licences" onBack={goBack} />
       {entries ? (
         <FlatList
           data={entries}
           keyExtractor={(entry) => entry.name}
           contentContainerStyle={[styles.list, { paddingBottom: bottom }]}
+          ItemSeparatorComponent={Separator}
           renderItem={({ item }) => (
             <MenuRow
               label={item.name}

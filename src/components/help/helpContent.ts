@@ -5,6 +5,7 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Presentation from 'lucide-react-native/icons/presentation';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TextCursor from 'lucide-react-native/icons/text-cursor';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -85,7 +86,8 @@ export const INPUT_EXAMPLES = [
   '\\frac{1}{\\sqrt{2}}',
 ] as const;
 
-export const PRIVACY_TOPIC = {
+export const PRIVACY_TOPIC: HelpTopic = {
+  icon: ShieldCheck,
   title: 'Nothing leaves this device',
   description:
     'Termwise has no account, no ads and no tracking, and never uses the network. Your sessions ' +

@@ -7,12 +7,14 @@ import { sizes, spacing } from '../ui/tokens';
 import { HistoryRow } from './HistoryRow';
 
 interface HistoryListProps {
+  /** The padding that keeps the last step clear of the home bar. */
+  bottomInset: number;
   /** Called after a tapped step has become the current one. */
   onRestore?: () => void;
 }
 
-/** The open session's steps. It opens at the current step, and follows it when it changes. */
-export function HistoryList({ onRestore }: HistoryListProps): ReactElement {
+/** The open session's steps. The current step stays in view when it or the list's width changes. */
+export function HistoryList({ bottomInset, onRestore }: HistoryListProps): ReactElement {
   const { haptics } = useServices();
   const { sessions, typing } = useStores();
   const steps = useSessionStore((state) => state.open?.steps);
@@ -23,7 +25,7 @@ export function HistoryList({ onRestore }: HistoryListProps): ReactElement {
 
   useEffect(() => {
     void list.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5, animated: true });
-  }, [currentIndex]);
+  }, [currentIndex, listWidth]);
 
   const restoreStep = useCallback(
     (stepIndex: number) => {
@@ -51,7 +53,7 @@ export function HistoryList({ onRestore }: HistoryListProps): ReactElement {
           initialScrollIndex={initialIndex}
           keyExtractor={(step) => String(step.index)}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={{ paddingBottom: bottomInset }}
           renderItem={({ item }) => (
             <HistoryRow
               step={item}
@@ -68,6 +70,5 @@ export function HistoryList({ onRestore }: HistoryListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  content: { paddingTop: spacing.xs },
+  container: { flex: 1, marginTop: spacing.xs },
 });

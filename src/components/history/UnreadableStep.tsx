@@ -7,7 +7,7 @@ import { useTheme } from '../ui/useTheme';
 
 export const UNREADABLE_STEP_MESSAGE = 'This step can’t be read. It is kept as it was saved.';
 
-/** Stands in for the formula of a step whose stored row is damaged. */
+/** Replaces the formula of a step whose stored row is damaged. */
 export function UnreadableStep({ source }: { source: string }): ReactElement {
   const { colors } = useTheme();
   return (

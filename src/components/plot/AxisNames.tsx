@@ -1,11 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createSymbol } from '../../lib/expression/builders';
 import type { Expression } from '../../lib/expression/expression';
 import { toScreenPoint, type PlotFrame } from '../../lib/plot/viewport';
 import { clamp } from '../../utils/clamp';
 import { BoxedFormula } from '../formula/BoxedFormula';
 import { sizes, spacing } from '../ui/tokens';
+import { NAME_BOX, VariableName } from './VariableName';
 
 interface AxisNamesProps {
   frame: PlotFrame;
@@ -13,14 +13,9 @@ interface AxisNamesProps {
   dependentVariable: Expression | null;
 }
 
-const NAME_BOX = { width: 64, height: 22, fontSize: 17 };
 /** Keeps a name clear of the numbers when they stay at the canvas's edge. */
 const EDGE_CLEARANCE = 48;
 const ZOOM_BUTTONS_BOTTOM = sizes.touchTarget + spacing.lg;
-
-const VariableName = memo(function VariableName({ name }: { name: string }): ReactElement {
-  return <BoxedFormula expression={createSymbol(name)} {...NAME_BOX} />;
-});
 
 /** The variables' names, at the positive ends of their axes. */
 export function AxisNames({ frame, variable, dependentVariable }: AxisNamesProps): ReactElement {

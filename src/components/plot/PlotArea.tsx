@@ -79,7 +79,8 @@ const styles = StyleSheet.create({
   area: { flex: 1 },
   card: {
     flex: 1,
-    marginHorizontal: spacing.sm,
+    marginTop: spacing.xs,
+    marginHorizontal: spacing.lg,
     borderWidth: sizes.border,
     borderRadius: radii.card,
     overflow: 'hidden',

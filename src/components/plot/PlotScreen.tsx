@@ -1,17 +1,16 @@
-import { router, useNavigation } from 'expo-router';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { canPlot } from '../../lib/plot/plotDefinition';
 import { getOperationTarget } from '../../services/store/operationTarget';
 import { describeTarget } from '../algebra/operationMenu';
 import { useStores } from '../app/AppContext';
 import { Button } from '../ui/Button';
-import { ErrorState } from '../ui/ErrorState';
 import { LoadingIndicator } from '../ui/LoadingIndicator';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { ScrollableEmptyState } from '../ui/ScrollableEmptyState';
+import { useGoBack } from '../ui/useGoBack';
 import { PlotView } from './PlotView';
 import { usePreparedPlot } from './usePreparedPlot';
 
@@ -24,12 +23,10 @@ interface PlotMessageProps {
 
 function PlotMessage({ title, message, onRetry, onBack }: PlotMessageProps): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.message}>
-      <ErrorState icon={ChartSpline} title={title} message={message}>
-        {onRetry && <Button label="Try again" onPress={onRetry} />}
-        <Button label="Back to the formula" variant="secondary" onPress={onBack} />
-      </ErrorState>
-    </ScrollView>
+    <ScrollableEmptyState icon={ChartSpline} title={title} message={message}>
+      {onRetry && <Button label="Try again" onPress={onRetry} />}
+      <Button label="Back to the formula" variant="secondary" onPress={onBack} />
+    </ScrollableEmptyState>
   );
 }
 
@@ -56,12 +53,8 @@ function TargetPlot({ target, onBack }: TargetPlotProps): ReactElement {
 
 export function PlotScreen(): ReactElement {
   const { sessions, editor } = useStores();
-  const navigation = useNavigation();
+  const returnToEditor = useGoBack();
   const [target] = useState(() => getOperationTarget(sessions.getState(), editor.getState()));
-
-  function returnToEditor(): void {
-    if (navigation.isFocused()) router.back();
-  }
 
   return (
     <Screen>
@@ -82,5 +75,3 @@ export function PlotScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ message: { flexGrow: 1 } });

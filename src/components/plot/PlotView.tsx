@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SymbolDefinition } from '../../lib/derivation/model';
 import type { PlotDefinition } from '../../lib/plot/plotDefinition';
+import { Card } from '../ui/Card';
 import { MaxFontScaleContext } from '../ui/Text';
-import { MAX_BAR_FONT_SCALE, spacing } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
 import { PlotArea } from './PlotArea';
 import { PlotLegend } from './PlotLegend';
 import { SymbolSlider } from './SymbolSlider';
@@ -14,8 +15,6 @@ interface PlotViewProps {
   definition: PlotDefinition;
   symbols: readonly SymbolDefinition[];
 }
-
-const MAX_SIDE_PANEL_WIDTH = 340;
 
 /** The plot with its legend and sliders, which are under it in portrait and beside it in landscape. */
 export function PlotView({ definition, symbols }: PlotViewProps): ReactElement {
@@ -30,19 +29,21 @@ export function PlotView({ definition, symbols }: PlotViewProps): ReactElement {
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={isLandscape ? styles.sidePanel : styles.bottomPanel}
-          contentContainerStyle={styles.panelContent}
+          contentContainerStyle={isLandscape ? styles.sideContent : styles.bottomContent}
         >
-          <PlotLegend definition={definition} />
-          {sliders.map((slider) => (
-            <SymbolSlider key={`${variable} ${slider.name}`} {...slider} onChange={setValue} />
-          ))}
-          {definition.variables.length > 1 && (
-            <VariablePicker
-              names={definition.variables}
-              variable={variable}
-              onChange={setVariable}
-            />
-          )}
+          <Card style={styles.controls}>
+            <PlotLegend definition={definition} />
+            {sliders.map((slider) => (
+              <SymbolSlider key={`${variable} ${slider.name}`} {...slider} onChange={setValue} />
+            ))}
+            {definition.variables.length > 1 && (
+              <VariablePicker
+                names={definition.variables}
+                variable={variable}
+                onChange={setVariable}
+              />
+            )}
+          </Card>
         </ScrollView>
       </View>
     </MaxFontScaleContext>
@@ -53,6 +54,8 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
   bottomPanel: { flexGrow: 0, maxHeight: '36%' },
-  sidePanel: { flexGrow: 0, width: '34%', maxWidth: MAX_SIDE_PANEL_WIDTH },
-  panelContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  sidePanel: { flexGrow: 0, width: '36%', maxWidth: sizes.sidePane },
+  bottomContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  sideContent: { paddingVertical: spacing.xs, paddingRight: spacing.lg },
+  controls: { paddingVertical: spacing.xs },
 });

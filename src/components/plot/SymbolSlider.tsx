@@ -1,28 +1,25 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createSymbol } from '../../lib/expression/builders';
 import { formatNumber } from '../../lib/plot/ticks';
 import { getSliderRange, snapSliderValue } from '../../lib/plot/variableDomains';
-import { BoxedFormula } from '../formula/BoxedFormula';
 import { Slider } from '../ui/Slider';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
 import type { SliderState } from './usePlotVariables';
+import { VariableName } from './VariableName';
 
 interface SymbolSliderProps extends SliderState {
   onChange: (name: string, value: number) => void;
 }
 
-const NAME_BOX = { width: 64, height: 28, fontSize: 19 };
 /** Fits the longest value, so that the track keeps its length while it is dragged. */
 const VALUE_WIDTH = 52;
 
 export function SymbolSlider({ name, domain, value, onChange }: SymbolSliderProps): ReactElement {
-  const symbol = useMemo(() => createSymbol(name), [name]);
   return (
     <View style={styles.row}>
       <View aria-hidden style={styles.name}>
-        <BoxedFormula expression={symbol} {...NAME_BOX} />
+        <VariableName name={name} />
       </View>
       <Slider
         label={`Value of ${name}`}

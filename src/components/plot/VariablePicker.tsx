@@ -2,9 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatLabelText } from '../../lib/edits/labelText';
 import { createSymbol } from '../../lib/expression/builders';
-import { Chip } from '../ui/Chip';
-import { Text } from '../ui/Text';
-import { spacing } from '../ui/tokens';
+import { FieldLabel } from '../ui/FieldLabel';
+import { radii, sizes, spacing } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
+import { useTheme } from '../ui/useTheme';
+import { VariableName } from './VariableName';
 
 interface VariablePickerProps {
   names: readonly string[];
@@ -19,20 +21,31 @@ export const VariablePicker = memo(function VariablePicker({
   variable,
   onChange,
 }: VariablePickerProps): ReactElement {
+  const { colors } = useTheme();
+  const checkedColors = { borderColor: colors.accent, backgroundColor: colors.accentBackground };
   return (
     <View role="radiogroup" aria-label={LABEL} style={styles.row}>
-      <Text aria-hidden variant="captionStrong" color="textMuted" style={styles.label}>
-        {LABEL}
-      </Text>
+      <View style={styles.label}>
+        <FieldLabel>{LABEL}</FieldLabel>
+      </View>
       {names.map((name) => (
-        <Chip
+        <Touchable
           key={name}
           role="radio"
+          aria-label={formatLabelText(createSymbol(name))}
           aria-checked={name === variable}
-          label={formatLabelText(createSymbol(name))}
-          tone={name === variable ? 'accent' : 'neutral'}
           onPress={() => onChange(name)}
-        />
+          style={styles.target}
+        >
+          <View
+            style={[
+              styles.option,
+              name === variable ? checkedColors : { borderColor: colors.border },
+            ]}
+          >
+            <VariableName name={name} />
+          </View>
+        </Touchable>
       ))}
     </View>
   );
@@ -41,4 +54,13 @@ export const VariablePicker = memo(function VariablePicker({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   label: { flexGrow: 1 },
+  target: { minWidth: sizes.touchTarget, height: sizes.touchTarget, paddingVertical: spacing.xs },
+  option: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderWidth: sizes.focusBorder,
+    borderRadius: radii.key,
+  },
 });

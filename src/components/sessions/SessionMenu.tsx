@@ -8,8 +8,8 @@ import { useSessionStore } from '../app/AppContext';
 import { Dialog } from '../ui/Dialog';
 import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
-import { RenameSessionDialog } from './RenameSessionDialog';
 import { useLastDefined } from '../ui/useLastDefined';
+import { RenameSessionDialog } from './RenameSessionDialog';
 
 interface SessionMenuProps {
   /** Null hides the menu. */

@@ -4,9 +4,9 @@ import { useCallback, type ReactElement } from 'react';
 import { useSessionStore } from '../app/AppContext';
 import { useStackOptions } from '../app/useStackOptions';
 import { Button } from '../ui/Button';
-import { ErrorState } from '../ui/ErrorState';
 import { LoadingIndicator } from '../ui/LoadingIndicator';
 import { Screen } from '../ui/Screen';
+import { ScrollableEmptyState } from '../ui/ScrollableEmptyState';
 import { PendingCommitDialog } from './PendingCommitDialog';
 
 /** Opens the session in the route, and mounts its screens only while it is the open one. */
@@ -39,9 +39,9 @@ export function SessionNavigator(): ReactElement {
       {openError === null ? (
         <LoadingIndicator label="Opening the session" />
       ) : (
-        <ErrorState icon={FileX} title="Couldn’t open this session" message={openError}>
+        <ScrollableEmptyState icon={FileX} title="Couldn’t open this session" message={openError}>
           <Button label="Back to sessions" onPress={() => router.dismissTo('/')} />
-        </ErrorState>
+        </ScrollableEmptyState>
       )}
     </Screen>
   );

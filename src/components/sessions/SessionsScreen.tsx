@@ -9,10 +9,10 @@ import type { SessionSeed } from '../../services/store/session/sessionState';
 import { useStores } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ErrorState } from '../ui/ErrorState';
 import { IconButton } from '../ui/IconButton';
 import { LoadingIndicator } from '../ui/LoadingIndicator';
 import { Screen } from '../ui/Screen';
+import { ScrollableEmptyState } from '../ui/ScrollableEmptyState';
 import { Text } from '../ui/Text';
 import { MAX_BAR_FONT_SCALE, spacing } from '../ui/tokens';
 import { EmptySessionList } from './EmptySessionList';
@@ -50,9 +50,13 @@ export function SessionsScreen(): ReactElement {
     if (listStatus === 'loading') return <LoadingIndicator label="Loading sessions" />;
     if (listError !== null) {
       return (
-        <ErrorState icon={TriangleAlert} title="Couldn’t load your sessions" message={listError}>
+        <ScrollableEmptyState
+          icon={TriangleAlert}
+          title="Couldn’t load your sessions"
+          message={listError}
+        >
           <Button label="Try again" onPress={loadSessions} />
-        </ErrorState>
+        </ScrollableEmptyState>
       );
     }
     if (summaries.length === 0) {

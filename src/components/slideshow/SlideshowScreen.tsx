@@ -1,5 +1,4 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -11,6 +10,8 @@ import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { durations, MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
+import { useGoBack } from '../ui/useGoBack';
+import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
 import { PlaybackButtons } from './PlaybackButtons';
 import { SlideProgress } from './SlideProgress';
 import { SlideStage } from './SlideStage';
@@ -34,6 +35,8 @@ function Slideshow({ open: { session, steps } }: { open: OpenSession }): ReactEl
   const { isIdle, reportActivity } = useIdleState(playback.isPlaying);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
+  const isCompact = useIsPhoneLandscape();
+  const closeSlideshow = useGoBack();
   const controlsStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isIdle ? IDLE_OPACITY : 1, { duration: durations.medium }),
   }));
@@ -44,7 +47,7 @@ function Slideshow({ open: { session, steps } }: { open: OpenSession }): ReactEl
       <View onTouchStart={reportActivity} style={styles.container}>
         <View style={styles.header}>
           <Animated.View style={controlsStyle}>
-            <IconButton icon={X} label="Close slideshow" onPress={() => router.back()} />
+            <IconButton icon={X} label="Close slideshow" onPress={closeSlideshow} />
           </Animated.View>
           <Text
             variant="caption"
@@ -56,13 +59,13 @@ function Slideshow({ open: { session, steps } }: { open: OpenSession }): ReactEl
           </Text>
         </View>
         <SlideStage steps={steps} playback={playback} />
-        <View style={[styles.footer, isLandscape && styles.landscapeFooter]}>
+        <View style={[styles.footer, isCompact && styles.compactFooter]}>
           <SlideProgress stepIndex={playback.stepIndex} stepCount={steps.length} />
           <Animated.View
             testID="slideshow-controls"
             style={[isLandscape ? styles.controlRow : styles.controlColumn, controlsStyle]}
           >
-            <PlaybackButtons playback={playback} stepCount={steps.length} isCompact={isLandscape} />
+            <PlaybackButtons playback={playback} stepCount={steps.length} isCompact={isCompact} />
             <View style={isLandscape && styles.container}>
               <SpeedSlider
                 secondsPerStep={session.slideshowSecondsPerStep}
@@ -88,7 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
   },
-  landscapeFooter: { gap: spacing.sm },
+  compactFooter: { gap: spacing.sm },
   controlColumn: { gap: spacing.sm },
   controlRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
 });

@@ -9,9 +9,8 @@ import {
   type SymbolForm,
   type SymbolFormErrors,
 } from '../../lib/symbols/symbolForm';
-import { Button } from '../ui/Button';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { SheetPanel } from '../ui/Sheet';
+import { SheetPanel } from '../ui/SheetPanel';
 import { TextField } from '../ui/TextField';
 import { spacing } from '../ui/tokens';
 import { AssumptionPicker } from './AssumptionPicker';
@@ -50,7 +49,7 @@ export function SymbolFormPage({
     setErrors({ ...errors, [name]: null });
   }
 
-  function handleToggle(assumption: Assumption): void {
+  function changeAssumption(assumption: Assumption): void {
     const assumptions = toggleAssumption(form.assumptions, assumption);
     const contradiction = findContradiction(assumptions);
     if (contradiction) setErrors({ ...errors, assumptions: contradiction });
@@ -69,7 +68,7 @@ export function SymbolFormPage({
       height="tall"
       onBack={onBack}
       onClose={onClose}
-      footer={<Button label="Save" onPress={submitForm} />}
+      action={{ label: 'Save', onPress: submitForm }}
     >
       <View style={styles.fields}>
         {!definition && (
@@ -93,7 +92,7 @@ export function SymbolFormPage({
           <AssumptionPicker
             assumptions={form.assumptions}
             error={errors.assumptions}
-            onToggle={handleToggle}
+            onToggle={changeAssumption}
           />
         ) : (
           <View style={styles.dimensions}>

@@ -12,7 +12,7 @@ import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
 
-const NAME_BOX = { width: 56, height: sizes.touchTarget, fontSize: 26 };
+const NAME_BOX = { width: 48, height: sizes.touchTarget, fontSize: 26 };
 
 interface SymbolRowProps {
   entry: SymbolEntry;
@@ -55,6 +55,7 @@ export function SymbolRow({ entry, onEdit, onInsert, onDelete }: SymbolRowProps)
           color="textMuted"
           disabled={!entry.isDeclared}
           onPress={onDelete}
+          style={styles.deleteButton}
         />
       </View>
     </MaxFontScaleContext>
@@ -65,12 +66,12 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    marginHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderBottomWidth: sizes.border,
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { width: NAME_BOX.width, height: NAME_BOX.height, justifyContent: 'center' },
+  deleteButton: { marginRight: -spacing.md },
   properties: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

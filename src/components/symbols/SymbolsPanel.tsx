@@ -5,11 +5,11 @@ import { FlatList } from 'react-native';
 import type { SymbolDefinition } from '../../lib/derivation/model';
 import type { SymbolEntry } from '../../lib/symbols/symbolEntries';
 import { useStores } from '../app/AppContext';
-import { useLastDefined } from '../ui/useLastDefined';
-import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { EmptyState } from '../ui/EmptyState';
-import { SheetPanel } from '../ui/Sheet';
+import { SheetPanel } from '../ui/SheetPanel';
+import { useLastDefined } from '../ui/useLastDefined';
+import { useSheetLayout } from '../ui/useSheetLayout';
 import { SymbolFormPage } from './SymbolFormPage';
 import { SymbolRow } from './SymbolRow';
 import { useSymbolEntries } from './useSymbolEntries';
@@ -17,7 +17,8 @@ import { useSymbolEntries } from './useSymbolEntries';
 export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement {
   const { sessions, typing } = useStores();
   const entries = useSymbolEntries();
-  const [edited, setEdited] = useState<SymbolDefinition | 'new' | null>(null);
+  const { bottomInset } = useSheetLayout();
+  const [editedSymbol, setEditedSymbol] = useState<SymbolDefinition | 'new' | null>(null);
   const [nameToDelete, setNameToDelete] = useState<string | null>(null);
   const dialogName = useLastDefined(nameToDelete);
 
@@ -28,7 +29,7 @@ export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement
 
   function saveSymbol(definition: SymbolDefinition): void {
     sessions.getState().saveSymbol(definition);
-    setEdited(null);
+    setEditedSymbol(null);
     closeIfConfirming();
   }
 
@@ -49,22 +50,22 @@ export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement
     return (
       <SymbolRow
         entry={entry}
-        onEdit={() => setEdited(entry.definition)}
+        onEdit={() => setEditedSymbol(entry.definition)}
         onInsert={() => insertSymbol(name)}
         onDelete={() => (entry.isUsed ? setNameToDelete(name) : deleteSymbol(name))}
       />
     );
   }
 
-  if (edited) {
+  if (editedSymbol) {
     return (
       <SymbolFormPage
-        definition={edited === 'new' ? null : edited}
+        definition={editedSymbol === 'new' ? null : editedSymbol}
         declaredNames={entries
           .filter((entry) => entry.isDeclared)
           .map((entry) => entry.definition.name)}
         onSave={saveSymbol}
-        onBack={() => setEdited(null)}
+        onBack={() => setEditedSymbol(null)}
         onClose={onClose}
       />
     );
@@ -77,13 +78,14 @@ export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement
       height="tall"
       isScrollable={false}
       onClose={onClose}
-      footer={<Button label="Add symbol" icon={Plus} onPress={() => setEdited('new')} />}
+      action={{ label: 'Add symbol', icon: Plus, onPress: () => setEditedSymbol('new') }}
     >
       <FlatList
         data={entries}
         keyExtractor={(entry) => entry.definition.name}
         renderItem={renderRow}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottomInset }}
         ListEmptyComponent={
           <EmptyState
             icon={Variable}

@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { fonts, radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 import { useTheme } from './useTheme';
 
 const TONES = {
@@ -36,6 +37,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { Icon, foreground, background } = TONES[tone];
+  const isActionInline = useIsPhoneLandscape();
   useAnnouncement(message);
   return (
     <View
@@ -45,12 +47,15 @@ export function Banner({
       <View style={styles.icon}>
         <Icon size={sizes.smallIcon} color={colors[foreground]} />
       </View>
-      <View style={styles.content}>
+      <View style={[styles.content, isActionInline && styles.inlineContent]}>
         <Text variant="caption" color={foreground} style={styles.message}>
           {message}
         </Text>
         {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
+          <Touchable
+            onPress={action.onPress}
+            style={[styles.action, !isActionInline && styles.stackedAction]}
+          >
             <Text variant="captionStrong" color={foreground} style={styles.actionLabel}>
               {action.label}
             </Text>
@@ -81,14 +86,20 @@ const styles = StyleSheet.create({
   },
   icon: { height: sizes.touchTarget, justifyContent: 'center' },
   content: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  message: { fontFamily: fonts.medium, paddingVertical: spacing.md },
+  inlineContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  message: { flexShrink: 1, fontFamily: fonts.medium, paddingVertical: spacing.md },
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    marginTop: -spacing.lg,
   },
+  stackedAction: { marginTop: -spacing.lg },
   actionLabel: { textDecorationLine: 'underline' },
   dismiss: { marginRight: -spacing.md, marginLeft: -spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { IconComponent } from './icon';
 import { Text } from './Text';
 import { radii, sizes, spacing, type ColorName } from './tokens';
@@ -8,11 +8,12 @@ import { useTheme } from './useTheme';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'plain';
 
-interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: ButtonVariant;
   icon?: IconComponent;
-  isBusy?: boolean;
+  /** Gives a filled button the height of a header's other buttons. */
+  isCompact?: boolean;
 }
 
 const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
@@ -26,7 +27,7 @@ export function Button({
   label,
   variant = 'primary',
   icon: Icon,
-  isBusy = false,
+  isCompact = false,
   style,
   ...props
 }: ButtonProps): ReactElement {
@@ -35,17 +36,17 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isBusy}
       {...props}
-      onPress={isBusy ? undefined : props.onPress}
       style={[
         styles.button,
-        background && [styles.filled, { backgroundColor: colors[background] }],
+        background && [
+          isCompact ? styles.compact : styles.filled,
+          { backgroundColor: colors[background] },
+        ],
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator color={colors[foreground]} />}
-      {Icon && !isBusy && <Icon size={sizes.icon} color={colors[foreground]} />}
+      {Icon && <Icon size={sizes.icon} color={colors[foreground]} />}
       <Text variant="heading" color={foreground} style={styles.label}>
         {label}
       </Text>
@@ -65,5 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   filled: { minHeight: sizes.button, paddingHorizontal: spacing.xl },
+  compact: { paddingHorizontal: spacing.lg, borderRadius: radii.field },
   label: { flexShrink: 1, textAlign: 'center' },
 });

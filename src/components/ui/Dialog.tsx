@@ -4,8 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonVariant } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from './tokens';
+import { radii, sizes, spacing } from './tokens';
+import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 import { useTheme } from './useTheme';
+
+/** Keeps a long title short of filling the dialog, yet larger than the message. */
+const MAX_TITLE_FONT_SCALE = 1.7;
 
 interface DialogAction {
   label: string;
@@ -18,9 +22,8 @@ interface DialogProps {
   isVisible: boolean;
   title: string;
   message?: string;
-  /** Stacked in this order, above the Cancel button. */
+  /** Stacked in this order above Cancel, or in one row with it on a phone in landscape. */
   actions: readonly DialogAction[];
-  cancelLabel?: string;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -30,27 +33,36 @@ export function Dialog({
   title,
   message,
   actions,
-  cancelLabel = 'Cancel',
   onClose,
   children,
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsPhoneLandscape();
   return (
     <Overlay isVisible={isVisible} onClose={onClose} animation="fade">
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <View style={[styles.panel, { backgroundColor: colors.surface }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <View
+          style={[
+            styles.panel,
+            isLandscape && styles.widePanel,
+            { backgroundColor: colors.surface, borderColor: colors.border },
+          ]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, isLandscape && styles.wideContent]}
+          >
+            <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
               {title}
             </Text>
             {message !== undefined && <Text color="textMuted">{message}</Text>}
             {children}
-            <View style={styles.actions}>
+            <View style={[styles.actions, isLandscape && styles.actionRow]}>
               {actions.map((action) => (
-                <Button key={action.label} {...action} />
+                <Button key={action.label} {...action} isCompact={isLandscape} />
               ))}
-              <Button label={cancelLabel} variant="plain" onPress={onClose} />
+              <Button label="Cancel" variant="plain" onPress={onClose} />
             </View>
           </ScrollView>
         </View>
@@ -71,9 +83,13 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: '100%',
     maxWidth: sizes.maxDialogWidth,
+    borderWidth: sizes.border,
     borderRadius: radii.sheet,
     overflow: 'hidden',
   },
+  widePanel: { maxWidth: sizes.centeredSheet },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
+  wideContent: { gap: spacing.sm, paddingBottom: spacing.lg },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
+  actionRow: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
 });

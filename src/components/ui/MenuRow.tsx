@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconComponent } from './icon';
+import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { sizes, spacing } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
-import { useTheme } from './useTheme';
 
 interface MenuRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
@@ -17,18 +17,16 @@ interface MenuRowProps extends Omit<TouchableProps, 'children' | 'style'> {
 export function MenuRow({
   label,
   description,
-  icon: Icon,
+  icon,
   isDestructive = false,
   trailing,
   ...props
 }: MenuRowProps): ReactElement {
-  const { colors } = useTheme();
-  const color = isDestructive ? 'removed' : 'text';
   return (
     <Touchable aria-label={label} accessibilityHint={description} {...props} style={styles.row}>
-      {Icon && <Icon size={sizes.icon} color={colors[color]} />}
+      {icon && <IconTile icon={icon} isDestructive={isDestructive} />}
       <View style={styles.texts}>
-        <Text variant="label" color={color}>
+        <Text variant="label" color={isDestructive ? 'removed' : 'text'}>
           {label}
         </Text>
         {description !== undefined && (
@@ -47,7 +45,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: spacing.md,
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldLabel } from './FieldLabel';
 import { Text } from './Text';
 import { radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
@@ -22,9 +23,7 @@ export function SegmentedControl<Value extends string>({
   const { colors } = useTheme();
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="captionStrong" color="textMuted">
-        {label}
-      </Text>
+      <FieldLabel>{label}</FieldLabel>
       <View
         role="radiogroup"
         aria-label={label}

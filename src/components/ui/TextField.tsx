@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { FieldLabel } from './FieldLabel';
 import { Text } from './Text';
 import { radii, sizes, spacing, typography } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
@@ -37,11 +38,7 @@ export function TextField({
   const validBorderColor = isFocused ? colors.accent : colors.border;
   return (
     <View style={styles.field}>
-      {!isLabelHidden && (
-        <Text aria-hidden variant="captionStrong" color="textMuted">
-          {label}
-        </Text>
-      )}
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}

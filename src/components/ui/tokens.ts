@@ -11,7 +11,10 @@ export const sizes = {
   button: 52,
   header: 52,
   tallSheet: 600,
+  tallTabletSheet: 780,
   sideSheet: 400,
+  centeredSheet: 480,
+  sidePane: 340,
   smallIcon: 16,
   icon: 22,
   border: 1,
@@ -58,7 +61,7 @@ export const typography = {
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
-  toolbar: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
+  toolbar: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14, letterSpacing: -0.1 },
   source: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 

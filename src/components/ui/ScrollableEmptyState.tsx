@@ -2,10 +2,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from './EmptyState';
 
-/** Takes the place of a screen's content. It scrolls, so its action is reachable in large text. */
-export function ErrorState(props: ComponentProps<typeof EmptyState>): ReactElement {
+/** Fills a screen or a sheet. It scrolls, so its action is reachable in large text. */
+export function ScrollableEmptyState(props: ComponentProps<typeof EmptyState>): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <EmptyState {...props} />
     </ScrollView>
   );
