@@ -18,6 +18,12 @@ const PHONE: Device = {
   fontScale: 1,
 };
 
+const TABLET: Device = {
+  viewport: { width: 1180, height: 820 },
+  insets: { top: 24, bottom: 20 },
+  fontScale: 1,
+};
+
 const DEVICES: Record<string, Device> = {
   phone: PHONE,
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20 }, fontScale: 1 },
@@ -26,7 +32,8 @@ const DEVICES: Record<string, Device> = {
     insets: { left: 47, right: 47, bottom: 21 },
     fontScale: 1,
   },
-  tablet: { viewport: { width: 1180, height: 820 }, insets: { top: 24, bottom: 20 }, fontScale: 1 },
+  tablet: TABLET,
+  'tablet-portrait': { ...TABLET, viewport: { width: 820, height: 1180 } },
   // Android's largest setting, and between iOS's second and third accessibility sizes.
   'large-text': { ...PHONE, fontScale: 2 },
 };

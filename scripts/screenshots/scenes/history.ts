@@ -1,4 +1,4 @@
-import { getButton } from '../../../test/e2e/support/app';
+import { chooseOperation, getButton, startSession } from '../../../test/e2e/support/app';
 import { openRecord } from '../../../test/e2e/support/seeding';
 import { createHomeworkRecord } from '../records';
 import { test } from '../sceneTest';
@@ -20,4 +20,21 @@ test('History, Export and the slideshow', async ({ page, captureState }) => {
     .waitFor();
   await getButton(page, 'Pause').tap();
   await captureState('history-slideshow');
+});
+
+test('a session with no steps', async ({ page, captureState }) => {
+  await startSession(page);
+  await getButton(page, 'History').tap();
+  await page.getByText('No steps yet').waitFor();
+  await captureState('history-empty');
+});
+
+test('a worked solution', async ({ page, captureState }) => {
+  await startSession(page, '2x^2 + 3x - 4 = 0');
+  await chooseOperation(page, 'Equation', 'Show steps');
+  await getButton(page, 'Read the steps').waitFor();
+  await captureState('editor-solution');
+
+  await getButton(page, 'Read the steps').tap();
+  await captureState('history-solution');
 });

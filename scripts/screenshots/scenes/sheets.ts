@@ -18,6 +18,24 @@ test('Transform and the type menu', async ({ page, captureState }) => {
   await captureState('sheet-form-error');
 });
 
+test('the sheets of a matrix', async ({ page, captureState }) => {
+  await startSession(page, 'Matrix([[1, 2], [3, 4]])');
+  await getButton(page, 'Symbols').tap();
+  await captureState('sheet-symbols-empty');
+
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Matrix').tap();
+  await captureState('sheet-matrix');
+});
+
+test('a form whose operation fails', async ({ page, captureState }) => {
+  await startSession(page, 'sin(1/x)');
+  await chooseOperation(page, 'Transform', 'Series');
+  await getButton(page, 'Apply').tap();
+  await getSheet(page).getByRole('alert').waitFor();
+  await captureState('sheet-form-failure');
+});
+
 test('Search and Symbols', async ({ page, captureState }) => {
   await startSession(page, 'sqrt(x^2) + theta y');
   await getButton(page, 'Search').tap();
