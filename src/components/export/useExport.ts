@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { createExportFileName } from '../../lib/derivation/exportFileName';
+import { createExportFileName } from '../../lib/export/exportFileName';
 import type { Derivation } from '../../lib/derivation/model';
 import type { Expression } from '../../lib/expression/expression';
 import { printLatex } from '../../lib/typeset/printLatex';
