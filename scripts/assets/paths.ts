@@ -1,7 +1,6 @@
 /** Paths relative to the project root, which is the working directory of every script. */
 
-export const VENV_PYTHON =
-  process.platform === 'win32' ? '.venv/Scripts/python.exe' : '.venv/bin/python';
+export const VENV_PYTHON = '.venv/bin/python';
 
 export const ENGINE_PYTHON_DIRECTORY = 'src/services/engine/python';
 

@@ -53,11 +53,11 @@ const sympyNames = createScriptStage('scripts/assets/list_sympy_names.py', {
 const functionCatalog = createScriptStage('scripts/assets/build_function_catalog.py', {
   name: 'function-catalog',
   dependencies: [sympyNames],
-  inputs: ['scripts/assets/function_catalog'],
+  inputs: ['scripts/assets/function_catalog', ENGINE_PYTHON_DIRECTORY],
   outputs: [GENERATED_FILES.functionCatalog],
 });
 
-const mathjax = createScriptStage('scripts/buildMathjax.ts', {
+const mathjax = createScriptStage('scripts/assets/buildMathjax.ts', {
   name: 'mathjax',
   dependencies: [],
   inputs: ['node_modules/@mathjax/src/package.json'],

@@ -5,7 +5,7 @@
 import { buildSync } from 'esbuild';
 import writeFileAtomic from 'write-file-atomic';
 
-import { GENERATED_FILES } from './assets/paths';
+import { GENERATED_FILES } from './paths';
 
 /** Re-exports only, so the same text is both the bundle's entry point and its type declarations. */
 const ENTRY_SOURCE = `
