@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber, type AxisTicks } from '../../lib/plot/ticks';
+import { formatNumber } from '../../lib/plot/formatNumber';
+import type { AxisTicks } from '../../lib/plot/ticks';
 import { toScreenX, toScreenY, type PlotFrame } from '../../lib/plot/viewport';
 import { clamp } from '../../utils/clamp';
 import { Text } from '../ui/Text';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../lib/plot/ticks';
+import { formatNumber } from '../../lib/plot/formatNumber';
 import { getSliderRange, snapSliderValue } from '../../lib/plot/variableDomains';
 import { Slider } from '../ui/Slider';
 import { Text } from '../ui/Text';

@@ -1,12 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isInInterval } from '../../lib/plot/interval';
 import { formatCoordinates, type TracePoint } from '../../lib/plot/trace';
-import {
-  getVisibleInterval,
-  isInInterval,
-  toScreenPoint,
-  type PlotFrame,
-} from '../../lib/plot/viewport';
+import { getVisibleInterval, toScreenPoint, type PlotFrame } from '../../lib/plot/viewport';
 import { clamp } from '../../utils/clamp';
 import type { Size } from '../../utils/geometry';
 import { Text } from '../ui/Text';

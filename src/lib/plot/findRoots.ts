@@ -1,8 +1,13 @@
 import type { Point } from '../../utils/geometry';
+import {
+  getRoundStep,
+  isInInterval,
+  listMultiples,
+  widenInterval,
+  type Interval,
+} from './interval';
 import type { RealFunction } from './realFunctions';
 import { findBoundary, findDomainEdge, findLocalMinimum } from './search';
-import { getRoundStep, listMultiples, widenInterval } from './ticks';
-import { isInInterval, type Interval } from './viewport';
 
 export interface TurningPoint {
   readonly kind: 'maximum' | 'minimum';

@@ -1,8 +1,16 @@
 import type { Size } from '../../utils/geometry';
 import type { CompiledPlot } from './compilePlot';
+import {
+  getBounds,
+  getCenter,
+  getLength,
+  isInInterval,
+  listMultiples,
+  widenInterval,
+  type Interval,
+} from './interval';
 import { findMarkedPoints, type MarkedPoint } from './markedPoints';
-import { listMultiples, widenInterval } from './ticks';
-import { isInInterval, type Interval, type PlotViewport } from './viewport';
+import type { PlotViewport } from './viewport';
 
 /** Half the widths of the intervals about the origin that are searched, narrowest first. */
 const SEARCH_RADII = [10, 100, 1e3, 1e4, 1e6];
@@ -21,18 +29,6 @@ const MARGIN_FRACTION = 0.3;
 /** Heights that differ by less than this fraction are those of a constant. */
 const CONSTANT_TOLERANCE = 1e-9;
 const MAX_HEIGHT = 1e30;
-
-function getBounds(values: readonly number[]): Interval {
-  return { min: Math.min(...values), max: Math.max(...values) };
-}
-
-function getLength({ min, max }: Interval): number {
-  return max - min;
-}
-
-function getCenter({ min, max }: Interval): number {
-  return (min + max) / 2;
-}
 
 /** Extends `interval` to the axis, unless that would make it over four times as long. */
 function includeNearbyAxis(interval: Interval): Interval {
@@ -121,8 +117,8 @@ function fitVertically(
   const pointHeights = points.map(({ y }) => y);
   const pointBounds = getBounds([0, ...pointHeights]);
   // Steep branches leave the window, so that the marked points stay apart.
-  const reach = getLength(pointBounds) > 0 ? 2 * getLength(pointBounds) : Infinity;
-  const limits = widenInterval(pointBounds, Math.max(reach, getLength(horizontal)));
+  const maxMargin = getLength(pointBounds) > 0 ? 2 * getLength(pointBounds) : Infinity;
+  const limits = widenInterval(pointBounds, Math.max(maxMargin, getLength(horizontal)));
   const heights = [
     ...pointHeights,
     ...listTypicalHeights(plot, horizontal).filter((y) => isInInterval(limits, y)),

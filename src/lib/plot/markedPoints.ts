@@ -1,8 +1,8 @@
 import type { Point } from '../../utils/geometry';
 import type { CompiledPlot, Crossing } from './compilePlot';
 import { findRoots, findTurningPoints, type TurningPoint } from './findRoots';
+import type { Interval } from './interval';
 import type { RealFunction } from './realFunctions';
-import type { Interval } from './viewport';
 
 export interface MarkedPoint extends Point {
   readonly kind: Crossing['kind'] | TurningPoint['kind'];

@@ -1,16 +1,10 @@
 import { clamp } from '../../utils/clamp';
 import type { Point } from '../../utils/geometry';
 import type { Predicate } from './compileExpression';
+import { listMultiples, widenInterval, type Interval } from './interval';
 import type { RealFunction } from './realFunctions';
 import { findBoundary, findDomainEdge } from './search';
-import { listMultiples, widenInterval } from './ticks';
-import {
-  getVisibleInterval,
-  toScreenX,
-  toScreenY,
-  type Interval,
-  type PlotFrame,
-} from './viewport';
+import { getVisibleInterval, toScreenX, toScreenY, type PlotFrame } from './viewport';
 
 /** Screen points that are joined by straight lines. */
 export type Polyline = Point[];

@@ -1,6 +1,6 @@
 import type { Predicate } from './compileExpression';
+import type { Interval } from './interval';
 import type { RealFunction } from './realFunctions';
-import type { Interval } from './viewport';
 
 /** Enough to narrow an interval to the precision of a double. */
 const BISECTION_COUNT = 60;

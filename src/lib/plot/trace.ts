@@ -2,9 +2,10 @@ import { clamp } from '../../utils/clamp';
 import { findMinimum } from '../../utils/findMinimum';
 import { getDistance, type Point } from '../../utils/geometry';
 import type { CompiledPlot } from './compilePlot';
+import { formatNumber } from './formatNumber';
+import { getRoundStep } from './interval';
 import type { MarkedPoint } from './markedPoints';
 import { sampleCurve, sampleSequence } from './sampleCurve';
-import { formatNumber, getRoundStep } from './ticks';
 import { toPlanePoint, toScreenPoint, toScreenX, toScreenY, type PlotFrame } from './viewport';
 
 /** A position on a curve. `y` is not finite where the curve has no real value. */

@@ -1,10 +1,6 @@
 import { clamp } from '../../utils/clamp';
 import type { Point, Size } from '../../utils/geometry';
-
-export interface Interval {
-  readonly min: number;
-  readonly max: number;
-}
+import { isInInterval, type Interval } from './interval';
 
 /** The visible part of the plane. Resizing the canvas keeps its centre and its scale. */
 export interface PlotViewport {
@@ -40,10 +36,6 @@ export function toPlanePoint({ center, scale, width, height }: PlotFrame, { x, y
 export function getVisibleInterval(frame: PlotFrame, axis: keyof Point): Interval {
   const radius = (axis === 'x' ? frame.width : frame.height) / 2 / frame.scale[axis];
   return { min: frame.center[axis] - radius, max: frame.center[axis] + radius };
-}
-
-export function isInInterval({ min, max }: Interval, value: number): boolean {
-  return value >= min && value <= max;
 }
 
 export function isPointVisible(frame: PlotFrame, { x, y }: Point): boolean {
