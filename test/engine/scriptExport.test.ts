@@ -5,7 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { VENV_PYTHON } from '../../scripts/assets/paths';
 import { generateScript } from '../../src/lib/export/script';
-import { createSourceDerivation, type SourceStep } from '../support/sourceDerivation';
+import { createSourceDerivation, type SourceStep } from '../support/derivationFixtures';
 import { createMatrixSymbol, createScalar } from '../support/symbolFixtures';
 
 interface ScriptCase {

@@ -59,7 +59,7 @@ const deletePart: UserAction = ({ editor }) => editor.getState().deleteSelection
 const unwrapPart: UserAction = ({ editor }, _pick, { root, selection }) =>
   selection && editor.getState().applyEdit(unwrapSelection(root, selection));
 
-const changeAnOperator: UserAction = ({ editor }, pick, { root }) => {
+const replaceOperator: UserAction = ({ editor }, pick, { root }) => {
   const position = { path: pick(listPaths(root)), index: 1 };
   if (!getOperator(root, position)) return;
   editor
@@ -106,7 +106,7 @@ export const applyOperation: UserAction = ({ algebra }, pick, target) => {
 export const EDITOR_ACTIONS: readonly UserAction[] = [
   ...[typeLine, typeLine, typeOverSelection, typeOverSelection],
   ...[selectPart, selectPart, selectPart, selectPart],
-  ...[deletePart, unwrapPart, changeAnOperator, movePart, copyPart, pastePart],
+  ...[deletePart, unwrapPart, replaceOperator, movePart, copyPart, pastePart],
   ...[undoStep, redoStep, declareSymbol, deleteSymbol, toggleUnevaluated, showSteps],
   ...[applyOperation, applyOperation, applyOperation, applyOperation],
 ];

@@ -1,10 +1,10 @@
 import type { Expression } from '../expression/expression';
+import { listScalarProperties } from '../symbols/assumptions';
 import type { StepDraft, SymbolDefinition } from './model';
 
 function describeSymbol({ name, kind, assumptions, rows, cols }: SymbolDefinition): string {
   if (kind === 'matrix') return `Declare ${name} as a ${rows}×${cols} matrix`;
-  const properties: string[] = assumptions.filter((assumption) => assumption !== 'commutative');
-  if (!assumptions.includes('commutative')) properties.push('noncommutative');
+  const properties = listScalarProperties(assumptions);
   if (properties.length === 0) return `Make ${name} a plain symbol`;
   const phrase = properties.join(', ').replace(/, (\w+)$/, ' and $1');
   return `Assume ${name} is ${phrase === 'integer' ? 'an integer' : phrase}`;

@@ -1,14 +1,10 @@
+import { splitIntoRows } from '../../utils/splitIntoRows';
 import { getStructuralHash } from '../expression/equality';
 import type { MatrixNode } from '../expression/expression';
 import { alignKeys, type IndexPair } from './diffAlignment';
 
-function listRowKeys({ children, rowCount, columnCount }: MatrixNode): string[] {
-  return Array.from({ length: rowCount }, (_, row) =>
-    children
-      .slice(row * columnCount, (row + 1) * columnCount)
-      .map(getStructuralHash)
-      .join(),
-  );
+function listRowKeys({ children, columnCount }: MatrixNode): string[] {
+  return splitIntoRows(children, columnCount).map((row) => row.map(getStructuralHash).join());
 }
 
 function listColumnKeys({ children, columnCount }: MatrixNode): string[] {

@@ -8,7 +8,7 @@ export interface DiffNode {
   readonly path: Path;
 }
 
-/** Two nodes that take each other's place. If `isIdentical`, so do all of their descendants. */
+/** A node and its counterpart in the other tree. If `isIdentical`, so do all of their descendants. */
 export interface NodeMatch {
   readonly previousPath: Path;
   readonly nextPath: Path;
@@ -32,14 +32,4 @@ export function listChildNodes({ expression, path }: DiffNode): DiffNode[] {
 
 export function isInfix({ kind }: Expression): boolean {
   return ['sum', 'product', 'quotient', 'power', 'relation'].includes(kind);
-}
-
-/** The operator that `node` shows before its child `index`, or null if it shows none. */
-export function getOperatorBefore(node: Expression, index: number): string | null {
-  if (node.kind === 'sum') {
-    const sign = node.signs[index] ?? null;
-    return index === 0 && sign === '+' ? null : sign;
-  }
-  if (index === 0 || !isInfix(node)) return null;
-  return node.kind === 'relation' ? (node.operators[index - 1] ?? null) : node.kind;
 }

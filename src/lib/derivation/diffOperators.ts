@@ -1,12 +1,7 @@
+import { getOperatorBefore } from '../edits/operators';
 import { areExpressionsEqual } from '../expression/equality';
 import { createOperatorMark, type DiffMark } from './diffMarks';
-import {
-  getOperatorBefore,
-  isInfix,
-  listChildNodes,
-  type DiffNode,
-  type TreeDiff,
-} from './diffNode';
+import { isInfix, listChildNodes, type DiffNode, type TreeDiff } from './diffNode';
 
 interface InfixTokens {
   readonly operands: DiffNode[];

@@ -1,17 +1,11 @@
+import { getOperatorBefore } from '../edits/operators';
 import { areExpressionsEqual, getStructuralHash } from '../expression/equality';
 import type { Expression } from '../expression/expression';
 import { getChildren } from '../expression/path';
 import { alignKeys, type Alignment, type IndexPair } from './diffAlignment';
 import { createNotationMark, createOperatorMark, type DiffMark } from './diffMarks';
 import { alignEntries } from './diffMatrix';
-import {
-  getOperatorBefore,
-  isInfix,
-  listChildNodes,
-  type DiffNode,
-  type NodeMatch,
-  type TreeDiff,
-} from './diffNode';
+import { isInfix, listChildNodes, type DiffNode, type NodeMatch, type TreeDiff } from './diffNode';
 import { diffSingleOperator } from './diffOperators';
 
 /** The kinds that read as one new thing once none of their children is left. */

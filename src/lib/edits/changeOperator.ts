@@ -70,7 +70,7 @@ function changeLeadingSign(
   if (operator !== '+' && operator !== '-') {
     return refuseEdit(`${formatOperator(operator)} needs something on its left`);
   }
-  const terms = withLeadingSign(getSignedTerms(getNode(root, path)), operator);
+  const terms = replaceLeadingSign(getSignedTerms(getNode(root, path)), operator);
   return acceptFormula(replaceSelection(root, { path }, createSumOfTerms(terms)).expression, label);
 }
 
@@ -98,11 +98,11 @@ function createRelationAt(
   const terms = getSignedTerms(node);
   const sides =
     node.kind === 'sum'
-      ? [terms.slice(0, index), withLeadingSign(terms.slice(index), '+')].map(createSumOfTerms)
+      ? [terms.slice(0, index), replaceLeadingSign(terms.slice(index), '+')].map(createSumOfTerms)
       : [createProduct(children.slice(0, index)), createProduct(children.slice(index))];
   return { kind: 'relation', operators: [operator], children: sides };
 }
 
-function withLeadingSign(terms: readonly SignedTerm[], sign: '+' | '-'): SignedTerm[] {
+function replaceLeadingSign(terms: readonly SignedTerm[], sign: '+' | '-'): SignedTerm[] {
   return terms.map((term, index) => (index === 0 ? { ...term, sign } : term));
 }

@@ -44,7 +44,8 @@ export function getRemainingOperands(root: Expression, span: OperandSpan): Expre
 function removeSelection(root: Expression, selection: Selection): Deletion {
   const span = getOperandSpan(root, selection);
   const remainingOperands = span && getRemainingOperands(root, span);
-  if (span && remainingOperands) return keepOnly(root, { path: span.path }, remainingOperands);
+  if (span && remainingOperands)
+    return replaceAndDeselect(root, { path: span.path }, remainingOperands);
 
   const parentPath = getParentPath(selection.path);
   if (parentPath === null) return replaceAndSelectNode(root, selection.path, PLACEHOLDER);
@@ -55,7 +56,7 @@ function removeSelection(root: Expression, selection: Selection): Deletion {
 
   if (parent.kind === 'system' || parent.kind === 'disjunction') {
     const remainder = siblings.length > 1 ? withChildren(parent, siblings) : firstSibling;
-    return keepOnly(root, { path: parentPath }, remainder);
+    return replaceAndDeselect(root, { path: parentPath }, remainder);
   }
   if (getNode(root, selection.path).kind !== 'placeholder' || !canCollapse(parent)) {
     return replaceAndSelectNode(root, selection.path, PLACEHOLDER);
@@ -63,7 +64,11 @@ function removeSelection(root: Expression, selection: Selection): Deletion {
   return replaceSelection(root, { path: parentPath }, firstSibling);
 }
 
-function keepOnly(root: Expression, selection: Selection, remainder: Expression): Deletion {
+function replaceAndDeselect(
+  root: Expression,
+  selection: Selection,
+  remainder: Expression,
+): Deletion {
   return { expression: replaceSelection(root, selection, remainder).expression, selection: null };
 }
 

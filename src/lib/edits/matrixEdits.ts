@@ -1,3 +1,4 @@
+import { splitIntoRows } from '../../utils/splitIntoRows';
 import { PLACEHOLDER } from '../expression/builders';
 import type { Expression, MatrixNode } from '../expression/expression';
 import {
@@ -46,7 +47,7 @@ export function getLineCount(matrix: MatrixNode, axis: MatrixAxis): number {
 /** Adds a row or column of placeholders after `entry`, and selects the first of them. */
 export function addMatrixLine(root: Expression, entry: MatrixEntry, axis: MatrixAxis): EditResult {
   const { matrix } = entry;
-  const rows = getRows(matrix);
+  const rows = splitIntoRows(matrix.children, matrix.columnCount);
   const index = entry[axis] + 1;
   if (axis === 'row') rows.splice(index, 0, Array(matrix.columnCount).fill(PLACEHOLDER));
   else rows.forEach((row) => row.splice(index, 0, PLACEHOLDER));
@@ -62,18 +63,12 @@ export function removeMatrixLine(
 ): EditResult {
   const lineCount = getLineCount(entry.matrix, axis);
   if (lineCount === 1) return refuseEdit(`A matrix needs at least one ${axis}`);
-  const rows = getRows(entry.matrix);
+  const rows = splitIntoRows(entry.matrix.children, entry.matrix.columnCount);
   const index = entry[axis];
   if (axis === 'row') rows.splice(index, 1);
   else rows.forEach((row) => row.splice(index, 1));
   const nextEntry = { ...entry, [axis]: Math.min(index, lineCount - 2) };
   return replaceRows(root, nextEntry, rows, `Remove ${axis} ${index + 1}`);
-}
-
-function getRows({ children, rowCount, columnCount }: MatrixNode): Expression[][] {
-  return Array.from({ length: rowCount }, (_, row) =>
-    children.slice(row * columnCount, (row + 1) * columnCount),
-  );
 }
 
 function replaceRows(

@@ -18,19 +18,19 @@ interface Move {
 export function listDropTargets(root: Expression, selection: Selection): Caret[] {
   const span = getOperandSpan(root, selection);
   const crossing = findCrossing(root, selection);
-  const homePath = span?.path ?? selection.path;
-  const home = getNode(root, homePath);
-  const canReorder = span !== null && span.end - span.start < getChildren(home).length;
-  if (!crossing) return canReorder ? listGaps(home, homePath) : [];
+  const originPath = span?.path ?? selection.path;
+  const origin = getNode(root, originPath);
+  const canReorder = span !== null && span.end - span.start < getChildren(origin).length;
+  if (!crossing) return canReorder ? listGaps(origin, originPath) : [];
 
   const otherSide = getNode(root, crossing.otherSidePath);
   const otherGaps = listGaps(otherSide, crossing.otherSidePath);
   const isBetweenTerms = crossing.role === 'term' && otherSide.kind === 'sum';
   const outerGaps = otherGaps.filter(({ index }) => index === 0 || index === otherGaps.length - 1);
-  return [...listGaps(home, homePath), ...(isBetweenTerms ? otherGaps : outerGaps)];
+  return [...listGaps(origin, originPath), ...(isBetweenTerms ? otherGaps : outerGaps)];
 }
 
-/** The result of dropping the selection on one of its drop targets, or null if it stays put. */
+/** The result of dropping the selection on one of its drop targets, or null if nothing moves. */
 export function moveSelection(
   root: Expression,
   selection: Selection,

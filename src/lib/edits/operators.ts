@@ -12,7 +12,11 @@ export type Operator = Sign | RelationOperator | '*' | '/' | '^';
 
 /** Returns null if there is no operator at `position`, as before a positive first term. */
 export function getOperator(root: Expression, { path, index }: OperatorPosition): Operator | null {
-  const node = getNode(root, path);
+  return getOperatorBefore(getNode(root, path), index);
+}
+
+/** The operator that `node` has before its child `index`, or null if it has none. */
+export function getOperatorBefore(node: Expression, index: number): Operator | null {
   if (index >= getChildren(node).length) return null;
   if (index === 0) {
     const leadingSign = node.kind === 'sum' ? node.signs[0] : undefined;

@@ -1,4 +1,4 @@
-import { createSourceDerivation, type SourceStep } from '../../../test/support/sourceDerivation';
+import { createSourceDerivation, type SourceStep } from '../../../test/support/derivationFixtures';
 import { createMatrixSymbol, createScalar } from '../../../test/support/symbolFixtures';
 import { generateScript } from './script';
 

@@ -1,3 +1,4 @@
+import { splitIntoRows } from '../../utils/splitIntoRows';
 import { listBinderVariables } from '../expression/binders';
 import type { Expression } from '../expression/expression';
 import { MATRIX_METHOD_NAMES } from '../expression/names';
@@ -52,9 +53,7 @@ function isSingular(node: Expression): boolean {
   if (node.kind !== 'matrix') return false;
   const entries = node.children.map(estimateValue);
   if (!entries.every(Number.isFinite)) return false;
-  let rows = Array.from({ length: node.rowCount }, (_, index) =>
-    entries.slice(index * node.columnCount, (index + 1) * node.columnCount),
-  );
+  let rows = splitIntoRows(entries, node.columnCount);
   while (rows.length > 0) {
     const [[pivot = 0, ...pivotRow] = [], ...otherRows] = rows.sort(
       ([left = 0], [right = 0]) => Math.abs(right) - Math.abs(left),

@@ -1,5 +1,6 @@
 import type { SymbolDefinition } from '../derivation/model';
 import { isPlainSymbol } from '../derivation/stepSymbols';
+import { listScalarProperties } from '../symbols/assumptions';
 
 /** Python's keywords, and the names that the script itself uses. */
 const RESERVED_IDENTIFIER_PATTERN = new RegExp(
@@ -12,13 +13,9 @@ function printConstructor(name: string, definition: SymbolDefinition | undefined
   if (definition?.kind === 'matrix') {
     return `sp.MatrixSymbol("${name}", ${definition.rows}, ${definition.cols})`;
   }
-  const assumptions = definition?.assumptions ?? ['commutative'];
-  const options = [
-    ...assumptions
-      .filter((assumption) => assumption !== 'commutative')
-      .map((assumption) => `${assumption}=True`),
-    ...(assumptions.includes('commutative') ? [] : ['commutative=False']),
-  ];
+  const options = (definition ? listScalarProperties(definition.assumptions) : []).map(
+    (property) => (property === 'noncommutative' ? 'commutative=False' : `${property}=True`),
+  );
   return `sp.Symbol(${[`"${name}"`, ...options].join(', ')})`;
 }
 

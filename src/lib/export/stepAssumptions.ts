@@ -2,6 +2,7 @@ import type { Step, SymbolDefinition } from '../derivation/model';
 import { isPlainSymbol } from '../derivation/stepSymbols';
 import { createSymbol } from '../expression/builders';
 import type { Expression } from '../expression/expression';
+import { listScalarProperties } from '../symbols/assumptions';
 
 interface StepAssumption {
   readonly symbol: Expression;
@@ -10,11 +11,9 @@ interface StepAssumption {
 }
 
 function describeDefinition({ kind, assumptions, rows, cols }: SymbolDefinition): string {
-  if (kind === 'matrix') return `a ${rows}×${cols} matrix`;
-  const properties = assumptions.filter((assumption) => assumption !== 'commutative');
-  return (
-    assumptions.includes('commutative') ? properties : [...properties, 'noncommutative']
-  ).join(', ');
+  return kind === 'matrix'
+    ? `a ${rows}×${cols} matrix`
+    : listScalarProperties(assumptions).join(', ');
 }
 
 /** What a reader must know about the symbols of `step`. */

@@ -7,9 +7,11 @@ export function decrementExponent(exponent: Expression): Expression {
   const fraction = readFraction(exponent);
   if (!fraction) return createSum(['+', '-'], [exponent, createNumber(1)]);
   const numerator = fraction.numerator - fraction.denominator;
-  const top = createNumber(Math.abs(numerator));
+  const absoluteNumerator = createNumber(Math.abs(numerator));
   const magnitude =
-    fraction.denominator === 1 ? top : createQuotient(top, createNumber(fraction.denominator));
+    fraction.denominator === 1
+      ? absoluteNumerator
+      : createQuotient(absoluteNumerator, createNumber(fraction.denominator));
   return numerator < 0 ? createNegation(magnitude) : magnitude;
 }
 

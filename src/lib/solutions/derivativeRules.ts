@@ -128,9 +128,9 @@ function findQuotientRule(quotient: QuotientNode, variable: string): DerivativeR
 function findPowerRule(power: PowerNode, variable: string): DerivativeRule {
   const [base, exponent] = power.children;
   if (!dependsOn(exponent, variable)) {
-    const lowered = decrementExponent(exponent);
-    const isOne = lowered.kind === 'number' && lowered.text === '1';
-    const outer = createProduct([exponent, isOne ? base : createPower(base, lowered)]);
+    const newExponent = decrementExponent(exponent);
+    const isOne = newExponent.kind === 'number' && newExponent.text === '1';
+    const outer = createProduct([exponent, isOne ? base : createPower(base, newExponent)]);
     return applyChainRule('Power rule', outer, base, variable);
   }
   const logarithm = createCall('log', [base]);

@@ -1,3 +1,4 @@
+import { splitIntoRows } from '../../utils/splitIntoRows';
 import type {
   Expression,
   MatrixNode,
@@ -85,10 +86,9 @@ function speakPower(node: PowerNode): string {
 }
 
 function speakMatrix({ rowCount, columnCount, children }: MatrixNode): string {
-  const rows = Array.from({ length: rowCount }, (_, rowIndex) => {
-    const entries = children.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
-    return `row ${rowIndex + 1}: ${entries.map(speakNode).join(', ')}`;
-  });
+  const rows = splitIntoRows(children, columnCount).map(
+    (entries, rowIndex) => `row ${rowIndex + 1}: ${entries.map(speakNode).join(', ')}`,
+  );
   return `the ${rowCount} by ${columnCount} matrix, ${rows.join('; ')}, end matrix,`;
 }
 

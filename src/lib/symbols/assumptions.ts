@@ -33,6 +33,12 @@ export function findContradiction(assumptions: readonly Assumption[]): string | 
   return cause ? `Every ${cause} number is commutative: turn off ${cause} first` : null;
 }
 
+/** What sets a scalar apart from a plain symbol, in the user's words: `positive`, `noncommutative`. */
+export function listScalarProperties(assumptions: readonly Assumption[]): string[] {
+  const properties = assumptions.filter((assumption) => assumption !== 'commutative');
+  return assumptions.includes('commutative') ? properties : [...properties, 'noncommutative'];
+}
+
 export function toggleAssumption(
   assumptions: readonly Assumption[],
   toggled: Assumption,

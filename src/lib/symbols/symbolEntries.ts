@@ -1,4 +1,5 @@
 import type { SymbolDefinition } from '../derivation/model';
+import { listScalarProperties } from './assumptions';
 import { createPlainSymbol } from './symbolForm';
 
 export interface SymbolEntry {
@@ -26,7 +27,5 @@ export function listSymbolEntries(
 /** Lists what sets the symbol apart from a plain one, in the user's words. */
 export function listSymbolProperties(definition: SymbolDefinition): string[] {
   const { kind, assumptions, rows, cols } = definition;
-  if (kind === 'matrix') return [`${rows} × ${cols} matrix`];
-  const properties = assumptions.filter((assumption) => assumption !== 'commutative');
-  return assumptions.includes('commutative') ? properties : [...properties, 'noncommutative'];
+  return kind === 'matrix' ? [`${rows} × ${cols} matrix`] : listScalarProperties(assumptions);
 }
