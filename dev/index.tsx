@@ -5,7 +5,9 @@ import { AppRoot } from '../src/components/app/AppRoot';
 import { launchApp } from '../src/components/app/launchApp';
 import { createHostedTransport } from '../src/services/engine/hostedTransport';
 import { createMathEngine } from '../src/services/engine/mathEngine';
+import { createKeyboardService } from '../src/services/keyboardService';
 import { createDeviceServices } from '../src/services/services';
+import { browserHardwareKeys } from './browserHardwareKeys';
 import { downloadShareService } from './downloadShareService';
 import { startIframeEngineHost } from './iframeEngineHost';
 import { keepFocusOnFormulaTouch } from './keepFocusOnFormulaTouch';
@@ -14,6 +16,7 @@ const { transport, link } = createHostedTransport();
 const services = {
   ...createDeviceServices(createMathEngine(transport)),
   sharing: downloadShareService,
+  keyboard: createKeyboardService(browserHardwareKeys),
   // A browser cannot detect a screen reader, and react-native-web always reports one.
   screenReader: { isEnabled: async () => false },
 };

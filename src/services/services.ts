@@ -1,9 +1,11 @@
+import { requireOptionalNativeModule } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createClipboardService, type ClipboardService } from './clipboardService';
 import type { MathEngine } from './engine/mathEngine';
 import { createHapticsService, type HapticsService } from './hapticsService';
 import { createScreenReaderService, type ScreenReaderService } from './screenReaderService';
+import { createKeyboardService, type KeyboardService } from './keyboardService';
 import { createShareService, type ShareService } from './sharing/shareService';
 import type { SessionStorage } from './storage/sessionStorage';
 import { createSqliteStorage } from './storage/sqliteStorage';
@@ -18,6 +20,7 @@ export interface Services {
   readonly clipboard: ClipboardService;
   readonly haptics: HapticsService;
   readonly screenReader: ScreenReaderService;
+  readonly keyboard: KeyboardService;
   readonly createId: () => string;
 }
 
@@ -29,6 +32,7 @@ export function createDeviceServices(engine: MathEngine): Services {
     clipboard: createClipboardService(),
     haptics: createHapticsService(),
     screenReader: createScreenReaderService(),
+    keyboard: createKeyboardService(requireOptionalNativeModule('HardwareKeys')),
     createId: randomUUID,
   };
 }

@@ -59,6 +59,13 @@ test.describe('a hardware keyboard', () => {
     await expectSelection(page, 'x + «y»');
   });
 
+  test('widens the selection with Up', async ({ page }) => {
+    await startSession(page, 'x + y**2');
+    await tapFormulaPart(page, 'x + «y»**2');
+    await page.keyboard.press('ArrowUp');
+    await expectSelection(page, 'x + «y**2»');
+  });
+
   test('deletes the selection with Backspace', async ({ page }) => {
     await startSession(page, 'x + y');
     await tapFormulaPart(page, 'x + «y»');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createKeyboardService } from '../../src/services/keyboardService';
 import type { Services } from '../../src/services/services';
 import { createAppStores, type AppStores } from '../../src/services/store/appStores';
 import { createFakeEngine } from './fakeEngine';
@@ -25,6 +26,7 @@ export function createTestApp(overrides: Partial<Services> = {}): TestApp {
     },
     haptics: { signalSelection: jest.fn(), signalCommit: jest.fn() },
     screenReader: { isEnabled: async () => false },
+    keyboard: createKeyboardService(null),
     createId: randomUUID,
     ...overrides,
   };

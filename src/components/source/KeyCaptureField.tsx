@@ -1,11 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import {
-  StyleSheet,
-  TextInput,
-  type TextInputKeyPressEvent,
-  type TextInputSelectionChangeEvent,
-} from 'react-native';
+import { StyleSheet, TextInput, type TextInputSelectionChangeEvent } from 'react-native';
 import {
   CAPTURE_PADDING,
   getArrowCommands,
@@ -14,13 +9,16 @@ import {
   isPaddingLow,
 } from '../../lib/typing/keyboardCapture';
 import type { TextRange } from '../../lib/typing/textBuffer';
+import type { HardwareKey } from '../../services/keyboardService';
 import { useEditorStore, useTypingStore } from '../app/AppContext';
 import { LITERAL_INPUT_PROPS } from '../ui/TextField';
 import { useFieldFocus } from './useFieldFocus';
+import { useHardwareKeys } from './useHardwareKeys';
 import { useKeyboardCommands } from './useKeyboardCommands';
 
 const CENTER_OFFSET = INITIAL_CAPTURE.lengthAfterCursor;
 const CENTER: TextRange = { start: CENTER_OFFSET, end: CENTER_OFFSET };
+const HARDWARE_KEYS: readonly HardwareKey[] = ['ArrowUp', 'ArrowDown', 'Escape'];
 
 interface PaddedFieldProps {
   onReset: () => void;
@@ -31,7 +29,9 @@ function PaddedField({ onReset }: PaddedFieldProps): ReactElement {
   const showsSystemKeyboard = useTypingStore((state) => state.keyboard === 'system');
   const target = useEditorStore((state) => state.selection ?? state.caret);
   const mode = useTypingStore((state) => state.mode);
-  const { handleCommand, handleEnter, handleEscape } = useKeyboardCommands();
+  const { handleCommand, handleEnter, handleHardwareKey } = useKeyboardCommands();
+  const [isFocused, setIsFocused] = useState(false);
+  useHardwareKeys(isFocused, HARDWARE_KEYS, handleHardwareKey);
   const capture = useRef(INITIAL_CAPTURE);
   // Cursor events from before the field has taken its initial selection are not arrow keys.
   const [isCentered, setIsCentered] = useState(false);
@@ -61,10 +61,6 @@ function PaddedField({ onReset }: PaddedFieldProps): ReactElement {
     if (isPaddingLow(capture.current)) onReset();
   }
 
-  function handleKeyPress({ nativeEvent }: TextInputKeyPressEvent): void {
-    if (nativeEvent.key === 'Escape') handleEscape();
-  }
-
   return (
     <TextInput
       ref={fieldRef}
@@ -81,9 +77,10 @@ function PaddedField({ onReset }: PaddedFieldProps): ReactElement {
       enterKeyHint="done"
       submitBehavior="submit"
       blurOnSubmit={false}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
       onChangeText={handleChangeText}
       onSelectionChange={handleSelectionChange}
-      onKeyPress={handleKeyPress}
       onSubmitEditing={handleEnter}
       style={styles.field}
     />

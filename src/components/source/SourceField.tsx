@@ -6,6 +6,7 @@ import {
   View,
   type TextInputKeyPressEvent,
 } from 'react-native';
+import type { HardwareKey } from '../../services/keyboardService';
 import { useStores, useTypingStore } from '../app/AppContext';
 import { Text } from '../ui/Text';
 import { LITERAL_INPUT_PROPS } from '../ui/TextField';
@@ -14,6 +15,7 @@ import { useTheme } from '../ui/useTheme';
 import { MarkedSource } from './MarkedSource';
 import { useDisplayedSource } from './useDisplayedSource';
 import { useFieldFocus } from './useFieldFocus';
+import { useHardwareKeys } from './useHardwareKeys';
 
 /** A change of keyboard and a press on the keypad blur the field only for a moment. */
 const BLUR_DELAY_MS = 120;
@@ -22,6 +24,7 @@ const CHARACTER_WIDTH_EM = 0.6;
 const MAX_LINE_COUNT = 4;
 /** Enough text to fill `MAX_LINE_COUNT` lines of the widest screen. */
 const MAX_SIZING_LENGTH = 1000;
+const HARDWARE_KEYS: readonly HardwareKey[] = ['Escape'];
 
 export function SourceField(): ReactElement {
   const { colors } = useTheme();
@@ -34,20 +37,23 @@ export function SourceField(): ReactElement {
   const fieldRef = useFieldFocus(isEditing);
   const [width, setWidth] = useState(0);
   const blurTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [isFocused, setIsFocused] = useState(false);
+  useHardwareKeys(isFocused, HARDWARE_KEYS, actions.cancelTyping);
 
   useEffect(() => () => clearTimeout(blurTimer.current), [isEditing]);
 
   function handleFocus(): void {
+    setIsFocused(true);
     clearTimeout(blurTimer.current);
     actions.startSourceTyping();
   }
 
   function handleBlur(): void {
+    setIsFocused(false);
     if (isEditing) blurTimer.current = setTimeout(actions.closeKeyboard, BLUR_DELAY_MS);
   }
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
-    if (event.nativeEvent.key === 'Escape') actions.cancelTyping();
     if (event.nativeEvent.key !== 'Enter') return;
     event.preventDefault();
     actions.submitTyping();

@@ -1,17 +1,39 @@
-import { getNextSelection, getPreviousSelection } from '../../lib/edits/navigation';
+import {
+  getChildSelection,
+  getNextSelection,
+  getParentSelection,
+  getPreviousSelection,
+} from '../../lib/edits/navigation';
 import type { KeyCommand } from '../../lib/typing/keyCommand';
+import type { HardwareKey } from '../../services/keyboardService';
 import { useStores } from '../app/AppContext';
 
 interface KeyboardCommands {
   handleCommand(command: KeyCommand): void;
   handleEnter(): void;
-  handleEscape(): void;
+  handleHardwareKey(key: HardwareKey): void;
 }
 
 /** What a keyboard does in the formula. Until typing starts, its keys act on the selection. */
 export function useKeyboardCommands(): KeyboardCommands {
   const { typing, editor } = useStores();
   const isTyping = (): boolean => typing.getState().run !== null;
+
+  function handleEscape(): void {
+    if (isTyping()) typing.getState().cancelTyping();
+    else editor.getState().select(null);
+  }
+
+  function handleVerticalArrow(isUp: boolean): void {
+    const { expression, selection, select } = editor.getState();
+    if (isTyping() || !expression || !selection) {
+      // The slots of a template are in one sequence, with a numerator before its denominator.
+      typing.getState().pressKey({ kind: 'move', direction: isUp ? 'left' : 'right' });
+    } else {
+      const getRelative = isUp ? getParentSelection : getChildSelection;
+      select(getRelative(expression, selection) ?? selection);
+    }
+  }
 
   return {
     handleCommand(command) {
@@ -31,9 +53,9 @@ export function useKeyboardCommands(): KeyboardCommands {
       else typing.getState().startTyping();
     },
 
-    handleEscape() {
-      if (isTyping()) typing.getState().cancelTyping();
-      else editor.getState().select(null);
+    handleHardwareKey(key) {
+      if (key === 'Escape') handleEscape();
+      else handleVerticalArrow(key === 'ArrowUp');
     },
   };
 }

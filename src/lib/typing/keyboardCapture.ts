@@ -1,12 +1,12 @@
 import type { KeyCommand } from './keyCommand';
 
 /**
- * iOS and Android report no arrow keys to React Native, and Android no hardware keys at all. They do
- * report a text field's text and cursor, so an invisible field holds padding with the cursor in the
- * middle, and these functions recover the keys from its changes.
+ * A text field's text and cursor are what React Native reports for every keyboard, and in the order
+ * typed. So an invisible field holds padding with the cursor in the middle, and these functions
+ * recover characters, Backspace, Left and Right from its changes.
  */
 const PADDING_LENGTH = 256;
-/** Cursor jumps beyond this come from Home, End, Up or Down rather than from repeated arrows. */
+/** Cursor jumps beyond this come from keys such as Home and End rather than from repeated arrows. */
 const MAX_ARROW_COUNT = 16;
 
 export const CAPTURE_PADDING = ' '.repeat(2 * PADDING_LENGTH);
