@@ -5,6 +5,15 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const LAYERS = ['app', 'src/components', 'src/services', 'src/lib', 'src/utils'];
 const TOOLING_DIRECTORIES = ['dev', 'test', 'scripts'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const SET_OPERATIONS = [
+  'union',
+  'intersection',
+  'difference',
+  'symmetricDifference',
+  'isSubsetOf',
+  'isSupersetOf',
+  'isDisjointFrom',
+];
 
 const layerZones = LAYERS.map((layer, index) => ({
   target: layer,
@@ -50,6 +59,11 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes has no Array.prototype.toSorted.' },
+        { property: 'groupBy', message: 'Hermes has no Object.groupBy or Map.groupBy.' },
+        ...SET_OPERATIONS.map((property) => ({
+          property,
+          message: `Hermes has no Set.prototype.${property}.`,
+        })),
         { object: 'Intl', property: 'Segmenter', message: 'Hermes has no Intl.Segmenter.' },
         { object: 'Intl', property: 'ListFormat', message: 'Hermes has no Intl.ListFormat.' },
         { object: 'Intl', property: 'PluralRules', message: 'Hermes has no Intl.PluralRules.' },
