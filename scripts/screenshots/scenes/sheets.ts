@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { chooseOperation, getButton, getSheet, startSession } from '../../../test/e2e/support/app';
 import { test } from '../sceneTest';
 
@@ -8,6 +9,7 @@ test('Transform and the type menu', async ({ page, captureState }) => {
 
   await getButton(page, 'Close').tap();
   await getButton(page, 'Transform').tap();
+  await expect(getSheet(page).locator('[aria-busy="true"]')).toHaveCount(0);
   await captureState('sheet-transform');
 
   await getButton(page, 'Close').tap();

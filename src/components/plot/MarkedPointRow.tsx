@@ -55,11 +55,10 @@ export const MarkedPointRow = memo(function MarkedPointRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: spacing.lg },
   chips: {
     minHeight: sizes.touchTarget + spacing.sm,
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
   },
 });

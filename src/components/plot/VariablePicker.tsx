@@ -28,31 +28,39 @@ export const VariablePicker = memo(function VariablePicker({
       <View style={styles.label}>
         <FieldLabel>{LABEL}</FieldLabel>
       </View>
-      {names.map((name) => (
-        <Touchable
-          key={name}
-          role="radio"
-          aria-label={formatLabelText(createSymbol(name))}
-          aria-checked={name === variable}
-          onPress={() => onChange(name)}
-          style={styles.target}
-        >
-          <View
-            style={[
-              styles.option,
-              name === variable ? checkedColors : { borderColor: colors.border },
-            ]}
+      <View style={styles.row}>
+        {names.map((name) => (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-label={formatLabelText(createSymbol(name))}
+            aria-checked={name === variable}
+            onPress={() => onChange(name)}
+            style={styles.target}
           >
-            <VariableName name={name} />
-          </View>
-        </Touchable>
-      ))}
+            <View
+              style={[
+                styles.option,
+                name === variable ? checkedColors : { borderColor: colors.border },
+              ]}
+            >
+              <VariableName name={name} />
+            </View>
+          </Touchable>
+        ))}
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  row: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
   label: { flexGrow: 1 },
   target: { minWidth: sizes.touchTarget, height: sizes.touchTarget, paddingVertical: spacing.xs },
   option: {

@@ -74,7 +74,7 @@ export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement
   return (
     <SheetPanel
       title="Symbols"
-      subtitle="Assumptions and matrix shapes"
+      subtitle="Assumptions and shapes"
       height="tall"
       isScrollable={false}
       onClose={onClose}
@@ -85,7 +85,7 @@ export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement
         keyExtractor={(entry) => entry.definition.name}
         renderItem={renderRow}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottomInset }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
         ListEmptyComponent={
           <EmptyState
             icon={Variable}

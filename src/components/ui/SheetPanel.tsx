@@ -48,7 +48,7 @@ export function SheetPanel({
         </SheetHeader>
       }
     >
-      {!hasFooter && <View style={styles.headerStatus}>{status}</View>}
+      {isActionInHeader && status ? <View style={styles.headerStatus}>{status}</View> : null}
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -70,7 +70,7 @@ export function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-  headerStatus: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  headerStatus: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });
