@@ -38,11 +38,15 @@ const leaf: ExpressionArbitrary = fc.oneof(
   ),
 );
 
-function createListArbitrary<Item>(item: fc.Arbitrary<Item>, minLength: number, maxLength: number) {
+export function createListArbitrary<Item>(
+  item: fc.Arbitrary<Item>,
+  minLength: number,
+  maxLength: number,
+) {
   return fc.array(item, { minLength, maxLength });
 }
 
-function createRelationArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
+export function createRelationArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
   const link = fc.record({ operator: fc.constantFrom(...RELATION_OPERATORS), side: operand });
   return fc.tuple(operand, createListArbitrary(link, 1, 2)).map(([firstSide, links]) =>
     createRelation(
@@ -52,7 +56,7 @@ function createRelationArbitrary(operand: ExpressionArbitrary): ExpressionArbitr
   );
 }
 
-function createArithmeticArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
+export function createArithmeticArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
   const term = fc.record({ sign: fc.constantFrom('+', '-', ...SIGNS), child: operand });
   return fc.oneof(
     createListArbitrary(term, 1, 3).map((terms) =>
@@ -101,7 +105,7 @@ function createCallArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary 
   );
 }
 
-function createStructureArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
+export function createStructureArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
   const createNode = (template: Expression, minLength: number, maxLength = minLength) =>
     createListArbitrary(operand, minLength, maxLength).map((children) =>
       withChildren(template, children),

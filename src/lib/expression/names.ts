@@ -47,7 +47,10 @@ export const COMMON_FUNCTIONS: ReadonlyMap<string, string> = new Map([
       [`arc${name}`, `a${name}`],
     ],
   ),
-  ...splitWords('sinh cosh tanh coth').map((name): [string, string] => [`ar${name}`, `a${name}`]),
+  ...splitWords('sinh cosh tanh coth sech csch').map((name): [string, string] => [
+    `ar${name}`,
+    `a${name}`,
+  ]),
   ...splitWords('log exp sqrt cbrt det').map((name): [string, string] => [name, name]),
   ['ln', 'log'],
   ['abs', 'Abs'],

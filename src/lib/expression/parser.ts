@@ -10,7 +10,7 @@ import {
 import { createCallNode, readQuotedName, RELATION_OPERATORS } from './constructors';
 import type { Expression, RelationOperator, Sign } from './expression';
 import { MAX_BRACKET_DEPTH, TOO_DEEP_MESSAGE } from './limits';
-import { isConstantName, isFunctionName } from './names';
+import { isConstantName, isFunctionName, isIdentifier } from './names';
 import { ParseError, type TextSpan } from './parseError';
 import { dropRequiredGroups } from './precedence';
 import { TokenCursor } from './tokenCursor';
@@ -59,15 +59,19 @@ export class Parser extends TokenCursor {
 
   protected parseRelation(): Expression {
     const first = this.peek();
-    const firstSide = this.parseSum();
+    const firstSide = this.parseSide();
     const children = [firstSide];
     const operators: RelationOperator[] = [];
     for (let operator; (operator = this.acceptAny(RELATION_OPERATORS));) {
       operators.push(operator);
-      children.push(this.parseSum());
+      children.push(this.parseSide());
     }
     if (operators.length === 0) return firstSide;
     return this.finishNode({ kind: 'relation', operators, children }, first);
+  }
+
+  parseSide(): Expression {
+    return this.parseSum();
   }
 
   parseSum(): Expression {
@@ -207,7 +211,7 @@ export class Parser extends TokenCursor {
   /** Source prints an option as `n=6` and an equation as `n = 6`. */
   private isAtKeyword(functionName: string): boolean {
     const name = this.peek();
-    if (name.kind !== 'name' || !this.isAt('=', 1)) return false;
+    if (name.kind !== 'name' || !isIdentifier(name.text) || !this.isAt('=', 1)) return false;
     if (this.peek(2).kind === 'string') return true;
     const isEquation = name.text.length <= 2 && EQUATION_CALL_PATTERN.test(functionName);
     return name.end === this.peek(1).start && !isEquation;

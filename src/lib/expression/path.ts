@@ -75,6 +75,16 @@ export function getNode(root: Expression, path: Path): Expression {
   return splitPath(path).reduce((node, index) => getChild(node, index, path), root);
 }
 
+/** The parent of the node at `path`, and the node's index in it. Null for the root. */
+export function findParent(
+  root: Expression,
+  path: Path,
+): { parent: Expression; parentPath: Path; index: number } | null {
+  const parentPath = getParentPath(path);
+  if (parentPath === null) return null;
+  return { parent: getNode(root, parentPath), parentPath, index: getChildIndex(path) };
+}
+
 /** Returns a tree that shares every subtree off `path` with `root`. Throws like `getNode`. */
 export function replaceNode(root: Expression, path: Path, replacement: Expression): Expression {
   const indexes = splitPath(path);

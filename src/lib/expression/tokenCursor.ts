@@ -61,6 +61,11 @@ export class TokenCursor {
     return { start: first.start, end: Math.max(first.start, this.peek(-1).end) };
   }
 
+  /** Whether the tokens from `first` to the cursor are all of the tokens. */
+  coversInput(first: Token): boolean {
+    return first === this.tokens[0] && this.index === this.tokens.length;
+  }
+
   getText({ start, end }: TextSpan): string {
     return this.text.slice(start, end);
   }

@@ -30,6 +30,8 @@ const FUNCTION_ALIASES: ReadonlyMap<string, string> = new Map([
   ['determinant', 'det'],
   ['inverse', 'inv'],
   ['tr', 'trace'],
+  ['hcf', 'gcd'],
+  ['gcf', 'gcd'],
 ]);
 
 /** SymPy's name for a function that people also apply without brackets, in any letter case. */

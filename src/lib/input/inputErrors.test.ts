@@ -21,6 +21,10 @@ describe('parseInput errors', () => {
     ['0.(3)', 'Write a repeating decimal as a fraction', '0.'],
     ['∫ xy', 'End this integral with its variable', '∫ xy'],
     ['∫ x dx from 0 to 1', 'Give the limits like this', 'from'],
+    ['Σ n=1 to 10 n^2', 'Give the limits like this', 'to'],
+    ['x^3 + x|_0^1', 'Put brackets around the terms', '|'],
+    ['[x y]_0^1', 'Name the variable in the lower limit', '[x y]_0^1'],
+    ['lim_{(x,y)->(0,0)} x', 'one variable at a time', 'lim_{(x,y)'],
     ['10 choose 3', 'as binomial(n, k)', 'choose'],
     ['f^-1(x)', 'Give an inverse function its own name', 'f^-1'],
   ])('refuses %j with "%s"', (input, message, markedText) => {

@@ -10,10 +10,15 @@ import type { Expression } from '../expression/expression';
 import { isConstantName } from '../expression/names';
 import { ParseError, type TextSpan } from '../expression/parseError';
 import { Parser } from '../expression/parser';
-import { isClosingBracket, isOpeningBracket } from '../expression/tokenCursor';
+import { isClosingBracket, isOpeningBracket, isOperator } from '../expression/tokenCursor';
 import type { Token } from '../expression/tokens';
 import type { InputContext } from './inputContext';
-import { parseIntegral, parseLimit, parseSeries } from './notations/bigOperators';
+import {
+  parseIntegral,
+  parseLimit,
+  parseSeries,
+  parseSpokenDerivative,
+} from './notations/bigOperators';
 import {
   isAtOpeningBar,
   parseBraces,
@@ -21,15 +26,24 @@ import {
   parseHalfOpenInterval,
 } from './notations/brackets';
 import { parseLeibnizDerivative } from './notations/derivatives';
+import { isAtEvaluationBar, parseEvaluation } from './notations/evaluation';
 import { parseRadical } from './notations/functions';
 import { getSpanThroughFactors } from './notations/lookahead';
 import { parseMixedNumber } from './notations/mixedNumbers';
 import { parseTypedName } from './notations/names';
-import { parseInfixCalls, parseNegation } from './notations/setsAndLogic';
+import { LOGIC_LEVELS, parseInfixCalls, parseNegation, SET_LEVELS } from './notations/setsAndLogic';
 import { isAtIndex, isAtModulo, parseTypedSuffix } from './notations/suffixes';
 import { bracketSpan } from './readingHints';
 import { reinterpretNode, stripDelimiters } from './reinterpretNode';
-import { areAdjacent, isName, isOperandStart, MOVED_DIFFERENTIAL } from './tokens/tokenKinds';
+import { readLiteralName } from './tokens/literalNames';
+import {
+  areAdjacent,
+  isName,
+  isOperandEnd,
+  isOperandStart,
+  isSign,
+  MOVED_DIFFERENTIAL,
+} from './tokens/tokenKinds';
 
 /** Each returns null, consuming nothing, unless its notation starts at the cursor. */
 const NOTATIONS: readonly ((parser: InputParser) => Expression | null)[] = [
@@ -42,6 +56,7 @@ const NOTATIONS: readonly ((parser: InputParser) => Expression | null)[] = [
   parseIntegral,
   parseSeries,
   parseLimit,
+  parseSpokenDerivative,
   parseNegation,
 ];
 
@@ -52,6 +67,8 @@ export class InputParser extends Parser {
   readonly dependencies = new Map<string, Set<string>>();
   /** Names that have a prime anywhere in the input. */
   readonly differentiatedNames: ReadonlySet<string>;
+  /** Names that have a one-word index anywhere in the input: the x of `x[n]`. */
+  readonly indexedNames: ReadonlySet<string>;
   /** The bar or other fence that is open inside the innermost brackets. */
   openFence: string | null = null;
   private readonly names: ReadonlySet<string>;
@@ -64,6 +81,12 @@ export class InputParser extends Parser {
     const listTexts = (matches: readonly Token[]): Set<string> =>
       new Set(matches.map(({ text }) => text));
     this.names = listTexts(tokens.filter((token) => isName(token)));
+    this.indexedNames = listTexts(
+      tokens.filter(
+        (token, index) =>
+          isName(token) && isOperator(tokens[index + 1], '[') && isOperator(tokens[index + 3], ']'),
+      ),
+    );
     this.differentiatedNames = listTexts(
       tokens.filter((_, index) => tokens[index + 1]?.text === "'"),
     );
@@ -89,22 +112,43 @@ export class InputParser extends Parser {
   }
 
   protected override parseRelation(): Expression {
-    return parseInfixCalls(this, () => super.parseRelation());
+    const [first, left] = [this.peek(), super.parseRelation()];
+    return parseInfixCalls(
+      this,
+      { levels: LOGIC_LEVELS, parseOperand: () => super.parseRelation() },
+      left,
+      first,
+    );
+  }
+
+  override parseSide(): Expression {
+    const [first, left] = [this.peek(), this.parseSum()];
+    return parseInfixCalls(
+      this,
+      { levels: SET_LEVELS, parseOperand: () => this.parseSum() },
+      left,
+      first,
+    );
   }
 
   override parseTerm(): Expression {
     const first = this.peek();
+    const isLaterTerm = isSign(this.peek(-1)) && isOperandEnd(this.peek(-2));
     let term = super.parseTerm();
     while (isAtModulo(this)) {
       this.advance();
       term = this.finishCall('Mod', [term, super.parseTerm()], first);
     }
-    return term;
+    if (!isAtEvaluationBar(this)) return term;
+    const bar = this.advance();
+    if (isLaterTerm)
+      throw new ParseError('Put brackets around the terms that this bar covers', bar);
+    return parseEvaluation(this, term, first);
   }
 
   /** Whether a factor starts at the cursor, given that an operand precedes it. */
   isAtFactor(): boolean {
-    return isOperandStart(this.peek()) || isAtOpeningBar(this);
+    return isOperandStart(this.peek()) || (isAtOpeningBar(this) && !isAtEvaluationBar(this));
   }
 
   protected override acceptMultiplication(): boolean {
@@ -145,6 +189,8 @@ export class InputParser extends Parser {
   }
 
   protected override parseSuffix(operand: Expression, first: Token): Expression | null {
+    // `.[k]` is how LaTeX's marked entry is translated: an index after any operand.
+    if (this.isAt('[', 1) && this.accept('.')) return super.parseSuffix(operand, first);
     if (this.isAt('[') && !isAtIndex(this)) return null;
     return parseTypedSuffix(this, operand, first) ?? super.parseSuffix(operand, first);
   }
@@ -169,15 +215,25 @@ export class InputParser extends Parser {
   }
 
   protected override parseName(): Expression {
+    if (readLiteralName(this.peek())) return this.createNamedLeaf(this.advance());
     return isName(this.peek(), 'Function') ? super.parseName() : parseTypedName(this);
   }
 
   /** A name that is never a call or a product, such as the x of `dx`. */
   parseVariable(): Expression {
-    if (!isName(this.peek()) || isName(this.peek(), 'Symbol'))
-      return this.parseNested(() => this.parsePrimary());
-    const name = this.advance().text;
-    return isConstantName(name) ? createConstant(name) : createSymbol(name);
+    if (!isName(this.peek())) return this.parseNested(() => this.parsePrimary());
+    return this.createNamedLeaf(this.advance());
+  }
+
+  /** The constant or symbol that a name token stands for. */
+  createNamedLeaf(token: Token): Expression {
+    const name = token.text;
+    if (isConstantName(name)) return createConstant(name);
+    // `x2` is typeset as x₂, so that spelling refers to it.
+    const unscriptedName = name.replace(/_(?=\d+$)/, '');
+    const { knownNames } = this.context;
+    const isUnscripted = !knownNames.has(name) && knownNames.has(unscriptedName);
+    return createSymbol(readLiteralName(token) ?? (isUnscripted ? unscriptedName : name));
   }
 
   /** A subscript or superscript: one optionally signed word, or anything in brackets. */

@@ -218,6 +218,42 @@ describe('parseInput', () => {
     expect(readAsSource(input)).toBe(expected);
   });
 
+  it.each([
+    ['square root of 16', 'sqrt(16)'],
+    ['x squared plus 2 times x equals 3', 'x**2 + 2*x = 3'],
+    ['10 divided by 2 to the power of 3', '10/2**3'],
+    ['3/4 of 20', '3/4*20'],
+    ['log base 2 of 8', 'log(8, 2)'],
+    ['derivative of x^2 + 3x', 'Derivative(x**2 + 3*x, x)'],
+    ['differentiate a t^2 with respect to t', 'Derivative(a*t**2, t)'],
+    ['integral of x^2 dx', 'Integral(x**2, x)'],
+    ['limit as x approaches 0 of sin(x)/x', 'Limit(sin(x)/x, x, 0)'],
+    ['x in [0,1]', 'Contains(x, Interval(0, 1))'],
+    ['a) Find x if 2x=10', '2*x = 10'],
+    ['5x = 9 solve for x', '5*x = 9'],
+  ])('reads the words of %j as %s', (input, expected) => {
+    expect(readAsSource(input)).toBe(expected);
+  });
+
+  it.each([
+    ['sin-1(x) + tg x', 'asin(x) + tan(x)'],
+    ['d2f/dx2', 'Derivative(f(x), (x, 2))'],
+    ['d/di i^2', 'Derivative(i**2, i)'],
+    ['|x|=>2', 'Abs(x) >= 2'],
+    ['2x=4 => x=2', 'Implies(2*x = 4, x = 2)'],
+    ['x<1 || x>3', 'x < 1 or x > 3'],
+    ['(0,1]U[2,3]', 'Union(Interval(0, 1, True, False), Interval(2, 3))'],
+    ['x¹⁄² + x̄', 'x**(1/2) + x_bar'],
+    ['£20*hcf(4,6)', '20*gcd(4, 6)'],
+    ['[[1,2],3]', '[[1, 2], 3]'],
+  ])('reads the shorthand %j as %s', (input, expected) => {
+    expect(readAsSource(input)).toBe(expected);
+  });
+
+  it('keeps a known name that is also an operator word', () => {
+    expect(readAsSource('2 times 3', ['times'])).toBe('2*times*3');
+  });
+
   it('keeps a known name whole', () => {
     expect(readAsSource('2ax', ['ax'])).toBe('2*ax');
   });

@@ -27,6 +27,11 @@ describe('reading hints', () => {
     ['2. x', 'Read 2. as an exercise’s number', '2*x'],
     ['2 x 3', 'Read x as a multiplication sign', '2*x*3'],
     ['5C2', 'Read as 5 times C2', 'binomial(5, 2)'],
+    ['5P2', 'Read as 5 times P2', 'FallingFactorial(5, 2)'],
+    ['x2+5x', 'Read x2 as one name', 'x**2 + 5*x'],
+    ['3x4', 'Read x4 as one name', '3*4'],
+    ['sin2(x)', 'Read 2 as a factor inside sin', 'sin(x)**2'],
+    ['(a) x', 'Read (a) as an exercise’s label', '(a)*x'],
     ['2½', 'Read 2 1/2 as 2 + 1/2', '2*(1/2)'],
     ['lim x->0 x+x', 'Read lim as covering every term with x', '(Limit(x, x, 0)) + x'],
   ])('on %j say "%s" and offer %s', (input, message, alternative) => {

@@ -15,11 +15,20 @@ function isSet(node: Expression): node is CallNode {
   return node.kind === 'call' && node.name === 'FiniteSet';
 }
 
+export function isNestedList(node: Expression): boolean {
+  const rows = node.kind === 'list' ? node.children : [];
+  return rows.length > 0 && rows.every(({ kind }) => kind === 'list');
+}
+
 /** `[[1, 2], [3, 4]]` is a matrix, and deeper nesting is an array. */
 export function convertNestedList(node: Expression, span: TextSpan): Expression {
-  const firstRow = node.kind === 'list' ? node.children[0] : undefined;
-  if (firstRow?.kind !== 'list') return node;
-  return createCallNode(firstRow.children[0]?.kind === 'list' ? 'Array' : 'Matrix', [node], span);
+  if (!isNestedList(node)) return node;
+  const [firstRow = node] = getChildren(node);
+  return createCallNode(
+    getChildren(firstRow)[0]?.kind === 'list' ? 'Array' : 'Matrix',
+    [node],
+    span,
+  );
 }
 
 /** In arithmetic, `[x + 1]` and LaTeX's `\{x + 1\}` are brackets. */
@@ -71,7 +80,8 @@ function areAlternatives(parts: readonly Expression[]): boolean {
 /** `(x = 1, y = 2)` and `{x = 1, y = 2}` are systems where a system can stand. */
 export function convertToSystem(node: Expression): Expression {
   const parts = node.kind === 'tuple' || isSet(node) ? node.children : [];
-  const isSystem = parts.length > 1 && parts.every(({ kind }) => kind === 'relation');
+  const isSystem =
+    parts.length > 1 && parts.every(isCondition) && parts.some((part) => 'children' in part);
   return isSystem ? { kind: 'system', children: parts } : node;
 }
 

@@ -14,21 +14,24 @@ import { buildProduct } from './notations/product';
 import { buildDisjunction, buildRelation, buildSystem } from './notations/relation';
 import { buildSum } from './notations/sum';
 
+/** Returns a notation to use in place of the operand's own, or null to keep that one. */
+export type NotationOverride = (operand: Operand) => Notation | null;
+
 /** Builds the textbook notation of `expression`, with each element marked by its node's path. */
-export function buildMathml(expression: Expression): MathmlNode {
-  const root = createOperand(expression, '');
+export function buildMathml(expression: Expression, override?: NotationOverride): MathmlNode {
+  const root = createOperand(expression, '', override);
   if (isConstant(root, 'EmptySet')) return withPath(createText('no solution'), root.path);
   return buildOperand(root);
 }
 
-function createOperand(expression: Expression, path: Path): Operand {
+function createOperand(expression: Expression, path: Path, override?: NotationOverride): Operand {
   const operand: Operand = {
     expression,
     path,
     children: getChildren(expression).map((child, index) =>
-      createOperand(child, getChildPath(path, index)),
+      createOperand(child, getChildPath(path, index), override),
     ),
-    buildNotation: () => buildNotation(operand),
+    buildNotation: () => override?.(operand) ?? buildNotation(operand),
   };
   return operand;
 }

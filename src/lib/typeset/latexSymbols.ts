@@ -32,7 +32,7 @@ export const LATEX_SYMBOLS: ReadonlyMap<string, string> = new Map([
     '¬': '\\lnot',
     '⊕': '\\oplus',
     '⊗': '\\otimes',
-
+    '⨉': '\\mathbin{\\times}',
     '∈': '\\in',
     '∣': '\\mid',
     '∪': '\\cup',

@@ -48,8 +48,8 @@ export interface MathmlNode {
   /** The expression node that this element draws, or draws a piece of. */
   readonly path?: Path;
   readonly operator?: OperatorReference;
-  /** Builds the form that LaTeX uses instead, if this one would paste back as something else. */
-  readonly buildSpelledOut?: () => MathmlNode;
+  /** The command whose argument the element is in LaTeX, such as `mathinner`. */
+  readonly latexCommand?: string;
 }
 
 export const INVISIBLE_TIMES = '\u2062';
@@ -178,6 +178,10 @@ export function createTable(
     rowspacing: tableRows.some((row) => row.isTall) ? '0.5em' : '0.3em',
     displaystyle: true,
   });
+}
+
+export function withLatexCommand(node: MathmlNode, latexCommand: string): MathmlNode {
+  return { ...createRow(node), latexCommand };
 }
 
 /** Marks `node` as drawing the expression node at `path`. */

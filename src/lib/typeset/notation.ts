@@ -40,6 +40,10 @@ export type CallNotationBuilder = (call: Operand) => Notation | null;
 
 export type CallNotations = Readonly<Record<string, CallNotationBuilder>>;
 
+export function createAtom(mathml: MathmlNode): Notation {
+  return { mathml, precedence: Precedence.atom };
+}
+
 /** Builds `operand`, in brackets if it binds looser than `minPrecedence`. */
 export function buildOperand(
   operand: Operand,

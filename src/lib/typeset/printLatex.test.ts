@@ -69,6 +69,7 @@ describe('brackets and dots that the meaning needs', () => {
     ['mass*g', tex`\mathrm{mass} \cdot g`],
     ['f*(x + 1)', tex`f \cdot (x + 1)`],
     ['Limit(x, x, 0) + x', tex`\left(\lim_{x \to 0}x\right) + x`],
+    ['Limit(x, x, a**2, dir="-")', tex`\lim_{x \to {a^2}^{-}}x`],
     ['A[0] + A_0', 'A[0] + A_0'],
     ['d*x', tex`d \cdot x`],
     ['Abs(a)*b*Abs(c)', tex`\left|a\right| \cdot b\left|c\right|`],
@@ -77,6 +78,25 @@ describe('brackets and dots that the meaning needs', () => {
       'Derivative(f(x), x)*Derivative(g(x), x)',
       tex`\left(\frac{d}{dx}f(x)\right)\left(\frac{d}{dx}g(x)\right)`,
     ],
+  ])('prints %s as %s', expectLatex);
+});
+
+describe('marks that tell two meanings of one notation apart', () => {
+  it.each([
+    ['Interval(0, 1)', tex`\mathinner{[0, 1]}`],
+    ['Interval(0, 1, True, True)', tex`\mathinner{(0, 1)}`],
+    ['Contains(x, Interval(0, 1))', tex`x \in [0, 1]`],
+    ['Array([1, 2])', tex`\operatorname{Array}([1, 2])`],
+    ['Array([[1, 2]])', tex`\operatorname{Array}\begin{bmatrix} 1 & 2 \end{bmatrix}`],
+    ['pi*v[k] + A[0, 1]', tex`\pi v[k] + A_{0, 1}`],
+    ['a[n + 1,]', tex`a\mathopen{[}n + 1\mathclose{]}`],
+    ['Function("theta")(2*t)', tex`\operatorname{\theta}(2t)`],
+    ['Symbol("i") + i', tex`\mathnormal{i} + i`],
+    ['Sum(i, (i, 1, n))', tex`\sum_{i = 1}^n i`],
+    ['A**T', tex`A^{\mathnormal{T}}`],
+    ['pi*s*i*n', tex`\pi s i n`],
+    ['[[1, 2], [3]]', '([[1, 2], [3]])'],
+    ['factor(x, deep=True)', tex`\operatorname{factor}(x, \text{deep=}\text{True})`],
   ])('prints %s as %s', expectLatex);
 });
 
@@ -98,6 +118,17 @@ describe('pasting the LaTeX back', () => {
     'ImageSet(Lambda(n, 2*n*pi), Integers)',
     'besselj(0, x) + LambertW(x) + EulerGamma',
     'EmptySet',
+    'Interval(0, 1/2, True, True)',
+    'Array([1, 2]) + Array([[1, 2]])',
+    'Matrix([[Matrix([[1]]), Matrix([[2]])]])',
+    'Sum(x_k + x[k], (k, 1, n))',
+    'Integral(1**x, x) + Integral(x, (x, 1))',
+    'Abs(Matrix([[1], [2]])) + N(x)',
+    'Subs(x*y, (x, y), (y, 2))',
+    'Equivalent(p, q, r)',
+    '□, □',
+    'Derivative(f(x)**2, f(x))',
+    'Dict()',
   ])('gives %s', (source) => {
     const expression = parseSource(source);
     const result = parseInput(printLatex(expression), new Set());

@@ -1,11 +1,14 @@
 import type { Expression } from '../expression/expression';
+import { isLatexWord } from '../input/latex/characters';
 import { buildMathml } from './buildMathml';
+import { createLatexOverride } from './latexNotations';
 import { escapeLatexText, LATEX_FUNCTION_NAMES, LATEX_SYMBOLS } from './latexSymbols';
-import { INVISIBLE_TIMES, type MathmlNode } from './mathml';
+import { getTrailingElement, INVISIBLE_TIMES, type MathmlNode } from './mathml';
 
 /** The amsmath environment for a table after each opening fence. */
 const TABLE_ENVIRONMENTS: ReadonlyMap<string, string> = new Map([
   ['[', 'bmatrix'],
+  ['(', 'pmatrix'],
   ['|', 'vmatrix'],
   ['{', 'cases'],
 ]);
@@ -13,11 +16,28 @@ const TABLE_ENVIRONMENTS: ReadonlyMap<string, string> = new Map([
 /** Fences that look the same on both sides, so only `\left` and `\right` tell them apart. */
 const SYMMETRIC_FENCES: ReadonlySet<string> = new Set(['|', '‖', '']);
 
-/** Math-mode LaTeX for amsmath and amssymb, in the notation that the app shows. */
+/** A command, with its argument if that is a word, or else a run of one-letter variables. */
+const LETTER_RUN_PATTERN =
+  /\\(?:begin|end|text|mathrm|mathnormal|operatorname)\{(?:\\_|[\w .+`-])*|\\[A-Za-z]+|([A-Za-z]{2,})/g;
+
+/**
+ * Math-mode LaTeX for amsmath and amssymb, in the notation that the app shows. `parseInput` reads
+ * it back with the same meaning.
+ */
 export function printLatex(expression: Expression): string {
-  const latex = printNode(buildMathml(expression)).replace(/ {2,}/g, ' ').trim();
-  // With no command in it, the text would paste back as typed input, in which `pi` is one name.
-  return latex.includes('\\') ? latex : latex.replace(/([A-Za-z])(?=[A-Za-z])/g, '$1 ');
+  const mathml = buildMathml(expression, createLatexOverride(expression));
+  return separateLetters(printNode(mathml).replace(/ {2,}/g, ' ').trim());
+}
+
+/** Puts spaces between one-letter variables that would paste back as a word: `s i n`. */
+function separateLetters(latex: string): string {
+  // With no command in it, the text pastes back as typed input, in which `mass` is one name.
+  const isTypedInput = !latex.includes('\\');
+  return latex.replace(LETTER_RUN_PATTERN, (match, letters: string | undefined, offset: number) => {
+    const isBeforeBracket = latex[offset + match.length] === '(';
+    const isWord = letters && (isTypedInput || isLatexWord(letters, isBeforeBracket));
+    return isWord ? [...letters].join(' ') : match;
+  });
 }
 
 /** Concatenates `parts`, with a space wherever a command would run into a letter or digit. */
@@ -85,11 +105,18 @@ function printScript(marker: '_' | '^', script: MathmlNode | undefined): string 
 }
 
 function printScripted(base: MathmlNode, subscript?: MathmlNode, superscript?: MathmlNode): string {
-  return printNode(base) + printScript('_', subscript) + printScript('^', superscript);
+  // TeX refuses a second superscript, as in a limit at x² from the left.
+  const hasSuperscript = ['msup', 'msubsup'].includes(getTrailingElement(base).tag);
+  const baseLatex = hasSuperscript ? printArgument(base) : printNode(base);
+  return baseLatex + printScript('_', subscript) + printScript('^', superscript);
 }
 
 function printNode(node: MathmlNode): string {
-  if (node.buildSpelledOut) return printNode(node.buildSpelledOut());
+  const latex = printElement(node);
+  return node.latexCommand ? `\\${node.latexCommand}{${latex}}` : latex;
+}
+
+function printElement(node: MathmlNode): string {
   const { tag, text, children } = node;
   const [first = node, second = node, third = node] = children;
   switch (tag) {

@@ -1,3 +1,4 @@
+import { ParseError } from '../../expression/parseError';
 import { findCommonFunction, findFunction } from '../functionNames';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
@@ -8,7 +9,7 @@ const SUPERSCRIPT_SUFFIXES: ReadonlyMap<string, string> = new Map([
   ['\\circ', '°'],
   ['\\prime', "'"],
   ['\\prime\\prime', "''"],
-  ['\\dagger', '.adjoint()'],
+  ['\\dagger', ' .adjoint()'],
   ...['\\top', '\\intercal', '\\mathrmT', '\\mathsfT', '\\textT', '\\rmT'].map(
     (superscript): [string, string] => [superscript, ' .T'],
   ),
@@ -19,12 +20,17 @@ function isLetter(item: LatexItem | undefined): boolean {
 }
 
 /** In LaTeX each letter is its own variable, unless the word is plainly a function or a conjunction. */
+export function isLatexWord(letters: string, isBeforeBracket: boolean): boolean {
+  const isCall = letters.length > 2 && isBeforeBracket && findFunction(letters) !== undefined;
+  return (
+    isCall || findCommonFunction(letters) !== undefined || letters === 'or' || letters === 'and'
+  );
+}
+
 function translateLetters(first: LatexItem, reader: ItemReader): Translation {
   const letters = [first];
   for (let item; (item = reader.peek()) && isLetter(item); reader.read()) letters.push(item);
-  const word = printItems(letters);
-  const isCall = word.length > 2 && isCharacter(reader.peek(), '(') && findFunction(word);
-  const isWord = isCall || findCommonFunction(word) || word === 'or' || word === 'and';
+  const isWord = isLatexWord(printItems(letters), isCharacter(reader.peek(), '('));
   const gap = /\d/.test(reader.peek()?.name ?? '') ? ' ' : '';
   const parts = letters.map((letter, index) =>
     joinTranslations(letter, index > 0 && isWord ? '' : ' ', letter.name),
@@ -32,7 +38,7 @@ function translateLetters(first: LatexItem, reader: ItemReader): Translation {
   return joinTranslations(first, parts.flat(), gap);
 }
 
-function translateSuperscript(
+function translateSubscript(
   item: LatexItem,
   reader: ItemReader,
   { translate }: Translator,
@@ -40,17 +46,34 @@ function translateSuperscript(
   const base = reader.peek(-2);
   const script = reader.readArgument(item);
   const text = printItems(script).replaceAll(' ', '');
+  // A matrix's subscript `2 \times 3` only states its size.
+  if (base?.kind === 'environment' && /^\w\\times\w$/.test(text)) return [];
+  const isWord = text === '\\max' || text === '\\min';
+  return joinTranslations(item, '_{', isWord ? text.slice(1) : translate(script), '}');
+}
+
+function translateSuperscript(
+  item: LatexItem,
+  reader: ItemReader,
+  translator: Translator,
+): Translation {
+  const base = reader.peek(-2);
+  const script = reader.readArgument(item);
+  const text = printItems(script).replaceAll(' ', '');
+  if (text === '*' || text === '\\ast') {
+    throw new ParseError('For a conjugate, write \\overline{z} instead of a star', item.span);
+  }
   // `A^T` is a transpose, and `(1 + r)^T` is a power.
   const isMatrixBase =
     base?.kind === 'environment' || (isLetter(base) && /[A-Z]/.test(base?.name ?? ''));
   const suffix = text === 'T' && isMatrixBase ? ' .T' : SUPERSCRIPT_SUFFIXES.get(text);
   const superscript = suffix
     ? joinTranslations(item, suffix)
-    : joinTranslations(item, '^{', translate(script), '}');
+    : joinTranslations(item, '^{', translator.translate(script), '}');
   if (!isCharacter(reader.peekVisible(), '_')) return superscript;
   // The subscript of `x^2_1` belongs to the name, so it goes first.
   reader.read();
-  return joinTranslations(item, '_{', translate(reader.readArgument(item)), '}', superscript);
+  return joinTranslations(item, translateSubscript(item, reader, translator), superscript);
 }
 
 /** Translates the character that `reader` has just read, and whatever belongs with it. */
@@ -64,13 +87,19 @@ export function translateCharacter(
     case '^':
       return translateSuperscript(item, reader, translator);
     case '_':
-      return joinTranslations(item, '_{', translator.translate(reader.readArgument(item)), '}');
+      return translateSubscript(item, reader, translator);
     case '~':
     case '&':
       return joinTranslations(item, ' ');
+    case '=': {
+      // The LaTeX parser drops spaces beside braces, and `x_{1}=2` would be an option of a call.
+      const previous = reader.peek(-2);
+      const isJoined = isLetter(previous) || isCharacter(previous, '<', '>', '!', ':', '=');
+      return joinTranslations(item, isJoined ? '=' : ' =');
+    }
     case '[':
-      // An entry is written as a subscript, so a square bracket is never an index.
-      return joinTranslations(item, ' [');
+      // Only directly after a letter can a square bracket be an index: `x[n]`.
+      return joinTranslations(item, isLetter(reader.peek(-2)) ? '[' : ' [');
     default:
       return joinTranslations(item, item.name);
   }

@@ -1,9 +1,19 @@
 import { ParseError } from '../../expression/parseError';
 import { findFunction } from '../functionNames';
-import { translateBraces, translateLeftRight } from './fences';
+import { translateInner, translateLeftRight, translateOpening } from './fences';
+import { translateFraction } from './fractions';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
-import { translateAccent, translateBlackboard, translateFunction, translateStyled } from './names';
+import {
+  translateAccent,
+  translateBlackboard,
+  translateDelta,
+  translateFunction,
+  translateLiteralName,
+  translateOperatorName,
+  translateStyled,
+} from './names';
+import { translateBraces } from './sets';
 import { SYMBOL_COMMANDS } from './symbols';
 import {
   getText,
@@ -13,30 +23,10 @@ import {
   type Translation,
 } from './translation';
 
-const DIFFERENTIAL_PATTERN = /^\s*[d∂]\s*[A-Za-zΑ-ω]/;
-
-/** A numerator's leading `d` or `d^{2}`, when an operand or nothing follows it. */
-const DERIVATIVE_HEAD_PATTERN = /^\s*[d∂](?:\s*\^\{[^{}]*\})?(?=\s*(?:$|[\wΑ-ω([{|√]))/;
-
-export function translateFraction(
-  item: LatexItem,
-  numerator: Translation,
-  denominator: Translation,
-): Translation {
-  const [top, bottom] = [getText(numerator), getText(denominator)];
-  const head = DIFFERENTIAL_PATTERN.test(bottom)
-    ? DERIVATIVE_HEAD_PATTERN.exec(top)?.[0]
-    : undefined;
-  if (head !== undefined) {
-    const operand = top.slice(head.length).trim();
-    if (operand === '') return joinTranslations(item, ` ${head}/`, denominator, ' ');
-    return joinTranslations(item, `{${head}{${operand}}/`, denominator, '}');
-  }
-  // Without inner braces, `2\frac{1}{2}` reads as a mixed number.
-  if (/^\d+\/\d+$/.test(`${top}/${bottom}`))
-    return joinTranslations(item, '{', numerator, '/', denominator, '}');
-  return joinTranslations(item, '{{', numerator, '}/{', denominator, '}}');
-}
+const NEGATED_SIGNS: ReadonlyMap<string, string> = new Map([
+  ['=', '!='],
+  ['∈', '∉'],
+]);
 
 function translateRoot(
   item: LatexItem,
@@ -55,6 +45,13 @@ function translateRoot(
   const radicand = translate(reader.readArgument(item));
   if (printItems(index) === '3') return joinTranslations(item, '∛{', radicand, '}');
   return joinTranslations(item, '{root(', radicand, ', ', translate(index), ')}');
+}
+
+function translateNegatedSign(item: LatexItem, sign: Translation): Translation {
+  const negatedSign = NEGATED_SIGNS.get(getText(sign).trim());
+  if (!negatedSign)
+    throw new ParseError('Termwise can only read \\not before = or \\in', item.span);
+  return joinTranslations(item, negatedSign);
 }
 
 /** Translates the command that `reader` has just read, consuming its arguments. */
@@ -81,12 +78,13 @@ export function translateCommand(
     case '{':
       return translateBraces(item, reader, translator);
     case 'operatorname':
-      return translateFunction(
-        item,
-        printItems(reader.readArgument(item)).replaceAll('\\_', '_'),
-        reader,
-        translator,
-      );
+      return translateOperatorName(item, reader, translator);
+    case 'mathnormal':
+      return translateLiteralName(item, reader, translator);
+    case 'mathinner':
+      return translateInner(item, reader, translator);
+    case 'mathopen':
+      return translateOpening(item, reader, translator);
     case 'text':
     case 'textrm':
     case 'textit':
@@ -100,16 +98,44 @@ export function translateCommand(
     case 'boldsymbol':
     case 'bm':
     case 'mathcal':
-    case 'mathbin':
+    case 'cancel':
+    case 'bcancel':
+    case 'underline':
+    case 'overrightarrow':
     case 'mathop':
     case 'vec':
     case 'boxed':
       return readArgument();
+    case 'mathbin': {
+      const sign = reader.readArgument(item);
+      return printItems(sign) === '\\times'
+        ? joinTranslations(item, '⨉')
+        : translator.translate(sign);
+    }
+    case 'overset':
+    case 'stackrel':
+      reader.readArgument(item);
+      return readArgument();
+    case 'underset': {
+      const [script, base] = [reader.readArgument(item), readArgument()];
+      if (getText(base).trim() !== 'lim') return base;
+      return joinTranslations(item, base, '_{', translator.translate(script), '}');
+    }
+    case 'underbrace':
+    case 'overbrace': {
+      const content = readArgument();
+      if (isCharacter(reader.peekVisible(), '_', '^') && reader.read()) reader.readArgument(item);
+      return content;
+    }
+    case 'not':
+      return translateNegatedSign(item, readArgument());
     case 'mathbb':
       return translateBlackboard(item, reader, translator);
     case 'bar':
     case 'hat':
     case 'tilde':
+    case 'widehat':
+    case 'widetilde':
       return translateAccent(item, reader, translator);
     case 'overline':
       return joinTranslations(item, '{conjugate(', readArgument(), ')}');
@@ -118,10 +144,7 @@ export function translateCommand(
     case 'ddot':
       return joinTranslations(item, '{d^2{', readArgument(), '}/d t^2}');
     case 'Delta':
-      // Δx is one name.
-      return /^[A-Za-z]$/.test(reader.peekVisible()?.name ?? '')
-        ? joinTranslations(item, ` Δ${reader.read()?.name}`)
-        : joinTranslations(item, ' Δ');
+      return translateDelta(item, reader, translator);
     case 'begin':
     case 'end':
     case 'right':

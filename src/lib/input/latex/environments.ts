@@ -1,7 +1,7 @@
 import { ParseError } from '../../expression/parseError';
 import type { Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
-import { SYMBOL_COMMANDS } from './symbols';
+import { isRelationSign } from './symbols';
 import {
   isCharacter,
   isCommand,
@@ -17,10 +17,6 @@ type Cell = readonly LatexItem[];
 const MATRIX_PATTERN = /^([pbBvV]?matrix|smallmatrix)$/;
 const LINES_PATTERN =
   /^(align|aligned|alignat|alignedat|eqnarray|equation|displaymath|math|gather|gathered|split|multline)$/;
-
-function isRelationSign({ kind, name }: LatexItem): boolean {
-  return /^([=<>]|[<>!]=)$/.test((kind === 'command' ? SYMBOL_COMMANDS.get(name) : name) ?? '');
-}
 
 /** Drops the spaces and the sentence's punctuation at the end of a cell. */
 function trimCell(cell: Cell): Cell {
@@ -42,14 +38,15 @@ function getNestedMatrix(cell: Cell): LatexItem | undefined {
     : undefined;
 }
 
-function isArray(rows: readonly Cell[][]): boolean {
-  return rows.length > 0 && rows.flat().every(getNestedMatrix);
+function isArray(item: LatexItem): boolean {
+  const rows = readRows(item);
+  return item.name === 'bmatrix' && rows.length > 0 && rows.flat().every(getNestedMatrix);
 }
 
-/** Nested lists. A matrix of matrices is an array, in which a single row is a single axis. */
-function translateGrid(item: LatexItem, translator: Translator): Translation {
+/** Nested lists. A `bmatrix` of them is an array, in which a single row is a single axis. */
+export function translateGrid(item: LatexItem, translator: Translator): Translation {
   const rows = readRows(item);
-  const hasBlocks = isArray(rows);
+  const hasBlocks = isArray(item);
   const encloseParts = (parts: Translation[]): Translation =>
     joinTranslations(item, '[', joinWithCommas(item, parts), ']');
   const translateCell = (cell: Cell): Translation => {
@@ -62,15 +59,40 @@ function translateGrid(item: LatexItem, translator: Translator): Translation {
   return hasBlocks && lists.length === 1 ? lists.flat() : encloseParts(lists);
 }
 
+/** Drops the equation's number from the row `x + y = 3 & (1)` or `x + y = 3 \quad (1)`. */
+function removeEquationNumber(row: readonly Cell[]): readonly Cell[] {
+  const lastCell = row.at(-1) ?? [];
+  const start = lastCell.findLastIndex((item) => isCommand(item, 'quad', 'qquad')) + 1;
+  if (!/^(\\\w+ *)?\(\d+\)$/.test(printItems(lastCell.slice(start)))) return row;
+  const cells =
+    start === 0 ? row.slice(0, -1) : [...row.slice(0, -1), lastCell.slice(0, start - 1)];
+  const equation = trimCell(cells.flat());
+  const last = equation.at(-1);
+  const isComplete = last && !isRelationSign(last) && !isCharacter(last, '+', '-');
+  return isComplete && equation.some(isRelationSign) ? cells : row;
+}
+
+/** Without `&`, a row's condition follows a comma, a wide space or a word: `1, \quad x > 0`. */
+function separateCondition(row: readonly Cell[]): readonly Cell[] {
+  const [cell = []] = row;
+  const isGap = (item: LatexItem): boolean =>
+    isCharacter(item, ',') || isCommand(item, 'quad', 'qquad');
+  const [value = [], ...others] = splitItems(cell, isGap);
+  return row.length > 1 ||
+    others.length === 0 ||
+    value.some((item) => isRelationSign(item) || isCommand(item, 'in'))
+    ? row
+    : [value, cell.slice(value.length + 1)];
+}
+
 /** A piecewise function if each row has a value and a condition, and a system otherwise. */
 export function translateCases(item: LatexItem, { translate }: Translator): Translation {
-  const cells = readRows(item);
+  const cells = readRows(item).map(removeEquationNumber).map(separateCondition);
   // In an aligned system, the second cell continues the first: `x &= 1`.
   const isPiecewise = cells.every(([value = [], ...condition]) => {
     const first = condition.flat().find((part) => !isCharacter(part, ' '));
-    return (
-      first && !isRelationSign(first) && !isCharacter(first, '+') && !value.some(isRelationSign)
-    );
+    const hasRelation = splitItems(value, isRelationSign).length > 1;
+    return first && !isRelationSign(first) && !isCharacter(first, '+') && !hasRelation;
   });
   const rows = cells.map((row) => row.map(translate));
   if (!isPiecewise)
@@ -94,7 +116,7 @@ export function translateEnvironment(item: LatexItem, translator: Translator): T
   const hasRelation = item.name === 'array' && item.children.some(isRelationSign);
   if (LINES_PATTERN.test(item.name) || hasRelation) {
     return readRows(item).flatMap((row) =>
-      joinTranslations(item, translator.translate(row.flat()), '\n'),
+      joinTranslations(item, translator.translate(removeEquationNumber(row).flat()), '\n'),
     );
   }
   if (!MATRIX_PATTERN.test(item.name) && item.name !== 'array') {
@@ -102,7 +124,7 @@ export function translateEnvironment(item: LatexItem, translator: Translator): T
   }
   const matrix = joinTranslations(
     item,
-    isArray(readRows(item)) ? 'Array(' : 'Matrix(',
+    isArray(item) ? 'Array(' : 'Matrix(',
     translateGrid(item, translator),
     ')',
   );

@@ -1,19 +1,20 @@
-import { ParseError } from '../../expression/parseError';
 import { translateCases } from './environments';
-import type { ItemReader, Translator } from './itemReader';
+import { ItemReader, type Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
+import { translateSet } from './sets';
+import { isRelationSign } from './symbols';
 import {
   isCharacter,
+  isClosingBracket,
   isCommand,
+  isOpeningBracket,
   joinTranslations,
-  joinWithCommas,
+  encloseSeveral,
+  isComma,
   printItems,
   splitItems,
   type Translation,
 } from './translation';
-
-const isComma = (item: LatexItem): boolean => isCharacter(item, ',');
-const isMembership = (item: LatexItem): boolean => isCommand(item, 'in');
 
 function readLeftRight(
   item: LatexItem,
@@ -28,122 +29,80 @@ function readLeftRight(
   return { opening, content, closing: reader.readArgument(item) };
 }
 
-/** Reads `(…)` or `\left(…\right)`, and returns what is inside. */
+/** Reads `(…)`, `[…]`, `\{…\}` or `\left…\right`, and returns what is inside. */
 export function readBracketContent(command: LatexItem, reader: ItemReader): LatexItem[] {
   reader.peekVisible();
   if (isCommand(reader.read(), 'left')) return readLeftRight(command, reader).content;
-  return reader.readEnclosed(
-    command,
-    (part) => isCharacter(part, '('),
-    (part) => isCharacter(part, ')'),
-  );
+  return reader.readEnclosed(command, isOpeningBracket, isClosingBracket);
 }
 
-/** `{x ∈ S | condition}` and `{f(n) | n ∈ S}`. */
-function translateSetBuilder(
-  item: LatexItem,
-  element: LatexItem[],
-  condition: LatexItem[],
-  { translate }: Translator,
-): Translation {
-  const [variable = [], baseSet] = splitItems(element, isMembership);
-  const memberships = splitItems(condition, isComma).map((part) => splitItems(part, isMembership));
-  if (baseSet || memberships.some((membership) => membership.length !== 2)) {
-    const base = baseSet ? joinTranslations(item, ', ', translate(baseSet)) : [];
-    return joinTranslations(
-      item,
-      ' ConditionSet(',
-      translate(variable),
-      ', ',
-      translate(condition),
-      base,
-      ')',
-    );
-  }
-  const [variables, sets] = [0, 1].map((side) =>
-    joinWithCommas(
-      item,
-      memberships.map((membership) => translate(membership[side] ?? [])),
-    ),
-  );
-  const signature =
-    memberships.length > 1 ? joinTranslations(item, '(', variables ?? [], ')') : variables;
-  return joinTranslations(
-    item,
-    ' ImageSet(Lambda(',
-    signature ?? [],
-    ', ',
-    translate(element),
-    '), ',
-    sets ?? [],
-    ')',
-  );
-}
-
-function translateSet(
-  item: LatexItem,
-  content: readonly LatexItem[],
-  translator: Translator,
-): Translation {
-  const [element = [], condition] = splitItems(content, (part) => isCommand(part, 'mid'));
-  if (condition) return translateSetBuilder(item, element, condition, translator);
-  const entries = splitItems(content, isComma).map((entry) =>
-    splitItems(entry, (part) => isCharacter(part, ':')),
-  );
-  if (entries.every((entry) => entry.length === 2)) {
-    const pairs = entries.map((entry) =>
-      joinTranslations(item, '(', joinWithCommas(item, entry.map(translator.translate)), ')'),
-    );
-    return joinTranslations(item, ' Dict(', joinWithCommas(item, pairs), ')');
-  }
-  return printItems(content) === ''
-    ? joinTranslations(item, '∅')
-    : joinTranslations(item, ' FiniteSet(', translator.translate(content), ')');
-}
-
-/** `\{ … \}`. */
-export function translateBraces(
+/** `\mathinner{[0, 1]}` and `\mathinner{(0, 1)}` are intervals. */
+export function translateInner(
   item: LatexItem,
   reader: ItemReader,
-  translator: Translator,
+  { translate }: Translator,
 ): Translation {
-  const content = reader.readEnclosed(
-    item,
-    (part) => isCommand(part, '{'),
-    (part) => isCommand(part, '}'),
-  );
-  return translateSet(item, content, translator);
+  const content = reader.readArgument(item);
+  const fences = /^(?:\\left)?([[(]).*([\])])$/s.exec(printItems(content));
+  const bounds = fences ? readBracketContent(item, new ItemReader(content)) : [];
+  if (!fences || splitItems(bounds, isComma).length !== 2) return translate(content);
+  const [isLeftOpen, isRightOpen] = [fences[1] === '(', fences[2] === ')'];
+  const flags = isLeftOpen || isRightOpen ? [isLeftOpen, isRightOpen] : [];
+  const options = flags.map((isOpen) => (isOpen ? ', True' : ', False')).join('');
+  return joinTranslations(item, '{Interval(', translate(bounds), options, ')}');
 }
 
-/** `\left. F \right|_{x = 2}`. */
-function translateSubstitution(
+/** `v\mathopen{[}k\mathclose{]}` is an entry. */
+export function translateOpening(
+  item: LatexItem,
+  reader: ItemReader,
+  { translate }: Translator,
+): Translation {
+  const previous = reader.peek(-2);
+  const fence = reader.peekVisible()?.kind === 'group' ? (reader.read()?.children ?? []) : [];
+  const isAfterOperand =
+    previous &&
+    !isCharacter(previous, ...' ,(') &&
+    !isRelationSign(previous) &&
+    !isCommand(previous, 'in', 'cup', 'cap');
+  if (printItems(fence) !== '[' || !isAfterOperand) return translate(fence);
+  const indexes = reader.readEnclosed(
+    item,
+    (part) => isCommand(part, 'mathopen'),
+    (part) => isCommand(part, 'mathclose'),
+  );
+  reader.readArgument(item);
+  return joinTranslations(item, ' .[', translate(indexes), ']');
+}
+
+/** `\left. F \right|_{x = 2}`. With two limits, the typed notation `[F]_a^b` takes over. */
+function translateEvaluation(
   item: LatexItem,
   body: Translation,
   reader: ItemReader,
   { translate }: Translator,
 ): Translation {
-  const subscript =
-    isCharacter(reader.peekVisible(), '_') && reader.read() ? reader.readArgument(item) : [];
+  const hasSubscript = isCharacter(reader.peekVisible(), '_');
+  const subscript = hasSubscript ? (reader.peek(1)?.children ?? []) : [];
   const assignments = splitItems(subscript, isComma).map((part) =>
     splitItems(part, (sign) => isCharacter(sign, '=')),
   );
-  if (assignments.some((sides) => sides.length !== 2) || isCharacter(reader.peekVisible(), '^')) {
-    throw new ParseError(
-      'Termwise can read an evaluation bar at one point only, such as x = 2',
-      item.span,
-    );
+  if (assignments.some((sides) => sides.length !== 2) || isCharacter(reader.peek(2), '^')) {
+    return joinTranslations(item, ' [', body, ']');
   }
-  return assignments.reduce(
-    (inner, sides) =>
-      joinTranslations(
-        item,
-        '{Subs(',
-        inner,
-        ', ',
-        joinWithCommas(item, sides.map(translate)),
-        ')}',
-      ),
+  reader.read();
+  reader.read();
+  const variables = assignments.map(([variable = []]) => translate(variable));
+  const values = assignments.map(([, value = []]) => translate(value));
+  return joinTranslations(
+    item,
+    '{Subs(',
     body,
+    ', ',
+    encloseSeveral(item, variables),
+    ', ',
+    encloseSeveral(item, values),
+    ')}',
   );
 }
 
@@ -160,12 +119,24 @@ export function translateLeftRight(
   const table = first?.kind === 'environment' && others.length === 0 ? first : null;
 
   if (left === '\\{' || left === '\\lbrace') {
-    return table ? translateCases(table, translator) : translateSet(item, content, translator);
+    const isElement = right !== '.' && /^([pbv]matrix|cases)$/.test(table?.name ?? '');
+    return table && !isElement
+      ? translateCases(table, translator)
+      : translateSet(item, content, translator);
   }
   if (left === '.' && right === '|')
-    return translateSubstitution(item, translate(content), reader, translator);
+    return translateEvaluation(item, translate(content), reader, translator);
   const isBareTable = table?.name === 'array' || table?.name === 'matrix';
   if (isBareTable && (left === '(' || left === '[')) return translate(content);
+  // `]0, 1[` is the open interval.
+  if (left === ']' || right === '[') {
+    return joinTranslations(
+      item,
+      left === '[' ? ' [' : '(',
+      translate(content),
+      right === ']' ? ']' : ')',
+    );
+  }
   const [open, close] = [opening, closing].map((fence) =>
     printItems(fence) === '.' ? [] : translate(fence),
   );

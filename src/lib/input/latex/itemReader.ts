@@ -55,6 +55,13 @@ export class ItemReader {
     return items;
   }
 
+  /** Runs `readItems`, and returns the items that it consumed. */
+  record(readItems: () => void): LatexItem[] {
+    const start = this.index;
+    readItems();
+    return this.items.slice(start, this.index);
+  }
+
   /** Reads through the item that closes `opening`, and returns the items before it. */
   readEnclosed(
     opening: LatexItem,

@@ -1,9 +1,10 @@
 import { GREEK_LETTER_NAMES } from '../../expression/names';
 import { GREEK_LETTERS } from '../tokens/scanTokens';
+import type { LatexItem } from './latexItems';
 
 /** For each typed text, the commands that stand for it. */
 const COMMANDS_BY_TEXT: Record<string, string> = {
-  '': `displaystyle textstyle scriptstyle limits nolimits nonumber notag hline ! middle rm it bf
+  '': `displaystyle textstyle scriptstyle limits nolimits nonumber notag hline ! middle rm it bf $ mathclose
        big Big bigg Bigg bigl bigr Bigl Bigr biggl biggr Biggl Biggr`,
   ' ': ', ; : > space enspace thinspace',
   '\n': '\\ cr newline quad qquad',
@@ -21,17 +22,23 @@ const COMMANDS_BY_TEXT: Record<string, string> = {
   '...': 'dots ldots cdots vdots ddots',
   '->': 'to rightarrow longrightarrow',
   '↦': 'mapsto',
-  '⇒': 'Rightarrow implies',
-  '⇔': 'Leftrightarrow iff',
+  '⇒': 'Rightarrow Longrightarrow implies therefore',
+  '⇔': 'Leftrightarrow Longleftrightarrow iff',
   '∧': 'land wedge',
   '∨': 'lor vee',
   '¬': 'lnot neg',
   '⊕': 'oplus',
   '⊗': 'otimes',
   '∈': 'in',
+  '∉': 'notin',
+  ℕ: 'N',
+  ℤ: 'Z',
+  ℚ: 'Q',
+  ℝ: 'R',
+  ℂ: 'C',
   '∪': 'cup',
   '∩': 'cap',
-  '∖': 'setminus',
+  '∖': 'setminus backslash smallsetminus',
   '△': 'triangle',
   '∅': 'emptyset varnothing',
   '∞': 'infty',
@@ -78,6 +85,10 @@ export const SYMBOL_COMMANDS: ReadonlyMap<string, string> = new Map([
   ]),
 ]);
 
+export function isRelationSign({ kind, name }: LatexItem): boolean {
+  return /^([=<>]|[<>!]=)$/.test((kind === 'command' ? SYMBOL_COMMANDS.get(name) : name) ?? '');
+}
+
 /** The typed text of the words that `\text` holds in formulas. */
 export const TEXT_WORDS: ReadonlyMap<string, string> = new Map([
   ...['if', 'for', 'when', 'where', 'with'].map((word): [string, string] => [word, '\n']),
@@ -85,6 +96,7 @@ export const TEXT_WORDS: ReadonlyMap<string, string> = new Map([
   ['and', ' and '],
   ['otherwise', ' True '],
   ['else', ' True '],
+  ['elsewhere', ' True '],
   ['no solution', '∅'],
   ['undefined', ' nan '],
 ]);

@@ -59,6 +59,72 @@ describe('pasted LaTeX', () => {
   });
 
   it.each([
+    [String.raw`{\displaystyle \Psi (x,t)}`, 'Function("Psi")(x, t)'],
+    [String.raw`\int x\operatorname {d} x`, 'Integral(x, x)'],
+    [String.raw`\operatorname {E} [X^{2}] + \min\{a, b\}`, 'Function("E")(X**2) + Min(a, b)'],
+    [String.raw`\Re z^2 + \operatorname{tr} AB + \arg 0.5`, 're(z**2) + trace(A*B) + arg(0.5)'],
+    [String.raw`\cos\frac{1}{2}(A+B) + \sin 3\sqrt{x}`, 'cos(1/2*(A + B)) + sin(3*sqrt(x))'],
+    [String.raw`a\equiv b{\pmod {m}}`, 'Mod(a, m) = Mod(b, m)'],
+    [String.raw`2\,{}^{5}C_{2}`, '2*binomial(5, 2)'],
+    [
+      String.raw`\sum _{k\geq 0}x^{k} + \sum _{0\leq k\leq n}k`,
+      'Sum(x**k, (k, 0, oo)) + Sum(k, (k, 0, n))',
+    ],
+    [String.raw`\sum_{k=1}^{n} a_{2k}`, 'Sum(a[2*k,], (k, 1, n))'],
+    [String.raw`\underset{x\to 0}{\lim} x`, 'Limit(x, x, 0)'],
+    [String.raw`\left[ x^3 \right]_{0}^{1}`, 'Subs(x**3, x, 1) - Subs(x**3, x, 0)'],
+    [String.raw`\left. x^3 \right|_0^2`, 'Subs(x**3, x, 2) - Subs(x**3, x, 0)'],
+    [String.raw`\frac{df}{dx}\bigg|_{x=1}`, 'Subs(Derivative(f(x), x), x, 1)'],
+    [String.raw`6.022\,140\,76 - \$5`, '6.02214076 - 5'],
+    [String.raw`6 \div 2\frac{1}{2}`, '6/(2 + 1/2)'],
+    [String.raw`{\displaystyle y[n]=x[n]+x[n-1]}`, 'y[n] = x[n] + x[n - 1,]'],
+    [String.raw`\Delta\theta + \theta_{\max} + mv_{0x}`, 'Delta_theta + theta_max + m*v_0x'],
+    [String.raw`\|x\|_{2}`, 'norm(x, 2)'],
+    [String.raw`\frac{\cancel{2}x}{\cancel{2}} \stackrel{?}{=} \underbrace{x}_{a}`, '2*x/2 = x'],
+    [String.raw`\begin{bmatrix} 1 & 2 \end{bmatrix}_{1 \times 2}`, 'Matrix([[1, 2]])'],
+    [String.raw`A \cup B = B \cup A`, 'Union(A, B) = Union(B, A)'],
+    [String.raw`p \land q`, 'And(p, q)'],
+    [String.raw`x>0 \land x<1`, 'x > 0, x < 1'],
+    [String.raw`x \not= 2, x \notin \R`, 'x != 2, Not(Contains(x, Reals))'],
+    [String.raw`x \in \left]0, 1\right[`, 'Contains(x, Interval(0, 1, True, True))'],
+    [String.raw`D = \left[0, 1\right]`, 'D = [0, 1]'],
+    [String.raw`\{x : |x| < 1\}`, 'ConditionSet(x, Abs(x) < 1)'],
+    [String.raw`\{x \,|\, x \in A, x > 0\}`, 'ConditionSet(x, And(Contains(x, A), x > 0))'],
+    [String.raw`\begin{cases} x = 5 & (1) \\ y = 1 \quad \text{(2)} \end{cases}`, 'x = 5, y = 1'],
+    [
+      String.raw`\begin{cases} 1, \quad x>0 \\ 0, \text{elsewhere} \end{cases}`,
+      'Piecewise((1, x > 0), (0, True))',
+    ],
+    [String.raw`\begin{cases} 1 & \text{if $x>0$} \end{cases}`, 'Piecewise((1, x > 0))'],
+    [String.raw`\therefore x = 2 \quad (1)`, 'x = 2'],
+  ])('reads the textbook notation %s as %s', (input, expected) => {
+    expect(readAsSource(input)).toBe(expected);
+  });
+
+  it.each([
+    [String.raw`**Step 1:** $2x = 4$`, '2*x = 4'],
+    [String.raw`I get a value of $x = 2$`, 'x = 2'],
+    [String.raw`- \( x^2 - 1 \)`, 'x**2 - 1'],
+    [String.raw`Solve $x = 2y$ for $\theta$.`, 'x = 2*y'],
+    ['\\item[2.] Divide by 2\n\\[ x = a \\]\nfor $a \\ne 0$; $x$ positive', 'x = a, a != 0'],
+    [String.raw`So, y = $x^2$.`, 'y = x**2'],
+    [String.raw`\(x\) - \(y\)`, 'x - y'],
+    [String.raw`Either $x = 1$, or else $x = 2$.`, 'x = 1 or x = 2'],
+  ])('reads the sentence %s as %s', (input, expected) => {
+    expect(readAsSource(input)).toBe(expected);
+  });
+
+  it.each([
+    [
+      String.raw`0.\overline{3}`,
+      'Write a repeating decimal as a fraction, such as 1/3',
+      String.raw`\overline`,
+    ],
+    [
+      String.raw`{\displaystyle \mathbf {a} \times \mathbf {b} =-c}`,
+      'Write a cross product as cross(a, b)',
+      String.raw`\times`,
+    ],
     [
       String.raw`x + \foo`,
       String.raw`Termwise can’t read the LaTeX command \foo`,

@@ -2,11 +2,14 @@ import { TOO_DEEP_MESSAGE } from '../../expression/limits';
 import { ParseError } from '../../expression/parseError';
 import { MappedText } from '../mappedText';
 import { translateCharacter } from './characters';
-import { translateCommand, translateFraction } from './commands';
+import { translateCommand } from './commands';
+import { translateCombination, translateCongruence } from './discreteMath';
 import { extractMath } from './delimiters';
 import { translateEnvironment } from './environments';
+import { translateFraction } from './fractions';
 import { ItemReader, type Translator } from './itemReader';
 import { MAX_LATEX_DEPTH, parseLatexItems, type LatexItem } from './latexItems';
+import { refuseMisreadings } from './refusals';
 import { isCommand, joinTranslations, type Translation } from './translation';
 
 interface TranslatedLatex {
@@ -25,7 +28,7 @@ function translateItem(item: LatexItem, reader: ItemReader, translator: Translat
       return translateEnvironment(item, translator);
     case 'group':
       // Braces that no command takes are invisible on the page, so they do not group.
-      return translator.translate(item.children);
+      return translateCombination(item, reader, translator) ?? translator.translate(item.children);
   }
 }
 
@@ -38,6 +41,9 @@ function translateSequence(items: readonly LatexItem[], translator: Translator):
     if (infix.name === 'over') return translateFraction(infix, top, bottom);
     return joinTranslations(infix, '{binomial(', top, ', ', bottom, ')}');
   }
+  const congruence = translateCongruence(items, translator);
+  if (congruence) return congruence;
+  refuseMisreadings(items);
   const reader = new ItemReader(items);
   const parts: Translation[] = [];
   for (let item; (item = reader.read());) parts.push(translateItem(item, reader, translator));

@@ -23,6 +23,12 @@ export function joinWithCommas(item: LatexItem, parts: readonly Translation[]): 
   return parts.flatMap((part, index) => (index === 0 ? part : joinTranslations(item, ', ', part)));
 }
 
+/** A tuple of several parts, or else the only part. */
+export function encloseSeveral(item: LatexItem, parts: readonly Translation[]): Translation {
+  const list = joinWithCommas(item, parts);
+  return parts.length > 1 ? joinTranslations(item, '(', list, ')') : list;
+}
+
 export function getText(translation: Translation): string {
   return translation.map(({ text }) => text).join('');
 }
@@ -35,6 +41,18 @@ export function isCommand(item: LatexItem | undefined, ...names: readonly string
   return item?.kind === 'command' && names.includes(item.name);
 }
 
+export function isComma(item: LatexItem): boolean {
+  return isCharacter(item, ',');
+}
+
+export function isOpeningBracket(item: LatexItem): boolean {
+  return isCharacter(item, '(', '[') || isCommand(item, '{', 'mathopen');
+}
+
+export function isClosingBracket(item: LatexItem): boolean {
+  return isCharacter(item, ')', ']') || isCommand(item, '}', 'mathclose');
+}
+
 /** The items as written, without braces or spaces at the ends: `\mathrm{T}` is `\mathrmT`. */
 export function printItems(items: readonly LatexItem[]): string {
   const printItem = ({ kind, name, children }: LatexItem): string =>
@@ -45,15 +63,14 @@ export function printItems(items: readonly LatexItem[]): string {
 /** Splits `items` at each separator that is outside every bracket. */
 export function splitItems(
   items: readonly LatexItem[],
-  isSeparator: (item: LatexItem) => boolean,
+  isSeparator: (item: LatexItem, previous: LatexItem | undefined) => boolean,
 ): LatexItem[][] {
   const parts: LatexItem[][] = [[]];
   let depth = 0;
-  for (const item of items) {
-    if (isCharacter(item, '(', '[') || isCommand(item, '{')) depth++;
-    if (isCharacter(item, ')', ']') || isCommand(item, '}')) depth--;
+  for (const [index, item] of items.entries()) {
+    depth += Number(isOpeningBracket(item)) - Number(isClosingBracket(item));
     const isTableSeparator = isCharacter(item, '&') || isCommand(item, '\\');
-    if (isSeparator(item) && (depth === 0 || isTableSeparator)) parts.push([]);
+    if (isSeparator(item, items[index - 1]) && (depth === 0 || isTableSeparator)) parts.push([]);
     else parts.at(-1)?.push(item);
   }
   return parts;

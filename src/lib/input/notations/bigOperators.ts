@@ -1,7 +1,9 @@
-import { createNumber, createSymbol, createTuple } from '../../expression/builders';
+import { createConstant, createNumber, createSymbol, createTuple } from '../../expression/builders';
+import { areExpressionsEqual } from '../../expression/equality';
 import type { Expression, Sign } from '../../expression/expression';
 import { ParseError } from '../../expression/parseError';
 import { SIGNS } from '../../expression/parser';
+import { getChildren } from '../../expression/path';
 import { listFreeSymbols } from '../../expression/symbols';
 import { isOpeningBracket, isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
@@ -9,6 +11,7 @@ import type { InputParser } from '../inputParser';
 import { bracketSpan } from '../readingHints';
 import {
   areAdjacent,
+  DERIVATIVE,
   DIFFERENTIAL,
   getDepthChange,
   isName,
@@ -33,25 +36,47 @@ function parseBound(parser: InputParser): Expression {
   return parser.finishSum([sign], [bound], first);
 }
 
-/** `_a^b` in either order. Returns no bounds if there is neither. */
-function parseBounds(parser: InputParser, first: Token): Expression[] {
-  let upper = parser.accept('**') ? parseBound(parser) : null;
+/** `_a^b` in either order. A limit that is not written is null. */
+export function parseLimits(
+  parser: InputParser,
+): [lower: Expression | null, upper: Expression | null] {
+  const upper = parser.accept('**') ? parseBound(parser) : null;
   // Pasted text often loses the underscore, and nobody means the power in `∫0^1`.
-  const isBareLower = /^[01]$/.test(parser.peek().text) && parser.isAt('**', 1);
+  const isBareLower =
+    !parser.context.isLatex && /^[01]$/.test(parser.peek().text) && parser.isAt('**', 1);
   const lower = parser.accept('_') || isBareLower ? parseBound(parser) : null;
-  if (!upper && parser.accept('**')) upper = parseBound(parser);
-  if (!lower && !upper) return [];
-  const message = `${parser.getText(first)} needs a lower and an upper limit`;
-  return [lower, upper].map((bound) => bound ?? parser.createMissingPart(message, first));
+  return [lower, upper ?? (parser.accept('**') ? parseBound(parser) : null)];
 }
 
-/** Whether the term after the sign at the cursor uses `name`, outside an operator of its own. */
-function isNameInNextTerm(parser: InputParser, name: string): boolean {
+/** Both limits, or none if neither is written. */
+function requireLimits(
+  parser: InputParser,
+  limits: (Expression | null)[],
+  first: Token,
+): Expression[] {
+  if (limits.every((limit) => !limit)) return [];
+  const message = `${parser.getText(first)} needs a lower and an upper limit`;
+  return limits.map((limit) => limit ?? parser.createMissingPart(message, first));
+}
+
+/** The variable, start and end in `_{k=1}^n`, `_{1 <= k <= n}` or `_{k >= 0}`. */
+function parseRange(parser: InputParser, first: Token): Expression[] {
+  const [lower, upper] = parseLimits(parser);
+  const operators = lower?.kind === 'relation' ? lower.operators.join() : '';
+  const sides = lower ? getChildren(lower) : [];
+  if (!upper && operators === '>=') return [...sides, createConstant('oo')];
+  if (!upper && operators === '<=,<=') return [...sides.slice(0, 2).reverse(), ...sides.slice(2)];
+  const ends = requireLimits(parser, [lower, upper], first).slice(1);
+  return operators === '=' ? [...sides, ...ends] : [];
+}
+
+/** Whether the term after the sign at the cursor uses `variable`, outside an operator of its own. */
+function isVariableInNextTerm(parser: InputParser, variable: Expression): boolean {
   let depth = 0;
   for (let offset = 1, token; (token = parser.peek(offset)).kind !== 'end'; offset++) {
     if (depth === 0 && isTermBoundary(token) && isOperandEnd(parser.peek(offset - 1))) return false;
     if (isOperator(token, '∑', '∏', '∫', 'lim')) return false;
-    if (isName(token, name)) return true;
+    if (isName(token) && areExpressionsEqual(parser.createNamedLeaf(token), variable)) return true;
     depth += getDepthChange(token);
   }
   return false;
@@ -64,7 +89,7 @@ function parseBody(parser: InputParser, variable: Expression, operator: Token): 
   const signs: Sign[] = [parser.acceptAny(SIGNS) ?? '+'];
   const children = [parser.parseTerm()];
   const firstTermSpan = parser.getSpanFrom(operator);
-  while (isSign(parser.peek()) && isNameInNextTerm(parser, name)) {
+  while (isSign(parser.peek()) && isVariableInNextTerm(parser, variable)) {
     signs.push(parser.acceptAny(SIGNS) ?? '+');
     children.push(parser.parseTerm());
   }
@@ -86,7 +111,7 @@ function inferVariable(parser: InputParser, integrand: Expression, first: Token)
 export function parseIntegral(parser: InputParser): Expression | null {
   const first = parser.peek();
   if (!parser.accept('∫')) return null;
-  const bounds = parseBounds(parser, first);
+  const bounds = requireLimits(parser, parseLimits(parser), first);
   let integrand: Expression;
   let variable: Expression;
   if (parser.accept(DIFFERENTIAL)) {
@@ -102,6 +127,18 @@ export function parseIntegral(parser: InputParser): Expression | null {
   return parser.finishCall('Integral', [integrand, range], first);
 }
 
+/** `derivative of f`, by x or by the only variable unless `with respect to t` follows. */
+export function parseSpokenDerivative(parser: InputParser): Expression | null {
+  const first = parser.peek();
+  if (!parser.accept(DERIVATIVE)) return null;
+  const body = parser.parseSum();
+  const names = listFreeSymbols(body);
+  const variable = parser.accept(DIFFERENTIAL)
+    ? parser.parseVariable()
+    : createSymbol((names.length === 1 && names[0]) || 'x');
+  return parser.finishCall('Derivative', [body, variable], first);
+}
+
 /** `∑_{i=1}^n f` and `∏_{i=1}^n f`. */
 export function parseSeries(parser: InputParser): Expression | null {
   const first = parser.peek();
@@ -109,20 +146,15 @@ export function parseSeries(parser: InputParser): Expression | null {
   if (!operator) return null;
   const name = operator === '∑' ? 'Sum' : 'Product';
   if (parser.isAt('(')) return parser.parseCall(name, first);
-  const [lower, upper] = parseBounds(parser, first);
-  const [variable, start] =
-    lower?.kind === 'relation' && lower.operators.join() === '=' ? lower.children : [];
-  if (!variable || !start || !upper) {
+  const range = parseRange(parser, first);
+  const [variable] = range;
+  if (!variable) {
     throw new ParseError(
       `Give the range like this: ${operator}_{k=1}^n`,
       parser.getSpanFrom(first),
     );
   }
-  return parser.finishCall(
-    name,
-    [parseBody(parser, variable, first), createTuple([variable, start, upper])],
-    first,
-  );
+  return parser.finishCall(name, [parseBody(parser, variable, first), createTuple(range)], first);
 }
 
 /** `lim x->0 f`, `lim_{x->0^+} f` and `lim(x->0) f`. */
@@ -133,10 +165,13 @@ export function parseLimit(parser: InputParser): Expression | null {
   const opening = parser.peek();
   const bracket = parser.acceptAny(['{', '(']);
   const variable = parser.parseVariable();
+  if (variable.kind === 'tuple') {
+    throw new ParseError('A limit is over one variable at a time', parser.getSpanFrom(first));
+  }
   if (!parser.accept('->')) {
     throw new ParseError('Give the limit like this: lim x->0', parser.getSpanFrom(first));
   }
-  const point = bracket ? parser.parseSum() : parseBound(parser);
+  const point = bracket ? parser.parseSide() : parseBound(parser);
   const side = parser.acceptAny(['side+', 'side-']);
   if (bracket) parser.expectClosing(bracket === '{' ? '}' : ')', opening);
   const options: Expression[] = side

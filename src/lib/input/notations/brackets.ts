@@ -20,7 +20,7 @@ export function parseFence(parser: InputParser): Expression | null {
   parser.advance();
   const outerFence = parser.openFence;
   parser.openFence = opening.text;
-  const content = parser.parseSum();
+  const content = parser.parseSide();
   parser.openFence = outerFence;
   parser.expectClosing(fence.closing, opening);
   const isDeterminant = fence.functionName === 'Abs' && content.kind === 'matrix';

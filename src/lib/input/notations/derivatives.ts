@@ -14,7 +14,8 @@ function isDifferentialSign(token: Token): boolean {
 }
 
 function isAtVariable(parser: InputParser, offset: number): boolean {
-  return isDifferentialSign(parser.peek(offset)) && isName(parser.peek(offset + 1));
+  const variable = parser.peek(offset + 1);
+  return isDifferentialSign(parser.peek(offset)) && (isName(variable) || isOperator(variable, '□'));
 }
 
 /** Whether `d/dx`, `dy/dx`, `d^2y/dx^2`, `d(x^2)/dx` or `∂f/∂x` starts at `start`. */
@@ -30,21 +31,27 @@ function createOrderedVariable(variable: Expression, order: Expression | null): 
   return order ? createTuple([variable, order]) : variable;
 }
 
-/** `dx`, `dx^2`, or as many as `∂x∂y` when the derivative has an order. */
+function getOrderValue(order: Expression | null): number {
+  if (!order) return 1;
+  return order.kind === 'number' ? Number(order.text) : NaN;
+}
+
+/** `dx` or `dx^2`, and as many more as make up `totalOrder`: `∂x∂y`. */
 function parseVariables(
   parser: InputParser,
-  hasOrder: boolean,
+  totalOrder: Expression | null,
 ): { names: string[]; nodes: Expression[] } {
   const names: string[] = [];
   const nodes: Expression[] = [];
-  let order;
+  let remainingOrder = getOrderValue(totalOrder);
   do {
     parser.advance();
-    const name = parser.advance().text;
-    order = hasOrder && parser.accept('**') ? parser.parseScript() : null;
-    names.push(name);
-    nodes.push(createOrderedVariable(createSymbol(name), order));
-  } while (hasOrder && isAtVariable(parser, 0) && (!order || parser.isAt('∂')));
+    const variable = parser.parseVariable();
+    const order = totalOrder && parser.accept('**') ? parser.parseScript() : null;
+    remainingOrder -= getOrderValue(order);
+    if ('name' in variable) names.push(variable.name);
+    nodes.push(createOrderedVariable(variable, order));
+  } while (totalOrder && isAtVariable(parser, 0) && (remainingOrder > 0 || parser.isAt('∂')));
   return { names, nodes };
 }
 
@@ -67,14 +74,13 @@ export function parseLeibnizDerivative(parser: InputParser): Expression | null {
   else if (!isAtDerivative(parser)) return null;
 
   parser.advance();
-  const hasOrder = parser.accept('**');
-  if (hasOrder) parser.parseScript();
+  const totalOrder = parser.accept('**') ? parser.parseScript() : null;
   const isCall = isName(parser.peek()) && parser.isAt('(', 1) && parser.peek().text.length === 1;
   let operand: Expression | null = null;
   if (isCall) operand = parser.parseUndefinedCall(parser.advance().text, first);
   else if (!parser.isAt('/')) operand = parser.parseNested(() => parser.parsePrimary());
   if (!parser.accept('/')) throw parser.createUnexpectedTokenError();
-  const variables = parseVariables(parser, hasOrder);
+  const variables = parseVariables(parser, totalOrder);
   if (isBracketedOperator) parser.expectClosing(')', first);
 
   if (operand?.kind === 'symbol' && !variables.names.includes(operand.name)) {

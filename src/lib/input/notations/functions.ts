@@ -5,7 +5,7 @@ import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import { findCommonFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
-import { bracketSpan, replaceSpan } from '../readingHints';
+import { bracketSpan, insertAt, replaceSpan } from '../readingHints';
 import { areAdjacent, isName } from '../tokens/tokenKinds';
 import { isAtDerivative } from './derivatives';
 import { skipExponent } from './lookahead';
@@ -17,8 +17,11 @@ const TRIGONOMETRIC_PATTERN = /^(sin|cos|tan|cot|sec|csc)h?$/;
 /** Whether the factor at the cursor still belongs to an argument written without brackets. */
 function continuesArgument(parser: InputParser, factors: readonly Expression[]): boolean {
   const next = parser.peek();
-  const isCoefficient = factors.length === 1 && factors[0]?.kind === 'number';
-  if (parser.isAt('(')) return isCoefficient && areAdjacent(parser.peek(-1), next);
+  const [coefficient, ...otherFactors] = factors;
+  const numbers = coefficient?.kind === 'quotient' ? coefficient.children : [coefficient];
+  const isCoefficient =
+    otherFactors.length === 0 && numbers.every((part) => part?.kind === 'number');
+  if (isOperator(next, '(', '{', '√')) return isCoefficient && areAdjacent(parser.peek(-1), next);
   if (next.kind !== 'name' || findCommonFunction(next.text) || isAtDerivative(parser)) return false;
   const isExponential = isName(next, 'e') && !isCoefficient;
   const isCall = parser.isAt('(', 1) && isCalledName(parser);
@@ -67,6 +70,18 @@ export function parseRadical(parser: InputParser): Expression | null {
   return parser.finishCall('root', [parseRadicand(parser), index], first);
 }
 
+/** `sin-1(x)` and `sin2(x)` can be sin⁻¹(x) and sin²(x), with the superscript lost. */
+function isAtLostSuperscript(parser: InputParser, name: string): boolean {
+  const signCount = Number(parser.isAt('-'));
+  const digit = parser.peek(signCount);
+  return (
+    TRIGONOMETRIC_PATTERN.test(name) &&
+    digit.text === (signCount === 1 ? '1' : '2') &&
+    parser.isAt('(', signCount + 1) &&
+    areAdjacent(parser.peek(-1), parser.peek())
+  );
+}
+
 function parseApplication(parser: InputParser, name: string, first: Token): Expression {
   if (parser.isAt('(')) return parser.parseCall(name, first);
   if (parser.isAt('['))
@@ -83,7 +98,13 @@ function parseApplication(parser: InputParser, name: string, first: Token): Expr
 export function parseCommonFunction(parser: InputParser, name: string): Expression {
   const first = parser.advance();
   const base = name === 'log' && parser.accept('_') ? parser.parseScript() : null;
-  const exponent = parser.accept('**') ? parser.parseScript() : null;
+  const hasLostSuperscript = isAtLostSuperscript(parser, name);
+  const isInverse = hasLostSuperscript && parser.isAt('-');
+  if (hasLostSuperscript && !isInverse) {
+    const message = `Read 2 as a factor inside ${name}`;
+    parser.context.hints.add(message, `Use ${name}^2`, insertAt(first.end, '^'));
+  }
+  const exponent = isInverse || parser.accept('**') ? parser.parseScript() : null;
   if (exponent && areExpressionsEqual(exponent, MINUS_ONE) && TRIGONOMETRIC_PATTERN.test(name)) {
     return parseApplication(parser, `a${name}`, first);
   }

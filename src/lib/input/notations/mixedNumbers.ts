@@ -14,7 +14,8 @@ export function parseMixedNumber(parser: InputParser): Expression | null {
     [whole, numerator, denominator].every(({ text }) => /^\d+$/.test(text)) &&
     Number(numerator.text) < Number(denominator.text) &&
     (braceCount === 0 || parser.isAt('}', 5)) &&
-    !isOperator(parser.peek(-1), '**', '_', '->', '/');
+    !isOperator(parser.peek(-1), '**', '_', '->') &&
+    (braceCount === 1 || !parser.isAt('/', -1));
   if (!isMixedNumber) return null;
 
   for (let count = 4 + 2 * braceCount; count > 0; count--) parser.advance();

@@ -1,4 +1,4 @@
-import { createConstant, createPower, createSymbol } from '../../expression/builders';
+import { createConstant, createPower } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
 import { isConstantName, isFunctionName, isGreekLetterName } from '../../expression/names';
 import { ParseError } from '../../expression/parseError';
@@ -67,12 +67,19 @@ function isUncalledFunction(name: string, knownNames: ReadonlySet<string>): bool
   );
 }
 
+/** `x2` beside `x` is often x² that lost its superscript when it was copied. */
+function isLostPower(parser: InputParser, name: string): boolean {
+  const letter = name.charAt(0);
+  const isSequence = parser.hasName(`${letter}1`) || parser.context.knownNames.has(name);
+  return /^[a-z][2-9]$/.test(name) && parser.hasName(letter) && !isSequence;
+}
+
 function parseQuantity(parser: InputParser): Expression {
   const token = parser.advance();
   const name = token.text;
-  const { hints, knownNames } = parser.context;
+  const { hints, isLatex, knownNames } = parser.context;
   if (isConstantName(name)) return createConstant(name);
-  const isBeforeBracket = parser.isAt('(') && areAdjacent(token, parser.peek());
+  const isBeforeBracket = parser.isAt('(') && (isLatex || areAdjacent(token, parser.peek()));
   // `u(x, t)` cannot be a product.
   if (isBeforeBracket && hasCommaInBrackets(parser)) return parser.parseUndefinedCall(name, token);
 
@@ -90,6 +97,9 @@ function parseQuantity(parser: InputParser): Expression {
       `Use ${name}(${parser.getText(span)})`,
       bracketSpan(span),
     );
+  } else if (isLostPower(parser, name)) {
+    const power = `${name.charAt(0)}^${name.charAt(1)}`;
+    hints.add(`Read ${name} as one name`, `Use ${power}`, replaceSpan(token, power));
   } else if (alternativeLabel) {
     hints.add(
       `Read ${name} as a variable`,
@@ -97,11 +107,7 @@ function parseQuantity(parser: InputParser): Expression {
       replaceSpan(token, ` ${name.toLowerCase()} `),
     );
   }
-  // `x2` is typeset as x₂, so that spelling refers to it.
-  const unscriptedName = name.replace(/_(?=\d+$)/, '');
-  return createSymbol(
-    !knownNames.has(name) && knownNames.has(unscriptedName) ? unscriptedName : name,
-  );
+  return parser.createNamedLeaf(token);
 }
 
 /** Resolves the name at the cursor to a call, a constant or a symbol. */

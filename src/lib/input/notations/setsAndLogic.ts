@@ -1,9 +1,15 @@
 import { createCall, createConstant } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
+import { getChildren } from '../../expression/path';
+import type { Token } from '../../expression/tokens';
+import { isCondition } from '../../expression/validation';
 import type { InputParser } from '../inputParser';
 
 /** The function of each infix sign, by level of precedence, loosest first. */
-const INFIX_LEVELS: readonly ReadonlyMap<string, string>[] = [
+type InfixLevels = readonly ReadonlyMap<string, string>[];
+
+/** These bind looser than a relation. */
+export const LOGIC_LEVELS: InfixLevels = [
   new Map([
     ['↦', 'Lambda'],
     ['⇒', 'Implies'],
@@ -11,19 +17,43 @@ const INFIX_LEVELS: readonly ReadonlyMap<string, string>[] = [
   ]),
   new Map([
     ['and', 'And'],
+    ['∧', 'And'],
     ['⊕', 'Xor'],
   ]),
-  new Map([['∈', 'Contains']]),
+  new Map([
+    ['∈', 'Contains'],
+    ['∉', 'Contains'],
+  ]),
+];
+
+/** These bind tighter than a relation, and looser than a sum. */
+export const SET_LEVELS: InfixLevels = [
   new Map([
     ['∪', 'Union'],
     ['∩', 'Intersection'],
     ['∖', 'Complement'],
     ['△', 'SymmetricDifference'],
     ['⊗', 'KroneckerProduct'],
+    ['⨉', 'ProductSet'],
   ]),
 ];
 
-const SET_FUNCTION_PATTERN = /^(Union|Intersection|Complement|SymmetricDifference)$/;
+const SET_FUNCTION_PATTERN = /^(Union|Intersection|Complement|SymmetricDifference|ProductSet)$/;
+
+/** Signs of which a run is one call: `a ⇔ b ⇔ c` is not `(a ⇔ b) ⇔ c`. */
+const VARIADIC_SIGNS = ['⇔', 'and', '∧', '⊕', '∪', '∩', '⊗', '⨉'];
+
+function takesSet(name: string, argumentIndex: number): boolean {
+  return SET_FUNCTION_PATTERN.test(name) || (name === 'Contains' && argumentIndex === 1);
+}
+
+/** Whether child `index` of `parent` stands beside a set operator, where a pair is an interval. */
+export function isSetOperand(parent: Expression, index: number): boolean {
+  if (parent.kind !== 'call' || !takesSet(parent.name, index)) return false;
+  const isVariadic = /^(Union|Intersection|ProductSet)$/.test(parent.name);
+  const isInfix = isVariadic ? parent.children.length >= 2 : parent.children.length === 2;
+  return isInfix && parent.children.every(({ kind }) => kind !== 'keyword');
+}
 
 export function createInterval(
   bounds: readonly Expression[],
@@ -37,34 +67,65 @@ export function createInterval(
   ]);
 }
 
+export function isPair(node: Expression): boolean {
+  return (node.kind === 'tuple' || node.kind === 'list') && node.children.length === 2;
+}
+
 /** Beside a set operator, `(0, 1)` and `[0, 1]` are intervals. */
 function convertToSet(node: Expression): Expression {
   if (node.kind === 'group') return node.children[0];
-  const isPair = (node.kind === 'tuple' || node.kind === 'list') && node.children.length === 2;
-  return isPair
-    ? createInterval(node.children, node.kind === 'tuple', node.kind === 'tuple')
+  return isPair(node)
+    ? createInterval(getChildren(node), node.kind === 'tuple', node.kind === 'tuple')
     : node;
 }
 
-/** The signs of sets and logic, which bind looser than a relation. */
+/** The infix sign at the cursor, if its level is at least `minLevel`. */
+function peekInfixSign(
+  parser: InputParser,
+  levels: InfixLevels,
+  minLevel: number,
+): { text: string; name: string; level: number } | null {
+  const { kind, text } = parser.peek();
+  if (kind !== 'operator') return null;
+  const level = levels.findIndex((functions) => functions.has(text));
+  const name = levels[level]?.get(text);
+  return name && level >= minLevel ? { text, name, level } : null;
+}
+
+function finishInfixCall(
+  parser: InputParser,
+  name: string,
+  parts: readonly Expression[],
+  first: Token,
+): Expression {
+  if (name === 'And' && parser.coversInput(first) && parts.every(isCondition)) {
+    return { kind: 'system', children: parts };
+  }
+  const operands = parts.map((part, index) => (takesSet(name, index) ? convertToSet(part) : part));
+  return parser.finishCall(name, operands, first);
+}
+
+/**
+ * Extends `firstOperand`, which began at `first`, over the signs that follow it. Precedence climbing
+ * takes no stack frame per bracket, where a function per level would take five.
+ */
 export function parseInfixCalls(
   parser: InputParser,
-  parseRelation: () => Expression,
-  level = 0,
+  grammar: { levels: InfixLevels; parseOperand: () => Expression },
+  firstOperand: Expression,
+  first: Token,
+  minLevel = 0,
 ): Expression {
-  const functions = INFIX_LEVELS[level];
-  if (!functions) return parseRelation();
-  const first = parser.peek();
-  let left = parseInfixCalls(parser, parseRelation, level + 1);
-  for (let name; parser.peek().kind === 'operator' && (name = functions.get(parser.peek().text));) {
-    parser.advance();
-    const right = parseInfixCalls(parser, parseRelation, level + 1);
-    const isSetOperation = SET_FUNCTION_PATTERN.test(name);
-    const operands = [
-      isSetOperation ? convertToSet(left) : left,
-      isSetOperation || name === 'Contains' ? convertToSet(right) : right,
-    ];
-    left = parser.finishCall(name, operands, first);
+  let left = firstOperand;
+  for (let sign; (sign = peekInfixSign(parser, grammar.levels, minLevel));) {
+    const parts = [left];
+    do {
+      parser.advance();
+      const [next, operand] = [parser.peek(), grammar.parseOperand()];
+      parts.push(parseInfixCalls(parser, grammar, operand, next, sign.level + 1));
+    } while (VARIADIC_SIGNS.includes(sign.text) && parser.isAt(sign.text));
+    left = finishInfixCall(parser, sign.name, parts, first);
+    if (sign.text === '∉') left = parser.finishCall('Not', [left], first);
   }
   return left;
 }

@@ -2,13 +2,14 @@ import { bindConstants } from '../../expression/binders';
 import { createConstant, createNumber, createQuotient } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
 import { MATRIX_METHOD_NAMES } from '../../expression/names';
-import { ParseError } from '../../expression/parseError';
+import { getChildren } from '../../expression/path';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import { findFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
-import { areAdjacent, isName, isOperandStart } from '../tokens/tokenKinds';
+import { areAdjacent, isOperandStart } from '../tokens/tokenKinds';
 import { parsePrimes } from './derivatives';
+import { parseEvaluation } from './evaluation';
 import { hasCommaInBrackets, skipAtom } from './lookahead';
 
 /** `%` is the remainder between two operands that are spaced alike: `7 % 3`, but not `20% x`. */
@@ -20,22 +21,26 @@ export function isAtModulo(parser: InputParser): boolean {
   return !isPercentage && areAdjacent(previous, token) === areAdjacent(token, next);
 }
 
-/** `A[0, 1]` and `v[k]` are entries, while `x[x + 1]` and `2[x]` are products. */
+/** `A[0, 1]`, `v[k]` and beside it `v[k - 1]` are entries, while `x[x + 1]` and `2[x]` are products. */
 export function isAtIndex(parser: InputParser): boolean {
   const previous = parser.peek(-1);
   if (!parser.isAt('[') || previous.kind === 'number' || !areAdjacent(previous, parser.peek()))
     return false;
-  const end = skipAtom(parser, 0);
-  return hasCommaInBrackets(parser) || end === 3 || (isName(parser.peek(1), 'Symbol') && end === 6);
+  return (
+    hasCommaInBrackets(parser) ||
+    skipAtom(parser, 0) === 3 ||
+    parser.indexedNames.has(previous.text)
+  );
 }
 
 /** `a_{n+1}` and `A_{i,j}`. A name's one-word subscript is already part of that name. */
 function parseSubscript(parser: InputParser, operand: Expression, first: Token): Expression | null {
   if (!parser.isAt('_')) return null;
-  if (operand.kind === 'list') {
-    throw new ParseError('Write this as the upper value minus the lower value', parser.peek());
-  }
+  if (operand.kind === 'list') return parseEvaluation(parser, operand, first);
+  const isNorm = parser.isAt('‖', -1);
   parser.advance();
+  if (isNorm)
+    return parser.finishCall('norm', [...getChildren(operand), parser.parseScript()], first);
   if (!isOperator(parser.peek(), '{', '(')) {
     return parser.finishNode({ kind: 'index', children: [operand, parser.parseVariable()] }, first);
   }

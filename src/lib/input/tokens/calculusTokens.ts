@@ -71,14 +71,15 @@ export function markDifferentials(tokens: readonly Token[]): Token[] {
 }
 
 /** The token count of a limit's side at `index`: `^{+}`, or `^+` or `+` before a gap or bracket. */
-function getSideTokenCount(tokens: readonly Token[], index: number): number {
+function getSideTokenCount(tokens: readonly Token[], index: number, isBare: boolean): number {
   const isRaised = isOperator(tokens[index], '**');
   const isBracketed = isRaised && isOperator(tokens[index + 1], '{', '(');
   const signIndex = index + Number(isRaised) + Number(isBracketed);
   const [sign, next] = [tokens[signIndex], tokens[signIndex + 1]];
   if (!isOperator(sign, '+', '-') || !isOperandEnd(tokens[index - 1])) return 0;
   if (isBracketed) return isClosingBracket(next) ? 4 : 0;
-  const isBeforeGap = areAdjacent(tokens[index - 1], tokens[index]) && !areAdjacent(sign, next);
+  const isBeforeGap =
+    isBare && areAdjacent(tokens[index - 1], tokens[index]) && !areAdjacent(sign, next);
   return isClosingBracket(next) || isBeforeGap ? signIndex - index + 1 : 0;
 }
 
@@ -87,9 +88,17 @@ export function markLimitSides(tokens: readonly Token[]): Token[] {
   const result: Token[] = [];
   let arrowIndex = -Infinity;
   let pointDepth = 0;
+  /** Without brackets around `x->0`, the point ends at the first gap. */
+  let isBare = false;
+  const hasArrow = tokens.some((token) => isOperator(token, '->'));
   for (let index = 0, token; (token = tokens[index]); index++) {
     const isInPoint = index - arrowIndex <= MAX_POINT_TOKEN_COUNT && pointDepth >= 0;
-    const count = isInPoint && pointDepth === 0 ? getSideTokenCount(tokens, index) : 0;
+    // `^{+}` can be nothing else, so it is a side after a point of any length.
+    const isBracedSide = hasArrow && isOperator(token, '**') && isOperator(tokens[index + 1], '{');
+    const count =
+      isBracedSide || (isInPoint && pointDepth === 0)
+        ? getSideTokenCount(tokens, index, isBare)
+        : 0;
     if (count > 0) {
       const isRight = tokens.slice(index, index + count).some((part) => isOperator(part, '+'));
       result.push(createToken('operator', isRight ? 'side+' : 'side-', token));
@@ -98,9 +107,10 @@ export function markLimitSides(tokens: readonly Token[]): Token[] {
       continue;
     }
     if (isInPoint) pointDepth += getDepthChange(token);
-    if (isOperator(token, '->')) [arrowIndex, pointDepth] = [index, 0];
-    // Without brackets around `x->0`, the point ends at the first gap.
-    const isBare = !isOperator(tokens[arrowIndex - 2], '{', '(');
+    if (isOperator(token, '->')) {
+      [arrowIndex, pointDepth] = [index, 0];
+      isBare = !isOperator(tokens[index - 2], '{', '(');
+    }
     if (isBare && isOperandEnd(token) && !areAdjacent(token, tokens[index + 1]))
       arrowIndex = -Infinity;
     result.push(token);

@@ -4,13 +4,14 @@ import { MappedText } from '../mappedText';
 const CHARACTERS_BY_REPLACEMENT: Record<string, string> = {
   // Zero-width characters, direction marks, soft hyphens and variation selectors.
   '': '\u00ad\u200b\u200c\u200d\u200e\u200f\u202a\u202b\u202c\u202d\u202e\u2060\u2066\u2067\u2068\u2069\ufe0e\ufe0f\ufeff`',
-  // MathML's function application and invisible times, which web pages leave in copied text.
-  ' ': '\u2061\u2062',
+  // MathML's function application and invisible times, which web pages leave in copied text,
+  // and currency signs.
+  ' ': '\u2061\u2062£€₹',
   '\n': '\r\u0085\u2028\u2029',
   '-': '−‐‑‒–—―➖',
   '+': '\u2064➕',
   '*': '×·⋅∙•∗✕✖⨯@',
-  '/': '÷∕⁄➗',
+  '/': '÷∕⁄➗ᐟ',
   '^': 'ˆ',
   ',': '\u2063、',
   "'": '′‘’ʹ´',
@@ -29,7 +30,10 @@ const CHARACTERS_BY_REPLACEMENT: Record<string, string> = {
   ' oo ': '∞',
   ' hbar ': 'ℏħ',
   ' or ': '∨',
-  ' and ': '∧',
+  '⇒': '⟹∴',
+  '⇔': '⟺',
+  '_{bar}': '\u0304\u0305',
+  '_{hat}': '\u0302',
   ' EmptySet ': '∅',
   ' Naturals ': 'ℕ',
   ' Integers ': 'ℤ',
@@ -51,7 +55,8 @@ const REPLACEMENTS: ReadonlyMap<string, string> = new Map([
   ]),
 ]);
 
-const SUPERSCRIPT_RUN = '[⁰¹²³⁴-⁹⁺⁻⁽⁾ⁿⁱᵃᵇᶜᵈᵉᶠᵍʰʲᵏˡᵐᵒᵖʳˢᵗᵘᵛʷˣʸᶻᶿ]+';
+const SUPERSCRIPT = '[⁰¹²³⁴-⁹⁺⁻⁽⁾ⁿⁱᵃᵇᶜᵈᵉᶠᵍʰʲᵏˡᵐᵒᵖʳˢᵗᵘᵛʷˣʸᶻᶿ]';
+const SUPERSCRIPT_RUN = `${SUPERSCRIPT}+(?:[⁄ᐟ]${SUPERSCRIPT}+)?`;
 const SUBSCRIPT_RUN = '[₀-₎ₐ-ₓₕ-ₜᵢᵣᵤᵥⱼ]+';
 const VULGAR_FRACTION = '[¼-¾⅐-⅞]';
 const UNIT_PATTERN = new RegExp(

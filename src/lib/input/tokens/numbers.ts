@@ -8,6 +8,8 @@ import { areAdjacent, getDepthChange, isRelationOperator } from './tokenKinds';
 const LEADING_GROUP_PATTERN = /^[1-9]\d{0,2}$/;
 const THOUSANDS_GROUP_PATTERN = /^\d{3}(\.\d+)?$/;
 
+export const REPEATING_DECIMAL_MESSAGE = 'Write a repeating decimal as a fraction, such as 1/3';
+
 const DECIMAL_COMMA_MESSAGE =
   'There is a comma inside this number. Decimals use a point, and a list has a space after each comma';
 
@@ -70,6 +72,14 @@ function readNumber(
     text += group.text;
     end = group.end;
   }
+  // The decimals of `3.141 592 65` are grouped from the point.
+  for (let group; /\.(\d{3})+$/.test(text) && (group = tokens[endIndex]); endIndex++) {
+    const groupPattern = /\.\d{3}$/.test(text) ? /^\d{3}$/ : /^\d{1,4}$/;
+    if (!groupPattern.test(group.text) || group.start !== end + 1) break;
+    if (isOperator(tokens[endIndex + 1], '/', '**')) break;
+    text += group.text;
+    end = group.end;
+  }
   return {
     token: { kind: 'number', text: normalizeNumber(text), start: first.start, end },
     endIndex,
@@ -105,7 +115,7 @@ export function resolveNumbers(tokens: readonly Token[], context: InputContext):
     depth += getDepthChange(token);
     if (token.kind === 'number') {
       if (token.text.endsWith('.') && isOperator(tokens[index + 1], '(')) {
-        throw new ParseError('Write a repeating decimal as a fraction, such as 1/3', token);
+        throw new ParseError(REPEATING_DECIMAL_MESSAGE, token);
       }
       const number = readNumber(tokens, token, index, depth);
       addNumberHint(number.token, context);

@@ -18,6 +18,10 @@ const BIG_OPERATORS: ReadonlyMap<string, string> = new Map([
 
 export const INTEGRAL_WORDS = ['int', 'integral', 'integrate', 'Integrate'];
 
+/** Every word that stands for an operator in some position. */
+export const OPERATOR_WORD_PATTERN =
+  /^(lim(it)?|deg(rees?)?|int(egral|egrate)?|sum|prod|mod|of|lg)$/i;
+
 /** The operator that a word stands for in this position, such as `lim` in `lim x->0`. */
 export function findWordOperator(
   { token: { text }, getNeighbor }: Word,
@@ -45,5 +49,7 @@ export function findWordOperator(
   if (hasSubscript && isOperator(getNeighbor(4), '=')) return BIG_OPERATORS.get(text);
   if (text === 'mod' && isOperandEnd(getNeighbor(-1)) && !areAdjacent(getNeighbor(0), next))
     return 'mod';
-  return text === 'of' && isOperator(getNeighbor(-1), '%') ? '*' : undefined;
+  const isAfterFraction = getNeighbor(-1)?.kind === 'number' && isOperator(getNeighbor(-2), '/');
+  const isAfterShare = isAfterFraction || isOperator(getNeighbor(-1), '%', '}');
+  return text === 'of' && isAfterShare ? '*' : undefined;
 }

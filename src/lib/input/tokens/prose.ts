@@ -3,7 +3,8 @@ import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import type { InputContext } from '../inputContext';
-import { replaceSpan } from '../readingHints';
+import { insertAt, replaceSpan } from '../readingHints';
+import { trimPunctuation } from './separators';
 import {
   areAdjacent,
   createToken,
@@ -17,12 +18,38 @@ const INSTRUCTION_PATTERN =
   /^(solve|simplify|evaluate|calculate|compute|expand|factor|factori[sz]e|find|what|is|let)$/i;
 const CONNECTIVE_PATTERN = /^(if|for|where|when|with)$/;
 
+export function isProseWord(word: string): boolean {
+  return (
+    INSTRUCTION_PATTERN.test(word) ||
+    CONNECTIVE_PATTERN.test(word) ||
+    /^(from|choose|to|in)$/.test(word)
+  );
+}
+
 /** Whether a colon, or a space and then a formula, follows the token at `index`. */
 function isBeforeFormula(tokens: readonly Token[], index: number): boolean {
   const next = tokens[index + 1];
   const isSigned = isSign(next) && areAdjacent(next, tokens[index + 2]);
   const startsFormula = isOperandStart(next) || isOperator(next, '|') || isSigned;
   return isOperator(next, ':') || (startsFormula && !areAdjacent(tokens[index], next));
+}
+
+/** Drops a leading `a)`, `(b)` or `Q1.`. `(a) x` could be a product, hence the hint. */
+function removeExerciseLabel(
+  tokens: readonly Token[],
+  { text, hints, isLatex }: InputContext,
+): readonly Token[] {
+  const start = tokens[0]?.start ?? 0;
+  const [label] =
+    /^(?:\(?(?:[a-h]|i{1,3}|iv)\)|Q\d+[.:)])(?=\s)/.exec(text.slice(start, start + 8)) ?? [];
+  if (!label || isLatex) return tokens;
+  const end = start + label.length;
+  const lastIndex = tokens.findLastIndex((token) => token.start < end);
+  if (!isBeforeFormula(tokens, lastIndex)) return tokens;
+  if (label.startsWith('(')) {
+    hints.add(`Read ${label} as an exercise’s label`, `Multiply by ${label}`, insertAt(end, '*'));
+  }
+  return tokens.slice(lastIndex + 1);
 }
 
 /** Drops a leading `1.` or `1)`. Mathematica writes a coefficient as `2. x`, hence the hint. */
@@ -41,7 +68,7 @@ function removeExerciseNumber(tokens: readonly Token[], { hints }: InputContext)
   return tokens.slice(1);
 }
 
-/** Drops a leading `Simplify`, `What is` or `Solve for x:`. */
+/** Drops a leading `Simplify`, `What is`, `Find x if` or `Solve for x:`. */
 function removeInstruction(
   tokens: readonly Token[],
   { knownNames }: InputContext,
@@ -59,13 +86,18 @@ function removeInstruction(
   let start = tokens.findIndex((token, index) => !isInstruction(token, index));
   if (start <= 0) return tokens;
   if (isName(tokens[start], 'for')) start += 2;
+  else if (isName(tokens[start]) && isName(tokens[start + 1], 'if', 'when', 'given')) start += 2;
   return tokens.slice(isOperator(tokens[start], ':') ? start + 1 : start);
 }
 
-/** Refuses `from 0 to 1`, which would otherwise read as a product of variables. */
+/** Refuses `from 0 to 1` and `∑ n=1 to 9`, which would otherwise read as a product of variables. */
 function refuseSpokenLimits(tokens: readonly Token[]): void {
-  const word = tokens.find((token) => isName(token, 'from'));
-  if (word && tokens.some((token) => isName(token, 'to'))) {
+  const hasOperator = tokens.some(
+    (token) => isOperator(token, '∑', '∏', '∫') || isName(token, 'Sigma', 'sum'),
+  );
+  const end = tokens.find((token, index) => isName(token, 'to') && isOperandEnd(tokens[index - 1]));
+  const word = tokens.find((token) => isName(token, 'from')) ?? (hasOperator ? end : undefined);
+  if (word && end) {
     throw new ParseError('Give the limits like this: ∫_0^1 or ∑_{k=1}^n', word);
   }
 }
@@ -81,16 +113,17 @@ function refuseSpokenBinomial(tokens: readonly Token[]): void {
   if (word) throw new ParseError('Write “n choose k” as binomial(n, k)', word);
 }
 
-/** `5C2` is 5 times the constant `C2`, or a calculator's number of combinations. */
+/** `5C2` is 5 times the constant `C2`, or a calculator's count of combinations. `5P2` is alike. */
 function addCombinationHints(tokens: readonly Token[], { hints }: InputContext): void {
   tokens.forEach((token, index) => {
     const total = tokens[index - 1];
-    if (total?.kind !== 'number' || !/^C\d+$/.test(token.text)) return;
-    const binomial = `binomial(${total.text}, ${token.text.slice(1)})`;
+    if (total?.kind !== 'number' || !/^[CP]\d+$/.test(token.text)) return;
+    const name = token.text.startsWith('C') ? 'binomial' : 'nPr';
+    const call = `${name}(${total.text}, ${token.text.slice(1)})`;
     hints.add(
       `Read as ${total.text} times ${token.text}`,
-      `Use ${binomial}`,
-      replaceSpan({ start: total.start, end: token.end }, binomial),
+      `Use ${call}`,
+      replaceSpan({ start: total.start, end: token.end }, call),
     );
   });
 }
@@ -100,13 +133,19 @@ export function removeProse(sentence: readonly Token[], context: InputContext): 
   refuseSpokenLimits(sentence);
   refuseSpokenBinomial(sentence);
   addCombinationHints(sentence, context);
-  const tokens = removeInstruction(removeExerciseNumber(sentence, context), context);
+  const tokens = removeInstruction(
+    removeExerciseNumber(removeExerciseLabel(sentence, context), context),
+    context,
+  );
   const isConnective = (token: Token | undefined): boolean =>
     token?.kind === 'name' &&
     CONNECTIVE_PATTERN.test(token.text) &&
     !context.knownNames.has(token.text);
   const endsWithUnknown = tokens.length > 2 && isConnective(tokens.at(-2)) && isName(tokens.at(-1));
-  const formula = endsWithUnknown ? tokens.slice(0, -2) : tokens;
+  const instructionCount = isName(tokens.at(-3), 'solve', 'Solve') ? 1 : 0;
+  const formula = endsWithUnknown
+    ? trimPunctuation(tokens.slice(0, -2 - instructionCount), context.isPartial)
+    : tokens;
   return formula.flatMap((token, index) => {
     if (!isConnective(token) || !isOperandStart(formula[index + 1])) return [token];
     if (isOperator(formula[index - 1], ',')) return [];

@@ -16,9 +16,15 @@ export function trimPunctuation(tokens: readonly Token[], isPartial: boolean): T
   const trailing = ['\n', '.', ',', ';', '?', ...(isPartial ? [] : ['='])];
   let start = 0;
   let end = tokens.length;
-  while (isOperator(tokens[start], '\n', '=')) start++;
+  while (isOperator(tokens[start], '\n', '=', '⇒', '⇔')) start++;
   while (end > start && isOperator(tokens[end - 1], ...trailing)) end--;
   return tokens.slice(start, end);
+}
+
+/** Whether `line` is the `(1)` that labels the relation on the line before it. */
+function isEquationNumber(line: readonly Token[], previousLine: readonly Token[]): boolean {
+  const isNumber = line.length === 3 && /^\(\d+\)$/.test(line.map(({ text }) => text).join(''));
+  return isNumber && previousLine.some(isRelationOperator) && isOperandEnd(previousLine.at(-1));
 }
 
 /** A line break separates two formulas, unless an operator carries one across it. */
@@ -30,6 +36,7 @@ export function resolveLineBreaks(tokens: readonly Token[]): Token[] {
   }
   return lines
     .filter((line) => line.length > 0)
+    .filter((line, index, filledLines) => !isEquationNumber(line, filledLines[index - 1] ?? []))
     .flatMap((line, index, filledLines) => {
       const previousLine = filledLines[index - 1] ?? [];
       const last = previousLine.at(-1);
@@ -57,7 +64,14 @@ function hasSpacedEntries(content: readonly Token[]): boolean {
   return (isNumeric && hasAdjacentNumbers) || content.some((token) => isOperator(token, ';'));
 }
 
+/** The `;` of `[O(x; x -> 0)]` separates arguments instead of rows. */
+function hasNestedSemicolon(content: readonly Token[]): boolean {
+  let depth = 0;
+  return content.some((token) => (depth += getDepthChange(token)) > 0 && isOperator(token, ';'));
+}
+
 function expandRows(opening: Token, content: readonly Token[], closing: Token): Token[] {
+  if (hasNestedSemicolon(content)) return [opening, ...content, closing];
   const isSpaced = hasSpacedEntries(content);
   const entries = content.flatMap((token, index) => {
     const createOperator = (text: string): Token => createToken('operator', text, token);

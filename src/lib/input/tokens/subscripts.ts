@@ -36,6 +36,8 @@ function readSubscript(
   let text = '';
   let lastIndex = index + 1;
   for (let token; isNamePart((token = tokens[lastIndex])); lastIndex++) text += token.text;
+  // `a_{2n}` is an entry of a sequence, while `v_{0x}` is a name.
+  if (/^\d+[ijkmn]$/.test(text)) return null;
   return text !== '' && isOperator(tokens[lastIndex], '}', ')') ? { text, lastIndex } : null;
 }
 

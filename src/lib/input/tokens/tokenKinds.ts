@@ -2,6 +2,8 @@ import type { TextSpan } from '../../expression/parseError';
 import { isClosingBracket, isOpeningBracket, isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 
+/** The words `derivative of`. */
+export const DERIVATIVE = 'ⅅ';
 /** The `d` that ends an integrand. */
 export const DIFFERENTIAL = 'ⅆ';
 /** Stands where a differential was written inside its integrand, as in `∫ dx/x`. */
@@ -20,9 +22,10 @@ const PREFIX_OPERATORS = [
   '⌈',
   '¬',
   'lim',
+  DERIVATIVE,
   MOVED_DIFFERENTIAL,
 ];
-const SUFFIX_OPERATORS = ['□', '!', "'", '°', '%', '|', '⌋', '⌉'];
+const SUFFIX_OPERATORS = ['□', '!', "'", '°', '%', '|', '‖', '⌋', '⌉'];
 
 export function createToken(kind: Token['kind'], text: string, { start, end }: TextSpan): Token {
   return { kind, text, start, end };
@@ -50,7 +53,7 @@ export function isSign(token: Token | undefined): boolean {
 }
 
 export function isRelationOperator(token: Token | undefined): boolean {
-  return isOperator(token, '=', '!=', '<', '<=', '>', '>=', '∈');
+  return isOperator(token, '=', '!=', '<', '<=', '>', '>=', '∈', '∉');
 }
 
 /** Whether `token`, after an operand and outside any brackets, ends the current term. */
@@ -59,7 +62,7 @@ export function isTermBoundary(token: Token): boolean {
     isSign(token) ||
     isRelationOperator(token) ||
     isClosingBracket(token) ||
-    isOperator(token, ',', 'or', 'and')
+    isOperator(token, ',', 'or', 'and', '∧')
   );
 }
 

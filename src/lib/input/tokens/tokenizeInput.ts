@@ -1,7 +1,10 @@
 import type { Token } from '../../expression/tokens';
 import type { InputContext } from '../inputContext';
+import { joinAsciiSigns } from './asciiSigns';
 import { markDifferentials, markLimitSides } from './calculusTokens';
+import { joinLiteralNames } from './literalNames';
 import { resolveNumbers } from './numbers';
+import { replacePhrases } from './phrases';
 import { removeProse } from './prose';
 import { scanTokens } from './scanTokens';
 import {
@@ -15,10 +18,10 @@ import { resolveWords } from './words';
 
 /** Resolves everything about typed text that needs no tree, in linear passes over its tokens. */
 export function tokenizeInput(context: InputContext): Token[] {
-  let tokens = trimPunctuation(scanTokens(context.text), context.isPartial);
-  tokens = removeProse(tokens, context);
+  let tokens = trimPunctuation(joinAsciiSigns(scanTokens(context.text)), context.isPartial);
+  tokens = removeProse(replacePhrases(tokens, context), context);
   tokens = resolveConjunctions(expandMatrixRows(resolveLineBreaks(tokens)));
   tokens = resolveNumbers(joinSubscripts(tokens, context.text), context);
-  tokens = resolveWords(tokens, context);
+  tokens = joinLiteralNames(resolveWords(tokens, context));
   return markDifferentials(markLimitSides(tokens));
 }

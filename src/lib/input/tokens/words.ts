@@ -10,10 +10,11 @@ import { findCommonFunction, findFunction } from '../functionNames';
 import type { InputContext } from '../inputContext';
 import { insertAt, replaceSpan } from '../readingHints';
 import { findWordOperator, INTEGRAL_WORDS, type Word } from './operatorWords';
+import { expandShorthand } from './shorthands';
 import { splitWord } from './splitWord';
-import { areAdjacent, createToken, isName, isOperandStart } from './tokenKinds';
+import { areAdjacent, createToken, isName } from './tokenKinds';
 
-const NAME_ALIASES: ReadonlyMap<string, string> = new Map([
+export const NAME_ALIASES: ReadonlyMap<string, string> = new Map([
   ['pi', 'pi'],
   ['inf', 'oo'],
   ['infty', 'oo'],
@@ -54,40 +55,20 @@ function isWholeWord({ token, getNeighbor }: Word, context: WordContext): boolea
 
 function listWordParts({ token, getNeighbor }: Word, context: WordContext): string[] {
   const next = getNeighbor(1);
-  const base = token.text === 'lg' ? '10' : /^log(\d+)$/i.exec(token.text)?.[1];
-  if (base && isOperandStart(next) && !(isName(next) && findCommonFunction(next?.text ?? ''))) {
-    return ['log', '_', base];
-  }
-  // `3x10^8` and `2 x 3` use x as a multiplication sign.
-  const isAfterNumber =
-    getNeighbor(-1)?.kind === 'number' && !isOperator(getNeighbor(-2), '**', '_');
-  if (isAfterNumber && /^x10$/i.test(token.text) && isOperator(next, '**')) return ['*', '10'];
-  if (
-    isAfterNumber &&
-    token.text === 'x' &&
-    next?.kind === 'number' &&
-    !areAdjacent(getNeighbor(-1), token)
-  ) {
-    context.hints.add(
-      'Read x as a multiplication sign',
-      'Use the variable x',
-      replaceSpan(token, '*x*'),
-    );
-    return ['*'];
-  }
-  // `Acos(ωt)` has an amplitude, unlike `acos(x)`.
-  if (/^A(sin|cos|tan)$/.test(token.text)) {
-    const inverseName = token.text.toLowerCase();
-    const message = `Read ${token.text} as A·${token.text.slice(1)}`;
-    context.hints.add(message, 'Use the inverse function', replaceSpan(token, inverseName));
-    return ['A', token.text.slice(1)];
-  }
+  const shorthand = expandShorthand({ token, getNeighbor }, context);
+  if (shorthand) return shorthand;
   if (isWholeWord({ token, getNeighbor }, context)) return [token.text];
 
+  // The brackets of `mv_{0x}` keep its subscript whole.
+  const [, stem, subscript] = /^([A-Za-z]+)(_[^_]+)$/.exec(token.text) ?? [];
+  if (stem && /[})]/.test(context.text.charAt(token.end - 1))) {
+    const stemParts = splitWord(stem, context.knownNames);
+    return [...stemParts.slice(0, -1), `${stemParts.at(-1)}${subscript}`];
+  }
   const differentials = context.hasDifferentials && TRAILING_DIFFERENTIALS_PATTERN.exec(token.text);
   if (differentials) {
-    const stem = splitWord(token.text.slice(0, differentials.index), context.knownNames);
-    return [...stem, ...(differentials[0].match(DIFFERENTIAL_PART_PATTERN) ?? [])];
+    const factors = splitWord(token.text.slice(0, differentials.index), context.knownNames);
+    return [...factors, ...(differentials[0].match(DIFFERENTIAL_PART_PATTERN) ?? [])];
   }
   const parts = splitWord(token.text, context.knownNames);
   if (parts.length > 1 && !token.text.includes('_'))

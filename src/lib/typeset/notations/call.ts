@@ -1,11 +1,4 @@
-import { isUndefinedFunctionName } from '../../expression/names';
-import {
-  createFunctionName,
-  createOperator,
-  createRow,
-  createText,
-  type MathmlNode,
-} from '../mathml';
+import { createFunctionName, createOperator, createRow, createText } from '../mathml';
 import {
   buildOperand,
   getChildOperand,
@@ -60,24 +53,17 @@ const CALL_NOTATIONS: ReadonlyMap<string, CallNotationBuilder> = new Map(
   ].flatMap((notations) => Object.entries(notations)),
 );
 
-function buildNamedCall(call: Operand, name: string): Notation {
+export function buildNamedCall(call: Operand, name: string): Notation {
   return applyToArguments(createFunctionName(name), call.children);
 }
 
 /** The function's own notation, or `name(arguments)` if it has none that fits the arguments. */
 export function buildCall(call: Operand, name: string): Notation {
-  const notation = CALL_NOTATIONS.get(name)?.(call);
-  if (!notation) return buildNamedCall(call, name);
-  if (!(name in LETTER_FUNCTION_NOTATIONS)) return notation;
-  const buildSpelledOut = (): MathmlNode => buildNamedCall(call, name).mathml;
-  return { ...notation, mathml: { ...createRow(notation.mathml), buildSpelledOut } };
+  return CALL_NOTATIONS.get(name)?.(call) ?? buildNamedCall(call, name);
 }
 
 export function buildUndefinedCall(call: Operand, name: string): Notation {
-  const head = createName(name);
-  const readsAsFactor = /^[A-Za-z]$/.test(name) && !isUndefinedFunctionName(name);
-  const buildSpelledOut = readsAsFactor ? () => createFunctionName(name) : undefined;
-  return applyToArguments({ ...head, buildSpelledOut }, call.children);
+  return applyToArguments(createName(name), call.children);
 }
 
 export function buildKeyword(keyword: Operand, name: string): Notation {

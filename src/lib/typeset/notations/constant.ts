@@ -12,11 +12,6 @@ import { Precedence, type Notation } from '../notation';
 
 export const PLACEHOLDER_CHARACTER = '□';
 
-/** A constant whose conventional letter could also be a name of the user's. */
-function createLetterConstant(letter: MathmlNode, name: ConstantName): MathmlNode {
-  return { ...letter, buildSpelledOut: () => createUprightIdentifier(name) };
-}
-
 const CONSTANTS: Readonly<Record<ConstantName, MathmlNode>> = {
   pi: createIdentifier('π'),
   e: createIdentifier('e'),
@@ -26,10 +21,10 @@ const CONSTANTS: Readonly<Record<ConstantName, MathmlNode>> = {
     accent: true,
   }),
   nan: createText('undefined'),
-  EulerGamma: createLetterConstant(createIdentifier('γ'), 'EulerGamma'),
-  GoldenRatio: createLetterConstant(createIdentifier('φ'), 'GoldenRatio'),
+  EulerGamma: createIdentifier('γ'),
+  GoldenRatio: createIdentifier('φ'),
   TribonacciConstant: createUprightIdentifier('TribonacciConstant'),
-  Catalan: createLetterConstant(createUprightIdentifier('G'), 'Catalan'),
+  Catalan: createUprightIdentifier('G'),
   True: createText('True'),
   False: createText('False'),
   None: createText('None'),

@@ -34,7 +34,7 @@ function defineRelation(sign: string): CallNotationBuilder {
   return defineInfix(createOperator(sign, 'REL'), Precedence.relation, Precedence.sum, 2);
 }
 
-function defineOperation(sign: string, maxArgumentCount = Infinity): CallNotationBuilder {
+export function defineOperation(sign: string, maxArgumentCount = Infinity): CallNotationBuilder {
   const operator = createOperator(sign, 'BIN');
   return defineInfix(operator, Precedence.sum, Precedence.application, maxArgumentCount);
 }

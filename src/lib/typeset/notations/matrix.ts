@@ -27,7 +27,7 @@ import { attachSuperscript } from './power';
 const TRANSPOSE_SIGN = createUprightIdentifier('T');
 const INVERSE_SIGN = createRow(createOperator('−', 'ORD'), createNumeral('1'));
 
-function splitEvenly<Item>(items: readonly Item[], partCount: number): Item[][] {
+export function splitEvenly<Item>(items: readonly Item[], partCount: number): Item[][] {
   const partLength = items.length / partCount;
   return Array.from({ length: partCount }, (_, index) =>
     items.slice(index * partLength, (index + 1) * partLength),

@@ -1,0 +1,42 @@
+import type { LatexItem } from './latexItems';
+import { getText, joinTranslations, type Translation } from './translation';
+
+const DIFFERENTIAL_PATTERN = /^\s*[d∂]\s*[A-Za-zΑ-ω□]/;
+const OPERAND_OR_END_PATTERN = /^\s*(?:$|[\wΑ-ω([{|√])/;
+
+/** The offset after the brace that closes the one at `start`. */
+function skipBraces(text: string, start: number): number {
+  let depth = 0;
+  let offset = start;
+  do {
+    depth += Number(text[offset] === '{') - Number(text[offset] === '}');
+  } while (++offset < text.length && depth > 0);
+  return offset;
+}
+
+/** A numerator's leading `d` or `d^{2}`, if an operand or nothing follows it. */
+function findDerivativeHead(numerator: string): string | null {
+  const [start, exponentStart] = /^\s*[d∂](\s*\^\{)?/.exec(numerator) ?? [];
+  if (start === undefined) return null;
+  const end = exponentStart ? skipBraces(numerator, start.length - 1) : start.length;
+  return OPERAND_OR_END_PATTERN.test(numerator.slice(end)) ? numerator.slice(0, end) : null;
+}
+
+/** A quotient, or a derivative if both parts start with a `d`. */
+export function translateFraction(
+  item: LatexItem,
+  numerator: Translation,
+  denominator: Translation,
+): Translation {
+  const [top, bottom] = [getText(numerator), getText(denominator)];
+  const head = DIFFERENTIAL_PATTERN.test(bottom) ? findDerivativeHead(top) : null;
+  if (head !== null) {
+    const operand = top.slice(head.length).trim();
+    if (operand === '') return joinTranslations(item, ` ${head}/`, denominator, ' ');
+    return joinTranslations(item, `{${head}{${operand}}/`, denominator, '}');
+  }
+  // Without inner braces, `2\frac{1}{2}` reads as a mixed number.
+  if (/^\d+\/\d+$/.test(`${top}/${bottom}`))
+    return joinTranslations(item, '{', numerator, '/', denominator, '}');
+  return joinTranslations(item, '{{', numerator, '}/{', denominator, '}}');
+}

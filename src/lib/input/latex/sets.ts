@@ -1,0 +1,139 @@
+import { ParseError } from '../../expression/parseError';
+import type { ItemReader, Translator } from './itemReader';
+import type { LatexItem } from './latexItems';
+import { isRelationSign } from './symbols';
+import {
+  encloseSeveral,
+  getText,
+  isCharacter,
+  isComma,
+  isCommand,
+  joinTranslations,
+  joinWithCommas,
+  printItems,
+  splitItems,
+  type Translation,
+} from './translation';
+
+function isMembership(item: LatexItem): boolean {
+  return isCommand(item, 'in');
+}
+
+function isConditionSign(item: LatexItem): boolean {
+  const isConnective = isCommand(
+    item,
+    'land',
+    'wedge',
+    'lor',
+    'vee',
+    'oplus',
+    'Rightarrow',
+    'Leftrightarrow',
+  );
+  return isConnective || isMembership(item) || isRelationSign(item);
+}
+
+function countConditionSigns(items: readonly LatexItem[]): number {
+  return splitItems(items, isConditionSign).length - 1;
+}
+
+/** `{f(n) | n ∈ S}`, from the two sides of each `∈`. */
+function translateImageSet(
+  item: LatexItem,
+  element: LatexItem[],
+  memberships: LatexItem[][][],
+  { translate }: Translator,
+): Translation {
+  const variables = memberships.map(([variable = []]) => translate(variable));
+  const sets = memberships.map(([, set = []]) => translate(set));
+  const mapping = joinTranslations(
+    item,
+    'Lambda(',
+    encloseSeveral(item, variables),
+    ', ',
+    translate(element),
+    ')',
+  );
+  return joinTranslations(item, ' ImageSet(', joinWithCommas(item, [mapping, ...sets]), ')');
+}
+
+/** `{x ∈ S | condition}` and `{f(n) | n ∈ S}`. */
+function translateSetBuilder(
+  item: LatexItem,
+  element: LatexItem[],
+  condition: LatexItem[],
+  translator: Translator,
+): Translation {
+  const [variable = [], ...baseSets] = splitItems(element, isMembership).map(translator.translate);
+  const conditions = splitItems(condition, isComma);
+  const memberships = conditions.map((part) => splitItems(part, isMembership));
+  const isImage =
+    baseSets.length === 0 &&
+    memberships.every((sides) => sides.length === 2) &&
+    conditions.every((part) => countConditionSigns(part) === 1);
+  if (isImage) return translateImageSet(item, element, memberships, translator);
+  if (/^\s*\d|[-+*/^]/.test(getText(variable))) {
+    throw new ParseError('Put one variable before the bar, or only “n ∈ S” after it', item.span);
+  }
+  const parts = joinWithCommas(item, conditions.map(translator.translate));
+  const conjunction = conditions.length > 1 ? joinTranslations(item, 'And(', parts, ')') : parts;
+  return joinTranslations(
+    item,
+    ' ConditionSet(',
+    joinWithCommas(item, [variable, conjunction, ...baseSets]),
+    ')',
+  );
+}
+
+/** Splits at `\mid`, or at a lone `:` or `|` that a condition follows. */
+function splitSetBuilder(content: readonly LatexItem[]): LatexItem[][] {
+  const midParts = splitItems(content, (part) => isCommand(part, 'mid'));
+  if (midParts.length > 1) return midParts;
+  const colonParts = splitItems(
+    content,
+    (part) => isCharacter(part, ':') || isCommand(part, 'colon'),
+  );
+  const barParts = splitItems(
+    content,
+    (part, previous) => isCharacter(part, '|') && !isCommand(previous, 'left', 'right'),
+  );
+  const isBuilder = (parts: LatexItem[][]): boolean =>
+    parts.length === 2 && countConditionSigns(parts[1] ?? []) > 0;
+  return [colonParts, barParts].find(isBuilder) ?? midParts;
+}
+
+/** The content of `\{ … \}`: a set builder, a dictionary or a finite set. */
+export function translateSet(
+  item: LatexItem,
+  content: readonly LatexItem[],
+  translator: Translator,
+): Translation {
+  const [element = [], condition] = splitSetBuilder(content);
+  if (condition) return translateSetBuilder(item, element, condition, translator);
+  const entries = splitItems(content, isComma).map((entry) =>
+    splitItems(entry, (part) => isCharacter(part, ':')),
+  );
+  if (entries.every((entry) => entry.length === 2)) {
+    const pairs = entries.map((entry) =>
+      joinTranslations(item, '(', joinWithCommas(item, entry.map(translator.translate)), ')'),
+    );
+    return joinTranslations(item, ' Dict(', joinWithCommas(item, pairs), ')');
+  }
+  return printItems(content) === ''
+    ? joinTranslations(item, '∅')
+    : joinTranslations(item, ' FiniteSet(', translator.translate(content), ')');
+}
+
+/** `\{ … \}`. */
+export function translateBraces(
+  item: LatexItem,
+  reader: ItemReader,
+  translator: Translator,
+): Translation {
+  const content = reader.readEnclosed(
+    item,
+    (part) => isCommand(part, '{'),
+    (part) => isCommand(part, '}'),
+  );
+  return translateSet(item, content, translator);
+}

@@ -1,0 +1,161 @@
+import { listBinderVariables } from '../expression/binders';
+import type { ConstantName, Expression } from '../expression/expression';
+import { findParent } from '../expression/path';
+import { isArithmetic, isCondition } from '../expression/validation';
+import { isPair, isSetOperand } from '../input/notations/setsAndLogic';
+import { convertToSystem, isNestedList } from '../input/reinterpretNode';
+import type { NotationOverride } from './buildMathml';
+import { buildBlockMatrix, buildEntry, buildLatexArray } from './latexMatrices';
+import {
+  createNameContext,
+  markFunctionName,
+  markSymbolName,
+  type NameContext,
+} from './latexNames';
+import {
+  createParenthesized,
+  createRow,
+  createText,
+  createUprightIdentifier,
+  withLatexCommand,
+} from './mathml';
+import {
+  buildOperand,
+  buildOperandList,
+  createAtom,
+  getChildOperand,
+  isCallTo,
+  Precedence,
+  type Notation,
+  type Operand,
+} from './notation';
+import { buildSequence } from './notations/brackets';
+import { buildCall, buildNamedCall } from './notations/call';
+import { defineOperation } from './notations/infix';
+import { applyToArguments, LETTER_FUNCTION_NOTATIONS } from './notations/specialFunction';
+
+/** Constants whose conventional letter could also be a name of the user's. */
+const LETTER_CONSTANT_NAMES: readonly ConstantName[] = ['EulerGamma', 'GoldenRatio', 'Catalan'];
+
+/** A plain `\times` pastes back as multiplication. */
+const buildCartesianProduct = defineOperation('⨉');
+
+/** `\mathinner{[0, 1]}` is an interval, where `[0, 1]` alone would be a list. */
+function buildInterval(interval: Operand, root: Expression): Notation | null {
+  const position = findParent(root, interval.path);
+  if (position && isSetOperand(position.parent, position.index)) return null;
+  const { mathml } = buildCall(interval, 'Interval');
+  const fences = `${mathml.children[0]?.text}${mathml.children[2]?.text}`;
+  const isAmbiguous = fences === '()' || fences === '[]' || position?.parent.kind === 'product';
+  return createAtom(isAmbiguous ? withLatexCommand(mathml, 'mathinner') : mathml);
+}
+
+/** The variable of the derivative by `f(x)` would paste back as a product. */
+function hasCompoundVariable({ expression }: Operand): boolean {
+  return listBinderVariables(expression).some(({ node }) => 'children' in node);
+}
+
+/** Whether the call's notation has another reading, so that only its name is safe. */
+function needsFunctionName(call: Operand, name: string): boolean {
+  const { children } = call;
+  switch (name) {
+    case 'Derivative':
+    case 'Limit':
+      return hasCompoundVariable(call);
+    case 'Integral':
+      // One limit alone is refused as incomplete.
+      return hasCompoundVariable(call) || children.some(({ expression }) => isPair(expression));
+    case 'Dict':
+      return children.length === 0;
+    case 'ConditionSet':
+      // {x ∣ y ∈ S} reads as the image of S.
+      return children.length === 2 && children.some((child) => isCallTo(child, 'Contains'));
+    case 'Abs':
+      // Bars around a matrix are its determinant.
+      return children.some(({ expression }) => expression.kind === 'matrix');
+    case 'Or':
+      // `x = 1 ∨ y` reads as two values of x.
+      return (
+        children[0]?.expression.kind === 'relation' &&
+        !children.every(({ expression }) => isCondition(expression))
+      );
+    default:
+      return Object.hasOwn(LETTER_FUNCTION_NOTATIONS, name);
+  }
+}
+
+/** Whether the collection would paste back as a system, a matrix, an interval or mere brackets. */
+function isAmbiguousCollection(operand: Operand, root: Expression): boolean {
+  const { expression, path, children } = operand;
+  if (isNestedList(expression)) return true;
+  const position = findParent(root, path);
+  if (!position) return convertToSystem(expression) !== expression;
+  return isCallTo(operand, 'FiniteSet')
+    ? children.length === 1 && isArithmetic(position.parent)
+    : isPair(expression) && isSetOperand(position.parent, position.index);
+}
+
+/** Round brackets around an ambiguous collection keep it what it is. */
+function encloseCollection({ mathml }: Notation): Notation {
+  return createAtom(createParenthesized(mathml));
+}
+
+function buildLatexCall(call: Operand, name: string, { root }: NameContext): Notation | null {
+  if (needsFunctionName(call, name)) return buildNamedCall(call, name);
+  if (name === 'FiniteSet' && isAmbiguousCollection(call, root))
+    return encloseCollection(buildCall(call, name));
+  if (name === 'Interval') return buildInterval(call, root);
+  return name === 'ProductSet' ? buildCartesianProduct(call) : null;
+}
+
+/** An option has no space before its `=`, unlike an equation. */
+function buildOption(option: Operand, name: string): Notation {
+  const value = buildOperand(getChildOperand(option, 0), Precedence.sum);
+  return { mathml: createRow(createText(`${name}=`), value), precedence: Precedence.relation };
+}
+
+function buildLatexNotation(operand: Operand, context: NameContext): Notation | null {
+  const { expression, path, children } = operand;
+  switch (expression.kind) {
+    case 'symbol': {
+      const name = markSymbolName(expression.name, path, context);
+      return name && createAtom(name);
+    }
+    case 'constant':
+      return LETTER_CONSTANT_NAMES.includes(expression.name)
+        ? createAtom(createUprightIdentifier(expression.name))
+        : null;
+    case 'undefinedCall': {
+      const name = markFunctionName(expression.name);
+      return name && applyToArguments(name, children);
+    }
+    case 'call':
+      return buildLatexCall(operand, expression.name, context);
+    case 'keyword':
+      return buildOption(operand, expression.name);
+    case 'tuple':
+    case 'list':
+      return isAmbiguousCollection(operand, context.root)
+        ? encloseCollection(buildSequence(operand, expression.kind))
+        : null;
+    case 'system':
+      // Rows with no relation in them, such as blanks, would paste back as a tuple.
+      return expression.children.some((part) => 'children' in part)
+        ? null
+        : { mathml: buildOperandList(children), precedence: Precedence.relation };
+    case 'index':
+      return buildEntry(operand, context);
+    case 'array':
+      return buildLatexArray(operand, expression.shape);
+    case 'matrix':
+      return buildBlockMatrix(operand, expression.columnCount);
+    default:
+      return null;
+  }
+}
+
+/** The notations that LaTeX uses for `root` where the screen's would paste back as something else. */
+export function createLatexOverride(root: Expression): NotationOverride {
+  const context = createNameContext(root);
+  return (operand) => buildLatexNotation(operand, context);
+}
