@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { expectSource, expectStepNumber, startSession } from './support/app';
+import { recordEngineMessages } from './support/engineMessages';
 import { locateCaret, locatePart, selectFormulaPart, startTouch } from './support/formula';
 
 /** Selects the marked part and drags it to the marked gap, without releasing it. */
@@ -64,4 +65,21 @@ test('a part that is held first can still be dragged', async ({ page }) => {
   await touch.moveTo(target);
   await touch.release();
   await expectSource(page, 'x = 3 - 5');
+});
+
+test('dragging makes no engine request until the release', async ({ page }) => {
+  await startSession(page, '(x + 1)**2 + 5 = 3');
+  await selectFormulaPart(page, '«(x + 1)**2» + 5 = 3');
+  const countEngineMessages = await recordEngineMessages(page);
+  const leftTarget = await locateCaret(page, '(x + 1)**2 + 5‸ = 3');
+  const rightTarget = await locateCaret(page, '(x + 1)**2 + 5 = 3‸');
+
+  const touch = await startTouch(page, await locatePart(page, '«(x + 1)**2» + 5 = 3'));
+  await touch.moveTo(leftTarget);
+  await touch.moveTo(rightTarget);
+
+  await expect(page.getByTestId('drop-preview')).toContainText('to the right');
+  expect(await countEngineMessages()).toBe(0);
+  await touch.release();
+  await expect.poll(countEngineMessages).toBeGreaterThan(0);
 });
