@@ -10,6 +10,7 @@ from .errors import DIVISION_BY_ZERO_MESSAGE, TOO_LARGE_MESSAGE, RefusalError
 
 # Intermediate values may exceed what a formula can hold, as in `2**100000/2**99999`.
 MAX_DIGIT_COUNT = 200_000
+_INDETERMINATE_MESSAGE = "This is undefined: it has an indeterminate form"
 
 
 def is_matrix(value: Any) -> bool:
@@ -28,7 +29,7 @@ def require_square(matrix: Any, subject: str) -> None:
         )
 
 
-def to_operand(value: Any) -> Any:
+def convert_to_operand(value: Any) -> Any:
     """Return `value` as an operand of arithmetic. Lists and tuples would repeat or concatenate."""
     if isinstance(value, Poly):
         return value.as_expr()
@@ -42,7 +43,7 @@ def add_terms(terms: list[Any]) -> Any:
     are_scalars = all(isinstance(term, Expr) and not is_matrix(term) for term in terms)
     total = Add(*terms) if are_scalars and len(terms) > 1 else reduce(_add_values, terms)
     if total is S.NaN:
-        raise RefusalError("This is undefined: it has an indeterminate form")
+        raise RefusalError(_INDETERMINATE_MESSAGE)
     return total
 
 
@@ -59,7 +60,7 @@ def _add_values(left: Any, right: Any) -> Any:
     return left + right
 
 
-def multiply(left: Any, right: Any) -> Any:
+def multiply_values(left: Any, right: Any) -> Any:
     if is_matrix(left) and is_matrix(right) and left.cols != right.rows:
         raise RefusalError(
             f"A {describe_shape(left)} matrix can’t be multiplied by "
@@ -68,7 +69,7 @@ def multiply(left: Any, right: Any) -> Any:
     return left * right
 
 
-def divide(numerator: Any, denominator: Any) -> Any:
+def divide_values(numerator: Any, denominator: Any) -> Any:
     if is_matrix(denominator):
         raise RefusalError("Nothing can be divided by a matrix; multiply by its inverse")
     if denominator.is_zero or (denominator.is_Add and denominator.expand(deep=False) == 0):
@@ -83,6 +84,8 @@ def raise_to_power(base: Any, exponent: Any) -> Any:
         return exponent.as_explicit().exp()
     elif base.is_zero and exponent.is_negative:
         raise RefusalError(DIVISION_BY_ZERO_MESSAGE)
+    elif exponent is S.Zero and base.is_infinite:
+        raise RefusalError(_INDETERMINATE_MESSAGE)
     elif exponent.is_Rational and base.is_number:
         magnitudes = [max(abs(number.p), number.q) for number in base.atoms(Rational)]
         digits_per_factor = math.log10(max(magnitudes, default=1))

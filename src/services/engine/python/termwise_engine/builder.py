@@ -17,8 +17,8 @@ from .names import CONSTANTS
 NOT_MATHEMATICS_MESSAGE = "This isn’t mathematics that Termwise can compute"
 
 _OPERATORS: dict[type[ast.operator], Callable[[Any, Any], Any]] = {
-    ast.Mult: arithmetic.multiply,
-    ast.Div: arithmetic.divide,
+    ast.Mult: arithmetic.multiply_values,
+    ast.Div: arithmetic.divide_values,
     ast.Pow: arithmetic.raise_to_power,
 }
 
@@ -38,7 +38,7 @@ Scope = Mapping[str, Any]
 
 def build_object(python_text: str, context: RequestContext) -> Any:
     """Return the object that `python_text` denotes, or raise `RefusalError`."""
-    return _Builder(context).build(ast.parse(python_text, mode="eval").body, {})
+    return _Builder(context).build_node(ast.parse(python_text, mode="eval").body, {})
 
 
 def _get_symbol_name(node: ast.expr) -> str | None:
@@ -53,7 +53,7 @@ class _Builder:
     def __init__(self, context: RequestContext) -> None:
         self._context = context
 
-    def build(self, node: ast.expr, scope: Scope) -> Any:
+    def build_node(self, node: ast.expr, scope: Scope) -> Any:
         """Build `node`. `scope` maps the names of the enclosing bound variables to symbols."""
         match node:
             case ast.Constant(value=bool() | None as value):
@@ -71,20 +71,24 @@ class _Builder:
             case ast.BinOp():
                 return self._build_operation(node, scope)
             case ast.Tuple(elts=elements):
-                return tuple(self.build(element, scope) for element in elements)
+                return tuple(self.build_node(element, scope) for element in elements)
             case ast.List(elts=elements):
-                return [self.build(element, scope) for element in elements]
+                return [self.build_node(element, scope) for element in elements]
             case ast.Attribute(value=operand, attr="T"):
-                return call_function("transpose", [self.build(operand, scope)], {}, self._context)
+                return call_function(
+                    "transpose", [self.build_node(operand, scope)], {}, self._context
+                )
             case ast.Subscript(value=operand, slice=index):
-                return self._build_entry(self.build(operand, scope), self.build(index, scope))
+                return self._build_entry(
+                    self.build_node(operand, scope), self.build_node(index, scope)
+                )
             case ast.Call():
                 return self._build_call(node, scope)
             case _:
                 raise RefusalError(NOT_MATHEMATICS_MESSAGE)
 
     def _build_operand(self, node: ast.expr, scope: Scope) -> Any:
-        return arithmetic.to_operand(self.build(node, scope))
+        return arithmetic.convert_to_operand(self.build_node(node, scope))
 
     def _build_operation(self, node: ast.expr, scope: Scope) -> Any:
         # A sum of n terms is a left-nested tree of depth n, which recursion would not survive.
@@ -141,13 +145,13 @@ class _Builder:
             ):
                 return name, text
             case str(name), value:
-                return name, self.build(value, scope)
+                return name, self.build_node(value, scope)
 
     def _build_arguments(self, name: str, nodes: list[ast.expr], scope: Scope) -> list[Any]:
         """Build a call's arguments. A variable that ranges between limits ignores its declared
         assumptions: a positive `x` must not make `Abs(x)` equal `x` between -1 and 1."""
         if name not in _BINDER_ASSUMPTIONS or not nodes:
-            return [self.build(node, scope) for node in nodes]
+            return [self.build_node(node, scope) for node in nodes]
         limits: list[Any] = []
         for node in reversed(nodes[1:]):
             match node:
@@ -155,8 +159,10 @@ class _Builder:
                     variable
                 ):
                     symbol = Symbol(variable_name, **_BINDER_ASSUMPTIONS[name])
-                    limits.append((symbol, self.build(lower, scope), self.build(upper, scope)))
+                    limits.append(
+                        (symbol, self.build_node(lower, scope), self.build_node(upper, scope))
+                    )
                     scope = {**scope, variable_name: symbol}
                 case _:
-                    limits.append(self.build(node, scope))
-        return [self.build(nodes[0], scope), *reversed(limits)]
+                    limits.append(self.build_node(node, scope))
+        return [self.build_node(nodes[0], scope), *reversed(limits)]

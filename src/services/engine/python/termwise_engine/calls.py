@@ -19,6 +19,7 @@ from sympy import (
     S,
     Sum,
     ZeroMatrix,
+    log,
 )
 
 from .arithmetic import is_matrix
@@ -41,12 +42,18 @@ def create_limit(expression: Any, variable: Any, point: Any, dir: str = "+-") ->
     return Limit(expression, variable, point, dir)
 
 
+def create_logarithm(argument: Any, *base: Any, **keywords: Any) -> Any:
+    """Return `log`, which SymPy takes to be 0 for the base 0."""
+    return S.NaN if base == (S.Zero,) else log(argument, *base, **keywords)
+
+
 # Functions whose meaning in a formula differs from SymPy's default.
 _OVERRIDES: dict[str, Callable[..., Any]] = {
     **MATRIX_CONSTRUCTORS,
     "Limit": create_limit,
     "Matrix": ImmutableMatrix,
     "cbrt": lambda radicand: create_root(radicand, Integer(3)),
+    "log": create_logarithm,
     "real_root": create_root,
     "root": create_root,
     # By default, SymPy silently leaves out the roots that it can’t write in radicals.

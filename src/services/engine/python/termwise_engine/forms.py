@@ -1,4 +1,4 @@
-"""Textbook forms of fractions and roots that SymPy's constructors do not keep."""
+"""Forms of sums, fractions and roots that SymPy's constructors do not give."""
 
 from typing import Any
 
@@ -34,3 +34,17 @@ def split_square_factors(radicand: Any) -> tuple[Any, Any]:
         else:
             inside *= term
     return outside, sympy.expand(inside) if sympy.denom(inside) == 1 else inside
+
+
+def multiply_out(expression: Any) -> Any:
+    """Expand products and powers of sums, keeping exponentials and logarithms whole."""
+    return sympy.expand(expression, power_exp=False, log=False)
+
+
+def get_numerator(expression: Any) -> Any:
+    """Return the numerator of `expression` over a common denominator."""
+    return sympy.numer(sympy.together(expression))
+
+
+def expand_numerator(expression: Any) -> Any:
+    return sympy.expand(get_numerator(expression))

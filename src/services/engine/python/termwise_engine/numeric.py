@@ -28,6 +28,7 @@ _FUNCTIONS: dict[str, Callable[..., Any]] = {
             "atanh",
             "erf",
             "exp",
+            "floor",
             "gamma",
             "log",
         ]
@@ -36,8 +37,10 @@ _FUNCTIONS: dict[str, Callable[..., Any]] = {
     "Add": lambda *terms: math.fsum(terms),
     "Max": max,
     "Min": min,
+    "Mod": lambda dividend, divisor: dividend % divisor,
     "Mul": lambda *factors: math.prod(factors),
     "Pow": math.pow,
+    "ceiling": math.ceil,
     "cot": lambda angle: 1 / math.tan(angle),
     "csc": lambda angle: 1 / math.sin(angle),
     "factorial": lambda value: math.gamma(value + 1),
@@ -50,13 +53,13 @@ def compile_real_function(expression: Any, variable: Any) -> RealFunction:
     """Return `expression` as a function of `variable` that gives NaN where it is not real."""
     function = _compile_expression(expand_real_roots(expression), variable)
 
-    def evaluate(value: float) -> float:
+    def evaluate_at(value: float) -> float:
         try:
             return function(value)
         except (ArithmeticError, TypeError, ValueError):
             return math.nan
 
-    return evaluate
+    return evaluate_at
 
 
 def _compile_expression(expression: Any, variable: Any) -> RealFunction:

@@ -8,6 +8,7 @@ from sympy import (
     Add,
     Expr,
     Function,
+    I,
     Mul,
     cot,
     csc,
@@ -16,13 +17,15 @@ from sympy import (
     expand,
     factor,
     fraction,
+    im,
     powsimp,
+    re,
     sec,
     sign,
     tan,
 )
 
-from ..symbols import create_real_dummies, invert_mapping
+from ..symbols import create_real_dummies, invert_mapping, is_declared_complex
 
 
 class _Tangent(Function):
@@ -37,7 +40,14 @@ class _Cotangent(Function):
         return -(csc(self.args[0]) ** 2)
 
 
-def differentiate(expression: Any, variable_counts: Sequence[Any]) -> Any:
+class _RealAbs(Function):
+    """`Abs` of a real argument. SymPy does not know that `tan(x)` or `log(x)` is real."""
+
+    def fdiff(self, argindex: int = 1) -> Any:
+        return sign(self.args[0])
+
+
+def compute_derivative(expression: Any, variable_counts: Sequence[Any]) -> Any:
     """Differentiate along the real line, by each `(variable, order)` of `variable_counts`."""
     renamed = expression.replace(tan, _Tangent).replace(cot, _Cotangent)
     derivative = _differentiate_on_reals(renamed, variable_counts)
@@ -52,13 +62,18 @@ def differentiate(expression: Any, variable_counts: Sequence[Any]) -> Any:
 
 
 def _differentiate_on_reals(expression: Any, variable_counts: Sequence[Any]) -> Any:
-    if not expression.has(Abs, sign):
+    if not expression.has(Abs, sign, re, im):
         return diff(expression, *variable_counts)
     # Over the complex plane, the derivative of `Abs` is a formula in `re` and `im`.
     dummies = create_real_dummies(expression.free_symbols)
     real_counts = [(dummies.get(variable, variable), order) for variable, order in variable_counts]
-    derivative = diff(expression.xreplace(dummies), *real_counts)
+    renamed = expression.replace(_is_real_abs, lambda node: _RealAbs(*node.args))
+    derivative = diff(renamed.xreplace(dummies), *real_counts).replace(_RealAbs, Abs)
     return derivative.replace(Mul, _cancel_sign_over_abs).xreplace(invert_mapping(dummies))
+
+
+def _is_real_abs(node: Any) -> bool:
+    return isinstance(node, Abs) and not node.has(I) and not is_declared_complex(node)
 
 
 def _cancel_sign_over_abs(*factors: Any) -> Any:

@@ -21,7 +21,7 @@ from sympy import (
     Tuple,
 )
 
-from .derivatives import differentiate
+from .derivatives import compute_derivative
 from .integrals import evaluate_integral
 from .limits import evaluate_limit
 from .sums import evaluate_sum
@@ -43,7 +43,7 @@ def evaluate_calculus(value: Any) -> Any:
         case Sum() | Product():
             return evaluate_sum(node)
         case Derivative():
-            return differentiate(node.expr, node.variable_count)
+            return compute_derivative(node.expr, node.variable_count)
         case Determinant() | Subs() | MatrixExpr() | Trace():
             return node.doit()
         case Add() | Mul() | Pow() | Tuple():

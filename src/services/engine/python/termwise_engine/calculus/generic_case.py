@@ -3,24 +3,27 @@
 from typing import Any
 
 from sympy import (
-    Abs,
     And,
     Dummy,
     Eq,
     Gt,
     Integral,
-    Le,
-    Lt,
     Mul,
     Ne,
+    Not,
+    Or,
     Piecewise,
     Pow,
     S,
     Sum,
     arg,
+    count_ops,
     denom,
+    expand,
     factor,
-    pi,
+    ordered,
+    solve,
+    to_dnf,
     together,
 )
 
@@ -38,7 +41,9 @@ def evaluate_generic_case(operand: Any, conditions: list[Any]) -> Any:
     dummies = {radius: Dummy(radius.name, positive=True) for radius in radii}
     value = evaluate_calculus(operand.xreplace(dummies)).xreplace(invert_mapping(dummies))
     found = [Gt(radius, 0) for radius in sorted(radii, key=str)]
-    found += [condition for node in integrals for condition in list_pole_conditions(node)]
+    found += [
+        item for node in integrals for item in list_pole_conditions(node) if item.free_symbols
+    ]
     if not operand.has(Piecewise):
         value = value.replace(Piecewise, lambda *pieces: _select_generic_piece(pieces, found))
     if integrals:
@@ -75,7 +80,7 @@ def _select_generic_piece(pieces: tuple[Any, ...], conditions: list[Any]) -> Any
         if all(relation.is_Relational and not relation.has(arg) for relation in relations):
             conditions += relations
             return first_piece
-    for piece, condition in pieces:
+    for index, (piece, condition) in enumerate(pieces):
         truth = condition.replace(lambda node: node.is_Relational, _get_generic_truth)
         if truth is S.true:
             symbols = {symbol for _, case in pieces for symbol in case.free_symbols}
@@ -85,10 +90,30 @@ def _select_generic_piece(pieces: tuple[Any, ...], conditions: list[Any]) -> Any
             conditions += [
                 Ne(divisor, 0) for divisor in divisors if set() < divisor.free_symbols <= symbols
             ]
+            special_cases = Or(*(case for _, case in pieces[:index]), Not(condition))
+            _exclude_cases(special_cases, conditions)
             return piece
         if truth is not S.false:
             break
     return Piecewise(*pieces)
+
+
+def _exclude_cases(special_cases: Any, conditions: list[Any]) -> None:
+    """Append a condition for each special case, such as `m = n`, that `conditions` still allow."""
+    for case in sorted(ordered(Or.make_args(to_dnf(special_cases))), key=count_ops):
+        equations = [item for item in ordered(And.make_args(case)) if isinstance(item, Eq)]
+        if not equations:
+            continue
+        solutions: Any = solve(equations, dict=True)
+        if not all(_breaks_condition(solution, conditions) for solution in solutions):
+            conditions.append(Ne(*equations[0].args))
+
+
+def _breaks_condition(values: dict[Any, Any], conditions: list[Any]) -> bool:
+    return any(
+        isinstance(item, Ne) and expand((item.lhs - item.rhs).xreplace(values)) == 0
+        for item in conditions
+    )
 
 
 def _get_generic_truth(relation: Any) -> Any:
@@ -99,8 +124,8 @@ def _get_generic_truth(relation: Any) -> Any:
 
 
 def _restate_for_reals(condition: Any) -> Any:
-    """Replace "`a` lies in the right half-plane" with `a > 0`, which implies it."""
-    for angle in condition.atoms(arg):
-        if condition in (Lt(Abs(angle), pi / 2), Le(Abs(angle), pi / 2), Eq(Abs(angle), 0)):
-            return Gt(angle.args[0], 0)
+    """Replace "`a` lies in a sector around the positive axis" with `a > 0`, which implies it."""
+    angles = condition.atoms(arg)
+    if len(angles) == 1 and condition.xreplace(dict.fromkeys(angles, S.Zero)) is S.true:
+        return Gt(angles.pop().args[0], 0)
     return condition

@@ -2,22 +2,41 @@
 
 from typing import Any
 
-from sympy import AccumBounds, Dummy, Piecewise, Product, S, Sum, factor
+from sympy import (
+    AccumBounds,
+    Add,
+    Dummy,
+    Mul,
+    Piecewise,
+    Product,
+    Sum,
+    combsimp,
+    factor,
+    factorial,
+    gamma,
+)
 
 from ..errors import RefusalError
+from ..nodes import is_undefined
+from .convergence import is_divergent
+
+_MAX_WRITTEN_TERM_COUNT = 100
 
 
 def evaluate_sum(node: Any) -> Any:
     noun = "sum" if isinstance(node, Sum) else "product"
+    _, lower, upper = node.limits[-1]
+    operation = Add if isinstance(node, Sum) else Mul
+    if (upper - lower).is_finite and (upper - lower).is_number and not (upper - lower).is_integer:
+        raise RefusalError(f"The limits of a {noun} must be whole numbers")
+    if is_empty_range(node):
+        return operation.identity
+    if (inner_sums := _list_inner_sums(node)) is not None:
+        return operation(*map(evaluate_sum, inner_sums))
     value = node.doit()
-    upper = node.limits[-1][2]
     if value.has(Sum) and upper.is_Symbol and upper.is_real is None:
-        # An upper limit such as `n` counts terms, but SymPy answers for every complex `n`.
-        count = Dummy(integer=True, nonnegative=True)
-        closed_form = node.xreplace({upper: count}).doit().xreplace({count: upper})
-        if not closed_form.has(Sum):
-            value = Piecewise((closed_form, upper >= 0), (node, True))
-    if value.has(S.NaN, S.ComplexInfinity):
+        value = _evaluate_for_counts(node, upper) or value
+    if is_undefined(value):
         raise RefusalError(f"This {noun} is undefined")
     if value.has(AccumBounds) or (value.has(Sum, Product) and not isinstance(value, Piecewise)):
         raise RefusalError(
@@ -29,11 +48,30 @@ def evaluate_sum(node: Any) -> Any:
     return factor(value) if upper_symbols and value.is_polynomial(*upper_symbols) else value
 
 
-def is_divergent(node: Any) -> bool:
-    """Whether a convergence test proves that the sum or product `node` diverges."""
-    if node.free_symbols or len(node.limits) != 1:
+def is_empty_range(node: Any) -> bool:
+    """Whether `node` is a sum or product with reversed limits, which SymPy negates or inverts."""
+    if not isinstance(node, Sum | Product):
         return False
-    try:
-        return not node.is_convergent()
-    except NotImplementedError:
-        return False
+    _, lower, upper = node.limits[-1]
+    return bool((upper - lower).is_negative)
+
+
+def _list_inner_sums(node: Any) -> list[Any] | None:
+    """Write out the outer sum if an inner range depends on its index, and so may be empty."""
+    *inner_limits, (index, lower, upper) = node.limits
+    is_short = (upper - lower).is_Integer and upper - lower < _MAX_WRITTEN_TERM_COUNT
+    if not (is_short and any(limit.has(index) for limit in inner_limits)):
+        return None
+    inner = node.func(node.function, *inner_limits)
+    return [inner.xreplace({index: lower + offset}) for offset in range(upper - lower + 1)]
+
+
+def _evaluate_for_counts(node: Any, upper: Any) -> Any:
+    """Take `upper` to count terms, where SymPy answers for every complex value. May return None."""
+    for minimum, assumption in ((0, "nonnegative"), (1, "positive")):
+        count = Dummy(integer=True, **{assumption: True})
+        closed_form = node.xreplace({upper: count}).doit()
+        if not closed_form.has(Sum):
+            simplified = combsimp(closed_form) if closed_form.has(gamma, factorial) else closed_form
+            return Piecewise((simplified.xreplace({count: upper}), upper >= minimum), (node, True))
+    return None

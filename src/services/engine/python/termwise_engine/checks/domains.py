@@ -8,7 +8,7 @@ from sympy import Dummy, Expr
 from .identities import list_sign_cases, prove_zero
 from .implication import refute_by_signs
 from .signs import Sign
-from .statements import Constraint, list_variables, substitute_constraints
+from .statements import Constraint, collect_variables, substitute_constraints
 
 _MAX_SPLIT_VARIABLE_COUNT = 2
 
@@ -22,7 +22,7 @@ def prove_zero_on_domain(expression: Expr, constraints: Sequence[Constraint]) ->
 
 def _prove_by_signs(expression: Any, constraints: Sequence[Constraint]) -> bool:
     """Proves each combination of signs that a constraint such as `x/y > 0` allows."""
-    variables = list_variables(item.expression for item in constraints if item.is_inequality)
+    variables = collect_variables(item.expression for item in constraints if item.is_inequality)
     if not 0 < len(variables) <= _MAX_SPLIT_VARIABLE_COUNT or not all(
         item.is_real for item in variables
     ):
@@ -39,7 +39,7 @@ def _narrow_variables(expression: Any, constraints: Sequence[Constraint]) -> Exp
     bounds = [item for item in constraints if item.is_inequality]
     while bounds:
         bound = bounds.pop()
-        variables = list_variables([bound.expression])
+        variables = collect_variables([bound.expression])
         if len(variables) != 1 or not (slope := bound.expression.diff(variables[0])).is_Rational:
             continue
         direction = 1 if Sign.POSITIVE in bound.signs else -1

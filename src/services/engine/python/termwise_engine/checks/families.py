@@ -12,8 +12,8 @@ from .statements import (
     Alternative,
     Constraint,
     Statement,
+    collect_variables,
     list_constraints,
-    list_variables,
 )
 
 _CUSTOMARY_PARAMETER_NAMES = ("n", "k", "m")
@@ -22,8 +22,8 @@ _CUSTOMARY_PARAMETER_NAMES = ("n", "k", "m")
 def list_family_parameters(previous: Statement, following: Statement) -> list[Symbol]:
     """The variables that stand for "some integer": multiples of pi, and integers that are new."""
     expressions = [item.expression for item in list_constraints([previous, following])]
-    variables = list_variables(expressions)
-    old_variables = list_variables(item.expression for item in list_constraints([previous]))
+    variables = collect_variables(expressions)
+    old_variables = collect_variables(item.expression for item in list_constraints([previous]))
     return [
         variable
         for variable in variables

@@ -20,25 +20,21 @@ from sympy import (
     log,
     logcombine,
     minimal_polynomial,
-    numer,
     sign,
     simplify,
-    together,
 )
 from sympy.functions.elementary.hyperbolic import HyperbolicFunction
 from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
+from ..forms import expand_numerator
+from ..nodes import is_undefined
+
 _MAX_SPLIT_VARIABLE_COUNT = 3
-
-
-def get_numerator(expression: Expr) -> Any:
-    """The expanded numerator of `expression` over a common denominator."""
-    return expand(numer(together(expression)))
 
 
 def prove_zero_by_expansion(expression: Expr) -> bool:
     """The fast part of `prove_zero`. It decides every identity of rational functions."""
-    return expression == 0 or get_numerator(expression) == 0
+    return expression == 0 or expand_numerator(expression) == 0
 
 
 @cacheit
@@ -55,9 +51,9 @@ def _list_forms(expression: Expr) -> Iterator[Any]:
     """Yields expressions that are zero exactly if `expression` is, cheapest first."""
     if expression.has(TrigonometricFunction, HyperbolicFunction):
         exponential_form = expression.rewrite([TrigonometricFunction, HyperbolicFunction], exp)
-        yield get_numerator(expand(exponential_form))
+        yield expand_numerator(expand(exponential_form))
     if any(power.exp.free_symbols for power in expression.atoms(Pow)):
-        yield get_numerator(expand(expression.rewrite(Pow, exp)))
+        yield expand_numerator(expand(expression.rewrite(Pow, exp)))
     yield expand(expand_log(factor(expression, deep=True), factor=True))
     if expression.has(log):
         yield logcombine(expression).replace(log, lambda argument: log(cancel(argument)))
@@ -85,7 +81,3 @@ def list_sign_cases(variables: Sequence[Symbol]) -> Iterator[dict[Symbol, Expr]]
     """Yields substitutions that make each of the real `variables` positive, negative or zero."""
     choices = [(Dummy(positive=True), -Dummy(positive=True), S.Zero) for _ in variables]
     return (dict(zip(variables, values, strict=True)) for values in product(*choices))
-
-
-def is_undefined(expression: Expr) -> bool:
-    return expression.has(S.ComplexInfinity, S.NaN)

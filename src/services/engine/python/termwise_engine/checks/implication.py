@@ -6,18 +6,21 @@ from math import prod
 
 from sympy import LC, Dummy, Expr, Mul, S, Symbol, expand, groebner, rem
 
-from .identities import get_numerator, is_undefined, prove_zero, prove_zero_by_expansion
+from ..forms import expand_numerator
+from ..nodes import is_undefined
+from .factors import list_factors
+from .identities import prove_zero, prove_zero_by_expansion
 from .monotonic import remove_increasing_function
-from .sign_chart import build_sign_chart, list_factors
+from .sign_chart import build_sign_chart
 from .signs import Sign
 from .statements import (
     SIGNS_BY_OPERATOR,
     ZERO,
     Constraint,
     Statement,
+    collect_variables,
     evaluate_admissibility,
     evaluate_constraints,
-    list_variables,
     substitute_constraints,
 )
 
@@ -43,8 +46,10 @@ def _prove_implication(
     choices = [[alternative.constraints for alternative in premise] for premise in premises]
     for alternative in conclusion:
         # An alternative fails outside its domain, or inside it where a comparison fails.
-        failures = [(restriction.negate(),) for restriction in alternative.restrictions]
-        failures += [(*alternative.restrictions, item.negate()) for item in alternative.comparisons]
+        failures = [(restriction.get_negation(),) for restriction in alternative.restrictions]
+        failures += [
+            (*alternative.restrictions, item.get_negation()) for item in alternative.comparisons
+        ]
         choices.append(failures)
     if prod(map(len, choices)) > _MAX_CASE_COUNT:
         return False
@@ -94,7 +99,7 @@ def refute_by_algebra(constraints: Sequence[Constraint]) -> bool:
     cases = _split_product(constraints)
     if cases is not None:
         return all(map(refute_by_algebra, cases))
-    variables = list_variables(constraint.expression for constraint in constraints)
+    variables = collect_variables(constraint.expression for constraint in constraints)
     if len(variables) == 1 and _refute_by_sign_chart(constraints, variables[0]):
         return True
     reduced = _eliminate_variable(constraints)
@@ -123,7 +128,7 @@ def _refute_by_remainder(constraints: Sequence[Constraint]) -> bool:
         )
         for equation, item in product(polynomials, repeat=2)
         if equation.signs == ZERO and item.is_inequality
-        for variable in list_variables([equation.expression])
+        for variable in collect_variables([equation.expression])
         if LC(equation.expression, variable).is_nonzero
     )
 
@@ -148,8 +153,8 @@ def _refute_by_sign_chart(constraints: Sequence[Constraint], variable: Symbol) -
 def _eliminate_variable(constraints: Sequence[Constraint]) -> list[Constraint] | None:
     """Solves an equation that is linear in some variable, and substitutes into the others."""
     for equation in (constraint for constraint in constraints if constraint.signs == ZERO):
-        numerator = get_numerator(equation.expression)
-        for variable in list_variables([numerator]):
+        numerator = expand_numerator(equation.expression)
+        for variable in collect_variables([numerator]):
             slope = numerator.diff(variable)
             if slope.has(variable) or not refute_by_signs([*constraints, Constraint(slope, ZERO)]):
                 continue
@@ -164,9 +169,9 @@ def _eliminate_variable(constraints: Sequence[Constraint]) -> list[Constraint] |
 
 def _refute_by_ideal(constraints: Sequence[Constraint]) -> bool:
     """Shows that the equations force a nonzero expression to vanish (Rabinowitsch's method)."""
-    equations = [get_numerator(item.expression) for item in constraints if item.signs == ZERO]
+    equations = [expand_numerator(item.expression) for item in constraints if item.signs == ZERO]
     nonzero_product = Mul(
-        *(get_numerator(item.expression) for item in constraints if Sign.ZERO not in item.signs)
+        *(expand_numerator(item.expression) for item in constraints if Sign.ZERO not in item.signs)
     )
     if prove_zero_by_expansion(nonzero_product):
         return True

@@ -14,24 +14,21 @@ from sympy import (
     Expr,
     Function,
     Integer,
-    Mul,
-    Pow,
     Rational,
     S,
     Symbol,
-    cacheit,
     ceiling,
-    factor,
     floor,
 )
 
 from ..solving.breakpoints import get_breakpoint_expression, list_breakpoint_expressions
 from ..solving.families import find_common_period, get_spacing, list_members
 from ..solving.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
+from ..solving.truth import approximate_number, is_real_number
 from ..solving.zeros import find_zeros
+from .factors import list_factors
 from .points import get_complexity
 
-_DIGIT_COUNT = 30
 _MIN_INTERVAL_LENGTH = Rational(1, 10**20)
 
 _ENTIRE_FUNCTIONS = (sympy.exp, sympy.sin, sympy.cos, sympy.sinh, sympy.cosh)
@@ -75,35 +72,9 @@ def build_sign_chart(expressions: Iterable[Any], variable: Symbol) -> SignChart:
     values = zeros.isolated.union(_list_periodic_zeros(zeros))
     # One cycle of a periodic function does not represent the integers of all its other cycles.
     is_complete = zeros.is_complete and not (zeros.families and variable.is_rational)
-    real_values = set(filter(_is_real, values))
+    real_values = set(filter(is_real_number, values))
     values = (real_values if variable.is_real else values) | set(_list_values_between(real_values))
     return SignChart(sorted(values, key=get_complexity), is_complete)
-
-
-@cacheit
-def list_factors(expression: Expr) -> list[tuple[Expr, int]]:
-    """The irreducible factors of `expression`, each with its integer exponent.
-
-    `a - b` and `b - a` give the same factor, one of them along with -1.
-    """
-    factors: list[tuple[Expr, int]] = []
-    for part in Mul.make_args(factor(expression)):
-        is_power = isinstance(part, Pow) and part.exp.is_Integer
-        base, exponent = part.as_base_exp() if is_power else (part, 1)
-        is_negated = base.is_Add and base.could_extract_minus_sign()
-        factors += [
-            (item, int(exponent)) for item in ((S.NegativeOne, -base) if is_negated else (base,))
-        ]
-    return factors
-
-
-def _approximate_value(value: Expr) -> Expr:
-    """Drops the rounding error of a real root that is written with complex radicals."""
-    return value.evalf(_DIGIT_COUNT, chop=value.has(S.ImaginaryUnit))
-
-
-def _is_real(value: Expr) -> bool:
-    return bool(_approximate_value(value).is_real)
 
 
 def _has_known_breakpoints(function: Any, unknown: Symbol) -> bool:
@@ -130,7 +101,7 @@ def _add_zeros(expression: Expr, unknown: Symbol, zeros: _Zeros) -> None:
             zeros.is_complete = False
         if value.is_number:
             zeros.isolated.add(value)
-        elif get_spacing(value) is not None and _is_real(value.subs(INTEGER_PARAMETER, 0)):
+        elif get_spacing(value) is not None and is_real_number(value.subs(INTEGER_PARAMETER, 0)):
             zeros.families.add(value)
         else:
             zeros.isolated |= {value.subs(INTEGER_PARAMETER, index) for index in (0, 1, -1)}
@@ -141,7 +112,9 @@ def _list_periodic_zeros(zeros: _Zeros) -> list[Expr]:
     """The members of the families, up to one full cycle of signs beyond the isolated zeros."""
     if not zeros.families:
         return []
-    positions = [floor(_approximate_value(value)) for value in zeros.isolated if _is_real(value)]
+    positions = [
+        floor(approximate_number(value)) for value in zeros.isolated if is_real_number(value)
+    ]
     try:
         period = find_common_period([get_spacing(family) for family in zeros.families], [], None)
         # A function can change sign at each zero, so its signs repeat after two periods at most.
@@ -156,7 +129,7 @@ def _list_periodic_zeros(zeros: _Zeros) -> list[Expr]:
 def _list_values_between(values: Iterable[Expr]) -> Iterator[Expr]:
     """Yields the simplest rational number of each open interval that `values` delimit."""
     positions = sorted(
-        value if value.is_Rational else Rational(_approximate_value(value)) for value in values
+        value if value.is_Rational else Rational(approximate_number(value)) for value in values
     )
     if not positions:
         yield S.Zero

@@ -5,7 +5,8 @@ from enum import Enum, auto
 from sympy import Expr, Float, S, cacheit
 from sympy.core.evalf import PrecisionExhausted
 
-from .identities import is_undefined, prove_zero
+from ..nodes import is_undefined
+from .identities import prove_zero
 
 _DIGIT_COUNT = 20
 _MAX_WORKING_DIGIT_COUNT = 80
@@ -34,10 +35,10 @@ def find_nonzero_sign(number: Expr) -> Sign | None:
     """The sign of `number`, if evaluations at two precisions agree on a nonzero value."""
     if number.is_Rational or number in (S.Infinity, S.NegativeInfinity):
         return _get_real_sign(number)
-    coarse = _approximate_number(number, _DIGIT_COUNT)
+    coarse = _evaluate_strictly(number, _DIGIT_COUNT)
     if coarse is None:
         return None
-    fine = _approximate_number(number, 2 * _DIGIT_COUNT)
+    fine = _evaluate_strictly(number, 2 * _DIGIT_COUNT)
     if fine is None or abs(fine - coarse) > abs(fine) * _RELATIVE_TOLERANCE:
         return None
     real_part, imaginary_part = fine.as_real_imag()
@@ -51,7 +52,7 @@ def _get_real_sign(number: Expr) -> Sign | None:
     return Sign.POSITIVE if number.is_extended_positive else Sign.NEGATIVE
 
 
-def _approximate_number(number: Expr, digit_count: int) -> Expr | None:
+def _evaluate_strictly(number: Expr, digit_count: int) -> Expr | None:
     """A finite value with `digit_count` correct digits, or None if there is none."""
     try:
         value = number.evalf(digit_count, maxn=_MAX_WORKING_DIGIT_COUNT, strict=True)

@@ -20,10 +20,10 @@ from .statements import (
     Alternative,
     Point,
     Statement,
+    collect_variables,
     evaluate_admissibility,
     evaluate_statement,
     list_constraints,
-    list_variables,
     map_statement,
 )
 from .variables import create_function_renaming
@@ -66,7 +66,7 @@ def compare_statements(
         # A point would fix the parameter, where the step allows any integer.
         return UNDECIDED
 
-    variables = list_variables(problem.list_expressions())
+    variables = collect_variables(problem.list_expressions())
     if len(variables) == 1:
         chart = build_sign_chart(problem.list_expressions(), variables[0])
         points: list[Point] = [{variables[0]: value} for value in chart.values]
@@ -99,9 +99,11 @@ def _prepare_problem(
     steps, conditions = statements[:2], statements[2:]
     for parameter in list_family_parameters(*steps):
         rewritten = [remove_parameter(step, parameter) for step in steps]
-        if None not in rewritten and parameter not in list_variables(_list_expressions(conditions)):
+        if None not in rewritten and parameter not in collect_variables(
+            _list_expressions(conditions)
+        ):
             steps = [step for step in rewritten if step is not None]
-    if len(list_variables(_list_expressions(steps))) > 1:
+    if len(collect_variables(_list_expressions(steps))) > 1:
         # Rearranging F = m*a as a = F/m takes m != 0 for granted.
         conditions += [
             (Alternative((restriction,)),)
@@ -132,7 +134,7 @@ def _list_candidates(problem: _Problem, variables: Sequence[Symbol]) -> Iterator
 
 def _solve_system(equations: Sequence[Expr]) -> list[dict[Symbol, Any]]:
     """Some solutions. They are only candidates, so the list need not be complete or checked."""
-    variables = list_variables(equations)
+    variables = collect_variables(equations)
     if not variables or (len(equations) > 1 and len(variables) > _MAX_SYSTEM_VARIABLE_COUNT):
         return []
     try:

@@ -37,7 +37,7 @@ class Constraint:
     def is_inequality(self) -> bool:
         return self.signs not in (ZERO, NONZERO)
 
-    def negate(self) -> "Constraint":
+    def get_negation(self) -> "Constraint":
         """The opposite, wherever `expression` is defined (and real, for an inequality)."""
         universe = REAL if self.is_inequality else ZERO | NONZERO
         return Constraint(self.expression, universe - self.signs)
@@ -70,7 +70,7 @@ def list_certain_constraints(statements: Iterable[Statement]) -> list[Constraint
     return list(list_constraints(statement for statement in statements if len(statement) == 1))
 
 
-def list_variables(expressions: Iterable[Expr]) -> list[Symbol]:
+def collect_variables(expressions: Iterable[Expr]) -> list[Symbol]:
     symbols = {symbol for expression in expressions for symbol in expression.free_symbols}
     return sorted((symbol for symbol in symbols if isinstance(symbol, Symbol)), key=str)
 

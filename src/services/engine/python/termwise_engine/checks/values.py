@@ -7,6 +7,7 @@ from typing import Any
 from sympy import Abs, Basic, Expr, MatrixExpr, Order, S, Symbol
 
 from ..calculus.evaluation import evaluate_calculus
+from ..nodes import is_undefined
 from .antiderivatives import (
     differentiate_antiderivative,
     evaluate_definite,
@@ -15,7 +16,7 @@ from .antiderivatives import (
 )
 from .domains import prove_zero_on_domain
 from .entries import list_entries
-from .identities import is_undefined, prove_zero_by_expansion
+from .identities import prove_zero_by_expansion
 from .points import list_sample_points
 from .signs import Sign, find_nonzero_sign
 from .statements import (
@@ -24,11 +25,11 @@ from .statements import (
     Constraint,
     Point,
     Statement,
+    collect_variables,
     evaluate_admissibility,
     evaluate_constraints,
     list_certain_constraints,
     list_constraints,
-    list_variables,
     map_constraints,
     map_statement,
 )
@@ -98,17 +99,17 @@ def _compare_entries(pairs: Sequence[tuple[Expr, Expr]], domain: _Domain) -> Ver
         return UNDECIDED
     rename = create_function_renaming(differences)
 
-    def prepare(expression: Expr) -> Expr:
+    def prepare_expression(expression: Expr) -> Expr:
         return rename(evaluate_calculus(expression).xreplace(substitutions))
 
     domain = _Domain(
-        map_constraints(domain.restrictions, prepare),
-        [map_statement(condition, prepare) for condition in domain.conditions],
+        map_constraints(domain.restrictions, prepare_expression),
+        [map_statement(condition, prepare_expression) for condition in domain.conditions],
     )
     is_exact = not any(map(is_inexact, differences))
-    differences = [prepare(difference) for difference in differences]
+    differences = [prepare_expression(difference) for difference in differences]
     # A difference can be constant, as in 3*(x + 2) and 3*x + 2. Its point is still worth showing.
-    variables = list_variables(differences) or list_variables(sum(pairs, ()))
+    variables = collect_variables(differences) or collect_variables(sum(pairs, ()))
     point = _find_counterexample(differences, variables, domain) if is_exact else None
     if point is not None:
         return create_differs_verdict(point)
@@ -122,7 +123,7 @@ def _find_substitutions(conditions: Sequence[Statement]) -> dict[Symbol, Expr]:
     substitutions: dict[Symbol, Any] = {}
     for item in list_certain_constraints(conditions):
         defined = [
-            name for name in list_variables([item.expression]) if item.expression.diff(name) == 1
+            name for name in collect_variables([item.expression]) if item.expression.diff(name) == 1
         ]
         if item.signs == ZERO and defined:
             definition = (defined[0] - item.expression).xreplace(substitutions)
@@ -138,7 +139,7 @@ def _compute_difference(first: Expr, second: Expr, substitutions: dict[Symbol, E
     variables = list_integration_variables([first, second])
     # After u = a*x, an integral over u alone is an antiderivative in x, the later letter.
     originals = variables - substitutions.keys() or {
-        name for variable in variables for name in list_variables([substitutions[variable]])[-1:]
+        name for variable in variables for name in collect_variables([substitutions[variable]])[-1:]
     }
     if len(originals) == 1:
         return differentiate_antiderivative(first - second, originals.pop(), substitutions)
@@ -154,7 +155,7 @@ def _find_counterexample(
     constraints = [*domain.restrictions, *list_constraints(domain.conditions)]
     boundaries = [item.expression for item in constraints]
     boundaries += [node.args[0] for difference in differences for node in difference.atoms(Abs)]
-    all_variables = list_variables([*variables, *boundaries])
+    all_variables = collect_variables([*variables, *boundaries])
     for point in list_sample_points(all_variables, boundaries, _SAMPLE_COUNT):
         values = (difference.xreplace(point) for difference in differences)
         if (

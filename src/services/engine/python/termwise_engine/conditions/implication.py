@@ -10,10 +10,10 @@ from sympy import (
     Mul,
     Ne,
     S,
+    cacheit,
     cos,
     factor_list,
     factorial,
-    fraction,
     gamma,
     sin,
     tan,
@@ -21,6 +21,7 @@ from sympy import (
 )
 from sympy.polys.polyerrors import BasePolynomialError
 
+from ..forms import get_numerator
 from ..symbols import create_real_dummies, is_declared_complex
 from .sign_chart import is_univariate_rational, list_sign_combinations
 
@@ -69,21 +70,22 @@ def find_possible_signs(expression: Any, known: Sequence[Any]) -> frozenset[int]
     return signs
 
 
-def split_into_factors(relation: Any) -> list[Any]:
+@cacheit
+def split_into_factors(relation: Any) -> tuple[Any, ...]:
     """Split `a*b**2 != 0` into `a != 0` and `b != 0`, and write `a**2 > 0` as `a != 0`."""
     difference = relation.lhs - relation.rhs
     is_inequation = isinstance(relation, Ne) or (
         relation.rel_op == ">" and _get_assumed_signs(difference) == {0, 1}
     )
     if not is_inequation or not relation.free_symbols:
-        return [relation]
+        return (relation,)
     # A tangent is zero where the sine is.
     difference = difference.replace(tan, lambda angle: sin(angle) / cos(angle))
-    factors = _list_factors(fraction(together(difference))[0])
+    factors = _list_factors(get_numerator(difference))
     bases = [base for base, _ in factors if base.free_symbols or base.is_zero]
-    return [
+    return tuple(
         Ne(base.args[0] if isinstance(base, Abs) else base, 0, evaluate=False) for base in bases
-    ]
+    )
 
 
 def _list_factors(expression: Any) -> list[tuple[Any, Any]]:
@@ -94,6 +96,7 @@ def _list_factors(expression: Any) -> list[tuple[Any, Any]]:
     return [(coefficient, S.One), *factors]
 
 
+@cacheit
 def _get_assumed_signs(expression: Any) -> frozenset[int]:
     if not is_declared_complex(expression):
         expression = expression.xreplace(create_real_dummies(expression.free_symbols))

@@ -18,7 +18,7 @@ def reduce_conditions(required: Sequence[Any], known: Sequence[Any] = ()) -> lis
     candidates.sort(key=lambda relation: relation.rel_op not in ("<", ">"))
     conditions: list[Any] = []
     for relation in candidates:
-        if is_implied(relation, facts + conditions):
+        if relation in facts or is_implied(relation, facts + conditions):
             continue
         if is_contradicted(relation, facts + conditions):
             return None

@@ -3,7 +3,7 @@
 from itertools import islice
 from typing import Any
 
-from sympy import Basic, ConditionSet, GroebnerBasis, PermutationMatrix, S, Tuple
+from sympy import Basic, ConditionSet, GroebnerBasis, PermutationMatrix, Tuple
 from sympy.combinatorics import PermutationGroup
 from sympy.integrals.transforms import IntegralTransform
 from sympy.polys.polyerrors import UnsolvableFactorError
@@ -13,6 +13,7 @@ from sympy.series.fourier import FourierSeries
 from ..builder import build_object
 from ..context import RequestContext
 from ..errors import RefusalError
+from ..nodes import is_undefined
 from ..transforms.handler import serialize_result
 from ..transforms.output import TransformOutput
 
@@ -31,7 +32,7 @@ def run_function(args: dict[str, Any], context: RequestContext) -> dict[str, Any
 
 def _run_call(name: str, call_text: str, context: RequestContext) -> TransformOutput:
     try:
-        return _create_output(name, build_object(call_text, context))
+        return _convert_to_finite_output(name, build_object(call_text, context))
     except UnsolvableFactorError as error:
         raise RefusalError("Some roots have no formula; try all_roots or nroots") from error
     except (AttributeError, TypeError, ValueError) as error:
@@ -41,7 +42,7 @@ def _run_call(name: str, call_text: str, context: RequestContext) -> TransformOu
         raise
 
 
-def _create_output(name: str, result: Any) -> TransformOutput:
+def _convert_to_finite_output(name: str, result: Any) -> TransformOutput:
     """Turn `result` into a finite value, with a note if it is less than the whole answer."""
     match result:
         case None:
@@ -62,7 +63,7 @@ def _create_output(name: str, result: Any) -> TransformOutput:
         case _ if name in _ENDLESS_ITERATOR_NAMES:
             return _truncate_iterator(result)
     parts = [part for part in _list_parts(result) if isinstance(part, Basic)]
-    if any(part.has(S.NaN, S.ComplexInfinity) for part in parts):
+    if any(is_undefined(part) for part in parts):
         raise RefusalError("The result is undefined")
     # A capitalized name is the constructor of the unevaluated form.
     is_unsolved = name.islower() and any(

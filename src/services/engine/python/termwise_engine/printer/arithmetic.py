@@ -22,7 +22,7 @@ class ArithmeticPrinter(ABC):
     def print_other(self, value: Any) -> str:
         """Print a value that has no arithmetic operator at its top."""
 
-    def print(self, value: Any) -> str:
+    def print_value(self, value: Any) -> str:
         return self._print_with_precedence(value)[0]
 
     def print_operand(self, value: Any, precedence: int) -> str:
@@ -48,7 +48,7 @@ class ArithmeticPrinter(ABC):
 
     def _print_sum(self, value: Any) -> str:
         first, *remaining = order_terms(value)
-        return self.print(first) + "".join(
+        return self.print_value(first) + "".join(
             f" - {self._print_magnitude(term)}"
             if has_minus_sign(term)
             else f" + {self.print_operand(term, PRODUCT)}"
@@ -74,7 +74,7 @@ class ArithmeticPrinter(ABC):
     def _split_number(self, coefficient: Any) -> tuple[list[Printed], list[Printed]]:
         """Return the factors that a positive `coefficient` adds above and below the bar."""
         if not coefficient.is_Rational:
-            numerator, denominator = self.print(coefficient), "1"
+            numerator, denominator = self.print_value(coefficient), "1"
         elif self._uses_decimals and (decimal := print_terminating_decimal(coefficient)):
             numerator, denominator = decimal, "1"
         else:
@@ -88,12 +88,12 @@ class ArithmeticPrinter(ABC):
         if exponent == 1:
             return self._print_with_precedence(base)
         if exponent is S.Half:
-            return f"sqrt({self.print(base)})", ATOM
+            return f"sqrt({self.print_value(base)})", ATOM
         # `cbrt` and `root` denote the real root, which is the principal one only for these bases.
         if exponent.is_Rational and exponent.p == 1 and base.is_nonnegative:
             if exponent.q == 3:
-                return f"cbrt({self.print(base)})", ATOM
-            return f"root({self.print(base)}, {exponent.q})", ATOM
+                return f"cbrt({self.print_value(base)})", ATOM
+            return f"root({self.print_value(base)}, {exponent.q})", ATOM
         return f"{self.print_operand(base, ATOM)}**{self._print_exponent(exponent)}", POWER
 
     def _print_exponent(self, exponent: Any) -> str:

@@ -59,12 +59,14 @@ class _SourcePrinter(ArithmeticPrinter):
     def print_statement(self, value: Any) -> str:
         """Print the whole formula, the only position where `or` and commas join relations."""
         if isinstance(value, Alternatives):
-            return " or ".join(map(self._join_values, value.branches)) or self.print(sympy.EmptySet)
+            return " or ".join(map(self._join_values, value.branches)) or self.print_value(
+                sympy.EmptySet
+            )
         if isinstance(value, sympy.Or) and all(map(_is_conjunction, value.args)):
             return " or ".join(map(self.print_statement, value.args))
         if isinstance(value, sympy.And) and _is_conjunction(value):
             return self._join_values(value.args)
-        return self.print(value)
+        return self.print_value(value)
 
     def print_other(self, value: Any) -> str:
         match value:
@@ -73,7 +75,7 @@ class _SourcePrinter(ArithmeticPrinter):
             case int():
                 return print_integer(value)
             case float():
-                return self.print(sympy.Float(value))
+                return self.print_value(sympy.Float(value))
             case str() if re.fullmatch(r"[\w +-]*", value):
                 return f'"{value}"'
             case sympy.MatrixBase() if 0 not in value.shape:
@@ -83,17 +85,17 @@ class _SourcePrinter(ArithmeticPrinter):
             case sympy.NDimArray() if value.shape:
                 return f"Array({self._print_nested_list(value.tolist())})"
             case sympy.NDimArray():
-                return self.print(value[()])
+                return self.print_value(value[()])
             case Chain(operands=(first, *remaining), operators=operators):
-                links = zip(operators, map(self.print, remaining), strict=True)
-                return self.print(first) + "".join(f" {sign} {side}" for sign, side in links)
+                links = zip(operators, map(self.print_value, remaining), strict=True)
+                return self.print_value(first) + "".join(f" {sign} {side}" for sign, side in links)
             case tuple() | sympy.Tuple():
                 items = list(value)
                 return f"({self._join_values(items)}{',' if len(items) == 1 else ''})"
             case Mapping() | sympy.Dict():
                 return self._print_call("Dict", sorted(value.items(), key=default_sort_key))
             case set() | frozenset():
-                return self.print(sympy.FiniteSet(*value))
+                return self.print_value(sympy.FiniteSet(*value))
             case Basic():
                 return self._print_basic(value)
             case list() | range() | Iterator():
@@ -101,7 +103,7 @@ class _SourcePrinter(ArithmeticPrinter):
                 items = (tuple(item) if isinstance(item, list) else item for item in value)
                 return f"[{self._join_values(items)}]"
             case _ if hasattr(value, "_sympy_"):
-                return self.print(value._sympy_())
+                return self.print_value(value._sympy_())
             case _:
                 raise RefusalError(_UNPRINTABLE_MESSAGE)
 
@@ -114,7 +116,7 @@ class _SourcePrinter(ArithmeticPrinter):
                 return _CONSTANT_NAMES[value]
             case sympy.Rel():
                 operator = "=" if value.rel_op == "==" else value.rel_op
-                return f"{self.print(value.lhs)} {operator} {self.print(value.rhs)}"
+                return f"{self.print_value(value.lhs)} {operator} {self.print_value(value.rhs)}"
             case AppliedUndef():
                 return self._print_call(f'Function("{value.func.__name__}")', value.args)
             case RealRoot(args=(radicand, 3)):
@@ -127,7 +129,7 @@ class _SourcePrinter(ArithmeticPrinter):
                 base, *indexes = value.args
                 return f"{self.print_operand(base, ATOM)}[{self._join_values(indexes)}]"
             case sympy.IndexedBase():
-                return self.print(value.label)
+                return self.print_value(value.label)
             case sympy.Poly():
                 arguments = self._join_values([value.as_expr(), *value.gens])
                 return f"Poly({arguments}{_print_domain_option(value)})"
@@ -140,7 +142,7 @@ class _SourcePrinter(ArithmeticPrinter):
 
     def _print_nested_list(self, value: Any) -> str:
         if not isinstance(value, list):
-            return self.print(value)
+            return self.print_value(value)
         return f"[{', '.join(map(self._print_nested_list, value))}]"
 
     def _print_call(self, name: str, arguments: Iterable[Any]) -> str:
@@ -150,7 +152,7 @@ class _SourcePrinter(ArithmeticPrinter):
         items = list(islice(values, _MAX_ITEM_COUNT + 1))
         if len(items) > _MAX_ITEM_COUNT:
             raise RefusalError(TOO_LARGE_MESSAGE)
-        return ", ".join(map(self.print, items))
+        return ", ".join(map(self.print_value, items))
 
 
 def _is_conjunction(value: Any) -> bool:

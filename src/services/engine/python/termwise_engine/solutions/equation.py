@@ -7,7 +7,7 @@ from sympy import Symbol, ilcm
 
 from ..printer.ordering import has_minus_sign
 from .step_log import NoStepsError, StepLog
-from .terms import Term, add_terms, combine_like_terms, expand_innermost_brackets, print_terms
+from .terms import Term, combine_like_terms, evaluate_terms, expand_innermost_brackets, print_terms
 
 _REVERSED_OPERATORS = {"=": "=", "!=": "!=", "<": ">", "<=": ">=", ">": "<", ">=": "<="}
 
@@ -22,13 +22,13 @@ class Equation:
 
     @property
     def difference(self) -> Any:
-        return add_terms(self.left) - add_terms(self.right)
+        return evaluate_terms(self.left) - evaluate_terms(self.right)
 
     def has_unknown(self, term: Term) -> bool:
         return term.value.has(self.unknown)
 
     def add_step(self, label: str) -> None:
-        left, right = (print_terms(side, self.log.print) for side in (self.left, self.right))
+        left, right = (print_terms(side, self.log.print_value) for side in (self.left, self.right))
         self.log.add_step(label, f"{left} {self.operator} {right}")
 
     def simplify_sides(self) -> None:
@@ -73,21 +73,21 @@ class Equation:
         for term in terms:
             source.remove(term)
         destination[:] = [term for term in destination if term.coefficient != 0]
-        destination += [term.scale(-1) for term in terms]
-        value = add_terms(terms)
+        destination += [term.multiply_by(-1) for term in terms]
+        value = evaluate_terms(terms)
         if len(terms) > 1:
             side = "left" if destination is self.left else "right"
-            self.add_step(f"Move {self.log.quote(value)} to the {side}, changing the signs")
+            self.add_step(f"Move {self.log.quote_value(value)} to the {side}, changing the signs")
         elif has_minus_sign(value):
-            self.add_step(f"Add {self.log.quote(-value)} to both sides")
+            self.add_step(f"Add {self.log.quote_value(-value)} to both sides")
         else:
-            self.add_step(f"Subtract {self.log.quote(value)} from both sides")
+            self.add_step(f"Subtract {self.log.quote_value(value)} from both sides")
         self.combine_like_terms()
 
     def isolate_unknown_terms(self) -> None:
         """Leaves the terms with the unknown on the left, and all others on the right."""
         left, right = (
-            add_terms(filter(self.has_unknown, side)) for side in (self.left, self.right)
+            evaluate_terms(filter(self.has_unknown, side)) for side in (self.left, self.right)
         )
         # Collecting on the side that has more of the unknown keeps its coefficient positive.
         if left == 0 or (right != 0 and (left - right).subs(self.unknown, 1).is_negative):
@@ -105,9 +105,9 @@ class Equation:
         self.left, self.right = left, right
         is_fraction = divisor.as_numer_denom()[1] != 1 and not self.log.context.uses_decimals
         if is_fraction or (divisor + 1).is_zero:
-            label = f"Multiply both sides by {self.log.quote(1 / divisor)}"
+            label = f"Multiply both sides by {self.log.quote_value(1 / divisor)}"
         else:
-            label = f"Divide both sides by {self.log.quote(divisor)}"
+            label = f"Divide both sides by {self.log.quote_value(divisor)}"
         if self.operator not in ("=", "!=") and not divisor.is_positive:
             if not divisor.is_negative:
                 raise NoStepsError(f"the sign of divisor {divisor} is unknown")
@@ -117,5 +117,5 @@ class Equation:
 
     def _scale_sides(self, factor: Any) -> None:
         self.left, self.right = (
-            [term.scale(factor) for term in side] for side in (self.left, self.right)
+            [term.multiply_by(factor) for term in side] for side in (self.left, self.right)
         )

@@ -12,7 +12,7 @@ from .equation import Equation
 from .integrals import solve_integral
 from .linear import solve_linear
 from .quadratic import solve_quadratic
-from .row_reduction import reduce_rows
+from .row_reduction import log_row_reduction
 from .simplification import simplify_answer
 from .step_log import NoStepsError, StepLog
 from .terms import build_terms
@@ -22,25 +22,25 @@ def list_solution_steps(args: dict[str, Any], context: RequestContext) -> dict[s
     log = StepLog(context)
     try:
         if args["method"] == "equation":
-            _solve_equation(args, log)
+            _log_equation_steps(args, log)
         else:
-            _solve_expression(args, log)
+            _log_expression_steps(args, log)
     except NoStepsError:
         return {"steps": None}
     return {"steps": log.steps}
 
 
-def _solve_expression(args: dict[str, Any], log: StepLog) -> None:
+def _log_expression_steps(args: dict[str, Any], log: StepLog) -> None:
     expression = build_object(args["expression"], log.context)
     if args["method"] == "integral":
         solve_integral(expression, args["usedNames"], log)
     elif args["method"] == "rowReduction":
-        reduce_rows(expression, log)
+        log_row_reduction(expression, log)
     else:
-        log.add_step("Simplify", log.print(simplify_answer(expression)))
+        log.add_step("Simplify", log.print_value(simplify_answer(expression)))
 
 
-def _solve_equation(args: dict[str, Any], log: StepLog) -> None:
+def _log_equation_steps(args: dict[str, Any], log: StepLog) -> None:
     context = log.context
     unknown = context.create_symbol(args["unknown"])
     left, right = (build_terms(args[side], context) for side in ("left", "right"))
@@ -59,5 +59,5 @@ def _solve_equation(args: dict[str, Any], log: StepLog) -> None:
         root for root in roots if evaluate_admissibility(conditions, {unknown: root}) is not False
     ]
     if allowed != roots:
-        label = f"Keep only the solutions that are allowed for {log.quote(unknown)}"
+        label = f"Keep only the solutions that are allowed for {log.quote_value(unknown)}"
         log.add_step(label, log.print_roots(unknown, allowed))

@@ -5,7 +5,7 @@ from typing import Any
 
 from sympy import Symbol, limit
 
-from ..checks.identities import is_undefined
+from ..nodes import is_undefined
 from .rewrites import Part, Rewrite
 from .step_log import StepLog
 
@@ -36,12 +36,16 @@ def _create_end_part(
 ) -> Part:
     end = limits[index]
     value = evaluate_at_limit(antiderivative, variable, limits, index)
-    result = Part(log.print(value), value)
-    arguments = f"{log.print(antiderivative)}, {log.print(variable)}, {log.print(end)}"
+    result = Part(log.print_value(value), value)
+    arguments = (
+        f"{log.print_value(antiderivative)}, {log.print_value(variable)}, {log.print_value(end)}"
+    )
     if _has_value_at(antiderivative, variable, end):
-        name = re.escape(log.print(variable))
+        name = re.escape(log.print_value(variable))
         filled = re.sub(
-            rf'(?<![\w"]){name}(?![\w"])', f"({log.print(end)})", log.print(antiderivative)
+            rf'(?<![\w"]){name}(?![\w"])',
+            f"({log.print_value(end)})",
+            log.print_value(antiderivative),
         )
         evaluation = Rewrite("Work out each value", result, priority=_EVALUATION_PRIORITY)
         rewrite = Rewrite(

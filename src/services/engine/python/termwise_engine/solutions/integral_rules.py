@@ -191,7 +191,7 @@ def _select_rule(rule: rules.Rule, log: StepLog) -> rules.Rule:
 def require_generic_case(condition: Any, log: StepLog) -> None:
     if not isinstance(condition, Ne):
         raise NoStepsError(f"condition {condition} does not describe a generic case")
-    log.conditions.append(log.print(condition))
+    log.conditions.append(log.print_value(condition))
 
 
 def _count_rules(value: Any) -> int:

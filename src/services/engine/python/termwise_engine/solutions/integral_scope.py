@@ -22,12 +22,12 @@ class IntegralScope:
     log: StepLog
 
     def print_integral(self, integrand: Any) -> str:
-        return self.log.print(Integral(integrand, (self.variable, *(self.limits or ()))))
+        return self.log.print_value(Integral(integrand, (self.variable, *(self.limits or ()))))
 
     def quote_differential(self, rate: Any) -> str:
-        quoted = self.log.quote(rate)
+        quoted = self.log.quote_value(rate)
         factor = {1: "", -1: "−"}.get(rate, f"({quoted}) " if rate.is_Add else f"{quoted} ")
-        return f"{factor}d{self.log.quote(self.variable)}"
+        return f"{factor}d{self.log.quote_value(self.variable)}"
 
     def create_variable(self, names: Sequence[str]) -> Symbol:
         name = next((name for name in names if name not in self.used_names), None)
@@ -61,4 +61,4 @@ class IntegralScope:
     def apply_limits(self, antiderivative: Any) -> Part:
         if self.limits:
             return create_limits_part(antiderivative, self.variable, self.limits, self.log)
-        return Part(self.log.print(antiderivative), antiderivative)
+        return Part(self.log.print_value(antiderivative), antiderivative)

@@ -8,7 +8,7 @@ from sympy import Add, Symbol, asin, atan, sin, tan
 from sympy.integrals import manualintegrate as rules
 
 from ..calculus.integrals import evaluate_integral
-from ..calculus.poles import list_pole_conditions
+from ..calculus.poles import has_interior_pole, list_pole_conditions
 from ..checks.identities import prove_zero
 from ..conditions.reduction import reduce_conditions
 from ..printer.ordering import has_minus_sign, order_terms
@@ -35,15 +35,16 @@ _MAX_RULE_DEPTH = 16
 def solve_integral(integral: Any, used_names: Sequence[str], log: StepLog) -> None:
     variable, *limits = integral.limits[0]
     planner = _Planner(variable, (limits[0], limits[1]) if limits else None, used_names, log)
-    # This refuses a divergent integral, so the conditions below can hold.
     expected = evaluate_integral(integral) if limits else None
-    log.conditions += map(log.print, reduce_conditions(list_pole_conditions(integral)) or [])
+    if has_interior_pole(integral):
+        raise NoStepsError(f"{integral} has a pole between its limits")
+    log.conditions += map(log.print_value, reduce_conditions(list_pole_conditions(integral)) or [])
     root = planner.plan_integral(integral.function)
     # The rules ignore discontinuities between the limits.
     if limits and root.value != expected and not prove_zero(root.value - expected):
         raise NoStepsError(f"the steps give {root.value}, but the integral is {expected}")
     log_rewrites(root, log)
-    log.add_step("Simplify", log.print(simplify_answer(root.value)))
+    log.add_step("Simplify", log.print_value(simplify_answer(root.value)))
 
 
 @dataclass(frozen=True)
@@ -83,12 +84,10 @@ class _Planner(IntegralScope):
                 raise NoStepsError(f"{type(rule).__name__} has no textbook steps")
 
     def _plan_standard_integral(self, integrand: Any, antiderivative: Any) -> Rewrite:
-        label = f"The integral of {self.log.quote(integrand)} is {self.log.quote(antiderivative)}"
-        if (
-            max(len(self.log.print(item)) for item in (integrand, antiderivative))
-            > _MAX_QUOTED_LENGTH
-        ):
-            label = "Use a standard integral"
+        formulas = (integrand, antiderivative)
+        label = "Use a standard integral"
+        if all(len(self.log.print_value(item)) <= _MAX_QUOTED_LENGTH for item in formulas):
+            label = "The integral of {} is {}".format(*map(self.log.quote_value, formulas))
         return Rewrite(label, self.apply_limits(antiderivative))
 
     def _plan_sum(self, integrand: Any) -> Rewrite:
@@ -112,7 +111,7 @@ class _Planner(IntegralScope):
 
     def _plan_multiple(self, constant: Any, integrand: Any) -> Part:
         part = self.plan_integral(integrand)
-        template = {1: "{}", -1: "-{}"}.get(constant, f"({self.log.print(constant)})*{{}}")
+        template = {1: "{}", -1: "-{}"}.get(constant, f"({self.log.print_value(constant)})*{{}}")
         return Part(template, constant * part.value, [part])
 
     def _plan_substitution(self, integrand: Any, substitution: Substitution) -> Rewrite:
@@ -134,7 +133,7 @@ class _Planner(IntegralScope):
                 )
         new = self.create_variable(_SUBSTITUTION_NAMES)
         differential = self.quote_differential(rate)
-        label = f"Substitute {new} = {self.log.quote(definition)}, d{new} = {differential}"
+        label = f"Substitute {new} = {self.log.quote_value(definition)}, d{new} = {differential}"
         return self._change_variable(
             label, new, definition, substitution.integrand.subs(substitution.variable, new)
         )
@@ -145,8 +144,8 @@ class _Planner(IntegralScope):
         inverse = {sin: asin, tan: atan}.get(function.func)
         if inverse is None:
             raise NoStepsError(f"substitution {rule.func} has no inverse on the whole domain")
-        substitute = self.log.quote(rule.func.subs(rule.theta, angle))
-        label = f"Substitute {self.log.quote(self.variable)} = {substitute}"
+        substitute = self.log.quote_value(rule.func.subs(rule.theta, angle))
+        label = f"Substitute {self.log.quote_value(self.variable)} = {substitute}"
         integrand = rule.rewritten.subs(rule.theta, angle)
         return self._change_variable(label, angle, inverse(self.variable / scale), integrand)
 
@@ -161,8 +160,8 @@ class _Planner(IntegralScope):
             return Rewrite(f"{label}, and change the limits", part)
         part = planner._plan_multiple(constant, rest)
         value = part.value.subs(new, definition)
-        equation = f"{new} = {self.log.print(definition)}"
-        back = Rewrite(f"Substitute back ${equation}$", Part(self.log.print(value), value))
+        equation = f"{new} = {self.log.print_value(definition)}"
+        back = Rewrite(f"Substitute back ${equation}$", Part(self.log.print_value(value), value))
         return Rewrite(label, Part("{}", value, [part], back, condition=equation))
 
     def _plan_parts(self, steps: Sequence[Any], *, is_cyclic: bool) -> Rewrite:
@@ -183,9 +182,10 @@ class _Planner(IntegralScope):
         )
 
     def _describe_parts(self, first: Any, second: Any) -> str:
-        quoted = self.log.quote(first)
+        quoted = self.log.quote_value(first)
         if {"u", "v"} & set(self.used_names):
-            return f"Integrate by parts: differentiate {quoted}, integrate {self.log.quote(second)}"
+            quoted_second = self.log.quote_value(second)
+            return f"Integrate by parts: differentiate {quoted}, integrate {quoted_second}"
         return f"Integrate by parts with u = {quoted}, dv = {self.quote_differential(second)}"
 
     def _plan_cyclic_parts(self, rule: rules.CyclicPartsRule) -> Rewrite:

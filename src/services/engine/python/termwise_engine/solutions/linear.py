@@ -8,7 +8,7 @@ from ..checks.signs import evaluate_sign
 from ..checks.statements import SIGNS_BY_OPERATOR
 from .equation import Equation
 from .step_log import NoStepsError
-from .terms import Bracket, Term, add_terms
+from .terms import Bracket, Term, evaluate_terms
 
 
 def solve_linear(equation: Equation) -> list[Any]:
@@ -25,17 +25,17 @@ def solve_linear(equation: Equation) -> list[Any]:
 
 def isolate_power(equation: Equation, power: Any) -> Any:
     """Divides by the coefficient of `power`, the only term on the left. Returns the right side."""
-    coefficients = [term.scale(1 / power) for term in equation.left]
+    coefficients = [term.multiply_by(1 / power) for term in equation.left]
     if len(coefficients) > 1:
         equation.left = [Term(power, [Bracket(coefficients)])]
-        equation.add_step(f"Factor out {equation.log.quote(power)}")
-    divisor = add_terms(coefficients)
-    value = divide_values(add_terms(equation.right), divisor)
+        equation.add_step(f"Factor out {equation.log.quote_value(power)}")
+    divisor = evaluate_terms(coefficients)
+    value = create_quotient(evaluate_terms(equation.right), divisor)
     equation.divide_sides(divisor, [Term(power)], [Term(value)])
     return value
 
 
-def divide_values(dividend: Any, divisor: Any) -> Any:
+def create_quotient(dividend: Any, divisor: Any) -> Any:
     """The quotient as one fraction."""
     return cancel(dividend / divisor).together()
 
@@ -46,7 +46,7 @@ def _conclude_without_unknown(equation: Equation) -> None:
         raise NoStepsError(f"the sign of {equation.difference} is unknown")
     log = equation.log
     if sign in SIGNS_BY_OPERATOR[equation.operator]:
-        label = f"This is always true, so every {log.quote(equation.unknown)} is a solution"
-        log.add_step(label, f"Contains({log.print(equation.unknown)}, Reals)")
+        label = f"This is always true, so every {log.quote_value(equation.unknown)} is a solution"
+        log.add_step(label, f"Contains({log.print_value(equation.unknown)}, Reals)")
     else:
         log.add_step("This is never true, so there is no solution", "EmptySet")

@@ -6,17 +6,17 @@ from typing import Any
 from sympy import Poly, S, expand, factor_list, sqrt
 
 from .equation import Equation
-from .linear import divide_values, isolate_power
+from .linear import create_quotient, isolate_power
 from .quadratic_formula import apply_quadratic_formula
 from .step_log import StepLog
-from .terms import Bracket, Term, add_terms, print_terms
+from .terms import Bracket, Term, evaluate_terms, print_terms
 
 
 def solve_quadratic(equation: Equation) -> list[Any]:
     unknown_terms = list(filter(equation.has_unknown, equation.left + equation.right))
     if len(unknown_terms) == 1 and _is_squared_bracket(unknown_terms[0], equation):
         return _solve_squared_bracket(equation)
-    if len(equation.left) == 1 and add_terms(equation.right) == 0:
+    if len(equation.left) == 1 and evaluate_terms(equation.right) == 0:
         factors = _list_linear_factors(equation.left[0], equation)
         if len(factors) == 2:
             return _solve_product(factors, equation)
@@ -43,7 +43,7 @@ def _list_linear_factors(term: Term, equation: Equation) -> list[Sequence[Term]]
     constant, power = term.coefficient.as_independent(equation.unknown, as_Add=False)
     factors = [bracket.terms for bracket in term.brackets]
     if constant.is_zero is not False or not all(
-        add_terms(terms).has(equation.unknown) for terms in factors
+        evaluate_terms(terms).has(equation.unknown) for terms in factors
     ):
         return []
     return factors if power == 1 else [[Term(power)], *factors]
@@ -53,7 +53,7 @@ def _solve_squared_bracket(equation: Equation) -> list[Any]:
     equation.combine_like_terms()
     equation.isolate_unknown_terms()
     [term] = equation.left
-    square = divide_values(add_terms(equation.right), term.coefficient)
+    square = create_quotient(evaluate_terms(equation.right), term.coefficient)
     equation.divide_sides(term.coefficient, [Term(S.One, term.brackets)], [Term(square)])
     return _take_square_roots(term.brackets[0].terms, square, equation)
 
@@ -63,21 +63,21 @@ def _take_square_roots(base: Sequence[Term], square: Any, equation: Equation) ->
     if square.is_negative:
         log.add_step("No real number has a negative square, so there is no solution", "EmptySet")
         return []
-    left = print_terms(base, log.print)
+    left = print_terms(base, log.print_value)
     if square == 0:
         log.add_step("Only 0 has the square 0", f"{left} = 0")
         return _solve_cases([(base, square)], equation)
     log.require_nonnegative(square)
-    log.add_step("Take the square root of both sides", f"{left} = ±sqrt({log.print(square)})")
+    log.add_step("Take the square root of both sides", f"{left} = ±sqrt({log.print_value(square)})")
     root = sqrt(square)
-    log.add_step("Simplify the square root", f"{left} = ±({log.print(root)})")
+    log.add_step("Simplify the square root", f"{left} = ±({log.print_value(root)})")
     cases = [(base, -root), (base, root)]
     log.add_step("Write ± as two cases", _print_cases(cases, log))
     return _solve_cases(cases, equation)
 
 
 def _solve_product(factors: Sequence[Sequence[Term]], equation: Equation) -> list[Any]:
-    is_square = add_terms(factors[0]) == add_terms(factors[1])
+    is_square = evaluate_terms(factors[0]) == evaluate_terms(factors[1])
     cases = [(terms, 0) for terms in (factors[:1] if is_square else factors)]
     label = (
         "Only 0 has the square 0" if is_square else "A product is 0 when one of its factors is 0"
@@ -88,17 +88,17 @@ def _solve_product(factors: Sequence[Sequence[Term]], equation: Equation) -> lis
 
 def _print_cases(cases: Sequence[tuple[Sequence[Term], Any]], log: StepLog) -> str:
     return " or ".join(
-        f"{print_terms(left, log.print)} = {log.print(right)}" for left, right in cases
+        f"{print_terms(left, log.print_value)} = {log.print_value(right)}" for left, right in cases
     )
 
 
 def _solve_cases(cases: Sequence[tuple[Sequence[Term], Any]], equation: Equation) -> list[Any]:
     roots = []
     for left, right in cases:
-        slope, constant = Poly(add_terms(left), equation.unknown).all_coeffs()
+        slope, constant = Poly(evaluate_terms(left), equation.unknown).all_coeffs()
         equation.log.require_nonzero(slope)
-        roots.append(divide_values(right - constant, slope))
-    name = equation.log.quote(equation.unknown)
+        roots.append(create_quotient(right - constant, slope))
+    name = equation.log.quote_value(equation.unknown)
     label = f"Solve each equation for {name}" if len(cases) > 1 else f"Solve for {name}"
     equation.log.add_step(label, equation.log.print_roots(equation.unknown, roots))
     return roots
@@ -106,7 +106,7 @@ def _solve_cases(cases: Sequence[tuple[Sequence[Term], Any]], equation: Equation
 
 def _write_standard_form(equation: Equation) -> Poly:
     """Leaves a*x**2 + b*x + c = 0 with a positive `a` and no common numeric factor."""
-    if not add_terms(equation.left).has(equation.unknown**2):
+    if not evaluate_terms(equation.left).has(equation.unknown**2):
         equation.swap_sides()
     equation.move_terms(list(equation.right), equation.right, equation.left)
     polynomial = Poly(equation.difference, equation.unknown)
@@ -138,7 +138,7 @@ def _list_factor_terms(
     if first == second:
         label, brackets = "Write the left side as a perfect square", [Bracket(first_terms, 2)]
     elif constant == 0:
-        label = f"Factor out {log.quote(first.as_expr())}"
+        label = f"Factor out {log.quote_value(first.as_expr())}"
     elif leading == 1:
         label = f"Factor: {_describe_pair((first.TC(), second.TC()), log)}"
     else:
@@ -149,11 +149,11 @@ def _list_factor_terms(
         equation.add_step(f"Split the middle term: {_describe_pair(numbers, log)}")
         # A factor 1 is written out, so that both brackets stay visible.
         pairs = (
-            f"({log.print(term.coefficient)})*({log.print(second.as_expr())})"
+            f"({log.print_value(term.coefficient)})*({log.print_value(second.as_expr())})"
             for term in first_terms
         )
         log.add_step("Factor each pair of terms", f"{' + '.join(pairs)} = 0")
-        label = f"Factor out {log.quote(second.as_expr())}"
+        label = f"Factor out {log.quote_value(second.as_expr())}"
     equation.left = [Term(S.One, brackets)]
     equation.add_step(label)
     return [first_terms, second_terms]
@@ -161,5 +161,5 @@ def _list_factor_terms(
 
 def _describe_pair(numbers: tuple[Any, Any], log: StepLog) -> str:
     first, second = numbers
-    results = f"add to {log.quote(first + second)} and multiply to {log.quote(first * second)}"
-    return f"{log.quote(first)} and {log.quote(second)} {results}"
+    values = (first, second, first + second, first * second)
+    return "{} and {} add to {} and multiply to {}".format(*map(log.quote_value, values))

@@ -7,7 +7,7 @@ from sympy import Matrix, simplify
 from .step_log import StepLog
 
 
-def reduce_rows(original: Any, log: StepLog) -> None:
+def log_row_reduction(original: Any, log: StepLog) -> None:
     matrix = Matrix(original).applyfunc(simplify)
     pivots: list[tuple[int, int]] = []
     for column in range(matrix.cols):
@@ -17,7 +17,7 @@ def reduce_rows(original: Any, log: StepLog) -> None:
             continue
         if pivot_row != row:
             matrix.row_swap(row, pivot_row)
-            log.add_step(f"Swap rows {row + 1} and {pivot_row + 1}", log.print(matrix))
+            log.add_step(f"Swap rows {row + 1} and {pivot_row + 1}", log.print_value(matrix))
         _scale_row(matrix, row, column, log)
         for lower_row in range(row + 1, matrix.rows):
             _clear_entry(matrix, lower_row, (row, column), log)
@@ -48,10 +48,10 @@ def _scale_row(matrix: Any, row: int, column: int, log: StepLog) -> None:
     log.require_nonzero(pivot)
     matrix[row, :] = (matrix[row, :] / pivot).applyfunc(simplify)
     if pivot == -1 or pivot.as_numer_denom()[1] != 1 and not log.context.uses_decimals:
-        label = f"Multiply row {row + 1} by {log.quote(1 / pivot)}"
+        label = f"Multiply row {row + 1} by {log.quote_value(1 / pivot)}"
     else:
-        label = f"Divide row {row + 1} by {log.quote(pivot)}"
-    log.add_step(label, log.print(matrix))
+        label = f"Divide row {row + 1} by {log.quote_value(pivot)}"
+    log.add_step(label, log.print_value(matrix))
 
 
 def _clear_entry(matrix: Any, row: int, pivot: tuple[int, int], log: StepLog) -> None:
@@ -64,7 +64,7 @@ def _clear_entry(matrix: Any, row: int, pivot: tuple[int, int], log: StepLog) ->
     magnitude = -multiplier if is_negative else multiplier
     operand = f"row {pivot_row + 1}"
     if magnitude != 1:
-        quoted = log.quote(magnitude)
+        quoted = log.quote_value(magnitude)
         operand = f"({quoted}) × {operand}" if magnitude.is_Add else f"{quoted} × {operand}"
     label = f"Add {operand} to" if is_negative else f"Subtract {operand} from"
-    log.add_step(f"{label} row {row + 1}", log.print(matrix))
+    log.add_step(f"{label} row {row + 1}", log.print_value(matrix))

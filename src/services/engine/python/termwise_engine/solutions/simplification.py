@@ -3,7 +3,6 @@
 from typing import Any
 
 from sympy import (
-    expand,
     expand_trig,
     factor,
     factor_terms,
@@ -18,6 +17,7 @@ from sympy.functions.elementary.trigonometric import (
     TrigonometricFunction,
 )
 
+from ..forms import multiply_out
 from ..printer import print_source
 
 # A factored or rewritten form replaces a plain one only if it is much shorter.
@@ -30,11 +30,11 @@ def simplify_answer(expression: Any) -> Any:
     ):
         expression = expand_trig(expression)
     numerator, denominator = fraction(together(expression))
-    quotient = _multiply_out(numerator) / factor(denominator)
+    quotient = multiply_out(numerator) / factor(denominator)
     if denominator.is_number:
-        plain_forms = [_multiply_out(expression), expression]
+        plain_forms = [multiply_out(expression), expression]
     elif expression.is_Add:
-        plain_forms = [_multiply_out(expression), expression, quotient]
+        plain_forms = [multiply_out(expression), expression, quotient]
     else:
         plain_forms = [quotient, expression]
     rewritten_forms = [
@@ -42,7 +42,7 @@ def simplify_answer(expression: Any) -> Any:
         factor(expression),
         powdenest(expression),
         simplify(expression),
-        _multiply_out(expand_trig(expression)),
+        multiply_out(expand_trig(expression)),
     ]
     candidates = [(len(print_source(form)), form) for form in plain_forms] + [
         (len(print_source(form)) * _REWRITE_PENALTY, form)
@@ -51,7 +51,3 @@ def simplify_answer(expression: Any) -> Any:
         if expression.has(pi) or not form.has(pi)
     ]
     return min(candidates, key=lambda candidate: candidate[0])[1]
-
-
-def _multiply_out(expression: Any) -> Any:
-    return expand(expression, log=False, power_exp=False)

@@ -24,27 +24,27 @@ class StepLog:
     steps: list[SolutionStep] = field(default_factory=list)
     conditions: list[str] = field(default_factory=list)
 
-    def print(self, value: Any) -> str:
+    def print_value(self, value: Any) -> str:
         return print_source(value, self.context.uses_decimals)
 
     def print_roots(self, unknown: Any, roots: Iterable[Any]) -> str:
-        cases = (f"{self.print(unknown)} = {self.print(root)}" for root in roots)
+        cases = (f"{self.print_value(unknown)} = {self.print_value(root)}" for root in roots)
         return " or ".join(cases) or "EmptySet"
 
-    def quote(self, value: Any) -> str:
+    def quote_value(self, value: Any) -> str:
         """`value` as part of a label."""
-        return f"${self.print(value)}$"
+        return f"${self.print_value(value)}$"
 
     def require_nonzero(self, value: Any) -> None:
         """Makes `value != 0` a condition of the following steps, unless it is known."""
         numerator = value.as_numer_denom()[0].as_content_primitive()[1]
         if numerator.is_zero is not False:
             magnitude = -numerator if numerator.could_extract_minus_sign() else numerator
-            self.conditions.append(f"{self.print(magnitude)} != 0")
+            self.conditions.append(f"{self.print_value(magnitude)} != 0")
 
     def require_nonnegative(self, value: Any) -> None:
         if not value.is_nonnegative:
-            self.conditions.append(f"{self.print(value)} >= 0")
+            self.conditions.append(f"{self.print_value(value)} >= 0")
 
     def add_step(self, label: str, source: str, temporary_conditions: Iterable[str] = ()) -> None:
         conditions = list(dict.fromkeys([*self.conditions, *temporary_conditions]))

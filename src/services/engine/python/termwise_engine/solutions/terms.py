@@ -35,10 +35,10 @@ class Term:
 
     @property
     def value(self) -> Any:
-        factors = (add_terms(bracket.terms) ** bracket.exponent for bracket in self.brackets)
+        factors = (evaluate_terms(bracket.terms) ** bracket.exponent for bracket in self.brackets)
         return Mul(self.coefficient, *factors)
 
-    def scale(self, factor: Any) -> "Term":
+    def multiply_by(self, factor: Any) -> "Term":
         return Term(self.coefficient * factor, self.brackets)
 
 
@@ -55,7 +55,7 @@ def build_terms(terms: Iterable[TermJson], context: RequestContext) -> list[Term
     ]
 
 
-def add_terms(terms: Iterable[Term]) -> Any:
+def evaluate_terms(terms: Iterable[Term]) -> Any:
     return expand(Add(*(term.value for term in terms)))
 
 
@@ -74,10 +74,10 @@ def print_terms(terms: Iterable[Term], print_value: Callable[[Any], str]) -> str
 
 def expand_innermost_brackets(terms: Iterable[Term]) -> list[Term]:
     """Multiplies out the brackets that contain no others, without combining the products."""
-    return [expanded for term in terms for expanded in _expand_term(term)]
+    return [expanded for term in terms for expanded in _expand_brackets(term)]
 
 
-def _expand_term(term: Term) -> list[Term]:
+def _expand_brackets(term: Term) -> list[Term]:
     if any(inner.brackets for bracket in term.brackets for inner in bracket.terms):
         brackets = [
             Bracket(expand_innermost_brackets(bracket.terms), bracket.exponent)
@@ -91,7 +91,7 @@ def _expand_term(term: Term) -> list[Term]:
         else combine_like_terms(_multiply_sums([bracket.terms] * bracket.exponent))
         for bracket in term.brackets
     ]
-    return [item.scale(term.coefficient) for item in _multiply_sums(sums)]
+    return [item.multiply_by(term.coefficient) for item in _multiply_sums(sums)]
 
 
 def _multiply_sums(sums: Iterable[Sequence[Term]]) -> list[Term]:

@@ -4,8 +4,8 @@ from typing import Any
 
 import sympy
 
+from ..nodes import find_nodes
 from ..real_root import RealRoot
-from .rewrites import find_nodes
 
 _BREAKING_AT_ZERO = (RealRoot, sympy.log, sympy.Abs, sympy.sign, sympy.coth, sympy.csch)
 

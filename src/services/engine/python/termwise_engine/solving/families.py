@@ -6,8 +6,8 @@ from typing import Any
 import sympy
 from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
+from ..nodes import find_nodes
 from .model import INTEGER_PARAMETER, UnsolvableError
-from .rewrites import find_nodes
 from .truth import approximate_number, is_real_number
 
 MAX_MEMBER_COUNT = 200

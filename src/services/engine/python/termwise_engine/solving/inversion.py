@@ -6,6 +6,7 @@ import sympy
 from sympy import Ge, Gt, Le, Lt, Ne, S, pi
 
 from ..real_root import RealRoot, create_root
+from .counting import invert_counting_function
 from .model import INTEGER_PARAMETER, Candidate, SolverLog, UnsolvableError
 
 _RECIPROCALS = {sympy.sec: sympy.cos, sympy.csc: sympy.sin}
@@ -46,6 +47,8 @@ def invert_outermost(
         return expression.exp, [Candidate(exponent, (_create_relation(Gt, target, 0),))]
     if isinstance(expression, RealRoot):
         return expression.args[0], [Candidate(target ** expression.args[1])]
+    if isinstance(expression, sympy.factorial | sympy.binomial):
+        return invert_counting_function(expression, target, log)
     if len(expression.args) != 1:
         raise UnsolvableError
     return expression.args[0], _invert_function(expression.func, target)
@@ -115,6 +118,8 @@ def _invert_function(function: Any, target: Any) -> list[Candidate]:
             values, conditions = [sympy.cosh(target)], (_create_relation(Ge, target, 0),)
         case sympy.atanh:
             values, conditions = [sympy.tanh(target)], ()
+        case sympy.erf:
+            values, conditions = [sympy.erfinv(target)], create_bounds(-1, 1, Lt)
         case _:
             raise UnsolvableError
     return [Candidate(value, conditions) for value in values]

@@ -42,3 +42,5 @@ class SolverLog:
     assumptions: list[Any] = field(default_factory=list)
     # Equations `x = 5` for the candidates that a restriction excluded.
     exclusions: list[Any] = field(default_factory=list)
+    # True if the argument of a factorial or binomial coefficient was taken to be a whole number.
+    has_whole_arguments: bool = False

@@ -14,13 +14,13 @@ from sympy import Eq, Ne, Rational, Rel, S
 from sympy.functions.elementary.hyperbolic import HyperbolicFunction
 from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
+from ..nodes import find_nodes
 from ..real_root import RealRoot
 from ..statement import Chain
 from .breakpoints import list_breakpoint_expressions
 from .families import find_common_period, get_spacing, list_members, sort_distinct
 from .model import INTEGER_PARAMETER, Branch, SolverLog, UnsolvableError
-from .rewrites import find_nodes
-from .truth import is_true, substitute
+from .truth import is_true, substitute_sides
 from .zeros import find_zeros
 
 # Functions that are continuous away from the breakpoints that `_list_boundaries` reports.
@@ -65,7 +65,7 @@ def _solve_periodic_region(
     relations: Sequence[Any], variable: Any, families: list[Any], period: Any
 ) -> list[Branch]:
     def has_period(candidate: Any) -> bool:
-        return all(_is_periodic(relation, variable, candidate) for relation in relations)
+        return all(_repeats_after(relation, variable, candidate) for relation in relations)
 
     if not has_period(period):
         raise UnsolvableError
@@ -89,7 +89,7 @@ def _solve_periodic_region(
     return [Branch((_describe_span(span, variable),)) for span in shifted_spans]
 
 
-def _is_periodic(relation: Any, variable: Any, period: Any) -> bool:
+def _repeats_after(relation: Any, variable: Any, period: Any) -> bool:
     difference = sympy.expand(relation.lhs - relation.rhs)
     shifted = sympy.expand(difference.xreplace({variable: variable + period}))
     return shifted == difference or (isinstance(relation, Eq | Ne) and shifted == -difference)
@@ -124,7 +124,7 @@ def _find_spans(relations: Sequence[Any], variable: Any, points: Sequence[Any]) 
 
     def holds_in(cell: _Span) -> bool:
         values = {variable: _choose_test_point(cell)}
-        return all(is_true(substitute(relation, values)) for relation in relations)
+        return all(is_true(substitute_sides(relation, values)) for relation in relations)
 
     runs = [list(run) for holds, run in groupby(cells, holds_in) if holds]
     return [

@@ -6,12 +6,13 @@ import sympy
 from sympy import Eq, Ne, S
 from sympy.core.function import AppliedUndef
 
+from ..forms import get_numerator
 from ..printer import print_source
 from ..statement import Chain
 from .answer import list_operands
-from .fallback import locate_zeros
 from .model import Problem
 from .truth import make_exact
+from .zero_scan import locate_zeros
 
 _MAX_LISTED_ZERO_COUNT = 3
 
@@ -41,7 +42,7 @@ def has_complex_solutions(problem: Problem, variables: list[Any]) -> bool:
     statement = sympy.Tuple(*map(make_exact, relations))
     if statement.free_symbols != set(variables) or any(item.is_real for item in variables):
         return False
-    numerators = [sympy.numer(sympy.together(item.lhs - item.rhs)) for item in statement]
+    numerators = [get_numerator(item.lhs - item.rhs) for item in statement]
     if not all(numerator.is_polynomial(*variables) for numerator in numerators):
         return False
     poles = [fact.lhs - fact.rhs for fact in facts if isinstance(fact, Ne)]

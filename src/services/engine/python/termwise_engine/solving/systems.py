@@ -8,8 +8,9 @@ from sympy import Dummy, Eq, Ne, S
 
 from ..conditions.reduction import reduce_conditions
 from ..errors import RefusalError
+from ..forms import expand_numerator
 from .model import INTEGER_PARAMETER, Branch, SolverLog, UnsolvableError
-from .truth import substitute
+from .truth import substitute_sides
 from .univariate import find_conditions_at, solve_univariate
 
 # The values of some unknowns in terms of the others, and the conditions under which they exist.
@@ -43,7 +44,7 @@ def _eliminate_unknowns(
     expressions: Sequence[Any], unknowns: Sequence[Any], log: SolverLog
 ) -> list[Assignment]:
     """Solve `expressions = 0`: solve one equation for one unknown, substitute, and repeat."""
-    numerators = [sympy.expand(sympy.numer(sympy.together(item))) for item in expressions]
+    numerators = [expand_numerator(item) for item in expressions]
     constants = [Eq(item, 0, evaluate=False) for item in numerators if not item.has(*unknowns)]
     conditions = find_conditions_at(constants, {})
     if conditions is None:
@@ -89,7 +90,7 @@ def _solve_one_step(
     for expression in expressions:
         own_unknowns = [unknown for unknown in present if expression.has(unknown)]
         if len(own_unknowns) == 1:
-            return _omit_expression(expressions, expression), _solve_equation(
+            return _omit_expression(expressions, expression), _solve_for_unknown(
                 expression, own_unknowns[0], log
             )
 
@@ -107,6 +108,15 @@ def _solve_one_step(
         basis: Any = sympy.groebner(expressions, *present, order="lex").exprs
         if set(basis) != set(expressions):
             return list(basis), [({}, [])]
+
+    for expression in expressions:
+        # In `exp(x) + exp(y) - 5`, the one term with `x` can be undone.
+        for unknown in present:
+            term = expression.as_independent(unknown, as_Add=True)[1]
+            is_invertible = term.free_symbols == {unknown} and term.count(unknown) == 1
+            if is_invertible and term.has(sympy.exp, sympy.log):
+                assignments = _solve_for_unknown(expression, unknown, log)
+                return _omit_expression(expressions, expression), assignments
     raise UnsolvableError
 
 
@@ -126,7 +136,7 @@ def _apply_cramer_rule(
     return dict(zip(unknowns, matrix.cramer_solve(constants), strict=True))
 
 
-def _solve_equation(expression: Any, unknown: Any, log: SolverLog) -> list[Assignment]:
+def _solve_for_unknown(expression: Any, unknown: Any, log: SolverLog) -> list[Assignment]:
     # Each periodic unknown needs a parameter of its own.
     parameter = {INTEGER_PARAMETER: Dummy("n", integer=True)}
     assignments: list[Assignment] = []
@@ -134,7 +144,7 @@ def _solve_equation(expression: Any, unknown: Any, log: SolverLog) -> list[Assig
         statement = branch.statements[0]
         if not isinstance(statement, Eq):
             raise UnsolvableError
-        conditions = [substitute(condition, parameter) for condition in branch.conditions]
+        conditions = [substitute_sides(condition, parameter) for condition in branch.conditions]
         assignments.append(({unknown: statement.args[1].xreplace(parameter)}, conditions))
     return assignments
 

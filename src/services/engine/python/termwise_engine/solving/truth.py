@@ -6,6 +6,7 @@ from sympy import Float, Rational, S
 from sympy.core.evalf import PrecisionExhausted
 
 from ..conditions.implication import SIGNS_BY_OPERATOR
+from ..nodes import is_undefined
 
 _DIGIT_COUNT = 50
 # A value below this, after cancellation exhausted the working precision, is zero.
@@ -35,7 +36,7 @@ def is_real_number(number: Any) -> bool:
 def is_true(relation: Any) -> bool:
     """Decide a relation with no free symbol. It is false where a side is undefined."""
     difference = relation.lhs - relation.rhs
-    if difference.has(S.NaN, S.ComplexInfinity):
+    if is_undefined(difference):
         return False
     value = approximate_number(difference)
     if not value.is_extended_real:
@@ -50,9 +51,9 @@ def get_exact_values(expression: Any) -> dict[Any, Any]:
 
 
 def make_exact(relation: Any) -> Any:
-    return substitute(relation, get_exact_values(relation))
+    return substitute_sides(relation, get_exact_values(relation))
 
 
-def substitute(relation: Any, values: dict[Any, Any]) -> Any:
+def substitute_sides(relation: Any, values: dict[Any, Any]) -> Any:
     """Substitute into both sides, keeping the relation unevaluated."""
     return relation.func(*(side.xreplace(values) for side in relation.args), evaluate=False)

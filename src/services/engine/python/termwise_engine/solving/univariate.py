@@ -9,6 +9,7 @@ from sympy import Eq, Ne, Rel
 from ..conditions.implication import find_possible_signs
 from ..conditions.reduction import reduce_conditions
 from ..errors import RefusalError
+from ..nodes import is_undefined
 from ..printer import print_source
 from .families import (
     find_common_period,
@@ -20,7 +21,8 @@ from .families import (
 )
 from .model import INTEGER_PARAMETER, Branch, Candidate, SolverLog
 from .regions import solve_region
-from .truth import is_real_number, is_true, substitute
+from .rounding import remove_rounding
+from .truth import is_real_number, is_true, substitute_sides
 from .zeros import find_zeros
 
 
@@ -28,6 +30,7 @@ def solve_univariate(
     relations: Sequence[Any], restrictions: Sequence[Any], variable: Any, log: SolverLog
 ) -> list[Branch]:
     """Solve `relations` where `restrictions`, the domain and the known conditions, hold."""
+    relations = [part for relation in relations for part in remove_rounding(relation, variable)]
     equation = next((r for r in relations if isinstance(r, Eq) and r.has(variable)), None)
     if equation is None and any(not relation.has(variable) for relation in relations):
         return _solve_without_variable(relations, restrictions, variable, log)
@@ -72,8 +75,8 @@ def find_conditions_at(relations: Sequence[Any], values: dict[Any, Any]) -> list
     """Substitute `values`. Return the relations that stay undecided, or None if one is false."""
     undecided: list[Any] = []
     for relation in relations:
-        instance = substitute(relation, values)
-        if instance.has(sympy.nan, sympy.zoo):
+        instance = substitute_sides(relation, values)
+        if is_undefined(instance):
             return None
         if instance.free_symbols:
             difference = instance.lhs - instance.rhs
@@ -154,7 +157,9 @@ def _expand_bounded_family(branch: Branch) -> list[Branch]:
     for index in list_members(INTEGER_PARAMETER, lower, upper):
         values = {INTEGER_PARAMETER: index}
         if (conditions := find_conditions_at(others, values)) is not None:
-            members.append(Branch((substitute(branch.statements[0], values),), tuple(conditions)))
+            members.append(
+                Branch((substitute_sides(branch.statements[0], values),), tuple(conditions))
+            )
     return members
 
 

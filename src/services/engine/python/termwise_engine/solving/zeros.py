@@ -7,12 +7,14 @@ import sympy
 from sympy import Dummy, Mul, Ne, Poly, Pow
 from sympy.polys.polyerrors import BasePolynomialError
 
+from ..forms import get_numerator
+from ..nodes import find_nodes
 from .fallback import find_complex_zeros, find_lambert_zeros
 from .inversion import invert_outermost
 from .model import Candidate, SolverLog, UnsolvableError
 from .polynomial_roots import find_polynomial_roots
-from .rewrites import REWRITES, find_nodes
-from .truth import approximate_number, is_true, substitute
+from .rewrites import REWRITES
+from .truth import approximate_number, is_true, substitute_sides
 
 _MAX_REWRITE_DEPTH = 8
 
@@ -45,7 +47,7 @@ class _ZeroFinder:
         if self._can_invert(expression) and not self._has_low_degree(expression):
             self._add_inverses(expression, sympy.S.Zero, conditions, depth)
             return
-        numerator = sympy.numer(sympy.together(expression))
+        numerator = get_numerator(expression)
         for factor in Mul.make_args(sympy.factor(numerator)):
             base = factor.base if factor.is_Pow and factor.exp.is_Rational else factor
             if base.has(self._variable):
@@ -121,7 +123,7 @@ class _ZeroFinder:
     def _add_candidates(self, candidates: list[Candidate], conditions: tuple[Any, ...]) -> None:
         for candidate in candidates:
             values = {self._variable: candidate.value}
-            inherited = tuple(substitute(condition, values) for condition in conditions)
+            inherited = tuple(substitute_sides(condition, values) for condition in conditions)
             if (merged := _merge_conditions((), inherited + candidate.conditions)) is not None:
                 self.zeros.candidates.append(Candidate(candidate.value, merged))
 

@@ -2,11 +2,12 @@
 
 from typing import Any
 
-from sympy import Basic, S
+from sympy import Basic
 
 from ..builder import build_object
 from ..context import RequestContext
 from ..errors import RefusalError
+from ..nodes import is_undefined
 from ..printer import print_source
 from .output import TransformOutput
 from .registry import TRANSFORMS
@@ -23,7 +24,7 @@ def apply_transform(args: dict[str, Any], context: RequestContext) -> dict[str, 
 def serialize_result(result: Any, context: RequestContext) -> dict[str, Any]:
     """Return a bare value or a `TransformOutput` as the protocol's `OperandResult`."""
     output = result if isinstance(result, TransformOutput) else TransformOutput(result)
-    if isinstance(output.value, Basic) and output.value.has(S.NaN, S.ComplexInfinity):
+    if isinstance(output.value, Basic) and is_undefined(output.value):
         raise RefusalError("The result is undefined")
     uses_decimals = context.uses_decimals and output.keeps_decimals
     return {

@@ -29,22 +29,22 @@ def skip_if_unchanged(transform: Transform) -> Transform:
     """Make `transform` return None, not what SymPy simplified while building the operand."""
 
     @wraps(transform)
-    def apply(operand: Any, **parameters: Any) -> Any:
+    def wrapped_transform(operand: Any, **parameters: Any) -> Any:
         result = transform(operand, **parameters)
         return None if result == operand else result
 
-    return apply
+    return wrapped_transform
 
 
 def apply_to_entries(transform: Transform) -> Transform:
     """Extend a scalar `transform` to the entries of matrices and arrays and the items of lists."""
 
     @wraps(transform)
-    def apply(operand: Any, **parameters: Any) -> Any:
+    def wrapped_transform(operand: Any, **parameters: Any) -> Any:
         if isinstance(operand, list | tuple):
-            return type(operand)(apply(item, **parameters) for item in operand)
+            return type(operand)(wrapped_transform(item, **parameters) for item in operand)
         if isinstance(operand, MatrixBase | NDimArray):
             return operand.applyfunc(lambda entry: transform(entry, **parameters))
         return transform(operand, **parameters) if isinstance(operand, Expr) else operand
 
-    return apply
+    return wrapped_transform

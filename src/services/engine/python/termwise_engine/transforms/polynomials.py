@@ -1,66 +1,19 @@
-"""Rewrites of polynomials and fractions."""
+"""Rewrites of polynomials."""
 
 from typing import Any
 
 import sympy
-from sympy import Add, Mul, Poly, Pow, S, log
+from sympy import Add, Mul, Poly, Pow, S
 from sympy.polys.polyerrors import BasePolynomialError
 
-from ..conditions.sign_chart import has_only_field_operations
-from ..forms import create_fraction, split_square_factors
+from ..forms import multiply_out
 from ..printer.ordering import has_minus_sign, order_terms
-from ..real_root import RealRoot
-from ..symbols import create_real_dummies, invert_mapping, is_declared_complex, list_variables
+from ..symbols import list_variables
 from .output import apply_to_entries, skip_if_unchanged
 
-_MAX_EXPANDED_EXPONENT = 12
-
 
 @apply_to_entries
-def simplify(operand: Any) -> Any:
-    # `sympy.simplify` tries every kind of rewrite, most of which a rational function cannot need.
-    if not has_only_field_operations(operand):
-        cancelled = operand.replace(lambda node: isinstance(node, log | RealRoot), _cancel_inverse)
-        simplified: Any = sympy.simplify(cancelled, doit=False)
-        candidates = [simplified, simplified.replace(Pow, _factor_radicand)]
-    elif operand.is_polynomial():
-        candidates = [_share_denominator(sympy.expand(operand))] if _is_small(operand) else []
-    else:
-        candidates = [sympy.cancel(operand)] if _is_small(operand) else []
-        candidates.append(sympy.together(operand))
-    return min([*candidates, operand], key=sympy.count_ops)
-
-
-def _cancel_inverse(node: Any) -> Any:
-    """Reduce `log(exp(x))` and `cbrt(x**3)` to `x`, unless `x` is declared complex."""
-    if is_declared_complex(node):
-        return node
-    dummies = create_real_dummies(node.free_symbols)
-    real_form = node.xreplace(dummies)
-    return node if real_form.has(sympy.Abs) else real_form.xreplace(invert_mapping(dummies))
-
-
-def _is_small(expression: Any) -> bool:
-    """Whether multiplying out is quick. It is not for `(x + y + z)**100`."""
-    sums = [power for power in expression.atoms(Pow) if power.base.is_Add]
-    return all(abs(power.exp) <= _MAX_EXPANDED_EXPONENT for power in sums)
-
-
-def _share_denominator(polynomial: Any) -> Any:
-    """Write `x/2 + 1/2`, which SymPy makes of `(x + 1)/2`, as one fraction again."""
-    denominators = {sympy.denom(term) for term in Add.make_args(polynomial)}
-    if len(denominators) > 1:
-        return polynomial
-    return create_fraction(*polynomial.as_numer_denom())
-
-
-def _factor_radicand(base: Any, exponent: Any) -> Any:
-    is_radical = exponent.is_Rational and not exponent.is_Integer and base.is_Add
-    return Pow(sympy.factor(base) if is_radical else base, exponent)
-
-
-@apply_to_entries
-def expand(operand: Any) -> Any:
+def expand_products(operand: Any) -> Any:
     if operand.is_Matrix:
         return operand.replace(_is_power_of_matrix_sum, _repeat_factor).expand()
     return Add(*map(_expand_term, Add.make_args(operand)))
@@ -70,12 +23,8 @@ def _expand_term(term: Any) -> Any:
     """Multiply out `term`. A fraction whose denominator has a sum stays one fraction."""
     numerator, denominator = sympy.fraction(term)
     if denominator.has(Add) and denominator.free_symbols:
-        return _multiply_out(numerator) / _multiply_out(denominator)
-    return _multiply_out(term)
-
-
-def _multiply_out(expression: Any) -> Any:
-    return sympy.expand(expression, power_exp=False, log=False)
+        return multiply_out(numerator) / multiply_out(denominator)
+    return multiply_out(term)
 
 
 def _is_power_of_matrix_sum(node: Any) -> bool:
@@ -93,14 +42,23 @@ def _repeat_factor(power: Any) -> Any:
 
 
 @apply_to_entries
-def factor(operand: Any) -> Any:
+def factor_expression(operand: Any) -> Any:
     if operand.is_Matrix:
         return operand
     if operand.is_number:
         return sympy.factor_terms(operand)
     product = sympy.factor(operand, deep=not operand.is_Add)
+    if product == operand and _has_root_coefficients(operand):
+        product = sympy.factor(operand, extension=True)
     starts_with_plus = operand.is_Add and not has_minus_sign(order_terms(operand)[0])
     return _absorb_minus_sign(product) if starts_with_plus and has_minus_sign(product) else product
+
+
+def _has_root_coefficients(expression: Any) -> bool:
+    """Whether `expression` is a polynomial such as `x**2 + 2*sqrt(2)*x + 2`."""
+    roots = {power for power in expression.atoms(Pow) if power.is_number}
+    is_univariate = len(expression.free_symbols) == 1 and expression.is_polynomial()
+    return is_univariate and len(roots) == 1 and all(root.exp is S.Half for root in roots)
 
 
 def _absorb_minus_sign(product: Any) -> Any:
@@ -117,44 +75,6 @@ def _absorb_minus_sign(product: Any) -> Any:
 
 @skip_if_unchanged
 @apply_to_entries
-def split_into_partial_fractions(operand: Any) -> Any:
-    denominator = sympy.denom(sympy.together(operand))
-    for variable in list_variables(denominator):
-        if operand.is_rational_function(variable):
-            return sympy.apart(operand, variable)
-    return operand
-
-
-@apply_to_entries
-def combine_fractions(operand: Any) -> Any:
-    numerator, denominator = sympy.fraction(sympy.together(operand))
-    return create_fraction(_multiply_out(numerator), denominator)
-
-
-@apply_to_entries
-def reduce_fraction(operand: Any) -> Any:
-    numerator, denominator = operand.as_numer_denom()
-    if operand.is_commutative and sympy.gcd(numerator, denominator) != 1:
-        numerator, denominator = sympy.fraction(sympy.cancel(operand).together())
-    return create_fraction(numerator, denominator)
-
-
-@apply_to_entries
-def rationalize_denominator(operand: Any) -> Any:
-    if operand.is_number and operand.has(sympy.I):
-        return sympy.expand_complex(operand)
-    rationalized = sympy.radsimp(operand)
-    numerator, denominator = sympy.fraction(rationalized)
-    factors = Mul.make_args(denominator)
-    roots = Mul(*(sympy.sqrt(f.base) for f in factors if f.is_Pow and (f.exp - S.Half).is_integer))
-    if roots == 1:
-        return rationalized
-    # Evaluating the product would cancel `sqrt(x)/x` back to `1/sqrt(x)`.
-    return Mul(numerator * roots, 1 / (denominator * roots), evaluate=False)
-
-
-@skip_if_unchanged
-@apply_to_entries
 def collect_powers(operand: Any, variable: Any) -> Any:
     return sympy.collect(sympy.expand(operand), variable)
 
@@ -163,7 +83,7 @@ def collect_powers(operand: Any, variable: Any) -> Any:
 @apply_to_entries
 def nest_polynomial(operand: Any) -> Any:
     for variable in list_variables(operand):
-        polynomial = _to_polynomial(operand, variable)
+        polynomial = _convert_to_polynomial(operand, variable)
         if polynomial is not None and polynomial.degree() >= 2 and operand.is_Add:
             return sympy.horner(polynomial)
     return operand
@@ -186,7 +106,7 @@ def complete_square(operand: Any) -> Any:
 
 def _complete_sum(expression: Any) -> Any:
     for variable in list_variables(expression):
-        polynomial = _to_polynomial(expression, variable)
+        polynomial = _convert_to_polynomial(expression, variable)
         if polynomial is None or polynomial.degree() != 2:
             continue
         quadratic, linear, constant = polynomial.all_coeffs()
@@ -197,18 +117,8 @@ def _complete_sum(expression: Any) -> Any:
     return expression
 
 
-def _to_polynomial(expression: Any, variable: Any) -> Any:
+def _convert_to_polynomial(expression: Any, variable: Any) -> Any:
     try:
         return Poly(expression, variable)
     except BasePolynomialError:
         return None
-
-
-@apply_to_entries
-def simplify_signed_root(operand: Any) -> Any:
-    """Take square factors out of a square root that follows ±, which absorbs their sign."""
-    coefficient, root = operand.as_coeff_Mul()
-    outside, inside = split_square_factors(root**2)
-    if outside == 1 and coefficient == 1:
-        return None
-    return coefficient * outside * sympy.sqrt(inside)

@@ -13,6 +13,7 @@ from sympy import Gt, Integer, Mul, Pow, log
 from sympy.concrete.expr_with_limits import ExprWithLimits
 
 from ..conditions.reduction import reduce_conditions
+from ..symbols import invert_mapping
 from .output import TransformOutput, apply_to_entries, skip_if_unchanged
 
 
@@ -21,7 +22,32 @@ from .output import TransformOutput, apply_to_entries, skip_if_unchanged
 def expand_logarithms(operand: Any) -> Any:
     if operand.has(ExprWithLimits, sympy.I):
         return sympy.expand_log(operand)
-    return sympy.expand_mul(operand.replace(log, _expand_logarithm), deep=False)
+    # SymPy stores `log(x, 10)` as `log(x)/log(10)`, whose divisor must stay whole.
+    divisors = [power for power in operand.atoms(Pow) if _is_base_divisor(power)]
+    placeholders = {divisor: sympy.Dummy() for divisor in divisors}
+    expanded = operand.xreplace(placeholders).replace(log, _expand_logarithm)
+    distributed = sympy.expand_mul(expanded, deep=False).xreplace(invert_mapping(placeholders))
+    return _collect_whole_logarithms(distributed, divisors)
+
+
+def _is_base_divisor(power: Any) -> bool:
+    return power.exp == -1 and isinstance(power.base, log) and power.base.args[0].is_Atom
+
+
+def _collect_whole_logarithms(expression: Any, divisors: list[Any]) -> Any:
+    """Write `log(2, 10) + log(5, 10)`, which `log(10*x, 10)` leaves, as 1."""
+    for divisor in divisors:
+        base = divisor.base.args[0]
+        if not base.is_Integer:
+            continue
+        prime_terms = {
+            log(prime) * divisor: count for prime, count in sympy.factorint(base).items()
+        }
+        multiples = [expression.coeff(term) / count for term, count in prime_terms.items()]
+        if all(multiple.is_Rational for multiple in multiples):
+            multiple = min(multiples, key=abs) if min(multiples) * max(multiples) > 0 else 0
+            expression += multiple * (1 - sum(term * count for term, count in prime_terms.items()))
+    return expression
 
 
 def _expand_logarithm(argument: Any) -> Any:
@@ -59,19 +85,19 @@ def combine_logarithms(operand: Any) -> Any:
 
 
 def expand_powers(operand: Any) -> TransformOutput:
-    def rewrite(expression: Any, force: bool) -> Any:
+    def apply_law(expression: Any, force: bool) -> Any:
         with_split_bases = sympy.expand_power_base(expression, force=force)
         return with_split_bases.replace(_has_sum_exponent, _split_exponent)
 
-    return _apply_power_law(operand, rewrite)
+    return _apply_power_law(operand, apply_law)
 
 
 def combine_powers(operand: Any) -> TransformOutput:
-    def rewrite(expression: Any, force: bool) -> Any:
+    def apply_law(expression: Any, force: bool) -> Any:
         combined = sympy.powsimp(expression, force=force, deep=True)
         return combined.replace(_is_nested_power, _multiply_exponents) if force else combined
 
-    return _apply_power_law(operand, rewrite)
+    return _apply_power_law(operand, apply_law)
 
 
 def _has_sum_exponent(node: Any) -> bool:

@@ -1,44 +1,36 @@
 """Solve and Isolate."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import replace
-from itertools import chain
 from typing import Any
 
 import sympy
-from sympy import And, Dummy, Eq, Gt, Lt, Ne
+from sympy import Dummy, Eq, Gt, Lt, Ne
 
-from ..calculus.evaluation import evaluate_calculus
-from ..conditions.implication import list_relations
-from ..conditions.reduction import list_facts, reduce_conditions
+from ..conditions.reduction import reduce_conditions
 from ..errors import RefusalError
 from ..solving.answer import list_operands, map_operands, rewrite_statement, sort_branches
 from ..solving.model import Branch, Problem, SolverLog, UnsolvableError
+from ..solving.preparation import prepare_problem
 from ..solving.remarks import describe_solution, describe_unsolvable, has_complex_solutions
 from ..solving.systems import solve_system
-from ..solving.truth import make_exact, substitute
+from ..solving.truth import make_exact, substitute_sides
 from ..solving.univariate import solve_univariate
 from ..statement import Alternatives
 from ..symbols import create_real_dummies, invert_mapping, is_declared_complex
-from .numbers import approximate
+from .evaluation import convert_to_decimals
 from .output import TransformOutput
 
 
-def solve(
+def solve_problems(
     operand: list[Problem], variables: list[Any], integer_symbols: list[Any], is_complex: bool
 ) -> TransformOutput:
     """Return the values of `variables` that solve any problem of `operand`.
 
     `integer_symbols` are unused names for the parameters of periodic solutions.
     """
-    problems = [
-        (
-            _list_scalar_relations(relations),
-            list_facts(_flatten_lists(map(list_relations, restrictions))),
-        )
-        for relations, restrictions in operand
-    ]
-    statement = sympy.Tuple(*_flatten_lists(relations for relations, _ in problems))
+    problems = [prepare_problem(*problem, variables) for problem in operand]
+    statement = _join_relations(problems)
     if not all(variable.is_Symbol and variable.is_commutative for variable in variables):
         raise RefusalError("Solve works for numbers, not for matrices")
     has_only_equations = all(isinstance(relation, Eq) for relation in statement)
@@ -64,39 +56,14 @@ def solve(
 
 
 def _approximate_answer(answer: Alternatives) -> Alternatives:
-    rows = [[map_operands(item, approximate) for item in branch] for branch in answer.branches]
+    rows = [
+        [map_operands(item, convert_to_decimals) for item in branch] for branch in answer.branches
+    ]
     return Alternatives(rows)
 
 
-def _flatten_lists(lists: Iterable[list[Any]]) -> list[Any]:
-    return list(chain.from_iterable(lists))
-
-
-def _list_scalar_relations(alternative: list[Any]) -> list[Any]:
-    relations: list[Any] = []
-    for statement in alternative:
-        for part in statement.args if isinstance(statement, And) else [statement]:
-            if not getattr(part, "is_Relational", False):
-                raise RefusalError("Solve needs an equation or an inequality")
-            relations += _split_matrix_equation(
-                part.func(*map(_evaluate_side, part.args), evaluate=False)
-            )
-    return relations
-
-
-def _evaluate_side(side: Any) -> Any:
-    value = evaluate_calculus(side)
-    if value.has(sympy.binomial, sympy.factorial):
-        expanded = sympy.expand_func(sympy.combsimp(value))
-        value = expanded if expanded.is_rational_function() else value
-    return value.as_explicit() if isinstance(value, sympy.MatrixExpr) else value
-
-
-def _split_matrix_equation(relation: Any) -> list[Any]:
-    left, right = relation.args
-    if not left.is_Matrix and not right.is_Matrix:
-        return [relation]
-    return [relation.func(entry, 0, evaluate=False) for entry in left - right]
+def _join_relations(problems: list[Problem]) -> Any:
+    return sympy.Tuple(*(relation for relations, _ in problems for relation in relations))
 
 
 def _solve_over_domain(
@@ -111,7 +78,7 @@ def _solve_over_domain(
         variable: Dummy(variable.name, real=not is_complex or None) for variable in variables
     }
     if not is_complex:
-        relations = sympy.Tuple(*_flatten_lists(relations for relations, _ in problems))
+        relations = _join_relations(problems)
         dummies = create_real_dummies(relations.free_symbols) | dummies
     unknowns = [dummies[variable] for variable in variables]
 
@@ -120,17 +87,17 @@ def _solve_over_domain(
         # The domain of a real root or logarithm does not restrict complex solutions.
         facts = [fact for fact in facts if not is_complex or isinstance(fact, Eq | Ne)]
         domain = [
-            substitute(make_exact(fact), dummies)
+            substitute_sides(make_exact(fact), dummies)
             for fact in facts + _list_assumed_bounds(variables)
         ]
-        relations = [substitute(make_exact(relation), dummies) for relation in originals]
+        relations = [substitute_sides(make_exact(relation), dummies) for relation in originals]
         if len(unknowns) == 1:
             branches += solve_univariate(relations, domain, unknowns[0], log)
         else:
             branches += solve_system(relations, domain, unknowns, log)
     names = invert_mapping(dummies)
     branches = [branch for branch in sort_branches(branches) if _meets_assumptions(branch, names)]
-    return _create_output(branches, log, names, integer_symbols)
+    return _create_answer(branches, log, names, integer_symbols)
 
 
 def _list_assumed_bounds(variables: Sequence[Any]) -> list[Any]:
@@ -149,7 +116,7 @@ def _meets_assumptions(branch: Branch, names: dict[Any, Any]) -> bool:
     )
 
 
-def _create_output(
+def _create_answer(
     branches: list[Branch], log: SolverLog, names: dict[Any, Any], integer_symbols: list[Any]
 ) -> TransformOutput:
     """State the conditions that all branches share once, and the others within their branch."""
@@ -159,7 +126,7 @@ def _create_output(
         if all(condition in branch.conditions for branch in branches)
         and not _list_integer_parameters([condition])
     ]
-    assumptions = [substitute(relation, names) for relation in log.assumptions + shared]
+    assumptions = [substitute_sides(relation, names) for relation in log.assumptions + shared]
     conditions = reduce_conditions([item for item in assumptions if item.free_symbols])
     if conditions is None or _list_integer_parameters(conditions):
         raise UnsolvableError
@@ -173,7 +140,11 @@ def _create_output(
         row_names = names | dict(zip(parameters, integer_symbols, strict=False))
         rows.append([rewrite_statement(statement, row_names) for statement in statements])
     integer_names = [symbol.name for symbol in integer_symbols[:parameter_count]]
-    note = describe_solution(rows, integer_names, [substitute(e, names) for e in log.exclusions])
+    note = describe_solution(
+        rows, integer_names, [substitute_sides(e, names) for e in log.exclusions]
+    )
+    if log.has_whole_arguments:
+        note = ". ".join(filter(None, [note, "Factorials are taken of whole numbers only"]))
     return TransformOutput(Alternatives(rows), conditions, note, integer_names)
 
 

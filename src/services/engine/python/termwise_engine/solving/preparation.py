@@ -1,0 +1,71 @@
+"""Turns the user's relations into scalar ones with no integral, sum or derivative."""
+
+from typing import Any
+
+import sympy
+from sympy import And, Eq, Ge, Integral, Product, Sum
+
+from ..calculus.evaluation import evaluate_calculus
+from ..calculus.generic_case import evaluate_generic_case
+from ..calculus.poles import list_pole_conditions
+from ..conditions.implication import list_relations
+from ..conditions.reduction import list_facts
+from ..errors import RefusalError
+from .model import Problem
+
+
+def prepare_problem(
+    statements: list[Any], restrictions: list[Any], variables: list[Any]
+) -> Problem:
+    """The facts of the result also say where each closed form equals what it replaces."""
+    facts = [relation for item in restrictions for relation in list_relations(item)]
+    relations: list[Any] = []
+    for statement in statements:
+        for part in statement.args if isinstance(statement, And) else [statement]:
+            if not getattr(part, "is_Relational", False):
+                raise RefusalError("Solve needs an equation or an inequality")
+            sides = [_evaluate_side(side, facts) for side in part.args]
+            relations += _split_matrix_equation(part.func(*sides, evaluate=False))
+            facts += _list_term_count_facts(part, variables)
+    return relations, list_facts(facts)
+
+
+def _evaluate_side(side: Any, facts: list[Any]) -> Any:
+    """Return `side` in closed form, and append to `facts` the conditions of its convergence."""
+    sums = side.atoms(Sum)
+    if sums and all(node.has_finite_limits is False for node in sums) and not side.has(Integral):
+        value = evaluate_generic_case(side, facts)
+    else:
+        value = evaluate_calculus(side)
+        facts += [
+            condition
+            for node in side.atoms(Integral)
+            for condition in list_pole_conditions(node)
+            if condition.is_Relational and condition.free_symbols <= side.free_symbols
+        ]
+    if value.has(sympy.binomial, sympy.factorial):
+        expanded = sympy.expand_func(sympy.combsimp(value))
+        value = expanded if expanded.is_rational_function() else value
+    return value.as_explicit() if isinstance(value, sympy.MatrixExpr) else value
+
+
+def _split_matrix_equation(relation: Any) -> list[Any]:
+    left, right = relation.args
+    if not left.is_Matrix and not right.is_Matrix:
+        return [relation]
+    return [relation.func(entry, 0, evaluate=False) for entry in left - right]
+
+
+def _list_term_count_facts(relation: Any, variables: list[Any]) -> list[Any]:
+    """A sum's closed form has values at negative and fractional counts, where the sum has none."""
+    term_counts = [
+        upper - lower + 1
+        for node in relation.atoms(Sum, Product)
+        for _, lower, upper in node.limits
+        if set() < (upper - lower).free_symbols <= set(variables)
+    ]
+    facts = [Ge(term_count, 0, evaluate=False) for term_count in term_counts]
+    # The sign chart of an inequality has no points for integers.
+    if isinstance(relation, Eq):
+        facts += [Eq(sympy.floor(item), item, evaluate=False) for item in term_counts]
+    return facts

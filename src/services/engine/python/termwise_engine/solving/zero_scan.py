@@ -1,0 +1,60 @@
+"""Locates zeros approximately, by sampling and bisection."""
+
+import math
+from itertools import pairwise
+from typing import Any
+
+from ..numeric import RealFunction, compile_real_function
+
+# From about -1500 to 1500, densest near 0.
+_SAMPLE_POINTS = [math.sinh(index / 100 + 0.001) for index in range(-800, 801)]
+_BISECTION_COUNT = 60
+SCAN_TOLERANCE = 1e-6
+
+
+def locate_zeros(expression: Any, variable: Any) -> list[float]:
+    """Return approximate zeros of `expression`, including those where it only touches zero."""
+    function = compile_real_function(expression, variable)
+    extrema = _locate_extrema(function)
+    double_zeros = [point for point in extrema if abs(function(point)) < SCAN_TOLERANCE**2]
+    # An extremum separates two zeros that lie between the same sample points.
+    points = sorted({*_SAMPLE_POINTS, *extrema} - {*double_zeros})
+    return sorted([*double_zeros, *_locate_sign_changes(function, points)])
+
+
+def _locate_extrema(function: RealFunction) -> list[float]:
+    """Return the points where `function` turns away from zero."""
+
+    def estimate_slope(point: float) -> float:
+        return function(point + SCAN_TOLERANCE) - function(point - SCAN_TOLERANCE)
+
+    values = [function(point) for point in _SAMPLE_POINTS]
+    return [
+        _bisect_interval(estimate_slope, _SAMPLE_POINTS[index], _SAMPLE_POINTS[index + 2])
+        for index, (left, middle, right) in enumerate(
+            zip(values, values[1:], values[2:], strict=False)
+        )
+        if left * right > 0 and abs(left) > abs(middle) < abs(right)
+    ]
+
+
+def _locate_sign_changes(function: RealFunction, sample_points: list[float]) -> list[float]:
+    samples = [(point, function(point)) for point in sample_points]
+    points = [
+        _bisect_interval(function, lower, upper)
+        for (lower, lower_value), (upper, upper_value) in pairwise(samples)
+        if lower_value * upper_value < 0
+    ]
+    # The sign also changes at a pole.
+    return [point for point in points if abs(function(point)) < SCAN_TOLERANCE]
+
+
+def _bisect_interval(function: RealFunction, lower: float, upper: float) -> float:
+    is_lower_negative = function(lower) < 0
+    for _ in range(_BISECTION_COUNT):
+        middle = (lower + upper) / 2
+        if (function(middle) < 0) == is_lower_negative:
+            lower = middle
+        else:
+            upper = middle
+    return lower
