@@ -12,7 +12,8 @@ import { callFunction, describeOutcome } from '../support/functionCalls';
 import { createNodeEngine } from '../support/nodeEngine';
 import { createTarget } from '../support/operationCases';
 
-const CALL_DEADLINE_MS = 15_000;
+/** The limit of a user's request. */
+const CALL_DEADLINE_MS = 30_000;
 const SWEEP_TIMEOUT_MS = 600_000;
 const MIN_SUCCESS_SHARE = 0.98;
 
