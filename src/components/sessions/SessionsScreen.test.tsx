@@ -2,6 +2,7 @@ import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-n
 import { router } from 'expo-router';
 import { createMemoryStorage } from '../../../test/support/memoryStorage';
 import { renderWithServices } from '../../../test/support/renderWithServices';
+import { createDraft } from '../../../test/support/sessionFixtures';
 import { createTestApp, openTestSession, type TestApp } from '../../../test/support/testApp';
 import { NewerDatabaseError } from '../../services/storage/sessionStorage';
 import { SessionsScreen } from './SessionsScreen';
@@ -14,7 +15,9 @@ jest.mock('expo-router', () => ({
 
 async function renderScreen(app: TestApp) {
   await app.stores.sessions.getState().loadSessions();
-  return renderWithServices(<SessionsScreen />, app);
+  const rendered = renderWithServices(<SessionsScreen />, app);
+  await act(app.stores.sessions.getState().flushWrites);
+  return rendered;
 }
 
 async function pressButton(name: string) {
@@ -55,6 +58,20 @@ it('keeps the Rename dialog open for an empty title', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Enter a title')).toBeTruthy();
+});
+
+it('lists a new step only after it is stored', async () => {
+  const storage = createMemoryStorage();
+  const { stores } = await renderScreen(openTestSession(['x'], { storage }));
+  jest
+    .spyOn(storage, 'applyWrites')
+    .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 500)));
+
+  await act(async () => stores.sessions.getState().commitSteps([createDraft('y')]));
+  expect(screen.queryByText(/3 steps/)).toBeNull();
+
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  expect(screen.getByText(/3 steps/)).toBeTruthy();
 });
 
 it('lists an unsaved session under the save error', async () => {

@@ -13,7 +13,8 @@ function createSnapshot({ summaries, listStatus, listError }: SessionData): List
 
 /**
  * Follows the store and the clock only while the screen is focused. The list stays mounted under
- * the Editor, where every commit would otherwise typeset its card again.
+ * the Editor, where every commit would otherwise typeset its card again. A change is listed after
+ * its write has succeeded or shown its error, so closing the app loses nothing that is listed.
  */
 export function useFocusedSummaries(): ListSnapshot {
   const { sessions } = useStores();
@@ -21,11 +22,16 @@ export function useFocusedSummaries(): ListSnapshot {
 
   useFocusEffect(
     useCallback(() => {
-      const updateSnapshot = (): void => setSnapshot(createSnapshot(sessions.getState()));
-      updateSnapshot();
+      let isFocused = true;
+      async function updateSnapshot(): Promise<void> {
+        await sessions.getState().flushWrites();
+        if (isFocused) setSnapshot(createSnapshot(sessions.getState()));
+      }
+      void updateSnapshot();
       const unsubscribe = sessions.subscribe(updateSnapshot);
       const timer = setInterval(updateSnapshot, CLOCK_INTERVAL_MS);
       return () => {
+        isFocused = false;
         unsubscribe();
         clearInterval(timer);
       };
