@@ -28,7 +28,7 @@ function createNodeProject(displayName, testMatch) {
 }
 
 function createComponentProject(platform) {
-  const caller = { name: 'metro', bundler: 'metro', platform };
+  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
   return {
     ...commonOptions,
     displayName: platform,
