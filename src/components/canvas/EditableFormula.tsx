@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { getEdgeBox } from '../../lib/edits/caretGeometry';
@@ -7,6 +7,7 @@ import { getStructuralHash } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
 import type { FormulaCursor } from '../../lib/typing/preview';
 import type { Size } from '../../utils/geometry';
+import { DeferredMount } from '../ui/DeferredMount';
 import { ACTIONS_GAP, isLongFormula, PREVIOUS_STEP_HEIGHTS } from './canvasArrangement';
 import { CaretMark } from './CaretMark';
 import { CurrentFormula } from './CurrentFormula';
@@ -40,6 +41,7 @@ interface EditableFormulaProps {
 export function EditableFormula(props: EditableFormulaProps): ReactElement {
   const { expression, selection, cursor, isTyping, canvas, footerHeight, badge, onIsolate } = props;
   const previousStep = usePreviousStep();
+  const shownPreviousStep = useDeferredValue(previousStep);
   const content = { canvas, footerHeight, isTyping, hasPreviousStep: previousStep !== null };
   const { sized, control, frame, previousStepDetail, isCompact, maxActionsTop } = useCanvasLayout(
     expression,
@@ -62,14 +64,14 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
     <View ref={canvasRef} collapsable={false} style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={Gesture.Race(control.gesture, longPress, tap)}>
         <View testID="formula-touch-area" collapsable={false} style={StyleSheet.absoluteFill}>
-          {previousStep && previousStepDetail !== 'none' && !drag && (
+          {shownPreviousStep && previousStepDetail !== 'none' && !drag && (
             <FormulaAttachment
               {...attachment}
               edge="top"
               offset={-PREVIOUS_STEP_HEIGHTS[previousStepDetail]}
             >
               <PreviousStep
-                {...previousStep}
+                {...shownPreviousStep}
                 badge={badge}
                 detail={previousStepDetail}
                 width={width}
@@ -117,19 +119,21 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
         </FormulaAttachment>
       )}
       {(selection || cursor) && !isTyping && !drag && (
-        <FormulaAttachment
-          {...attachment}
-          edge="bottom"
-          offset={ACTIONS_GAP}
-          maxTop={maxActionsTop}
-        >
-          <SelectionActions
-            {...part}
-            isCompact={isCompact}
-            canvasWidth={canvas.width}
-            onIsolate={onIsolate}
-          />
-        </FormulaAttachment>
+        <DeferredMount>
+          <FormulaAttachment
+            {...attachment}
+            edge="bottom"
+            offset={ACTIONS_GAP}
+            maxTop={maxActionsTop}
+          >
+            <SelectionActions
+              {...part}
+              isCompact={isCompact}
+              canvasWidth={canvas.width}
+              onIsolate={onIsolate}
+            />
+          </FormulaAttachment>
+        </DeferredMount>
       )}
       <ZoomChip control={control} />
       {popover.target && (
