@@ -12,9 +12,14 @@ export function createMemoryStorage(): MemoryStorage {
   const preferences: Record<string, string> = {};
 
   function saveSession({ session, stepCount, changedSteps, declaredSymbols }: SessionWrite) {
-    const steps = records.get(session.id)?.steps.slice(0, stepCount) ?? [];
+    const stored = records.get(session.id);
+    const steps = stored?.steps.slice(0, stepCount) ?? [];
     for (const step of changedSteps) steps[step.index] = step;
-    records.set(session.id, { session, steps, declaredSymbols });
+    records.set(session.id, {
+      session,
+      steps,
+      declaredSymbols: declaredSymbols ?? stored?.declaredSymbols ?? [],
+    });
   }
 
   const storage: MemoryStorage = {

@@ -6,6 +6,7 @@ import type {
   SymbolDefinition,
 } from '../../lib/derivation/model';
 import { getCurrentRecordStep } from '../../lib/derivation/sessionRecord';
+import { areSymbolsEqual } from '../../lib/derivation/stepSymbols';
 
 export type Preferences = Readonly<Record<string, string>>;
 
@@ -19,7 +20,8 @@ export interface SessionWrite {
   readonly currentSource: string;
   /** Each replaces the stored step at its index. No other step is rewritten. */
   readonly changedSteps: readonly Step[];
-  readonly declaredSymbols: readonly SymbolDefinition[];
+  /** Replaces the stored symbols. Null if they are unchanged. */
+  readonly declaredSymbols: readonly SymbolDefinition[] | null;
 }
 
 /** Every write is idempotent, so a batch whose outcome is unknown can be applied again. */
@@ -52,12 +54,14 @@ export function createSessionWrite(
   previous: SessionRecord | null,
   next: SessionRecord,
 ): SessionWrite {
+  const hasSameSymbols =
+    previous && areSymbolsEqual(previous.declaredSymbols, next.declaredSymbols);
   return {
     kind: 'saveSession',
     session: next.session,
     stepCount: next.steps.length,
     currentSource: getCurrentRecordStep(next).source,
     changedSteps: next.steps.filter((step, index) => step !== previous?.steps[index]),
-    declaredSymbols: next.declaredSymbols,
+    declaredSymbols: hasSameSymbols ? null : next.declaredSymbols,
   };
 }

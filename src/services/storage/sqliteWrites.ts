@@ -34,6 +34,7 @@ const INSERT_SYMBOLS = `
     value ->> 'cols'
   FROM json_each(?)`;
 
+/** Each statement waits for the JavaScript thread three times, so needless ones are skipped. */
 async function saveSession(database: Database, write: SessionWrite): Promise<void> {
   const { session, stepCount, currentSource, changedSteps, declaredSymbols } = write;
   await database.runAsync(UPSERT_SESSION, [
@@ -50,7 +51,9 @@ async function saveSession(database: Database, write: SessionWrite): Promise<voi
     session.id,
     stepCount,
   ]);
-  await database.runAsync(REPLACE_STEPS, [JSON.stringify(changedSteps)]);
+  if (changedSteps.length > 0)
+    await database.runAsync(REPLACE_STEPS, [JSON.stringify(changedSteps)]);
+  if (declaredSymbols === null) return;
   await database.runAsync('DELETE FROM symbols WHERE session_id = ?', [session.id]);
   await database.runAsync(INSERT_SYMBOLS, [session.id, JSON.stringify(declaredSymbols)]);
 }

@@ -49,7 +49,9 @@ describe('commitSteps', () => {
     actions.commitSteps([createDraft('d')]);
     await actions.flushWrites();
 
-    expect(applyWrites.mock.calls).toMatchObject([[[{ changedSteps: [{ source: 'd' }] }]]]);
+    expect(applyWrites.mock.calls).toMatchObject([
+      [[{ changedSteps: [{ source: 'd' }], declaredSymbols: null }]],
+    ]);
   });
 });
 
