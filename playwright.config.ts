@@ -16,17 +16,12 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE_OPTIONS,
-    baseURL: previewUrl ?? `http://localhost:${EXPORT_PORT}`,
+    baseURL: previewUrl ?? `http://127.0.0.1:${EXPORT_PORT}`,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
   webServer: previewUrl
     ? undefined
-    : {
-        // dev/public/serve.json stops `serve` from redirecting the engine page's .html URL.
-        command: `serve dev/dist --single --no-clipboard --listen tcp://localhost:${EXPORT_PORT}`,
-        env: { NO_UPDATE_CHECK: '1' },
-        port: EXPORT_PORT,
-      },
+    : { command: `tsx scripts/servePreview.ts ${EXPORT_PORT}`, port: EXPORT_PORT },
 });

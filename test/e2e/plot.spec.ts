@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { expectSource, getButton, getSheet, startSession } from './support/app';
-import { dragTouch, selectFormulaPart, startTouch } from './support/formula';
-import { choosePlot, getCenter, getPlot, openPlot } from './support/plot';
+import { dragTouch, getCenter, selectFormulaPart, startTouch } from './support/formula';
+import { choosePlot, getPlot, openPlot } from './support/plot';
 
 const ENGINE_IDLE_MS = 3000;
 

@@ -168,3 +168,7 @@ export async function longPressGap(page: Page, markedSource: string): Promise<vo
   await page.waitForTimeout(LONG_PRESS_DURATION_MS);
   await touch.release();
 }
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  return getBoxCenter(await getStableBox(locator));
+}

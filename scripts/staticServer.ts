@@ -8,15 +8,15 @@ interface StaticServer {
   close(): void;
 }
 
-/** Serves `directory` on a free local port, uncompressed, as a phone reads its own files. */
-export async function startStaticServer(directory: string): Promise<StaticServer> {
+/** Serves `directory` uncompressed, as a phone reads its own files. `port` 0 takes a free one. */
+export async function startStaticServer(directory: string, port = 0): Promise<StaticServer> {
   const options = {
     public: directory,
     cleanUrls: false,
     rewrites: [{ source: '**', destination: '/index.html' }],
   };
   const server = createServer((request, response) => handleRequest(request, response, options));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(port, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     close: () => server.close(),
