@@ -47,6 +47,7 @@ export function openEditor(...sources: string[]) {
   typingStore.getState().enterEditor();
   return {
     sessionStore,
+    storage: services.storage,
     clipboard: services.clipboard,
     getSession: sessionStore.getState,
     getEditor: editorStore.getState,

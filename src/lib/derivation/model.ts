@@ -7,6 +7,8 @@ export interface Session {
   readonly updatedAt: string;
   readonly currentStepIndex: number;
   readonly slideshowSecondsPerStep: number;
+  /** The text of the source line while it cannot be parsed, and so is in no step. */
+  readonly invalidText: string | null;
 }
 
 export const ASSUMPTIONS = [

@@ -24,6 +24,7 @@ export function createRecord(title: string, { timestamp, createId }: ChangeConte
     updatedAt: timestamp,
     currentStepIndex: 0,
     slideshowSecondsPerStep: DEFAULT_SECONDS_PER_STEP,
+    invalidText: null,
   };
   const startStep: Step = {
     id: createId(),
@@ -106,7 +107,7 @@ export function copyRecord(
   const steps = record.steps.map((step) => ({ ...step, id: createId(), sessionId }));
   return updateSession(
     { ...record, steps },
-    { id: sessionId, title, createdAt: timestamp, updatedAt: timestamp },
+    { id: sessionId, title, createdAt: timestamp, updatedAt: timestamp, invalidText: null },
   );
 }
 

@@ -10,6 +10,7 @@ const MIGRATIONS: readonly string[] = [
      updated_at TEXT NOT NULL,
      current_step_index INTEGER NOT NULL,
      slideshow_seconds_per_step REAL NOT NULL,
+     invalid_text TEXT,
      step_count INTEGER NOT NULL,
      current_source TEXT NOT NULL
    ) STRICT;

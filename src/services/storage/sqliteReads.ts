@@ -5,7 +5,8 @@ import type { Preferences } from './sessionStorage';
 
 const SESSION_COLUMNS = `
   id, title, created_at AS createdAt, updated_at AS updatedAt,
-  current_step_index AS currentStepIndex, slideshow_seconds_per_step AS slideshowSecondsPerStep`;
+  current_step_index AS currentStepIndex, slideshow_seconds_per_step AS slideshowSecondsPerStep,
+  invalid_text AS invalidText`;
 
 const SELECT_SUMMARIES = `
   SELECT ${SESSION_COLUMNS}, step_count AS stepCount, current_source AS currentSource

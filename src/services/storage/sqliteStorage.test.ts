@@ -101,6 +101,7 @@ describe('a version 1 database', () => {
         updatedAt: '2027-01-04T09:03:00.000Z',
         currentStepIndex: 2,
         slideshowSecondsPerStep: 1.5,
+        invalidText: 'x + (',
         stepCount: 4,
         currentSource: 'x',
       },

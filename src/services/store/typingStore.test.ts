@@ -1,4 +1,5 @@
 import { createDraft, listOpenSources, listTitles } from '../../../test/support/sessionFixtures';
+import { createTestApp } from '../../../test/support/testApp';
 import { openEditor } from '../../../test/support/typingFixtures';
 import { printSource } from '../../lib/expression/printSource';
 import { SYNC_DELAY_MS } from './typing/typingRunner';
@@ -10,6 +11,15 @@ afterEach(() => jest.useRealTimers());
 const advanceToSync = (): void => jest.advanceTimersByTime(SYNC_DELAY_MS);
 const getPreviewSource = ({ preview }: TypingState): string | null =>
   preview && printSource(preview.expression);
+
+/** Opens the session of `editor` in new stores on the same storage. */
+async function relaunchEditor(editor: ReturnType<typeof openEditor>): Promise<TypingState> {
+  await editor.getSession().flushWrites();
+  const { sessions, typing } = createTestApp({ storage: editor.storage }).stores;
+  await sessions.getState().openSession(editor.getSession().open!.session.id);
+  typing.getState().enterEditor();
+  return typing.getState();
+}
 
 describe('the source line', () => {
   it('adds a step 400 ms after the last keystroke', () => {
@@ -144,6 +154,30 @@ describe('invalid text', () => {
     getTyping().leaveEditor();
     getTyping().enterEditor();
     expect(getTyping().error?.text).toBe('x + 1)');
+  });
+
+  it('is back after the app has been ended', async () => {
+    const typingState = await relaunchEditor(typeInvalidText());
+    expect(typingState).toMatchObject({ mode: 'off', error: { text: 'x + 1)' } });
+  });
+
+  it('stays stored after the user leaves the Editor', async () => {
+    const editor = typeInvalidText();
+    editor.getTyping().leaveEditor();
+    expect((await relaunchEditor(editor)).error?.text).toBe('x + 1)');
+  });
+
+  it('does not return once it is discarded', async () => {
+    const editor = typeInvalidText();
+    editor.getTyping().discardText();
+    expect((await relaunchEditor(editor)).error).toBeNull();
+  });
+
+  it('does not return once it is corrected', async () => {
+    const editor = typeInvalidText();
+    editor.getTyping().changeSourceText('x + 1');
+    advanceToSync();
+    expect((await relaunchEditor(editor)).error).toBeNull();
   });
 
   it('does not follow the user into another session', () => {

@@ -84,6 +84,7 @@ export interface StepActions {
   removeCondition(source: string): void;
   setStepVerdict(stepId: string, verdict: StepVerdict): void;
   setSlideshowSpeed(secondsPerStep: number): void;
+  setInvalidText(text: string | null): void;
 }
 
 export interface PendingCommitActions {

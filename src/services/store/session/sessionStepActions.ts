@@ -113,5 +113,10 @@ export function createStepActions(
 
     setSlideshowSpeed: (slideshowSecondsPerStep) =>
       updateOpenRecord((record) => updateSession(record, { slideshowSecondsPerStep })),
+
+    setInvalidText(invalidText) {
+      if (invalidText === getState().open?.session.invalidText) return;
+      updateOpenRecord((record) => updateSession(record, { invalidText }));
+    },
   };
 }

@@ -1,16 +1,25 @@
 import { isBlankStep } from '../../../lib/derivation/blankStep';
 import type { TypingRun } from '../../../lib/typing/typingRun';
+import { isWholeFormula } from '../../../lib/typing/typingTarget';
 import { getCurrentStep } from '../sessionStore';
 import { KEYBOARD_CLOSED, type TypingRunner } from './typingRunner';
 import type { TypingDependencies, TypingLifecycleActions, TypingStore } from './typingState';
 
 export function createTypingLifecycleActions(
-  { getState, setState }: TypingStore,
+  { getState, setState, subscribe }: TypingStore,
   { sessionStore }: TypingDependencies,
   runner: TypingRunner,
 ): TypingLifecycleActions {
   const unsavedRunsBySessionId = new Map<string, TypingRun>();
   let enteredSessionId = '';
+  const isInEditor = (): boolean => sessionStore.getState().open?.session.id === enteredSessionId;
+
+  // Text that is in no step would otherwise be lost when the system ends the app.
+  subscribe(({ run, error }, previousState) => {
+    if (error === previousState.error || !isInEditor()) return;
+    const isInvalidSource = error && run?.display === 'text' && isWholeFormula(run.target);
+    sessionStore.getState().setInvalidText(isInvalidSource ? run.buffer.text : null);
+  });
 
   /** Text typed from an earlier step cannot replace later steps unasked, so it is backed up. */
   function commitWithBackup(): void {
@@ -28,15 +37,20 @@ export function createTypingLifecycleActions(
       if (unsavedRun) {
         runner.startRun(unsavedRun);
         runner.syncRun();
+      } else if (state.open.session.invalidText !== null) {
+        getState().changeSourceText(state.open.session.invalidText);
+        runner.syncRun();
+        setState(KEYBOARD_CLOSED);
       } else if (state.open.steps.length === 1 && isBlankStep(getCurrentStep(state))) {
         getState().startTyping();
       }
     },
 
     leaveEditor() {
-      if (sessionStore.getState().open?.session.id === enteredSessionId) commitWithBackup();
+      if (isInEditor()) commitWithBackup();
       const { run } = getState();
       if (run) unsavedRunsBySessionId.set(enteredSessionId, run);
+      enteredSessionId = '';
       runner.dropRun();
       setState({ ...KEYBOARD_CLOSED, hints: [] });
     },
