@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTypeMenu } from '../../lib/operations/catalog';
 import { createOperationTask } from '../../services/algebra/algebraTask';
@@ -31,9 +31,6 @@ function CurrentVerdict(): ReactElement {
   return <VerdictBadge verdict={verdict} />;
 }
 
-/** One element for every render, so that a change of selection skips the previous step. */
-const VERDICT_BADGE = <CurrentVerdict />;
-
 /**
  * The formula with its source line, and under them the keypad or the toolbar. On a phone in
  * landscape, the source line shares a row with the toolbar, or with the formula while typing.
@@ -48,12 +45,10 @@ export function EditorWorkspace(): ReactElement {
   useStepAnnouncement(target);
 
   const typeMenu = target && getTypeMenu(target);
-  const openSheet = useCallback(
-    (name: SheetName) => {
-      if (typing.getState().finishTyping()) setSheetName(name);
-    },
-    [typing],
-  );
+
+  function openSheet(name: SheetName): void {
+    if (typing.getState().finishTyping()) setSheetName(name);
+  }
 
   return (
     <View style={styles.workspace}>
@@ -62,7 +57,7 @@ export function EditorWorkspace(): ReactElement {
         <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
           <FormulaCanvas
             onIsolate={() => void algebra.getState().runTask(ISOLATE_TASK)}
-            badge={VERDICT_BADGE}
+            badge={<CurrentVerdict />}
             footer={<CanvasFooter target={target} />}
           />
         </MaxFontScaleContext>

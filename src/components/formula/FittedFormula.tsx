@@ -42,13 +42,14 @@ const ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } a
 export function FittedFormula({
   expression,
   fontSize: baseFontSize,
-  minFontSize = baseFontSize * DEFAULT_MIN_FONT_SCALE,
+  minFontSize: requestedMinFontSize,
   maxWidth,
   color,
   highlights,
   align,
 }: FittedFormulaProps): ReactElement {
   const [clampedWidth, setClampedWidth] = useState<number | null>(null);
+  const minFontSize = requestedMinFontSize ?? baseFontSize * DEFAULT_MIN_FONT_SCALE;
   const maxFontSize = baseFontSize * clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   const label = useMemo(() => speakExpression(expression), [expression]);
 
