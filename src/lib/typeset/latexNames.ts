@@ -1,6 +1,6 @@
 import { isBindableConstantName, listBinderVariables } from '../expression/binders';
 import type { Expression } from '../expression/expression';
-import { findParent, listNodes, type Path } from '../expression/path';
+import { findParent, getChildren, listNodes, type Path } from '../expression/path';
 import { getBoundNamesAt, listSymbolNames } from '../expression/symbols';
 import { findFunction } from '../input/functionNames';
 import { isSyntaxWord } from '../input/syntaxWords';
@@ -10,9 +10,6 @@ import { createName } from './notations/name';
 
 /** A stem, then digits or one subscript. */
 const SIMPLE_NAME_PATTERN = /^([A-Za-z]+)(?:\d*|_([A-Za-z]+|[1-9]\d*|0))$/;
-
-/** Names that can combine with the next factor: dπ, Δx² and N(π + 1). */
-const PREFIX_NAMES = ['d', 'Delta', 'N'];
 
 /** The facts about a whole formula that decide how one of its names is written. */
 export interface NameContext {
@@ -76,6 +73,22 @@ function findNextFactor(root: Expression, path: Path): Expression | undefined {
   return parent.kind === 'product' ? parent.children[index + 1] : undefined;
 }
 
+function startsWithBracketedName(node: Expression): boolean {
+  const [firstChild] = getChildren(node);
+  if (!firstChild) return false;
+  return node.kind === 'group' ? !('children' in firstChild) : startsWithBracketedName(firstChild);
+}
+
+/** Whether the symbol and the factor after it read as one: dπ, Δx², N(π + 1), f²(x + 1), y(x)². */
+function combinesWithNextFactor(name: string, root: Expression, path: Path): boolean {
+  const nextFactor = findNextFactor(root, path);
+  // Before a symbol, the product has a dot or needs none.
+  if (!nextFactor || nextFactor.kind === 'symbol') return false;
+  if (['d', 'Delta', 'N'].includes(name)) return true;
+  if (findParent(root, path)?.parent.kind === 'power') return name === 'f';
+  return nextFactor.kind !== 'group' && startsWithBracketedName(nextFactor);
+}
+
 /** Whether the node at `path` is an exponent, or a range's order or limit. */
 function isSuperscript(root: Expression, path: Path): boolean {
   const position = findParent(root, path);
@@ -99,15 +112,9 @@ function isAmbiguousSymbol(name: string, path: Path, context: NameContext): bool
   if (isBindableConstantName(name)) {
     return constantNames.has(name) || !isVisiblyBound(name, root, path);
   }
-  // Aᵀ is a transpose, and f²(x + 1) is the square of a call.
-  if (name === 'T') return isSuperscript(root, path);
-  if (name === 'f' && findParent(root, path)?.parent.kind !== 'power') return false;
+  if (name === 'T' && isSuperscript(root, path)) return true;
   if (name === 'd' && hasDifferentials) return true;
-  if (PREFIX_NAMES.includes(name) || name === 'f') {
-    // Before a symbol, the product has a dot or needs none.
-    const nextFactor = findNextFactor(root, path);
-    return nextFactor !== undefined && nextFactor.kind !== 'symbol';
-  }
+  if (combinesWithNextFactor(name, root, path)) return true;
   return isAmbiguousName(name, context) || readsAsEntry(name, path, context);
 }
 

@@ -6,6 +6,7 @@ import { isPair, isSetOperand } from '../input/notations/setsAndLogic';
 import { convertToSystem, isNestedList } from '../input/reinterpretNode';
 import type { NotationOverride } from './buildMathml';
 import { buildBlockMatrix, buildEntry, buildLatexArray } from './latexMatrices';
+import { capturesNextTerm } from './latexScopes';
 import {
   createNameContext,
   markFunctionName,
@@ -95,15 +96,16 @@ function isAmbiguousCollection(operand: Operand, root: Expression): boolean {
     : isPair(expression) && isSetOperand(position.parent, position.index);
 }
 
-/** Round brackets around an ambiguous collection keep it what it is. */
-function encloseCollection({ mathml }: Notation): Notation {
+function encloseNotation({ mathml }: Notation): Notation {
   return createAtom(createParenthesized(mathml));
 }
 
 function buildLatexCall(call: Operand, name: string, { root }: NameContext): Notation | null {
   if (needsFunctionName(call, name)) return buildNamedCall(call, name);
   if (name === 'FiniteSet' && isAmbiguousCollection(call, root))
-    return encloseCollection(buildCall(call, name));
+    return encloseNotation(buildCall(call, name));
+  if (capturesNextTerm(root, call.path, call.expression))
+    return encloseNotation(buildCall(call, name));
   if (name === 'Interval') return buildInterval(call, root);
   return name === 'ProductSet' ? buildCartesianProduct(call) : null;
 }
@@ -136,7 +138,7 @@ function buildLatexNotation(operand: Operand, context: NameContext): Notation | 
     case 'tuple':
     case 'list':
       return isAmbiguousCollection(operand, context.root)
-        ? encloseCollection(buildSequence(operand, expression.kind))
+        ? encloseNotation(buildSequence(operand, expression.kind))
         : null;
     case 'system':
       // Rows with no relation in them, such as blanks, would paste back as a tuple.

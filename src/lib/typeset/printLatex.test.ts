@@ -70,6 +70,7 @@ describe('brackets and dots that the meaning needs', () => {
     ['f*(x + 1)', tex`f \cdot (x + 1)`],
     ['Limit(x, x, 0) + x', tex`\left(\lim_{x \to 0}x\right) + x`],
     ['Limit(x, x, a**2, dir="-")', tex`\lim_{x \to {a^2}^{-}}x`],
+    ['Sum(Limit(x, t, 0), (k, 1, n)) - t', tex`\sum_{k = 1}^n\left(\lim_{t \to 0}x\right) - t`],
     ['A[0] + A_0', 'A[0] + A_0'],
     ['d*x', tex`d \cdot x`],
     ['Abs(a)*b*Abs(c)', tex`\left|a\right| \cdot b\left|c\right|`],
@@ -129,6 +130,7 @@ describe('pasting the LaTeX back', () => {
     '□, □',
     'Derivative(f(x)**2, f(x))',
     'Dict()',
+    'pi*y*(x)**2 + f**2*(x + 1)',
   ])('gives %s', (source) => {
     const expression = parseSource(source);
     const result = parseInput(printLatex(expression), new Set());

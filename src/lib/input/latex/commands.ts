@@ -2,15 +2,14 @@ import { ParseError } from '../../expression/parseError';
 import { findFunction } from '../functionNames';
 import { translateInner, translateLeftRight, translateOpening } from './fences';
 import { translateFraction } from './fractions';
+import { translateFunction, translateOperatorName } from './functions';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import {
   translateAccent,
   translateBlackboard,
   translateDelta,
-  translateFunction,
   translateLiteralName,
-  translateOperatorName,
   translateStyled,
 } from './names';
 import { translateBraces } from './sets';

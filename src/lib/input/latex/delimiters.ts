@@ -1,24 +1,12 @@
+import { blankListMarkers, blankProse, blankText, isMentionedName } from './sentences';
+
 /** Reads as a line break once translated, while LaTeX's own line breaks are only spaces. */
 const FORMULA_SEPARATOR = '\u2028';
 
 /** A row break with its optional spacing, an escaped dollar sign, or a math delimiter. */
 const DELIMITER_PATTERN = /(\\\\(?:\[[\d.]+[a-z]{2}\])?|\\\$|\$\$?|\\[[\]()])/;
-/** A word or a mark that only a sentence has. */
-const PROSE_PATTERN = /\b(?!or\b|and\b)[A-Za-z]{2,}|[:?!`#]|\.(?!\d)|\*\*/g;
-
-/** A list's bullet or number, or a step's heading in Termwise's own export. */
-const LIST_MARKER = String.raw`[ \t]*(?:(?:[-*•]|\d+[.)]|\(?[a-h]\))[ \t]|\\item\b.*)`;
-const FIRST_ITEM_PATTERN = new RegExp(`^${LIST_MARKER}`, 'gm');
-const LATER_ITEM_PATTERN = new RegExp(`\\n${LIST_MARKER}`, 'g');
-
-const NAME_PATTERN = /^\s*(?:[A-Za-z]|\\[A-Za-z]+|\\math[a-z]+\{\w+\})(?:_\w|_\{\w+\})?\s*$/;
-
 /** `\text{if $x > 0$}`, in which the dollar signs return to mathematics. */
 const NESTED_MATH_PATTERN = /(\\(?:text[a-z]*|mbox) ?\{[^{}$]*)\$([^$]*)\$([ .,]*)\}/g;
-
-function blankText(text: string): string {
-  return ' '.repeat(text.length);
-}
 
 export function hasLatex(text: string): boolean {
   return /[\\$]/.test(text);
@@ -31,34 +19,6 @@ function blankRenderedCopy(text: string): string {
   return hasLatex(prefix) || !/\s$/.test(prefix)
     ? text
     : blankText(prefix) + text.slice(prefix.length);
-}
-
-/**
- * Blanks the sentence outside the delimiters. What stays is a formula's other side, as in
- * `so y = $x^2$`, and the `or` or `and` between two formulas.
- */
-function blankProse(text: string, isBetweenFormulas: boolean): string {
-  const marks = [...text.matchAll(PROSE_PATTERN)];
-  const [firstMark, lastMark] = [marks[0], marks.at(-1)];
-  if (!firstMark || !lastMark) return text;
-  const [start, end] = [firstMark.index, lastMark.index + lastMark[0].length];
-  const blankUnless = (pattern: RegExp, part: string): string =>
-    pattern.test(part) ? part : blankText(part);
-  const blankedText =
-    blankUnless(/^\s*[=<>]/, text.slice(0, start)) +
-    blankText(text.slice(start, end)) +
-    blankUnless(/[=<>]\s*$/, text.slice(end).replace(/^[\s,;]+/, blankText));
-  const alternative = isBetweenFormulas && /\bor\b/.exec(text);
-  if (!alternative) return blankedText;
-  return `${blankedText.slice(0, alternative.index)}or${blankedText.slice(alternative.index + 2)}`;
-}
-
-/** Whether the formula `parts[index]` is a variable that the sentence mentions: `solve for $x$`. */
-function isMentionedName(parts: readonly string[], index: number): boolean {
-  const [before = '', after = ''] = [parts[index - 2], parts[index + 2]];
-  const isOperand = /[-+=<>]\s*$/.test(before) || /^\s*[-+=<>]/.test(after);
-  const isBesideWord = /[a-z]{2} $/.test(before) || /^ [a-z]{2}/.test(after);
-  return NAME_PATTERN.test(parts[index] ?? '') && isBesideWord && !isOperand;
 }
 
 function isDelimiter(part: string): boolean {
@@ -86,10 +46,7 @@ export function extractMath(text: string): string {
       if (formulaCount === 0) return part;
       if (isInMath)
         return formulaCount > 1 && isMentionedName(parts, index) ? blankText(part) : part;
-      const sentence = part.replace(
-        index === 0 ? FIRST_ITEM_PATTERN : LATER_ITEM_PATTERN,
-        blankText,
-      );
+      const sentence = blankListMarkers(part, index === 0);
       return hasLatex(sentence)
         ? sentence
         : blankProse(sentence, index > 0 && index < parts.length - 1);

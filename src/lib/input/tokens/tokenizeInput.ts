@@ -2,6 +2,7 @@ import type { Token } from '../../expression/tokens';
 import type { InputContext } from '../inputContext';
 import { joinAsciiSigns } from './asciiSigns';
 import { markDifferentials, markLimitSides } from './calculusTokens';
+import { checkFalseProducts } from './falseProducts';
 import { joinLiteralNames } from './literalNames';
 import { resolveNumbers } from './numbers';
 import { replacePhrases } from './phrases';
@@ -19,7 +20,9 @@ import { resolveWords } from './words';
 /** Resolves everything about typed text that needs no tree, in linear passes over its tokens. */
 export function tokenizeInput(context: InputContext): Token[] {
   let tokens = trimPunctuation(joinAsciiSigns(scanTokens(context.text)), context.isPartial);
-  tokens = removeProse(replacePhrases(tokens, context), context);
+  tokens = replacePhrases(tokens, context);
+  checkFalseProducts(tokens, context);
+  tokens = removeProse(tokens, context);
   tokens = resolveConjunctions(expandMatrixRows(resolveLineBreaks(tokens)));
   tokens = resolveNumbers(joinSubscripts(tokens, context.text), context);
   tokens = joinLiteralNames(resolveWords(tokens, context));

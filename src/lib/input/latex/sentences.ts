@@ -1,0 +1,52 @@
+import { isPhraseWord } from '../tokens/phrases';
+
+/** A word or a mark that only a sentence has. */
+const PROSE_PATTERN = /\b(?!or\b|and\b)[A-Za-z]{2,}|[:?!`#]|\.(?!\d)|\*\*/g;
+
+/** A list's bullet or number, or a step's heading in Termwise's own export. */
+const LIST_MARKER = String.raw`[ \t]*(?:(?:[-*•]|\d+[.)]|\(?[a-h]\))[ \t]|\\item\b.*)`;
+const FIRST_ITEM_PATTERN = new RegExp(`^${LIST_MARKER}`, 'gm');
+const LATER_ITEM_PATTERN = new RegExp(`\\n${LIST_MARKER}`, 'g');
+
+const NAME_PATTERN = /^\s*(?:[A-Za-z]|\\[A-Za-z]+|\\math[a-z]+\{\w+\})(?:_\w|_\{\w+\})?\s*$/;
+
+export function blankText(text: string): string {
+  return ' '.repeat(text.length);
+}
+
+/** A marker starts a line, so only the first part of the text can start with one. */
+export function blankListMarkers(text: string, isFirstPart: boolean): string {
+  return text.replace(isFirstPart ? FIRST_ITEM_PATTERN : LATER_ITEM_PATTERN, blankText);
+}
+
+/**
+ * Blanks the sentence outside the delimiters. What stays is a formula's other side, as in
+ * `so y = $x^2$`, and the `or` or `and` between two formulas.
+ */
+export function blankProse(text: string, isBetweenFormulas: boolean): string {
+  const marks = [...text.matchAll(PROSE_PATTERN)];
+  const [firstMark, lastMark] = [marks[0], marks.at(-1)];
+  if (!firstMark || !lastMark) return text;
+  const [start, end] = [firstMark.index, lastMark.index + lastMark[0].length];
+  const blankUnless = (pattern: RegExp, part: string): string =>
+    pattern.test(part) ? part : blankText(part);
+  const blankedText =
+    blankUnless(/^\s*[=<>]/, text.slice(0, start)) +
+    blankText(text.slice(start, end)) +
+    blankUnless(/[=<>]\s*$/, text.slice(end).replace(/^[\s,;]+/, blankText));
+  const alternative = isBetweenFormulas && /\bor\b/.exec(text);
+  if (!alternative) return blankedText;
+  return `${blankedText.slice(0, alternative.index)}or${blankedText.slice(alternative.index + 2)}`;
+}
+
+/** Whether the formula `parts[index]` is a variable that the sentence mentions: `solve for $x$`. */
+export function isMentionedName(parts: readonly string[], index: number): boolean {
+  const [before = '', after = ''] = [parts[index - 2], parts[index + 2]];
+  const isOperand = /[-+=<>]\s*$/.test(before) || /^\s*[-+=<>]/.test(after);
+  const isBesideWord = /[a-z]{2} $/.test(before) || /^ [a-z]{2}/.test(after);
+  // In `$2x$ times $y$`, the y is part of the mathematics.
+  const isSpokenOperand = [before, after].some((text) =>
+    isPhraseWord(text.trim().split(' ')[0] ?? ''),
+  );
+  return NAME_PATTERN.test(parts[index] ?? '') && isBesideWord && !isOperand && !isSpokenOperand;
+}
