@@ -4,7 +4,7 @@ const INTERRUPT_INTERVAL_MS = 20;
 
 /**
  * Python polls for an interrupt at fixed intervals of bytecode, so the poll count measures work
- * done. SymPy polls about this often on the machine of docs/benchmarks.md.
+ * done. SymPy polls about this often on a server core, the reference machine.
  */
 export const REFERENCE_POLLS_PER_MS = 25;
 
@@ -15,7 +15,7 @@ export const MAX_DEADLINE_EXTENSION_MS = 2000;
  * Stands in for a SharedArrayBuffer, which a file: page lacks. Pyodide polls index 0.
  *
  * It signals once `deadlineMs` has passed and Python has done the work that the reference machine
- * does in that time. A slow or busy CPU therefore finishes the same requests as a fast one.
+ * does in that time. A slow or busy CPU therefore gets about as far as a fast one.
  */
 export function createDeadlineBuffer(deadlineMs: number): Int32Array {
   let interruptTime = performance.now() + deadlineMs;

@@ -31,8 +31,12 @@ def evaluate_sign(number: Expr) -> Sign | None:
     return find_nonzero_sign(number) or (Sign.ZERO if prove_zero(number) else None)
 
 
+@cacheit
 def find_nonzero_sign(number: Expr) -> Sign | None:
-    """The sign of `number`, if evaluations at two precisions agree on a nonzero value."""
+    """The sign of `number`, if evaluations at two precisions agree on a nonzero value.
+
+    The cache lets a check that reached its deadline resume at the next sample point.
+    """
     if number.is_Rational or number in (S.Infinity, S.NegativeInfinity):
         return _get_real_sign(number)
     coarse = _evaluate_strictly(number, _DIGIT_COUNT)

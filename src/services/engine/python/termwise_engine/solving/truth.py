@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sympy import Float, Rational, S
+from sympy import Float, Rational, S, cacheit
 from sympy.core.evalf import PrecisionExhausted
 
 from ..conditions.implication import SIGNS_BY_OPERATOR
@@ -13,6 +13,7 @@ _DIGIT_COUNT = 50
 _ZERO_THRESHOLD = S(10) ** -40
 
 
+@cacheit
 def approximate_number(number: Any) -> Any:
     """Return `number` as a float whose real and imaginary parts are exactly 0 if they vanish."""
     if number.is_Rational:
