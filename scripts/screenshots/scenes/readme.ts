@@ -1,11 +1,12 @@
 import { test, type Page } from '@playwright/test';
 import { updateSession } from '../../../src/lib/derivation/sessionRecord';
 import { lightColors } from '../../../src/utils/palette';
-import { getButton, getSheet, getSuggestion } from '../../../test/e2e/support/app';
+import { getButton, getSuggestion } from '../../../test/e2e/support/app';
 import { selectFormulaPart } from '../../../test/e2e/support/formula';
 import { choosePlot } from '../../../test/e2e/support/plot';
 import { createSeedRecord, launchWithRecords } from '../../../test/e2e/support/seeding';
 import { createHomeworkRecord } from '../records';
+import { openTransformWithResults } from '../transformSheet';
 import { createEmulator, DEFAULT_VARIANT } from '../variants';
 
 const IMAGE_PATH = 'docs/images/screens.png';
@@ -40,7 +41,7 @@ test('the README’s picture', async ({ page }) => {
   await launchWithRecords(page, [
     updateSession(createHomeworkRecord(), { currentStepIndex: 3 }),
     createSeedRecord('Partial fractions', ['(3*x + 5)/(x**2 + 4*x + 3)']),
-    createSeedRecord('Intersections', ['x**3 - 3*x = x']),
+    createSeedRecord('Intersections', ['4 - x**2 = x + 2']),
   ]);
 
   await openSession('Completing the square');
@@ -52,9 +53,7 @@ test('the README’s picture', async ({ page }) => {
 
   await getButton(page, 'Back').tap();
   await openSession('Partial fractions');
-  await getSuggestion(page, 'Factor').waitFor();
-  await getButton(page, 'Transform').tap();
-  await getSheet(page).locator('[aria-busy="true"]').first().waitFor({ state: 'detached' });
+  await openTransformWithResults(page);
   await captureScreen();
 
   await getButton(page, 'Close').tap();
@@ -68,7 +67,7 @@ test('the README’s picture', async ({ page }) => {
   await getButton(page, 'Back').tap();
   await openSession('Intersections');
   await choosePlot(page);
-  await getButton(page, 'Intersection (2, 2)').tap();
+  await getButton(page, 'Intersection (1, 3)').tap();
   await captureScreen();
 
   await saveSideBySide(await page.context().newPage(), screenshots);

@@ -1,6 +1,6 @@
-import { expect } from '@playwright/test';
 import { chooseOperation, getButton, getSheet, startSession } from '../../../test/e2e/support/app';
 import { test } from '../sceneTest';
+import { openTransformWithResults } from '../transformSheet';
 
 test('Transform and the type menu', async ({ page, captureState }) => {
   await startSession(page, '(3x + 5)/(x^2 + 4x + 3) = 1');
@@ -8,8 +8,7 @@ test('Transform and the type menu', async ({ page, captureState }) => {
   await captureState('sheet-type-menu');
 
   await getButton(page, 'Close').tap();
-  await getButton(page, 'Transform').tap();
-  await expect(getSheet(page).locator('[aria-busy="true"]')).toHaveCount(0);
+  await openTransformWithResults(page);
   await captureState('sheet-transform');
 
   await getButton(page, 'Close').tap();

@@ -26,12 +26,8 @@ export function PlotView({ definition, symbols }: PlotViewProps): ReactElement {
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <View style={isLandscape ? styles.row : styles.column}>
         <PlotArea key={variable} definition={definition} variables={variables} />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={isLandscape ? styles.sidePanel : styles.bottomPanel}
-          contentContainerStyle={isLandscape ? styles.sideContent : styles.bottomContent}
-        >
-          <Card style={styles.controls}>
+        <Card style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.controls}>
             <PlotLegend definition={definition} />
             {sliders.map((slider) => (
               <SymbolSlider key={`${variable} ${slider.name}`} {...slider} onChange={setValue} />
@@ -43,8 +39,8 @@ export function PlotView({ definition, symbols }: PlotViewProps): ReactElement {
                 onChange={setVariable}
               />
             )}
-          </Card>
-        </ScrollView>
+          </ScrollView>
+        </Card>
       </View>
     </MaxFontScaleContext>
   );
@@ -53,9 +49,8 @@ export function PlotView({ definition, symbols }: PlotViewProps): ReactElement {
 const styles = StyleSheet.create({
   column: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
-  bottomPanel: { flexGrow: 0, maxHeight: '36%' },
-  sidePanel: { flexGrow: 0, width: '36%', maxWidth: sizes.sidePane },
-  bottomContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  sideContent: { paddingVertical: spacing.xs, paddingRight: spacing.lg },
-  controls: { paddingVertical: spacing.xs },
+  panel: { marginRight: spacing.lg, marginBottom: spacing.sm, padding: 0, overflow: 'hidden' },
+  bottomPanel: { maxHeight: '38%', marginLeft: spacing.lg },
+  sidePanel: { width: '34%', maxWidth: sizes.sidePane, marginTop: spacing.xs },
+  controls: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });
