@@ -69,8 +69,11 @@ function needsFunctionName(call: Operand, name: string): boolean {
     case 'Dict':
       return children.length === 0;
     case 'ConditionSet':
-      // {x ∣ y ∈ S} reads as the image of S.
-      return children.length === 2 && children.some((child) => isCallTo(child, 'Contains'));
+      // {x ∣ y ∈ S} reads as the image of S, and {x² ∣ x > 0} is refused.
+      return (
+        hasCompoundVariable(call) ||
+        (children.length === 2 && children.some((child) => isCallTo(child, 'Contains')))
+      );
     case 'Abs':
       // Bars around a matrix are its determinant.
       return children.some(({ expression }) => expression.kind === 'matrix');
