@@ -76,9 +76,9 @@ describe('PlotScreen', () => {
     expect(await screen.findByText('No closed form was found')).toBeOnTheScreen();
   });
 
-  it('prepares the plot again after a missed deadline', async () => {
+  it('prepares the plot again after a timeout', async () => {
     renderPlot('Integral(x**x, x)', 'never');
-    await act(() => jest.advanceTimersByTimeAsync(20_000));
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
 
     fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 

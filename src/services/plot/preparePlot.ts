@@ -29,8 +29,6 @@ export type PlotOutcome =
   | { readonly status: 'ready'; readonly definition: PlotDefinition }
   | Extract<OperationOutcome, { status: 'failed' }>;
 
-const DEADLINE_MS = 8000;
-
 function isEquationInXAndY(relation: RelationNode): boolean {
   const names = listFreeSymbols(relation);
   return relation.operators.join() === '=' && names.includes('x') && names.includes(VERTICAL_NAME);
@@ -153,7 +151,7 @@ export async function preparePlot(
   target: OperationTarget,
   signal?: AbortSignal,
 ): Promise<PlotOutcome> {
-  const options = { signal, deadlineMs: DEADLINE_MS };
+  const options = { signal };
   try {
     const written =
       (await solveForVertical(engine, target, options)) ?? definePlot(getOperand(target));
