@@ -41,6 +41,10 @@ function findChildError(parent: Expression, child: Expression): string | null {
       return parent.kind === 'disjunction' ? null : NESTED_EQUATION_MESSAGE;
     case 'relation':
     case 'disjunction':
+      // The commas of a system would separate arguments.
+      if (isArgument && child.children.some(({ kind }) => kind === 'system')) {
+        return 'Inside a function, write And(…) for conditions that hold together';
+      }
       return isArgument || parent.kind === 'system' || parent.kind === 'disjunction'
         ? null
         : NESTED_EQUATION_MESSAGE;
