@@ -1,6 +1,6 @@
 import { isBindableConstantName, listBinderVariables } from '../expression/binders';
 import type { Expression } from '../expression/expression';
-import { findParent, getChildren, listNodes, type Path } from '../expression/path';
+import { findParent, listNodes, type Path } from '../expression/path';
 import { getBoundNamesAt, listSymbolNames } from '../expression/symbols';
 import { findFunction } from '../input/functionNames';
 import { isSyntaxWord } from '../input/syntaxWords';
@@ -73,20 +73,11 @@ function findNextFactor(root: Expression, path: Path): Expression | undefined {
   return parent.kind === 'product' ? parent.children[index + 1] : undefined;
 }
 
-function startsWithBracketedName(node: Expression): boolean {
-  const [firstChild] = getChildren(node);
-  if (!firstChild) return false;
-  return node.kind === 'group' ? !('children' in firstChild) : startsWithBracketedName(firstChild);
-}
-
-/** Whether the symbol and the factor after it read as one: dπ, Δx², N(π + 1), f²(x + 1), y(x)². */
+/** Whether the symbol and the factor after it read as one: dπ, Δx², N(π + 1). */
 function combinesWithNextFactor(name: string, root: Expression, path: Path): boolean {
   const nextFactor = findNextFactor(root, path);
   // Before a symbol, the product has a dot or needs none.
-  if (!nextFactor || nextFactor.kind === 'symbol') return false;
-  if (['d', 'Delta', 'N'].includes(name)) return true;
-  if (findParent(root, path)?.parent.kind === 'power') return name === 'f';
-  return nextFactor.kind !== 'group' && startsWithBracketedName(nextFactor);
+  return ['d', 'Delta', 'N'].includes(name) && !!nextFactor && nextFactor.kind !== 'symbol';
 }
 
 /** Whether the node at `path` is an exponent, or a range's order or limit. */

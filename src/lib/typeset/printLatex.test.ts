@@ -68,6 +68,8 @@ describe('brackets and dots that the meaning needs', () => {
     ['sin(x)*y', tex`\sin(x) \cdot y`],
     ['mass*g', tex`\mathrm{mass} \cdot g`],
     ['f*(x + 1)', tex`f \cdot (x + 1)`],
+    ['f**2*(x + 1)', tex`f^2 \cdot (x + 1)`],
+    ['y*(x)**2', tex`y \cdot (x)^2`],
     ['Limit(x, x, 0) + x', tex`\left(\lim_{x \to 0}x\right) + x`],
     ['Limit(x, x, a**2, dir="-")', tex`\lim_{x \to {a^2}^{-}}x`],
     ['Sum(Limit(x, t, 0), (k, 1, n)) - t', tex`\sum_{k = 1}^n\left(\lim_{t \to 0}x\right) - t`],

@@ -1,3 +1,5 @@
+import type { Expression } from '../../expression/expression';
+import { getChildren } from '../../expression/path';
 import {
   createOperator,
   createParenthesized,
@@ -45,18 +47,28 @@ function needsDotBefore({ mathml }: Factor): boolean {
   return tag === 'mn' || tag === 'mroot' || isQuotient;
 }
 
+function isSymbolOrItsPower(expression: Expression): boolean {
+  return (expression.kind === 'power' ? expression.children[0] : expression).kind === 'symbol';
+}
+
+function startsWithGroup(expression: Expression): boolean {
+  const [firstChild] = getChildren(expression);
+  return expression.kind === 'group' || (firstChild !== undefined && startsWithGroup(firstChild));
+}
+
 function needsDotBetween(left: Factor, right: Factor): boolean {
   const trailingText = getTrailingElement(left.mathml).text;
-  const leftName = left.operand.expression.kind === 'symbol' && getLeadingElement(left.mathml).text;
-  const rightKind = right.operand.expression.kind;
+  const leftName =
+    isSymbolOrItsPower(left.operand.expression) && getLeadingElement(left.mathml).text;
 
   if (left.precedence === Precedence.application) return right.precedence !== left.precedence;
   if (trailingText === '!' || trailingText === '|') return true;
   if (leftName === false) return false;
   if (getLeadingElement(right.mathml).text === '(') {
-    return FUNCTION_LETTERS.has(leftName) || rightKind === 'group';
+    return FUNCTION_LETTERS.has(leftName) || startsWithGroup(right.operand.expression);
   }
-  return DIFFERENTIAL_LETTERS.has(leftName) && rightKind === 'symbol';
+  const areSymbols = [left, right].every(({ operand }) => operand.expression.kind === 'symbol');
+  return areSymbols && DIFFERENTIAL_LETTERS.has(leftName);
 }
 
 function needsDot(left: Factor, right: Factor): boolean {
