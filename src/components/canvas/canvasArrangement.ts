@@ -47,19 +47,20 @@ export function isLongFormula(layout: FormulaLayout): boolean {
 }
 
 /**
- * Positions the formula independently of the selection: space for the actions is always reserved,
- * so that a second tap on the same point reaches the same part.
+ * Positions the formula independently of the selection: space for the actions and the previews is
+ * always reserved, so that a second tap reaches the same part and no button moves under the finger.
  */
 export function arrangeCanvas(content: CanvasContent): CanvasArrangement {
-  const { canvas, formula, footerHeight, isTyping } = content;
+  const { canvas, formula, isTyping } = content;
   const isCompact = canvas.height < COMPACT_CANVAS_HEIGHT && canvas.width >= MIN_SINGLE_ROW_WIDTH;
   const actionsHeight = SELECTION_BAR_HEIGHT + (isCompact ? spacing.xs : sizes.touchTarget);
   const reservedHeight = isTyping ? spacing.md : ACTIONS_GAP + actionsHeight;
+  const typicalFooterHeight = isTyping || isCompact ? 0 : TYPICAL_FOOTER_HEIGHT;
+  const footerHeight = Math.max(content.footerHeight, typicalFooterHeight);
   const top = spacing.md;
   const bottom = Math.max(canvas.height - footerHeight - reservedHeight, top + sizes.touchTarget);
 
-  const typicalFooterHeight = isTyping || isCompact ? 0 : TYPICAL_FOOTER_HEIGHT;
-  const defaultBottom = Math.min(bottom, canvas.height - typicalFooterHeight - reservedHeight);
+  const defaultBottom = canvas.height - footerHeight - reservedHeight;
   const previousStepDetail =
     content.hasPreviousStep && !isTyping
       ? choosePreviousStepDetail(defaultBottom - top - formula.height)
