@@ -22,6 +22,15 @@ function findDerivativeHead(numerator: string): string | null {
   return OPERAND_OR_END_PATTERN.test(numerator.slice(end)) ? numerator.slice(0, end) : null;
 }
 
+/** Writes `dx dy` as `dx ∂y`, so that an enclosing integral does not take `dy` as its own. */
+function markLaterVariables(denominator: Translation): Translation {
+  return denominator.map((fragment, index) => {
+    const isLaterSign =
+      fragment.text.trim() === 'd' && !/^\s*$|[d∂]\s*$/.test(getText(denominator.slice(0, index)));
+    return isLaterSign ? { ...fragment, text: '∂' } : fragment;
+  });
+}
+
 /** A quotient, or a derivative if both parts start with a `d`. */
 export function translateFraction(
   item: LatexItem,
@@ -32,8 +41,9 @@ export function translateFraction(
   const head = DIFFERENTIAL_PATTERN.test(bottom) ? findDerivativeHead(top) : null;
   if (head !== null) {
     const operand = top.slice(head.length).trim();
-    if (operand === '') return joinTranslations(item, ` ${head}/`, denominator, ' ');
-    return joinTranslations(item, `{${head}{${operand}}/`, denominator, '}');
+    const variables = head.includes('^') ? markLaterVariables(denominator) : denominator;
+    if (operand === '') return joinTranslations(item, ` ${head}/`, variables, ' ');
+    return joinTranslations(item, `{${head}{${operand}}/`, variables, '}');
   }
   // Without inner braces, `2\frac{1}{2}` reads as a mixed number.
   if (/^\d+\/\d+$/.test(`${top}/${bottom}`))
