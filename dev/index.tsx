@@ -10,7 +10,7 @@ import { createDeviceServices } from '../src/services/services';
 import { browserHardwareKeys } from './browserHardwareKeys';
 import { downloadShareService } from './downloadShareService';
 import { startIframeEngineHost } from './iframeEngineHost';
-import { keepFocusOnFormulaTouch } from './keepFocusOnFormulaTouch';
+import { emulateNativeTouch } from './emulateNativeTouch';
 
 const { transport, link } = createHostedTransport();
 const services = {
@@ -24,7 +24,7 @@ const services = {
 // End-to-end tests and benchmarks write large sessions through this.
 Object.assign(globalThis, { previewStorage: services.storage });
 
-keepFocusOnFormulaTouch();
+emulateNativeTouch();
 startIframeEngineHost(link);
 const app = launchApp(services);
 const routes = require.context('../app');
