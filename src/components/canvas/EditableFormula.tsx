@@ -7,10 +7,10 @@ import { getStructuralHash } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
 import type { FormulaCursor } from '../../lib/typing/preview';
 import type { Size } from '../../utils/geometry';
-import { DeferredMount } from '../ui/DeferredMount';
 import { ACTIONS_GAP, isLongFormula, PREVIOUS_STEP_HEIGHTS } from './canvasArrangement';
 import { CaretMark } from './CaretMark';
 import { CurrentFormula } from './CurrentFormula';
+import { DeferredLayer } from './DeferredLayer';
 import { DragLayer, type Drag } from './DragLayer';
 import { DROP_PREVIEW_OFFSET, DropPreview } from './DropPreview';
 import { FormulaAccessibility } from './FormulaAccessibility';
@@ -58,6 +58,7 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
   const { tap, longPress } = useTouchGestures({ ...part, layout, getFormulaBox: getCurrentBox });
   const [drag, setDrag] = useState<Drag | null>(null);
   const editable = selection && !isTyping ? { expression, sized, selection, longPress } : null;
+  const hasActions = (selection || cursor) && !isTyping && !drag;
   const attachment = { frame, viewport };
 
   return (
@@ -118,8 +119,8 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
           />
         </FormulaAttachment>
       )}
-      {(selection || cursor) && !isTyping && !drag && (
-        <DeferredMount>
+      <DeferredLayer>
+        {hasActions ? (
           <FormulaAttachment
             {...attachment}
             edge="bottom"
@@ -133,8 +134,8 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
               onIsolate={onIsolate}
             />
           </FormulaAttachment>
-        </DeferredMount>
-      )}
+        ) : null}
+      </DeferredLayer>
       <ZoomChip control={control} />
       {popover.target && (
         <OperatorPopover

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import type { Session } from '../../lib/derivation/model';
 import { useSessionStore, useStores } from '../app/AppContext';
 import { RenameSessionDialog } from '../sessions/RenameSessionDialog';
@@ -15,6 +15,7 @@ export function EditorHeader(): ReactElement {
   const title = useSessionStore((state) => state.open?.session.title ?? '');
   const stepIndex = useSessionStore((state) => state.open?.session.currentStepIndex ?? 0);
   const stepCount = useSessionStore((state) => state.open?.steps.length ?? 0);
+  const shownStepIndex = useDeferredValue(stepIndex);
   const [renamedSession, setRenamedSession] = useState<Session | null>(null);
 
   function runAfterTyping(action: () => void): void {
@@ -25,7 +26,7 @@ export function EditorHeader(): ReactElement {
     <>
       <ScreenHeader
         title={title}
-        subtitle={`Step ${stepIndex}`}
+        subtitle={`Step ${shownStepIndex}`}
         onBack={() => router.dismissTo('/')}
         titleAction={{
           hint: 'Renames the session',
