@@ -14,6 +14,12 @@ function skipBraces(text: string, start: number): number {
   return offset;
 }
 
+/** Whether a denominator is like `dx` or `dx^{n + 1}`, and not a sum such as `dx + e`. */
+function isDifferential(denominator: string): boolean {
+  const unbracketedText = denominator.replace(/[{([].*[})\]]/, '');
+  return DIFFERENTIAL_PATTERN.test(denominator) && !/[+-]/.test(unbracketedText);
+}
+
 /** A numerator's leading `d` or `d^{2}`, if an operand or nothing follows it. */
 function findDerivativeHead(numerator: string): string | null {
   const [start, exponentStart] = /^\s*[d∂](\s*\^\{)?/.exec(numerator) ?? [];
@@ -38,7 +44,7 @@ export function translateFraction(
   denominator: Translation,
 ): Translation {
   const [top, bottom] = [getText(numerator), getText(denominator)];
-  const head = DIFFERENTIAL_PATTERN.test(bottom) ? findDerivativeHead(top) : null;
+  const head = isDifferential(bottom) ? findDerivativeHead(top) : null;
   if (head !== null) {
     const operand = top.slice(head.length).trim();
     const variables = head.includes('^') ? markLaterVariables(denominator) : denominator;
