@@ -9,8 +9,10 @@ import { createKeyboardService } from '../src/services/keyboardService';
 import { createDeviceServices } from '../src/services/services';
 import { browserHardwareKeys } from './browserHardwareKeys';
 import { downloadShareService } from './downloadShareService';
-import { startIframeEngineHost } from './iframeEngineHost';
 import { emulateNativeTouch } from './emulateNativeTouch';
+import { startIframeEngineHost } from './iframeEngineHost';
+
+const WORKER_START_DELAY_MS = 20;
 
 const { transport, link } = createHostedTransport();
 const services = {
@@ -33,4 +35,5 @@ function Preview(): ReactElement {
   return <AppRoot app={app} routes={routes} />;
 }
 
-registerRootComponent(Preview);
+// A browser starts SQLite's worker only once this thread is idle, so the first render waits.
+setTimeout(() => registerRootComponent(Preview), WORKER_START_DELAY_MS);
