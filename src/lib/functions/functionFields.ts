@@ -3,6 +3,7 @@ import type { ParameterDefinition } from '../operations/parameters';
 import { createUnusedName, listLikelyVariables } from '../operations/variables';
 import type { CatalogFunction, CatalogParameter } from './catalog';
 import { findDelegation } from './delegation';
+import { formatParameterLabel } from './parameterLabel';
 
 interface FunctionField extends ParameterDefinition {
   /** The form shows it only on request. */
@@ -37,15 +38,11 @@ function fillTemplate(template: string, target: OperationTarget): string {
     .replace(/\$unused_(\w)/, (_, name: string) => createUnusedName([name], variables));
 }
 
-/** A symbol such as `x0` or `nu` keeps its case, and words start with a capital. */
-function formatLabel(name: string): string {
-  const words = name.replaceAll('_', ' ');
-  return words.length > 3 ? words.charAt(0).toUpperCase() + words.slice(1) : name;
-}
-
 /** The label of the parameter that receives the selection. */
 export function getOperandLabel({ parameters }: CatalogFunction): string {
-  return formatLabel(parameters[0].name);
+  const { name } = parameters[0];
+  // As a later parameter, `e` is an exponent.
+  return formatParameterLabel(name === 'e' ? 'expression' : name);
 }
 
 /** The fields of the function's form, required ones first. */
@@ -65,7 +62,7 @@ export function listFunctionFields(
     .filter(({ kind }) => kind === 'value' || kind === 'values');
   return [...required, ...options].map((parameter) => ({
     name: parameter.name,
-    label: formatLabel(parameter.name),
+    label: formatParameterLabel(parameter.name),
     kind: parameter.kind === 'switch' ? 'switch' : 'expression',
     isOptional: !parameter.isRequired,
     isAdvanced: !parameter.isRequired && !visibleOptions.includes(parameter),
