@@ -23,4 +23,8 @@ function handleTouchEnd(event: TouchEvent): void {
  */
 export function emulateNativeTouch(): void {
   document.addEventListener('touchend', handleTouchEnd, { capture: true, passive: false });
+  // Without mouse events, the browser would draw its keyboard focus ring around each sheet.
+  const style = document.createElement('style');
+  style.textContent = '@media (hover: none) { :focus-visible { outline: none } }';
+  document.head.append(style);
 }
