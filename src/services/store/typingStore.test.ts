@@ -180,6 +180,32 @@ describe('invalid text', () => {
     expect((await relaunchEditor(editor)).error).toBeNull();
   });
 
+  it('is back after the app has been ended if it was typed over the whole formula', async () => {
+    const editor = openEditor();
+    editor.typeText('x + 1)');
+    advanceToSync();
+    expect((await relaunchEditor(editor)).error?.text).toBe('x + 1)');
+  });
+
+  it('is applied only once if it parses when it is restored', () => {
+    const { sessionStore, getSession, getTyping } = openEditor('x');
+    getTyping().leaveEditor();
+    getSession().setInvalidText('x + 1');
+    getTyping().enterEditor();
+    getSession().commitSteps([createDraft('y')]);
+    getTyping().leaveEditor();
+    getTyping().enterEditor();
+    expect(listOpenSources(sessionStore)).toEqual(['0', 'x', 'x + 1', 'y']);
+  });
+
+  it('leaves no unsaved run if it parses when it is restored', () => {
+    const { getSession, getTyping } = openEditor('x');
+    getTyping().leaveEditor();
+    getSession().setInvalidText('x + 1');
+    getTyping().enterEditor();
+    expect(getTyping()).toMatchObject({ mode: 'off', run: null });
+  });
+
   it('does not follow the user into another session', () => {
     const { getSession, getTyping } = typeInvalidText();
     getSession().createSession();

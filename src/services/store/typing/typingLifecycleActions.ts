@@ -14,11 +14,15 @@ export function createTypingLifecycleActions(
   let enteredSessionId = '';
   const isInEditor = (): boolean => sessionStore.getState().open?.session.id === enteredSessionId;
 
-  // Text that is in no step would otherwise be lost when the system ends the app.
-  subscribe(({ run, error }, previousState) => {
-    if (error === previousState.error || !isInEditor()) return;
-    const isInvalidSource = error && run?.display === 'text' && isWholeFormula(run.target);
-    sessionStore.getState().setInvalidText(isInvalidSource ? run.buffer.text : null);
+  /** Text that is in no step would otherwise be lost when the system ends the app. */
+  function storeInvalidText(): void {
+    const { run, error } = getState();
+    const isInvalidFormula = error && run && isWholeFormula(run.target);
+    sessionStore.getState().setInvalidText(isInvalidFormula ? run.buffer.text : null);
+  }
+
+  subscribe(({ error }, previousState) => {
+    if (error !== previousState.error && isInEditor()) storeInvalidText();
   });
 
   /** Text typed from an earlier step cannot replace later steps unasked, so it is backed up. */
@@ -39,11 +43,12 @@ export function createTypingLifecycleActions(
         runner.syncRun();
       } else if (state.open.session.invalidText !== null) {
         getState().changeSourceText(state.open.session.invalidText);
-        runner.syncRun();
-        setState(KEYBOARD_CLOSED);
+        getState().closeKeyboard();
       } else if (state.open.steps.length === 1 && isBlankStep(getCurrentStep(state))) {
         getState().startTyping();
       }
+      // Restored text can be valid, for example after an app update, and must not be applied again.
+      storeInvalidText();
     },
 
     leaveEditor() {
