@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Selection } from '../../lib/edits/selection';
 import { areExpressionsEqual, getStructuralHash } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
+import { listSelectionHighlights } from '../../lib/typeset/highlights';
 import type { SizedLayout } from '../../lib/typeset/layout';
 import { FormulaSvg } from '../formula/FormulaSvg';
 import { FormulaTransition } from '../formula/FormulaTransition';
@@ -38,10 +39,7 @@ export function CurrentFormula({
       setOrigin(isTyping || isMotionReduced || isLong ? null : drawn);
     }
   }
-  const highlights = useMemo(
-    () => (selection ? [{ region: selection, tone: 'selected' as const }] : []),
-    [selection],
-  );
+  const highlights = useMemo(() => listSelectionHighlights(selection), [selection]);
 
   return origin ? (
     <FormulaTransition

@@ -4,6 +4,7 @@ import type { AcceptedEdit, EditResult } from '../../lib/edits/editResult';
 import { formatLabelText } from '../../lib/edits/labelText';
 import { parseSource } from '../../lib/expression/parseSource';
 import { fitFormulaInBox } from '../../lib/typeset/fitFormulaInBox';
+import { listSelectionHighlights } from '../../lib/typeset/highlights';
 import { FormulaSvg } from '../formula/FormulaSvg';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -46,12 +47,7 @@ export function DropPreview({ result, width, showsFormula }: DropPreviewProps): 
 function ResultFormula({ result, width }: { result: AcceptedEdit; width: number }): ReactElement {
   const { expression, selection } = result;
   const sized = fitFormulaInBox(expression, { width, ...FORMULA_LIMITS });
-  return (
-    <FormulaSvg
-      {...sized}
-      highlights={selection ? [{ region: selection, tone: 'selected' }] : []}
-    />
-  );
+  return <FormulaSvg {...sized} highlights={listSelectionHighlights(selection)} />;
 }
 
 function formatCondition(source: string): string {

@@ -58,9 +58,9 @@ export function arrangeCanvas(content: CanvasContent): CanvasArrangement {
   const typicalFooterHeight = isTyping || isCompact ? 0 : TYPICAL_FOOTER_HEIGHT;
   const footerHeight = Math.max(content.footerHeight, typicalFooterHeight);
   const top = spacing.md;
-  const bottom = Math.max(canvas.height - footerHeight - reservedHeight, top + sizes.touchTarget);
-
   const defaultBottom = canvas.height - footerHeight - reservedHeight;
+  const bottom = Math.max(defaultBottom, top + sizes.touchTarget);
+
   const previousStepDetail =
     content.hasPreviousStep && !isTyping
       ? choosePreviousStepDetail(defaultBottom - top - formula.height)

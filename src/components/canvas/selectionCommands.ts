@@ -61,7 +61,7 @@ export function listPrimaryCommands(context: CommandContext): Command[] {
   };
   if (!selection) return [typeCommand, pasteCommand];
   const parent = getParentSelection(root, selection);
-  return keepAvailable([
+  return filterAvailableCommands([
     { label: 'Widen', icon: Maximize2, run: parent && (() => actions.select(parent)) },
     typeCommand,
     canUnwrapSelection(root, selection) && {
@@ -87,7 +87,7 @@ export function listContextCommands(context: CommandContext): Command[] {
   const extendedLeft = extendSelection(root, selection, 'start');
   const extendedRight = extendSelection(root, selection, 'end');
   const operator = findInvisibleOperator(root, selection);
-  return keepAvailable([
+  return filterAvailableCommands([
     ...listMatrixCommands(root, selection, actions),
     extendedLeft && {
       label: 'Extend',
@@ -114,7 +114,7 @@ function listMatrixCommands(
   if (!entry) return [];
   return MATRIX_AXES.flatMap((axis) => {
     const label = axis === 'row' ? 'Row' : 'Column';
-    return keepAvailable([
+    return filterAvailableCommands([
       {
         label,
         accessibleName: `Add ${axis}`,
@@ -131,6 +131,6 @@ function listMatrixCommands(
   });
 }
 
-function keepAvailable(commands: readonly (Command | null | false)[]): Command[] {
+function filterAvailableCommands(commands: readonly (Command | null | false)[]): Command[] {
   return commands.filter((command) => command !== null && command !== false);
 }

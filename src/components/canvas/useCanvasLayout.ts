@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Expression } from '../../lib/expression/expression';
 import { fitFormula } from '../../lib/typeset/fitFormula';
-import type { SizedLayout } from '../../lib/typeset/layout';
+import { getDrawnSize, type SizedLayout } from '../../lib/typeset/layout';
 import {
   arrangeCanvas,
   CANVAS_MARGIN,
@@ -27,8 +27,7 @@ export function useCanvasLayout(
     () => fitFormula(expression, { width, ...FONT_SIZES }),
     [expression, width],
   );
-  const formula = { width: layout.width * fontSize, height: layout.height * fontSize };
-  const arrangement = arrangeCanvas({ ...content, formula });
+  const arrangement = arrangeCanvas({ ...content, formula: getDrawnSize({ layout, fontSize }) });
   const control = useViewport(arrangement.frame);
   const zoomedFontSize = fontSize * control.settledZoom;
   const sized = useMemo(() => ({ layout, fontSize: zoomedFontSize }), [layout, zoomedFontSize]);

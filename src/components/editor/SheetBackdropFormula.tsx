@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { OperationTarget } from '../../lib/operations/operation';
+import { listSelectionHighlights } from '../../lib/typeset/highlights';
 import type { Size } from '../../utils/geometry';
 import { BoxedFormula } from '../formula/BoxedFormula';
 import { durations, sizes, spacing } from '../ui/tokens';
@@ -33,10 +34,7 @@ export function SheetBackdropFormula({ target }: { target: OperationTarget }): R
   const { colors } = useTheme();
   const size = useUncoveredSize();
   const { root, selection } = target;
-  const highlights = useMemo(
-    () => (selection ? [{ region: selection, tone: 'selected' as const }] : []),
-    [selection],
-  );
+  const highlights = useMemo(() => listSelectionHighlights(selection), [selection]);
   if (!size) return null;
   return (
     <Animated.View

@@ -14,7 +14,7 @@ interface State {
   hasFailed: boolean;
 }
 
-/** Keeps one formula that fails to typeset from taking its screen down. */
+/** Renders `fallback` if `children` throw, so that a typesetting error does not unmount the screen. */
 export class FormulaErrorBoundary extends Component<Props, State> {
   override state: State = { expression: this.props.expression, hasFailed: false };
 

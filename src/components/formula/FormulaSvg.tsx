@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listPaintLayers, type FormulaHighlight } from '../../lib/typeset/highlights';
-import { getLayoutBounds, type FormulaLayout } from '../../lib/typeset/layout';
+import { getDrawnSize, getLayoutBounds, type FormulaLayout } from '../../lib/typeset/layout';
 import type { ColorName } from '../ui/tokens';
 import { FormulaPainting } from './FormulaPainting';
 
@@ -24,9 +24,8 @@ export function FormulaSvg({
 }: FormulaSvgProps): ReactElement {
   const layers = useMemo(() => listPaintLayers(layout, highlights), [layout, highlights]);
   const bounds = useMemo(() => getLayoutBounds(layout), [layout]);
-  const size = { width: layout.width * fontSize, height: layout.height * fontSize };
   return (
-    <View style={[styles.formula, size]}>
+    <View style={[styles.formula, getDrawnSize({ layout, fontSize })]}>
       <FormulaPainting layers={layers} bounds={bounds} fontSize={fontSize} color={color} />
     </View>
   );

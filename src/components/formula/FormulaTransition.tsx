@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { planTransition } from '../../lib/derivation/diffTransition';
 import type { Expression } from '../../lib/expression/expression';
-import type { SizedLayout } from '../../lib/typeset/layout';
+import { getDrawnSize, type SizedLayout } from '../../lib/typeset/layout';
 import { durations } from '../ui/tokens';
 import { TransitionLayer } from './TransitionLayer';
 
@@ -64,9 +64,8 @@ export function FormulaTransition({
     return () => cancelAnimation(progress);
   }, [duration, progress]);
 
-  const size = { width: to.layout.width * to.fontSize, height: to.layout.height * to.fontSize };
   return (
-    <View style={[styles.transition, size]}>
+    <View style={[styles.transition, getDrawnSize(to)]}>
       {parts.map((part, index) => (
         <TransitionLayer
           key={index}

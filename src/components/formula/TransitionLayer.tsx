@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { TransitionPart, TransitionRole } from '../../lib/derivation/diffTransition';
-import type { SizedLayout } from '../../lib/typeset/layout';
+import { getDrawnSize, type SizedLayout } from '../../lib/typeset/layout';
 import { FormulaPainting } from './FormulaPainting';
 
 interface TransitionLayerProps {
@@ -41,9 +41,11 @@ export function TransitionLayer({
   const opacities =
     keepsHighlights && role === 'added' ? KEPT_HIGHLIGHT_OPACITIES : OPACITIES[role];
 
-  // Where the part's origin is while it stands in `from`, which is centred on `to`.
-  const fromLeft = (to.layout.width * to.fontSize - from.layout.width * from.fontSize) / 2;
-  const fromTop = (to.layout.height * to.fontSize - from.layout.height * from.fontSize) / 2;
+  // The origin of `from`, which is centred on `to`.
+  const fromSize = getDrawnSize(from);
+  const toSize = getDrawnSize(to);
+  const fromLeft = (toSize.width - fromSize.width) / 2;
+  const fromTop = (toSize.height - fromSize.height) / 2;
   const usesFromLayout = isOutgoing || role === 'kept';
   const startX = usesFromLayout ? fromLeft - shift.x * from.fontSize : 0;
   const startY = usesFromLayout ? fromTop - shift.y * from.fontSize : 0;

@@ -7,7 +7,7 @@ import { useTheme } from '../ui/useTheme';
 
 export type KeypadTab = 'numbers' | 'functions' | 'calculus' | 'matrix' | 'latin' | 'greek';
 
-/** `system` is the system keyboard, which takes the place of a page. */
+/** `system` is the system keyboard, which replaces the keypad's page. */
 export type KeyboardTab = KeypadTab | 'system';
 
 interface TabTexts {

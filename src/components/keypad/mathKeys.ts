@@ -6,7 +6,7 @@ import {
   type KeyDefinition,
 } from './keyDefinition';
 
-/** Lists of keys are in reading order, and fill the keypad's four rows. */
+// Lists of keys are in reading order, and fill the keypad's four rows.
 
 function createDigitKeys(digits: string): KeyDefinition[] {
   return [...digits].map((digit) => createTemplateKey(digit, digit, { text: digit }));

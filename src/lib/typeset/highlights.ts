@@ -24,6 +24,10 @@ const CORNER_RADIUS = 0.22;
 /** In em: how far highlights and overhanging glyphs can reach outside a layout. */
 export const PAINT_OVERFLOW = 0.45;
 
+export function listSelectionHighlights(selection: Region | null): FormulaHighlight[] {
+  return selection ? [{ region: selection, tone: 'selected' }] : [];
+}
+
 /** Splits `layout` into one layer per tone in use, after the layer of plain glyphs. */
 export function listPaintLayers(
   layout: FormulaLayout,

@@ -3,9 +3,7 @@ import type { Expression } from '../expression/expression';
 import { findParent, hasNode, type Path } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
 import { isCallOf } from '../operations/nodes';
-
-/** Calls whose body extends over each following term that uses their variable. */
-const OPEN_BINDER_NAMES = ['Sum', 'Product', 'Limit'];
+import { OPEN_BINDER_NAMES } from './notations/sum';
 
 /** The term of a sum that is written directly after the node at `path`, with no bracket between. */
 function findNextTerm(root: Expression, path: Path): Expression | undefined {

@@ -1,4 +1,4 @@
-import type { Box } from '../../utils/geometry';
+import type { Box, Size } from '../../utils/geometry';
 import type { Path } from '../expression/path';
 
 /** Outlines use integer font units, which keeps their path data short. */
@@ -57,4 +57,9 @@ export interface SizedLayout {
 
 export function getLayoutBounds({ width, height }: FormulaLayout): Box {
   return { x: 0, y: 0, width, height };
+}
+
+/** In points. */
+export function getDrawnSize({ layout, fontSize }: SizedLayout): Size {
+  return { width: layout.width * fontSize, height: layout.height * fontSize };
 }

@@ -22,12 +22,12 @@ export type MathmlTag =
   | 'mtd';
 
 /** TeX's atom classes, which decide the space between adjacent tokens. */
-export type TexClass = 'ORD' | 'OP' | 'BIN' | 'REL' | 'OPEN' | 'CLOSE' | 'PUNCT' | 'NONE';
+type TexClass = 'ORD' | 'OP' | 'BIN' | 'REL' | 'OPEN' | 'CLOSE' | 'PUNCT' | 'NONE';
 
-export type MathmlAttributes = Readonly<Record<string, string | boolean>>;
+type MathmlAttributes = Readonly<Record<string, string | boolean>>;
 
 /** Identifies the OperatorBox that an element draws. */
-export interface OperatorReference {
+interface OperatorReference {
   readonly path: Path;
   readonly index: number;
   readonly isSign: boolean;
@@ -158,8 +158,13 @@ export function createSeparatedRow(
   );
 }
 
+/** A row with `separator` between each two adjacent items. */
+export function createJoinedRow(items: readonly MathmlNode[], separator: MathmlNode): MathmlNode {
+  return createSeparatedRow(items, (index) => (index === 0 ? null : separator));
+}
+
 export function createCommaSeparatedRow(items: readonly MathmlNode[]): MathmlNode {
-  return createSeparatedRow(items, (index) => (index === 0 ? null : createComma()));
+  return createJoinedRow(items, createComma());
 }
 
 export function createTable(

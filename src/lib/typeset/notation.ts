@@ -75,6 +75,15 @@ export function isConstant(operand: Operand, name: string): boolean {
   return operand.expression.kind === 'constant' && operand.expression.name === name;
 }
 
+export function isTuple({ expression, children }: Operand, length: number): boolean {
+  return expression.kind === 'tuple' && children.length === length;
+}
+
+/** A sign before a single term: `−a`. */
+export function isSignedTerm({ expression, children }: Operand): boolean {
+  return expression.kind === 'sum' && children.length === 1;
+}
+
 /** The value of an unsigned integer literal, or null for any other node. */
 export function getIntegerValue({ expression }: Operand): number | null {
   const isInteger = expression.kind === 'number' && /^\d+$/.test(expression.text);

@@ -44,8 +44,10 @@ export function createOutline(
       offsets.push(x - currentX, y - currentY);
     }
     // The font has an end point at every extreme, so control points do not widen the bounds.
-    xValues.push((currentX = x));
-    yValues.push((currentY = y));
+    xValues.push(x);
+    yValues.push(y);
+    currentX = x;
+    currentY = y;
     // Filling closes each subpath, so Z is not needed.
     if (!isStart) pathData += command.toLowerCase() + offsets.join(' ').replaceAll(' -', '-');
   }
@@ -64,11 +66,11 @@ const outlinesByGlyph = new Map<string, Map<number, Outline>>();
 
 /** The memoized outline of a font glyph at `scale`, with y pointing down. */
 export function getGlyphOutline(absolutePathData: string, scale: number): Outline {
-  let outlinesByScale = outlinesByGlyph.get(absolutePathData);
-  if (!outlinesByScale) outlinesByGlyph.set(absolutePathData, (outlinesByScale = new Map()));
-  let outline = outlinesByScale.get(scale);
-  if (!outline)
-    outlinesByScale.set(scale, (outline = createOutline(absolutePathData, scale, -scale)));
+  const cachedOutline = outlinesByGlyph.get(absolutePathData)?.get(scale);
+  if (cachedOutline) return cachedOutline;
+  const outline = createOutline(absolutePathData, scale, -scale);
+  const outlinesByScale = outlinesByGlyph.get(absolutePathData) ?? new Map<number, Outline>();
+  outlinesByGlyph.set(absolutePathData, outlinesByScale.set(scale, outline));
   return outline;
 }
 

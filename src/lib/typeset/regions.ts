@@ -23,7 +23,7 @@ export interface SlotRegion {
 }
 
 /** What a node draws around its children: a function's name and brackets, a radical sign. */
-export interface NotationRegion {
+interface NotationRegion {
   readonly path: Path;
   readonly isNotationOnly: true;
 }

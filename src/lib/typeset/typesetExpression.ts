@@ -4,11 +4,10 @@ import type { Expression } from '../expression/expression';
 import { buildMathml } from './buildMathml';
 import type { FormulaLayout } from './layout';
 import { renderMathml, UNLIMITED_WIDTH_EM } from './mathjax';
-
 import { readLayout } from './readLayout';
 import { addUndrawnBoxes } from './undrawnBoxes';
 
-export interface TypesetOptions {
+interface TypesetOptions {
   /** A wider formula wraps at operators. It stays wider if it has nowhere to wrap. */
   readonly maxWidthEm?: number;
 }

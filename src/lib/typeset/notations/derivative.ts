@@ -1,9 +1,9 @@
 import {
   createElement,
   createIdentifier,
+  createJoinedRow,
   createNumeral,
   createRow,
-  createSeparatedRow,
   createThinSpace,
   type MathmlNode,
 } from '../mathml';
@@ -63,7 +63,7 @@ function createDenominator(sign: MathmlNode, differentials: Differential[]): Mat
         : buildOperand(variable, Precedence.atom),
     ),
   );
-  return createSeparatedRow(items.reverse(), (index) => (index === 0 ? null : createThinSpace()));
+  return createJoinedRow(items.reverse(), createThinSpace());
 }
 
 function isPartial(body: Operand, differentials: Differential[]): boolean {

@@ -1,4 +1,4 @@
-import { createOperator, createRow, createSeparatedRow, type MathmlNode } from '../mathml';
+import { createJoinedRow, createOperator, createRow, type MathmlNode } from '../mathml';
 import {
   buildOperand,
   defineUnary,
@@ -20,8 +20,7 @@ function defineInfix(
     if (children.length < 2 || children.length > maxArgumentCount) return null;
     if (children.some(isKeyword)) return null;
     const operands = children.map((child) => buildOperand(child, operandPrecedence));
-    const mathml = createSeparatedRow(operands, (index) => (index === 0 ? null : operator));
-    return { mathml, precedence };
+    return { mathml: createJoinedRow(operands, operator), precedence };
   };
 }
 
@@ -62,6 +61,5 @@ export const INFIX_NOTATIONS: CallNotations = {
   SymmetricDifference: defineOperation('△', 2),
   ProductSet: defineOperation('×'),
   KroneckerProduct: defineOperation('⊗'),
-
   Mod: defineOperation('mod', 2),
 };

@@ -9,6 +9,7 @@ import {
 import {
   buildOperand,
   isKeyword,
+  isSignedTerm,
   Precedence,
   type CallNotations,
   type Notation,
@@ -32,9 +33,8 @@ function readDirectionSign({ expression }: Operand): string | null {
 function buildApproach(point: Operand, direction: Operand | undefined): MathmlNode {
   const sign = direction && readDirectionSign(direction);
   if (!direction || !sign) return buildOperand(point, Precedence.sum);
-  const isNegation = point.expression.kind === 'sum' && point.children.length === 1;
   return createElement('msup', [
-    buildOperand(point, isNegation ? Precedence.sum : Precedence.factor),
+    buildOperand(point, isSignedTerm(point) ? Precedence.sum : Precedence.factor),
     withPath(createOperator(sign, 'ORD'), direction.path),
   ]);
 }

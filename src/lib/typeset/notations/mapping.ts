@@ -11,6 +11,7 @@ import {
   defineBinary,
   getChildOperand,
   isKeyword,
+  isTuple,
   Precedence,
   type CallNotations,
   type Notation,
@@ -20,9 +21,7 @@ import { createSet } from './set';
 
 /** `Dict((x, 1), (y, 2))` is {x: 1, y: 2}. */
 function buildDictionary({ children: entries }: Operand): Notation | null {
-  const hasValidEntries = entries.every(
-    (entry) => entry.expression.kind === 'tuple' && entry.children.length === 2,
-  );
+  const hasValidEntries = entries.every((entry) => isTuple(entry, 2));
   if (!hasValidEntries) return null;
   const items = entries.map((entry) => {
     const key = buildOperand(getChildOperand(entry, 0), Precedence.sum);

@@ -1,9 +1,9 @@
 import {
   createElement,
+  createJoinedRow,
   createNumeral,
   createOperator,
   createRow,
-  createSeparatedRow,
   withPath,
   type MathmlNode,
 } from '../mathml';
@@ -18,7 +18,7 @@ const FLOAT_PATTERN = /^(-?)([\d.]+(?:e[+-]?\d+)?)$/i;
 function createDigits(text: string): MathmlNode {
   if (text.length <= MAX_UNBROKEN_LENGTH) return createNumeral(text);
   const groups = (text.match(DIGIT_GROUP_PATTERN) ?? []).map(createNumeral);
-  return createSeparatedRow(groups, (index) => (index === 0 ? null : createOperator('', 'NONE')));
+  return createJoinedRow(groups, createOperator('', 'NONE'));
 }
 
 function negateNumeral(numeral: MathmlNode): MathmlNode {

@@ -3,6 +3,7 @@ import {
   buildOperand,
   getChildOperand,
   isConstant,
+  isTuple,
   Precedence,
   type CallNotations,
   type Notation,
@@ -10,9 +11,7 @@ import {
 } from '../notation';
 
 function buildPiecewise({ children: pieces }: Operand): Notation | null {
-  const hasValidPieces = pieces.every(
-    (piece) => piece.expression.kind === 'tuple' && piece.children.length === 2,
-  );
+  const hasValidPieces = pieces.every((piece) => isTuple(piece, 2));
   if (pieces.length === 0 || !hasValidPieces) return null;
 
   const rows = pieces.map((piece) => {

@@ -1,6 +1,7 @@
 import type { RelationOperator } from '../../expression/expression';
 import {
   createFenced,
+  createJoinedRow,
   createOperator,
   createSeparatedRow,
   createTable,
@@ -43,8 +44,7 @@ export function buildRelation(
 
 export function buildDisjunction({ children }: Operand): Notation {
   const alternatives = children.map((child) => buildOperand(child, Precedence.relation));
-  const separator = createConnective('or');
-  const mathml = createSeparatedRow(alternatives, (index) => (index === 0 ? null : separator));
+  const mathml = createJoinedRow(alternatives, createConnective('or'));
   return { mathml, precedence: Precedence.connective };
 }
 

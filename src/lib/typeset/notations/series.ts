@@ -8,6 +8,7 @@ import {
 import {
   buildOperand,
   getChildOperand,
+  isTuple,
   Precedence,
   type CallNotationBuilder,
   type CallNotations,
@@ -27,9 +28,7 @@ function createSeriesSign(sign: string, range: Operand): MathmlNode {
 
 function defineSeries(sign: string): CallNotationBuilder {
   return ({ children: [term, ...ranges] }) => {
-    const hasValidRanges = ranges.every(
-      (range) => range.expression.kind === 'tuple' && range.children.length === 3,
-    );
+    const hasValidRanges = ranges.every((range) => isTuple(range, 3));
     if (!term || ranges.length === 0 || !hasValidRanges) return null;
     const signs = ranges.map((range) => createSeriesSign(sign, range)).reverse();
     const mathml = createRow(...signs, buildOperand(term, Precedence.product));

@@ -12,6 +12,7 @@ import {
   isCallTo,
   isConstant,
   isKeyword,
+  isSignedTerm,
   Precedence,
   type CallNotations,
   type Notation,
@@ -25,8 +26,7 @@ export function createSet(content: MathmlNode): Notation {
 }
 
 function isInfinite(bound: Operand): boolean {
-  const isNegation = bound.expression.kind === 'sum' && bound.children.length === 1;
-  return isConstant(isNegation ? getChildOperand(bound, 0) : bound, 'oo');
+  return isConstant(isSignedTerm(bound) ? getChildOperand(bound, 0) : bound, 'oo');
 }
 
 /** Reads the left and right flags, positional or named. Returns null for any other option. */

@@ -14,6 +14,7 @@ import {
   defineBinary,
   defineUnary,
   isKeyword,
+  isTuple,
   Precedence,
   type CallNotationBuilder,
   type CallNotations,
@@ -51,9 +52,7 @@ const buildRootOf = defineBinary((polynomial, index) =>
 /** `Order(x**2, (x, oo))` is O(x²; x → ∞). */
 function buildOrder({ children }: Operand): Notation | null {
   const [term, ...limits] = children;
-  const hasValidLimits = limits.every(
-    (limit) => limit.expression.kind === 'tuple' && limit.children.length === 2,
-  );
+  const hasValidLimits = limits.every((limit) => isTuple(limit, 2));
   if (!term || isKeyword(term) || !hasValidLimits) return null;
 
   const limitRows = limits.flatMap((limit) =>

@@ -5,9 +5,9 @@ import { createOperator, createSeparatedRow, withOperator } from '../mathml';
 import { buildOperand, isCallTo, Precedence, type Notation, type Operand } from '../notation';
 
 /** Calls whose body has no closing mark. */
-const OPEN_BINDER_NAMES = ['Sum', 'Product', 'Limit'];
+export const OPEN_BINDER_NAMES = ['Sum', 'Product', 'Limit'];
 
-/** The variables that are still bound, to the eye, at the right end of `term`. */
+/** The variables whose typeset scope is still open at the right end of `term`. */
 function listOpenVariables(term: Operand): string[] {
   const lastFactor = (term.expression.kind === 'product' && term.children.at(-1)) || term;
   const isOpen = OPEN_BINDER_NAMES.some((name) => isCallTo(lastFactor, name));
