@@ -13,10 +13,10 @@ import type { MathEngine } from '../engine/mathEngine';
 import type { HapticsService } from '../hapticsService';
 import type { EditorStore, Notice } from './editorStore';
 import { getOperationTarget } from './operationTarget';
-import { getCurrentStep, type SessionStore } from './sessionStore';
+import { hasStepChanged, type SessionStore } from './sessionStore';
 import type { TypingStore } from './typingStore';
 
-export interface AlgebraState {
+interface AlgebraState {
   readonly isUnevaluated: boolean;
   readonly runningTask: AlgebraTask | null;
   toggleUnevaluated(): void;
@@ -146,8 +146,7 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
 
   // A result applies only to the step that it was asked for.
   sessionStore.subscribe((state, previous) => {
-    const isOtherStep = getCurrentStep(state)?.id !== getCurrentStep(previous)?.id;
-    if (isOtherStep && controller) store.getState().cancelTask();
+    if (hasStepChanged(state, previous) && controller) store.getState().cancelTask();
     if (state.open?.session.id !== previous.open?.session.id) {
       store.setState({ isUnevaluated: false });
     }

@@ -43,8 +43,8 @@ export function createPreviewStore(engine: MathEngine): PreviewStore {
       for (const { call, attemptCount } of queue) {
         const outcome = await runTaskSafely(createOperationTask(call), engine, request);
         if (signal.aborted) return;
-        const isOverdue = outcome.status === 'failed' && outcome.reason === 'deadline';
-        if (isOverdue && attemptCount < MAX_PREVIEW_ATTEMPT_COUNT) {
+        const hasExceededDeadline = outcome.status === 'failed' && outcome.reason === 'deadline';
+        if (hasExceededDeadline && attemptCount < MAX_PREVIEW_ATTEMPT_COUNT) {
           queue.push({ call, attemptCount: attemptCount + 1 });
         } else {
           set({ outcomes: { ...get().outcomes, [call.operationId]: outcome } });

@@ -37,3 +37,7 @@ export function createSessionStore(dependencies: SessionDependencies): SessionSt
 export function getCurrentStep({ open }: SessionData): Step | null {
   return open && getCurrentRecordStep(open);
 }
+
+export function hasStepChanged(state: SessionData, previousState: SessionData): boolean {
+  return getCurrentStep(state)?.id !== getCurrentStep(previousState)?.id;
+}

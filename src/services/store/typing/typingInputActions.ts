@@ -72,7 +72,7 @@ export function createTypingInputActions(
       if (!getState().run) startTyping();
       const { run, mode } = getState();
       if (!run) return;
-      // Templates wrap the selection, but the 0 of a blank session is not worth keeping.
+      // Templates wrap the selection, except the 0 of a blank session, which they replace.
       const isBlankSelected = isBlank() && isUntouched(run);
       const wrapsSelection = command.kind !== 'move' && command.kind !== 'backspace';
       const buffer = isBlankSelected && wrapsSelection ? selectAll(PLACEHOLDER_TEXT) : run.buffer;

@@ -3,7 +3,7 @@ import { PLACEHOLDER } from '../../../lib/expression/builders';
 import { areExpressionsEqual } from '../../../lib/expression/equality';
 import { createRun, readRun, type Reading, type TypingRun } from '../../../lib/typing/typingRun';
 import type { TypingTarget } from '../../../lib/typing/typingTarget';
-import { getCurrentStep, type CommitResult } from '../sessionStore';
+import { hasStepChanged, type CommitResult } from '../sessionStore';
 import type { TypingData, TypingDependencies, TypingStore } from './typingState';
 
 /** The pause after a keystroke that saves the text, or shows why it is invalid. */
@@ -134,8 +134,7 @@ export function createTypingRunner(
   }
 
   sessionStore.subscribe((state, previousState) => {
-    const isNewStep = getCurrentStep(state)?.id !== getCurrentStep(previousState)?.id;
-    if (isNewStep && !isSaving) handleStepChange();
+    if (hasStepChanged(state, previousState) && !isSaving) handleStepChange();
   });
 
   return {
