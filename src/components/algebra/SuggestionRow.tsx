@@ -17,7 +17,11 @@ const RESULT_BOX = { width: 220, height: 36, fontSize: 18 };
 export function SuggestionRow({ target }: { target: OperationTarget }): ReactElement | null {
   const { algebra, typing } = useStores();
   const outcomes = usePreviewOutcomes(target);
-  const candidates = useMemo(() => listSuggestionCandidates(target), [target]);
+  const hasOutcomes = Object.keys(outcomes).length > 0;
+  const candidates = useMemo(
+    () => (hasOutcomes ? listSuggestionCandidates(target) : []),
+    [hasOutcomes, target],
+  );
   const suggestions = rankSuggestions(
     target,
     candidates.flatMap((call) => {

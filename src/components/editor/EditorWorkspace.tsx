@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getTypeMenu } from '../../lib/operations/catalog';
+import { getTypeMenuHeading } from '../../lib/operations/catalog';
 import { createOperationTask } from '../../services/algebra/algebraTask';
 import { getCurrentStep } from '../../services/store/sessionStore';
 import { useOperationTarget } from '../algebra/useOperationTarget';
@@ -44,7 +44,7 @@ export function EditorWorkspace(): ReactElement {
   usePreviewScheduler(target);
   useStepAnnouncement(target);
 
-  const typeMenu = target && getTypeMenu(target);
+  const typeMenu = target && getTypeMenuHeading(target);
 
   function openSheet(name: SheetName): void {
     if (typing.getState().finishTyping()) setSheetName(name);

@@ -115,8 +115,14 @@ export function listTransforms(target: OperationTarget): OperationDefinition[] {
   return TRANSFORMS.filter((operation) => operation.isApplicable(target));
 }
 
-export function getTypeMenu(target: OperationTarget): TypeMenu {
+/** What the toolbar shows after every edit. It tests no operation. */
+export function getTypeMenuHeading(target: OperationTarget): Omit<TypeMenu, 'operations'> {
   const kind = getMenuKind(removeGroups(getOperand(target)), target);
-  const { title, operations } = TYPE_MENUS[kind];
-  return { kind, title, operations: operations.filter((item) => item.isApplicable(target)) };
+  return { kind, title: TYPE_MENUS[kind].title };
+}
+
+export function getTypeMenu(target: OperationTarget): TypeMenu {
+  const heading = getTypeMenuHeading(target);
+  const { operations } = TYPE_MENUS[heading.kind];
+  return { ...heading, operations: operations.filter((item) => item.isApplicable(target)) };
 }
