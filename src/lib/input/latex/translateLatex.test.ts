@@ -11,6 +11,10 @@ describe('pasted LaTeX', () => {
     [String.raw`\int\frac{dx}{1+x^2}`, 'Integral(1/(1 + x**2), x)'],
     [String.raw`\int\frac{d^3}{dx^2\,dx}x^5\,dx`, 'Integral(Derivative(x**5, (x, 2), x), x)'],
     [String.raw`\frac{da}{db + c}`, 'd*a/(d*b + c)'],
+    [
+      String.raw`[y \in [0, 1), O(x; x \to 0)]`,
+      '[Contains(y, Interval(0, 1, False, True)), O(x, (x, 0))]',
+    ],
     [String.raw`\sum_{i=1}^n x_i^2`, 'Sum(x[i]**2, (i, 1, n))'],
     [String.raw`\lim\limits_{h \to 0^+} \frac{1}{h}`, 'Limit(1/h, h, 0, dir="+")'],
     [

@@ -70,8 +70,15 @@ function hasNestedSemicolon(content: readonly Token[]): boolean {
   return content.some((token) => (depth += getDepthChange(token)) > 0 && isOperator(token, ';'));
 }
 
+/** The `[` of the interval `[0, 1)` is closed before the next `]`. */
+function hasUnmatchedClosing(content: readonly Token[]): boolean {
+  let depth = 0;
+  return content.some((token) => (depth += getDepthChange(token)) < 0);
+}
+
 function expandRows(opening: Token, content: readonly Token[], closing: Token): Token[] {
-  if (hasNestedSemicolon(content)) return [opening, ...content, closing];
+  if (hasNestedSemicolon(content) || hasUnmatchedClosing(content))
+    return [opening, ...content, closing];
   const isSpaced = hasSpacedEntries(content);
   const entries = content.flatMap((token, index) => {
     const createOperator = (text: string): Token => createToken('operator', text, token);
