@@ -16,7 +16,7 @@ function skipBraces(text: string, start: number): number {
 
 /** Whether a denominator is like `dx` or `dx^{n + 1}`, and not a sum such as `dx + e`. */
 function isDifferential(denominator: string): boolean {
-  const unbracketedText = denominator.replace(/[{([].*[})\]]/, '');
+  const unbracketedText = denominator.replace(/^([^{([]*)[{([].*[})\]]/, '$1');
   return DIFFERENTIAL_PATTERN.test(denominator) && !/[+-]/.test(unbracketedText);
 }
 
@@ -30,9 +30,11 @@ function findDerivativeHead(numerator: string): string | null {
 
 /** Writes `dx dy` as `dx ∂y`, so that an enclosing integral does not take `dy` as its own. */
 function markLaterVariables(denominator: Translation): Translation {
-  return denominator.map((fragment, index) => {
-    const isLaterSign =
-      fragment.text.trim() === 'd' && !/^\s*$|[d∂]\s*$/.test(getText(denominator.slice(0, index)));
+  let previousText = '';
+  return denominator.map((fragment) => {
+    const text = fragment.text.trim();
+    const isLaterSign = text === 'd' && /[^d∂]$/.test(previousText);
+    previousText = text || previousText;
     return isLaterSign ? { ...fragment, text: '∂' } : fragment;
   });
 }
