@@ -58,12 +58,12 @@ export function arrangeCanvas(content: CanvasContent): CanvasArrangement {
   const typicalFooterHeight = isTyping || isCompact ? 0 : TYPICAL_FOOTER_HEIGHT;
   const footerHeight = Math.max(content.footerHeight, typicalFooterHeight);
   const top = spacing.md;
-  const defaultBottom = canvas.height - footerHeight - reservedHeight;
-  const bottom = Math.max(defaultBottom, top + sizes.touchTarget);
+  const unclampedBottom = canvas.height - footerHeight - reservedHeight;
+  const bottom = Math.max(unclampedBottom, top + sizes.touchTarget);
 
   const previousStepDetail =
     content.hasPreviousStep && !isTyping
-      ? choosePreviousStepDetail(defaultBottom - top - formula.height)
+      ? choosePreviousStepDetail(unclampedBottom - top - formula.height)
       : 'none';
   const areaTop = top + PREVIOUS_STEP_HEIGHTS[previousStepDetail];
 
@@ -76,7 +76,7 @@ export function arrangeCanvas(content: CanvasContent): CanvasArrangement {
         width: canvas.width - 2 * CANVAS_MARGIN,
         height: bottom - areaTop,
       },
-      centerY: Math.min(canvas.height * DEFAULT_CENTER_RATIO, defaultBottom - formula.height / 2),
+      centerY: Math.min(canvas.height * DEFAULT_CENTER_RATIO, unclampedBottom - formula.height / 2),
     },
     previousStepDetail,
     isCompact,
