@@ -6,7 +6,10 @@ import {
   MATRIX_KEYS,
   NUMBER_KEYS,
 } from '../../src/components/keypad/mathKeys';
+import { printSource } from '../../src/lib/expression/printSource';
 import type { KeyCommand } from '../../src/lib/typing/keyCommand';
+import { SYNC_DELAY_MS } from '../../src/services/store/typing/typingRunner';
+import type { TypingState } from '../../src/services/store/typingStore';
 import { openTestSession } from './testApp';
 
 export const ALL_KEYS = [
@@ -59,4 +62,13 @@ export function openEditor(...sources: string[]) {
         typingStore.getState().pressKey({ kind: 'text', text: character }),
       ),
   };
+}
+
+/** Needs Jest's fake timers. */
+export function advanceToSync(): void {
+  jest.advanceTimersByTime(SYNC_DELAY_MS);
+}
+
+export function getPreviewSource({ preview }: TypingState): string | null {
+  return preview && printSource(preview.expression);
 }
