@@ -5,6 +5,7 @@ import { areExpressionsEqual, getStructuralHash } from '../../lib/expression/equ
 import type { Expression } from '../../lib/expression/expression';
 import { listSelectionHighlights } from '../../lib/typeset/highlights';
 import type { SizedLayout } from '../../lib/typeset/layout';
+import { useEditorStore } from '../app/AppContext';
 import { FormulaSvg } from '../formula/FormulaSvg';
 import { FormulaTransition } from '../formula/FormulaTransition';
 import { isLongFormula } from './canvasArrangement';
@@ -22,7 +23,7 @@ interface DrawnFormula {
   readonly sized: SizedLayout;
 }
 
-/** Draws the formula with its selection, and animates each change of step. */
+/** Draws the formula with its selection, and animates transforms, moves, Undo and Redo. */
 export function CurrentFormula({
   expression,
   sized,
@@ -30,13 +31,14 @@ export function CurrentFormula({
   isTyping,
 }: CurrentFormulaProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const isChangeAnimated = useEditorStore((state) => state.isChangeAnimated);
   const [drawn, setDrawn] = useState<DrawnFormula>({ expression, sized });
   const [origin, setOrigin] = useState<DrawnFormula | null>(null);
   if (drawn.expression !== expression || drawn.sized !== sized) {
     setDrawn({ expression, sized });
     if (!areExpressionsEqual(drawn.expression, expression)) {
       const isLong = isLongFormula(drawn.sized.layout) || isLongFormula(sized.layout);
-      setOrigin(isTyping || isMotionReduced || isLong ? null : drawn);
+      setOrigin(isChangeAnimated && !isTyping && !isMotionReduced && !isLong ? drawn : null);
     }
   }
   const highlights = useMemo(() => listSelectionHighlights(selection), [selection]);

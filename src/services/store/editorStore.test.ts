@@ -72,6 +72,27 @@ describe('editorStore', () => {
     expect(editor.getState()).toMatchObject({ selection: null, caret: { path: '', index: 1 } });
   });
 
+  it('does not animate a direct edit', async () => {
+    const { editor } = await openEditor('x + y');
+    editor.getState().applyEdit(createEdit('x + z'));
+    expect(editor.getState().isChangeAnimated).toBe(false);
+  });
+
+  it('animates the redo of a direct edit', async () => {
+    const { sessions, editor } = await openEditor('x + y');
+    editor.getState().applyEdit(createEdit('x + z'));
+    sessions.getState().undo();
+    sessions.getState().redo();
+    expect(editor.getState().isChangeAnimated).toBe(true);
+  });
+
+  it('animates a transform', async () => {
+    const { sessions, editor } = await openEditor('x + x');
+    const operation = { name: 'simplify', claimsEquivalence: true };
+    sessions.getState().commitSteps([{ ...createDraft('2*x'), operation }]);
+    expect(editor.getState().isChangeAnimated).toBe(true);
+  });
+
   it('deletes the selection', async () => {
     const { sessions, editor } = await openEditor('x + y');
     editor.getState().select({ path: '1' });

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isBlankStep } from '../../lib/derivation/blankStep';
+import { isDirectEdit } from '../../lib/derivation/directEdit';
 import type { Step } from '../../lib/derivation/model';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import type { Caret } from '../../lib/edits/caret';
@@ -27,6 +28,8 @@ interface EditorData {
 }
 
 export interface EditorState extends EditorData {
+  /** False if `expression` comes from a new direct edit, whose result must appear at once. */
+  readonly isChangeAnimated: boolean;
   /** Null clears the selection and the caret. */
   select(selection: Selection | null): void;
   setCaret(caret: Caret): void;
@@ -42,6 +45,7 @@ export type EditorStore = StoreApi<EditorState>;
 export function createEditorStore(sessionStore: SessionStore): EditorStore {
   const store = createStore<EditorState>((set, get) => ({
     ...getDataForStep(getCurrentStep(sessionStore.getState())),
+    isChangeAnimated: false,
 
     select: (selection) => set({ selection, caret: null }),
 
@@ -74,7 +78,9 @@ export function createEditorStore(sessionStore: SessionStore): EditorStore {
     const step = getCurrentStep(state);
     const previousStep = getCurrentStep(previousState);
     if (step?.id !== previousStep?.id || step?.source !== previousStep?.source) {
-      store.setState(getDataForStep(step));
+      const isNewStep = step && step.id !== previousState.open?.steps[step.index]?.id;
+      const isChangeAnimated = !(isNewStep && isDirectEdit(step));
+      store.setState({ ...getDataForStep(step), isChangeAnimated });
     }
   });
   return store;
