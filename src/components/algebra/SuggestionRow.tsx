@@ -3,13 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { listSuggestionCandidates, rankSuggestions } from '../../lib/operations/suggestions';
 import { speakExpression } from '../../lib/speech/speakExpression';
+import { createPreviewedTask } from '../../services/algebra/algebraTask';
 import { useStores } from '../app/AppContext';
 import { BoxedFormula } from '../formula/BoxedFormula';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { radii, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
-import { createPreviewedTask, usePreviewOutcomes } from './usePreviews';
+import { usePreviewOutcomes } from './usePreviews';
 
 const RESULT_BOX = { width: 220, height: 36, fontSize: 18 };
 
@@ -45,7 +46,7 @@ export function SuggestionRow({ target }: { target: OperationTarget }): ReactEle
           aria-label={`${outcome.draft.label}: ${speakExpression(outcome.replacement)}`}
           onPress={() => {
             if (!typing.getState().finishTyping()) return;
-            void algebra.getState().runTask(createPreviewedTask(call, outcome));
+            void algebra.getState().runTask(createPreviewedTask(call, target, outcome));
           }}
         >
           <Card style={styles.card}>

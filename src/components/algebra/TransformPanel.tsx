@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { listTransforms } from '../../lib/operations/catalog';
 import type { OperationDefinition } from '../../lib/operations/operation';
 import { isPreviewedTransform } from '../../lib/operations/previewCalls';
+import { createPreviewedTask } from '../../services/algebra/algebraTask';
 import { groupByOutcome } from '../../services/algebra/groupByOutcome';
 import { SheetPanel } from '../ui/SheetPanel';
 import { CommandGrid } from './CommandGrid';
@@ -14,7 +15,7 @@ import {
 import { OperationChips } from './OperationChips';
 import { PreviewRow } from './PreviewRow';
 import { useOpeningOutcomes } from './useOpeningOutcomes';
-import { createPreviewedTask, usePreviewOutcomes } from './usePreviews';
+import { usePreviewOutcomes } from './usePreviews';
 
 export function TransformPanel(props: OperationMenuProps): ReactElement {
   const { target, onRun, onClose } = props;
@@ -32,7 +33,7 @@ export function TransformPanel(props: OperationMenuProps): ReactElement {
     );
 
   function applyPreview({ id, label }: OperationDefinition): void {
-    onRun(createPreviewedTask({ label, operationId: id, parameters: {} }, outcomes[id]));
+    onRun(createPreviewedTask({ label, operationId: id, parameters: {} }, target, outcomes[id]));
   }
 
   return (

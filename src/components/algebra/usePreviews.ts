@@ -1,10 +1,5 @@
 import { useEffect } from 'react';
-import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
-import {
-  createOperationTask,
-  type AlgebraOutcome,
-  type AlgebraTask,
-} from '../../services/algebra/algebraTask';
+import type { OperationTarget } from '../../lib/operations/operation';
 import type { PreviewState } from '../../services/store/previewStore';
 import { useAlgebraStore, usePreviewStore, useStores } from '../app/AppContext';
 
@@ -29,10 +24,4 @@ export function usePreviewOutcomes(target: OperationTarget): PreviewState['outco
   return usePreviewStore((state) =>
     state.subject?.target === target ? state.outcomes : NO_OUTCOMES,
   );
-}
-
-/** Reuses the previewed result. A failed preview runs again, this time with no deadline. */
-export function createPreviewedTask(call: OperationCall, outcome?: AlgebraOutcome): AlgebraTask {
-  if (!outcome || outcome.status === 'failed') return createOperationTask(call);
-  return { label: call.label, run: async () => outcome };
 }

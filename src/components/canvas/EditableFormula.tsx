@@ -41,7 +41,6 @@ interface EditableFormulaProps {
 export function EditableFormula(props: EditableFormulaProps): ReactElement {
   const { expression, selection, cursor, isTyping, canvas, footerHeight, badge, onIsolate } = props;
   const previousStep = usePreviousStep();
-  const shownPreviousStep = useDeferredValue(previousStep);
   const content = { canvas, footerHeight, isTyping, hasPreviousStep: previousStep !== null };
   const { sized, control, frame, previousStepDetail, isCompact, maxActionsTop } = useCanvasLayout(
     expression,
@@ -60,25 +59,23 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
   const editable = selection && !isTyping ? { expression, sized, selection, longPress } : null;
   const hasActions = (selection || cursor) && !isTyping && !drag;
   const attachment = { frame, viewport };
+  const previousStepRow = useDeferredValue(
+    previousStep && previousStepDetail !== 'none' && !drag ? (
+      <FormulaAttachment
+        {...attachment}
+        edge="top"
+        offset={-PREVIOUS_STEP_HEIGHTS[previousStepDetail]}
+      >
+        <PreviousStep {...previousStep} badge={badge} detail={previousStepDetail} width={width} />
+      </FormulaAttachment>
+    ) : null,
+  );
 
   return (
     <View ref={canvasRef} collapsable={false} style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={Gesture.Race(control.gesture, longPress, tap)}>
         <View testID="formula-touch-area" collapsable={false} style={StyleSheet.absoluteFill}>
-          {shownPreviousStep && previousStepDetail !== 'none' && !drag && (
-            <FormulaAttachment
-              {...attachment}
-              edge="top"
-              offset={-PREVIOUS_STEP_HEIGHTS[previousStepDetail]}
-            >
-              <PreviousStep
-                {...shownPreviousStep}
-                badge={badge}
-                detail={previousStepDetail}
-                width={width}
-              />
-            </FormulaAttachment>
-          )}
+          {previousStepRow}
           <ZoomLayer frame={frame} control={control} layoutWidth={layout.width}>
             <FormulaAccessibility {...part}>
               <CurrentFormula

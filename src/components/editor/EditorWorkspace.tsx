@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTypeMenuHeading } from '../../lib/operations/catalog';
 import { createOperationTask } from '../../services/algebra/algebraTask';
@@ -28,7 +28,7 @@ const ISOLATE_TASK = createOperationTask({
 
 function CurrentVerdict(): ReactElement {
   const verdict = useSessionStore((state) => getCurrentStep(state)?.verdict ?? null);
-  return <VerdictBadge verdict={verdict} />;
+  return <VerdictBadge verdict={useDeferredValue(verdict)} />;
 }
 
 /**
@@ -37,13 +37,17 @@ function CurrentVerdict(): ReactElement {
  */
 export function EditorWorkspace(): ReactElement {
   const { algebra, typing } = useStores();
-  const target = useOperationTarget();
+  const currentTarget = useOperationTarget();
+  // The controls follow an edit in a background render, but come and go with the keypad at once.
+  const deferredTarget = useDeferredValue(currentTarget);
+  const target = currentTarget && (deferredTarget ?? currentTarget);
   const isTyping = useTypingStore((state) => state.mode !== 'off');
   const isLandscape = useIsPhoneLandscape();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   usePreviewScheduler(target);
-  useStepAnnouncement(target);
+  useStepAnnouncement(currentTarget);
 
+  const sheetTarget = sheetName && currentTarget;
   const typeMenu = target && getTypeMenuHeading(target);
 
   function openSheet(name: SheetName): void {
@@ -75,8 +79,8 @@ export function EditorWorkspace(): ReactElement {
         </View>
       </View>
       {isTyping && <KeyboardPanel />}
-      {target && sheetName && <SheetBackdropFormula target={target} />}
-      <EditorSheet name={sheetName} target={target} onClose={() => setSheetName(null)} />
+      {sheetTarget && <SheetBackdropFormula target={sheetTarget} />}
+      <EditorSheet name={sheetName} target={sheetTarget} onClose={() => setSheetName(null)} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
 import type { MathEngine } from '../engine/mathEngine';
 import { createFailure, createRequestId, type FailureReason } from '../engine/protocol';
@@ -27,6 +28,24 @@ export const SHOW_STEPS_TASK: AlgebraTask = { label: 'Show steps', run: runWorke
 
 export function createOperationTask({ label, ...call }: OperationCall): AlgebraTask {
   return { label, run: (engine, request) => runOperation(engine, { ...call, ...request }) };
+}
+
+/**
+ * Reuses `outcome`, the preview of `call` on `target`. If that preview failed, or the target has
+ * changed since it was shown, the operation runs again with no deadline.
+ */
+export function createPreviewedTask(
+  call: OperationCall,
+  target: OperationTarget,
+  outcome?: AlgebraOutcome,
+): AlgebraTask {
+  const task = createOperationTask(call);
+  if (!outcome || outcome.status === 'failed') return task;
+  return {
+    label: call.label,
+    run: async (engine, request) =>
+      shallow(request.target, target) ? outcome : task.run(engine, request),
+  };
 }
 
 export function createTaskFailure(reason: FailureReason): AlgebraFailure {

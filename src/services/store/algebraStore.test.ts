@@ -6,10 +6,13 @@ import {
 } from '../../../test/support/fakeEngine';
 import { createDraft, listOpenSources } from '../../../test/support/sessionFixtures';
 import { openTestSession } from '../../../test/support/testApp';
-import { createOperationTask } from '../algebra/algebraTask';
+import { createOperationTask, createPreviewedTask } from '../algebra/algebraTask';
+import type { AppStores } from './appStores';
+import { getOperationTarget } from './operationTarget';
 
 const SOURCE = 'x**2 + 2*x + 1';
-const FACTOR = createOperationTask({ label: 'Factor', operationId: 'factor', parameters: {} });
+const FACTOR_CALL = { label: 'Factor', operationId: 'factor', parameters: {} } as const;
+const FACTOR = createOperationTask(FACTOR_CALL);
 const FACTORED = createTransformResponse('(x + 1)**2');
 
 function openSession(canned: Partial<CannedRequest> = {}, source = SOURCE) {
@@ -133,5 +136,37 @@ describe('cancelTask', () => {
 
     expect(algebra.getState().runningTask).toBeNull();
     expect(editor.getState().notice).toBeNull();
+  });
+});
+
+describe('a previewed task', () => {
+  function createPreview({ sessions, editor }: AppStores, resultSource: string) {
+    const target = getOperationTarget(sessions.getState(), editor.getState())!;
+    const draft = createDraft(resultSource);
+    const outcome = {
+      status: 'changed',
+      draft,
+      replacement: draft.expression,
+      selection: null,
+    } as const;
+    return createPreviewedTask(FACTOR_CALL, target, outcome);
+  }
+
+  it('commits the previewed result', async () => {
+    const stores = openSession({}, 'x**2 + x');
+
+    await stores.algebra.getState().runTask(createPreview(stores, 'x*(x + 1)'));
+
+    expect(listOpenSources(stores.sessions)?.at(-1)).toBe('x*(x + 1)');
+  });
+
+  it('runs again if the formula has changed since the preview', async () => {
+    const stores = openSession({}, 'x**2 + x');
+    const task = createPreview(stores, 'x*(x + 1)');
+    stores.sessions.getState().commitSteps([createDraft(SOURCE)]);
+
+    await stores.algebra.getState().runTask(task);
+
+    expect(listOpenSources(stores.sessions)?.at(-1)).toBe('(x + 1)**2');
   });
 });
