@@ -194,6 +194,10 @@ describe('memoization', () => {
     expect(typesetExpression(expression, { maxWidthEm: 10 })).toBe(typesetExpression(expression));
   });
 
+  it('returns the same layout for an equal tree', () => {
+    expect(typesetExpression(parseSource('x + 2'))).toBe(typesetExpression(parseSource('x + 2')));
+  });
+
   it('does not return a wrapped layout for a greater width', () => {
     const expression = parseSource(LONG_SUM);
     typesetExpression(expression, { maxWidthEm: 10 });

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { getStructuralHash } from '../expression/equality';
 import type { Expression } from '../expression/expression';
 import { buildMathml } from './buildMathml';
 import type { FormulaLayout } from './layout';
@@ -22,18 +23,19 @@ const MAX_WIDTHS_PER_EXPRESSION = 3;
 
 const MAX_CACHED_GLYPH_COUNT = 100_000;
 
-const cache = new LRUCache<Expression, readonly CacheEntry[]>({
+const cache = new LRUCache<string, readonly CacheEntry[]>({
   max: 500,
   maxSize: MAX_CACHED_GLYPH_COUNT,
   sizeCalculation: (entries) => entries.reduce((sum, { layout }) => sum + layout.glyphs.length, 1),
 });
 
-/** Lays out `expression`. The same tree at the same width gives the same memoized object. */
+/** Lays out `expression`. Equal trees at the same width give the same memoized object. */
 export function typesetExpression(
   expression: Expression,
   { maxWidthEm = UNLIMITED_WIDTH_EM }: TypesetOptions = {},
 ): FormulaLayout {
-  const entries = cache.get(expression) ?? [];
+  const cacheKey = getStructuralHash(expression);
+  const entries = cache.get(cacheKey) ?? [];
   const cachedEntry = entries.find(
     (entry) =>
       entry.maxWidthEm === maxWidthEm ||
@@ -43,6 +45,6 @@ export function typesetExpression(
 
   const svg = renderMathml(buildMathml(expression), maxWidthEm);
   const layout = addUndrawnBoxes(expression, readLayout(svg));
-  cache.set(expression, [{ maxWidthEm, layout }, ...entries].slice(0, MAX_WIDTHS_PER_EXPRESSION));
+  cache.set(cacheKey, [{ maxWidthEm, layout }, ...entries].slice(0, MAX_WIDTHS_PER_EXPRESSION));
   return layout;
 }
