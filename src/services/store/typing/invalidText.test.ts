@@ -98,6 +98,22 @@ describe('invalid text', () => {
     expect((await relaunchEditor(editor)).error?.text).toBe('x + 1)');
   });
 
+  it('is back inside the formula after the app has been ended if it was typed over a part', async () => {
+    const editor = openEditor('x*y');
+    editor.getEditor().select({ path: '1' });
+    editor.typeText('a + b)');
+    advanceToSync();
+    expect((await relaunchEditor(editor)).error?.text).toBe('x (a + b))');
+  });
+
+  it('is back inside the formula after the app has been ended if it was typed at a caret', async () => {
+    const editor = openEditor('x + y');
+    editor.getEditor().setCaret({ path: '', index: 1 });
+    editor.typeText('- 2)');
+    advanceToSync();
+    expect((await relaunchEditor(editor)).error?.text).toBe('x - 2)  + y');
+  });
+
   it('is applied only once if it parses when it is restored', () => {
     const { sessionStore, getSession, getTyping } = openEditor('x');
     getTyping().leaveEditor();

@@ -1,6 +1,6 @@
 import { isBlankStep } from '../../../lib/derivation/blankStep';
 import type { TypingRun } from '../../../lib/typing/typingRun';
-import { isWholeFormula } from '../../../lib/typing/typingTarget';
+import { getWholeText } from '../../../lib/typing/wholeText';
 import { getCurrentStep } from '../sessionStore';
 import { KEYBOARD_CLOSED, type TypingRunner } from './typingRunner';
 import type { TypingDependencies, TypingLifecycleActions, TypingStore } from './typingState';
@@ -17,8 +17,7 @@ export function createTypingLifecycleActions(
   /** Text that is in no step would otherwise be lost when the system ends the app. */
   function storeInvalidText(): void {
     const { run, error } = getState();
-    const isInvalidFormula = error && run && isWholeFormula(run.target);
-    sessionStore.getState().setInvalidText(isInvalidFormula ? run.buffer.text : null);
+    sessionStore.getState().setInvalidText(error && run && getWholeText(run));
   }
 
   subscribe(({ error }, previousState) => {
