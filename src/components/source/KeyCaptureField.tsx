@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputSelectionChangeEvent } from 'react-native';
 import {
   CAPTURE_PADDING,
@@ -91,9 +91,12 @@ function PaddedField({ onReset }: PaddedFieldProps): ReactElement {
 export function KeyCaptureField(): ReactElement | null {
   const isScreenFocused = useIsFocused();
   const hasTarget = useEditorStore((state) => state.selection !== null || state.caret !== null);
+  // Removing a focused field is slow, so it follows the frame that shows a deletion.
+  const hadTarget = useDeferredValue(hasTarget);
   const isListening = useTypingStore(
     ({ mode, run, isSelectionTypable }) =>
-      mode === 'formula' || (mode === 'off' && !run && hasTarget && isSelectionTypable),
+      mode === 'formula' ||
+      (mode === 'off' && !run && (hasTarget || hadTarget) && isSelectionTypable),
   );
   const keyboard = useTypingStore((state) => state.keyboard);
   const [resetCount, setResetCount] = useState(0);

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -34,6 +34,8 @@ export function SourceField(): ReactElement {
   const showsSystemKeyboard = useTypingStore((state) => state.keyboard === 'system');
   const requestedSelection = useTypingStore((state) => state.requestedSelection);
   const { text, mark } = useDisplayedSource();
+  // At rest the input is covered, so its text can follow in a background render.
+  const deferredText = useDeferredValue(text);
   const fieldRef = useFieldFocus(isEditing);
   const [width, setWidth] = useState(0);
   const blurTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -69,7 +71,7 @@ export function SourceField(): ReactElement {
         aria-label="Source"
         {...LITERAL_INPUT_PROPS}
         multiline
-        value={text}
+        value={isEditing ? text : deferredText}
         placeholder="Type a formula"
         placeholderTextColor={colors.textMuted}
         selection={requestedSelection ?? undefined}

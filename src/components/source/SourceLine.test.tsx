@@ -73,6 +73,18 @@ it('moves the selection from the cursor changes of the capture field', () => {
   expect(editor.getState().selection).toEqual({ path: '0' });
 });
 
+it('deletes only the selection when Backspace repeats before the next render', () => {
+  const { editor, typing } = renderSourceLine('x + y + z');
+  act(() => editor.getState().select({ path: '1' }));
+  const { onChangeText } = getCaptureField().props;
+  act(() => {
+    onChangeText(CAPTURE_PADDING.slice(1));
+    onChangeText(CAPTURE_PADDING.slice(2));
+  });
+  expect(getField()).toHaveDisplayValue('x + z');
+  expect(typing.getState().run).toBeNull();
+});
+
 it('saves the line when the app goes to the background', () => {
   const addEventListener = jest.spyOn(AppState, 'addEventListener');
   const { sessions } = renderSourceLine('x');

@@ -37,7 +37,9 @@ export function useKeyboardCommands(): KeyboardCommands {
 
   return {
     handleCommand(command) {
-      const { expression, selection, select, deleteSelection } = editor.getState();
+      const { expression, selection, caret, select, deleteSelection } = editor.getState();
+      // The capture field outlasts a selection by one render, in which a held key can repeat.
+      if (!isTyping() && !selection && !caret) return;
       if (isTyping() || !expression || !selection || command.kind === 'text') {
         typing.getState().pressKey(command);
       } else if (command.kind === 'move') {
