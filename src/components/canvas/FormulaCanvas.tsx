@@ -7,6 +7,7 @@ import { useEditorStore, useTypingStore } from '../app/AppContext';
 import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
 import { EmptyState } from '../ui/EmptyState';
 import { EditableFormula } from './EditableFormula';
+import { LayoutPrefetch } from './LayoutPrefetch';
 
 interface FormulaCanvasProps {
   onIsolate: () => void;
@@ -62,6 +63,7 @@ export function FormulaCanvas({ onIsolate, badge, footer }: FormulaCanvasProps):
           />
         </FormulaErrorBoundary>
       )}
+      {canvas && <LayoutPrefetch canvasWidth={canvas.width} />}
       <View
         style={styles.footer}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}

@@ -11,6 +11,7 @@ import Parentheses from 'lucide-react-native/icons/parentheses';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { deleteSelection } from '../../lib/edits/deleteSelection';
+import type { EditResult } from '../../lib/edits/editResult';
 import { extendSelection } from '../../lib/edits/extendSelection';
 import {
   addMatrixLine,
@@ -33,6 +34,8 @@ export interface Command {
   readonly icon: IconComponent;
   /** Null disables the command. */
   readonly run: (() => void) | null;
+  /** Runs when a finger lands on the button, to make `run` faster. */
+  readonly prepare?: () => void;
 }
 
 export interface CommandContext {
@@ -48,6 +51,16 @@ export interface CommandContext {
 }
 
 const MATRIX_AXES = ['row', 'column'] as const;
+
+function createEditHandlers(
+  actions: CanvasActions,
+  getResult: () => EditResult,
+): Pick<Command, 'run' | 'prepare'> {
+  return {
+    run: () => actions.applyEdit(getResult()),
+    prepare: () => actions.prepareEdit(getResult()),
+  };
+}
 
 /** The commands of the selection bar. */
 export function listPrimaryCommands(context: CommandContext): Command[] {
@@ -67,7 +80,7 @@ export function listPrimaryCommands(context: CommandContext): Command[] {
     canUnwrapSelection(root, selection) && {
       label: 'Unwrap',
       icon: Parentheses,
-      run: () => actions.applyEdit(unwrapSelection(root, selection)),
+      ...createEditHandlers(actions, () => unwrapSelection(root, selection)),
     },
     isolate && { label: 'Isolate', icon: Crosshair, run: isolate },
     { label: 'Copy', accessibleName: 'Copy selection', icon: Copy, run: copy },
@@ -75,7 +88,7 @@ export function listPrimaryCommands(context: CommandContext): Command[] {
     {
       label: 'Delete',
       icon: Trash2,
-      run: () => actions.applyEdit(deleteSelection(root, selection)),
+      ...createEditHandlers(actions, () => deleteSelection(root, selection)),
     },
   ]);
 }
@@ -119,13 +132,13 @@ function listMatrixCommands(
         label,
         accessibleName: `Add ${axis}`,
         icon: Plus,
-        run: () => actions.applyEdit(addMatrixLine(root, entry, axis)),
+        ...createEditHandlers(actions, () => addMatrixLine(root, entry, axis)),
       },
       getLineCount(entry.matrix, axis) > 1 && {
         label,
         accessibleName: `Remove ${axis}`,
         icon: Minus,
-        run: () => actions.applyEdit(removeMatrixLine(root, entry, axis)),
+        ...createEditHandlers(actions, () => removeMatrixLine(root, entry, axis)),
       },
     ]);
   });

@@ -16,6 +16,8 @@ export interface CanvasActions {
   tapNode(path: Path): void;
   setCaret(caret: Caret): void;
   applyEdit(result: EditResult): void;
+  /** Has `result` typeset while the finger is still on its button. */
+  prepareEdit(result: EditResult): void;
 }
 
 /** What touches do. Their paths refer to `displayedExpression`, which may be a typing preview. */
@@ -69,6 +71,9 @@ export function useCanvasActions(displayedExpression: Expression): CanvasActions
     },
     applyEdit(result) {
       if (finishTyping() && editor.getState().applyEdit(result)) haptics.signalCommit();
+    },
+    prepareEdit(result) {
+      if (result.ok) editor.getState().setUpcomingExpression(result.expression);
     },
   };
 }

@@ -17,14 +17,18 @@ interface CanvasLayout extends CanvasArrangement {
   readonly control: ViewportControl;
 }
 
+export function fitFormulaOnCanvas(expression: Expression, canvasWidth: number): SizedLayout {
+  return fitFormula(expression, { width: canvasWidth - 2 * CANVAS_MARGIN, ...FONT_SIZES });
+}
+
 /** Typesets `expression` and positions it. Only a new expression or width typesets again. */
 export function useCanvasLayout(
   expression: Expression,
   content: Omit<CanvasContent, 'formula'>,
 ): CanvasLayout {
-  const width = content.canvas.width - 2 * CANVAS_MARGIN;
+  const width = content.canvas.width;
   const { layout, fontSize } = useMemo(
-    () => fitFormula(expression, { width, ...FONT_SIZES }),
+    () => fitFormulaOnCanvas(expression, width),
     [expression, width],
   );
   const arrangement = arrangeCanvas({ ...content, formula: getDrawnSize({ layout, fontSize }) });

@@ -23,6 +23,7 @@ interface RepeatingKeyProps {
 
 function RepeatingKey({ label, icon: Icon, command }: RepeatingKeyProps): ReactElement {
   const { colors } = useTheme();
+  const { prepareKey } = useStores().typing.getState();
   const pressKey = usePressKey();
   const repeatTimer = useRef<ReturnType<typeof setInterval>>(undefined);
   useEffect(() => () => clearInterval(repeatTimer.current), []);
@@ -36,6 +37,7 @@ function RepeatingKey({ label, icon: Icon, command }: RepeatingKeyProps): ReactE
     <KeyButton
       label={label}
       delayLongPress={REPEAT_DELAY_MS}
+      onTouchStart={() => prepareKey(command)}
       onPress={() => pressKey(command)}
       onLongPress={startRepeating}
       onPressOut={() => clearInterval(repeatTimer.current)}

@@ -30,12 +30,15 @@ interface EditorData {
 export interface EditorState extends EditorData {
   /** False if `expression` comes from a new direct edit, whose result must appear at once. */
   readonly isChangeAnimated: boolean;
+  /** The result of the button that a finger is on, or was last on. The canvas typesets it early. */
+  readonly upcomingExpression: Expression | null;
   /** Null clears the selection and the caret. */
   select(selection: Selection | null): void;
   setCaret(caret: Caret): void;
   /** Commits an accepted edit as one step, or shows why it was refused. True if it added a step. */
   applyEdit(result: EditResult): boolean;
   deleteSelection(): void;
+  setUpcomingExpression(expression: Expression): void;
   showNotice(notice: Notice): void;
   dismissNotice(): void;
 }
@@ -46,6 +49,7 @@ export function createEditorStore(sessionStore: SessionStore): EditorStore {
   const store = createStore<EditorState>((set, get) => ({
     ...getDataForStep(getCurrentStep(sessionStore.getState())),
     isChangeAnimated: false,
+    upcomingExpression: null,
 
     select: (selection) => set({ selection, caret: null }),
 
@@ -68,6 +72,8 @@ export function createEditorStore(sessionStore: SessionStore): EditorStore {
       const { expression, selection, applyEdit } = get();
       if (expression && selection) applyEdit(deleteSelection(expression, selection));
     },
+
+    setUpcomingExpression: (upcomingExpression) => set({ upcomingExpression }),
 
     showNotice: (notice) => set({ notice }),
 

@@ -1,5 +1,6 @@
 import { isBlankStep } from '../../../lib/derivation/blankStep';
 import { printSource } from '../../../lib/expression/printSource';
+import type { KeyCommand } from '../../../lib/typing/keyCommand';
 import {
   createBufferWithCursor,
   PLACEHOLDER_TEXT,
@@ -64,6 +65,14 @@ export function createTypingInputActions(
     editorStore.getState().select(null);
   }
 
+  /** Templates wrap the selection, except the 0 of a blank session, which they replace. */
+  function getRunAfterKey(run: TypingRun, command: KeyCommand): TypingRun {
+    const isBlankSelected = isBlank() && isUntouched(run);
+    const wrapsSelection = command.kind !== 'move' && command.kind !== 'backspace';
+    const buffer = isBlankSelected && wrapsSelection ? selectAll(PLACEHOLDER_TEXT) : run.buffer;
+    return applyKey({ ...run, buffer }, command);
+  }
+
   return {
     startTyping,
     startSourceTyping,
@@ -72,17 +81,20 @@ export function createTypingInputActions(
       if (!getState().run) startTyping();
       const { run, mode } = getState();
       if (!run) return;
-      // Templates wrap the selection, except the 0 of a blank session, which they replace.
-      const isBlankSelected = isBlank() && isUntouched(run);
-      const wrapsSelection = command.kind !== 'move' && command.kind !== 'backspace';
-      const buffer = isBlankSelected && wrapsSelection ? selectAll(PLACEHOLDER_TEXT) : run.buffer;
-      const nextRun = applyKey({ ...run, buffer }, command);
+      const nextRun = getRunAfterKey(run, command);
       const { start, end } = nextRun.buffer;
       const isInSource = run.display === 'text';
       runner.updateRun(nextRun, {
         mode: mode === 'off' && !isInSource ? 'formula' : mode,
         requestedSelection: isInSource ? { start, end } : null,
       });
+    },
+
+    prepareKey(command) {
+      const { run } = getState();
+      if (run?.display !== 'typeset') return;
+      const reading = readRun(getRunAfterKey(run, command));
+      if (reading.ok) editorStore.getState().setUpcomingExpression(reading.preview.expression);
     },
 
     changeSourceText(text) {

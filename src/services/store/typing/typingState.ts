@@ -41,6 +41,8 @@ export interface TypingInputActions {
   startSourceTyping(): void;
   /** Starts typing over the selection or at the caret if no run is active. */
   pressKey(command: KeyCommand): void;
+  /** Publishes the formula that `pressKey(command)` would show, and changes nothing else. */
+  prepareKey(command: KeyCommand): void;
   changeSourceText(text: string): void;
   changeSourceSelection(selection: TextRange): void;
   /** Switches to the hint's other reading. */
