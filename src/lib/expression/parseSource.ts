@@ -4,7 +4,7 @@ import { MAX_SOURCE_LENGTH, TOO_LONG_MESSAGE } from './limits';
 import { ParseError } from './parseError';
 import { Parser } from './parser';
 import { tokenizeSource } from './tokens';
-import { findSizeError } from './validation';
+import { checkTreeSize } from './validation';
 
 export { ParseError };
 
@@ -13,7 +13,6 @@ export function parseSource(source: string): Expression {
   const span = { start: 0, end: source.length };
   if (source.length > MAX_SOURCE_LENGTH) throw new ParseError(TOO_LONG_MESSAGE, span);
   const root = new Parser(tokenizeSource(source), source).parseFormula();
-  const sizeError = findSizeError(root);
-  if (sizeError) throw new ParseError(sizeError, span);
+  checkTreeSize(root, span);
   return bindConstants(root, []);
 }

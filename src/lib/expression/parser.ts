@@ -12,6 +12,7 @@ import type { Expression, RelationOperator, Sign } from './expression';
 import { MAX_BRACKET_DEPTH, TOO_DEEP_MESSAGE } from './limits';
 import { isConstantName, isFunctionName, isIdentifier } from './names';
 import { ParseError, type TextSpan } from './parseError';
+import { getChildren } from './path';
 import { dropRequiredGroups } from './precedence';
 import { TokenCursor } from './tokenCursor';
 import type { Token } from './tokens';
@@ -21,6 +22,13 @@ export const SIGNS: readonly Sign[] = ['+', '-', '±', '∓'];
 
 /** Calls in which `y=2` is an equation. Their options all have longer names. */
 const EQUATION_CALL_PATTERN = /solve|^(And|Or|Xor|Implies|Equivalent|FiniteSet)$/;
+
+/** `a/b/c` and `A.T.T` nest through their first child without recursing in the parser. */
+function isChainTooLong(node: Expression): boolean {
+  let depth = 0;
+  for (let link: Expression | undefined = node; link; link = getChildren(link)[0]) depth++;
+  return depth > MAX_BRACKET_DEPTH;
+}
 
 /**
  * The grammar of formulas, by recursive descent. Each method parses one level of precedence.
@@ -249,7 +257,7 @@ export class Parser extends TokenCursor {
 
   /** Normalizes and validates a node whose text runs from `first` to the cursor. */
   finishNode(node: Expression, first: TextSpan): Expression {
-    const error = findNodeError(node);
+    const error = isChainTooLong(node) ? TOO_DEEP_MESSAGE : findNodeError(node);
     if (error) throw new ParseError(error, this.getSpanFrom(first));
     return 'children' in node ? dropRequiredGroups(node) : node;
   }

@@ -2,41 +2,39 @@ import { listBinderNames, listBinderVariables } from './binders';
 import type { CallNode, Expression } from './expression';
 import { getChildren, getNode, hasNode, listNodes, splitPath, type Path } from './path';
 
-function collectCallSymbols(
-  call: CallNode,
-  boundNames: readonly string[],
-  names: Set<string>,
-): void {
+type NamePredicate = (name: string) => boolean;
+
+function collectCallSymbols(call: CallNode, isBound: NamePredicate, names: Set<string>): void {
   const variables = listBinderVariables(call).filter(({ staysFree }) => !staysFree);
   const isBodyFirst = variables[0]?.argumentIndex !== 0;
+  const declaredCounts = call.children.map(() => 0);
+  const lastIndexes = new Map<string, number>();
+  for (const { node, argumentIndex } of variables) {
+    declaredCounts[argumentIndex] = (declaredCounts[argumentIndex] ?? 0) + 1;
+    if (node.kind === 'symbol') lastIndexes.set(node.name, argumentIndex);
+  }
   call.children.forEach((argument, index) => {
     // A variable scopes over the arguments between its declaration and the body, so the bounds of
     // `Integral(x, (x, 0, x))` are outside it. `Lambda` and `ConditionSet` declare theirs first.
-    const namesInScope = variables.flatMap(({ node, argumentIndex }) =>
-      node.kind === 'symbol' && (!isBodyFirst || index < argumentIndex) ? [node.name] : [],
-    );
-    const declaredCount = variables.filter(({ argumentIndex }) => argumentIndex === index).length;
+    const isInScope: NamePredicate = (name) =>
+      (isBodyFirst ? index < (lastIndexes.get(name) ?? 0) : lastIndexes.has(name)) || isBound(name);
     const parts = argument.kind === 'tuple' ? argument.children : [argument];
-    for (const value of parts.slice(declaredCount)) {
-      collectFreeSymbols(value, [...boundNames, ...namesInScope], names);
+    for (const value of parts.slice(declaredCounts[index])) {
+      collectFreeSymbols(value, lastIndexes.size > 0 ? isInScope : isBound, names);
     }
   });
 }
 
-function collectFreeSymbols(
-  node: Expression,
-  boundNames: readonly string[],
-  names: Set<string>,
-): void {
-  if (node.kind === 'symbol' && !boundNames.includes(node.name)) names.add(node.name);
-  else if (node.kind === 'call') collectCallSymbols(node, boundNames, names);
-  else getChildren(node).forEach((child) => collectFreeSymbols(child, boundNames, names));
+function collectFreeSymbols(node: Expression, isBound: NamePredicate, names: Set<string>): void {
+  if (node.kind === 'symbol' && !isBound(node.name)) names.add(node.name);
+  else if (node.kind === 'call') collectCallSymbols(node, isBound, names);
+  else getChildren(node).forEach((child) => collectFreeSymbols(child, isBound, names));
 }
 
 /** The variables that the value depends on, in order of first appearance. */
 export function listFreeSymbols(node: Expression): string[] {
   const names = new Set<string>();
-  collectFreeSymbols(node, [], names);
+  collectFreeSymbols(node, () => false, names);
   return [...names];
 }
 

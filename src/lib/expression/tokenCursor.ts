@@ -16,10 +16,23 @@ export function isClosingBracket(token: Token | undefined): boolean {
   return token?.kind === 'operator' && CLOSING_BRACKETS.includes(token.text);
 }
 
+/** For the index of each opening bracket, the index of the bracket of any kind that closes it. */
+function matchBrackets(tokens: readonly Token[]): Map<number, number> {
+  const closingIndexes = new Map<number, number>();
+  const openingIndexes: number[] = [];
+  tokens.forEach((token, index) => {
+    if (isOpeningBracket(token)) openingIndexes.push(index);
+    const openingIndex = isClosingBracket(token) ? openingIndexes.pop() : undefined;
+    if (openingIndex !== undefined) closingIndexes.set(openingIndex, index);
+  });
+  return closingIndexes;
+}
+
 /** A position in a list of tokens, and the syntax errors that can be reported there. */
 export class TokenCursor {
   private index = 0;
   private readonly endToken: Token;
+  private closingIndexes: ReadonlyMap<number, number> | undefined;
 
   constructor(
     private readonly tokens: readonly Token[],
@@ -53,7 +66,17 @@ export class TokenCursor {
 
   /** Consumes and returns the next token's text if it is one of `operators`. */
   acceptAny<Operator extends string>(operators: readonly Operator[]): Operator | undefined {
-    return operators.find((operator) => this.accept(operator));
+    const { kind, text } = this.peek();
+    const operator = text as Operator;
+    if (kind !== 'operator' || !operators.includes(operator)) return undefined;
+    this.index++;
+    return operator;
+  }
+
+  /** The offset of the bracket that closes the one at `offset`, or else of the last token. */
+  getClosingOffset(offset: number): number {
+    this.closingIndexes ??= matchBrackets(this.tokens);
+    return (this.closingIndexes.get(this.index + offset) ?? this.tokens.length - 1) - this.index;
   }
 
   /** From the start of `first` to the end of the last consumed token. */

@@ -8,6 +8,7 @@ import {
   TOO_LONG_MESSAGE,
   TOO_MANY_NODES_MESSAGE,
 } from './limits';
+import { ParseError, type TextSpan } from './parseError';
 import { getChildren } from './path';
 import { printSource } from './printSource';
 
@@ -91,14 +92,21 @@ export function findNodeError(node: Expression): string | null {
 /** Checks the depth and the node count, without recursing past the depth limit. */
 export function findSizeError(root: Expression): string | null {
   let level: readonly Expression[] = [root];
-  let nodeCount = 0;
+  let nodeCount = 1;
   for (let depth = 1; level.length > 0; depth++) {
-    nodeCount += level.length;
-    if (nodeCount > MAX_NODE_COUNT) return TOO_MANY_NODES_MESSAGE;
     if (depth > MAX_DEPTH) return TOO_DEEP_MESSAGE;
+    // Counted before it is listed: subtrees can be shared, so a level can be far past the limit.
+    for (const node of level) nodeCount += getChildren(node).length;
+    if (nodeCount > MAX_NODE_COUNT) return TOO_MANY_NODES_MESSAGE;
     level = level.flatMap(getChildren);
   }
   return null;
+}
+
+/** Throws a ParseError at `span` if the tree is too deep or has too many nodes. */
+export function checkTreeSize(root: Expression, span: TextSpan): void {
+  const error = findSizeError(root);
+  if (error) throw new ParseError(error, span);
 }
 
 function findStructureError(node: Expression): string | null {

@@ -45,20 +45,28 @@ import {
   MOVED_DIFFERENTIAL,
 } from './tokens/tokenKinds';
 
-/** Each returns null, consuming nothing, unless its notation starts at the cursor. */
-const NOTATIONS: readonly ((parser: InputParser) => Expression | null)[] = [
-  parseLeibnizDerivative,
-  parseMixedNumber,
-  parseBraces,
-  parseHalfOpenInterval,
-  parseFence,
-  parseRadical,
-  parseIntegral,
-  parseSeries,
-  parseLimit,
-  parseSpokenDerivative,
-  parseNegation,
-];
+/** Returns null, consuming nothing, unless its notation starts at the cursor. */
+type Notation = (parser: InputParser) => Expression | null;
+
+/** The notations that can start with each kind of token. */
+const NOTATIONS: Record<Token['kind'], readonly Notation[]> = {
+  name: [parseLeibnizDerivative],
+  number: [parseMixedNumber],
+  operator: [
+    parseLeibnizDerivative,
+    parseBraces,
+    parseHalfOpenInterval,
+    parseFence,
+    parseRadical,
+    parseIntegral,
+    parseSeries,
+    parseLimit,
+    parseSpokenDerivative,
+    parseNegation,
+  ],
+  string: [],
+  end: [],
+};
 
 /** The grammar of source, extended with implicit products and textbook notation. */
 export class InputParser extends Parser {
@@ -97,10 +105,9 @@ export class InputParser extends Parser {
   }
 
   addDependency(name: string, variableNames: readonly string[]): void {
-    this.dependencies.set(
-      name,
-      new Set([...(this.dependencies.get(name) ?? []), ...variableNames]),
-    );
+    const names = this.dependencies.get(name) ?? new Set();
+    variableNames.forEach((variableName) => names.add(variableName));
+    this.dependencies.set(name, names);
   }
 
   /** As an argument, `x -> 0` is the pair `(x, 0)`: `limit(f, x -> 0)`. */
@@ -189,6 +196,7 @@ export class InputParser extends Parser {
   }
 
   protected override parseSuffix(operand: Expression, first: Token): Expression | null {
+    if (this.peek().kind !== 'operator' || this.isAt('+') || this.isAt('-')) return null;
     // `.[k]` is how LaTeX's marked entry is translated: an index after any operand.
     if (this.isAt('[', 1) && this.accept('.')) return super.parseSuffix(operand, first);
     if (this.isAt('[') && !isAtIndex(this)) return null;
@@ -203,7 +211,7 @@ export class InputParser extends Parser {
   }
 
   private parseOperand(): Expression {
-    for (const parseNotation of NOTATIONS) {
+    for (const parseNotation of NOTATIONS[this.peek().kind]) {
       const node = parseNotation(this);
       if (node) return node;
     }

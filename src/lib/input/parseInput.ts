@@ -2,7 +2,7 @@ import { bindConstants } from '../expression/binders';
 import type { Expression } from '../expression/expression';
 import { MAX_SOURCE_LENGTH, TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE } from '../expression/limits';
 import { ParseError, type TextSpan } from '../expression/parseError';
-import { findSizeError, findTreeError } from '../expression/validation';
+import { checkTreeSize, findTreeError } from '../expression/validation';
 import type { InputContext } from './inputContext';
 import { InputParser } from './inputParser';
 import { hasLatex } from './latex/delimiters';
@@ -51,28 +51,30 @@ function parseTypedText(
   };
   const parser = new InputParser(tokenizeInput(context), context);
   const root = convertToSystem(convertNestedList(parser.parseFormula(), span));
-  // The passes below recurse, so the depth is checked before them as well as after.
-  const sizeError = findSizeError(root);
-  if (sizeError) throw new ParseError(sizeError, span);
-
-  const boundRoot = bindConstants(root, [...boundNames]);
-  const expression = applyIndexes(applyDependencies(boundRoot, parser.dependencies), knownNames);
+  // Each pass visits every node, so the size is checked before it as well as at the end.
+  checkTreeSize(root, span);
+  const dependentRoot = applyDependencies(
+    bindConstants(root, [...boundNames]),
+    parser.dependencies,
+  );
+  if (parser.dependencies.size > 0) checkTreeSize(dependentRoot, span);
+  const expression = applyIndexes(dependentRoot, knownNames);
   const treeError = findTreeError(expression);
   if (treeError) throw new ParseError(treeError, span);
   return { ok: true, expression, hints: context.hints.listHints(), spans: parser.spans };
 }
 
 function parseLatex(latex: string, options: InputOptions): ParsedInput {
-  const { typedText, names } = translateLatex(latex);
+  const { typedText, names, getLatexSpan } = translateLatex(latex);
   const knownNames = new Set([...options.knownNames, ...names]);
   try {
     return {
-      ...parseTypedText(typedText.text, { ...options, knownNames }, true),
+      ...parseTypedText(typedText, { ...options, knownNames }, true),
       spans: new Map(),
     };
   } catch (error) {
     if (!(error instanceof ParseError)) throw error;
-    throw new ParseError(error.message, typedText.getOriginalSpan(error));
+    throw new ParseError(error.message, getLatexSpan(error));
   }
 }
 

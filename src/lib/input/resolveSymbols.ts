@@ -12,15 +12,19 @@ export function applyDependencies(
   root: Expression,
   dependencies: ReadonlyMap<string, ReadonlySet<string>>,
 ): Expression {
+  if (dependencies.size === 0) return root;
+  const argumentLists = new Map(
+    Array.from(dependencies, ([name, names]) => [name, [...names].map(createSymbol)]),
+  );
   const variableNames = new Set(listNodes(root).flatMap(listBinderNames));
   function applyAt(node: Expression, isDifferentiated: boolean): Expression {
     if (node.kind !== 'symbol') {
       const isDerivative = node.kind === 'call' && node.name === 'Derivative';
       return mapChildren(node, (child, index) => applyAt(child, isDerivative && index === 0));
     }
-    const names = dependencies.get(node.name);
-    if (!names || (variableNames.has(node.name) && !isDifferentiated)) return node;
-    return { kind: 'undefinedCall', name: node.name, children: [...names].map(createSymbol) };
+    const children = argumentLists.get(node.name);
+    if (!children || (variableNames.has(node.name) && !isDifferentiated)) return node;
+    return { kind: 'undefinedCall', name: node.name, children };
   }
   return applyAt(root, false);
 }
@@ -44,18 +48,22 @@ function listIndexLetters(root: Expression): Map<string, Set<string>> {
  */
 export function applyIndexes(root: Expression, knownNames: ReadonlySet<string>): Expression {
   const lettersByStem = listIndexLetters(root);
-  function applyAt(node: Expression, indexNames: readonly string[]): Expression {
+  function applyAt(node: Expression, indexNames: ReadonlySet<string>): Expression {
     if (node.kind !== 'symbol') {
-      const innerNames = isSeries(node) ? [...indexNames, ...listBinderNames(node)] : indexNames;
+      const innerNames = isSeries(node)
+        ? new Set([...indexNames, ...listBinderNames(node)])
+        : indexNames;
       return mapChildren(node, (child) => applyAt(child, innerNames));
     }
-    const [, stem = '', subscript = ''] = /^([^_]+)_([A-Za-z]{1,2})$/.exec(node.name) ?? [];
+    const match = /^([^_]+)_([A-Za-z]{1,2})$/.exec(node.name);
+    if (!match) return node;
+    const [, stem = '', subscript = ''] = match;
     const letters = [...subscript];
     const isEntry = letters.some(
-      (letter) => indexNames.includes(letter) || lettersByStem.get(stem)?.has(letter),
+      (letter) => indexNames.has(letter) || lettersByStem.get(stem)?.has(letter),
     );
     if (!isEntry || knownNames.has(node.name)) return node;
     return { kind: 'index', children: [stem, ...letters].map(createSymbol) };
   }
-  return applyAt(root, []);
+  return applyAt(root, new Set());
 }

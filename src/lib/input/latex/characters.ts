@@ -30,12 +30,14 @@ export function isLatexWord(letters: string, isBeforeBracket: boolean): boolean 
 function translateLetters(first: LatexItem, reader: ItemReader): Translation {
   const letters = [first];
   for (let item; (item = reader.peek()) && isLetter(item); reader.read()) letters.push(item);
-  const isWord = isLatexWord(printItems(letters), isCharacter(reader.peek(), '('));
+  const isWord =
+    letters.length > 1 && isLatexWord(printItems(letters), isCharacter(reader.peek(), '('));
   const gap = /\d/.test(reader.peek()?.name ?? '') ? ' ' : '';
-  const parts = letters.map((letter, index) =>
-    joinTranslations(letter, index > 0 && isWord ? '' : ' ', letter.name),
-  );
-  return joinTranslations(first, parts.flat(), gap);
+  const parts = letters.map(({ name, span }, index) => ({
+    text: index > 0 && isWord ? name : ` ${name}`,
+    origin: span,
+  }));
+  return gap ? joinTranslations(first, parts, gap) : parts;
 }
 
 function translateSubscript(
@@ -92,7 +94,7 @@ export function translateCharacter(
     case '&':
       return joinTranslations(item, ' ');
     case '=': {
-      // The LaTeX parser drops spaces beside braces, and `x_{1}=2` would be an option of a call.
+      // Spaces beside braces are dropped, and `x_{1}=2` would be an option of a call.
       const previous = reader.peek(-2);
       const isJoined = isLetter(previous) || isCharacter(previous, '<', '>', '!', ':', '=');
       return joinTranslations(item, isJoined ? '=' : ' =');

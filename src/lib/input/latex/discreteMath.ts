@@ -43,7 +43,7 @@ export function translateCongruence(
   items: readonly LatexItem[],
   { translate }: Translator,
 ): Translation | null {
-  const sign = items.find((item) => isCommand(item, 'equiv'));
+  const sign = items.find(({ kind, name }) => kind === 'command' && name === 'equiv');
   if (!sign) return null;
   // Wikipedia puts `\pmod{m}` in braces of its own.
   const parts = items.flatMap((item) =>

@@ -3,6 +3,7 @@ import type { Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { isRelationSign } from './symbols';
 import {
+  isBlank,
   isCharacter,
   isCommand,
   joinTranslations,
@@ -27,20 +28,25 @@ function readRows({ name, children }: LatexItem): Cell[][] {
   const hasColumnArgument = name === 'array' || name.endsWith('at');
   const start = hasColumnArgument ? children.findIndex(({ kind }) => kind === 'group') + 1 : 0;
   return splitItems(children.slice(start), (item) => isCommand(item, '\\'))
-    .filter((row) => printItems(row) !== '')
+    .filter((row) => !isBlank(row))
     .map((row) => splitItems(row, (item) => isCharacter(item, '&')).map(trimCell));
 }
 
+/** The environment that is all of `items`, apart from spaces. */
+export function findLoneEnvironment(items: readonly LatexItem[]): LatexItem | undefined {
+  const isVisible = (item: LatexItem): boolean => !isCharacter(item, ' ');
+  const first = items.find(isVisible);
+  return first?.kind === 'environment' && first === items.findLast(isVisible) ? first : undefined;
+}
+
 function getNestedMatrix(cell: Cell): LatexItem | undefined {
-  const [first, ...others] = cell.filter((item) => !isCharacter(item, ' '));
-  return first?.kind === 'environment' && first.name === 'bmatrix' && others.length === 0
-    ? first
-    : undefined;
+  const environment = findLoneEnvironment(cell);
+  return environment?.name === 'bmatrix' ? environment : undefined;
 }
 
 function isArray(item: LatexItem): boolean {
-  const rows = readRows(item);
-  return item.name === 'bmatrix' && rows.length > 0 && rows.flat().every(getNestedMatrix);
+  const rows = item.name === 'bmatrix' ? readRows(item) : [];
+  return rows.length > 0 && rows.flat().every(getNestedMatrix);
 }
 
 /** Nested lists. A `bmatrix` of them is an array, in which a single row is a single axis. */

@@ -1,4 +1,4 @@
-import { translateCases } from './environments';
+import { findLoneEnvironment, translateCases } from './environments';
 import { ItemReader, type Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { translateSet } from './sets';
@@ -115,8 +115,7 @@ export function translateLeftRight(
   const { translate } = translator;
   const { opening, content, closing } = readLeftRight(item, reader);
   const [left, right] = [printItems(opening), printItems(closing)];
-  const [first, ...others] = content.filter((part) => !isCharacter(part, ' '));
-  const table = first?.kind === 'environment' && others.length === 0 ? first : null;
+  const table = findLoneEnvironment(content);
 
   if (left === '\\{' || left === '\\lbrace') {
     const isElement = right !== '.' && /^([pbv]matrix|cases)$/.test(table?.name ?? '');

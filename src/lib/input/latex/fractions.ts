@@ -1,5 +1,5 @@
 import type { LatexItem } from './latexItems';
-import { getText, joinTranslations, type Translation } from './translation';
+import { getText, joinTranslations, listFragments, type Translation } from './translation';
 
 const DIFFERENTIAL_PATTERN = /^\s*[d∂]\s*[A-Za-zΑ-ω□]/;
 const OPERAND_OR_END_PATTERN = /^\s*(?:$|[\wΑ-ω([{|√])/;
@@ -16,8 +16,8 @@ function skipBraces(text: string, start: number): number {
 
 /** Whether a denominator is like `dx` or `dx^{n + 1}`, and not a sum such as `dx + e`. */
 function isDifferential(denominator: string): boolean {
-  const unbracketedText = denominator.replace(/^([^{([]*)[{([].*[})\]]/, '$1');
-  return DIFFERENTIAL_PATTERN.test(denominator) && !/[+-]/.test(unbracketedText);
+  if (!DIFFERENTIAL_PATTERN.test(denominator)) return false;
+  return !/[+-]/.test(denominator.replace(/^([^{([]*)[{([].*[})\]]/, '$1'));
 }
 
 /** A numerator's leading `d` or `d^{2}`, if an operand or nothing follows it. */
@@ -31,7 +31,7 @@ function findDerivativeHead(numerator: string): string | null {
 /** Writes `dx dy` as `dx ∂y`, so that an enclosing integral does not take `dy` as its own. */
 function markLaterVariables(denominator: Translation): Translation {
   let previousText = '';
-  return denominator.map((fragment) => {
+  return listFragments(denominator).map((fragment) => {
     const text = fragment.text.trim();
     const isLaterSign = text === 'd' && /[^d∂]$/.test(previousText);
     previousText = text || previousText;
@@ -54,7 +54,7 @@ export function translateFraction(
     return joinTranslations(item, `{${head}{${operand}}/`, variables, '}');
   }
   // Without inner braces, `2\frac{1}{2}` reads as a mixed number.
-  if (/^\d+\/\d+$/.test(`${top}/${bottom}`))
+  if (/^\d+$/.test(top) && /^\d+$/.test(bottom))
     return joinTranslations(item, '{', numerator, '/', denominator, '}');
   return joinTranslations(item, '{{', numerator, '}/{', denominator, '}}');
 }

@@ -40,7 +40,7 @@ export class ItemReader {
     const item = this.read();
     const content = item?.kind === 'group' ? item.children : this.readOwnArguments(item);
     const isEmpty = content.every((child) => isCharacter(child, ' '));
-    return isEmpty ? [{ ...command, kind: 'character', name: '□' }] : content;
+    return isEmpty ? [{ ...command, kind: 'character', name: '□', text: '□' }] : content;
   }
 
   /** `item` with the arguments that it takes itself, as `\frac` does in `x^\frac12`. */

@@ -1,13 +1,12 @@
-import type * as LatexParser from '@unified-latex/unified-latex-util-parse';
 import {
+  MAX_BRACKET_DEPTH,
   MAX_DEPTH,
   MAX_NODE_COUNT,
   TOO_DEEP_MESSAGE,
   TOO_MANY_NODES_MESSAGE,
 } from '../../expression/limits';
 import { ParseError, type TextSpan } from '../../expression/parseError';
-
-type LatexNode = ReturnType<typeof LatexParser.parseMathMinimal>[number];
+import { isCharacter, isClosingBracket, isCommand, isOpeningBracket } from './translation';
 
 /** One unit of LaTeX, which a command can take as an argument. */
 export interface LatexItem {
@@ -15,89 +14,107 @@ export interface LatexItem {
   /** The character, or the name of the command or environment. */
   readonly name: string;
   readonly children: readonly LatexItem[];
+  /** The item as written, without braces. */
+  readonly text: string;
   readonly span: TextSpan;
+}
+
+/** A group or an environment whose end has not been read yet. */
+interface OpenItem extends Omit<LatexItem, 'text'> {
+  readonly children: LatexItem[];
 }
 
 /** A fraction is two groups deep at most, so this admits every formula within the depth limit. */
 export const MAX_LATEX_DEPTH = 2 * MAX_DEPTH;
 
-function loadLatexParser(): typeof LatexParser {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loaded on first paste, not at launch.
-  return require('@unified-latex/unified-latex-util-parse');
-}
+const NO_CHILDREN: readonly LatexItem[] = [];
 
-/** The count of unclosed braces. Refuses nesting that would overflow the parser's stack. */
-function countOpenBraces(latex: string): number {
-  let braceCount = 0;
-  let environmentCount = 0;
-  for (const { 0: token, index } of latex.matchAll(/\\(?:begin|end|[^])|[{}]/g)) {
-    if (token === '{') braceCount++;
-    else if (token === '}') braceCount = Math.max(0, braceCount - 1);
-    else if (token === '\\begin') environmentCount++;
-    else if (token === '\\end') environmentCount = Math.max(0, environmentCount - 1);
-    if (braceCount + environmentCount > MAX_LATEX_DEPTH) {
-      throw new ParseError(TOO_DEEP_MESSAGE, { start: index, end: index + token.length });
-    }
-  }
-  return braceCount;
-}
+/** An environment's start or end, a command, a comment, white space, or one character. */
+const TOKEN_PATTERN =
+  /\\(begin|end) *\{([A-Za-z]+)\*?\}|\\([A-Za-z]+|[^])|(%[^\n]*\n?[ \t]*)|([ \t\r\n]+)|[^]/g;
 
-/** A low estimate of the node count: numbers, words, powers, fractions and roots. */
-function estimateNodeCount(latex: string): number {
-  const body = latex.replace(/_\{?\w+|\\(?:begin|end)\{\w+|\\(?!frac|sqrt)[A-Za-z]+/g, ' ');
-  return body.match(/[\d.]+|[A-Za-z]+|\^/g)?.length ?? 0;
-}
+/** The letters of a subscript, an environment's name or a word in a font command. */
+const WORD_PATTERN = /_\{?\w+|\\(?:begin|end|text[a-z]*|math[a-z]+|operatorname) *\{[\w ]+/g;
+/** A number, a letter, a power or a command. */
+const PART_PATTERN = /[\d.]+|[A-Za-zα-ω^]|\\[A-Za-z]+/g;
+const NODE_COMMAND_PATTERN = /^\\(?:[dt]?frac|sqrt|sin|cos|tan|ln|log|pi|theta|alpha|beta)$/;
 
-function convertNodes(nodes: readonly LatexNode[], latex: string): LatexItem[] {
-  return nodes.flatMap((node): LatexItem[] => {
-    const start = Math.min(node.position?.start.offset ?? 0, latex.length);
-    const span = { start, end: Math.min(node.position?.end.offset ?? 0, latex.length) };
-    switch (node.type) {
-      case 'string':
-        return node.content.split('').map((name, index) => {
-          const end = Math.min(start + index + 1, span.end);
-          return {
-            kind: 'character',
-            name,
-            children: [],
-            span: { start: Math.max(0, end - 1), end },
-          };
-        });
-      case 'whitespace':
-      case 'parbreak':
-        return [{ kind: 'character', name: ' ', children: [], span }];
-      case 'comment':
-        return [];
-      case 'macro': {
-        // In math mode, the parser reports `^` and `_` as macros with no backslash.
-        const kind = node.escapeToken === '' ? 'character' : 'command';
-        return [{ kind, name: node.content, children: [], span }];
-      }
-      case 'group':
-        return [{ kind: 'group', name: '', children: convertNodes(node.content, latex), span }];
-      case 'environment':
-      case 'mathenv': {
-        const name = /\{(.*?)\*?\}/.exec(latex.slice(span.start, span.end))?.[1] ?? '';
-        return [{ kind: 'environment', name, children: convertNodes(node.content, latex), span }];
-      }
-      default:
-        throw new ParseError('This part of the LaTeX isn’t mathematics', span);
-    }
-  });
-}
-
-/** Parses math-mode LaTeX. Braces that are still open at the end close there. */
-export function parseLatexItems(latex: string): LatexItem[] {
-  // The parser takes about a second on the longest text, so refuse before it runs.
-  if (estimateNodeCount(latex) > MAX_NODE_COUNT) {
+/** Refuses text that plainly has too many nodes, which is much faster than translating it. */
+function checkNodeCount(latex: string): void {
+  if (latex.length <= MAX_NODE_COUNT) return;
+  const parts = latex.replace(WORD_PATTERN, ' ').match(PART_PATTERN) ?? [];
+  const nodes = parts.filter((part) => part[0] !== '\\' || NODE_COMMAND_PATTERN.test(part));
+  if (nodes.length > MAX_NODE_COUNT) {
     throw new ParseError(TOO_MANY_NODES_MESSAGE, { start: 0, end: latex.length });
   }
-  const closedLatex = latex + '}'.repeat(countOpenBraces(latex));
-  const { parseMathMinimal } = loadLatexParser();
-  try {
-    return convertNodes(parseMathMinimal(closedLatex), latex);
-  } catch (error) {
-    if (!(error instanceof Error) || error.name !== 'SyntaxError') throw error;
-    throw new ParseError('This LaTeX is incomplete', { start: 0, end: latex.length });
+}
+
+/** The delimiter after `\left` or `\right` can be any bracket, so the command counts instead. */
+function getDepthChange(item: LatexItem, previous: LatexItem | undefined): number {
+  if (item.text === '\\left') return 1;
+  if (item.text === '\\right') return -1;
+  const change = Number(isOpeningBracket(item)) - Number(isClosingBracket(item));
+  return change !== 0 && isCommand(previous, 'left', 'right') ? 0 : change;
+}
+
+/** Whether a space beside `item` says nothing about what belongs together. */
+function absorbsSpace(item: LatexItem | undefined): boolean {
+  return item?.kind === 'group' || (item?.kind === 'character' && '^_&'.includes(item.name));
+}
+
+function appendItem(items: LatexItem[], item: LatexItem): void {
+  if (absorbsSpace(item) && isCharacter(items.at(-1), ' ')) items.pop();
+  items.push(item);
+}
+
+function createUnmatchedError(command: string, { start }: TextSpan): ParseError {
+  const span = { start, end: start + command.length };
+  return new ParseError(`This ${command} is missing its other half`, span);
+}
+
+/** Parses math-mode LaTeX in one pass. Braces that are still open at the end close there. */
+export function parseLatexItems(latex: string): LatexItem[] {
+  checkNodeCount(latex);
+  const parents: OpenItem[] = [];
+  let current: OpenItem = { kind: 'group', name: '', children: [], span: { start: 0, end: 0 } };
+  let bracketDepth = 0;
+
+  function openItem(kind: LatexItem['kind'], name: string, span: TextSpan): void {
+    if (parents.push(current) > MAX_LATEX_DEPTH) throw new ParseError(TOO_DEEP_MESSAGE, span);
+    current = { kind, name, children: [], span };
   }
+
+  function closeItem(end: number): void {
+    const text = current.name + current.children.map((child) => child.text).join('');
+    const item = { ...current, text, span: { start: current.span.start, end } };
+    current = parents.pop() ?? current;
+    appendItem(current.children, item);
+  }
+
+  function addLeaf(kind: LatexItem['kind'], name: string, span: TextSpan): void {
+    const text = kind === 'command' ? `\\${name}` : name;
+    const item = { kind, name, children: NO_CHILDREN, text, span };
+    bracketDepth = Math.max(0, bracketDepth + getDepthChange(item, current.children.at(-1)));
+    if (bracketDepth > MAX_BRACKET_DEPTH) throw new ParseError(TOO_DEEP_MESSAGE, span);
+    appendItem(current.children, item);
+  }
+
+  for (const match of latex.matchAll(TOKEN_PATTERN)) {
+    const { 0: text, 1: boundary, 2: environment = '', 3: command, 4: comment, 5: space } = match;
+    const span = { start: match.index, end: match.index + text.length };
+    if (comment || (space && absorbsSpace(current.children.at(-1)))) continue;
+    if (boundary === 'end' && current.name !== environment)
+      throw createUnmatchedError('\\end', span);
+
+    if (boundary === 'begin') openItem('environment', environment, span);
+    else if (text === '{') openItem('group', '', span);
+    else if (boundary || (text === '}' && current.kind === 'group' && parents.length > 0))
+      closeItem(span.end);
+    else addLeaf(command ? 'command' : 'character', command ?? (space ? ' ' : text), span);
+  }
+  while (parents.length > 0) {
+    if (current.kind === 'environment') throw createUnmatchedError('\\begin', current.span);
+    closeItem(latex.length);
+  }
+  return current.children;
 }

@@ -14,7 +14,8 @@ const WINDOW_SIZE = 12;
 export function refuseMisreadings(items: readonly LatexItem[]): void {
   items.forEach((item, index) => {
     const command = item.kind === 'group' ? item.children[0] : item;
-    if (!isCommand(command, 'times', 'overline', 'bar', 'dot')) return;
+    if (command?.kind !== 'command' || !isCommand(command, 'times', 'overline', 'bar', 'dot'))
+      return;
     const before = printItems(items.slice(Math.max(0, index - WINDOW_SIZE), index));
     const after = printItems(items.slice(index + 1, index + WINDOW_SIZE));
     if (

@@ -5,12 +5,12 @@ import { isRelationSign } from './symbols';
 import {
   encloseSeveral,
   getText,
+  isBlank,
   isCharacter,
   isComma,
   isCommand,
   joinTranslations,
   joinWithCommas,
-  printItems,
   splitItems,
   type Translation,
 } from './translation';
@@ -40,7 +40,7 @@ function countConditionSigns(items: readonly LatexItem[]): number {
 /** `{f(n) | n ∈ S}`, from the two sides of each `∈`. */
 function translateImageSet(
   item: LatexItem,
-  element: LatexItem[],
+  element: Translation,
   memberships: LatexItem[][][],
   { translate }: Translator,
 ): Translation {
@@ -51,7 +51,7 @@ function translateImageSet(
     'Lambda(',
     encloseSeveral(item, variables),
     ', ',
-    translate(element),
+    element,
     ')',
   );
   return joinTranslations(item, ' ImageSet(', joinWithCommas(item, [mapping, ...sets]), ')');
@@ -71,7 +71,7 @@ function translateSetBuilder(
     baseSets.length === 0 &&
     memberships.every((sides) => sides.length === 2) &&
     conditions.every((part) => countConditionSigns(part) === 1);
-  if (isImage) return translateImageSet(item, element, memberships, translator);
+  if (isImage) return translateImageSet(item, variable, memberships, translator);
   if (/^\s*\d|[-+*/^]/.test(getText(variable))) {
     throw new ParseError('Put one variable before the bar, or only “n ∈ S” after it', item.span);
   }
@@ -119,7 +119,7 @@ export function translateSet(
     );
     return joinTranslations(item, ' Dict(', joinWithCommas(item, pairs), ')');
   }
-  return printItems(content) === ''
+  return isBlank(content)
     ? joinTranslations(item, '∅')
     : joinTranslations(item, ' FiniteSet(', translator.translate(content), ')');
 }

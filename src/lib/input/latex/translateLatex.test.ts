@@ -60,6 +60,8 @@ describe('pasted LaTeX', () => {
     [String.raw`(a \land b) \lor \lnot c`, 'And(a, b) or Not(c)'],
     [String.raw`\frac{1}{2`, '1/2'],
     [String.raw`\frac{}{2}`, '□/2'],
+    ['\\frac{1}{2} % a comment\n + x', '1/2 + x'],
+    [String.raw`\begin {pmatrix} x ^ 2 \end {pmatrix}`, 'Matrix([[x**2]])'],
   ])('reads %s as %s', (input, expected) => {
     expect(readAsSource(input)).toBe(expected);
   });
@@ -137,6 +139,12 @@ describe('pasted LaTeX', () => {
       String.raw`\foo`,
     ],
     [String.raw`\frac{a +}{b}`, 'Something is missing after “+”', '+'],
+    [String.raw`\frac{1}{2}}`, 'This closing bracket has no opening one', '}'],
+    [
+      String.raw`\begin{pmatrix} 1 \end{bmatrix}`,
+      String.raw`This \end is missing its other half`,
+      String.raw`\end`,
+    ],
     [String.raw`\left( x`, 'This bracket is never closed', String.raw`\left`],
     [
       String.raw`\begin{pmatrix} 1`,

@@ -1,5 +1,5 @@
-import { TOO_DEEP_MESSAGE } from '../../expression/limits';
-import { ParseError } from '../../expression/parseError';
+import { MAX_SOURCE_LENGTH, TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE } from '../../expression/limits';
+import { ParseError, type TextSpan } from '../../expression/parseError';
 import { MappedText } from '../mappedText';
 import { translateCharacter } from './characters';
 import { translateCommand } from './commands';
@@ -10,10 +10,21 @@ import { translateFraction } from './fractions';
 import { ItemReader, type Translator } from './itemReader';
 import { MAX_LATEX_DEPTH, parseLatexItems, type LatexItem } from './latexItems';
 import { refuseMisreadings } from './refusals';
-import { isCommand, joinTranslations, type Translation } from './translation';
+import {
+  createBundle,
+  getText,
+  joinTranslations,
+  listFragments,
+  type Translation,
+} from './translation';
+
+/** A congruence repeats its modulus, so a translation can be far longer than its LaTeX. */
+const MAX_TRANSLATION_LENGTH = 4 * MAX_SOURCE_LENGTH;
 
 interface TranslatedLatex {
-  readonly typedText: MappedText;
+  readonly typedText: string;
+  /** Where a part of `typedText` was written in the LaTeX. */
+  readonly getLatexSpan: (typedSpan: TextSpan) => TextSpan;
   /** Words that the LaTeX marks as one variable, as in `\mathrm{ab}`. */
   readonly names: ReadonlySet<string>;
 }
@@ -33,7 +44,9 @@ function translateItem(item: LatexItem, reader: ItemReader, translator: Translat
 }
 
 function translateSequence(items: readonly LatexItem[], translator: Translator): Translation {
-  const infixIndex = items.findIndex((item) => isCommand(item, 'over', 'choose'));
+  const infixIndex = items.findIndex(
+    ({ kind, name }) => kind === 'command' && (name === 'over' || name === 'choose'),
+  );
   const infix = items[infixIndex];
   if (infix) {
     const top = translator.translate(items.slice(0, infixIndex));
@@ -53,21 +66,23 @@ function translateSequence(items: readonly LatexItem[], translator: Translator):
 /** Rewrites LaTeX in typed notation, for the one grammar to read. Throws a ParseError. */
 export function translateLatex(latex: string): TranslatedLatex {
   const names = new Set<string>();
+  const span = { start: 0, end: latex.length };
   let depth = 0;
   const translator: Translator = {
     declareName: (name) => names.add(name),
     translate(items) {
-      if (++depth > MAX_LATEX_DEPTH) {
-        throw new ParseError(TOO_DEEP_MESSAGE, { start: 0, end: latex.length });
-      }
-      const translation = translateSequence(items, translator);
+      if (++depth > MAX_LATEX_DEPTH) throw new ParseError(TOO_DEEP_MESSAGE, span);
+      const bundle = createBundle(translateSequence(items, translator));
+      if (bundle.text.length > MAX_TRANSLATION_LENGTH) throw new ParseError(TOO_LONG_MESSAGE, span);
       depth--;
-      return translation;
+      return [bundle];
     },
   };
-  const typedText = new MappedText(latex);
-  for (const { text, origin } of translator.translate(parseLatexItems(extractMath(latex)))) {
-    typedText.append(text, origin);
+  const translation = translator.translate(parseLatexItems(extractMath(latex)));
+  function getLatexSpan(typedSpan: TextSpan): TextSpan {
+    const mappedText = new MappedText(latex);
+    for (const { text, origin } of listFragments(translation)) mappedText.append(text, origin);
+    return mappedText.getOriginalSpan(typedSpan);
   }
-  return { typedText, names };
+  return { typedText: getText(translation), names, getLatexSpan };
 }

@@ -7,15 +7,34 @@ interface Fragment {
   readonly origin: TextSpan;
 }
 
-export type Translation = readonly Fragment[];
+/** Stands for all of its parts, so that each enclosing construct copies one entry and not all. */
+interface Bundle {
+  readonly text: string;
+  readonly parts: Translation;
+}
+
+export type Translation = readonly (Fragment | Bundle)[];
+
+export function createBundle(parts: Translation): Bundle {
+  return { text: getText(parts), parts };
+}
+
+/** The fragments of `translation` in order, with every bundle opened. */
+export function listFragments(translation: Translation, fragments: Fragment[] = []): Fragment[] {
+  for (const part of translation) {
+    if ('parts' in part) listFragments(part.parts, fragments);
+    else fragments.push(part);
+  }
+  return fragments;
+}
 
 /** Joins translations and literal text. The literal text maps back to `item`. */
 export function joinTranslations(
   item: LatexItem,
   ...parts: readonly (string | Translation)[]
 ): Translation {
-  return parts.flatMap((part) =>
-    typeof part === 'string' ? { text: part, origin: item.span } : part,
+  return parts.map((part) =>
+    typeof part === 'string' ? { text: part, origin: item.span } : createBundle(part),
   );
 }
 
@@ -30,7 +49,7 @@ export function encloseSeveral(item: LatexItem, parts: readonly Translation[]): 
 }
 
 export function getText(translation: Translation): string {
-  return translation.map(({ text }) => text).join('');
+  return translation.reduce((text, part) => text + part.text, '');
 }
 
 export function isCharacter(item: LatexItem | undefined, ...names: readonly string[]): boolean {
@@ -45,19 +64,24 @@ export function isComma(item: LatexItem): boolean {
   return isCharacter(item, ',');
 }
 
-export function isOpeningBracket(item: LatexItem): boolean {
-  return isCharacter(item, '(', '[') || isCommand(item, '{', 'mathopen');
+export function isOpeningBracket({ kind, name }: LatexItem): boolean {
+  return kind === 'command' ? name === '{' || name === 'mathopen' : name === '(' || name === '[';
 }
 
-export function isClosingBracket(item: LatexItem): boolean {
-  return isCharacter(item, ')', ']') || isCommand(item, '}', 'mathclose');
+export function isClosingBracket({ kind, name }: LatexItem): boolean {
+  return kind === 'command' ? name === '}' || name === 'mathclose' : name === ')' || name === ']';
 }
 
 /** The items as written, without braces or spaces at the ends: `\mathrm{T}` is `\mathrmT`. */
 export function printItems(items: readonly LatexItem[]): string {
-  const printItem = ({ kind, name, children }: LatexItem): string =>
-    (kind === 'command' ? '\\' : '') + name + children.map(printItem).join('');
-  return items.map(printItem).join('').trim();
+  return items
+    .map(({ text }) => text)
+    .join('')
+    .trim();
+}
+
+export function isBlank(items: readonly LatexItem[]): boolean {
+  return items.every(({ text }) => text.trim() === '');
 }
 
 /** Splits `items` at each separator that is outside every bracket. */
@@ -67,11 +91,11 @@ export function splitItems(
 ): LatexItem[][] {
   const parts: LatexItem[][] = [[]];
   let depth = 0;
-  for (const [index, item] of items.entries()) {
+  items.forEach((item, index) => {
     depth += Number(isOpeningBracket(item)) - Number(isClosingBracket(item));
-    const isTableSeparator = isCharacter(item, '&') || isCommand(item, '\\');
-    if (isSeparator(item, items[index - 1]) && (depth === 0 || isTableSeparator)) parts.push([]);
+    const canSeparate = depth === 0 || item.name === '&' || item.name === '\\';
+    if (canSeparate && isSeparator(item, items[index - 1])) parts.push([]);
     else parts.at(-1)?.push(item);
-  }
+  });
   return parts;
 }

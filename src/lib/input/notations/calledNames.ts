@@ -1,6 +1,4 @@
 import { isConstantName, isGreekLetterName, isUndefinedFunctionName } from '../../expression/names';
-import { isOperator } from '../../expression/tokenCursor';
-import type { Token } from '../../expression/tokens';
 import { findFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
 import { isOperandEnd } from '../tokens/tokenKinds';
@@ -9,12 +7,14 @@ import { skipAtom } from './lookahead';
 /** `N(t)` and `N(1 - p)` mean a count, while `N(pi)` and `N(x/3, 5)` are SymPy's numeric value. */
 function isAtCountName(parser: InputParser): boolean {
   if (parser.peek().text !== 'N') return false;
-  const inner = Array.from({ length: skipAtom(parser, 1) - 1 }, (_, index) =>
-    parser.peek(index + 1),
-  );
-  const isVariable = ({ kind, text }: Token): boolean =>
-    kind === 'name' && !isConstantName(text) && (text === 'N' || !findFunction(text));
-  return inner.some(isVariable) && !inner.some((part) => isOperator(part, ','));
+  let hasVariable = false;
+  for (let offset = 1, end = skipAtom(parser, 1); offset < end; offset++) {
+    const { kind, text } = parser.peek(offset);
+    if (kind === 'operator' && text === ',') return false;
+    hasVariable ||=
+      kind === 'name' && !isConstantName(text) && (text === 'N' || !findFunction(text));
+  }
+  return hasVariable;
 }
 
 /** The function that the name at the cursor calls. `γ(x - v*t)` is a product, unlike `Γ(x)`. */

@@ -3,6 +3,7 @@ import type { Expression } from '../../expression/expression';
 import { ParseError } from '../../expression/parseError';
 import { listFreeSymbols } from '../../expression/symbols';
 import type { Token } from '../../expression/tokens';
+import { checkTreeSize } from '../../expression/validation';
 import type { InputParser } from '../inputParser';
 import { parseLimits } from './bigOperators';
 
@@ -20,6 +21,8 @@ function readAssignment(limit: Expression): { variable?: Expression; value: Expr
 
 /** The limits after `[F]` or `F|`: the value of F at one, or the difference of its values at two. */
 export function parseEvaluation(parser: InputParser, body: Expression, first: Token): Expression {
+  // Two limits double the body, so nested evaluations grow exponentially.
+  checkTreeSize(body, parser.getSpanFrom(first));
   const limits = parseLimits(parser).flatMap((limit) => (limit ? readAssignment(limit) : []));
   const [name, ...otherNames] = listFreeSymbols(body);
   const onlyVariable =

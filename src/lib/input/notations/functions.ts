@@ -17,10 +17,9 @@ const TRIGONOMETRIC_PATTERN = /^(sin|cos|tan|cot|sec|csc)h?$/;
 /** Whether the factor at the cursor still belongs to an argument written without brackets. */
 function continuesArgument(parser: InputParser, factors: readonly Expression[]): boolean {
   const next = parser.peek();
-  const [coefficient, ...otherFactors] = factors;
+  const [coefficient] = factors;
   const numbers = coefficient?.kind === 'quotient' ? coefficient.children : [coefficient];
-  const isCoefficient =
-    otherFactors.length === 0 && numbers.every((part) => part?.kind === 'number');
+  const isCoefficient = factors.length === 1 && numbers.every((part) => part?.kind === 'number');
   if (isOperator(next, '(', '{', '√')) return isCoefficient && areAdjacent(parser.peek(-1), next);
   if (next.kind !== 'name' || findCommonFunction(next.text) || isAtDerivative(parser)) return false;
   const isExponential = isName(next, 'e') && !isCoefficient;

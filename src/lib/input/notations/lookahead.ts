@@ -1,16 +1,13 @@
 import type { TextSpan } from '../../expression/parseError';
 import { isOpeningBracket, type TokenCursor } from '../../expression/tokenCursor';
-import { areAdjacent, getDepthChange, isOperandStart, isSign } from '../tokens/tokenKinds';
+import { areAdjacent, isOperandStart, isSign } from '../tokens/tokenKinds';
+
+/** Every factor of a product can have a hint, so the look-ahead of each is bounded. */
+const MAX_HINTED_FACTOR_COUNT = 8;
 
 /** The offset after the token at `offset`, or after its closing bracket if it opens one. */
 export function skipAtom(cursor: TokenCursor, offset: number): number {
-  if (!isOpeningBracket(cursor.peek(offset))) return offset + 1;
-  let depth = 0;
-  let end = offset;
-  do {
-    depth += getDepthChange(cursor.peek(end++));
-  } while (depth > 0 && cursor.peek(end).kind !== 'end');
-  return end;
+  return (isOpeningBracket(cursor.peek(offset)) ? cursor.getClosingOffset(offset) : offset) + 1;
 }
 
 /** Whether the brackets that open at the cursor directly hold a comma. */
@@ -31,9 +28,11 @@ export function skipExponent(cursor: TokenCursor, offset: number): number {
 /** From `first` through the factors at the cursor that are written with no space between them. */
 export function getSpanThroughFactors(cursor: TokenCursor, first: TextSpan): TextSpan {
   let offset = 0;
+  let factorCount = 0;
   do {
     offset = skipExponent(cursor, skipAtom(cursor, offset));
   } while (
+    ++factorCount < MAX_HINTED_FACTOR_COUNT &&
     isOperandStart(cursor.peek(offset)) &&
     areAdjacent(cursor.peek(offset - 1), cursor.peek(offset))
   );

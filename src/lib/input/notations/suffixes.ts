@@ -14,8 +14,8 @@ import { hasCommaInBrackets, skipAtom } from './lookahead';
 
 /** `%` is the remainder between two operands that are spaced alike: `7 % 3`, but not `20% x`. */
 export function isAtModulo(parser: InputParser): boolean {
+  if (!parser.isAt('%') || !isOperandStart(parser.peek(1))) return parser.isAt('mod');
   const [previous, token, next] = [parser.peek(-1), parser.peek(), parser.peek(1)];
-  if (!parser.isAt('%') || !isOperandStart(next)) return parser.isAt('mod');
   const isPercentage =
     previous.kind === 'number' && next.kind !== 'number' && areAdjacent(previous, token);
   return !isPercentage && areAdjacent(previous, token) === areAdjacent(token, next);
@@ -66,7 +66,6 @@ export function parseTypedSuffix(
   operand: Expression,
   first: Token,
 ): Expression | null {
-  if (parser.peek().kind !== 'operator') return null;
   if (parser.accept('!')) {
     return parser.finishCall(parser.accept('!') ? 'factorial2' : 'factorial', [operand], first);
   }

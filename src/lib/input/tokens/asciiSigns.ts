@@ -20,6 +20,10 @@ export function joinAsciiSigns(tokens: readonly Token[]): Token[] {
   const lastRelationIndex = tokens.findLastIndex(isRelationOperator);
   const result: Token[] = [];
   for (let index = 0, token; (token = tokens[index]); index++) {
+    if (token.text !== '<=' && token.text !== '=' && token.text !== '|') {
+      result.push(token);
+      continue;
+    }
     const isBetweenRelations = firstRelationIndex < index && index + 1 < lastRelationIndex;
     const isSpaced =
       !areAdjacent(tokens[index - 1], token) && !areAdjacent(tokens[index + 1], tokens[index + 2]);

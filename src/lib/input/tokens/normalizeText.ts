@@ -60,7 +60,7 @@ const SUPERSCRIPT_RUN = `${SUPERSCRIPT}+(?:[⁄ᐟ]${SUPERSCRIPT}+)?`;
 const SUBSCRIPT_RUN = '[₀-₎ₐ-ₓₕ-ₜᵢᵣᵤᵥⱼ]+';
 const VULGAR_FRACTION = '[¼-¾⅐-⅞]';
 const UNIT_PATTERN = new RegExp(
-  `(${SUPERSCRIPT_RUN})|(${SUBSCRIPT_RUN})|(${VULGAR_FRACTION})|[\\ud800-\\udbff][\\udc00-\\udfff]|[^ -~]|[@\`]`,
+  `(${SUPERSCRIPT_RUN})|(${SUBSCRIPT_RUN})|(${VULGAR_FRACTION})|[\\ud800-\\udbff][\\udc00-\\udfff]|[^ -~\\t\\nα-ρσ-ω√∫∑]|[@\`]`,
   'g',
 );
 

@@ -62,22 +62,22 @@ function readNumber(
 ): { token: Token; endIndex: number } {
   let { text, end } = first;
   let endIndex = firstIndex + 1;
-  const isGroupable = LEADING_GROUP_PATTERN.test(text);
-  for (
-    let count;
-    isGroupable && !text.includes('.') && (count = getGroupTokenCount(tokens, endIndex, depth));
-  ) {
+  let isGroupable = LEADING_GROUP_PATTERN.test(text);
+  for (let count; isGroupable && (count = getGroupTokenCount(tokens, endIndex, depth));) {
     endIndex += count;
     const group = tokens[endIndex - 1] ?? first;
+    isGroupable = !group.text.includes('.');
     text += group.text;
     end = group.end;
   }
   // The decimals of `3.141 592 65` are grouped from the point.
-  for (let group; /\.(\d{3})+$/.test(text) && (group = tokens[endIndex]); endIndex++) {
-    const groupPattern = /\.\d{3}$/.test(text) ? /^\d{3}$/ : /^\d{1,4}$/;
+  let decimalCount = /\.(\d+)$/.exec(text)?.[1]?.length ?? NaN;
+  for (let group; decimalCount % 3 === 0 && (group = tokens[endIndex]); endIndex++) {
+    const groupPattern = decimalCount === 3 ? /^\d{3}$/ : /^\d{1,4}$/;
     if (!groupPattern.test(group.text) || group.start !== end + 1) break;
     if (isOperator(tokens[endIndex + 1], '/', '**')) break;
     text += group.text;
+    decimalCount += group.text.length;
     end = group.end;
   }
   return {

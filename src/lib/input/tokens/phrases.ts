@@ -115,11 +115,14 @@ export function replacePhrases(tokens: readonly Token[], { knownNames }: InputCo
   let isOfPending = false;
   for (let index = 0, token; (token = tokens[index]); index++) {
     const isWord = token.kind === 'name' && !knownNames.has(token.text);
+    const word = token.text.toLowerCase();
     const phrase =
-      isWord && isPhraseWord(token.text)
-        ? PHRASES.find((candidate) => isPhraseAt(tokens, index, candidate))
+      isWord && FIRST_WORDS.has(word)
+        ? PHRASES.find(
+            (candidate) => candidate.words[0] === word && isPhraseAt(tokens, index, candidate),
+          )
         : undefined;
-    const setOperator = isWord && findSetOperator(tokens, index);
+    const setOperator = isWord && isName(token, 'in', 'U') && findSetOperator(tokens, index);
     if (phrase) {
       index += phrase.words.length - 1;
       result.push(...createPhraseTokens(phrase.replacement, token, tokens[index] ?? token));

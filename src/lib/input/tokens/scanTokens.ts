@@ -1,14 +1,9 @@
-import {
-  MAX_BRACKET_DEPTH,
-  MAX_NODE_COUNT,
-  TOO_DEEP_MESSAGE,
-  TOO_MANY_NODES_MESSAGE,
-} from '../../expression/limits';
 import { GREEK_LETTER_NAMES } from '../../expression/names';
 import { ParseError, type TextSpan } from '../../expression/parseError';
 import { createStringToken, type Token } from '../../expression/tokens';
 import { normalizeText } from './normalizeText';
-import { createToken, getDepthChange, isOperandEnd } from './tokenKinds';
+import { SizeGuard } from './sizeGuard';
+import { createToken, isOperandEnd } from './tokenKinds';
 
 /** In the order of `GREEK_LETTER_NAMES`. */
 export const GREEK_LETTERS = 'αβγδεζηθικλμνξοπρστυφχψω';
@@ -58,7 +53,8 @@ function getMemberName(name: string): string {
 }
 
 function readTokens(match: RegExpExecArray, span: TextSpan, originalText: string): Token[] {
-  const [text, number, modulePrefix, word, greekLetter, greekDigits, operator] = match;
+  const { 0: text, 1: number, 2: modulePrefix, 3: word } = match;
+  const { 4: greekLetter, 5: greekDigits, 6: operator } = match;
   const refusal = REFUSALS.get(word?.includes('__') ? '__' : text);
   if (refusal) throw new ParseError(refusal, span);
   if (number) return [createToken('number', number.replace(/[_']/g, ''), span)];
@@ -78,10 +74,10 @@ export function scanTokens(text: string): Token[] {
   const normalized = normalizeText(text);
   const pattern = new RegExp(TOKEN_PATTERN);
   const tokens: Token[] = [];
-  let operandCount = 0;
-  let depth = 0;
+  const sizeGuard = new SizeGuard();
   for (let match; (match = pattern.exec(normalized.text));) {
     const start = match.index;
+    if (match[0] === '\n' && tokens.at(-1)?.text === '\n') continue;
     const span = normalized.getOriginalSpan({ start, end: pattern.lastIndex });
     // After an operand, a quotation mark is a prime.
     if ((match[0] === '"' || match[0] === "'") && !isOperandEnd(tokens.at(-1))) {
@@ -93,13 +89,9 @@ export function scanTokens(text: string): Token[] {
       continue;
     }
     for (const token of readTokens(match, span, text)) {
+      sizeGuard.addToken(token);
       tokens.push(token);
-      depth += getDepthChange(token);
-      if (token.kind !== 'operator') operandCount++;
     }
-    // Oversized input is refused here, before any later pass runs.
-    if (operandCount > MAX_NODE_COUNT) throw new ParseError(TOO_MANY_NODES_MESSAGE, span);
-    if (depth > MAX_BRACKET_DEPTH) throw new ParseError(TOO_DEEP_MESSAGE, span);
   }
   return tokens;
 }

@@ -34,8 +34,8 @@ function expandTimesSign(
   }
   const isOnlyName =
     /^x\d+$/.test(name) &&
-    text.search(/[A-Za-z]/) === token.start &&
-    !/[A-Za-z]/.test(text.slice(token.end));
+    !/[A-Za-z]/.test(text.slice(token.end)) &&
+    text.search(/[A-Za-z]/) === token.start;
   if (isOnlyName) {
     const product = `×${name.slice(1)}`;
     hints.add(`Read ${name} as one name`, `Use ${product}`, replaceSpan(token, product));

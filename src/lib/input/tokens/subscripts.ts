@@ -49,7 +49,9 @@ export function joinSubscripts(scannedTokens: readonly Token[], text: string): T
     const stem = result.at(-1);
     let suffix = null;
     if (stem?.kind === 'name' && isOperator(token, '_')) {
-      const isOperatorWord = OPERATOR_WORD_PATTERN.test(stem.text) || findCommonFunction(stem.text);
+      const isOneWord = stem === tokens[index - 1];
+      const isOperatorWord =
+        isOneWord && (OPERATOR_WORD_PATTERN.test(stem.text) || findCommonFunction(stem.text));
       suffix = isOperatorWord ? null : readSubscript(tokens, index + 1);
     } else if (stem && /^[Δ∆]$/.test(text.slice(stem.start, stem.end)) && isName(token)) {
       suffix = areAdjacent(stem, token) ? { text: token.text, lastIndex: index } : null;

@@ -1,9 +1,11 @@
+import { MAX_NODE_COUNT, TOO_MANY_NODES_MESSAGE } from '../../expression/limits';
 import {
   GREEK_LETTER_NAMES,
   isConstantName,
   isGreekLetterName,
   isUndefinedFunctionName,
 } from '../../expression/names';
+import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import { findCommonFunction, findFunction } from '../functionNames';
@@ -115,6 +117,8 @@ function createPartTokens(token: Token, parts: readonly string[]): Token[] {
 
 function resolveWord(word: Word, context: WordContext): Token[] {
   const { token } = word;
+  // Of the one-letter words, only an x after a number can be anything but a name.
+  if (token.text.length === 1 && word.getNeighbor(-1)?.kind !== 'number') return [token];
   const operator = findWordOperator(word, context);
   if (operator) return [createToken('operator', operator, token)];
   const isSpelledOut = token.end - token.start > 1 && !context.knownNames.has(token.text);
@@ -135,9 +139,15 @@ export function resolveWords(tokens: readonly Token[], context: InputContext): T
     hasVariableT:
       context.knownNames.has('t') || tokens.some((token) => isName(token, 't', 'sint', 'dt')),
   };
-  return tokens.flatMap((token, index) =>
-    token.kind === 'name'
-      ? resolveWord({ token, getNeighbor: (offset) => tokens[index + offset] }, wordContext)
-      : [token],
-  );
+  let partCount = 0;
+  return tokens.flatMap((token, index) => {
+    if (token.kind !== 'name') return token;
+    const parts = resolveWord(
+      { token, getNeighbor: (offset) => tokens[index + offset] },
+      wordContext,
+    );
+    partCount += parts.length;
+    if (partCount > MAX_NODE_COUNT) throw new ParseError(TOO_MANY_NODES_MESSAGE, token);
+    return parts;
+  });
 }
