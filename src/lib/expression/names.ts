@@ -74,6 +74,10 @@ export function isConstantName(name: string): name is ConstantName {
   return constantNames.has(name);
 }
 
+export function isNumberSetName(name: string): boolean {
+  return /^(Naturals0?|Integers|Rationals|Reals|Complexes)$/.test(name);
+}
+
 /** `theta` and `Theta` alike. */
 export function isGreekLetterName(name: string): boolean {
   return greekLetterNames.has(name.charAt(0).toLowerCase() + name.slice(1));

@@ -27,6 +27,7 @@ import {
 } from './notations/brackets';
 import { parseLeibnizDerivative } from './notations/derivatives';
 import { isAtEvaluationBar, parseEvaluation } from './notations/evaluation';
+import { addExponentHints } from './notations/exponentHints';
 import { parseRadical } from './notations/functions';
 import { getSpanThroughFactors } from './notations/lookahead';
 import { parseMixedNumber } from './notations/mixedNumbers';
@@ -184,6 +185,7 @@ export class InputParser extends Parser {
     if (isExponential && !isOpeningBracket(first) && areAdjacent(this.peek(-1), this.peek())) {
       this.addScopeHint('exponent', first);
     }
+    addExponentHints(this, base, first);
     return exponent;
   }
 

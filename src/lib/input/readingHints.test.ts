@@ -14,6 +14,11 @@ describe('reading hints', () => {
     ['√2x', 'Read the root as 2', 'sqrt(2*x)'],
     ['E^x', 'Read E as a variable', 'e**x'],
     ['2+3I', 'Read I as a variable', '2 + 3*i'],
+    ['2+3j', 'Read j as a variable', '2 + 3*i'],
+    ['x ∈ R', 'Read R as a variable', 'Contains(x, Reals)'],
+    ['x^1/2', 'Read the exponent as 1', 'x**(1/2)'],
+    ['A^T B', 'Read ^T as a power', 'A.T*B'],
+    ['5 x (3+2)', 'Read x as a multiplication sign', '5*x*(3 + 2)'],
     ['log x', 'Read log as the natural logarithm', 'log(x, 10)'],
     ['f(x+1)', 'Read f(…) as a function', 'f*(x + 1)'],
     ['y(x)', 'Read y(…) as a product', 'Function("y")(x)'],
@@ -42,12 +47,16 @@ describe('reading hints', () => {
     expect(hints).toEqual([[message, alternative]]);
   });
 
-  it.each(['x^2+2x+1', '1/(2x)', 'ln x', 'x(x+1)', 'sinx', '∫ x dx'])(
+  it.each(['x^2+2x+1', '1/(2x)', 'ln x', 'x(x+1)', 'sinx', '∫ x dx', 'x^2/3', 'A**T'])(
     'are absent for %j',
     (input) => {
       expect(listHints(input)).toEqual([]);
     },
   );
+
+  it('offer ln for In', () => {
+    expect(listHints('In(x)')[0]?.alternativeText).toBe('ln(x)');
+  });
 
   it('are absent for a name that the formula already uses', () => {
     expect(listHints('2E', ['E'])).toEqual([]);

@@ -2,7 +2,7 @@ import { isIntegral, isSeries } from '../expression/binders';
 import { createCall, createPower, createRelation, createTuple } from '../expression/builders';
 import { createCallNode } from '../expression/constructors';
 import type { CallNode, DisjunctionNode, Expression } from '../expression/expression';
-import { MATRIX_METHOD_NAMES } from '../expression/names';
+import { isNumberSetName, MATRIX_METHOD_NAMES } from '../expression/names';
 import type { TextSpan } from '../expression/parseError';
 import { getChildren, mapChildren } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
@@ -38,6 +38,12 @@ function convertOperand(node: Expression, span: TextSpan): Expression {
   if (isBracket && content && content.kind !== 'list')
     return { kind: 'group', children: [content] };
   return convertNestedList(node, span);
+}
+
+/** `ℝ - \{0\}`, in which the braces are a set after all. */
+function isSetDifference(node: Expression): boolean {
+  const first = node.kind === 'sum' ? node.children[0] : undefined;
+  return first?.kind === 'constant' && isNumberSetName(first.name);
 }
 
 /** Removes the round or square brackets that only mark the extent of an operand. */
@@ -117,6 +123,7 @@ function reinterpretCall(call: CallNode, span: TextSpan): Expression {
 
 /** Gives a typed node the meaning that its children have in that position. */
 export function reinterpretNode(node: Expression, span: TextSpan): Expression {
+  if (isSetDifference(node)) return node;
   if (isArithmetic(node)) return mapChildren(node, (child) => convertOperand(child, span));
   switch (node.kind) {
     case 'relation':

@@ -1,5 +1,6 @@
 import { ParseError } from '../../expression/parseError';
 import { findCommonFunction, findFunction } from '../functionNames';
+import { isProseWord } from '../tokens/prose';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { isCharacter, joinTranslations, printItems, type Translation } from './translation';
@@ -19,12 +20,11 @@ function isLetter(item: LatexItem | undefined): boolean {
   return item?.kind === 'character' && /[A-Za-z]/.test(item.name);
 }
 
-/** In LaTeX each letter is its own variable, unless the word is plainly a function or a conjunction. */
+/** In LaTeX each letter is its own variable, unless the word is plainly a function or prose. */
 export function isLatexWord(letters: string, isBeforeBracket: boolean): boolean {
   const isCall = letters.length > 2 && isBeforeBracket && findFunction(letters) !== undefined;
-  return (
-    isCall || findCommonFunction(letters) !== undefined || letters === 'or' || letters === 'and'
-  );
+  const isProse = /^(or|and|mod)$/.test(letters) || (letters.length > 2 && isProseWord(letters));
+  return isCall || isProse || findCommonFunction(letters) !== undefined;
 }
 
 function translateLetters(first: LatexItem, reader: ItemReader): Translation {

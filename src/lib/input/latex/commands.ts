@@ -32,7 +32,8 @@ function translateRoot(
   reader: ItemReader,
   { translate }: Translator,
 ): Translation {
-  if (!isCharacter(reader.peekVisible(), '[')) {
+  if (isCharacter(reader.peekVisible(), '(')) return joinTranslations(item, '√');
+  if (!isCharacter(reader.peek(), '[')) {
     return joinTranslations(item, '√{', translate(reader.readArgument(item)), '}');
   }
   reader.read();
@@ -65,6 +66,8 @@ export function translateCommand(
     case 'dfrac':
     case 'tfrac':
     case 'cfrac':
+    case 'nicefrac':
+    case 'sfrac':
       return translateFraction(item, readArgument(), readArgument());
     case 'binom':
     case 'dbinom':
@@ -97,6 +100,9 @@ export function translateCommand(
     case 'boldsymbol':
     case 'bm':
     case 'mathcal':
+    case 'mathscr':
+    case 'mathfrak':
+    case 'ensuremath':
     case 'cancel':
     case 'bcancel':
     case 'underline':
@@ -129,7 +135,11 @@ export function translateCommand(
     case 'not':
       return translateNegatedSign(item, readArgument());
     case 'mathbb':
-      return translateBlackboard(item, reader, translator);
+      // `\mathbb{E}[X]` is an expectation.
+      return reader.peekVisible()?.text === 'E' &&
+        /^([[(]|\\left)$/.test(reader.peek(1)?.text ?? '')
+        ? translateOperatorName(item, reader, translator)
+        : translateBlackboard(item, reader, translator);
     case 'bar':
     case 'hat':
     case 'tilde':

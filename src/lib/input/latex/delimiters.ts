@@ -9,16 +9,7 @@ const DELIMITER_PATTERN = /(\\\\(?:\[[\d.]+[a-z]{2}\])?|\\\$|\$\$?|\\[[\]()])/;
 const NESTED_MATH_PATTERN = /(\\(?:text[a-z]*|mbox) ?\{[^{}$]*)\$([^$]*)\$([ .,]*)\}/g;
 
 export function hasLatex(text: string): boolean {
-  return /[\\$]/.test(text);
-}
-
-/** Text copied from Wikipedia has the rendered formula first, then its LaTeX. */
-function blankRenderedCopy(text: string): string {
-  const start = text.search(/\{\\(?:display|text)style/);
-  const prefix = text.slice(0, Math.max(0, start));
-  return hasLatex(prefix) || !/\s$/.test(prefix)
-    ? text
-    : blankText(prefix) + text.slice(prefix.length);
+  return /[\\$]|\d\{,\}\d/.test(text);
 }
 
 function isDelimiter(part: string): boolean {
@@ -30,7 +21,7 @@ function isDelimiter(part: string): boolean {
  * A `%` after a digit becomes a percent sign, since it would otherwise start a comment.
  */
 export function extractMath(text: string): string {
-  const parts = blankRenderedCopy(text)
+  const parts = text
     .replace(NESTED_MATH_PATTERN, '$1}$2 $3 ')
     .replace(/(\d ?)%/g, '$1％')
     .split(DELIMITER_PATTERN);

@@ -3,6 +3,7 @@ import type { Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { isRelationSign } from './symbols';
 import {
+  getText,
   isBlank,
   isCharacter,
   isCommand,
@@ -18,6 +19,9 @@ type Cell = readonly LatexItem[];
 const MATRIX_PATTERN = /^([pbBvV]?matrix|smallmatrix)$/;
 const LINES_PATTERN =
   /^(align|aligned|alignat|alignedat|eqnarray|equation|displaymath|math|gather|gathered|split|multline)$/;
+
+/** The condition `n even`, which would read as a product. */
+const PARITY_PATTERN = /^[^=<>∈]*\b(even|odd)\s*$/;
 
 /** Drops the spaces and the sentence's punctuation at the end of a cell. */
 function trimCell(cell: Cell): Cell {
@@ -111,6 +115,9 @@ export function translateCases(item: LatexItem, { translate }: Translator): Tran
       ),
       ')',
     );
+  if (rows.some(([, ...condition]) => PARITY_PATTERN.test(getText(condition.flat())))) {
+    throw new ParseError('Write “n even” as n mod 2 = 0, and “n odd” as n mod 2 = 1', item.span);
+  }
   const pieces = rows.map(([value = [], ...condition]) =>
     joinTranslations(item, '(', value, ', ', condition.flat(), ')'),
   );

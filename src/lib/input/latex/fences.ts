@@ -1,6 +1,7 @@
 import { findLoneEnvironment, translateCases } from './environments';
 import { ItemReader, type Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
+import { translateRestriction } from './desmos';
 import { translateSet } from './sets';
 import { isRelationSign } from './symbols';
 import {
@@ -113,15 +114,17 @@ export function translateLeftRight(
   translator: Translator,
 ): Translation {
   const { translate } = translator;
+  const previous = reader.peek(-2);
   const { opening, content, closing } = readLeftRight(item, reader);
   const [left, right] = [printItems(opening), printItems(closing)];
   const table = findLoneEnvironment(content);
 
-  if (left === '\\{' || left === '\\lbrace') {
+  if (left === '\\{') {
     const isElement = right !== '.' && /^([pbv]matrix|cases)$/.test(table?.name ?? '');
     return table && !isElement
       ? translateCases(table, translator)
-      : translateSet(item, content, translator);
+      : (translateRestriction(item, content, [previous, reader.peek()], translator) ??
+          translateSet(item, content, translator));
   }
   if (left === '.' && right === '|')
     return translateEvaluation(item, translate(content), reader, translator);

@@ -27,6 +27,11 @@ interface OpenItem extends Omit<LatexItem, 'text'> {
 /** A fraction is two groups deep at most, so this admits every formula within the depth limit. */
 export const MAX_LATEX_DEPTH = 2 * MAX_DEPTH;
 
+const COMMAND_ALIASES: ReadonlyMap<string, string> = new Map([
+  ['lbrace', '{'],
+  ['rbrace', '}'],
+]);
+
 const NO_CHILDREN: readonly LatexItem[] = [];
 
 /** An environment's start or end, a command, a comment, white space, or one character. */
@@ -110,7 +115,8 @@ export function parseLatexItems(latex: string): LatexItem[] {
     else if (text === '{') openItem('group', '', span);
     else if (boundary || (text === '}' && current.kind === 'group' && parents.length > 0))
       closeItem(span.end);
-    else addLeaf(command ? 'command' : 'character', command ?? (space ? ' ' : text), span);
+    else if (command) addLeaf('command', COMMAND_ALIASES.get(command) ?? command, span);
+    else addLeaf('character', space ? ' ' : text, span);
   }
   while (parents.length > 0) {
     if (current.kind === 'environment') throw createUnmatchedError('\\begin', current.span);

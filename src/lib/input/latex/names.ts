@@ -1,6 +1,6 @@
-import { isGreekLetterName, isIdentifier } from '../../expression/names';
+import { isGreekLetterName, isIdentifier, isUndefinedFunctionName } from '../../expression/names';
 import { ParseError } from '../../expression/parseError';
-import { findCommonFunction } from '../functionNames';
+import { findCommonFunction, findFunction } from '../functionNames';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { BLACKBOARD_LETTERS, TEXT_WORDS } from './symbols';
@@ -12,6 +12,9 @@ import {
   printItems,
   type Translation,
 } from './translation';
+
+/** A remark beside a step, such as `(divide by 2)`, that states no relation. */
+const REMARK_PATTERN = /^\((?!mod|if|for|when|where)[^=<>\\]*\)$/;
 
 export function isBeforeBracket(reader: ItemReader): boolean {
   const next = reader.peekVisible();
@@ -56,11 +59,13 @@ export function translateStyled(
   }
   if (!/^[A-Za-z]\w+$/.test(text) || /^d[a-z]$/.test(text)) {
     if (/[a-z]{2} [a-z]{2}/i.test(text) && item.name.startsWith('text')) {
+      if (REMARK_PATTERN.test(text)) return [];
       throw new ParseError(`“${text}” is text, not mathematics`, item.span);
     }
     return translator.translate(content);
   }
-  if (!isBeforeBracket(reader) && !findCommonFunction(text)) translator.declareName(text);
+  const isCall = isBeforeBracket(reader) && (findFunction(text) || isUndefinedFunctionName(text));
+  if (!isCall && !findCommonFunction(text)) translator.declareName(text);
   return joinTranslations(item, ` ${text} `);
 }
 

@@ -1,4 +1,5 @@
 import { ParseError } from '../../expression/parseError';
+import { translateBracedCases, translateRestriction } from './desmos';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { isRelationSign } from './symbols';
@@ -113,6 +114,8 @@ export function translateSet(
   const entries = splitItems(content, isComma).map((entry) =>
     splitItems(entry, (part) => isCharacter(part, ':')),
   );
+  const cases = translateBracedCases(item, entries, translator);
+  if (cases) return cases;
   if (entries.every((entry) => entry.length === 2)) {
     const pairs = entries.map((entry) =>
       joinTranslations(item, '(', joinWithCommas(item, entry.map(translator.translate)), ')'),
@@ -130,10 +133,14 @@ export function translateBraces(
   reader: ItemReader,
   translator: Translator,
 ): Translation {
+  const previous = reader.peek(-2);
   const content = reader.readEnclosed(
     item,
     (part) => isCommand(part, '{'),
     (part) => isCommand(part, '}'),
   );
-  return translateSet(item, content, translator);
+  return (
+    translateRestriction(item, content, [previous, reader.peek()], translator) ??
+    translateSet(item, content, translator)
+  );
 }

@@ -5,20 +5,26 @@ import type { LatexItem } from './latexItems';
 /** For each typed text, the commands that stand for it. */
 const COMMANDS_BY_TEXT: Record<string, string> = {
   '': `displaystyle textstyle scriptstyle limits nolimits nonumber notag hline ! middle rm it bf $ mathclose
-       big Big bigg Bigg bigl bigr Bigl Bigr biggl biggr Biggl Biggr`,
-  ' ': ', ; : > space enspace thinspace',
+       big Big bigg Bigg bigl bigr Bigl Bigr biggl biggr Biggl Biggr small large Large LARGE huge Huge`,
+  ' ': ', ; : > space enspace thinspace medspace thickspace',
   '\n': '\\ cr newline quad qquad',
   '*': 'cdot times ast cdotp bullet',
   '/': 'div',
   '±': 'pm',
   '∓': 'mp',
-  '=': 'equiv coloneqq',
+  '=': 'equiv coloneqq triangleq',
   '!=': 'ne neq',
   '<': 'lt',
   '>': 'gt',
   '<=': 'le leq leqslant leqq',
   '>=': 'ge geq geqslant geqq',
   '≈': 'approx',
+  '∇': 'nabla',
+  '⟨': 'langle',
+  '⟩': 'rangle',
+  '⊂': 'subset',
+  '⊆': 'subseteq',
+  '∘': 'circ',
   '...': 'dots ldots cdots vdots ddots',
   '->': 'to rightarrow longrightarrow',
   '↦': 'mapsto',
@@ -64,10 +70,12 @@ const COMMANDS_BY_TEXT: Record<string, string> = {
   _: '_',
   ' mod ': 'bmod mod',
   ' hbar ': 'hbar',
+  ' d': 'dd dif',
   ' l': 'ell',
   ' i': 'imath',
   ' ε': 'varepsilon',
   ' θ': 'vartheta',
+  ' κ': 'varkappa',
   ' ρ': 'varrho',
   ' φ': 'varphi',
 };
@@ -101,11 +109,15 @@ export const TEXT_WORDS: ReadonlyMap<string, string> = new Map([
   ['undefined', ' nan '],
 ]);
 
-export const BLACKBOARD_LETTERS: ReadonlyMap<string, string> = new Map([
+export const NUMBER_SET_LETTERS: ReadonlyMap<string, string> = new Map([
   ['N', 'ℕ'],
   ['Z', 'ℤ'],
   ['Q', 'ℚ'],
   ['R', 'ℝ'],
   ['C', 'ℂ'],
+]);
+
+export const BLACKBOARD_LETTERS: ReadonlyMap<string, string> = new Map([
+  ...NUMBER_SET_LETTERS,
   ['U', ' UniversalSet '],
 ]);

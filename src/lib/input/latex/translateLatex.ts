@@ -9,6 +9,7 @@ import { translateEnvironment } from './environments';
 import { translateFraction } from './fractions';
 import { ItemReader, type Translator } from './itemReader';
 import { MAX_LATEX_DEPTH, parseLatexItems, type LatexItem } from './latexItems';
+import { cleanPastedText } from './pastedText';
 import { refuseMisreadings } from './refusals';
 import {
   createBundle,
@@ -78,7 +79,7 @@ export function translateLatex(latex: string): TranslatedLatex {
       return [bundle];
     },
   };
-  const translation = translator.translate(parseLatexItems(extractMath(latex)));
+  const translation = translator.translate(parseLatexItems(extractMath(cleanPastedText(latex))));
   function getLatexSpan(typedSpan: TextSpan): TextSpan {
     const mappedText = new MappedText(latex);
     for (const { text, origin } of listFragments(translation)) mappedText.append(text, origin);

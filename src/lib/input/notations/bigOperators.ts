@@ -19,6 +19,7 @@ import {
   isSign,
   isTermBoundary,
 } from '../tokens/tokenKinds';
+import { createOrderedVariable } from './derivatives';
 
 /** A bound or a limit point without brackets: a script, which `2pi` and `pi/2` extend. */
 function parseBound(parser: InputParser): Expression {
@@ -46,6 +47,13 @@ export function parseLimits(
     !parser.context.isLatex && /^[01]$/.test(parser.peek().text) && parser.isAt('**', 1);
   const lower = parser.accept('_') || isBareLower ? parseBound(parser) : null;
   return [lower, upper ?? (parser.accept('**') ? parseBound(parser) : null)];
+}
+
+/** The variable and the value of the limit `x=a`. The limit `a` has no variable. */
+export function readAssignment(limit: Expression): { variable?: Expression; value: Expression } {
+  const isAssignment = limit.kind === 'relation' && limit.operators.join() === '=';
+  const [variable, value = limit] = isAssignment ? limit.children : [];
+  return { variable, value };
 }
 
 /** Both limits, or none if neither is written. */
@@ -111,7 +119,8 @@ function inferVariable(parser: InputParser, integrand: Expression, first: Token)
 export function parseIntegral(parser: InputParser): Expression | null {
   const first = parser.peek();
   if (!parser.accept('∫')) return null;
-  const bounds = requireLimits(parser, parseLimits(parser), first);
+  const limits = requireLimits(parser, parseLimits(parser), first).map(readAssignment);
+  const bounds = limits.map(({ value }) => value);
   let integrand: Expression;
   let variable: Expression;
   if (parser.accept(DIFFERENTIAL)) {
@@ -121,7 +130,10 @@ export function parseIntegral(parser: InputParser): Expression | null {
     integrand = parser.parseSum();
     variable = parser.accept(DIFFERENTIAL)
       ? parser.parseVariable()
-      : inferVariable(parser, integrand, first);
+      : (limits[0]?.variable ?? inferVariable(parser, integrand, first));
+  }
+  if (limits.some((limit) => limit.variable && !areExpressionsEqual(limit.variable, variable))) {
+    throw new ParseError('The limits name a different variable', parser.getSpanFrom(first));
   }
   const range = bounds.length > 0 ? createTuple([variable, ...bounds]) : variable;
   return parser.finishCall('Integral', [integrand, range], first);
@@ -131,12 +143,13 @@ export function parseIntegral(parser: InputParser): Expression | null {
 export function parseSpokenDerivative(parser: InputParser): Expression | null {
   const first = parser.peek();
   if (!parser.accept(DERIVATIVE)) return null;
+  const order = parser.accept('**') ? parser.parseScript() : null;
   const body = parser.parseSum();
   const names = listFreeSymbols(body);
   const variable = parser.accept(DIFFERENTIAL)
     ? parser.parseVariable()
     : createSymbol((names.length === 1 && names[0]) || 'x');
-  return parser.finishCall('Derivative', [body, variable], first);
+  return parser.finishCall('Derivative', [body, createOrderedVariable(variable, order)], first);
 }
 
 /** `∑_{i=1}^n f` and `∏_{i=1}^n f`. */

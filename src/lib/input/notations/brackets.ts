@@ -1,6 +1,9 @@
 import { createCall } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
+import { isNumberSetName } from '../../expression/names';
 import { ParseError } from '../../expression/parseError';
+import { isOperator } from '../../expression/tokenCursor';
+import { findCommonFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
 import { createInterval } from './setsAndLogic';
 import { skipAtom } from './lookahead';
@@ -12,11 +15,25 @@ const FENCES: ReadonlyMap<string, { closing: string; functionName: string }> = n
   ['⌈', { closing: '⌉', functionName: 'ceiling' }],
 ]);
 
+/** The bar of `3|12` and `P(A|B)`, which would read as the start of an absolute value. */
+function isAtRelationBar(parser: InputParser): boolean {
+  const [previous, next] = [parser.peek(-1), parser.peek(1)];
+  const areAlike = previous.kind === next.kind && (next.kind === 'name' || next.kind === 'number');
+  const isUnclosed =
+    parser.isAt(')', 2) || (parser.peek(2).kind === 'end' && !parser.context.isPartial);
+  return parser.isAt('|') && areAlike && isUnclosed && !findCommonFunction(previous.text);
+}
+
 /** `|x|`, `‖v‖`, `⌊x⌋` and `⌈x⌉`. */
 export function parseFence(parser: InputParser): Expression | null {
   const opening = parser.peek();
   const fence = opening.kind === 'operator' && FENCES.get(opening.text);
   if (!fence) return null;
+  if (isAtRelationBar(parser))
+    throw new ParseError(
+      'This bar is never closed. Termwise has no | for “divides” or “given”',
+      opening,
+    );
   parser.advance();
   const outerFence = parser.openFence;
   parser.openFence = opening.text;
@@ -41,14 +58,26 @@ export function isAtOpeningBar(parser: InputParser): boolean {
   );
 }
 
-/** Braces group invisibly, as in LaTeX: `x^{2}`. With commas they are a set. */
+/** Whether the typed braces at the cursor stand where only a set can: `x ∈ {3}`, `ℝ - {0}`. */
+function isAtSetOperand(parser: InputParser): boolean {
+  const previous = parser.peek(-1);
+  if (parser.context.isLatex || isOperator(previous, '**', '_')) return false;
+  return (
+    isOperator(previous, '∈', '∉', '∪', '∩', '∖') ||
+    isOperator(parser.peek(skipAtom(parser, 0)), '∪', '∩', '∖') ||
+    (isOperator(previous, '-') && isNumberSetName(parser.peek(-2).text))
+  );
+}
+
+/** Braces group invisibly, as in LaTeX: `x^{2}`. With commas or beside a set sign they are a set. */
 export function parseBraces(parser: InputParser): Expression | null {
   const opening = parser.peek();
   if (!parser.isAt('{')) return null;
+  const isSetOperand = isAtSetOperand(parser);
   const elements = parser.parseList('}');
   const [content] = elements;
   if (!content) throw new ParseError('These braces are empty', parser.getSpanFrom(opening));
-  return elements.length === 1
+  return elements.length === 1 && !isSetOperand
     ? content
     : parser.finishNode(createCall('FiniteSet', elements), opening);
 }

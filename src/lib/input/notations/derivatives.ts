@@ -27,7 +27,7 @@ export function isAtDerivative(parser: InputParser, start = 0): boolean {
   return parser.isAt('/', offset) && isAtVariable(parser, offset + 1);
 }
 
-function createOrderedVariable(variable: Expression, order: Expression | null): Expression {
+export function createOrderedVariable(variable: Expression, order: Expression | null): Expression {
   return order ? createTuple([variable, order]) : variable;
 }
 

@@ -5,18 +5,11 @@ import { listFreeSymbols } from '../../expression/symbols';
 import type { Token } from '../../expression/tokens';
 import { checkTreeSize } from '../../expression/validation';
 import type { InputParser } from '../inputParser';
-import { parseLimits } from './bigOperators';
+import { parseLimits, readAssignment } from './bigOperators';
 
 /** Whether the bar of `F|_a^b` or `F|_{x=a}` is at the cursor. */
 export function isAtEvaluationBar(parser: InputParser): boolean {
   return parser.openFence === null && parser.isAt('|') && parser.isAt('_', 1);
-}
-
-/** The variable and the value of the limit `x=a`. The limit `a` has no variable. */
-function readAssignment(limit: Expression): { variable?: Expression; value: Expression } {
-  const isAssignment = limit.kind === 'relation' && limit.operators.join() === '=';
-  const [variable, value = limit] = isAssignment ? limit.children : [];
-  return { variable, value };
 }
 
 /** The limits after `[F]` or `F|`: the value of F at one, or the difference of its values at two. */

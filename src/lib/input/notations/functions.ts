@@ -55,9 +55,21 @@ function parseRadicand(parser: InputParser): Expression {
   return radicand;
 }
 
+/** Word writes the nth root of x as `√(n&x)`. */
+function parseWordRoot(parser: InputParser): Expression {
+  const [first, opening] = [parser.advance(), parser.advance()];
+  const index = parser.parseVariable();
+  parser.advance();
+  const radicand = parser.parseSum();
+  parser.expectClosing(')', opening);
+  return parser.finishCall('root', [radicand, index], first);
+}
+
 /** `√x`, `∛x`, `∜x` and `ⁿ√x`. */
 export function parseRadical(parser: InputParser): Expression | null {
   const first = parser.peek();
+  if (parser.isAt('√') && parser.isAt('(', 1) && parser.isAt('and', 3))
+    return parseWordRoot(parser);
   if (parser.accept('√')) return parser.finishCall('sqrt', [parseRadicand(parser)], first);
   if (parser.accept('∛')) return parser.finishCall('cbrt', [parseRadicand(parser)], first);
   if (parser.accept('∜'))

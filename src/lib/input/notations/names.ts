@@ -5,6 +5,7 @@ import { ParseError } from '../../expression/parseError';
 import type { Token } from '../../expression/tokens';
 import { findCommonFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
+import { NUMBER_SET_LETTERS } from '../latex/symbols';
 import { bracketSpan, insertAt, replaceSpan } from '../readingHints';
 import { areAdjacent, isName, isOperandStart } from '../tokens/tokenKinds';
 import { findCalledFunction, isCalledName } from './calledNames';
@@ -12,11 +13,18 @@ import { parsePrimedCall } from './derivatives';
 import { parseCommonFunction } from './functions';
 import { getSpanThroughFactors, hasCommaInBrackets, skipExponent } from './lookahead';
 
-/** Capitals that SymPy reads as constants, and that are variables here. */
-const CONSTANT_ALTERNATIVES: ReadonlyMap<string, string> = new Map([
-  ['E', 'Use Euler’s number'],
-  ['I', 'Use the imaginary unit'],
-]);
+/** The constant that the variable just read can also mean: SymPy's `E`, Python's `3j`, `x ∈ R`. */
+function findConstantReading(
+  parser: InputParser,
+  token: Token,
+): { label: string; text: string } | undefined {
+  const previous = parser.peek(-2);
+  if (token.text === 'E') return { label: 'Use Euler’s number', text: 'e' };
+  const isPythonUnit = token.text === 'j' && previous.kind === 'number' && !parser.context.isLatex;
+  if (token.text === 'I' || isPythonUnit) return { label: 'Use the imaginary unit', text: 'i' };
+  const set = parser.isAt('∈', -2) ? NUMBER_SET_LETTERS.get(token.text) : undefined;
+  return set ? { label: `Use ${set}`, text: set } : undefined;
+}
 
 function addProductHint(parser: InputParser, token: Token, call: Expression): void {
   if (!('children' in call) || call.children.length !== 1) return;
@@ -83,7 +91,7 @@ function parseQuantity(parser: InputParser): Expression {
   // `u(x, t)` cannot be a product.
   if (isBeforeBracket && hasCommaInBrackets(parser)) return parser.parseUndefinedCall(name, token);
 
-  const alternativeLabel = knownNames.has(name) ? undefined : CONSTANT_ALTERNATIVES.get(name);
+  const alternative = knownNames.has(name) ? undefined : findConstantReading(parser, token);
   if (isBeforeBracket && parser.isAt(')', 2)) {
     hints.add(
       `Read ${name}(…) as a product`,
@@ -100,11 +108,11 @@ function parseQuantity(parser: InputParser): Expression {
   } else if (isLostPower(parser, name)) {
     const power = `${name.charAt(0)}^${name.charAt(1)}`;
     hints.add(`Read ${name} as one name`, `Use ${power}`, replaceSpan(token, power));
-  } else if (alternativeLabel) {
+  } else if (alternative) {
     hints.add(
       `Read ${name} as a variable`,
-      alternativeLabel,
-      replaceSpan(token, ` ${name.toLowerCase()} `),
+      alternative.label,
+      replaceSpan(token, ` ${alternative.text} `),
     );
   }
   return parser.createNamedLeaf(token);

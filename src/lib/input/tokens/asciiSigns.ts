@@ -1,42 +1,69 @@
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
-import { areAdjacent, createToken, isRelationOperator } from './tokenKinds';
+import {
+  areAdjacent,
+  createToken,
+  getDepthChange,
+  isOperandEnd,
+  isRelationOperator,
+} from './tokenKinds';
 
-function isPair(
+/** The sign that the token at `index` and the next one spell together, if any. */
+function findJoinedSign(
   tokens: readonly Token[],
   index: number,
-  firstSign: string,
-  secondSign: string,
-): boolean {
+  isBetweenRelations: boolean,
+): string | null {
   const [first, second] = [tokens[index], tokens[index + 1]];
-  return (
-    isOperator(first, firstSign) && isOperator(second, secondSign) && areAdjacent(first, second)
-  );
+  if (first?.kind !== 'operator' || second?.kind !== 'operator') return null;
+  const pair = first.text + second.text;
+  // A phone's keyboard can put a space inside these.
+  if (pair === '<=' || pair === '>=') return pair;
+  if (!areAdjacent(first, second)) return null;
+  const previous = tokens[index - 1];
+  switch (pair) {
+    case '<=>':
+      return '⇔';
+    case '=>':
+      return isBetweenRelations ? '⇒' : '>=';
+    case '+-':
+      return isOperandEnd(previous) ? null : '±';
+    case '.*':
+    case './':
+    case '.**':
+      return second.text;
+    case '||': {
+      const isSpaced = !areAdjacent(previous, first) && !areAdjacent(second, tokens[index + 2]);
+      return isBetweenRelations && isSpaced ? 'or' : null;
+    }
+    default:
+      return null;
+  }
 }
 
-/** Between two relations, `=>` is an implication and `||` is `or`. Elsewhere `=>` is ≥. */
+/**
+ * Joins the signs that ASCII spells in two parts. Between two relations, `=>` and `->` are an
+ * implication and `||` is `or`. Elsewhere `=>` is ≥.
+ */
 export function joinAsciiSigns(tokens: readonly Token[]): Token[] {
   const firstRelationIndex = tokens.findIndex(isRelationOperator);
   const lastRelationIndex = tokens.findLastIndex(isRelationOperator);
   const result: Token[] = [];
+  let depth = 0;
+  let isAfterLimit = false;
   for (let index = 0, token; (token = tokens[index]); index++) {
-    if (token.text !== '<=' && token.text !== '=' && token.text !== '|') {
-      result.push(token);
-      continue;
-    }
+    depth += getDepthChange(token);
+    isAfterLimit ||= token.kind === 'name' && /^lim/i.test(token.text);
     const isBetweenRelations = firstRelationIndex < index && index + 1 < lastRelationIndex;
-    const isSpaced =
-      !areAdjacent(tokens[index - 1], token) && !areAdjacent(tokens[index + 1], tokens[index + 2]);
-    let sign = null;
-    if (isPair(tokens, index, '<=', '>')) sign = '⇔';
-    else if (isPair(tokens, index, '=', '>')) sign = isBetweenRelations ? '⇒' : '>=';
-    else if (isPair(tokens, index, '|', '|') && isBetweenRelations && isSpaced) sign = 'or';
-    if (sign) index++;
-    result.push(
-      sign
-        ? createToken('operator', sign, { start: token.start, end: (tokens[index] ?? token).end })
-        : token,
-    );
+    const isImplication =
+      isBetweenRelations && depth === 0 && !isAfterLimit && isOperator(token, '->');
+    const sign = findJoinedSign(tokens, index, isBetweenRelations);
+    if (sign) {
+      const end = (tokens[++index] ?? token).end;
+      result.push(createToken('operator', sign, { start: token.start, end }));
+    } else {
+      result.push(isImplication ? createToken('operator', '⇒', token) : token);
+    }
   }
   return result;
 }

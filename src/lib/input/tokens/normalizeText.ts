@@ -5,8 +5,12 @@ const CHARACTERS_BY_REPLACEMENT: Record<string, string> = {
   // Zero-width characters, direction marks, soft hyphens and variation selectors.
   '': '\u00ad\u200b\u200c\u200d\u200e\u200f\u202a\u202b\u202c\u202d\u202e\u2060\u2066\u2067\u2068\u2069\ufe0e\ufe0f\ufeff`',
   // MathML's function application and invisible times, which web pages leave in copied text,
-  // and currency signs.
-  ' ': '\u2061\u2062£€₹',
+  // currency signs, and the mark that Word puts after the limits of ∫ and ∑.
+  ' ': '\u2061\u2062£€₹▒',
+  // Word's invisible brackets, and its mark for the approach under lim.
+  '{': '〖',
+  '}': '〗',
+  _: '┬',
   '\n': '\r\u0085\u2028\u2029',
   '-': '−‐‑‒–—―➖',
   '+': '\u2064➕',

@@ -42,7 +42,7 @@ function isBetweenRelations(tokens: readonly Token[], index: number): boolean {
 }
 
 /** The token count of the digit group that continues a number at `index`: 0, 1 or 2 with a comma. */
-function getGroupTokenCount(tokens: readonly Token[], index: number, depth: number): number {
+function getGroupTokenCount(tokens: readonly Token[], index: number, isInList: boolean): number {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (token?.kind === 'number') {
     return Number(THOUSANDS_GROUP_PATTERN.test(token.text) && previous?.end === token.start - 1);
@@ -50,7 +50,7 @@ function getGroupTokenCount(tokens: readonly Token[], index: number, depth: numb
   if (!next || !isCommaBetweenDigits(tokens, index) || !THOUSANDS_GROUP_PATTERN.test(next.text))
     return 0;
   // `max(1,200)` has two arguments, but `000` is not a plausible argument.
-  const canSeparate = depth > 0 || isBetweenRelations(tokens, index);
+  const canSeparate = isInList || isBetweenRelations(tokens, index);
   return canSeparate && !next.text.startsWith('0') ? 0 : 2;
 }
 
@@ -58,12 +58,12 @@ function readNumber(
   tokens: readonly Token[],
   first: Token,
   firstIndex: number,
-  depth: number,
+  isInList: boolean,
 ): { token: Token; endIndex: number } {
   let { text, end } = first;
   let endIndex = firstIndex + 1;
   let isGroupable = LEADING_GROUP_PATTERN.test(text);
-  for (let count; isGroupable && (count = getGroupTokenCount(tokens, endIndex, depth));) {
+  for (let count; isGroupable && (count = getGroupTokenCount(tokens, endIndex, isInList));) {
     endIndex += count;
     const group = tokens[endIndex - 1] ?? first;
     isGroupable = !group.text.includes('.');
@@ -110,21 +110,28 @@ function addFactorialHint(
 /** Joins digit groups (`1,000`, `1 000`), normalizes each number, and refuses a decimal comma. */
 export function resolveNumbers(tokens: readonly Token[], context: InputContext): Token[] {
   const result: Token[] = [];
-  let depth = 0;
+  /** For each open bracket, whether it can hold a list. The braces of `\frac{1,200}{3}` cannot. */
+  const canHoldList: boolean[] = [];
   for (let index = 0, token; (token = tokens[index]);) {
-    depth += getDepthChange(token);
+    const depthChange = getDepthChange(token);
+    if (depthChange < 0) canHoldList.pop();
+    if (depthChange > 0)
+      canHoldList.push(
+        !context.isLatex || token.text !== '{' || isOperator(tokens[index - 1], '_'),
+      );
+    const isInList = canHoldList.at(-1) ?? false;
     if (token.kind === 'number') {
       if (token.text.endsWith('.') && isOperator(tokens[index + 1], '(')) {
         throw new ParseError(REPEATING_DECIMAL_MESSAGE, token);
       }
-      const number = readNumber(tokens, token, index, depth);
+      const number = readNumber(tokens, token, index, isInList);
       addNumberHint(number.token, context);
       addFactorialHint(number.token, tokens[number.endIndex], context);
       result.push(number.token);
       index = number.endIndex;
       continue;
     }
-    if (depth === 0 && isCommaBetweenDigits(tokens, index) && !isBetweenRelations(tokens, index)) {
+    if (!isInList && isCommaBetweenDigits(tokens, index) && !isBetweenRelations(tokens, index)) {
       const isList =
         isCommaBetweenDigits(tokens, index - 2) || isCommaBetweenDigits(tokens, index + 2);
       if (!isList) throw new ParseError(DECIMAL_COMMA_MESSAGE, token);

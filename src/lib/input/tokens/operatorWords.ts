@@ -1,7 +1,7 @@
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import type { InputContext } from '../inputContext';
-import { areAdjacent, isOperandEnd, isOperandStart } from './tokenKinds';
+import { areAdjacent, DERIVATIVE, isOperandEnd, isOperandStart } from './tokenKinds';
 
 /** A word and the tokens around it: `getNeighbor(1)` is the next one. */
 export interface Word {
@@ -16,11 +16,17 @@ const BIG_OPERATORS: ReadonlyMap<string, string> = new Map([
   ['Pi', '∏'],
 ]);
 
+/** Before a bracket, these are functions instead. */
+const PREFIX_WORDS: ReadonlyMap<string, string> = new Map([
+  ['root', '√'],
+  ['derivative', DERIVATIVE],
+]);
+
 export const INTEGRAL_WORDS = ['int', 'integral', 'integrate', 'Integrate'];
 
 /** Every word that stands for an operator in some position. */
 export const OPERATOR_WORD_PATTERN =
-  /^(lim(it)?|deg(rees?)?|int(egral|egrate)?|sum|prod|mod|of|lg)$/i;
+  /^(lim(it)?|deg(rees?)?|int(egral|egrate)?|sum|prod|mod|of|lg|root|derivative)$/i;
 
 /** The operator that a word stands for in this position, such as `lim` in `lim x->0`. */
 export function findWordOperator(
@@ -46,6 +52,10 @@ export function findWordOperator(
     const isCall = isOperator(next, '(') && text === 'integrate';
     return hasSubscript || (hasOperand && !isCall) ? '∫' : undefined;
   }
+  const isBeforeBareOperand =
+    isOperandStart(next) && !isOperator(next, '(') && !areAdjacent(getNeighbor(0), next);
+  if (isBeforeBareOperand && PREFIX_WORDS.has(text) && !context.knownNames.has(text))
+    return PREFIX_WORDS.get(text);
   if (hasSubscript && isOperator(getNeighbor(4), '=')) return BIG_OPERATORS.get(text);
   if (text === 'mod' && isOperandEnd(getNeighbor(-1)) && !areAdjacent(getNeighbor(0), next))
     return 'mod';

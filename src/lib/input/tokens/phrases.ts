@@ -1,5 +1,7 @@
+import { isNumberSetName } from '../../expression/names';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
+import { findCommonFunction, findFunction } from '../functionNames';
 import type { InputContext } from '../inputContext';
 import {
   areAdjacent,
@@ -38,6 +40,12 @@ const PHRASES: readonly Phrase[] = [
     'cube root of': '∛',
     'cube root': '∛',
     'derivative of': DERIVATIVE,
+    'second derivative of': `${DERIVATIVE} ** 2`,
+    'third derivative of': `${DERIVATIVE} ** 3`,
+    'absolute value of': 'abs',
+    'arc sin': 'asin',
+    'arc cos': 'acos',
+    'arc tan': 'atan',
     differentiate: DERIVATIVE,
     'integral of': '∫',
     'limit as': 'lim',
@@ -55,7 +63,11 @@ const PHRASES: readonly Phrase[] = [
     over: '/',
     'to the power of': '**',
     'to the power': '**',
+    'raised to the power of': '**',
+    'raised to': '**',
     equals: '=',
+    'less than': '<',
+    'greater than': '>',
     approaches: '->',
     'tends to': '->',
     'not in': '∉',
@@ -100,12 +112,21 @@ function findSetOperator(tokens: readonly Token[], index: number): string | unde
   const isBeforeList =
     isOperator(next, '(', '[', '{') &&
     [3, 4].some((offset) => isOperator(tokens[index + offset], ','));
-  const isBeforeSet = isBeforeList || isName(next, 'Naturals', 'Integers', 'Rationals', 'Reals');
+  const isBeforeSet = isBeforeList || isNumberSetName(next?.text ?? '');
   if (isName(token, 'in') && isOperandEnd(previous) && isBeforeSet) return '∈';
   const isAfterList =
     isOperator(previous, ')', ']', '}') &&
     [3, 4].some((offset) => isOperator(tokens[index - offset], ','));
   return isName(token, 'U') && isAfterList && isBeforeList ? '∪' : undefined;
+}
+
+/** The `the` of `the square root of 2` and `the sum`, and the `of` of `sin of x`. */
+function isFiller(tokens: readonly Token[], index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (isName(token, 'of'))
+    return findCommonFunction(previous?.text ?? '') !== undefined && isOperandStart(next);
+  if (!next || !isName(token, 'the', 'The')) return false;
+  return isPhraseWord(next.text) || findFunction(next.text) !== undefined;
 }
 
 /** Replaces mathematics that is written in words, such as `square root of 2`, by its signs. */
@@ -129,7 +150,7 @@ export function replacePhrases(tokens: readonly Token[], { knownNames }: InputCo
       isOfPending ||= ['lim', 'log'].includes(phrase.replacement[0] ?? '');
     } else if (isOfPending && isName(token, 'of')) {
       isOfPending = false;
-    } else {
+    } else if (!isWord || !isFiller(tokens, index)) {
       result.push(setOperator ? createToken('operator', setOperator, token) : token);
     }
   }

@@ -1,12 +1,15 @@
 import { isFunctionName } from '../../expression/names';
+import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import type { InputContext } from '../inputContext';
 import { insertAt, replaceSpan } from '../readingHints';
+import type { Word } from './operatorWords';
 import { trimPunctuation } from './separators';
 import {
   areAdjacent,
   createToken,
+  getDepthChange,
   isName,
   isOperandEnd,
   isOperandStart,
@@ -14,15 +17,32 @@ import {
 } from './tokenKinds';
 
 const INSTRUCTION_PATTERN =
-  /^(solve|simplify|evaluate|calculate|compute|expand|factor|factori[sz]e|find|what|is|let)$/i;
+  /^(solve|simplify|evaluate|calculate|compute|expand|factor|factori[sz]e|find|plot|graph|what|is|let)$/i;
 const CONNECTIVE_PATTERN = /^(if|for|where|when|with)$/;
+
+/** Words that no formula has between two operands. Each could otherwise be a product. */
+const STRAY_WORD_PATTERN = /^(of|[Tt]he|to|is|so|than|then)$/;
 
 export function isProseWord(word: string): boolean {
   return (
     INSTRUCTION_PATTERN.test(word) ||
     CONNECTIVE_PATTERN.test(word) ||
-    /^(from|choose|to|in)$/.test(word)
+    STRAY_WORD_PATTERN.test(word) ||
+    /^(from|choose|in)$/.test(word)
   );
+}
+
+/** Refuses a word that is left over from a sentence: the `is` of `x is 3`. */
+export function refuseStrayWord({ token, getNeighbor }: Word, { knownNames }: InputContext): void {
+  if (!STRAY_WORD_PATTERN.test(token.text) || knownNames.has(token.text)) return;
+  const [previous, next] = [getNeighbor(-1), getNeighbor(1)];
+  const isAfterOperand = !previous || (isOperandEnd(previous) && !areAdjacent(previous, token));
+  if (isAfterOperand && isOperandStart(next) && !areAdjacent(token, next)) {
+    throw new ParseError(
+      `Termwise can’t read the word “${token.text}” here. Write this part with signs`,
+      token,
+    );
+  }
 }
 
 /** Whether a colon, or a space and then a formula, follows the token at `index`. */
@@ -67,21 +87,28 @@ function removeExerciseNumber(tokens: readonly Token[], { hints }: InputContext)
   return tokens.slice(1);
 }
 
+/** Whether the tokens from `start` on are all inside one round bracket, unlike `(x + 1)(x + 2)`. */
+function isOneBracket(tokens: readonly Token[], start: number): boolean {
+  if (!isOperator(tokens[start], '(') || !isOperator(tokens.at(-1), ')')) return false;
+  let depth = 0;
+  return tokens.slice(start, -1).every((token) => (depth += getDepthChange(token)) > 0);
+}
+
 /** Drops a leading `Simplify`, `What is`, `Find x if` or `Solve for x:`. */
 function removeInstruction(
   tokens: readonly Token[],
   { knownNames }: InputContext,
 ): readonly Token[] {
   const isInstruction = ({ text }: Token, index: number): boolean => {
-    const isCall =
-      isFunctionName(text) && isOperator(tokens[index + 1], '(') && isOperator(tokens.at(-1), ')');
     return (
       INSTRUCTION_PATTERN.test(text) &&
       !knownNames.has(text) &&
-      !isCall &&
+      !(isFunctionName(text) && isOneBracket(tokens, index + 1)) &&
       isBeforeFormula(tokens, index)
     );
   };
+  const isContraction = isName(tokens[0], 'what', 'What') && isOperator(tokens[1], "'");
+  if (isContraction && isName(tokens[2], 's')) return tokens.slice(3);
   let start = tokens.findIndex((token, index) => !isInstruction(token, index));
   if (start <= 0) return tokens;
   if (isName(tokens[start], 'for')) start += 2;

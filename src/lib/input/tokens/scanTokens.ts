@@ -13,7 +13,7 @@ const TOKEN_PATTERN = new RegExp(
     /((?:\d+(?:[_']\d{3}(?!\d))*\.?\d*|\.\d+)(?:[eE][+-]?\d+)?)/,
     /((?:np|numpy|math|Math|cmath|sp|sym|sympy|scipy|S)\.(?:linalg\.|special\.)?(?!T\b))?([A-Za-z]\w*)/,
     /([Α-ΡΣ-Ωα-ω])(\d*)/,
-    /(\*\*|->|\+-(?= |sqrt|√)|\+\/-|-\/\+|=\/=|[<>!=:~]=|=<|<>|&&|\.\.\.|__|[-+±∓*/^=<>()[\]{},;:.□|‖!'"°%_&?√∛∜∫∑∏∂⌊⌋⌈⌉∈∉∪∩∖△⊗⨉∧⊕⇒⇔↦¬\n])/,
+    /(\*\*|->|\+-(?= |sqrt|√)|\+\/-|-\/\+|=\/=|[<>!=:~]=|=<|<>|&&|\.\.\.|__|\/\/|[-+±∓*/^=<>()[\]{},;:.□|‖!'"°%_&?√∛∜∫∑∏∂⌊⌋⌈⌉∈∉∪∩∖△⊗⨉∧⊕⇒⇔↦¬\n])/,
     /\S/,
   ]
     .map(({ source }) => source)
@@ -36,10 +36,18 @@ const OPERATOR_ALIASES: ReadonlyMap<string, string> = new Map([
   ['&&', 'and'],
 ]);
 
+const SUBSET_MESSAGE = 'Termwise has no subset sign. For “A is a subset of B”, write A ∩ B = A';
+
 const REFUSALS: ReadonlyMap<string, string> = new Map([
   ['__', 'This isn’t mathematics, so nothing was run'],
   ['...', 'Write out every term, or use Sum(…) for a pattern'],
   ['≈', 'Formulas here are exact, so use = instead of ≈'],
+  ['//', 'For a whole-number division, write floor(a/b)'],
+  ['∇', 'Termwise has no ∇. Write out the partial derivatives, such as ∂f/∂x'],
+  ['⟨', 'Termwise has no ⟨ ⟩. Write a vector as Matrix([1, 2]), and a dot product as dot(a, b)'],
+  ['⊂', SUBSET_MESSAGE],
+  ['⊆', SUBSET_MESSAGE],
+  ['∘', 'Write a composition as f(g(x))'],
 ]);
 
 function getGreekName(letter: string): string {
@@ -47,9 +55,12 @@ function getGreekName(letter: string): string {
   return letter === letter.toLowerCase() ? name : name.charAt(0).toUpperCase() + name.slice(1);
 }
 
-/** After a module's name, as in `sp.E` or `Math.E`, these are the constants. */
-function getMemberName(name: string): string {
-  return name === 'E' || name === 'I' ? name.toLowerCase() : name;
+function getMemberName(modulePrefix: string, name: string): string {
+  // `sp.E` and `Math.E` are the constants.
+  if (name === 'E' || name === 'I') return name.toLowerCase();
+  // SymPy's functions of these names find the extremum of a function instead.
+  const isExtremum = modulePrefix.startsWith('n') && (name === 'maximum' || name === 'minimum');
+  return isExtremum ? name.slice(0, 3) : name;
 }
 
 function readTokens(match: RegExpExecArray, span: TextSpan, originalText: string): Token[] {
@@ -60,7 +71,8 @@ function readTokens(match: RegExpExecArray, span: TextSpan, originalText: string
   if (number) return [createToken('number', number.replace(/[_']/g, ''), span)];
   if (word && /^(or|and|OR|AND)$/.test(word))
     return [createToken('operator', word.toLowerCase(), span)];
-  if (word) return [createToken('name', modulePrefix ? getMemberName(word) : word, span)];
+  if (word)
+    return [createToken('name', modulePrefix ? getMemberName(modulePrefix, word) : word, span)];
   if (greekLetter) return [createToken('name', getGreekName(greekLetter) + greekDigits, span)];
   if (operator === '"')
     return [createToken('operator', "'", span), createToken('operator', "'", span)];

@@ -117,7 +117,8 @@ export function resolveConjunctions(tokens: readonly Token[]): Token[] {
   return tokens.flatMap((token, index) => {
     depth += getDepthChange(token);
     if (isOperator(token, ',', ';') && isOperator(tokens[index + 1], 'or', 'and')) return [];
-    if (isOperator(token, ':')) throw new ParseError('For a ratio or a division, use /', token);
+    if (isOperator(token, ':'))
+      throw new ParseError('A colon can’t be used here. For a ratio or a division, use /', token);
     const isComma = isOperator(token, ';') || (depth === 0 && isOperator(token, 'and'));
     // An empty span keeps this comma from looking like part of a number.
     const emptySpan = { start: token.start, end: token.start };

@@ -3,7 +3,7 @@ import { findCommonFunction } from '../functionNames';
 import type { InputContext } from '../inputContext';
 import { replaceSpan } from '../readingHints';
 import type { Word } from './operatorWords';
-import { areAdjacent, isName, isOperandStart } from './tokenKinds';
+import { isName, isOperandStart } from './tokenKinds';
 
 const LOST_ORDER_PATTERN = /^d[2-9][A-Za-z]\/d[a-z][2-9]$/;
 
@@ -15,7 +15,7 @@ function expandLogarithm({ token, getNeighbor }: Word): string[] | null {
   return base && isOperandStart(next) && !isBeforeFunction ? ['log', '_', base] : null;
 }
 
-/** `3x10^8` and `2 x 3` use x as a multiplication sign, and `3x4` may. */
+/** `3x10^8` uses x as a multiplication sign, and `3x4` may. */
 function expandTimesSign(
   { token, getNeighbor }: Word,
   { hints, text }: InputContext,
@@ -24,14 +24,6 @@ function expandTimesSign(
   if (previous?.kind !== 'number' || isOperator(getNeighbor(-2), '**', '_')) return null;
   const name = token.text;
   if (/^x10$/i.test(name) && isOperator(next, '**')) return ['*', '10'];
-  if (/^x$/i.test(name) && next?.kind === 'number' && !areAdjacent(previous, token)) {
-    hints.add(
-      `Read ${name} as a multiplication sign`,
-      `Use the variable ${name}`,
-      replaceSpan(token, `*${name}*`),
-    );
-    return ['*'];
-  }
   const isOnlyName =
     /^x\d+$/.test(name) &&
     !/[A-Za-z]/.test(text.slice(token.end)) &&

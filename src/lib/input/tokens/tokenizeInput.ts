@@ -14,7 +14,9 @@ import {
   resolveLineBreaks,
   trimPunctuation,
 } from './separators';
+import { resolveSpokenLimits } from './spokenLimits';
 import { joinSubscripts } from './subscripts';
+import { resolveWolframCalls } from './wolframCalls';
 import { resolveWords } from './words';
 
 /** Resolves everything about typed text that needs no tree, in linear passes over its tokens. */
@@ -22,7 +24,7 @@ export function tokenizeInput(context: InputContext): Token[] {
   let tokens = trimPunctuation(joinAsciiSigns(scanTokens(context.text)), context.isPartial);
   tokens = replacePhrases(tokens, context);
   checkFalseProducts(tokens, context);
-  tokens = removeProse(tokens, context);
+  tokens = resolveWolframCalls(resolveSpokenLimits(removeProse(tokens, context)), context);
   tokens = resolveConjunctions(expandMatrixRows(resolveLineBreaks(tokens)));
   tokens = resolveNumbers(joinSubscripts(tokens, context.text), context);
   tokens = joinLiteralNames(resolveWords(tokens, context));

@@ -12,9 +12,11 @@ import { findCommonFunction, findFunction } from '../functionNames';
 import type { InputContext } from '../inputContext';
 import { insertAt, replaceSpan } from '../readingHints';
 import { findWordOperator, INTEGRAL_WORDS, type Word } from './operatorWords';
+import { refuseStrayWord } from './prose';
 import { expandShorthand } from './shorthands';
 import { splitWord } from './splitWord';
-import { areAdjacent, createToken, isName } from './tokenKinds';
+import { findTimesSign, isArithmeticText } from './timesSign';
+import { areAdjacent, createToken, isName, isOperandStart } from './tokenKinds';
 
 export const NAME_ALIASES: ReadonlyMap<string, string> = new Map([
   ['pi', 'pi'],
@@ -33,6 +35,8 @@ interface WordContext extends InputContext {
   readonly hasDifferentials: boolean;
   /** Whether `cost` is cos t. */
   readonly hasVariableT: boolean;
+  /** Whether every letter could be a multiplication sign. */
+  readonly isArithmetic: boolean;
 }
 
 /** Option names, method names, known names and function names are never split. */
@@ -73,8 +77,7 @@ function listWordParts({ token, getNeighbor }: Word, context: WordContext): stri
     return [...factors, ...(differentials[0].match(DIFFERENTIAL_PART_PATTERN) ?? [])];
   }
   const parts = splitWord(token.text, context.knownNames);
-  if (parts.length > 1 && !token.text.includes('_'))
-    addSplitHint(token, parts, isOperator(next, '('), context);
+  if (parts.length > 1 && !token.text.includes('_')) addSplitHint(token, parts, next, context);
   // In `mg(h + 1)`, g is a quantity and not a function.
   return isOperator(next, '(') && /(mg|gh|bh)$/.test(token.text) ? [...parts, '*'] : parts;
 }
@@ -82,7 +85,7 @@ function listWordParts({ token, getNeighbor }: Word, context: WordContext): stri
 function addSplitHint(
   token: Token,
   parts: readonly string[],
-  isBeforeBracket: boolean,
+  next: Token | undefined,
   { hints }: InputContext,
 ): void {
   const { text } = token;
@@ -95,7 +98,11 @@ function addSplitHint(
     }
     return;
   }
-  const [label, constructorName] = isBeforeBracket
+  if (text === 'In' && isOperandStart(next)) {
+    hints.add('Read In as I·n', 'Use ln', replaceSpan(token, 'ln'));
+    return;
+  }
+  const [label, constructorName] = isOperator(next, '(')
     ? ['a function', 'Function']
     : ['one name', 'Symbol'];
   hints.add(
@@ -117,10 +124,10 @@ function createPartTokens(token: Token, parts: readonly string[]): Token[] {
 
 function resolveWord(word: Word, context: WordContext): Token[] {
   const { token } = word;
-  // Of the one-letter words, only an x after a number can be anything but a name.
-  if (token.text.length === 1 && word.getNeighbor(-1)?.kind !== 'number') return [token];
+  if (token.text.length === 1) return [findTimesSign(word, context, context.isArithmetic) ?? token];
   const operator = findWordOperator(word, context);
   if (operator) return [createToken('operator', operator, token)];
+  refuseStrayWord(word, context);
   const isSpelledOut = token.end - token.start > 1 && !context.knownNames.has(token.text);
   const alias = isSpelledOut && NAME_ALIASES.get(token.text.toLowerCase());
   return createPartTokens(token, alias ? [alias] : listWordParts(word, context));
@@ -136,6 +143,7 @@ export function resolveWords(tokens: readonly Token[], context: InputContext): T
         isName(token, ...INTEGRAL_WORDS) ||
         (isOperator(tokens[index - 1], '/') && DIFFERENTIAL_PATTERN.test(token.text)),
     ),
+    isArithmetic: !context.isLatex && isArithmeticText(context.text),
     hasVariableT:
       context.knownNames.has('t') || tokens.some((token) => isName(token, 't', 'sint', 'dt')),
   };
