@@ -21,7 +21,7 @@ const LINES_PATTERN =
   /^(align|aligned|alignat|alignedat|eqnarray|equation|displaymath|math|gather|gathered|split|multline)$/;
 
 /** The condition `n even`, which would read as a product. */
-const PARITY_PATTERN = /^[^=<>∈]*\b(even|odd)\s*$/;
+const PARITY_PATTERN = /^[^=<>∈∧∨¬]*\b(even|odd)\s*$/;
 
 /** Drops the spaces and the sentence's punctuation at the end of a cell. */
 function trimCell(cell: Cell): Cell {

@@ -16,6 +16,9 @@ import {
   type Translation,
 } from './translation';
 
+/** Every kind of set but a finite one has one of these characters or commands. */
+const SEPARATOR_NAMES: ReadonlySet<string> = new Set([':', '|', 'mid', 'colon']);
+
 function isMembership(item: LatexItem): boolean {
   return isCommand(item, 'in');
 }
@@ -109,6 +112,10 @@ export function translateSet(
   content: readonly LatexItem[],
   translator: Translator,
 ): Translation {
+  if (isBlank(content)) return joinTranslations(item, '∅');
+  const translateFiniteSet = (): Translation =>
+    joinTranslations(item, ' FiniteSet(', translator.translate(content), ')');
+  if (!content.some(({ name }) => SEPARATOR_NAMES.has(name))) return translateFiniteSet();
   const [element = [], condition] = splitSetBuilder(content);
   if (condition) return translateSetBuilder(item, element, condition, translator);
   const entries = splitItems(content, isComma).map((entry) =>
@@ -122,9 +129,7 @@ export function translateSet(
     );
     return joinTranslations(item, ' Dict(', joinWithCommas(item, pairs), ')');
   }
-  return isBlank(content)
-    ? joinTranslations(item, '∅')
-    : joinTranslations(item, ' FiniteSet(', translator.translate(content), ')');
+  return translateFiniteSet();
 }
 
 /** `\{ … \}`. */

@@ -1,4 +1,4 @@
-import { isGreekLetterName } from '../../expression/names';
+import { isConstantName, isGreekLetterName } from '../../expression/names';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import { findFunction } from '../functionNames';
@@ -10,10 +10,10 @@ const REORDERED_FUNCTIONS = ['Log', 'ArcTan'];
 
 function isFunctionHead(token: Token | undefined, { knownNames }: InputContext): boolean {
   const name = token?.kind === 'name' ? token.text : '';
-  const isVariable = knownNames.has(name) || isGreekLetterName(name);
+  const isQuantity = knownNames.has(name) || isGreekLetterName(name) || isConstantName(name);
   return (
     /^[A-Z][a-z]\w/.test(name) &&
-    !isVariable &&
+    !isQuantity &&
     !REORDERED_FUNCTIONS.includes(name) &&
     findFunction(name) !== undefined
   );
