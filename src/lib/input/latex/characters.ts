@@ -1,5 +1,6 @@
 import { ParseError } from '../../expression/parseError';
 import { findCommonFunction, findFunction } from '../functionNames';
+import { isProseWord } from '../tokens/prose';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { isCharacter, joinTranslations, printItems, type Translation } from './translation';
@@ -19,23 +20,24 @@ function isLetter(item: LatexItem | undefined): boolean {
   return item?.kind === 'character' && /[A-Za-z]/.test(item.name);
 }
 
-/** In LaTeX each letter is its own variable, unless the word is plainly a function or a conjunction. */
+/** In LaTeX each letter is its own variable, unless the word is plainly a function or prose. */
 export function isLatexWord(letters: string, isBeforeBracket: boolean): boolean {
   const isCall = letters.length > 2 && isBeforeBracket && findFunction(letters) !== undefined;
-  return (
-    isCall || findCommonFunction(letters) !== undefined || letters === 'or' || letters === 'and'
-  );
+  const isProse = /^(or|and|mod)$/.test(letters) || (letters.length > 2 && isProseWord(letters));
+  return isCall || isProse || findCommonFunction(letters) !== undefined;
 }
 
 function translateLetters(first: LatexItem, reader: ItemReader): Translation {
   const letters = [first];
   for (let item; (item = reader.peek()) && isLetter(item); reader.read()) letters.push(item);
-  const isWord = isLatexWord(printItems(letters), isCharacter(reader.peek(), '('));
+  const isWord =
+    letters.length > 1 && isLatexWord(printItems(letters), isCharacter(reader.peek(), '('));
   const gap = /\d/.test(reader.peek()?.name ?? '') ? ' ' : '';
-  const parts = letters.map((letter, index) =>
-    joinTranslations(letter, index > 0 && isWord ? '' : ' ', letter.name),
-  );
-  return joinTranslations(first, parts.flat(), gap);
+  const parts = letters.map(({ name, span }, index) => ({
+    text: index > 0 && isWord ? name : ` ${name}`,
+    origin: span,
+  }));
+  return gap ? joinTranslations(first, parts, gap) : parts;
 }
 
 function translateSubscript(
@@ -92,7 +94,7 @@ export function translateCharacter(
     case '&':
       return joinTranslations(item, ' ');
     case '=': {
-      // The LaTeX parser drops spaces beside braces, and `x_{1}=2` would be an option of a call.
+      // Spaces beside braces are dropped, and `x_{1}=2` would be an option of a call.
       const previous = reader.peek(-2);
       const isJoined = isLetter(previous) || isCharacter(previous, '<', '>', '!', ':', '=');
       return joinTranslations(item, isJoined ? '=' : ' =');

@@ -1,19 +1,23 @@
 import { ParseError } from '../../expression/parseError';
+import { translateBracedCases, translateRestriction } from './desmos';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { isRelationSign } from './symbols';
 import {
   encloseSeveral,
   getText,
+  isBlank,
   isCharacter,
   isComma,
   isCommand,
   joinTranslations,
   joinWithCommas,
-  printItems,
   splitItems,
   type Translation,
 } from './translation';
+
+/** Every kind of set but a finite one has one of these characters or commands. */
+const SEPARATOR_NAMES: ReadonlySet<string> = new Set([':', '|', 'mid', 'colon']);
 
 function isMembership(item: LatexItem): boolean {
   return isCommand(item, 'in');
@@ -40,7 +44,7 @@ function countConditionSigns(items: readonly LatexItem[]): number {
 /** `{f(n) | n ∈ S}`, from the two sides of each `∈`. */
 function translateImageSet(
   item: LatexItem,
-  element: LatexItem[],
+  element: Translation,
   memberships: LatexItem[][][],
   { translate }: Translator,
 ): Translation {
@@ -51,7 +55,7 @@ function translateImageSet(
     'Lambda(',
     encloseSeveral(item, variables),
     ', ',
-    translate(element),
+    element,
     ')',
   );
   return joinTranslations(item, ' ImageSet(', joinWithCommas(item, [mapping, ...sets]), ')');
@@ -71,7 +75,7 @@ function translateSetBuilder(
     baseSets.length === 0 &&
     memberships.every((sides) => sides.length === 2) &&
     conditions.every((part) => countConditionSigns(part) === 1);
-  if (isImage) return translateImageSet(item, element, memberships, translator);
+  if (isImage) return translateImageSet(item, variable, memberships, translator);
   if (/^\s*\d|[-+*/^]/.test(getText(variable))) {
     throw new ParseError('Put one variable before the bar, or only “n ∈ S” after it', item.span);
   }
@@ -108,20 +112,24 @@ export function translateSet(
   content: readonly LatexItem[],
   translator: Translator,
 ): Translation {
+  if (isBlank(content)) return joinTranslations(item, '∅');
+  const translateFiniteSet = (): Translation =>
+    joinTranslations(item, ' FiniteSet(', translator.translate(content), ')');
+  if (!content.some(({ name }) => SEPARATOR_NAMES.has(name))) return translateFiniteSet();
   const [element = [], condition] = splitSetBuilder(content);
   if (condition) return translateSetBuilder(item, element, condition, translator);
   const entries = splitItems(content, isComma).map((entry) =>
     splitItems(entry, (part) => isCharacter(part, ':')),
   );
+  const cases = translateBracedCases(item, entries, translator);
+  if (cases) return cases;
   if (entries.every((entry) => entry.length === 2)) {
     const pairs = entries.map((entry) =>
       joinTranslations(item, '(', joinWithCommas(item, entry.map(translator.translate)), ')'),
     );
     return joinTranslations(item, ' Dict(', joinWithCommas(item, pairs), ')');
   }
-  return printItems(content) === ''
-    ? joinTranslations(item, '∅')
-    : joinTranslations(item, ' FiniteSet(', translator.translate(content), ')');
+  return translateFiniteSet();
 }
 
 /** `\{ … \}`. */
@@ -130,10 +138,14 @@ export function translateBraces(
   reader: ItemReader,
   translator: Translator,
 ): Translation {
+  const previous = reader.peek(-2);
   const content = reader.readEnclosed(
     item,
     (part) => isCommand(part, '{'),
     (part) => isCommand(part, '}'),
   );
-  return translateSet(item, content, translator);
+  return (
+    translateRestriction(item, content, [previous, reader.peek()], translator) ??
+    translateSet(item, content, translator)
+  );
 }

@@ -17,10 +17,9 @@ const TRIGONOMETRIC_PATTERN = /^(sin|cos|tan|cot|sec|csc)h?$/;
 /** Whether the factor at the cursor still belongs to an argument written without brackets. */
 function continuesArgument(parser: InputParser, factors: readonly Expression[]): boolean {
   const next = parser.peek();
-  const [coefficient, ...otherFactors] = factors;
+  const [coefficient] = factors;
   const numbers = coefficient?.kind === 'quotient' ? coefficient.children : [coefficient];
-  const isCoefficient =
-    otherFactors.length === 0 && numbers.every((part) => part?.kind === 'number');
+  const isCoefficient = factors.length === 1 && numbers.every((part) => part?.kind === 'number');
   if (isOperator(next, '(', '{', '√')) return isCoefficient && areAdjacent(parser.peek(-1), next);
   if (next.kind !== 'name' || findCommonFunction(next.text) || isAtDerivative(parser)) return false;
   const isExponential = isName(next, 'e') && !isCoefficient;
@@ -56,9 +55,21 @@ function parseRadicand(parser: InputParser): Expression {
   return radicand;
 }
 
+/** Word writes the nth root of x as `√(n&x)`. */
+function parseWordRoot(parser: InputParser): Expression {
+  const [first, opening] = [parser.advance(), parser.advance()];
+  const index = parser.parseVariable();
+  parser.advance();
+  const radicand = parser.parseSum();
+  parser.expectClosing(')', opening);
+  return parser.finishCall('root', [radicand, index], first);
+}
+
 /** `√x`, `∛x`, `∜x` and `ⁿ√x`. */
 export function parseRadical(parser: InputParser): Expression | null {
   const first = parser.peek();
+  if (parser.isAt('√') && parser.isAt('(', 1) && parser.isAt('and', 3))
+    return parseWordRoot(parser);
   if (parser.accept('√')) return parser.finishCall('sqrt', [parseRadicand(parser)], first);
   if (parser.accept('∛')) return parser.finishCall('cbrt', [parseRadicand(parser)], first);
   if (parser.accept('∜'))

@@ -1,14 +1,9 @@
-import {
-  MAX_BRACKET_DEPTH,
-  MAX_NODE_COUNT,
-  TOO_DEEP_MESSAGE,
-  TOO_MANY_NODES_MESSAGE,
-} from '../../expression/limits';
 import { GREEK_LETTER_NAMES } from '../../expression/names';
 import { ParseError, type TextSpan } from '../../expression/parseError';
 import { createStringToken, type Token } from '../../expression/tokens';
 import { normalizeText } from './normalizeText';
-import { createToken, getDepthChange, isOperandEnd } from './tokenKinds';
+import { SizeGuard } from './sizeGuard';
+import { createToken, isOperandEnd } from './tokenKinds';
 
 /** In the order of `GREEK_LETTER_NAMES`. */
 export const GREEK_LETTERS = 'αβγδεζηθικλμνξοπρστυφχψω';
@@ -18,7 +13,7 @@ const TOKEN_PATTERN = new RegExp(
     /((?:\d+(?:[_']\d{3}(?!\d))*\.?\d*|\.\d+)(?:[eE][+-]?\d+)?)/,
     /((?:np|numpy|math|Math|cmath|sp|sym|sympy|scipy|S)\.(?:linalg\.|special\.)?(?!T\b))?([A-Za-z]\w*)/,
     /([Α-ΡΣ-Ωα-ω])(\d*)/,
-    /(\*\*|->|\+-(?= |sqrt|√)|\+\/-|-\/\+|=\/=|[<>!=:~]=|=<|<>|&&|\.\.\.|__|[-+±∓*/^=<>()[\]{},;:.□|‖!'"°%_&?√∛∜∫∑∏∂⌊⌋⌈⌉∈∉∪∩∖△⊗⨉∧⊕⇒⇔↦¬\n])/,
+    /(\*\*|->|\+-(?= |sqrt|√)|\+\/-|-\/\+|=\/=|[<>!=:~]=|=<|<>|&&|\.\.\.|__|\/\/|[-+±∓*/^=<>()[\]{},;:.□|‖!'"°%_&?√∛∜∫∑∏∂⌊⌋⌈⌉∈∉∪∩∖△⊗⨉∧⊕⇒⇔↦¬\n])/,
     /\S/,
   ]
     .map(({ source }) => source)
@@ -41,10 +36,18 @@ const OPERATOR_ALIASES: ReadonlyMap<string, string> = new Map([
   ['&&', 'and'],
 ]);
 
+const SUBSET_MESSAGE = 'Termwise has no subset sign. For “A is a subset of B”, write A ∩ B = A';
+
 const REFUSALS: ReadonlyMap<string, string> = new Map([
   ['__', 'This isn’t mathematics, so nothing was run'],
   ['...', 'Write out every term, or use Sum(…) for a pattern'],
   ['≈', 'Formulas here are exact, so use = instead of ≈'],
+  ['//', 'For a whole-number division, write floor(a/b)'],
+  ['∇', 'Termwise has no ∇. Write out the partial derivatives, such as ∂f/∂x'],
+  ['⟨', 'Termwise has no ⟨ ⟩. Write a vector as Matrix([1, 2]), and a dot product as dot(a, b)'],
+  ['⊂', SUBSET_MESSAGE],
+  ['⊆', SUBSET_MESSAGE],
+  ['∘', 'Write a composition as f(g(x))'],
 ]);
 
 function getGreekName(letter: string): string {
@@ -52,19 +55,24 @@ function getGreekName(letter: string): string {
   return letter === letter.toLowerCase() ? name : name.charAt(0).toUpperCase() + name.slice(1);
 }
 
-/** After a module's name, as in `sp.E` or `Math.E`, these are the constants. */
-function getMemberName(name: string): string {
-  return name === 'E' || name === 'I' ? name.toLowerCase() : name;
+function getMemberName(modulePrefix: string, name: string): string {
+  // `sp.E` and `Math.E` are the constants.
+  if (name === 'E' || name === 'I') return name.toLowerCase();
+  // SymPy's functions of these names find the extremum of a function instead.
+  const isExtremum = modulePrefix.startsWith('n') && (name === 'maximum' || name === 'minimum');
+  return isExtremum ? name.slice(0, 3) : name;
 }
 
 function readTokens(match: RegExpExecArray, span: TextSpan, originalText: string): Token[] {
-  const [text, number, modulePrefix, word, greekLetter, greekDigits, operator] = match;
+  const { 0: text, 1: number, 2: modulePrefix, 3: word } = match;
+  const { 4: greekLetter, 5: greekDigits, 6: operator } = match;
   const refusal = REFUSALS.get(word?.includes('__') ? '__' : text);
   if (refusal) throw new ParseError(refusal, span);
   if (number) return [createToken('number', number.replace(/[_']/g, ''), span)];
   if (word && /^(or|and|OR|AND)$/.test(word))
     return [createToken('operator', word.toLowerCase(), span)];
-  if (word) return [createToken('name', modulePrefix ? getMemberName(word) : word, span)];
+  if (word)
+    return [createToken('name', modulePrefix ? getMemberName(modulePrefix, word) : word, span)];
   if (greekLetter) return [createToken('name', getGreekName(greekLetter) + greekDigits, span)];
   if (operator === '"')
     return [createToken('operator', "'", span), createToken('operator', "'", span)];
@@ -78,10 +86,10 @@ export function scanTokens(text: string): Token[] {
   const normalized = normalizeText(text);
   const pattern = new RegExp(TOKEN_PATTERN);
   const tokens: Token[] = [];
-  let operandCount = 0;
-  let depth = 0;
+  const sizeGuard = new SizeGuard();
   for (let match; (match = pattern.exec(normalized.text));) {
     const start = match.index;
+    if (match[0] === '\n' && tokens.at(-1)?.text === '\n') continue;
     const span = normalized.getOriginalSpan({ start, end: pattern.lastIndex });
     // After an operand, a quotation mark is a prime.
     if ((match[0] === '"' || match[0] === "'") && !isOperandEnd(tokens.at(-1))) {
@@ -93,13 +101,9 @@ export function scanTokens(text: string): Token[] {
       continue;
     }
     for (const token of readTokens(match, span, text)) {
+      sizeGuard.addToken(token);
       tokens.push(token);
-      depth += getDepthChange(token);
-      if (token.kind !== 'operator') operandCount++;
     }
-    // Oversized input is refused here, before any later pass runs.
-    if (operandCount > MAX_NODE_COUNT) throw new ParseError(TOO_MANY_NODES_MESSAGE, span);
-    if (depth > MAX_BRACKET_DEPTH) throw new ParseError(TOO_DEEP_MESSAGE, span);
   }
   return tokens;
 }
