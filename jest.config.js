@@ -8,7 +8,6 @@ const transformedPackages = [
   '@expo.*',
   'lucide-react-native',
   'standard-navigation',
-  '@unified-latex',
   '@shopify',
 ];
 
