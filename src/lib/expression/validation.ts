@@ -1,3 +1,4 @@
+import { flatMapArray } from '../../utils/flatMapArray';
 import { findArityError, isNumericFunction } from './arity';
 import type { CallNode, Expression } from './expression';
 import {
@@ -98,7 +99,7 @@ export function findSizeError(root: Expression): string | null {
     // Counted before it is listed: subtrees can be shared, so a level can be far past the limit.
     for (const node of level) nodeCount += getChildren(node).length;
     if (nodeCount > MAX_NODE_COUNT) return TOO_MANY_NODES_MESSAGE;
-    level = level.flatMap(getChildren);
+    level = flatMapArray(level, getChildren);
   }
   return null;
 }

@@ -1,3 +1,4 @@
+import { flattenArray } from '../../../utils/flatMapArray';
 import { ParseError } from '../../expression/parseError';
 import type { Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
@@ -76,7 +77,7 @@ function removeEquationNumber(row: readonly Cell[]): readonly Cell[] {
   if (!/^(\\\w+ *)?\(\d+\)$/.test(printItems(lastCell.slice(start)))) return row;
   const cells =
     start === 0 ? row.slice(0, -1) : [...row.slice(0, -1), lastCell.slice(0, start - 1)];
-  const equation = trimCell(cells.flat());
+  const equation = trimCell(flattenArray(cells));
   const last = equation.at(-1);
   const isComplete = last && !isRelationSign(last) && !isCharacter(last, '+', '-');
   return isComplete && equation.some(isRelationSign) ? cells : row;
@@ -100,7 +101,7 @@ export function translateCases(item: LatexItem, { translate }: Translator): Tran
   const cells = readRows(item).map(removeEquationNumber).map(separateCondition);
   // In an aligned system, the second cell continues the first: `x &= 1`.
   const isPiecewise = cells.every(([value = [], ...condition]) => {
-    const first = condition.flat().find((part) => !isCharacter(part, ' '));
+    const first = flattenArray(condition).find((part) => !isCharacter(part, ' '));
     const hasRelation = splitItems(value, isRelationSign).length > 1;
     return first && !isRelationSign(first) && !isCharacter(first, '+') && !hasRelation;
   });
@@ -111,15 +112,15 @@ export function translateCases(item: LatexItem, { translate }: Translator): Tran
       '(',
       joinWithCommas(
         item,
-        rows.map((row) => row.flat()),
+        rows.map((row) => flattenArray(row)),
       ),
       ')',
     );
-  if (rows.some(([, ...condition]) => PARITY_PATTERN.test(getText(condition.flat())))) {
+  if (rows.some(([, ...condition]) => PARITY_PATTERN.test(getText(flattenArray(condition))))) {
     throw new ParseError('Write “n even” as n mod 2 = 0, and “n odd” as n mod 2 = 1', item.span);
   }
   const pieces = rows.map(([value = [], ...condition]) =>
-    joinTranslations(item, '(', value, ', ', condition.flat(), ')'),
+    joinTranslations(item, '(', value, ', ', flattenArray(condition), ')'),
   );
   return joinTranslations(item, ' Piecewise(', joinWithCommas(item, pieces), ')');
 }
@@ -129,7 +130,7 @@ export function translateEnvironment(item: LatexItem, translator: Translator): T
   const hasRelation = item.name === 'array' && item.children.some(isRelationSign);
   if (LINES_PATTERN.test(item.name) || hasRelation) {
     return readRows(item).flatMap((row) =>
-      joinTranslations(item, translator.translate(removeEquationNumber(row).flat()), '\n'),
+      joinTranslations(item, translator.translate(flattenArray(removeEquationNumber(row))), '\n'),
     );
   }
   if (!MATRIX_PATTERN.test(item.name) && item.name !== 'array') {

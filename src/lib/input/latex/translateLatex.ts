@@ -1,3 +1,4 @@
+import { flattenArray } from '../../../utils/flatMapArray';
 import { MAX_SOURCE_LENGTH, TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE } from '../../expression/limits';
 import { ParseError, type TextSpan } from '../../expression/parseError';
 import { MappedText } from '../mappedText';
@@ -61,7 +62,7 @@ function translateSequence(items: readonly LatexItem[], translator: Translator):
   const reader = new ItemReader(items);
   const parts: Translation[] = [];
   for (let item; (item = reader.read());) parts.push(translateItem(item, reader, translator));
-  return parts.flat();
+  return flattenArray(parts);
 }
 
 /** Rewrites LaTeX in typed notation, for the one grammar to read. Throws a ParseError. */

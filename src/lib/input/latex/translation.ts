@@ -1,3 +1,4 @@
+import { flatMapArray } from '../../../utils/flatMapArray';
 import type { TextSpan } from '../../expression/parseError';
 import type { LatexItem } from './latexItems';
 
@@ -39,7 +40,8 @@ export function joinTranslations(
 }
 
 export function joinWithCommas(item: LatexItem, parts: readonly Translation[]): Translation {
-  return parts.flatMap((part, index) => (index === 0 ? part : joinTranslations(item, ', ', part)));
+  const comma = { text: ', ', origin: item.span };
+  return flatMapArray(parts, (part, index) => (index === 0 ? part : [comma, createBundle(part)]));
 }
 
 /** A tuple of several parts, or else the only part. */

@@ -64,7 +64,7 @@ const SUPERSCRIPT_RUN = `${SUPERSCRIPT}+(?:[⁄ᐟ]${SUPERSCRIPT}+)?`;
 const SUBSCRIPT_RUN = '[₀-₎ₐ-ₓₕ-ₜᵢᵣᵤᵥⱼ]+';
 const VULGAR_FRACTION = '[¼-¾⅐-⅞]';
 const UNIT_PATTERN = new RegExp(
-  `(${SUPERSCRIPT_RUN})|(${SUBSCRIPT_RUN})|(${VULGAR_FRACTION})|[\\ud800-\\udbff][\\udc00-\\udfff]|[^ -~\\t\\nα-ρσ-ω√∫∑]|[@\`]`,
+  `(${SUPERSCRIPT_RUN})|(${SUBSCRIPT_RUN})|(${VULGAR_FRACTION})|[\\ud800-\\udbff][\\udc00-\\udfff]|[^ -~\\t\\nα-ρσ-ω√∫∑∏∂±□⌊⌋⌈⌉]|[@\`]`,
   'g',
 );
 

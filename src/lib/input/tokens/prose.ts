@@ -1,3 +1,4 @@
+import { flatMapArray } from '../../../utils/flatMapArray';
 import { isFunctionName } from '../../expression/names';
 import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
@@ -131,7 +132,7 @@ export function removeProse(sentence: readonly Token[], context: InputContext): 
   const formula = endsWithUnknown
     ? trimPunctuation(tokens.slice(0, -2 - instructionCount), context.isPartial)
     : tokens;
-  return formula.flatMap((token, index) => {
+  return flatMapArray(formula, (token, index) => {
     if (!isConnective(token) || !isOperandStart(formula[index + 1])) return [token];
     if (isOperator(formula[index - 1], ',')) return [];
     return [isOperandEnd(formula[index - 1]) ? createToken('operator', ';', token) : token];

@@ -1,3 +1,4 @@
+import { flatMapArray } from '../../../utils/flatMapArray';
 import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
@@ -34,18 +35,17 @@ export function resolveLineBreaks(tokens: readonly Token[]): Token[] {
     if (isOperator(token, '\n')) lines.push([]);
     else lines.at(-1)?.push(token);
   }
-  return lines
+  const formulaLines = lines
     .filter((line) => line.length > 0)
-    .filter((line, index, filledLines) => !isEquationNumber(line, filledLines[index - 1] ?? []))
-    .flatMap((line, index, filledLines) => {
-      const previousLine = filledLines[index - 1] ?? [];
-      const last = previousLine.at(-1);
-      const areBothRelations =
-        line.some(isRelationOperator) && previousLine.some(isRelationOperator);
-      const isNewFormula = isOperandStart(line[0]) || (isSign(line[0]) && areBothRelations);
-      if (!last || !isOperandEnd(last) || !isNewFormula) return line;
-      return [createToken('operator', ';', { start: last.end, end: last.end + 1 }), ...line];
-    });
+    .filter((line, index, filledLines) => !isEquationNumber(line, filledLines[index - 1] ?? []));
+  return flatMapArray(formulaLines, (line, index) => {
+    const previousLine = formulaLines[index - 1] ?? [];
+    const last = previousLine.at(-1);
+    const areBothRelations = line.some(isRelationOperator) && previousLine.some(isRelationOperator);
+    const isNewFormula = isOperandStart(line[0]) || (isSign(line[0]) && areBothRelations);
+    if (!last || !isOperandEnd(last) || !isNewFormula) return line;
+    return [createToken('operator', ';', { start: last.end, end: last.end + 1 }), ...line];
+  });
 }
 
 /** The gap in `1 2` and `1 -2`, but not in `1 - 2`. */
@@ -114,7 +114,7 @@ export function expandMatrixRows(tokens: readonly Token[]): Token[] {
 /** Turns `;`, and `and` at the top level, into the grammar's comma. */
 export function resolveConjunctions(tokens: readonly Token[]): Token[] {
   let depth = 0;
-  return tokens.flatMap((token, index) => {
+  return flatMapArray(tokens, (token, index) => {
     depth += getDepthChange(token);
     if (isOperator(token, ',', ';') && isOperator(tokens[index + 1], 'or', 'and')) return [];
     if (isOperator(token, ':'))

@@ -1,3 +1,4 @@
+import { flatMapArray } from '../../../utils/flatMapArray';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import { findCommonFunction } from '../functionNames';
@@ -43,7 +44,7 @@ function readSubscript(
 
 /** Joins `x_{12}`, `θ_1` and `x_θ` into single names, and `Δx` into `Delta_x`. */
 export function joinSubscripts(scannedTokens: readonly Token[], text: string): Token[] {
-  const tokens = scannedTokens.flatMap(detachUnderscore);
+  const tokens = flatMapArray(scannedTokens, detachUnderscore);
   const result: Token[] = [];
   for (let index = 0, token; (token = tokens[index]); index++) {
     const stem = result.at(-1);

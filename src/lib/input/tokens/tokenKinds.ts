@@ -9,7 +9,7 @@ export const DIFFERENTIAL = 'ⅆ';
 /** Stands where a differential was written inside its integrand, as in `∫ dx/x`. */
 export const MOVED_DIFFERENTIAL = 'ⅆ₁';
 
-const PREFIX_OPERATORS = [
+const PREFIX_OPERATORS: ReadonlySet<string> = new Set([
   '□',
   '√',
   '∛',
@@ -24,8 +24,8 @@ const PREFIX_OPERATORS = [
   'lim',
   DERIVATIVE,
   MOVED_DIFFERENTIAL,
-];
-const SUFFIX_OPERATORS = ['□', '!', "'", '°', '%', '|', '‖', '⌋', '⌉'];
+]);
+const SUFFIX_OPERATORS: ReadonlySet<string> = new Set(`□!'°%|‖⌋⌉`);
 
 export function createToken(kind: Token['kind'], text: string, { start, end }: TextSpan): Token {
   return { kind, text, start, end };
@@ -39,13 +39,17 @@ function isWord(token: Token | undefined): boolean {
   return token?.kind === 'name' || token?.kind === 'number';
 }
 
+function isOperatorIn(token: Token | undefined, texts: ReadonlySet<string>): boolean {
+  return token?.kind === 'operator' && texts.has(token.text);
+}
+
 /** Excludes signs and bars, whose role depends on what precedes them. */
 export function isOperandStart(token: Token | undefined): boolean {
-  return isWord(token) || isOpeningBracket(token) || isOperator(token, ...PREFIX_OPERATORS);
+  return isWord(token) || isOpeningBracket(token) || isOperatorIn(token, PREFIX_OPERATORS);
 }
 
 export function isOperandEnd(token: Token | undefined): boolean {
-  return isWord(token) || isClosingBracket(token) || isOperator(token, ...SUFFIX_OPERATORS);
+  return isWord(token) || isClosingBracket(token) || isOperatorIn(token, SUFFIX_OPERATORS);
 }
 
 export function isSign(token: Token | undefined): boolean {

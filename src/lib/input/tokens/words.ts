@@ -1,3 +1,4 @@
+import { flatMapArray } from '../../../utils/flatMapArray';
 import { MAX_NODE_COUNT, TOO_MANY_NODES_MESSAGE } from '../../expression/limits';
 import {
   GREEK_LETTER_NAMES,
@@ -148,8 +149,8 @@ export function resolveWords(tokens: readonly Token[], context: InputContext): T
       context.knownNames.has('t') || tokens.some((token) => isName(token, 't', 'sint', 'dt')),
   };
   let partCount = 0;
-  return tokens.flatMap((token, index) => {
-    if (token.kind !== 'name') return token;
+  return flatMapArray(tokens, (token, index) => {
+    if (token.kind !== 'name') return [token];
     const parts = resolveWord(
       { token, getNeighbor: (offset) => tokens[index + offset] },
       wordContext,
