@@ -26,7 +26,8 @@ const PRECEDENCES: ReadonlyMap<string, number> = new Map(
 
 /**
  * Refuses oversized input while it is scanned, several times sooner than its finished tree could.
- * The node count is a low estimate, so the tree is still checked.
+ * It counts nodes as they are written, which is a lower bound for canonical source, so the tree is
+ * still checked.
  */
 export class SizeGuard {
   nodeCount = 0;
