@@ -17,6 +17,12 @@ describe('reading hints', () => {
     ['2+3j', 'Read j as a variable', '2 + 3*i'],
     ['x ∈ R', 'Read R as a variable', 'Contains(x, Reals)'],
     ['x^1/2', 'Read the exponent as 1', 'x**(1/2)'],
+    ['y^(4)', 'Read y^(4) as a power', 'Derivative(Function("y")(x), (x, 4))'],
+    [
+      "y^(3) = y'",
+      'Read y^(3) as a derivative',
+      'Function("y")(x)**3 = Derivative(Function("y")(x), x)',
+    ],
     ['A^T B', 'Read ^T as a power', 'A.T*B'],
     ['5 x (3+2)', 'Read x as a multiplication sign', '5*x*(3 + 2)'],
     ['log x', 'Read log as the natural logarithm', 'log(x, 10)'],
@@ -47,7 +53,7 @@ describe('reading hints', () => {
     expect(hints).toEqual([[message, alternative]]);
   });
 
-  it.each(['x^2+2x+1', '1/(2x)', 'ln x', 'x(x+1)', 'sinx', '∫ x dx', 'x^2/3', 'A**T'])(
+  it.each(['x^2+2x+1', '1/(2x)', 'ln x', 'x(x+1)', 'sinx', '∫ x dx', 'x^2/3', 'A**T', 'y**(4)'])(
     'are absent for %j',
     (input) => {
       expect(listHints(input)).toEqual([]);

@@ -133,7 +133,16 @@ export function parsePrimes(
   if (primeCount === 0) return null;
   if (operand.kind === 'number')
     throw new ParseError('A number can’t have a prime', parser.getSpanFrom(first));
-  const order = primeCount > 1 ? createNumber(primeCount) : null;
+  return finishPrimes(parser, operand, primeCount > 1 ? createNumber(primeCount) : null, first);
+}
+
+/** The derivative of `operand`, whose primes have been read. A null `order` is the first. */
+export function finishPrimes(
+  parser: InputParser,
+  operand: Expression,
+  order: Expression | null,
+  first: Token,
+): Expression {
   const variableName = getPrimeVariable(parser);
   if (operand.kind === 'symbol') {
     const isCall =

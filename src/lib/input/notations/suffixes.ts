@@ -8,6 +8,7 @@ import type { Token } from '../../expression/tokens';
 import { findFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
 import { areAdjacent, isOperandStart } from '../tokens/tokenKinds';
+import { parseBracketedOrder } from './bracketedOrders';
 import { parsePrimes } from './derivatives';
 import { parseEvaluation } from './evaluation';
 import { hasCommaInBrackets, skipAtom } from './lookahead';
@@ -78,6 +79,7 @@ export function parseTypedSuffix(
   }
   return (
     parsePrimes(parser, operand, first) ??
+    parseBracketedOrder(parser, operand, first) ??
     parseSubscript(parser, operand, first) ??
     parseMethod(parser, operand, first)
   );

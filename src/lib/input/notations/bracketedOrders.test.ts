@@ -1,0 +1,18 @@
+import { readAsSource } from '../../../../test/support/typedInput';
+
+describe('an order in brackets', () => {
+  it.each(["y^(4) = y'", "y^{(4)} = y'", "y⁽⁴⁾ = y'", String.raw`y^{\left(4\right)}(x) = y'(x)`])(
+    'is a derivative in %s',
+    (input) => {
+      expect(readAsSource(input)).toBe(readAsSource("y'''' = y'"));
+    },
+  );
+
+  it('is a power if it is 2', () => {
+    expect(readAsSource("y' = y^(2)")).toContain('Function("y")(x)**(2)');
+  });
+
+  it('is a power if its name has no prime', () => {
+    expect(readAsSource("y' = x^(4)")).toContain('x**(4)');
+  });
+});
