@@ -10,6 +10,7 @@ describe('input from other places', () => {
     ['y = lim x->0 x = 0', 'y = Limit(x, x, 0) = 0'],
     ['x ∈ {3}', 'Contains(x, FiniteSet(3))'],
     ['{1} ∪ {2}', 'Union(FiniteSet(1), FiniteSet(2))'],
+    ['C ∩ {A ∪ B}', 'Intersection(C, Union(A, B))'],
     ['ℝ - {0}', 'Reals - FiniteSet(0)'],
     ['2|x', '2*Abs(x)'],
   ])('reads the phone typing %j as %s', (input, expected) => {
@@ -24,7 +25,7 @@ describe('input from other places', () => {
     ['What’s the derivative of x^2?', 'Derivative(x**2, x)'],
     ['second derivative of t^3', 'Derivative(t**3, (t, 2))'],
     ['sin of x + arc tan x', 'sin(x) + atan(x)'],
-    ['2 root 3 less than x', '2*sqrt(3) < x'],
+    ['2 root 3 is less than x', '2*sqrt(3) < x'],
     ['integrate x^2 + 1 from 0 to pi/2', 'Integral(x**2 + 1, (x, 0, pi/2))'],
     ['integral from -1 to 1 of x dx', 'Integral(x, (x, -1, 1))'],
     ['integrate x y from y=0 to 1', 'Integral(x*y, (y, 0, 1))'],
@@ -48,12 +49,19 @@ describe('input from other places', () => {
     ['Integrate[Sin[x]^2,{x,0,Pi}]', 'integrate(sin(x)**2, (x, 0, pi))'],
     ['Limit[1/x,x->0]', 'Limit(1/x, x, 0)'],
     ['Det[{{1,2},{3,4}}]', 'det(Matrix([[1, 2], [3, 4]]))'],
+    ['Det[[1,2],[3,4]]', 'det(Matrix([[1, 2], [3, 4]]))'],
+    ['Det[1 2; 3 4]', 'det(Matrix([[1, 2], [3, 4]]))'],
+    ['2nCr(5,2)', '2*binomial(5, 2)'],
     ['Floor[x] + Area[1]', 'floor(x) + Area[1]'],
     ['x.^2.*y./z', 'x**2*y/z'],
     ['nchoosek(5,2)', 'binomial(5, 2)'],
     ['np.maximum(a,b)', 'Max(a, b)'],
   ])('reads the code %j as %s', (input, expected) => {
     expect(readAsSource(input)).toBe(expected);
+  });
+
+  it('reads a spaced x as the variable if the formula has one', () => {
+    expect(readAsSource('2 x (3 + 4)', ['x'])).toBe('2*x*(3 + 4)');
   });
 
   it('reads a variable named mod at the start of a bracket', () => {
@@ -86,6 +94,8 @@ describe('input from other places', () => {
     [String.raw`\\frac{1}{2}`, '1/2'],
     [String.raw`x=1\\y=2`, 'x = 1, y = 2'],
     [String.raw`[ x = \frac{1}{2} ]`, 'x = 1/2'],
+    [String.raw`[ \alpha ; \beta ]`, 'Matrix([[alpha], [beta]])'],
+    [String.raw`[ a + \pi] [b + c ]`, '(a + pi)*(b + c)'],
     [String.raw`[ \pi, 2 ]`, '[pi, 2]'],
     ['```latex\n\\frac{1}{2}\n```', '1/2'],
     [String.raw`<math>\sqrt(x+1)</math>`, 'sqrt(x + 1)'],

@@ -19,9 +19,9 @@ describe('reading hints', () => {
     ['x^1/2', 'Read the exponent as 1', 'x**(1/2)'],
     ['y^(4)', 'Read y^(4) as a power', 'Derivative(Function("y")(x), (x, 4))'],
     [
-      "y^(3) = y'",
-      'Read y^(3) as a derivative',
-      'Function("y")(x)**3 = Derivative(Function("y")(x), x)',
+      "y^(5) = y'",
+      'Read y^(5) as a derivative',
+      'Function("y")(x)**5 = Derivative(Function("y")(x), x)',
     ],
     ['A^T B', 'Read ^T as a power', 'A.T*B'],
     ['5 x (3+2)', 'Read x as a multiplication sign', '5*x*(3 + 2)'],

@@ -28,7 +28,8 @@ function unescapeBackslashes(text: string): string {
 /** Markdown drops the backslashes of `\[ … \]`, which would leave a list of one formula. */
 function blankBareDelimiters(text: string): string {
   const content = /^\[\s([^]*)\s\]$/.exec(text.trim())?.[1];
-  if (content === undefined || /\s\]|[^\\{],/.test(content)) return text;
+  // A separator makes it a list or a matrix, and an early `]` closes the first bracket.
+  if (content === undefined || /\s\]|[^\\{][,;]|^[^[]*\]/.test(content)) return text;
   return text.replace('[', ' ').replace(/\](\s*)$/, ' $1');
 }
 

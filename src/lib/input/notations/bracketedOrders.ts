@@ -22,7 +22,7 @@ function peekOrder(parser: InputParser): number | null {
   return isBracketed && ORDER_PATTERN.test(text) ? Number(text) : null;
 }
 
-/** `y^(4)` is a derivative if y has a prime elsewhere. Otherwise it is left to be read as a power. */
+/** `y^(4)` is a derivative if y has a prime elsewhere. Returns null if it is a power. */
 export function parseBracketedOrder(
   parser: InputParser,
   operand: Expression,
@@ -34,7 +34,9 @@ export function parseBracketedOrder(
   const { hints } = parser.context;
   const tokenCount = skipExponent(parser, 0);
   const span = { start: parser.peek().start, end: parser.peek(tokenCount - 1).end };
-  if (!parser.differentiatedNames.has(name)) {
+  // A calculator writes the cube in `y' = y^(3) - y` with brackets.
+  const isLikelyCube = order === 3 && !parser.isAt('{', 1);
+  if (isLikelyCube || !parser.differentiatedNames.has(name)) {
     if (name !== 'y') return null;
     const primes = replaceSpan(span, "'".repeat(order));
     hints.add(`Read y^(${order}) as a power`, 'Use the derivative', primes);

@@ -5,7 +5,7 @@ import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
 import { findCommonFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
-import { createInterval } from './setsAndLogic';
+import { createInterval, isSetOperation } from './setsAndLogic';
 import { skipAtom } from './lookahead';
 
 const FENCES: ReadonlyMap<string, { closing: string; functionName: string }> = new Map([
@@ -77,7 +77,7 @@ export function parseBraces(parser: InputParser): Expression | null {
   const elements = parser.parseList('}');
   const [content] = elements;
   if (!content) throw new ParseError('These braces are empty', parser.getSpanFrom(opening));
-  return elements.length === 1 && !isSetOperand
+  return elements.length === 1 && (!isSetOperand || isSetOperation(content))
     ? content
     : parser.finishNode(createCall('FiniteSet', elements), opening);
 }

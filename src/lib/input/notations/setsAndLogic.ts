@@ -43,6 +43,10 @@ const SET_FUNCTION_PATTERN = /^(Union|Intersection|Complement|SymmetricDifferenc
 /** Signs of which a run is one call: `a ⇔ b ⇔ c` is not `(a ⇔ b) ⇔ c`. */
 const VARIADIC_SIGNS = ['⇔', 'and', '∧', '⊕', '∪', '∩', '⊗', '⨉'];
 
+export function isSetOperation(node: Expression): boolean {
+  return node.kind === 'call' && SET_FUNCTION_PATTERN.test(node.name);
+}
+
 function takesSet(name: string, argumentIndex: number): boolean {
   return SET_FUNCTION_PATTERN.test(name) || (name === 'Contains' && argumentIndex === 1);
 }

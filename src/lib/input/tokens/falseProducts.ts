@@ -9,7 +9,7 @@ import { isName, isOperandEnd, isOperandStart } from './tokenKinds';
 function refuseSpokenBinomial(tokens: readonly Token[], { knownNames }: InputContext): void {
   const word = tokens.find(
     (token, index) =>
-      isName(token, 'choose', 'nCr') &&
+      (isName(token, 'choose') || (isName(token, 'nCr') && !isOperator(tokens[index + 1], '('))) &&
       !knownNames.has(token.text) &&
       isOperandEnd(tokens[index - 1]) &&
       isOperandStart(tokens[index + 1]),

@@ -21,11 +21,15 @@ import { resolveWords } from './words';
 
 /** Resolves everything about typed text that needs no tree, in linear passes over its tokens. */
 export function tokenizeInput(context: InputContext): Token[] {
-  let tokens = trimPunctuation(joinAsciiSigns(scanTokens(context.text)), context.isPartial);
+  let tokens: readonly Token[] = trimPunctuation(
+    joinAsciiSigns(scanTokens(context.text)),
+    context.isPartial,
+  );
   tokens = replacePhrases(tokens, context);
   checkFalseProducts(tokens, context);
-  tokens = resolveWolframCalls(resolveSpokenLimits(removeProse(tokens, context)), context);
-  tokens = resolveConjunctions(expandMatrixRows(resolveLineBreaks(tokens)));
+  tokens = resolveSpokenLimits(removeProse(tokens, context));
+  tokens = resolveWolframCalls(expandMatrixRows(resolveLineBreaks(tokens)), context);
+  tokens = resolveConjunctions(tokens);
   tokens = resolveNumbers(joinSubscripts(tokens, context.text), context);
   tokens = joinLiteralNames(resolveWords(tokens, context));
   return markDifferentials(markLimitSides(tokens));

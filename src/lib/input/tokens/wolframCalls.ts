@@ -29,8 +29,11 @@ export function resolveWolframCalls(tokens: readonly Token[], context: InputCont
 
   function findReplacement(token: Token, index: number): string | undefined {
     const [previous, outer] = [tokens[index - 1], replacements.at(-1)];
-    if (token.text === '[')
-      return areAdjacent(previous, token) && isFunctionHead(previous, context) ? '()' : undefined;
+    if (token.text === '[') {
+      // `Det[[1, 2], [3, 4]]` applies the function to a matrix.
+      const isCall = isFunctionHead(previous, context) && !isOperator(tokens[index + 1], '[');
+      return isCall && areAdjacent(previous, token) ? '()' : undefined;
+    }
     if (token.text !== '{' || !outer || !isOperator(previous, '[', '{', ',')) return undefined;
     return outer === '[]' || isOperator(tokens[index + 1], '{') ? '[]' : '()';
   }

@@ -144,7 +144,8 @@ export function resolveWords(tokens: readonly Token[], context: InputContext): T
         isName(token, ...INTEGRAL_WORDS) ||
         (isOperator(tokens[index - 1], '/') && DIFFERENTIAL_PATTERN.test(token.text)),
     ),
-    isArithmetic: !context.isLatex && isArithmeticText(context.text),
+    isArithmetic:
+      !context.isLatex && !context.knownNames.has('x') && isArithmeticText(context.text),
     hasVariableT:
       context.knownNames.has('t') || tokens.some((token) => isName(token, 't', 'sint', 'dt')),
   };
