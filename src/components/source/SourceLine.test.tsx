@@ -85,6 +85,17 @@ it('deletes only the selection when Backspace repeats before the next render', (
   expect(typing.getState().run).toBeNull();
 });
 
+it('ignores Enter between the end of a selection and the next render', () => {
+  const { editor, typing } = renderSourceLine('x + y');
+  act(() => editor.getState().select({ path: '1' }));
+  const { onSubmitEditing } = getCaptureField().props;
+  act(() => {
+    editor.getState().select(null);
+    onSubmitEditing();
+  });
+  expect(typing.getState().mode).toBe('off');
+});
+
 it('saves the line when the app goes to the background', () => {
   const addEventListener = jest.spyOn(AppState, 'addEventListener');
   const { sessions } = renderSourceLine('x');

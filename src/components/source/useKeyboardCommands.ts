@@ -19,6 +19,12 @@ export function useKeyboardCommands(): KeyboardCommands {
   const { typing, editor } = useStores();
   const isTyping = (): boolean => typing.getState().run !== null;
 
+  /** The capture field outlasts a selection by one render, in which it can still get a key. */
+  function hasTarget(): boolean {
+    const { selection, caret } = editor.getState();
+    return isTyping() || selection !== null || caret !== null;
+  }
+
   function handleEscape(): void {
     if (isTyping()) typing.getState().cancelTyping();
     else editor.getState().select(null);
@@ -37,9 +43,8 @@ export function useKeyboardCommands(): KeyboardCommands {
 
   return {
     handleCommand(command) {
-      const { expression, selection, caret, select, deleteSelection } = editor.getState();
-      // The capture field outlasts a selection by one render, in which a held key can repeat.
-      if (!isTyping() && !selection && !caret) return;
+      if (!hasTarget()) return;
+      const { expression, selection, select, deleteSelection } = editor.getState();
       if (isTyping() || !expression || !selection || command.kind === 'text') {
         typing.getState().pressKey(command);
       } else if (command.kind === 'move') {
@@ -52,12 +57,12 @@ export function useKeyboardCommands(): KeyboardCommands {
 
     handleEnter() {
       if (isTyping()) typing.getState().submitTyping();
-      else typing.getState().startTyping();
+      else if (hasTarget()) typing.getState().startTyping();
     },
 
     handleHardwareKey(key) {
       if (key === 'Escape') handleEscape();
-      else handleVerticalArrow(key === 'ArrowUp');
+      else if (hasTarget()) handleVerticalArrow(key === 'ArrowUp');
     },
   };
 }
