@@ -1,4 +1,5 @@
 import type { Expression } from '../expression/expression';
+import type { TypingTarget } from '../typing/typingTarget';
 
 export interface Session {
   readonly id: string;
@@ -7,8 +8,16 @@ export interface Session {
   readonly updatedAt: string;
   readonly currentStepIndex: number;
   readonly slideshowSecondsPerStep: number;
-  /** The text of the source line while it cannot be parsed, and so is in no step. */
+  /** Typed text that cannot be parsed, and so is in no step. */
   readonly invalidText: string | null;
+  /** Null unless `invalidText` was typed into one part of a formula. */
+  readonly invalidTextLocation: TextLocation | null;
+}
+
+/** A position in the formula whose canonical source is `source`. */
+export interface TextLocation {
+  readonly source: string;
+  readonly target: TypingTarget;
 }
 
 export const ASSUMPTIONS = [

@@ -5,6 +5,7 @@ import { getSymbolsAtStep, mergeSymbols } from './stepSymbols';
 
 export const MAX_STEP_COUNT = 1000;
 const DEFAULT_SECONDS_PER_STEP = 2;
+const NO_INVALID_TEXT = { invalidText: null, invalidTextLocation: null };
 
 export function getCurrentRecordStep({ session, steps }: SessionRecord): Step {
   const step = steps[session.currentStepIndex];
@@ -24,7 +25,7 @@ export function createRecord(title: string, { timestamp, createId }: ChangeConte
     updatedAt: timestamp,
     currentStepIndex: 0,
     slideshowSecondsPerStep: DEFAULT_SECONDS_PER_STEP,
-    invalidText: null,
+    ...NO_INVALID_TEXT,
   };
   const startStep: Step = {
     id: createId(),
@@ -107,7 +108,7 @@ export function copyRecord(
   const steps = record.steps.map((step) => ({ ...step, id: createId(), sessionId }));
   return updateSession(
     { ...record, steps },
-    { id: sessionId, title, createdAt: timestamp, updatedAt: timestamp, invalidText: null },
+    { id: sessionId, title, createdAt: timestamp, updatedAt: timestamp, ...NO_INVALID_TEXT },
   );
 }
 

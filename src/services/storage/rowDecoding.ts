@@ -1,6 +1,15 @@
 import * as v from 'valibot';
 
-import { ASSUMPTIONS, type Step, type SymbolDefinition } from '../../lib/derivation/model';
+import {
+  ASSUMPTIONS,
+  type Session,
+  type Step,
+  type SymbolDefinition,
+} from '../../lib/derivation/model';
+
+export interface SessionRow extends Omit<Session, 'invalidTextLocation'> {
+  readonly invalidTextLocation: string | null;
+}
 
 type StepJsonField = 'diffRemoved' | 'diffAdded' | 'operation' | 'conditions' | 'symbols';
 
@@ -47,6 +56,21 @@ const stepJsonSchema = v.object({
   verdict: v.nullable(createJsonSchema(verdictSchema)),
 });
 
+const rangeSchema = v.object({ start: v.number(), end: v.number() });
+
+const targetSchema = v.variant('kind', [
+  v.object({
+    kind: v.literal('selection'),
+    selection: v.object({ path: v.string(), range: v.optional(rangeSchema) }),
+  }),
+  v.object({ kind: v.literal('caret'), caret: v.object({ path: v.string(), index: v.number() }) }),
+]);
+
+const textLocationSchema = v.fallback(
+  v.nullable(createJsonSchema(v.object({ source: v.string(), target: targetSchema }))),
+  null,
+);
+
 const UNREADABLE_FIELDS: Pick<Step, StepJsonField | 'verdict'> = {
   diffRemoved: [],
   diffAdded: [],
@@ -55,6 +79,11 @@ const UNREADABLE_FIELDS: Pick<Step, StepJsonField | 'verdict'> = {
   symbols: [],
   verdict: null,
 };
+
+/** Invalid text with a damaged location is kept, as text for the whole formula. */
+export function decodeSession(row: SessionRow): Session {
+  return { ...row, invalidTextLocation: v.parse(textLocationSchema, row.invalidTextLocation) };
+}
 
 /**
  * A damaged row gives an unreadable step, so that the rest of its session still opens. Its source

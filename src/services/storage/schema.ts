@@ -48,6 +48,8 @@ const MIGRATIONS: readonly string[] = [
      key TEXT PRIMARY KEY,
      value TEXT NOT NULL
    ) STRICT;`,
+
+  'ALTER TABLE sessions ADD COLUMN invalid_text_location TEXT',
 ];
 
 /** Configures the connection and migrates to the latest version. Throws `NewerDatabaseError`. */

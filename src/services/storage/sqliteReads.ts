@@ -1,12 +1,20 @@
-import type { Session, SessionRecord, SessionSummary } from '../../lib/derivation/model';
+import type { SessionRecord, SessionSummary } from '../../lib/derivation/model';
 import type { Database } from './database';
-import { decodeStep, decodeSymbol, type StepRow } from './rowDecoding';
+import {
+  decodeSession,
+  decodeStep,
+  decodeSymbol,
+  type SessionRow,
+  type StepRow,
+} from './rowDecoding';
 import type { Preferences } from './sessionStorage';
+
+type SummaryRow = SessionRow & Pick<SessionSummary, 'stepCount' | 'currentSource'>;
 
 const SESSION_COLUMNS = `
   id, title, created_at AS createdAt, updated_at AS updatedAt,
   current_step_index AS currentStepIndex, slideshow_seconds_per_step AS slideshowSecondsPerStep,
-  invalid_text AS invalidText`;
+  invalid_text AS invalidText, invalid_text_location AS invalidTextLocation`;
 
 const SELECT_SUMMARIES = `
   SELECT ${SESSION_COLUMNS}, step_count AS stepCount, current_source AS currentSource
@@ -22,8 +30,9 @@ const SELECT_SYMBOLS = `
   SELECT name, kind, assumptions, row_count AS "rows", column_count AS cols
   FROM symbols WHERE session_id = ? ORDER BY position`;
 
-export function selectSummaries(database: Database): Promise<SessionSummary[]> {
-  return database.getAllAsync<SessionSummary>(SELECT_SUMMARIES, []);
+export async function selectSummaries(database: Database): Promise<SessionSummary[]> {
+  const rows = await database.getAllAsync<SummaryRow>(SELECT_SUMMARIES, []);
+  return rows.map((row) => ({ ...row, ...decodeSession(row) }));
 }
 
 /** Throws if steps are missing, because a write to such a session could replace the wrong row. */
@@ -31,7 +40,7 @@ export async function selectRecord(
   database: Database,
   sessionId: string,
 ): Promise<SessionRecord | null> {
-  const [session] = await database.getAllAsync<Session>(
+  const [session] = await database.getAllAsync<SessionRow>(
     `SELECT ${SESSION_COLUMNS} FROM sessions WHERE id = ?`,
     [sessionId],
   );
@@ -45,7 +54,7 @@ export async function selectRecord(
   }
   const symbolRows = await database.getAllAsync<unknown>(SELECT_SYMBOLS, [sessionId]);
   return {
-    session,
+    session: decodeSession(session),
     steps: stepRows.map(decodeStep),
     declaredSymbols: symbolRows.map(decodeSymbol),
   };

@@ -8,6 +8,7 @@ import { getStepExpression } from '../../lib/derivation/stepExpression';
 import { createSqliteStorage } from './sqliteStorage';
 
 const VERSION_1_SQL = readFileSync('test/fixtures/databaseVersion1.sql', 'utf8');
+const VERSION_2_SQL = readFileSync('test/fixtures/databaseVersion2.sql', 'utf8');
 
 const createStorage = (database: NodeDatabase) => createSqliteStorage(async () => database);
 
@@ -102,6 +103,7 @@ describe('a version 1 database', () => {
         currentStepIndex: 2,
         slideshowSecondsPerStep: 1.5,
         invalidText: 'x + (',
+        invalidTextLocation: null,
         stepCount: 4,
         currentSource: 'x',
       },
@@ -152,6 +154,59 @@ describe('a version 1 database', () => {
     await actions.flushWrites();
 
     expect((await storage.readSession('session-1'))?.steps[4]?.source).toBe('x**2/2');
+  });
+
+  it('stores the location of invalid text', async () => {
+    const storage = createStorage(createVersion1Database());
+    const actions = (await launchStore(storage)).getState();
+    const location = {
+      source: 'x',
+      target: { kind: 'caret', caret: { path: '', index: 1 } },
+    } as const;
+    await actions.openSession('session-1');
+    actions.setInvalidText('2#', location);
+    await actions.flushWrites();
+
+    expect((await storage.readSession('session-1'))?.session.invalidTextLocation).toEqual(location);
+  });
+
+  it('is migrated by the next call after a failed migration', async () => {
+    const database = createVersion1Database();
+    const storage = createStorage(database);
+    database.onStatement = (sql) => {
+      if (sql.startsWith('PRAGMA user_version =')) throw new Error('disk I/O error');
+    };
+    await expect(storage.listSessions()).rejects.toThrow('disk I/O error');
+
+    database.onStatement = () => {};
+
+    expect((await storage.readSession('session-1'))?.steps).toHaveLength(4);
+  });
+});
+
+describe('a version 2 database', () => {
+  function createVersion2Database() {
+    const database = createVersion1Database();
+    database.sqlite.exec(VERSION_2_SQL);
+    return database;
+  }
+
+  it('reads the location of its invalid text', async () => {
+    const record = await createStorage(createVersion2Database()).readSession('session-1');
+
+    expect(record?.session.invalidTextLocation).toEqual({
+      source: 'a + b + c',
+      target: { kind: 'selection', selection: { path: '', range: { start: 0, end: 2 } } },
+    });
+  });
+
+  it('keeps invalid text whose location is damaged', async () => {
+    const database = createVersion2Database();
+    database.sqlite.exec("UPDATE sessions SET invalid_text_location = '{'");
+
+    const record = await createStorage(database).readSession('session-1');
+
+    expect(record?.session).toMatchObject({ invalidText: 'x + (', invalidTextLocation: null });
   });
 });
 

@@ -5,14 +5,15 @@ import type { SessionWrite, StorageWrite } from './sessionStorage';
 const UPSERT_SESSION = `
   INSERT INTO sessions
     (id, title, created_at, updated_at, current_step_index, slideshow_seconds_per_step,
-     invalid_text, step_count, current_source)
-  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
+     invalid_text, invalid_text_location, step_count, current_source)
+  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
   ON CONFLICT (id) DO UPDATE SET
     title = excluded.title,
     updated_at = excluded.updated_at,
     current_step_index = excluded.current_step_index,
     slideshow_seconds_per_step = excluded.slideshow_seconds_per_step,
     invalid_text = excluded.invalid_text,
+    invalid_text_location = excluded.invalid_text_location,
     step_count = excluded.step_count,
     current_source = excluded.current_source`;
 
@@ -46,6 +47,7 @@ async function saveSession(database: Database, write: SessionWrite): Promise<voi
     session.currentStepIndex,
     session.slideshowSecondsPerStep,
     session.invalidText,
+    session.invalidTextLocation && JSON.stringify(session.invalidTextLocation),
     stepCount,
     currentSource,
   ]);

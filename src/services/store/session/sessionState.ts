@@ -5,6 +5,7 @@ import type {
   SessionSummary,
   StepDraft,
   StepVerdict,
+  TextLocation,
   SymbolDefinition,
 } from '../../../lib/derivation/model';
 import type { Preferences } from '../../storage/sessionStorage';
@@ -84,7 +85,7 @@ export interface StepActions {
   removeCondition(source: string): void;
   setStepVerdict(stepId: string, verdict: StepVerdict): void;
   setSlideshowSpeed(secondsPerStep: number): void;
-  setInvalidText(text: string | null): void;
+  setInvalidText(text: string | null, location?: TextLocation | null): void;
 }
 
 export interface PendingCommitActions {

@@ -114,9 +114,9 @@ export function createStepActions(
     setSlideshowSpeed: (slideshowSecondsPerStep) =>
       updateOpenRecord((record) => updateSession(record, { slideshowSecondsPerStep })),
 
-    setInvalidText(invalidText) {
+    setInvalidText(invalidText, invalidTextLocation = null) {
       if (invalidText === getState().open?.session.invalidText) return;
-      updateOpenRecord((record) => updateSession(record, { invalidText }));
+      updateOpenRecord((record) => updateSession(record, { invalidText, invalidTextLocation }));
     },
   };
 }

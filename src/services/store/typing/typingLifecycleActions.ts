@@ -1,7 +1,7 @@
 import { isBlankStep } from '../../../lib/derivation/blankStep';
+import { getRunLocation, restoreRun } from '../../../lib/typing/storedRun';
 import type { TypingRun } from '../../../lib/typing/typingRun';
-import { getWholeText } from '../../../lib/typing/wholeText';
-import { getCurrentStep } from '../sessionStore';
+import { getCurrentStep, type OpenSession } from '../sessionStore';
 import { KEYBOARD_CLOSED, type TypingRunner } from './typingRunner';
 import type { TypingDependencies, TypingLifecycleActions, TypingStore } from './typingState';
 
@@ -17,7 +17,21 @@ export function createTypingLifecycleActions(
   /** Text that is in no step would otherwise be lost when the system ends the app. */
   function storeInvalidText(): void {
     const { run, error } = getState();
-    sessionStore.getState().setInvalidText(error && run && getWholeText(run));
+    const { setInvalidText } = sessionStore.getState();
+    if (error && run) setInvalidText(run.buffer.text, getRunLocation(run));
+    else setInvalidText(null);
+  }
+
+  function restoreInvalidText(text: string, { session, symbols }: OpenSession): void {
+    const location = session.invalidTextLocation;
+    const run = location && restoreRun(text, location, symbols);
+    if (run) {
+      runner.startRun(run);
+      runner.commitRun();
+    } else {
+      getState().changeSourceText(text);
+      getState().closeKeyboard();
+    }
   }
 
   subscribe(({ error }, previousState) => {
@@ -41,8 +55,7 @@ export function createTypingLifecycleActions(
         runner.startRun(unsavedRun);
         runner.syncRun();
       } else if (state.open.session.invalidText !== null) {
-        getState().changeSourceText(state.open.session.invalidText);
-        getState().closeKeyboard();
+        restoreInvalidText(state.open.session.invalidText, state.open);
       } else if (state.open.steps.length === 1 && isBlankStep(getCurrentStep(state))) {
         getState().startTyping();
       }

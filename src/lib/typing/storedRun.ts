@@ -1,0 +1,22 @@
+import type { SymbolDefinition, TextLocation } from '../derivation/model';
+import { parseStoredSource } from '../derivation/stepExpression';
+import { printSource } from '../expression/printSource';
+import { createBufferWithCursor } from './textBuffer';
+import { createRun, type TypingRun } from './typingRun';
+import { isWholeFormula } from './typingTarget';
+
+/** Where the run's text goes, or null if it replaces the whole formula. */
+export function getRunLocation({ base, target }: TypingRun): TextLocation | null {
+  return isWholeFormula(target) ? null : { source: printSource(base), target };
+}
+
+/** A run in the source field with `text` at `location`. Null if its source is unreadable. */
+export function restoreRun(
+  text: string,
+  { source, target }: TextLocation,
+  symbols: readonly SymbolDefinition[],
+): TypingRun | null {
+  const base = parseStoredSource(source);
+  const buffer = createBufferWithCursor(text, text.length);
+  return base && { ...createRun(base, target, symbols), display: 'text', buffer };
+}
