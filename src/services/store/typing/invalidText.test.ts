@@ -161,6 +161,11 @@ describe('invalid text in one part of a formula, after the app has been ended', 
     expect(typingState).toMatchObject({ mode: 'off', error: { text: 'a + b)' } });
   });
 
+  it('marks its part', async () => {
+    const typingState = await relaunchEditor(typeOverPart('x*y', 'a + b)'));
+    expect(typingState.preview?.selection).toEqual({ path: '1' });
+  });
+
   it('adds no step', async () => {
     const { sessions } = await relaunchStores(typeOverPart('x = 2', '1,5'));
     expect(listOpenSources(sessions)).toEqual(['0', 'x = 2']);

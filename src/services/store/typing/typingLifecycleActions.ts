@@ -1,6 +1,6 @@
 import { isBlankStep } from '../../../lib/derivation/blankStep';
 import { getRunLocation, restoreRun } from '../../../lib/typing/storedRun';
-import type { TypingRun } from '../../../lib/typing/typingRun';
+import { readUnchangedRun, type TypingRun } from '../../../lib/typing/typingRun';
 import { getCurrentStep, type OpenSession } from '../sessionStore';
 import { KEYBOARD_CLOSED, type TypingRunner } from './typingRunner';
 import type { TypingDependencies, TypingLifecycleActions, TypingStore } from './typingState';
@@ -27,6 +27,8 @@ export function createTypingLifecycleActions(
     const run = location && restoreRun(text, location, symbols);
     if (run) {
       runner.startRun(run);
+      // The preview marks the part that the text will replace.
+      setState({ preview: readUnchangedRun({ ...run, display: 'typeset' }).preview });
       runner.commitRun();
     } else {
       getState().changeSourceText(text);
