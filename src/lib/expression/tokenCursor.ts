@@ -43,7 +43,9 @@ export class TokenCursor {
 
   /** Offset -1 is the last consumed token. Offsets outside the list give the end token. */
   peek(offset = 0): Token {
-    return this.tokens[this.index + offset] ?? this.endToken;
+    const index = this.index + offset;
+    // A negative index is a property name, and one such read slows every later read here.
+    return (index < 0 ? undefined : this.tokens[index]) ?? this.endToken;
   }
 
   advance(): Token {

@@ -69,6 +69,9 @@ const NOTATIONS: Record<Token['kind'], readonly Notation[]> = {
   end: [],
 };
 
+/** Most operands are followed by one of these, which spares the test for each kind of suffix. */
+const COMMON_NON_SUFFIXES: ReadonlySet<string> = new Set('+-*/=<>,()}');
+
 /** The grammar of source, extended with implicit products and textbook notation. */
 export class InputParser extends Parser {
   readonly spans = new Map<Expression, TextSpan>();
@@ -198,7 +201,7 @@ export class InputParser extends Parser {
   }
 
   protected override parseSuffix(operand: Expression, first: Token): Expression | null {
-    if (this.peek().kind !== 'operator' || this.isAt('+') || this.isAt('-')) return null;
+    if (this.peek().kind !== 'operator' || COMMON_NON_SUFFIXES.has(this.peek().text)) return null;
     // `.[k]` is how LaTeX's marked entry is translated: an index after any operand.
     if (this.isAt('[', 1) && this.accept('.')) return super.parseSuffix(operand, first);
     if (this.isAt('[') && !isAtIndex(this)) return null;

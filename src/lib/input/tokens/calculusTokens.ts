@@ -8,6 +8,7 @@ import {
   createToken,
   DIFFERENTIAL,
   getDepthChange,
+  hasOperator,
   isName,
   isOperandEnd,
   isTermBoundary,
@@ -34,7 +35,8 @@ function isDifferentialAt(tokens: readonly Token[], index: number): boolean {
 }
 
 /** Marks each integral's differential, and moves it to the end of the integrand: `∫ dx/x`. */
-export function markDifferentials(tokens: readonly Token[]): Token[] {
+export function markDifferentials(tokens: readonly Token[]): readonly Token[] {
+  if (!hasOperator(tokens, '∫')) return tokens;
   const result: Token[] = [];
   const integrals: OpenIntegral[] = [];
   let depth = 0;
@@ -84,17 +86,17 @@ function getSideTokenCount(tokens: readonly Token[], index: number, isBare: bool
 }
 
 /** Replaces the side after a limit's point, as in `x -> 0^+`, by one `side+` or `side-` token. */
-export function markLimitSides(tokens: readonly Token[]): Token[] {
+export function markLimitSides(tokens: readonly Token[]): readonly Token[] {
+  if (!hasOperator(tokens, '->')) return tokens;
   const result: Token[] = [];
   let arrowIndex = -Infinity;
   let pointDepth = 0;
   /** Without brackets around `x->0`, the point ends at the first gap. */
   let isBare = false;
-  const hasArrow = tokens.some((token) => isOperator(token, '->'));
   for (let index = 0, token; (token = tokens[index]); index++) {
     const isInPoint = index - arrowIndex <= MAX_POINT_TOKEN_COUNT && pointDepth >= 0;
     // `^{+}` can be nothing else, so it is a side after a point of any length.
-    const isBracedSide = hasArrow && isOperator(token, '**') && isOperator(tokens[index + 1], '{');
+    const isBracedSide = isOperator(token, '**') && isOperator(tokens[index + 1], '{');
     const count =
       isBracedSide || (isInPoint && pointDepth === 0)
         ? getSideTokenCount(tokens, index, isBare)

@@ -7,7 +7,8 @@ import { createToken, isName } from './tokenKinds';
  * Joins each `Symbol("d")` into one name token. Its text keeps the quotes, so that no rule takes it
  * for a constant, a function or a differential.
  */
-export function joinLiteralNames(tokens: readonly Token[]): Token[] {
+export function joinLiteralNames(tokens: readonly Token[]): readonly Token[] {
+  if (!tokens.some(({ kind }) => kind === 'string')) return tokens;
   const result: Token[] = [];
   for (let index = 0, token; (token = tokens[index]); index++) {
     const [name, closing] = [tokens[index + 2], tokens[index + 3]];

@@ -136,13 +136,12 @@ export function replacePhrases(tokens: readonly Token[], { knownNames }: InputCo
   let isOfPending = false;
   for (let index = 0, token; (token = tokens[index]); index++) {
     const isWord = token.kind === 'name' && !knownNames.has(token.text);
-    const word = token.text.toLowerCase();
-    const phrase =
-      isWord && FIRST_WORDS.has(word)
-        ? PHRASES.find(
-            (candidate) => candidate.words[0] === word && isPhraseAt(tokens, index, candidate),
-          )
-        : undefined;
+    const word = isWord ? token.text.toLowerCase() : '';
+    const phrase = FIRST_WORDS.has(word)
+      ? PHRASES.find(
+          (candidate) => candidate.words[0] === word && isPhraseAt(tokens, index, candidate),
+        )
+      : undefined;
     const setOperator = isWord && isName(token, 'in', 'U') && findSetOperator(tokens, index);
     if (phrase) {
       index += phrase.words.length - 1;

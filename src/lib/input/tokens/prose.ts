@@ -118,7 +118,7 @@ function removeInstruction(
 }
 
 /** Drops the words of an exercise around its formula, and reads `for x > 0` as another part. */
-export function removeProse(sentence: readonly Token[], context: InputContext): Token[] {
+export function removeProse(sentence: readonly Token[], context: InputContext): readonly Token[] {
   const tokens = removeInstruction(
     removeExerciseNumber(removeExerciseLabel(sentence, context), context),
     context,
@@ -127,6 +127,7 @@ export function removeProse(sentence: readonly Token[], context: InputContext): 
     token?.kind === 'name' &&
     CONNECTIVE_PATTERN.test(token.text) &&
     !context.knownNames.has(token.text);
+  if (!tokens.some(isConnective)) return tokens;
   const endsWithUnknown = tokens.length > 2 && isConnective(tokens.at(-2)) && isName(tokens.at(-1));
   const instructionCount = isName(tokens.at(-3), 'solve', 'Solve') ? 1 : 0;
   const formula = endsWithUnknown

@@ -6,6 +6,7 @@ import {
   areAdjacent,
   createToken,
   getDepthChange,
+  hasOperator,
   isOperandEnd,
   isOperandStart,
   isRelationOperator,
@@ -29,7 +30,8 @@ function isEquationNumber(line: readonly Token[], previousLine: readonly Token[]
 }
 
 /** A line break separates two formulas, unless an operator carries one across it. */
-export function resolveLineBreaks(tokens: readonly Token[]): Token[] {
+export function resolveLineBreaks(tokens: readonly Token[]): readonly Token[] {
+  if (!hasOperator(tokens, '\n')) return tokens;
   const lines: Token[][] = [[]];
   for (const token of tokens) {
     if (isOperator(token, '\n')) lines.push([]);
@@ -95,7 +97,8 @@ function expandRows(opening: Token, content: readonly Token[], closing: Token): 
 }
 
 /** Rewrites MATLAB's `[1 2; 3 4]` and NumPy's printed rows as nested lists. */
-export function expandMatrixRows(tokens: readonly Token[]): Token[] {
+export function expandMatrixRows(tokens: readonly Token[]): readonly Token[] {
+  if (!hasOperator(tokens, '[')) return tokens;
   const result: Token[] = [];
   let openingIndex: number | null = null;
   for (const token of tokens) {
@@ -112,7 +115,8 @@ export function expandMatrixRows(tokens: readonly Token[]): Token[] {
 }
 
 /** Turns `;`, and `and` at the top level, into the grammar's comma. */
-export function resolveConjunctions(tokens: readonly Token[]): Token[] {
+export function resolveConjunctions(tokens: readonly Token[]): readonly Token[] {
+  if (!tokens.some((token) => isOperator(token, ';', ':', 'and', 'or'))) return tokens;
   let depth = 0;
   return flatMapArray(tokens, (token, index) => {
     depth += getDepthChange(token);

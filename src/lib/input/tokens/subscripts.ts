@@ -43,7 +43,9 @@ function readSubscript(
 }
 
 /** Joins `x_{12}`, `θ_1` and `x_θ` into single names, and `Δx` into `Delta_x`. */
-export function joinSubscripts(scannedTokens: readonly Token[], text: string): Token[] {
+export function joinSubscripts(scannedTokens: readonly Token[], text: string): readonly Token[] {
+  if (!scannedTokens.some((token) => token.text.includes('_') || token.text === 'Delta'))
+    return scannedTokens;
   const tokens = flatMapArray(scannedTokens, detachUnderscore);
   const result: Token[] = [];
   for (let index = 0, token; (token = tokens[index]); index++) {

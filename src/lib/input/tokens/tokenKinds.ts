@@ -39,6 +39,10 @@ function isWord(token: Token | undefined): boolean {
   return token?.kind === 'name' || token?.kind === 'number';
 }
 
+export function hasOperator(tokens: readonly Token[], text: string): boolean {
+  return tokens.some((token) => token.text === text && token.kind === 'operator');
+}
+
 function isOperatorIn(token: Token | undefined, texts: ReadonlySet<string>): boolean {
   return token?.kind === 'operator' && texts.has(token.text);
 }

@@ -20,7 +20,7 @@ import { resolveWolframCalls } from './wolframCalls';
 import { resolveWords } from './words';
 
 /** Resolves everything about typed text that needs no tree, in linear passes over its tokens. */
-export function tokenizeInput(context: InputContext): Token[] {
+export function tokenizeInput(context: InputContext): readonly Token[] {
   let tokens: readonly Token[] = trimPunctuation(
     joinAsciiSigns(scanTokens(context.text)),
     context.isPartial,

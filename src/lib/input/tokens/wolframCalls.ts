@@ -3,7 +3,7 @@ import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import { findFunction } from '../functionNames';
 import type { InputContext } from '../inputContext';
-import { areAdjacent, createToken, getDepthChange } from './tokenKinds';
+import { areAdjacent, createToken, getDepthChange, hasOperator } from './tokenKinds';
 
 /** Wolfram orders the two arguments of these the other way round, so they are left to be refused. */
 const REORDERED_FUNCTIONS = ['Log', 'ArcTan'];
@@ -23,7 +23,11 @@ function isFunctionHead(token: Token | undefined, { knownNames }: InputContext):
  * Rewrites `Integrate[f, {x, 0, 1}]`, which would read as an entry, with round brackets. Inside such
  * a call, braces are a tuple, and nested braces are a matrix.
  */
-export function resolveWolframCalls(tokens: readonly Token[], context: InputContext): Token[] {
+export function resolveWolframCalls(
+  tokens: readonly Token[],
+  context: InputContext,
+): readonly Token[] {
+  if (!hasOperator(tokens, '[')) return tokens;
   /** For each open bracket, the pair that replaces it, if any. */
   const replacements: (string | undefined)[] = [];
 
