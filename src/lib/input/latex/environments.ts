@@ -107,15 +107,7 @@ export function translateCases(item: LatexItem, { translate }: Translator): Tran
   });
   const rows = cells.map((row) => row.map(translate));
   if (!isPiecewise)
-    return joinTranslations(
-      item,
-      '(',
-      joinWithCommas(
-        item,
-        rows.map((row) => flattenArray(row)),
-      ),
-      ')',
-    );
+    return joinTranslations(item, '(', joinWithCommas(item, rows.map(flattenArray)), ')');
   if (rows.some(([, ...condition]) => PARITY_PATTERN.test(getText(flattenArray(condition))))) {
     throw new ParseError('Write “n even” as n mod 2 = 0, and “n odd” as n mod 2 = 1', item.span);
   }

@@ -40,8 +40,9 @@ export function joinTranslations(
 }
 
 export function joinWithCommas(item: LatexItem, parts: readonly Translation[]): Translation {
-  const comma = { text: ', ', origin: item.span };
-  return flatMapArray(parts, (part, index) => (index === 0 ? part : [comma, createBundle(part)]));
+  return flatMapArray(parts, (part, index) =>
+    index === 0 ? part : joinTranslations(item, ', ', part),
+  );
 }
 
 /** A tuple of several parts, or else the only part. */

@@ -9,8 +9,8 @@ function isAtCountName(parser: InputParser): boolean {
   if (parser.peek().text !== 'N') return false;
   let hasVariable = false;
   for (let offset = 1, end = skipAtom(parser, 1); offset < end; offset++) {
+    if (parser.isAt(',', offset)) return false;
     const { kind, text } = parser.peek(offset);
-    if (kind === 'operator' && text === ',') return false;
     hasVariable ||=
       kind === 'name' && !isConstantName(text) && (text === 'N' || !findFunction(text));
   }

@@ -102,7 +102,7 @@ export function markLimitSides(tokens: readonly Token[]): readonly Token[] {
         ? getSideTokenCount(tokens, index, isBare)
         : 0;
     if (count > 0) {
-      const isRight = tokens.slice(index, index + count).some((part) => isOperator(part, '+'));
+      const isRight = hasOperator(tokens.slice(index, index + count), '+');
       result.push(createToken('operator', isRight ? 'side+' : 'side-', token));
       index += count - 1;
       arrowIndex = -Infinity;

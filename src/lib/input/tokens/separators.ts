@@ -58,12 +58,12 @@ function isEntryGap(previous: Token | undefined, token: Token, next: Token | und
 
 /** Whether `content`, between square brackets, separates its entries by spaces alone. */
 function hasSpacedEntries(content: readonly Token[]): boolean {
-  if (content.some((token) => isOperator(token, ','))) return false;
+  if (hasOperator(content, ',')) return false;
   const isNumeric = content.every((token) => token.kind === 'number' || isOperator(token, '-'));
   const hasAdjacentNumbers = content.some(
     (token, index) => token.kind === 'number' && content[index + 1]?.kind === 'number',
   );
-  return (isNumeric && hasAdjacentNumbers) || content.some((token) => isOperator(token, ';'));
+  return (isNumeric && hasAdjacentNumbers) || hasOperator(content, ';');
 }
 
 /** The `;` of `[O(x; x -> 0)]` separates arguments instead of rows. */
@@ -90,7 +90,7 @@ function expandRows(opening: Token, content: readonly Token[], closing: Token): 
       ? [createToken('operator', ',', { start: token.start - 1, end: token.start - 1 }), token]
       : [token];
   });
-  const hasRows = content.some((token) => isOperator(token, ';'));
+  const hasRows = hasOperator(content, ';');
   return hasRows
     ? [opening, opening, ...entries, closing, closing]
     : [opening, ...entries, closing];
@@ -116,7 +116,7 @@ export function expandMatrixRows(tokens: readonly Token[]): readonly Token[] {
 
 /** Turns `;`, and `and` at the top level, into the grammar's comma. */
 export function resolveConjunctions(tokens: readonly Token[]): readonly Token[] {
-  if (!tokens.some((token) => isOperator(token, ';', ':', 'and', 'or'))) return tokens;
+  if (!hasOperator(tokens, ';', ':', 'and', 'or')) return tokens;
   let depth = 0;
   return flatMapArray(tokens, (token, index) => {
     depth += getDepthChange(token);

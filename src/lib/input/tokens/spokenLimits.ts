@@ -80,10 +80,10 @@ export function resolveSpokenLimits(tokens: Tokens): Tokens {
   const rewrittenTokens = rewriteOperator(tokens);
   if (rewrittenTokens) return rewrittenTokens;
 
-  const hasOperator = tokens.some(
+  const hasBigOperator = tokens.some(
     (token) => isOperator(token, '∑', '∏', '∫') || isName(token, 'Sigma', 'sum'),
   );
-  const word = tokens.find((token) => isName(token, 'from')) ?? (hasOperator ? end : undefined);
+  const word = tokens.find((token) => isName(token, 'from')) ?? (hasBigOperator ? end : undefined);
   if (word && end) throw new ParseError('Give the limits like this: ∫_0^1 or ∑_{k=1}^n', word);
   return tokens;
 }

@@ -39,8 +39,8 @@ function isWord(token: Token | undefined): boolean {
   return token?.kind === 'name' || token?.kind === 'number';
 }
 
-export function hasOperator(tokens: readonly Token[], text: string): boolean {
-  return tokens.some((token) => token.text === text && token.kind === 'operator');
+export function hasOperator(tokens: readonly Token[], ...texts: readonly string[]): boolean {
+  return tokens.some(({ kind, text }) => kind === 'operator' && texts.includes(text));
 }
 
 function isOperatorIn(token: Token | undefined, texts: ReadonlySet<string>): boolean {
