@@ -60,7 +60,7 @@ describe('FormulaCanvas', () => {
     expect(typeset).not.toHaveBeenCalled();
   });
 
-  it('typesets the result of Delete before the finger lifts', () => {
+  it('typesets the result of Delete on touch start', () => {
     const app = renderCanvas(['p + q + r'], { width: 390, height: 200 });
     act(() => app.stores.editor.getState().select({ path: '1' }));
     const renderMathml = jest.spyOn(mathjax, 'renderMathml');

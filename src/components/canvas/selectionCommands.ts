@@ -34,7 +34,7 @@ export interface Command {
   readonly icon: IconComponent;
   /** Null disables the command. */
   readonly run: (() => void) | null;
-  /** Runs when a finger lands on the button, to make `run` faster. */
+  /** Runs on touch start, to reduce the latency of `run`. */
   readonly prepare?: () => void;
 }
 

@@ -16,7 +16,7 @@ export interface CanvasActions {
   tapNode(path: Path): void;
   setCaret(caret: Caret): void;
   applyEdit(result: EditResult): void;
-  /** Has `result` typeset while the finger is still on its button. */
+  /** Prefetches the layout of `result`. */
   prepareEdit(result: EditResult): void;
 }
 

@@ -92,11 +92,11 @@ export function KeyCaptureField(): ReactElement | null {
   const isScreenFocused = useIsFocused();
   const hasTarget = useEditorStore((state) => state.selection !== null || state.caret !== null);
   // Removing a focused field is slow, so it follows the frame that shows a deletion.
-  const hadTarget = useDeferredValue(hasTarget);
+  const deferredHasTarget = useDeferredValue(hasTarget);
   const isListening = useTypingStore(
     ({ mode, run, isSelectionTypable }) =>
       mode === 'formula' ||
-      (mode === 'off' && !run && (hasTarget || hadTarget) && isSelectionTypable),
+      (mode === 'off' && !run && (hasTarget || deferredHasTarget) && isSelectionTypable),
   );
   const keyboard = useTypingStore((state) => state.keyboard);
   const [resetCount, setResetCount] = useState(0);

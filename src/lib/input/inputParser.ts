@@ -69,7 +69,7 @@ const NOTATIONS: Record<Token['kind'], readonly Notation[]> = {
   end: [],
 };
 
-/** Most operands are followed by one of these, which spares the test for each kind of suffix. */
+/** Most operands are followed by one of these, so the suffix checks can be skipped. */
 const COMMON_NON_SUFFIXES: ReadonlySet<string> = new Set('+-*/=<>,()}');
 
 /** The grammar of source, extended with implicit products and textbook notation. */

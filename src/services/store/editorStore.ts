@@ -30,7 +30,7 @@ interface EditorData {
 export interface EditorState extends EditorData {
   /** False if `expression` comes from a new direct edit, whose result must appear at once. */
   readonly isChangeAnimated: boolean;
-  /** The result of the button that a finger is on, or was last on. The canvas typesets it early. */
+  /** The result of the button that had the last touch start. The canvas prefetches its layout. */
   readonly upcomingExpression: Expression | null;
   /** Null clears the selection and the caret. */
   select(selection: Selection | null): void;
