@@ -1,6 +1,6 @@
 import type { Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
-import { isRelationSign } from './symbols';
+import { hasRelationSign } from './symbols';
 import { isCharacter, joinTranslations, joinWithCommas, type Translation } from './translation';
 
 /** Desmos ends a formula with its domain: `y = x^2 \{0 < x < 3\}`. Null for any other braces. */
@@ -12,7 +12,7 @@ export function translateRestriction(
 ): Translation | null {
   const isAfterOperand =
     previous?.kind === 'group' || (previous?.kind === 'character' && /[\w)|]/.test(previous.name));
-  if (!isAfterOperand || next || !content.some(isRelationSign)) return null;
+  if (!isAfterOperand || next || !hasRelationSign(content)) return null;
   const isOneCondition = !content.some(
     (part) => isCharacter(part, ',', ':', '|') || part.name === 'mid',
   );
@@ -27,7 +27,7 @@ export function translateBracedCases(
 ): Translation | null {
   const isCase = (sides: LatexItem[][], index: number): boolean =>
     sides.length === 2
-      ? (sides[0] ?? []).some(isRelationSign)
+      ? hasRelationSign(sides[0] ?? [])
       : sides.length === 1 && index > 0 && index === entries.length - 1;
   if (!entries.every(isCase)) return null;
   const pieces = entries.map((sides) => {

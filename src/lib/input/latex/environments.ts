@@ -2,7 +2,7 @@ import { flattenArray } from '../../../utils/flatMapArray';
 import { ParseError } from '../../expression/parseError';
 import type { Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
-import { isRelationSign } from './symbols';
+import { hasRelationSign, isRelationSign } from './symbols';
 import {
   getText,
   isBlank,
@@ -80,7 +80,7 @@ function removeEquationNumber(row: readonly Cell[]): readonly Cell[] {
   const equation = trimCell(flattenArray(cells));
   const last = equation.at(-1);
   const isComplete = last && !isRelationSign(last) && !isCharacter(last, '+', '-');
-  return isComplete && equation.some(isRelationSign) ? cells : row;
+  return isComplete && hasRelationSign(equation) ? cells : row;
 }
 
 /** Without `&`, a row's condition follows a comma, a wide space or a word: `1, \quad x > 0`. */
@@ -91,7 +91,8 @@ function separateCondition(row: readonly Cell[]): readonly Cell[] {
   const [value = [], ...others] = splitItems(cell, isGap);
   return row.length > 1 ||
     others.length === 0 ||
-    value.some((item) => isRelationSign(item) || isCommand(item, 'in'))
+    hasRelationSign(value) ||
+    value.some((item) => isCommand(item, 'in'))
     ? row
     : [value, cell.slice(value.length + 1)];
 }
@@ -119,7 +120,7 @@ export function translateCases(item: LatexItem, { translate }: Translator): Tran
 
 export function translateEnvironment(item: LatexItem, translator: Translator): Translation {
   if (/^[dr]?cases$/.test(item.name)) return translateCases(item, translator);
-  const hasRelation = item.name === 'array' && item.children.some(isRelationSign);
+  const hasRelation = item.name === 'array' && hasRelationSign(item.children);
   if (LINES_PATTERN.test(item.name) || hasRelation) {
     return readRows(item).flatMap((row) =>
       joinTranslations(item, translator.translate(flattenArray(removeEquationNumber(row))), '\n'),

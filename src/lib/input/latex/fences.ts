@@ -20,7 +20,7 @@ import {
 function readLeftRight(
   item: LatexItem,
   reader: ItemReader,
-): { opening: readonly LatexItem[]; content: LatexItem[]; closing: readonly LatexItem[] } {
+): { opening: readonly LatexItem[]; content: readonly LatexItem[]; closing: readonly LatexItem[] } {
   const opening = reader.readArgument(item);
   const content = reader.readEnclosed(
     item,
@@ -31,7 +31,7 @@ function readLeftRight(
 }
 
 /** Reads `(…)`, `[…]`, `\{…\}` or `\left…\right`, and returns what is inside. */
-export function readBracketContent(command: LatexItem, reader: ItemReader): LatexItem[] {
+export function readBracketContent(command: LatexItem, reader: ItemReader): readonly LatexItem[] {
   reader.peekVisible();
   if (isCommand(reader.read(), 'left')) return readLeftRight(command, reader).content;
   return reader.readEnclosed(command, isOpeningBracket, isClosingBracket);

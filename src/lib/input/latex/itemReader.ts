@@ -67,12 +67,14 @@ export class ItemReader {
     opening: LatexItem,
     isOpening: (item: LatexItem) => boolean,
     isClosing: (item: LatexItem) => boolean,
-  ): LatexItem[] {
+  ): readonly LatexItem[] {
     const start = this.index;
     let depth = 1;
     for (let item; (item = this.read());) {
       depth += Number(isOpening(item)) - Number(isClosing(item));
-      if (depth === 0) return this.items.slice(start, this.index - 1);
+      if (depth > 0) continue;
+      const first = this.items[start];
+      return first?.kind === 'fenced' ? first.children : this.items.slice(start, this.index - 1);
     }
     throw new ParseError('This bracket is never closed', opening.span);
   }

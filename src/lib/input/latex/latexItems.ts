@@ -6,11 +6,18 @@ import {
   TOO_MANY_NODES_MESSAGE,
 } from '../../expression/limits';
 import { ParseError, type TextSpan } from '../../expression/parseError';
-import { isCharacter, isClosingBracket, isCommand, isOpeningBracket } from './translation';
+import { nestFences } from './nestFences';
+import {
+  isCharacter,
+  isClosingBracket,
+  isCommand,
+  isOpeningBracket,
+  joinItemTexts,
+} from './translation';
 
 /** One unit of LaTeX, which a command can take as an argument. */
 export interface LatexItem {
-  readonly kind: 'character' | 'command' | 'group' | 'environment';
+  readonly kind: 'character' | 'command' | 'group' | 'environment' | 'fenced';
   /** The character, or the name of the command or environment. */
   readonly name: string;
   readonly children: readonly LatexItem[];
@@ -78,7 +85,7 @@ function createUnmatchedError(command: string, { start }: TextSpan): ParseError 
 }
 
 /** Parses math-mode LaTeX in one pass. Braces that are still open at the end close there. */
-export function parseLatexItems(latex: string): LatexItem[] {
+export function parseLatexItems(latex: string): readonly LatexItem[] {
   checkNodeCount(latex);
   const parents: OpenItem[] = [];
   let current: OpenItem = { kind: 'group', name: '', children: [], span: { start: 0, end: 0 } };
@@ -90,8 +97,10 @@ export function parseLatexItems(latex: string): LatexItem[] {
   }
 
   function closeItem(end: number): void {
-    const text = current.name + current.children.map((child) => child.text).join('');
-    const item = { ...current, text, span: { start: current.span.start, end } };
+    const { kind, name } = current;
+    const children = nestFences(current.children);
+    const span = { start: current.span.start, end };
+    const item = { kind, name, children, text: name + joinItemTexts(children), span };
     current = parents.pop() ?? current;
     appendItem(current.children, item);
   }
@@ -122,5 +131,5 @@ export function parseLatexItems(latex: string): LatexItem[] {
     if (current.kind === 'environment') throw createUnmatchedError('\\begin', current.span);
     closeItem(latex.length);
   }
-  return current.children;
+  return nestFences(current.children);
 }

@@ -97,6 +97,13 @@ export function isRelationSign({ kind, name }: LatexItem): boolean {
   return /^([=<>]|[<>!]=)$/.test((kind === 'command' ? SYMBOL_COMMANDS.get(name) : name) ?? '');
 }
 
+/** Whether `items` have a relation sign outside every group and environment. */
+export function hasRelationSign(items: readonly LatexItem[]): boolean {
+  return items.some((item) =>
+    item.kind === 'fenced' ? hasRelationSign(item.children) : isRelationSign(item),
+  );
+}
+
 /** The typed text of the words that `\text` holds in formulas. */
 export const TEXT_WORDS: ReadonlyMap<string, string> = new Map([
   ...['if', 'for', 'when', 'where', 'with'].map((word): [string, string] => [word, '\n']),

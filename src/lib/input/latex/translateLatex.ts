@@ -39,6 +39,8 @@ function translateItem(item: LatexItem, reader: ItemReader, translator: Translat
       return translateCommand(item, reader, translator);
     case 'environment':
       return translateEnvironment(item, translator);
+    case 'fenced':
+      return translator.translate(item.children);
     case 'group':
       // Braces that no command takes are invisible on the page, so they do not group.
       return translateCombination(item, reader, translator) ?? translator.translate(item.children);

@@ -75,12 +75,13 @@ export function isClosingBracket({ kind, name }: LatexItem): boolean {
   return kind === 'command' ? name === '}' || name === 'mathclose' : name === ')' || name === ']';
 }
 
+export function joinItemTexts(items: readonly LatexItem[]): string {
+  return items.reduce((text, item) => text + item.text, '');
+}
+
 /** The items as written, without braces or spaces at the ends: `\mathrm{T}` is `\mathrmT`. */
 export function printItems(items: readonly LatexItem[]): string {
-  return items
-    .map(({ text }) => text)
-    .join('')
-    .trim();
+  return joinItemTexts(items).trim();
 }
 
 export function isBlank(items: readonly LatexItem[]): boolean {
