@@ -1,3 +1,4 @@
+import { flatMapArray } from '../../utils/flatMapArray';
 import { createSymbol } from './builders';
 import type { Expression } from './expression';
 import { getChildren, mapChildren } from './path';
@@ -22,7 +23,7 @@ export function isIntegral(node: Expression): boolean {
 
 /** Variables that follow the body, each bare or at the head of a `(variable, …)` tuple. */
 function listRangeVariables(args: readonly Expression[], isDerivative: boolean): BinderVariable[] {
-  return args.flatMap((argument, argumentIndex) => {
+  return flatMapArray(args, (argument, argumentIndex) => {
     const [head = argument, ...bounds] = argument.kind === 'tuple' ? argument.children : [];
     const staysFree = isDerivative || bounds.length === 0;
     return argumentIndex === 0 ? [] : [{ node: head, argumentIndex, staysFree }];

@@ -8,6 +8,7 @@ export interface Token extends TextSpan {
 
 /** Drops redundant zeros and points: `08` is `8`, `.5` is `0.5`, `5.` is `5`. */
 export function normalizeNumber(text: string): string {
+  if (/^(?:0|[1-9]\d*)$/.test(text)) return text;
   return text
     .toLowerCase()
     .replace(/^0+(?=\d)/, '')

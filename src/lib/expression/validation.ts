@@ -35,25 +35,28 @@ export function isArithmetic(node: Expression): boolean {
   return ['sum', 'product', 'quotient', 'power', 'transpose'].includes(node.kind);
 }
 
+/** Whether the children of `node` can be relations and strings. */
+function acceptsAnyValue(node: Expression): boolean {
+  return ['call', 'keyword', 'tuple', 'list'].includes(node.kind) && !isArithmetic(node);
+}
+
 function findChildError(parent: Expression, child: Expression): string | null {
-  const acceptsAnyValue = ['call', 'keyword', 'tuple', 'list'].includes(parent.kind);
-  const isArgument = acceptsAnyValue && !isArithmetic(parent);
   switch (child.kind) {
     case 'system':
       return parent.kind === 'disjunction' ? null : NESTED_EQUATION_MESSAGE;
     case 'relation':
     case 'disjunction':
       // The commas of a system would separate arguments.
-      if (isArgument && child.children.some(({ kind }) => kind === 'system')) {
+      if (acceptsAnyValue(parent) && child.children.some(({ kind }) => kind === 'system')) {
         return 'Inside a function, write And(…) for conditions that hold together';
       }
-      return isArgument || parent.kind === 'system' || parent.kind === 'disjunction'
+      return acceptsAnyValue(parent) || parent.kind === 'system' || parent.kind === 'disjunction'
         ? null
         : NESTED_EQUATION_MESSAGE;
     case 'keyword':
       return parent.kind === 'call' ? null : `The option ${child.name} belongs in a function`;
     case 'string':
-      return isArgument ? null : 'Quoted text can only be an option of a function';
+      return acceptsAnyValue(parent) ? null : 'Quoted text can only be an option of a function';
     case 'tuple':
     case 'list':
       return isArithmetic(parent)

@@ -49,28 +49,28 @@ import {
 /** Returns null, consuming nothing, unless its notation starts at the cursor. */
 type Notation = (parser: InputParser) => Expression | null;
 
-/** The notations that can start with each kind of token. */
-const NOTATIONS: Record<Token['kind'], readonly Notation[]> = {
-  name: [parseLeibnizDerivative],
-  number: [parseMixedNumber],
-  operator: [
-    parseLeibnizDerivative,
-    parseBraces,
-    parseHalfOpenInterval,
-    parseFence,
-    parseRadical,
-    parseIntegral,
-    parseSeries,
-    parseLimit,
-    parseSpokenDerivative,
-    parseNegation,
-  ],
-  string: [],
-  end: [],
-};
+const OPERATOR_NOTATIONS: readonly Notation[] = [
+  parseLeibnizDerivative,
+  parseFence,
+  parseRadical,
+  parseIntegral,
+  parseSeries,
+  parseLimit,
+  parseSpokenDerivative,
+  parseNegation,
+];
+const BRACKET_NOTATIONS: readonly Notation[] = [parseLeibnizDerivative, parseHalfOpenInterval];
 
-/** Most operands are followed by one of these, so the suffix checks can be skipped. */
-const COMMON_NON_SUFFIXES: ReadonlySet<string> = new Set('+-*/=<>,()}');
+/** The notations that can start with `token`. */
+function listNotations({ kind, text }: Token): readonly Notation[] {
+  if (kind === 'number') return [parseMixedNumber];
+  if (kind !== 'operator') return text === 'd' ? [parseLeibnizDerivative] : [];
+  if (text === '{') return [parseBraces];
+  return text === '(' || text === '[' ? BRACKET_NOTATIONS : OPERATOR_NOTATIONS;
+}
+
+/** Most operands are followed by one of these, which no typed suffix, factor or infix starts with. */
+const COMMON_OPERATORS: ReadonlySet<string> = new Set('+-*/=<>,)]}');
 
 /** The grammar of source, extended with implicit products and textbook notation. */
 export class InputParser extends Parser {
@@ -78,30 +78,25 @@ export class InputParser extends Parser {
   /** The variables that each differentiated symbol depends on: x for the y of `dy/dx`. */
   readonly dependencies = new Map<string, Set<string>>();
   /** Names that have a prime anywhere in the input. */
-  readonly differentiatedNames: ReadonlySet<string>;
+  readonly differentiatedNames = new Set<string>();
   /** Names that have a one-word index anywhere in the input: the x of `x[n]`. */
-  readonly indexedNames: ReadonlySet<string>;
+  readonly indexedNames = new Set<string>();
   /** The bar or other fence that is open inside the innermost brackets. */
   openFence: string | null = null;
-  private readonly names: ReadonlySet<string>;
+  private readonly names = new Set<string>();
 
   constructor(
     tokens: readonly Token[],
     readonly context: InputContext,
   ) {
     super(tokens, context.text);
-    const listTexts = (matches: readonly Token[]): Set<string> =>
-      new Set(matches.map(({ text }) => text));
-    this.names = listTexts(tokens.filter((token) => isName(token)));
-    this.indexedNames = listTexts(
-      tokens.filter(
-        (token, index) =>
-          isName(token) && isOperator(tokens[index + 1], '[') && isOperator(tokens[index + 3], ']'),
-      ),
-    );
-    this.differentiatedNames = listTexts(
-      tokens.filter((_, index) => tokens[index + 1]?.text === "'"),
-    );
+    tokens.forEach(({ kind, text }, index) => {
+      const next = tokens[index + 1];
+      if (next?.text === "'") this.differentiatedNames.add(text);
+      if (kind !== 'name') return;
+      this.names.add(text);
+      if (isOperator(next, '[') && isOperator(tokens[index + 3], ']')) this.indexedNames.add(text);
+    });
   }
 
   hasName(name: string): boolean {
@@ -123,7 +118,9 @@ export class InputParser extends Parser {
   }
 
   protected override parseRelation(): Expression {
-    const [first, left] = [this.peek(), super.parseRelation()];
+    const first = this.peek();
+    const left = super.parseRelation();
+    if (this.isAtCommonOperator()) return left;
     return parseInfixCalls(
       this,
       { levels: LOGIC_LEVELS, parseOperand: () => super.parseRelation() },
@@ -133,7 +130,9 @@ export class InputParser extends Parser {
   }
 
   override parseSide(): Expression {
-    const [first, left] = [this.peek(), this.parseSum()];
+    const first = this.peek();
+    const left = this.parseSum();
+    if (this.isAtCommonOperator()) return left;
     return parseInfixCalls(
       this,
       { levels: SET_LEVELS, parseOperand: () => this.parseSum() },
@@ -146,6 +145,7 @@ export class InputParser extends Parser {
     const first = this.peek();
     const isLaterTerm = isSign(this.peek(-1)) && isOperandEnd(this.peek(-2));
     let term = super.parseTerm();
+    if (this.isAtCommonOperator()) return term;
     while (isAtModulo(this)) {
       this.advance();
       term = this.finishCall('Mod', [term, super.parseTerm()], first);
@@ -157,6 +157,11 @@ export class InputParser extends Parser {
     return parseEvaluation(this, term, first);
   }
 
+  private isAtCommonOperator(): boolean {
+    const { kind, text } = this.peek();
+    return kind === 'operator' && COMMON_OPERATORS.has(text);
+  }
+
   /** Whether a factor starts at the cursor, given that an operand precedes it. */
   isAtFactor(): boolean {
     return isOperandStart(this.peek()) || (isAtOpeningBar(this) && !isAtEvaluationBar(this));
@@ -164,6 +169,7 @@ export class InputParser extends Parser {
 
   protected override acceptMultiplication(): boolean {
     if (this.accept('*')) return true;
+    if (this.isAtCommonOperator()) return false;
     this.accept(MOVED_DIFFERENTIAL);
     const [previous, next] = [this.peek(-1), this.peek()];
     const isBetweenPowers = this.isAt('**', -2) && this.isAt('**', 1);
@@ -201,7 +207,7 @@ export class InputParser extends Parser {
   }
 
   protected override parseSuffix(operand: Expression, first: Token): Expression | null {
-    if (this.peek().kind !== 'operator' || COMMON_NON_SUFFIXES.has(this.peek().text)) return null;
+    if (this.peek().kind !== 'operator' || this.isAtCommonOperator() || this.isAt('(')) return null;
     // `.[k]` is how LaTeX's marked entry is translated: an index after any operand.
     if (this.isAt('[', 1) && this.accept('.')) return super.parseSuffix(operand, first);
     if (this.isAt('[') && !isAtIndex(this)) return null;
@@ -216,7 +222,7 @@ export class InputParser extends Parser {
   }
 
   private parseOperand(): Expression {
-    for (const parseNotation of NOTATIONS[this.peek().kind]) {
+    for (const parseNotation of listNotations(this.peek())) {
       const node = parseNotation(this);
       if (node) return node;
     }

@@ -113,7 +113,8 @@ export function parseLatexItems(latex: string): readonly LatexItem[] {
     appendItem(current.children, item);
   }
 
-  for (const match of latex.matchAll(TOKEN_PATTERN)) {
+  const pattern = new RegExp(TOKEN_PATTERN);
+  for (let match; (match = pattern.exec(latex));) {
     const { 0: text, 1: boundary, 2: environment = '', 3: command, 4: comment, 5: space } = match;
     const span = { start: match.index, end: match.index + text.length };
     if (comment || (space && absorbsSpace(current.children.at(-1)))) continue;

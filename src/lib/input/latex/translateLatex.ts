@@ -1,7 +1,5 @@
-import { flattenArray } from '../../../utils/flatMapArray';
 import { MAX_SOURCE_LENGTH, TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE } from '../../expression/limits';
 import { ParseError, type TextSpan } from '../../expression/parseError';
-import { MappedText } from '../mappedText';
 import { translateCharacter } from './characters';
 import { translateCommand } from './commands';
 import { translateCombination, translateCongruence } from './discreteMath';
@@ -14,9 +12,9 @@ import { cleanPastedText } from './pastedText';
 import { refuseMisreadings } from './refusals';
 import {
   createBundle,
+  findOrigin,
   getText,
   joinTranslations,
-  listFragments,
   type Translation,
 } from './translation';
 
@@ -62,9 +60,10 @@ function translateSequence(items: readonly LatexItem[], translator: Translator):
   if (congruence) return congruence;
   refuseMisreadings(items);
   const reader = new ItemReader(items);
-  const parts: Translation[] = [];
-  for (let item; (item = reader.read());) parts.push(translateItem(item, reader, translator));
-  return flattenArray(parts);
+  const parts: Translation[number][] = [];
+  for (let item; (item = reader.read());)
+    translateItem(item, reader, translator).forEach((part) => parts.push(part));
+  return parts;
 }
 
 /** Rewrites LaTeX in typed notation, for the one grammar to read. Throws a ParseError. */
@@ -84,9 +83,9 @@ export function translateLatex(latex: string): TranslatedLatex {
   };
   const translation = translator.translate(parseLatexItems(extractMath(cleanPastedText(latex))));
   function getLatexSpan(typedSpan: TextSpan): TextSpan {
-    const mappedText = new MappedText(latex);
-    for (const { text, origin } of listFragments(translation)) mappedText.append(text, origin);
-    return mappedText.getOriginalSpan(typedSpan);
+    const start = findOrigin(translation, typedSpan.start)?.start ?? latex.length;
+    const end = findOrigin(translation, typedSpan.end - 1)?.end ?? latex.length;
+    return { start, end: Math.max(start, end) };
   }
   return { typedText: getText(translation), names, getLatexSpan };
 }

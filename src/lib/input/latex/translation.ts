@@ -29,6 +29,17 @@ export function listFragments(translation: Translation, fragments: Fragment[] = 
   return fragments;
 }
 
+/** Where the character at `offset` of the translation's text was written. */
+export function findOrigin(translation: Translation, offset: number): TextSpan | undefined {
+  let start = 0;
+  for (const part of translation) {
+    if (offset >= start && offset < start + part.text.length)
+      return 'parts' in part ? findOrigin(part.parts, offset - start) : part.origin;
+    start += part.text.length;
+  }
+  return undefined;
+}
+
 /** Joins translations and literal text. The literal text maps back to `item`. */
 export function joinTranslations(
   item: LatexItem,

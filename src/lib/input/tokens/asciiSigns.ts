@@ -14,7 +14,8 @@ function findJoinedSign(
   index: number,
   isBetweenRelations: boolean,
 ): string | null {
-  const [first, second] = [tokens[index], tokens[index + 1]];
+  const first = tokens[index];
+  const second = tokens[index + 1];
   if (first?.kind !== 'operator' || second?.kind !== 'operator') return null;
   const pair = first.text + second.text;
   // A phone's keyboard can put a space inside these.
@@ -45,7 +46,11 @@ function findJoinedSign(
  * Joins the signs that ASCII spells in two parts. Between two relations, `=>` and `->` are an
  * implication and `||` is `or`. Elsewhere `=>` is ≥.
  */
-export function joinAsciiSigns(tokens: readonly Token[]): Token[] {
+export function joinAsciiSigns(tokens: readonly Token[]): readonly Token[] {
+  const hasJoinedSign = tokens.some(
+    (token, index) => token.text === '->' || findJoinedSign(tokens, index, true),
+  );
+  if (!hasJoinedSign) return tokens;
   const firstRelationIndex = tokens.findIndex(isRelationOperator);
   const lastRelationIndex = tokens.findLastIndex(isRelationOperator);
   const result: Token[] = [];

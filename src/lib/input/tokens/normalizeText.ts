@@ -64,7 +64,7 @@ const SUPERSCRIPT_RUN = `${SUPERSCRIPT}+(?:[⁄ᐟ]${SUPERSCRIPT}+)?`;
 const SUBSCRIPT_RUN = '[₀-₎ₐ-ₓₕ-ₜᵢᵣᵤᵥⱼ]+';
 const VULGAR_FRACTION = '[¼-¾⅐-⅞]';
 const UNIT_PATTERN = new RegExp(
-  `(${SUPERSCRIPT_RUN})|(${SUBSCRIPT_RUN})|(${VULGAR_FRACTION})|[\\ud800-\\udbff][\\udc00-\\udfff]|[^ -~\\t\\nα-ρσ-ω√∫∑∏∂±□⌊⌋⌈⌉]|[@\`]`,
+  `(${SUPERSCRIPT_RUN})|(${SUBSCRIPT_RUN})|(${VULGAR_FRACTION})|[\\ud800-\\udbff][\\udc00-\\udfff]|[^ -~\\t\\nα-ρσ-ω√∫∑∏∂±°□⌊⌋⌈⌉]|[@\`]`,
   'g',
 );
 
@@ -82,7 +82,8 @@ function normalizeUnit([unit, superscript, subscript, fraction]: RegExpMatchArra
 }
 
 /** Reduces the many Unicode spellings of each sign to one: `x² − ½` becomes `x^{2} - {1/2}`. */
-export function normalizeText(text: string): MappedText {
+export function normalizeText(text: string): Pick<MappedText, 'text' | 'getOriginalSpan'> {
+  if (text.search(UNIT_PATTERN) === -1) return { text, getOriginalSpan: (span) => span };
   const normalized = new MappedText(text);
   let end = 0;
   for (const match of text.matchAll(UNIT_PATTERN)) {

@@ -14,14 +14,11 @@ const DECIMAL_COMMA_MESSAGE =
   'There is a comma inside this number. Decimals use a point, and a list has a space after each comma';
 
 function isCommaBetweenDigits(tokens: readonly Token[], index: number): boolean {
-  const [left, comma, right] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const comma = tokens[index];
+  if (!isOperator(comma, ',')) return false;
+  const [left, right] = [tokens[index - 1], tokens[index + 1]];
   const isBetweenNumbers = left?.kind === 'number' && right?.kind === 'number';
-  return (
-    isBetweenNumbers &&
-    isOperator(comma, ',') &&
-    areAdjacent(left, comma) &&
-    areAdjacent(comma, right)
-  );
+  return isBetweenNumbers && areAdjacent(left, comma) && areAdjacent(comma, right);
 }
 
 /** Whether a relation sign comes before the next comma, going in direction `step`. */

@@ -34,7 +34,11 @@ const OPERATOR_ALIASES: ReadonlyMap<string, string> = new Map([
   ['-/+', '∓'],
   ['&', 'and'],
   ['&&', 'and'],
+  // A double prime is two of these tokens.
+  ['"', "'"],
 ]);
+
+const CONNECTIVES = ['or', 'and', 'OR', 'AND'];
 
 const SUBSET_MESSAGE = 'Termwise has no subset sign. For “A is a subset of B”, write A ∩ B = A';
 
@@ -63,20 +67,17 @@ function getMemberName(modulePrefix: string, name: string): string {
   return isExtremum ? name.slice(0, 3) : name;
 }
 
-function readTokens(match: RegExpExecArray, span: TextSpan, originalText: string): Token[] {
+function readToken(match: RegExpExecArray, span: TextSpan, originalText: string): Token {
   const { 0: text, 1: number, 2: modulePrefix, 3: word } = match;
   const { 4: greekLetter, 5: greekDigits, 6: operator } = match;
+  if (number) return createToken('number', number.replace(/[_']/g, ''), span);
   const refusal = REFUSALS.get(word?.includes('__') ? '__' : text);
   if (refusal) throw new ParseError(refusal, span);
-  if (number) return [createToken('number', number.replace(/[_']/g, ''), span)];
-  if (word && /^(or|and|OR|AND)$/.test(word))
-    return [createToken('operator', word.toLowerCase(), span)];
+  if (operator) return createToken('operator', OPERATOR_ALIASES.get(operator) ?? operator, span);
+  if (word && CONNECTIVES.includes(word)) return createToken('operator', word.toLowerCase(), span);
   if (word)
-    return [createToken('name', modulePrefix ? getMemberName(modulePrefix, word) : word, span)];
-  if (greekLetter) return [createToken('name', getGreekName(greekLetter) + greekDigits, span)];
-  if (operator === '"')
-    return [createToken('operator', "'", span), createToken('operator', "'", span)];
-  if (operator) return [createToken('operator', OPERATOR_ALIASES.get(operator) ?? operator, span)];
+    return createToken('name', modulePrefix ? getMemberName(modulePrefix, word) : word, span);
+  if (greekLetter) return createToken('name', getGreekName(greekLetter) + greekDigits, span);
   const character = originalText.slice(span.start, span.end);
   throw new ParseError(`“${character}” can’t be used in a formula`, span);
 }
@@ -100,9 +101,12 @@ export function scanTokens(text: string): Token[] {
       pattern.lastIndex = end;
       continue;
     }
-    for (const token of readTokens(match, span, text)) {
+    const token = readToken(match, span, text);
+    sizeGuard.addToken(token);
+    tokens.push(token);
+    if (match[0] === '"') {
       sizeGuard.addToken(token);
-      tokens.push(token);
+      tokens.push({ ...token });
     }
   }
   return tokens;

@@ -37,7 +37,7 @@ function isWholeName(name: string, knownNames: ReadonlySet<string>): boolean {
 }
 
 function splitLetters(letters: string, knownNames: ReadonlySet<string>): string[] {
-  if (isWholeName(letters, knownNames)) return [letters];
+  if (letters.length === 1 || isWholeName(letters, knownNames)) return [letters];
   const casedLetters = letters.replace(/^[A-Z](?=[a-z]{2})|^[A-Z]{3}(?=[A-Z]$)/, (name) =>
     name.toLowerCase(),
   );
@@ -54,14 +54,18 @@ function splitLetters(letters: string, knownNames: ReadonlySet<string>): string[
  * into `sin`, `2`, `x`. A longer word such as `mass` stays whole.
  */
 export function splitWord(word: string, knownNames: ReadonlySet<string>): string[] {
-  return Array.from(word.matchAll(PIECE_PATTERN)).flatMap(
-    ([piece, letters = '', digits = '', subscript = '']) => {
-      if (knownNames.has(piece)) return [piece];
-      const parts = splitLetters(letters, knownNames);
-      const lastPart = parts.pop() ?? '';
-      if (!findCommonFunction(lastPart)) return [...parts, lastPart + digits + subscript];
-      const subscriptParts = subscript.match(/_|\d+|[A-Za-z]+/g) ?? [];
-      return [...parts, lastPart, ...(digits ? [digits] : []), ...subscriptParts];
-    },
-  );
+  const parts: string[] = [];
+  for (let match; (match = PIECE_PATTERN.exec(word));) {
+    const { 0: piece, 1: letters = '', 2: digits = '', 3: subscript = '' } = match;
+    if (knownNames.has(piece)) {
+      parts.push(piece);
+      continue;
+    }
+    parts.push(...splitLetters(letters, knownNames));
+    const lastPart = parts.pop() ?? '';
+    if (findCommonFunction(lastPart))
+      parts.push(lastPart, ...((digits + subscript).match(/_|\d+|[A-Za-z]+/g) ?? []));
+    else parts.push(lastPart + digits + subscript);
+  }
+  return parts;
 }

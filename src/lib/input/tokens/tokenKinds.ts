@@ -1,3 +1,4 @@
+import { RELATION_OPERATORS } from '../../expression/constructors';
 import type { TextSpan } from '../../expression/parseError';
 import { isClosingBracket, isOpeningBracket, isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
@@ -26,6 +27,7 @@ const PREFIX_OPERATORS: ReadonlySet<string> = new Set([
   MOVED_DIFFERENTIAL,
 ]);
 const SUFFIX_OPERATORS: ReadonlySet<string> = new Set(`□!'°%|‖⌋⌉`);
+const RELATION_SIGNS: ReadonlySet<string> = new Set([...RELATION_OPERATORS, '∈', '∉']);
 
 export function createToken(kind: Token['kind'], text: string, { start, end }: TextSpan): Token {
   return { kind, text, start, end };
@@ -61,7 +63,7 @@ export function isSign(token: Token | undefined): boolean {
 }
 
 export function isRelationOperator(token: Token | undefined): boolean {
-  return isOperator(token, '=', '!=', '<', '<=', '>', '>=', '∈', '∉');
+  return isOperatorIn(token, RELATION_SIGNS);
 }
 
 /** Whether `token`, after an operand and outside any brackets, ends the current term. */
@@ -81,5 +83,6 @@ export function areAdjacent(left: Token | undefined, right: Token | undefined): 
 
 /** How `token` changes the count of open brackets. */
 export function getDepthChange(token: Token): number {
-  return Number(isOpeningBracket(token)) - Number(isClosingBracket(token));
+  if (token.kind !== 'operator') return 0;
+  return isOpeningBracket(token) ? 1 : isClosingBracket(token) ? -1 : 0;
 }

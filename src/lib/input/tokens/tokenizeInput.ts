@@ -19,14 +19,21 @@ import { joinSubscripts } from './subscripts';
 import { resolveWolframCalls } from './wolframCalls';
 import { resolveWords } from './words';
 
+/** Phrases and false products all have a word, apart from the `U` of a union. */
+function hasWord(tokens: readonly Token[]): boolean {
+  return tokens.some(({ kind, text }) => kind === 'name' && (text.length > 1 || text === 'U'));
+}
+
 /** Resolves everything about typed text that needs no tree, in linear passes over its tokens. */
 export function tokenizeInput(context: InputContext): readonly Token[] {
   let tokens: readonly Token[] = trimPunctuation(
     joinAsciiSigns(scanTokens(context.text)),
     context.isPartial,
   );
-  tokens = replacePhrases(tokens, context);
-  checkFalseProducts(tokens, context);
+  if (hasWord(tokens)) {
+    tokens = replacePhrases(tokens, context);
+    checkFalseProducts(tokens, context);
+  }
   tokens = resolveSpokenLimits(removeProse(tokens, context));
   tokens = resolveWolframCalls(expandMatrixRows(resolveLineBreaks(tokens)), context);
   tokens = resolveConjunctions(tokens);

@@ -139,10 +139,10 @@ export function resolveWords(tokens: readonly Token[], context: InputContext): T
   const wordContext: WordContext = {
     ...context,
     hasDifferentials: tokens.some(
-      (token, index) =>
-        isOperator(token, '∫') ||
-        isName(token, ...INTEGRAL_WORDS) ||
-        (isOperator(tokens[index - 1], '/') && DIFFERENTIAL_PATTERN.test(token.text)),
+      ({ kind, text }, index) =>
+        text === '∫' ||
+        (kind === 'name' && INTEGRAL_WORDS.includes(text)) ||
+        (tokens[index - 1]?.text === '/' && DIFFERENTIAL_PATTERN.test(text)),
     ),
     isArithmetic:
       !context.isLatex && !context.knownNames.has('x') && isArithmeticText(context.text),
