@@ -18,7 +18,7 @@ import { durations, sizes } from '../ui/tokens';
 import { getBoxStyle } from './boxStyle';
 import { CaretMark } from './CaretMark';
 import { DraggedPart } from './DraggedPart';
-import { TAP_SLOP } from './useViewport';
+import { TAP_SLOP } from './useViewportGesture';
 
 export interface Drag {
   /** Null while dropping would change nothing. */

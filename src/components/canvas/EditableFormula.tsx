@@ -1,6 +1,13 @@
-import { Fragment, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Fragment,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { getEdgeBox } from '../../lib/edits/caretGeometry';
 import type { Selection } from '../../lib/edits/selection';
 import { getStructuralHash } from '../../lib/expression/equality';
@@ -19,6 +26,7 @@ import { OperatorPopover } from './OperatorPopover';
 import { PreviousStep, usePreviousStep } from './PreviousStep';
 import { SelectionActions } from './SelectionActions';
 import { SelectionHandles } from './SelectionHandles';
+import { TouchArea } from './TouchArea';
 import { useCanvasActions } from './useCanvasActions';
 import { useCanvasLayout } from './useCanvasLayout';
 import { useOperatorPopover } from './useOperatorPopover';
@@ -55,6 +63,10 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
   const { canvasRef, ...popover } = useOperatorPopover(expression, layout, getCurrentBox);
   const part = { expression, selection, actions, onOperatorPress: popover.open };
   const { tap, longPress } = useTouchGestures({ ...part, layout, getFormulaBox: getCurrentBox });
+  const gesture = useMemo(
+    () => Gesture.Race(control.gesture, longPress, tap),
+    [control.gesture, longPress, tap],
+  );
   const [drag, setDrag] = useState<Drag | null>(null);
   const editable = selection && !isTyping ? { expression, sized, selection, longPress } : null;
   const hasActions = (selection || cursor) && !isTyping && !drag;
@@ -73,40 +85,38 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
 
   return (
     <View ref={canvasRef} collapsable={false} style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={Gesture.Race(control.gesture, longPress, tap)}>
-        <View testID="formula-touch-area" collapsable={false} style={StyleSheet.absoluteFill}>
-          {previousStepRow}
-          <ZoomLayer frame={frame} control={control} layoutWidth={layout.width}>
-            <FormulaAccessibility {...part}>
-              <CurrentFormula
-                expression={expression}
-                sized={sized}
-                selection={selection}
-                isTyping={isTyping}
+      <TouchArea gesture={gesture}>
+        {previousStepRow}
+        <ZoomLayer frame={frame} control={control} layoutWidth={layout.width}>
+          <FormulaAccessibility {...part}>
+            <CurrentFormula
+              expression={expression}
+              sized={sized}
+              selection={selection}
+              isTyping={isTyping}
+            />
+          </FormulaAccessibility>
+          {cursor && (
+            <CaretMark
+              box={getEdgeBox(layout, cursor.path, cursor.side)}
+              fontSize={sized.fontSize}
+            />
+          )}
+          {editable && (
+            // A new formula ends any drag, whose paths refer to the old one.
+            <Fragment key={getStructuralHash(expression)}>
+              <DragLayer
+                {...editable}
+                maxWidth={width}
+                drag={drag}
+                onDragChange={setDrag}
+                onDrop={actions.applyEdit}
               />
-            </FormulaAccessibility>
-            {cursor && (
-              <CaretMark
-                box={getEdgeBox(layout, cursor.path, cursor.side)}
-                fontSize={sized.fontSize}
-              />
-            )}
-            {editable && (
-              // A new formula ends any drag, whose paths refer to the old one.
-              <Fragment key={getStructuralHash(expression)}>
-                <DragLayer
-                  {...editable}
-                  maxWidth={width}
-                  drag={drag}
-                  onDragChange={setDrag}
-                  onDrop={actions.applyEdit}
-                />
-                {!drag && <SelectionHandles {...editable} onSelect={actions.select} />}
-              </Fragment>
-            )}
-          </ZoomLayer>
-        </View>
-      </GestureDetector>
+              {!drag && <SelectionHandles {...editable} onSelect={actions.select} />}
+            </Fragment>
+          )}
+        </ZoomLayer>
+      </TouchArea>
       {drag?.drop && (
         <FormulaAttachment {...attachment} edge="top" offset={DROP_PREVIEW_OFFSET} minTop={0}>
           <DropPreview

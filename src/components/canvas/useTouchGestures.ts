@@ -1,4 +1,6 @@
+import { useMemo } from 'react';
 import { Gesture, type LongPressGesture, type TapGesture } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import { findNearestCaret, listCarets } from '../../lib/edits/caretGeometry';
 import { findTapTarget } from '../../lib/edits/hitTest';
 import type { OperatorPosition } from '../../lib/edits/operators';
@@ -9,7 +11,7 @@ import { getRegionBoxes } from '../../lib/typeset/regions';
 import { getDistanceToBox, type Box, type Point } from '../../utils/geometry';
 import { useStores } from '../app/AppContext';
 import type { CanvasActions } from './useCanvasActions';
-import { TAP_SLOP } from './useViewport';
+import { TAP_SLOP } from './useViewportGesture';
 
 interface TouchOptions {
   expression: Expression;
@@ -23,6 +25,7 @@ interface TouchOptions {
 const LONG_PRESS_MS = 380;
 const DRAG_MARGIN_EM = 0.25;
 
+/** The gestures keep their identity when `options` change. */
 export function useTouchGestures(options: TouchOptions): {
   tap: TapGesture;
   longPress: LongPressGesture;
@@ -42,36 +45,44 @@ export function useTouchGestures(options: TouchOptions): {
     if (caret) actions.setCaret(caret);
   }
 
-  const tap = Gesture.Tap()
-    .withTestId('formula-tap')
-    .runOnJS(true)
-    .maxDistance(TAP_SLOP)
-    .onEnd((event, isSuccess) => {
-      if (!isSuccess) return;
-      const { point, fontSize } = locateTouch(event);
-      const target = findTapTarget(expression, layout, fontSize, point);
-      if (target?.kind === 'node') return actions.tapNode(target.path);
-      if (!actions.finishTyping()) return;
-      actions.select(null);
-      if (target) onOperatorPress(target.position);
-    });
+  const handleTap = useLatestCallback((touch: Point, isSuccess: boolean) => {
+    if (!isSuccess) return;
+    const { point, fontSize } = locateTouch(touch);
+    const target = findTapTarget(expression, layout, fontSize, point);
+    if (target?.kind === 'node') return actions.tapNode(target.path);
+    if (!actions.finishTyping()) return;
+    actions.select(null);
+    if (target) onOperatorPress(target.position);
+  });
 
-  const longPress = Gesture.LongPress()
-    .runOnJS(true)
-    .minDuration(LONG_PRESS_MS)
-    .maxDistance(TAP_SLOP)
-    .onStart((event) => {
-      // Holding the selection may be the start of a drag, so there the caret waits for the release.
-      const { point } = locateTouch(event);
-      const selectedBoxes = selection ? getRegionBoxes(layout, selection) : [];
-      if (selectedBoxes.every((box) => getDistanceToBox(point, box) > DRAG_MARGIN_EM))
-        setCaret(point);
-    })
-    .onEnd((event, isSuccess) => {
-      if (!isSuccess) return;
-      if (selection) setCaret(locateTouch(event).point);
-      if (editor.getState().caret) actions.startTyping();
-    });
+  const handleLongPressStart = useLatestCallback((touch: Point) => {
+    // Holding the selection may be the start of a drag, so there the caret waits for the release.
+    const { point } = locateTouch(touch);
+    const selectedBoxes = selection ? getRegionBoxes(layout, selection) : [];
+    if (selectedBoxes.every((box) => getDistanceToBox(point, box) > DRAG_MARGIN_EM))
+      setCaret(point);
+  });
 
-  return { tap, longPress };
+  const handleLongPressEnd = useLatestCallback((touch: Point, isSuccess: boolean) => {
+    if (!isSuccess) return;
+    if (selection) setCaret(locateTouch(touch).point);
+    if (editor.getState().caret) actions.startTyping();
+  });
+
+  return useMemo(
+    () => ({
+      tap: Gesture.Tap()
+        .withTestId('formula-tap')
+        .runOnJS(true)
+        .maxDistance(TAP_SLOP)
+        .onEnd(handleTap),
+      longPress: Gesture.LongPress()
+        .runOnJS(true)
+        .minDuration(LONG_PRESS_MS)
+        .maxDistance(TAP_SLOP)
+        .onStart(handleLongPressStart)
+        .onEnd(handleLongPressEnd),
+    }),
+    [handleTap, handleLongPressStart, handleLongPressEnd],
+  );
 }

@@ -1,25 +1,21 @@
 import { useState } from 'react';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import type { ComposedGesture } from 'react-native-gesture-handler';
 import {
   useDerivedValue,
   useSharedValue,
-  withDecay,
   withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import {
-  clampViewport,
   clampZoom,
   getFormulaBox,
-  getScrollRange,
   revealBox,
-  zoomViewport,
   type FormulaFrame,
   type Viewport,
 } from '../../lib/edits/viewport';
 import { scaleBox, type Box } from '../../utils/geometry';
 import { durations } from '../ui/tokens';
+import { readViewport, useViewportGesture } from './useViewportGesture';
 
 export interface ViewportControl {
   /** Follows the fingers, on the UI thread. */
@@ -34,9 +30,6 @@ export interface ViewportControl {
   resetZoom(): void;
 }
 
-/** A finger that moves less than this many points is tapping. */
-export const TAP_SLOP = 12;
-
 export function useViewport(frame: FormulaFrame): ViewportControl {
   const zoom = useSharedValue(1);
   const scrollX = useSharedValue(0);
@@ -49,49 +42,21 @@ export function useViewport(frame: FormulaFrame): ViewportControl {
     scrollY: scrollY.get(),
   }));
 
+  const gesture = useViewportGesture(
+    { zoom, scrollX, scrollY },
+    frame,
+    settledZoom,
+    setPinchedZoom,
+  );
+
   function getViewport(): Viewport {
-    'worklet';
-    return clampViewport(frame, {
-      zoom: zoom.get(),
-      scrollX: scrollX.get(),
-      scrollY: scrollY.get(),
-    });
+    return readViewport({ zoom, scrollX, scrollY }, frame);
   }
-
-  function setViewport(next: Viewport): void {
-    'worklet';
-    zoom.set(next.zoom);
-    scrollX.set(next.scrollX);
-    scrollY.set(next.scrollY);
-  }
-
-  const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      setViewport(zoomViewport(frame, getViewport(), scaleChange, { x: focalX, y: focalY }));
-    })
-    .onEnd(() => scheduleOnRN(setPinchedZoom, zoom.get()));
-
-  const settledRange = getScrollRange(frame, settledZoom);
-  const pan = Gesture.Pan()
-    // A formula that fits leaves swipes to the navigator's back gesture.
-    .enabled(settledRange.x > 0 || settledRange.y > 0)
-    .minDistance(TAP_SLOP)
-    .averageTouches(true)
-    .onChange(({ changeX, changeY }) => {
-      const current = getViewport();
-      const scrolled = { scrollX: current.scrollX - changeX, scrollY: current.scrollY - changeY };
-      setViewport(clampViewport(frame, { ...current, ...scrolled }));
-    })
-    .onEnd(({ velocityX, velocityY }) => {
-      const range = getScrollRange(frame, getViewport().zoom);
-      scrollX.set(withDecay({ velocity: -velocityX, clamp: [0, range.x] }));
-      scrollY.set(withDecay({ velocity: -velocityY, clamp: [0, range.y] }));
-    });
 
   return {
     viewport,
     settledZoom,
-    gesture: Gesture.Simultaneous(pinch, pan),
+    gesture,
     getCurrentBox: () => getFormulaBox(frame, getViewport()),
     reveal(box) {
       const current = getViewport();

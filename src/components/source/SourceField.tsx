@@ -33,9 +33,10 @@ export function SourceField(): ReactElement {
   const isEditing = useTypingStore((state) => state.mode === 'source');
   const showsSystemKeyboard = useTypingStore((state) => state.keyboard === 'system');
   const requestedSelection = useTypingStore((state) => state.requestedSelection);
-  const { text, mark } = useDisplayedSource();
-  // At rest the input is covered, so its text can follow in a background render.
-  const deferredText = useDeferredValue(text);
+  const source = useDisplayedSource();
+  // At rest the line follows the formula in a background render, so that the formula paints first.
+  const deferredSource = useDeferredValue(source);
+  const { text, mark } = isEditing ? source : deferredSource;
   const fieldRef = useFieldFocus(isEditing);
   const [width, setWidth] = useState(0);
   const blurTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -71,7 +72,7 @@ export function SourceField(): ReactElement {
         aria-label="Source"
         {...LITERAL_INPUT_PROPS}
         multiline
-        value={isEditing ? text : deferredText}
+        value={text}
         placeholder="Type a formula"
         placeholderTextColor={colors.textMuted}
         selection={requestedSelection ?? undefined}
