@@ -13,7 +13,7 @@ import {
   startTouch,
   tapFormulaPart,
 } from './support/formula';
-import { getKeypad, selectKeypadTab, tapKeys } from './support/keypad';
+import { getKeypad, selectKeypadTab, tapKeys, toggleKeyTouches } from './support/keypad';
 
 test.describe('a hardware keyboard', () => {
   test('in x + y, tapping y and typing z shows x + z in the formula and the source', async ({
@@ -146,6 +146,20 @@ test.describe('the keypad', () => {
     const touch = await startTouch(page, { x: box.x + box.width / 2, y: box.y + box.height / 2 });
     await expectSource(page, '0');
     await touch.release();
+  });
+
+  test('types overlapping touches in the order that they began', async ({ page }) => {
+    await startSession(page);
+    await toggleKeyTouches(page, '1', '2', '2', '1');
+    await tapKeys(page, '3');
+    await expectSource(page, '123');
+  });
+
+  test('types each key once while two thumbs alternate', async ({ page }) => {
+    await startSession(page);
+    await toggleKeyTouches(page, '1', '2', '1', '3', '2', '1', '3', '1');
+    await tapKeys(page, '4');
+    await expectSource(page, '12314');
   });
 
   test('keeps the math row for the system keyboard', async ({ page }) => {

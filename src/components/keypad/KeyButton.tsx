@@ -1,12 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { opacities, radii, shadows } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { useKeypadColors, type KeyTone } from './keypadColors';
 import { KEY_GAP } from './keypadMetrics';
+import { KeyRolloverContext } from './keyRollover';
 
-interface KeyButtonProps extends Omit<PressableProps, 'children' | 'style'> {
+interface KeyButtonProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   label: string;
+  onPress: () => void;
   tone?: KeyTone;
   children: ReactNode;
 }
@@ -15,17 +18,36 @@ interface KeyButtonProps extends Omit<PressableProps, 'children' | 'style'> {
 export function KeyButton({
   label,
   tone = 'plain',
+  onPress,
   children,
   ...props
 }: KeyButtonProps): ReactElement {
   const { colors } = useTheme();
   const keypadColors = useKeypadColors();
+  const rollover = use(KeyRolloverContext);
+  const viewRef = useRef<View>(null);
+  const press = useLatestCallback(() => {
+    if (!props.disabled) onPress();
+  });
+  useEffect(() => rollover?.registerKey({ viewRef, press }), [rollover, press]);
+
+  function handlePress(): void {
+    if (!rollover?.isActive) onPress();
+  }
+
   const pressedStyle =
     tone === 'accent'
       ? { opacity: opacities.pressed }
       : { backgroundColor: colors.accentBackground };
   return (
-    <Pressable role="button" aria-label={label} {...props} style={styles.target}>
+    <Pressable
+      ref={viewRef}
+      role="button"
+      aria-label={label}
+      {...props}
+      onPress={handlePress}
+      style={styles.target}
+    >
       {({ pressed }) => (
         <View
           style={[

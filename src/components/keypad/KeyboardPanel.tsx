@@ -10,6 +10,7 @@ import type { KeyDefinition } from './keyDefinition';
 import { KeyGrid } from './KeyGrid';
 import { useKeypadColors } from './keypadColors';
 import { KEY_GAP, MAX_KEYPAD_WIDTH, useKeypadMetrics } from './keypadMetrics';
+import { KeyRolloverArea } from './KeyRolloverArea';
 import { KeypadPage } from './KeypadPage';
 import { KeypadTabs, type KeyboardTab, type KeypadTab } from './KeypadTabs';
 import { MathKey } from './MathKey';
@@ -78,7 +79,7 @@ export const KeyboardPanel = memo(function KeyboardPanel(): ReactElement {
         },
       ]}
     >
-      <View style={[styles.content, !isWide && styles.narrowContent]}>
+      <KeyRolloverArea style={[styles.content, !isWide && styles.narrowContent]}>
         <View style={isWide && styles.row}>
           <View style={[styles.row, isWide && styles.wideTabs]}>
             <KeypadTabs
@@ -100,7 +101,7 @@ export const KeyboardPanel = memo(function KeyboardPanel(): ReactElement {
             <ControlKeys shape={isWide ? 'square' : 'column'} />
           </View>
         )}
-      </View>
+      </KeyRolloverArea>
       <BottomSpacer />
     </View>
   );
