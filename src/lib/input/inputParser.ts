@@ -28,12 +28,15 @@ import {
 import { parseLeibnizDerivative } from './notations/derivatives';
 import { isAtEvaluationBar, parseEvaluation } from './notations/evaluation';
 import { addExponentHints } from './notations/exponentHints';
+import { addFunctionArithmeticHint } from './notations/functionArithmetic';
 import { parseRadical } from './notations/functions';
 import { getSpanThroughFactors } from './notations/lookahead';
 import { parseMixedNumber } from './notations/mixedNumbers';
 import { parseTypedName } from './notations/names';
 import { LOGIC_LEVELS, parseInfixCalls, parseNegation, SET_LEVELS } from './notations/setsAndLogic';
+import { parseSubscriptDerivative } from './notations/subscriptDerivatives';
 import { isAtIndex, isAtModulo, parseTypedSuffix } from './notations/suffixes';
+import { addWolframDerivativeHint } from './notations/wolfram';
 import { bracketSpan } from './readingHints';
 import { reinterpretNode, stripDelimiters } from './reinterpretNode';
 import { readLiteralName } from './tokens/literalNames';
@@ -51,6 +54,7 @@ type Notation = (parser: InputParser) => Expression | null;
 
 const OPERATOR_NOTATIONS: readonly Notation[] = [
   parseLeibnizDerivative,
+  parseSubscriptDerivative,
   parseFence,
   parseRadical,
   parseIntegral,
@@ -210,8 +214,11 @@ export class InputParser extends Parser {
     if (this.peek().kind !== 'operator' || this.isAtCommonOperator() || this.isAt('(')) return null;
     // `.[k]` is how LaTeX's marked entry is translated: an index after any operand.
     if (this.isAt('[', 1) && this.accept('.')) return super.parseSuffix(operand, first);
-    if (this.isAt('[') && !isAtIndex(this)) return null;
-    return parseTypedSuffix(this, operand, first) ?? super.parseSuffix(operand, first);
+    if (!this.isAt('['))
+      return parseTypedSuffix(this, operand, first) ?? super.parseSuffix(operand, first);
+    const entry = isAtIndex(this) ? super.parseSuffix(operand, first) : null;
+    if (entry) addWolframDerivativeHint(this, entry, first);
+    return entry;
   }
 
   override parsePrimary(): Expression {
@@ -226,6 +233,7 @@ export class InputParser extends Parser {
       const node = parseNotation(this);
       if (node) return node;
     }
+    if (this.isAt('(')) addFunctionArithmeticHint(this);
     if (this.accept(MOVED_DIFFERENTIAL)) return createNumber(1);
     const isMissing = !isOperandStart(this.peek()) && this.peek().kind !== 'string';
     // Each placeholder is its own object, because spans are keyed by node.

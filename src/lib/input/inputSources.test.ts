@@ -52,6 +52,7 @@ describe('input from other places', () => {
     ['Det[[1,2],[3,4]]', 'det(Matrix([[1, 2], [3, 4]]))'],
     ['Det[1 2; 3 4]', 'det(Matrix([[1, 2], [3, 4]]))'],
     ['2nCr(5,2)', '2*binomial(5, 2)'],
+    ['Log[2, 8] + ArcTan[x, y]', 'log(8, 2) + atan2(y, x)'],
     ['Floor[x] + Area[1]', 'floor(x) + Area[1]'],
     ['x.^2.*y./z', 'x**2*y/z'],
     ['nchoosek(5,2)', 'binomial(5, 2)'],

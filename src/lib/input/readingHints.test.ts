@@ -43,6 +43,9 @@ describe('reading hints', () => {
     ['3x4', 'Read x4 as one name', '3*4'],
     ['sin2(x)', 'Read 2 as a factor inside sin', 'sin(x)**2'],
     ['(a) x', 'Read (a) as an exercise’s label', '(a)*x'],
+    ['D[Sin[x], {x, 2}]', 'Read D[…] as an entry', 'Derivative(sin(x), (x, 2))'],
+    ['{{1,x^{2}},{3,4}}', 'Read as a set of sets', 'Matrix([[1, x**2], [3, 4]])'],
+    ['(f - g)(x + 1)', 'Read (f - g)(…) as a product', '(f(x + 1) - g(x + 1))'],
     ['2½', 'Read 2 1/2 as 2 + 1/2', '2*(1/2)'],
     ['lim x->0 x+x', 'Read lim as covering every term with x', '(Limit(x, x, 0)) + x'],
   ])('on %j say "%s" and offer %s', (input, message, alternative) => {
@@ -53,12 +56,22 @@ describe('reading hints', () => {
     expect(hints).toEqual([[message, alternative]]);
   });
 
-  it.each(['x^2+2x+1', '1/(2x)', 'ln x', 'x(x+1)', 'sinx', '∫ x dx', 'x^2/3', 'A**T', 'y**(4)'])(
-    'are absent for %j',
-    (input) => {
-      expect(listHints(input)).toEqual([]);
-    },
-  );
+  it.each([
+    'x^2+2x+1',
+    '1/(2x)',
+    'ln x',
+    'x(x+1)',
+    'sinx',
+    '∫ x dx',
+    'x^2/3',
+    'A**T',
+    'y**(4)',
+    'D[0, 1]',
+    '{{1}, {2, 3}}',
+    '(a + b)(x)',
+  ])('are absent for %j', (input) => {
+    expect(listHints(input)).toEqual([]);
+  });
 
   it('offer ln for In', () => {
     expect(listHints('In(x)')[0]?.alternativeText).toBe('ln(x)');

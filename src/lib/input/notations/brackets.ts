@@ -7,6 +7,7 @@ import { findCommonFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
 import { createInterval, isSetOperation } from './setsAndLogic';
 import { skipAtom } from './lookahead';
+import { addWolframMatrixHint } from './wolfram';
 
 const FENCES: ReadonlyMap<string, { closing: string; functionName: string }> = new Map([
   ['|', { closing: '|', functionName: 'Abs' }],
@@ -74,6 +75,7 @@ export function parseBraces(parser: InputParser): Expression | null {
   const opening = parser.peek();
   if (!parser.isAt('{')) return null;
   const isSetOperand = isAtSetOperand(parser);
+  if (!isSetOperand) addWolframMatrixHint(parser);
   const elements = parser.parseList('}');
   const [content] = elements;
   if (!content) throw new ParseError('These braces are empty', parser.getSpanFrom(opening));

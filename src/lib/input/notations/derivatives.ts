@@ -56,7 +56,7 @@ function parseVariables(
 }
 
 /** `d/dx(u) v` differentiates the brackets alone, unless they begin a larger factor. */
-function parseOperand(parser: InputParser): Expression {
+export function parseDerivativeOperand(parser: InputParser): Expression {
   const end = skipAtom(parser, 0);
   const isComplete =
     isOperator(parser.peek(), '(', '[') && !isOperator(parser.peek(end), '**', '(', '/');
@@ -88,7 +88,7 @@ export function parseLeibnizDerivative(parser: InputParser): Expression | null {
   }
   return parser.finishCall(
     'Derivative',
-    [operand ?? parseOperand(parser), ...variables.nodes],
+    [operand ?? parseDerivativeOperand(parser), ...variables.nodes],
     first,
   );
 }

@@ -9,6 +9,7 @@ import { bracketSpan, insertAt, replaceSpan } from '../readingHints';
 import { areAdjacent, isName } from '../tokens/tokenKinds';
 import { isAtDerivative } from './derivatives';
 import { skipExponent } from './lookahead';
+import { parseReorderedCall } from './wolfram';
 import { isCalledName } from './calledNames';
 
 const MINUS_ONE = createNegation(createNumber(1));
@@ -108,6 +109,8 @@ function parseApplication(parser: InputParser, name: string, first: Token): Expr
 /** A function in textbook notation: `sin x`, `sin^2(x)`, `sin^-1 x`, `log_2 8`, `Sqrt[x]`. */
 export function parseCommonFunction(parser: InputParser, name: string): Expression {
   const first = parser.advance();
+  const reorderedCall = parseReorderedCall(parser, first);
+  if (reorderedCall) return reorderedCall;
   const base = name === 'log' && parser.accept('_') ? parser.parseScript() : null;
   const hasLostSuperscript = isAtLostSuperscript(parser, name);
   const isInverse = hasLostSuperscript && parser.isAt('-');

@@ -5,8 +5,11 @@ import { findFunction } from '../functionNames';
 import type { InputContext } from '../inputContext';
 import { areAdjacent, createToken, getDepthChange, hasOperator } from './tokenKinds';
 
-/** Wolfram orders the two arguments of these the other way round, so they are left to be refused. */
-const REORDERED_FUNCTIONS = ['Log', 'ArcTan'];
+/** SymPy's name for each function whose two arguments Wolfram orders the other way round. */
+export const REORDERED_FUNCTIONS: ReadonlyMap<string, string> = new Map([
+  ['Log', 'log'],
+  ['ArcTan', 'atan2'],
+]);
 
 function isFunctionHead(token: Token | undefined, { knownNames }: InputContext): boolean {
   const name = token?.kind === 'name' ? token.text : '';
@@ -14,7 +17,7 @@ function isFunctionHead(token: Token | undefined, { knownNames }: InputContext):
   return (
     /^[A-Z][a-z]\w/.test(name) &&
     !isQuantity &&
-    !REORDERED_FUNCTIONS.includes(name) &&
+    !REORDERED_FUNCTIONS.has(name) &&
     findFunction(name) !== undefined
   );
 }
