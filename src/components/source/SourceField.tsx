@@ -87,7 +87,12 @@ export function SourceField(): ReactElement {
         onSelectionChange={(event) => actions.changeSourceSelection(event.nativeEvent.selection)}
         onKeyPress={handleKeyPress}
         onSubmitEditing={actions.submitTyping}
-        style={[typography.source, styles.input, { color: colors.text }]}
+        style={[
+          typography.source,
+          styles.input,
+          isEditing && styles.scrollingInput,
+          { color: colors.text },
+        ]}
       />
       {/* At rest this covers the input, which cannot mark part of its text. In use it sizes it. */}
       <View
@@ -121,6 +126,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // Padding scrolls with the text, and would show part of the next line.
+  scrollingInput: { top: spacing.md, bottom: spacing.md, paddingTop: 0, paddingBottom: 0 },
   cover: { minHeight: sizes.touchTarget, paddingVertical: spacing.md, pointerEvents: 'none' },
   invisible: { opacity: 0 },
 });
