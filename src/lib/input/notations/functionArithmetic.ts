@@ -26,13 +26,9 @@ export function addFunctionArithmeticHint(parser: InputParser): void {
   // The edits for a nested application would overlap these.
   if (/\)\s*\(/.test(argument)) return;
   const head = parser.getText({ start: parser.peek().start, end: argumentSpan.start });
-  hints.add(
-    `Read ${head.trim()}(…) as a product`,
-    `Use functions, ${left.text} and ${right.text}`,
-    [
-      ...insertAt(left.end, argument),
-      ...insertAt(right.end, argument),
-      ...replaceSpan(argumentSpan, ''),
-    ],
-  );
+  hints.add(`Read ${head.trim()}(…) as a product`, 'Use functions', [
+    ...insertAt(left.end, argument),
+    ...insertAt(right.end, argument),
+    ...replaceSpan(argumentSpan, ''),
+  ]);
 }
