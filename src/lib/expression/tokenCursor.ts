@@ -17,13 +17,13 @@ export function isClosingBracket(token: Token | undefined): boolean {
 }
 
 /** For the index of each opening bracket, the index of the bracket of any kind that closes it. */
-function matchBrackets(tokens: readonly Token[]): Map<number, number> {
-  const closingIndexes = new Map<number, number>();
+function matchBrackets(tokens: readonly Token[]): Int32Array {
+  const closingIndexes = new Int32Array(tokens.length).fill(tokens.length - 1);
   const openingIndexes: number[] = [];
   tokens.forEach((token, index) => {
     if (isOpeningBracket(token)) openingIndexes.push(index);
     const openingIndex = isClosingBracket(token) ? openingIndexes.pop() : undefined;
-    if (openingIndex !== undefined) closingIndexes.set(openingIndex, index);
+    if (openingIndex !== undefined) closingIndexes[openingIndex] = index;
   });
   return closingIndexes;
 }
@@ -32,7 +32,7 @@ function matchBrackets(tokens: readonly Token[]): Map<number, number> {
 export class TokenCursor {
   private index = 0;
   private readonly endToken: Token;
-  private closingIndexes: ReadonlyMap<number, number> | undefined;
+  private closingIndexes: Int32Array | undefined;
 
   constructor(
     private readonly tokens: readonly Token[],
@@ -78,7 +78,7 @@ export class TokenCursor {
   /** The offset of the bracket that closes the one at `offset`, or else of the last token. */
   getClosingOffset(offset: number): number {
     this.closingIndexes ??= matchBrackets(this.tokens);
-    return (this.closingIndexes.get(this.index + offset) ?? this.tokens.length - 1) - this.index;
+    return (this.closingIndexes[this.index + offset] ?? this.tokens.length - 1) - this.index;
   }
 
   /** From the start of `first` to the end of the last consumed token. */

@@ -77,9 +77,10 @@ function isUncalledFunction(name: string, knownNames: ReadonlySet<string>): bool
 
 /** `x2` beside `x` is often x² that lost its superscript when it was copied. */
 function isLostPower(parser: InputParser, name: string): boolean {
+  if (!/^[a-z][2-9]$/.test(name)) return false;
   const letter = name.charAt(0);
   const isSequence = parser.hasName(`${letter}1`) || parser.context.knownNames.has(name);
-  return /^[a-z][2-9]$/.test(name) && parser.hasName(letter) && !isSequence;
+  return parser.hasName(letter) && !isSequence;
 }
 
 function parseQuantity(parser: InputParser): Expression {

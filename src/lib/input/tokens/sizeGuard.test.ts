@@ -17,6 +17,8 @@ describe('SizeGuard', () => {
     ['3x^2 - 2x + 1', 10],
     ['sin(x + 1)/2 < y', 8],
     ['x_{1}', 1],
+    ['f((1, 2, 3), (4, 5))', 8],
+    ['⌊x⌋', 2],
     ['series(x, x, n=6)', 5],
   ])('counts %s as %i nodes', (text, expected) => {
     expect(estimateNodeCount(text)).toBe(expected);
