@@ -30,6 +30,11 @@ describe('parseInput limits', () => {
     expect(readError(latex).message).toBe(TOO_MANY_NODES_MESSAGE);
   });
 
+  it('refuses LaTeX with too many subscripts and signs before parsing it', () => {
+    const latex = `\\unknown ${'x_{1}+'.repeat(7000)}x`;
+    expect(readError(latex).message).toBe(TOO_MANY_NODES_MESSAGE);
+  });
+
   it('refuses a depth of 101', () => {
     expect(readError(`${'sin('.repeat(100)}x`).message).toBe(TOO_DEEP_MESSAGE);
   });

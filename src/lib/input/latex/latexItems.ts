@@ -1,10 +1,4 @@
-import {
-  MAX_BRACKET_DEPTH,
-  MAX_DEPTH,
-  MAX_NODE_COUNT,
-  TOO_DEEP_MESSAGE,
-  TOO_MANY_NODES_MESSAGE,
-} from '../../expression/limits';
+import { MAX_BRACKET_DEPTH, MAX_DEPTH, TOO_DEEP_MESSAGE } from '../../expression/limits';
 import { ParseError, type TextSpan } from '../../expression/parseError';
 import { nestFences } from './nestFences';
 import {
@@ -45,22 +39,6 @@ const NO_CHILDREN: readonly LatexItem[] = [];
 const TOKEN_PATTERN =
   /\\(begin|end) *\{([A-Za-z]+)\*?\}|\\([A-Za-z]+|[^])|(%[^\n]*\n?[ \t]*)|([ \t\r\n]+)|[^]/g;
 
-/** The letters of a subscript, an environment's name or a word in a font command. */
-const WORD_PATTERN = /_\{?\w+|\\(?:begin|end|text[a-z]*|math[a-z]+|operatorname) *\{[\w ]+/g;
-/** A number, a letter, a power or a command. */
-const PART_PATTERN = /[\d.]+|[A-Za-zα-ω^]|\\[A-Za-z]+/g;
-const NODE_COMMAND_PATTERN = /^\\(?:[dt]?frac|sqrt|sin|cos|tan|ln|log|pi|theta|alpha|beta)$/;
-
-/** Refuses text that plainly has too many nodes, which is much faster than translating it. */
-function checkNodeCount(latex: string): void {
-  if (latex.length <= MAX_NODE_COUNT) return;
-  const parts = latex.replace(WORD_PATTERN, ' ').match(PART_PATTERN) ?? [];
-  const nodes = parts.filter((part) => part[0] !== '\\' || NODE_COMMAND_PATTERN.test(part));
-  if (nodes.length > MAX_NODE_COUNT) {
-    throw new ParseError(TOO_MANY_NODES_MESSAGE, { start: 0, end: latex.length });
-  }
-}
-
 /** The delimiter after `\left` or `\right` can be any bracket, so the command counts instead. */
 function getDepthChange(item: LatexItem, previous: LatexItem | undefined): number {
   if (item.text === '\\left') return 1;
@@ -86,7 +64,6 @@ function createUnmatchedError(command: string, { start }: TextSpan): ParseError 
 
 /** Parses math-mode LaTeX in one pass. Braces that are still open at the end close there. */
 export function parseLatexItems(latex: string): readonly LatexItem[] {
-  checkNodeCount(latex);
   const parents: OpenItem[] = [];
   let current: OpenItem = { kind: 'group', name: '', children: [], span: { start: 0, end: 0 } };
   let bracketDepth = 0;

@@ -1,6 +1,7 @@
 import { MAX_SOURCE_LENGTH, TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE } from '../../expression/limits';
 import { ParseError, type TextSpan } from '../../expression/parseError';
 import { translateCharacter } from './characters';
+import { checkLatexSize } from './checkLatexSize';
 import { translateCommand } from './commands';
 import { translateCombination, translateCongruence } from './discreteMath';
 import { extractMath } from './delimiters';
@@ -81,7 +82,9 @@ export function translateLatex(latex: string): TranslatedLatex {
       return [bundle];
     },
   };
-  const translation = translator.translate(parseLatexItems(extractMath(cleanPastedText(latex))));
+  const math = extractMath(cleanPastedText(latex));
+  checkLatexSize(math);
+  const translation = translator.translate(parseLatexItems(math));
   function getLatexSpan(typedSpan: TextSpan): TextSpan {
     const start = findOrigin(translation, typedSpan.start)?.start ?? latex.length;
     const end = findOrigin(translation, typedSpan.end - 1)?.end ?? latex.length;

@@ -11,7 +11,7 @@ import type { Token } from '../../expression/tokens';
 import { getDepthChange, isOperandEnd } from './tokenKinds';
 
 /** Apart from brackets, a node is written with at most one token of its own and one separator. */
-const MAX_TOKEN_COUNT = 2 * MAX_NODE_COUNT;
+export const MAX_TOKEN_COUNT = 2 * MAX_NODE_COUNT;
 
 /** Operators that make a node each time. */
 const NODE_OPERATORS: ReadonlySet<string> = new Set([
