@@ -15,6 +15,9 @@ import {
 } from './support/formula';
 import { getKeypad, selectKeypadTab, tapKeys, toggleKeyTouches } from './support/keypad';
 
+/** Longer than the delay after which a held key repeats. */
+const KEY_REPEAT_TIMEOUT_MS = 800;
+
 test.describe('a hardware keyboard', () => {
   test('in x + y, tapping y and typing z shows x + z in the formula and the source', async ({
     page,
@@ -160,6 +163,15 @@ test.describe('the keypad', () => {
     await toggleKeyTouches(page, '1', '2', '1', '3', '2', '1', '3', '1');
     await tapKeys(page, '4');
     await expectSource(page, '12314');
+  });
+
+  test('does not repeat a held Backspace after another finger types', async ({ page }) => {
+    await startSession(page);
+    await page.keyboard.type('123');
+    await expectSource(page, '123');
+    await toggleKeyTouches(page, 'Backspace', '9', '9');
+    await page.waitForTimeout(KEY_REPEAT_TIMEOUT_MS);
+    await expectSource(page, '129');
   });
 
   test('keeps the math row for the system keyboard', async ({ page }) => {

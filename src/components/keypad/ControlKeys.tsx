@@ -33,12 +33,18 @@ function RepeatingKey({ label, icon: Icon, command }: RepeatingKeyProps): ReactE
     repeatTimer.current = setInterval(() => pressKey(command), REPEAT_INTERVAL_MS);
   }
 
+  // A second finger presses the held key, which must then stop repeating.
+  function handlePress(): void {
+    clearInterval(repeatTimer.current);
+    pressKey(command);
+  }
+
   return (
     <KeyButton
       label={label}
       delayLongPress={REPEAT_DELAY_MS}
       onTouchStart={() => prepareKey(command)}
-      onPress={() => pressKey(command)}
+      onPress={handlePress}
       onLongPress={startRepeating}
       onPressOut={() => clearInterval(repeatTimer.current)}
     >

@@ -1,5 +1,11 @@
 import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type PressableProps,
+} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { opacities, radii, shadows } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
@@ -31,8 +37,21 @@ export function KeyButton({
   });
   useEffect(() => rollover?.registerKey({ viewRef, press }), [rollover, press]);
 
+  // A screen reader's press has no touch, so the rollover never takes it.
+  const isTouched = useRef(false);
+
+  function handleTouchStart(event: GestureResponderEvent): void {
+    isTouched.current = true;
+    props.onTouchStart?.(event);
+  }
+
   function handlePress(): void {
-    if (!rollover?.isActive) onPress();
+    if (!isTouched.current || !rollover?.isActive) onPress();
+    isTouched.current = false;
+  }
+
+  function handleLongPress(event: GestureResponderEvent): void {
+    if (!rollover?.isActive) props.onLongPress?.(event);
   }
 
   const pressedStyle =
@@ -45,7 +64,9 @@ export function KeyButton({
       role="button"
       aria-label={label}
       {...props}
+      onTouchStart={handleTouchStart}
       onPress={handlePress}
+      onLongPress={props.onLongPress && handleLongPress}
       style={styles.target}
     >
       {({ pressed }) => (

@@ -47,6 +47,15 @@ it('does not render again for a keystroke or for the step that it saves', () => 
   expect(onRender).not.toHaveBeenCalled();
 });
 
+it('applies Shift to only the first of two letters that are pressed before a render', () => {
+  const { getText } = renderPanel();
+  selectTab(/Latin/);
+  fireEvent.press(screen.getByRole('switch', { name: 'Shift' }));
+  const keys = [getKey('Capital A'), getKey('Capital B')];
+  act(() => keys.forEach((key) => fireEvent.press(key)));
+  expect(getText()?.replaceAll(' ', '')).toBe('Ab');
+});
+
 it('returns to the digits after a function key', () => {
   renderPanel();
   selectTab(/functions/);

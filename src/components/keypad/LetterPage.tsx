@@ -1,5 +1,5 @@
 import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { sizes } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { KeyButton } from './KeyButton';
@@ -18,14 +18,22 @@ export function LetterPage({ listKeys, onPress }: LetterPageProps): ReactElement
   const { colors } = useTheme();
   const { rowCount } = useKeypadMetrics();
   const [isShifted, setIsShifted] = useState(false);
+  // Overlapping fingers press several keys before the next render.
+  const isShiftedRef = useRef(false);
 
-  function pressLetter(definition: KeyDefinition): void {
-    setIsShifted(false);
-    onPress(definition);
+  function setShift(isOn: boolean): void {
+    isShiftedRef.current = isOn;
+    setIsShifted(isOn);
+  }
+
+  function pressLetter(index: number): void {
+    const definition = listKeys(isShiftedRef.current)[index];
+    setShift(false);
+    if (definition) onPress(definition);
   }
 
   const letterKeys = listKeys(isShifted).map((definition, index) => (
-    <MathKey key={index} definition={definition} onPress={pressLetter} />
+    <MathKey key={index} definition={definition} onPress={() => pressLetter(index)} />
   ));
   const shiftKey = (
     <KeyButton
@@ -34,7 +42,7 @@ export function LetterPage({ listKeys, onPress }: LetterPageProps): ReactElement
       role="switch"
       aria-checked={isShifted}
       tone={isShifted ? 'accent' : 'plain'}
-      onPress={() => setIsShifted(!isShifted)}
+      onPress={() => setShift(!isShiftedRef.current)}
     >
       <ArrowBigUp size={sizes.icon} color={isShifted ? colors.onAccent : colors.text} />
     </KeyButton>
