@@ -12,6 +12,7 @@ import { ParseError, type TextSpan } from '../expression/parseError';
 import { Parser } from '../expression/parser';
 import { isClosingBracket, isOpeningBracket, isOperator } from '../expression/tokenCursor';
 import type { Token } from '../expression/tokens';
+import { DependencyCollector } from './dependencyCollector';
 import type { InputContext } from './inputContext';
 import {
   parseIntegral,
@@ -79,8 +80,7 @@ const COMMON_OPERATORS: ReadonlySet<string> = new Set('+-*/=<>,)]}');
 /** The grammar of source, extended with implicit products and textbook notation. */
 export class InputParser extends Parser {
   readonly spans = new Map<Expression, TextSpan>();
-  /** The variables that each differentiated symbol depends on: x for the y of `dy/dx`. */
-  readonly dependencies = new Map<string, Set<string>>();
+  readonly dependencies = new DependencyCollector();
   /** Names that have a prime anywhere in the input. */
   readonly differentiatedNames = new Set<string>();
   /** Names that have a one-word index anywhere in the input: the x of `x[n]`. */
@@ -105,12 +105,6 @@ export class InputParser extends Parser {
 
   hasName(name: string): boolean {
     return this.names.has(name);
-  }
-
-  addDependency(name: string, variableNames: readonly string[]): void {
-    const names = this.dependencies.get(name) ?? new Set();
-    variableNames.forEach((variableName) => names.add(variableName));
-    this.dependencies.set(name, names);
   }
 
   /** As an argument, `x -> 0` is the pair `(x, 0)`: `limit(f, x -> 0)`. */

@@ -192,6 +192,7 @@ describe('parseInput', () => {
     ['d²/dx² sin x', 'Derivative(sin(x), (x, 2))'],
     ['d/dx (x+1)/(x-1)', 'Derivative((x + 1)/(x - 1), x)'],
     ['dy/dx = 2y', 'Derivative(Function("y")(x), x) = 2*Function("y")(x)'],
+    ['∂f/∂t + ∂(f^2)/∂x', 'Derivative(f(t, x), t) + Derivative(f(t, x)**2, x)'],
     ['∂²f/∂x∂y', 'Derivative(f(x, y), x, y)'],
     ['f’’(x)', 'Derivative(f(x), (x, 2))'],
     ["f'(2)", 'Subs(Derivative(f(x), x), x, 2)'],

@@ -53,11 +53,9 @@ function parseTypedText(
   const root = convertToSystem(convertNestedList(parser.parseFormula(), span));
   // Each pass visits every node, so the size is checked before it as well as at the end.
   checkTreeSize(root, span);
-  const dependentRoot = applyDependencies(
-    bindConstants(root, [...boundNames]),
-    parser.dependencies,
-  );
-  if (parser.dependencies.size > 0) checkTreeSize(dependentRoot, span);
+  const dependencies = parser.dependencies.resolve();
+  const dependentRoot = applyDependencies(bindConstants(root, [...boundNames]), dependencies);
+  if (dependencies.size > 0) checkTreeSize(dependentRoot, span);
   const expression = applyIndexes(dependentRoot, knownNames);
   const treeError = findTreeError(expression);
   if (treeError) throw new ParseError(treeError, span);

@@ -69,6 +69,8 @@ describe('reading hints', () => {
     'D[0, 1]',
     '{{1}, {2, 3}}',
     '(a + b)(x)',
+    '(f + g)(x',
+    '∂_{xy} u',
   ])('are absent for %j', (input) => {
     expect(listHints(input)).toEqual([]);
   });

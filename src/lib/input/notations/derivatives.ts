@@ -73,7 +73,7 @@ export function parseLeibnizDerivative(parser: InputParser): Expression | null {
   if (isBracketedOperator) parser.advance();
   else if (!isAtDerivative(parser)) return null;
 
-  parser.advance();
+  const isPartialDerivative = parser.advance().text === '∂';
   const totalOrder = parser.accept('**') ? parser.parseScript() : null;
   const isCall = isName(parser.peek()) && parser.isAt('(', 1) && parser.peek().text.length === 1;
   let operand: Expression | null = null;
@@ -84,13 +84,11 @@ export function parseLeibnizDerivative(parser: InputParser): Expression | null {
   if (isBracketedOperator) parser.expectClosing(')', first);
 
   if (operand?.kind === 'symbol' && !variables.names.includes(operand.name)) {
-    parser.addDependency(operand.name, variables.names);
+    parser.dependencies.add(operand.name, variables.names);
   }
-  return parser.finishCall(
-    'Derivative',
-    [operand ?? parseDerivativeOperand(parser), ...variables.nodes],
-    first,
-  );
+  operand ??= parseDerivativeOperand(parser);
+  if (isPartialDerivative) parser.dependencies.addPartialDerivative(operand, variables.names);
+  return parser.finishCall('Derivative', [operand, ...variables.nodes], first);
 }
 
 /** Primes differentiate by x, or by t when x is the function or only t is in the formula. */
@@ -148,7 +146,7 @@ export function finishPrimes(
     const isCall =
       parser.isAt('(') && (parser.isAt(')', 2) || isUndefinedFunctionName(operand.name));
     if (isCall) return parsePrimedCall(parser, operand.name, order, first);
-    parser.addDependency(operand.name, [variableName]);
+    parser.dependencies.add(operand.name, [variableName]);
   }
   return parser.finishCall(
     'Derivative',

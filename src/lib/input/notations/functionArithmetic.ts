@@ -18,10 +18,9 @@ export function addFunctionArithmeticHint(parser: InputParser): void {
   if (!isName(right, ...FUNCTION_LETTERS) || !isApplied) return;
   if (knownNames.has(left.text) || knownNames.has(right.text)) return;
 
-  const argumentSpan = {
-    start: parser.peek(argumentOffset).start,
-    end: parser.peek(skipAtom(parser, argumentOffset) - 1).end,
-  };
+  const closing = parser.peek(skipAtom(parser, argumentOffset) - 1);
+  if (!isOperator(closing, ')')) return;
+  const argumentSpan = { start: parser.peek(argumentOffset).start, end: closing.end };
   const argument = parser.getText(argumentSpan);
   // The edits for a nested application would overlap these.
   if (/\)\s*\(/.test(argument)) return;

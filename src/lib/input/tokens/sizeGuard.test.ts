@@ -18,6 +18,7 @@ describe('SizeGuard', () => {
     ['sin(x + 1)/2 < y', 8],
     ['x_{1}', 1],
     ['f((1, 2, 3), (4, 5))', 8],
+    ['(1,000)', 2],
     ['⌊x⌋', 2],
     ['series(x, x, n=6)', 5],
   ])('counts %s as %i nodes', (text, expected) => {

@@ -38,7 +38,7 @@ const PRECEDENCES: ReadonlyMap<string, number> = new Map(
 interface BracketLevel {
   /** By precedence, whether a run is open directly inside these brackets. */
   readonly openRuns: boolean[];
-  /** Whether the next comma makes these brackets a node. It does not in a call. */
+  /** Whether a comma would make these brackets a node. It does not in a call. */
   canBeTuple: boolean;
 }
 
@@ -56,6 +56,11 @@ export class SizeGuard {
 
   /** Counts the next token. Throws a ParseError if it takes the input past a limit. */
   addToken(token: Token): void {
+    // The comma of `(1,000)` separates digits.
+    if (this.level.canBeTuple && this.previous?.text === ',' && !/^\d{3}/.test(token.text)) {
+      this.nodeCount++;
+      this.level.canBeTuple = false;
+    }
     const depthChange = getDepthChange(token);
     if (depthChange > 0) {
       if (this.outerLevels.push(this.level) > MAX_BRACKET_DEPTH)
@@ -80,10 +85,6 @@ export class SizeGuard {
   private countOperator(text: string): void {
     const { level } = this;
     if (NODE_OPERATORS.has(text)) this.nodeCount++;
-    if (text === ',' && level.canBeTuple) {
-      this.nodeCount++;
-      level.canBeTuple = false;
-    }
     // The node of the option `n=6` has been counted at its name.
     const canBeOption = text === '=' && this.outerLevels.length > 0;
     const precedence = canBeOption ? SEPARATOR_PRECEDENCE : PRECEDENCES.get(text);

@@ -55,7 +55,7 @@ function splitLetters(letters: string, knownNames: ReadonlySet<string>): string[
  */
 export function splitWord(word: string, knownNames: ReadonlySet<string>): string[] {
   const parts: string[] = [];
-  for (let match; (match = PIECE_PATTERN.exec(word));) {
+  for (const match of word.matchAll(PIECE_PATTERN)) {
     const { 0: piece, 1: letters = '', 2: digits = '', 3: subscript = '' } = match;
     if (knownNames.has(piece)) {
       parts.push(piece);

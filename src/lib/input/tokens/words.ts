@@ -78,7 +78,11 @@ function listWordParts({ token, getNeighbor }: Word, context: WordContext): stri
     return [...factors, ...(differentials[0].match(DIFFERENTIAL_PART_PATTERN) ?? [])];
   }
   const parts = splitWord(token.text, context.knownNames);
-  if (parts.length > 1 && !token.text.includes('_')) addSplitHint(token, parts, next, context);
+  const isDerivativeSubscript = [-2, -3].some(
+    (offset) => isOperator(getNeighbor(offset), '∂') && isOperator(getNeighbor(offset + 1), '_'),
+  );
+  if (parts.length > 1 && !token.text.includes('_') && !isDerivativeSubscript)
+    addSplitHint(token, parts, next, context);
   // In `mg(h + 1)`, g is a quantity and not a function.
   return isOperator(next, '(') && /(mg|gh|bh)$/.test(token.text) ? [...parts, '*'] : parts;
 }
