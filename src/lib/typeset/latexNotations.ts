@@ -59,19 +59,24 @@ function hasCompoundVariable({ expression }: Operand): boolean {
 /** Whether the call's notation has another reading, so that only its name is safe. */
 function needsFunctionName(call: Operand, name: string): boolean {
   const { children } = call;
+  const hasPair = children.some(({ expression }) => isPair(expression));
   switch (name) {
     case 'Derivative':
     case 'Limit':
       return hasCompoundVariable(call);
     case 'Integral':
       // One limit alone is refused as incomplete.
-      return hasCompoundVariable(call) || children.some(({ expression }) => isPair(expression));
+      return hasCompoundVariable(call) || hasPair;
     case 'Dict':
       return children.length === 0;
+    case 'ImageSet':
+      // A pair after ∈ reads as an interval.
+      return hasPair;
     case 'ConditionSet':
       // {x ∣ y ∈ S} reads as the image of S, and {x² ∣ x > 0} is refused.
       return (
         hasCompoundVariable(call) ||
+        hasPair ||
         (children.length === 2 && children.some((child) => isCallTo(child, 'Contains')))
       );
     case 'Abs':

@@ -1,8 +1,9 @@
 import { ParseError } from '../../expression/parseError';
 import { findFunction } from '../functionNames';
-import { translateInner, translateLeftRight, translateOpening } from './fences';
+import { translateLeftRight, translateOpening } from './fences';
 import { translateFraction } from './fractions';
 import { translateFunction, translateOperatorName } from './functions';
+import { translatePossibleInterval } from './intervals';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import {
@@ -84,7 +85,7 @@ export function translateCommand(
     case 'mathnormal':
       return translateLiteralName(item, reader, translator);
     case 'mathinner':
-      return translateInner(item, reader, translator);
+      return translatePossibleInterval(item, reader.readArgument(item), translator);
     case 'mathopen':
       return translateOpening(item, reader, translator);
     case 'text':

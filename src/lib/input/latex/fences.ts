@@ -1,14 +1,13 @@
+import { readLeftRight } from './bracketContent';
 import { findLoneEnvironment, translateCases } from './environments';
-import { ItemReader, type Translator } from './itemReader';
+import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { translateRestriction } from './desmos';
 import { translateSet } from './sets';
 import { isRelationSign } from './symbols';
 import {
   isCharacter,
-  isClosingBracket,
   isCommand,
-  isOpeningBracket,
   joinTranslations,
   encloseSeveral,
   isComma,
@@ -16,42 +15,6 @@ import {
   splitItems,
   type Translation,
 } from './translation';
-
-function readLeftRight(
-  item: LatexItem,
-  reader: ItemReader,
-): { opening: readonly LatexItem[]; content: readonly LatexItem[]; closing: readonly LatexItem[] } {
-  const opening = reader.readArgument(item);
-  const content = reader.readEnclosed(
-    item,
-    (part) => isCommand(part, 'left'),
-    (part) => isCommand(part, 'right'),
-  );
-  return { opening, content, closing: reader.readArgument(item) };
-}
-
-/** Reads `(…)`, `[…]`, `\{…\}` or `\left…\right`, and returns what is inside. */
-export function readBracketContent(command: LatexItem, reader: ItemReader): readonly LatexItem[] {
-  reader.peekVisible();
-  if (isCommand(reader.read(), 'left')) return readLeftRight(command, reader).content;
-  return reader.readEnclosed(command, isOpeningBracket, isClosingBracket);
-}
-
-/** `\mathinner{[0, 1]}` and `\mathinner{(0, 1)}` are intervals. */
-export function translateInner(
-  item: LatexItem,
-  reader: ItemReader,
-  { translate }: Translator,
-): Translation {
-  const content = reader.readArgument(item);
-  const fences = /^(?:\\left)?([[(]).*([\])])$/s.exec(printItems(content));
-  const bounds = fences ? readBracketContent(item, new ItemReader(content)) : [];
-  if (!fences || splitItems(bounds, isComma).length !== 2) return translate(content);
-  const [isLeftOpen, isRightOpen] = [fences[1] === '(', fences[2] === ')'];
-  const flags = isLeftOpen || isRightOpen ? [isLeftOpen, isRightOpen] : [];
-  const options = flags.map((isOpen) => (isOpen ? ', True' : ', False')).join('');
-  return joinTranslations(item, '{Interval(', translate(bounds), options, ')}');
-}
 
 /** `v\mathopen{[}k\mathclose{]}` is an entry. */
 export function translateOpening(

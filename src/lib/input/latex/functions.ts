@@ -1,8 +1,8 @@
 import { isGreekLetterName } from '../../expression/names';
 import { ParseError } from '../../expression/parseError';
 import { findCommonFunction, findFunction } from '../functionNames';
+import { readBracketContent } from './bracketContent';
 import { translateGrid } from './environments';
-import { readBracketContent } from './fences';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { isBeforeBracket, readName } from './names';

@@ -1,5 +1,6 @@
 import { ParseError } from '../../expression/parseError';
 import { translateBracedCases, translateRestriction } from './desmos';
+import { translatePossibleInterval } from './intervals';
 import type { ItemReader, Translator } from './itemReader';
 import type { LatexItem } from './latexItems';
 import { isRelationSign } from './symbols';
@@ -17,7 +18,7 @@ import {
 } from './translation';
 
 /** Every kind of set but a finite one has one of these characters or commands. */
-const SEPARATOR_NAMES: ReadonlySet<string> = new Set([':', '|', 'mid', 'colon']);
+const SEPARATOR_NAMES: ReadonlySet<string> = new Set([':', '|', 'vert', 'mid', 'colon']);
 
 function isMembership(item: LatexItem): boolean {
   return isCommand(item, 'in');
@@ -46,10 +47,10 @@ function translateImageSet(
   item: LatexItem,
   element: Translation,
   memberships: LatexItem[][][],
-  { translate }: Translator,
+  translator: Translator,
 ): Translation {
-  const variables = memberships.map(([variable = []]) => translate(variable));
-  const sets = memberships.map(([, set = []]) => translate(set));
+  const variables = memberships.map(([variable = []]) => translator.translate(variable));
+  const sets = memberships.map(([, set = []]) => translatePossibleInterval(item, set, translator));
   const mapping = joinTranslations(
     item,
     'Lambda(',
@@ -68,7 +69,9 @@ function translateSetBuilder(
   condition: LatexItem[],
   translator: Translator,
 ): Translation {
-  const [variable = [], ...baseSets] = splitItems(element, isMembership).map(translator.translate);
+  const [variableItems = [], ...setItems] = splitItems(element, isMembership);
+  const variable = translator.translate(variableItems);
+  const baseSets = setItems.map((set) => translatePossibleInterval(item, set, translator));
   const conditions = splitItems(condition, isComma);
   const memberships = conditions.map((part) => splitItems(part, isMembership));
   const isImage =
@@ -99,7 +102,8 @@ function splitSetBuilder(content: readonly LatexItem[]): LatexItem[][] {
   );
   const barParts = splitItems(
     content,
-    (part, previous) => isCharacter(part, '|') && !isCommand(previous, 'left', 'right'),
+    (part, previous) =>
+      (isCharacter(part, '|') || isCommand(part, 'vert')) && !isCommand(previous, 'left', 'right'),
   );
   const isBuilder = (parts: LatexItem[][]): boolean =>
     parts.length === 2 && countConditionSigns(parts[1] ?? []) > 0;

@@ -60,6 +60,15 @@ describe('pasted LaTeX', () => {
     [String.raw`x=1 \quad y=2`, 'x = 1, y = 2'],
     [String.raw`\{2n \mid n \in \mathbb{Z}\}`, 'ImageSet(Lambda(n, 2*n), Integers)'],
     [String.raw`\{x \in \mathbb{R} \mid \cos x = x\}`, 'ConditionSet(x, cos(x) = x, Reals)'],
+    [String.raw`\{x \in [0, 1] \mid x^2 > x\}`, 'ConditionSet(x, x**2 > x, Interval(0, 1))'],
+    [
+      String.raw`\left\{x^2 \middle\vert x \in \left(0, 1\right)\right\}`,
+      'ImageSet(Lambda(x, x**2), Interval(0, 1, True, True))',
+    ],
+    [
+      String.raw`\{2x : x \in [0, 1] \cup [2, 3]\}`,
+      'ImageSet(Lambda(x, 2*x), Union(Interval(0, 1), Interval(2, 3)))',
+    ],
     [String.raw`(a \land b) \lor \lnot c`, 'And(a, b) or Not(c)'],
     [String.raw`\frac{1}{2`, '1/2'],
     [String.raw`\frac{}{2}`, '□/2'],
