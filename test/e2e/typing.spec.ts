@@ -158,14 +158,14 @@ test.describe('the keypad', () => {
     await expectSource(page, '123');
   });
 
-  test('types each key once while two thumbs alternate', async ({ page }) => {
+  test('types each key once while overlapping touches alternate', async ({ page }) => {
     await startSession(page);
     await toggleKeyTouches(page, '1', '2', '1', '3', '2', '1', '3', '1');
     await tapKeys(page, '4');
     await expectSource(page, '12314');
   });
 
-  test('does not repeat a held Backspace after another finger types', async ({ page }) => {
+  test('does not repeat a held Backspace after a second touch types', async ({ page }) => {
     await startSession(page);
     await page.keyboard.type('123');
     await expectSource(page, '123');

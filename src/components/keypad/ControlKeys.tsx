@@ -33,7 +33,7 @@ function RepeatingKey({ label, icon: Icon, command }: RepeatingKeyProps): ReactE
     repeatTimer.current = setInterval(() => pressKey(command), REPEAT_INTERVAL_MS);
   }
 
-  // A second finger presses the held key, which must then stop repeating.
+  // A second touch presses the held key, which must then stop repeating.
   function handlePress(): void {
     clearInterval(repeatTimer.current);
     pressKey(command);

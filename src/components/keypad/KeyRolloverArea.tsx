@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { KeyRollover, KeyRolloverContext } from './keyRollover';
 
-/** A view whose keys can be pressed by several fingers at once. */
+/** A view whose keys accept concurrent touches. */
 export function KeyRolloverArea(props: Pick<ViewProps, 'style' | 'children'>): ReactElement {
   const [rollover] = useState(() => new KeyRollover());
   return (

@@ -18,7 +18,7 @@ export function LetterPage({ listKeys, onPress }: LetterPageProps): ReactElement
   const { colors } = useTheme();
   const { rowCount } = useKeypadMetrics();
   const [isShifted, setIsShifted] = useState(false);
-  // Overlapping fingers press several keys before the next render.
+  // Concurrent touches press several keys before the next render.
   const isShiftedRef = useRef(false);
 
   function setShift(isOn: boolean): void {

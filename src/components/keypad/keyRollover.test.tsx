@@ -52,7 +52,7 @@ describe('KeyRollover', () => {
     expect(pressedKeys).toEqual([0, 1]);
   });
 
-  it('ends only after the task in which the last finger lifts', () => {
+  it('ends only after the task in which the last touch ends', () => {
     jest.useFakeTimers();
     const { rollover } = createKeyRow();
     rollover.handleTouchStart(createTouchEvent(1, [0, 1], [0, 1]));

@@ -7,9 +7,9 @@ interface RegisteredKey {
 }
 
 /**
- * Types the keys of fingers that overlap, as two thumbs do. React Native has one responder, so the
- * second finger's `Pressable` never fires. From the moment that two fingers are down until the last
- * one lifts, keys are found by position and pressed in the order that the fingers landed.
+ * Presses the keys of concurrent touches. React Native has one responder, so the second touch's
+ * `Pressable` never fires. From the start of a second touch until the last one ends, keys are found
+ * by position and pressed in the order that their touches started.
  */
 export class KeyRollover {
   /** While true, a key must ignore its own press event. */
@@ -28,7 +28,7 @@ export class KeyRollover {
     clearTimeout(this.endTimer);
     const touches = Array.from(nativeEvent.touches);
     if (touches.length === 1) this.isActive = false;
-    // iOS sends the same event to each key on which fingers land at the same time.
+    // iOS sends the same event to each target of touches that start at the same time.
     if (touches.length === 1 || (this.isActive && timeStamp === this.lastEventTime)) return;
 
     const newTouches = Array.from(nativeEvent.changedTouches);
@@ -41,7 +41,7 @@ export class KeyRollover {
     untypedTouches.forEach((touch) => this.pressKeyAt(touch));
   };
 
-  /** The rollover ends after the press event of the last finger, which comes in the same task. */
+  /** The rollover ends after the press event of the last touch, which comes in the same task. */
   readonly handleTouchEnd = ({ nativeEvent }: GestureResponderEvent): void => {
     if (this.isActive && nativeEvent.touches.length === 0)
       this.endTimer = setTimeout(() => (this.isActive = false));

@@ -9,6 +9,12 @@ export class DependencyCollector {
   private readonly partialDerivatives: { operand: Expression; variableNames: readonly string[] }[] =
     [];
 
+  /** Makes `operand` a function of `variableNames`, if it is a symbol other than those. */
+  addOperand(operand: Expression, variableNames: readonly string[]): void {
+    if (operand.kind === 'symbol' && !variableNames.includes(operand.name))
+      this.add(operand.name, variableNames);
+  }
+
   /** Makes `name` a function of `variableNames`. */
   add(name: string, variableNames: readonly string[]): void {
     const names = this.dependencies.get(name) ?? new Set();

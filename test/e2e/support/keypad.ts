@@ -10,7 +10,7 @@ export async function tapKeys(page: Page, ...names: string[]): Promise<void> {
   for (const name of names) await getKeypad(page).getByRole('button', { name, exact: true }).tap();
 }
 
-/** Gives each key its own finger. The first mention of a name presses it, and the next releases it. */
+/** Gives each key its own touch. The first occurrence of a name starts it, and the next ends it. */
 export async function toggleKeyTouches(page: Page, ...names: string[]): Promise<void> {
   const session = await page.context().newCDPSession(page);
   const heldNames = new Set<string>();

@@ -28,8 +28,6 @@ export function isLatexWord(letters: string, isBeforeBracket: boolean): boolean 
 }
 
 function translateLetters(first: LatexItem, reader: ItemReader): Translation {
-  const next = reader.peek();
-  if (!/[A-Za-z\d]/.test(next?.name ?? '')) return [{ text: ` ${first.name}`, origin: first.span }];
   const letters = [first];
   for (let item; (item = reader.peek()) && isLetter(item); reader.read()) letters.push(item);
   const isWord =
@@ -105,6 +103,6 @@ export function translateCharacter(
       // Only directly after a letter can a square bracket be an index: `x[n]`.
       return joinTranslations(item, isLetter(reader.peek(-2)) ? '[' : ' [');
     default:
-      return [{ text: item.name, origin: item.span }];
+      return joinTranslations(item, item.name);
   }
 }

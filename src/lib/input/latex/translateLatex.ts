@@ -1,3 +1,4 @@
+import { flattenArray } from '../../../utils/flatMapArray';
 import { MAX_SOURCE_LENGTH, TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE } from '../../expression/limits';
 import { ParseError, type TextSpan } from '../../expression/parseError';
 import { translateCharacter } from './characters';
@@ -61,10 +62,9 @@ function translateSequence(items: readonly LatexItem[], translator: Translator):
   if (congruence) return congruence;
   refuseMisreadings(items);
   const reader = new ItemReader(items);
-  const parts: Translation[number][] = [];
-  for (let item; (item = reader.read());)
-    translateItem(item, reader, translator).forEach((part) => parts.push(part));
-  return parts;
+  const parts: Translation[] = [];
+  for (let item; (item = reader.read());) parts.push(translateItem(item, reader, translator));
+  return flattenArray(parts);
 }
 
 /** Rewrites LaTeX in typed notation, for the one grammar to read. Throws a ParseError. */

@@ -83,9 +83,7 @@ export function parseLeibnizDerivative(parser: InputParser): Expression | null {
   const variables = parseVariables(parser, totalOrder);
   if (isBracketedOperator) parser.expectClosing(')', first);
 
-  if (operand?.kind === 'symbol' && !variables.names.includes(operand.name)) {
-    parser.dependencies.add(operand.name, variables.names);
-  }
+  if (operand) parser.dependencies.addOperand(operand, variables.names);
   operand ??= parseDerivativeOperand(parser);
   if (isPartialDerivative) parser.dependencies.addPartialDerivative(operand, variables.names);
   return parser.finishCall('Derivative', [operand, ...variables.nodes], first);

@@ -70,8 +70,7 @@ export function parseSubscriptDerivative(parser: InputParser): Expression | null
   }
   if (nodes.length === 0) return null;
   const operand = parseOperand(parser);
-  if (operand.kind === 'symbol' && !names.includes(operand.name))
-    parser.dependencies.add(operand.name, names);
+  parser.dependencies.addOperand(operand, names);
   parser.dependencies.addPartialDerivative(operand, names);
   return parser.finishCall('Derivative', [operand, ...nodes], first);
 }

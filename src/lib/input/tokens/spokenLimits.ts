@@ -74,9 +74,7 @@ function rewriteOperator([word, ...rest]: Tokens): Tokens | null {
  */
 export function resolveSpokenLimits(tokens: Tokens): Tokens {
   const findWord = (word: string): Token | undefined =>
-    tokens.find(
-      (token, index) => token.text === word && isName(token) && isOperandEnd(tokens[index - 1]),
-    );
+    tokens.find((token, index) => isName(token, word) && isOperandEnd(tokens[index - 1]));
   const end = findWord('to');
   if (!end && !findWord('as')) return tokens;
   const rewrittenTokens = rewriteOperator(tokens);

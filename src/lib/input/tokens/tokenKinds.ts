@@ -83,6 +83,5 @@ export function areAdjacent(left: Token | undefined, right: Token | undefined): 
 
 /** How `token` changes the count of open brackets. */
 export function getDepthChange(token: Token): number {
-  if (token.kind !== 'operator') return 0;
-  return isOpeningBracket(token) ? 1 : isClosingBracket(token) ? -1 : 0;
+  return Number(isOpeningBracket(token)) - Number(isClosingBracket(token));
 }

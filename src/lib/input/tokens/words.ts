@@ -143,10 +143,10 @@ export function resolveWords(tokens: readonly Token[], context: InputContext): T
   const wordContext: WordContext = {
     ...context,
     hasDifferentials: tokens.some(
-      ({ kind, text }, index) =>
-        text === '∫' ||
-        (kind === 'name' && INTEGRAL_WORDS.includes(text)) ||
-        (tokens[index - 1]?.text === '/' && DIFFERENTIAL_PATTERN.test(text)),
+      (token, index) =>
+        isOperator(token, '∫') ||
+        (isName(token) && INTEGRAL_WORDS.includes(token.text)) ||
+        (isOperator(tokens[index - 1], '/') && DIFFERENTIAL_PATTERN.test(token.text)),
     ),
     isArithmetic:
       !context.isLatex && !context.knownNames.has('x') && isArithmeticText(context.text),
