@@ -1,0 +1,89 @@
+import type { SymbolDefinition } from '../../src/lib/derivation/model';
+import { printSource } from '../../src/lib/expression/printSource';
+import { parseInput, type ParsedInput } from '../../src/lib/input/parseInput';
+import type { OperationTarget } from '../../src/lib/operations/operation';
+import { runOperation } from '../../src/services/algebra/runOperation';
+import type { MathEngine } from '../../src/services/engine/mathEngine';
+import { runWorkedSolution } from '../../src/services/solutions/runWorkedSolution';
+import { createDraft } from '../../test/support/sessionFixtures';
+import { checkDrafts } from '../../test/support/stepChecking';
+import { createMatrixSymbol, createScalar } from '../../test/support/symbolFixtures';
+import type { CorpusCase } from './corpusCase';
+
+export type CorpusResult =
+  | { source: string; hints: string[] }
+  | { source: string; conditions: readonly string[] }
+  | { lines: { label: string; source: string }[] }
+  | { verdicts: { status: string; mistake?: string }[] }
+  | { error: string };
+
+/** The app's refusal of typed text. */
+class InputRefusal extends Error {}
+
+function listSymbols({ symbols }: CorpusCase): SymbolDefinition[] {
+  return Object.entries(symbols).map(([name, type]) =>
+    type === 'matrix' ? createMatrixSymbol(name, 2, 2) : createScalar(name, type),
+  );
+}
+
+function readText(text: string, corpusCase: CorpusCase): ParsedInput {
+  const result = parseInput(text, new Set(Object.keys(corpusCase.symbols)));
+  if (!result.ok) throw new InputRefusal(result.error.message);
+  return result;
+}
+
+function createTarget(corpusCase: CorpusCase & { input: string }): OperationTarget {
+  const root = readText(corpusCase.input, corpusCase).expression;
+  return { root, selection: null, symbols: listSymbols(corpusCase), conditions: [] };
+}
+
+async function computeResult(engine: MathEngine, corpusCase: CorpusCase): Promise<CorpusResult> {
+  switch (corpusCase.kind) {
+    case 'read': {
+      const { expression, hints } = readText(corpusCase.input, corpusCase);
+      return { source: printSource(expression), hints: hints.map(({ message }) => message) };
+    }
+    case 'operation': {
+      const outcome = await runOperation(engine, {
+        operationId: corpusCase.operation,
+        target: createTarget(corpusCase),
+        parameters: corpusCase.parameters,
+        evaluate: true,
+      });
+      if (outcome.status === 'failed') return { error: outcome.message };
+      if (outcome.status === 'unchanged') return { error: outcome.note };
+      const { expression, addedConditions = [] } = outcome.draft;
+      return { source: printSource(expression), conditions: addedConditions };
+    }
+    case 'steps': {
+      const outcome = await runWorkedSolution(engine, { target: createTarget(corpusCase) });
+      if (outcome.status === 'failed') return { error: outcome.message };
+      const lines = outcome.drafts.map(({ label, expression }) => ({
+        label,
+        source: printSource(expression),
+      }));
+      return { lines };
+    }
+    case 'check': {
+      const drafts = corpusCase.lines.map((line) =>
+        createDraft(printSource(readText(line, corpusCase).expression), {
+          addedSymbols: listSymbols(corpusCase),
+        }),
+      );
+      return { verdicts: await checkDrafts(engine, drafts) };
+    }
+  }
+}
+
+/** Runs one case through the app's own functions. A refusal or a timeout gives `{ error }`. */
+export async function runCorpusCase(
+  engine: MathEngine,
+  corpusCase: CorpusCase,
+): Promise<CorpusResult> {
+  try {
+    return await computeResult(engine, corpusCase);
+  } catch (error) {
+    if (error instanceof InputRefusal) return { error: error.message };
+    throw error;
+  }
+}
