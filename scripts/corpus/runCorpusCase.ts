@@ -27,7 +27,10 @@ function listSymbols({ symbols }: CorpusCase): SymbolDefinition[] {
 }
 
 function readText(text: string, corpusCase: CorpusCase): ParsedInput {
-  const result = parseInput(text, new Set(Object.keys(corpusCase.symbols)));
+  const result = parseInput(text, new Set(Object.keys(corpusCase.symbols)), {
+    symbols: listSymbols(corpusCase),
+    angleUnit: corpusCase.angleUnit,
+  });
   if (!result.ok) throw new InputRefusal(result.error.message);
   return result;
 }

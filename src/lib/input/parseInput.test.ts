@@ -264,9 +264,9 @@ describe('parseInput', () => {
   });
 
   it('reads i as a variable when it is bound at the destination', () => {
-    expect(requireParsed(parseInput('i', new Set(), new Set(['i']))).expression).toEqual(
-      createSymbol('i'),
-    );
+    expect(
+      requireParsed(parseInput('i', new Set(), { boundNames: new Set(['i']) })).expression,
+    ).toEqual(createSymbol('i'));
   });
 
   it('reports the offsets of nodes in the typed text', () => {

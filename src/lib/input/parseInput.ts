@@ -7,6 +7,7 @@ import type { InputContext } from './inputContext';
 import { InputParser } from './inputParser';
 import { hasLatex } from './latex/delimiters';
 import { translateLatex } from './latex/translateLatex';
+import type { DeclaredSymbol } from './matrixShape';
 import { HintCollector, type ReadingHint } from './readingHints';
 import { convertNestedList, convertToSystem } from './reinterpretNode';
 import { applyDependencies, applyIndexes } from './resolveSymbols';
@@ -28,9 +29,20 @@ export interface ParsedInput {
 
 export type InputResult = ParsedInput | { readonly ok: false; readonly error: InputError };
 
-interface InputOptions {
+export type AngleUnit = 'radians' | 'degrees';
+
+/** What the session and the text's destination add to the text. */
+export interface InputOptions {
+  /** Variables of the sums and integrals around the destination. `i` or `e` can be among them. */
+  readonly boundNames?: ReadonlySet<string>;
+  /** The unit of a plain number inside a trigonometric function. The default is radians. */
+  readonly angleUnit?: AngleUnit;
+  /** The session's symbols. Bars and `^T` read differently beside a matrix. */
+  readonly symbols?: readonly DeclaredSymbol[];
+}
+
+interface ReadOptions extends InputOptions {
   readonly knownNames: ReadonlySet<string>;
-  readonly boundNames: ReadonlySet<string>;
   readonly isPartial: boolean;
 }
 
@@ -38,13 +50,14 @@ const NO_NAMES: ReadonlySet<string> = new Set();
 
 function parseTypedText(
   text: string,
-  { knownNames, boundNames, isPartial }: InputOptions,
+  { knownNames, boundNames = NO_NAMES, symbols = [], isPartial }: ReadOptions,
   isLatex: boolean,
 ): ParsedInput {
   const span = { start: 0, end: text.length };
   const context: InputContext = {
     text,
     knownNames,
+    symbols,
     isPartial,
     isLatex,
     hints: new HintCollector(text),
@@ -62,7 +75,7 @@ function parseTypedText(
   return { ok: true, expression, hints: context.hints.listHints(), spans: parser.spans };
 }
 
-function parseLatex(latex: string, options: InputOptions): ParsedInput {
+function parseLatex(latex: string, options: ReadOptions): ParsedInput {
   const { typedText, names, getLatexSpan } = translateLatex(latex);
   const knownNames = new Set([...options.knownNames, ...names]);
   try {
@@ -81,7 +94,7 @@ function isStackOverflow(error: unknown): boolean {
   return error instanceof RangeError && error.message.startsWith('Maximum call stack size');
 }
 
-function readInput(text: string, options: InputOptions): InputResult {
+function readInput(text: string, options: ReadOptions): InputResult {
   if (text.length > MAX_SOURCE_LENGTH) {
     return {
       ok: false,
@@ -103,22 +116,20 @@ function readInput(text: string, options: InputOptions): InputResult {
  * Reads mathematics as people type or paste it, LaTeX included, without computing anything.
  *
  * @param knownNames Declared symbols and those of the current formula, which stay single names.
- * @param boundNames Variables of the sums and integrals around the text's destination. An `i` or
- *   `e` among them is that variable instead of the constant.
  */
 export function parseInput(
   text: string,
   knownNames: ReadonlySet<string>,
-  boundNames = NO_NAMES,
+  options: InputOptions = {},
 ): InputResult {
-  return readInput(text, { knownNames, boundNames, isPartial: false });
+  return readInput(text, { ...options, knownNames, isPartial: false });
 }
 
 /** Like `parseInput`, with a placeholder for each missing operand: `x^` is `x**□`. */
 export function parsePartialInput(
   text: string,
   knownNames: ReadonlySet<string>,
-  boundNames = NO_NAMES,
+  options: InputOptions = {},
 ): InputResult {
-  return readInput(text, { knownNames, boundNames, isPartial: true });
+  return readInput(text, { ...options, knownNames, isPartial: true });
 }

@@ -64,7 +64,7 @@ export function createParameterValues(
 
   function parseAnyText(name: string, text: string): Expression {
     if (text === '') throw new OperationError('Enter a value', name);
-    const result = parseInput(text, knownNames, boundNames);
+    const result = parseInput(text, knownNames, { boundNames, symbols: target.symbols });
     if (!result.ok) throw new OperationError(result.error.message, name);
     if (hasPlaceholder(result.expression)) throw new OperationError('Fill in every □', name);
     return result.expression;

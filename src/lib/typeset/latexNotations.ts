@@ -2,6 +2,7 @@ import { listBinderVariables } from '../expression/binders';
 import type { ConstantName, Expression } from '../expression/expression';
 import { findParent } from '../expression/path';
 import { isArithmetic, isCondition } from '../expression/validation';
+import { findMatrixShape } from '../input/matrixShape';
 import { isPair, isSetOperand } from '../input/notations/setsAndLogic';
 import { convertToSystem, isNestedList } from '../input/reinterpretNode';
 import type { NotationOverride } from './buildMathml';
@@ -81,7 +82,7 @@ function needsFunctionName(call: Operand, name: string): boolean {
       );
     case 'Abs':
       // Bars around a matrix are its determinant.
-      return children.some(({ expression }) => expression.kind === 'matrix');
+      return children.some(({ expression }) => findMatrixShape(expression, []));
     case 'Or':
       // `x = 1 ∨ y` reads as two values of x.
       return (

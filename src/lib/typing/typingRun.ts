@@ -39,6 +39,7 @@ export interface TypingRun {
   readonly knownNames: ReadonlySet<string>;
   /** The variables of the sums and integrals around the target. */
   readonly boundNames: ReadonlySet<string>;
+  readonly symbols: readonly SymbolDefinition[];
   /** Definitions that came with pasted text. */
   readonly addedSymbols: readonly SymbolDefinition[];
   /** The whole text came from the clipboard. */
@@ -91,6 +92,7 @@ export function createRun(
     initialText: text,
     knownNames: new Set([...listSymbolNames(base), ...symbols.map(({ name }) => name)]),
     boundNames,
+    symbols,
     addedSymbols: [],
     isPasted: false,
   };
@@ -139,10 +141,10 @@ function isUnchanged(run: TypingRun): boolean {
 /** Parses the run's text and puts it at its target. In the formula, operands may still be missing. */
 export function readRun(run: TypingRun): Reading {
   if (isUnchanged(run)) return readUnchangedRun(run);
-  const { base, target, display, buffer, knownNames, boundNames } = run;
+  const { base, target, display, buffer, knownNames, boundNames, symbols } = run;
   const text = buffer.text.trim() === '' ? PLACEHOLDER_TEXT : completeInput(target, buffer.text);
   const parse = display === 'typeset' ? parsePartialInput : parseInput;
-  const input = parse(text, knownNames, boundNames);
+  const input = parse(text, knownNames, { boundNames, symbols });
   if (!input.ok) return { ok: false, error: { ...input.error, text } };
 
   const edit = insertInput(base, target, input.expression);

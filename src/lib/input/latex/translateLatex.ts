@@ -2,7 +2,6 @@ import { flattenArray } from '../../../utils/flatMapArray';
 import { MAX_SOURCE_LENGTH, TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE } from '../../expression/limits';
 import { ParseError, type TextSpan } from '../../expression/parseError';
 import { translateCharacter } from './characters';
-import { checkLatexSize } from './checkLatexSize';
 import { translateCommand } from './commands';
 import { translateCombination, translateCongruence } from './discreteMath';
 import { extractMath } from './delimiters';
@@ -83,7 +82,6 @@ export function translateLatex(latex: string): TranslatedLatex {
     },
   };
   const math = extractMath(cleanPastedText(latex));
-  checkLatexSize(math);
   const translation = translator.translate(parseLatexItems(math));
   function getLatexSpan(typedSpan: TextSpan): TextSpan {
     const start = findOrigin(translation, typedSpan.start)?.start ?? latex.length;

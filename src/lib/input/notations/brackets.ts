@@ -5,6 +5,8 @@ import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
 import { findCommonFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
+import { getBarFunction } from '../matrixShape';
+import { stripDelimiters } from '../reinterpretNode';
 import { createInterval, isSetOperation } from './setsAndLogic';
 import { skipAtom } from './lookahead';
 import { addWolframMatrixHint } from './wolfram';
@@ -41,8 +43,10 @@ export function parseFence(parser: InputParser): Expression | null {
   const content = parser.parseSide();
   parser.openFence = outerFence;
   parser.expectClosing(fence.closing, opening);
-  const isDeterminant = fence.functionName === 'Abs' && content.kind === 'matrix';
-  return parser.finishCall(isDeterminant ? 'Determinant' : fence.functionName, [content], opening);
+  const operand = stripDelimiters(content, parser.getSpanFrom(opening));
+  const name =
+    opening.text === '|' ? getBarFunction(operand, parser.context.symbols) : fence.functionName;
+  return parser.finishCall(name, [content], opening);
 }
 
 /** Whether the bar at the cursor, which follows an operand, opens a fence instead of closing one. */

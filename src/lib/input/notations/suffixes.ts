@@ -7,6 +7,8 @@ import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import { findFunction } from '../functionNames';
 import type { InputParser } from '../inputParser';
+import { findMatrixShape } from '../matrixShape';
+import { convertNestedList } from '../reinterpretNode';
 import { areAdjacent, isOperandStart } from '../tokens/tokenKinds';
 import { parseBracketedOrder } from './bracketedOrders';
 import { parsePrimes } from './derivatives';
@@ -61,6 +63,18 @@ function parseMethod(parser: InputParser, operand: Expression, first: Token): Ex
   return parser.finishCall(name, [operand, ...parser.parseList(')')], first);
 }
 
+/** `A^T` on a matrix. Canonical source's `A**T` is a power. */
+function parseTranspose(parser: InputParser, operand: Expression, first: Token): Expression | null {
+  const isBraced = parser.isAt('{', 1) && parser.isAt('}', 3);
+  if (!parser.isAt('**') || parser.peek(isBraced ? 2 : 1).text !== 'T') return null;
+  const { knownNames, symbols } = parser.context;
+  if (parser.getText(parser.peek()) === '**' && (!isBraced || knownNames.has('T'))) return null;
+  if (!findMatrixShape(convertNestedList(operand, first), symbols)) return null;
+  parser.advance();
+  parser.parseScript();
+  return parser.finishNode({ kind: 'transpose', children: [operand] }, first);
+}
+
 /** Applies one typed suffix to `operand`, or returns null if none follows. */
 export function parseTypedSuffix(
   parser: InputParser,
@@ -80,6 +94,7 @@ export function parseTypedSuffix(
   return (
     parsePrimes(parser, operand, first) ??
     parseBracketedOrder(parser, operand, first) ??
+    parseTranspose(parser, operand, first) ??
     parseSubscript(parser, operand, first) ??
     parseMethod(parser, operand, first)
   );

@@ -2,7 +2,6 @@ import { GREEK_LETTER_NAMES } from '../../expression/names';
 import { ParseError, type TextSpan } from '../../expression/parseError';
 import { createStringToken, type Token } from '../../expression/tokens';
 import { normalizeText } from './normalizeText';
-import { SizeGuard } from './sizeGuard';
 import { createToken, isOperandEnd } from './tokenKinds';
 
 /** In the order of `GREEK_LETTER_NAMES`. */
@@ -87,7 +86,6 @@ export function scanTokens(text: string): Token[] {
   const normalized = normalizeText(text);
   const pattern = new RegExp(TOKEN_PATTERN);
   const tokens: Token[] = [];
-  const sizeGuard = new SizeGuard();
   for (let match; (match = pattern.exec(normalized.text));) {
     const start = match.index;
     if (match[0] === '\n' && tokens.at(-1)?.text === '\n') continue;
@@ -102,12 +100,8 @@ export function scanTokens(text: string): Token[] {
       continue;
     }
     const token = readToken(match, span, text);
-    sizeGuard.addToken(token);
     tokens.push(token);
-    if (match[0] === '"') {
-      sizeGuard.addToken(token);
-      tokens.push({ ...token });
-    }
+    if (match[0] === '"') tokens.push({ ...token });
   }
   return tokens;
 }

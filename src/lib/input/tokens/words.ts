@@ -1,12 +1,10 @@
 import { flatMapArray } from '../../../utils/flatMapArray';
-import { MAX_NODE_COUNT, TOO_MANY_NODES_MESSAGE } from '../../expression/limits';
 import {
   GREEK_LETTER_NAMES,
   isConstantName,
   isGreekLetterName,
   isUndefinedFunctionName,
 } from '../../expression/names';
-import { ParseError } from '../../expression/parseError';
 import { isOperator } from '../../expression/tokenCursor';
 import type { Token } from '../../expression/tokens';
 import { findCommonFunction, findFunction } from '../functionNames';
@@ -153,15 +151,8 @@ export function resolveWords(tokens: readonly Token[], context: InputContext): T
     hasVariableT:
       context.knownNames.has('t') || tokens.some((token) => isName(token, 't', 'sint', 'dt')),
   };
-  let partCount = 0;
   return flatMapArray(tokens, (token, index) => {
     if (token.kind !== 'name') return [token];
-    const parts = resolveWord(
-      { token, getNeighbor: (offset) => tokens[index + offset] },
-      wordContext,
-    );
-    partCount += parts.length;
-    if (partCount > MAX_NODE_COUNT) throw new ParseError(TOO_MANY_NODES_MESSAGE, token);
-    return parts;
+    return resolveWord({ token, getNeighbor: (offset) => tokens[index + offset] }, wordContext);
   });
 }
