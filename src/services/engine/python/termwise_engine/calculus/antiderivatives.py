@@ -25,8 +25,8 @@ from sympy.core.function import AppliedUndef
 from sympy.integrals.manualintegrate import manualintegrate
 from sympy.integrals.rationaltools import ratint
 
-from ..conditions.sign_chart import is_univariate_rational
 from ..errors import RefusalError
+from ..real_analysis.rational_functions import is_univariate_rational
 from ..real_root import RealRoot
 from ..symbols import create_real_dummies, invert_mapping
 from .pieces import has_unsupported_cases

@@ -36,11 +36,11 @@ from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from ..forms import split_square_factors
 from ..nodes import find_nodes, find_radicals
-from ..solving.breakpoints import list_breakpoint_expressions
-from ..solving.families import get_spacing, list_members, sort_distinct
-from ..solving.model import SolverLog, UnsolvableError
-from ..solving.truth import is_real_number
-from ..solving.zeros import find_zeros
+from ..real_analysis.breakpoints import list_breakpoint_expressions
+from ..real_analysis.families import get_spacing, list_members, sort_distinct
+from ..real_analysis.model import SolverLog, UnsolvableError
+from ..real_analysis.signs import is_real_number
+from ..real_analysis.zeros.finder import find_zeros
 from ..symbols import is_declared_complex
 from .poles import list_denominators
 from .quadrature import are_finite_reals

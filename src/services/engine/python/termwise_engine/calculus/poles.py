@@ -4,10 +4,10 @@ from typing import Any
 
 from sympy import Gt, Pow, S, cacheit, cot, csc, limit, sec, sign, tan, together
 
-from ..solving.breakpoints import get_breakpoint_expression
-from ..solving.families import get_spacing, list_members
-from ..solving.model import SolverLog, UnsolvableError
-from ..solving.zeros import find_zeros
+from ..real_analysis.breakpoints import get_breakpoint_expression
+from ..real_analysis.families import get_spacing, list_members
+from ..real_analysis.model import SolverLog, UnsolvableError
+from ..real_analysis.zeros.finder import find_zeros
 from ..symbols import create_real_dummies, invert_mapping
 
 

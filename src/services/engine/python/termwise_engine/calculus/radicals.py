@@ -6,8 +6,8 @@ from sympy import Dummy, Poly, Pow, Rational, cancel, ilcm, log
 from sympy.integrals.rationaltools import ratint
 
 from ..nodes import find_nodes, find_radicals
-from ..solving.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
-from ..solving.zeros import find_zeros
+from ..real_analysis.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
+from ..real_analysis.zeros.finder import find_zeros
 from .quadratic_roots import integrate_quadratic_root
 
 

@@ -5,7 +5,7 @@ from typing import Any
 
 from sympy import Dummy, Expr
 
-from .identities import list_sign_cases, prove_zero
+from ..real_analysis.identities import list_sign_cases, prove_zero
 from .implication import refute_by_signs
 from .signs import Sign
 from .statements import Constraint, collect_variables, substitute_constraints

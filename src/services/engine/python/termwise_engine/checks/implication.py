@@ -8,8 +8,8 @@ from sympy import LC, Dummy, Expr, Mul, S, Symbol, expand, groebner, rem
 
 from ..forms import expand_numerator
 from ..nodes import is_undefined
-from .factors import list_factors
-from .identities import prove_zero, prove_zero_by_expansion
+from ..real_analysis.factors import list_factors
+from ..real_analysis.identities import prove_zero, prove_zero_by_expansion
 from .monotonic import remove_increasing_function
 from .sign_chart import build_sign_chart
 from .signs import Sign

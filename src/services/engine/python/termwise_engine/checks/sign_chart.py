@@ -21,12 +21,12 @@ from sympy import (
     floor,
 )
 
-from ..solving.breakpoints import get_breakpoint_expression, list_breakpoint_expressions
-from ..solving.families import find_common_period, get_spacing, list_members
-from ..solving.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
-from ..solving.truth import approximate_number, is_real_number
-from ..solving.zeros import find_zeros
-from .factors import list_factors
+from ..real_analysis.breakpoints import get_breakpoint_expression, list_breakpoint_expressions
+from ..real_analysis.factors import list_factors
+from ..real_analysis.families import find_common_period, get_spacing, list_members
+from ..real_analysis.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
+from ..real_analysis.signs import approximate_number, is_real_number
+from ..real_analysis.zeros.finder import find_zeros
 from .points import get_complexity
 
 _MIN_INTERVAL_LENGTH = Rational(1, 10**20)

@@ -6,7 +6,7 @@ from sympy import Expr, Float, S, cacheit
 from sympy.core.evalf import PrecisionExhausted
 
 from ..nodes import is_undefined
-from .identities import prove_zero
+from ..real_analysis.identities import prove_zero
 
 _DIGIT_COUNT = 20
 _MAX_WORKING_DIGIT_COUNT = 80

@@ -7,8 +7,8 @@ from typing import Any
 from sympy import Expr, Symbol, solve
 
 from ..calculus.evaluation import evaluate_calculus
-from ..solving.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
-from ..solving.zeros import find_zeros
+from ..real_analysis.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
+from ..real_analysis.zeros.finder import find_zeros
 from .antiderivatives import is_inexact
 from .families import list_family_parameters, remove_parameter
 from .implication import prove_equivalence, refute_by_algebra, refute_by_signs

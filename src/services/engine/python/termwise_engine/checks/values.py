@@ -8,6 +8,7 @@ from sympy import Abs, Basic, Expr, MatrixExpr, Order, S, Symbol
 
 from ..calculus.evaluation import evaluate_calculus
 from ..nodes import is_undefined
+from ..real_analysis.identities import prove_zero_by_expansion
 from .antiderivatives import (
     differentiate_antiderivative,
     evaluate_definite,
@@ -16,7 +17,6 @@ from .antiderivatives import (
 )
 from .domains import prove_zero_on_domain
 from .entries import list_entries
-from .identities import prove_zero_by_expansion
 from .points import list_sample_points
 from .signs import Sign, find_nonzero_sign
 from .statements import (

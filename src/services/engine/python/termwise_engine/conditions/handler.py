@@ -5,8 +5,9 @@ from typing import Any
 from ..builder import build_object
 from ..context import RequestContext
 from ..printer import print_source
-from .implication import find_possible_signs, list_relations
-from .reduction import list_facts, reduce_conditions
+from ..real_analysis.implication import find_possible_signs
+from ..real_analysis.reduction import list_facts, reduce_conditions
+from ..real_analysis.relations import list_relations
 
 _SIGN_NAMES: dict[frozenset[int], str] = {
     frozenset({1}): "positive",

@@ -9,9 +9,9 @@ from sympy.integrals import manualintegrate as rules
 
 from ..calculus.integrals import evaluate_integral
 from ..calculus.poles import has_interior_pole, list_pole_conditions
-from ..checks.identities import prove_zero
-from ..conditions.reduction import reduce_conditions
 from ..printer.ordering import has_minus_sign, order_terms
+from ..real_analysis.identities import prove_zero
+from ..real_analysis.reduction import reduce_conditions
 from .integral_limits import evaluate_at_limit
 from .integral_rules import (
     ConstantMultiple,

@@ -7,9 +7,9 @@ import sympy
 from sympy import Eq
 
 from ..forms import create_fraction
+from ..real_analysis.signs import approximate_number
 from ..statement import Chain
 from .model import Branch
-from .truth import approximate_number
 
 
 def sort_branches(branches: Sequence[Branch]) -> list[Branch]:

@@ -15,13 +15,15 @@ from sympy.functions.elementary.hyperbolic import HyperbolicFunction
 from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from ..nodes import find_nodes
+from ..real_analysis.breakpoints import list_breakpoint_expressions
+from ..real_analysis.families import find_common_period, get_spacing, list_members, sort_distinct
+from ..real_analysis.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
+from ..real_analysis.relations import substitute_sides
+from ..real_analysis.signs import is_true
+from ..real_analysis.zeros.finder import find_zeros
 from ..real_root import RealRoot
 from ..statement import Chain
-from .breakpoints import list_breakpoint_expressions
-from .families import find_common_period, get_spacing, list_members, sort_distinct
-from .model import INTEGER_PARAMETER, Branch, SolverLog, UnsolvableError
-from .truth import is_true, substitute_sides
-from .zeros import find_zeros
+from .model import Branch
 
 # Functions that are continuous away from the breakpoints that `_list_boundaries` reports.
 _SUPPORTED_FUNCTIONS = (

@@ -8,11 +8,11 @@ from sympy.core.function import AppliedUndef
 
 from ..forms import get_numerator
 from ..printer import print_source
+from ..real_analysis.relations import make_exact
+from ..real_analysis.zeros.scan import locate_zeros
 from ..statement import Chain
 from .answer import list_operands
 from .model import Problem
-from .truth import make_exact
-from .zero_scan import locate_zeros
 
 _MAX_LISTED_ZERO_COUNT = 3
 

@@ -6,11 +6,12 @@ from typing import Any
 import sympy
 from sympy import Dummy, Eq, Ne, S
 
-from ..conditions.reduction import reduce_conditions
 from ..errors import RefusalError
 from ..forms import expand_numerator
-from .model import INTEGER_PARAMETER, Branch, SolverLog, UnsolvableError
-from .truth import substitute_sides
+from ..real_analysis.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
+from ..real_analysis.reduction import reduce_conditions
+from ..real_analysis.relations import substitute_sides
+from .model import Branch
 from .univariate import find_conditions_at, solve_univariate
 
 # The values of some unknowns in terms of the others, and the conditions under which they exist.

@@ -6,12 +6,10 @@ from typing import Any
 import sympy
 from sympy import Eq, Ne, Rel
 
-from ..conditions.implication import find_possible_signs
-from ..conditions.reduction import reduce_conditions
 from ..errors import RefusalError
 from ..nodes import is_undefined
 from ..printer import print_source
-from .families import (
+from ..real_analysis.families import (
     find_common_period,
     get_spacing,
     is_periodic,
@@ -19,11 +17,15 @@ from .families import (
     merge_families,
     sort_distinct,
 )
-from .model import INTEGER_PARAMETER, Branch, Candidate, SolverLog
+from ..real_analysis.implication import find_possible_signs
+from ..real_analysis.model import INTEGER_PARAMETER, Candidate, SolverLog
+from ..real_analysis.reduction import reduce_conditions
+from ..real_analysis.relations import substitute_sides
+from ..real_analysis.signs import is_real_number, is_true
+from ..real_analysis.zeros.finder import find_zeros
+from .model import Branch
 from .regions import solve_region
 from .rounding import remove_rounding
-from .truth import is_real_number, is_true, substitute_sides
-from .zeros import find_zeros
 
 
 def solve_univariate(

@@ -8,9 +8,9 @@ from sympy import Symbol
 
 from ..arithmetic import require_square
 from ..errors import RefusalError
-from ..solving.model import Candidate, SolverLog, UnsolvableError
-from ..solving.polynomial_roots import find_polynomial_roots
-from ..solving.truth import get_exact_values
+from ..real_analysis.model import Candidate, SolverLog, UnsolvableError
+from ..real_analysis.relations import get_exact_values
+from ..real_analysis.zeros.polynomial_roots import find_polynomial_roots
 from .evaluation import convert_to_decimals
 from .matrices import is_zero_entry, list_nonzero_conditions, show_entries
 from .output import TransformOutput

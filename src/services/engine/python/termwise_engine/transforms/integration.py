@@ -8,8 +8,8 @@ from sympy import Eq, Integral, Limit
 from ..calculus.evaluation import evaluate_calculus
 from ..errors import RefusalError
 from ..printer import print_source
-from ..solving.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
-from ..solving.zeros import find_zeros
+from ..real_analysis.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
+from ..real_analysis.zeros.finder import find_zeros
 from .output import TransformOutput
 
 

@@ -6,8 +6,8 @@ import sympy
 from sympy import MatrixBase, Ne
 
 from ..arithmetic import is_matrix, require_square
-from ..conditions.reduction import reduce_conditions
 from ..errors import SINGULAR_MATRIX_MESSAGE, RefusalError
+from ..real_analysis.reduction import reduce_conditions
 from .output import TransformOutput
 
 MAX_EXPLICIT_ENTRY_COUNT = 400

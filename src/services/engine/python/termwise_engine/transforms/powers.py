@@ -12,7 +12,7 @@ import sympy
 from sympy import Gt, Integer, Mul, Pow, log
 from sympy.concrete.expr_with_limits import ExprWithLimits
 
-from ..conditions.reduction import reduce_conditions
+from ..real_analysis.reduction import reduce_conditions
 from ..symbols import invert_mapping
 from .output import TransformOutput, apply_to_entries, skip_if_unchanged
 

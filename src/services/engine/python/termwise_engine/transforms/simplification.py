@@ -5,8 +5,8 @@ from typing import Any
 import sympy
 from sympy import Add, Pow, S, log
 
-from ..conditions.sign_chart import has_only_field_operations
 from ..forms import create_fraction, split_square_factors
+from ..real_analysis.rational_functions import has_only_field_operations
 from ..real_root import RealRoot
 from ..symbols import create_real_dummies, invert_mapping, is_declared_complex
 from .output import apply_to_entries

@@ -7,19 +7,20 @@ from typing import Any
 import sympy
 from sympy import Dummy, Eq, Gt, Lt, Ne
 
-from ..conditions.reduction import reduce_conditions
 from ..errors import RefusalError
+from ..real_analysis.model import SolverLog, UnsolvableError
+from ..real_analysis.reduction import reduce_conditions
+from ..real_analysis.relations import make_exact, substitute_sides
 from ..solving.answer import list_operands, map_operands, rewrite_statement, sort_branches
-from ..solving.model import Branch, Problem, SolverLog, UnsolvableError
-from ..solving.preparation import prepare_problem
+from ..solving.model import Branch, Problem
 from ..solving.remarks import describe_solution, describe_unsolvable, has_complex_solutions
 from ..solving.systems import solve_system
-from ..solving.truth import make_exact, substitute_sides
 from ..solving.univariate import solve_univariate
 from ..statement import Alternatives
 from ..symbols import create_real_dummies, invert_mapping, is_declared_complex
 from .evaluation import convert_to_decimals
 from .output import TransformOutput
+from .solve_preparation import prepare_problem
 
 
 def solve_problems(

@@ -7,14 +7,15 @@ import sympy
 from sympy import Dummy, Mul, Ne, Poly, Pow
 from sympy.polys.polyerrors import BasePolynomialError
 
-from ..forms import get_numerator
-from ..nodes import find_nodes
+from ...forms import get_numerator
+from ...nodes import find_nodes
+from ..model import Candidate, SolverLog, UnsolvableError
+from ..relations import substitute_sides
+from ..signs import approximate_number, is_true
 from .fallback import find_complex_zeros, find_lambert_zeros
 from .inversion import invert_outermost
-from .model import Candidate, SolverLog, UnsolvableError
 from .polynomial_roots import find_polynomial_roots
 from .rewrites import REWRITES
-from .truth import approximate_number, is_true, substitute_sides
 
 _MAX_REWRITE_DEPTH = 8
 

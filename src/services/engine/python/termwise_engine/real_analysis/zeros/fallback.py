@@ -7,10 +7,10 @@ import sympy
 from sympy import FiniteSet, ImageSet, LambertW, S, Union
 from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
-from ..real_root import RealRoot
-from .model import INTEGER_PARAMETER, Candidate, UnsolvableError
-from .truth import is_real_number
-from .zero_scan import SCAN_TOLERANCE, locate_zeros
+from ...real_root import RealRoot
+from ..model import INTEGER_PARAMETER, Candidate, UnsolvableError
+from ..signs import is_real_number
+from .scan import SCAN_TOLERANCE, locate_zeros
 
 # SymPy's `solve` takes seconds on these, and finds nothing.
 _UNSUPPORTED_TYPES = (

@@ -5,7 +5,6 @@ from typing import Any
 
 from sympy import (
     Abs,
-    And,
     I,
     Mul,
     Ne,
@@ -23,24 +22,10 @@ from sympy.polys.polyerrors import BasePolynomialError
 
 from ..forms import get_numerator
 from ..symbols import create_real_dummies, is_declared_complex
-from .sign_chart import is_univariate_rational, list_sign_combinations
+from .rational_functions import is_univariate_rational, list_sign_combinations
+from .signs import SIGNS_BY_OPERATOR
 
-# The signs of `lhs - rhs` that satisfy each relation operator.
-SIGNS_BY_OPERATOR: dict[str, frozenset[int]] = {
-    "==": frozenset({0}),
-    "!=": frozenset({-1, 1}),
-    "<": frozenset({-1}),
-    "<=": frozenset({-1, 0}),
-    ">": frozenset({1}),
-    ">=": frozenset({0, 1}),
-}
 _ALL_SIGNS = frozenset({-1, 0, 1})
-
-
-def list_relations(statement: Any) -> list[Any]:
-    """Return the relations of a conjunction. A statement of another form asserts none."""
-    parts = statement.args if isinstance(statement, And) else [statement]
-    return [part for part in parts if getattr(part, "is_Relational", False)]
 
 
 def is_implied(relation: Any, known: Sequence[Any]) -> bool:

@@ -7,8 +7,8 @@ from sympy import Dummy, cos, sin
 from sympy.functions.elementary.trigonometric import TrigonometricFunction
 from sympy.simplify.fu import TR9
 
-from ..forms import get_numerator
-from ..nodes import find_nodes
+from ...forms import get_numerator
+from ...nodes import find_nodes
 
 _MAX_ANGLE_MULTIPLE = 4
 

@@ -2,12 +2,20 @@
 
 from typing import Any
 
-from sympy import Float, Rational, S, cacheit
+from sympy import S, cacheit
 from sympy.core.evalf import PrecisionExhausted
 
-from ..conditions.implication import SIGNS_BY_OPERATOR
 from ..nodes import is_undefined
 
+# The signs of `lhs - rhs` that satisfy each relation operator.
+SIGNS_BY_OPERATOR: dict[str, frozenset[int]] = {
+    "==": frozenset({0}),
+    "!=": frozenset({-1, 1}),
+    "<": frozenset({-1}),
+    "<=": frozenset({-1, 0}),
+    ">": frozenset({1}),
+    ">=": frozenset({0, 1}),
+}
 _DIGIT_COUNT = 50
 # A value below this, after cancellation exhausted the working precision, is zero.
 _ZERO_THRESHOLD = S(10) ** -40
@@ -44,17 +52,3 @@ def is_true(relation: Any) -> bool:
         return relation.rel_op == "!="
     sign = 0 if value.is_zero else 1 if value.is_extended_positive else -1
     return sign in SIGNS_BY_OPERATOR[relation.rel_op]
-
-
-def get_exact_values(expression: Any) -> dict[Any, Any]:
-    """Map each Float to the rational that its digits spell. Only exact residuals can be 0."""
-    return {value: Rational(str(value)) for value in expression.atoms(Float)}
-
-
-def make_exact(relation: Any) -> Any:
-    return substitute_sides(relation, get_exact_values(relation))
-
-
-def substitute_sides(relation: Any, values: dict[Any, Any]) -> Any:
-    """Substitute into both sides, keeping the relation unevaluated."""
-    return relation.func(*(side.xreplace(values) for side in relation.args), evaluate=False)

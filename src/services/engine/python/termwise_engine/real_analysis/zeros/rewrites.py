@@ -9,9 +9,9 @@ from typing import Any
 import sympy
 from sympy import Abs, Dummy, Piecewise, Pow, Rational, log
 
-from ..forms import get_numerator
-from ..nodes import find_nodes, find_radicals
-from ..real_root import RealRoot
+from ...forms import get_numerator
+from ...nodes import find_nodes, find_radicals
+from ...real_root import RealRoot
 from .counting import unify_factorials
 from .exponential import solve_exponential_sum, take_logarithms, unify_exponentials
 from .trigonometric import convert_sum_to_product, eliminate_sine_or_cosine, take_sine

@@ -7,10 +7,10 @@ import sympy
 from sympy import Dummy, Poly, Rational, log
 from sympy.functions.elementary.hyperbolic import HyperbolicFunction
 
-from .model import SolverLog
+from ..model import SolverLog
+from ..signs import is_true
 from .polynomial_roots import find_polynomial_roots
-from .truth import is_true
-from .zero_scan import locate_zeros
+from .scan import locate_zeros
 
 _MAX_DENOMINATOR = 12
 

@@ -5,9 +5,9 @@ from typing import Any
 import sympy
 from sympy import Ge, Ne, Poly
 
-from ..forms import split_square_factors
-from .model import Candidate, SolverLog, UnsolvableError
-from .truth import is_real_number
+from ...forms import split_square_factors
+from ..model import Candidate, SolverLog, UnsolvableError
+from ..signs import is_real_number
 
 
 def find_polynomial_roots(polynomial: Poly, log: SolverLog) -> list[Candidate]:

@@ -5,9 +5,9 @@ from typing import Any
 import sympy
 from sympy import Ge, Gt, Le, Lt, Ne, S, pi
 
-from ..real_root import RealRoot, create_root
+from ...real_root import RealRoot, create_root
+from ..model import INTEGER_PARAMETER, Candidate, SolverLog, UnsolvableError
 from .counting import invert_counting_function
-from .model import INTEGER_PARAMETER, Candidate, SolverLog, UnsolvableError
 
 _RECIPROCALS = {sympy.sec: sympy.cos, sympy.csc: sympy.sin}
 

@@ -8,10 +8,10 @@ from sympy import And, Eq, Ge, Integral, Product, Sum
 from ..calculus.evaluation import evaluate_calculus
 from ..calculus.generic_case import evaluate_generic_case
 from ..calculus.poles import list_pole_conditions
-from ..conditions.implication import list_relations
-from ..conditions.reduction import list_facts
 from ..errors import RefusalError
-from .model import Problem
+from ..real_analysis.reduction import list_facts
+from ..real_analysis.relations import list_relations
+from ..solving.model import Problem
 
 
 def prepare_problem(

@@ -4,7 +4,7 @@ import math
 from itertools import pairwise
 from typing import Any
 
-from ..numeric import RealFunction, compile_real_function
+from ...numeric import RealFunction, compile_real_function
 
 # From about -1500 to 1500, densest near 0.
 _SAMPLE_POINTS = [math.sinh(index / 100 + 0.001) for index in range(-800, 801)]

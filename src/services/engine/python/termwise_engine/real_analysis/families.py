@@ -8,7 +8,7 @@ from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from ..nodes import find_nodes
 from .model import INTEGER_PARAMETER, UnsolvableError
-from .truth import approximate_number, is_real_number
+from .signs import approximate_number, is_real_number
 
 MAX_MEMBER_COUNT = 200
 _MAX_DENOMINATOR = 360

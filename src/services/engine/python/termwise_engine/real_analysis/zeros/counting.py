@@ -5,8 +5,8 @@ from typing import Any
 
 from sympy import Integer, RisingFactorial, binomial, factorial
 
-from ..nodes import find_nodes
-from .model import Candidate, SolverLog, UnsolvableError
+from ...nodes import find_nodes
+from ..model import Candidate, SolverLog, UnsolvableError
 
 
 def invert_counting_function(call: Any, target: Any, log: SolverLog) -> tuple[Any, list[Candidate]]:

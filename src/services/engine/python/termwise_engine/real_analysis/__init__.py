@@ -1,0 +1,1 @@
+"""Signs, zeros and breakpoints of real functions, and the cells between them."""

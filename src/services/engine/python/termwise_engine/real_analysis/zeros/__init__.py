@@ -1,0 +1,1 @@
+"""Finds the zeros of an expression in one variable. `finder.py` is the entry point."""
