@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import type { CatalogFunction } from '../../lib/functions/catalog';
@@ -6,6 +5,7 @@ import { ScrollableEmptyState } from '../ui/ScrollableEmptyState';
 import { SectionTitle } from '../ui/SectionTitle';
 import { spacing } from '../ui/tokens';
 import { useSheetLayout } from '../ui/useSheetLayout';
+import { VirtualList, type VirtualListRef } from '../ui/VirtualList';
 import { FunctionRow } from './FunctionRow';
 
 /** About two rows: each query renders every row within this distance of the visible ones. */
@@ -24,7 +24,7 @@ export const FunctionList = memo(function FunctionList({
   onChoose,
 }: FunctionListProps): ReactElement {
   const { bottomInset } = useSheetLayout();
-  const list = useRef<FlashListRef<FunctionListItem>>(null);
+  const list = useRef<VirtualListRef<FunctionListItem>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [items]);
 
   if (items.length === 0) {
@@ -37,7 +37,7 @@ export const FunctionList = memo(function FunctionList({
     );
   }
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       data={items}
       drawDistance={DRAW_DISTANCE}

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Step } from '../../lib/derivation/model';
 import { useServices, useSessionStore, useStores } from '../app/AppContext';
 import { sizes, spacing } from '../ui/tokens';
+import { VirtualList, type VirtualListRef } from '../ui/VirtualList';
 import { HistoryRow } from './HistoryRow';
 
 interface HistoryListProps {
@@ -21,7 +21,7 @@ export function HistoryList({ bottomInset, onRestore }: HistoryListProps): React
   const currentIndex = useSessionStore((state) => state.open?.session.currentStepIndex ?? 0);
   const [listWidth, setListWidth] = useState<number | null>(null);
   const [initialIndex] = useState(currentIndex);
-  const list = useRef<FlashListRef<Step>>(null);
+  const list = useRef<VirtualListRef<Step>>(null);
 
   useEffect(() => {
     void list.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5, animated: true });
@@ -47,7 +47,7 @@ export function HistoryList({ bottomInset, onRestore }: HistoryListProps): React
       style={styles.container}
     >
       {listWidth !== null && (
-        <FlashList
+        <VirtualList
           ref={list}
           data={steps}
           initialScrollIndex={initialIndex}
