@@ -15,8 +15,11 @@ describe('unwrapSelection', () => {
 });
 
 describe('canUnwrapSelection', () => {
-  it.each(['«x»', '«x + y»', '«x**2»', '«log(x, 2)»'])('is false for %s', (markedSource) => {
-    const { root, selection } = parseSelection(markedSource);
-    expect(canUnwrapSelection(root, selection)).toBe(false);
-  });
+  it.each(['«x»', '«x + y»', '«x**2»', '«log(x, 2)»', 'x = «-5»', 'x = 3 «- 5»'])(
+    'is false for %s',
+    (markedSource) => {
+      const { root, selection } = parseSelection(markedSource);
+      expect(canUnwrapSelection(root, selection)).toBe(false);
+    },
+  );
 });

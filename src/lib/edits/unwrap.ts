@@ -9,7 +9,6 @@ const WRAPPER_KINDS: ReadonlySet<Expression['kind']> = new Set([
   'undefinedCall',
   'group',
   'transpose',
-  'sum',
 ]);
 
 /** The argument of a node that has exactly one. */
