@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { AppState, BackHandler, Keyboard, Platform } from 'react-native';
 import { useSessionStore, useStores, useTypingStore } from '../app/AppContext';
 
 /** Saves typed text when the Editor closes or the app leaves the screen, and handles Back. */
 export function useTypingLifecycle(): void {
-  const { enterEditor, leaveEditor, saveForBackground, closeKeyboard } =
+  const { enterEditor, leaveEditor, saveForBackground, closeKeyboard, setKeyboard } =
     useStores().typing.getState();
   const sessionId = useSessionStore((state) => state.open?.session.id);
   const isKeyboardOpen = useTypingStore((state) => state.mode !== 'off');
@@ -29,4 +29,11 @@ export function useTypingLifecycle(): void {
     });
     return () => subscription.remove();
   }, [isKeyboardOpen, closeKeyboard]);
+
+  // Back hides Android's keyboard without blurring the field, and `focus()` then does nothing.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isKeyboardOpen) return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => setKeyboard('keypad'));
+    return () => subscription.remove();
+  }, [isKeyboardOpen, setKeyboard]);
 }

@@ -1,9 +1,17 @@
-import { createContext, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { DoubleTapGuard, useTouchLayer } from './DoubleTapGuard';
 import { OverlayQueueContext } from './overlayQueue';
 import { durations, opacities } from './tokens';
 import { useOverlayPresentation } from './useOverlayPresentation';
@@ -13,6 +21,9 @@ type BackHandler = (() => void) | undefined;
 
 /** A page inside an overlay sets this ref to have the back button return to the previous page. */
 export const PageBackContext = createContext<Ref<BackHandler>>(null);
+
+/** True inside an overlay until its opening animation has ended. */
+export const IsOverlayOpeningContext = createContext(false);
 
 interface OverlayProps {
   isVisible: boolean;
@@ -37,6 +48,9 @@ export function Overlay({
 }: OverlayProps): ReactElement | null {
   const { isFirstInQueue, childQueue, modalProps } = useOverlayPresentation(isVisible);
   const pageBackRef = useRef<BackHandler>(undefined);
+  const [isOpening, setIsOpening] = useState(true);
+  if (!isFirstInQueue && !isOpening) setIsOpening(true);
+  const touchLayer = useTouchLayer();
   const { width, height } = useWindowDimensions();
   const { isDark } = useTheme();
   const isSliding = !useReducedMotion() && animation === 'slide';
@@ -50,6 +64,7 @@ export function Overlay({
   return (
     <Modal
       {...modalProps}
+      onModalShow={() => setIsOpening(false)}
       onBackButtonPress={goBack}
       // The default backdrop is an unnamed button, on which a screen reader would start.
       customBackdrop={<View style={styles.backdrop} />}
@@ -67,7 +82,10 @@ export function Overlay({
       statusBarTranslucent
       style={styles.modal}
     >
-      <GestureHandlerRootView onAccessibilityEscape={goBack}>
+      <GestureHandlerRootView
+        onAccessibilityEscape={goBack}
+        onTouchEndCapture={touchLayer.recordTap}
+      >
         {/* On Android the root view ignores `pointerEvents`, so no tap reaches the backdrop. */}
         <Pressable
           testID="overlay-backdrop"
@@ -85,9 +103,12 @@ export function Overlay({
           style={styles.content}
         >
           <OverlayQueueContext value={childQueue}>
-            <PageBackContext value={pageBackRef}>{children}</PageBackContext>
+            <PageBackContext value={pageBackRef}>
+              <IsOverlayOpeningContext value={isOpening}>{children}</IsOverlayOpeningContext>
+            </PageBackContext>
           </OverlayQueueContext>
         </KeyboardAvoidingView>
+        <DoubleTapGuard layerId={touchLayer.id} />
       </GestureHandlerRootView>
     </Modal>
   );

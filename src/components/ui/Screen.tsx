@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { DoubleTapGuard, useTouchLayer } from './DoubleTapGuard';
 import { useTheme } from './useTheme';
 
 interface ScreenProps {
@@ -11,9 +12,15 @@ interface ScreenProps {
 
 export function Screen({ children, edges }: ScreenProps): ReactElement {
   const { colors } = useTheme();
+  const touchLayer = useTouchLayer();
   return (
-    <SafeAreaView edges={edges} style={[styles.screen, { backgroundColor: colors.background }]}>
+    <SafeAreaView
+      edges={edges}
+      onTouchEndCapture={touchLayer.recordTap}
+      style={[styles.screen, { backgroundColor: colors.background }]}
+    >
       {children}
+      <DoubleTapGuard layerId={touchLayer.id} />
     </SafeAreaView>
   );
 }

@@ -1,6 +1,16 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { restoreHyphens } from '../../utils/restoreHyphens';
 import { FieldLabel } from './FieldLabel';
+import { IsOverlayOpeningContext } from './Overlay';
 import { Text } from './Text';
 import { radii, sizes, spacing, typography } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
@@ -29,12 +39,25 @@ export function TextField({
   isLabelHidden = false,
   error,
   isSource = false,
+  autoFocus = false,
+  onChangeText,
   style,
+  ref,
   ...props
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!);
+
+  // Android shows a modal's window before it can take the focus, so `autoFocus` opens no keyboard.
+  const isFocusDelayed = autoFocus && Platform.OS === 'android';
+  const isOverlayOpening = use(IsOverlayOpeningContext);
+  useEffect(() => {
+    if (isFocusDelayed && !isOverlayOpening) inputRef.current?.focus();
+  }, [isFocusDelayed, isOverlayOpening]);
+
   const validBorderColor = isFocused ? colors.accent : colors.border;
   return (
     <View style={styles.field}>
@@ -45,6 +68,11 @@ export function TextField({
         disableFullscreenUI
         {...(isSource && LITERAL_INPUT_PROPS)}
         {...props}
+        ref={inputRef}
+        autoFocus={autoFocus && !isFocusDelayed}
+        onChangeText={(text) =>
+          onChangeText?.(isSource ? restoreHyphens(props.value ?? '', text) : text)
+        }
         onFocus={(event) => {
           setIsFocused(true);
           props.onFocus?.(event);
