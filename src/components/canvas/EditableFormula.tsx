@@ -1,11 +1,4 @@
-import {
-  Fragment,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Fragment, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { getEdgeBox } from '../../lib/edits/caretGeometry';
@@ -17,7 +10,6 @@ import type { Size } from '../../utils/geometry';
 import { ACTIONS_GAP, isLongFormula, PREVIOUS_STEP_HEIGHTS } from './canvasArrangement';
 import { CaretMark } from './CaretMark';
 import { CurrentFormula } from './CurrentFormula';
-import { DeferredLayer } from './DeferredLayer';
 import { DragLayer, type Drag } from './DragLayer';
 import { DROP_PREVIEW_OFFSET, DropPreview } from './DropPreview';
 import { FormulaAccessibility } from './FormulaAccessibility';
@@ -71,7 +63,7 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
   const editable = selection && !isTyping ? { expression, sized, selection, longPress } : null;
   const hasActions = (selection || cursor) && !isTyping && !drag;
   const attachment = { frame, viewport };
-  const previousStepRow = useDeferredValue(
+  const previousStepRow =
     previousStep && previousStepDetail !== 'none' && !drag ? (
       <FormulaAttachment
         {...attachment}
@@ -80,8 +72,7 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
       >
         <PreviousStep {...previousStep} badge={badge} detail={previousStepDetail} width={width} />
       </FormulaAttachment>
-    ) : null,
-  );
+    ) : null;
 
   return (
     <View ref={canvasRef} collapsable={false} style={StyleSheet.absoluteFill}>
@@ -126,23 +117,21 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
           />
         </FormulaAttachment>
       )}
-      <DeferredLayer>
-        {hasActions ? (
-          <FormulaAttachment
-            {...attachment}
-            edge="bottom"
-            offset={ACTIONS_GAP}
-            maxTop={maxActionsTop}
-          >
-            <SelectionActions
-              {...part}
-              isCompact={isCompact}
-              canvasWidth={canvas.width}
-              onIsolate={onIsolate}
-            />
-          </FormulaAttachment>
-        ) : null}
-      </DeferredLayer>
+      {hasActions && (
+        <FormulaAttachment
+          {...attachment}
+          edge="bottom"
+          offset={ACTIONS_GAP}
+          maxTop={maxActionsTop}
+        >
+          <SelectionActions
+            {...part}
+            isCompact={isCompact}
+            canvasWidth={canvas.width}
+            onIsolate={onIsolate}
+          />
+        </FormulaAttachment>
+      )}
       <ZoomChip control={control} />
       {popover.target && (
         <OperatorPopover

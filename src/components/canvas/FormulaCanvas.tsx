@@ -7,7 +7,6 @@ import { useEditorStore, useTypingStore } from '../app/AppContext';
 import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
 import { EmptyState } from '../ui/EmptyState';
 import { EditableFormula } from './EditableFormula';
-import { LayoutPrefetch } from './LayoutPrefetch';
 
 interface FormulaCanvasProps {
   onIsolate: () => void;
@@ -63,7 +62,6 @@ export function FormulaCanvas({ onIsolate, badge, footer }: FormulaCanvasProps):
           />
         </FormulaErrorBoundary>
       )}
-      {canvas && <LayoutPrefetch canvasWidth={canvas.width} />}
       <View
         style={styles.footer}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}

@@ -35,12 +35,12 @@ export function SelectionBar({
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Card role="toolbar" aria-label="Selection" style={styles.bar}>
-        {primaryCommands.map(({ label, accessibleName = label, icon: Icon, run, prepare }) => (
+        {primaryCommands.map(({ label, accessibleName = label, icon: Icon, run }) => (
           <Touchable
             key={accessibleName}
             aria-label={accessibleName}
             disabled={!run}
-            onTouchStart={prepare}
+
             onPress={run}
             style={[styles.button, { width: buttonWidth }]}
           >
@@ -59,13 +59,13 @@ export function SelectionBar({
           style={styles.chipScroller}
           contentContainerStyle={styles.chips}
         >
-          {contextCommands.map(({ label, accessibleName = label, icon, run, prepare }) => (
+          {contextCommands.map(({ label, accessibleName = label, icon, run }) => (
             <Chip
               key={accessibleName}
               aria-label={accessibleName}
               label={label}
               icon={icon}
-              onTouchStart={prepare}
+
               onPress={run}
             />
           ))}

@@ -11,7 +11,6 @@ import Parentheses from 'lucide-react-native/icons/parentheses';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { deleteSelection } from '../../lib/edits/deleteSelection';
-import type { EditResult } from '../../lib/edits/editResult';
 import { extendSelection } from '../../lib/edits/extendSelection';
 import {
   addMatrixLine,
@@ -34,8 +33,6 @@ export interface Command {
   readonly icon: IconComponent;
   /** Null disables the command. */
   readonly run: (() => void) | null;
-  /** Runs on touch start, to reduce the latency of `run`. */
-  readonly prepare?: () => void;
 }
 
 export interface CommandContext {
@@ -51,16 +48,6 @@ export interface CommandContext {
 }
 
 const MATRIX_AXES = ['row', 'column'] as const;
-
-function createEditHandlers(
-  actions: CanvasActions,
-  getResult: () => EditResult,
-): Pick<Command, 'run' | 'prepare'> {
-  return {
-    run: () => actions.applyEdit(getResult()),
-    prepare: () => actions.prepareEdit(getResult()),
-  };
-}
 
 /** The commands of the selection bar. */
 export function listPrimaryCommands(context: CommandContext): Command[] {
@@ -80,7 +67,7 @@ export function listPrimaryCommands(context: CommandContext): Command[] {
     canUnwrapSelection(root, selection) && {
       label: 'Unwrap',
       icon: Parentheses,
-      ...createEditHandlers(actions, () => unwrapSelection(root, selection)),
+      run: () => actions.applyEdit(unwrapSelection(root, selection)),
     },
     isolate && { label: 'Isolate', icon: Crosshair, run: isolate },
     { label: 'Copy', accessibleName: 'Copy selection', icon: Copy, run: copy },
@@ -88,7 +75,7 @@ export function listPrimaryCommands(context: CommandContext): Command[] {
     {
       label: 'Delete',
       icon: Trash2,
-      ...createEditHandlers(actions, () => deleteSelection(root, selection)),
+      run: () => actions.applyEdit(deleteSelection(root, selection)),
     },
   ]);
 }
@@ -132,13 +119,13 @@ function listMatrixCommands(
         label,
         accessibleName: `Add ${axis}`,
         icon: Plus,
-        ...createEditHandlers(actions, () => addMatrixLine(root, entry, axis)),
+        run: () => actions.applyEdit(addMatrixLine(root, entry, axis)),
       },
       getLineCount(entry.matrix, axis) > 1 && {
         label,
         accessibleName: `Remove ${axis}`,
         icon: Minus,
-        ...createEditHandlers(actions, () => removeMatrixLine(root, entry, axis)),
+        run: () => actions.applyEdit(removeMatrixLine(root, entry, axis)),
       },
     ]);
   });

@@ -16,8 +16,6 @@ export interface CanvasActions {
   tapNode(path: Path): void;
   setCaret(caret: Caret): void;
   applyEdit(result: EditResult): void;
-  /** Prefetches the layout of `result`. */
-  prepareEdit(result: EditResult): void;
 }
 
 /** What touches do. Their paths refer to `displayedExpression`, which may be a typing preview. */
@@ -71,9 +69,6 @@ export function useCanvasActions(displayedExpression: Expression): CanvasActions
     },
     applyEdit(result) {
       if (finishTyping() && editor.getState().applyEdit(result)) haptics.signalCommit();
-    },
-    prepareEdit(result) {
-      if (result.ok) editor.getState().setUpcomingExpression(result.expression);
     },
   };
 }

@@ -17,7 +17,7 @@ interface CanvasLayout extends CanvasArrangement {
   readonly control: ViewportControl;
 }
 
-export function fitFormulaOnCanvas(expression: Expression, canvasWidth: number): SizedLayout {
+function fitFormulaOnCanvas(expression: Expression, canvasWidth: number): SizedLayout {
   return fitFormula(expression, { width: canvasWidth - 2 * CANVAS_MARGIN, ...FONT_SIZES });
 }
 

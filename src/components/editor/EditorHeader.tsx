@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { Session } from '../../lib/derivation/model';
 import { useSessionStore, useStores } from '../app/AppContext';
 import { RenameSessionDialog } from '../sessions/RenameSessionDialog';
@@ -15,7 +15,6 @@ export function EditorHeader(): ReactElement {
   const title = useSessionStore((state) => state.open?.session.title ?? '');
   const stepIndex = useSessionStore((state) => state.open?.session.currentStepIndex ?? 0);
   const stepCount = useSessionStore((state) => state.open?.steps.length ?? 0);
-  const shownStepIndex = useDeferredValue(stepIndex);
   const [renamedSession, setRenamedSession] = useState<Session | null>(null);
 
   function runAfterTyping(action: () => void): void {
@@ -26,7 +25,7 @@ export function EditorHeader(): ReactElement {
     <>
       <ScreenHeader
         title={title}
-        subtitle={`Step ${shownStepIndex}`}
+        subtitle={`Step ${stepIndex}`}
         onBack={() => router.dismissTo('/')}
         titleAction={{
           hint: 'Renames the session',

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTypeMenuHeading } from '../../lib/operations/catalog';
 import { createOperationTask } from '../../services/algebra/algebraTask';
@@ -28,7 +28,7 @@ const ISOLATE_TASK = createOperationTask({
 
 function CurrentVerdict(): ReactElement {
   const verdict = useSessionStore((state) => getCurrentStep(state)?.verdict ?? null);
-  return <VerdictBadge verdict={useDeferredValue(verdict)} />;
+  return <VerdictBadge verdict={verdict} />;
 }
 
 /**
@@ -37,17 +37,14 @@ function CurrentVerdict(): ReactElement {
  */
 export function EditorWorkspace(): ReactElement {
   const { algebra, typing } = useStores();
-  const currentTarget = useOperationTarget();
-  // The controls follow an edit in a background render, but come and go with the keypad at once.
-  const deferredTarget = useDeferredValue(currentTarget);
-  const target = currentTarget && (deferredTarget ?? currentTarget);
+  const target = useOperationTarget();
   const isTyping = useTypingStore((state) => state.mode !== 'off');
   const isLandscape = useIsPhoneLandscape();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   usePreviewScheduler(target);
-  useStepAnnouncement(currentTarget);
+  useStepAnnouncement(target);
 
-  const sheetTarget = sheetName && currentTarget;
+  const sheetTarget = sheetName && target;
   const typeMenu = target && getTypeMenuHeading(target);
 
   function openSheet(name: SheetName): void {

@@ -23,7 +23,6 @@ interface RepeatingKeyProps {
 
 function RepeatingKey({ label, icon: Icon, command }: RepeatingKeyProps): ReactElement {
   const { colors } = useTheme();
-  const { prepareKey } = useStores().typing.getState();
   const pressKey = usePressKey();
   const repeatTimer = useRef<ReturnType<typeof setInterval>>(undefined);
   useEffect(() => () => clearInterval(repeatTimer.current), []);
@@ -43,7 +42,6 @@ function RepeatingKey({ label, icon: Icon, command }: RepeatingKeyProps): ReactE
     <KeyButton
       label={label}
       delayLongPress={REPEAT_DELAY_MS}
-      onTouchStart={() => prepareKey(command)}
       onPress={handlePress}
       onLongPress={startRepeating}
       onPressOut={() => clearInterval(repeatTimer.current)}

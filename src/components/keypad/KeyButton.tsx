@@ -40,9 +40,8 @@ export function KeyButton({
   // A screen reader's press has no touch, so the rollover never takes it.
   const isTouched = useRef(false);
 
-  function handleTouchStart(event: GestureResponderEvent): void {
+  function handleTouchStart(): void {
     isTouched.current = true;
-    props.onTouchStart?.(event);
   }
 
   function handlePress(): void {

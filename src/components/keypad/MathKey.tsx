@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { parseSource } from '../../lib/expression/parseSource';
 import { typesetExpression } from '../../lib/typeset/typesetExpression';
-import { useStores } from '../app/AppContext';
 import { FormulaSvg } from '../formula/FormulaSvg';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
@@ -38,12 +37,10 @@ function Face({ face }: { face: KeyFace }): ReactElement {
 }
 
 export function MathKey({ definition, onPress }: MathKeyProps): ReactElement {
-  const { prepareKey } = useStores().typing.getState();
   return (
     <KeyButton
       label={definition.label}
       tone={isNumeralKey(definition) ? 'bright' : 'plain'}
-      onTouchStart={() => prepareKey(definition.command)}
       onPress={() => onPress(definition)}
     >
       <Face face={definition.face} />

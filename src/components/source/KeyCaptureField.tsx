@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputSelectionChangeEvent } from 'react-native';
 import {
   CAPTURE_PADDING,
@@ -10,6 +10,7 @@ import {
 } from '../../lib/typing/keyboardCapture';
 import type { TextRange } from '../../lib/typing/textBuffer';
 import type { HardwareKey } from '../../services/keyboardService';
+import { restoreHyphens } from '../../utils/restoreHyphens';
 import { useEditorStore, useTypingStore } from '../app/AppContext';
 import { LITERAL_INPUT_PROPS } from '../ui/TextField';
 import { useFieldFocus } from './useFieldFocus';
@@ -40,7 +41,7 @@ function PaddedField({ onReset }: PaddedFieldProps): ReactElement {
   useEffect(() => fieldRef.current?.focus(), [fieldRef, target, mode]);
 
   function handleChangeText(text: string): void {
-    const commands = getTextCommands(capture.current, text);
+    const commands = getTextCommands(capture.current, restoreHyphens(capture.current.text, text));
     capture.current = { ...capture.current, text };
     setIsCentered(true);
     commands.forEach(handleCommand);
@@ -91,12 +92,9 @@ function PaddedField({ onReset }: PaddedFieldProps): ReactElement {
 export function KeyCaptureField(): ReactElement | null {
   const isScreenFocused = useIsFocused();
   const hasTarget = useEditorStore((state) => state.selection !== null || state.caret !== null);
-  // Removing a focused field is slow, so it follows the frame that shows a deletion.
-  const deferredHasTarget = useDeferredValue(hasTarget);
   const isListening = useTypingStore(
     ({ mode, run, isSelectionTypable }) =>
-      mode === 'formula' ||
-      (mode === 'off' && !run && (hasTarget || deferredHasTarget) && isSelectionTypable),
+      mode === 'formula' || (mode === 'off' && !run && hasTarget && isSelectionTypable),
   );
   const keyboard = useTypingStore((state) => state.keyboard);
   const [resetCount, setResetCount] = useState(0);

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -7,6 +7,7 @@ import {
   type TextInputKeyPressEvent,
 } from 'react-native';
 import type { HardwareKey } from '../../services/keyboardService';
+import { restoreHyphens } from '../../utils/restoreHyphens';
 import { useStores, useTypingStore } from '../app/AppContext';
 import { Text } from '../ui/Text';
 import { LITERAL_INPUT_PROPS } from '../ui/TextField';
@@ -33,10 +34,7 @@ export function SourceField(): ReactElement {
   const isEditing = useTypingStore((state) => state.mode === 'source');
   const showsSystemKeyboard = useTypingStore((state) => state.keyboard === 'system');
   const requestedSelection = useTypingStore((state) => state.requestedSelection);
-  const source = useDisplayedSource();
-  // At rest the line follows the formula in a background render, so that the formula paints first.
-  const deferredSource = useDeferredValue(source);
-  const { text, mark } = isEditing ? source : deferredSource;
+  const { text, mark } = useDisplayedSource();
   const fieldRef = useFieldFocus(isEditing);
   const [width, setWidth] = useState(0);
   const blurTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -83,7 +81,7 @@ export function SourceField(): ReactElement {
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onFocus={handleFocus}
         onBlur={handleBlur}
-        onChangeText={actions.changeSourceText}
+        onChangeText={(newText) => actions.changeSourceText(restoreHyphens(text, newText))}
         onSelectionChange={(event) => actions.changeSourceSelection(event.nativeEvent.selection)}
         onKeyPress={handleKeyPress}
         onSubmitEditing={actions.submitTyping}

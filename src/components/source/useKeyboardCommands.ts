@@ -19,7 +19,7 @@ export function useKeyboardCommands(): KeyboardCommands {
   const { typing, editor } = useStores();
   const isTyping = (): boolean => typing.getState().run !== null;
 
-  /** The capture field unmounts one render after the selection ends, and can get a key until then. */
+  /** Key events can arrive in one batch, in which an earlier key has already ended the selection. */
   function hasTarget(): boolean {
     const { selection, caret } = editor.getState();
     return isTyping() || selection !== null || caret !== null;
