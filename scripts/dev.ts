@@ -1,7 +1,8 @@
-/** Starts Expo for the phone, and the browser preview beside it. Neither needs the internet. */
+/** Starts Expo for a phone's development build, and the browser preview beside it. Neither needs the internet. */
 import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
 import { parseArgs } from 'node:util';
 import { lanNetworkSync } from 'lan-network';
+import appConfig from '../app.json';
 
 const { values: options } = parseArgs({
   options: {
@@ -20,7 +21,7 @@ function startExpo(args: readonly string[], stdio: StdioOptions): ChildProcess {
 
 // Expo shows its QR code and reads key commands only on a terminal, so the phone's server gets it.
 const servers = [
-  startExpo(['--port', options.port], 'inherit'),
+  startExpo(['--dev-client', '--scheme', appConfig.expo.scheme, '--port', options.port], 'inherit'),
   startExpo(['dev', '--web', '--port', options['preview-port']], ['ignore', 'ignore', 'inherit']),
 ];
 
@@ -37,6 +38,6 @@ for (const server of servers) {
 process.on('SIGINT', stopServers).on('SIGTERM', stopServers);
 
 console.log(
-  `Phone:   exp://${lanNetworkSync().address}:${options.port} (Expo Go; scan the QR code below)`,
+  `Phone:   http://${lanNetworkSync().address}:${options.port} (open it in the development build)`,
 );
 console.log(`Preview: http://localhost:${options['preview-port']}\n`);

@@ -61,9 +61,13 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
+  it('declares the scene life cycle, without which a build by Xcode 27 traps at launch', () => {
+    expect(readProjectFile('ios/Termwise/Info.plist')).toContain('UIApplicationSceneManifest');
+  });
+
   it('excludes the database directory from backups before React Native starts', () => {
     expect(readProjectFile('ios/Termwise/AppDelegate.swift')).toMatch(
-      /didFinishLaunchingWithOptions.*"SQLite".*isExcludedFromBackup = true.*startReactNative/s,
+      /didFinishLaunchingWithOptions.*"SQLite".*isExcludedFromBackup = true.*reactNativeFactory = factory/s,
     );
   });
 
