@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppContext, type AppContextValue } from './AppContext';
+import { useAppFonts } from './useAppFonts';
 import { useAppLifecycle } from './useAppLifecycle';
 
 interface AppRootProps {
@@ -16,6 +17,8 @@ interface AppRootProps {
 
 export function AppRoot({ app, routes, engineHost }: AppRootProps): ReactElement {
   useAppLifecycle(app);
+  // On Android the fonts, which hold the splash screen, would queue behind the engine page's hash.
+  const areFontsReady = useAppFonts();
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -24,7 +27,7 @@ export function AppRoot({ app, routes, engineHost }: AppRootProps): ReactElement
           <ExpoRoot context={routes} />
         </AppContext>
       </KeyboardProvider>
-      {engineHost}
+      {areFontsReady && engineHost}
     </GestureHandlerRootView>
   );
 }

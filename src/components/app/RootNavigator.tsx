@@ -1,9 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { RobotoMono_400Regular } from '@expo-google-fonts/roboto-mono/400Regular';
-import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -11,17 +5,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 import { PLACEHOLDER } from '../../lib/expression/builders';
 import { typesetExpression } from '../../lib/typeset/typesetExpression';
-import { fonts } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
+import { useAppFonts } from './useAppFonts';
 import { useStackOptions } from './useStackOptions';
-
-const FONT_ASSETS = {
-  [fonts.regular]: Inter_400Regular,
-  [fonts.medium]: Inter_500Medium,
-  [fonts.semibold]: Inter_600SemiBold,
-  [fonts.bold]: Inter_700Bold,
-  [fonts.mono]: RobotoMono_400Regular,
-};
 
 void preventAutoHideAsync();
 
@@ -37,9 +23,7 @@ function preloadTypesetter(): void {
 export function RootNavigator(): ReactElement | null {
   const { colors } = useTheme();
   const screenOptions = useStackOptions();
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  // After a font error the app remains usable in the system font.
-  const isReady = areFontsLoaded || fontError !== null;
+  const isReady = useAppFonts();
 
   // Loads MathJax while the thread would otherwise wait for the fonts and the database.
   useEffect(() => {

@@ -28,6 +28,17 @@ it.each([
   );
 });
 
+it('stays open after sharing', async () => {
+  const onClose = jest.fn();
+  const app = openTestSession(['x']);
+  renderWithServices(<ExportSheet isVisible onClose={onClose} />, app);
+
+  pressOption('Script (.py)');
+
+  await waitFor(() => expect(app.services.sharing.shareFile).toHaveBeenCalled());
+  expect(onClose).not.toHaveBeenCalled();
+});
+
 it('shows an error if the file cannot be written', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const shareFile = () => Promise.reject(new Error('ENOSPC'));

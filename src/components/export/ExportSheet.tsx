@@ -29,19 +29,18 @@ export function ExportSheet({ isVisible, onClose }: ExportSheetProps): ReactElem
       subtitle={`${derivation.title} · ${formatCount(derivation.steps.length, 'step')}`}
       onClose={onClose}
     >
-      <ExportOptions derivation={derivation} onShared={onClose} />
+      <ExportOptions derivation={derivation} />
     </Sheet>
   );
 }
 
 interface ExportOptionsProps {
   derivation: Derivation;
-  onShared: () => void;
 }
 
 /** Mounted only while the sheet is open, so closing the sheet cancels the export. */
-function ExportOptions({ derivation, onShared }: ExportOptionsProps): ReactElement {
-  const { status, exportDerivation, copyFormula } = useExport(onShared);
+function ExportOptions({ derivation }: ExportOptionsProps): ReactElement {
+  const { status, exportDerivation, copyFormula } = useExport();
   const expression = useEditorStore((state) => state.expression);
   const selection = useEditorStore((state) => state.selection);
 

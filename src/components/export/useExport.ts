@@ -30,8 +30,11 @@ interface ExportControls {
   copyFormula(expression: Expression): Promise<void>;
 }
 
-/** Unmounting cancels a running export. */
-export function useExport(onShared: () => void): ExportControls {
+/**
+ * Unmounting cancels a running export. Sharing leaves the caller's sheet open: on iOS the share
+ * sheet may still be up, and closing a modal beneath it leaves an invisible one that blocks touches.
+ */
+export function useExport(): ExportControls {
   const { engine, sharing, clipboard } = useServices();
   const [status, setStatus] = useState<ExportStatus>({ state: 'idle' });
   const requestId = useRef<string | null>(null);
@@ -85,7 +88,6 @@ export function useExport(onShared: () => void): ExportControls {
     try {
       await sharing.shareFile({ fileName, mimeType, content: response.result });
       setStatus({ state: 'idle' });
-      onShared();
     } catch (error) {
       reportFailure(error, 'Could not share the file. Free some space and try again.');
     }
