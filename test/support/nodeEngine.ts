@@ -54,8 +54,6 @@ function loadPage(userAgent: string, emitEvent: (event: TransportEvent) => void)
     const thread = startThread(userAgent);
     threads.push(thread);
     thread.on('message', onEvent).on('error', (error) => onError(error.message));
-    // The supervisor's standby timeout outlives `close`, unlike one in a real page.
-    if (isClosed) void thread.terminate();
     return {
       run: (command) => thread.postMessage(command),
       terminate: () => void thread.terminate(),

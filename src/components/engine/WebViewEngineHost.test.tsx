@@ -44,6 +44,7 @@ async function terminateProcess(callbackName: string) {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  AppState.currentState = 'active';
   jest.mocked(loadEnginePageUri).mockResolvedValue(PAGE_URI);
 });
 
@@ -97,6 +98,31 @@ describe.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('%s', (ca
   });
 });
 
+it('sends the running request again after the host is remounted', async () => {
+  const { transport, link } = createHostedTransport();
+  const engine = createMathEngine(transport);
+  render(<WebViewEngineHost link={link} />);
+  await flushPromises();
+  postFromPage({ type: 'ready' });
+  const request = createFactorRequest();
+  void engine.request(request);
+
+  screen.unmount();
+  render(<WebViewEngineHost link={link} />);
+  await flushPromises();
+  postFromPage({ type: 'ready' });
+
+  const sentIds = mockPostMessage.mock.calls.map(([message]) => JSON.parse(message).id);
+  expect(sentIds).toEqual([request.id, request.id]);
+});
+
+it('is loading while the host is unmounted', async () => {
+  const engine = await renderHost();
+  postFromPage({ type: 'ready' });
+  screen.unmount();
+  expect(engine.status.getState().state).toBe('loading');
+});
+
 it('ignores the ready message of a stale instance', async () => {
   const engine = await renderHost();
   const staleProps = getWebView().props;
@@ -134,6 +160,13 @@ it('pauses the timeout while the app is in the background', async () => {
   const onAppStateChange: (state: AppStateStatus) => void = jest.mocked(AppState.addEventListener)
     .mock.lastCall![1];
   onAppStateChange('background');
+  jest.advanceTimersByTime(600_000);
+  expect(engine.status.getState().state).toBe('loading');
+});
+
+it('pauses the timeout if the app is in the background when the host mounts', async () => {
+  AppState.currentState = 'background';
+  const engine = await renderHost();
   jest.advanceTimersByTime(600_000);
   expect(engine.status.getState().state).toBe('loading');
 });

@@ -16,6 +16,7 @@ function EnginePageView({ page }: { page: PageInstance }): ReactElement | null {
       console.warn('loadEnginePageUri failed', error);
       page.reportLoadError(ASSET_ERROR_CAUSE);
     });
+    return page.reportUnmount;
   }, [page]);
 
   if (uri === null) return null;
@@ -44,6 +45,7 @@ export function WebViewEngineHost({ link }: { link: EngineLink }): ReactElement 
   const page = useStore(link.pageInstance);
 
   useEffect(() => {
+    link.setInBackground(AppState.currentState === 'background');
     const subscription = AppState.addEventListener('change', (state) =>
       link.setInBackground(state === 'background'),
     );

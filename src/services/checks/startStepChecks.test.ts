@@ -1,11 +1,7 @@
 import { createFakeEngine, type CannedRequest } from '../../../test/support/fakeEngine';
 import { createDraft, launchStore } from '../../../test/support/sessionFixtures';
-import {
-  CHECK_DEADLINE_MS,
-  IDLE_DELAY_MS,
-  MAX_ATTEMPT_COUNT,
-  startStepChecks,
-} from './startStepChecks';
+import { BACKGROUND_DEADLINE_MS, MAX_BACKGROUND_ATTEMPT_COUNT } from '../engine/protocol';
+import { IDLE_DELAY_MS, startStepChecks } from './startStepChecks';
 
 const CHECKED = { status: 'checked' };
 const CHECK_DURATION_MS = 100;
@@ -60,14 +56,14 @@ it('discards the verdict on a step that was amended during its check', async () 
 });
 
 it('tries a slow step again, each time with the same short deadline', async () => {
-  const { commands } = await startChecks({ delayMs: CHECK_DEADLINE_MS + 1 });
+  const { commands } = await startChecks({ delayMs: BACKGROUND_DEADLINE_MS + 1 });
   await jest.runAllTimersAsync();
-  const attemptCount = (SOURCES.length - 1) * MAX_ATTEMPT_COUNT;
-  expect(commands).toMatchObject(Array(attemptCount).fill({ deadlineMs: CHECK_DEADLINE_MS }));
+  const attemptCount = (SOURCES.length - 1) * MAX_BACKGROUND_ATTEMPT_COUNT;
+  expect(commands).toMatchObject(Array(attemptCount).fill({ deadlineMs: BACKGROUND_DEADLINE_MS }));
 });
 
 it('leaves a step undecided after the last attempt', async () => {
-  const { listStatuses } = await startChecks({ delayMs: CHECK_DEADLINE_MS + 1 });
+  const { listStatuses } = await startChecks({ delayMs: BACKGROUND_DEADLINE_MS + 1 });
   await jest.runAllTimersAsync();
   expect(listStatuses().at(-1)).toBe('undecided');
 });

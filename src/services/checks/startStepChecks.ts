@@ -1,6 +1,7 @@
 import type { Step } from '../../lib/derivation/model';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import type { MathEngine } from '../engine/mathEngine';
+import { BACKGROUND_DEADLINE_MS, MAX_BACKGROUND_ATTEMPT_COUNT } from '../engine/protocol';
 import type { OpenSession, SessionState, SessionStore } from '../store/session/sessionState';
 import { checkStep } from './checkStep';
 
@@ -9,10 +10,6 @@ import { checkStep } from './checkStep';
  * wait one deadline for a request about the previous formula.
  */
 export const IDLE_DELAY_MS = 600;
-/** A user's request waits for a running check, so no attempt takes longer than a preview. */
-export const CHECK_DEADLINE_MS = 400;
-/** Each attempt gets further than the one before, because SymPy caches its partial results. */
-export const MAX_ATTEMPT_COUNT = 4;
 
 interface StepCheckDependencies {
   readonly engine: MathEngine;
@@ -47,11 +44,16 @@ export function startStepChecks({ engine, sessionStore }: StepCheckDependencies)
     const attemptCount = (timeoutCounts.get(step.id) ?? 0) + 1;
     timeoutCounts.delete(step.id);
     isChecking = true;
-    const { verdict, failureReason } = await checkStep(engine, previous, step, CHECK_DEADLINE_MS);
+    const { verdict, failureReason } = await checkStep(
+      engine,
+      previous,
+      step,
+      BACKGROUND_DEADLINE_MS,
+    );
     isChecking = false;
     if (isStopped) return;
 
-    if (failureReason === 'deadline' && attemptCount < MAX_ATTEMPT_COUNT)
+    if (failureReason === 'deadline' && attemptCount < MAX_BACKGROUND_ATTEMPT_COUNT)
       timeoutCounts.set(step.id, attemptCount);
     // An amended step has a new id, so the store ignores a verdict on the step that it replaced.
     else if (failureReason !== 'unavailable')

@@ -14,6 +14,7 @@ export interface PageInstance {
   receiveMessage(message: string): void;
   reportLoadError(cause: string): void;
   reportTermination(): void;
+  reportUnmount(): void;
 }
 
 /** What a host component needs to run the engine page on behalf of the transport. */
@@ -41,6 +42,7 @@ export function createHostedTransport(): { transport: EngineTransport; link: Eng
       receiveMessage: (message) => emitEvent(JSON.parse(message) as PageEvent),
       reportLoadError: (cause) => emitEvent({ type: 'startFailed', cause }),
       reportTermination: () => emitEvent({ type: 'pageTerminated' }),
+      reportUnmount: () => emitEvent({ type: 'pageUnmounted' }),
     };
   }
 

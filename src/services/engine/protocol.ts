@@ -34,10 +34,19 @@ export interface EngineRequest<Op extends EngineOp = EngineOp> {
   readonly evaluate: boolean;
   /**
    * Marks background work: it waits behind every user request, and is interrupted after running
-   * for this long. A slow CPU gets longer, to do the same work: see `worker/deadline.ts`.
+   * for this long.
    */
   readonly deadlineMs?: number;
 }
+
+/** A user's request waits for the running background request, so this bounds its wait. */
+export const BACKGROUND_DEADLINE_MS = 800;
+
+/**
+ * How often background work is tried before it is given up. Each attempt gets further than the one
+ * before, because SymPy caches its partial results, so a slow phone only needs more of them.
+ */
+export const MAX_BACKGROUND_ATTEMPT_COUNT = 4;
 
 export type FailureReason =
   'refused' | 'deadline' | 'timeout' | 'cancelled' | 'crashed' | 'unavailable';

@@ -34,6 +34,8 @@ export type TransportEvent =
   | PageEvent
   /** The operating system ended the process that ran the page. */
   | { readonly type: 'pageTerminated' }
+  /** Android recreates its Activity, and so the page's view, for a new font size or language. */
+  | { readonly type: 'pageUnmounted' }
   /** The page may not run while the app is in the background. */
   | { readonly type: 'appStateChanged'; readonly isInBackground: boolean };
 

@@ -206,6 +206,14 @@ describe('crashes', () => {
     expect(await responses).toMatchObject([{ reason: 'crashed' }, FACTOR_RESPONSE]);
   });
 
+  it('sends the running request again to a page that has reloaded itself', () => {
+    const fake = createReadyEngine();
+    const request = createLongRunningRequest();
+    void fake.engine.request(request);
+    fake.emitEvent({ type: 'ready' });
+    expect(listCommands(fake)).toEqual([request.id, request.id]);
+  });
+
   it('stops reloading a page that is terminated three times while loading', () => {
     const fake = createLoadingEngine();
     for (let index = 0; index < 3; index += 1) fake.emitEvent({ type: 'pageTerminated' });

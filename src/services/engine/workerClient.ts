@@ -2,11 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createPausableTimer } from '../../utils/pausableTimer';
 import { createFailure, type EngineRequest, type UntypedResponse } from './protocol';
 import type { EngineTransport, TransportEvent } from './transport';
-import { MAX_DEADLINE_EXTENSION_MS } from './worker/deadline';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const START_TIMEOUT_MS = 60_000;
-/** How long past its latest deadline a background request may ignore the interrupt. */
+/** How long past its deadline a background request may ignore the interrupt. */
 const INTERRUPT_TIMEOUT_MS = 2000;
 /** A page that is terminated this many times in a row while loading is not loaded again. */
 const MAX_START_ATTEMPTS = 3;
@@ -55,7 +54,7 @@ export function createWorkerClient(transport: EngineTransport): WorkerClient {
     if (deadlineMs === undefined) {
       timer.start(REQUEST_TIMEOUT_MS, () => restartWorker(createFailure(id, 'timeout')));
     } else {
-      const timeoutMs = deadlineMs + MAX_DEADLINE_EXTENSION_MS + INTERRUPT_TIMEOUT_MS;
+      const timeoutMs = deadlineMs + INTERRUPT_TIMEOUT_MS;
       timer.start(timeoutMs, () => restartWorker(createFailure(id, 'deadline')));
     }
     transport.send({ type: 'run', id, request, deadlineMs });
@@ -95,6 +94,12 @@ export function createWorkerClient(transport: EngineTransport): WorkerClient {
     transport.reloadPage();
   }
 
+  /** The page that was running `activeJob` is gone, through no fault of that job. */
+  function requeueActiveJob(): void {
+    if (activeJob) queuedJobs.unshift(activeJob);
+    activeJob = null;
+  }
+
   function handlePageTermination(): void {
     if (activeJob) endActiveJob(createFailure(activeJob.request.id, 'crashed'));
     terminationCount += 1;
@@ -106,6 +111,7 @@ export function createWorkerClient(transport: EngineTransport): WorkerClient {
     switch (event.type) {
       case 'ready':
         timer.stop();
+        requeueActiveJob();
         terminationCount = 0;
         status.setState({ state: 'ready', cause: null });
         break;
@@ -125,6 +131,10 @@ export function createWorkerClient(transport: EngineTransport): WorkerClient {
         break;
       case 'pageTerminated':
         handlePageTermination();
+        break;
+      case 'pageUnmounted':
+        requeueActiveJob();
+        reloadPage();
         break;
       case 'appStateChanged':
         timer.setPaused(event.isInBackground);

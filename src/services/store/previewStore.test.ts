@@ -1,6 +1,7 @@
 import { createFakeEngine } from '../../../test/support/fakeEngine';
 import { parseSource } from '../../lib/expression/parseSource';
-import { createPreviewStore, MAX_PREVIEW_ATTEMPT_COUNT, PREVIEW_DEADLINE_MS } from './previewStore';
+import { BACKGROUND_DEADLINE_MS, MAX_BACKGROUND_ATTEMPT_COUNT } from '../engine/protocol';
+import { createPreviewStore } from './previewStore';
 
 function createSubject(source: string) {
   const target = { root: parseSource(source), selection: null, symbols: [], conditions: [] };
@@ -22,7 +23,7 @@ describe('startPreviews', () => {
     await createPreviewStore(engine).getState().startPreviews(createSubject('x + x'));
 
     const deadlines = commands.map((command) => 'deadlineMs' in command && command.deadlineMs);
-    expect(new Set(deadlines)).toEqual(new Set([PREVIEW_DEADLINE_MS]));
+    expect(new Set(deadlines)).toEqual(new Set([BACKGROUND_DEADLINE_MS]));
   });
 
   it('gives up on a preview after its last attempt', async () => {
@@ -32,11 +33,11 @@ describe('startPreviews', () => {
     });
 
     void createPreviewStore(engine).getState().startPreviews(createSubject('x + x'));
-    await jest.advanceTimersByTimeAsync(10 * PREVIEW_DEADLINE_MS);
+    await jest.advanceTimersByTimeAsync(10 * BACKGROUND_DEADLINE_MS);
     jest.useRealTimers();
 
     expect(commands.filter((command) => JSON.stringify(command).includes('expand'))).toHaveLength(
-      MAX_PREVIEW_ATTEMPT_COUNT,
+      MAX_BACKGROUND_ATTEMPT_COUNT,
     );
   });
 

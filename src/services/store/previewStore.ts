@@ -4,10 +4,7 @@ import type { OperationTarget } from '../../lib/operations/operation';
 import { listPreviewCalls } from '../../lib/operations/previewCalls';
 import { createOperationTask, runTaskSafely, type AlgebraOutcome } from '../algebra/algebraTask';
 import type { MathEngine } from '../engine/mathEngine';
-
-export const PREVIEW_DEADLINE_MS = 400;
-/** Each attempt gets further than the one before, because SymPy caches its partial results. */
-export const MAX_PREVIEW_ATTEMPT_COUNT = 3;
+import { BACKGROUND_DEADLINE_MS, MAX_BACKGROUND_ATTEMPT_COUNT } from '../engine/protocol';
 
 interface PreviewSubject {
   readonly target: OperationTarget;
@@ -38,13 +35,13 @@ export function createPreviewStore(engine: MathEngine): PreviewStore {
       controller = new AbortController();
       const { signal } = controller;
       set({ subject, outcomes: {} });
-      const request = { ...subject, signal, deadlineMs: PREVIEW_DEADLINE_MS };
+      const request = { ...subject, signal, deadlineMs: BACKGROUND_DEADLINE_MS };
       const queue = listPreviewCalls(subject.target).map((call) => ({ call, attemptCount: 1 }));
       for (const { call, attemptCount } of queue) {
         const outcome = await runTaskSafely(createOperationTask(call), engine, request);
         if (signal.aborted) return;
         const hasExceededDeadline = outcome.status === 'failed' && outcome.reason === 'deadline';
-        if (hasExceededDeadline && attemptCount < MAX_PREVIEW_ATTEMPT_COUNT) {
+        if (hasExceededDeadline && attemptCount < MAX_BACKGROUND_ATTEMPT_COUNT) {
           queue.push({ call, attemptCount: attemptCount + 1 });
         } else {
           set({ outcomes: { ...get().outcomes, [call.operationId]: outcome } });

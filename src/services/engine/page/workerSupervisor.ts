@@ -1,9 +1,6 @@
 import type { PageCommand, PageEvent, RunCommand } from '../transport';
 import type { WorkerEvent } from '../worker/messages';
 
-/** The user can cancel after 2 s. That leaves a slow phone 1.5 s to start a standby worker. */
-const STANDBY_DELAY_MS = 500;
-
 export interface WorkerHandle {
   run(command: RunCommand): void;
   terminate(): void;
@@ -15,74 +12,44 @@ export interface WorkerCallbacks {
   onError(message: string): void;
 }
 
-interface SupervisedWorker {
-  readonly handle: WorkerHandle;
-  /** Null while the worker is starting. */
-  startEvent: PageEvent | null;
-}
-
 interface WorkerSupervisor {
   handleCommand(command: PageCommand): void;
 }
 
-/**
- * Owns the worker. Only terminating it stops a user's computation, so a slow request gets a
- * standby worker, which replaces the active one at once. It is dropped again to save memory.
- */
+/** Owns the worker, and replaces it on request: only terminating it stops a user's computation. */
 export function createWorkerSupervisor(
   startWorker: (callbacks: WorkerCallbacks) => WorkerHandle,
   postEvent: (event: PageEvent) => void,
 ): WorkerSupervisor {
   let activeWorker = createWorker();
-  let standbyWorker: SupervisedWorker | null = null;
-  let standbyTimeout: ReturnType<typeof setTimeout> | undefined;
-  let lastRequestId = '';
+  /** Null until `activeWorker` has been given a request. */
+  let lastRequestId: string | null = null;
 
-  function createWorker(): SupervisedWorker {
-    const worker: SupervisedWorker = {
-      startEvent: null,
-      handle: startWorker({
-        onEvent: (event) => handleWorkerEvent(worker, event),
-        onError: (cause) =>
-          handleWorkerEvent(
-            worker,
-            worker.startEvent
-              ? { type: 'crashed', id: lastRequestId }
-              : { type: 'startFailed', cause },
-          ),
-      }),
-    };
+  function createWorker(): WorkerHandle {
+    function relayEvent(event: PageEvent): void {
+      if (worker === activeWorker) postEvent(event);
+    }
+    const worker = startWorker({
+      onEvent: relayEvent,
+      onError: (cause) =>
+        relayEvent(
+          lastRequestId === null
+            ? { type: 'startFailed', cause }
+            : { type: 'crashed', id: lastRequestId },
+        ),
+    });
     return worker;
-  }
-
-  function takeStandbyWorker(): SupervisedWorker | null {
-    clearTimeout(standbyTimeout);
-    const worker = standbyWorker;
-    standbyWorker = null;
-    return worker;
-  }
-
-  function handleWorkerEvent(worker: SupervisedWorker, event: PageEvent): void {
-    worker.startEvent ??= event;
-    if (worker !== activeWorker) return;
-    // The app answers a crash with `restartWorker`, which uses the standby worker.
-    if (event.type !== 'crashed') takeStandbyWorker()?.handle.terminate();
-    postEvent(event);
   }
 
   function runRequest(command: RunCommand): void {
     lastRequestId = command.id;
-    activeWorker.handle.run(command);
-    if (command.deadlineMs !== undefined) return;
-    standbyTimeout = setTimeout(() => {
-      standbyWorker = createWorker();
-    }, STANDBY_DELAY_MS);
+    activeWorker.run(command);
   }
 
   function restartWorker(): void {
-    activeWorker.handle.terminate();
-    activeWorker = takeStandbyWorker() ?? createWorker();
-    if (activeWorker.startEvent) postEvent(activeWorker.startEvent);
+    activeWorker.terminate();
+    lastRequestId = null;
+    activeWorker = createWorker();
   }
 
   return {

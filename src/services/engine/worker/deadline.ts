@@ -3,30 +3,15 @@ const SIGINT = 2;
 const INTERRUPT_INTERVAL_MS = 20;
 
 /**
- * Python polls for an interrupt at fixed intervals of bytecode, so the poll count measures work
- * done. SymPy polls about this often on a server core, the reference machine.
- */
-export const REFERENCE_POLLS_PER_MS = 25;
-
-/** Arithmetic on large integers takes time without polling, so the extension has a limit. */
-export const MAX_DEADLINE_EXTENSION_MS = 2000;
-
-/**
- * Stands in for a SharedArrayBuffer, which a file: page lacks. Pyodide polls index 0.
- *
- * It signals once `deadlineMs` has passed and Python has done the work that the reference machine
- * does in that time. A slow or busy CPU therefore gets about as far as a fast one.
+ * Stands in for a SharedArrayBuffer, which a file: page lacks. Pyodide polls index 0, which holds a
+ * signal once `deadlineMs` has elapsed.
  */
 export function createDeadlineBuffer(deadlineMs: number): Int32Array {
   let interruptTime = performance.now() + deadlineMs;
-  const latestInterruptTime = interruptTime + MAX_DEADLINE_EXTENSION_MS;
-  let remainingPollCount = deadlineMs * REFERENCE_POLLS_PER_MS;
 
   function readSignal(): number {
     const now = performance.now();
-    remainingPollCount -= 1;
-    const isExtended = remainingPollCount > 0 && now < latestInterruptTime;
-    if (now < interruptTime || isExtended) return 0;
+    if (now < interruptTime) return 0;
     interruptTime = now + INTERRUPT_INTERVAL_MS;
     return SIGINT;
   }
