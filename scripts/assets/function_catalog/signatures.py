@@ -4,10 +4,11 @@ Parameters are separated by semicolons, and the first one receives the selection
 several values, `name?` is optional, `name=text` is prefilled, `name!` is a required keyword, and
 `name:` is a keyword option followed by its default. In a prefill, `$variable` and `$variables`
 stand for those of the selection, and `$unused_n` for `n`, or another name if that one is in use.
+`$variable_s_p` prefers the customary names `s` and `p`, if the selection has one.
 """
 
 _SIGNATURE_GROUPS = {
-    "product Product summation Sum": "term; *limits=($variable, 1, $unused_n)",
+    "product Product summation Sum": "term; *limits=($variable_k_j_n_m, 1, $unused_n)",
     "integrate Integral diff Derivative": "f; *variables=$variable",
     "factor": "f; modulus:; extension:; gaussian:false; deep:false",
     "groebner GroebnerBasis": "polynomials; *variables=$variables; order:lex",
@@ -30,30 +31,33 @@ _SIGNATURE_GROUPS = {
     "idiff": "expr; dependent variable=y; independent variable=x; order?",
     "jacobian": "matrix; variables=[$variables]",
     "hessian derive_by_array": "f; variables=[$variables]",
-    "residue": "f; variable=$variable; point=0",
+    "residue": "f; variable=$variable_z_s; point=0",
     "limit Limit": "f; variable=$variable; point=0",
     "gruntz": "f; variable=$variable; point=oo",
     "Subs": "expr; variable=$variable; value",
     "fourier_series": "f; interval=($variable, -pi, pi)",
-    "sequence SeqFormula SeqPer": "term; limits=($variable, 0, oo)",
-    "Curve": "coordinates; limits=($variable, 0, 1)",
+    "sequence SeqFormula SeqPer": "term; limits=($variable_n_k, 0, oo)",
+    "Curve": "coordinates; limits=($variable_t, 0, 1)",
     "Order O": "expr; limit?",
-    "laplace_transform": "f; variable=$variable; new variable=$unused_s; noconds:false",
-    "LaplaceTransform MellinTransform": "f; variable=$variable; new variable=$unused_s",
+    "laplace_transform": "f; variable=$variable_t; new variable=$unused_s; noconds:false",
+    "LaplaceTransform": "f; variable=$variable_t; new variable=$unused_s",
+    "MellinTransform": "f; variable=$variable; new variable=$unused_s",
     "mellin_transform": "f; variable=$variable; new variable=$unused_s; noconds:false",
-    "inverse_laplace_transform": "F; variable=$variable; new variable=$unused_t",
-    "InverseLaplaceTransform": "F; variable=$variable; new variable=$unused_t; plane=0",
-    "inverse_mellin_transform": "F; variable=$variable; new variable=$unused_x; strip=(0, oo)",
-    "InverseMellinTransform": "F; variable=$variable; new variable=$unused_x; from=0; to=oo",
+    "inverse_laplace_transform": "F; variable=$variable_s_p; new variable=$unused_t",
+    "InverseLaplaceTransform": "F; variable=$variable_s_p; new variable=$unused_t; plane=0",
+    "inverse_mellin_transform": "F; variable=$variable_s; new variable=$unused_x; strip=(0, oo)",
+    "InverseMellinTransform": "F; variable=$variable_s; new variable=$unused_x; from=0; to=oo",
     "fourier_transform sine_transform cosine_transform FourierTransform SineTransform "
     "CosineTransform": "f; variable=$variable; new variable=$unused_k",
     "inverse_fourier_transform inverse_sine_transform inverse_cosine_transform "
     "InverseFourierTransform InverseSineTransform InverseCosineTransform": (
-        "F; variable=$variable; new variable=$unused_x"
+        "F; variable=$variable_k_omega_xi_nu_w_s; new variable=$unused_x"
     ),
-    "hankel_transform HankelTransform": "f; variable=$variable; new variable=$unused_k; order=0",
+    "hankel_transform HankelTransform": (
+        "f; variable=$variable_r_rho; new variable=$unused_k; order=0"
+    ),
     "inverse_hankel_transform InverseHankelTransform": (
-        "F; variable=$variable; new variable=$unused_r; order=0"
+        "F; variable=$variable_k; new variable=$unused_r; order=0"
     ),
     "CRootOf ComplexRootOf RootOf rootof": "polynomial; index=0",
     "RootSum": "polynomial; function?",

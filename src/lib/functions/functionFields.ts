@@ -34,7 +34,11 @@ function fillTemplate(template: string, target: OperationTarget): string {
   const variable = variables[0] ?? 'x';
   return template
     .replace('$variables', [...variables].sort().join(', ') || variable)
-    .replace('$variable', variable)
+    .replace(
+      /\$variable(\w*)/,
+      (_, customaryNames: string) =>
+        customaryNames.split('_').find((name) => variables.includes(name)) ?? variable,
+    )
     .replace(/\$unused_(\w)/, (_, name: string) => createUnusedName([name], variables));
 }
 

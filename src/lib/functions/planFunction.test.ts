@@ -35,6 +35,24 @@ describe('planFunction', () => {
     );
   });
 
+  it.each([
+    ['inverse_laplace_transform', 'w/(s**2 + w**2)', 's, t'],
+    ['laplace_transform', 'sin(x*t)', 't, s'],
+    ['inverse_fourier_transform', 'e**(-t*k**2)', 'k, x'],
+    ['hankel_transform', 'e**(-z*r)', 'r, k, 0'],
+    ['residue', '1/(z - x)', 'z, 0'],
+  ])('prefills the customary variable of %s', (name, source, expectedArguments) => {
+    expect(createPlan(name, source).callSource).toBe(`${name}(${source}, ${expectedArguments})`);
+  });
+
+  it('refuses a transform of both sides, which would take y to be a constant', () => {
+    expect(() => createPlan('LaplaceTransform', 'y = t**2')).toThrow('Select one side first');
+  });
+
+  it('says that SymPy takes the principal root', () => {
+    expect(createPlan('N', '(-8)**(1/3)').label).toBe('Apply N, with principal roots');
+  });
+
   it('refuses a new variable that is in use', () => {
     expect(() => createPlan('laplace_transform', 't', { 'new variable': 't' })).toThrow(
       expect.objectContaining({ parameterName: 'new variable' }),

@@ -5,10 +5,12 @@ import { isFunctionName } from '../expression/names';
 import { getChildren } from '../expression/path';
 import { hasPlaceholder } from '../expression/symbols';
 import { findNodeError, isRelational } from '../expression/validation';
+import { isMatrixOrName, type ValueChange } from '../operations/changedValue';
 import { createList } from '../operations/nodes';
 import { getOperand, type OperationTarget } from '../operations/operation';
 import { OperationError, PLACEHOLDER_MESSAGE } from '../operations/operationError';
 import type { ParameterTexts } from '../operations/parameters';
+import { labelRootReading, writeRealRoots } from '../operations/rootReadings';
 import { listSides, subtractFromSide } from '../operations/sides';
 import { listRelations } from '../operations/statements';
 import { getValueType } from '../operations/valueType';
@@ -24,6 +26,7 @@ export interface FunctionPlan {
   /** True if the call is written into the formula instead of being computed. */
   readonly isUnevaluated: boolean;
   readonly note?: string;
+  readonly valueChange?: ValueChange;
   createCall(operand: Expression): Expression;
 }
 
@@ -36,11 +39,16 @@ function isEquation(statement: Expression): boolean {
   return listRelations(statement).every(({ operators }) => operators.every((sign) => sign === '='));
 }
 
+/** Such a function of both sides of `y = t**2` would take y to be a constant. */
+function isOverVariable(name: string): boolean {
+  return /Transform$|^[Pp]roduct$/.test(name);
+}
+
 /** Refuses a selection of which the function has no meaningful result. */
 function checkOperand({ name, usage, receiver }: CatalogFunction, target: OperationTarget): void {
   const operand = getOperand(target);
   if (hasPlaceholder(operand)) throw new OperationError(PLACEHOLDER_MESSAGE);
-  if (isRelational(operand) && usage === 'expression') {
+  if (isRelational(operand) && (usage === 'expression' || isOverVariable(name))) {
     throw new OperationError(`${name} applies to an expression. Select one side first`);
   }
   const isSingleEquation = isEquation(operand) && listSides(operand).length === 2;
@@ -98,14 +106,24 @@ export function planFunction(
 
   const keepsValue = usage === 'rewrite' || usage === 'approximation';
   const isBothSides = usage === 'value' && isRelational(operand);
+  const valueChange: ValueChange = {
+    writeOperation: isFunctionName(name) ? createCheckedCall : undefined,
+    acceptsEqualSide: (side) =>
+      usage === 'value' &&
+      !isOverVariable(name) &&
+      (definition.receiver === null || isMatrixOrName(side, target)),
+  };
   const part = operand === target.root ? '' : ` to ${formatLabelText(operand)}`;
+  const label = `Apply ${name}${isBothSides ? ' to both sides' : part}`;
+  const hasTwoReadings = !isUnevaluated && writeRealRoots(operand, target.symbols) !== operand;
   return {
-    label: `Apply ${name}${isBothSides ? ' to both sides' : part}`,
+    label: hasTwoReadings ? labelRootReading(label, 'principal') : label,
     // An option such as `modulus` or `force` can change the value.
     claimsEquivalence:
       usage === 'rewrite' && trailingArguments.every(({ kind }) => kind !== 'keyword'),
     appliesToSides: keepsValue || isBothSides,
     isUnevaluated,
+    valueChange: keepsValue ? undefined : valueChange,
     note: isBothSides ? 'This can change the solutions, so check them in the original' : undefined,
     createCall: createCheckedCall,
   };

@@ -73,7 +73,7 @@ const TYPE_MENUS: Record<TypeMenuKind, Omit<TypeMenu, 'kind'>> = {
   sum: { title: 'Sum', operations: EVALUATIONS },
   derivative: { title: 'Derivative', operations: EVALUATIONS },
   limit: { title: 'Limit', operations: EVALUATIONS },
-  equation: { title: 'Equation', operations: RELATION_OPERATIONS },
+  equation: { title: 'Equation', operations: [...MATRIX_OPERATIONS, ...RELATION_OPERATIONS] },
   inequality: { title: 'Inequality', operations: RELATION_OPERATIONS },
   generic: {
     title: 'Expression',

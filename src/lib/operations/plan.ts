@@ -1,5 +1,8 @@
-import type { Selection } from '../edits/selection';
+import type { SymbolDefinition } from '../derivation/model';
+import { getSelectedExpression, type Selection } from '../edits/selection';
 import type { Expression } from '../expression/expression';
+import type { ValueChange } from './changedValue';
+import { listSides } from './sides';
 import type { ValueSign } from './transformProtocol';
 
 /** What a plan says about the step that it produces. */
@@ -16,18 +19,28 @@ export interface StepDescription {
   readonly resetsConditions?: boolean;
   readonly isUnevaluated?: boolean;
   readonly note?: string;
+  readonly addedSymbols?: readonly SymbolDefinition[];
+  /** Set if the result does not equal the selection, so that it cannot replace it in a relation. */
+  readonly valueChange?: ValueChange;
+  /** True if `x**(1/3)` is read as `cbrt(x)`. */
+  readonly usesRealRoots?: boolean;
+  /** Adjusts how the computed replacement is written. */
+  formatResult?(result: Expression): Expression;
 }
 
 /** A step that is written out, with nothing computed. */
 export interface WrittenPlan extends StepDescription {
   readonly kind: 'written';
   readonly replacement: Expression;
+  /** A parameter that is refused if it is infinite or undefined. */
+  readonly finiteValue?: Expression;
 }
 
 /** A written step that depends on the signs of some values. */
 export interface SignDependentPlan {
   readonly kind: 'signDependent';
   readonly operands: readonly Expression[];
+  readonly finiteValue?: Expression;
   createWrittenPlan(getSign: (operand: Expression) => ValueSign): WrittenPlan;
 }
 
@@ -46,6 +59,7 @@ export interface TransformPlan extends StepDescription {
 /** Solves `statement`, and replaces the selection with the answer. */
 export interface SolvePlan extends StepDescription {
   readonly kind: 'solve';
+  readonly transform: 'solve' | 'solveNumerically';
   readonly statement: Expression;
   readonly variables: readonly string[];
   readonly isComplex: boolean;
@@ -54,3 +68,19 @@ export interface SolvePlan extends StepDescription {
 }
 
 export type OperationPlan = WrittenPlan | SignDependentPlan | TransformPlan | SolvePlan;
+
+/** One task for each side of the selection. */
+export function listSideTasks(
+  root: Expression,
+  plan: Pick<TransformPlan, 'selection' | 'getSideTask'>,
+): SideTask[] {
+  const sides = listSides(getSelectedExpression(root, plan.selection));
+  return sides.map((side) => plan.getSideTask?.(side) ?? { operand: side });
+}
+
+/** The expressions whose value the engine computes for `plan`. */
+export function listEngineOperands(root: Expression, plan: OperationPlan): Expression[] {
+  if (plan.kind === 'solve') return [plan.statement];
+  if (plan.kind !== 'transform') return [];
+  return listSideTasks(root, plan).flatMap((task) => ('operand' in task ? [task.operand] : []));
+}

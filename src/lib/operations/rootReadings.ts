@@ -89,3 +89,7 @@ export function writeRealRoots(root: Expression, symbols: readonly SymbolDefinit
   const fraction = findAmbiguousExponent(node, symbols);
   return fraction && node.kind === 'power' ? createRealPower(node.children[0], fraction) : node;
 }
+
+export function labelRootReading(label: string, reading: RootReading): string {
+  return `${label}, with ${reading} roots`;
+}

@@ -10,6 +10,11 @@ export function listRelations(node: Expression): RelationNode[] {
   return isRelational(node) ? getChildren(node).flatMap(listRelations) : [];
 }
 
+/** Whether `node` is one relation, all of whose operators are `=`. */
+export function isEquation(node: Expression): boolean {
+  return node.kind === 'relation' && node.operators.every((operator) => operator === '=');
+}
+
 /** The innermost relation, system or disjunction around the selection. Null if there is none. */
 export function findEnclosingStatement(target: OperationTarget): Selection | null {
   if (!isRelational(target.root)) return null;

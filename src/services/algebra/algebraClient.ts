@@ -1,6 +1,7 @@
 import type { SymbolDefinition } from '../../lib/derivation/model';
 import type { MathEngine } from '../engine/mathEngine';
 import {
+  BACKGROUND_DEADLINE_MS,
   createFailure,
   createRequestId,
   type EngineFailure,
@@ -20,6 +21,10 @@ export interface RequestOptions {
 /** Sends the requests of one operation, which share their symbols and their cancellation. */
 export interface AlgebraClient {
   readonly symbols: readonly SymbolDefinition[];
+  /** True if the requests have a deadline, as those of a preview do. */
+  readonly isBackground: boolean;
+  /** A client for work that only adds to a result, and so is not worth a long wait. */
+  createBackgroundClient(): AlgebraClient;
   /** Rejects with `EngineFailureError`. */
   request<Op extends EngineOp>(op: Op, args: EngineRequest<Op>['args']): Promise<EngineResult<Op>>;
 }
@@ -41,6 +46,9 @@ export function createAlgebraClient(
 ): AlgebraClient {
   return {
     symbols,
+    isBackground: deadlineMs !== undefined,
+    createBackgroundClient: () =>
+      createAlgebraClient(engine, symbols, { signal, deadlineMs: BACKGROUND_DEADLINE_MS }),
     async request(op, args) {
       const id = createRequestId();
       if (signal?.aborted) throw new EngineFailureError(createFailure(id, 'cancelled'));

@@ -1,10 +1,10 @@
-import type { SymbolDefinition } from '../../lib/derivation/model';
 import { replaceSelection, type Replacement } from '../../lib/edits/selection';
 import { areExpressionsEqual } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
 import { ParseError } from '../../lib/expression/parseError';
 import { printSource } from '../../lib/expression/printSource';
 import { findTreeError, isRelational } from '../../lib/expression/validation';
+import { placeChangedValue } from '../../lib/operations/changedValue';
 import type {
   ChangedOutcome,
   OperationCall,
@@ -25,6 +25,8 @@ export type OperationOutcome =
       readonly message: string;
       readonly reason: FailureReason;
       readonly parameterName?: string;
+      /** What the user can try instead. */
+      readonly followUp?: OperationCall;
     };
 
 /** A computed or written result, before it is placed in the formula. */
@@ -32,8 +34,13 @@ export interface StepResult extends StepDescription {
   readonly replacement: Expression;
   /** True if restrictions that the step removes or adds become conditions. */
   readonly tracksDomain?: boolean;
-  readonly addedSymbols?: readonly SymbolDefinition[];
   readonly followUp?: OperationCall;
+}
+
+function finishResult(target: OperationTarget, computed: StepResult): StepResult {
+  const { replacement, formatResult, valueChange } = computed;
+  const result = { ...computed, replacement: formatResult?.(replacement) ?? replacement };
+  return valueChange ? { ...result, ...placeChangedValue(target, result, valueChange) } : result;
 }
 
 function insertResult(
@@ -50,13 +57,14 @@ function insertResult(
     : { expression, selection: { path: '' } };
 }
 
-/** Places `result` in the formula, leaving the rest as written, and works out the conditions. */
+/** Places `computed` in the formula, leaving the rest as written, and works out the conditions. */
 export async function createOutcome(
   client: AlgebraClient,
   target: OperationTarget,
   operationName: string,
-  result: StepResult,
+  computed: StepResult,
 ): Promise<OperationOutcome> {
+  const result = finishResult(target, computed);
   const { expression, selection } = insertResult(target, result);
   if (areExpressionsEqual(expression, target.root)) {
     return { status: 'unchanged', note: result.note ?? 'Nothing changed' };

@@ -48,13 +48,13 @@ async function computeResult(
   name: string,
   plan: FunctionPlan,
 ): Promise<StepResult> {
-  const { label, claimsEquivalence, appliesToSides, isUnevaluated, note, createCall } = plan;
+  const { appliesToSides, createCall, ...description } = plan;
   const operand = getOperand(target);
-  const step = { label, claimsEquivalence, isUnevaluated, note, selection: getSelection(target) };
+  const step = { ...description, selection: getSelection(target) };
   const requestResults = (calls: string[]): Promise<TransformResult> =>
     client.request('runFunction', { name, calls });
 
-  if (isUnevaluated) {
+  if (plan.isUnevaluated) {
     const replacement = appliesToSides ? mapSides(operand, createCall) : createCall(operand);
     return { ...step, replacement };
   }

@@ -1,31 +1,17 @@
-import type { Expression } from '../../lib/expression/expression';
-import { hasPlusMinus } from '../../lib/expression/plusMinus';
-import { printPython } from '../../lib/expression/printPython';
-import { hasPlaceholder } from '../../lib/expression/symbols';
-import { getSelectedExpression } from '../../lib/edits/selection';
 import { listRangeVariablesAt } from '../../lib/operations/boundVariables';
 import { getOperation } from '../../lib/operations/catalog';
-import { getKnownSign } from '../../lib/operations/knownSign';
+import { findNumericPlan } from '../../lib/operations/numericPlan';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
-import { OperationError, PLACEHOLDER_MESSAGE } from '../../lib/operations/operationError';
 import {
   createParameterValues,
   getInitialTexts,
   type ParameterTexts,
 } from '../../lib/operations/parameters';
-import type { OperationPlan, SignDependentPlan, WrittenPlan } from '../../lib/operations/plan';
-import type { ValueSign } from '../../lib/operations/transformProtocol';
+import type { OperationPlan } from '../../lib/operations/plan';
 import type { MathEngine } from '../engine/mathEngine';
 import { createAlgebraClient, type AlgebraClient, type RequestOptions } from './algebraClient';
-import {
-  createFailedOutcome,
-  createOutcome,
-  type OperationOutcome,
-  type StepResult,
-} from './outcome';
-import { runSolve } from './runSolve';
-import { runTransform } from './runTransform';
-import { listCertainRestrictions, parseConditions } from './stepConditions';
+import { createFailedOutcome, type OperationOutcome } from './outcome';
+import { runRootReadings } from './runRootReadings';
 
 interface OperationRequest extends RequestOptions {
   readonly operationId: string;
@@ -36,45 +22,32 @@ interface OperationRequest extends RequestOptions {
   readonly evaluate: boolean;
 }
 
-/** Asks the engine only for the signs that the syntax does not determine. */
-async function resolveSigns(
-  client: AlgebraClient,
-  target: OperationTarget,
-  plan: SignDependentPlan,
-): Promise<WrittenPlan> {
-  const signs = new Map<Expression, ValueSign>();
-  for (const operand of plan.operands) {
-    const sign = getKnownSign(operand, client.symbols);
-    if (sign !== 'unknown' && sign !== 'nonzero') signs.set(operand, sign);
-  }
-  const undecided = plan.operands.filter(
-    (operand) => !signs.has(operand) && !hasPlusMinus(operand) && !hasPlaceholder(operand),
-  );
-  if (undecided.length > 0) {
-    const facts = [...parseConditions(target), ...listCertainRestrictions(target.root)];
-    const result = await client.request('findSigns', {
-      operands: undecided.map((operand) => printPython(operand)),
-      known: facts.map((fact) => printPython(fact)),
-    });
-    undecided.forEach((operand, index) => signs.set(operand, result.signs[index] ?? 'unknown'));
-  }
-  return plan.createWrittenPlan((operand) => signs.get(operand) ?? 'unknown');
-}
+/** The parameter that asks for an approximation. It has no field: only a follow-up sets it. */
+const NUMERIC_PARAMETER = 'isNumeric';
 
-async function runPlan(
+/** Runs `plan`. If it finds no exact result, the failure offers the numeric one. */
+async function runWithNumericOffer(
   client: AlgebraClient,
   target: OperationTarget,
   plan: OperationPlan,
   call: OperationCall,
-): Promise<StepResult> {
-  if (plan.kind === 'written') return plan;
-  if (plan.kind === 'signDependent') return resolveSigns(client, target, plan);
-  if (hasPlaceholder(getSelectedExpression(target.root, plan.selection))) {
-    throw new OperationError(PLACEHOLDER_MESSAGE);
+): Promise<OperationOutcome> {
+  const numericPlan = findNumericPlan(target, plan);
+  if (numericPlan && call.parameters[NUMERIC_PARAMETER] === 'true') {
+    return runRootReadings(client, target, numericPlan, call);
   }
-  return plan.kind === 'solve'
-    ? runSolve(client, target, plan, call)
-    : runTransform(client, target, plan);
+  const outcome = await runRootReadings(client, target, plan, call);
+  if (outcome.status !== 'failed' || !numericPlan || client.isBackground) return outcome;
+  if (outcome.reason === 'refused') {
+    // A divergent integral is refused too, and has no numeric value to offer.
+    const probe = await runRootReadings(client.createBackgroundClient(), target, numericPlan, call);
+    if (probe.status === 'unchanged') return outcome;
+    if (probe.status === 'failed' && probe.reason !== 'deadline') return outcome;
+  } else if (outcome.reason !== 'timeout') {
+    return outcome;
+  }
+  const parameters = { ...call.parameters, [NUMERIC_PARAMETER]: 'true' };
+  return { ...outcome, followUp: { ...call, label: 'Numeric value', parameters } };
 }
 
 /** Runs one catalog operation. It changes nothing: committing the outcome's draft is up to the caller. */
@@ -96,12 +69,7 @@ export async function runOperation(
     const rangeDefinitions = listRangeVariablesAt(target.root, path).map((item) => item.definition);
     const client = createAlgebraClient(engine, [...rangeDefinitions, ...target.symbols], request);
     const call = { label: operation.label, operationId, parameters };
-    return await createOutcome(
-      client,
-      target,
-      operationId,
-      await runPlan(client, target, plan, call),
-    );
+    return await runWithNumericOffer(client, target, plan, call);
   } catch (error) {
     return createFailedOutcome(error);
   }

@@ -13,6 +13,7 @@ import { createList } from '../../lib/operations/nodes';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
 import type { SolvePlan } from '../../lib/operations/plan';
 import { listRestrictions } from '../../lib/operations/restrictions';
+import { writeRealRoots } from '../../lib/operations/rootReadings';
 import { listAlternatives, listRelations } from '../../lib/operations/statements';
 import { substituteExpression } from '../../lib/operations/substitution';
 import { createUnusedName } from '../../lib/operations/variables';
@@ -39,7 +40,7 @@ function listIntegerNames({ root, symbols }: OperationTarget, count: number): st
 }
 
 /** A `(relations, restrictions)` tuple for each alternative of the statement and each sign of ±. */
-function createProblems({ statement }: SolvePlan, conditions: Expression[]): Expression {
+function createProblems(statement: Expression, conditions: Expression[]): Expression {
   const branches = listPlusMinusBranches(statement);
   const knownConditions = conditions.filter((condition) =>
     listFreeSymbols(condition).some((name) => listFreeSymbols(statement).includes(name)),
@@ -66,10 +67,13 @@ export async function runSolve(
   plan: SolvePlan,
   call: OperationCall,
 ): Promise<StepResult> {
-  const { variables, isolatedTerm } = plan;
+  const { variables, isolatedTerm, transform } = plan;
+  const statement = plan.usesRealRoots
+    ? writeRealRoots(plan.statement, client.symbols)
+    : plan.statement;
   const { results } = await client.request('applyTransform', {
-    transform: 'solve',
-    operands: [printPython(createProblems(plan, parseConditions(target)))],
+    transform,
+    operands: [printPython(createProblems(statement, parseConditions(target)))],
     parameters: {
       variables: printPython(createList(variables.map(createSymbol))),
       integer_symbols: printPython(

@@ -13,8 +13,9 @@ import { mergeBranches } from '../../lib/operations/mergeBranches';
 import { createList } from '../../lib/operations/nodes';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { OperationError } from '../../lib/operations/operationError';
-import type { SideTask, TransformPlan } from '../../lib/operations/plan';
+import { listSideTasks, type SideTask, type TransformPlan } from '../../lib/operations/plan';
 import { isReordering } from '../../lib/operations/reordering';
+import { writeRealRoots } from '../../lib/operations/rootReadings';
 import { listSides, mapSides } from '../../lib/operations/sides';
 import { flattenStatement } from '../../lib/operations/statements';
 import type { OperandResult, TransformResult } from '../../lib/operations/transformProtocol';
@@ -75,16 +76,19 @@ export async function transformSides(
 ): Promise<StepResult> {
   const operand = getSelectedExpression(target.root, plan.selection);
   const sides = listSides(operand);
-  const tasks = sides.map((side) => plan.getSideTask?.(side) ?? { operand: side });
+  const tasks = listSideTasks(target.root, plan);
+  const readRoots = (node: Expression): Expression =>
+    plan.usesRealRoots ? writeRealRoots(node, target.symbols) : node;
   const { results } = await requestResults(
-    tasks.flatMap(listOperands).map((node) => printPython(node)),
+    tasks.flatMap(listOperands).map((node) => printPython(readRoots(node))),
   );
 
   const unreadResults = [...results];
   const sideBranches = sides.map((side, index): Branches => {
     const task = tasks[index] ?? { written: side };
     if ('written' in task) return [task.written, task.written];
-    return readBranches(side, unreadResults.splice(0, listOperands(task).length)) ?? [side, side];
+    const sideResults = unreadResults.splice(0, listOperands(task).length);
+    return readBranches(readRoots(side), sideResults) ?? [side, side];
   });
   const conditions = results.flatMap((result) =>
     result.conditions.map((source) => parseSource(source)),

@@ -13,6 +13,7 @@ import { isKnownTrue } from '../../lib/operations/knownSign';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { OperationError, PLACEHOLDER_MESSAGE } from '../../lib/operations/operationError';
 import { listRestrictions, removeDuplicates } from '../../lib/operations/restrictions';
+import { writeRealRoots } from '../../lib/operations/rootReadings';
 import type { AlgebraClient } from './algebraClient';
 import type { StepResult } from './outcome';
 
@@ -60,7 +61,9 @@ export async function findStepConditions(
   result: StepResult,
   newRoot: Expression,
 ): Promise<Expression[]> {
-  const operand = getSelectedExpression(target.root, result.selection);
+  const readRoots = (node: Expression): Expression =>
+    result.usesRealRoots ? writeRealRoots(node, client.symbols) : node;
+  const operand = readRoots(getSelectedExpression(target.root, result.selection));
   const rangeVariables = listRangeVariablesAt(target.root, result.selection.path);
   const isOnRangeVariable = (condition: Expression): boolean =>
     rangeVariables.some(({ definition }) => listFreeSymbols(condition).includes(definition.name));
@@ -73,10 +76,12 @@ export async function findStepConditions(
   // The domain of an evaluated integral or sum is no restriction that the step chose to add.
   const hasBinder = hasNode(operand, (node) => listBinderNames(node).length > 0);
   const oldRestrictions = result.tracksDomain ? listRestrictions(operand) : [];
-  const newRestrictions = result.tracksDomain ? listRestrictions(result.replacement) : [];
+  const newRestrictions = result.tracksDomain
+    ? listRestrictions(readRoots(result.replacement))
+    : [];
   const added = await reduceConditions(
     client,
-    [...(result.requiredConditions ?? []), ...(hasBinder ? [] : newRestrictions)],
+    [...(result.requiredConditions ?? []).map(readRoots), ...(hasBinder ? [] : newRestrictions)],
     [...facts, ...oldRestrictions],
   );
   if (added === null)
@@ -95,7 +100,7 @@ export async function findStepConditions(
   const removed = await reduceConditions(
     client,
     oldRestrictions.filter((restriction) => !isOnRangeVariable(restriction)),
-    [...facts, ...added, ...newRestrictions, ...listCertainRestrictions(newRoot)],
+    [...facts, ...added, ...newRestrictions, ...listCertainRestrictions(readRoots(newRoot))],
   );
   if (removed === null) throw new OperationError('This is undefined for every real value');
   return removeDuplicates([...added, ...removed]).filter((item) => !isOnRangeVariable(item));

@@ -14,8 +14,9 @@ import { isRelational } from '../../expression/validation';
 import { createComparison, getLiteralValue, ZERO } from '../nodes';
 import { getOperand, type OperationDefinition, type OperationTarget } from '../operation';
 import { OperationError } from '../operationError';
-import type { OperationPlan } from '../plan';
+import type { SignDependentPlan, WrittenPlan } from '../plan';
 import { listRestrictions } from '../restrictions';
+import { writeRealRoots } from '../rootReadings';
 import {
   addToSide,
   divideSide,
@@ -30,7 +31,13 @@ import { listRelations } from '../statements';
 import type { ValueSign } from '../transformProtocol';
 import { getValueType } from '../valueType';
 import { listLikelyVariables } from '../variables';
-import { getStatement, isInStatement, mapRelationSides, planRelationStep } from './relationStep';
+import {
+  getStatement,
+  isInArithmeticStatement,
+  isInStatement,
+  mapRelationSides,
+  planRelationStep,
+} from './relationStep';
 
 type SideOperation = (side: Expression, value: Expression) => Expression;
 
@@ -71,7 +78,7 @@ function defineArithmeticStep(
   label: string,
   fieldLabel: string,
   suggestValue: (target: OperationTarget) => Expression | null | undefined,
-  createPlan: (target: OperationTarget, value: Expression) => OperationPlan,
+  createPlan: (target: OperationTarget, value: Expression) => WrittenPlan | SignDependentPlan,
 ): OperationDefinition {
   function getInitialValue(target: OperationTarget): string {
     const operand = getOperand(target);
@@ -84,9 +91,29 @@ function defineArithmeticStep(
     label,
     section: 'bothSides',
     parameters: [{ name: 'value', label: fieldLabel, kind: 'expression', getInitialValue }],
-    isApplicable: isInStatement,
-    createPlan: ({ target, values }) => createPlan(target, values.getExpression('value')),
+    isApplicable: isInArithmeticStatement,
+    createPlan({ target, values }) {
+      const value = values.getExpression('value');
+      if (getValueType(value, target.symbols) === 'other') {
+        throw new OperationError('Enter a number or an expression', 'value');
+      }
+      return { ...createPlan(target, value), finiteValue: value };
+    },
   };
+}
+
+function isMatrix(node: Expression, { symbols }: OperationTarget): boolean {
+  return getValueType(node, symbols) === 'matrix';
+}
+
+/** A letter may stand for a matrix that is not declared, but a number cannot. */
+function checkAddend(target: OperationTarget, addend: Expression): void {
+  const terms = [addend, ...listSides(getStatement(target))];
+  const isNumber = (term: Expression): boolean =>
+    !isMatrix(term, target) && listFreeSymbols(term).length === 0 && getLiteralValue(term) !== 0;
+  if (terms.some((term) => isMatrix(term, target)) && terms.some(isNumber)) {
+    throw new OperationError('A matrix and a number can’t be added', 'value');
+  }
 }
 
 function planShift(
@@ -94,10 +121,11 @@ function planShift(
   label: string,
   value: Expression,
   shiftSide: SideOperation,
-): OperationPlan {
+): WrittenPlan {
+  checkAddend(target, value);
   return planRelationStep(target, label, (relation) => ({
     result: mapRelationSides(relation, (side) => shiftSide(side, value)),
-    conditions: listRestrictions(value),
+    conditions: listRestrictions(writeRealRoots(value, target.symbols)),
   }));
 }
 
@@ -115,22 +143,26 @@ function planScaling(
   verb: 'Multiply' | 'Divide',
   factor: Expression,
   scaleSide: SideOperation,
-): OperationPlan {
-  const isMatrix = getValueType(factor, target.symbols) === 'matrix';
-  if (isMatrix && verb === 'Divide') {
+): SignDependentPlan {
+  const isMatrixFactor = isMatrix(factor, target);
+  const hasOrdering = listRelations(getStatement(target)).some(isOrdering);
+  if (isMatrixFactor && hasOrdering) {
+    throw new OperationError('Matrices have no order, so an inequality can’t hold one', 'value');
+  }
+  if (isMatrixFactor && verb === 'Divide') {
     throw new OperationError(
       'Nothing can be divided by a matrix; multiply by its inverse',
       'value',
     );
   }
   const label = `${verb} both sides by ${formatLabelText(factor)}`;
-  const isNonzero = createComparison(isMatrix ? createCall('det', [factor]) : factor, '!=');
+  const isNonzero = createComparison(isMatrixFactor ? createCall('det', [factor]) : factor, '!=');
   const zeroMessage =
     verb === 'Divide' ? 'Division by zero is undefined' : 'Multiplying by zero loses the equation';
   if (getLiteralValue(factor) === 0) throw new OperationError(zeroMessage, 'value');
   return {
     kind: 'signDependent',
-    operands: listRelations(getStatement(target)).some(isOrdering) ? [factor] : [],
+    operands: hasOrdering ? [factor] : [],
     createWrittenPlan: (getSign) => ({
       ...planRelationStep(target, label, (relation) => ({
         result: mapRelationSides(
@@ -138,7 +170,7 @@ function planScaling(
           (side) => scaleSide(side, factor),
           isOrdering(relation) && isNegativeFactor(getSign(factor), factor),
         ),
-        conditions: [...listRestrictions(factor), isNonzero],
+        conditions: [...listRestrictions(writeRealRoots(factor, target.symbols)), isNonzero],
       })),
       contradictionMessage: zeroMessage,
     }),
@@ -164,13 +196,18 @@ function listNonzeroTerms(side: Expression): SignedTerm[] {
   return getLiteralValue(side) === 0 ? [] : getSignedTerms(side);
 }
 
+function hasInfiniteTerm(side: Expression): boolean {
+  return getSignedTerms(side).some(({ term }) => term.kind === 'constant' && term.name === 'oo');
+}
+
 const moveLeft: OperationDefinition = {
   id: 'moveLeft',
   label: 'Move everything to the left',
   section: 'type',
   parameters: [],
   isApplicable: (target) =>
-    isInStatement(target) &&
+    isInArithmeticStatement(target) &&
+    !listSides(getStatement(target)).some(hasInfiniteTerm) &&
     listRelations(getStatement(target)).every(({ children }) => children.length === 2),
   createPlan: ({ target }) =>
     planRelationStep(target, 'Move everything to the left', ({ operators, children }) => {

@@ -9,7 +9,7 @@ import { listOwnRestrictions } from '../restrictions';
 import { isOrdering } from '../sides';
 import {
   getStatement,
-  isInStatement,
+  isInScalarStatement,
   mapRelationSides,
   planRelationStep,
   type RelationStep,
@@ -91,7 +91,7 @@ export const applyToBothSides: OperationDefinition = {
       getInitialValue: suggestFunction,
     },
   ],
-  isApplicable: isInStatement,
+  isApplicable: isInScalarStatement,
   createPlan({ target, values }) {
     const definition = FUNCTIONS.find(({ value }) => value === values.getText('function'));
     if (!definition) throw new OperationError('Choose a function', 'function');

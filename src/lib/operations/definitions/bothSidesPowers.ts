@@ -16,13 +16,17 @@ import { listFreeSymbols } from '../../expression/symbols';
 import { createComparison, getLiteralValue, removeGroups } from '../nodes';
 import type { OperationDefinition, OperationTarget } from '../operation';
 import { OperationError } from '../operationError';
-import type { SignDependentPlan } from '../plan';
+import type { SignDependentPlan, WrittenPlan } from '../plan';
+import { createRealPower, findOddFraction } from '../rootReadings';
 import { isOrdering, listSides } from '../sides';
-import { listRelations } from '../statements';
+import { isEquation, listRelations } from '../statements';
 import type { ValueSign } from '../transformProtocol';
+import { getValueType } from '../valueType';
 import {
   getStatement,
-  isInStatement,
+  hasNoncommutativeSide,
+  isInArithmeticStatement,
+  isInScalarStatement,
   mapRelationSides,
   planRelationStep,
   type RelationStep,
@@ -85,13 +89,17 @@ function listSameSignConditions({ children }: RelationNode, getSign: SignLookup)
 function raiseRelation(
   relation: RelationNode,
   exponent: Expression,
+  value: number,
   getSign: SignLookup,
 ): RelationStep {
-  const value = getLiteralValue(exponent);
-  if (!value) throw new OperationError('Enter a number other than 0', 'exponent');
-  const isOdd = Math.abs(value % 2) === 1;
-  const isEven = value % 2 === 0;
-  const raiseSide = (side: Expression): Expression => createPower(side, exponent);
+  // With a real root, a power is odd or even as its numerator is.
+  const fraction = findOddFraction(exponent);
+  const numerator = fraction?.numerator ?? value;
+  const isOdd = Math.abs(numerator % 2) === 1;
+  const isEven = numerator % 2 === 0;
+  const needsRealRoot = fraction && !hasSigns(relation, getSign, NONNEGATIVE_SIGNS);
+  const raiseSide = (side: Expression): Expression =>
+    needsRealRoot ? createRealPower(side, fraction) : createPower(side, exponent);
   const nonzeroConditions =
     value < 0 ? relation.children.map((side) => createComparison(side, '!=')) : [];
 
@@ -115,6 +123,38 @@ function raiseRelation(
   };
 }
 
+/** Different matrices can have equal powers, so only the inverse gives an equivalent equation. */
+function planMatrixPower(
+  target: OperationTarget,
+  label: string,
+  exponent: Expression,
+  value: number,
+): WrittenPlan {
+  if (!Number.isInteger(value)) {
+    throw new OperationError('A matrix can have many roots, so enter a whole number', 'exponent');
+  }
+  const isReversible = Math.abs(value) === 1;
+  const plan = planRelationStep(target, label, (relation) => {
+    if (!isEquation(relation)) {
+      throw new OperationError('For matrices, this keeps only an equation true');
+    }
+    const matrices = relation.children.filter(
+      (side) => getValueType(side, target.symbols) === 'matrix',
+    );
+    return {
+      result: mapRelationSides(relation, (side) => createPower(side, exponent)),
+      conditions:
+        value < 0 ? matrices.map((side) => createComparison(createCall('det', [side]), '!=')) : [],
+    };
+  });
+  return {
+    ...plan,
+    claimsEquivalence: isReversible,
+    note: isReversible ? undefined : 'This can add solutions, so check them in the original',
+    contradictionMessage: 'A side has no inverse, because its determinant is 0',
+  };
+}
+
 const raiseBothSides: OperationDefinition = {
   id: 'raiseBothSides',
   label: 'Raise both sides to a power',
@@ -122,15 +162,20 @@ const raiseBothSides: OperationDefinition = {
   parameters: [
     { name: 'exponent', label: 'Power', kind: 'expression', getInitialValue: () => '2' },
   ],
-  isApplicable: isInStatement,
+  isApplicable: isInArithmeticStatement,
   createPlan({ target, values }) {
     const exponent = values.getExpression('exponent');
+    const value = getLiteralValue(exponent);
+    if (!value || !Number.isFinite(value)) {
+      throw new OperationError('Enter a number other than 0', 'exponent');
+    }
     const label =
-      getLiteralValue(exponent) === 2
+      value === 2
         ? 'Square both sides'
         : `Raise both sides to the power ${formatLabelText(exponent)}`;
+    if (hasNoncommutativeSide(target)) return planMatrixPower(target, label, exponent, value);
     return planWithSideSigns(target, label, listSides(getStatement(target)), (relation, getSign) =>
-      raiseRelation(relation, exponent, getSign),
+      raiseRelation(relation, exponent, value, getSign),
     );
   },
 };
@@ -169,9 +214,9 @@ function takeSquareRoot(
   root: Expression,
 ): RelationStep {
   const [left, right] = relation.children;
-  const isEquation = relation.operators.join() === '=';
+  const isSingleEquation = relation.operators.join() === '=';
   const [leftBase, rightBase] = relation.children.map(findSquaredBase);
-  if (isEquation && left && right && (leftBase || rightBase)) {
+  if (isSingleEquation && left && right && (leftBase || rightBase)) {
     const fixedSide = leftBase ?? rightBase ?? left;
     const magnitude = leftBase ? (rightBase ?? createSquareRoot(right)) : createSquareRoot(left);
     // A second ± would be correlated with the first, and lose two of the four combinations.
@@ -190,7 +235,7 @@ function takeSquareRoot(
     const base = findSquaredBase(side);
     return base ? createCall('Abs', [base]) : createSquareRoot(side);
   });
-  const sides = isEquation ? relation.children.slice(-1) : relation.children;
+  const sides = isSingleEquation ? relation.children.slice(-1) : relation.children;
   return { result, conditions: sides.map((side) => createComparison(side, '>=')) };
 }
 
@@ -199,7 +244,7 @@ const squareRootOfBothSides: OperationDefinition = {
   label: 'Square root of both sides',
   section: 'bothSides',
   parameters: [],
-  isApplicable: isInStatement,
+  isApplicable: isInScalarStatement,
   createPlan({ target }) {
     const sides = listRelations(getStatement(target)).filter(isOrdering).flatMap(listSides);
     return planWithSideSigns(target, 'Square root of both sides', sides, (relation, getSign) =>

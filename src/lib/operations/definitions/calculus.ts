@@ -4,29 +4,21 @@ import { bindConstants } from '../../expression/binders';
 import type { Expression } from '../../expression/expression';
 import { hasNode } from '../../expression/path';
 import { listFreeSymbols } from '../../expression/symbols';
-import { isRelational } from '../../expression/validation';
 import { getLiteralValue } from '../nodes';
 import {
   getOperand,
   getSelection,
   type OperationDefinition,
-  type OperationInput,
   type OperationTarget,
 } from '../operation';
 import type { ParameterDefinition } from '../parameters';
-import type { OperationPlan } from '../plan';
-import { listSides, mapSides } from '../sides';
+import { listSides } from '../sides';
 import { listRelations } from '../statements';
-import { substituteExpression } from '../substitution';
 import { getValueType } from '../valueType';
 import { createUnusedName, createVariableParameter, listLikelyVariables } from '../variables';
+import { planCalculus } from './planCalculus';
 
 const MAX_ORDER = 100;
-const CONSTANT_NAMES = ['a', 'b', 'c', 'k', 'C'];
-const CUSTOMARY_DEPENDENT_NAMES: ReadonlyMap<string, string[]> = new Map([
-  ['x', ['y']],
-  ['t', ['x', 'y', 'z']],
-]);
 
 function createField(
   name: string,
@@ -44,69 +36,6 @@ function isQuantityOrEquation(target: OperationTarget): boolean {
     listRelations(operand).every(({ operators }) => operators.every((sign) => sign === '=')) &&
     listSides(operand).every((side) => getValueType(side, target.symbols) !== 'other')
   );
-}
-
-/**
- * The symbols of an equation that depend on `variable`, so that their derivatives are not 0: a lone
- * side, as in `z = x*y`, or else the customary ones, as y is in `x**2 + y**2 = 25`.
- */
-function listDependentNames(operand: Expression, variable: string): string[] {
-  if (!isRelational(operand)) return [];
-  const isolatedNames = listSides(operand).flatMap((side) =>
-    side.kind === 'symbol' && side.name !== variable ? [side.name] : [],
-  );
-  const customaryNames = CUSTOMARY_DEPENDENT_NAMES.get(variable) ?? [];
-  const isCurve = listFreeSymbols(operand).some((name) => customaryNames.includes(name));
-  // In `x**2 + y**2 = c`, the lone `c` is a constant.
-  const isConstantSide = isCurve && isolatedNames.every((name) => CONSTANT_NAMES.includes(name));
-  return isConstantSide ? customaryNames : isolatedNames;
-}
-
-/** Wraps each side with `createForm`, and evaluates the result unless Unevaluated is on. */
-function planCalculus(
-  { target, evaluate }: OperationInput,
-  label: string,
-  variable: string,
-  createForm: (side: Expression) => Expression,
-): OperationPlan {
-  const operand = getOperand(target);
-  const dependentNames = listDependentNames(operand, variable);
-  const createSideForm = (side: Expression): Expression =>
-    createForm(
-      dependentNames.reduce(
-        (node, name) =>
-          substituteExpression(node, createSymbol(name), {
-            kind: 'undefinedCall',
-            name,
-            children: [createSymbol(variable)],
-          }),
-        side,
-      ),
-    );
-  const constantNames = listFreeSymbols(operand).filter(
-    (name) => name !== variable && !dependentNames.includes(name),
-  );
-  const hasConstants = isRelational(operand) && constantNames.length > 0;
-  const description = {
-    label,
-    selection: getSelection(target),
-    claimsEquivalence: false,
-    note: hasConstants ? `Held constant: ${constantNames.join(', ')}` : undefined,
-  };
-  if (!evaluate) {
-    const replacement = mapSides(operand, createSideForm);
-    return { ...description, kind: 'written', replacement, isUnevaluated: true };
-  }
-  return {
-    ...description,
-    kind: 'transform',
-    transform: 'evaluate',
-    getSideTask(side) {
-      const form = createSideForm(side);
-      const isUnknownFunction = side.kind === 'symbol' && dependentNames.includes(side.name);
-      return isUnknownFunction ? { written: form } : { operand: form };
-    },
-  };
 }
 
 const differentiate: OperationDefinition = {

@@ -58,6 +58,7 @@ function suggestInnerFunction(target: OperationTarget): string {
 
 export const INTEGRAL_OPERATIONS = [
   defineTypeOperation('integrateByParts', 'Integrate by parts', isIntegral, {
+    keepsValue: true,
     parameters: [
       {
         name: 'part',
@@ -69,6 +70,7 @@ export const INTEGRAL_OPERATIONS = [
     getArguments: ({ values }) => ({ part: values.getExpression('part') }),
   }),
   defineTypeOperation('changeVariable', 'Change of variable', isIntegral, {
+    keepsValue: true,
     parameters: [
       {
         name: 'variable',

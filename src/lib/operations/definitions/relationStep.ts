@@ -3,8 +3,9 @@ import { getNode, mapChildren } from '../../expression/path';
 import { createRelation } from '../../expression/builders';
 import type { OperationTarget } from '../operation';
 import type { WrittenPlan } from '../plan';
-import { reverseRelationOperator } from '../sides';
+import { listSides, reverseRelationOperator } from '../sides';
 import { findEnclosingStatement } from '../statements';
+import { getValueType, isNoncommutative } from '../valueType';
 
 /** What a step makes of one relation. */
 export interface RelationStep {
@@ -19,6 +20,24 @@ export function isInStatement(target: OperationTarget): boolean {
 /** The relation around the selection, or the whole system or disjunction if none is selected. */
 export function getStatement(target: OperationTarget): Expression {
   return getNode(target.root, findEnclosingStatement(target)?.path ?? '');
+}
+
+/** Whether the sides are matrices, arrays or other values for which the rules of numbers fail. */
+export function hasNoncommutativeSide(target: OperationTarget): boolean {
+  return listSides(getStatement(target)).some((side) => isNoncommutative(side, target.symbols));
+}
+
+/** Whether the selection is in a statement whose sides can be added and multiplied, as sets cannot. */
+export function isInArithmeticStatement(target: OperationTarget): boolean {
+  return (
+    isInStatement(target) &&
+    listSides(getStatement(target)).every((side) => getValueType(side, target.symbols) !== 'other')
+  );
+}
+
+/** Whether the selection is in a statement whose sides are numbers. */
+export function isInScalarStatement(target: OperationTarget): boolean {
+  return isInStatement(target) && !hasNoncommutativeSide(target);
 }
 
 export function mapRelationSides(

@@ -10,7 +10,7 @@ import { getOperand, type OperationDefinition, type OperationTarget } from '../o
 import { OperationError } from '../operationError';
 import type { ParameterDefinition } from '../parameters';
 import { listSides } from '../sides';
-import { findEnclosingStatement, listAlternatives } from '../statements';
+import { findEnclosingStatement, isEquation, listAlternatives } from '../statements';
 import { substituteExpression } from '../substitution';
 import { getValueType } from '../valueType';
 import { createUnusedName, listLikelyVariables, listUsedNames } from '../variables';
@@ -21,10 +21,6 @@ export const COMPLEX_PARAMETER: ParameterDefinition = {
   kind: 'switch',
   getInitialValue: () => 'false',
 };
-
-function isEquation(node: Expression): boolean {
-  return node.kind === 'relation' && node.operators.every((operator) => operator === '=');
-}
 
 /** One unknown for each equation, starting with the selected symbol. */
 function listLikelyUnknowns(target: OperationTarget): string[] {
@@ -63,6 +59,7 @@ export const solve: OperationDefinition = {
     const isStatement = isRelational(root);
     return {
       kind: 'solve',
+      transform: 'solve',
       label: `${isStatement ? 'Solve' : 'Set to 0 and solve'} for ${variables.join(', ')}`,
       selection: { path: '' },
       claimsEquivalence: isStatement,
@@ -96,6 +93,7 @@ export const isolate: OperationDefinition = {
     const term = getOperand(target);
     const plan = {
       kind: 'solve',
+      transform: 'solve',
       label: `Isolate ${formatLabelText(term)}`,
       selection,
       claimsEquivalence: true,

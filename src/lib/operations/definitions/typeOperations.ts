@@ -1,7 +1,14 @@
 import { createSymbol } from '../../expression/builders';
+import { getChildPath, getChildren } from '../../expression/path';
 import { printSource } from '../../expression/printSource';
 import { createList, removeGroups } from '../nodes';
-import { getOperand, type OperationTarget } from '../operation';
+import {
+  getOperand,
+  getSelection,
+  type OperationDefinition,
+  type OperationTarget,
+} from '../operation';
+import { isEquation } from '../statements';
 import { getValueType } from '../valueType';
 import { createUnusedName, listLikelyVariables, listUsedNames } from '../variables';
 import {
@@ -16,13 +23,33 @@ const isMatrix: TargetPredicate = (target) =>
 const isArray: TargetPredicate = (target) =>
   getValueType(getOperand(target), target.symbols) === 'array';
 
+/** Narrows the selection from an equation such as `A = [[2, 1], [1, 2]]` to the matrix it names. */
+function selectNamedMatrix(target: OperationTarget): OperationTarget {
+  const operand = getOperand(target);
+  const [name, value, ...others] = isEquation(operand) ? getChildren(operand) : [];
+  if (name?.kind !== 'symbol' || !value || others.length > 0) return target;
+  return { ...target, selection: { path: getChildPath(getSelection(target).path, 1) } };
+}
+
+function extendToNamedMatrix(operation: OperationDefinition): OperationDefinition {
+  return {
+    ...operation,
+    isApplicable: (target) => operation.isApplicable(selectNamedMatrix(target)),
+    createPlan: (input) =>
+      operation.createPlan({ ...input, target: selectNamedMatrix(input.target) }),
+  };
+}
+
 export const MATRIX_OPERATIONS = [
-  defineTypeOperation('determinant', 'Determinant', isMatrix, { unevaluatedName: 'Determinant' }),
+  defineTypeOperation('determinant', 'Determinant', isMatrix, {
+    unevaluatedName: 'Determinant',
+    notationName: 'det',
+  }),
   defineTypeOperation('inverse', 'Inverse', isMatrix, { unevaluatedName: 'Inverse' }),
   defineTypeOperation('transpose', 'Transpose', isMatrix, { unevaluatedName: 'Transpose' }),
   defineTypeOperation('trace', 'Trace', isMatrix, { unevaluatedName: 'Trace' }),
-  defineTypeOperation('rank', 'Rank', isMatrix),
-  defineTypeOperation('rowReduce', 'Row reduce', isMatrix),
+  defineTypeOperation('rank', 'Rank', isMatrix, { notationName: 'rank' }),
+  defineTypeOperation('rowReduce', 'Row reduce', isMatrix, { notationName: 'rref' }),
   defineTypeOperation('eigenvalues', 'Eigenvalues', isMatrix),
   defineTypeOperation('eigenvectors', 'Eigenvectors', isMatrix),
   defineTypeOperation('characteristicPolynomial', 'Characteristic polynomial', isMatrix, {
@@ -38,7 +65,7 @@ export const MATRIX_OPERATIONS = [
     { claimsEquivalence: true },
   ),
   defineTypeOperation('toArray', 'Convert to an array', isMatrix),
-];
+].map(extendToNamedMatrix);
 
 function getShape(target: OperationTarget): readonly number[] {
   const operand = removeGroups(getOperand(target));

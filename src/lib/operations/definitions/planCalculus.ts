@@ -1,0 +1,132 @@
+import { isIntegral, listBinderVariables } from '../../expression/binders';
+import { createSymbol } from '../../expression/builders';
+import type { Expression } from '../../expression/expression';
+import { getChildren, getNode, hasNode } from '../../expression/path';
+import { listFreeSymbols } from '../../expression/symbols';
+import { isRelational } from '../../expression/validation';
+import { findEquationOfSide } from '../changedValue';
+import { getOperand, getSelection, type OperationInput, type OperationTarget } from '../operation';
+import type { OperationPlan } from '../plan';
+import { addToSide, listSides, mapSides } from '../sides';
+import { substituteExpression } from '../substitution';
+import { createUnusedName, listUsedNames } from '../variables';
+
+const CONSTANT_NAMES = ['a', 'b', 'c', 'k', 'C'];
+const CUSTOMARY_DEPENDENT_NAMES: ReadonlyMap<string, string[]> = new Map([
+  ['x', ['y']],
+  ['t', ['x', 'y', 'z']],
+]);
+
+/**
+ * The symbols of an equation that depend on `variable`, so that their derivatives are not 0: a lone
+ * side, as in `z = x*y`, or else the customary ones, as y is in `x**2 + y**2 = 25`.
+ */
+function listDependentNames(operand: Expression, variable: string): string[] {
+  if (!isRelational(operand)) return [];
+  const isolatedNames = listSides(operand).flatMap((side) =>
+    side.kind === 'symbol' && side.name !== variable ? [side.name] : [],
+  );
+  const customaryNames = CUSTOMARY_DEPENDENT_NAMES.get(variable) ?? [];
+  const isCurve = listFreeSymbols(operand).some((name) => customaryNames.includes(name));
+  // In `x**2 + y**2 = c`, the lone `c` is a constant.
+  const isConstantSide = isCurve && isolatedNames.every((name) => CONSTANT_NAMES.includes(name));
+  return isConstantSide ? customaryNames : isolatedNames;
+}
+
+function markDependentNames(
+  side: Expression,
+  names: readonly string[],
+  variable: string,
+): Expression {
+  return names.reduce(
+    (node, name) =>
+      substituteExpression(node, createSymbol(name), {
+        kind: 'undefinedCall',
+        name,
+        children: [createSymbol(variable)],
+      }),
+    side,
+  );
+}
+
+function isFunctionName(side: Expression, variable: string): boolean {
+  return side.kind === 'undefinedCall' || (side.kind === 'symbol' && side.name !== variable);
+}
+
+/** Widens the selection from the formula of `y = x**2` to the equation, so that y changes too. */
+function selectDefiningEquation(target: OperationTarget, variable: string): OperationTarget {
+  const equation = findEquationOfSide(target, getSelection(target));
+  const sides = equation ? getChildren(getNode(target.root, equation.path)) : [];
+  return sides.some((side) => isFunctionName(side, variable))
+    ? { ...target, selection: equation }
+    : target;
+}
+
+function describeAssumptions(
+  equation: Expression,
+  variable: string,
+  dependentNames: readonly string[],
+): string | undefined {
+  const names = listFreeSymbols(equation);
+  const constantNames = names.filter((name) => name !== variable && !dependentNames.includes(name));
+  const hasFunction =
+    dependentNames.some((name) => names.includes(name)) ||
+    hasNode(equation, ({ kind }) => kind === 'undefinedCall');
+  const remarks = [
+    ...(hasFunction ? [] : [`This follows only if the equation holds for every ${variable}`]),
+    ...(constantNames.length > 0 ? [`Held constant: ${constantNames.join(', ')}`] : []),
+  ];
+  return remarks.join('. ') || undefined;
+}
+
+/** Antiderivatives of equal sides differ by a constant, unless one stays an unevaluated integral. */
+function addIntegrationConstant(target: OperationTarget, equation: Expression): Expression {
+  const sides = listSides(equation);
+  if (sides.length !== 2 || sides.some((side) => hasNode(side, isIntegral))) return equation;
+  const constant = createSymbol(createUnusedName(['C'], listUsedNames(target)));
+  return mapSides(equation, (side, index) => (index === 1 ? addToSide(side, constant) : side));
+}
+
+function isIndefiniteIntegral(node: Expression): boolean {
+  return isIntegral(node) && listBinderVariables(node).every(({ staysFree }) => staysFree);
+}
+
+/** Wraps each side with `createForm`, and evaluates the result unless Unevaluated is on. */
+export function planCalculus(
+  input: OperationInput,
+  label: string,
+  variable: string,
+  createForm: (side: Expression) => Expression,
+): OperationPlan {
+  const target = selectDefiningEquation(input.target, variable);
+  const operand = getOperand(target);
+  const dependentNames = listDependentNames(operand, variable);
+  const createSideForm = (side: Expression): Expression =>
+    createForm(markDependentNames(side, dependentNames, variable));
+  const description = {
+    label,
+    selection: getSelection(target),
+    claimsEquivalence: false,
+    valueChange: { writeOperation: createForm },
+    note: isRelational(operand)
+      ? describeAssumptions(operand, variable, dependentNames)
+      : undefined,
+  };
+  if (!input.evaluate) {
+    const replacement = mapSides(operand, createSideForm);
+    return { ...description, kind: 'written', replacement, isUnevaluated: true };
+  }
+  const needsConstant = isIndefiniteIntegral(createForm(createSymbol(variable)));
+  return {
+    ...description,
+    kind: 'transform',
+    transform: 'evaluate',
+    getSideTask(side) {
+      const form = createSideForm(side);
+      const isUnknownFunction = isRelational(operand) && side.kind === 'undefinedCall';
+      const isDependentName = side.kind === 'symbol' && dependentNames.includes(side.name);
+      return isUnknownFunction || isDependentName ? { written: form } : { operand: form };
+    },
+    formatResult: (result) => (needsConstant ? addIntegrationConstant(target, result) : result),
+  };
+}
