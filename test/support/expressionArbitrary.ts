@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 import {
+  createApproximation,
   createCall,
   createConstant,
+  createDegrees,
   createNumber,
+  createPercent,
   createPower,
   createProduct,
   createQuotient,
@@ -120,36 +123,87 @@ export function createStructureArbitrary(operand: ExpressionArbitrary): Expressi
   );
 }
 
-function createOperandArbitrary(depth: number): ExpressionArbitrary {
+const mark = fc.record({
+  style: fc.constantFrom('prime' as const, 'dot' as const),
+  order: fc.constantFrom(1, 2, 3, 4),
+});
+
+function createNotationNodeArbitrary(operand: ExpressionArbitrary): ExpressionArbitrary {
+  return fc.oneof(
+    operand.map(createDegrees),
+    operand.map(createPercent),
+    fc.constantFrom<Expression>(
+      { kind: 'mixedNumber', whole: '1', numerator: '1', denominator: '2' },
+      { kind: 'repeatingDecimal', prefix: '0.', period: '3' },
+      { kind: 'repeatingDecimal', prefix: '2.1', period: '06' },
+      createApproximation('1.4142135623731', 6),
+      createApproximation('6.02214076e23', 3),
+    ),
+    fc.record({
+      kind: fc.constant('dependentVariable' as const),
+      name: fc.constantFrom('u', 'phi', 'q_1'),
+      variables: fc.constantFrom(['x'], ['t']),
+      mark: fc.option(mark),
+    }),
+    fc.record({
+      kind: fc.constant('primedCall' as const),
+      name: fc.constantFrom('f', 'y', 'velocity'),
+      mark,
+      children: fc.tuple(operand),
+    }),
+    fc.record({
+      kind: fc.constant('primedGroup' as const),
+      variable: fc.constantFrom('x', 't'),
+      order: fc.constantFrom(1, 2, 4),
+      children: fc.tuple(operand),
+    }),
+  );
+}
+
+function createOperandArbitrary(depth: number, notationWeight: number): ExpressionArbitrary {
   if (depth === 0) return leaf;
-  const operand = createOperandArbitrary(depth - 1);
+  const operand = createOperandArbitrary(depth - 1, notationWeight);
   return fc.oneof(
     { weight: 4, arbitrary: leaf },
     { weight: 5, arbitrary: createArithmeticArbitrary(operand) },
     { weight: 2, arbitrary: createCallArbitrary(operand) },
     { weight: 1, arbitrary: createStructureArbitrary(operand) },
+    { weight: notationWeight, arbitrary: createNotationNodeArbitrary(operand) },
   );
 }
 
-const operand = createOperandArbitrary(MAX_OPERAND_DEPTH);
-const smallOperand = createOperandArbitrary(1);
-const smallRelation = createRelationArbitrary(smallOperand);
-const system = fc.record({
-  kind: fc.constant('system' as const),
-  children: createListArbitrary(smallRelation, 2, 3),
-});
+function createStatementArbitrary(
+  kind: 'system' | 'disjunction',
+  ...parts: ExpressionArbitrary[]
+): ExpressionArbitrary {
+  return createListArbitrary(fc.oneof(...parts), 2, 3).map((children) => ({ kind, children }));
+}
+
+function createFormulaArbitrary(notationWeight: number): ExpressionArbitrary {
+  const operand = createOperandArbitrary(MAX_OPERAND_DEPTH, notationWeight);
+  const smallOperand = createOperandArbitrary(1, notationWeight);
+  const relation = createRelationArbitrary(smallOperand);
+  const system = createStatementArbitrary('system', relation);
+  const disjunction = createStatementArbitrary('disjunction', relation, system);
+  const nestedSystem = createStatementArbitrary('system', relation, system, disjunction);
+  return fc.oneof(
+    { weight: 12, arbitrary: operand },
+    { weight: 4, arbitrary: createRelationArbitrary(operand) },
+    { weight: 2, arbitrary: system },
+    { weight: 2, arbitrary: disjunction },
+    { weight: notationWeight > 0 ? 1 : 0, arbitrary: nestedSystem },
+    {
+      weight: 2,
+      arbitrary: fc.record({
+        kind: fc.constantFrom('tuple' as const, 'list' as const),
+        children: createListArbitrary(smallOperand, 1, 3),
+      }),
+    },
+  );
+}
 
 /** Valid formulas that between them have every kind of node. */
-export const expressionArbitrary: ExpressionArbitrary = fc.oneof(
-  { weight: 6, arbitrary: operand },
-  { weight: 2, arbitrary: createRelationArbitrary(operand) },
-  system,
-  fc.record({
-    kind: fc.constant('disjunction' as const),
-    children: createListArbitrary<Expression>(fc.oneof(smallRelation, system), 2, 3),
-  }),
-  fc.record({
-    kind: fc.constantFrom('tuple' as const, 'list' as const),
-    children: createListArbitrary(smallOperand, 1, 3),
-  }),
-);
+export const expressionArbitrary = createFormulaArbitrary(2);
+
+/** Valid formulas without notation nodes or nested systems. */
+export const plainExpressionArbitrary = createFormulaArbitrary(0);

@@ -80,6 +80,10 @@ function canCollapse(node: Expression): boolean {
     case 'group':
     case 'sum':
     case 'transpose':
+    case 'degrees':
+    case 'percent':
+    case 'primedCall':
+    case 'primedGroup':
       return true;
     case 'relation':
       return node.children.length === 2;

@@ -1,7 +1,8 @@
-import { createCall } from '../expression/builders';
+import { createCall, createNumber } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { mapChildren } from '../expression/path';
 import { printSource } from '../expression/printSource';
+import { formatApproximation } from '../expression/rounding';
 import { GREEK_LETTERS } from '../typeset/greekLetters';
 
 const MAX_LENGTH = 32;
@@ -9,6 +10,9 @@ const MAX_LENGTH = 32;
 /** Applied in order to canonical source. */
 const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b(?:Function|Symbol)\("(\w+)"\)/g, '$1'],
+  [/\bDerivative\((\w+)⟨(\w+)⟩, \2\)/g, 'd$1/d$2'],
+  [/⟨.*?⟩/g, ''],
+  [/'/g, '′'],
   [/\bDerivative\((\w+)\((\w+)\), \2\)/g, 'd$1/d$2'],
   [/\*\*2(?![\w.]|\*\*)/g, '²'],
   [/\*\*3(?![\w.]|\*\*)/g, '³'],
@@ -39,6 +43,7 @@ export function formatLabelText(expression: Expression): string {
 /** Names the natural logarithm as it is typeset, and brackets the ambiguous parts of a power. */
 function rewriteForLabel(original: Expression): Expression {
   const node = mapChildren(original, rewriteForLabel);
+  if (node.kind === 'approximation') return createNumber(formatApproximation(node));
   if (node.kind === 'call' && node.name === 'log' && node.children.length === 1) {
     return createCall('ln', node.children);
   }

@@ -9,6 +9,10 @@ const WRAPPER_KINDS: ReadonlySet<Expression['kind']> = new Set([
   'undefinedCall',
   'group',
   'transpose',
+  'degrees',
+  'percent',
+  'primedCall',
+  'primedGroup',
 ]);
 
 /** The argument of a node that has exactly one. */

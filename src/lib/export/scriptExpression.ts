@@ -9,6 +9,7 @@ import {
 } from '../expression/builders';
 import type { CallNode, Expression, PowerNode, QuotientNode } from '../expression/expression';
 import { MATRIX_METHOD_NAMES } from '../expression/names';
+import { expandNotation } from '../expression/notation';
 import { mapChildren } from '../expression/path';
 import { getPlusMinusBranches, hasPlusMinus } from '../expression/plusMinus';
 import { printPython } from '../expression/printPython';
@@ -150,7 +151,7 @@ export function printScriptExpression(
   definitions: Definitions,
   names: ScriptNames,
 ): string {
-  const tree = adaptTree(expandPlusMinus(root), definitions);
+  const tree = adaptTree(expandPlusMinus(expandNotation(root)), definitions);
   return printPython(isPythonInteger(tree) ? createCall('Integer', [tree]) : tree, {
     printSymbol: (name) => names.useSymbol(name, definitions.get(name)),
     printUndefinedFunction: (name) => names.useFunction(name),

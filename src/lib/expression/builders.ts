@@ -1,4 +1,5 @@
 import type {
+  ApproximationNode,
   CallNode,
   ConstantName,
   ConstantNode,
@@ -9,6 +10,7 @@ import type {
   QuotientNode,
   RelationNode,
   RelationOperator,
+  ScaledNode,
   SequenceNode,
   Sign,
   SymbolNode,
@@ -26,6 +28,19 @@ export function getOppositeSign(sign: Sign): Sign {
 /** `value` is unsigned: a negative number is `createNegation(createNumber(…))`. */
 export function createNumber(value: string | number): NumberNode {
   return { kind: 'number', text: String(value) };
+}
+
+/** `text` is unsigned, like that of `createNumber`. */
+export function createApproximation(text: string, digitCount: number): ApproximationNode {
+  return { kind: 'approximation', text, digitCount };
+}
+
+export function createDegrees(angle: Expression): ScaledNode {
+  return dropRequiredGroups<ScaledNode>({ kind: 'degrees', children: [angle] });
+}
+
+export function createPercent(value: Expression): ScaledNode {
+  return dropRequiredGroups<ScaledNode>({ kind: 'percent', children: [value] });
 }
 
 export function createSymbol(name: string): SymbolNode {

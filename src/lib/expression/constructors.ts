@@ -1,4 +1,4 @@
-import { createCall, createRelation, createSymbol } from './builders';
+import { createApproximation, createCall, createRelation, createSymbol } from './builders';
 import type { Expression, RelationOperator } from './expression';
 import { isIdentifier } from './names';
 import { ParseError, type TextSpan } from './parseError';
@@ -45,6 +45,18 @@ export function readQuotedName(args: readonly Expression[], span: TextSpan): str
     return argument.value;
   }
   throw new ParseError('Put one name in quotes here, such as "x"', span);
+}
+
+/** The arguments of `Approx("1.4142135623731", 6)`, or null for any others. */
+export function readApproximation([
+  value,
+  digits,
+  ...others
+]: readonly Expression[]): Expression | null {
+  if (value?.kind !== 'string' || digits?.kind !== 'number' || others.length > 0) return null;
+  const isValid =
+    /^\d+(\.\d+)?(e[+-]?\d+)?$/.test(value.value) && /^[1-9]\d{0,4}$/.test(digits.text);
+  return isValid ? createApproximation(value.value, Number(digits.text)) : null;
 }
 
 /** The node for `name(args)`: a call, unless the tree has a kind of node for that constructor. */

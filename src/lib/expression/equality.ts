@@ -22,6 +22,18 @@ function getNodeAttributes(node: Expression): string {
       return `${node.rowCount},${node.columnCount}`;
     case 'array':
       return node.shape.join();
+    case 'mixedNumber':
+      return [node.whole, node.numerator, node.denominator].join();
+    case 'repeatingDecimal':
+      return `${node.prefix},${node.period}`;
+    case 'approximation':
+      return `${node.text},${node.digitCount}`;
+    case 'dependentVariable':
+      return [node.name, node.mark?.style, node.mark?.order, ...node.variables].join();
+    case 'primedCall':
+      return [node.name, node.mark.style, node.mark.order].join();
+    case 'primedGroup':
+      return `${node.variable},${node.order}`;
     default:
       return '';
   }

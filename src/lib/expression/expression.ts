@@ -5,7 +5,16 @@
  */
 export type Expression = LeafNode | CompoundNode;
 
-export type LeafNode = NumberNode | SymbolNode | ConstantNode | PlaceholderNode | StringNode;
+export type LeafNode =
+  | NumberNode
+  | MixedNumberNode
+  | RepeatingDecimalNode
+  | ApproximationNode
+  | SymbolNode
+  | DependentVariableNode
+  | ConstantNode
+  | PlaceholderNode
+  | StringNode;
 
 export type CompoundNode =
   | GroupNode
@@ -23,7 +32,10 @@ export type CompoundNode =
   | MatrixNode
   | ArrayNode
   | TransposeNode
-  | IndexNode;
+  | IndexNode
+  | ScaledNode
+  | PrimedCallNode
+  | PrimedGroupNode;
 
 export type Sign = '+' | '-' | '±' | '∓';
 
@@ -56,6 +68,46 @@ export type ConstantName =
 export interface NumberNode {
   readonly kind: 'number';
   readonly text: string;
+}
+
+/** `1 1/2`. Each part is an unsigned integer literal. */
+export interface MixedNumberNode {
+  readonly kind: 'mixedNumber';
+  readonly whole: string;
+  readonly numerator: string;
+  readonly denominator: string;
+}
+
+/** `0.1[6]`, which is 0.1666…. `prefix` includes the decimal point: `0.` for `0.[3]`. */
+export interface RepeatingDecimalNode {
+  readonly kind: 'repeatingDecimal';
+  readonly prefix: string;
+  readonly period: string;
+}
+
+/** `Approx("1.4142135623731", 6)`: an unsigned literal that is shown rounded, and used in full. */
+export interface ApproximationNode {
+  readonly kind: 'approximation';
+  readonly text: string;
+  /** The number of significant digits that are shown. */
+  readonly digitCount: number;
+}
+
+/** The primes of y″ or the dots of ẍ. */
+export interface DerivativeMark {
+  readonly style: 'prime' | 'dot';
+  readonly order: number;
+}
+
+/**
+ * A function that is written without its arguments: the y and the y″ of y″ + y = 0, which are
+ * `y⟨x⟩` and `y''⟨x⟩`. With a mark it has exactly one variable.
+ */
+export interface DependentVariableNode {
+  readonly kind: 'dependentVariable';
+  readonly name: string;
+  readonly variables: readonly string[];
+  readonly mark: DerivativeMark | null;
 }
 
 export interface SymbolNode {
@@ -185,4 +237,26 @@ export interface TransposeNode {
 export interface IndexNode {
   readonly kind: 'index';
   readonly children: readonly Expression[];
+}
+
+/** `30°` or `20%`. */
+export interface ScaledNode {
+  readonly kind: 'degrees' | 'percent';
+  readonly children: readonly [Expression];
+}
+
+/** The derivative of an undefined function, at its argument: `f'(x)`, `f''(2)`, `x˙(0)`. */
+export interface PrimedCallNode {
+  readonly kind: 'primedCall';
+  readonly name: string;
+  readonly mark: DerivativeMark;
+  readonly children: readonly [argument: Expression];
+}
+
+/** `(x**2)'⟨x⟩`, which is shown as (x²)′. The brackets belong to this node. */
+export interface PrimedGroupNode {
+  readonly kind: 'primedGroup';
+  readonly variable: string;
+  readonly order: number;
+  readonly children: readonly [Expression];
 }

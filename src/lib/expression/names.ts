@@ -35,6 +35,22 @@ export const GREEK_LETTER_NAMES: readonly string[] = splitWords(`
   alpha beta gamma delta epsilon zeta eta theta iota kappa lambda mu nu xi omicron pi rho sigma tau
   upsilon phi chi psi omega`);
 
+/** Second forms of Greek letters, which are names of their own: φ beside ϕ. */
+export const GREEK_VARIANT_NAMES: readonly string[] = splitWords(
+  'varepsilon vartheta varpi varrho varsigma varphi',
+);
+
+const NAME_MODIFIERS = ['hat', 'bar', 'tilde', 'vec', 'bold', 'prime', 'inv'] as const;
+
+/** A part of a name that is drawn on its stem, such as the `hat` of `y_hat`. */
+export type NameModifier = (typeof NAME_MODIFIERS)[number];
+
+export interface NameParts {
+  readonly stem: string;
+  readonly modifiers: readonly NameModifier[];
+  readonly subscripts: readonly string[];
+}
+
 /** Methods of SymPy's matrices and arrays, which source spells as functions: `rref(A)`. */
 export const MATRIX_METHOD_NAMES: ReadonlySet<string> = new Set(sympyMethodNames);
 
@@ -78,9 +94,25 @@ export function isNumberSetName(name: string): boolean {
   return /^(Naturals0?|Integers|Rationals|Reals|Complexes)$/.test(name);
 }
 
-/** `theta` and `Theta` alike. */
+function isNameModifier(part: string): part is NameModifier {
+  return NAME_MODIFIERS.some((modifier) => modifier === part);
+}
+
+/** `y_hat_i` is ŷᵢ, `R_mu_nu` has two subscripts, and `x1` has the same one as `x_1`. */
+export function splitName(name: string): NameParts {
+  const [stem = name, ...parts] = name.replace(/^([A-Za-z]+)(\d+)$/, '$1_$2').split('_');
+  if (parts.includes('')) return { stem: name, modifiers: [], subscripts: [] };
+  return {
+    stem,
+    modifiers: parts.filter(isNameModifier),
+    subscripts: parts.filter((part) => !isNameModifier(part)),
+  };
+}
+
+/** `theta`, `Theta` and `vartheta` alike. */
 export function isGreekLetterName(name: string): boolean {
-  return greekLetterNames.has(name.charAt(0).toLowerCase() + name.slice(1));
+  const lowercaseName = name.charAt(0).toLowerCase() + name.slice(1);
+  return greekLetterNames.has(lowercaseName) || GREEK_VARIANT_NAMES.includes(name);
 }
 
 /** Whether `name(…)` is a call of a SymPy function, class or matrix method. */

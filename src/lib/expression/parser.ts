@@ -7,13 +7,19 @@ import {
   createTuple,
   PLACEHOLDER,
 } from './builders';
-import { createCallNode, readQuotedName, RELATION_OPERATORS } from './constructors';
-import type { Expression, RelationOperator, Sign } from './expression';
+import {
+  createCallNode,
+  readApproximation,
+  readQuotedName,
+  RELATION_OPERATORS,
+} from './constructors';
+import type { DerivativeMark, Expression, RelationOperator, Sign } from './expression';
 import { MAX_BRACKET_DEPTH, TOO_DEEP_MESSAGE } from './limits';
 import { isConstantName, isFunctionName, isIdentifier } from './names';
 import { ParseError, type TextSpan } from './parseError';
 import { getChildren } from './path';
 import { dropRequiredGroups } from './precedence';
+import { MARK_CHARACTERS } from './punctuation';
 import { TokenCursor } from './tokenCursor';
 import type { Token } from './tokens';
 import { findNodeError, isCondition, isRelational } from './validation';
@@ -39,8 +45,8 @@ export class Parser extends TokenCursor {
 
   /** Parses all of the tokens. Throws a ParseError if they are not one formula. */
   parseFormula(): Expression {
-    const formula = this.parseJoined('disjunction', 'or', () =>
-      this.parseJoined('system', ',', () => this.parseRelation()),
+    const formula = this.parseJoined('disjunction', ['or'], () =>
+      this.parseJoined('system', [',', 'and'], () => this.parseRelation()),
     );
     if (this.peek().kind !== 'end') throw this.createUnexpectedTokenError();
     return formula;
@@ -48,20 +54,22 @@ export class Parser extends TokenCursor {
 
   /** One element of a comma-separated list, where `or` binds tighter than the comma. */
   parseElement(): Expression {
-    return this.parseJoined('disjunction', 'or', () => this.parseRelation());
+    return this.parseJoined('disjunction', ['or'], () =>
+      this.parseJoined('system', ['and'], () => this.parseRelation()),
+    );
   }
 
   private parseJoined(
     kind: 'system' | 'disjunction',
-    separator: string,
+    separators: readonly string[],
     parsePart: () => Expression,
   ): Expression {
     const first = this.peek();
     const firstPart = parsePart();
     const parts = [firstPart];
-    while (this.accept(separator)) parts.push(parsePart());
+    while (this.acceptAny(separators)) parts.push(parsePart());
     if (parts.length === 1) return firstPart;
-    const isList = kind === 'system' && !parts.some(isCondition);
+    const isList = separators.includes(',') && !parts.some(isCondition);
     return this.finishNode(isList ? createTuple(parts) : { kind, children: parts }, first);
   }
 
@@ -158,8 +166,15 @@ export class Parser extends TokenCursor {
     return this.parseFactor();
   }
 
-  /** Applies one `.T` or `[…]` to `operand`, or returns null if none follows. */
+  /** Applies one `°`, `%`, `'⟨x⟩`, `.T` or `[…]` to `operand`, or returns null if none follows. */
   protected parseSuffix(operand: Expression, first: Token): Expression | null {
+    if (this.accept('°')) return this.finishNode({ kind: 'degrees', children: [operand] }, first);
+    if (this.accept('%')) return this.finishNode({ kind: 'percent', children: [operand] }, first);
+    if (operand.kind === 'group' && this.isAt("'")) {
+      const order = this.parseMark()?.order ?? 1;
+      const [variable = ''] = this.parseHiddenVariables(1);
+      return this.finishNode({ ...operand, kind: 'primedGroup', variable, order }, first);
+    }
     if (this.isAt('.') && this.peek(1).text === 'T') {
       this.advance();
       this.advance();
@@ -174,7 +189,11 @@ export class Parser extends TokenCursor {
   parsePrimary(): Expression {
     const first = this.peek();
     if (first.kind === 'name') return this.parseName();
-    if (first.kind === 'number') return createNumber(this.advance().text);
+    if (first.kind === 'number') return this.parseNumber();
+    if (first.kind === 'repeatingDecimal') {
+      const [prefix = '', period = ''] = this.advance().text.split(/[[\]]/);
+      return { kind: 'repeatingDecimal', prefix, period };
+    }
     if (first.kind === 'string') return { kind: 'string', value: this.advance().text };
     if (this.accept('□')) return PLACEHOLDER;
     if (this.isAt('['))
@@ -190,18 +209,76 @@ export class Parser extends TokenCursor {
     return this.finishNode({ kind: 'group', children: [content] }, first);
   }
 
+  /** `2`, or the mixed number `1 1/2`. */
+  protected parseNumber(): Expression {
+    const whole = this.advance().text;
+    const [numerator, denominator] = [this.peek().text, this.peek(2).text];
+    const isMixed =
+      this.peek().kind === 'number' &&
+      this.isAt('/', 1) &&
+      [whole, numerator, denominator].every((text) => /^\d+$/.test(text));
+    if (!isMixed) return createNumber(whole);
+    for (let count = 0; count < 3; count++) this.advance();
+    return { kind: 'mixedNumber', whole, numerator, denominator };
+  }
+
   protected parseName(): Expression {
     const token = this.advance();
-    const name = token.text;
-    if (!this.isAt('(')) return isConstantName(name) ? createConstant(name) : createSymbol(name);
-    if (name === 'Function') {
-      const quotedName = readQuotedName(this.parseList(')'), this.getSpanFrom(token));
-      if (!this.isAt('(')) throw this.createMissingOperandError();
-      return this.parseUndefinedCall(quotedName, token);
+    const isQuoted = token.text === 'Function' && this.isAt('(');
+    const name = isQuoted
+      ? readQuotedName(this.parseList(')'), this.getSpanFrom(token))
+      : token.text;
+    const mark = this.parseMark();
+    if (mark && this.isAt('(')) return this.parsePrimedCall(name, mark, token);
+    if (mark || this.isAt('⟨')) {
+      const variables = this.parseHiddenVariables(mark ? 1 : Infinity);
+      return { kind: 'dependentVariable', name, variables, mark };
     }
-    return isFunctionName(name)
+    if (!this.isAt('(')) {
+      if (isQuoted) throw this.createMissingOperandError();
+      return isConstantName(name) ? createConstant(name) : createSymbol(name);
+    }
+    if (name === 'Approx' && this.peek(1).kind === 'string') return this.parseApproximation(token);
+    return !isQuoted && isFunctionName(name)
       ? this.parseCall(name, token)
       : this.parseUndefinedCall(name, token);
+  }
+
+  private parseMark(): DerivativeMark | null {
+    const style = this.isAt(MARK_CHARACTERS.dot) ? 'dot' : 'prime';
+    let order = 0;
+    while (this.accept(MARK_CHARACTERS[style])) order++;
+    return order > 0 ? { style, order } : null;
+  }
+
+  /** `⟨x⟩`, or up to `maxCount` names: `⟨x, t⟩`. */
+  private parseHiddenVariables(maxCount: number): string[] {
+    const opening = this.peek();
+    if (!this.accept('⟨')) throw this.createMissingOperandError();
+    const names: string[] = [];
+    do {
+      if (this.peek().kind !== 'name') throw this.createMissingOperandError();
+      names.push(this.advance().text);
+    } while (names.length < maxCount && this.accept(','));
+    this.expectClosing('⟩', opening);
+    return names;
+  }
+
+  private parsePrimedCall(name: string, mark: DerivativeMark, first: Token): Expression {
+    const [argument, ...others] = this.parseList(')');
+    if (!argument || others.length > 0) {
+      throw new ParseError('A prime needs a function of one variable', this.getSpanFrom(first));
+    }
+    return this.finishNode({ kind: 'primedCall', name, mark, children: [argument] }, first);
+  }
+
+  private parseApproximation(first: Token): Expression {
+    const node = readApproximation(this.parseList(')'));
+    if (node) return node;
+    throw new ParseError(
+      'Write a value and its digits, such as Approx("1.4142", 3)',
+      this.getSpanFrom(first),
+    );
   }
 
   /** Parses the bracketed arguments of a known function whose name began at `first`. */

@@ -7,7 +7,9 @@ const Precedence = {
   sum: 3,
   product: 4,
   power: 5,
-  atom: 6,
+  /** `30°`, `20%`. */
+  scaled: 6,
+  atom: 7,
 } as const;
 
 function getPrecedence(node: Expression): number {
@@ -21,9 +23,18 @@ function getPrecedence(node: Expression): number {
       return Precedence[node.kind];
     case 'quotient':
       return Precedence.product;
+    case 'mixedNumber':
+      return Precedence.sum;
+    case 'degrees':
+    case 'percent':
+      return Precedence.scaled;
     default:
       return Precedence.atom;
   }
+}
+
+function isNumeral({ kind }: Expression): boolean {
+  return kind === 'number' || kind === 'repeatingDecimal';
 }
 
 function wouldNeedBrackets(parent: Expression, childIndex: number, child: Expression): boolean {
@@ -32,18 +43,23 @@ function wouldNeedBrackets(parent: Expression, childIndex: number, child: Expres
     case 'disjunction':
     case 'system':
     case 'relation':
-    case 'sum':
       return precedence <= Precedence[parent.kind];
+    case 'sum':
+      // A sign applies to the whole of a mixed number: `-1 1/2`.
+      return precedence <= Precedence.sum && child.kind !== 'mixedNumber';
     case 'product':
       // `a/b*c` reads left to right, so only a leading quotient goes without brackets.
       return precedence <= Precedence.product && !(childIndex === 0 && child.kind === 'quotient');
     case 'quotient':
       return precedence <= (childIndex === 0 ? Precedence.sum : Precedence.product);
     case 'power':
-      return precedence <= (childIndex === 0 ? Precedence.power : Precedence.product);
+      return precedence <= (childIndex === 0 ? Precedence.scaled : Precedence.product);
     case 'transpose':
     case 'index':
-      return childIndex === 0 && (precedence < Precedence.atom || child.kind === 'number');
+      return childIndex === 0 && (precedence < Precedence.atom || isNumeral(child));
+    case 'degrees':
+    case 'percent':
+      return precedence < Precedence.atom;
     default:
       return false;
   }

@@ -8,6 +8,7 @@ import type {
   RelationOperator,
   SumNode,
 } from './expression';
+import { expandNotation, isNotationNode } from './notation';
 import { needsBrackets } from './precedence';
 import { getPunctuation } from './punctuation';
 
@@ -58,7 +59,7 @@ function printConstant(name: ConstantName, dialect: PythonDialect): string {
 }
 
 function printRelation(node: RelationNode, dialect: PythonDialect): string {
-  const sides = node.children.map((side) => printPython(side, dialect));
+  const sides = node.children.map((side) => printNode(side, dialect));
   const links = node.operators.map((operator, index) =>
     dialect.printCall(RELATION_CLASS_NAMES[operator], [
       ...sides.slice(index, index + 2),
@@ -75,14 +76,14 @@ function addLimitDirection(call: CallNode): CallNode {
 }
 
 function printCall({ name, children }: CallNode, dialect: PythonDialect): string {
-  const args = children.map((child) => printPython(child, dialect));
+  const args = children.map((child) => printNode(child, dialect));
   return dialect.printCall(name, args);
 }
 
 function printChildren(node: CompoundNode, dialect: PythonDialect): string {
   const { opening, getSeparator, closing } = getPunctuation(node);
   const parts = node.children.map((child, index) => {
-    const text = printPython(child, dialect);
+    const text = printNode(child, dialect);
     return (
       (index > 0 ? getSeparator(index) : '') + (needsBrackets(node, index) ? `(${text})` : text)
     );
@@ -101,11 +102,8 @@ function splitLongSum(sum: SumNode): SumNode {
   return { kind: 'sum', signs: runs.map(() => '+'), children: runs };
 }
 
-/**
- * A Python expression that builds `node` in SymPy, with relations left unevaluated.
- * Throws if the tree has a placeholder or a `±`.
- */
-export function printPython(node: Expression, dialect: PythonDialect = ENGINE_DIALECT): string {
+function printNode(node: Expression, dialect: PythonDialect): string {
+  if (isNotationNode(node)) throw new TypeError(`printNode: ${node.kind} was not expanded`);
   switch (node.kind) {
     case 'number':
       return printNumber(node.text, dialect);
@@ -141,4 +139,12 @@ export function printPython(node: Expression, dialect: PythonDialect = ENGINE_DI
     default:
       return printChildren(node, dialect);
   }
+}
+
+/**
+ * A Python expression that builds `node` in plain SymPy, with relations left unevaluated.
+ * Throws if the tree has a placeholder or a `±`.
+ */
+export function printPython(node: Expression, dialect: PythonDialect = ENGINE_DIALECT): string {
+  return printNode(expandNotation(node), dialect);
 }

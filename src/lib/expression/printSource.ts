@@ -4,7 +4,7 @@ import { isSourceKeyword, isUndefinedFunctionName } from './names';
 import type { TextSpan } from './parseError';
 import { getChildPath, type Path } from './path';
 import { needsBrackets } from './precedence';
-import { getPunctuation } from './punctuation';
+import { getPunctuation, printMark } from './punctuation';
 
 const SHADOWED_CONSTANTS = { e: 'exp(1)', i: 'sqrt(-1)' };
 
@@ -12,6 +12,14 @@ function printLeaf(node: LeafNode, boundNames: readonly string[]): string {
   switch (node.kind) {
     case 'number':
       return node.text;
+    case 'mixedNumber':
+      return `${node.whole} ${node.numerator}/${node.denominator}`;
+    case 'repeatingDecimal':
+      return `${node.prefix}[${node.period}]`;
+    case 'approximation':
+      return `Approx("${node.text}", ${node.digitCount})`;
+    case 'dependentVariable':
+      return `${node.name}${printMark(node.mark)}⟨${node.variables.join(', ')}⟩`;
     case 'string':
       return `"${node.value}"`;
     case 'placeholder':
@@ -27,13 +35,26 @@ function printLeaf(node: LeafNode, boundNames: readonly string[]): string {
   }
 }
 
+function printFunctionName(name: string): string {
+  return isUndefinedFunctionName(name) ? name : `Function("${name}")`;
+}
+
+function isSingleToken(node: Expression): boolean {
+  return node.kind === 'number' || (node.kind === 'symbol' && node.name.length === 1);
+}
+
 function printHead(node: CompoundNode): string {
   switch (node.kind) {
     case 'call':
     case 'keyword':
       return node.name;
     case 'undefinedCall':
-      return isUndefinedFunctionName(node.name) ? node.name : `Function("${node.name}")`;
+      return printFunctionName(node.name);
+    case 'primedCall': {
+      // Typed `y'(0)` is a call, while `y'(x + 1)` is a product.
+      const isCallWhenTyped = node.name.length === 1 && isSingleToken(node.children[0]);
+      return (isCallWhenTyped ? node.name : printFunctionName(node.name)) + printMark(node.mark);
+    }
     case 'matrix':
       return 'Matrix';
     case 'array':
@@ -46,18 +67,25 @@ function printHead(node: CompoundNode): string {
 function printTree(root: Expression, spans: Map<Path, TextSpan> | null): string {
   let source = '';
 
+  let depth = 0;
+  // In a deeper system, a comma would separate arguments or bind looser than `or`.
+  const commaSystemDepth = root.kind === 'disjunction' ? 1 : 0;
+
   function appendChildren(node: CompoundNode, path: Path, boundNames: readonly string[]): void {
     const declaredNames = listBinderNames(node).filter(isBindableConstantName);
     const innerNames = declaredNames.length > 0 ? [...boundNames, ...declaredNames] : boundNames;
     const { opening, getSeparator, closing } = getPunctuation(node);
+    const isJoinedByAnd = node.kind === 'system' && depth > commaSystemDepth;
     source += printHead(node) + opening;
+    depth++;
     node.children.forEach((child, index) => {
       const isBracketed = needsBrackets(node, index);
-      if (index > 0) source += getSeparator(index);
+      if (index > 0) source += isJoinedByAnd ? ' and ' : getSeparator(index);
       if (isBracketed) source += '(';
       appendNode(child, spans ? getChildPath(path, index) : '', innerNames);
       if (isBracketed) source += ')';
     });
+    depth--;
     source += closing;
   }
 

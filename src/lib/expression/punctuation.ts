@@ -1,4 +1,4 @@
-import type { CompoundNode, IndexNode } from './expression';
+import type { CompoundNode, DerivativeMark, IndexNode } from './expression';
 
 /** The text around and between a node's children, which source and Python have in common. */
 interface Punctuation {
@@ -6,6 +6,12 @@ interface Punctuation {
   /** The text between child `index - 1` and child `index`. */
   readonly getSeparator: (index: number) => string;
   readonly closing: string;
+}
+
+export const MARK_CHARACTERS: Record<DerivativeMark['style'], string> = { prime: "'", dot: '˙' };
+
+export function printMark(mark: DerivativeMark | null): string {
+  return mark ? MARK_CHARACTERS[mark.style].repeat(mark.order) : '';
 }
 
 function createPunctuation(opening: string, separator: string, closing: string): Punctuation {
@@ -67,6 +73,7 @@ export function getPunctuation(node: CompoundNode): Punctuation {
     case 'group':
     case 'call':
     case 'undefinedCall':
+    case 'primedCall':
       return createPunctuation('(', ', ', ')');
     case 'keyword':
       return createPunctuation('=', '', '');
@@ -80,6 +87,14 @@ export function getPunctuation(node: CompoundNode): Punctuation {
       return getGridPunctuation(node.shape);
     case 'transpose':
       return createPunctuation('', '', '.T');
+    case 'degrees':
+      return createPunctuation('', '', '°');
+    case 'percent':
+      return createPunctuation('', '', '%');
+    case 'primedGroup': {
+      const primes = printMark({ style: 'prime', order: node.order });
+      return createPunctuation('(', '', `)${primes}⟨${node.variable}⟩`);
+    }
     case 'index':
       return getIndexPunctuation(node);
   }

@@ -1,5 +1,6 @@
 import { listBinderNames, listBinderVariables } from './binders';
 import type { CallNode, Expression } from './expression';
+import { expandNotation, isNotationNode } from './notation';
 import { getChildren, getNode, hasNode, listNodes, splitPath, type Path } from './path';
 
 type NamePredicate = (name: string) => boolean;
@@ -28,6 +29,7 @@ function collectCallSymbols(call: CallNode, isBound: NamePredicate, names: Set<s
 function collectFreeSymbols(node: Expression, isBound: NamePredicate, names: Set<string>): void {
   if (node.kind === 'symbol' && !isBound(node.name)) names.add(node.name);
   else if (node.kind === 'call') collectCallSymbols(node, isBound, names);
+  else if (isNotationNode(node)) collectFreeSymbols(expandNotation(node), isBound, names);
   else getChildren(node).forEach((child) => collectFreeSymbols(child, isBound, names));
 }
 
@@ -40,7 +42,8 @@ export function listFreeSymbols(node: Expression): string[] {
 
 /** Every symbol's name, bound or free, in order of first appearance. */
 export function listSymbolNames(root: Expression): string[] {
-  return [...new Set(listNodes(root).flatMap((node) => (node.kind === 'symbol' ? node.name : [])))];
+  const nodes = listNodes(expandNotation(root));
+  return [...new Set(nodes.flatMap((node) => (node.kind === 'symbol' ? node.name : [])))];
 }
 
 /** The variables of every integral, sum, limit, derivative or the like that encloses `path`. */

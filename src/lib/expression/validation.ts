@@ -17,6 +17,18 @@ export const NESTED_EQUATION_MESSAGE = 'An equation can only be at the top level
 
 const CONDITION_CALL_NAMES = ['And', 'Or', 'Not', 'Xor', 'Implies', 'Equivalent', 'Contains'];
 
+const ARITHMETIC_KINDS: ReadonlySet<Expression['kind']> = new Set([
+  'sum',
+  'product',
+  'quotient',
+  'power',
+  'transpose',
+  'degrees',
+  'percent',
+  'primedCall',
+  'primedGroup',
+]);
+
 /** A relation, or relations joined by commas or `or`. */
 export function isRelational(node: Expression): boolean {
   return node.kind === 'relation' || node.kind === 'system' || node.kind === 'disjunction';
@@ -32,7 +44,7 @@ export function isCondition(node: Expression): boolean {
 /** Whether the children of `node` are quantities, as opposed to relations, options or lists. */
 export function isArithmetic(node: Expression): boolean {
   if (node.kind === 'call') return isNumericFunction(node.name);
-  return ['sum', 'product', 'quotient', 'power', 'transpose'].includes(node.kind);
+  return ARITHMETIC_KINDS.has(node.kind);
 }
 
 /** Whether the children of `node` can be relations and strings. */
@@ -43,7 +55,9 @@ function acceptsAnyValue(node: Expression): boolean {
 function findChildError(parent: Expression, child: Expression): string | null {
   switch (child.kind) {
     case 'system':
-      return parent.kind === 'disjunction' ? null : NESTED_EQUATION_MESSAGE;
+      return parent.kind === 'system' || parent.kind === 'disjunction'
+        ? null
+        : NESTED_EQUATION_MESSAGE;
     case 'relation':
     case 'disjunction':
       // The commas of a system would separate arguments.

@@ -209,7 +209,10 @@ export class InputParser extends Parser {
     // `.[k]` is how LaTeX's marked entry is translated: an index after any operand.
     if (this.isAt('[', 1) && this.accept('.')) return super.parseSuffix(operand, first);
     if (!this.isAt('['))
-      return parseTypedSuffix(this, operand, first) ?? super.parseSuffix(operand, first);
+      return (
+        parseTypedSuffix(this, operand, first) ??
+        (this.isAt('.') ? super.parseSuffix(operand, first) : null)
+      );
     const entry = isAtIndex(this) ? super.parseSuffix(operand, first) : null;
     if (entry) addWolframDerivativeHint(this, entry, first);
     return entry;

@@ -1,5 +1,6 @@
 import type { SymbolDefinition } from '../derivation/model';
 import type { Expression } from '../expression/expression';
+import { expandNotation, isNotationNode } from '../expression/notation';
 import { hasNode } from '../expression/path';
 
 export type ValueType = 'scalar' | 'matrix' | 'array' | 'other';
@@ -35,6 +36,7 @@ function combineTypes(types: readonly ValueType[]): ValueType {
 /** What kind of value `node` has, judging by its syntax and the symbols' definitions. */
 export function getValueType(node: Expression, symbols: readonly SymbolDefinition[]): ValueType {
   const getType = (child: Expression): ValueType => getValueType(child, symbols);
+  if (isNotationNode(node)) return getType(expandNotation(node));
   switch (node.kind) {
     case 'number':
     case 'placeholder':

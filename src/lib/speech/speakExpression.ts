@@ -7,10 +7,11 @@ import type {
   QuotientNode,
   SumNode,
 } from '../expression/expression';
-import { isGreekLetterName } from '../expression/names';
 import { getChildren } from '../expression/path';
 import { needsBrackets } from '../expression/precedence';
+import { formatApproximation } from '../expression/rounding';
 import { speakApplication, speakCall } from './speakCall';
+import { speakMark, speakName } from './speakName';
 import { isSingleValue, speakBracketed, type Speaker } from './speaker';
 import { CONSTANT_WORDS, RELATION_WORDS, SIGN_WORDS } from './vocabulary';
 
@@ -32,10 +33,8 @@ function speakOperands(parent: Expression): string[] {
   );
 }
 
-function speakName(name: string): string {
-  const [stem = '', ...subscripts] = name.replace(/^([A-Za-z]+)(\d)/, '$1_$2').split('_');
-  const isCapitalGreek = isGreekLetterName(stem) && /^[A-Z]/.test(stem);
-  return [isCapitalGreek ? `capital ${stem.toLowerCase()}` : stem, ...subscripts].join(' sub ');
+function speakNumber(text: string): string {
+  return text.replace(/e\+?/, ' times 10 to the power ').replace('-', 'minus ');
 }
 
 function speakSum(node: SumNode): string {
@@ -50,7 +49,7 @@ function speakSum(node: SumNode): string {
 /** A letter, or a power of one, which follows a simple factor with no "times": "2 x squared". */
 function isLetterFactor(node: Expression): boolean {
   const base = node.kind === 'power' ? node.children[0] : node;
-  return base.kind === 'symbol' || base.kind === 'constant';
+  return ['symbol', 'constant', 'dependentVariable'].includes(base.kind);
 }
 
 function speakProduct(node: ProductNode): string {
@@ -75,7 +74,7 @@ function speakPower(node: PowerNode): string {
   const [base, exponent] = node.children;
   const baseText = speakNode(base);
   // "sine of x squared" could be either power, so a comma sets a called base apart.
-  const isCall = base.kind === 'call' || base.kind === 'undefinedCall';
+  const isCall = ['call', 'undefinedCall', 'primedCall'].includes(base.kind);
   const isScientific = base.kind === 'number' && !isSingleValue(base);
   const head =
     isScientific || needsBrackets(node, 0)
@@ -95,7 +94,25 @@ function speakMatrix({ rowCount, columnCount, children }: MatrixNode): string {
 function speakNode(node: Expression): string {
   switch (node.kind) {
     case 'number':
-      return node.text.replace(/e\+?/, ' times 10 to the power ').replace('-', 'minus ');
+      return speakNumber(node.text);
+    case 'mixedNumber':
+      return `${node.whole} and ${node.numerator} over ${node.denominator}`;
+    case 'repeatingDecimal':
+      return `${node.prefix}${node.period} with ${node.period} repeating`;
+    case 'approximation':
+      return `approximately ${speakNumber(formatApproximation(node))}`;
+    case 'degrees':
+    case 'percent':
+      return `${speakOperands(node).join()} ${node.kind}`;
+    case 'dependentVariable':
+      return speakName(node.name) + speakMark(node.mark);
+    case 'primedCall':
+      return speakApplication(speakName(node.name) + speakMark(node.mark), node.children, SPEAKER);
+    case 'primedGroup':
+      return (
+        speakBracketed(speakNode(node.children[0])) +
+        speakMark({ style: 'prime', order: node.order })
+      );
     case 'symbol':
       return speakName(node.name);
     case 'constant':

@@ -10,7 +10,9 @@ export interface Speaker {
 
 /** Whether `node` is spoken as one value. `1e3` is not: it is spoken as a product. */
 export function isSingleValue(node: Expression): boolean {
-  return node.kind === 'number' ? !node.text.includes('e') : getChildren(node).length === 0;
+  if (node.kind === 'number' || node.kind === 'approximation') return !node.text.includes('e');
+  if (node.kind === 'degrees' || node.kind === 'percent') return isSingleValue(node.children[0]);
+  return node.kind !== 'mixedNumber' && getChildren(node).length === 0;
 }
 
 export function speakBracketed(text: string): string {

@@ -1,5 +1,7 @@
 import type { Expression } from '../expression/expression';
 import { getChildPath, getChildren, type Path } from '../expression/path';
+import { formatApproximation } from '../expression/rounding';
+import { isRelational } from '../expression/validation';
 import { createText, withPath, type MathmlNode } from './mathml';
 import { buildOperand, isConstant, type Notation, type Operand } from './notation';
 import { buildGroup, buildSequence } from './notations/brackets';
@@ -8,10 +10,12 @@ import { buildConstant, buildPlaceholder, buildString } from './notations/consta
 import { buildQuotient } from './notations/fraction';
 import { buildArray, buildIndex, buildMatrix, buildTranspose } from './notations/matrix';
 import { buildSymbol } from './notations/name';
-import { buildNumber } from './notations/number';
+import { buildMixedNumber, buildNumber, buildRepeatingDecimal } from './notations/number';
 import { buildPower } from './notations/power';
+import { buildDependentVariable, buildPrimedCall, buildPrimedGroup } from './notations/prime';
 import { buildProduct } from './notations/product';
-import { buildDisjunction, buildRelation, buildSystem } from './notations/relation';
+import { buildDisjunction, buildRelation, buildSystem, buildValue } from './notations/relation';
+import { buildDegrees, buildPercent } from './notations/scaled';
 import { buildSum } from './notations/sum';
 
 /** Returns a notation to use in place of the operand's own, or null to keep that one. */
@@ -21,7 +25,7 @@ export type NotationOverride = (operand: Operand) => Notation | null;
 export function buildMathml(expression: Expression, override?: NotationOverride): MathmlNode {
   const root = createOperand(expression, '', override);
   if (isConstant(root, 'EmptySet')) return withPath(createText('no solution'), root.path);
-  return buildOperand(root);
+  return isRelational(expression) ? buildOperand(root) : buildValue(root);
 }
 
 function createOperand(expression: Expression, path: Path, override?: NotationOverride): Operand {
@@ -41,6 +45,14 @@ function buildNotation(operand: Operand): Notation {
   switch (expression.kind) {
     case 'number':
       return buildNumber(expression.text);
+    case 'mixedNumber':
+      return buildMixedNumber(expression);
+    case 'repeatingDecimal':
+      return buildRepeatingDecimal(expression);
+    case 'approximation':
+      return buildNumber(formatApproximation(expression));
+    case 'dependentVariable':
+      return buildDependentVariable(expression);
     case 'symbol':
       return buildSymbol(expression.name);
     case 'constant':
@@ -82,5 +94,13 @@ function buildNotation(operand: Operand): Notation {
       return buildTranspose(operand);
     case 'index':
       return buildIndex(operand);
+    case 'degrees':
+      return buildDegrees(operand);
+    case 'percent':
+      return buildPercent(operand);
+    case 'primedCall':
+      return buildPrimedCall(operand, expression);
+    case 'primedGroup':
+      return buildPrimedGroup(operand, expression.order);
   }
 }

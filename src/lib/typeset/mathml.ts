@@ -117,6 +117,15 @@ export function createLargeOperator(text: string): MathmlNode {
   return { ...createOperator(text, 'OP', { linebreak: 'nobreak' }), isTall: true };
 }
 
+export function createAccented(base: MathmlNode, accent: string): MathmlNode {
+  return createElement('mover', [base, createOperator(accent, 'ORD')], { accent: true });
+}
+
+export function createOverline(base: MathmlNode): MathmlNode {
+  const line = createOperator('―', 'ORD', { stretchy: true });
+  return createElement('mover', [base, line], { accent: true });
+}
+
 export function createThinSpace(): MathmlNode {
   return createToken('mspace', '', 'NONE', { width: '0.167em', linebreak: 'nobreak' });
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expressionArbitrary } from '../../../test/support/expressionArbitrary';
+import { plainExpressionArbitrary } from '../../../test/support/expressionArbitrary';
 import { parseKeys } from '../../../test/support/typingFixtures';
 import { applyKeyCommand, type KeyCommand } from './keyCommand';
 import { createBufferWithCursor, type TextBuffer } from './textBuffer';
@@ -51,7 +51,9 @@ describe('holding a key in any formula', () => {
   }
 
   function assertForFormulas(check: (text: string) => void): void {
-    const texts = expressionArbitrary.map((root) => createTypesetBuffer(root, { path: '' }).text);
+    const texts = plainExpressionArbitrary.map(
+      (root) => createTypesetBuffer(root, { path: '' }).text,
+    );
     fc.assert(fc.property(texts, check), { seed: 1, numRuns: 150 });
   }
 

@@ -1,9 +1,9 @@
 import type { ConstantName } from '../../expression/expression';
 import {
+  createAccented,
   createElement,
   createIdentifier,
   createNumeral,
-  createOperator,
   createText,
   createUprightIdentifier,
   type MathmlNode,
@@ -17,9 +17,7 @@ const CONSTANTS: Readonly<Record<ConstantName, MathmlNode>> = {
   e: createIdentifier('e'),
   i: createIdentifier('i'),
   oo: createUprightIdentifier('∞'),
-  zoo: createElement('mover', [createUprightIdentifier('∞'), createOperator('~', 'ORD')], {
-    accent: true,
-  }),
+  zoo: createAccented(createUprightIdentifier('∞'), '~'),
   nan: createText('undefined'),
   EulerGamma: createIdentifier('γ'),
   GoldenRatio: createIdentifier('φ'),

@@ -70,7 +70,10 @@ function isPartial(body: Operand, differentials: Differential[]): boolean {
   const names = differentials.map(({ variable: { expression } }) =>
     expression.kind === 'symbol' ? expression.name : null,
   );
-  const hasSeveralArguments = body.expression.kind === 'undefinedCall' && body.children.length > 1;
+  const { expression } = body;
+  const hasSeveralArguments =
+    (expression.kind === 'undefinedCall' && expression.children.length > 1) ||
+    (expression.kind === 'dependentVariable' && expression.variables.length > 1);
   return hasSeveralArguments || new Set(names).size > 1;
 }
 
@@ -84,6 +87,13 @@ function buildDerivative({ children }: Operand): Notation | null {
   if (!numerator) return null;
   const denominator = createDenominator(sign, differentials);
 
+  if (body.expression.kind === 'dependentVariable') {
+    const differential = createRow(numerator, buildOperand(body));
+    return {
+      mathml: createElement('mfrac', [differential, denominator]),
+      precedence: Precedence.factor,
+    };
+  }
   const mathml = createRow(
     createElement('mfrac', [numerator, denominator]),
     buildOperand(body, Precedence.prefixOperator),

@@ -38,6 +38,10 @@ const DISPLAY_NAMES: readonly (readonly [string, string])[] = [
   ['Trace', 'tr'],
 ];
 
+function isLeaf({ expression }: Operand): boolean {
+  return !('children' in expression) && !['placeholder', 'string'].includes(expression.kind);
+}
+
 /** Applies the function `head` to `argument`, without brackets if the argument is one token. */
 export function applyFunction(head: MathmlNode, argument: Operand): Notation {
   const { kind } = argument.expression;
@@ -49,8 +53,9 @@ export function applyFunction(head: MathmlNode, argument: Operand): Notation {
     return { mathml: createRow(head, content), precedence: Precedence.application };
   }
   const isToken =
-    precedence === Precedence.atom &&
-    (kind === 'number' || kind === 'symbol' || kind === 'constant');
+    kind === 'degrees'
+      ? argument.children.every(isLeaf)
+      : precedence === Precedence.atom && isLeaf(argument);
   return isToken
     ? { mathml: createRow(head, content), closedMathml, precedence: Precedence.application }
     : { mathml: closedMathml, precedence: Precedence.application };

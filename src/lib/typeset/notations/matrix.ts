@@ -2,8 +2,8 @@ import {
   createElement,
   createFenced,
   createFunctionName,
-  createNumeral,
   createOperator,
+  createOverline,
   createRow,
   createTable,
   createUprightIdentifier,
@@ -22,10 +22,10 @@ import {
   type Operand,
 } from '../notation';
 import { applyFunction } from './elementaryFunction';
+import { INVERSE_SIGN } from './name';
 import { attachSuperscript } from './power';
 
 const TRANSPOSE_SIGN = createUprightIdentifier('T');
-const INVERSE_SIGN = createRow(createOperator('−', 'ORD'), createNumeral('1'));
 
 export function splitEvenly<Item>(items: readonly Item[], partCount: number): Item[][] {
   const partLength = items.length / partCount;
@@ -110,11 +110,7 @@ export const MATRIX_NOTATIONS: CallNotations = {
     precedence: Precedence.atom,
   })),
   conjugate: defineUnary((argument) => ({
-    mathml: createElement(
-      'mover',
-      [buildOperand(argument), createOperator('―', 'ORD', { stretchy: true })],
-      { accent: true },
-    ),
+    mathml: createOverline(buildOperand(argument)),
     precedence: Precedence.factor,
   })),
 };

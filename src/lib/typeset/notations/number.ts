@@ -1,8 +1,10 @@
+import type { MixedNumberNode, RepeatingDecimalNode } from '../../expression/expression';
 import {
   createElement,
   createJoinedRow,
   createNumeral,
   createOperator,
+  createOverline,
   createRow,
   withPath,
   type MathmlNode,
@@ -40,6 +42,16 @@ export function buildNumber(text: string): Notation {
     mathml: createRow(createDigits(mantissa), times, powerOfTen),
     precedence: Precedence.product,
   };
+}
+
+export function buildMixedNumber({ whole, numerator, denominator }: MixedNumberNode): Notation {
+  const fraction = createElement('mfrac', [createDigits(numerator), createDigits(denominator)]);
+  return { mathml: createRow(createDigits(whole), fraction), precedence: Precedence.factor };
+}
+
+export function buildRepeatingDecimal({ prefix, period }: RepeatingDecimalNode): Notation {
+  const mathml = createRow(createDigits(prefix), createOverline(createNumeral(period)));
+  return { mathml, precedence: Precedence.atom };
 }
 
 export const NUMBER_NOTATIONS: CallNotations = {

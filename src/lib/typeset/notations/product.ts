@@ -57,12 +57,14 @@ function startsWithGroup(expression: Expression): boolean {
 }
 
 function needsDotBetween(left: Factor, right: Factor): boolean {
+  const leftKind = left.operand.expression.kind;
   const trailingText = getTrailingElement(left.mathml).text;
   const leftName =
     isSymbolOrItsPower(left.operand.expression) && getLeadingElement(left.mathml).text;
 
   if (left.precedence === Precedence.application) return right.precedence !== left.precedence;
-  if (trailingText === '!' || trailingText === '|') return true;
+  if (['!', '|', '%'].includes(trailingText) || leftKind === 'degrees') return true;
+  if (leftKind === 'dependentVariable') return getLeadingElement(right.mathml).text === '(';
   if (leftName === false) return false;
   if (getLeadingElement(right.mathml).text === '(') {
     return FUNCTION_LETTERS.has(leftName) || startsWithGroup(right.operand.expression);
@@ -101,7 +103,8 @@ function encloseFactor(factor: Factor, previous?: Factor, next?: Factor): Factor
 /** Whether `right` would touch the bar of a root, or is a function's name: x f(x). */
 function needsSpaceBetween(left: Factor, right: Factor): boolean {
   const { tag } = getTrailingElement(left.mathml);
-  return tag === 'msqrt' || tag === 'mroot' || right.operand.expression.kind === 'undefinedCall';
+  const { kind } = right.operand.expression;
+  return tag === 'msqrt' || tag === 'mroot' || kind === 'undefinedCall' || kind === 'primedCall';
 }
 
 export function buildProduct({ path, children }: Operand): Notation {

@@ -1,11 +1,14 @@
 import type { RelationOperator } from '../../expression/expression';
+import { hasApproximation } from '../../expression/notation';
 import {
   createFenced,
   createJoinedRow,
   createOperator,
+  createRow,
   createSeparatedRow,
   createTable,
   withOperator,
+  withPath,
   type MathmlNode,
 } from '../mathml';
 import { buildOperand, Precedence, type Notation, type Operand } from '../notation';
@@ -29,15 +32,33 @@ export function createConnective(text: string): MathmlNode {
   });
 }
 
+const APPROXIMATION_SIGN = '≈';
+
+/** Builds `operand`, after ≈ if it shows a rounded number. */
+export function buildValue(operand: Operand, minPrecedence?: Precedence): MathmlNode {
+  const mathml = buildOperand(operand, minPrecedence);
+  if (!hasApproximation(operand.expression)) return mathml;
+  const sign = createOperator(APPROXIMATION_SIGN, 'REL', { linebreak: 'nobreak' });
+  return createRow(withPath(sign, operand.path), mathml);
+}
+
+/** Beside a rounded number = is ≈. Any other sign stays, and the rounded side gets its own ≈. */
 export function buildRelation(
   { path, children }: Operand,
   operators: readonly RelationOperator[],
 ): Notation {
-  const sides = children.map((side) => buildOperand(side, Precedence.sum));
+  const sides = children.map((side, index) => {
+    const isBesideEquals = operators[index - 1] === '=' || operators[index] === '=';
+    return (isBesideEquals ? buildOperand : buildValue)(side, Precedence.sum);
+  });
   const mathml = createSeparatedRow(sides, (index) => {
     const operator = operators[index - 1];
     if (operator === undefined) return null;
-    return withOperator(createOperator(RELATION_SIGNS[operator], 'REL'), path, index);
+    const isApproximate =
+      operator === '=' &&
+      children.slice(index - 1, index + 1).some(({ expression }) => hasApproximation(expression));
+    const sign = isApproximate ? APPROXIMATION_SIGN : RELATION_SIGNS[operator];
+    return withOperator(createOperator(sign, 'REL'), path, index);
   });
   return { mathml, precedence: Precedence.relation };
 }
