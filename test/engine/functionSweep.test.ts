@@ -1,7 +1,11 @@
 import { parseSource } from '../../src/lib/expression/parseSource';
 import { loadFunctionCatalog, type CatalogFunction } from '../../src/lib/functions/catalog';
 import { listFunctionFields } from '../../src/lib/functions/functionFields';
-import type { OperationOutcome } from '../../src/services/algebra/outcome';
+import {
+  UNREADABLE_RESULT_MESSAGE,
+  type OperationOutcome,
+} from '../../src/services/algebra/outcome';
+import type { MathEngine } from '../../src/services/engine/mathEngine';
 import {
   FUNCTION_SAMPLES,
   MATRIX_SAMPLES,
@@ -71,10 +75,22 @@ describe('every catalog function, with sample arguments', () => {
 
   it('returns only source that parses', () => {
     const unparsed = calls.filter(({ outcome }) =>
-      describeOutcome(outcome).startsWith('The result can’t be shown'),
+      describeOutcome(outcome).startsWith(UNREADABLE_RESULT_MESSAGE),
     );
 
     expect(unparsed.map(describeCall)).toEqual([]);
+  });
+
+  it('reports source that does not parse, so that the test above would see it', async () => {
+    const result = { source: 'x +', conditions: [], note: null };
+    const faultyEngine = {
+      ...engine,
+      request: async ({ id }) => ({ id, ok: true, result: { results: [result] } }),
+    } as MathEngine;
+
+    const outcome = await callFunction(faultyEngine, 'sin', 'x');
+
+    expect(describeOutcome(outcome)).toContain(UNREADABLE_RESULT_MESSAGE);
   });
 
   it('creates only steps whose source reads back as the same formula', () => {

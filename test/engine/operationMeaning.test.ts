@@ -72,6 +72,16 @@ describe('calculus on both sides of an equation', () => {
   });
 });
 
+describe('a case of a piecewise function that loses a restriction', () => {
+  it.each([
+    ['Piecewise((x/x, x > -1), (2, True))', 'Piecewise((1, x > -1), (2, True)) if x != 0'],
+    ['Piecewise((x/x, x > 0), (2, True))', 'Piecewise((1, x > 0), (2, True))'],
+    ['Piecewise((2, x <= 0), (x/x, True))', 'Piecewise((2, x <= 0), (1, True))'],
+  ])('simplifies from %s to %s', async (source, expected) => {
+    expect(describeOutcome(await runCase(engine, 'simplify', source))).toBe(expected);
+  });
+});
+
 describe('a power with an odd root', () => {
   const CASES = [
     ['solve', 'x**(1/3) = -2', 'x = -8', 'EmptySet'],

@@ -1,13 +1,8 @@
 import type { Derivation, Step } from '../derivation/model';
 import { getStepExpression } from '../derivation/stepExpression';
-import { hasKnownArity } from '../expression/arity';
-import type { Expression } from '../expression/expression';
-import { MATRIX_METHOD_NAMES } from '../expression/names';
-import { hasNode } from '../expression/path';
-import { OPERATIONS } from '../operations/catalog';
-import { findBuildError } from './scriptBuildErrors';
 import { MAX_PYTHON_DIGIT_COUNT, printScriptExpression } from './scriptExpression';
 import { ScriptNames } from './scriptNames';
+import { findOmissionReason } from './scriptOmissions';
 
 /** Control characters, line separators and direction marks, which could end or disguise a comment. */
 const UNSAFE_TEXT_PATTERN = /[\s\u0000-\u001f\u007f-\u009f\u202a-\u202e\u2066-\u2069]+/g;
@@ -17,49 +12,39 @@ function printComment(text: string): string {
   return `# ${text.replace(UNSAFE_TEXT_PATTERN, ' ')}`.trim();
 }
 
-/** Whether SymPy may reject a call in `expression`: no operation ran on it, and nothing checks it. */
-function mayBeRejected(expression: Expression, nextStep: Step): boolean {
-  const isUncheckedCall = (node: Expression): boolean =>
-    node.kind === 'call' && !hasKnownArity(node.name) && !MATRIX_METHOD_NAMES.has(node.name);
-  const wasComputed = OPERATIONS.some(({ id }) => id === nextStep.operation.name);
-  return !wasComputed && hasNode(expression, isUncheckedCall);
+/** Lets the script go on past a step that SymPy rejects, unless that step is the last. */
+function printStepGuard(lastIndex: number): string {
+  return `@contextmanager
+def build_step(index):
+    try:
+        yield
+    except Exception as error:
+        print(f"SymPy can't build step {index}: {error}", file=sys.stderr)
+        if index == ${lastIndex}:
+            sys.exit(1)`;
 }
 
-/** A rejected step is `None`, because the script prints it if every later step is left out. */
-function printGuarded(variable: string, value: string, stepIndex: number): string {
-  return [
-    'try:',
-    `    ${variable} = ${value}`,
-    'except Exception as error:',
-    `    ${variable} = None`,
-    `    print("SymPy rejected step ${stepIndex}:", error)`,
-  ].join('\n');
-}
-
-function printStep(
-  step: Step,
-  nextStep: Step | undefined,
-  names: ScriptNames,
-): { text: string; variable: string | null } {
+function printStep(step: Step, isLast: boolean, names: ScriptNames): string {
   const lines = [
     printComment(`Step ${step.index}: ${step.label}`),
     ...step.conditions.map((condition) => printComment(`Holds if ${condition}`)),
   ];
-  const definitions = new Map(step.symbols.map((definition) => [definition.name, definition]));
   const expression = getStepExpression(step);
-  const buildError = expression ? findBuildError(expression, definitions) : 'it can’t be read';
-  if (!expression || buildError) {
-    lines.push(printComment(`Left out because ${buildError}:`), printComment(step.source));
-    return { text: lines.join('\n'), variable: null };
+  const reason = expression ? findOmissionReason(expression) : 'it is unreadable';
+  if (!expression || reason) {
+    lines.push(printComment(`Left out because ${reason}:`), printComment(step.source));
+    if (isLast) lines.push(`sys.exit("The last step is left out because ${reason}")`);
+    return lines.join('\n');
   }
-  const variable = `step_${step.index}`;
+  const definitions = new Map(step.symbols.map((definition) => [definition.name, definition]));
   const value = printScriptExpression(expression, definitions, names);
-  const isGuarded = nextStep !== undefined && mayBeRejected(expression, nextStep);
   lines.push(
     ...names.takeRedeclarations(),
-    isGuarded ? printGuarded(variable, value, step.index) : `${variable} = ${value}`,
+    `with build_step(${step.index}):`,
+    `    step_${step.index} = ${value}`,
   );
-  return { text: lines.join('\n'), variable };
+  if (isLast) lines.push('', `print(step_${step.index})`);
+  return lines.join('\n');
 }
 
 /**
@@ -69,11 +54,8 @@ function printStep(
 export function* generateScript({ title, steps }: Derivation): Generator<string> {
   const names = new ScriptNames();
   const stepTexts: string[] = [];
-  let lastVariable: string | null = null;
-  for (const [index, step] of steps.entries()) {
-    const { text, variable } = printStep(step, steps[index + 1], names);
-    stepTexts.push(text);
-    lastVariable = variable ?? lastVariable;
+  for (const step of steps) {
+    stepTexts.push(printStep(step, step === steps.at(-1), names));
     yield '';
   }
   const hasLongInteger = steps.some(({ source }) => LONG_INTEGER_PATTERN.test(source));
@@ -81,12 +63,11 @@ export function* generateScript({ title, steps }: Derivation): Generator<string>
     // Python takes a comment on either of the first two lines as an encoding declaration.
     '"""A derivation exported from Termwise. Running it needs SymPy."""',
     printComment(title),
-    hasLongInteger
-      ? 'import sys\n\nimport sympy as sp\n\nsys.set_int_max_str_digits(0)'
-      : 'import sympy as sp',
+    'import sys\nfrom contextlib import contextmanager\n\nimport sympy as sp',
+    hasLongInteger ? 'sys.set_int_max_str_digits(0)' : '',
+    `\n${printStepGuard(steps.at(-1)?.index ?? 0)}\n`,
     names.listDeclarations().join('\n'),
     ...stepTexts,
-    lastVariable ? `print(${lastVariable})` : '',
   ];
   yield `${sections.filter((section) => section !== '').join('\n\n')}\n`;
 }

@@ -5,6 +5,7 @@ import {
   createNumber,
   createPower,
   createQuotient,
+  createSymbol,
   createTuple,
 } from '../expression/builders';
 import type { CallNode, Expression, PowerNode, QuotientNode } from '../expression/expression';
@@ -13,7 +14,7 @@ import { expandNotation } from '../expression/notation';
 import { mapChildren } from '../expression/path';
 import { getPlusMinusBranches, hasPlusMinus } from '../expression/plusMinus';
 import { printPython } from '../expression/printPython';
-import { isRelational } from '../expression/validation';
+import { isArithmetic, isRelational } from '../expression/validation';
 import type { ScriptNames } from './scriptNames';
 import { getMatrixShape, type Definitions } from './scriptShapes';
 
@@ -113,9 +114,18 @@ function adaptCall(call: CallNode, definitions: Definitions): Expression {
     : createCall(call.name, [receiver, ...others]);
 }
 
+/** In arithmetic, `None` can only be a name, and Python would take `True` to be 1. */
+function adaptOperand(operand: Expression, parent: Expression): Expression {
+  if (operand.kind !== 'constant') return operand;
+  const isName = isArithmetic(parent)
+    ? ['None', 'True', 'False'].includes(operand.name)
+    : parent.kind === 'relation' && operand.name === 'None';
+  return isName ? createSymbol(operand.name) : operand;
+}
+
 /** Rewrites the tree so that plain Python and SymPy give it the meaning that the engine does. */
 function adaptTree(root: Expression, definitions: Definitions): Expression {
-  const node = mapChildren(root, (child) => adaptTree(child, definitions));
+  const node = mapChildren(root, (child) => adaptTree(adaptOperand(child, root), definitions));
   switch (node.kind) {
     case 'number':
       return isIntegerLiteral(node) && node.text.length > MAX_PYTHON_DIGIT_COUNT

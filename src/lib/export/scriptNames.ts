@@ -6,7 +6,7 @@ import { listScalarProperties } from '../symbols/assumptions';
 const RESERVED_IDENTIFIER_PATTERN = new RegExp(
   `^(${`False None True and as assert async await break class continue def del elif else except
   finally for from global if import in is lambda nonlocal not or pass raise return try while with
-  yield print sp sys Exception error step_\\d+`.replace(/\s+/g, '|')})$`,
+  yield print sp sys Exception build_step contextmanager step_\\d+`.replace(/\s+/g, '|')})$`,
 );
 
 function printConstructor(name: string, definition: SymbolDefinition | undefined): string {

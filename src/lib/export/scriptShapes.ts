@@ -1,7 +1,5 @@
 import type { SymbolDefinition } from '../derivation/model';
-import { isNumericFunction } from '../expression/arity';
 import type { Expression } from '../expression/expression';
-import { hasNode } from '../expression/path';
 
 export type Definitions = ReadonlyMap<string, SymbolDefinition>;
 
@@ -10,10 +8,7 @@ interface MatrixShape {
   readonly columnCount: number;
 }
 
-export function listMatrixShapes(
-  nodes: readonly Expression[],
-  definitions: Definitions,
-): MatrixShape[] {
+function listMatrixShapes(nodes: readonly Expression[], definitions: Definitions): MatrixShape[] {
   return nodes.flatMap((node) => getMatrixShape(node, definitions) ?? []);
 }
 
@@ -44,13 +39,4 @@ export function getMatrixShape(node: Expression, definitions: Definitions): Matr
     default:
       return null;
   }
-}
-
-/** Whether the value is evidently neither a matrix nor an array. */
-export function isScalar(root: Expression, definitions: Definitions): boolean {
-  return !hasNode(root, (node) => {
-    if (node.kind === 'symbol') return definitions.get(node.name)?.kind === 'matrix';
-    if (node.kind === 'call') return !isNumericFunction(node.name);
-    return node.kind === 'matrix' || node.kind === 'array';
-  });
 }

@@ -1,7 +1,7 @@
 import { listBinderNames } from '../expression/binders';
 import { createCall, createNegation } from '../expression/builders';
-import type { CallNode, Expression, PowerNode } from '../expression/expression';
-import { getChildren } from '../expression/path';
+import type { CallNode, Expression, PowerNode, RelationOperator } from '../expression/expression';
+import { getChildren, listNodes } from '../expression/path';
 import { hasPlusMinus } from '../expression/plusMinus';
 import { printSource } from '../expression/printSource';
 import { hasPlaceholder, listFreeSymbols } from '../expression/symbols';
@@ -95,4 +95,42 @@ export function listRestrictions(root: Expression): Expression[] {
       !hasPlusMinus(restriction) &&
       !hasPlaceholder(restriction),
   );
+}
+
+/** One case of a `Piecewise`. Its restrictions matter only where `region` holds. */
+interface Piece {
+  readonly region: readonly Expression[];
+  readonly restrictions: readonly Expression[];
+}
+
+const NEGATED_OPERATORS: Record<RelationOperator, RelationOperator> = {
+  '=': '!=',
+  '!=': '=',
+  '<': '>=',
+  '<=': '>',
+  '>': '<=',
+  '>=': '<',
+};
+
+function listNegations(condition: Expression): Expression[] {
+  if (condition.kind !== 'relation' || condition.operators.length > 1) return [];
+  return [{ ...condition, operators: condition.operators.map((sign) => NEGATED_OPERATORS[sign]) }];
+}
+
+/** The cases of every `Piecewise` in `root`, which `listRestrictions` leaves out. */
+export function listPieces(root: Expression): Piece[] {
+  return listNodes(root)
+    .filter((node) => isCallOf(node, ['Piecewise']))
+    .flatMap((piecewise) => {
+      const cases = getChildren(piecewise).map(getChildren);
+      return cases.map(([value = ONE, condition], index) => ({
+        region: [
+          ...cases
+            .slice(0, index)
+            .flatMap(([, earlier]) => (earlier ? listNegations(earlier) : [])),
+          ...(condition?.kind === 'relation' ? [condition] : []),
+        ],
+        restrictions: listRestrictions(value),
+      }));
+    });
 }

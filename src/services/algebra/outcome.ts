@@ -92,6 +92,8 @@ export async function createOutcome(
   };
 }
 
+export const UNREADABLE_RESULT_MESSAGE = 'The result can’t be shown as a formula';
+
 /** Converts a refusal into an outcome. Any other `error` is a bug, and is rethrown. */
 export function createFailedOutcome(
   error: unknown,
@@ -104,7 +106,7 @@ export function createFailedOutcome(
     return { status: 'failed', message, reason: 'refused', parameterName };
   }
   if (error instanceof ParseError) {
-    const message = `The result can’t be shown as a formula. ${error.message}`;
+    const message = `${UNREADABLE_RESULT_MESSAGE}. ${error.message}`;
     return { status: 'failed', message, reason: 'refused' };
   }
   throw error;

@@ -12,7 +12,7 @@ import { listRangeVariablesAt } from '../../lib/operations/boundVariables';
 import { isKnownTrue } from '../../lib/operations/knownSign';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { OperationError, PLACEHOLDER_MESSAGE } from '../../lib/operations/operationError';
-import { listRestrictions, removeDuplicates } from '../../lib/operations/restrictions';
+import { listPieces, listRestrictions, removeDuplicates } from '../../lib/operations/restrictions';
 import { writeRealRoots } from '../../lib/operations/rootReadings';
 import type { AlgebraClient } from './algebraClient';
 import type { StepResult } from './outcome';
@@ -49,6 +49,22 @@ async function reduceConditions(
     known: known.map((relation) => printPython(relation)),
   });
   return isSatisfiable ? conditions.map((source) => parseSource(source)) : null;
+}
+
+/** The restrictions that the cases of a `Piecewise` lose, unless their own regions imply them. */
+async function findLostPieceRestrictions(
+  client: AlgebraClient,
+  operand: Expression,
+  replacement: Expression,
+  facts: readonly Expression[],
+): Promise<Expression[]> {
+  const newPieces = listPieces(replacement);
+  const lost: Expression[] = [];
+  for (const [index, { region, restrictions }] of listPieces(operand).entries()) {
+    const known = [...facts, ...region, ...(newPieces[index]?.restrictions ?? [])];
+    lost.push(...((await reduceConditions(client, restrictions, known)) ?? restrictions));
+  }
+  return lost;
 }
 
 /**
@@ -103,5 +119,11 @@ export async function findStepConditions(
     [...facts, ...added, ...newRestrictions, ...listCertainRestrictions(readRoots(newRoot))],
   );
   if (removed === null) throw new OperationError('This is undefined for every real value');
-  return removeDuplicates([...added, ...removed]).filter((item) => !isOnRangeVariable(item));
+  const lostInPieces =
+    result.tracksDomain && !hasBinder
+      ? await findLostPieceRestrictions(client, operand, result.replacement, [...facts, ...added])
+      : [];
+  return removeDuplicates([...added, ...removed, ...lostInPieces]).filter(
+    (item) => !isOnRangeVariable(item),
+  );
 }
