@@ -1,16 +1,14 @@
 """Simplifies numbers that are written with roots."""
 
-from typing import Any
-
 import sympy
-from sympy import Add, Dummy, Pow, Rational
+from sympy import Add, Dummy, Expr, Pow, Rational
 
 _DIGIT_COUNT = 30
 _MAX_DENOMINATOR = 1000
 _TOLERANCE = Rational(1, 10**25)
 
 
-def find_rational_value(number: Any) -> Any:
+def find_rational_value(number: Expr) -> Expr | None:
     """Return the fraction that a sum of roots provably equals, or None."""
     if not (number.is_Add and number.has(Pow) and number.is_algebraic):
         return None
@@ -27,9 +25,9 @@ def find_rational_value(number: Any) -> Any:
     return candidate if sympy.minimal_polynomial(number - candidate, variable) == variable else None
 
 
-def invert_algebraic_number(number: Any) -> Any:
+def invert_algebraic_number(number: Expr) -> Expr:
     """Return `1/number` as a polynomial in `number`, which has no root in a denominator."""
     variable = Dummy()
     minimal = sympy.minimal_polynomial(number, variable)
-    inverse: Any = sympy.invert(variable, minimal, variable, domain=sympy.QQ)
+    inverse: Expr = sympy.invert(variable, minimal, variable, domain=sympy.QQ)
     return sympy.expand(inverse.subs(variable, number))

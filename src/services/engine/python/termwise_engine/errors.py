@@ -30,6 +30,10 @@ class RefusalError(Exception):
         self.user_message = user_message
 
 
+class NoValueError(RefusalError):
+    """A formula that provably has no value, such as a divergent series."""
+
+
 def describe_error(error: Exception) -> str:
     """Return a message for `error` that contains no Python class name or traceback."""
     if isinstance(error, RefusalError):

@@ -1,14 +1,12 @@
 """Forms of sums, fractions and roots that SymPy's constructors do not give."""
 
-from typing import Any
-
 import sympy
-from sympy import Mul, S
+from sympy import Expr, Mul, S
 
 from .printer.ordering import has_minus_sign, order_terms
 
 
-def create_fraction(numerator: Any, denominator: Any) -> Any:
+def create_fraction(numerator: Expr, denominator: Expr) -> Expr:
     """Divide without distributing a numeric denominator over the numerator's terms."""
     if denominator.is_Add and has_minus_sign(order_terms(denominator)[0]):
         numerator, denominator = -numerator, -denominator
@@ -17,10 +15,10 @@ def create_fraction(numerator: Any, denominator: Any) -> Any:
     return numerator / denominator
 
 
-def split_square_factors(radicand: Any) -> tuple[Any, Any]:
+def split_square_factors(radicand: Expr) -> tuple[Expr, Expr]:
     """Return `(outside, inside)` such that `radicand` equals `outside**2 * inside`."""
-    outside: Any = S.One
-    inside: Any = S.One
+    outside: Expr = S.One
+    inside: Expr = S.One
     for term in Mul.make_args(sympy.factor(radicand)):
         base, exponent = term.as_base_exp()
         if term.is_Rational:
@@ -36,15 +34,15 @@ def split_square_factors(radicand: Any) -> tuple[Any, Any]:
     return outside, sympy.expand(inside) if sympy.denom(inside) == 1 else inside
 
 
-def multiply_out(expression: Any) -> Any:
+def multiply_out(expression: Expr) -> Expr:
     """Expand products and powers of sums, keeping exponentials and logarithms whole."""
     return sympy.expand(expression, power_exp=False, log=False)
 
 
-def get_numerator(expression: Any) -> Any:
+def get_numerator(expression: Expr) -> Expr:
     """Return the numerator of `expression` over a common denominator."""
     return sympy.numer(sympy.together(expression))
 
 
-def expand_numerator(expression: Any) -> Any:
+def expand_numerator(expression: Expr) -> Expr:
     return sympy.expand(get_numerator(expression))

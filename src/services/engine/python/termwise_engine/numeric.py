@@ -4,7 +4,7 @@ import math
 from collections.abc import Callable
 from typing import Any
 
-from sympy import Float, Integral, Product, Sum
+from sympy import Expr, Float, Integral, Product, Sum, Symbol
 
 from .real_root import expand_real_roots
 
@@ -49,7 +49,7 @@ _FUNCTIONS: dict[str, Callable[..., Any]] = {
 }
 
 
-def compile_real_function(expression: Any, variable: Any) -> RealFunction:
+def compile_real_function(expression: Expr, variable: Symbol) -> RealFunction:
     """Return `expression` as a function of `variable` that gives NaN where it is not real."""
     function = _compile_expression(expand_real_roots(expression), variable)
 
@@ -62,7 +62,7 @@ def compile_real_function(expression: Any, variable: Any) -> RealFunction:
     return evaluate_at
 
 
-def _compile_expression(expression: Any, variable: Any) -> RealFunction:
+def _compile_expression(expression: Expr, variable: Symbol) -> RealFunction:
     if expression == variable:
         return lambda value: value
     if expression.is_number and expression.is_real:

@@ -1,8 +1,6 @@
 """Odd roots that are real for negative arguments, as in school mathematics."""
 
-from typing import Any
-
-from sympy import Abs, Function, Rational, root, sign
+from sympy import Abs, Expr, Function, Rational, root, sign
 
 
 class RealRoot(Function):
@@ -12,7 +10,7 @@ class RealRoot(Function):
     """
 
     @classmethod
-    def eval(cls, *args: Any) -> Any:
+    def eval(cls, *args: Expr) -> Expr | None:
         radicand, degree = args
         if radicand.is_extended_negative:
             return -root(-radicand, degree)
@@ -26,29 +24,29 @@ class RealRoot(Function):
             return base ** (exponent / degree)
         return None
 
-    def fdiff(self, argindex: int = 1) -> Any:
+    def fdiff(self, argindex: int = 1) -> Expr:
         degree = self.args[1]
         return self ** (1 - degree) / degree
 
-    def _eval_power(self, expt: Any) -> Any:
+    def _eval_power(self, expt: Expr) -> Expr | None:
         radicand, degree = self.args
         return radicand ** (expt / degree) if (expt / degree).is_integer else None
 
     def _eval_is_extended_real(self) -> bool | None:
         return self.args[0].is_extended_real or None
 
-    def _eval_evalf(self, prec: int) -> Any:
+    def _eval_evalf(self, prec: int) -> Expr | None:
         return expand_real_roots(self)._eval_evalf(prec) if self.is_number else None
 
 
-def create_root(radicand: Any, degree: Any, branch: Any = 0) -> Any:
+def create_root(radicand: Expr, degree: Expr, branch: Expr = 0) -> Expr:
     """Return the real root for an odd integer `degree`, and SymPy's `root` otherwise."""
     if branch == 0 and degree.is_Integer and degree.is_odd and degree > 1:
         return RealRoot(radicand, degree)
     return root(radicand, degree, branch)
 
 
-def expand_real_roots(expression: Any) -> Any:
+def expand_real_roots(expression: Expr) -> Expr:
     """Rewrite every `RealRoot` with functions that SymPy's algorithms know."""
     return expression.replace(
         RealRoot, lambda radicand, degree: sign(radicand) * Abs(radicand) ** Rational(1, degree)

@@ -2,14 +2,15 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any
+
+from sympy import Expr, Rel
 
 
 @dataclass(frozen=True)
 class Chain:
     """`1 < x <= 3`: `operators[index]` follows `operands[index]`."""
 
-    operands: tuple[Any, ...]
+    operands: tuple[Expr, ...]
     operators: tuple[str, ...]
 
 
@@ -17,4 +18,4 @@ class Chain:
 class Alternatives:
     """Branches joined by `or`, each a sequence of relations that hold together."""
 
-    branches: Sequence[Sequence[Any]]
+    branches: Sequence[Sequence[Rel | Chain]]

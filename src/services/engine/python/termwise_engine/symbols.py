@@ -2,9 +2,8 @@
 
 from collections.abc import Collection, Sequence
 from itertools import chain, count
-from typing import Any
 
-from sympy import Dummy
+from sympy import Dummy, Expr, Symbol
 
 # Letters that are variables by convention, most significant first. Other letters are coefficients.
 VARIABLE_NAMES = ("x", "y", "z", "t", "u", "v", "w", "s", "r", "theta", "lambda")
@@ -18,7 +17,7 @@ def create_unused_name(preferred_names: Sequence[str], used_names: Collection[st
     )
 
 
-def create_real_dummies(symbols: Collection[Any]) -> dict[Any, Any]:
+def create_real_dummies(symbols: Collection[Symbol]) -> dict[Expr, Expr]:
     """Map each scalar in `symbols` whose realness is unknown to a real `Dummy` of the same name."""
     return {
         symbol: Dummy(symbol.name, real=True)
@@ -27,16 +26,16 @@ def create_real_dummies(symbols: Collection[Any]) -> dict[Any, Any]:
     }
 
 
-def invert_mapping(mapping: dict[Any, Any]) -> dict[Any, Any]:
+def invert_mapping(mapping: dict[Expr, Expr]) -> dict[Expr, Expr]:
     return {value: key for key, value in mapping.items()}
 
 
-def is_declared_complex(expression: Any) -> bool:
+def is_declared_complex(expression: Expr) -> bool:
     """Whether `expression` has a symbol that is declared complex without being real."""
     return any(symbol.is_complex and not symbol.is_real for symbol in expression.free_symbols)
 
 
-def list_variables(expression: Any) -> list[Any]:
+def list_variables(expression: Expr) -> list[Symbol]:
     """Return the free scalars of `expression`, with the conventional variables first."""
     ranks = {name: rank for rank, name in enumerate(VARIABLE_NAMES)}
     symbols = [symbol for symbol in expression.free_symbols if symbol.is_Symbol]

@@ -1,15 +1,17 @@
 """Names for the unions of types that the engine passes around."""
 
+from typing import TypeAlias
+
 from sympy import Basic, Expr, MatrixBase, MatrixExpr, NDimArray
 
-AnyMatrix = MatrixBase | MatrixExpr
+AnyMatrix: TypeAlias = MatrixBase | MatrixExpr
 """A matrix of entries, or an expression in matrix symbols."""
 
-Operand = Expr | MatrixBase | NDimArray
+Operand: TypeAlias = Expr | MatrixBase | NDimArray
 """What arithmetic accepts: a scalar, a matrix or an array."""
 
-Formula = Basic | MatrixBase | NDimArray
+Formula: TypeAlias = Basic | MatrixBase | NDimArray
 """Any SymPy object: an operand, a relation or a set."""
 
-Value = Formula | list["Value"] | tuple["Value", ...] | bool | str | None
+Value: TypeAlias = Formula | list["Value"] | tuple["Value", ...] | bool | str | None
 """Whatever a request can denote, including the lists and options that functions take."""

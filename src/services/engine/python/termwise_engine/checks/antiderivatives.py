@@ -1,38 +1,37 @@
 """Differentiates formulas that hold indefinite integrals, to compare them up to a constant."""
 
 from collections.abc import Iterable, Mapping
-from typing import Any
 
-from sympy import Abs, Dummy, Float, Integral, Symbol, log
+from sympy import Abs, Dummy, Expr, Float, Integral, Symbol, log
 
 from ..calculus.evaluation import evaluate_calculus
 
 
-def is_inexact(expression: Any) -> bool:
+def is_inexact(expression: Expr) -> bool:
     """A Float is rounded and an antiderivative has no single value: neither shows a difference."""
     return expression.has(Float) or _has_antiderivative(expression)
 
 
-def _has_antiderivative(expression: Any) -> bool:
+def _has_antiderivative(expression: Expr) -> bool:
     return any(len(limit) == 1 for node in expression.atoms(Integral) for limit in node.limits)
 
 
-def list_integration_variables(expressions: Iterable[Any]) -> set[Symbol]:
+def list_integration_variables(expressions: Iterable[Expr]) -> set[Symbol]:
     """The variables of the indefinite integrals that are terms or factors of `expressions`."""
-    placeholders: dict[Any, Dummy] = {}
+    placeholders: dict[Expr, Dummy] = {}
     for expression in expressions:
         _replace_integrals(expression, placeholders)
     return {integral.limits[0][0] for integral in placeholders}
 
 
 def differentiate_antiderivative(
-    expression: Any, variable: Symbol, substitutions: Mapping[Symbol, Any]
-) -> Any:
+    expression: Expr, variable: Symbol, substitutions: Mapping[Symbol, Expr]
+) -> Expr:
     """The derivative of `expression`, found without evaluating its indefinite integrals.
 
     `substitutions` defines other integration variables in terms of `variable`.
     """
-    placeholders: dict[Any, Dummy] = {}
+    placeholders: dict[Expr, Dummy] = {}
     outer = evaluate_definite(_replace_integrals(expression, placeholders)).xreplace(substitutions)
     # log(Abs(f)) and log(f) have the same derivative, and the second needs no cases.
     outer = outer.replace(
@@ -48,13 +47,13 @@ def differentiate_antiderivative(
     return derivative.xreplace({symbol: integral for integral, symbol in placeholders.items()})
 
 
-def evaluate_definite(expression: Any) -> Any:
+def evaluate_definite(expression: Expr) -> Expr:
     """Evaluates `expression`, unless that would choose a constant of integration."""
     return expression if _has_antiderivative(expression) else evaluate_calculus(expression)
 
 
-def _replace_integrals(expression: Any, placeholders: dict[Any, Dummy]) -> Any:
-    limits: Any = expression.limits if isinstance(expression, Integral) else ()
+def _replace_integrals(expression: Expr, placeholders: dict[Expr, Dummy]) -> Expr:
+    limits: Expr = expression.limits if isinstance(expression, Integral) else ()
     if [len(limit) for limit in limits] == [1]:
         return placeholders.setdefault(expression, Dummy())
     if expression.is_Add or expression.is_Mul:

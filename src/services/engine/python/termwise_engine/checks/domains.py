@@ -1,13 +1,12 @@
 """Proofs of identities that hold on part of the variables' range."""
 
 from collections.abc import Sequence
-from typing import Any
 
 from sympy import Dummy, Expr
 
 from ..real_analysis.identities import list_sign_cases, prove_zero
+from ..real_analysis.signs import Sign
 from .implication import refute_by_signs
-from .signs import Sign
 from .statements import Constraint, collect_variables, substitute_constraints
 
 _MAX_SPLIT_VARIABLE_COUNT = 2
@@ -20,7 +19,7 @@ def prove_zero_on_domain(expression: Expr, constraints: Sequence[Constraint]) ->
     )
 
 
-def _prove_by_signs(expression: Any, constraints: Sequence[Constraint]) -> bool:
+def _prove_by_signs(expression: Expr, constraints: Sequence[Constraint]) -> bool:
     """Proves each combination of signs that a constraint such as `x/y > 0` allows."""
     variables = collect_variables(item.expression for item in constraints if item.is_inequality)
     if not 0 < len(variables) <= _MAX_SPLIT_VARIABLE_COUNT or not all(
@@ -34,7 +33,7 @@ def _prove_by_signs(expression: Any, constraints: Sequence[Constraint]) -> bool:
     )
 
 
-def _narrow_variables(expression: Any, constraints: Sequence[Constraint]) -> Expr:
+def _narrow_variables(expression: Expr, constraints: Sequence[Constraint]) -> Expr:
     """Turns each bound such as `x > 3` into an assumption, by substituting x = 3 + p with p > 0."""
     bounds = [item for item in constraints if item.is_inequality]
     while bounds:

@@ -1,7 +1,6 @@
 """Treats scalars, matrices and arrays alike, as a shape and a flat list of scalars."""
 
 from dataclasses import dataclass
-from typing import Any
 
 from sympy import (
     Basic,
@@ -25,7 +24,7 @@ class Entries:
     values: list[Expr]
 
 
-def list_entries(formula: Any) -> Entries | None:
+def list_entries(formula: Expr) -> Entries | None:
     """Returns None if `formula` has no scalar entries: a set, or a large matrix symbol."""
     if not isinstance(formula, Basic | MatrixBase | NDimArray):
         return None

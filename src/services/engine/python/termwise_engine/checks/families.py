@@ -1,20 +1,11 @@
 """Removes the integer parameter of a periodic family such as `x = pi/6 + 2*pi*n`."""
 
 from collections.abc import Sequence
-from typing import Any
 
-from sympy import Symbol, cos, expand, pi, sin
+from sympy import Expr, Symbol, cos, expand, pi, sin
 
-from .signs import Sign
-from .statements import (
-    SIGNS_BY_OPERATOR,
-    ZERO,
-    Alternative,
-    Constraint,
-    Statement,
-    collect_variables,
-    list_constraints,
-)
+from ..real_analysis.signs import SIGNS_BY_OPERATOR, ZERO, Sign
+from .statements import Alternative, Constraint, Statement, collect_variables, list_constraints
 
 _CUSTOMARY_PARAMETER_NAMES = ("n", "k", "m")
 
@@ -36,7 +27,7 @@ def list_family_parameters(previous: Statement, following: Statement) -> list[Sy
     ]
 
 
-def _is_period(slope: Any) -> bool:
+def _is_period(slope: Expr) -> bool:
     return slope.is_number and slope.has(pi) and not (slope / pi).has(pi)
 
 

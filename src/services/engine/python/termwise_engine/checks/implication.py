@@ -10,12 +10,10 @@ from ..forms import expand_numerator
 from ..nodes import is_undefined
 from ..real_analysis.factors import list_factors
 from ..real_analysis.identities import prove_zero, prove_zero_by_expansion
+from ..real_analysis.signs import SIGNS_BY_OPERATOR, ZERO, Sign
 from .monotonic import remove_increasing_function
-from .sign_chart import build_sign_chart
-from .signs import Sign
+from .points import list_chart_values
 from .statements import (
-    SIGNS_BY_OPERATOR,
-    ZERO,
     Constraint,
     Statement,
     collect_variables,
@@ -142,11 +140,11 @@ def _refute_by_identity(constraints: Sequence[Constraint]) -> bool:
 
 
 def _refute_by_sign_chart(constraints: Sequence[Constraint], variable: Symbol) -> bool:
-    chart = build_sign_chart((constraint.expression for constraint in constraints), variable)
-    return chart.is_complete and all(
+    values, is_complete = list_chart_values((item.expression for item in constraints), variable)
+    return is_complete and all(
         evaluate_admissibility([], {variable: value}) is False
         or evaluate_constraints(constraints, {variable: value}) is False
-        for value in chart.values
+        for value in values
     )
 
 

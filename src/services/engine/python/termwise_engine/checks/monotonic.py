@@ -1,9 +1,7 @@
 """Undoes a strictly increasing function that was applied to both sides of a relation."""
 
-from typing import Any
-
 import sympy
-from sympy import Add, Pow, S
+from sympy import Add, Expr, Pow, S
 
 from ..real_root import RealRoot
 from .statements import Constraint
@@ -13,7 +11,7 @@ _INCREASING_FUNCTIONS = (sympy.exp, sympy.log, sympy.atan, sympy.asin, RealRoot)
 
 def remove_increasing_function(constraint: Constraint) -> Constraint:
     """`f(a) - f(b)` has the sign of `a - b`, wherever both terms are real."""
-    terms: Any = Add.make_args(constraint.expression)
+    terms: Expr = Add.make_args(constraint.expression)
     if len(terms) != 2 or not all(symbol.is_real for symbol in constraint.expression.free_symbols):
         return constraint
     for first, second in (terms, terms[::-1]):
@@ -23,7 +21,7 @@ def remove_increasing_function(constraint: Constraint) -> Constraint:
     return constraint
 
 
-def _split_increasing_function(term: Any) -> tuple[Any, Any] | None:
+def _split_increasing_function(term: Expr) -> tuple[Expr, Expr] | None:
     """A key that identifies the outermost function of `term`, and its argument."""
     if term.has(S.ImaginaryUnit):
         return None

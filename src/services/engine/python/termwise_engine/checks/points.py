@@ -3,8 +3,10 @@
 from collections.abc import Iterable, Iterator, Sequence
 from itertools import islice
 
-from sympy import Expr, Integer, Rational, Symbol, ceiling, count_ops, floor
+from sympy import Expr, Integer, LambertW, Rational, S, Symbol, ceiling, count_ops, floor
 
+from ..real_analysis.model import INTEGER_PARAMETER
+from ..real_analysis.sign_chart import build_sign_chart, find_critical_points
 from .statements import Point
 
 _SIMPLE_VALUES = tuple(
@@ -27,6 +29,26 @@ def sort_points(points: Iterable[Point]) -> list[Point]:
         return [sum(column) for column in zip(*map(get_complexity, point.values()), strict=True)]
 
     return sorted(points, key=get_key)
+
+
+def list_chart_values(expressions: Iterable[Expr], variable: Symbol) -> tuple[list[Expr], bool]:
+    """Return values of the only `variable`, and whether they show every combination of signs."""
+    expressions = [*expressions, *([variable] if variable.is_nonzero else [])]
+    if not variable.is_real:
+        critical = find_critical_points(expressions, variable, is_complex=True)
+        members = (family.subs(INTEGER_PARAMETER, 0) for family in critical.families)
+        # An arbitrary constant stands for the values that are not critical.
+        values = [*critical.isolated, *members, S.Zero, S.EulerGamma]
+        return sorted(values, key=get_complexity), critical.is_complete and not critical.families
+    chart = build_sign_chart(expressions, variable)
+    is_complete = (
+        chart.is_complete
+        # One cycle of a periodic function does not represent the integers of all its other cycles.
+        and not (chart.is_truncated and variable.is_rational)
+        # The branches of Lambert's function are found by sampling, which proves nothing.
+        and not any(point.has(LambertW) for point in chart.points)
+    )
+    return sorted((cell.test_point for cell in chart.cells), key=get_complexity), is_complete
 
 
 def list_sample_points(

@@ -9,8 +9,9 @@ from ..arithmetic import is_matrix
 from ..builder import build_object
 from ..context import RequestContext
 from ..errors import RefusalError
+from ..real_analysis.signs import NONZERO, SIGNS_BY_OPERATOR
 from .entries import list_entries
-from .statements import NONZERO, SIGNS_BY_OPERATOR, Alternative, Constraint, Statement
+from .statements import Alternative, Constraint, Statement
 from .values import Value
 from .variables import expand_matrix_symbols
 
@@ -78,7 +79,7 @@ def _build_comparisons(
         ):
             raise RefusalError("These sides can’t be compared")
         constraints += [
-            Constraint(first - second, SIGNS_BY_OPERATOR[operator])
+            Constraint(first - second, SIGNS_BY_OPERATOR["==" if operator == "=" else operator])
             for first, second in zip(left.values, right.values, strict=True)
         ]
     return tuple(constraints)

@@ -2,21 +2,18 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from typing import Any
 
 from sympy import Expr, Symbol, solve
 
 from ..calculus.evaluation import evaluate_calculus
 from ..real_analysis.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
+from ..real_analysis.signs import NONZERO, ZERO
 from ..real_analysis.zeros.finder import find_zeros
 from .antiderivatives import is_inexact
 from .families import list_family_parameters, remove_parameter
 from .implication import prove_equivalence, refute_by_algebra, refute_by_signs
-from .points import list_sample_points, sort_points
-from .sign_chart import build_sign_chart
+from .points import list_chart_values, list_sample_points, sort_points
 from .statements import (
-    NONZERO,
-    ZERO,
     Alternative,
     Point,
     Statement,
@@ -68,9 +65,8 @@ def compare_statements(
 
     variables = collect_variables(problem.list_expressions())
     if len(variables) == 1:
-        chart = build_sign_chart(problem.list_expressions(), variables[0])
-        points: list[Point] = [{variables[0]: value} for value in chart.values]
-        is_decided = chart.is_complete
+        values, is_decided = list_chart_values(problem.list_expressions(), variables[0])
+        points: list[Point] = [{variables[0]: value} for value in values]
         if not is_decided:
             points = sort_points([*points, *list_sample_points(variables, [], _SAMPLE_COUNT)])
     else:
@@ -132,7 +128,7 @@ def _list_candidates(problem: _Problem, variables: Sequence[Symbol]) -> Iterator
                         yield {**sample, **solved}
 
 
-def _solve_system(equations: Sequence[Expr]) -> list[dict[Symbol, Any]]:
+def _solve_system(equations: Sequence[Expr]) -> list[dict[Symbol, Expr]]:
     """Some solutions. They are only candidates, so the list need not be complete or checked."""
     variables = collect_variables(equations)
     if not variables or (len(equations) > 1 and len(variables) > _MAX_SYSTEM_VARIABLE_COUNT):

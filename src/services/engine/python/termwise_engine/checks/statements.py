@@ -2,26 +2,14 @@
 
 from collections.abc import Callable, Iterable, Iterator, Mapping
 from dataclasses import dataclass
-from typing import Any
 
 from sympy import Expr, Symbol
 
-from .signs import Sign, evaluate_sign
+from ..real_analysis.signs import NONZERO, ZERO, Sign, get_sign
 
 Point = Mapping[Symbol, Expr]
 
-ZERO = frozenset({Sign.ZERO})
-NONZERO = frozenset({Sign.NEGATIVE, Sign.POSITIVE, Sign.NONREAL})
 REAL = frozenset({Sign.NEGATIVE, Sign.ZERO, Sign.POSITIVE})
-
-SIGNS_BY_OPERATOR = {
-    "=": ZERO,
-    "!=": NONZERO,
-    "<": frozenset({Sign.NEGATIVE}),
-    "<=": frozenset({Sign.NEGATIVE, Sign.ZERO}),
-    ">": frozenset({Sign.POSITIVE}),
-    ">=": frozenset({Sign.POSITIVE, Sign.ZERO}),
-}
 
 _ASSUMPTIONS = ("positive", "negative", "nonzero", "integer", "rational")
 
@@ -30,7 +18,7 @@ _ASSUMPTIONS = ("positive", "negative", "nonzero", "integer", "rational")
 class Constraint:
     """Holds where the sign of `expression` is one of `signs`."""
 
-    expression: Any
+    expression: Expr
     signs: frozenset[Sign]
 
     @property
@@ -99,7 +87,7 @@ def evaluate_constraints(constraints: Iterable[Constraint], point: Point) -> boo
     """Whether every constraint holds at `point`, or None if that cannot be established."""
     result: bool | None = True
     for constraint in constraints:
-        sign = evaluate_sign(constraint.expression.xreplace(point))
+        sign = get_sign(constraint.expression.xreplace(point))
         if sign is None:
             result = None
         elif sign not in constraint.signs:

@@ -2,13 +2,13 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any
 
 from sympy import Abs, Basic, Expr, MatrixExpr, Order, S, Symbol
 
 from ..calculus.evaluation import evaluate_calculus
 from ..nodes import is_undefined
 from ..real_analysis.identities import prove_zero_by_expansion
+from ..real_analysis.signs import NONZERO, ZERO, Sign, get_sign
 from .antiderivatives import (
     differentiate_antiderivative,
     evaluate_definite,
@@ -18,10 +18,7 @@ from .antiderivatives import (
 from .domains import prove_zero_on_domain
 from .entries import list_entries
 from .points import list_sample_points
-from .signs import Sign, find_nonzero_sign
 from .statements import (
-    NONZERO,
-    ZERO,
     Constraint,
     Point,
     Statement,
@@ -120,7 +117,7 @@ def _compare_entries(pairs: Sequence[tuple[Expr, Expr]], domain: _Domain) -> Ver
 
 def _find_substitutions(conditions: Sequence[Statement]) -> dict[Symbol, Expr]:
     """The conditions that define a variable, such as `u = x**2`, solved for that variable."""
-    substitutions: dict[Symbol, Any] = {}
+    substitutions: dict[Symbol, Expr] = {}
     for item in list_certain_constraints(conditions):
         defined = [
             name for name in collect_variables([item.expression]) if item.expression.diff(name) == 1
@@ -150,7 +147,7 @@ def _compute_difference(first: Expr, second: Expr, substitutions: dict[Symbol, E
 
 
 def _find_counterexample(
-    differences: Sequence[Any], variables: Sequence[Symbol], domain: _Domain
+    differences: Sequence[Expr], variables: Sequence[Symbol], domain: _Domain
 ) -> Point | None:
     constraints = [*domain.restrictions, *list_constraints(domain.conditions)]
     boundaries = [item.expression for item in constraints]
@@ -163,7 +160,7 @@ def _find_counterexample(
             and evaluate_constraints(domain.restrictions, point)
             # At a point, an infinite value is a pole. Without variables, it is a limit.
             and any(
-                find_nonzero_sign(value)
+                get_sign(value) in NONZERO
                 for value in values
                 if not (variables and value.is_infinite)
             )

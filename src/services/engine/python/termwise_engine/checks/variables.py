@@ -3,9 +3,8 @@
 from collections import Counter
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from typing import Any
 
-from sympy import Derivative, ImmutableMatrix, Limit, MatrixSymbol, Symbol
+from sympy import Derivative, Expr, ImmutableMatrix, Limit, MatrixSymbol, Symbol
 from sympy.concrete.expr_with_limits import ExprWithLimits
 from sympy.core.function import AppliedUndef
 
@@ -19,7 +18,7 @@ _MAX_MATRIX_ENTRY_COUNT = 16
 class RealContext(RequestContext):
     """Makes a variable real, unless it is declared complex or noncommutative."""
 
-    def create_symbol(self, name: str) -> Any:
+    def create_symbol(self, name: str) -> Expr:
         symbol = super().create_symbol(name)
         is_open = isinstance(symbol, Symbol) and symbol.is_commutative and not symbol.is_complex
         return Symbol(name, real=True) if is_open else symbol
@@ -33,10 +32,10 @@ def print_variable(variable: Symbol) -> str:
     return variable.name if isinstance(variable, _NamedValue) else print_source(variable)
 
 
-def expand_matrix_symbols(formula: Any) -> Any:
+def expand_matrix_symbols(formula: Expr) -> Expr:
     """Replaces each small matrix symbol with a matrix of real variables."""
 
-    def create_entries(symbol: Any) -> Any:
+    def create_entries(symbol: Symbol) -> Expr:
         return ImmutableMatrix(
             *symbol.shape,
             lambda row, column: _NamedValue(print_source(symbol[row, column]), real=True),
@@ -51,7 +50,7 @@ def expand_matrix_symbols(formula: Any) -> Any:
     )
 
 
-def create_function_renaming(expressions: Sequence[Any]) -> Callable[[Any], Any]:
+def create_function_renaming(expressions: Sequence[Expr]) -> Callable[[Expr], Expr]:
     """Replaces `f(x)` and its derivatives with variables: at one point, their values are free.
 
     A function that is applied to two different arguments is kept, because its values depend on

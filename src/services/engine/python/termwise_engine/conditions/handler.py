@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from sympy import Rel
+
 from ..builder import build_object
 from ..context import RequestContext
 from ..printer import print_source
@@ -33,5 +35,5 @@ def find_signs(args: dict[str, Any], context: RequestContext) -> dict[str, Any]:
     return {"signs": [_SIGN_NAMES.get(operand_signs, "unknown") for operand_signs in signs]}
 
 
-def _build_relations(texts: list[str], context: RequestContext) -> list[Any]:
+def _build_relations(texts: list[str], context: RequestContext) -> list[Rel]:
     return [relation for text in texts for relation in list_relations(build_object(text, context))]

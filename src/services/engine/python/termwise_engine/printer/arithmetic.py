@@ -1,10 +1,10 @@
 """The notation of numbers, sums, products and powers, with the fewest brackets."""
 
 from abc import ABC, abstractmethod
-from typing import Any
 
 from sympy import Expr, Integer, MatPow, Mul, Pow, Rational, S, UnevaluatedExpr, exp, log
 
+from ..values import Formula
 from .numbers import print_float, print_integer, print_terminating_decimal
 from .ordering import has_minus_sign, order_factors, order_terms
 
@@ -19,17 +19,17 @@ class ArithmeticPrinter(ABC):
         self._uses_decimals = uses_decimals
 
     @abstractmethod
-    def print_other(self, value: Any) -> str:
+    def print_other(self, value: Formula) -> str:
         """Print a value that has no arithmetic operator at its top."""
 
-    def print_value(self, value: Any) -> str:
+    def print_value(self, value: Formula) -> str:
         return self._print_with_precedence(value)[0]
 
-    def print_operand(self, value: Any, precedence: int) -> str:
+    def print_operand(self, value: Expr, precedence: int) -> str:
         """Print `value`, in brackets if it binds looser than `precedence`."""
         return _add_brackets(self._print_with_precedence(value), precedence)
 
-    def _print_with_precedence(self, value: Any) -> Printed:
+    def _print_with_precedence(self, value: Formula) -> Printed:
         if not isinstance(value, Expr):
             return self.print_other(value), ATOM
         if isinstance(value, UnevaluatedExpr):
@@ -46,7 +46,7 @@ class ArithmeticPrinter(ABC):
             return self._print_power(value.base, value.exp)
         return self.print_other(value), ATOM
 
-    def _print_sum(self, value: Any) -> str:
+    def _print_sum(self, value: Expr) -> str:
         first, *remaining = order_terms(value)
         return self.print_value(first) + "".join(
             f" - {self._print_magnitude(term)}"
@@ -55,11 +55,11 @@ class ArithmeticPrinter(ABC):
             for term in remaining
         )
 
-    def _print_magnitude(self, term: Any) -> str:
+    def _print_magnitude(self, term: Expr) -> str:
         coefficient, factors = _split_coefficient(term)
         return _add_brackets(self._print_product(-coefficient, factors), PRODUCT)
 
-    def _print_product(self, coefficient: Any, factors: list[Any]) -> Printed:
+    def _print_product(self, coefficient: Expr, factors: list[Expr]) -> Printed:
         numerator, denominator = self._split_number(coefficient)
         for factor in order_factors(_restore_logarithm_base(factors)):
             if _is_reciprocal(factor):
@@ -71,7 +71,7 @@ class ArithmeticPrinter(ABC):
         dividend = _add_brackets(_join_factors(numerator), PRODUCT)
         return f"{dividend}/{_add_brackets(_join_factors(denominator), POWER)}", PRODUCT
 
-    def _split_number(self, coefficient: Any) -> tuple[list[Printed], list[Printed]]:
+    def _split_number(self, coefficient: Expr) -> tuple[list[Printed], list[Printed]]:
         """Return the factors that a positive `coefficient` adds above and below the bar."""
         if not coefficient.is_Rational:
             numerator, denominator = self.print_value(coefficient), "1"
@@ -84,7 +84,7 @@ class ArithmeticPrinter(ABC):
             [] if denominator == "1" else [(denominator, ATOM)],
         )
 
-    def _print_power(self, base: Any, exponent: Any) -> Printed:
+    def _print_power(self, base: Expr, exponent: Expr) -> Printed:
         if exponent == 1:
             return self._print_with_precedence(base)
         if exponent is S.Half:
@@ -96,7 +96,7 @@ class ArithmeticPrinter(ABC):
             return f"root({self.print_value(base)}, {exponent.q})", ATOM
         return f"{self.print_operand(base, ATOM)}**{self._print_exponent(exponent)}", POWER
 
-    def _print_exponent(self, exponent: Any) -> str:
+    def _print_exponent(self, exponent: Expr) -> str:
         if isinstance(exponent, Rational) and exponent.q != 1:
             return f"({exponent.p}/{exponent.q})"
         return self.print_operand(exponent, POWER)
@@ -113,7 +113,7 @@ def _join_factors(factors: list[Printed]) -> Printed:
     return "*".join(_add_brackets(factor, POWER) for factor in factors), PRODUCT
 
 
-def _restore_logarithm_base(factors: list[Any]) -> list[Any]:
+def _restore_logarithm_base(factors: list[Expr]) -> list[Expr]:
     """Write `log(x)/log(2)`, which SymPy makes of `log(x, 2)`, as one factor again."""
     logarithms = [factor for factor in factors if isinstance(factor, log)]
     divisors = [f for f in factors if f.is_Pow and f.exp == -1 and isinstance(f.base, log)]
@@ -123,18 +123,18 @@ def _restore_logarithm_base(factors: list[Any]) -> list[Any]:
     return [*others, log(*logarithms[0].args, *divisors[0].base.args, evaluate=False)]
 
 
-def _is_reciprocal(value: Any) -> bool:
+def _is_reciprocal(value: Expr) -> bool:
     return bool(value.is_Pow and value.is_commutative and value.exp.is_Rational and value.exp < 0)
 
 
-def _split_coefficient(value: Any) -> tuple[Any, list[Any]]:
+def _split_coefficient(value: Expr) -> tuple[Expr, list[Expr]]:
     """Return the numeric coefficient and the other factors, without distributing over a sum."""
     if value.is_Number:
         return value, []
     if not isinstance(value, Mul):
         return Integer(1), [value]
-    coefficient: Any = Integer(1)
-    factors: list[Any] = []
+    coefficient: Expr = Integer(1)
+    factors: list[Expr] = []
     for argument in value.args:
         argument_coefficient, argument_factors = _split_coefficient(argument)
         coefficient *= argument_coefficient

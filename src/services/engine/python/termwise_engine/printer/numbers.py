@@ -2,9 +2,9 @@
 
 import sys
 from decimal import Decimal
-from typing import Any
 
 from mpmath.libmp import prec_to_dps, to_str
+from sympy import Expr
 
 from ..errors import TOO_LARGE_MESSAGE, RefusalError
 
@@ -23,12 +23,12 @@ def print_integer(value: int) -> str:
         raise RefusalError(TOO_LARGE_MESSAGE) from error
 
 
-def print_float(value: Any) -> str:
+def print_float(value: Expr) -> str:
     text = to_str(value._mpf_, prec_to_dps(value._prec), min_fixed=-7, max_fixed=16)
     return text.removesuffix(".0").replace(".0e", "e").replace("e+", "e")
 
 
-def print_terminating_decimal(value: Any) -> str | None:
+def print_terminating_decimal(value: Expr) -> str | None:
     """Return the rational `value` as an exact decimal literal, or None if it has none."""
     if pow(10, value.q.bit_length(), value.q) != 0:
         return None

@@ -1,8 +1,6 @@
 """The order in which a textbook writes terms and factors."""
 
-from typing import Any
-
-from sympy import I, MatPow, Mul, Order, S, UnevaluatedExpr, default_sort_key, exp, pi
+from sympy import Expr, I, MatPow, Mul, Order, S, Symbol, UnevaluatedExpr, default_sort_key, exp, pi
 
 from ..symbols import VARIABLE_NAMES, list_variables
 
@@ -12,12 +10,12 @@ _INTEGER_NAMES = ("n", "k", "m")
 _FUNCTION_DEGREE = 0.25
 
 
-def has_minus_sign(term: Any) -> bool:
+def has_minus_sign(term: Expr) -> bool:
     coefficient = term.args[0] if term.is_Mul else term
     return bool(coefficient.is_Number and coefficient.is_extended_negative)
 
 
-def order_terms(expression: Any) -> list[Any]:
+def order_terms(expression: Expr) -> list[Expr]:
     """Return the terms of a sum in descending powers, or in ascending powers for a series."""
     if expression.is_Matrix:
         terms = sorted(expression.args, key=_get_matrix_term_key)
@@ -36,16 +34,16 @@ def order_terms(expression: Any) -> list[Any]:
     return terms
 
 
-def order_factors(factors: list[Any]) -> list[Any]:
+def order_factors(factors: list[Expr]) -> list[Expr]:
     """Return constants, then symbols, sums and functions. Noncommutative factors keep order."""
     commutative = [factor for factor in factors if factor.is_commutative]
     commutative.sort(key=lambda factor: (_get_factor_rank(factor), _get_base_key(factor)))
     return commutative + [factor for factor in factors if not factor.is_commutative]
 
 
-def _get_matrix_term_key(term: Any) -> tuple[bool, str]:
+def _get_matrix_term_key(term: Expr) -> tuple[bool, str]:
     """Sort `A**2`, `A*B`, `B**2` like AA, AB, BB, with a multiple of the identity last."""
-    factors: list[Any] = term.as_coeff_mmul()[1].args
+    factors: list[Expr] = term.as_coeff_mmul()[1].args
     words = [
         str(factor.base) * 2 if isinstance(factor, MatPow) and factor.exp == 2 else str(factor)
         for factor in factors
@@ -53,14 +51,14 @@ def _get_matrix_term_key(term: Any) -> tuple[bool, str]:
     return all(factor.is_Identity for factor in factors), "".join(words)
 
 
-def _order_series_terms(series: Any, remainder: Any) -> list[Any]:
+def _order_series_terms(series: Expr, remainder: Expr) -> list[Expr]:
     terms = [term for term in series.args if not isinstance(term, Order)]
     direction = -1 if any(point.is_infinite for point in remainder.point) else 1
     variables = list(remainder.variables)
     return [*sorted(terms, key=lambda term: direction * _get_degree(term, variables)), remainder]
 
 
-def _is_period_term(term: Any) -> bool:
+def _is_period_term(term: Expr) -> bool:
     """Whether `term` is the `2*pi*n` that ends a periodic solution."""
     factors = Mul.make_args(term)
     return pi in factors and any(
@@ -68,7 +66,7 @@ def _is_period_term(term: Any) -> bool:
     )
 
 
-def _can_lead(term: Any, negative_term: Any) -> bool:
+def _can_lead(term: Expr, negative_term: Expr) -> bool:
     """Whether `term` moves ahead of a negative term: `1 - x`, but `-b + sqrt(d)`."""
     return not (
         has_minus_sign(term)
@@ -78,18 +76,20 @@ def _can_lead(term: Any, negative_term: Any) -> bool:
     )
 
 
-def _is_imaginary_term(term: Any) -> bool:
+def _is_imaginary_term(term: Expr) -> bool:
     return I in Mul.make_args(term)
 
 
-def _is_radical_term(term: Any) -> bool:
+def _is_radical_term(term: Expr) -> bool:
     return any(
         factor.is_Pow and factor.exp is S.Half and (term.is_number or not factor.is_number)
         for factor in Mul.make_args(term)
     )
 
 
-def _get_term_key(term: Any, variables: list[Any], coefficients: list[Any]) -> tuple[Any, ...]:
+def _get_term_key(
+    term: Expr, variables: list[Symbol], coefficients: list[Expr]
+) -> tuple[Expr, ...]:
     return (
         _is_period_term(term),
         _get_degree_key(term, variables),
@@ -101,11 +101,11 @@ def _get_term_key(term: Any, variables: list[Any], coefficients: list[Any]) -> t
     )
 
 
-def _get_degree_key(term: Any, symbols: list[Any]) -> list[float]:
+def _get_degree_key(term: Expr, symbols: list[Symbol]) -> list[float]:
     return [-_get_degree(term, group) for group in (symbols, *([symbol] for symbol in symbols))]
 
 
-def _get_degree(expression: Any, symbols: list[Any]) -> float:
+def _get_degree(expression: Expr, symbols: list[Symbol]) -> float:
     if expression.is_Atom:
         return 1 if expression in symbols else 0
     if expression.is_Add or isinstance(expression, UnevaluatedExpr):
@@ -117,7 +117,7 @@ def _get_degree(expression: Any, symbols: list[Any]) -> float:
     return 0 if expression.free_symbols.isdisjoint(symbols) else _FUNCTION_DEGREE
 
 
-def _get_factor_rank(factor: Any) -> int:
+def _get_factor_rank(factor: Expr) -> int:
     base, exponent = factor.as_base_exp()
     if factor is I:
         return 1
@@ -131,5 +131,5 @@ def _get_factor_rank(factor: Any) -> int:
     return 6 if base.is_Atom or base.is_Add else 7
 
 
-def _get_base_key(factor: Any) -> Any:
+def _get_base_key(factor: Expr) -> Expr:
     return default_sort_key(factor.as_base_exp()[0])

@@ -3,10 +3,9 @@
 import re
 from collections.abc import Iterable, Iterator, Mapping
 from itertools import islice
-from typing import Any
 
 import sympy
-from sympy import Basic, Dummy, Indexed, Symbol, default_sort_key
+from sympy import Basic, Dummy, Expr, Indexed, Poly, Symbol, default_sort_key
 from sympy.core.function import AppliedUndef
 from sympy.matrices.expressions.matexpr import MatrixElement
 from sympy.polys.rootoftools import ComplexRootOf
@@ -16,6 +15,7 @@ from ..names import CONSTANTS, FUNCTIONS
 from ..real_root import RealRoot
 from ..statement import Alternatives, Chain
 from ..symbols import create_unused_name
+from ..values import Formula, Value
 from .arithmetic import ATOM, ArithmeticPrinter
 from .numbers import MAX_SOURCE_LENGTH, print_integer
 
@@ -29,7 +29,7 @@ _RESERVED_NAMES = frozenset({*_CONSTANT_NAMES.values(), "None", "and", "or"})
 _CLASS_NAMES = {value: name for name, value in FUNCTIONS.items() if isinstance(value, type)}
 
 
-def print_source(value: Any, uses_decimals: bool = False) -> str:
+def print_source(value: Value | Chain | Alternatives, uses_decimals: bool = False) -> str:
     """Return `value` as source that `parseSource` reads, or raise `RefusalError`.
 
     With `uses_decimals`, a rational coefficient that terminates prints as a decimal.
@@ -40,13 +40,13 @@ def print_source(value: Any, uses_decimals: bool = False) -> str:
     return source
 
 
-def _rename_dummies(value: Any) -> Any:
+def _rename_dummies(value: Formula) -> Formula:
     """Give each `Dummy` a name that differs from every other symbol's."""
     if not isinstance(value, Basic) or not value.has(Dummy):
         return value
     symbols = sorted(value.atoms(Symbol), key=default_sort_key)
     used_names = {symbol.name for symbol in symbols if not symbol.is_Dummy}
-    replacements: dict[Any, Any] = {}
+    replacements: dict[Expr, Expr] = {}
     for dummy in (symbol for symbol in symbols if symbol.is_Dummy):
         stem = re.sub(r"^Dummy.*|[^A-Za-z]", "", dummy.name) or "t"
         name = create_unused_name([stem], used_names)
@@ -56,7 +56,7 @@ def _rename_dummies(value: Any) -> Any:
 
 
 class _SourcePrinter(ArithmeticPrinter):
-    def print_statement(self, value: Any) -> str:
+    def print_statement(self, value: Formula) -> str:
         """Print the whole formula, the only position where `or` and commas join relations."""
         if isinstance(value, Alternatives):
             return " or ".join(map(self._join_values, value.branches)) or self.print_value(
@@ -68,7 +68,7 @@ class _SourcePrinter(ArithmeticPrinter):
             return self._join_values(value.args)
         return self.print_value(value)
 
-    def print_other(self, value: Any) -> str:
+    def print_other(self, value: Formula) -> str:
         match value:
             case bool() | None:
                 return str(value)
@@ -107,7 +107,7 @@ class _SourcePrinter(ArithmeticPrinter):
             case _:
                 raise RefusalError(_UNPRINTABLE_MESSAGE)
 
-    def _print_basic(self, value: Any) -> str:
+    def _print_basic(self, value: Basic) -> str:
         match value:
             case Symbol() | sympy.MatrixSymbol():
                 name = str(value.name).lstrip("_")
@@ -140,27 +140,27 @@ class _SourcePrinter(ArithmeticPrinter):
             case _:
                 return self._print_call(_get_class_name(value), _list_arguments(value))
 
-    def _print_nested_list(self, value: Any) -> str:
+    def _print_nested_list(self, value: Formula) -> str:
         if not isinstance(value, list):
             return self.print_value(value)
         return f"[{', '.join(map(self._print_nested_list, value))}]"
 
-    def _print_call(self, name: str, arguments: Iterable[Any]) -> str:
+    def _print_call(self, name: str, arguments: Iterable[Formula]) -> str:
         return f"{name}({self._join_values(arguments)})"
 
-    def _join_values(self, values: Iterable[Any]) -> str:
+    def _join_values(self, values: Iterable[Formula]) -> str:
         items = list(islice(values, _MAX_ITEM_COUNT + 1))
         if len(items) > _MAX_ITEM_COUNT:
             raise RefusalError(TOO_LARGE_MESSAGE)
         return ", ".join(map(self.print_value, items))
 
 
-def _is_conjunction(value: Any) -> bool:
+def _is_conjunction(value: Basic) -> bool:
     relations = value.args if isinstance(value, sympy.And) else [value]
     return all(relation.is_Relational for relation in relations)
 
 
-def _print_domain_option(polynomial: Any) -> str:
+def _print_domain_option(polynomial: Poly) -> str:
     """Return the option that restores the domain, unless the coefficients imply it."""
     domain = polynomial.domain
     if domain.is_FiniteField:
@@ -169,7 +169,7 @@ def _print_domain_option(polynomial: Any) -> str:
     return "" if is_implied or not str(domain).isidentifier() else f', domain="{domain}"'
 
 
-def _get_class_name(value: Any) -> str:
+def _get_class_name(value: Basic) -> str:
     if isinstance(value, ComplexRootOf):
         return "CRootOf"
     value_type = type(value)
@@ -179,7 +179,7 @@ def _get_class_name(value: Any) -> str:
     return name
 
 
-def _list_arguments(value: Any) -> Iterable[Any]:
+def _list_arguments(value: Basic) -> Iterable[Formula]:
     """Return the shortest arguments from which the class of `value` rebuilds it."""
     match value:
         case sympy.Integral() | sympy.Sum() | sympy.Product():

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator, Sequence
 from itertools import product
-from typing import Any
 
 from sympy import (
     Abs,
@@ -47,7 +46,7 @@ def prove_zero(expression: Expr) -> bool:
     return any(form == 0 for form in _list_forms(expression)) or _prove_zero_by_cases(expression)
 
 
-def _list_forms(expression: Expr) -> Iterator[Any]:
+def _list_forms(expression: Expr) -> Iterator[Expr]:
     """Yields expressions that are zero exactly if `expression` is, cheapest first."""
     if expression.has(TrigonometricFunction, HyperbolicFunction):
         exponential_form = expression.rewrite([TrigonometricFunction, HyperbolicFunction], exp)
@@ -63,7 +62,7 @@ def _list_forms(expression: Expr) -> Iterator[Any]:
         yield minimal_polynomial(expression, variable) - variable
 
 
-def _prove_zero_by_cases(expression: Any) -> bool:
+def _prove_zero_by_cases(expression: Expr) -> bool:
     """Removes absolute values by proving the identity for each sign of their variables."""
     variables = {
         symbol

@@ -1,13 +1,14 @@
 """Decides relations from the assumptions and from other relations, over the reals."""
 
 from collections.abc import Sequence
-from typing import Any
 
 from sympy import (
     Abs,
+    Expr,
     I,
     Mul,
     Ne,
+    Rel,
     S,
     cacheit,
     cos,
@@ -22,23 +23,30 @@ from sympy.polys.polyerrors import BasePolynomialError
 
 from ..forms import get_numerator
 from ..symbols import create_real_dummies, is_declared_complex
-from .rational_functions import is_univariate_rational, list_sign_combinations
-from .signs import SIGNS_BY_OPERATOR
+from .rational_functions import is_univariate_rational
+from .sign_chart import build_sign_chart
+from .signs import SIGNS_BY_OPERATOR, Sign, get_sign, is_zero
 
 _ALL_SIGNS = frozenset({-1, 0, 1})
 
 
-def is_implied(relation: Any, known: Sequence[Any]) -> bool:
+def _get_allowed_signs(relation: Rel) -> frozenset[int]:
+    return frozenset(
+        sign for sign in _ALL_SIGNS if Sign(sign) in SIGNS_BY_OPERATOR[relation.rel_op]
+    )
+
+
+def is_implied(relation: Rel, known: Sequence[Rel]) -> bool:
     signs = find_possible_signs(relation.lhs - relation.rhs, known)
-    return signs <= SIGNS_BY_OPERATOR[relation.rel_op]
+    return signs <= _get_allowed_signs(relation)
 
 
-def is_contradicted(relation: Any, known: Sequence[Any]) -> bool:
+def is_contradicted(relation: Rel, known: Sequence[Rel]) -> bool:
     signs = find_possible_signs(relation.lhs - relation.rhs, known)
-    return signs.isdisjoint(SIGNS_BY_OPERATOR[relation.rel_op])
+    return signs.isdisjoint(_get_allowed_signs(relation))
 
 
-def find_possible_signs(expression: Any, known: Sequence[Any]) -> frozenset[int]:
+def find_possible_signs(expression: Expr, known: Sequence[Rel]) -> frozenset[int]:
     """Return a superset of the signs that `expression` takes where every `known` relation holds.
 
     A value that may not be real counts as both negative and positive.
@@ -56,7 +64,7 @@ def find_possible_signs(expression: Any, known: Sequence[Any]) -> frozenset[int]
 
 
 @cacheit
-def split_into_factors(relation: Any) -> tuple[Any, ...]:
+def split_into_factors(relation: Rel) -> tuple[Rel, ...]:
     """Split `a*b**2 != 0` into `a != 0` and `b != 0`, and write `a**2 > 0` as `a != 0`."""
     difference = relation.lhs - relation.rhs
     is_inequation = isinstance(relation, Ne) or (
@@ -73,7 +81,7 @@ def split_into_factors(relation: Any) -> tuple[Any, ...]:
     )
 
 
-def _list_factors(expression: Any) -> list[tuple[Any, Any]]:
+def _list_factors(expression: Expr) -> list[tuple[Expr, Expr]]:
     try:
         coefficient, factors = factor_list(expression)
     except BasePolynomialError:
@@ -82,12 +90,12 @@ def _list_factors(expression: Any) -> list[tuple[Any, Any]]:
 
 
 @cacheit
-def _get_assumed_signs(expression: Any) -> frozenset[int]:
+def _get_assumed_signs(expression: Expr) -> frozenset[int]:
     if not is_declared_complex(expression):
         expression = expression.xreplace(create_real_dummies(expression.free_symbols))
     if isinstance(expression, factorial | gamma) and not expression.is_positive:
         return _ALL_SIGNS - {0}
-    if expression.is_number and expression.is_zero is None and expression.equals(0):
+    if expression.is_number and is_zero(expression):
         return frozenset({0})
     if not expression.is_extended_real:
         return _ALL_SIGNS - {0} if expression.is_zero is False else _ALL_SIGNS
@@ -99,7 +107,7 @@ def _get_assumed_signs(expression: Any) -> frozenset[int]:
     return frozenset(sign for sign, fact in facts.items() if fact is not False)
 
 
-def _get_stated_signs(expression: Any, relation: Any, known: Sequence[Any]) -> frozenset[int]:
+def _get_stated_signs(expression: Expr, relation: Rel, known: Sequence[Rel]) -> frozenset[int]:
     """Return the signs that `relation` allows if it compares a multiple of `expression` to 0."""
     difference = relation.lhs - relation.rhs
     if difference.free_symbols != expression.free_symbols:
@@ -110,27 +118,35 @@ def _get_stated_signs(expression: Any, relation: Any, known: Sequence[Any]) -> f
     if not (ratio.free_symbols < expression.free_symbols and ratio.is_real is not False):
         return _ALL_SIGNS
     ratio_signs = find_possible_signs(ratio, known)
-    stated_signs = SIGNS_BY_OPERATOR[relation.rel_op]
+    stated_signs = _get_allowed_signs(relation)
     return frozenset(sign * ratio_sign for sign in stated_signs for ratio_sign in ratio_signs)
 
 
-def _get_univariate_signs(expression: Any, known: Sequence[Any]) -> frozenset[int]:
+def _get_univariate_signs(expression: Expr, known: Sequence[Rel]) -> frozenset[int]:
     (symbol,) = expression.free_symbols
     constraints = [(symbol, _get_assumed_signs(symbol))] + [
-        (difference, SIGNS_BY_OPERATOR[relation.rel_op])
+        (difference, _get_allowed_signs(relation))
         for relation in known
         if is_univariate_rational(difference := relation.lhs - relation.rhs)
         and difference.has(symbol)
     ]
-    expressions = [expression, *(constrained for constrained, _ in constraints)]
+    chart = build_sign_chart([expression, *(item for item, _ in constraints)], symbol)
+    if not chart.is_complete:
+        return _ALL_SIGNS
+
+    def list_signs_at(item: Expr, point: Expr) -> set[int]:
+        sign = get_sign(item.xreplace({symbol: point}))
+        return {value for value in _ALL_SIGNS if Sign(value) is sign}
+
     return frozenset(
         sign
-        for sign, *others in list_sign_combinations(expressions, symbol)
-        if all(other in allowed for other, (_, allowed) in zip(others, constraints, strict=True))
+        for point in (cell.test_point for cell in chart.cells)
+        if all(list_signs_at(item, point) & allowed for item, allowed in constraints)
+        for sign in list_signs_at(expression, point)
     )
 
 
-def _get_composed_signs(expression: Any, known: Sequence[Any]) -> frozenset[int]:
+def _get_composed_signs(expression: Expr, known: Sequence[Rel]) -> frozenset[int]:
     """Return the signs of a product, power or sum from the signs of its operands."""
     if expression.is_Pow and expression.exp.is_Integer:
         base_signs = find_possible_signs(expression.base, known)

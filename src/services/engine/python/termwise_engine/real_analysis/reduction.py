@@ -1,7 +1,6 @@
 """Reduces a list of required relations to the ones that a step must state."""
 
 from collections.abc import Sequence
-from typing import Any
 
 from sympy import I, Ne, Rel, S, expand_mul
 
@@ -9,14 +8,14 @@ from ..symbols import is_declared_complex, list_variables
 from .implication import is_contradicted, is_implied, split_into_factors
 
 
-def reduce_conditions(required: Sequence[Any], known: Sequence[Any] = ()) -> list[Any] | None:
+def reduce_conditions(required: Sequence[Rel], known: Sequence[Rel] = ()) -> list[Rel] | None:
     """Return the `required` relations that `known` does not imply, or None if one is false."""
     facts = list_facts(known)
     candidates = list_facts(required)
     candidates = [_make_strict(relation, candidates) for relation in candidates]
     # Strict inequalities come first because they imply the others.
     candidates.sort(key=lambda relation: relation.rel_op not in ("<", ">"))
-    conditions: list[Any] = []
+    conditions: list[Rel] = []
     for relation in candidates:
         if relation in facts or is_implied(relation, facts + conditions):
             continue
@@ -26,7 +25,7 @@ def reduce_conditions(required: Sequence[Any], known: Sequence[Any] = ()) -> lis
     return conditions
 
 
-def _make_strict(relation: Any, others: Sequence[Any]) -> Any:
+def _make_strict(relation: Rel, others: Sequence[Rel]) -> Rel:
     """Write `x >= 0` as `x > 0` if `x != 0` is among `others`."""
     if relation.rel_op not in ("<=", ">="):
         return relation
@@ -35,7 +34,7 @@ def _make_strict(relation: Any, others: Sequence[Any]) -> Any:
     return Rel(*relation.args, relation.rel_op[0], evaluate=False) if is_strict else relation
 
 
-def list_facts(relations: Sequence[Any]) -> list[Any]:
+def list_facts(relations: Sequence[Rel]) -> list[Rel]:
     """Return `relations` in the form that implication works on."""
     return [
         part
@@ -45,7 +44,7 @@ def list_facts(relations: Sequence[Any]) -> list[Any]:
     ]
 
 
-def _is_meaningful(relation: Any) -> bool:
+def _is_meaningful(relation: Rel) -> bool:
     """Whether `relation` is about finite scalars, and about real ones if it is an inequality."""
     if not all(getattr(side, "is_commutative", False) for side in relation.args):
         return False
@@ -54,7 +53,7 @@ def _is_meaningful(relation: Any) -> bool:
     return not (relation.has(I) or is_declared_complex(relation))
 
 
-def _normalize_relation(relation: Any) -> Any:
+def _normalize_relation(relation: Rel) -> Rel:
     """Write `2*x - 2 > 0` as `x > 1`, and `4 - x**2 > 0` as `x**2 < 4`."""
     difference = relation.lhs - relation.rhs
     expanded = expand_mul(difference)

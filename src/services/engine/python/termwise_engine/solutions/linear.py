@@ -4,8 +4,7 @@ from typing import Any
 
 from sympy import cancel
 
-from ..checks.signs import evaluate_sign
-from ..checks.statements import SIGNS_BY_OPERATOR
+from ..real_analysis.signs import SIGNS_BY_OPERATOR, get_sign
 from .equation import Equation
 from .step_log import NoStepsError
 from .terms import Bracket, Term, evaluate_terms
@@ -41,11 +40,11 @@ def create_quotient(dividend: Any, divisor: Any) -> Any:
 
 
 def _conclude_without_unknown(equation: Equation) -> None:
-    sign = evaluate_sign(equation.difference)
+    sign = get_sign(equation.difference)
     if sign is None:
         raise NoStepsError(f"the sign of {equation.difference} is unknown")
     log = equation.log
-    if sign in SIGNS_BY_OPERATOR[equation.operator]:
+    if sign in SIGNS_BY_OPERATOR["==" if equation.operator == "=" else equation.operator]:
         label = f"This is always true, so every {log.quote_value(equation.unknown)} is a solution"
         log.add_step(label, f"Contains({log.print_value(equation.unknown)}, Reals)")
     else:

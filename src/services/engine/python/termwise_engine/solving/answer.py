@@ -1,15 +1,14 @@
 """Writes the branches of a solution the way that a textbook does."""
 
 from collections.abc import Callable, Sequence
-from typing import Any
 
 import sympy
-from sympy import Eq
+from sympy import Eq, Expr, Rel
 
 from ..forms import create_fraction
-from ..real_analysis.signs import approximate_number
+from ..real_analysis.signs import approximate_number, is_zero
 from ..statement import Chain
-from .model import Branch
+from .model import Branch, list_operands
 
 
 def sort_branches(branches: Sequence[Branch]) -> list[Branch]:
@@ -23,27 +22,23 @@ def sort_branches(branches: Sequence[Branch]) -> list[Branch]:
     return distinct
 
 
-def rewrite_statement(statement: Any, names: dict[Any, Any]) -> Any:
+def rewrite_statement(statement: Rel | Chain, names: dict[Expr, Expr]) -> Rel | Chain:
     """Restore the user's symbols with `names`, and put each value in its simplest form."""
     return map_operands(statement, lambda operand: _rewrite_value(operand, names))
 
 
-def map_operands(statement: Any, function: Callable[[Any], Any]) -> Any:
+def map_operands(statement: Rel | Chain, function: Callable[[Expr], Expr]) -> Rel | Chain:
     operands = tuple(map(function, list_operands(statement)))
     if isinstance(statement, Chain):
         return Chain(operands, statement.operators)
     return statement.func(*operands, evaluate=False)
 
 
-def list_operands(statement: Any) -> Sequence[Any]:
-    return statement.operands if isinstance(statement, Chain) else statement.args
-
-
 def _is_numeric_point(branch: Branch) -> bool:
     return all(isinstance(item, Eq) and item.args[1].is_number for item in branch.statements)
 
 
-def _get_coordinates(branch: Branch) -> list[tuple[Any, ...]]:
+def _get_coordinates(branch: Branch) -> list[tuple[Expr, ...]]:
     """Sort real values first, then complex ones by their real and imaginary parts."""
     parts = [approximate_number(item.rhs).evalf(15).as_real_imag() for item in branch.statements]
     return [(imaginary != 0, real, imaginary) for real, imaginary in parts]
@@ -56,13 +51,13 @@ def _are_equal(first: Branch, second: Branch) -> bool:
         first.conditions == second.conditions
         and [item.lhs for item in first.statements] == [item.lhs for item in second.statements]
         and all(
-            approximate_number(left.rhs - right.rhs).is_zero
+            is_zero(left.rhs - right.rhs)
             for left, right in zip(first.statements, second.statements, strict=True)
         )
     )
 
 
-def _rewrite_value(value: Any, names: dict[Any, Any]) -> Any:
+def _rewrite_value(value: Expr, names: dict[Expr, Expr]) -> Expr:
     has_integer_parameter = any(
         symbol.is_integer and symbol.is_Dummy for symbol in value.free_symbols
     )
@@ -74,7 +69,7 @@ def _rewrite_value(value: Any, names: dict[Any, Any]) -> Any:
     if has_integer_parameter or value.has(sympy.I):
         return sympy.expand(value, power_exp=False)
     if value.is_number and value.has(sympy.log):
-        # Any other result of `simplify` may have moved a coefficient into an exponent.
+        # Expr other result of `simplify` may have moved a coefficient into an exponent.
         simplified = sympy.simplify(value)
         value = simplified if simplified.is_Rational else value
     elif value.is_number:

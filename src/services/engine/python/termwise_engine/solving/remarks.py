@@ -1,24 +1,17 @@
 """What the user is told beside an answer, or in place of one."""
 
-from typing import Any
-
 import sympy
-from sympy import Eq, Ne, S
-from sympy.core.function import AppliedUndef
+from sympy import Expr, Ne, Rel, S, Symbol
 
 from ..forms import get_numerator
 from ..printer import print_source
 from ..real_analysis.relations import make_exact
-from ..real_analysis.zeros.scan import locate_zeros
 from ..statement import Chain
-from .answer import list_operands
-from .model import Problem
-
-_MAX_LISTED_ZERO_COUNT = 3
+from .model import Problem, list_operands
 
 
 def describe_solution(
-    rows: list[list[Any]], integer_names: list[str], exclusions: list[Any]
+    rows: list[list[Expr]], integer_names: list[str], exclusions: list[Rel]
 ) -> str | None:
     if exclusions and not integer_names:
         values = " and ".join(map(print_source, exclusions))
@@ -26,6 +19,8 @@ def describe_solution(
         return f"Left out: {cause}" if rows else f"No solution: {cause}"
     if not rows:
         return "No solution"
+    if integer_names and all(isinstance(item, Ne) for row in rows for item in row):
+        return f"Every other real number is a solution; {integer_names[0]} can be any integer"
     if integer_names:
         return f"{' and '.join(integer_names)} can be any integer"
     first = rows[0][0]
@@ -36,7 +31,7 @@ def describe_solution(
     return None
 
 
-def has_complex_solutions(problem: Problem, variables: list[Any]) -> bool:
+def has_complex_solutions(problem: Problem, variables: list[Symbol]) -> bool:
     """Whether numeric polynomial equations have a solution that is not real."""
     relations, facts = problem
     statement = sympy.Tuple(*map(make_exact, relations))
@@ -49,7 +44,7 @@ def has_complex_solutions(problem: Problem, variables: list[Any]) -> bool:
     for variable in variables:
         others = [other for other in variables if other != variable]
         # The last polynomial of this basis has exactly the values of `variable` as its roots.
-        basis: Any = sympy.groebner(numerators, *others, variable, order="lex")
+        basis: Expr = sympy.groebner(numerators, *others, variable, order="lex")
         if not basis.is_zero_dimensional or not (basis.domain.is_QQ or basis.domain.is_ZZ):
             return False
         for factor, _ in sympy.Poly(basis.exprs[-1], variable).factor_list()[1]:
@@ -57,15 +52,3 @@ def has_complex_solutions(problem: Problem, variables: list[Any]) -> bool:
             if not is_pole and factor.count_roots() < factor.degree():
                 return True
     return False
-
-
-def describe_unsolvable(statement: Any, variables: list[Any]) -> str:
-    message = "No closed form was found for the solutions"
-    if len(statement) != 1 or not isinstance(statement[0], Eq):
-        return message
-    if statement.free_symbols != {variables[0]} or statement.has(AppliedUndef):
-        return message
-    zeros = locate_zeros(statement[0].lhs - statement[0].rhs, variables[0])
-    nearest = sorted(sorted(zeros, key=abs)[:_MAX_LISTED_ZERO_COUNT])
-    values = ", ".join(f"{variables[0]} ≈ {round(zero, 12) + 0:.10g}" for zero in nearest)
-    return f"{message}. They include {values}" if zeros else message

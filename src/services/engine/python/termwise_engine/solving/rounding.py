@@ -1,13 +1,11 @@
 """Relations with `floor` or `ceiling`, as inequalities on their argument."""
 
-from typing import Any
-
-from sympy import Dummy, Ge, Lt, ceiling, floor
+from sympy import Dummy, Ge, Lt, Rel, Symbol, ceiling, floor
 
 from ..nodes import find_nodes
 
 
-def remove_rounding(relation: Any, variable: Any) -> list[Any]:
+def remove_rounding(relation: Rel, variable: Symbol) -> list[Rel]:
     """Return relations that together equal `relation`: `3 <= x` and `x < 4` for `floor(x) = 3`.
 
     A relation that does not compare one rounded value with a number is returned as it is.

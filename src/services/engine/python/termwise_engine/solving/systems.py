@@ -1,10 +1,9 @@
 """Solves systems of equations by elimination."""
 
 from collections.abc import Sequence
-from typing import Any
 
 import sympy
-from sympy import Dummy, Eq, Ne, S
+from sympy import Dummy, Eq, Expr, Ne, Rel, S, Symbol
 
 from ..errors import RefusalError
 from ..forms import expand_numerator
@@ -15,11 +14,14 @@ from .model import Branch
 from .univariate import find_conditions_at, solve_univariate
 
 # The values of some unknowns in terms of the others, and the conditions under which they exist.
-Assignment = tuple[dict[Any, Any], list[Any]]
+Assignment = tuple[dict[Expr, Expr], list[Expr]]
 
 
 def solve_system(
-    relations: Sequence[Any], restrictions: Sequence[Any], unknowns: Sequence[Any], log: SolverLog
+    relations: Sequence[Rel],
+    restrictions: Sequence[Rel],
+    unknowns: Sequence[Symbol],
+    log: SolverLog,
 ) -> list[Branch]:
     """Return a branch for each solution. An unknown that stays free has no statement."""
     equations = [relation for relation in relations if isinstance(relation, Eq)]
@@ -42,7 +44,7 @@ def solve_system(
 
 
 def _eliminate_unknowns(
-    expressions: Sequence[Any], unknowns: Sequence[Any], log: SolverLog
+    expressions: Sequence[Expr], unknowns: Sequence[Symbol], log: SolverLog
 ) -> list[Assignment]:
     """Solve `expressions = 0`: solve one equation for one unknown, substitute, and repeat."""
     numerators = [expand_numerator(item) for item in expressions]
@@ -67,8 +69,8 @@ def _eliminate_unknowns(
 
 
 def _solve_one_step(
-    expressions: list[Any], unknowns: Sequence[Any], log: SolverLog
-) -> tuple[list[Any], list[Assignment]]:
+    expressions: list[Expr], unknowns: Sequence[Symbol], log: SolverLog
+) -> tuple[list[Expr], list[Assignment]]:
     """Return the equations that remain, and the alternatives for what the others determine."""
     present = [unknown for unknown in unknowns if any(item.has(unknown) for item in expressions)]
     if (values := _apply_cramer_rule(expressions, present, log)) is not None:
@@ -106,7 +108,7 @@ def _solve_one_step(
     if all(expression.is_polynomial(*present) for expression in expressions):
         if any(expression.free_symbols - set(present) for expression in expressions):
             raise UnsolvableError
-        basis: Any = sympy.groebner(expressions, *present, order="lex").exprs
+        basis: Expr = sympy.groebner(expressions, *present, order="lex").exprs
         if set(basis) != set(expressions):
             return list(basis), [({}, [])]
 
@@ -122,10 +124,10 @@ def _solve_one_step(
 
 
 def _apply_cramer_rule(
-    expressions: list[Any], unknowns: list[Any], log: SolverLog
-) -> dict[Any, Any] | None:
+    expressions: list[Expr], unknowns: list[Symbol], log: SolverLog
+) -> dict[Expr, Expr] | None:
     """Solve a square linear system, whose only condition is a nonzero determinant."""
-    matrix: Any = sympy.Matrix(expressions).jacobian(unknowns)
+    matrix: Expr = sympy.Matrix(expressions).jacobian(unknowns)
     is_linear = all(item.is_polynomial(*unknowns) for item in expressions)
     if not is_linear or not matrix.is_square or matrix.has(*unknowns):
         return None
@@ -137,7 +139,7 @@ def _apply_cramer_rule(
     return dict(zip(unknowns, matrix.cramer_solve(constants), strict=True))
 
 
-def _solve_for_unknown(expression: Any, unknown: Any, log: SolverLog) -> list[Assignment]:
+def _solve_for_unknown(expression: Expr, unknown: Symbol, log: SolverLog) -> list[Assignment]:
     # Each periodic unknown needs a parameter of its own.
     parameter = {INTEGER_PARAMETER: Dummy("n", integer=True)}
     assignments: list[Assignment] = []
@@ -150,5 +152,5 @@ def _solve_for_unknown(expression: Any, unknown: Any, log: SolverLog) -> list[As
     return assignments
 
 
-def _omit_expression(expressions: list[Any], omitted: Any) -> list[Any]:
+def _omit_expression(expressions: list[Expr], omitted: Expr) -> list[Expr]:
     return [expression for expression in expressions if expression is not omitted]

@@ -1,10 +1,9 @@
 """Solves relations that hold together for one variable."""
 
 from collections.abc import Sequence
-from typing import Any
 
 import sympy
-from sympy import Eq, Ne, Rel
+from sympy import Eq, Expr, Ne, Rel, Symbol
 
 from ..errors import RefusalError
 from ..nodes import is_undefined
@@ -13,10 +12,12 @@ from ..real_analysis.families import (
     find_common_period,
     get_spacing,
     is_periodic,
+    list_function_periods,
     list_members,
     merge_families,
     sort_distinct,
 )
+from ..real_analysis.identities import prove_zero
 from ..real_analysis.implication import find_possible_signs
 from ..real_analysis.model import INTEGER_PARAMETER, Candidate, SolverLog
 from ..real_analysis.reduction import reduce_conditions
@@ -29,7 +30,7 @@ from .rounding import remove_rounding
 
 
 def solve_univariate(
-    relations: Sequence[Any], restrictions: Sequence[Any], variable: Any, log: SolverLog
+    relations: Sequence[Rel], restrictions: Sequence[Rel], variable: Symbol, log: SolverLog
 ) -> list[Branch]:
     """Solve `relations` where `restrictions`, the domain and the known conditions, hold."""
     relations = [part for relation in relations for part in remove_rounding(relation, variable)]
@@ -62,7 +63,9 @@ def solve_univariate(
     return [member for branch in branches if branch for member in _expand_bounded_family(branch)]
 
 
-def _test_candidate(candidate: Candidate, relations: Sequence[Any], variable: Any) -> Branch | None:
+def _test_candidate(
+    candidate: Candidate, relations: Sequence[Rel], variable: Symbol
+) -> Branch | None:
     """Return the branch of `candidate`, or None if it fails one of `relations`."""
     conditions = find_conditions_at(relations, {variable: candidate.value})
     reduced = (
@@ -73,9 +76,9 @@ def _test_candidate(candidate: Candidate, relations: Sequence[Any], variable: An
     return Branch((Eq(variable, candidate.value, evaluate=False),), tuple(reduced))
 
 
-def find_conditions_at(relations: Sequence[Any], values: dict[Any, Any]) -> list[Any] | None:
+def find_conditions_at(relations: Sequence[Rel], values: dict[Expr, Expr]) -> list[Rel] | None:
     """Substitute `values`. Return the relations that stay undecided, or None if one is false."""
-    undecided: list[Any] = []
+    undecided: list[Rel] = []
     for relation in relations:
         instance = substitute_sides(relation, values)
         if is_undefined(instance):
@@ -91,12 +94,12 @@ def find_conditions_at(relations: Sequence[Any], values: dict[Any, Any]) -> list
     return undecided
 
 
-def _is_admissible(value: Any, log: SolverLog) -> bool:
+def _is_admissible(value: Expr, log: SolverLog) -> bool:
     return log.is_complex or not value.is_number or is_real_number(value)
 
 
 def _solve_without_variable(
-    relations: Sequence[Any], restrictions: Sequence[Any], variable: Any, log: SolverLog
+    relations: Sequence[Rel], restrictions: Sequence[Rel], variable: Symbol, log: SolverLog
 ) -> list[Branch]:
     """Handle relations from which the variable cancelled: they hold for all values or none."""
     conditions = find_conditions_at([r for r in relations if not r.has(variable)], {})
@@ -108,8 +111,8 @@ def _solve_without_variable(
 
 
 def _merge_valid_members(
-    families: list[Candidate], relations: Sequence[Any], variable: Any
-) -> tuple[list[Any], list[Any]]:
+    families: list[Candidate], relations: Sequence[Rel], variable: Symbol
+) -> tuple[list[Expr], list[Expr]]:
     """Test the members of linear `families` over one period, and merge those that pass.
 
     Return the merged families, and the relations whose truth differs from period to period.
@@ -117,10 +120,10 @@ def _merge_valid_members(
     if not families:
         return [], []
     spacings = [get_spacing(family.value) for family in families]
-    period = find_common_period(spacings, relations, variable)
+    period = find_common_period([*spacings, *list_function_periods(relations, variable)])
     members = [member for family in families for member in list_members(family.value, 0, period)]
-    offsets: list[Any] = []
-    undecided: list[Any] = []
+    offsets: list[Expr] = []
+    undecided: list[Rel] = []
     for offset in sort_distinct([*members, period])[:-1]:
         family = offset + period * INTEGER_PARAMETER
         outcomes = {
@@ -135,7 +138,7 @@ def _merge_valid_members(
     return merge_families(offsets, period), list(dict.fromkeys(undecided))
 
 
-def _is_member(value: Any, families: list[Any]) -> bool:
+def _is_member(value: Expr, families: list[Expr]) -> bool:
     is_comparable = value.is_number and value.is_real
     return is_comparable and any(list_members(family, value, value) for family in families)
 
@@ -165,7 +168,7 @@ def _expand_bounded_family(branch: Branch) -> list[Branch]:
     return members
 
 
-def _round_bound(bound: Any) -> Any:
+def _round_bound(bound: Rel) -> Rel:
     match bound.rel_op:
         case ">":
             return sympy.Ge(bound.lhs, sympy.floor(bound.rhs) + 1)
@@ -178,7 +181,7 @@ def _round_bound(bound: Any) -> Any:
 
 
 def _solve_inequalities(
-    relations: Sequence[Any], restrictions: Sequence[Any], variable: Any
+    relations: Sequence[Rel], restrictions: Sequence[Rel], variable: Symbol
 ) -> list[Branch]:
     constraints = [restriction for restriction in restrictions if restriction.has(variable)]
     known = [restriction for restriction in restrictions if not restriction.has(variable)]
@@ -191,14 +194,14 @@ def _solve_inequalities(
     ]
     if symbolic and not numeric:
         return [Branch(tuple(symbolic))]
-    return [Branch((*branch.statements, *symbolic)) for branch in solve_region(numeric, variable)]
+    return [Branch((*branch.statements, *symbolic)) for branch in solve_region([numeric], variable)]
 
 
-def _is_identity(relation: Any) -> bool:
-    return isinstance(relation, Eq) and sympy.simplify(relation.lhs - relation.rhs) == 0
+def _is_identity(relation: Rel) -> bool:
+    return isinstance(relation, Eq) and prove_zero(relation.lhs - relation.rhs)
 
 
-def _isolate_linear(relation: Any, variable: Any, known: Sequence[Any]) -> Any:
+def _isolate_linear(relation: Rel, variable: Symbol, known: Sequence[Rel]) -> Rel:
     """Solve an inequality with symbolic coefficients, which is possible if it is linear."""
     difference = sympy.expand(relation.lhs - relation.rhs)
     slope = difference.diff(variable)

@@ -17,6 +17,7 @@ from . import (
     series,
     simplification,
     solve,
+    solve_numerically,
     substitution,
     trigonometry,
 )
@@ -54,6 +55,7 @@ TRANSFORMS: dict[str, Transform] = {
     "integrateByParts": integration.integrate_by_parts,
     "changeVariable": integration.change_variable,
     "solve": solve.solve_problems,
+    "solveNumerically": solve_numerically.solve_numerically,
     "determinant": matrices.compute_determinant,
     "inverse": matrices.compute_inverse,
     "transpose": matrices.compute_transpose,

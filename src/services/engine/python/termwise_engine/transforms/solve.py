@@ -2,18 +2,19 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from typing import Any
 
 import sympy
-from sympy import Dummy, Eq, Gt, Lt, Ne
+from sympy import Dummy, Eq, Expr, Gt, Lt, Ne, Rel, Symbol
 
 from ..errors import RefusalError
 from ..real_analysis.model import SolverLog, UnsolvableError
 from ..real_analysis.reduction import reduce_conditions
 from ..real_analysis.relations import make_exact, substitute_sides
-from ..solving.answer import list_operands, map_operands, rewrite_statement, sort_branches
-from ..solving.model import Branch, Problem
-from ..solving.remarks import describe_solution, describe_unsolvable, has_complex_solutions
+from ..solving.answer import map_operands, rewrite_statement, sort_branches
+from ..solving.model import Branch, Problem, list_integer_parameters
+from ..solving.number_sets import apply_number_sets
+from ..solving.regions import merge_intervals
+from ..solving.remarks import describe_solution, has_complex_solutions
 from ..solving.systems import solve_system
 from ..solving.univariate import solve_univariate
 from ..statement import Alternatives
@@ -24,7 +25,7 @@ from .solve_preparation import prepare_problem
 
 
 def solve_problems(
-    operand: list[Problem], variables: list[Any], integer_symbols: list[Any], is_complex: bool
+    operand: list[Problem], variables: list[Symbol], integer_symbols: list[Symbol], is_complex: bool
 ) -> TransformOutput:
     """Return the values of `variables` that solve any problem of `operand`.
 
@@ -44,7 +45,7 @@ def solve_problems(
     try:
         output = _solve_over_domain(problems, variables, integer_symbols, is_complex)
     except UnsolvableError as error:
-        raise RefusalError(describe_unsolvable(statement, variables)) from error
+        raise RefusalError("No closed form was found for the solutions") from error
     if statement.has(sympy.Float):
         output = replace(output, value=_approximate_answer(output.value))
     if is_complex or not has_only_equations:
@@ -63,14 +64,14 @@ def _approximate_answer(answer: Alternatives) -> Alternatives:
     return Alternatives(rows)
 
 
-def _join_relations(problems: list[Problem]) -> Any:
+def _join_relations(problems: list[Problem]) -> sympy.Tuple:
     return sympy.Tuple(*(relation for relations, _ in problems for relation in relations))
 
 
 def _solve_over_domain(
     problems: list[Problem],
-    variables: list[Any],
-    integer_symbols: list[Any],
+    variables: list[Symbol],
+    integer_symbols: list[Symbol],
     is_complex: bool,
 ) -> TransformOutput:
     log = SolverLog(is_complex)
@@ -97,46 +98,40 @@ def _solve_over_domain(
         else:
             branches += solve_system(relations, domain, unknowns, log)
     names = invert_mapping(dummies)
-    branches = [branch for branch in sort_branches(branches) if _meets_assumptions(branch, names)]
-    return _create_answer(branches, log, names, integer_symbols)
+    if len(problems) > 1 and len(unknowns) == 1:
+        branches = merge_intervals(branches, unknowns[0])
+    branches = [kept for branch in branches for kept in apply_number_sets(branch, names)]
+    return _create_answer(sort_branches(branches), log, names, integer_symbols)
 
 
-def _list_assumed_bounds(variables: Sequence[Any]) -> list[Any]:
-    bounds: list[Any] = []
+def _list_assumed_bounds(variables: Sequence[Symbol]) -> list[Rel]:
+    bounds: list[Expr] = []
     for variable in variables:
         facts = {Gt: variable.is_positive, Lt: variable.is_negative, Ne: variable.is_nonzero}
         bounds += [bound(variable, 0, evaluate=False) for bound, fact in facts.items() if fact][:1]
     return bounds
 
 
-def _meets_assumptions(branch: Branch, names: dict[Any, Any]) -> bool:
-    return all(
-        sympy.check_assumptions(statement.args[1], names[statement.args[0]]) is not False
-        for statement in branch.statements
-        if isinstance(statement, Eq)
-    )
-
-
 def _create_answer(
-    branches: list[Branch], log: SolverLog, names: dict[Any, Any], integer_symbols: list[Any]
+    branches: list[Branch], log: SolverLog, names: dict[Expr, Expr], integer_symbols: list[Symbol]
 ) -> TransformOutput:
     """State the conditions that all branches share once, and the others within their branch."""
     shared = [
         condition
         for condition in (branches[0].conditions if branches else ())
         if all(condition in branch.conditions for branch in branches)
-        and not _list_integer_parameters([condition])
+        and not list_integer_parameters([condition])
     ]
     assumptions = [substitute_sides(relation, names) for relation in log.assumptions + shared]
     conditions = reduce_conditions([item for item in assumptions if item.free_symbols])
-    if conditions is None or _list_integer_parameters(conditions):
+    if conditions is None or list_integer_parameters(conditions):
         raise UnsolvableError
 
-    rows: list[list[Any]] = []
+    rows: list[list[Expr]] = []
     parameter_count = 0
     for branch in branches:
         statements = [*branch.statements, *(c for c in branch.conditions if c not in shared)]
-        parameters = _list_integer_parameters(statements)
+        parameters = list_integer_parameters(statements)
         parameter_count = max(parameter_count, len(parameters))
         row_names = names | dict(zip(parameters, integer_symbols, strict=False))
         rows.append([rewrite_statement(statement, row_names) for statement in statements])
@@ -147,14 +142,3 @@ def _create_answer(
     if log.has_whole_arguments:
         note = ". ".join(filter(None, [note, "Factorials are taken of whole numbers only"]))
     return TransformOutput(Alternatives(rows), conditions, note, integer_names)
-
-
-def _list_integer_parameters(statements: Sequence[Any]) -> list[Any]:
-    parameters = {
-        symbol
-        for statement in statements
-        for operand in list_operands(statement)
-        for symbol in operand.free_symbols
-        if symbol.is_Dummy and symbol.is_integer
-    }
-    return sorted(parameters, key=lambda symbol: symbol.dummy_index)

@@ -1,9 +1,7 @@
 """Turns the user's relations into scalar ones with no integral, sum or derivative."""
 
-from typing import Any
-
 import sympy
-from sympy import And, Eq, Ge, Integral, Product, Sum
+from sympy import And, Eq, Expr, Ge, Integral, Product, Rel, Sum, Symbol
 
 from ..calculus.evaluation import evaluate_calculus
 from ..calculus.generic_case import evaluate_generic_case
@@ -15,11 +13,11 @@ from ..solving.model import Problem
 
 
 def prepare_problem(
-    statements: list[Any], restrictions: list[Any], variables: list[Any]
+    statements: list[Rel], restrictions: list[Rel], variables: list[Symbol]
 ) -> Problem:
     """The facts of the result also say where each closed form equals what it replaces."""
     facts = [relation for item in restrictions for relation in list_relations(item)]
-    relations: list[Any] = []
+    relations: list[Rel] = []
     for statement in statements:
         for part in statement.args if isinstance(statement, And) else [statement]:
             if not getattr(part, "is_Relational", False):
@@ -30,7 +28,7 @@ def prepare_problem(
     return relations, list_facts(facts)
 
 
-def _evaluate_side(side: Any, facts: list[Any]) -> Any:
+def _evaluate_side(side: Expr, facts: list[Rel]) -> Expr:
     """Return `side` in closed form, and append to `facts` the conditions of its convergence."""
     sums = side.atoms(Sum)
     if sums and all(node.has_finite_limits is False for node in sums) and not side.has(Integral):
@@ -49,14 +47,14 @@ def _evaluate_side(side: Any, facts: list[Any]) -> Any:
     return value.as_explicit() if isinstance(value, sympy.MatrixExpr) else value
 
 
-def _split_matrix_equation(relation: Any) -> list[Any]:
+def _split_matrix_equation(relation: Rel) -> list[Rel]:
     left, right = relation.args
     if not left.is_Matrix and not right.is_Matrix:
         return [relation]
     return [relation.func(entry, 0, evaluate=False) for entry in left - right]
 
 
-def _list_term_count_facts(relation: Any, variables: list[Any]) -> list[Any]:
+def _list_term_count_facts(relation: Rel, variables: list[Symbol]) -> list[Rel]:
     """A sum's closed form has values at negative and fractional counts, where the sum has none."""
     term_counts = [
         upper - lower + 1

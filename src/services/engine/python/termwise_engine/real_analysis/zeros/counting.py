@@ -1,15 +1,16 @@
 """Equations with factorials and binomial coefficients."""
 
 from itertools import count, takewhile
-from typing import Any
 
-from sympy import Integer, RisingFactorial, binomial, factorial
+from sympy import Expr, Integer, RisingFactorial, Symbol, binomial, factorial
 
 from ...nodes import find_nodes
 from ..model import Candidate, SolverLog, UnsolvableError
 
 
-def invert_counting_function(call: Any, target: Any, log: SolverLog) -> tuple[Any, list[Candidate]]:
+def invert_counting_function(
+    call: Expr, target: Expr, log: SolverLog
+) -> tuple[Expr, list[Candidate]]:
     """Return the last argument of `call`, and the whole values of it that give `target`."""
     *fixed_arguments, operand = call.args
     if isinstance(call, factorial) and target.is_zero:
@@ -27,13 +28,13 @@ def invert_counting_function(call: Any, target: Any, log: SolverLog) -> tuple[An
     return operand, [Candidate(Integer(value)) for value in values]
 
 
-def _list_binomial_indexes(total: Any, maximum: Any) -> list[int]:
+def _list_binomial_indexes(total: Expr, maximum: Expr) -> list[int]:
     """Return each `k` for which `binomial(total, k)` is positive and at most `maximum`."""
     lower = list(takewhile(lambda index: binomial(total, index) <= maximum, range(total // 2 + 1)))
     return sorted({*lower, *(total - index for index in lower)})
 
 
-def unify_factorials(expression: Any, variable: Any) -> list[Any] | None:
+def unify_factorials(expression: Expr, variable: Symbol) -> list[Expr] | None:
     """Write `n!` as `n*(n - 1)*(n - 2)!` if `(n - 2)!` also occurs, so that it factors out."""
     calls = find_nodes(expression, variable, factorial)
     offsets = {call: call.args[0] - calls[0].args[0] for call in calls}

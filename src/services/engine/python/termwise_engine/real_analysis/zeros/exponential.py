@@ -1,10 +1,9 @@
 """Rewrites of exponential equations. `rewrites.py` states their contract."""
 
 from itertools import pairwise
-from typing import Any
 
 import sympy
-from sympy import Dummy, Poly, Rational, log
+from sympy import Dummy, Expr, Poly, Rational, Symbol, log
 from sympy.functions.elementary.hyperbolic import HyperbolicFunction
 
 from ..model import SolverLog
@@ -15,10 +14,10 @@ from .scan import locate_zeros
 _MAX_DENOMINATOR = 12
 
 
-def unify_exponentials(expression: Any, variable: Any) -> list[Any] | None:
+def unify_exponentials(expression: Expr, variable: Symbol) -> list[Expr] | None:
     """Write hyperbolic functions with `exp`, and `4**x` as `2**(2*x)`."""
 
-    def reduce_base(power: Any) -> Any:
+    def reduce_base(power: Expr) -> Expr:
         exponents = sympy.factorrat(power.base)
         return sympy.Mul(*(prime ** (count * power.exp) for prime, count in exponents.items()))
 
@@ -31,7 +30,7 @@ def unify_exponentials(expression: Any, variable: Any) -> list[Any] | None:
     return None if unified == expression else [unified]
 
 
-def take_logarithms(expression: Any, variable: Any) -> list[Any] | None:
+def take_logarithms(expression: Expr, variable: Symbol) -> list[Expr] | None:
     """Rewrite `a - b`, where both are products of powers of positive numbers, with logarithms."""
     terms = sympy.Add.make_args(expression)
     if len(terms) != 2:
@@ -43,7 +42,7 @@ def take_logarithms(expression: Any, variable: Any) -> list[Any] | None:
     return None
 
 
-def solve_exponential_sum(expression: Any, variable: Any) -> list[Any] | None:
+def solve_exponential_sum(expression: Expr, variable: Symbol) -> list[Expr] | None:
     """Solve a sum of terms `c*b**x` with different rational bases, such as `4**x + 6**x - 9**x`."""
     terms = _list_exponential_terms(expression, variable)
     if terms is None or len(terms) < 3:
@@ -54,12 +53,12 @@ def solve_exponential_sum(expression: Any, variable: Any) -> list[Any] | None:
     return None if zeros is None else [variable - zero for zero in zeros]
 
 
-def _list_exponential_terms(expression: Any, variable: Any) -> list[tuple[Any, Any]] | None:
+def _list_exponential_terms(expression: Expr, variable: Symbol) -> list[tuple[Expr, Expr]] | None:
     """Return the base and the coefficient of each term, by increasing base."""
-    coefficients: dict[Any, Any] = {}
+    coefficients: dict[Expr, Expr] = {}
     for term in sympy.Add.make_args(sympy.expand(expression)):
         coefficient, power = term.as_independent(variable, as_Add=False)
-        base: Any = sympy.S.One
+        base: Expr = sympy.S.One
         for factor in sympy.Mul.make_args(power):
             factor_base, exponent = factor.as_base_exp()
             base *= factor_base ** (exponent / variable)
@@ -69,7 +68,7 @@ def _list_exponential_terms(expression: Any, variable: Any) -> list[tuple[Any, A
     return sorted(item for item in coefficients.items() if item[1] != 0)
 
 
-def _solve_by_common_ratio(terms: list[tuple[Any, Any]]) -> list[Any] | None:
+def _solve_by_common_ratio(terms: list[tuple[Expr, Expr]]) -> list[Expr] | None:
     """Divide by the first term, if that leaves a polynomial in one `ratio**x`."""
     first_base = terms[0][0]
     ratio = terms[1][0] / first_base
@@ -86,8 +85,8 @@ def _solve_by_common_ratio(terms: list[tuple[Any, Any]]) -> list[Any] | None:
 
 
 def _find_rational_zeros(
-    expression: Any, variable: Any, terms: list[tuple[Any, Any]]
-) -> list[Any] | None:
+    expression: Expr, variable: Symbol, terms: list[tuple[Expr, Expr]]
+) -> list[Expr] | None:
     """Return simple zeros if they are as many as Descartes' rule of signs allows."""
     sign_change_count = sum(bool(left * right < 0) for (_, left), (_, right) in pairwise(terms))
     estimates = locate_zeros(expression, variable)

@@ -1,10 +1,9 @@
 """SymPy's general solvers, for the equations that no elementary method solves."""
 
 import math
-from typing import Any
 
 import sympy
-from sympy import FiniteSet, ImageSet, LambertW, S, Union
+from sympy import Expr, FiniteSet, ImageSet, LambertW, S, Symbol, Union
 from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from ...real_root import RealRoot
@@ -19,13 +18,13 @@ _UNSUPPORTED_TYPES = (
 )
 
 
-def find_complex_zeros(expression: Any, variable: Any) -> list[Candidate]:
+def find_complex_zeros(expression: Expr, variable: Symbol) -> list[Candidate]:
     if expression.has(sympy.Abs, sympy.sign, RealRoot):
         raise UnsolvableError
     return _list_set_members(sympy.solveset(expression, variable, S.Complexes))
 
 
-def find_lambert_zeros(expression: Any, variable: Any) -> list[Candidate]:
+def find_lambert_zeros(expression: Expr, variable: Symbol) -> list[Candidate]:
     """Solve a numeric equation such as `x*exp(x) = 1`, and confirm that no zero is missing."""
     if expression.free_symbols != {variable} or expression.has(*_UNSUPPORTED_TYPES):
         raise UnsolvableError
@@ -34,7 +33,7 @@ def find_lambert_zeros(expression: Any, variable: Any) -> list[Candidate]:
     if len({power.base for power in exponentials}) > 1:
         raise UnsolvableError
     try:
-        solutions: Any = sympy.solve(expression, variable)
+        solutions: Expr = sympy.solve(expression, variable)
     except NotImplementedError as error:
         raise UnsolvableError from error
     if not solutions:
@@ -54,16 +53,16 @@ def find_lambert_zeros(expression: Any, variable: Any) -> list[Candidate]:
     return [Candidate(value) for value in values]
 
 
-def _is_zero_to_the_zero(powers: list[Any], variable: Any, value: Any) -> bool:
+def _is_zero_to_the_zero(powers: list[Expr], variable: Symbol, value: Expr) -> bool:
     return any(all(part.subs(variable, value) == 0 for part in power.args) for power in powers)
 
 
-def _list_set_members(solutions: Any) -> list[Candidate]:
+def _list_set_members(solutions: Expr) -> list[Candidate]:
     if solutions is S.EmptySet or isinstance(solutions, FiniteSet):
         return [Candidate(value) for value in solutions]
     if isinstance(solutions, Union):
         return [candidate for part in solutions.args for candidate in _list_set_members(part)]
     if isinstance(solutions, ImageSet) and solutions.base_sets == (S.Integers,):
-        family: Any = solutions.lamda
+        family: Expr = solutions.lamda
         return [Candidate(family(INTEGER_PARAMETER))]
     raise UnsolvableError

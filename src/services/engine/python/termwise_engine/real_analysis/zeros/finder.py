@@ -1,17 +1,17 @@
 """Finds a superset of the isolated zeros of an expression in one variable."""
 
 from dataclasses import dataclass, field
-from typing import Any
 
 import sympy
-from sympy import Dummy, Mul, Ne, Poly, Pow
+from sympy import Dummy, Expr, Mul, Ne, Poly, Pow, Rel, Symbol
 from sympy.polys.polyerrors import BasePolynomialError
 
 from ...forms import get_numerator
 from ...nodes import find_nodes
+from ..identities import prove_zero
 from ..model import Candidate, SolverLog, UnsolvableError
 from ..relations import substitute_sides
-from ..signs import approximate_number, is_true
+from ..signs import is_true, is_zero
 from .fallback import find_complex_zeros, find_lambert_zeros
 from .inversion import invert_outermost
 from .polynomial_roots import find_polynomial_roots
@@ -29,7 +29,7 @@ class Zeros:
     has_intervals: bool = False
 
 
-def find_zeros(expression: Any, variable: Any, log: SolverLog) -> Zeros:
+def find_zeros(expression: Expr, variable: Symbol, log: SolverLog) -> Zeros:
     """Return every zero of `expression`, or raise `UnsolvableError`."""
     finder = _ZeroFinder(variable, log)
     finder.add_zeros(expression, conditions=(), depth=0)
@@ -37,12 +37,12 @@ def find_zeros(expression: Any, variable: Any, log: SolverLog) -> Zeros:
 
 
 class _ZeroFinder:
-    def __init__(self, variable: Any, log: SolverLog) -> None:
+    def __init__(self, variable: Symbol, log: SolverLog) -> None:
         self.zeros = Zeros()
         self._variable = variable
         self._log = log
 
-    def add_zeros(self, expression: Any, conditions: tuple[Any, ...], depth: int) -> None:
+    def add_zeros(self, expression: Expr, conditions: tuple[Rel, ...], depth: int) -> None:
         if depth > _MAX_REWRITE_DEPTH:
             raise UnsolvableError
         if self._can_invert(expression) and not self._has_low_degree(expression):
@@ -55,10 +55,10 @@ class _ZeroFinder:
                 self._add_factor_zeros(base, conditions, depth)
             elif base.free_symbols:
                 self._log.assumptions.append(Ne(base, 0, evaluate=False))
-            elif approximate_number(base).is_zero:
+            elif is_zero(base):
                 self.zeros.has_intervals = True
 
-    def _add_factor_zeros(self, factor: Any, conditions: tuple[Any, ...], depth: int) -> None:
+    def _add_factor_zeros(self, factor: Expr, conditions: tuple[Rel, ...], depth: int) -> None:
         variable = self._variable
         if factor.is_polynomial(variable):
             self._add_polynomial_zeros(Poly(factor, variable), conditions, depth)
@@ -74,7 +74,7 @@ class _ZeroFinder:
             self._add_rewritten_zeros(factor, conditions, depth)
 
     def _add_polynomial_zeros(
-        self, polynomial: Any, conditions: tuple[Any, ...], depth: int
+        self, polynomial: Poly, conditions: tuple[Rel, ...], depth: int
     ) -> None:
         (step,), _ = polynomial.deflate()
         if polynomial.degree() > 2 and step > 1 and not self._log.is_complex:
@@ -83,17 +83,19 @@ class _ZeroFinder:
             self._add_candidates(find_polynomial_roots(polynomial, self._log), conditions)
 
     def _add_kernel_zeros(
-        self, factor: Any, kernel: Any, conditions: tuple[Any, ...], depth: int
+        self, factor: Expr, kernel: Expr, conditions: tuple[Rel, ...], depth: int
     ) -> None:
         """Solve a polynomial in `kernel`, such as `sin(x)`, then solve `kernel` for each root."""
         unknown = Dummy(real=True)
         polynomial = sympy.expand(factor).subs(kernel, unknown)
-        for root in find_zeros(polynomial, unknown, self._log).candidates:
+        roots = find_zeros(polynomial, unknown, self._log)
+        self.zeros.has_intervals |= roots.has_intervals
+        for root in roots.candidates:
             if (merged := _merge_conditions(conditions, root.conditions)) is not None:
                 self._add_inverses(kernel, root.value, merged, depth)
 
     def _add_inverses(
-        self, expression: Any, target: Any, conditions: tuple[Any, ...], depth: int
+        self, expression: Expr, target: Expr, conditions: tuple[Rel, ...], depth: int
     ) -> None:
         operand, candidates = invert_outermost(expression, target, self._variable, self._log)
         for candidate in candidates:
@@ -109,33 +111,33 @@ class _ZeroFinder:
             else:
                 self.add_zeros(operand - candidate.value, merged, depth + 1)
 
-    def _add_rewritten_zeros(self, factor: Any, conditions: tuple[Any, ...], depth: int) -> None:
+    def _add_rewritten_zeros(self, factor: Expr, conditions: tuple[Rel, ...], depth: int) -> None:
         self.zeros.is_exact = False
         for rewrite in REWRITES:
             if (expressions := rewrite(factor, self._variable)) is not None:
                 for expression in expressions:
                     self.add_zeros(expression, conditions, depth + 1)
                 return
-        if sympy.simplify(factor) == 0:
+        if prove_zero(factor):
             self.zeros.has_intervals = True
         else:
             self._add_candidates(find_lambert_zeros(factor, self._variable), conditions)
 
-    def _add_candidates(self, candidates: list[Candidate], conditions: tuple[Any, ...]) -> None:
+    def _add_candidates(self, candidates: list[Candidate], conditions: tuple[Rel, ...]) -> None:
         for candidate in candidates:
             values = {self._variable: candidate.value}
             inherited = tuple(substitute_sides(condition, values) for condition in conditions)
             if (merged := _merge_conditions((), inherited + candidate.conditions)) is not None:
                 self.zeros.candidates.append(Candidate(candidate.value, merged))
 
-    def _has_low_degree(self, expression: Any) -> bool:
+    def _has_low_degree(self, expression: Expr) -> bool:
         """Whether the linear or the quadratic formula solves `expression`."""
         variable = self._variable
         return bool(expression.is_rational_function(variable)) and all(
             abs(power.exp) <= 2 for power in find_nodes(expression, variable, Pow)
         )
 
-    def _isolate_root(self, factor: Any) -> tuple[Any, Any] | None:
+    def _isolate_root(self, factor: Expr) -> tuple[Expr, Expr] | None:
         """Write `factor = 0` as `root = value`, for its only square root or absolute value."""
         roots = [
             node
@@ -150,14 +152,14 @@ class _ZeroFinder:
             return None
         return roots[0], -remainder / slope
 
-    def _can_invert(self, expression: Any) -> bool:
+    def _can_invert(self, expression: Expr) -> bool:
         has_cases = expression.has(sympy.Piecewise, sympy.sign, sympy.Max, sympy.Min)
         return not (self._log.is_complex or has_cases) and expression.count(self._variable) == 1
 
-    def _find_kernel(self, factor: Any) -> Any:
+    def _find_kernel(self, factor: Expr) -> Expr | None:
         """Return the only function of the variable in which `factor` is a polynomial, or None."""
         try:
-            generators: Any = Poly(factor).gens
+            generators: Expr = Poly(factor).gens
         except BasePolynomialError:
             return None
         kernels = [generator for generator in generators if generator.has(self._variable)]
@@ -169,7 +171,7 @@ class _ZeroFinder:
         return None if is_variable_power or has_cases else kernel
 
 
-def _merge_conditions(inherited: tuple[Any, ...], added: tuple[Any, ...]) -> tuple[Any, ...] | None:
+def _merge_conditions(inherited: tuple[Rel, ...], added: tuple[Rel, ...]) -> tuple[Rel, ...] | None:
     """Return the undecided conditions, or None if a numeric one is false."""
     if not all(is_true(relation) for relation in added if not relation.free_symbols):
         return None

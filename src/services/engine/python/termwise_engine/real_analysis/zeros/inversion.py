@@ -1,9 +1,7 @@
 """The real inverses of the elementary functions."""
 
-from typing import Any
-
 import sympy
-from sympy import Ge, Gt, Le, Lt, Ne, S, pi
+from sympy import Expr, FunctionClass, Ge, Gt, Le, Lt, Ne, Rel, S, Symbol, pi
 
 from ...real_root import RealRoot, create_root
 from ..model import INTEGER_PARAMETER, Candidate, SolverLog, UnsolvableError
@@ -13,8 +11,8 @@ _RECIPROCALS = {sympy.sec: sympy.cos, sympy.csc: sympy.sin}
 
 
 def invert_outermost(
-    expression: Any, target: Any, variable: Any, log: SolverLog
-) -> tuple[Any, list[Candidate]]:
+    expression: Expr, target: Expr, variable: Symbol, log: SolverLog
+) -> tuple[Expr, list[Candidate]]:
     """Undo the outermost operation of `expression = target`.
 
     Return the operand that contains `variable`, and every value that this operand can take.
@@ -54,17 +52,17 @@ def invert_outermost(
     return expression.args[0], _invert_function(expression.func, target)
 
 
-def _require_progress(expression: Any, operand: Any) -> Any:
+def _require_progress(expression: Expr, operand: Expr) -> Expr:
     if operand == expression:
         raise UnsolvableError
     return operand
 
 
-def _create_relation(relation_type: Any, left: Any, right: Any) -> Any:
+def _create_relation(relation_type: type[Rel], left: Expr, right: Expr) -> Rel:
     return relation_type(left, right, evaluate=False)
 
 
-def _invert_power(exponent: Any, target: Any) -> list[Candidate]:
+def _invert_power(exponent: Expr, target: Expr) -> list[Candidate]:
     if exponent.is_negative:
         if target.is_zero:
             return []
@@ -81,13 +79,13 @@ def _invert_power(exponent: Any, target: Any) -> list[Candidate]:
     return [Candidate(root, conditions)]
 
 
-def _invert_function(function: Any, target: Any) -> list[Candidate]:
+def _invert_function(function: FunctionClass, target: Expr) -> list[Candidate]:
     if function in _RECIPROCALS:
         return [] if target.is_zero else _invert_function(_RECIPROCALS[function], 1 / target)
     if function in (sympy.sin, sympy.cos, sympy.tan, sympy.cot):
         return _invert_periodic_function(function, target)
 
-    def create_bounds(lower: Any, upper: Any, relation_type: Any = Le) -> tuple[Any, ...]:
+    def create_bounds(lower: Expr, upper: Expr, relation_type: type[Rel] = Le) -> tuple[Rel, ...]:
         return _create_relation(relation_type, lower, target), _create_relation(
             relation_type, target, upper
         )
@@ -125,7 +123,7 @@ def _invert_function(function: Any, target: Any) -> list[Candidate]:
     return [Candidate(value, conditions) for value in values]
 
 
-def _compute_exponential(exponent: Any) -> Any:
+def _compute_exponential(exponent: Expr) -> Expr:
     """Return `exp(exponent)`, as `10**y` for the `y*log(10)` that a base-10 logarithm leaves."""
     for factor in sympy.Mul.make_args(exponent):
         if isinstance(factor, sympy.log) and factor.args[0].is_Rational:
@@ -133,7 +131,7 @@ def _compute_exponential(exponent: Any) -> Any:
     return sympy.exp(exponent)
 
 
-def _invert_periodic_function(function: Any, target: Any) -> list[Candidate]:
+def _invert_periodic_function(function: FunctionClass, target: Expr) -> list[Candidate]:
     if target.has(INTEGER_PARAMETER):
         raise UnsolvableError
     half_turns = pi * INTEGER_PARAMETER

@@ -1,9 +1,7 @@
 """The roots of one polynomial, whose coefficients may be symbolic."""
 
-from typing import Any
-
 import sympy
-from sympy import Ge, Ne, Poly
+from sympy import Expr, Ge, Ne, Poly
 
 from ...forms import split_square_factors
 from ..model import Candidate, SolverLog, UnsolvableError
@@ -12,7 +10,7 @@ from ..signs import is_real_number
 
 def find_polynomial_roots(polynomial: Poly, log: SolverLog) -> list[Candidate]:
     """Return every real root, or every complex one if `log.is_complex`."""
-    coefficients: list[Any] = polynomial.all_coeffs()
+    coefficients: list[Expr] = polynomial.all_coeffs()
     log.assumptions.append(Ne(coefficients[0], 0, evaluate=False))
     if len(coefficients) == 2:
         return [Candidate(-coefficients[1] / coefficients[0])]
@@ -23,7 +21,7 @@ def find_polynomial_roots(polynomial: Poly, log: SolverLog) -> list[Candidate]:
     if not is_numeric and not log.is_complex:
         raise UnsolvableError
     # The cubic and quartic formulas write real roots with imaginary numbers: a last resort.
-    roots: Any = sympy.roots(polynomial, cubics=False, quartics=False)
+    roots: Expr = sympy.roots(polynomial, cubics=False, quartics=False)
     if sum(roots.values()) < polynomial.degree():
         if all(coefficient.is_Rational for coefficient in coefficients):
             exact_roots = polynomial.all_roots() if log.is_complex else polynomial.real_roots()
@@ -34,7 +32,7 @@ def find_polynomial_roots(polynomial: Poly, log: SolverLog) -> list[Candidate]:
     return [Candidate(root) for root in roots if log.is_complex or is_real_number(root)]
 
 
-def _apply_quadratic_formula(a: Any, b: Any, c: Any, is_complex: bool) -> list[Candidate]:
+def _apply_quadratic_formula(a: Expr, b: Expr, c: Expr, is_complex: bool) -> list[Candidate]:
     if b == 0 and not (c / a).is_number:
         center, radicand, denominator = 0, -c / a, 1
     else:

@@ -4,10 +4,9 @@ Each returns the left sides of the equations that replace it, or None if it does
 """
 
 from collections.abc import Callable
-from typing import Any
 
 import sympy
-from sympy import Abs, Dummy, Piecewise, Pow, Rational, log
+from sympy import Abs, Dummy, Expr, Piecewise, Pow, Rational, Symbol, log
 
 from ...forms import get_numerator
 from ...nodes import find_nodes, find_radicals
@@ -16,10 +15,10 @@ from .counting import unify_factorials
 from .exponential import solve_exponential_sum, take_logarithms, unify_exponentials
 from .trigonometric import convert_sum_to_product, eliminate_sine_or_cosine, take_sine
 
-Rewrite = Callable[[Any, Any], list[Any] | None]
+Rewrite = Callable[[Expr, Expr], list[Expr] | None]
 
 
-def _split_cases(expression: Any, variable: Any) -> list[Any] | None:
+def _split_cases(expression: Expr, variable: Symbol) -> list[Expr] | None:
     for node in find_nodes(expression, variable, Abs, sympy.sign, sympy.Max, sympy.Min, Piecewise):
         match node:
             case Abs():
@@ -34,7 +33,17 @@ def _split_cases(expression: Any, variable: Any) -> list[Any] | None:
     return None
 
 
-def _clear_radicals(expression: Any, variable: Any) -> list[Any] | None:
+def _factor_radicands(expression: Expr, variable: Symbol) -> list[Expr] | None:
+    """Write `sqrt(x**2 + 2*x + 1)` as `Abs(x + 1)`, whose cases squaring would not tell apart."""
+    roots = {
+        radical: root
+        for radical in find_radicals(expression, variable)
+        if (root := sympy.factor(radical.base) ** radical.exp).count(Abs) > radical.count(Abs)
+    }
+    return [expression.xreplace(roots)] if roots else None
+
+
+def _clear_radicals(expression: Expr, variable: Symbol) -> list[Expr] | None:
     principal = expression.replace(RealRoot, lambda base, degree: Pow(base, Rational(1, degree)))
     radicals = find_radicals(principal, variable)
     if not radicals:
@@ -51,11 +60,11 @@ def _clear_radicals(expression: Any, variable: Any) -> list[Any] | None:
     return [sympy.resultant(numerator, get_numerator(root**degree - base), root)]
 
 
-def _combine_logarithms(expression: Any, variable: Any) -> list[Any] | None:
+def _combine_logarithms(expression: Expr, variable: Symbol) -> list[Expr] | None:
     if len(find_nodes(expression, variable, log)) < 2:
         return None
     constant, terms = sympy.expand_mul(expression).as_independent(variable, as_Add=True)
-    combined: Any = sympy.logcombine(terms, force=True)
+    combined: Expr = sympy.logcombine(terms, force=True)
     if len(find_nodes(combined, variable, log)) <= 1:
         return [combined.replace(log, lambda argument: log(sympy.cancel(argument))) + constant]
     # `log(x**2)` is `2*log(Abs(x))`, whose cases are split next.
@@ -63,7 +72,7 @@ def _combine_logarithms(expression: Any, variable: Any) -> list[Any] | None:
     return None if expanded == expression else [expanded]
 
 
-def _split_logarithm(argument: Any, expression: Any) -> Any:
+def _split_logarithm(argument: Expr, expression: Expr) -> Expr:
     powers = [factor.as_base_exp() for factor in sympy.Mul.make_args(argument)]
     if len(powers) == 1 and powers[0][1] == 1:
         return log(argument)
@@ -78,6 +87,7 @@ def _split_logarithm(argument: Any, expression: Any) -> Any:
 
 REWRITES: tuple[Rewrite, ...] = (
     _split_cases,
+    _factor_radicands,
     _clear_radicals,
     _combine_logarithms,
     take_logarithms,

@@ -2,17 +2,19 @@
 
 import math
 from itertools import pairwise
-from typing import Any
+
+from sympy import Expr, Symbol
 
 from ...numeric import RealFunction, compile_real_function
 
-# From about -1500 to 1500, densest near 0.
+SCAN_LIMIT = 1400
+# From beyond -SCAN_LIMIT to beyond SCAN_LIMIT, densest near 0.
 _SAMPLE_POINTS = [math.sinh(index / 100 + 0.001) for index in range(-800, 801)]
 _BISECTION_COUNT = 60
 SCAN_TOLERANCE = 1e-6
 
 
-def locate_zeros(expression: Any, variable: Any) -> list[float]:
+def locate_zeros(expression: Expr, variable: Symbol) -> list[float]:
     """Return approximate zeros of `expression`, including those where it only touches zero."""
     function = compile_real_function(expression, variable)
     extrema = _locate_extrema(function)
