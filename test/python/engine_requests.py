@@ -29,7 +29,7 @@ def send_request(op, args, symbols=None):
     definitions = [
         {"name": name, "kind": "matrix", "assumptions": [], "rows": 2, "cols": 2}
         if assumption == "matrix"
-        else {"name": name, "kind": "scalar", "assumptions": [assumption]}
+        else {"name": name, "kind": "scalar", "assumptions": [assumption, "commutative"]}
         for name, assumption in (symbols or {}).items()
     ]
     request = {"op": op, "args": args, "symbols": definitions, "evaluate": True}

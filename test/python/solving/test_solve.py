@@ -34,7 +34,7 @@ def test_identity_holds_wherever_it_is_defined(relations, restrictions, expected
         ("Eq(sin(x - 2), 0)", "integer", "x = 2"),
         ("Eq(cos(x), 1/3)", "integer", "EmptySet"),
         ("Eq(sin(2*pi*x/3), 0)", "integer", "x = 3*n"),
-        ("Eq(cos(pi*x), 0)", "integer", "EmptySet"),
+        ("Eq(cos(pi*x/3), 0)", "integer", "EmptySet"),
         ("Eq(cos(pi*x), 0)", "rational", "x = n + 1/2"),
         ("Eq(tan(2*x - 1), 0)", "rational", "x = 1/2"),
         ("Eq(2**x, 10)", "integer", "EmptySet"),
