@@ -9,6 +9,8 @@ const transformedPackages = [
   'lucide-react-native',
   'standard-navigation',
   '@shopify',
+  'd3-.*',
+  'internmap',
 ];
 
 const commonOptions = {

@@ -29,6 +29,11 @@ test('an equation shows both sides and where they meet', async ({ page }) => {
   );
 });
 
+test('a system with a vertical line marks its solution', async ({ page }) => {
+  await openPlot(page, 'x = 2, y = x + 1');
+  await expect(getButton(page, /^Intersection/)).toHaveText(['Intersection (2, 3)']);
+});
+
 test('a selection is plotted alone', async ({ page }) => {
   await startSession(page, '(x - 3)*(x + 5)');
   await selectFormulaPart(page, '(«x - 3»)*(x + 5)');

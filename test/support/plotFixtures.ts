@@ -3,8 +3,10 @@ import { parseSource } from '../../src/lib/expression/parseSource';
 import type { OperationTarget } from '../../src/lib/operations/operation';
 import { compileExpression } from '../../src/lib/plot/compileExpression';
 import { compilePlot, type CompiledPlot } from '../../src/lib/plot/compilePlot';
+import { findFramePoints, traceImplicitCurves } from '../../src/lib/plot/planePoints';
 import { definePlot } from '../../src/lib/plot/plotDefinition';
 import type { RealFunction } from '../../src/lib/plot/realFunctions';
+import type { PlotScene } from '../../src/lib/plot/trace';
 import { getVariableDomain } from '../../src/lib/plot/variableDomains';
 import type { PlotFrame } from '../../src/lib/plot/viewport';
 
@@ -33,4 +35,10 @@ export function compileSourcePlot(source: string, symbols: SymbolDefinition[] = 
   const definition = definePlot(parseSource(source));
   const domain = getVariableDomain('x', definition, symbols);
   return compilePlot(definition, { variable: 'x', domain, values: new Map() });
+}
+
+export function createScene(source: string, frame = TEST_FRAME): PlotScene {
+  const plot = compileSourcePlot(source);
+  const tracedCurves = traceImplicitCurves(plot, frame);
+  return { plot, frame, tracedCurves, markedPoints: findFramePoints(plot, tracedCurves, frame) };
 }

@@ -13,6 +13,16 @@ test('a plot with several curves and sliders', async ({ page, captureState }) =>
   await captureState('plot-overflow');
 });
 
+test('a region of the plane', async ({ page, captureState }) => {
+  await openPlot(page, 'x^2 + y^2 <= 9, 2x + 3y < 6');
+  await captureState('plot-region');
+});
+
+test('a curve with a hole', async ({ page, captureState }) => {
+  await openPlot(page, '(x^2 - 1)/(x - 1)');
+  await captureState('plot-hole');
+});
+
 test('a formula that cannot be plotted', async ({ page, captureState }) => {
   await startSession(page, 'besselj(0, x)');
   await choosePlot(page);

@@ -41,6 +41,7 @@ export function PlotArea({ definition, variables }: PlotAreaProps): ReactElement
     if (selectedX !== undefined) haptics.signalSelection();
   }, [selectedX, haptics]);
 
+  const absence = plot.implicitFunctions.length > 0 ? 'No curve was found' : 'No real values';
   const suggestion =
     sliders.length > 0 ? 'Reset the view or move a slider' : 'Zoom out or reset the view';
   return (
@@ -60,7 +61,7 @@ export function PlotArea({ definition, variables }: PlotAreaProps): ReactElement
               variable={variable}
               state={state}
               dispatch={dispatch}
-              emptyMessage={`No real values in this view. ${suggestion}.`}
+              emptyMessage={`${absence} in this view. ${suggestion}.`}
             />
           )}
         </View>

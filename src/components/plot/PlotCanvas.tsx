@@ -2,13 +2,14 @@ import { useMemo, type Dispatch, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { PlotDefinition } from '../../lib/plot/plotDefinition';
-import { printCurves } from '../../lib/plot/svgPaths';
+import { printGraphs, printImplicitCurve } from '../../lib/plot/svgPaths';
 import { getAxisTicks } from '../../lib/plot/ticks';
 import { Banner } from '../ui/Banner';
 import { sizes, spacing } from '../ui/tokens';
 import { AxisLabels } from './AxisLabels';
 import { AxisNames } from './AxisNames';
 import { describePlot } from './describePoints';
+import { DrawingLayer } from './DrawingLayer';
 import { PlotCurves } from './PlotCurves';
 import { PlotGrid } from './PlotGrid';
 import type { InteractionAction, InteractionState } from './plotInteraction';
@@ -27,12 +28,15 @@ interface PlotCanvasProps {
 
 export function PlotCanvas(props: PlotCanvasProps): ReactElement {
   const { definition, variable, state, dispatch, emptyMessage } = props;
-  const { plot, frame, markedPoints, trace } = state;
+  const { plot, frame, drawnFrame, tracedCurves, markedPoints, trace } = state;
   const gesture = usePlotGesture(dispatch);
   const ticks = useMemo(() => getAxisTicks(frame), [frame]);
   const curvePaths = useMemo(
-    () => printCurves(plot, definition.curves, frame),
-    [plot, definition, frame],
+    () => [
+      ...printGraphs(plot, definition.curves, drawnFrame),
+      ...tracedCurves.map((curve) => printImplicitCurve(curve, drawnFrame)),
+    ],
+    [plot, definition, drawnFrame, tracedCurves],
   );
   const summary = useMemo(
     () => describePlot(markedPoints, frame.scale),
@@ -42,9 +46,19 @@ export function PlotCanvas(props: PlotCanvasProps): ReactElement {
     <>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={summary} testID="plot" style={styles.layer}>
-          <PlotGrid frame={frame} ticks={ticks} />
+          <DrawingLayer drawnFrame={drawnFrame} frame={frame}>
+            <PlotGrid frame={drawnFrame} />
+          </DrawingLayer>
           <AxisLabels frame={frame} ticks={ticks} />
-          <PlotCurves state={state} curvePaths={curvePaths} />
+          <DrawingLayer drawnFrame={drawnFrame} frame={frame}>
+            <PlotCurves
+              plot={plot}
+              curves={definition.curves}
+              frame={drawnFrame}
+              curvePaths={curvePaths}
+              markedPoints={markedPoints}
+            />
+          </DrawingLayer>
           <AxisNames
             frame={frame}
             variable={variable}

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { printGridLines } from '../../lib/plot/svgPaths';
-import type { AxisTicks } from '../../lib/plot/ticks';
+import { getAxisTicks } from '../../lib/plot/ticks';
 import type { PlotFrame } from '../../lib/plot/viewport';
 import { sizes } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 
 interface PlotGridProps {
   frame: PlotFrame;
-  ticks: AxisTicks;
 }
 
-export function PlotGrid({ frame, ticks: { x, y } }: PlotGridProps): ReactElement {
+export function PlotGrid({ frame }: PlotGridProps): ReactElement {
   const { colors } = useTheme();
+  const { x, y } = getAxisTicks(frame);
   const isZero = (value: number): boolean => value === 0;
   const axes = printGridLines(frame, x.major.filter(isZero), y.major.filter(isZero));
   return (

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { printSource } from '../../lib/expression/printSource';
-import type { PlotDefinition } from '../../lib/plot/plotDefinition';
+import type { Curve, PlotDefinition } from '../../lib/plot/plotDefinition';
 import { Formula } from '../formula/Formula';
 import { StepConditions } from '../history/StepConditions';
 import { spacing } from '../ui/tokens';
@@ -12,9 +12,9 @@ import { CURVE_WIDTH, getCurveStyle } from './curveStyles';
 const FONT_SIZE = 19;
 const SWATCH_WIDTH = 28;
 
-function CurveSwatch({ curveIndex }: { curveIndex: number }): ReactElement {
+function CurveSwatch({ curve, curveIndex }: { curve: Curve; curveIndex: number }): ReactElement {
   const { colors } = useTheme();
-  const { color, dashes } = getCurveStyle(curveIndex);
+  const { color, dashes } = getCurveStyle(curveIndex, curve);
   return (
     <Svg aria-hidden width={SWATCH_WIDTH} height={2 * CURVE_WIDTH}>
       <Path
@@ -35,11 +35,11 @@ export const PlotLegend = memo(function PlotLegend({
 }): ReactElement {
   return (
     <View testID="plot-legend" style={styles.legend}>
-      {definition.curves.map(({ label }, index) => (
+      {definition.curves.map((curve, index) => (
         <View key={index} style={styles.entry}>
-          <CurveSwatch curveIndex={index} />
+          <CurveSwatch curve={curve} curveIndex={index} />
           <View style={styles.formula}>
-            <Formula expression={label} fontSize={FONT_SIZE} />
+            <Formula expression={curve.label} fontSize={FONT_SIZE} />
           </View>
         </View>
       ))}

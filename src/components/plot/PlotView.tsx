@@ -32,13 +32,14 @@ export function PlotView({ definition, symbols }: PlotViewProps): ReactElement {
             {sliders.map((slider) => (
               <SymbolSlider key={`${variable} ${slider.name}`} {...slider} onChange={setValue} />
             ))}
-            {definition.variables.length > 1 && (
-              <VariablePicker
-                names={definition.variables}
-                variable={variable}
-                onChange={setVariable}
-              />
-            )}
+            {definition.variables.length > 1 &&
+              !definition.curves.some(({ isImplicit }) => isImplicit) && (
+                <VariablePicker
+                  names={definition.variables}
+                  variable={variable}
+                  onChange={setVariable}
+                />
+              )}
           </ScrollView>
         </Card>
       </View>

@@ -28,6 +28,7 @@ export function TraceReadout({ frame, trace }: TraceReadoutProps): ReactElement 
 
   const color = colors[getCurveStyle(trace.curveIndex).color];
   const isDefined = Number.isFinite(trace.y);
+  const isFilled = isDefined && trace.kind !== 'hole';
   const point = toScreenPoint(frame, { x: trace.x, y: isDefined ? trace.y : 0 });
   const { width, height } = size ?? { width: 0, height: 0 };
   const fitsAbove = point.y > height + READOUT_DISTANCE + spacing.sm;
@@ -44,8 +45,8 @@ export function TraceReadout({ frame, trace }: TraceReadoutProps): ReactElement 
         style={[
           styles.dot,
           {
-            backgroundColor: isDefined ? color : colors.surface,
-            borderColor: isDefined ? colors.surface : color,
+            backgroundColor: isFilled ? color : colors.surface,
+            borderColor: isFilled ? colors.surface : color,
             transform: dotTransform,
           },
         ]}

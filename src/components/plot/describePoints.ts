@@ -7,6 +7,7 @@ export const POINT_KIND_LABELS: Record<MarkedPoint['kind'], string> = {
   intersection: 'Intersection',
   maximum: 'Maximum',
   minimum: 'Minimum',
+  hole: 'Hole',
 };
 
 const MAX_SPOKEN_POINT_COUNT = 8;

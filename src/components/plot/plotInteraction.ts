@@ -1,9 +1,16 @@
 import type { CompiledPlot } from '../../lib/plot/compilePlot';
+import { canReuseDrawing, createDrawnFrame } from '../../lib/plot/drawnFrame';
 import { fitViewport } from '../../lib/plot/fitViewport';
-import { findMarkedPoints, type MarkedPoint } from '../../lib/plot/markedPoints';
-import { findTappedPoint, TOUCH_RADIUS, traceCurve, type TracePoint } from '../../lib/plot/trace';
+import type { MarkedPoint } from '../../lib/plot/markedPoints';
+import { findFramePoints, traceImplicitCurves } from '../../lib/plot/planePoints';
 import {
-  getVisibleInterval,
+  findTappedPoint,
+  TOUCH_RADIUS,
+  traceCurve,
+  type PlotScene,
+  type TracePoint,
+} from '../../lib/plot/trace';
+import {
   isPointVisible,
   panViewport,
   toScreenPoint,
@@ -13,11 +20,9 @@ import {
 import { clamp } from '../../utils/clamp';
 import { getDistance, type Point, type Size } from '../../utils/geometry';
 
-export interface InteractionState {
-  readonly plot: CompiledPlot;
-  readonly frame: PlotFrame;
-  /** Found when a gesture ends, so that a frame of a pan or pinch only redraws the curves. */
-  readonly markedPoints: readonly MarkedPoint[];
+export interface InteractionState extends PlotScene {
+  /** The frame of the grid and the curves. During a gesture it follows `frame` only now and then. */
+  readonly drawnFrame: PlotFrame;
   readonly trace: TracePoint | null;
   /** True while a drag moves the trace along its curve, and not the plane. */
   readonly isTracing: boolean;
@@ -34,71 +39,85 @@ export type InteractionAction =
   | { readonly type: 'selectPoint'; readonly point: MarkedPoint }
   | { readonly type: 'endGesture' | 'reset' };
 
-function updateMarkedPoints(state: InteractionState): InteractionState {
-  const markedPoints = findMarkedPoints(state.plot, getVisibleInterval(state.frame, 'x'));
-  return { ...state, markedPoints };
+type Drawing = Pick<InteractionState, 'drawnFrame' | 'tracedCurves'>;
+
+function createDrawing(plot: CompiledPlot, frame: PlotFrame): Drawing {
+  const drawnFrame = createDrawnFrame(frame);
+  return { drawnFrame, tracedCurves: traceImplicitCurves(plot, drawnFrame) };
+}
+
+/** Draws again only if the gesture has left the drawing. The marked points wait for its end. */
+function followGesture(state: InteractionState): InteractionState {
+  const { plot, frame, drawnFrame } = state;
+  return canReuseDrawing(drawnFrame, frame) ? state : { ...state, ...createDrawing(plot, frame) };
+}
+
+function updateScene(
+  state: Omit<InteractionState, keyof Drawing | 'markedPoints'>,
+): InteractionState {
+  const drawing = createDrawing(state.plot, state.frame);
+  const markedPoints = findFramePoints(state.plot, drawing.tracedCurves, state.frame);
+  return { ...state, ...drawing, markedPoints };
 }
 
 export function createInteractionState(plot: CompiledPlot, size: Size): InteractionState {
   const frame = { width: size.width, height: size.height, ...fitViewport(plot, size) };
-  return updateMarkedPoints({ plot, frame, markedPoints: [], trace: null, isTracing: false });
+  return updateScene({ plot, frame, trace: null, isTracing: false });
 }
 
-/** A free trace keeps its horizontal position. A marked point has moved, and is deselected. */
+/** A free trace on a graph keeps its horizontal position. Any other has moved, and is deselected. */
 function moveTraceTo(plot: CompiledPlot, trace: TracePoint | null): TracePoint | null {
-  if (!trace || trace.kind) return null;
-  return { ...trace, y: plot.functions[trace.curveIndex]?.(trace.x) ?? NaN };
+  const evaluate = trace && !trace.kind && plot.functions[trace.curveIndex];
+  return evaluate ? { ...trace, y: evaluate(trace.x) } : null;
 }
 
 export function reduceInteraction(
   state: InteractionState,
   action: InteractionAction,
 ): InteractionState {
-  const { plot, frame, markedPoints, trace } = state;
+  const { plot, frame, trace } = state;
   const changeFrame = (change: Partial<PlotFrame>): InteractionState => ({
     ...state,
     frame: { ...frame, ...change },
   });
   switch (action.type) {
     case 'setPlot':
-      return updateMarkedPoints({
+      return updateScene({
         ...state,
         plot: action.plot,
         trace: moveTraceTo(action.plot, trace),
       });
     case 'resize':
-      return updateMarkedPoints(changeFrame(action.size));
+      return updateScene(changeFrame(action.size));
     case 'tap':
-      return { ...state, trace: findTappedPoint(plot, frame, markedPoints, action.position) };
+      return { ...state, trace: findTappedPoint(state, action.position) };
     case 'touchDown': {
       const distance = trace ? getDistance(toScreenPoint(frame, trace), action.position) : Infinity;
       return { ...state, isTracing: distance <= TOUCH_RADIUS };
     }
     case 'drag': {
-      if (!trace || !state.isTracing) return changeFrame(panViewport(frame, action.offset));
-      const target = {
-        curveIndex: trace.curveIndex,
-        screenX: clamp(action.position.x, 0, frame.width),
-      };
-      return { ...state, trace: traceCurve(plot, frame, markedPoints, target) };
+      if (!trace || !state.isTracing)
+        return followGesture(changeFrame(panViewport(frame, action.offset)));
+      const touch = { x: clamp(action.position.x, 0, frame.width), y: action.position.y };
+      return { ...state, trace: traceCurve(state, trace.curveIndex, touch) ?? trace };
     }
     case 'pinch':
       return {
-        ...changeFrame(zoomViewport(frame, action.factor, action.position)),
+        ...followGesture(changeFrame(zoomViewport(frame, action.factor, action.position))),
         isTracing: false,
       };
     case 'zoom': {
       const center = { x: frame.width / 2, y: frame.height / 2 };
       const focus = trace && isPointVisible(frame, trace) ? toScreenPoint(frame, trace) : center;
-      return updateMarkedPoints(changeFrame(zoomViewport(frame, action.factor, focus)));
+      return updateScene(changeFrame(zoomViewport(frame, action.factor, focus)));
     }
     case 'selectPoint': {
       const { point } = action;
       const y = isPointVisible(frame, point) ? frame.center.y : point.y;
-      return { ...changeFrame({ center: { x: frame.center.x, y } }), trace: point };
+      return { ...followGesture(changeFrame({ center: { x: frame.center.x, y } })), trace: point };
     }
     case 'endGesture':
-      return updateMarkedPoints(state);
+      return updateScene(state);
     case 'reset':
       return createInteractionState(plot, frame);
   }

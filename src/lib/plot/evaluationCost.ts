@@ -2,9 +2,12 @@ import { isSeries } from '../expression/binders';
 import type { Expression } from '../expression/expression';
 import { getChildren } from '../expression/path';
 import { getLiteralValue } from '../operations/nodes';
+import type { Curve } from './plotDefinition';
 
 /** A curve is evaluated some hundred times in each frame. */
 const MAX_OPERATION_COUNT = 2000;
+/** An implicit curve is evaluated at about 15,000 points. */
+const MAX_IMPLICIT_OPERATION_COUNT = 200;
 /** The largest value of a slider, which stands for a limit that is not a number. */
 const SYMBOLIC_TERM_COUNT = 20;
 
@@ -19,7 +22,7 @@ function countOperations(node: Expression): number {
   return isSeries(node) ? count * getTermCount(node) : count;
 }
 
-/** Whether drawing `body` would block the screen. */
-export function isTooCostly(body: Expression): boolean {
-  return countOperations(body) > MAX_OPERATION_COUNT;
+/** Whether drawing the curve would block the screen. */
+export function isTooCostly({ body, isImplicit }: Curve): boolean {
+  return countOperations(body) > (isImplicit ? MAX_IMPLICIT_OPERATION_COUNT : MAX_OPERATION_COUNT);
 }

@@ -1,5 +1,6 @@
 import type { Size } from '../../utils/geometry';
 import type { CompiledPlot } from './compilePlot';
+import { fitPlaneViewport } from './fitPlaneViewport';
 import {
   getBounds,
   getCenter,
@@ -129,6 +130,7 @@ function fitVertically(
 
 /** A first window that shows the marked points nearest to the origin, and the curves around them. */
 export function fitViewport(plot: CompiledPlot, { width, height }: Size): PlotViewport {
+  if (plot.implicitFunctions.length > 0) return fitPlaneViewport(plot, { width, height });
   const points = findFramedPoints(plot);
   const horizontal = fitHorizontally(plot, points);
   const vertical = fitVertically(plot, points, horizontal);

@@ -56,6 +56,26 @@ describe('findMarkedPoints', () => {
     },
   );
 
+  it.each([
+    ['(x**2 - 1)/(x - 1)', 1, 2],
+    ['(x**2 - 2)/(x - sqrt(2))', Math.SQRT2, 2 * Math.SQRT2],
+    ['sin(x)/x', 0, 1],
+    ['(x - sin(x))/x**3', 0, 1 / 6],
+    ['x/x', 0, 1],
+    ['x**2/Abs(x)', 0, 0],
+  ])('marks the hole of %s, and nothing else there', (source, x, y) => {
+    expect(findPoints(source).filter((point) => Math.abs(point.x - x) < 0.1)).toMatchObject([
+      { kind: 'hole', x: expect.closeTo(x, 6), y: expect.closeTo(y, 4) },
+    ]);
+  });
+
+  it.each(['1/x', '1/x**2', 'Abs(x)/x', 'sin(1/x)', 'log(1/x**2)', 'sqrt(x)*x/x', 'exp(1/x)'])(
+    'marks no hole where %s has no limit',
+    (source) => {
+      expect(findPoints(source).map(({ kind }) => kind)).not.toContain('hole');
+    },
+  );
+
   it('finds turning points', () => {
     expect(findPoints('x**3 - 3*x + 200')).toMatchObject([
       { kind: 'maximum', x: -1, y: 202 },

@@ -31,6 +31,26 @@ describe('definePlot', () => {
     expect(definePlot(parseSource(source)).curves[0]!.shadedSide).toBe(expected);
   });
 
+  it.each(['2*x + 3*y < 6', 'x**2 + y**2 < 4', 'x = y**2', 'x = 2, y = x + 1'])(
+    'gives y no slider in %s',
+    (source) => {
+      expect(definePlot(parseSource(source)).variables).toEqual(['x']);
+    },
+  );
+
+  it.each([
+    ['x + y < 1', 'excluded'],
+    ['x + y >= 1', 'included'],
+    ['x + y = 1', undefined],
+  ])('tells whether the boundary of %s belongs to it', (source, expected) => {
+    expect(definePlot(parseSource(source)).curves[0]!.boundary).toBe(expected);
+  });
+
+  it('restricts the curve of an equation by the inequalities beside it', () => {
+    const { conditions } = definePlot(parseSource('y = x**2, 0 < x < 3'));
+    expect(conditions.map(printSource)).toEqual(['0 < x < 3']);
+  });
+
   it.each([
     ['a*x + b', 'x'],
     ['f(a) = a*x', 'a'],

@@ -1,8 +1,10 @@
 import type { Point } from '../../utils/geometry';
 import type { CompiledPlot } from './compilePlot';
+import type { TracedCurve } from './planePoints';
 import type { Curve } from './plotDefinition';
 import { sampleCurve, sampleIntervals, sampleSequence, type Polyline } from './sampleCurve';
-import { toScreenX, toScreenY, type PlotFrame } from './viewport';
+import { traceRegion, type Contour } from './traceContour';
+import { toScreenPoint, toScreenX, toScreenY, type PlotFrame } from './viewport';
 
 /** SVG path data. On a phone every SVG element is a native view, so shapes share one path. */
 export interface CurvePaths {
@@ -36,15 +38,22 @@ export function printGridLines(
   ].join('');
 }
 
-/** Vertical bands over the solutions of an inequality. */
-export function printSolutionBands({ isSolution }: CompiledPlot, frame: PlotFrame): string {
+function printContours(contours: readonly Contour[], frame: PlotFrame): string {
+  return contours
+    .map((contour) => printPolyline(contour.map((point) => toScreenPoint(frame, point))))
+    .join('');
+}
+
+/** The solutions of an inequality: a region of the plane, or vertical bands for one variable. */
+export function printSolutions({ isSolution, isInRegion }: CompiledPlot, frame: PlotFrame): string {
+  if (isInRegion) return printContours(traceRegion(isInRegion, frame), frame);
   const intervals = isSolution ? sampleIntervals(isSolution, frame) : [];
   return intervals.map(({ min, max }) => `M${min} 0H${max}V${frame.height}H${min}z`).join('');
 }
 
 const SEQUENCE_DOT_RADIUS = 2;
 
-export function printCurves(
+export function printGraphs(
   { functions, isDiscrete }: CompiledPlot,
   curves: readonly Curve[],
   frame: PlotFrame,
@@ -66,6 +75,10 @@ export function printCurves(
       isVisible: polylines.some((polyline) => crossesCanvas(polyline, frame)),
     };
   });
+}
+
+export function printImplicitCurve({ contours }: TracedCurve, frame: PlotFrame): CurvePaths {
+  return { line: printContours(contours, frame), shading: '', isVisible: contours.length > 0 };
 }
 
 function crossesCanvas(polyline: Polyline, { height }: PlotFrame): boolean {

@@ -1,12 +1,9 @@
-import { compileSourcePlot, TEST_FRAME } from '../../../test/support/plotFixtures';
-import { findMarkedPoints } from './markedPoints';
+import { createScene, TEST_FRAME } from '../../../test/support/plotFixtures';
 import { findTappedPoint, formatCoordinates } from './trace';
-import { getVisibleInterval, toScreenPoint } from './viewport';
+import { toScreenPoint } from './viewport';
 
 function tapAt(source: string, x: number, y: number) {
-  const plot = compileSourcePlot(source);
-  const points = findMarkedPoints(plot, getVisibleInterval(TEST_FRAME, 'x'));
-  return findTappedPoint(plot, TEST_FRAME, points, toScreenPoint(TEST_FRAME, { x, y }));
+  return findTappedPoint(createScene(source), toScreenPoint(TEST_FRAME, { x, y }));
 }
 
 describe('findTappedPoint', () => {
@@ -16,6 +13,14 @@ describe('findTappedPoint', () => {
 
   it('selects a round position on the nearest curve', () => {
     expect(tapAt('x = 3', -2.01, 2.8)).toEqual({ curveIndex: 1, x: -2, y: 3 });
+  });
+
+  it('selects a point of an implicit curve', () => {
+    expect(tapAt('x**2 + y**2 = 25', 3.1, -4.13)).toEqual({ curveIndex: 0, x: 3, y: -4 });
+  });
+
+  it('selects a point of a vertical line', () => {
+    expect(tapAt('x = 2, y = x + 1', 2.1, -3.01)).toEqual({ curveIndex: 1, x: 2, y: -3 });
   });
 
   it('returns null far from every curve', () => {

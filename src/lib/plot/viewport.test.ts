@@ -50,6 +50,11 @@ describe('fitViewport', () => {
     ['sqrt(x - 500)', 500, 0],
     ['x**2 + 1000', 0, 1000],
     ['y = 300', 0, 300],
+    ['x**2 + y**2 = 400', -20, 0],
+    ['(x - 30)**2 + (y - 40)**2 = 100', 40, 50],
+    ['x + y = 100, x - y = 2', 51, 49],
+    ['x + y = 1, 2*x + y = 60', 59, -58],
+    ['x*y = 1', 1, 1],
   ])('shows %s around (%d, %d)', (source, x, y) => {
     expect(isPointVisible(fitSource(source), { x, y })).toBe(true);
   });
