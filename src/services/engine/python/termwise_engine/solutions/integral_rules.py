@@ -164,11 +164,18 @@ def _search_method(integrand: Any, variable: Symbol, log: StepLog) -> Method:
         case rules.ConstantTimesRule():
             return ConstantMultiple(rule.constant, rule.other)
         case rules.URule():
-            return Substitution(rule.u_var, rule.u_func, rule.substep.integrand)
+            return Substitution(rule.u_var, rule.u_func, _get_integrand(rule.substep))
         case rules.RewriteRule():
             return Rearrangement(_describe_rewrite(rule), rule.rewritten)
         case _:
             return rule
+
+
+def _get_integrand(rule: rules.Rule) -> Any:
+    """The integrand in `rule.variable`. SymPy records that of a shift in the shifted variable."""
+    if isinstance(rule, rules.URule):
+        return rule.integrand.subs(rule.u_var, rule.u_func).cancel()
+    return rule.integrand
 
 
 def _select_rule(rule: rules.Rule, log: StepLog) -> rules.Rule:
