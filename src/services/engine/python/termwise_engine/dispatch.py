@@ -11,8 +11,9 @@ from .errors import describe_error
 from .functions.handler import run_function
 from .solutions.handler import list_solution_steps
 from .transforms.handler import apply_transform
+from .worked_steps.handler import list_worked_steps
 
-Handler = Callable[[dict[str, Any], RequestContext], dict[str, Any]]
+Handler = Callable[[Any, RequestContext], object]
 
 HANDLERS: dict[str, Handler] = {
     "applyTransform": apply_transform,
@@ -20,6 +21,7 @@ HANDLERS: dict[str, Handler] = {
     "findConditions": find_conditions,
     "findSigns": find_signs,
     "listSolutionSteps": list_solution_steps,
+    "listWorkedSteps": list_worked_steps,
     "runFunction": run_function,
 }
 

@@ -1,0 +1,6 @@
+"""Every method. The first that accepts a problem and has steps for it is the default."""
+
+from .rules import Method
+from .topics import expression_methods
+
+METHODS: tuple[Method, ...] = (*expression_methods.METHODS,)

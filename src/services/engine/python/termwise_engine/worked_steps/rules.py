@@ -1,0 +1,101 @@
+"""The form of a rule, and the ways to write one."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+
+from .context import Context
+from .formula.patterns import fill, list_matches
+from .formula.source import quote
+from .formula.tree import Node
+
+
+class NoStepsError(Exception):
+    """The problem needs a method that has no steps here."""
+
+
+@dataclass(frozen=True)
+class Step:
+    """Text is for the user, and has source between dollar signs: see `quote`."""
+
+    result: Node
+    title: str
+    """What to do, as a short imperative."""
+    hint: str = ""
+    """A sentence that helps to take the step, without giving its result away."""
+    conditions: tuple[Node, ...] = ()
+    """What holds from here on. One about a new name ends when that name leaves the line."""
+    working: str = ""
+    """A side calculation, shown with the result."""
+    is_equivalent: bool = True
+    """False if the step makes something new, as differentiating both sides does."""
+
+
+Rule = Callable[[Node, Context], Step | list[Step] | None]
+"""Rewrites one node, or returns None. A list holds consecutive results for that node."""
+
+
+@dataclass(frozen=True)
+class RootRule:
+    """Marks a rule that applies to the whole line only, and not to its parts."""
+
+    rule: Rule
+
+    def __call__(self, node: Node, context: Context) -> Step | list[Step] | None:
+        return self.rule(node, context)
+
+
+Table = Sequence[Rule]
+"""Rules in order of preference: the first that applies anywhere in the line makes the step."""
+
+
+@dataclass(frozen=True, eq=False)
+class Method:
+    """One way to work a kind of problem, from its first line or from any later one."""
+
+    id: str
+    label: str
+    accepts: Callable[[Node, Context], bool]
+    """Whether the method suits a first line."""
+    rules: Table
+    is_finished: Callable[[Node, Context], bool] = lambda _line, _context: True
+    """Whether a line to which no rule applies is an answer."""
+
+
+def rewrite(
+    pattern: str,
+    template: str,
+    title: str,
+    hint: str = "",
+    *,
+    where: Callable[..., object] | None = None,
+    positive: str = "",
+) -> Rule:
+    """Return the rule that turns `pattern` into `template`.
+
+    `title` and `hint` may name a wildcard: "Divide by {a}". `where` gets the context, and the
+    wildcards as keywords. `positive` lists the one-letter wildcards that must be positive.
+    """
+
+    def apply_rule(node: Node, context: Context) -> Step | None:
+        for match in list_matches(pattern, node):
+            bindings = match.bindings
+            if where and not where(context, **bindings):
+                continue
+            operands = [bindings[name] for name in positive]
+            if any(context.compute(operand).is_positive is False for operand in operands):
+                continue
+            quoted = {name: quote(value) for name, value in bindings.items()}
+            return Step(
+                match.replace_with(fill(template, **bindings)),
+                title.format_map(quoted),
+                hint.format_map(quoted),
+                context.require_positive(*operands),
+            )
+        return None
+
+    return apply_rule
+
+
+def restrict(rule: Rule, accepts: Callable[[Node], bool]) -> Rule:
+    """Return `rule` for the nodes that `accepts` is true of."""
+    return lambda node, context: rule(node, context) if accepts(node) else None

@@ -1,0 +1,1 @@
+"""The rules of each topic, and the methods that order them."""

@@ -1,0 +1,265 @@
+"""Fractions, of numbers and of polynomials."""
+
+from functools import reduce
+
+from sympy import Expr, factor_list, gcd, ilcm, lcm
+
+from ..context import Context
+from ..formula.shapes import (
+    has_brackets,
+    has_plus_minus,
+    is_constant,
+    is_literal,
+    is_rational,
+    list_fraction_factors,
+)
+from ..formula.source import quote
+from ..formula.tree import (
+    ONE,
+    Node,
+    apply_sign,
+    create_fraction,
+    create_integer,
+    create_negation,
+    create_power,
+    create_product,
+    create_quotient,
+    create_sum,
+    is_sum,
+    list_factors,
+    list_terms,
+    split_power,
+    split_quotient,
+    split_sign,
+    walk,
+)
+from ..rules import Step
+
+_COMMON_DENOMINATOR_HINT = "Find the lowest common multiple of the denominators."
+
+
+def convert_mixed_number(node: Node, context: Context) -> Step | None:
+    if node.kind != "mixedNumber":
+        return None
+    value = context.compute(node)
+    return Step(
+        create_quotient(create_integer(value.p), create_integer(value.q)),
+        "Write the mixed number as an improper fraction",
+        "Multiply the whole number by the denominator, and add the numerator.",
+    )
+
+
+def divide_by_fraction(node: Node, _context: Context) -> Step | None:
+    if node.kind != "quotient" or split_quotient(node.children[1])[1] == ONE:
+        return None
+    dividend, divisor = node.children
+    is_negative, magnitude = split_sign(divisor)
+    reciprocal = apply_sign(is_negative, create_quotient(*reversed(magnitude.children)))
+    hint = "To divide by a fraction, turn it upside down and multiply."
+    return Step(create_product([dividend, reciprocal]), "Multiply by the reciprocal", hint)
+
+
+def multiply_fractions(node: Node, _context: Context) -> Step | None:
+    """Join the factors under one bar. `2/3*x` is left as it is: its fraction is a coefficient."""
+    if node.kind not in ("product", "quotient"):
+        return None
+    above, below = list_fraction_factors(node)
+    pairs = [split_quotient(factor) for factor in above]
+    fractions = [factor for factor in above if split_quotient(factor)[1] != ONE]
+    is_coefficient = all(map(is_rational, fractions)) and not all(map(is_rational, above))
+    if not fractions or (is_coefficient and not below):
+        return None
+    numerator = create_product(top for top, _ in pairs)
+    denominator = create_product([*(bottom for _, bottom in pairs), *below])
+    hint = "Multiply the numerators, and multiply the denominators."
+    return Step(create_fraction(numerator, denominator), "Write it as one fraction", hint)
+
+
+def cancel_numbers(node: Node, context: Context) -> Step | None:
+    """Divide the numerator and the denominator by the number that is a factor of both."""
+    if node.kind != "quotient":
+        return None
+    above, below = list_fraction_factors(node)
+    if not (above and below and is_literal(above[0]) and is_literal(below[0])):
+        return None
+    top, bottom = context.compute(above[0]), context.compute(below[0])
+    ratio = top / bottom
+    if (ratio.p, ratio.q) == (top, bottom):
+        return None
+    numerator = create_product([create_integer(ratio.p), *above[1:]])
+    denominator = create_product([create_integer(ratio.q), *below[1:]])
+    divisor = abs(top / ratio.p)
+    title = f"Cancel the common factor {quote(context.write(divisor))}"
+    if not divisor.is_Integer or divisor == 1:
+        title = "Simplify the fraction"
+    hint = "Divide the numerator and the denominator by the same number."
+    return Step(create_fraction(numerator, denominator), title, hint)
+
+
+def cancel_number_from_terms(node: Node, context: Context) -> Step | None:
+    """`(4 ± 2*sqrt(3))/2` is `2 ± sqrt(3)`."""
+    if node.kind != "quotient" or not is_sum(node.children[0]) or not is_literal(node.children[1]):
+        return None
+    numerator, denominator = node.children
+    if any(has_brackets(term) or has_plus_minus(term) for term in numerator.children):
+        return None
+    values = [context.abstract(term) for term in (*numerator.children, denominator)]
+    divisor = reduce(gcd, (value.as_coeff_Mul()[0] for value in values))
+    if not divisor.is_Integer or divisor < 2:
+        return None
+    *terms, bottom = (context.write(value / divisor) for value in values)
+    return Step(
+        create_quotient(numerator._replace(children=tuple(terms)), bottom),
+        f"Cancel the common factor {quote(divisor)}",
+        "Divide every term of the numerator, and the denominator, by the same number.",
+    )
+
+
+def add_like_fractions(node: Node, context: Context) -> Step | None:
+    if not is_sum(node) or has_plus_minus(node):
+        return None
+    numerators, denominators = zip(*map(split_quotient, list_terms(node)), strict=True)
+    if len(set(denominators)) > 1 or denominators[0] == ONE:
+        return None
+    numerator = create_sum(
+        # A subtracted numerator keeps its brackets.
+        create_negation(term.children[0]) if sign == "-" else term.children[0]
+        for sign, term in zip(node.operators, node.children, strict=True)
+    )
+    if all(map(is_literal, numerators)):
+        numerator = context.write(context.compute(numerator))
+    elif is_literal(denominators[0]) and not _are_worth_joining(node, context):
+        return None
+    verb = {"+": "Add", "-": "Subtract"}.get("".join(set(node.operators[1:])), "Combine")
+    result = create_fraction(numerator, denominators[0])
+    return Step(result, f"{verb} the numerators", "The denominator stays the same.")
+
+
+def _are_worth_joining(node: Node, context: Context) -> bool:
+    """False for `x**2/2 + x/3`, which is a polynomial in its usual form."""
+    fractions = [split_quotient(term) for term in list_terms(node)]
+    like_parts = {context.abstract(term).as_coeff_Mul()[1] for term in node.children}
+    return any(
+        not is_constant(bottom) or (bottom != ONE and (has_brackets(top) or len(like_parts) == 1))
+        for top, bottom in fractions
+    )
+
+
+def find_numeric_denominator(node: Node, context: Context) -> Step | None:
+    if not is_sum(node) or not all(map(is_rational, list_terms(node))):
+        return None
+    values = [context.compute(term) for term in list_terms(node)]
+    denominator = ilcm(*(value.q for value in values))
+    terms = [
+        create_fraction(create_integer(value * denominator), create_integer(denominator))
+        for value in values
+    ]
+    title = f"Use the common denominator {quote(denominator)}"
+    return Step(create_sum(terms), title, _COMMON_DENOMINATOR_HINT)
+
+
+def write_factored(value: Expr, context: Context) -> Node:
+    """Write each factor by itself, since SymPy would multiply out `2*(x + 1)`."""
+    coefficient, factors = factor_list(value) if value.free_symbols else (value, [])
+    powers = [create_power(context.write(base), create_integer(count)) for base, count in factors]
+    powers.sort(key=lambda power: is_sum(split_power(power)[0]))
+    return create_product([context.write(coefficient), *powers])
+
+
+def is_polynomial(node: Node, context: Context) -> bool:
+    """Whether `node` is a polynomial in its symbols and its atoms."""
+    if has_plus_minus(node) or any(part.kind == "quotient" for part in list_factors(node)):
+        return False
+    return context.abstract(node).as_numer_denom()[1].is_Number
+
+
+def factor_denominators(node: Node, context: Context) -> Node:
+    """Return the sum `node` with each denominator that has several factors written as a product."""
+
+    def factor_term(term: Node) -> Node:
+        numerator, denominator = split_quotient(term)
+        if not is_sum(denominator) or not is_polynomial(denominator, context):
+            return term
+        is_negative, factored = split_sign(write_factored(context.abstract(denominator), context))
+        if is_sum(factored):
+            return term
+        return apply_sign(is_negative, create_fraction(numerator, factored))
+
+    return create_sum(map(factor_term, list_terms(node)))
+
+
+def find_common_denominator(node: Node, context: Context) -> Step | None:
+    if not is_sum(node) or has_plus_minus(node) or not _are_worth_joining(node, context):
+        return None
+    fractions = [split_quotient(term) for term in list_terms(node)]
+    if not all(is_polynomial(part, context) for fraction in fractions for part in fraction):
+        return None
+    if (factored := factor_denominators(node, context)) != create_sum(list_terms(node)):
+        return Step(factored, "Factor the denominators", "That shows which factors they share.")
+    common = reduce(lcm, (context.abstract(bottom) for _, bottom in fractions))
+    denominator = split_sign(write_factored(common, context))[1]
+    terms = [
+        create_fraction(multiply_numerator(top, bottom, denominator, context), denominator)
+        for top, bottom in fractions
+    ]
+    title = f"Use the common denominator {quote(denominator)}"
+    return Step(create_sum(terms), title, _COMMON_DENOMINATOR_HINT)
+
+
+def multiply_numerator(top: Node, bottom: Node, multiple: Node, context: Context) -> Node:
+    """Return `top/bottom` times `multiple`, a multiple of `bottom`, without expanding brackets."""
+    missing = write_factored(
+        (context.abstract(multiple) / context.abstract(bottom)).cancel(), context
+    )
+    (is_top_negative, first), (is_missing_negative, second) = split_sign(top), split_sign(missing)
+    factors = list_factors(first) + list_factors(second)
+    brackets = [factor for factor in factors if has_brackets(factor)]
+    monomial = create_product(factor for factor in factors if not has_brackets(factor))
+    product = create_product([context.write(context.abstract(monomial)), *brackets])
+    return apply_sign(is_top_negative != is_missing_negative, product)
+
+
+def cancel_equal_factors(node: Node, context: Context) -> Step | None:
+    if node.kind != "quotient":
+        return None
+    above, below = list_fraction_factors(node)
+    shared: list[Node] = []
+    for factor in list(above):
+        if factor in below and not is_literal(factor):
+            shared.append(factor)
+            above.remove(factor)
+            below.remove(factor)
+    if not shared:
+        return None
+    common = create_product(shared)
+    return Step(
+        create_fraction(create_product(above), create_product(below)),
+        f"Cancel the common factor {quote(common)}",
+        "It is a factor of both the numerator and the denominator.",
+        () if has_plus_minus(common) else context.require_nonzero(common),
+    )
+
+
+def factor_to_cancel(node: Node, context: Context) -> Step | None:
+    if node.kind != "quotient" or not any(map(is_sum, walk(node))) or is_constant(node):
+        return None
+    if not all(is_polynomial(part, context) for part in node.children):
+        return None
+    values = [context.abstract(part) for part in node.children]
+    divisor = gcd(*values)
+    if divisor.is_Number and (not divisor.is_Integer or divisor == 1):
+        return None
+    (is_top_negative, top), (is_bottom_negative, bottom) = (
+        split_sign(write_factored(value, context)) for value in values
+    )
+    names = [
+        name
+        for name, old, new in zip(
+            ("numerator", "denominator"), node.children, (top, bottom), strict=True
+        )
+        if old != new
+    ]
+    result = apply_sign(is_top_negative != is_bottom_negative, create_quotient(top, bottom))
+    return Step(
+        result, f"Factor the {' and the '.join(names)}", "Look for a factor that they share."
+    )

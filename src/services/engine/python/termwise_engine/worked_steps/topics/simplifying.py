@@ -1,0 +1,86 @@
+"""The order in which a teacher simplifies an expression."""
+
+from ..context import Context
+from ..formula.shapes import TRIGONOMETRIC_NAMES, is_constant
+from ..formula.source import quote
+from ..formula.tree import Node, has_call, is_call
+from ..rules import Step, Table, restrict
+from ..strategy import condense
+from . import expanding, fractions, logarithms, numbers, powers, roots
+
+_INVERSE_NAMES = ("asin", "acos", "atan")
+
+
+def evaluate_special_angle(node: Node, context: Context) -> Step | None:
+    names = TRIGONOMETRIC_NAMES + _INVERSE_NAMES
+    if not is_call(node, *names) or not is_constant(node):
+        return None
+    value = context.write(context.compute(node))
+    if has_call(value, *names):
+        return None
+    return Step(value, "Use the exact values", f"Find {quote(node)} on the unit circle.")
+
+
+ARITHMETIC: Table = (
+    numbers.convert_percentage,
+    fractions.convert_mixed_number,
+    *logarithms.INVERSE_RULES,
+    roots.extract_perfect_powers,
+    powers.evaluate_exponent,
+    numbers.add_within_brackets,
+    *numbers.NEUTRAL_NUMBER_RULES,
+    powers.apply_zero_exponent,
+    roots.raise_root,
+    roots.evaluate_root,
+    evaluate_special_angle,
+    numbers.expand_factorial,
+    powers.multiply_exponents,
+    powers.raise_each_factor,
+    restrict(powers.add_exponents, is_constant),
+    restrict(powers.subtract_exponents, is_constant),
+    powers.invert_fraction_base,
+    powers.evaluate_power,
+    fractions.add_like_fractions,
+    numbers.divide_numbers,
+    fractions.divide_by_fraction,
+    fractions.multiply_fractions,
+    numbers.multiply_numbers,
+    powers.add_exponents,
+    numbers.simplify_signs,
+    numbers.add_numbers,
+    numbers.drop_zero_terms,
+    fractions.cancel_numbers,
+    powers.subtract_exponents,
+    numbers.simplify_fraction_signs,
+    fractions.find_numeric_denominator,
+    powers.remove_negative_exponents,
+    powers.write_power_as_root,
+    numbers.evaluate_absolute_value,
+    logarithms.write_argument_as_power,
+    logarithms.change_base,
+    roots.multiply_roots,
+    roots.divide_roots,
+    roots.split_radicand,
+    roots.split_root_of_fraction,
+)
+"""Works out numbers and tidies single terms. It leaves brackets and like terms alone."""
+
+COLLECT: Table = (*ARITHMETIC, expanding.collect_like_terms, fractions.cancel_number_from_terms)
+
+EXPAND: Table = (*COLLECT, *expanding.EXPAND_BRACKETS)
+
+SIMPLIFY: Table = (
+    *ARITHMETIC,
+    fractions.cancel_equal_factors,
+    powers.write_roots_as_powers,
+    fractions.find_common_denominator,
+    expanding.collect_like_terms,
+    *expanding.EXPAND_BRACKETS,
+    fractions.cancel_number_from_terms,
+    fractions.factor_to_cancel,
+    roots.rationalize_denominator,
+    logarithms.combine_logarithms,
+)
+
+tidy_up = condense("Simplify", COLLECT)
+"""For a longer solution, in which arithmetic and like terms are routine."""
