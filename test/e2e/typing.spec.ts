@@ -111,7 +111,9 @@ test.describe('the keypad', () => {
   test('fills the placeholders of a template with the arrow', async ({ page }) => {
     await startSession(page);
     await selectKeypadTab(page, 'Calculus');
-    await tapKeys(page, 'Definite integral', 'x', 'Move right', '0', 'Move right', 'Infinity');
+    await tapKeys(page, 'Definite integral', 'x', 'Move right', '0', 'Move right');
+    await selectKeypadTab(page, 'Calculus');
+    await tapKeys(page, 'Infinity');
     await expectSource(page, 'Integral(x, (x, 0, oo))');
   });
 

@@ -7,14 +7,14 @@ interface KeyGridProps {
   rowCount: number;
 }
 
-/** Fills its container with `rowCount` rows of equal keys. */
+/** Fills its container with `rowCount` rows of keys. Any longer rows are the first. */
 export function KeyGrid({ keys, rowCount }: KeyGridProps): ReactElement {
-  const columnCount = Math.ceil(keys.length / rowCount);
+  const getRowStart = (rowIndex: number): number => Math.ceil((rowIndex * keys.length) / rowCount);
   return (
     <View style={styles.grid}>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {keys.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)}
+          {keys.slice(getRowStart(rowIndex), getRowStart(rowIndex + 1))}
         </View>
       ))}
     </View>

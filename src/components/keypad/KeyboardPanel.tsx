@@ -1,123 +1,26 @@
-import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStores, useTypingStore } from '../app/AppContext';
-import { sizes, spacing } from '../ui/tokens';
-import { ControlKeys } from './ControlKeys';
-import type { KeyDefinition } from './keyDefinition';
-import { KeyGrid } from './KeyGrid';
-import { useKeypadColors } from './keypadColors';
-import { KEY_GAP, MAX_KEYPAD_WIDTH, useKeypadMetrics } from './keypadMetrics';
-import { KeyRolloverArea } from './KeyRolloverArea';
-import { KeypadPage } from './KeypadPage';
-import { KeypadTabs, type KeyboardTab, type KeypadTab } from './KeypadTabs';
-import { MathKey } from './MathKey';
-import { MATH_ROW_KEYS } from './mathKeys';
-import { usePressKey } from './usePressKey';
+import { memo, type ReactElement } from 'react';
+import { useServices, useStores, useTypingStore } from '../app/AppContext';
+import { Keypad } from './Keypad';
 
-const ALL_TABS = [
-  'numbers',
-  'functions',
-  'calculus',
-  'matrix',
-  'latin',
-  'greek',
-  'system',
-] as const;
-const SYSTEM_KEYBOARD_TABS = ['numbers', 'system'] as const;
-/** After one of their keys, the user's next key is almost always a digit or a variable. */
-const ONE_KEY_TABS: readonly KeypadTab[] = ['functions', 'calculus', 'matrix'];
-
-/** The room for the system keyboard, or for the home bar when that keyboard is hidden. */
-function BottomSpacer(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  const { height } = useReanimatedKeyboardAnimation();
-  const style = useAnimatedStyle(() => ({ height: Math.max(-height.value, bottom) + KEY_GAP }));
-  return <Animated.View style={style} />;
-}
-
-/** The keypad, or the math row above the system keyboard. Keystrokes do not re-render it. */
+/** The Editor's keypad. Keystrokes do not re-render it. */
 export const KeyboardPanel = memo(function KeyboardPanel(): ReactElement {
-  const colors = useKeypadColors();
-  const { left, right } = useSafeAreaInsets();
-  const { isWide, rowHeight, rowCount } = useKeypadMetrics();
-  const { requestFocus, setKeyboard } = useStores().typing.getState();
-  const isSystem = useTypingStore((state) => state.keyboard === 'system');
-  const [tab, setTab] = useState<KeypadTab>('numbers');
-  const pressKey = usePressKey();
+  const { haptics } = useServices();
+  const { pressKey, requestFocus, setKeyboard, submitTyping } = useStores().typing.getState();
+  const keyboard = useTypingStore((state) => state.keyboard);
 
-  function selectTab(nextTab: KeyboardTab): void {
-    setKeyboard(nextTab === 'system' ? 'system' : 'keypad');
-    if (nextTab !== 'system') setTab(nextTab);
+  function handleDone(): void {
+    if (submitTyping()) haptics.signalCommit();
   }
 
-  function handlePress({ command }: KeyDefinition): void {
-    pressKey(command);
-    if (ONE_KEY_TABS.includes(tab)) setTab('numbers');
-  }
-
-  const mathKeys = MATH_ROW_KEYS.map((definition) => (
-    <MathKey key={definition.label} definition={definition} onPress={handlePress} />
-  ));
   return (
-    // A press that moves the focus into the panel hands it back to the field that is being typed in.
-    <View
-      testID="keypad"
-      tabIndex={-1}
+    <Keypad
+      keyboard={keyboard}
+      enterLabel="Enter"
+      onKey={pressKey}
+      onDone={handleDone}
+      onEnter={handleDone}
+      onKeyboardChange={setKeyboard}
       onFocus={requestFocus}
-      style={[
-        styles.panel,
-        { backgroundColor: colors.panel, borderTopColor: colors.edge },
-        // The background extends to the window's edges, and the keys stay in the safe area.
-        {
-          marginLeft: -left,
-          marginRight: -right,
-          paddingLeft: left + KEY_GAP,
-          paddingRight: right + KEY_GAP,
-        },
-      ]}
-    >
-      <KeyRolloverArea style={[styles.content, !isWide && styles.narrowContent]}>
-        <View style={isWide && styles.row}>
-          <View style={[styles.row, isWide && styles.wideTabs]}>
-            <KeypadTabs
-              tabs={isSystem ? SYSTEM_KEYBOARD_TABS : ALL_TABS}
-              selectedTab={isSystem ? 'system' : tab}
-              onSelect={selectTab}
-            />
-            {isSystem && <ControlKeys shape="row" />}
-          </View>
-          <View style={isWide ? styles.fill : { height: isSystem ? sizes.touchTarget : rowHeight }}>
-            <KeyGrid keys={mathKeys} rowCount={1} />
-          </View>
-        </View>
-        {!isSystem && (
-          <View style={[styles.row, { height: rowCount * rowHeight }]}>
-            <View style={styles.page}>
-              <KeypadPage tab={tab} onPress={handlePress} />
-            </View>
-            <ControlKeys shape={isWide ? 'square' : 'column'} />
-          </View>
-        )}
-      </KeyRolloverArea>
-      <BottomSpacer />
-    </View>
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  panel: {
-    alignItems: 'center',
-    borderTopWidth: sizes.border,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-  content: { width: '100%' },
-  narrowContent: { maxWidth: MAX_KEYPAD_WIDTH },
-  row: { flexDirection: 'row' },
-  fill: { flex: 1 },
-  wideTabs: { flex: 1, minWidth: ALL_TABS.length * sizes.touchTarget + spacing.lg },
-  page: { flex: 6 },
 });

@@ -11,17 +11,19 @@ import { MatrixPage } from './MatrixPage';
 
 interface KeypadPageProps {
   tab: KeypadTab;
+  /** The last key of every page. */
+  doneKey: ReactElement;
   onPress: (definition: KeyDefinition) => void;
 }
 
-export function KeypadPage({ tab, onPress }: KeypadPageProps): ReactElement {
+export function KeypadPage({ tab, doneKey, onPress }: KeypadPageProps): ReactElement {
   const { isWide, rowCount } = useKeypadMetrics();
 
   function renderGrid(definitions: readonly KeyDefinition[]): ReactElement {
     const keys = definitions.map((definition) => (
       <MathKey key={definition.label} definition={definition} onPress={onPress} />
     ));
-    return <KeyGrid keys={keys} rowCount={rowCount} />;
+    return <KeyGrid keys={[...keys, doneKey]} rowCount={rowCount} />;
   }
 
   switch (tab) {
@@ -32,10 +34,10 @@ export function KeypadPage({ tab, onPress }: KeypadPageProps): ReactElement {
     case 'calculus':
       return renderGrid(CALCULUS_KEYS);
     case 'matrix':
-      return <MatrixPage onPress={onPress} />;
+      return <MatrixPage doneKey={doneKey} onPress={onPress} />;
     case 'latin':
-      return <LetterPage key={tab} listKeys={listLatinKeys} onPress={onPress} />;
+      return <LetterPage key={tab} listKeys={listLatinKeys} doneKey={doneKey} onPress={onPress} />;
     case 'greek':
-      return <LetterPage key={tab} listKeys={listGreekKeys} onPress={onPress} />;
+      return <LetterPage key={tab} listKeys={listGreekKeys} doneKey={doneKey} onPress={onPress} />;
   }
 }

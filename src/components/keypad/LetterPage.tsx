@@ -10,11 +10,12 @@ import { MathKey } from './MathKey';
 
 interface LetterPageProps {
   listKeys: (isShifted: boolean) => KeyDefinition[];
+  doneKey: ReactElement;
   onPress: (definition: KeyDefinition) => void;
 }
 
 /** An alphabet with a Shift key that applies to the next letter. */
-export function LetterPage({ listKeys, onPress }: LetterPageProps): ReactElement {
+export function LetterPage({ listKeys, doneKey, onPress }: LetterPageProps): ReactElement {
   const { colors } = useTheme();
   const { rowCount } = useKeypadMetrics();
   const [isShifted, setIsShifted] = useState(false);
@@ -47,5 +48,5 @@ export function LetterPage({ listKeys, onPress }: LetterPageProps): ReactElement
       <ArrowBigUp size={sizes.icon} color={isShifted ? colors.onAccent : colors.text} />
     </KeyButton>
   );
-  return <KeyGrid keys={[...letterKeys, shiftKey]} rowCount={rowCount} />;
+  return <KeyGrid keys={[...letterKeys, shiftKey, doneKey]} rowCount={rowCount} />;
 }

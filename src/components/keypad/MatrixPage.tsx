@@ -52,11 +52,12 @@ function SizeStepper({ unit, count, onChange }: SizeStepperProps): ReactElement 
 }
 
 interface MatrixPageProps {
+  doneKey: ReactElement;
   onPress: (definition: KeyDefinition) => void;
 }
 
 /** Keys for the common sizes, and steppers for any other. */
-export function MatrixPage({ onPress }: MatrixPageProps): ReactElement {
+export function MatrixPage({ doneKey, onPress }: MatrixPageProps): ReactElement {
   const { isWide } = useKeypadMetrics();
   const [rowCount, setRowCount] = useState(2);
   const [columnCount, setColumnCount] = useState(3);
@@ -72,18 +73,18 @@ export function MatrixPage({ onPress }: MatrixPageProps): ReactElement {
           <SizeStepper unit="row" count={rowCount} onChange={setRowCount} />
           <SizeStepper unit="column" count={columnCount} onChange={setColumnCount} />
         </View>
-        <KeyButton
-          label={`Insert ${sizedKey.label}`}
-          tone="bright"
-          onPress={() => onPress(sizedKey)}
-        >
-          <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            Insert
-          </Text>
-          <Text variant="heading" color="accent" allowFontScaling={false}>
-            {rowCount}×{columnCount}
-          </Text>
-        </KeyButton>
+        <View style={styles.column}>
+          <KeyButton
+            label={`Insert ${sizedKey.label}`}
+            tone="bright"
+            onPress={() => onPress(sizedKey)}
+          >
+            <Text variant="captionStrong" color="accent" allowFontScaling={false}>
+              Insert
+            </Text>
+          </KeyButton>
+          {doneKey}
+        </View>
       </View>
     </View>
   );

@@ -23,6 +23,14 @@ export function createOperatorKey(label: string, text: string, faceText = text):
   return { label, face: { text: faceText }, command: { kind: 'operator', text } };
 }
 
+export function createPostfixKey(
+  label: string,
+  text: string,
+  face: KeyFace = { text },
+): KeyDefinition {
+  return { label, face, command: { kind: 'postfix', text } };
+}
+
 export function createPowerKey(label: string, exponent: string, face: KeyFace): KeyDefinition {
   return { label, face, command: { kind: 'power', exponent } };
 }

@@ -6,6 +6,8 @@ const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const GREEK_LETTERS = [...'αβγδεζηθικλμνξοπρστυφχψω'];
 /** The other capitals look like Latin ones. */
 const DISTINCT_GREEK_CAPITALS = 'ΓΔΘΛΞΠΣΥΦΨΩ';
+/** These have a key for each of their two forms, which types the form's name. */
+const VARIED_NAMES = ['epsilon', 'phi'];
 
 const SUBSCRIPT_KEY: KeyDefinition = {
   label: 'Subscript',
@@ -24,13 +26,17 @@ export function listLatinKeys(isShifted: boolean): KeyDefinition[] {
 }
 
 export function listGreekKeys(isShifted: boolean): KeyDefinition[] {
-  return GREEK_LETTER_NAMES.flatMap((name, index) => {
+  const letterKeys = GREEK_LETTER_NAMES.flatMap((name, index) => {
     const letter = GREEK_LETTERS[index];
     if (!letter || name === 'omicron') return [];
     const capital = letter.toUpperCase();
     const capitalName = name.charAt(0).toUpperCase() + name.slice(1);
     return isShifted && DISTINCT_GREEK_CAPITALS.includes(capital)
       ? createTemplateKey(`Capital ${name}`, capital, { source: capitalName })
-      : createTemplateKey(name, letter, { source: name });
+      : createTemplateKey(name, VARIED_NAMES.includes(name) ? name : letter, { source: name });
   });
+  const variantKeys = VARIED_NAMES.map((name) =>
+    createTemplateKey(`Variant ${name}`, `var${name}`),
+  );
+  return [...letterKeys, ...variantKeys, SUBSCRIPT_KEY];
 }

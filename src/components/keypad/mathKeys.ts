@@ -1,12 +1,13 @@
 import {
   createOperatorKey,
+  createPostfixKey,
   createPowerKey,
   createTemplateKey,
   isDigitKey,
   type KeyDefinition,
 } from './keyDefinition';
 
-// Lists of keys are in reading order, and fill the keypad's four rows.
+// Lists of keys are in reading order, and fill the keypad's four rows up to its Done key.
 
 function createDigitKeys(digits: string): KeyDefinition[] {
   return [...digits].map((digit) => createTemplateKey(digit, digit, { text: digit }));
@@ -45,21 +46,20 @@ export const NUMBER_KEYS: readonly KeyDefinition[] = [
   TIMES_KEY,
 
   createPowerKey('Squared', '2', { source: '□**2' }),
-  createTemplateKey('e', 'e'),
+  createTemplateKey('Absolute value', 'Abs(□)'),
   ...createDigitKeys('456'),
   MINUS_KEY,
 
-  createTemplateKey('Absolute value', 'Abs(□)'),
-  createTemplateKey('Infinity', '∞', { source: 'oo' }),
+  createOperatorKey('Less than', '<'),
+  createOperatorKey('Greater than', '>'),
   ...createDigitKeys('123'),
   PLUS_KEY,
 
-  createOperatorKey('Less than', '<'),
-  createOperatorKey('Greater than', '>'),
+  createPostfixKey('Degree sign', '°'),
+  createPostfixKey('Percent', '%'),
   ...createDigitKeys('0'),
   DECIMAL_POINT_KEY,
   COMMA_KEY,
-  { label: 'Factorial', face: { text: '!' }, command: { kind: 'postfix', text: '!' } },
 ];
 
 export function isNumeralKey(key: KeyDefinition): boolean {
@@ -84,18 +84,21 @@ export const FUNCTION_KEYS: readonly KeyDefinition[] = [
   createFunctionKey('Natural logarithm', 'ln'),
   createTemplateKey('Logarithm with a base', 'log(□, 10)', { text: 'log' }),
   createTemplateKey('Exponential', 'exp(□)', { source: 'e**□' }),
+  createTemplateKey('e', 'e'),
 
   createFunctionKey('Inverse sine', 'asin', 'sin⁻¹'),
   createFunctionKey('Inverse cosine', 'acos', 'cos⁻¹'),
   createFunctionKey('Inverse tangent', 'atan', 'tan⁻¹'),
   createTemplateKey('Nth root', 'root(□, □)', { source: 'root(□, n)' }),
   createTemplateKey('Binomial coefficient', 'binomial(□, □)', { source: 'binomial(n, k)' }),
+  createPostfixKey('Factorial', '!'),
   createTemplateKey('Function f', 'f(□)'),
 
   createFunctionKey('Secant', 'sec'),
   createFunctionKey('Cosecant', 'csc'),
   createFunctionKey('Cotangent', 'cot'),
   createTemplateKey('Floor', 'floor(□)'),
+  createTemplateKey('Fraction after a whole number', '{□}/{□}', { source: '1 1/2' }),
   createTemplateKey('Imaginary unit', 'i'),
   createOperatorKey('Plus or minus', '±'),
 
@@ -111,14 +114,17 @@ export const CALCULUS_KEYS: readonly KeyDefinition[] = [
   createTemplateKey('Indefinite integral', 'Integral(□, x)'),
   createTemplateKey('Definite integral', 'Integral(□, (x, □, □))'),
   createTemplateKey('Double integral', 'Integral(□, x, y)'),
+  createTemplateKey('Infinity', '∞', { source: 'oo' }),
 
   createTemplateKey('First derivative', 'Derivative(□, x)'),
   createTemplateKey('Second derivative', 'Derivative(□, (x, 2))'),
   createTemplateKey('Derivative by another variable', 'Derivative(□, □)'),
+  createPostfixKey('Prime', "'", { source: "y'⟨x⟩" }),
 
   createTemplateKey('Two-sided limit', 'Limit(□, x, □)'),
   createTemplateKey('Limit from the left', 'Limit(□, x, □, dir="-")'),
   createTemplateKey('Limit from the right', 'Limit(□, x, □, dir="+")'),
+  createPostfixKey('Dot derivative', '˙', { source: 'x˙⟨t⟩' }),
 
   createTemplateKey('Summation', 'Sum(□, (n, □, □))'),
   createTemplateKey('Product', 'Product(□, (n, □, □))'),
@@ -143,6 +149,6 @@ export const MATRIX_KEYS: readonly KeyDefinition[] = [
 
   createFunctionKey('Determinant', 'Determinant', 'det'),
   createFunctionKey('Trace', 'Trace', 'tr'),
-  { label: 'Transposed', face: { source: '□.T' }, command: { kind: 'postfix', text: '.T' } },
+  createPostfixKey('Transposed', '.T', { source: '□.T' }),
   createPowerKey('Inverted', '-1', { source: '□**(-1)' }),
 ];
