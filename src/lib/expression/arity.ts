@@ -1,47 +1,17 @@
-type Arity = readonly [minimum: number, maximum: number];
-
-function assignArity(names: string, arity: Arity): [string, Arity][] {
-  return names
-    .trim()
-    .split(/\s+/)
-    .map((name) => [name, arity]);
-}
-
-/** Functions of numbers, whose arguments are operands and never relations. */
-const NUMERIC_ARITIES: ReadonlyMap<string, Arity> = new Map([
-  ...assignArity(
-    `sin cos tan cot sec csc asin acos atan acot asec acsc sinh cosh tanh coth sech csch asinh acosh
-     atanh acoth asech acsch exp sqrt cbrt Abs sign floor ceiling factorial factorial2 gamma erf re
-     im arg conjugate`,
-    [1, 1],
-  ),
-  ...assignArity('log', [1, 2]),
-  ...assignArity('binomial atan2 Mod', [2, 2]),
-  ...assignArity('root', [2, 3]),
-]);
-
-const OTHER_ARITIES: ReadonlyMap<string, Arity> = new Map([
-  ...assignArity('Determinant Trace Transpose Inverse Not', [1, 1]),
-  ...assignArity('Lambda', [2, 2]),
-  ...assignArity('Subs', [3, 3]),
-  ...assignArity('Interval', [2, 4]),
-  ...assignArity('Limit limit', [3, 4]),
-  ...assignArity('Integral integrate Derivative diff Piecewise Max Min', [1, Infinity]),
-  ...assignArity('Sum summation Product product', [2, Infinity]),
-]);
+import { getFunctionDefinition, type Arity } from './functionTable';
 
 const COUNT_WORDS = ['no', 'one', 'two', 'three', 'four'];
 
 export function isNumericFunction(name: string): boolean {
-  return NUMERIC_ARITIES.has(name);
+  return getFunctionDefinition(name).isNumeric === true;
 }
 
 export function hasKnownArity(name: string): boolean {
-  return NUMERIC_ARITIES.has(name) || OTHER_ARITIES.has(name);
+  return getFunctionDefinition(name).arity !== undefined;
 }
 
 function getArity(name: string): Arity {
-  return NUMERIC_ARITIES.get(name) ?? OTHER_ARITIES.get(name) ?? [0, Infinity];
+  return getFunctionDefinition(name).arity ?? [0, Infinity];
 }
 
 export function getMinimumArity(name: string): number {

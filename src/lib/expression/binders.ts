@@ -1,6 +1,7 @@
 import { flatMapArray } from '../../utils/flatMapArray';
 import { createSymbol } from './builders';
 import type { Expression } from './expression';
+import { getFunctionDefinition, type BinderKind } from './functionTable';
 import { getChildren, mapChildren } from './path';
 
 /** A variable that a call ranges over, such as the `x` of `Integral(f, (x, 0, 1))`. */
@@ -12,13 +13,17 @@ export interface BinderVariable {
   readonly staysFree: boolean;
 }
 
+export function getBinderKind(node: Expression): BinderKind | undefined {
+  return node.kind === 'call' ? getFunctionDefinition(node.name).binder : undefined;
+}
+
 /** A sum or a product over an index, evaluated or not. */
 export function isSeries(node: Expression): boolean {
-  return node.kind === 'call' && ['Sum', 'summation', 'Product', 'product'].includes(node.name);
+  return getBinderKind(node) === 'series';
 }
 
 export function isIntegral(node: Expression): boolean {
-  return node.kind === 'call' && (node.name === 'Integral' || node.name === 'integrate');
+  return getBinderKind(node) === 'integral';
 }
 
 /** Variables that follow the body, each bare or at the head of a `(variable, …)` tuple. */
@@ -42,20 +47,18 @@ function listArgumentVariables(
 }
 
 export function listBinderVariables(node: Expression): BinderVariable[] {
-  if (node.kind !== 'call') return [];
-  if (isSeries(node) || isIntegral(node)) return listRangeVariables(node.children, false);
-  switch (node.name) {
-    case 'Derivative':
-    case 'diff':
-      return listRangeVariables(node.children, true);
-    case 'Limit':
-    case 'limit':
-    case 'Subs':
-      return listArgumentVariables(node.children, 1);
-    case 'Lambda':
-    case 'ConditionSet':
-      return listArgumentVariables(node.children, 0);
-    default:
+  const args = getChildren(node);
+  switch (getBinderKind(node)) {
+    case 'integral':
+    case 'series':
+      return listRangeVariables(args, false);
+    case 'derivative':
+      return listRangeVariables(args, true);
+    case 'point':
+      return listArgumentVariables(args, 1);
+    case 'signature':
+      return listArgumentVariables(args, 0);
+    case undefined:
       return [];
   }
 }

@@ -1,6 +1,7 @@
 import sympyMethodNames from '../../../generated/sympyMethodNames.json';
 import sympyNames from '../../../generated/sympyNames.json';
 import type { ConstantName } from './expression';
+import { FUNCTION_TABLE } from './functionTable';
 
 function splitWords(words: string): string[] {
   return words.trim().split(/\s+/);
@@ -54,30 +55,18 @@ export interface NameParts {
 /** Methods of SymPy's matrices and arrays, which source spells as functions: `rref(A)`. */
 export const MATRIX_METHOD_NAMES: ReadonlySet<string> = new Set(sympyMethodNames);
 
-/** Functions that people apply without brackets (`sin x`, `sinx`), and their other spellings. */
-export const COMMON_FUNCTIONS: ReadonlyMap<string, string> = new Map([
-  ...splitWords('sin cos tan cot sec csc sinh cosh tanh coth sech csch').flatMap(
-    (name): [string, string][] => [
-      [name, name],
-      [`a${name}`, `a${name}`],
-      [`arc${name}`, `a${name}`],
-    ],
-  ),
-  ...splitWords('sinh cosh tanh coth sech csch').map((name): [string, string] => [
-    `ar${name}`,
-    `a${name}`,
-  ]),
-  ...splitWords('log exp sqrt cbrt det').map((name): [string, string] => [name, name]),
-  ['ln', 'log'],
-  ['abs', 'Abs'],
-  ['sgn', 'sign'],
-  ['cosec', 'csc'],
-  ['cosech', 'csch'],
-  ['arccosec', 'acsc'],
-  ['cotan', 'cot'],
-  ['arctg', 'atan'],
-]);
+function mapSpellings(kind: 'words' | 'aliases'): ReadonlyMap<string, string> {
+  return new Map(
+    [...FUNCTION_TABLE].flatMap(([name, definition]) =>
+      (definition[kind] ?? []).map((spelling) => [spelling, name] as const),
+    ),
+  );
+}
 
+/** SymPy's name for each word that people apply without brackets: `sin x`, `lnx`. */
+export const COMMON_FUNCTIONS = mapSpellings('words');
+
+const functionAliases = mapSpellings('aliases');
 const constantNames: ReadonlySet<string> = new Set(CONSTANT_NAMES);
 const greekLetterNames: ReadonlySet<string> = new Set(GREEK_LETTER_NAMES);
 const functionNames: ReadonlySet<string> = new Set(sympyNames);
@@ -118,6 +107,23 @@ export function isGreekLetterName(name: string): boolean {
 /** Whether `name(…)` is a call of a SymPy function, class or matrix method. */
 export function isFunctionName(name: string): boolean {
   return functionNames.has(name);
+}
+
+/** SymPy's name for a function that people also apply without brackets, in any letter case. */
+export function findCommonFunction(word: string): string | undefined {
+  return COMMON_FUNCTIONS.get(word.toLowerCase());
+}
+
+/** SymPy's name for the function that typed `word(` means, if there is one. */
+export function findFunction(word: string): string | undefined {
+  if (isFunctionName(word)) return word;
+  const lowerCaseWord = word.toLowerCase();
+  const isMiscased = word.length > 1 && isFunctionName(lowerCaseWord);
+  return (
+    findCommonFunction(word) ??
+    functionAliases.get(lowerCaseWord) ??
+    (isMiscased ? lowerCaseWord : undefined)
+  );
 }
 
 /** Whether the bare name has a meaning in source, so that a variable needs `Symbol("name")`. */

@@ -1,6 +1,7 @@
 import { flatMapArray } from '../../utils/flatMapArray';
 import { findArityError, isNumericFunction } from './arity';
 import type { CallNode, Expression } from './expression';
+import { getFunctionDefinition } from './functionTable';
 import {
   MAX_DEPTH,
   MAX_NODE_COUNT,
@@ -14,8 +15,6 @@ import { getChildren } from './path';
 import { printSource } from './printSource';
 
 export const NESTED_EQUATION_MESSAGE = 'An equation can only be at the top level';
-
-const CONDITION_CALL_NAMES = ['And', 'Or', 'Not', 'Xor', 'Implies', 'Equivalent', 'Contains'];
 
 const ARITHMETIC_KINDS: ReadonlySet<Expression['kind']> = new Set([
   'sum',
@@ -36,7 +35,7 @@ export function isRelational(node: Expression): boolean {
 
 /** Whether `node` can be one part of a system or a disjunction. */
 export function isCondition(node: Expression): boolean {
-  if (node.kind === 'call') return CONDITION_CALL_NAMES.includes(node.name);
+  if (node.kind === 'call') return getFunctionDefinition(node.name).isCondition === true;
   if (node.kind === 'constant') return node.name === 'True' || node.name === 'False';
   return node.kind === 'placeholder' || isRelational(node);
 }

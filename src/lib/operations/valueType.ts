@@ -1,29 +1,10 @@
 import type { SymbolDefinition } from '../derivation/model';
 import type { Expression } from '../expression/expression';
+import { getFunctionDefinition } from '../expression/functionTable';
 import { expandNotation, isNotationNode } from '../expression/notation';
 import { hasNode } from '../expression/path';
 
 export type ValueType = 'scalar' | 'matrix' | 'array' | 'other';
-
-const MATRIX_CALL_NAMES = new Set([
-  ...['Identity', 'ZeroMatrix', 'OneMatrix', 'Inverse', 'Transpose', 'Adjoint', 'BlockMatrix'],
-  ...['Matrix', 'HadamardProduct', 'KroneckerProduct', 'MatMul', 'MatAdd', 'MatPow', 'tomatrix'],
-  ...['eye', 'zeros', 'ones', 'diag', 'hessian', 'jacobian', 'inv', 'pinv', 'transpose'],
-  ...['adjugate', 'adjoint', 'cross', 'rot_axis1', 'rot_axis2', 'rot_axis3'],
-]);
-
-const ARRAY_CALL_NAMES = new Set(['Array', 'tensorproduct', 'permutedims', 'derive_by_array']);
-
-/** Calls whose value has the type of their first argument. */
-const TYPE_PRESERVING_CALL_NAMES = new Set([
-  ...['Derivative', 'diff', 'Integral', 'integrate', 'Sum', 'summation'],
-  ...['conjugate', 'exp', 'expand', 'simplify'],
-]);
-
-const NON_SCALAR_CALL_NAMES = new Set([
-  ...['FiniteSet', 'Interval', 'Union', 'Intersection', 'Complement', 'ProductSet', 'ImageSet'],
-  ...['ConditionSet', 'Range', 'Dict', 'Lambda', 'And', 'Or', 'Not', 'Contains'],
-]);
 
 const SCALAR_CONSTANT_NAMES = new Set([
   ...['pi', 'e', 'i', 'oo', 'EulerGamma', 'GoldenRatio', 'TribonacciConstant', 'Catalan'],
@@ -58,13 +39,10 @@ export function getValueType(node: Expression, symbols: readonly SymbolDefinitio
     case 'quotient':
     case 'power':
       return combineTypes(node.children.map(getType));
-    case 'call':
-      if (MATRIX_CALL_NAMES.has(node.name)) return 'matrix';
-      if (ARRAY_CALL_NAMES.has(node.name)) return 'array';
-      if (NON_SCALAR_CALL_NAMES.has(node.name)) return 'other';
-      return TYPE_PRESERVING_CALL_NAMES.has(node.name)
-        ? combineTypes(node.children.slice(0, 1).map(getType))
-        : 'scalar';
+    case 'call': {
+      const { result = 'scalar' } = getFunctionDefinition(node.name);
+      return result === 'operand' ? combineTypes(node.children.slice(0, 1).map(getType)) : result;
+    }
     default:
       return 'other';
   }
