@@ -64,3 +64,10 @@ describe('findUnsupportedNode', () => {
     expect(findUnsupportedNode(parseSource('a*sin(x)'))).toBeNull();
   });
 });
+
+it.each([
+  ['sin(x°)', 30, 0.5],
+  ['20%*x', 50, 10],
+])('gives the notation in %s its value', (source, x, expected) => {
+  expect(compileSource(source)(x)).toBeCloseTo(expected, 12);
+});

@@ -6,6 +6,7 @@ import type {
   RelationOperator,
   SumNode,
 } from '../expression/expression';
+import { expandNotation, isNotationNode } from '../expression/notation';
 import { getChildren } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
 import { getLiteralValue, isCallOf } from '../operations/nodes';
@@ -179,6 +180,7 @@ export function compileExpression(node: Expression, scope: Scope): RealFunction 
     case 'call':
       return compileCall(node, scope);
     default:
+      if (isNotationNode(node)) return compileExpression(expandNotation(node), scope);
       throw new UnsupportedNodeError(node);
   }
 }

@@ -2,6 +2,7 @@ import type { SymbolDefinition } from '../derivation/model';
 import { createSum, createSymbol } from '../expression/builders';
 import { areExpressionsEqual } from '../expression/equality';
 import type { Expression, RelationNode, RelationOperator } from '../expression/expression';
+import { expandNotation } from '../expression/notation';
 import { getChildren, hasNode } from '../expression/path';
 import { listPlusMinusBranches } from '../expression/plusMinus';
 import { hasPlaceholder, listFreeSymbols } from '../expression/symbols';
@@ -68,6 +69,7 @@ function isSymbol(node: Expression, name: string): boolean {
 }
 
 function isConventionallyDependent(side: Expression): boolean {
+  if (side.kind === 'dependentVariable' || side.kind === 'primedCall') return true;
   return side.kind === 'undefinedCall'
     ? side.children.every(({ kind }) => kind === 'symbol')
     : isSymbol(side, VERTICAL_NAME);
@@ -217,7 +219,7 @@ function isScalarFunction(body: Expression, symbols: readonly SymbolDefinition[]
   return (
     !isNoncommutative(body, symbols) &&
     !hasPlaceholder(body) &&
-    !hasNode(body, ({ kind }) => kind === 'undefinedCall' || kind === 'index')
+    !hasNode(expandNotation(body), ({ kind }) => kind === 'undefinedCall' || kind === 'index')
   );
 }
 
