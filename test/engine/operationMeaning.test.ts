@@ -26,7 +26,7 @@ function runFollowUp(outcome: OperationOutcome, target: OperationTarget) {
 
 describe('an operation that changes the value of one part of a relation', () => {
   it.each([
-    ['differentiate', 'y = «x**2»', 'Derivative(Function("y")(x), x) = 2*x'],
+    ['differentiate', 'y = «x**2»', 'Derivative(y⟨x⟩, x) = 2*x'],
     ['differentiate', 'f(x) = «x**2»', 'Derivative(f(x), x) = 2*x'],
     ['differentiate', '«x**2» = 4', 'Derivative(x**2, x) = 2*x'],
     ['differentiate', 'y = «x**2» + 1', 'Derivative(x**2, x) = 2*x'],
@@ -127,6 +127,7 @@ describe('a problem with no closed form', () => {
   it.each([
     ['evaluate', 'Integral(sin(sin(x)), (x, 0, 1))', {}, '0.430606'],
     ['integrate', 'sin(sin(x))', { lower: '0', upper: '1' }, '0.430606'],
+    ['solve', 'cos(x) = x', {}, '0.739085'],
   ])('%s on %s offers the numeric value', async (id, source, parameters, expected) => {
     const failure = await runCase(engine, id, source, { parameters });
     const outcome = await runFollowUp(failure, createTarget(source));

@@ -8,6 +8,7 @@ import { BOTH_SIDES_CASES } from '../fixtures/algebra/bothSidesCases';
 import { CALCULUS_CASES } from '../fixtures/algebra/calculusCases';
 import { REWRITE_CASES } from '../fixtures/algebra/rewriteCases';
 import { SOLVE_CASES } from '../fixtures/algebra/solveCases';
+import { SUBSTITUTION_CASES } from '../fixtures/algebra/substitutionCases';
 import { TYPE_MENU_CASES } from '../fixtures/algebra/typeMenuCases';
 import { createNodeEngine, type NodeEngine } from '../support/nodeEngine';
 import { createTarget, describeOutcome, runCase } from '../support/operationCases';
@@ -16,6 +17,7 @@ const CASES = {
   ...REWRITE_CASES,
   ...CALCULUS_CASES,
   ...SOLVE_CASES,
+  ...SUBSTITUTION_CASES,
   ...BOTH_SIDES_CASES,
   ...TYPE_MENU_CASES,
 };

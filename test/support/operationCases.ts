@@ -14,6 +14,7 @@ export interface CaseOptions {
   readonly symbols?: Readonly<Record<string, Assumption | 'matrix'>>;
   readonly conditions?: readonly string[];
   readonly evaluate?: boolean;
+  readonly angleUnit?: OperationTarget['angleUnit'];
 }
 
 /** `source` may mark a selection with «». `expected` is in the format of `describeOutcome`. */
@@ -26,7 +27,12 @@ export function createTarget(source: string, options: CaseOptions = {}): Operati
   const formula = source.includes('«')
     ? parseSelection(source)
     : { root: parseSource(source), selection: null };
-  return { ...formula, symbols, conditions: options.conditions ?? [] };
+  return {
+    ...formula,
+    symbols,
+    conditions: options.conditions ?? [],
+    angleUnit: options.angleUnit,
+  };
 }
 
 export function runCase(
@@ -40,11 +46,11 @@ export function runCase(
   return runOperation(engine, { operationId, target, parameters, evaluate });
 }
 
-/** `x + 1 if x != 1`, `unchanged`, or `refused: <message>`. */
+/** `x + 1 if x != 1`, `unchanged`, or `refused: <message>`. An approximation is given in full. */
 export function describeOutcome(outcome: OperationOutcome): string {
   if (outcome.status === 'unchanged') return 'unchanged';
   if (outcome.status === 'failed') return `${outcome.reason}: ${outcome.message}`;
   const { expression, addedConditions = [] } = outcome.draft;
   const suffix = addedConditions.length > 0 ? ` if ${addedConditions.join(' and ')}` : '';
-  return printSource(expression) + suffix;
+  return printSource(expression).replace(/Approx\("([^"]+)", \d+\)/g, '$1') + suffix;
 }

@@ -34,6 +34,10 @@ it('omits the trigonometric transforms for a polynomial', () => {
   expect(listTransforms(createTarget('x**2')).map(({ id }) => id)).not.toContain('trigExpand');
 });
 
+it('offers no calculus for a sum of fractions', () => {
+  expect(listTransforms(createTarget('1/2 + 1/3')).map(({ id }) => id)).not.toContain('series');
+});
+
 describe('initial parameter values', () => {
   it.each([
     ['addToBothSides', 'x**2 + 6*x = -5', { value: '9' }],

@@ -1,4 +1,6 @@
 import type { Expression } from '../expression/expression';
+import { expandNotation } from '../expression/notation';
+import { hasNode } from '../expression/path';
 import { isRelational } from '../expression/validation';
 import {
   BOTH_SIDES_ARITHMETIC_OPERATIONS,
@@ -8,6 +10,7 @@ import { applyToBothSides } from './definitions/bothSidesFunction';
 import { BOTH_SIDES_POWER_OPERATIONS } from './definitions/bothSidesPowers';
 import { CALCULUS_OPERATIONS } from './definitions/calculus';
 import { INTEGRAL_OPERATIONS } from './definitions/integrals';
+import { renameOperation } from './definitions/rename';
 import { REWRITE_OPERATIONS } from './definitions/rewrites';
 import { isolate, solve } from './definitions/solving';
 import { substituteOperation } from './definitions/substitute';
@@ -38,7 +41,13 @@ interface TypeMenu {
   readonly operations: readonly OperationDefinition[];
 }
 
-const TRANSFORMS = [...REWRITE_OPERATIONS, ...CALCULUS_OPERATIONS, solve, substituteOperation];
+const TRANSFORMS = [
+  ...REWRITE_OPERATIONS,
+  ...CALCULUS_OPERATIONS,
+  solve,
+  substituteOperation,
+  renameOperation,
+];
 
 const BOTH_SIDES_OPERATIONS = [
   ...BOTH_SIDES_ARITHMETIC_OPERATIONS,
@@ -63,7 +72,7 @@ export function getOperation(id: string): OperationDefinition {
   return operation;
 }
 
-const EVALUATIONS = ['evaluate', 'numericValue'].map(getOperation);
+const EVALUATIONS = ['evaluate', 'numericValue', 'significantDigits'].map(getOperation);
 const RELATION_OPERATIONS = [solve, ...REARRANGING_OPERATIONS, ...BOTH_SIDES_OPERATIONS];
 
 const TYPE_MENUS: Record<TypeMenuKind, Omit<TypeMenu, 'kind'>> = {
@@ -112,7 +121,18 @@ function getMenuKind(operand: Expression, target: OperationTarget): TypeMenuKind
 
 /** The operations of the Transform sheet that can apply to `target`. */
 export function listTransforms(target: OperationTarget): OperationDefinition[] {
-  return TRANSFORMS.filter((operation) => operation.isApplicable(target));
+  // The derivative of a number is still in Search. The i of a sum's term is a constant until then.
+  const hasLetter = hasNode(
+    expandNotation(getOperand(target)),
+    (node) =>
+      node.kind === 'symbol' ||
+      node.kind === 'placeholder' ||
+      (node.kind === 'constant' && node.name === 'i'),
+  );
+  return TRANSFORMS.filter(
+    (operation) =>
+      operation.isApplicable(target) && (hasLetter || !CALCULUS_OPERATIONS.includes(operation)),
+  );
 }
 
 /** What the toolbar shows after every edit. It tests no operation. */

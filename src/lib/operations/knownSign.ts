@@ -1,5 +1,6 @@
 import type { SymbolDefinition } from '../derivation/model';
 import type { Expression, PowerNode, SumNode } from '../expression/expression';
+import { expandNotation, isNotationNode } from '../expression/notation';
 import { getLiteralValue } from './nodes';
 
 type KnownSign = 'positive' | 'negative' | 'zero' | 'nonzero' | 'unknown';
@@ -45,6 +46,7 @@ function getPowerSign(power: PowerNode, baseSign: KnownSign, exponentSign: Known
 /** The sign that follows from the syntax of `node` and the assumptions, without the engine. */
 export function getKnownSign(node: Expression, symbols: readonly SymbolDefinition[]): KnownSign {
   const getSign = (child: Expression): KnownSign => getKnownSign(child, symbols);
+  if (isNotationNode(node)) return getSign(expandNotation(node));
   switch (node.kind) {
     case 'number':
       return /^[0.]+(e|$)/.test(node.text) ? 'zero' : 'positive';

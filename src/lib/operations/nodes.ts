@@ -1,5 +1,6 @@
 import { createNumber, createRelation } from '../expression/builders';
 import type { Expression, RelationOperator } from '../expression/expression';
+import { expandNotation } from '../expression/notation';
 import { hasNode } from '../expression/path';
 
 export const ZERO = createNumber(0);
@@ -33,7 +34,13 @@ export function hasCallOf(root: Expression, names: readonly string[]): boolean {
 export function getLiteralValue(node: Expression): number | null {
   switch (node.kind) {
     case 'number':
+    case 'approximation':
       return Number(node.text);
+    case 'mixedNumber':
+      return Number(node.whole) + Number(node.numerator) / Number(node.denominator);
+    case 'percent':
+    case 'repeatingDecimal':
+      return getLiteralValue(expandNotation(node));
     case 'group':
       return getLiteralValue(node.children[0]);
     case 'sum': {

@@ -2,6 +2,7 @@ import { listBinderNames } from '../expression/binders';
 import type { Expression } from '../expression/expression';
 import { hasNode } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
+import { DEFAULT_DIGIT_COUNT, markApproximations } from './approximations';
 import type { OperationTarget } from './operation';
 import { listEngineOperands, type OperationPlan } from './plan';
 
@@ -15,15 +16,20 @@ export function findNumericPlan(
   target: OperationTarget,
   plan: OperationPlan,
 ): OperationPlan | null {
+  if (plan.kind !== 'solve' && plan.kind !== 'transform') return null;
+  const description = {
+    label: `${plan.label}, numerically`,
+    claimsEquivalence: false,
+    formatResult: (result: Expression) =>
+      markApproximations(result, target.root, DEFAULT_DIGIT_COUNT),
+  };
   if (plan.kind === 'solve') {
     const hasOneUnknown = listFreeSymbols(plan.statement).length === 1;
     if (!hasOneUnknown || plan.isComplex) return null;
-    const label = `${plan.label}, numerically`;
-    return { ...plan, label, transform: 'solveNumerically', claimsEquivalence: false };
+    return { ...plan, ...description, transform: 'solveNumerically' };
   }
-  if (plan.kind !== 'transform' || plan.transform !== 'evaluate') return null;
+  if (plan.transform !== 'evaluate') return null;
   const operands = listEngineOperands(target.root, plan);
   if (!operands.some((operand) => hasNode(operand, isNumericBinder))) return null;
-  const label = `${plan.label}, numerically`;
-  return { ...plan, label, transform: 'numericValue', claimsEquivalence: false };
+  return { ...plan, ...description, transform: 'numericValue' };
 }

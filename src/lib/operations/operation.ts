@@ -1,6 +1,7 @@
 import type { StepDraft, SymbolDefinition } from '../derivation/model';
 import { getSelectedExpression, type Selection } from '../edits/selection';
 import type { Expression } from '../expression/expression';
+import type { AngleUnit } from '../input/parseInput';
 import type { ParameterDefinition, ParameterTexts, ParameterValues } from './parameters';
 import type { OperationPlan } from './plan';
 
@@ -11,6 +12,8 @@ export interface OperationTarget {
   readonly symbols: readonly SymbolDefinition[];
   /** Canonical source of the current step's conditions. */
   readonly conditions: readonly string[];
+  /** The unit in which results give angles. Radians if it is absent. */
+  readonly angleUnit?: AngleUnit;
 }
 
 export interface OperationInput {

@@ -20,6 +20,10 @@ export interface ParameterDefinition {
     'expression' | 'variable' | 'variables' | 'integer' | 'integers' | 'choice' | 'switch';
   readonly isOptional?: boolean;
   readonly choices?: readonly ParameterChoice[];
+  /** Parameters with the same index share a row of the form. */
+  readonly rowIndex?: number;
+  /** False if the form leaves the field out for `target`. */
+  isShown?(target: OperationTarget): boolean;
   getInitialValue(target: OperationTarget): string;
 }
 
@@ -64,7 +68,11 @@ export function createParameterValues(
 
   function parseAnyText(name: string, text: string): Expression {
     if (text === '') throw new OperationError('Enter a value', name);
-    const result = parseInput(text, knownNames, { boundNames, symbols: target.symbols });
+    const result = parseInput(text, knownNames, {
+      boundNames,
+      symbols: target.symbols,
+      angleUnit: target.angleUnit,
+    });
     if (!result.ok) throw new OperationError(result.error.message, name);
     if (hasPlaceholder(result.expression)) throw new OperationError('Fill in every □', name);
     return result.expression;

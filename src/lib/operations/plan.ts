@@ -52,6 +52,8 @@ export interface TransformPlan extends StepDescription {
   readonly kind: 'transform';
   readonly transform: string;
   readonly parameters?: Readonly<Record<string, Expression>>;
+  /** True if an angle in degrees gives a result in radians. */
+  readonly convertsDegrees?: boolean;
   /** By default, every side is an operand. */
   getSideTask?(side: Expression): SideTask;
 }

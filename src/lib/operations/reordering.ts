@@ -3,7 +3,8 @@ import type { Expression } from '../expression/expression';
 import { getChildren } from '../expression/path';
 import { isCallOf } from './nodes';
 
-function getOrderFreeKey(node: Expression): string {
+/** The same for expressions of which `isReordering` holds. */
+export function getOrderFreeKey(node: Expression): string {
   if (node.kind === 'group') return getOrderFreeKey(node.children[0]);
   if (node.kind === 'sum') {
     const termKeys = getSignedTerms(node).map(({ sign, term }) => sign + getOrderFreeKey(term));

@@ -1,13 +1,21 @@
 import type { Selection } from '../edits/selection';
 import { createConstant } from '../expression/builders';
 import type { Expression, RelationNode } from '../expression/expression';
-import { getChildren, getNode, getParentPath, type Path } from '../expression/path';
+import { getChildren, getNode, getParentPath, mapChildren, type Path } from '../expression/path';
 import { isRelational } from '../expression/validation';
 import { getSelection, type OperationTarget } from './operation';
 
 export function listRelations(node: Expression): RelationNode[] {
   if (node.kind === 'relation') return [node];
   return isRelational(node) ? getChildren(node).flatMap(listRelations) : [];
+}
+
+export function mapRelations(
+  node: Expression,
+  mapRelation: (relation: RelationNode) => Expression,
+): Expression {
+  if (node.kind === 'relation') return mapRelation(node);
+  return isRelational(node) ? mapChildren(node, (part) => mapRelations(part, mapRelation)) : node;
 }
 
 /** Whether `node` is one relation, all of whose operators are `=`. */
@@ -27,6 +35,22 @@ export function findEnclosingStatement(target: OperationTarget): Selection | nul
     else if (statementPath === '' && isRelational(getNode(target.root, path))) statementPath = path;
   }
   return { path: statementPath };
+}
+
+/** Each `or` inside an `and` multiplies the alternatives, and each is solved on its own. */
+export const MAX_ALTERNATIVE_COUNT = 256;
+
+/** The length of `listAlternatives(node)`, which can be too long to list. */
+export function countAlternatives(node: Expression): number {
+  if (node.kind !== 'disjunction' && node.kind !== 'system') return 1;
+  const counts = node.children.map(countAlternatives);
+  return counts.reduce((total, count) => (node.kind === 'system' ? total * count : total + count));
+}
+
+/** Whether `node` has an `or` inside an `and`. */
+export function isNestedStatement(node: Expression): boolean {
+  if (node.kind === 'disjunction') return node.children.some(isNestedStatement);
+  return node.kind === 'system' && node.children.some((part) => countAlternatives(part) > 1);
 }
 
 /** The branches of the `or` that `node` amounts to, each a list of relations that hold together. */

@@ -5,6 +5,7 @@ import { ParseError } from '../../lib/expression/parseError';
 import { printSource } from '../../lib/expression/printSource';
 import { findTreeError, isRelational } from '../../lib/expression/validation';
 import { placeChangedValue } from '../../lib/operations/changedValue';
+import { restoreDerivativeNotation } from '../../lib/operations/derivativeNotation';
 import type {
   ChangedOutcome,
   OperationCall,
@@ -12,7 +13,12 @@ import type {
 } from '../../lib/operations/operation';
 import { OperationError } from '../../lib/operations/operationError';
 import type { StepDescription } from '../../lib/operations/plan';
-import { flattenStatement } from '../../lib/operations/statements';
+import {
+  countAlternatives,
+  flattenStatement,
+  isNestedStatement,
+  MAX_ALTERNATIVE_COUNT,
+} from '../../lib/operations/statements';
 import type { FailureReason } from '../engine/protocol';
 import { EngineFailureError, type AlgebraClient } from './algebraClient';
 import { findStepConditions } from './stepConditions';
@@ -48,8 +54,11 @@ function insertResult(
   { selection, replacement }: StepResult,
 ): Replacement {
   const placed = replaceSelection(root, selection, replacement);
-  if (placed.expression.kind !== 'system' && placed.expression.kind !== 'disjunction')
-    return placed;
+  const isCompound = ['system', 'disjunction'].includes(placed.expression.kind);
+  const hasEmptyPart = replacement.kind === 'constant';
+  // A statement that the user nested stays as written.
+  if (!isCompound || (isNestedStatement(root) && !hasEmptyPart)) return placed;
+  if (countAlternatives(placed.expression) > MAX_ALTERNATIVE_COUNT) return placed;
   // The answer to one equation of a system may itself be a disjunction, or no solution.
   const expression = flattenStatement(placed.expression);
   return areExpressionsEqual(expression, placed.expression)
@@ -80,7 +89,7 @@ export async function createOutcome(
       expression,
       label: result.label,
       operation: { name: operationName, claimsEquivalence: result.claimsEquivalence },
-      addedConditions: conditions.map(printSource),
+      addedConditions: conditions.map((condition) => printSource(restoreDerivativeNotation(condition, [target.root, expression]))),
       resetsConditions: result.resetsConditions,
       addedSymbols: result.addedSymbols,
       unevaluated: result.isUnevaluated,

@@ -12,6 +12,7 @@ import { mergeBranches } from '../../lib/operations/mergeBranches';
 import { createList } from '../../lib/operations/nodes';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
 import type { SolvePlan } from '../../lib/operations/plan';
+import { restoreAnswerNotation } from '../../lib/operations/resultNotation';
 import { listRestrictions } from '../../lib/operations/restrictions';
 import { writeRealRoots } from '../../lib/operations/rootReadings';
 import { listAlternatives, listRelations } from '../../lib/operations/statements';
@@ -71,15 +72,18 @@ export async function runSolve(
   const statement = plan.usesRealRoots
     ? writeRealRoots(plan.statement, client.symbols)
     : plan.statement;
+  const exactParameters = {
+    integer_symbols: printPython(
+      createList(listIntegerNames(target, variables.length).map(createSymbol)),
+    ),
+    is_complex: printPython(createConstant(plan.isComplex ? 'True' : 'False')),
+  };
   const { results } = await client.request('applyTransform', {
     transform,
     operands: [printPython(createProblems(statement, parseConditions(target)))],
     parameters: {
       variables: printPython(createList(variables.map(createSymbol))),
-      integer_symbols: printPython(
-        createList(listIntegerNames(target, variables.length).map(createSymbol)),
-      ),
-      is_complex: printPython(createConstant(plan.isComplex ? 'True' : 'False')),
+      ...(transform === 'solve' && exactParameters),
     },
   });
   const [result] = results;
@@ -90,6 +94,9 @@ export async function runSolve(
     isolatedTerm
       ? substituteExpression(parseSource(source), createSymbol(unknown), isolatedTerm)
       : parseSource(source);
+  const written = isolatedTerm
+    ? substituteExpression(plan.statement, createSymbol(unknown), isolatedTerm)
+    : plan.statement;
   const note = isolatedTerm
     ? result.note?.replaceAll(unknown, formatLabelText(isolatedTerm))
     : result.note;
@@ -100,10 +107,13 @@ export async function runSolve(
   };
   return {
     ...plan,
-    replacement: restorePlusMinus(readSource(result.source), target),
+    replacement: restorePlusMinus(
+      restoreAnswerNotation(readSource(result.source), written, target),
+      target,
+    ),
     requiredConditions: result.conditions.map(readSource),
     addedSymbols: result.integerNames.map(createIntegerDefinition),
-    note: note ?? undefined,
+    note: note ?? plan.note,
     followUp: result.hasComplexSolutions ? complexCall : undefined,
   };
 }

@@ -15,6 +15,7 @@ import type { OperationTarget } from '../../lib/operations/operation';
 import { OperationError } from '../../lib/operations/operationError';
 import { listSideTasks, type SideTask, type TransformPlan } from '../../lib/operations/plan';
 import { isReordering } from '../../lib/operations/reordering';
+import { restoreNotation } from '../../lib/operations/resultNotation';
 import { writeRealRoots } from '../../lib/operations/rootReadings';
 import { listSides, mapSides } from '../../lib/operations/sides';
 import { flattenStatement } from '../../lib/operations/statements';
@@ -41,14 +42,16 @@ function printParameters({ parameters = {} }: TransformPlan): Record<string, str
   );
 }
 
-function readBranch(original: Expression, result: OperandResult | undefined): Expression {
-  if (!result?.source) return original;
-  const expression = parseSource(result.source);
-  return isReordering(expression, original) ? original : expression;
-}
-
 /** Returns null if neither branch changed, so that `side` stays as written. */
-function readBranches(side: Expression, results: readonly OperandResult[]): Branches | null {
+function readBranches(
+  side: Expression,
+  results: readonly OperandResult[],
+  readSource: (source: string) => Expression,
+): Branches | null {
+  function readBranch(original: Expression, result: OperandResult | undefined): Expression {
+    const expression = result?.source ? readSource(result.source) : original;
+    return isReordering(expression, original) ? original : expression;
+  }
   const [upperSide, lowerSide] = getPlusMinusBranches(side);
   const upper = readBranch(upperSide, results[0]);
   const lower = readBranch(lowerSide, results.at(-1));
@@ -88,7 +91,9 @@ export async function transformSides(
     const task = tasks[index] ?? { written: side };
     if ('written' in task) return [task.written, task.written];
     const sideResults = unreadResults.splice(0, listOperands(task).length);
-    return readBranches(readRoots(side), sideResults) ?? [side, side];
+    const readSource = (source: string): Expression =>
+      restoreNotation(parseSource(source), task.operand, target, !plan.convertsDegrees);
+    return readBranches(readRoots(side), sideResults, readSource) ?? [side, side];
   });
   const conditions = results.flatMap((result) =>
     result.conditions.map((source) => parseSource(source)),

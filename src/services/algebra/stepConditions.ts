@@ -25,6 +25,7 @@ export function parseConditions({ conditions }: OperationTarget): Expression[] {
 
 /** The restrictions that hold whichever alternative of `formula` is true. */
 export function listCertainRestrictions(formula: Expression): Expression[] {
+  if (formula.kind === 'system') return formula.children.flatMap(listCertainRestrictions);
   return formula.kind === 'disjunction' ? [] : listRestrictions(formula);
 }
 

@@ -41,16 +41,21 @@ function markDependentNames(
   return names.reduce(
     (node, name) =>
       substituteExpression(node, createSymbol(name), {
-        kind: 'undefinedCall',
+        kind: 'dependentVariable',
         name,
-        children: [createSymbol(variable)],
+        variables: [variable],
+        mark: null,
       }),
     side,
   );
 }
 
+function isUnknownFunction(node: Expression): boolean {
+  return ['undefinedCall', 'dependentVariable', 'primedCall'].includes(node.kind);
+}
+
 function isFunctionName(side: Expression, variable: string): boolean {
-  return side.kind === 'undefinedCall' || (side.kind === 'symbol' && side.name !== variable);
+  return isUnknownFunction(side) || (side.kind === 'symbol' && side.name !== variable);
 }
 
 /** Widens the selection from the formula of `y = x**2` to the equation, so that y changes too. */
@@ -70,8 +75,7 @@ function describeAssumptions(
   const names = listFreeSymbols(equation);
   const constantNames = names.filter((name) => name !== variable && !dependentNames.includes(name));
   const hasFunction =
-    dependentNames.some((name) => names.includes(name)) ||
-    hasNode(equation, ({ kind }) => kind === 'undefinedCall');
+    dependentNames.some((name) => names.includes(name)) || hasNode(equation, isUnknownFunction);
   const remarks = [
     ...(hasFunction ? [] : [`This follows only if the equation holds for every ${variable}`]),
     ...(constantNames.length > 0 ? [`Held constant: ${constantNames.join(', ')}`] : []),
@@ -123,9 +127,11 @@ export function planCalculus(
     transform: 'evaluate',
     getSideTask(side) {
       const form = createSideForm(side);
-      const isUnknownFunction = isRelational(operand) && side.kind === 'undefinedCall';
       const isDependentName = side.kind === 'symbol' && dependentNames.includes(side.name);
-      return isUnknownFunction || isDependentName ? { written: form } : { operand: form };
+      const isFunction = isRelational(operand) && side.kind === 'undefinedCall';
+      const isUnknown =
+        isFunction || isDependentName || (side.kind === 'dependentVariable' && !side.mark);
+      return isUnknown ? { written: form } : { operand: form };
     },
     formatResult: (result) => (needsConstant ? addIntegrationConstant(target, result) : result),
   };

@@ -1,10 +1,10 @@
 import type { Expression, RelationNode } from '../../expression/expression';
-import { getNode, mapChildren } from '../../expression/path';
+import { getNode } from '../../expression/path';
 import { createRelation } from '../../expression/builders';
 import type { OperationTarget } from '../operation';
 import type { WrittenPlan } from '../plan';
 import { listSides, reverseRelationOperator } from '../sides';
-import { findEnclosingStatement } from '../statements';
+import { findEnclosingStatement, mapRelations } from '../statements';
 import { getValueType, isNoncommutative } from '../valueType';
 
 /** What a step makes of one relation. */
@@ -58,19 +58,17 @@ export function planRelationStep(
   rewriteRelation: (relation: RelationNode) => RelationStep,
 ): WrittenPlan {
   const requiredConditions: Expression[] = [];
-  function visitNode(node: Expression): Expression {
-    if (node.kind === 'system' || node.kind === 'disjunction') return mapChildren(node, visitNode);
-    if (node.kind !== 'relation') return node;
-    const { result, conditions = [] } = rewriteRelation(node);
+  const replacement = mapRelations(getStatement(target), (relation) => {
+    const { result, conditions = [] } = rewriteRelation(relation);
     requiredConditions.push(...conditions);
     return result;
-  }
+  });
   return {
     kind: 'written',
     label,
     selection: findEnclosingStatement(target) ?? { path: '' },
     claimsEquivalence: true,
-    replacement: visitNode(getStatement(target)),
+    replacement,
     requiredConditions,
   };
 }

@@ -9,28 +9,30 @@ import {
   type Path,
 } from '../../expression/path';
 import { hasPlusMinus } from '../../expression/plusMinus';
+import { listSymbolNames } from '../../expression/symbols';
 import { createSymbol } from '../../expression/builders';
+import { CIRCULAR_NAMES } from '../angles';
 import { getLiteralValue, hasCallOf, isCallOf, removeGroups } from '../nodes';
 import { getOperand, getSelection, type OperationDefinition } from '../operation';
 import { listSides } from '../sides';
 import { createVariableParameter } from '../variables';
+import { NUMERIC_OPERATIONS } from './numericValue';
 
-const TRIGONOMETRIC_NAMES = ['sin', 'cos', 'tan', 'cot', 'sec', 'csc'];
 const ROOT_NAMES = ['sqrt', 'cbrt', 'root'];
 const HYPERBOLIC_NAMES = ['sinh', 'cosh', 'tanh', 'coth', 'sech', 'csch'];
 
 type SidePredicate = (side: Expression) => boolean;
 
 const isAnySide: SidePredicate = () => true;
-const hasSymbol: SidePredicate = (side) => hasNode(side, ({ kind }) => kind === 'symbol');
+const hasSymbol: SidePredicate = (side) => listSymbolNames(side).length > 0;
 const hasLogarithm: SidePredicate = (side) => hasCallOf(side, ['log']);
-const hasCircularFunction: SidePredicate = (side) => hasCallOf(side, TRIGONOMETRIC_NAMES);
+const hasCircularFunction: SidePredicate = (side) => hasCallOf(side, CIRCULAR_NAMES);
 
 const hasImaginaryUnit: SidePredicate = (side) =>
   hasNode(side, (node) => node.kind === 'constant' && node.name === 'i');
 
 const hasTrigonometry: SidePredicate = (side) =>
-  hasCallOf(side, [...TRIGONOMETRIC_NAMES, ...HYPERBOLIC_NAMES]);
+  hasCallOf(side, [...CIRCULAR_NAMES, ...HYPERBOLIC_NAMES]);
 
 const hasPower: SidePredicate = (side) =>
   hasNode(side, (node) => node.kind === 'power' || isCallOf(node, [...ROOT_NAMES, 'exp']));
@@ -152,14 +154,16 @@ const simplifyRoot: OperationDefinition = {
   }),
 };
 
-const numericValue: OperationDefinition = {
-  ...defineRewrite('numericValue', 'Numeric value'),
+/** In a session in radians, this is how 30° becomes π/6. */
+const evaluate: OperationDefinition = {
+  ...defineRewrite('evaluate', 'Evaluate'),
   createPlan: ({ target }) => ({
     kind: 'transform',
-    transform: 'numericValue',
-    label: 'Numeric value',
+    transform: 'evaluate',
+    label: 'Evaluate',
     selection: getSelection(target),
-    claimsEquivalence: false,
+    claimsEquivalence: true,
+    convertsDegrees: target.angleUnit !== 'degrees',
   }),
 };
 
@@ -189,7 +193,7 @@ export const REWRITE_OPERATIONS: readonly OperationDefinition[] = [
   defineRewrite('combineLogarithms', 'Combine logarithms', hasLogarithm),
   defineRewrite('expandPowers', 'Expand powers', hasExpandablePower),
   defineRewrite('combinePowers', 'Combine powers', hasCombinablePowers),
-  defineRewrite('evaluate', 'Evaluate'),
-  numericValue,
+  evaluate,
+  ...NUMERIC_OPERATIONS,
   collect,
 ];

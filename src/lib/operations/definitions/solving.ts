@@ -5,12 +5,18 @@ import type { Expression } from '../../expression/expression';
 import { getNode } from '../../expression/path';
 import { getBoundNamesAt, listFreeSymbols } from '../../expression/symbols';
 import { isRelational } from '../../expression/validation';
+import { listAngleNames, markAngleNumbers } from '../angles';
 import { createComparison } from '../nodes';
 import { getOperand, type OperationDefinition, type OperationTarget } from '../operation';
 import { OperationError } from '../operationError';
 import type { ParameterDefinition } from '../parameters';
 import { listSides } from '../sides';
-import { findEnclosingStatement, isEquation, listAlternatives } from '../statements';
+import {
+  findEnclosingStatement,
+  isEquation,
+  countAlternatives,
+  MAX_ALTERNATIVE_COUNT,
+} from '../statements';
 import { substituteExpression } from '../substitution';
 import { getValueType } from '../valueType';
 import { createUnusedName, listLikelyVariables, listUsedNames } from '../variables';
@@ -22,6 +28,13 @@ export const COMPLEX_PARAMETER: ParameterDefinition = {
   getInitialValue: () => 'false',
 };
 
+/** The most equations that hold together in one alternative of `node`. */
+function countEquations(node: Expression): number {
+  if (node.kind === 'disjunction') return Math.max(...node.children.map(countEquations));
+  if (node.kind !== 'system') return Number(isEquation(node));
+  return node.children.reduce((total, part) => total + countEquations(part), 0);
+}
+
 /** One unknown for each equation, starting with the selected symbol. */
 function listLikelyUnknowns(target: OperationTarget): string[] {
   const operand = getOperand(target);
@@ -29,8 +42,7 @@ function listLikelyUnknowns(target: OperationTarget): string[] {
   const names = [...new Set([...selectedNames, ...listLikelyVariables(target.root)])];
   const isMatrix = (side: Expression): boolean => getValueType(side, target.symbols) === 'matrix';
   if (listSides(target.root).some(isMatrix)) return names;
-  const counts = listAlternatives(target.root).map((parts) => parts.filter(isEquation).length);
-  const unknowns = names.slice(0, Math.max(1, ...counts));
+  const unknowns = names.slice(0, Math.max(1, countEquations(target.root)));
   return unknowns.length > 1 && selectedNames.length === 0 ? unknowns.sort() : unknowns;
 }
 
@@ -50,20 +62,29 @@ export const solve: OperationDefinition = {
   isApplicable: ({ root, symbols }) =>
     listFreeSymbols(root).length > 0 &&
     (isRelational(root) || getValueType(root, symbols) === 'scalar'),
-  createPlan({ target: { root }, values }) {
+  createPlan({ target: { root, angleUnit }, values }) {
+    if (countAlternatives(root) > MAX_ALTERNATIVE_COUNT) {
+      throw new OperationError(
+        'This has too many cases to solve at once; solve a part of it first',
+      );
+    }
     const variables = values.getVariables('variables');
     const absentName = variables.find((name) => !listFreeSymbols(root).includes(name));
     if (absentName !== undefined) {
       throw new OperationError(`${absentName} doesn’t appear in the formula`, 'variables');
     }
     const isStatement = isRelational(root);
+    const typed = isStatement ? root : createComparison(root, '=');
+    const statement =
+      angleUnit === 'degrees' ? markAngleNumbers(typed, listAngleNames(typed)) : typed;
     return {
       kind: 'solve',
       transform: 'solve',
       label: `${isStatement ? 'Solve' : 'Set to 0 and solve'} for ${variables.join(', ')}`,
       selection: { path: '' },
       claimsEquivalence: isStatement,
-      statement: isStatement ? root : createComparison(root, '='),
+      statement,
+      note: statement === typed ? undefined : 'The numbers that bound an angle are read as degrees',
       variables,
       isComplex: values.isOn(COMPLEX_PARAMETER.name),
     };

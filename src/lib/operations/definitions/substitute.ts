@@ -2,21 +2,118 @@ import { formatLabelText } from '../../edits/labelText';
 import { areExpressionsEqual } from '../../expression/equality';
 import type { Expression } from '../../expression/expression';
 import { parseSource } from '../../expression/parseSource';
-import { hasNode } from '../../expression/path';
+import { hasNode, listNodes } from '../../expression/path';
 import { getBoundNamesAt, listFreeSymbols } from '../../expression/symbols';
-import { getOperand, getSelection, type OperationDefinition } from '../operation';
+import { isCallOf } from '../nodes';
+import {
+  getOperand,
+  getSelection,
+  type OperationDefinition,
+  type OperationTarget,
+} from '../operation';
 import { OperationError } from '../operationError';
+import type { ParameterDefinition, ParameterValues } from '../parameters';
 import type { SideTask, StepDescription } from '../plan';
-import { refuseCapture, substituteExpression } from '../substitution';
-import { createVariableParameter } from '../variables';
+import { refuseCapture, substituteExpressions, type Substitution } from '../substitution';
+import { listLikelyVariables } from '../variables';
+import { followWrittenOrder } from '../writtenOrder';
+
+const MAX_ROW_COUNT = 8;
+
+/** The parameter names of each row of the form. */
+const ROWS = Array.from({ length: MAX_ROW_COUNT }, (_, index) => {
+  const suffix = index === 0 ? '' : String(index + 1);
+  return { originalName: `original${suffix}`, replacementName: `replacement${suffix}` };
+});
+
+interface RowSubstitution extends Substitution {
+  readonly originalName: string;
+}
+
+/** The letters that can take a value. The name of `v = u + a*t` is the least likely to. */
+function listReplaceableNames(target: OperationTarget): string[] {
+  const operand = getOperand(target);
+  const dependentNames = listNodes(operand).flatMap((node) =>
+    node.kind === 'dependentVariable' ? [node.name] : [],
+  );
+  const names = [...new Set([...listLikelyVariables(operand), ...dependentNames])];
+  const [subject] = operand.kind === 'relation' ? operand.children : [];
+  const isSubject = (name: string): boolean => subject?.kind === 'symbol' && subject.name === name;
+  return [...names.filter((name) => !isSubject(name)), ...names.filter(isSubject)];
+}
+
+const ROW_PARAMETERS = ROWS.flatMap(
+  ({ originalName, replacementName }, rowIndex): ParameterDefinition[] => {
+    const shared = {
+      kind: 'expression',
+      rowIndex,
+      isShown: (target: OperationTarget) => rowIndex < listReplaceableNames(target).length,
+    } as const;
+    return [
+      {
+        ...shared,
+        name: originalName,
+        label: rowIndex === 0 ? 'Replace' : 'Also replace',
+        getInitialValue: (target) => listReplaceableNames(target)[rowIndex] ?? '',
+      },
+      {
+        ...shared,
+        name: replacementName,
+        label: 'With',
+        isOptional: rowIndex > 0,
+        getInitialValue: () => '',
+      },
+    ];
+  },
+);
+
+/** The rows that have a value. */
+function readSubstitutions(values: ParameterValues): RowSubstitution[] {
+  const filledRows = ROWS.filter(({ replacementName }) => !values.isBlank(replacementName));
+  const rows = filledRows.length > 0 ? filledRows : ROWS.slice(0, 1);
+  const substitutions: RowSubstitution[] = [];
+  for (const { originalName, replacementName } of rows) {
+    const original = values.getExpression(originalName);
+    if (substitutions.some((earlier) => areExpressionsEqual(earlier.original, original))) {
+      throw new OperationError(`${formatLabelText(original)} has two values`, originalName);
+    }
+    substitutions.push({
+      original,
+      replacement: values.getExpression(replacementName),
+      originalName,
+    });
+  }
+  return substitutions;
+}
+
+function formatLabel(substitutions: readonly Substitution[]): string {
+  const parts = substitutions.map(
+    ({ original, replacement }) =>
+      `${formatLabelText(replacement)} for ${formatLabelText(original)}`,
+  );
+  return `Substitute ${parts.join(', ')}`;
+}
+
+function isReplacedIn(node: Expression, substitution: Substitution): boolean {
+  return !areExpressionsEqual(substituteExpressions(node, [substitution]), node);
+}
+
+/** SymPy absorbs every term of a series into the O(1) that a number leaves. */
+function refuseNumberInRemainder(operand: Expression, substitution: Substitution): void {
+  const isChangedRemainder = (node: Expression): boolean =>
+    isCallOf(node, ['O', 'Order']) && isReplacedIn(node, substitution);
+  if (listFreeSymbols(substitution.replacement).length > 0) return;
+  if (hasNode(operand, isChangedRemainder)) {
+    throw new OperationError('Delete the O(…) term first: it has no value at a point');
+  }
+}
 
 export const substituteOperation: OperationDefinition = {
   id: 'substitute',
   label: 'Substitute',
   section: 'calculus',
   parameters: [
-    { ...createVariableParameter('Replace'), name: 'original', kind: 'expression' },
-    { name: 'replacement', label: 'With', kind: 'expression', getInitialValue: () => '' },
+    ...ROW_PARAMETERS,
     {
       name: 'isComputed',
       label: 'Work out the result',
@@ -26,34 +123,27 @@ export const substituteOperation: OperationDefinition = {
   ],
   isApplicable: (target) => listFreeSymbols(getOperand(target)).length > 0,
   createPlan({ target, values, evaluate }) {
-    const original = values.getExpression('original');
-    const replacement = values.getExpression('replacement');
+    const substitutions = readSubstitutions(values);
     const selection = getSelection(target);
     const operand = getOperand(target);
-    const replaceIn = (node: Expression): Expression =>
-      substituteExpression(node, original, replacement);
-    refuseCapture(getBoundNamesAt(target.root, selection.path), original, replacement);
-
-    const written = replaceIn(operand);
     const isComputed = evaluate && values.isOn('isComputed');
     // SymPy also finds a compound part that is not written as such, as `x**2` is in `x**4`.
-    const isAlgebraic = isComputed && original.kind !== 'symbol';
-    if (areExpressionsEqual(written, operand) && !isAlgebraic) {
-      throw new OperationError(`${formatLabelText(original)} doesn’t appear here`, 'original');
+    const [only] = substitutions.length === 1 && isComputed ? substitutions : [];
+    const algebraic = only?.original.kind === 'symbol' ? undefined : only;
+    for (const substitution of substitutions) {
+      refuseCapture(getBoundNamesAt(target.root, selection.path), substitution);
+      refuseNumberInRemainder(operand, substitution);
+      if (!algebraic && !isReplacedIn(operand, substitution)) {
+        const message = `${formatLabelText(substitution.original)} doesn’t appear here`;
+        throw new OperationError(message, substitution.originalName);
+      }
     }
 
-    const isChangedRemainder = (node: Expression): boolean =>
-      node.kind === 'call' &&
-      ['O', 'Order'].includes(node.name) &&
-      !areExpressionsEqual(replaceIn(node), node);
-    // SymPy absorbs every term of a series into the O(1) that a number leaves.
-    if (listFreeSymbols(replacement).length === 0 && hasNode(operand, isChangedRemainder)) {
-      throw new OperationError('Delete the O(…) term first: it has no value at a point');
-    }
-
+    const replaceIn = (node: Expression): Expression => substituteExpressions(node, substitutions);
+    const written = replaceIn(operand);
     const conditions = target.conditions.map((source) => parseSource(source));
     const description: StepDescription = {
-      label: `Substitute ${formatLabelText(replacement)} for ${formatLabelText(original)}`,
+      label: formatLabel(substitutions),
       selection,
       claimsEquivalence: false,
       requiredConditions: conditions.map(replaceIn),
@@ -61,14 +151,20 @@ export const substituteOperation: OperationDefinition = {
       resetsConditions: selection.path === '' && !selection.range,
     };
     if (!isComputed) return { ...description, kind: 'written', replacement: written };
-    if (isAlgebraic) {
-      const parameters = { original, replacement };
-      return { ...description, kind: 'transform', transform: 'substitutePart', parameters };
+
+    const computed = {
+      ...description,
+      kind: 'transform',
+      formatResult: (result: Expression) => followWrittenOrder(result, written, target.symbols),
+    } as const;
+    if (algebraic) {
+      const parameters = { original: algebraic.original, replacement: algebraic.replacement };
+      return { ...computed, transform: 'substitutePart', parameters };
     }
     const getSideTask = (side: Expression): SideTask => {
       const newSide = replaceIn(side);
       return areExpressionsEqual(newSide, side) ? { written: side } : { operand: newSide };
     };
-    return { ...description, kind: 'transform', transform: 'combineTerms', getSideTask };
+    return { ...computed, transform: 'combineTerms', getSideTask };
   },
 };
