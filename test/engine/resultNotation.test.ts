@@ -36,7 +36,11 @@ describe('a session in degrees', () => {
     ['evaluate', 'x = 2*acos(-1/2)', 'x = 240°'],
     ['evaluate', 'Integral(1/(1 + x**2), (x, 0, 1))', 'pi/4'],
     ['numericValue', 'asin(1/3)', 'Approx("19.4712206344907", 6)°'],
-    ['numericValue', 'x = 180° - asin(1/3) + 360°*n', 'x = Approx("160.528779365509", 6)° + 360°*n'],
+    [
+      'numericValue',
+      'x = 180° - asin(1/3) + 360°*n',
+      'x = Approx("160.528779365509", 6)° + 360°*n',
+    ],
     ['numericValue', 'sin(20°)', 'Approx("0.342020143325669", 6)'],
     ['numericValue', 'x = 60°', 'unchanged'],
   ])('%s on %s gives %s', async (id, source, expected) => {
@@ -45,7 +49,9 @@ describe('a session in degrees', () => {
 
   it('gives a numeric solution in degrees', async () => {
     const options = { ...DEGREES, parameters: { isNumeric: 'true' } };
-    expect(await getResult('solve', 'cos(x) = x', options)).toBe('x = Approx("42.34645883409", 6)°');
+    expect(await getResult('solve', 'cos(x) = x', options)).toBe(
+      'x = Approx("42.34645883409", 6)°',
+    );
   });
 });
 
@@ -73,9 +79,14 @@ describe('a numeric value', () => {
     ['Approx("3.14159265358979", 6)', '10', 'Approx("3.14159265358979", 10)'],
     ['Approx("3.14159265358979", 6)', '30', 'Approx("3.14159265358979", 15)'],
     ['2.71828', '2', 'Approx("2.71828", 2)'],
-  ])('of %s shows the %s digits that were chosen, if they are known', async (source, digits, expected) => {
-    expect(await getResult('significantDigits', source, { parameters: { digits } })).toBe(expected);
-  });
+  ])(
+    'of %s shows the %s digits that were chosen, if they are known',
+    async (source, digits, expected) => {
+      expect(await getResult('significantDigits', source, { parameters: { digits } })).toBe(
+        expected,
+      );
+    },
+  );
 
   it('enters the next step in full', async () => {
     expect(await getResult('evaluate', '1000*Approx("3.14159265358979", 3)')).toBe(

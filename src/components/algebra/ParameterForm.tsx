@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getOperand, type OperationTarget } from '../../lib/operations/operation';
 import type { ParameterTexts } from '../../lib/operations/parameters';
-import type { AlgebraTask } from '../../services/algebra/algebraTask';
+import { createOperationTask, type AlgebraTask } from '../../services/algebra/algebraTask';
 import { useAlgebraStore } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -29,9 +29,22 @@ interface ParameterFormProps {
   onClose: () => void;
 }
 
+/** Consecutive fields with the same `rowIndex` share a row. */
+function groupIntoRows(fields: readonly FieldDefinition[]): FieldDefinition[][] {
+  const rows: FieldDefinition[][] = [];
+  for (const field of fields) {
+    const lastRow = rows.at(-1);
+    if (field.rowIndex !== undefined && lastRow?.[0]?.rowIndex === field.rowIndex)
+      lastRow.push(field);
+    else rows.push([field]);
+  }
+  return rows;
+}
+
 /** Asks for a task's parameters and runs it. After a failure it stays open with what was typed. */
 export function ParameterForm(props: ParameterFormProps): ReactElement {
-  const { title, subtitle, submitLabel, target, fields, initialTexts, onBack, onClose } = props;
+  const { title, subtitle, submitLabel, target, initialTexts, onBack, onClose } = props;
+  const fields = props.fields.filter(({ isShown }) => isShown?.(target) ?? true);
   const hasRoomForOperand = !useIsPhoneLandscape();
   const isRunning = useAlgebraStore((state) => state.runningTask !== null);
   const isUnevaluated = useAlgebraStore((state) => state.isUnevaluated);
@@ -42,6 +55,11 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
   const submitForm = (): Promise<void> => submitTask(props.createTask(texts));
 
   const invalidName = failure && 'parameterName' in failure ? failure.parameterName : undefined;
+  const followUp = failure && 'followUp' in failure ? failure.followUp : undefined;
+  const followUpAction = followUp && {
+    label: followUp.label,
+    onPress: () => submitTask(createOperationTask(followUp)),
+  };
   const shownFields = fields.filter(({ isAdvanced }) => showsAllFields || !isAdvanced);
   const hasFieldError = fields.some(({ name }) => name === invalidName);
   const firstBlankField = fields.find(({ name, isOptional }) => !isOptional && !initialTexts[name]);
@@ -55,7 +73,9 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
       action={{ label: submitLabel, disabled: isRunning, onPress: submitForm }}
       status={
         <>
-          {failure && !hasFieldError && <Banner tone="error" message={failure.message} />}
+          {failure && !hasFieldError && (
+            <Banner tone="error" message={failure.message} action={followUpAction} />
+          )}
           <EngineStatus />
         </>
       }
@@ -65,19 +85,24 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
           <OperandPreview operand={getOperand(target)} label={props.operandLabel} />
         )}
         {isUnevaluated && <Banner tone="info" message="Unevaluated is on" />}
-        {shownFields.map((field) => (
-          <ParameterField
-            key={field.name}
-            definition={field}
-            text={texts[field.name] ?? ''}
-            error={failure && field.name === invalidName ? failure.message : null}
-            autoFocus={field === firstBlankField}
-            onChange={(text) => {
-              setTexts({ ...texts, [field.name]: text });
-              clearFailure();
-            }}
-            onSubmit={submitForm}
-          />
+        {groupIntoRows(shownFields).map((row) => (
+          <View key={row[0]?.name} style={styles.row}>
+            {row.map((field) => (
+              <View key={field.name} style={styles.cell}>
+                <ParameterField
+                  definition={field}
+                  text={texts[field.name] ?? ''}
+                  error={failure && field.name === invalidName ? failure.message : null}
+                  autoFocus={field === firstBlankField}
+                  onChange={(text) => {
+                    setTexts({ ...texts, [field.name]: text });
+                    clearFailure();
+                  }}
+                  onSubmit={submitForm}
+                />
+              </View>
+            ))}
+          </View>
         ))}
         {shownFields.length < fields.length && (
           <Button
@@ -94,4 +119,6 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1, minWidth: 0 },
 });

@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { speakExpression } from '../../lib/speech/speakExpression';
 import type { AlgebraOutcome } from '../../services/algebra/algebraTask';
-import { BoxedFormula } from '../formula/BoxedFormula';
 import { Text } from '../ui/Text';
 import { radii, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useSheetLayout } from '../ui/useSheetLayout';
 import { useTheme } from '../ui/useTheme';
+import { ResultPreview } from './ResultPreview';
 
-const RESULT_HEIGHT = 48;
-const RESULT_FONT_SIZE = 19;
-const RESULT_WIDTH_RATIO = 0.55;
+const RESULT_HEIGHT = 40;
+const MAX_RESULT_HEIGHT = 96;
 
 interface PreviewRowProps {
   label: string;
@@ -26,10 +25,10 @@ function describeOutcome(outcome: AlgebraOutcome): string {
   return outcome.reason === 'refused' ? 'Not possible here' : 'Tap to compute';
 }
 
-/** A transform and its result. The height is the same before and after the result arrives. */
+/** A transform and its result. Only a result of several lines changes the height as it arrives. */
 export function PreviewRow({ label, outcome, onPress }: PreviewRowProps): ReactElement {
   const { colors } = useTheme();
-  const width = useSheetLayout().width * RESULT_WIDTH_RATIO;
+  const width = useSheetLayout().width - 2 * spacing.lg;
 
   function renderResult(): ReactElement {
     if (!outcome) {
@@ -43,11 +42,11 @@ export function PreviewRow({ label, outcome, onPress }: PreviewRowProps): ReactE
       );
     }
     return (
-      <BoxedFormula
+      <ResultPreview
         expression={outcome.replacement}
-        width={width}
+        maxWidth={width}
         height={RESULT_HEIGHT}
-        fontSize={RESULT_FONT_SIZE}
+        maxHeight={MAX_RESULT_HEIGHT}
       />
     );
   }
@@ -59,27 +58,16 @@ export function PreviewRow({ label, outcome, onPress }: PreviewRowProps): ReactE
       onPress={onPress}
       style={[styles.row, { borderBottomColor: colors.border }]}
     >
-      <Text
-        variant="label"
-        color={outcome?.status === 'unchanged' ? 'textMuted' : 'text'}
-        style={styles.label}
-      >
+      <Text variant="label" color={outcome?.status === 'unchanged' ? 'textMuted' : 'text'}>
         {label}
       </Text>
-      <View style={[styles.result, { maxWidth: width }]}>{renderResult()}</View>
+      <View style={styles.result}>{renderResult()}</View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm + spacing.xxs,
-    borderBottomWidth: sizes.border,
-  },
-  label: { flex: 1 },
-  result: { height: RESULT_HEIGHT, alignItems: 'flex-end', justifyContent: 'center' },
+  row: { paddingTop: spacing.sm, paddingBottom: spacing.xs, borderBottomWidth: sizes.border },
+  result: { minHeight: RESULT_HEIGHT, justifyContent: 'center' },
   skeleton: { width: 2 * sizes.touchTarget, height: spacing.lg, borderRadius: radii.highlight },
 });

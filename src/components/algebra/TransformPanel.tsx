@@ -24,7 +24,7 @@ export function TransformPanel(props: OperationMenuProps): ReactElement {
   const transforms = useMemo(() => listTransforms(target), [target]);
 
   const previewed = transforms.filter(isPreviewedTransform);
-  const { distinct, repeated, unchanged } = groupByOutcome(previewed, openingOutcomes);
+  const { distinct, repeated, refused } = groupByOutcome(previewed, openingOutcomes);
   // Rewrites that need a parameter, such as Collect, are used least, so they come last.
   const parameterized = transforms
     .filter((operation) => !previewed.includes(operation))
@@ -47,12 +47,13 @@ export function TransformPanel(props: OperationMenuProps): ReactElement {
           onPress={() => applyPreview(operation)}
         />
       ))}
-      <CommandGrid
-        title="Calculus and solving"
-        commands={createOperationCommands(parameterized, props)}
-      />
+      <CommandGrid title="More" commands={createOperationCommands(parameterized, props)} />
       <OperationChips title="Same result as above" operations={repeated} onPress={applyPreview} />
-      <OperationChips title="No change here" operations={unchanged} onPress={applyPreview} />
+      <OperationChips
+        title="Tap to see why these have no result"
+        operations={refused}
+        onPress={applyPreview}
+      />
     </SheetPanel>
   );
 }

@@ -65,7 +65,9 @@ function unwrapTuple(node: Expression): Expression {
 }
 
 function findMarkedDerivative(node: Expression, notations: Notations): Expression | null {
-  const [body, variable, point] = isCallOf(node, ['Subs']) ? getChildren(node).map(unwrapTuple) : [node];
+  const [body, variable, point] = isCallOf(node, ['Subs'])
+    ? getChildren(node).map(unwrapTuple)
+    : [node];
   const derivative = findFunctionDerivative(body);
   const style = derivative && notations.get(derivative.call.name)?.style;
   if (!derivative || !style || (style === 'dot' && derivative.order > MAX_DOT_ORDER)) return null;

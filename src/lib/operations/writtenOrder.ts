@@ -9,7 +9,10 @@ import { getOrderFreeKey } from './reordering';
 import { isNoncommutative } from './valueType';
 
 function isNumber(node: Expression): boolean {
-  return !hasNode(expandNotation(node), ({ kind }) => kind === 'symbol' || kind === 'undefinedCall');
+  return !hasNode(
+    expandNotation(node),
+    ({ kind }) => kind === 'symbol' || kind === 'undefinedCall',
+  );
 }
 
 /** The same for like terms, such as `2*x*y` and `y*x/3`. */

@@ -89,7 +89,9 @@ export async function createOutcome(
       expression,
       label: result.label,
       operation: { name: operationName, claimsEquivalence: result.claimsEquivalence },
-      addedConditions: conditions.map((condition) => printSource(restoreDerivativeNotation(condition, [target.root, expression]))),
+      addedConditions: conditions.map((condition) =>
+        printSource(restoreDerivativeNotation(condition, [target.root, expression])),
+      ),
       resetsConditions: result.resetsConditions,
       addedSymbols: result.addedSymbols,
       unevaluated: result.isUnevaluated,

@@ -65,8 +65,8 @@ const integrate: OperationDefinition = {
   section: 'calculus',
   parameters: [
     createVariableParameter('With respect to'),
-    createField('lower', 'From', '', { isOptional: true }),
-    createField('upper', 'To', '', { isOptional: true }),
+    createField('lower', 'From', '', { isOptional: true, rowIndex: 1 }),
+    createField('upper', 'To', '', { isOptional: true, rowIndex: 1 }),
   ],
   isApplicable: isQuantityOrEquation,
   createPlan(input) {
@@ -97,8 +97,8 @@ const limit: OperationDefinition = {
   label: 'Limit',
   section: 'calculus',
   parameters: [
-    createVariableParameter('Variable'),
-    createField('point', 'Approaches', '0'),
+    { ...createVariableParameter('Variable'), rowIndex: 0 },
+    createField('point', 'Approaches', '0', { rowIndex: 0 }),
     createField('side', 'Side', 'both', { kind: 'choice', choices: LIMIT_SIDES }),
   ],
   isApplicable: isQuantityOrEquation,
@@ -123,8 +123,8 @@ const series: OperationDefinition = {
   label: 'Series',
   section: 'calculus',
   parameters: [
-    createVariableParameter('Variable'),
-    createField('point', 'Around', '0'),
+    { ...createVariableParameter('Variable'), rowIndex: 0 },
+    createField('point', 'Around', '0', { rowIndex: 0 }),
     createField('order', 'Up to order', '6', { kind: 'integer' }),
   ],
   isApplicable: isQuantityOrEquation,
@@ -159,8 +159,9 @@ const sum: OperationDefinition = {
   section: 'calculus',
   parameters: [
     { ...createVariableParameter('Index'), getInitialValue: getLikelyIndex },
-    createField('lower', 'From', '1'),
+    createField('lower', 'From', '1', { rowIndex: 1 }),
     createField('upper', 'To', '', {
+      rowIndex: 1,
       getInitialValue: (target) => createUnusedName(['n', 'N'], [getLikelyIndex(target)]),
     }),
   ],
