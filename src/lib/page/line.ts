@@ -1,0 +1,57 @@
+import type { CheckResult } from '../checks/checkProtocol';
+import type { SymbolDefinition } from '../derivation/model';
+import type { Step } from '../document/document';
+
+/** Everything that the result of comparing two formulas depends on. */
+export interface ComparisonRequest {
+  /** Equal for two requests exactly if their other fields are. */
+  readonly key: string;
+  readonly previousSource: string;
+  readonly nextSource: string;
+  readonly conditions: readonly string[];
+  readonly symbols: readonly SymbolDefinition[];
+}
+
+/** The results so far, by `ComparisonRequest.key`. */
+export type Comparisons = ReadonlyMap<string, CheckResult>;
+
+export type VerdictStatus =
+  | 'checked'
+  | 'implied'
+  | 'differs'
+  | 'followsMistake'
+  | 'changed'
+  | 'undecided'
+  | 'none';
+
+export interface Verdict {
+  readonly status: VerdictStatus;
+  /** The comparison that decided `status`, with its provisos and evidence. */
+  readonly result: CheckResult | null;
+  /** The index of the step that `result` compares this one with. */
+  readonly referenceIndex: number | null;
+}
+
+/** A step with what follows from the steps above it. It keeps its identity while it is unchanged. */
+export interface Line {
+  readonly step: Step;
+  readonly index: number;
+  /** The nearest line above in the same problem that holds a formula. Never "Start". */
+  readonly above: Line | null;
+  /** The nearest line above that does not rest on a mistake. */
+  readonly lastCorrectLine: Line | null;
+  /** The first line above, or else the last one above that changed the problem or made a new one. */
+  readonly origin: Line | null;
+  /** Canonical source of every condition that holds here. */
+  readonly conditions: readonly string[];
+  /** Conditions from above that hold only if a typed line follows, which is not known. */
+  readonly unconfirmedConditions: readonly string[];
+  /** The declared symbols in force here. */
+  readonly symbols: readonly SymbolDefinition[];
+  /** Null until the comparisons of this line, and of the lines above it, have run. */
+  readonly verdict: Verdict | null;
+  /** Whether this line differs, or was made from a line that does. */
+  readonly restsOnMistake: boolean;
+  /** The comparison that `verdict` needs next. */
+  readonly missingComparison: ComparisonRequest | null;
+}
