@@ -1,8 +1,11 @@
 import type { Expression } from '../expression/expression';
 import { ParseError, parseSource } from '../expression/parseSource';
-import type { Step } from './model';
 
-const expressionsByStep = new WeakMap<Step, Expression | null>();
+interface SourceHolder {
+  readonly source: string;
+}
+
+const expressionsByStep = new WeakMap<SourceHolder, Expression | null>();
 
 /** Returns null if `source` is not canonical source, as in a damaged row. */
 export function parseStoredSource(source: string): Expression | null {
@@ -15,7 +18,7 @@ export function parseStoredSource(source: string): Expression | null {
 }
 
 /** Returns the same tree on every call, or null if the step is unreadable. */
-export function getStepExpression(step: Step): Expression | null {
+export function getStepExpression(step: SourceHolder): Expression | null {
   const cached = expressionsByStep.get(step);
   if (cached !== undefined) return cached;
   const expression = parseStoredSource(step.source);
@@ -24,7 +27,7 @@ export function getStepExpression(step: Step): Expression | null {
 }
 
 /** Makes `getStepExpression(step)` return `expression`, so caches keyed by that tree stay valid. */
-export function cacheStepExpression(step: Step, expression: Expression): Step {
+export function cacheStepExpression<Step extends SourceHolder>(step: Step, expression: Expression): Step {
   expressionsByStep.set(step, expression);
   return step;
 }

@@ -1,7 +1,7 @@
 import type { Expression } from '../expression/expression';
 import { listSymbolNames } from '../expression/symbols';
-import type { Step, SymbolDefinition } from './model';
-import { getStepExpression, parseStoredSource } from './stepExpression';
+import type { SymbolDefinition } from './model';
+import { parseStoredSource } from './stepExpression';
 
 export function listConditionNames(condition: string): readonly string[] {
   const expression = parseStoredSource(condition);
@@ -25,7 +25,8 @@ export function isPlainSymbol({ kind, assumptions }: SymbolDefinition): boolean 
   return kind === 'scalar' && assumptions.length === 1 && assumptions[0] === 'commutative';
 }
 
-function serializeSymbols(symbols: readonly SymbolDefinition[]): string {
+/** Equal for two lists exactly if they hold the same definitions. */
+export function serializeSymbols(symbols: readonly SymbolDefinition[]): string {
   return symbols
     .map(({ name, kind, assumptions, rows, cols }) =>
       JSON.stringify([name, kind, [...assumptions].sort(), rows, cols]),
@@ -40,22 +41,4 @@ export function areSymbolsEqual(
   second: readonly SymbolDefinition[],
 ): boolean {
   return serializeSymbols(first) === serializeSymbols(second);
-}
-
-/**
- * Returns the definitions in force at `step`. The names that it uses mean what they meant when it
- * was made, so undoing "Assume x is positive" also undoes the assumption.
- */
-export function getSymbolsAtStep(
-  declaredSymbols: readonly SymbolDefinition[],
-  step: Step,
-): readonly SymbolDefinition[] {
-  const expression = getStepExpression(step);
-  if (!expression) return declaredSymbols;
-  const usedNames = listUsedNames(expression, step.conditions);
-  const symbols = mergeSymbols(declaredSymbols, step.symbols).filter(
-    (symbol) =>
-      !usedNames.has(symbol.name) || step.symbols.includes(symbol) || isPlainSymbol(symbol),
-  );
-  return areSymbolsEqual(symbols, declaredSymbols) ? declaredSymbols : symbols;
 }

@@ -1,6 +1,7 @@
 import type { StepOperation, SymbolDefinition } from '../derivation/model';
+import type { AngleUnit } from '../input/parseInput';
 
-export type AngleUnit = 'radians' | 'degrees';
+export type { AngleUnit };
 
 /** Marks the first step of a problem, or of the Definitions section that can precede them. */
 export interface Heading {
@@ -29,8 +30,8 @@ export interface Step {
   readonly remark: string | null;
   /** The user's text above the formula. `$…$` in it is typeset. */
   readonly note: string | null;
-  /** True if the user wrote `label`. */
-  readonly hasCustomLabel: boolean;
+  /** What the user wrote in place of `label`. If it is empty, the page shows no label. */
+  readonly customLabel: string | null;
   /** True if the user said that the step is meant to differ from the one above. */
   readonly isIntentionalChange: boolean;
   /** Step 1 starts the first problem even if this is null. */

@@ -1,7 +1,10 @@
-import type { CheckResult } from '../checks/checkProtocol';
+import type { LineComparison } from '../checks/comparison';
 import type { Caret } from '../edits/caret';
 import type { Selection } from '../edits/selection';
-import type { Snapshot, Step } from './document';
+import type { Document, Snapshot, Step } from './document';
+import { countLines, createStartStep, getStep, isEmptyStep, type ChangeContext } from './step';
+
+const DEFAULT_SECONDS_PER_STEP = 2;
 
 export interface Session {
   readonly id: string;
@@ -37,5 +40,60 @@ export interface SessionRecord extends Snapshot {
   /** The steps of an edit that awaits the user's confirmation. */
   readonly pendingSteps: readonly Step[];
   /** A cache of the checker's results, by the content that they depend on. */
-  readonly comparisons: ReadonlyMap<string, CheckResult>;
+  readonly comparisons: ReadonlyMap<string, LineComparison>;
+}
+
+/** A row of the Sessions list. */
+export interface SessionSummary extends Pick<Session, 'id' | 'title' | 'updatedAt'> {
+  readonly lineCount: number;
+  /** The current formula, or the nearest one above if the current line is empty. */
+  readonly currentSource: string;
+}
+
+export function createBlankSnapshot(context: ChangeContext, isPractice = false): Snapshot {
+  const steps = [createStartStep(context)];
+  const document: Document = { steps, symbols: [], angleUnit: 'radians', isPractice };
+  return { document, currentIndex: 0 };
+}
+
+export function createRecord(
+  title: string,
+  { document, currentIndex }: Snapshot,
+  { timestamp, createId }: ChangeContext,
+): SessionRecord {
+  const session: Session = {
+    id: createId(),
+    title,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    slideshowSecondsPerStep: DEFAULT_SECONDS_PER_STEP,
+  };
+  return { session, document, currentIndex, typing: null, pendingSteps: [], comparisons: new Map() };
+}
+
+export function copyRecord(
+  record: SessionRecord,
+  title: string,
+  context: ChangeContext,
+): SessionRecord {
+  const steps = record.document.steps.map((step) => ({ ...step, id: context.createId() }));
+  const copy = createRecord(title, { ...record, document: { ...record.document, steps } }, context);
+  const { slideshowSecondsPerStep } = record.session;
+  return {
+    ...copy,
+    session: { ...copy.session, slideshowSecondsPerStep },
+    comparisons: record.comparisons,
+  };
+}
+
+export function summarizeRecord({ session, document, currentIndex }: SessionRecord): SessionSummary {
+  let index = currentIndex;
+  while (isEmptyStep(getStep(document, index))) index -= 1;
+  return {
+    id: session.id,
+    title: session.title,
+    updatedAt: session.updatedAt,
+    lineCount: countLines(document),
+    currentSource: getStep(document, index).source,
+  };
 }

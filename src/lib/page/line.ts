@@ -1,6 +1,6 @@
-import type { CheckResult } from '../checks/checkProtocol';
+import type { LineComparison } from '../checks/comparison';
 import type { SymbolDefinition } from '../derivation/model';
-import type { Step } from '../document/document';
+import type { AngleUnit, Step } from '../document/document';
 
 /** Everything that the result of comparing two formulas depends on. */
 export interface ComparisonRequest {
@@ -10,10 +10,11 @@ export interface ComparisonRequest {
   readonly nextSource: string;
   readonly conditions: readonly string[];
   readonly symbols: readonly SymbolDefinition[];
+  readonly angleUnit: AngleUnit;
 }
 
 /** The results so far, by `ComparisonRequest.key`. */
-export type Comparisons = ReadonlyMap<string, CheckResult>;
+export type Comparisons = ReadonlyMap<string, LineComparison>;
 
 export type VerdictStatus =
   | 'checked'
@@ -27,7 +28,7 @@ export type VerdictStatus =
 export interface Verdict {
   readonly status: VerdictStatus;
   /** The comparison that decided `status`, with its provisos and evidence. */
-  readonly result: CheckResult | null;
+  readonly result: LineComparison | null;
   /** The index of the step that `result` compares this one with. */
   readonly referenceIndex: number | null;
 }

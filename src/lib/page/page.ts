@@ -1,11 +1,101 @@
-import type { Document } from '../document/document';
-import type { Problem } from '../document/problems';
-import type { Line } from './line';
+import type { Document, Step } from '../document/document';
+import { getProblemAt, listProblems, type Problem } from '../document/problems';
+import { getStep, isEmptyStep } from '../document/step';
+import { createComparisonRequest } from './comparisonRequest';
+import { deriveLine, type LineInputs } from './deriveLine';
+import { isAnswer } from './judgeLine';
+import type { ComparisonRequest, Comparisons, Line } from './line';
 
-/** What is derived from a document and its comparisons. Lines are derived when first asked for. */
+/** The lines that earlier pages of one session derived, each with its inputs. */
+export type LineCache = WeakMap<Step, LineInputs & { readonly line: Line }>;
+
+/** What is derived from a document and its comparisons. A line is derived when first asked for. */
 export interface Page {
   readonly document: Document;
   readonly problems: readonly Problem[];
+  readonly lineCache: LineCache;
   getLine(index: number): Line;
+  /** Whether its last line is a finished answer that is equivalent to its first line. */
   isSolved(problem: Problem): boolean;
+  /** The comparison that the verdicts of `problem` need next, or null if they are complete. */
+  findMissingComparison(problem: Problem): ComparisonRequest | null;
+}
+
+/** `lineCache` must come from a page whose comparisons are all among `comparisons`. */
+export function createPage(
+  document: Document,
+  comparisons: Comparisons,
+  lineCache: LineCache = new WeakMap(),
+): Page {
+  const { angleUnit, isPractice } = document;
+  const problems = listProblems(document);
+  const lines = new Map<number, Line>();
+
+  function getInitialSymbols(problem: Problem): Line['symbols'] {
+    const [first] = problems;
+    const followsDefinitions = first?.kind === 'definitions' && problem !== first;
+    return followsDefinitions ? getLine(first.endIndex - 1).symbols : document.symbols;
+  }
+
+  function getCachedLine(index: number, previous: Line | null, symbols: Line['symbols']): Line {
+    const step = getStep(document, index);
+    const cached = lineCache.get(step);
+    const missingKey = cached?.line.missingComparison?.key;
+    const isValid =
+      cached?.index === index &&
+      cached.previous === previous &&
+      cached.initialSymbols === symbols &&
+      cached.angleUnit === angleUnit &&
+      cached.isPractice === isPractice &&
+      (missingKey === undefined || !comparisons.has(missingKey));
+    if (isValid) return cached.line;
+    const inputs = { index, previous, initialSymbols: symbols, angleUnit, isPractice };
+    const line = deriveLine(step, inputs, comparisons);
+    lineCache.set(step, { ...inputs, line });
+    return line;
+  }
+
+  function getLine(index: number): Line {
+    const known = lines.get(index);
+    if (known) return known;
+    const problem = getProblemAt(document, index);
+    const initialSymbols = getInitialSymbols(problem);
+    let firstIndex = index;
+    while (firstIndex > problem.startIndex && !lines.has(firstIndex - 1)) firstIndex -= 1;
+    let previous = firstIndex > problem.startIndex ? getLine(firstIndex - 1) : null;
+    for (let lineIndex = firstIndex; lineIndex <= index; lineIndex += 1) {
+      previous = getCachedLine(lineIndex, previous, initialSymbols);
+      lines.set(lineIndex, previous);
+    }
+    return getLine(index);
+  }
+
+  /** Conditions added on the way are left out, so that an answer that lost a root to one fails. */
+  function findAnswerComparison({ startIndex, endIndex }: Problem): ComparisonRequest | null {
+    const first = getLine(startIndex);
+    const bottom = getLine(endIndex - 1);
+    const last = isEmptyStep(bottom.step) ? bottom.above : bottom;
+    if (!last?.above || !last.verdict || last.restsOnMistake || !isAnswer(last.step)) return null;
+    const { conditions, step } = first;
+    return createComparisonRequest(step.source, last.step.source, conditions, last.symbols, angleUnit);
+  }
+
+  return {
+    document,
+    problems,
+    lineCache,
+    getLine,
+
+    isSolved(problem) {
+      const request = findAnswerComparison(problem);
+      return request !== null && comparisons.get(request.key)?.status === 'checked';
+    },
+
+    findMissingComparison(problem) {
+      let line: Line | null = getLine(problem.endIndex - 1);
+      while (line?.verdict === null && !line.missingComparison) line = line.above;
+      const request = line?.missingComparison ?? findAnswerComparison(problem);
+      return request && !comparisons.has(request.key) ? request : null;
+    },
+  };
 }

@@ -1,4 +1,4 @@
-import type { CheckResult } from '../../../lib/checks/checkProtocol';
+import type { LineComparison } from '../../../lib/checks/comparison';
 import type { StepDraft, SymbolDefinition } from '../../../lib/derivation/model';
 import type { DocumentChange } from '../../../lib/document/documentChange';
 import type { Session, SessionRecord } from '../../../lib/document/sessionRecord';
@@ -55,7 +55,7 @@ export type SessionAction =
   | { readonly type: 'closeSheet' }
   | { readonly type: 'showNotice'; readonly notice: Notice }
   | { readonly type: 'dismissNotice' }
-  | { readonly type: 'addComparison'; readonly key: string; readonly result: CheckResult };
+  | { readonly type: 'addComparison'; readonly key: string; readonly result: LineComparison };
 
 /** These first end the typing run. They are refused if its text is invalid or needs an answer. */
 export type PageAction =
@@ -70,6 +70,8 @@ export type PageAction =
   | { readonly type: 'nextLine' }
   /** Opens an empty problem at the end of the page. */
   | { readonly type: 'newProblem'; readonly title?: string }
+  /** Copies the line, with its conditions and symbols, to a new problem at the end of the page. */
+  | { readonly type: 'useInNewProblem'; readonly stepId: string }
   /** Types in the current line, in place. */
   | { readonly type: 'correctLine' }
   /** Commits an accepted edit as one step, or shows why it was refused. */

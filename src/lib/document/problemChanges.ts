@@ -1,0 +1,64 @@
+import type { Heading, Snapshot, Step } from './document';
+import { getProblemAt, listProblems, UNTITLED_PROBLEM, type Problem } from './problems';
+import { getStep, updateStepFields } from './step';
+import { insertSteps, removeSteps, updateStep } from './stepChanges';
+
+/** Adds a problem at the end of the page, and makes its last step current. */
+export function appendProblem(
+  { document }: Snapshot,
+  [first, ...rest]: readonly [Step, ...Step[]],
+  title: string | null,
+): Snapshot {
+  const firstStep = updateStepFields(first, { heading: { kind: 'problem', title } });
+  return insertSteps({ document, currentIndex: document.steps.length - 1 }, [firstStep, ...rest]);
+}
+
+export function setProblemTitle(snapshot: Snapshot, index: number, title: string | null): Snapshot {
+  const problem = getProblemAt(snapshot.document, index);
+  if (problem.title === title) return snapshot;
+  return updateStep(snapshot, problem.startIndex, { heading: { kind: problem.kind, title } });
+}
+
+export function startProblemAt(snapshot: Snapshot, index: number): Snapshot {
+  if (index <= getProblemAt(snapshot.document, index).startIndex) return snapshot;
+  return updateStep(snapshot, index, { heading: UNTITLED_PROBLEM, isIntentionalChange: false });
+}
+
+export function joinProblem(snapshot: Snapshot, index: number): Snapshot {
+  const { startIndex } = getProblemAt(snapshot.document, index);
+  return startIndex <= 1 ? snapshot : updateStep(snapshot, startIndex, { heading: null });
+}
+
+/** "Start" stays, so deleting the only problem leaves a blank page. */
+export function deleteProblem(snapshot: Snapshot, index: number): Snapshot {
+  const { startIndex, endIndex } = getProblemAt(snapshot.document, index);
+  return startIndex === 0 ? snapshot : removeSteps(snapshot, startIndex, endIndex);
+}
+
+/** The first problem may have no heading, which it needs anywhere else on the page. */
+function listProblemSteps({ document }: Snapshot, problem: Problem): Step[] {
+  const first = getStep(document, problem.startIndex);
+  const heading: Heading = first.heading ?? UNTITLED_PROBLEM;
+  const rest = document.steps.slice(problem.startIndex + 1, problem.endIndex);
+  return [updateStepFields(first, { heading }), ...rest];
+}
+
+/** Swaps a problem with its neighbour. The Definitions section stays first. */
+export function moveProblem(snapshot: Snapshot, index: number, offset: -1 | 1): Snapshot {
+  const { document, currentIndex } = snapshot;
+  const problems = listProblems(document);
+  const upperIndex = problems.indexOf(getProblemAt(document, index)) + Math.min(offset, 0);
+  const [upper, lower] = [problems[upperIndex], problems[upperIndex + 1]];
+  if (upper?.kind !== 'problem' || !lower) return snapshot;
+  const steps = [
+    ...document.steps.slice(0, upper.startIndex),
+    ...listProblemSteps(snapshot, lower),
+    ...listProblemSteps(snapshot, upper),
+    ...document.steps.slice(lower.endIndex),
+  ];
+  const currentId = getStep(document, currentIndex).id;
+  return {
+    document: { ...document, steps },
+    currentIndex: steps.findIndex(({ id }) => id === currentId),
+  };
+}

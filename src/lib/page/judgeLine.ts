@@ -1,0 +1,86 @@
+import type { LineComparison } from '../checks/comparison';
+import { isFinishedAnswer } from '../checks/isFinishedAnswer';
+import { getStepExpression } from '../derivation/stepExpression';
+import type { Step } from '../document/document';
+import { PARTIAL_EDIT } from '../document/step';
+import type { Line, Verdict, VerdictStatus } from './line';
+
+/** The lines that a step can be compared with. */
+export type References = Pick<Line, 'above' | 'lastCorrectLine' | 'origin'>;
+
+/** Compares the step with `reference`. Undefined if that comparison has not run yet. */
+type Comparer = (reference: Line) => LineComparison | undefined;
+
+export const NO_VERDICT: Verdict = { status: 'none', result: null, referenceIndex: null };
+
+function createVerdict(status: VerdictStatus, result: LineComparison, reference: Line): Verdict {
+  return { status, result, referenceIndex: reference.index };
+}
+
+function doesFollow({ status }: LineComparison): boolean {
+  return status === 'checked' || status === 'implied';
+}
+
+export function isAnswer(step: Step): boolean {
+  const expression = getStepExpression(step);
+  return expression !== null && isFinishedAnswer(expression);
+}
+
+/**
+ * The verdict on a step that follows from `reference`, a correct line. After an operation that can
+ * add solutions, the reminder stays until an answer proves to have the solutions of `origin`.
+ */
+function judgeFollower(
+  step: Step,
+  reference: Line,
+  result: LineComparison,
+  origin: Line,
+  compare: Comparer,
+): Verdict | null {
+  const inherited = reference.verdict?.status === 'implied' ? reference.verdict.result : null;
+  const reminder = result.status === 'implied' ? result : inherited;
+  if (!reminder) return createVerdict('checked', result, reference);
+  const overall = isAnswer(step) ? compare(origin) : reminder;
+  if (!overall) return null;
+  if (overall.status === 'checked') return createVerdict('checked', overall, origin);
+  return overall.status === 'differs' && overall !== reminder
+    ? createVerdict('implied', overall, origin)
+    : createVerdict('implied', reminder, reference);
+}
+
+/** Outside Practice, changing one part is how a formula is reworked, unless it is a known mistake. */
+function isQuietChange(step: Step, result: LineComparison, isPractice: boolean): boolean {
+  const isNamedMistake = 'mistake' in result && Boolean(result.mistake);
+  return step.operation.name === PARTIAL_EDIT.name && !isPractice && !isNamedMistake;
+}
+
+/**
+ * Compares `step` with the line above. If that fails, or the line above is wrong, the last correct
+ * line and the origin get their turn, so a student who recovers, or drops a false root, is right.
+ * Returns null if a comparison that it needs has not run.
+ */
+export function judgeLine(
+  step: Step,
+  { above, lastCorrectLine, origin }: References,
+  isPractice: boolean,
+  compare: Comparer,
+): Verdict | null {
+  if (!above || !lastCorrectLine || !origin || !step.operation.claimsEquivalence) return NO_VERDICT;
+  if (step.isIntentionalChange) return { ...NO_VERDICT, status: 'changed' };
+  const result = above.verdict ? compare(above) : undefined;
+  if (!result) return null;
+  if (!above.restsOnMistake) {
+    if (doesFollow(result)) return judgeFollower(step, above, result, origin, compare);
+    if (result.status === 'none') return NO_VERDICT;
+  }
+
+  for (const reference of [lastCorrectLine, origin].filter((line) => line !== above)) {
+    const recovery = compare(reference);
+    if (!recovery) return null;
+    if (doesFollow(recovery)) return judgeFollower(step, reference, recovery, origin, compare);
+  }
+  if (doesFollow(result)) return createVerdict('followsMistake', result, above);
+  const isChanged =
+    result.status === 'differs' && !above.restsOnMistake && isQuietChange(step, result, isPractice);
+  return createVerdict(isChanged ? 'changed' : result.status, result, above);
+}

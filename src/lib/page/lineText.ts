@@ -1,0 +1,29 @@
+import { getStepExpression } from '../derivation/stepExpression';
+import type { Step } from '../document/document';
+import { isDirectEdit, isEmptyStep } from '../document/step';
+import { isRelational } from '../expression/validation';
+import type { Line } from './line';
+
+/** What History calls the step. */
+export function getStepLabel({ customLabel, label }: Step): string {
+  return customLabel || label;
+}
+
+/** The label above the line on the page. A typed line has none, unless the user gave it one. */
+export function getVisibleLabel({ step, index }: Line): string | null {
+  if (step.customLabel !== null) return step.customLabel || null;
+  return index === 0 || isDirectEdit(step) || isEmptyStep(step) ? null : step.label;
+}
+
+/** The conditions that hold on `line` and not on the line above. */
+export function listNewConditions({ conditions, above }: Line): string[] {
+  return conditions.filter((condition) => !above?.conditions.includes(condition));
+}
+
+/** Whether `line` is an expression that is claimed to equal the line above, so "=" leads it. */
+export function isContinuation({ step, above, verdict }: Line): boolean {
+  const expression = getStepExpression(step);
+  if (!above || !expression || isEmptyStep(step) || isRelational(expression)) return false;
+  if (verdict) return verdict.status !== 'none' && verdict.status !== 'changed';
+  return step.operation.claimsEquivalence && !step.isIntentionalChange;
+}
