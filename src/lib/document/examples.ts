@@ -1,73 +1,120 @@
 import { parseSource } from '../expression/parseSource';
-import type { StepDraft } from './model';
+import type { Snapshot, Step } from './document';
+import { createBlankSnapshot } from './sessionRecord';
+import { createStep, TYPED_LINE, updateStepFields, type ChangeContext } from './step';
+import { insertSteps } from './stepChanges';
 
-interface ExampleStep {
-  readonly label: string;
+interface ExampleLine {
   readonly source: string;
-  /** True if the step states something new instead of rewriting the previous one. */
-  readonly isNewStatement?: true;
+  /** A line without a label is a typed one. */
+  readonly label?: string;
+  readonly note?: string;
+}
+
+interface ExampleProblem {
+  readonly title: string;
+  readonly lines: readonly [ExampleLine, ...ExampleLine[]];
 }
 
 export interface Example {
   readonly title: string;
-  readonly steps: readonly [ExampleStep, ...ExampleStep[]];
+  readonly problems: readonly [ExampleProblem, ...ExampleProblem[]];
 }
 
 export const EXAMPLES: readonly Example[] = [
   {
-    title: 'Completing the square',
-    steps: [
-      { label: 'The equation', source: 'x**2 + 6*x + 5 = 0', isNewStatement: true },
-      { label: 'Move 5 to the right', source: 'x**2 + 6*x = -5' },
-      { label: 'Add 9 to both sides', source: 'x**2 + 6*x + 9 = -5 + 9' },
-      { label: 'Factor', source: '(x + 3)**2 = -5 + 9' },
-      { label: 'Evaluate', source: '(x + 3)**2 = 4' },
-      { label: 'Take the square root of both sides', source: 'x + 3 = ±2' },
-      { label: 'Move 3 to the right', source: 'x = -3 ± 2' },
-      { label: 'Evaluate both signs', source: 'x = -5 or x = -1' },
+    title: 'Homework',
+    problems: [
+      {
+        title: 'Simplify',
+        lines: [{ source: '2/3 + 5/8' }, { source: '16/24 + 15/24' }, { source: '31/24' }],
+      },
+      {
+        title: 'Solve for $x$',
+        lines: [
+          {
+            source: '3*(x - 2) = x + 8',
+            note: 'One of these lines has a slip. Tap its mark to see why, then correct it.',
+          },
+          { source: '3*x - 2 = x + 8' },
+          { source: '2*x = 10' },
+          { source: 'x = 5' },
+        ],
+      },
     ],
   },
   {
-    title: 'Gaussian integral',
-    steps: [
-      { label: 'The integral', source: 'Integral(e**(-x**2), (x, -oo, oo))', isNewStatement: true },
+    title: 'Completing the square',
+    problems: [
       {
-        label: 'Write it as the root of its square',
-        source: 'sqrt(Integral(e**(-x**2), (x, -oo, oo))*Integral(e**(-y**2), (y, -oo, oo)))',
+        title: 'Solve for $x$',
+        lines: [
+          { source: 'x**2 + 6*x + 5 = 0' },
+          { source: 'x**2 + 6*x = -5', label: 'Move 5 to the right' },
+          {
+            source: 'x**2 + 6*x + 9 = -5 + 9',
+            label: 'Add 9 to both sides',
+            note: 'Half the coefficient of $x$, squared, completes the square: $(6/2)^2 = 9$.',
+          },
+          { source: '(x + 3)**2 = -5 + 9', label: 'Factor' },
+          { source: '(x + 3)**2 = 4', label: 'Evaluate' },
+          {
+            source: 'x + 3 = ±2',
+            label: 'Take the square root of both sides',
+            note: 'Two numbers have the square 4.',
+          },
+          { source: 'x = -3 ± 2', label: 'Move 3 to the right' },
+          { source: 'x = -5 or x = -1', label: 'Evaluate both signs' },
+        ],
       },
-      {
-        label: 'Combine the integrals',
-        source: 'sqrt(Integral(e**(-x**2 - y**2), (x, -oo, oo), (y, -oo, oo)))',
-      },
-      {
-        label: 'Change to polar coordinates',
-        source: 'sqrt(Integral(r*e**(-r**2), (r, 0, oo), (theta, 0, 2*pi)))',
-      },
-      { label: 'Integrate over r', source: 'sqrt(Integral(1/2, (theta, 0, 2*pi)))' },
-      { label: 'Integrate over θ', source: 'sqrt(pi)' },
     ],
   },
   {
     title: 'Eigenvalues',
-    steps: [
-      { label: 'The matrix', source: 'Matrix([[2, 1], [1, 2]])', isNewStatement: true },
+    problems: [
       {
-        label: 'Write the characteristic equation',
-        source: 'Determinant(Matrix([[2 - lambda, 1], [1, 2 - lambda]])) = 0',
-        isNewStatement: true,
+        title: 'Find the eigenvalues',
+        lines: [
+          {
+            source: 'Determinant(Matrix([[2 - lambda, 1], [1, 2 - lambda]])) = 0',
+            note: 'The eigenvalues of $[[2, 1], [1, 2]]$ are the roots of its characteristic equation.',
+          },
+          { source: '(2 - lambda)**2 - 1 = 0', label: 'Evaluate the determinant' },
+          { source: 'lambda**2 - 4*lambda + 3 = 0', label: 'Expand' },
+          { source: '(lambda - 1)*(lambda - 3) = 0', label: 'Factor' },
+          { source: 'lambda = 1 or lambda = 3', label: 'Solve for λ' },
+        ],
       },
-      { label: 'Evaluate the determinant', source: '(2 - lambda)**2 - 1 = 0' },
-      { label: 'Expand', source: 'lambda**2 - 4*lambda + 3 = 0' },
-      { label: 'Factor', source: '(lambda - 1)*(lambda - 3) = 0' },
-      { label: 'Solve for λ', source: 'lambda = 1 or lambda = 3' },
+      {
+        title: 'Check an eigenvector',
+        lines: [
+          { source: 'Matrix([[2, 1], [1, 2]])*Matrix([[1], [1]])' },
+          { source: 'Matrix([[3], [3]])', label: 'Multiply' },
+          {
+            source: '3*Matrix([[1], [1]])',
+            label: 'Take out 3',
+            note: 'The matrix stretches this vector by $lambda = 3$.',
+          },
+        ],
+      },
     ],
   },
 ];
 
-export function createExampleDrafts(example: Example): StepDraft[] {
-  return example.steps.map(({ label, source, isNewStatement }) => ({
-    expression: parseSource(source),
-    label,
-    operation: { name: 'example', claimsEquivalence: !isNewStatement },
-  }));
+function createProblemSteps({ title, lines }: ExampleProblem, context: ChangeContext): Step[] {
+  return lines.map(({ source, label, note = null }, index) => {
+    const draft = {
+      expression: parseSource(source),
+      label: label ?? (index === 0 ? 'New formula' : 'Next line'),
+      operation: label ? { name: 'example', claimsEquivalence: true } : TYPED_LINE,
+    };
+    const heading = index === 0 ? ({ kind: 'problem', title } as const) : null;
+    return updateStepFields(createStep(draft, context), { note, heading });
+  });
+}
+
+/** The example as a page, at its first line. */
+export function createExampleSnapshot({ problems }: Example, context: ChangeContext): Snapshot {
+  const steps = problems.flatMap((problem) => createProblemSteps(problem, context));
+  return { document: insertSteps(createBlankSnapshot(context), steps).document, currentIndex: 1 };
 }

@@ -29,8 +29,10 @@ export interface StoredTyping {
   readonly location: TextLocation | null;
   /** True if the run added the current step. */
   readonly hasAddedStep: boolean;
-  /** The current step as it was before the run, if the run rewrites it in place. */
-  readonly replacedStep: Step | null;
+  /** `replace` rewrites `baseStep` in place, and `append` adds a step below it. */
+  readonly placement: 'append' | 'replace';
+  /** The step that was current when the run started, as it was then. */
+  readonly baseStep: Step;
 }
 
 /** Everything that is stored for one session. */

@@ -1,7 +1,7 @@
 import { mergeSymbols } from '../derivation/stepSymbols';
 import type { Document, Snapshot, Step } from './document';
 import { getProblemAt } from './problems';
-import { getStep, isDirectEdit, isEmptyStep, updateStepFields } from './step';
+import { getStep, isDirectEdit, isEmptyStep, TYPED_LINE, updateStepFields } from './step';
 
 function spliceSteps(
   document: Document,
@@ -78,6 +78,30 @@ export function rewriteStep(snapshot: Snapshot, index: number, replacement: Step
     ),
   });
   return putStep(snapshot, index, rewritten);
+}
+
+/** One step with the result of `steps`, which were made from `original` and are to replace it. */
+export function mergeSteps(original: Step, steps: readonly Step[]): Step {
+  const last = steps.at(-1) ?? original;
+  const isByHand = steps.some(isDirectEdit);
+  const conditions = [...(isByHand ? [] : [original]), ...steps].reduce<string[]>(
+    (kept, step) => [
+      ...kept.filter((item) => !step.resetsConditions && !step.removedConditions.includes(item)),
+      ...step.addedConditions,
+    ],
+    [],
+  );
+  const keepsFormula = last.source === original.source;
+  const claimsEquivalence = [original, ...steps].every((step) => step.operation.claimsEquivalence);
+  return updateStepFields(last, {
+    label: keepsFormula ? original.label : isByHand ? 'Corrected by hand' : last.label,
+    operation: keepsFormula
+      ? original.operation
+      : { name: isByHand ? TYPED_LINE.name : last.operation.name, claimsEquivalence },
+    addedConditions: [...new Set(conditions)],
+    removedConditions: [original, ...steps].flatMap((step) => step.removedConditions),
+    addedSymbols: mergeSymbols([], steps.flatMap((step) => step.addedSymbols)),
+  });
 }
 
 /** The step below may rest on what `step` introduced, so it takes that over, and the heading. */

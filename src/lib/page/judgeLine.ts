@@ -21,9 +21,9 @@ function doesFollow({ status }: LineComparison): boolean {
   return status === 'checked' || status === 'implied';
 }
 
-export function isAnswer(step: Step): boolean {
-  const expression = getStepExpression(step);
-  return expression !== null && isFinishedAnswer(expression);
+export function isAnswerTo(step: Step, question: Line): boolean {
+  const [answer, problem] = [getStepExpression(step), getStepExpression(question.step)];
+  return answer !== null && problem !== null && isFinishedAnswer(answer, problem);
 }
 
 /**
@@ -40,7 +40,7 @@ function judgeFollower(
   const inherited = reference.verdict?.status === 'implied' ? reference.verdict.result : null;
   const reminder = result.status === 'implied' ? result : inherited;
   if (!reminder) return createVerdict('checked', result, reference);
-  const overall = isAnswer(step) ? compare(origin) : reminder;
+  const overall = isAnswerTo(step, origin) ? compare(origin) : reminder;
   if (!overall) return null;
   if (overall.status === 'checked') return createVerdict('checked', overall, origin);
   return overall.status === 'differs' && overall !== reminder

@@ -3,7 +3,7 @@ import { getProblemAt, listProblems, type Problem } from '../document/problems';
 import { getStep, isEmptyStep } from '../document/step';
 import { createComparisonRequest } from './comparisonRequest';
 import { deriveLine, type LineInputs } from './deriveLine';
-import { isAnswer } from './judgeLine';
+import { isAnswerTo } from './judgeLine';
 import type { ComparisonRequest, Comparisons, Line } from './line';
 
 /** The lines that earlier pages of one session derived, each with its inputs. */
@@ -75,7 +75,7 @@ export function createPage(
     const first = getLine(startIndex);
     const bottom = getLine(endIndex - 1);
     const last = isEmptyStep(bottom.step) ? bottom.above : bottom;
-    if (!last?.above || !last.verdict || last.restsOnMistake || !isAnswer(last.step)) return null;
+    if (!last?.above || !last.verdict || last.restsOnMistake || !isAnswerTo(last.step, first)) return null;
     const { conditions, step } = first;
     return createComparisonRequest(step.source, last.step.source, conditions, last.symbols, angleUnit);
   }

@@ -1,9 +1,8 @@
-import type { Step } from '../../lib/derivation/model';
-import { getStepExpression } from '../../lib/derivation/stepExpression';
+import { getProblemAt } from '../../lib/document/problems';
+import type { ComparisonRequest } from '../../lib/page/line';
 import type { MathEngine } from '../engine/mathEngine';
-import { BACKGROUND_DEADLINE_MS, MAX_BACKGROUND_ATTEMPT_COUNT } from '../engine/protocol';
-import type { OpenSession, SessionState, SessionStore } from '../store/session/sessionState';
-import { checkStep } from './checkStep';
+import type { EditorState, EditorStore } from '../store/editorStore';
+import { runComparison } from './runComparison';
 
 /**
  * After an edit, the engine is left to the previews of the new formula for this long. They may first
@@ -11,88 +10,83 @@ import { checkStep } from './checkStep';
  */
 export const IDLE_DELAY_MS = 600;
 
-interface StepCheckDependencies {
+export interface CheckDependencies {
   readonly engine: MathEngine;
-  readonly sessionStore: SessionStore;
+  readonly editorStore: EditorStore;
+}
+
+/** The current problem comes first, and then the others by their distance from it. */
+function findNextRequest({ page, document, currentIndex }: EditorState): ComparisonRequest | null {
+  const { number } = getProblemAt(document, currentIndex);
+  const problems = [...page.problems].sort(
+    (first, second) => Math.abs(first.number - number) - Math.abs(second.number - number),
+  );
+  for (const problem of problems) {
+    const request = page.findMissingComparison(problem);
+    if (request) return request;
+  }
+  return null;
+}
+
+/** Runs `request` and gives its result to the editor. False if the engine is unavailable. */
+async function addComparison(
+  { engine, editorStore }: CheckDependencies,
+  request: ComparisonRequest,
+  deadlineMs?: number,
+): Promise<boolean> {
+  const sessionId = editorStore.getState().session?.id;
+  const result = await runComparison(engine, request, deadlineMs);
+  const { session, dispatch } = editorStore.getState();
+  if (result && session?.id === sessionId) {
+    dispatch({ type: 'addComparison', key: request.key, result });
+  }
+  return result !== null;
+}
+
+/** Runs the page's missing comparisons without a pause, for as long as `shouldContinue` says. */
+export async function checkLinesWhile(
+  dependencies: CheckDependencies,
+  shouldContinue: (state: EditorState) => boolean,
+  deadlineMs?: number,
+): Promise<void> {
+  const { getState } = dependencies.editorStore;
+  while (shouldContinue(getState())) {
+    const request = findNextRequest(getState());
+    if (!request || !(await addComparison(dependencies, request, deadlineMs))) return;
+  }
 }
 
 /**
- * Gives a verdict to every step of the open session that has none, one request at a time.
- * Returns a function that stops the checks.
+ * Gives every line of the open session its verdict, one comparison at a time. Returns a function
+ * that stops the checks.
  */
-export function startStepChecks({ engine, sessionStore }: StepCheckDependencies): () => void {
-  const timeoutCounts = new Map<string, number>();
-  let timer: ReturnType<typeof setTimeout> | null = null;
-  let isChecking = false;
-  let isStopped = false;
+export function startStepChecks(dependencies: CheckDependencies): () => void {
+  const { engine, editorStore } = dependencies;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let status: 'waiting' | 'due' | 'stopped' = 'waiting';
+  let checks = Promise.resolve();
 
-  function scheduleCheck(delayMs: number): void {
-    if (timer !== null) clearTimeout(timer);
+  const isDue = (): boolean => status === 'due' && engine.status.getState().state === 'ready';
+
+  function scheduleChecks(): void {
+    status = 'waiting';
+    clearTimeout(timer);
     timer = setTimeout(() => {
-      timer = null;
-      void checkNextStep();
-    }, delayMs);
+      status = 'due';
+      checks = checks.then(() => checkLinesWhile(dependencies, isDue));
+    }, IDLE_DELAY_MS);
   }
 
-  async function checkNextStep(): Promise<void> {
-    const { open } = sessionStore.getState();
-    if (!open || isChecking || isStopped || engine.status.getState().state !== 'ready') return;
-    const step = findNextStep(open, timeoutCounts);
-    const previous = step && open.steps[step.index - 1];
-    if (!step || !previous) return;
-
-    const attemptCount = (timeoutCounts.get(step.id) ?? 0) + 1;
-    timeoutCounts.delete(step.id);
-    isChecking = true;
-    const { verdict, failureReason } = await checkStep(
-      engine,
-      previous,
-      step,
-      BACKGROUND_DEADLINE_MS,
-    );
-    isChecking = false;
-    if (isStopped) return;
-
-    if (failureReason === 'deadline' && attemptCount < MAX_BACKGROUND_ATTEMPT_COUNT)
-      timeoutCounts.set(step.id, attemptCount);
-    // An amended step has a new id, so the store ignores a verdict on the step that it replaced.
-    else if (failureReason !== 'unavailable')
-      sessionStore.getState().setStepVerdict(step.id, verdict);
-    if (timer === null) scheduleCheck(0);
-  }
-
-  const unsubscribeSessions = sessionStore.subscribe((state, previousState) => {
-    if (getCurrentStepId(state) !== getCurrentStepId(previousState)) scheduleCheck(IDLE_DELAY_MS);
+  const unsubscribeEditor = editorStore.subscribe((state, previous) => {
+    if (state.document !== previous.document) scheduleChecks();
   });
-  const unsubscribeEngine = engine.status.subscribe(() => scheduleCheck(IDLE_DELAY_MS));
-  scheduleCheck(IDLE_DELAY_MS);
+  const unsubscribeEngine = engine.status.subscribe(scheduleChecks);
+  scheduleChecks();
 
   return () => {
-    isStopped = true;
-    if (timer !== null) clearTimeout(timer);
-    unsubscribeSessions();
+    status = 'stopped';
+    clearTimeout(timer);
+    unsubscribeEditor();
     unsubscribeEngine();
   };
-}
-
-function getCurrentStepId({ open }: SessionState): string | undefined {
-  return open?.steps[open.session.currentStepIndex]?.id;
-}
-
-/**
- * The unchecked step nearest to the current one. Other slow steps wait for all quick ones. An
- * unreadable step is skipped, because the store keeps no verdict on it.
- */
-function findNextStep(
-  open: OpenSession,
-  timeoutCounts: ReadonlyMap<string, number>,
-): Step | undefined {
-  function getRank({ id, index }: Step): number {
-    const distance = Math.abs(index - open.session.currentStepIndex);
-    return distance > 0 && timeoutCounts.has(id) ? open.steps.length + distance : distance;
-  }
-  return open.steps
-    .filter((step) => step.index > 0 && step.verdict === null)
-    .sort((first, second) => getRank(first) - getRank(second))
-    .find((step) => getStepExpression(step) !== null);
 }

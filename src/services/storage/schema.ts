@@ -1,8 +1,12 @@
 import { type Database, runTransaction } from './database';
+import { migrateToVersion3 } from './migrateToVersion3';
 import { NewerDatabaseError } from './sessionStorage';
 
+/** SQL, or a function for a change that SQL alone cannot make. */
+type Migration = string | ((database: Database) => Promise<void>);
+
 /** `MIGRATIONS[n]` upgrades version n to n + 1. A released entry never changes. */
-const MIGRATIONS: readonly string[] = [
+const MIGRATIONS: readonly Migration[] = [
   `CREATE TABLE sessions (
      id TEXT PRIMARY KEY,
      title TEXT NOT NULL,
@@ -50,6 +54,8 @@ const MIGRATIONS: readonly string[] = [
    ) STRICT;`,
 
   'ALTER TABLE sessions ADD COLUMN invalid_text_location TEXT',
+
+  migrateToVersion3,
 ];
 
 /** Configures the connection and migrates to the latest version. Throws `NewerDatabaseError`. */
@@ -66,7 +72,7 @@ export async function prepareDatabase(database: Database): Promise<void> {
   if (storedVersion === MIGRATIONS.length) return;
 
   await runTransaction(database, async () => {
-    for (const migration of MIGRATIONS.slice(storedVersion)) await database.execAsync(migration);
+    for (const migration of MIGRATIONS.slice(storedVersion)) { await (typeof migration === 'string' ? database.execAsync(migration) : migration(database)); }
     await database.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

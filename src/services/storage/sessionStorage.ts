@@ -1,27 +1,25 @@
-import type {
-  Session,
-  SessionRecord,
-  SessionSummary,
-  Step,
-  SymbolDefinition,
-} from '../../lib/derivation/model';
-import { getCurrentRecordStep } from '../../lib/derivation/sessionRecord';
-import { areSymbolsEqual } from '../../lib/derivation/stepSymbols';
+import type { LineComparison } from '../../lib/checks/comparison';
+import type { SymbolDefinition } from '../../lib/derivation/model';
+import type { Document, Step } from '../../lib/document/document';
+import { summarizeRecord, type SessionRecord, type SessionSummary } from '../../lib/document/sessionRecord';
 
 export type Preferences = Readonly<Record<string, string>>;
 
 /** Creates or updates a session. */
-export interface SessionWrite {
+export interface SessionWrite
+  extends Pick<SessionRecord, 'session' | 'currentIndex' | 'typing' | 'pendingSteps'>,
+    Pick<Document, 'angleUnit' | 'isPractice'> {
   readonly kind: 'saveSession';
-  readonly session: Session;
+  /** Copied to the session's row, so that listing the sessions reads no step. */
+  readonly summary: SessionSummary;
   /** Stored steps at this index and above are deleted. */
   readonly stepCount: number;
-  /** Copied to the session's row, so that listing the sessions reads no step. */
-  readonly currentSource: string;
   /** Each replaces the stored step at its index. No other step is rewritten. */
-  readonly changedSteps: readonly Step[];
+  readonly changedSteps: readonly (readonly [index: number, step: Step])[];
   /** Replaces the stored symbols. Null if they are unchanged. */
-  readonly declaredSymbols: readonly SymbolDefinition[] | null;
+  readonly symbols: readonly SymbolDefinition[] | null;
+  readonly addedComparisons: readonly (readonly [key: string, result: LineComparison])[];
+  readonly removedComparisonKeys: readonly string[];
 }
 
 /** Every write is idempotent, so a batch whose outcome is unknown can be applied again. */
@@ -54,14 +52,29 @@ export function createSessionWrite(
   previous: SessionRecord | null,
   next: SessionRecord,
 ): SessionWrite {
-  const hasSameSymbols =
-    previous && areSymbolsEqual(previous.declaredSymbols, next.declaredSymbols);
+  const { session, document, currentIndex, typing, pendingSteps, comparisons } = next;
+  const { steps, symbols, angleUnit, isPractice } = document;
+  const changedSteps: [number, Step][] = [];
+  steps.forEach((step, index) => {
+    if (step !== previous?.document.steps[index]) changedSteps.push([index, step]);
+  });
+  const hasSameComparisons = previous?.comparisons === comparisons;
+  const previousKeys = hasSameComparisons ? [] : [...(previous?.comparisons.keys() ?? [])];
   return {
     kind: 'saveSession',
-    session: next.session,
-    stepCount: next.steps.length,
-    currentSource: getCurrentRecordStep(next).source,
-    changedSteps: next.steps.filter((step, index) => step !== previous?.steps[index]),
-    declaredSymbols: hasSameSymbols ? null : next.declaredSymbols,
+    session,
+    currentIndex,
+    typing,
+    pendingSteps,
+    angleUnit,
+    isPractice,
+    summary: summarizeRecord(next),
+    stepCount: steps.length,
+    changedSteps,
+    symbols: symbols === previous?.document.symbols ? null : symbols,
+    addedComparisons: hasSameComparisons
+      ? []
+      : [...comparisons].filter(([key]) => !previous?.comparisons.has(key)),
+    removedComparisonKeys: previousKeys.filter((key) => !comparisons.has(key)),
   };
 }

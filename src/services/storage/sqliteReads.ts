@@ -1,38 +1,59 @@
-import type { SessionRecord, SessionSummary } from '../../lib/derivation/model';
+import type { LineComparison } from '../../lib/checks/comparison';
+import type { AngleUnit } from '../../lib/document/document';
+import type { Session, SessionRecord, SessionSummary } from '../../lib/document/sessionRecord';
 import type { Database } from './database';
 import {
-  decodeSession,
+  decodeComparison,
   decodeStep,
   decodeSymbol,
-  type SessionRow,
+  decodeUnfinishedWork,
+  STEP_COLUMNS,
   type StepRow,
-} from './rowDecoding';
+} from './rowCoding';
 import type { Preferences } from './sessionStorage';
 
-type SummaryRow = SessionRow & Pick<SessionSummary, 'stepCount' | 'currentSource'>;
-
-const SESSION_COLUMNS = `
-  id, title, created_at AS createdAt, updated_at AS updatedAt,
-  current_step_index AS currentStepIndex, slideshow_seconds_per_step AS slideshowSecondsPerStep,
-  invalid_text AS invalidText, invalid_text_location AS invalidTextLocation`;
+interface SessionRow extends Session {
+  readonly currentIndex: number;
+  readonly angleUnit: AngleUnit;
+  readonly isPractice: number;
+  readonly unfinishedWork: string | null;
+  readonly stepsJson: string;
+  readonly comparisonsJson: string;
+}
 
 const SELECT_SUMMARIES = `
-  SELECT ${SESSION_COLUMNS}, step_count AS stepCount, current_source AS currentSource
+  SELECT id, title, updated_at AS updatedAt, line_count AS lineCount,
+    current_source AS currentSource
   FROM sessions`;
 
-const SELECT_STEPS = `
-  SELECT id, session_id AS sessionId, step_index AS "index", source, label, created_at AS createdAt,
-    diff_removed AS diffRemoved, diff_added AS diffAdded, unevaluated, operation, conditions,
-    symbols, verdict
-  FROM steps WHERE session_id = ? ORDER BY step_index`;
+// Steps and comparisons come as one JSON text each, which is far quicker than a native object for
+// each row. Comparisons are grouped by result, because most have the same one.
+const SELECT_SESSION = `
+  SELECT id, title, created_at AS createdAt, updated_at AS updatedAt,
+    slideshow_seconds_per_step AS slideshowSecondsPerStep, current_step_index AS currentIndex,
+    angle_unit AS angleUnit, is_practice AS isPractice, unfinished_work AS unfinishedWork,
+    (SELECT json_group_array(json_array(${STEP_COLUMNS}))
+     FROM (SELECT * FROM steps WHERE session_id = ?1 ORDER BY step_index)) AS stepsJson,
+    (SELECT json_group_array(json_array(result, json(keys)))
+     FROM (SELECT result, json_group_array(key) AS keys FROM comparisons
+           WHERE session_id = ?1 GROUP BY result)) AS comparisonsJson
+  FROM sessions WHERE id = ?1`;
 
-const SELECT_SYMBOLS = `
+export const SELECT_SYMBOLS = `
   SELECT name, kind, assumptions, row_count AS "rows", column_count AS cols
   FROM symbols WHERE session_id = ? ORDER BY position`;
 
-export async function selectSummaries(database: Database): Promise<SessionSummary[]> {
-  const rows = await database.getAllAsync<SummaryRow>(SELECT_SUMMARIES, []);
-  return rows.map((row) => ({ ...row, ...decodeSession(row) }));
+export function selectSummaries(database: Database): Promise<SessionSummary[]> {
+  return database.getAllAsync<SessionSummary>(SELECT_SUMMARIES, []);
+}
+
+function decodeComparisons(json: string): Map<string, LineComparison> {
+  const comparisons = new Map<string, LineComparison>();
+  for (const [resultJson, keys] of JSON.parse(json) as [string, string[]][]) {
+    const result = decodeComparison(resultJson);
+    if (result) keys.forEach((key) => comparisons.set(key, result));
+  }
+  return comparisons;
 }
 
 /** Throws if steps are missing, because a write to such a session could replace the wrong row. */
@@ -40,23 +61,27 @@ export async function selectRecord(
   database: Database,
   sessionId: string,
 ): Promise<SessionRecord | null> {
-  const [session] = await database.getAllAsync<SessionRow>(
-    `SELECT ${SESSION_COLUMNS} FROM sessions WHERE id = ?`,
-    [sessionId],
-  );
-  if (!session) return null;
-
-  const stepRows = await database.getAllAsync<StepRow>(SELECT_STEPS, [sessionId]);
-  if (!stepRows[session.currentStepIndex] || stepRows.some((row, index) => row.index !== index)) {
+  const [row] = await database.getAllAsync<SessionRow>(SELECT_SESSION, [sessionId]);
+  if (!row) return null;
+  const { currentIndex, angleUnit, isPractice, unfinishedWork, stepsJson, comparisonsJson, ...session } = row;
+  const stepRows = JSON.parse(stepsJson) as StepRow[];
+  if (!stepRows[currentIndex] || stepRows.at(-1)?.[0] !== stepRows.length - 1) {
     throw new RangeError(
-      `step indexes of session ${sessionId} must be contiguous and include ${session.currentStepIndex}`,
+      `step indexes of session ${sessionId} must be contiguous and include ${currentIndex}`,
     );
   }
   const symbolRows = await database.getAllAsync<unknown>(SELECT_SYMBOLS, [sessionId]);
   return {
-    session: decodeSession(session),
-    steps: stepRows.map(decodeStep),
-    declaredSymbols: symbolRows.map(decodeSymbol),
+    session,
+    document: {
+      steps: stepRows.map(decodeStep),
+      symbols: symbolRows.map(decodeSymbol),
+      angleUnit,
+      isPractice: isPractice === 1,
+    },
+    currentIndex,
+    ...decodeUnfinishedWork(unfinishedWork),
+    comparisons: decodeComparisons(comparisonsJson),
   };
 }
 

@@ -1,33 +1,37 @@
 import type { Database } from './database';
+import { encodeStep, encodeUnfinishedWork, STEP_COLUMNS, type StepRow } from './rowCoding';
 import type { SessionWrite, StorageWrite } from './sessionStorage';
 
 // INSERT OR REPLACE would delete the row first, and with it the session's steps and symbols.
 const UPSERT_SESSION = `
   INSERT INTO sessions
     (id, title, created_at, updated_at, current_step_index, slideshow_seconds_per_step,
-     invalid_text, invalid_text_location, step_count, current_source)
-  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+     angle_unit, is_practice, unfinished_work, line_count, current_source)
+  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
   ON CONFLICT (id) DO UPDATE SET
     title = excluded.title,
     updated_at = excluded.updated_at,
     current_step_index = excluded.current_step_index,
     slideshow_seconds_per_step = excluded.slideshow_seconds_per_step,
-    invalid_text = excluded.invalid_text,
-    invalid_text_location = excluded.invalid_text_location,
-    step_count = excluded.step_count,
+    angle_unit = excluded.angle_unit,
+    is_practice = excluded.is_practice,
+    unfinished_work = excluded.unfinished_work,
+    line_count = excluded.line_count,
     current_source = excluded.current_source`;
 
 // Rows are passed as one JSON array, so that 1,000 steps take one native call.
 const REPLACE_STEPS = `
-  INSERT OR REPLACE INTO steps
-    (id, session_id, step_index, source, label, created_at, diff_removed, diff_added,
-     unevaluated, operation, conditions, symbols, verdict)
-  SELECT
-    value ->> 'id', value ->> 'sessionId', value ->> 'index', value ->> 'source',
-    value ->> 'label', value ->> 'createdAt', value ->> 'diffRemoved', value ->> 'diffAdded',
-    value ->> 'unevaluated', value ->> 'operation', value ->> 'conditions', value ->> 'symbols',
-    value ->> 'verdict'
+  INSERT OR REPLACE INTO steps (session_id, ${STEP_COLUMNS})
+  SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+    value ->> 6, value ->> 7, value ->> 8
   FROM json_each(?)`;
+
+const REPLACE_COMPARISONS = `
+  INSERT OR REPLACE INTO comparisons (session_id, key, result)
+  SELECT ?, value ->> 0, value -> 1 FROM json_each(?)`;
+
+const DELETE_COMPARISONS = `
+  DELETE FROM comparisons WHERE session_id = ? AND key IN (SELECT value FROM json_each(?))`;
 
 const INSERT_SYMBOLS = `
   INSERT INTO symbols (session_id, name, position, kind, assumptions, row_count, column_count)
@@ -36,30 +40,46 @@ const INSERT_SYMBOLS = `
     value ->> 'cols'
   FROM json_each(?)`;
 
-/** Each statement waits for the JavaScript thread three times, so needless ones are skipped. */
+/** Each statement waits for the JavaScript thread three times, so one without rows is skipped. */
+async function runWithRows(
+  database: Database,
+  sql: string,
+  sessionId: string,
+  rows: readonly unknown[],
+): Promise<void> {
+  if (rows.length > 0) await database.runAsync(sql, [sessionId, JSON.stringify(rows)]);
+}
+
+export function replaceSteps(database: Database, sessionId: string, rows: readonly StepRow[]): Promise<void> {
+  return runWithRows(database, REPLACE_STEPS, sessionId, rows);
+}
+
 async function saveSession(database: Database, write: SessionWrite): Promise<void> {
-  const { session, stepCount, currentSource, changedSteps, declaredSymbols } = write;
+  const { session, summary, symbols } = write;
   await database.runAsync(UPSERT_SESSION, [
     session.id,
     session.title,
     session.createdAt,
     session.updatedAt,
-    session.currentStepIndex,
+    write.currentIndex,
     session.slideshowSecondsPerStep,
-    session.invalidText,
-    session.invalidTextLocation && JSON.stringify(session.invalidTextLocation),
-    stepCount,
-    currentSource,
+    write.angleUnit,
+    Number(write.isPractice),
+    encodeUnfinishedWork(write),
+    summary.lineCount,
+    summary.currentSource,
   ]);
   await database.runAsync('DELETE FROM steps WHERE session_id = ? AND step_index >= ?', [
     session.id,
-    stepCount,
+    write.stepCount,
   ]);
-  if (changedSteps.length > 0)
-    await database.runAsync(REPLACE_STEPS, [JSON.stringify(changedSteps)]);
-  if (declaredSymbols === null) return;
+  const stepRows = write.changedSteps.map(([index, step]) => encodeStep(step, index));
+  await replaceSteps(database, session.id, stepRows);
+  await runWithRows(database, REPLACE_COMPARISONS, session.id, write.addedComparisons);
+  await runWithRows(database, DELETE_COMPARISONS, session.id, write.removedComparisonKeys);
+  if (symbols === null) return;
   await database.runAsync('DELETE FROM symbols WHERE session_id = ?', [session.id]);
-  await database.runAsync(INSERT_SYMBOLS, [session.id, JSON.stringify(declaredSymbols)]);
+  await runWithRows(database, INSERT_SYMBOLS, session.id, symbols);
 }
 
 /** The caller provides the transaction. */

@@ -9,12 +9,12 @@ import {
   type AlgebraFailure,
   type AlgebraTask,
 } from '../algebra/algebraTask';
+import { checkLinesWhile } from '../checks/startStepChecks';
 import type { MathEngine } from '../engine/mathEngine';
 import type { HapticsService } from '../hapticsService';
+import { getCurrentStep, haveSameFormula } from './editor/snapshots';
 import type { EditorStore, Notice } from './editorStore';
 import { getOperationTarget } from './operationTarget';
-import { hasStepChanged, type SessionStore } from './sessionStore';
-import type { TypingStore } from './typingStore';
 
 interface AlgebraState {
   readonly isUnevaluated: boolean;
@@ -32,37 +32,30 @@ export type AlgebraStore = StoreApi<AlgebraState>;
 interface AlgebraDependencies {
   readonly engine: MathEngine;
   readonly haptics: HapticsService;
-  readonly sessionStore: SessionStore;
   readonly editorStore: EditorStore;
-  readonly typingStore: TypingStore;
 }
 
-const STEPS_NOTICE: Notice = {
-  tone: 'info',
-  message: 'The steps that lead here are in History',
-  linksToHistory: true,
-};
-
 export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraStore {
-  const { engine, haptics, sessionStore, editorStore, typingStore } = dependencies;
+  const { engine, haptics, editorStore } = dependencies;
+  const { dispatch } = editorStore.getState();
   let controller: AbortController | null = null;
+  /** The task that runs once the user has said whether the conditions hold. */
+  let postponedTask: AlgebraTask | null = null;
 
-  /** Returns the id of the last new step, or null if no step was added. */
+  /** Returns the id of the last new step, or null if the drafts await a confirmation. */
   function commitDrafts(
     drafts: readonly StepDraft[],
     selection: Selection | null,
     amendStepId?: string,
   ): string | null {
-    const result = sessionStore.getState().commitSteps(drafts, { amendStepId });
     store.setState({ isUnevaluated: false });
-    if (result.status !== 'committed') return null;
-    editorStore.getState().select(selection);
+    if (!dispatch({ type: 'commitDrafts', drafts, selection, amendStepId })) return null;
     haptics.signalCommit();
-    return result.stepId;
+    return getCurrentStep(editorStore.getState()).id;
   }
 
   function showNotice(tone: Notice['tone'], message: string, action?: Notice['action']): void {
-    editorStore.getState().showNotice({ tone, message, action });
+    dispatch({ type: 'showNotice', notice: { tone, message, action } });
   }
 
   function createFollowUpAction(
@@ -75,16 +68,20 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
     return { label: call.label, onPress };
   }
 
+  function startTask(task: AlgebraTask): AbortSignal {
+    controller?.abort();
+    controller = new AbortController();
+    dispatch({ type: 'dismissNotice' });
+    store.setState({ runningTask: task });
+    return controller.signal;
+  }
+
   async function tryOnTarget(
     task: AlgebraTask,
     target: OperationTarget,
     amendStepId?: string,
   ): Promise<AlgebraFailure | null> {
-    controller?.abort();
-    controller = new AbortController();
-    const { signal } = controller;
-    editorStore.getState().dismissNotice();
-    store.setState({ runningTask: task });
+    const signal = startTask(task);
     const evaluate = !store.getState().isUnevaluated;
     const outcome = await runTaskSafely(task, engine, { target, evaluate, signal });
     if (signal.aborted) return createTaskFailure('cancelled');
@@ -99,7 +96,7 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
         showNotice('info', outcome.note);
         return null;
       case 'steps':
-        if (commitDrafts(outcome.drafts, null)) editorStore.getState().showNotice(STEPS_NOTICE);
+        commitDrafts(outcome.drafts, null);
         return null;
       case 'changed': {
         const stepId = commitDrafts([outcome.draft], outcome.selection, amendStepId);
@@ -122,20 +119,39 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
     showNotice('error', failure.message, createFollowUpAction(followUp, target));
   }
 
-  const getTarget = (): OperationTarget | null =>
-    getOperationTarget(sessionStore.getState(), editorStore.getState());
+  const hasOpenConditions = (): boolean =>
+    editorStore.getState().line.unconfirmedConditions.length > 0;
+
+  /** A typed line has the conditions above it only if it follows, so `task` waits for its verdict. */
+  async function settleConditions(task: AlgebraTask): Promise<boolean> {
+    const signal = startTask(task);
+    await checkLinesWhile(dependencies, ({ line }) => line.verdict === null && !signal.aborted);
+    if (signal.aborted) return false;
+    if (!hasOpenConditions()) return true;
+    store.getState().cancelTask();
+    postponedTask = task;
+    dispatch({ type: 'askAboutConditions' });
+    return false;
+  }
+
+  /** Ends the typing, and calls `run` on the selection unless the user must answer something first. */
+  async function runOnSelection<Result>(
+    task: AlgebraTask,
+    run: (task: AlgebraTask, target: OperationTarget) => Promise<Result>,
+  ): Promise<Result | null> {
+    if (!dispatch({ type: 'startTask' })) return null;
+    if (hasOpenConditions() && !(await settleConditions(task))) return null;
+    const target = getOperationTarget(editorStore.getState());
+    return target && run(task, target);
+  }
 
   const store = createStore<AlgebraState>((set, get) => ({
     isUnevaluated: false,
     runningTask: null,
     toggleUnevaluated: () => set({ isUnevaluated: !get().isUnevaluated }),
-    async tryTask(task) {
-      const target = getTarget();
-      return target && tryOnTarget(task, target);
-    },
+    tryTask: (task) => runOnSelection(task, tryOnTarget),
     async runTask(task) {
-      const target = getTarget();
-      if (target) await runOnTarget(task, target);
+      await runOnSelection(task, runOnTarget);
     },
     cancelTask() {
       controller?.abort();
@@ -144,19 +160,17 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
     },
   }));
 
-  // A result applies only to the step that it was asked for.
-  sessionStore.subscribe((state, previous) => {
-    if (hasStepChanged(state, previous) && controller) store.getState().cancelTask();
-    if (state.open?.session.id !== previous.open?.session.id) {
-      store.setState({ isUnevaluated: false });
-    }
-  });
+  editorStore.subscribe((state, previous) => {
+    // A result applies only to the formula that it was asked for, and would overwrite newer typing.
+    const run = state.typing?.run;
+    const hasNewText = run && run !== previous.typing?.run && run.buffer.text !== run.initialText;
+    if (controller && (hasNewText || !haveSameFormula(state, previous))) store.getState().cancelTask();
+    if (state.session?.id !== previous.session?.id) store.setState({ isUnevaluated: false });
 
-  // Typed text builds on the formula that its run started from, and would overwrite a later result.
-  typingStore.subscribe(({ run }, previous) => {
-    if (!run || run === previous.run || run.buffer.text === run.initialText) return;
-    if (controller) store.getState().cancelTask();
-    if (editorStore.getState().notice?.action) editorStore.getState().dismissNotice();
+    if (!postponedTask || state.question !== null) return;
+    const task = postponedTask;
+    postponedTask = null;
+    if (haveSameFormula(state, previous) && !hasOpenConditions()) void store.getState().runTask(task);
   });
   return store;
 }

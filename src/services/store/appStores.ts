@@ -3,26 +3,21 @@ import { createAlgebraStore, type AlgebraStore } from './algebraStore';
 import { createEditorStore, type EditorStore } from './editorStore';
 import { createPreviewStore, type PreviewStore } from './previewStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
-import { createTypingStore, type TypingStore } from './typingStore';
 
 export interface AppStores {
   readonly sessions: SessionStore;
   readonly editor: EditorStore;
-  readonly typing: TypingStore;
   readonly algebra: AlgebraStore;
   readonly previews: PreviewStore;
 }
 
 export function createAppStores(services: Services): AppStores {
   const { engine, storage, clipboard, haptics, createId } = services;
-  const sessionStore = createSessionStore({ storage, createId });
-  const editorStore = createEditorStore(sessionStore);
-  const typingStore = createTypingStore({ sessionStore, editorStore, clipboard });
+  const editorStore = createEditorStore({ clipboard, createId });
   return {
-    sessions: sessionStore,
+    sessions: createSessionStore({ storage, createId, editorStore }),
     editor: editorStore,
-    typing: typingStore,
-    algebra: createAlgebraStore({ engine, haptics, sessionStore, editorStore, typingStore }),
+    algebra: createAlgebraStore({ engine, haptics, editorStore }),
     previews: createPreviewStore(engine),
   };
 }

@@ -1,5 +1,7 @@
+import type { Premises } from '../../../lib/document/conditions';
 import type { Snapshot, Step } from '../../../lib/document/document';
 import type { Session, StoredTyping } from '../../../lib/document/sessionRecord';
+import type { ChangeContext } from '../../../lib/document/step';
 import type { Caret } from '../../../lib/edits/caret';
 import type { Selection } from '../../../lib/edits/selection';
 import type { Expression } from '../../../lib/expression/expression';
@@ -41,8 +43,7 @@ export interface Typing {
   readonly run: TypingRun;
   /** The document before the run. Each save applies the run's whole text to it. */
   readonly base: Snapshot;
-  /** `replace` rewrites the current step of `base`, and `append` adds a step below it. */
-  readonly placement: 'append' | 'replace';
+  readonly placement: StoredTyping['placement'];
   /** The id of the step that the run adds or rewrites. */
   readonly stepId: string;
   /** True if the run started in one part of the formula. */
@@ -73,7 +74,7 @@ export interface EditorData extends Snapshot {
   /** It outlasts `mode` while its text is invalid or awaits an answer. */
   readonly typing: Typing | null;
   /** The run that made the current step, kept so that one of its `hints` can still be applied. */
-  readonly endedTyping: Typing | null;
+  readonly endedTyping: Pick<EditorData, 'typing' | 'undoStack'> | null;
   readonly hints: readonly ReadingHint[];
   /** While a sheet is open, a hardware keyboard does not type over the selection. */
   readonly sheet: SheetName | null;
@@ -85,6 +86,12 @@ export interface EditorData extends Snapshot {
   readonly focusRequestCount: number;
 }
 
+/** What an action needs beside the state. */
+export interface EditorContext extends ChangeContext {
+  /** Derives the current line of `snapshot`. */
+  getLine(snapshot: Snapshot): Line;
+}
+
 /** The state that follows from `EditorData`. */
 export interface EditorView {
   readonly page: Page;
@@ -92,6 +99,8 @@ export interface EditorView {
   readonly line: Line;
   /** The current line's formula, or null if its source is unreadable. */
   readonly expression: Expression | null;
+  /** What operations take for granted. It keeps its identity while equal, so previews go on. */
+  readonly premises: Premises;
   readonly canUndo: boolean;
   readonly canRedo: boolean;
 }

@@ -1,19 +1,16 @@
-import type { SessionRecord } from '../../../lib/derivation/model';
-import {
-  appendSteps,
-  copyRecord,
-  createRecord,
-  updateSession,
-} from '../../../lib/derivation/sessionRecord';
+import { copyRecord, createBlankSnapshot, createRecord, type SessionRecord } from '../../../lib/document/sessionRecord';
+import { insertSteps } from '../../../lib/document/stepChanges';
 import {
   createDefaultTitle,
   createUniqueTitle,
   findTitleError,
   normalizeTitle,
-} from '../../../lib/derivation/titles';
+} from '../../../lib/document/titles';
+import { copyLine } from '../../../lib/page/copyLine';
 import { NewerDatabaseError } from '../../storage/sessionStorage';
-import type { SessionRepository } from './sessionRepository';
-import type { SessionListActions, SessionStore } from './sessionState';
+import type { EditorStore } from '../editorStore';
+import { PRACTICE_KEY, type SessionRepository } from './sessionRepository';
+import type { SessionListActions, SessionSeed, SessionStore } from './sessionState';
 
 function reportReadError(error: unknown): string {
   if (error instanceof NewerDatabaseError) {
@@ -26,6 +23,7 @@ function reportReadError(error: unknown): string {
 export function createSessionListActions(
   { getState, setState }: SessionStore,
   repository: SessionRepository,
+  editorStore: EditorStore,
 ): SessionListActions {
   let requestedSessionId: string | null = null;
 
@@ -42,6 +40,21 @@ export function createSessionListActions(
     }
   }
 
+  const getOpenId = (): string | undefined => editorStore.getState().session?.id;
+
+  function createSession(seed?: SessionSeed): string {
+    const context = repository.createChangeContext();
+    const titles = repository.listTitles();
+    const title = seed ? createUniqueTitle(seed.title, '', titles) : createDefaultTitle(titles);
+    const isPractice = getState().preferences?.[PRACTICE_KEY] === 'true';
+    const snapshot = seed?.createSnapshot(context) ?? createBlankSnapshot(context, isPractice);
+    const record = createRecord(title, snapshot, context);
+    requestedSessionId = record.session.id;
+    repository.saveRecord(null, record);
+    repository.openRecord(record);
+    return record.session.id;
+  }
+
   return {
     async loadSessions() {
       if (getState().listStatus === 'failed') setState({ listStatus: 'loading', listError: null });
@@ -52,32 +65,41 @@ export function createSessionListActions(
       }
     },
 
-    createSession(seed) {
-      const context = repository.createChangeContext();
-      const titles = repository.listTitles();
-      const title = seed ? createUniqueTitle(seed.title, '', titles) : createDefaultTitle(titles);
-      const record = appendSteps(createRecord(title, context), seed?.drafts ?? [], context);
-      requestedSessionId = record.session.id;
-      repository.saveRecord(null, record);
-      repository.openRecord(record);
-      return record.session.id;
+    createSession,
+
+    continueInNewSession() {
+      const { session, document, line, question, dispatch } = editorStore.getState();
+      const title = session?.title ?? '';
+      const pendingSteps = question?.kind === 'stepLimit' ? question.steps : [];
+      dispatch({ type: 'discardTyping' });
+      return createSession({
+        title: createUniqueTitle(title, ' continued', repository.listTitles()),
+        createSnapshot(context) {
+          const { steps } = createBlankSnapshot(context).document;
+          const copy = copyLine(line, `Continued from “${title}”`, document.symbols, context);
+          const blank = { document: { ...document, steps }, currentIndex: 0 };
+          return insertSteps(blank, [copy, ...pendingSteps]);
+        },
+      });
     },
 
     async openSession(sessionId) {
       requestedSessionId = sessionId;
-      if (getState().open?.session.id === sessionId) return;
-      setState({ open: null, openError: null, pendingCommit: null });
-      const isStillRequested = (): boolean => requestedSessionId === sessionId && !getState().open;
+      if (getOpenId() === sessionId) return;
+      repository.openRecord(null);
+      const isStillRequested = (): boolean => requestedSessionId === sessionId && !getOpenId();
       const openError = await applyToRecord(sessionId, (record) => {
         if (isStillRequested()) repository.openRecord(record);
       });
       if (isStillRequested()) setState({ openError });
     },
 
-    renameSession: async (sessionId, title) =>
-      findTitleError(title) ??
+    renameSession: async (sessionId, text) =>
+      findTitleError(text) ??
       applyToRecord(sessionId, (record) => {
-        repository.saveRecord(record, updateSession(record, { title: normalizeTitle(title) }));
+        const fields = { title: normalizeTitle(text) };
+        if (getOpenId() === sessionId) editorStore.getState().dispatch({ type: 'updateSession', fields });
+        else repository.saveRecord(record, { ...record, session: { ...record.session, ...fields } });
       }),
 
     duplicateSession: (sessionId) =>

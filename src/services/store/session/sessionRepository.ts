@@ -1,14 +1,19 @@
-import type { ChangeContext } from '../../../lib/derivation/deriveStep';
-import type { SessionRecord, SessionSummary } from '../../../lib/derivation/model';
-import { getCurrentRecordStep, summarizeRecord } from '../../../lib/derivation/sessionRecord';
-import { areSymbolsEqual, getSymbolsAtStep } from '../../../lib/derivation/stepSymbols';
+import { shallow } from 'zustand/vanilla/shallow';
+import { summarizeRecord, type SessionRecord, type SessionSummary } from '../../../lib/document/sessionRecord';
+import type { ChangeContext } from '../../../lib/document/step';
 import { createSessionWrite, type SessionStorage } from '../../storage/sessionStorage';
 import { createWriteQueue } from '../../storage/writeQueue';
-import type { OpenSession, SessionStore } from './sessionState';
+import { getRecord } from '../editor/reduceAction';
+import type { EditorStore } from '../editorStore';
+import type { SessionStore } from './sessionState';
+
+/** The preference that makes a new session start in Practice. */
+export const PRACTICE_KEY = 'isPractice';
 
 export interface SessionDependencies {
   readonly storage: SessionStorage;
   readonly createId: () => string;
+  readonly editorStore: EditorStore;
 }
 
 /** Applies each change to the state at once and queues its write. Reads include unsaved changes. */
@@ -22,8 +27,9 @@ export interface SessionRepository {
    * callback because a record returned through a promise could be stale when it arrives.
    */
   applyToRecord(sessionId: string, handleRecord: (record: SessionRecord) => void): Promise<boolean>;
-  openRecord(record: SessionRecord): void;
-  /** `previous` is the record that `next` was derived from, or null for a new session. */
+  /** Closes the open session, and gives `record` to the editor store, whose changes are then saved. */
+  openRecord(record: SessionRecord | null): void;
+  /** For a session that is not open. `previous` is what `next` was made from, or null if it is new. */
   saveRecord(previous: SessionRecord | null, next: SessionRecord): void;
   deleteRecord(sessionId: string): void;
   savePreference(key: string, value: string): void;
@@ -37,16 +43,13 @@ function sortSummaries(summaries: SessionSummary[]): SessionSummary[] {
   );
 }
 
-/** Keeps the identity of `symbols` while they are equal, so that subscribers do not recompute. */
-function createOpenSession(record: SessionRecord, previous: OpenSession | null): OpenSession {
-  const symbols = getSymbolsAtStep(record.declaredSymbols, getCurrentRecordStep(record));
-  const isUnchanged = previous !== null && areSymbolsEqual(previous.symbols, symbols);
-  return { ...record, symbols: isUnchanged ? previous.symbols : symbols };
+function haveSameContent(first: SessionRecord, second: SessionRecord): boolean {
+  return shallow({ ...first, pendingSteps: null }, { ...second, pendingSteps: null }) && shallow(first.pendingSteps, second.pendingSteps);
 }
 
 export function createSessionRepository(
   { getState, setState }: SessionStore,
-  { storage, createId }: SessionDependencies,
+  { storage, createId, editorStore }: SessionDependencies,
 ): SessionRepository {
   /** Null marks a deleted session. */
   const unsavedRecords = new Map<string, SessionRecord | null>();
@@ -66,23 +69,47 @@ export function createSessionRepository(
     },
   });
 
+  /** The open session as it was last queued for writing. */
+  let openedRecord: SessionRecord | null = null;
+
   function findRecordInMemory(sessionId: string): SessionRecord | null | undefined {
-    const { open } = getState();
-    return open?.session.id === sessionId ? open : unsavedRecords.get(sessionId);
+    return openedRecord?.session.id === sessionId ? openedRecord : unsavedRecords.get(sessionId);
   }
 
   function publishChange(sessionId: string, record: SessionRecord | null): void {
     unsavedRecords.set(sessionId, record);
     changedIds.add(sessionId);
-    const { open, summaries } = getState();
-    const otherSummaries = summaries.filter(({ id }) => id !== sessionId);
-    setState({
-      summaries: record
-        ? sortSummaries([summarizeRecord(record), ...otherSummaries])
-        : otherSummaries,
-      open: open?.session.id === sessionId ? record && createOpenSession(record, open) : open,
-    });
+    const others = getState().summaries.filter(({ id }) => id !== sessionId);
+    setState({ summaries: record ? sortSummaries([summarizeRecord(record), ...others]) : others });
   }
+
+  function saveRecord(previous: SessionRecord | null, next: SessionRecord): void {
+    queue.enqueue(createSessionWrite(previous, next));
+    publishChange(next.session.id, next);
+  }
+
+  function savePreference(key: string, value: string): void {
+    queue.enqueue({ kind: 'savePreference', key, value });
+    changedPreferences.set(key, value);
+    setState({ preferences: { ...getState().preferences, [key]: value } });
+  }
+
+  function openRecord(record: SessionRecord | null): void {
+    const { dispatch } = editorStore.getState();
+    dispatch({ type: 'leavePage' });
+    openedRecord = record;
+    dispatch({ type: 'openSession', record });
+    setState({ openError: null });
+  }
+
+  editorStore.subscribe((state) => {
+    const [previous, record] = [openedRecord, getRecord(state)];
+    if (!previous || !record || haveSameContent(previous, record)) return;
+    openedRecord = record;
+    saveRecord(previous, record);
+    const { isPractice } = record.document;
+    if (isPractice !== previous.document.isPractice) savePreference(PRACTICE_KEY, String(isPractice));
+  });
 
   return {
     createChangeContext: () => ({ timestamp: new Date().toISOString(), createId }),
@@ -111,27 +138,15 @@ export function createSessionRepository(
       return record !== null;
     },
 
-    openRecord(record) {
-      setState({ open: createOpenSession(record, null), openError: null, pendingCommit: null });
-    },
-
-    saveRecord(previous, next) {
-      if (next === previous) return;
-      queue.enqueue(createSessionWrite(previous, next));
-      publishChange(next.session.id, next);
-    },
-
     deleteRecord(sessionId) {
+      if (openedRecord?.session.id === sessionId) openRecord(null);
       queue.enqueue({ kind: 'deleteSession', sessionId });
       publishChange(sessionId, null);
     },
 
-    savePreference(key, value) {
-      queue.enqueue({ kind: 'savePreference', key, value });
-      changedPreferences.set(key, value);
-      setState({ preferences: { ...getState().preferences, [key]: value } });
-    },
-
+    openRecord,
+    saveRecord,
+    savePreference,
     flushWrites: queue.flush,
   };
 }

@@ -1,0 +1,77 @@
+import { getStepExpression } from '../derivation/stepExpression';
+import { isPlainSymbol, listUsedNames } from '../derivation/stepSymbols';
+import { convertIntegerConditions, type Premises } from '../document/conditions';
+import type { Step } from '../document/document';
+import type { Problem } from '../document/problems';
+import { isEmptyStep } from '../document/step';
+import type { Line } from './line';
+import { getStepLabel } from './lineText';
+import type { Page } from './page';
+
+/** A step as History, the slideshow and the exports present it. */
+export interface DerivationStep
+  extends Premises, Pick<Step, 'source' | 'label' | 'unevaluated' | 'operation' | 'note' | 'remark'> {
+  /** 0 for "Start". Empty lines are not counted. */
+  readonly index: number;
+  /** The heading of the problem that this step starts, unless it is the only one and untitled. */
+  readonly heading: string | null;
+  readonly line: Line;
+}
+
+/** The input of every export. `steps[0]` is "Start", which only the script shows after a step. */
+export interface Derivation {
+  readonly title: string;
+  readonly steps: readonly DerivationStep[];
+}
+
+/** "Problem 2", "2. Solve for x" or "Definitions". It may hold `$…$`. */
+export function formatHeading({ kind, number, title }: Problem): string {
+  if (kind === 'definitions') return title ?? 'Definitions';
+  return title === null ? `Problem ${number}` : `${number}. ${title}`;
+}
+
+/** The heading that stands above `line` outside the page, or null if it has none. */
+export function findHeading({ problems }: Page, line: Line): string | null {
+  const problem = problems.find(({ endIndex }) => line.index < endIndex);
+  if (!problem || line.above || line.index < problem.startIndex) return null;
+  return problems.length > 1 ? formatHeading(problem) : problem.title;
+}
+
+/** The indexes of the steps that hold a formula, from "Start" on. */
+export function listWrittenIndexes({ document }: Page): number[] {
+  return document.steps.flatMap((step, index) => (isEmptyStep(step) ? [] : [index]));
+}
+
+/** "Start" is left out once a step follows it. */
+export function omitStart<Item>(items: readonly Item[]): readonly Item[] {
+  return items.length > 1 ? items.slice(1) : items;
+}
+
+/** `symbols` are the declared ones that the step uses. */
+export function createDerivationStep(page: Page, stepIndex: number, index: number): DerivationStep {
+  const line = page.getLine(stepIndex);
+  const { source, unevaluated, operation, note, remark } = line.step;
+  const { conditions, symbols } = convertIntegerConditions(line);
+  const expression = symbols.length > 0 ? getStepExpression(line.step) : null;
+  const usedNames = expression ? listUsedNames(expression, conditions) : new Set();
+  return {
+    index,
+    source,
+    label: getStepLabel(line.step),
+    unevaluated,
+    operation,
+    note,
+    remark,
+    conditions,
+    symbols: symbols.filter((symbol) => usedNames.has(symbol.name) && !isPlainSymbol(symbol)),
+    heading: findHeading(page, line),
+    line,
+  };
+}
+
+export function createDerivation(title: string, page: Page): Derivation {
+  const steps = listWrittenIndexes(page).map((stepIndex, index) =>
+    createDerivationStep(page, stepIndex, index),
+  );
+  return { title, steps };
+}

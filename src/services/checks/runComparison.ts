@@ -1,0 +1,43 @@
+import { createCheckArguments } from '../../lib/checks/checkArguments';
+import type { LineComparison } from '../../lib/checks/comparison';
+import { parseStoredSource } from '../../lib/derivation/stepExpression';
+import { convertIntegerConditions } from '../../lib/document/conditions';
+import type { ComparisonRequest } from '../../lib/page/line';
+import type { MathEngine } from '../engine/mathEngine';
+import {
+  BACKGROUND_DEADLINE_MS,
+  createRequestId,
+  MAX_BACKGROUND_ATTEMPT_COUNT,
+} from '../engine/protocol';
+
+/**
+ * Compares two formulas as background work of `engine`, in short attempts, each of which gets
+ * further than the one before. Resolves to null if the engine is unavailable.
+ */
+export async function runComparison(
+  engine: MathEngine,
+  request: ComparisonRequest,
+  deadlineMs = BACKGROUND_DEADLINE_MS,
+): Promise<LineComparison | null> {
+  const previous = parseStoredSource(request.previousSource);
+  const next = parseStoredSource(request.nextSource);
+  const { conditions, symbols } = convertIntegerConditions(request);
+  const args = previous && next && createCheckArguments(previous, next, conditions);
+  if (!args) return { status: 'none' };
+
+  for (let attemptCount = 0; attemptCount < MAX_BACKGROUND_ATTEMPT_COUNT; attemptCount += 1) {
+    const id = createRequestId();
+    const response = await engine.request({
+      id,
+      op: 'checkStep',
+      args,
+      symbols,
+      evaluate: true,
+      deadlineMs,
+    });
+    if (response.ok) return response.result;
+    if (response.reason === 'unavailable') return null;
+    if (response.reason !== 'deadline') break;
+  }
+  return { status: 'undecided' };
+}

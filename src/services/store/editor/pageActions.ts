@@ -1,0 +1,130 @@
+import { getStepExpression } from '../../../lib/derivation/stepExpression';
+import { applyChange } from '../../../lib/document/documentChange';
+import { appendProblem, setProblemTitle } from '../../../lib/document/problemChanges';
+import { getProblemAt } from '../../../lib/document/problems';
+import { createEmptyStep, getStep, isEmptyStep } from '../../../lib/document/step';
+import { insertSteps } from '../../../lib/document/stepChanges';
+import { normalizeTitle } from '../../../lib/document/titles';
+import { deleteSelection } from '../../../lib/edits/deleteSelection';
+import { copyLine } from '../../../lib/page/copyLine';
+import type { PageAction } from './editorAction';
+import type { EditorContext, EditorData } from './editorState';
+import {
+  commitSnapshot,
+  exceedsStepLimit,
+  getCurrentStep,
+  isBlank,
+  redo,
+  showSnapshot,
+  undo,
+} from './snapshots';
+import { applyEdit, commitDrafts, removeCondition, setSymbol } from './stepCommits';
+import { startTyping } from './typingInput';
+
+function findStepIndex({ document }: EditorData, stepId: string): number {
+  return document.steps.findIndex(({ id }) => id === stepId);
+}
+
+function goToStep(state: EditorData, stepId: string): EditorData {
+  const currentIndex = findStepIndex(state, stepId);
+  if (currentIndex < 0 || currentIndex === state.currentIndex) return state;
+  return showSnapshot(state, { document: state.document, currentIndex });
+}
+
+function typeOverLine(state: EditorData, context: EditorContext): EditorData {
+  return startTyping({ ...state, selection: { path: '' }, caret: null, sheet: null }, context);
+}
+
+/** The empty line is no change of its own: the run that fills it is what Undo takes back. */
+function openNextLine(state: EditorData, context: EditorContext): EditorData {
+  if (isEmptyStep(getCurrentStep(state)) || state.document.steps.length === 1) {
+    return typeOverLine(state, context);
+  }
+  const snapshot = insertSteps(state, [createEmptyStep(context)]);
+  if (exceedsStepLimit(snapshot)) return commitSnapshot({ ...state, sheet: null }, snapshot);
+  return typeOverLine(showSnapshot(state, snapshot), context);
+}
+
+/** A last problem that is still blank is used, so that a second tap adds no second one. */
+function openNewProblem(state: EditorData, text: string, context: EditorContext): EditorData {
+  const { document } = state;
+  const title = normalizeTitle(text) || null;
+  const end = { document, currentIndex: document.steps.length - 1 };
+  const last = getProblemAt(document, end.currentIndex);
+  const isReusable = last.kind === 'problem' && last.startIndex === end.currentIndex && isBlank(end);
+  const snapshot = isReusable
+    ? setProblemTitle(end, end.currentIndex, title ?? last.title)
+    : appendProblem(state, [createEmptyStep(context)], title);
+  const committed = commitSnapshot(state, snapshot);
+  return committed.question ? committed : typeOverLine(committed, context);
+}
+
+function copyToNewProblem(state: EditorData, stepId: string, context: EditorContext): EditorData {
+  const currentIndex = findStepIndex(state, stepId);
+  if (currentIndex <= 0 || isEmptyStep(getStep(state.document, currentIndex))) return state;
+  const { number, kind } = getProblemAt(state.document, currentIndex);
+  const label = kind === 'problem' ? `From problem ${number}` : 'From the definitions';
+  const line = context.getLine({ document: state.document, currentIndex });
+  const step = copyLine(line, label, state.document.symbols, context);
+  return commitSnapshot(state, appendProblem(state, [step], null), [step]);
+}
+
+/** `state` has no active typing run. */
+export function reducePageAction(
+  state: EditorData,
+  action: PageAction,
+  context: EditorContext,
+): EditorData {
+  switch (action.type) {
+    case 'select':
+      return { ...state, selection: action.selection, caret: null };
+    case 'setCaret':
+      return { ...state, selection: null, caret: action.caret };
+    case 'goToStep':
+      return goToStep(state, action.stepId);
+    case 'startTyping':
+      return startTyping(state, context);
+    case 'nextLine':
+      return openNextLine(state, context);
+    case 'newProblem':
+      return openNewProblem(state, action.title ?? '', context);
+    case 'useInNewProblem':
+      return copyToNewProblem(state, action.stepId, context);
+    case 'correctLine': {
+      const placement = state.currentIndex === 0 ? 'append' : 'replace';
+      return startTyping({ ...state, sheet: null }, context, placement);
+    }
+    case 'applyEdit':
+      return applyEdit(state, action.result, context);
+    case 'deleteSelection': {
+      const expression = getStepExpression(getCurrentStep(state));
+      if (!expression || !state.selection) return state;
+      return applyEdit(state, deleteSelection(expression, state.selection), context);
+    }
+    case 'commitDrafts':
+      return commitDrafts(state, action.drafts, context, action);
+    case 'saveSymbol':
+      return setSymbol(state, action.symbol.name, action.symbol, context);
+    case 'deleteSymbol':
+      return setSymbol(state, action.name, null, context);
+    case 'removeCondition':
+      return removeCondition(state, action.condition, context);
+    case 'startTask':
+      return { ...state, notice: null };
+    case 'askAboutConditions': {
+      const conditions = context.getLine(state).unconfirmedConditions;
+      return { ...state, sheet: null, question: { kind: 'conditions', conditions } };
+    }
+    case 'openSheet': {
+      const { sheet, stepId = getCurrentStep(state).id } = action;
+      // The step is gone if it was an empty line, and the sheet must not act on another one.
+      return findStepIndex(state, stepId) < 0 ? state : { ...goToStep(state, stepId), sheet };
+    }
+    case 'undo':
+      return undo(state);
+    case 'redo':
+      return redo(state);
+    default:
+      return commitSnapshot(state, applyChange(state, action));
+  }
+}
