@@ -5,16 +5,21 @@ import type { OperationTarget } from '../../src/lib/operations/operation';
 import { runOperation } from '../../src/services/algebra/runOperation';
 import type { MathEngine } from '../../src/services/engine/mathEngine';
 import { runWorkedSolution } from '../../src/services/solutions/runWorkedSolution';
-import { createDraft } from '../../test/support/sessionFixtures';
-import { checkDrafts } from '../../test/support/stepChecking';
+import { createSnapshot } from '../../test/support/sessionFixtures';
+import { checkPage, openSnapshot } from '../../test/support/stepChecking';
 import { createMatrixSymbol, createScalar } from '../../test/support/symbolFixtures';
 import type { CorpusCase } from './corpusCase';
+
+/** The line's status, with the other fields of the comparison that decided it. */
+interface CorpusVerdict {
+  readonly status: string;
+}
 
 export type CorpusResult =
   | { source: string; hints: string[] }
   | { source: string; conditions: readonly string[] }
   | { lines: { label: string; source: string }[] }
-  | { verdicts: { status: string; mistake?: string }[] }
+  | { verdicts: CorpusVerdict[] }
   | { error: string };
 
 /** The app's refusal of typed text. */
@@ -38,6 +43,26 @@ function readText(text: string, corpusCase: CorpusCase): ParsedInput {
 function createTarget(corpusCase: CorpusCase & { input: string }): OperationTarget {
   const root = readText(corpusCase.input, corpusCase).expression;
   return { root, selection: null, symbols: listSymbols(corpusCase), conditions: [] };
+}
+
+/** Types each line into a blank session with Next line, as a user would. */
+async function checkLines(
+  engine: MathEngine,
+  corpusCase: CorpusCase & { lines: readonly string[] },
+): Promise<CorpusVerdict[]> {
+  const editorStore = openSnapshot(createSnapshot());
+  const { dispatch } = editorStore.getState();
+  dispatch({ type: 'setAngleUnit', angleUnit: corpusCase.angleUnit ?? 'radians' });
+  for (const symbol of listSymbols(corpusCase)) dispatch({ type: 'saveSymbol', symbol });
+  for (const text of corpusCase.lines) {
+    dispatch({ type: 'nextLine' });
+    dispatch({ type: 'changeSourceText', text });
+    dispatch({ type: 'submitTyping' });
+    const message = editorStore.getState().typing?.error?.message;
+    if (message !== undefined) throw new InputRefusal(message);
+  }
+  const verdicts = await checkPage(engine, editorStore);
+  return verdicts.map(({ status, result }) => ({ ...result, status }));
 }
 
 async function computeResult(engine: MathEngine, corpusCase: CorpusCase): Promise<CorpusResult> {
@@ -67,14 +92,8 @@ async function computeResult(engine: MathEngine, corpusCase: CorpusCase): Promis
       }));
       return { lines };
     }
-    case 'check': {
-      const drafts = corpusCase.lines.map((line) =>
-        createDraft(printSource(readText(line, corpusCase).expression), {
-          addedSymbols: listSymbols(corpusCase),
-        }),
-      );
-      return { verdicts: await checkDrafts(engine, drafts) };
-    }
+    case 'check':
+      return { verdicts: await checkLines(engine, corpusCase) };
   }
 }
 

@@ -1,4 +1,4 @@
-import type { SessionRecord } from '../../src/lib/derivation/model';
+import type { SessionRecord } from '../../src/lib/document/sessionRecord';
 import { createSeedRecord } from '../../test/e2e/support/seeding';
 import { createDraft } from '../../test/support/sessionFixtures';
 

@@ -1,14 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import type { Derivation, StepDraft, SymbolDefinition } from '../../src/lib/derivation/model';
-import { appendSteps, createRecord } from '../../src/lib/derivation/sessionRecord';
+import type { StepDraft, SymbolDefinition } from '../../src/lib/derivation/model';
 import { parseSource } from '../../src/lib/expression/parseSource';
+import { createDerivation as derivePage, type Derivation } from '../../src/lib/page/derivation';
+import { createPage } from '../../src/lib/page/page';
+import { createSnapshot } from './sessionFixtures';
 
-const CONTEXT = { timestamp: '2027-01-01T00:00:00.000Z', createId: randomUUID };
-
-/** The starting step, then one step for each draft that changes something. */
+/** The starting step, then one step for each draft. */
 export function createDerivation(title: string, drafts: readonly StepDraft[]): Derivation {
-  const { steps } = appendSteps(createRecord(title, CONTEXT), drafts, CONTEXT);
-  return { title, steps };
+  return derivePage(title, createPage(createSnapshot(drafts).document, new Map()));
 }
 
 export interface SourceStep {

@@ -1,5 +1,4 @@
-import type { SessionRecord } from '../../src/lib/derivation/model';
-import { summarizeRecord } from '../../src/lib/derivation/sessionRecord';
+import { summarizeRecord, type SessionRecord } from '../../src/lib/document/sessionRecord';
 import type { SessionStorage, SessionWrite } from '../../src/services/storage/sessionStorage';
 
 interface MemoryStorage extends SessionStorage {
@@ -11,15 +10,16 @@ export function createMemoryStorage(): MemoryStorage {
   const records = new Map<string, SessionRecord>();
   const preferences: Record<string, string> = {};
 
-  function saveSession({ session, stepCount, changedSteps, declaredSymbols }: SessionWrite) {
+  function saveSession(write: SessionWrite) {
+    const { session, currentIndex, typing, pendingSteps, angleUnit, isPractice } = write;
     const stored = records.get(session.id);
-    const steps = stored?.steps.slice(0, stepCount) ?? [];
-    for (const step of changedSteps) steps[step.index] = step;
-    records.set(session.id, {
-      session,
-      steps,
-      declaredSymbols: declaredSymbols ?? stored?.declaredSymbols ?? [],
-    });
+    const steps = stored?.document.steps.slice(0, write.stepCount) ?? [];
+    for (const [index, step] of write.changedSteps) steps[index] = step;
+    const symbols = write.symbols ?? stored?.document.symbols ?? [];
+    const comparisons = new Map([...(stored?.comparisons ?? []), ...write.addedComparisons]);
+    for (const key of write.removedComparisonKeys) comparisons.delete(key);
+    const document = { steps, symbols, angleUnit, isPractice };
+    records.set(session.id, { session, document, currentIndex, typing, pendingSteps, comparisons });
   }
 
   const storage: MemoryStorage = {

@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { StepDraft } from '../../src/lib/derivation/model';
+import type { Snapshot } from '../../src/lib/document/document';
+import { createBlankSnapshot } from '../../src/lib/document/sessionRecord';
+import { createStep, TYPED_LINE, type ChangeContext } from '../../src/lib/document/step';
+import { insertSteps } from '../../src/lib/document/stepChanges';
 import { parseSource } from '../../src/lib/expression/parseSource';
-import type { SessionStorage } from '../../src/services/storage/sessionStorage';
-import { createSessionStore, type SessionStore } from '../../src/services/store/sessionStore';
-import { createMemoryStorage } from './memoryStorage';
+
+export const CHANGE_CONTEXT: ChangeContext = {
+  timestamp: '2027-01-01T00:00:00.000Z',
+  createId: randomUUID,
+};
 
 export function createDraft(source: string, fields: Partial<StepDraft> = {}): StepDraft {
-  return {
-    expression: parseSource(source),
-    label: 'Edit',
-    operation: { name: 'type', claimsEquivalence: true },
-    ...fields,
-  };
+  return { expression: parseSource(source), label: 'Edit', operation: TYPED_LINE, ...fields };
 }
 
 /** Distinct equations of the size found in school work. */
@@ -21,19 +22,17 @@ export function createEquationDrafts(count: number): StepDraft[] {
   );
 }
 
-/** Creates a store as the app does at launch. */
-export async function launchStore(
-  storage: SessionStorage = createMemoryStorage(),
-): Promise<SessionStore> {
-  const store = createSessionStore({ storage, createId: randomUUID });
-  await store.getState().loadSessions();
-  return store;
-}
+/** A string stands for a typed line with that source. */
+export type LineFixture = string | StepDraft;
 
-export function listOpenSources(store: SessionStore): string[] | undefined {
-  return store.getState().open?.steps.map((step) => step.source);
-}
-
-export function listTitles(store: SessionStore): string[] {
-  return store.getState().summaries.map((summary) => summary.title);
+/** "Start", then each of `problems` with a step for each of its lines. The last step is current. */
+export function createSnapshot(...problems: (readonly LineFixture[])[]): Snapshot {
+  const steps = problems.flatMap((lines, problemIndex) =>
+    lines.map((line, index) => {
+      const step = createStep(typeof line === 'string' ? createDraft(line) : line, CHANGE_CONTEXT);
+      const startsProblem = index === 0 && problemIndex > 0;
+      return startsProblem ? { ...step, heading: { kind: 'problem', title: null } as const } : step;
+    }),
+  );
+  return insertSteps(createBlankSnapshot(CHANGE_CONTEXT), steps);
 }

@@ -4,7 +4,7 @@ import type { Services } from '../../src/services/services';
 import { createAppStores, type AppStores } from '../../src/services/store/appStores';
 import { createFakeEngine } from './fakeEngine';
 import { createMemoryStorage } from './memoryStorage';
-import { createDraft } from './sessionFixtures';
+import { createSnapshot, type LineFixture } from './sessionFixtures';
 
 export interface TestApp {
   readonly services: Services;
@@ -33,10 +33,34 @@ export function createTestApp(overrides: Partial<Services> = {}): TestApp {
   return { services, stores: createAppStores(services) };
 }
 
-/** Creates a test app with an open session that has one step for each of `sources`. */
-export function openTestSession(sources: string[], overrides?: Partial<Services>): TestApp {
+/** Creates a test app whose open session has a problem for each list of lines. */
+export function openTestPage(problems: LineFixture[][], overrides?: Partial<Services>): TestApp {
   const app = createTestApp(overrides);
-  app.stores.sessions.getState().createSession();
-  app.stores.sessions.getState().commitSteps(sources.map((source) => createDraft(source)));
+  const seed = { title: 'Session 1', createSnapshot: () => createSnapshot(...problems) };
+  app.stores.sessions.getState().createSession(seed);
   return app;
+}
+
+/** Creates a test app with an open session that has one step for each of `lines`. */
+export function openTestSession(lines: LineFixture[], overrides?: Partial<Services>): TestApp {
+  return openTestPage([lines], overrides);
+}
+
+/** Writes what `app` has queued, and launches another app on its storage, in the same session. */
+export async function restartApp({ services, stores }: TestApp): Promise<TestApp> {
+  await stores.sessions.getState().flushWrites();
+  const app = { services, stores: createAppStores(services) };
+  const sessionId = stores.editor.getState().session?.id;
+  await app.stores.sessions.getState().loadSessions();
+  if (sessionId) await app.stores.sessions.getState().openSession(sessionId);
+  return app;
+}
+
+/** The source of every step of the open session, from "Start" on. */
+export function listSources({ stores }: Pick<TestApp, 'stores'>): string[] {
+  return stores.editor.getState().document.steps.map(({ source }) => source);
+}
+
+export function listTitles({ stores }: TestApp): string[] {
+  return stores.sessions.getState().summaries.map(({ title }) => title);
 }

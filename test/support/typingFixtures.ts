@@ -6,11 +6,12 @@ import {
   MATRIX_KEYS,
   NUMBER_KEYS,
 } from '../../src/components/keypad/mathKeys';
+import { getStep } from '../../src/lib/document/step';
 import { printSource } from '../../src/lib/expression/printSource';
 import type { KeyCommand } from '../../src/lib/typing/keyCommand';
-import { SYNC_DELAY_MS } from '../../src/services/store/typing/typingRunner';
-import type { TypingState } from '../../src/services/store/typingStore';
-import { openTestSession } from './testApp';
+import { SYNC_DELAY_MS, type EditorState } from '../../src/services/store/editorStore';
+import type { LineFixture } from './sessionFixtures';
+import { listSources, openTestSession, type TestApp } from './testApp';
 
 export const ALL_KEYS = [
   ...MATH_ROW_KEYS,
@@ -43,25 +44,35 @@ export function parseKeys(keys: string): KeyCommand[] {
   });
 }
 
-/** The stores of an Editor that is open on a session with `sources` as its steps after Start. */
-export function openEditor(...sources: string[]) {
-  const { services, stores } = openTestSession(sources);
-  const { sessions: sessionStore, editor: editorStore, typing: typingStore } = stores;
-  typingStore.getState().enterEditor();
+/** Shows the page of `app`'s open session, and gives the ways in which a user acts on it. */
+export function enterEditor(app: TestApp) {
+  const { getState } = app.stores.editor;
+  const { dispatch } = getState();
+  const pressKey = (command: KeyCommand) => dispatch({ type: 'pressKey', command });
+  dispatch({ type: 'enterPage' });
   return {
-    sessionStore,
-    storage: services.storage,
-    clipboard: services.clipboard,
-    getSession: sessionStore.getState,
-    getEditor: editorStore.getState,
-    getTyping: typingStore.getState,
-    getLastStep: () => sessionStore.getState().open?.steps.at(-1),
-    pressKeys: (keys: string) => parseKeys(keys).forEach(typingStore.getState().pressKey),
+    ...app,
+    getState,
+    dispatch,
+    listSources: () => listSources(app),
+    getLastStep: () => getState().document.steps.at(-1),
+    getStepId: (index: number) => getStep(getState().document, index).id,
+    goToStep: (index: number) =>
+      dispatch({ type: 'goToStep', stepId: getStep(getState().document, index).id }),
+    select: (path: string) => dispatch({ type: 'select', selection: { path } }),
+    changeSource: (text: string) => dispatch({ type: 'changeSourceText', text }),
+    submit: () => dispatch({ type: 'submitTyping' }),
+    pressKeys: (keys: string) => parseKeys(keys).forEach(pressKey),
     typeText: (text: string) =>
-      [...text].forEach((character) =>
-        typingStore.getState().pressKey({ kind: 'text', text: character }),
-      ),
+      [...text].forEach((character) => pressKey({ kind: 'text', text: character })),
   };
+}
+
+export type TestEditor = ReturnType<typeof enterEditor>;
+
+/** An Editor that is open on a session with `lines` as its steps after Start. */
+export function openEditor(...lines: LineFixture[]): TestEditor {
+  return enterEditor(openTestSession(lines));
 }
 
 /** Needs Jest's fake timers. */
@@ -69,6 +80,6 @@ export function advanceToSync(): void {
   jest.advanceTimersByTime(SYNC_DELAY_MS);
 }
 
-export function getPreviewSource({ preview }: TypingState): string | null {
-  return preview && printSource(preview.expression);
+export function getPreviewSource({ typing }: EditorState): string | null {
+  return typing?.preview ? printSource(typing.preview.expression) : null;
 }

@@ -16,7 +16,7 @@ const RESULT_BOX = { width: 220, height: 36, fontSize: 18 };
 
 /** The best few results for the selection, each one tap away. */
 export function SuggestionRow({ target }: { target: OperationTarget }): ReactElement | null {
-  const { algebra, typing } = useStores();
+  const { algebra } = useStores();
   const outcomes = usePreviewOutcomes(target);
   const hasOutcomes = Object.keys(outcomes).length > 0;
   const candidates = useMemo(
@@ -44,10 +44,7 @@ export function SuggestionRow({ target }: { target: OperationTarget }): ReactEle
         <Touchable
           key={call.operationId}
           aria-label={`${outcome.draft.label}: ${speakExpression(outcome.replacement)}`}
-          onPress={() => {
-            if (!typing.getState().finishTyping()) return;
-            void algebra.getState().runTask(createPreviewedTask(call, target, outcome));
-          }}
+          onPress={() => algebra.getState().runTask(createPreviewedTask(call, target, outcome))}
         >
           <Card style={styles.card}>
             <Text variant="caption" color="textMuted" numberOfLines={1}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { listMoves } from '../../lib/edits/moves';
 import { getTypeMenu } from '../../lib/operations/catalog';
-import { useStores } from '../app/AppContext';
+import { useDispatch } from '../app/AppContext';
 import { SheetPanel } from '../ui/SheetPanel';
 import { CommandGrid, type Command } from './CommandGrid';
 import {
@@ -18,7 +18,7 @@ function shortenBothSidesLabel(command: Command): Command {
 
 export function TypeMenuPanel(props: OperationMenuProps): ReactElement {
   const { target, onClose } = props;
-  const { editor } = useStores();
+  const dispatch = useDispatch();
   const { title, operations } = getTypeMenu(target);
   const bothSides = operations.filter(({ section }) => section === 'bothSides');
   const others = operations.filter((operation) => !bothSides.includes(operation));
@@ -26,7 +26,7 @@ export function TypeMenuPanel(props: OperationMenuProps): ReactElement {
     ({ label, result }) => ({
       label,
       onPress() {
-        editor.getState().applyEdit(result);
+        dispatch({ type: 'applyEdit', result });
         onClose();
       },
     }),

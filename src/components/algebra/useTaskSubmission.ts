@@ -32,7 +32,8 @@ export function useTaskSubmission(onSuccess: () => void): TaskSubmission {
       if (result) setFailure(result);
       else onSuccess();
     } else if (result) {
-      editor.getState().showNotice({ tone: 'error', message: result.message });
+      const notice = { tone: 'error', message: result.message } as const;
+      editor.getState().dispatch({ type: 'showNotice', notice });
     }
   }
 

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import { useStore, type ExtractState } from 'zustand';
 import type { Services } from '../../services/services';
 import type { AppStores } from '../../services/store/appStores';
+import type { EditorState } from '../../services/store/editorStore';
 
 export interface AppContextValue {
   readonly services: Services;
@@ -36,8 +37,8 @@ export function useEditorStore<Slice>(selector: Selector<'editor', Slice>): Slic
   return useStore(useStores().editor, selector);
 }
 
-export function useTypingStore<Slice>(selector: Selector<'typing', Slice>): Slice {
-  return useStore(useStores().typing, selector);
+export function useDispatch(): EditorState['dispatch'] {
+  return useStores().editor.getState().dispatch;
 }
 
 export function useAlgebraStore<Slice>(selector: Selector<'algebra', Slice>): Slice {

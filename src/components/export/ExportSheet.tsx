@@ -3,43 +3,37 @@ import Globe from 'lucide-react-native/icons/globe';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Sigma from 'lucide-react-native/icons/sigma';
 import type { ReactElement } from 'react';
-import type { Derivation } from '../../lib/derivation/model';
+import { countLines } from '../../lib/document/step';
 import { getSelectedExpression } from '../../lib/edits/selection';
+import { createDerivation } from '../../lib/page/derivation';
 import { formatCount } from '../../utils/formatCount';
-import { useEditorStore, useSessionStore } from '../app/AppContext';
+import { useDispatch, useEditorStore } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Sheet } from '../ui/Sheet';
 import { ExportOption } from './ExportOption';
 import { useExport } from './useExport';
 
-interface ExportSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
-
-export function ExportSheet({ isVisible, onClose }: ExportSheetProps): ReactElement | null {
-  const open = useSessionStore((state) => state.open);
-  if (!open) return null;
-  const derivation = { title: open.session.title, steps: open.steps };
+export function ExportSheet(): ReactElement {
+  const dispatch = useDispatch();
+  const isVisible = useEditorStore((state) => state.sheet === 'export');
+  const title = useEditorStore((state) => state.session?.title ?? '');
+  const document = useEditorStore((state) => state.document);
   return (
     <Sheet
       isVisible={isVisible}
       title="Export"
-      subtitle={`${derivation.title} · ${formatCount(derivation.steps.length, 'step')}`}
-      onClose={onClose}
+      subtitle={`${title} · ${formatCount(countLines(document), 'step')}`}
+      onClose={() => dispatch({ type: 'closeSheet' })}
     >
-      <ExportOptions derivation={derivation} />
+      <ExportOptions title={title} />
     </Sheet>
   );
 }
 
-interface ExportOptionsProps {
-  derivation: Derivation;
-}
-
 /** Mounted only while the sheet is open, so closing the sheet cancels the export. */
-function ExportOptions({ derivation }: ExportOptionsProps): ReactElement {
+function ExportOptions({ title }: { title: string }): ReactElement {
+  const page = useEditorStore((state) => state.page);
   const { status, exportDerivation, copyFormula } = useExport();
   const expression = useEditorStore((state) => state.expression);
   const selection = useEditorStore((state) => state.selection);
@@ -53,7 +47,7 @@ function ExportOptions({ derivation }: ExportOptionsProps): ReactElement {
         icon={Globe}
         label="Web page (.html)"
         description="Every step, typeset. Opens offline and prints well."
-        onPress={() => exportDerivation(derivation, 'html')}
+        onPress={() => exportDerivation(createDerivation(title, page), 'html')}
       />
       <ExportOption
         target="python"
@@ -61,7 +55,7 @@ function ExportOptions({ derivation }: ExportOptionsProps): ReactElement {
         icon={FileCode}
         label="Script (.py)"
         description="Rebuilds every step in Python with SymPy."
-        onPress={() => exportDerivation(derivation, 'python')}
+        onPress={() => exportDerivation(createDerivation(title, page), 'python')}
       />
       <SectionTitle>LaTeX</SectionTitle>
       {expression && (
@@ -82,7 +76,7 @@ function ExportOptions({ derivation }: ExportOptionsProps): ReactElement {
         icon={ListOrdered}
         label="Copy all steps"
         description="Aligned, with their labels."
-        onPress={() => exportDerivation(derivation, 'latex')}
+        onPress={() => exportDerivation(createDerivation(title, page), 'latex')}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { createExportFileName } from '../../lib/export/exportFileName';
-import type { Derivation } from '../../lib/derivation/model';
+import type { Derivation } from '../../lib/page/derivation';
 import type { Expression } from '../../lib/expression/expression';
 import { printLatex } from '../../lib/typeset/printLatex';
 import { createRequestId } from '../../services/engine/protocol';

@@ -1,7 +1,7 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Step } from '../../lib/derivation/model';
-import { useServices, useSessionStore, useStores } from '../app/AppContext';
+import { findHeading, listWrittenIndexes } from '../../lib/page/derivation';
+import { useDispatch, useEditorStore, useServices } from '../app/AppContext';
 import { sizes, spacing } from '../ui/tokens';
 import { VirtualList, type VirtualListRef } from '../ui/VirtualList';
 import { HistoryRow } from './HistoryRow';
@@ -9,33 +9,51 @@ import { HistoryRow } from './HistoryRow';
 interface HistoryListProps {
   /** The padding that keeps the last step clear of the home bar. */
   bottomInset: number;
-  /** Called after a tapped step has become the current one. */
+  /** Called after a step was tapped. */
   onRestore?: () => void;
 }
 
 /** The open session's steps. The current step stays in view when it or the list's width changes. */
 export function HistoryList({ bottomInset, onRestore }: HistoryListProps): ReactElement {
   const { haptics } = useServices();
-  const { sessions, typing } = useStores();
-  const steps = useSessionStore((state) => state.open?.steps);
-  const currentIndex = useSessionStore((state) => state.open?.session.currentStepIndex ?? 0);
+  const dispatch = useDispatch();
+  const page = useEditorStore((state) => state.page);
+  const currentIndex = useEditorStore((state) => state.currentIndex);
+  const stepIndexes = useMemo(() => listWrittenIndexes(page), [page]);
+  const currentNumber = stepIndexes.filter((index) => index <= currentIndex).length - 1;
   const [listWidth, setListWidth] = useState<number | null>(null);
-  const [initialIndex] = useState(currentIndex);
-  const list = useRef<VirtualListRef<Step>>(null);
+  const [initialNumber] = useState(currentNumber);
+  const list = useRef<VirtualListRef<number>>(null);
 
-  useEffect(() => {
-    void list.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5, animated: true });
-  }, [currentIndex, listWidth]);
+  const revealCurrentStep = useCallback(
+    (animated: boolean) =>
+      void list.current?.scrollToIndex({ index: currentNumber, viewPosition: 0.5, animated }),
+    [currentNumber],
+  );
+  useEffect(() => revealCurrentStep(true), [revealCurrentStep, listWidth]);
 
   const restoreStep = useCallback(
-    (stepIndex: number) => {
-      if (!typing.getState().finishTyping()) return;
-      sessions.getState().goToStep(stepIndex);
-      haptics.signalSelection();
+    (stepId: string) => {
+      if (dispatch({ type: 'goToStep', stepId })) haptics.signalSelection();
+      // If the step was refused, the Editor says why.
       onRestore?.();
     },
-    [haptics, onRestore, sessions, typing],
+    [dispatch, haptics, onRestore],
   );
+
+  function renderRow(stepIndex: number, stepNumber: number, width: number): ReactElement {
+    const line = page.getLine(stepIndex);
+    return (
+      <HistoryRow
+        line={line}
+        stepNumber={stepNumber}
+        heading={findHeading(page, line)}
+        isCurrent={stepIndex === currentIndex}
+        width={Math.min(width - 2 * spacing.lg, sizes.maxContentWidth)}
+        onPress={restoreStep}
+      />
+    );
+  }
 
   return (
     <View
@@ -49,20 +67,14 @@ export function HistoryList({ bottomInset, onRestore }: HistoryListProps): React
       {listWidth !== null && (
         <VirtualList
           ref={list}
-          data={steps}
-          initialScrollIndex={initialIndex}
-          keyExtractor={(step) => String(step.index)}
+          data={stepIndexes}
+          initialScrollIndex={initialNumber}
+          // The list places its first rows by estimated heights, and misses if the rows are tall.
+          onLoad={() => revealCurrentStep(false)}
+          keyExtractor={String}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: bottomInset }}
-          renderItem={({ item }) => (
-            <HistoryRow
-              step={item}
-              previousStep={steps?.[item.index - 1]}
-              isCurrent={item.index === currentIndex}
-              width={Math.min(listWidth - 2 * spacing.lg, sizes.maxContentWidth)}
-              onPress={restoreStep}
-            />
-          )}
+          renderItem={({ item, index }) => renderRow(item, index, listWidth)}
         />
       )}
     </View>

@@ -1,10 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDiffHighlights } from '../../lib/derivation/diffMarks';
-import type { Step } from '../../lib/derivation/model';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
+import type { Line } from '../../lib/page/line';
+import { getLineDiff } from '../../lib/page/lineDiff';
+import { getStepLabel } from '../../lib/page/lineText';
 import { VerdictBadge } from '../checks/VerdictBadge';
 import { Formula } from '../formula/Formula';
+import { MathText } from '../formula/MathText';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { radii, sizes, spacing } from '../ui/tokens';
@@ -21,89 +24,102 @@ const FORMULA_SIZES = { fontSize: 22, minFontSize: 17 };
 const PREVIOUS_FORMULA_SIZES = { fontSize: 16, minFontSize: 13 };
 
 interface HistoryRowProps {
-  step: Step;
-  previousStep: Step | undefined;
+  line: Line;
+  stepNumber: number;
+  /** Set on the first step of a problem. */
+  heading: string | null;
   isCurrent: boolean;
   width: number;
-  onPress: (stepIndex: number) => void;
+  onPress: (stepId: string) => void;
 }
 
 export const HistoryRow = memo(function HistoryRow({
-  step,
-  previousStep,
+  line,
+  stepNumber,
+  heading,
   isCurrent,
   width,
   onPress,
 }: HistoryRowProps): ReactElement {
   const { colors } = useTheme();
+  const { step, above, verdict } = line;
+  const diff = getLineDiff(line);
   const expression = getStepExpression(step);
-  // Replacing the initial 0 removes nothing that the user wrote.
-  const hasRemovals = step.diffRemoved.length > 0 && step.index > 1;
-  const previousExpression = hasRemovals && previousStep ? getStepExpression(previousStep) : null;
+  const previousExpression = above && diff.removed.length > 0 && getStepExpression(above.step);
   const formulaWidth = width - NUMBER_SIZE - spacing.sm - 2 * (spacing.lg + sizes.border);
 
   return (
-    <Touchable
-      aria-label={describeStep(step)}
-      aria-selected={isCurrent}
-      accessibilityHint="Restores this step"
-      onPress={() => onPress(step.index)}
-      style={[styles.row, { width }]}
-    >
-      <View
-        style={[styles.number, { backgroundColor: colors[isCurrent ? 'accent' : 'surfaceMuted'] }]}
+    <View style={[styles.container, { width }]}>
+      {heading !== null && <MathText text={heading} variant="title" style={styles.heading} />}
+      <Touchable
+        aria-label={describeStep(line, stepNumber)}
+        aria-selected={isCurrent}
+        accessibilityHint="Restores this step"
+        onPress={() => onPress(step.id)}
+        style={styles.row}
       >
-        <Text
-          variant={step.index < 100 ? 'captionStrong' : 'toolbar'}
-          color={isCurrent ? 'onAccent' : 'text'}
-          allowFontScaling={false}
+        <View
+          style={[
+            styles.number,
+            { backgroundColor: colors[isCurrent ? 'accent' : 'surfaceMuted'] },
+          ]}
         >
-          {step.index}
-        </Text>
-      </View>
-      {/* TalkBack would stop on each formula again, after reading the row's label. */}
-      <Card
-        importantForAccessibility="no-hide-descendants"
-        isSelected={isCurrent}
-        style={styles.card}
-      >
-        <View style={styles.header}>
-          <Text variant="heading" style={styles.label}>
-            {step.label}
+          <Text
+            variant={stepNumber < 100 ? 'captionStrong' : 'toolbar'}
+            color={isCurrent ? 'onAccent' : 'text'}
+            allowFontScaling={false}
+          >
+            {stepNumber}
           </Text>
-          {step.verdict === null && step.operation.claimsEquivalence ? (
-            <View style={styles.pendingVerdict} />
-          ) : (
-            <VerdictBadge verdict={step.verdict} />
-          )}
         </View>
-        {previousExpression && (
-          <Formula
-            {...PREVIOUS_FORMULA_SIZES}
-            expression={previousExpression}
-            highlights={getDiffHighlights(previousExpression, step.diffRemoved, 'removed')}
-            color="textMuted"
-            maxWidth={formulaWidth}
-          />
-        )}
-        {expression ? (
-          <Formula
-            {...FORMULA_SIZES}
-            expression={expression}
-            highlights={getDiffHighlights(expression, step.diffAdded, 'added')}
-            maxWidth={formulaWidth}
-          />
-        ) : (
-          <UnreadableStep source={step.source} />
-        )}
-        <StepConditions conditions={step.conditions} />
-      </Card>
-    </Touchable>
+        {/* TalkBack would stop on each formula again, after reading the row's label. */}
+        <Card
+          importantForAccessibility="no-hide-descendants"
+          isSelected={isCurrent}
+          style={styles.card}
+        >
+          <View style={styles.header}>
+            <MathText text={getStepLabel(step)} variant="heading" style={styles.label} />
+            {verdict === null && step.operation.claimsEquivalence ? (
+              <View style={styles.pendingVerdict} />
+            ) : (
+              <VerdictBadge verdict={verdict} />
+            )}
+          </View>
+          {step.note !== null && <MathText text={step.note} />}
+          {previousExpression && (
+            <Formula
+              {...PREVIOUS_FORMULA_SIZES}
+              expression={previousExpression}
+              highlights={getDiffHighlights(previousExpression, diff.removed, 'removed')}
+              color="textMuted"
+              maxWidth={formulaWidth}
+            />
+          )}
+          {expression ? (
+            <Formula
+              {...FORMULA_SIZES}
+              expression={expression}
+              highlights={getDiffHighlights(expression, diff.added, 'added')}
+              maxWidth={formulaWidth}
+            />
+          ) : (
+            <UnreadableStep source={step.source} />
+          )}
+          <StepConditions conditions={line.conditions} />
+          {step.remark !== null && (
+            <MathText text={step.remark} variant="caption" color="textMuted" />
+          )}
+        </Card>
+      </Touchable>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { alignSelf: 'center', flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.md },
+  container: { alignSelf: 'center', marginBottom: spacing.md },
+  heading: { marginTop: spacing.md, marginBottom: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm },
   number: {
     width: NUMBER_SIZE,
     height: NUMBER_SIZE,

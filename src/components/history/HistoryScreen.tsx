@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSessionStore } from '../app/AppContext';
+import { useEditorStore } from '../app/AppContext';
 import { ExportButton } from '../export/ExportButton';
 import { SaveErrorBanner } from '../sessions/SaveErrorBanner';
 import { Button } from '../ui/Button';
@@ -17,7 +17,7 @@ import { HistoryList } from './HistoryList';
 import { useSlideshowLink } from './useSlideshowLink';
 
 export function HistoryScreen(): ReactElement {
-  const title = useSessionStore((state) => state.open?.session.title);
+  const title = useEditorStore((state) => state.session?.title);
   const { bottom } = useSafeAreaInsets();
   const isPhoneLandscape = useIsPhoneLandscape();
   const { canPlay, openSlideshow } = useSlideshowLink();

@@ -1,19 +1,23 @@
-import { describeVerdict } from '../../lib/checks/describeVerdict';
-import type { Step } from '../../lib/derivation/model';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
+import { speakMathText } from '../../lib/mathText/mathText';
+import { describeVerdict } from '../../lib/page/describeVerdict';
+import type { Line } from '../../lib/page/line';
+import { getStepLabel } from '../../lib/page/lineText';
 import { speakExpression } from '../../lib/speech/speakExpression';
 import { speakCondition } from './StepConditions';
 import { UNREADABLE_STEP_MESSAGE } from './UnreadableStep';
 
 /** What a screen reader says for a whole step. */
-export function describeStep(step: Step): string {
+export function describeStep({ step, conditions, verdict }: Line, stepNumber: number): string {
   const expression = getStepExpression(step);
   return [
-    `Step ${step.index}`,
-    step.label,
+    `Step ${stepNumber}`,
+    step.note && speakMathText(step.note),
+    speakMathText(getStepLabel(step)),
     expression ? speakExpression(expression) : UNREADABLE_STEP_MESSAGE,
-    ...step.conditions.map((condition) => `where ${speakCondition(condition)}`),
-    step.verdict && describeVerdict(step.verdict),
+    ...conditions.map((condition) => `where ${speakCondition(condition)}`),
+    step.remark,
+    verdict && describeVerdict(verdict),
   ]
     .filter(Boolean)
     .join(', ');

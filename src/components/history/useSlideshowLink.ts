@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { useSessionStore, useStores } from '../app/AppContext';
+import { countLines } from '../../lib/document/step';
+import { useEditorStore } from '../app/AppContext';
 
 interface SlideshowLink {
   /** False while the session has only its start step. */
@@ -8,13 +9,10 @@ interface SlideshowLink {
 }
 
 export function useSlideshowLink(): SlideshowLink {
-  const { typing } = useStores();
-  const sessionId = useSessionStore((state) => state.open?.session.id);
-  const canPlay = useSessionStore((state) => (state.open?.steps.length ?? 0) > 1);
+  const sessionId = useEditorStore((state) => state.session?.id);
+  const document = useEditorStore((state) => state.document);
   return {
-    canPlay,
-    openSlideshow() {
-      if (typing.getState().finishTyping()) router.navigate(`/session/${sessionId}/slideshow`);
-    },
+    canPlay: countLines(document) > 0,
+    openSlideshow: () => router.navigate(`/session/${sessionId}/slideshow`),
   };
 }

@@ -52,9 +52,9 @@ function TargetPlot({ target, onBack }: TargetPlotProps): ReactElement {
 }
 
 export function PlotScreen(): ReactElement {
-  const { sessions, editor } = useStores();
+  const { editor } = useStores();
   const returnToEditor = useGoBack();
-  const [target] = useState(() => getOperationTarget(sessions.getState(), editor.getState()));
+  const [target] = useState(() => getOperationTarget(editor.getState()));
 
   return (
     <Screen>

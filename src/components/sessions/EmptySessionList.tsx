@@ -3,7 +3,7 @@ import Radical from 'lucide-react-native/icons/radical';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EXAMPLES, type Example } from '../../lib/derivation/examples';
+import { EXAMPLES, type Example } from '../../lib/document/examples';
 import { formatCount } from '../../utils/formatCount';
 import { Formula } from '../formula/Formula';
 import { Button } from '../ui/Button';
@@ -49,12 +49,12 @@ export function EmptySessionList({ onCreate, onOpenExample }: EmptySessionListPr
               <View style={styles.texts}>
                 <Text variant="heading">{example.title}</Text>
                 <Text variant="caption" color="textMuted">
-                  {formatCount(example.steps.length + 1, 'step')}
+                  {formatCount(example.problems.flatMap(({ lines }) => lines).length, 'step')}
                 </Text>
               </View>
               <View>
                 <Formula
-                  source={example.steps[0].source}
+                  source={example.problems[0].lines[0].source}
                   fontSize={FORMULA_FONT_SIZE}
                   maxWidth={FORMULA_WIDTH}
                 />

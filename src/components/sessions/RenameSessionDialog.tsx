@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { Session } from '../../lib/derivation/model';
-import { findTitleError } from '../../lib/derivation/titles';
+import type { Session } from '../../lib/document/sessionRecord';
+import { findTitleError } from '../../lib/document/titles';
 import { useSessionStore } from '../app/AppContext';
 import { Dialog } from '../ui/Dialog';
 import { TextField } from '../ui/TextField';

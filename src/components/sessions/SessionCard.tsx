@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { SessionSummary } from '../../lib/derivation/model';
+import type { SessionSummary } from '../../lib/document/sessionRecord';
 import { formatCount } from '../../utils/formatCount';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -35,7 +35,7 @@ export function SessionCard({
   onShowMenu,
 }: SessionCardProps): ReactElement {
   const editTime = formatEditTime(summary.updatedAt, now);
-  const stepCountText = formatCount(summary.stepCount, 'step');
+  const stepCountText = formatCount(summary.lineCount, 'step');
   return (
     <Card style={[styles.card, { width }]}>
       <Touchable

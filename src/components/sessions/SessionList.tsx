@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { SessionSummary } from '../../lib/derivation/model';
+import type { SessionSummary } from '../../lib/document/sessionRecord';
 import { Button } from '../ui/Button';
 import { shadows, sizes, spacing } from '../ui/tokens';
 import { SessionCard } from './SessionCard';

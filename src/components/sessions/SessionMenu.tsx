@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import type { SessionSummary } from '../../lib/derivation/model';
+import type { SessionSummary } from '../../lib/document/sessionRecord';
 import { formatCount } from '../../utils/formatCount';
 import { useSessionStore } from '../app/AppContext';
 import { Dialog } from '../ui/Dialog';
@@ -28,7 +28,7 @@ export function SessionMenu({
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const session = useLastDefined(summary);
   if (!session) return null;
-  const stepCountText = formatCount(session.stepCount, 'step');
+  const stepCountText = formatCount(session.lineCount, 'step');
 
   function closeMenu(): void {
     setDialog(null);

@@ -1,19 +1,20 @@
 import { router, Stack, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useCallback, type ReactElement } from 'react';
-import { useSessionStore } from '../app/AppContext';
+import { useEditorStore, useSessionStore } from '../app/AppContext';
 import { useStackOptions } from '../app/useStackOptions';
+import { ExportSheet } from '../export/ExportSheet';
 import { Button } from '../ui/Button';
 import { LoadingIndicator } from '../ui/LoadingIndicator';
 import { Screen } from '../ui/Screen';
 import { ScrollableEmptyState } from '../ui/ScrollableEmptyState';
-import { PendingCommitDialog } from './PendingCommitDialog';
+import { QuestionDialogs } from './QuestionDialogs';
 
 /** Opens the session in the route, and mounts its screens only while it is the open one. */
 export function SessionNavigator(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const stackOptions = useStackOptions();
-  const isOpen = useSessionStore((state) => state.open?.session.id === id);
+  const isOpen = useEditorStore((state) => state.session?.id === id);
   const openError = useSessionStore((state) => state.openError);
   const openSession = useSessionStore((state) => state.openSession);
 
@@ -29,7 +30,8 @@ export function SessionNavigator(): ReactElement {
             options={{ animation: 'fade', autoHideHomeIndicator: true }}
           />
         </Stack>
-        <PendingCommitDialog />
+        <ExportSheet />
+        <QuestionDialogs />
       </>
     );
   }

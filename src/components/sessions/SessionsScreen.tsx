@@ -3,8 +3,8 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import { createExampleDrafts, type Example } from '../../lib/derivation/examples';
-import type { SessionSummary } from '../../lib/derivation/model';
+import { createExampleSnapshot, type Example } from '../../lib/document/examples';
+import type { SessionSummary } from '../../lib/document/sessionRecord';
 import type { SessionSeed } from '../../services/store/session/sessionState';
 import { useStores } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
@@ -43,7 +43,10 @@ export function SessionsScreen(): ReactElement {
   }
 
   function startExample(example: Example): void {
-    startSession({ title: example.title, drafts: createExampleDrafts(example) });
+    startSession({
+      title: example.title,
+      createSnapshot: (context) => createExampleSnapshot(example, context),
+    });
   }
 
   function renderContent(): ReactElement {

@@ -1,8 +1,10 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Step } from '../../lib/derivation/model';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
+import type { Line } from '../../lib/page/line';
+import { getLineDiff } from '../../lib/page/lineDiff';
+import { getStepLabel } from '../../lib/page/lineText';
 import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
 import { StepConditions } from '../history/StepConditions';
 import { UnreadableStep } from '../history/UnreadableStep';
@@ -13,8 +15,7 @@ import { SlideFormula } from './SlideFormula';
 import { getSlideSizes } from './slideSizes';
 
 interface SlideProps {
-  step: Step;
-  previousStep: Step | undefined;
+  line: Line;
   isAnimated: boolean;
   width: number;
   height: number;
@@ -22,8 +23,7 @@ interface SlideProps {
 
 /** The label stays at one height on every slide, with the previous formula above it. */
 export const Slide = memo(function Slide({
-  step,
-  previousStep,
+  line,
   isAnimated,
   width,
   height,
@@ -33,26 +33,28 @@ export const Slide = memo(function Slide({
     () => getSlideSizes(width, height),
     [width, height],
   );
+  const { step, above } = line;
+  const diff = getLineDiff(line);
   const expression = getStepExpression(step);
-  const previousExpression = previousStep && getStepExpression(previousStep);
+  const previousExpression = above && getStepExpression(above.step);
   const unreadableStep = <UnreadableStep source={step.source} />;
   const labelPadding = { paddingHorizontal: labelFontSize, paddingVertical: labelFontSize / 4 };
 
   return (
     <View importantForAccessibility="no-hide-descendants" style={[styles.slide, { gap }]}>
       <View style={[styles.upperPart, { gap }]}>
-        {previousExpression && step.index > 1 && (
+        {previousExpression && (
           <FormulaErrorBoundary expression={previousExpression} fallback={null}>
             <SlideFormula
               expression={previousExpression}
-              marks={step.diffRemoved}
+              marks={diff.removed}
               tone="removed"
               box={previousFormulaBox}
             />
           </FormulaErrorBoundary>
         )}
         <View style={[styles.label, labelPadding, { backgroundColor: colors.surfaceMuted }]}>
-          {step.index > 1 && (
+          {above && (
             <View>
               <ArrowDown size={labelFontSize} color={colors.text} />
             </View>
@@ -63,7 +65,7 @@ export const Slide = memo(function Slide({
             allowFontScaling={false}
             style={[styles.labelText, { fontSize: labelFontSize, lineHeight: 1.4 * labelFontSize }]}
           >
-            {step.label}
+            {getStepLabel(step)}
           </Text>
         </View>
       </View>
@@ -72,7 +74,7 @@ export const Slide = memo(function Slide({
           <FormulaErrorBoundary expression={expression} fallback={unreadableStep}>
             <SlideFormula
               expression={expression}
-              marks={step.diffAdded}
+              marks={diff.added}
               tone="added"
               box={formulaBox}
               fromExpression={isAnimated ? previousExpression : null}
@@ -82,7 +84,7 @@ export const Slide = memo(function Slide({
           unreadableStep
         )}
         <StepConditions
-          conditions={step.conditions}
+          conditions={line.conditions}
           fontSize={labelFontSize}
           style={styles.conditions}
         />

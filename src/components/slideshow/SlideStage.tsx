@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { Step } from '../../lib/derivation/model';
+import type { Line } from '../../lib/page/line';
 import { describeStep } from '../history/describeStep';
 import { spacing } from '../ui/tokens';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -11,15 +11,15 @@ import type { Playback } from './usePlayback';
 const SWIPE_DISTANCE = 48;
 
 interface SlideStageProps {
-  steps: readonly Step[];
+  line: Line;
+  stepNumber: number;
   playback: Playback;
 }
 
 /** Fills the space between the bars with the current slide. A swipe changes the step. */
-export function SlideStage({ steps, playback }: SlideStageProps): ReactElement {
+export function SlideStage({ line, stepNumber, playback }: SlideStageProps): ReactElement {
   const [size, setSize] = useState<LayoutRectangle | null>(null);
-  const step = steps[playback.stepIndex];
-  const description = step && describeStep(step);
+  const description = describeStep(line, stepNumber);
   useAnnouncement(description, { interrupts: true });
 
   const swipe = Gesture.Pan()
@@ -40,11 +40,10 @@ export function SlideStage({ steps, playback }: SlideStageProps): ReactElement {
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         style={styles.stage}
       >
-        {step && size && (
+        {size && (
           <Slide
-            key={step.id}
-            step={step}
-            previousStep={steps[step.index - 1]}
+            key={line.step.id}
+            line={line}
             isAnimated={playback.hasAdvanced}
             width={size.width}
             height={size.height}

@@ -1,11 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import type { OpenSession } from '../../services/store/sessionStore';
-import { useServices, useSessionStore } from '../app/AppContext';
+import type { Session } from '../../lib/document/sessionRecord';
+import { listWrittenIndexes, omitStart } from '../../lib/page/derivation';
+import { useDispatch, useEditorStore, useServices } from '../app/AppContext';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -23,15 +24,20 @@ import { usePlayback } from './usePlayback';
 const IDLE_OPACITY = 0.15;
 
 export function SlideshowScreen(): ReactElement | null {
-  const open = useSessionStore((state) => state.open);
-  return open && <Slideshow open={open} />;
+  const session = useEditorStore((state) => state.session);
+  return session && <Slideshow session={session} />;
 }
 
-function Slideshow({ open: { session, steps } }: { open: OpenSession }): ReactElement {
+function Slideshow({ session }: { session: Session }): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const setSlideshowSpeed = useSessionStore((state) => state.setSlideshowSpeed);
+  const dispatch = useDispatch();
+  const page = useEditorStore((state) => state.page);
+  const stepIndexes = useMemo(() => omitStart(listWrittenIndexes(page)), [page]);
+  const stepCount = stepIndexes.length;
   const { screenReader } = useServices();
-  const playback = usePlayback(steps.length, session.slideshowSecondsPerStep, screenReader);
+  const playback = usePlayback(stepCount, session.slideshowSecondsPerStep, screenReader);
+  const stepNumber = playback.stepIndex + 1;
+  const line = page.getLine(stepIndexes[playback.stepIndex] ?? 0);
   const { isIdle, reportActivity } = useIdleState(playback.isPlaying);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
@@ -55,21 +61,23 @@ function Slideshow({ open: { session, steps } }: { open: OpenSession }): ReactEl
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.stepNumber}
           >
-            Step {playback.stepIndex} of {steps.length - 1}
+            Step {stepNumber} of {stepCount}
           </Text>
         </View>
-        <SlideStage steps={steps} playback={playback} />
+        <SlideStage line={line} stepNumber={stepNumber} playback={playback} />
         <View style={[styles.footer, isCompact && styles.compactFooter]}>
-          <SlideProgress stepIndex={playback.stepIndex} stepCount={steps.length} />
+          <SlideProgress stepIndex={playback.stepIndex} stepCount={stepCount} />
           <Animated.View
             testID="slideshow-controls"
             style={[isLandscape ? styles.controlRow : styles.controlColumn, controlsStyle]}
           >
-            <PlaybackButtons playback={playback} stepCount={steps.length} isCompact={isCompact} />
+            <PlaybackButtons playback={playback} stepCount={stepCount} isCompact={isCompact} />
             <View style={isLandscape && styles.container}>
               <SpeedSlider
                 secondsPerStep={session.slideshowSecondsPerStep}
-                onChange={setSlideshowSpeed}
+                onChange={(slideshowSecondsPerStep) =>
+                  dispatch({ type: 'updateSession', fields: { slideshowSecondsPerStep } })
+                }
               />
             </View>
           </Animated.View>

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import type { SymbolDefinition } from '../../lib/derivation/model';
 import type { SymbolEntry } from '../../lib/symbols/symbolEntries';
-import { useStores } from '../app/AppContext';
+import { useDispatch } from '../app/AppContext';
 import { Dialog } from '../ui/Dialog';
 import { EmptyState } from '../ui/EmptyState';
 import { SheetPanel } from '../ui/SheetPanel';
@@ -15,34 +15,27 @@ import { SymbolRow } from './SymbolRow';
 import { useSymbolEntries } from './useSymbolEntries';
 
 export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement {
-  const { sessions, typing } = useStores();
+  const dispatch = useDispatch();
   const entries = useSymbolEntries();
   const { bottomInset } = useSheetLayout();
   const [editedSymbol, setEditedSymbol] = useState<SymbolDefinition | 'new' | null>(null);
   const [nameToDelete, setNameToDelete] = useState<string | null>(null);
   const dialogName = useLastDefined(nameToDelete);
 
-  /** The confirmation of a step is a sibling overlay, so this one must close for it. */
-  function closeIfConfirming(): void {
-    if (sessions.getState().pendingCommit) onClose();
-  }
-
-  function saveSymbol(definition: SymbolDefinition): void {
-    sessions.getState().saveSymbol(definition);
+  function saveSymbol(symbol: SymbolDefinition): void {
+    dispatch({ type: 'saveSymbol', symbol });
     setEditedSymbol(null);
-    closeIfConfirming();
   }
 
   function deleteSymbol(name: string): void {
-    sessions.getState().deleteSymbol(name);
+    dispatch({ type: 'deleteSymbol', name });
     setNameToDelete(null);
-    closeIfConfirming();
   }
 
   function insertSymbol(name: string): void {
-    typing.getState().pressKey({ kind: 'template', text: name });
-    typing.getState().finishTyping();
     onClose();
+    dispatch({ type: 'pressKey', command: { kind: 'template', text: name } });
+    dispatch({ type: 'submitTyping' });
   }
 
   function renderRow({ item: entry }: { item: SymbolEntry }): ReactElement {

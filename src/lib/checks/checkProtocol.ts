@@ -1,5 +1,5 @@
-import type { StepVerdict } from '../derivation/model';
 import type { RelationOperator } from '../expression/expression';
+import type { LineComparison } from './comparison';
 
 /** `left` and `right` are `printPython` texts. */
 export interface Comparison {
@@ -39,4 +39,4 @@ export type CheckArguments = StepPair & {
   readonly hasComplexVariables: boolean;
 };
 
-export type CheckResult = StepVerdict;
+export type CheckResult = LineComparison;

@@ -27,7 +27,10 @@ export function getStepExpression(step: SourceHolder): Expression | null {
 }
 
 /** Makes `getStepExpression(step)` return `expression`, so caches keyed by that tree stay valid. */
-export function cacheStepExpression<Step extends SourceHolder>(step: Step, expression: Expression): Step {
+export function cacheStepExpression<Step extends SourceHolder>(
+  step: Step,
+  expression: Expression,
+): Step {
   expressionsByStep.set(step, expression);
   return step;
 }

@@ -70,7 +70,14 @@ export function createRecord(
     updatedAt: timestamp,
     slideshowSecondsPerStep: DEFAULT_SECONDS_PER_STEP,
   };
-  return { session, document, currentIndex, typing: null, pendingSteps: [], comparisons: new Map() };
+  return {
+    session,
+    document,
+    currentIndex,
+    typing: null,
+    pendingSteps: [],
+    comparisons: new Map(),
+  };
 }
 
 export function copyRecord(
@@ -88,7 +95,11 @@ export function copyRecord(
   };
 }
 
-export function summarizeRecord({ session, document, currentIndex }: SessionRecord): SessionSummary {
+export function summarizeRecord({
+  session,
+  document,
+  currentIndex,
+}: SessionRecord): SessionSummary {
   let index = currentIndex;
   while (isEmptyStep(getStep(document, index))) index -= 1;
   return {

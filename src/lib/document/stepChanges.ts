@@ -38,7 +38,10 @@ export function updateStep(
 }
 
 /** Inserts `steps` below the current step, and makes the last of them current. */
-export function insertSteps({ document, currentIndex }: Snapshot, steps: readonly Step[]): Snapshot {
+export function insertSteps(
+  { document, currentIndex }: Snapshot,
+  steps: readonly Step[],
+): Snapshot {
   const index = currentIndex + 1;
   const inserted = {
     document: spliceSteps(document, index, index, steps),
@@ -46,7 +49,8 @@ export function insertSteps({ document, currentIndex }: Snapshot, steps: readonl
   };
   // "Start" is about to be hidden, so the title and note of a blank page pass to its first line.
   const { heading, note } = getStep(document, getProblemAt(document, 0).startIndex);
-  if (currentIndex > 0 || steps.length === 0 || (heading === null && note === null)) return inserted;
+  if (currentIndex > 0 || steps.length === 0 || (heading === null && note === null))
+    return inserted;
   return document.steps.length === 1
     ? updateStep(updateStep(inserted, 1, { heading, note }), 0, { heading: null, note: null })
     : updateStep(updateStep(inserted, 1, { heading }), 1 + steps.length, { heading: null });
@@ -100,7 +104,10 @@ export function mergeSteps(original: Step, steps: readonly Step[]): Step {
       : { name: isByHand ? TYPED_LINE.name : last.operation.name, claimsEquivalence },
     addedConditions: [...new Set(conditions)],
     removedConditions: [original, ...steps].flatMap((step) => step.removedConditions),
-    addedSymbols: mergeSymbols([], steps.flatMap((step) => step.addedSymbols)),
+    addedSymbols: mergeSymbols(
+      [],
+      steps.flatMap((step) => step.addedSymbols),
+    ),
   });
 }
 

@@ -1,5 +1,6 @@
-import type { Derivation, Step } from '../derivation/model';
 import { getStepExpression, parseStoredSource } from '../derivation/stepExpression';
+import { splitMathText } from '../mathText/mathText';
+import { omitStart, type Derivation, type DerivationStep } from '../page/derivation';
 import { escapeLatexText } from '../typeset/latexSymbols';
 import { printLatex } from '../typeset/printLatex';
 import { listStepAssumptions } from './stepAssumptions';
@@ -16,7 +17,15 @@ function printCondition(source: string): string {
   return condition ? `$${printLatex(condition)}$` : printUnreadableSource(source);
 }
 
-function printStep(step: Step): string {
+function printMathText(text: string): string {
+  return splitMathText(text)
+    .map((part) =>
+      part.kind === 'math' ? `$${printLatex(part.expression)}$` : escapeLatexText(part.text),
+    )
+    .join('');
+}
+
+function printStep(step: DerivationStep): string {
   const expression = getStepExpression(step);
   const notes = [
     ...step.conditions.map(printCondition),
@@ -25,9 +34,12 @@ function printStep(step: Step): string {
     ),
   ];
   return [
-    `\\item[${step.index}.] ${escapeLatexText(step.label)}`,
+    ...(step.heading === null ? [] : [`\\item[] \\textbf{${printMathText(step.heading)}}`]),
+    `\\item[${step.index}.] ${printMathText(step.label)}`,
+    ...(step.note?.split('\n').map((paragraph) => `\\par ${printMathText(paragraph)}`) ?? []),
     `\\[ ${expression ? printLatex(expression) : printUnreadableSource(step.source)} \\]`,
     ...(notes.length > 0 ? [`for ${notes.join('; ')}`] : []),
+    ...(step.remark === null ? [] : [`\\par ${printMathText(step.remark)}`]),
     '\n',
   ].join('\n');
 }
@@ -43,6 +55,6 @@ export function* generateLatexDocument({ title, steps }: Derivation): Generator<
 
 \\begin{enumerate}
 `;
-  for (const step of steps) yield printStep(step);
+  for (const step of omitStart(steps)) yield printStep(step);
   yield '\\end{enumerate}\n\\end{document}\n';
 }

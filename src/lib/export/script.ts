@@ -1,4 +1,4 @@
-import type { Derivation, Step } from '../derivation/model';
+import type { Derivation, DerivationStep } from '../page/derivation';
 import { getStepExpression } from '../derivation/stepExpression';
 import { MAX_PYTHON_DIGIT_COUNT, printScriptExpression } from './scriptExpression';
 import { ScriptNames } from './scriptNames';
@@ -24,8 +24,10 @@ def build_step(index):
             sys.exit(1)`;
 }
 
-function printStep(step: Step, isLast: boolean, names: ScriptNames): string {
+function printStep(step: DerivationStep, isLast: boolean, names: ScriptNames): string {
   const lines = [
+    ...(step.heading === null ? [] : [printComment(step.heading)]),
+    ...(step.note?.split('\n').map(printComment) ?? []),
     printComment(`Step ${step.index}: ${step.label}`),
     ...step.conditions.map((condition) => printComment(`Holds if ${condition}`)),
   ];

@@ -1,7 +1,7 @@
-import type { Step, SymbolDefinition } from '../derivation/model';
-import { isPlainSymbol } from '../derivation/stepSymbols';
+import type { SymbolDefinition } from '../derivation/model';
 import { createSymbol } from '../expression/builders';
 import type { Expression } from '../expression/expression';
+import type { DerivationStep } from '../page/derivation';
 import { listScalarProperties } from '../symbols/assumptions';
 
 interface StepAssumption {
@@ -17,11 +17,9 @@ function describeDefinition({ kind, assumptions, rows, cols }: SymbolDefinition)
 }
 
 /** What a reader must know about the symbols of `step`. */
-export function listStepAssumptions(step: Step): StepAssumption[] {
-  return step.symbols
-    .filter((definition) => !isPlainSymbol(definition))
-    .map((definition) => ({
-      symbol: createSymbol(definition.name),
-      description: describeDefinition(definition),
-    }));
+export function listStepAssumptions(step: DerivationStep): StepAssumption[] {
+  return step.symbols.map((definition) => ({
+    symbol: createSymbol(definition.name),
+    description: describeDefinition(definition),
+  }));
 }

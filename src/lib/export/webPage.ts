@@ -1,10 +1,13 @@
 import escapeHtml from 'escape-html';
 
 import { formatCount } from '../../utils/formatCount';
-import { describeVerdict } from '../checks/describeVerdict';
 import { getDiffHighlights } from '../derivation/diffMarks';
-import type { Derivation, Step } from '../derivation/model';
 import { getStepExpression, parseStoredSource } from '../derivation/stepExpression';
+import { splitMathText } from '../mathText/mathText';
+import { omitStart, type Derivation, type DerivationStep } from '../page/derivation';
+import { describeVerdict } from '../page/describeVerdict';
+import type { Line } from '../page/line';
+import { getLineDiff } from '../page/lineDiff';
 import { listStepAssumptions } from './stepAssumptions';
 import { renderFormula, renderGlyphDefinitions, type GlyphIds } from './webPageFormula';
 import { WEB_PAGE_STYLES } from './webPageStyles';
@@ -13,30 +16,38 @@ function renderUnreadableSource(source: string): string {
   return `<code>${escapeHtml(source)}</code>`;
 }
 
-function renderVerdict({ verdict }: Step): string {
+function renderMathText(text: string, ids: GlyphIds): string {
+  return splitMathText(text)
+    .map((part) =>
+      part.kind === 'math' ? renderFormula(part.expression, ids) : escapeHtml(part.text),
+    )
+    .join('');
+}
+
+function renderVerdict({ verdict }: Line): string {
   const text = verdict && describeVerdict(verdict);
   return text ? `<span class="verdict ${verdict.status}">${escapeHtml(text)}</span>` : '';
 }
 
-/** The previous formula with what `step` removed from it, unless it is the starting `0`. */
-function renderRemovedParts(step: Step, previousStep: Step | undefined, ids: GlyphIds): string {
-  const previous = previousStep && getStepExpression(previousStep);
-  const replacesStart = previousStep?.operation.name === 'start';
-  if (!previous || replacesStart || step.diffRemoved.length === 0) return '';
-  const highlights = getDiffHighlights(previous, step.diffRemoved, 'removed');
-  const formula = renderFormula(previous, ids, highlights);
+/** The formula above, with what `line` removed from it. */
+function renderRemovedParts(line: Line, ids: GlyphIds): string {
+  const previous = line.above && getStepExpression(line.above.step);
+  const { removed } = getLineDiff(line);
+  if (!previous || removed.length === 0) return '';
+  const formula = renderFormula(previous, ids, getDiffHighlights(previous, removed, 'removed'));
   return `<div class="formula previous" role="group" aria-label="Before">${formula}</div>`;
 }
 
-function renderResult(step: Step, ids: GlyphIds): string {
-  const expression = getStepExpression(step);
+function renderResult(line: Line, ids: GlyphIds): string {
+  const expression = getStepExpression(line.step);
+  const { added } = getLineDiff(line);
   const content = expression
-    ? renderFormula(expression, ids, getDiffHighlights(expression, step.diffAdded, 'added'))
-    : renderUnreadableSource(step.source);
+    ? renderFormula(expression, ids, getDiffHighlights(expression, added, 'added'))
+    : renderUnreadableSource(line.step.source);
   return `<div class="formula">${content}</div>`;
 }
 
-function renderNotes(step: Step, ids: GlyphIds): string {
+function renderPremises(step: DerivationStep, ids: GlyphIds): string {
   const conditions = step.conditions.map((source) => {
     const condition = parseStoredSource(source);
     return condition ? renderFormula(condition, ids) : renderUnreadableSource(source);
@@ -48,11 +59,16 @@ function renderNotes(step: Step, ids: GlyphIds): string {
   return notes.length > 0 ? `<p>for ${notes.join('; ')}</p>` : '';
 }
 
-function renderStep(step: Step, previousStep: Step | undefined, ids: GlyphIds): string {
-  return `<li>
-<header><span class="index">${step.index}</span><h2 dir="auto">${escapeHtml(step.label)}</h2>${renderVerdict(step)}</header>
-${renderRemovedParts(step, previousStep, ids)}${renderResult(step, ids)}${renderNotes(step, ids)}
-</li>
+function renderStep(step: DerivationStep, ids: GlyphIds): string {
+  const { index, heading, label, note, remark, line } = step;
+  const renderOptional = (text: string | null, tag: string, className: string): string =>
+    text === null
+      ? ''
+      : `<${tag} class="${className}" dir="auto">${renderMathText(text, ids)}</${tag}>`;
+  return `${renderOptional(heading, 'h2', 'problem')}<section>
+<header><span class="index">${index}</span><h3 dir="auto">${renderMathText(label, ids)}</h3>${renderVerdict(line)}</header>
+${renderOptional(note, 'p', 'note')}${renderRemovedParts(line, ids)}${renderResult(line, ids)}${renderPremises(step, ids)}${renderOptional(remark, 'p', 'remark')}
+</section>
 `;
 }
 
@@ -71,13 +87,11 @@ export function* generateWebPage({ title, steps }: Derivation): Generator<string
 <body>
 <main>
 <h1 dir="auto">${escapeHtml(title)}</h1>
-<p>${formatCount(steps.length, 'step')} · <span class="key removed">Removed</span> <span class="key added">Added</span></p>
-<ol>
+<p>${formatCount(steps.length - 1, 'step')} · <span class="key removed">Removed</span> <span class="key added">Added</span></p>
 `;
   const ids: GlyphIds = new Map();
-  for (const [index, step] of steps.entries()) yield renderStep(step, steps[index - 1], ids);
-  yield `</ol>
-</main>
+  for (const step of omitStart(steps)) yield renderStep(step, ids);
+  yield `</main>
 <footer>Made with Termwise</footer>
 ${renderGlyphDefinitions(ids)}
 </body>

@@ -10,7 +10,9 @@ import type { Page } from './page';
 
 /** A step as History, the slideshow and the exports present it. */
 export interface DerivationStep
-  extends Premises, Pick<Step, 'source' | 'label' | 'unevaluated' | 'operation' | 'note' | 'remark'> {
+  extends
+    Premises,
+    Pick<Step, 'source' | 'label' | 'unevaluated' | 'operation' | 'note' | 'remark'> {
   /** 0 for "Start". Empty lines are not counted. */
   readonly index: number;
   /** The heading of the problem that this step starts, unless it is the only one and untitled. */

@@ -92,7 +92,10 @@ function getInheritedConditions(
   if (!above || !isClaim(step)) return above;
   const status = verdict?.status ?? 'undecided';
   if (status === 'checked' || status === 'implied' || status === 'followsMistake') {
-    return [above, lastCorrectLine, origin].find((line) => line?.index === verdict?.referenceIndex) ?? above;
+    return (
+      [above, lastCorrectLine, origin].find((line) => line?.index === verdict?.referenceIndex) ??
+      above
+    );
   }
   const isOpen = status === 'undecided' || (status === 'none' && isUnderConstruction(step, above));
   const unconfirmedConditions = [...above.conditions, ...above.unconfirmedConditions];
@@ -102,7 +105,9 @@ function getInheritedConditions(
 function deriveConditions(step: Step, references: References, verdict: Verdict | null): Conditions {
   const { above } = references;
   const inherited = getInheritedConditions(step, references, verdict);
-  const count = inherited ? inherited.conditions.length + inherited.unconfirmedConditions.length : 0;
+  const count = inherited
+    ? inherited.conditions.length + inherited.unconfirmedConditions.length
+    : 0;
   if (!above || !inherited || count === 0) {
     return { conditions: step.addedConditions, unconfirmedConditions: NONE };
   }

@@ -17,13 +17,7 @@ export interface ComparisonRequest {
 export type Comparisons = ReadonlyMap<string, LineComparison>;
 
 export type VerdictStatus =
-  | 'checked'
-  | 'implied'
-  | 'differs'
-  | 'followsMistake'
-  | 'changed'
-  | 'undecided'
-  | 'none';
+  'checked' | 'implied' | 'differs' | 'followsMistake' | 'changed' | 'undecided' | 'none';
 
 export interface Verdict {
   readonly status: VerdictStatus;

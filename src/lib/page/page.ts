@@ -75,9 +75,16 @@ export function createPage(
     const first = getLine(startIndex);
     const bottom = getLine(endIndex - 1);
     const last = isEmptyStep(bottom.step) ? bottom.above : bottom;
-    if (!last?.above || !last.verdict || last.restsOnMistake || !isAnswerTo(last.step, first)) return null;
+    if (!last?.above || !last.verdict || last.restsOnMistake || !isAnswerTo(last.step, first))
+      return null;
     const { conditions, step } = first;
-    return createComparisonRequest(step.source, last.step.source, conditions, last.symbols, angleUnit);
+    return createComparisonRequest(
+      step.source,
+      last.step.source,
+      conditions,
+      last.symbols,
+      angleUnit,
+    );
   }
 
   return {

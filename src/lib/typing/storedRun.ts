@@ -1,5 +1,6 @@
-import type { SymbolDefinition, TextLocation } from '../derivation/model';
+import type { SymbolDefinition } from '../derivation/model';
 import { parseStoredSource } from '../derivation/stepExpression';
+import type { TextLocation } from '../document/sessionRecord';
 import { printSource } from '../expression/printSource';
 import { createBufferWithCursor } from './textBuffer';
 import { createRun, type TypingRun } from './typingRun';

@@ -1,5 +1,5 @@
 import { diffTrees } from '../../lib/derivation/diffTrees';
-import type { Derivation } from '../../lib/derivation/model';
+import type { Derivation } from '../../lib/page/derivation';
 import { generateLatexDocument } from '../../lib/export/latex';
 import { generateScript } from '../../lib/export/script';
 import { generateWebPage } from '../../lib/export/webPage';

@@ -118,7 +118,9 @@ function convertSteps(
   for (const row of rows) {
     const { index, id, source, label, createdAt } = row;
     const result = v.safeParse(oldStepSchema, row);
-    const operation = result.success ? result.output.operation : { name: '', claimsEquivalence: false };
+    const operation = result.success
+      ? result.output.operation
+      : { name: '', claimsEquivalence: false };
     const unevaluated = row.unevaluated === 1;
     const step: Step = { id, source, label, createdAt, unevaluated, operation, ...NO_DETAILS };
     if (!result.success || index === 0) {

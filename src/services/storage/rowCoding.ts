@@ -127,7 +127,17 @@ export function encodeStep(step: Step, index: number): StepRow {
   );
   const detailsJson = entries.length > 0 ? JSON.stringify(Object.fromEntries(entries)) : null;
   const claim = Number(operation.claimsEquivalence);
-  return [index, id, source, label, createdAt, Number(unevaluated), operation.name, claim, detailsJson];
+  return [
+    index,
+    id,
+    source,
+    label,
+    createdAt,
+    Number(unevaluated),
+    operation.name,
+    claim,
+    detailsJson,
+  ];
 }
 
 export function decodeStep(row: StepRow): Step {

@@ -72,7 +72,9 @@ export async function prepareDatabase(database: Database): Promise<void> {
   if (storedVersion === MIGRATIONS.length) return;
 
   await runTransaction(database, async () => {
-    for (const migration of MIGRATIONS.slice(storedVersion)) { await (typeof migration === 'string' ? database.execAsync(migration) : migration(database)); }
+    for (const migration of MIGRATIONS.slice(storedVersion)) {
+      await (typeof migration === 'string' ? database.execAsync(migration) : migration(database));
+    }
     await database.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

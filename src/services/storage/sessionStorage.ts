@@ -1,13 +1,18 @@
 import type { LineComparison } from '../../lib/checks/comparison';
 import type { SymbolDefinition } from '../../lib/derivation/model';
 import type { Document, Step } from '../../lib/document/document';
-import { summarizeRecord, type SessionRecord, type SessionSummary } from '../../lib/document/sessionRecord';
+import {
+  summarizeRecord,
+  type SessionRecord,
+  type SessionSummary,
+} from '../../lib/document/sessionRecord';
 
 export type Preferences = Readonly<Record<string, string>>;
 
 /** Creates or updates a session. */
 export interface SessionWrite
-  extends Pick<SessionRecord, 'session' | 'currentIndex' | 'typing' | 'pendingSteps'>,
+  extends
+    Pick<SessionRecord, 'session' | 'currentIndex' | 'typing' | 'pendingSteps'>,
     Pick<Document, 'angleUnit' | 'isPractice'> {
   readonly kind: 'saveSession';
   /** Copied to the session's row, so that listing the sessions reads no step. */

@@ -63,7 +63,15 @@ export async function selectRecord(
 ): Promise<SessionRecord | null> {
   const [row] = await database.getAllAsync<SessionRow>(SELECT_SESSION, [sessionId]);
   if (!row) return null;
-  const { currentIndex, angleUnit, isPractice, unfinishedWork, stepsJson, comparisonsJson, ...session } = row;
+  const {
+    currentIndex,
+    angleUnit,
+    isPractice,
+    unfinishedWork,
+    stepsJson,
+    comparisonsJson,
+    ...session
+  } = row;
   const stepRows = JSON.parse(stepsJson) as StepRow[];
   if (!stepRows[currentIndex] || stepRows.at(-1)?.[0] !== stepRows.length - 1) {
     throw new RangeError(

@@ -50,7 +50,11 @@ async function runWithRows(
   if (rows.length > 0) await database.runAsync(sql, [sessionId, JSON.stringify(rows)]);
 }
 
-export function replaceSteps(database: Database, sessionId: string, rows: readonly StepRow[]): Promise<void> {
+export function replaceSteps(
+  database: Database,
+  sessionId: string,
+  rows: readonly StepRow[],
+): Promise<void> {
   return runWithRows(database, REPLACE_STEPS, sessionId, rows);
 }
 

@@ -164,13 +164,15 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
     // A result applies only to the formula that it was asked for, and would overwrite newer typing.
     const run = state.typing?.run;
     const hasNewText = run && run !== previous.typing?.run && run.buffer.text !== run.initialText;
-    if (controller && (hasNewText || !haveSameFormula(state, previous))) store.getState().cancelTask();
+    if (controller && (hasNewText || !haveSameFormula(state, previous)))
+      store.getState().cancelTask();
     if (state.session?.id !== previous.session?.id) store.setState({ isUnevaluated: false });
 
     if (!postponedTask || state.question !== null) return;
     const task = postponedTask;
     postponedTask = null;
-    if (haveSameFormula(state, previous) && !hasOpenConditions()) void store.getState().runTask(task);
+    if (haveSameFormula(state, previous) && !hasOpenConditions())
+      void store.getState().runTask(task);
   });
   return store;
 }

@@ -45,7 +45,10 @@ function hasTypedChange({ typing, document }: EditorData): boolean {
 function deriveView(data: EditorData, page: Page, previous?: EditorView): EditorView {
   const line = page.getLine(data.currentIndex);
   const premises = line === previous?.line ? previous.premises : convertIntegerConditions(line);
-  const isSame = previous && shallow(premises.conditions, previous.premises.conditions) && areSymbolsEqual(premises.symbols, previous.premises.symbols);
+  const isSame =
+    previous &&
+    shallow(premises.conditions, previous.premises.conditions) &&
+    areSymbolsEqual(premises.symbols, previous.premises.symbols);
   const isTyping = hasTypedChange(data);
   return {
     page,
@@ -74,7 +77,9 @@ export function createEditorStore({ clipboard, createId }: EditorDependencies): 
   function createState(record: SessionRecord | null): EditorData & EditorView {
     const lineCache: LineCache = new WeakMap();
     const context = createContext(record?.comparisons ?? new Map(), lineCache);
-    const data = record ? openRecord(record, context) : createEditorData(createBlankSnapshot(context));
+    const data = record
+      ? openRecord(record, context)
+      : createEditorData(createBlankSnapshot(context));
     return { ...data, ...deriveView(data, createPage(data.document, data.comparisons, lineCache)) };
   }
 

@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import type { SessionRecord, StepDraft } from '../../../src/lib/derivation/model';
-import { appendSteps, createRecord } from '../../../src/lib/derivation/sessionRecord';
+import { createRecord, type SessionRecord } from '../../../src/lib/document/sessionRecord';
 import {
   createSessionWrite,
   type SessionStorage,
 } from '../../../src/services/storage/sessionStorage';
-import { createDraft } from '../../support/sessionFixtures';
+import { CHANGE_CONTEXT, createSnapshot, type LineFixture } from '../../support/sessionFixtures';
 import { getButton, getSourceField } from './app';
 
 declare global {
@@ -14,14 +12,13 @@ declare global {
   var previewStorage: SessionStorage;
 }
 
-/** A session whose steps follow "Start". A string stands for a typed step with that source. */
+/** A session with a problem for each list of lines. A string stands for a typed line. */
 export function createSeedRecord(
   title: string,
-  steps: readonly (string | StepDraft)[],
+  ...problems: (readonly LineFixture[])[]
 ): SessionRecord {
-  const context = { timestamp: new Date().toISOString(), createId: randomUUID };
-  const drafts = steps.map((step) => (typeof step === 'string' ? createDraft(step) : step));
-  return appendSteps(createRecord(title, context), drafts, context);
+  const context = { ...CHANGE_CONTEXT, timestamp: new Date().toISOString() };
+  return createRecord(title, createSnapshot(...problems), context);
 }
 
 /** Writes `records` to the database of a fresh install, then relaunches the app. */

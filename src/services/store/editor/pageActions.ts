@@ -51,7 +51,8 @@ function openNewProblem(state: EditorData, text: string, context: EditorContext)
   const title = normalizeTitle(text) || null;
   const end = { document, currentIndex: document.steps.length - 1 };
   const last = getProblemAt(document, end.currentIndex);
-  const isReusable = last.kind === 'problem' && last.startIndex === end.currentIndex && isBlank(end);
+  const isReusable =
+    last.kind === 'problem' && last.startIndex === end.currentIndex && isBlank(end);
   const snapshot = isReusable
     ? setProblemTitle(end, end.currentIndex, title ?? last.title)
     : appendProblem(state, [createEmptyStep(context)], title);

@@ -1,4 +1,9 @@
-import { copyRecord, createBlankSnapshot, createRecord, type SessionRecord } from '../../../lib/document/sessionRecord';
+import {
+  copyRecord,
+  createBlankSnapshot,
+  createRecord,
+  type SessionRecord,
+} from '../../../lib/document/sessionRecord';
 import { insertSteps } from '../../../lib/document/stepChanges';
 import {
   createDefaultTitle,
@@ -98,8 +103,10 @@ export function createSessionListActions(
       findTitleError(text) ??
       applyToRecord(sessionId, (record) => {
         const fields = { title: normalizeTitle(text) };
-        if (getOpenId() === sessionId) editorStore.getState().dispatch({ type: 'updateSession', fields });
-        else repository.saveRecord(record, { ...record, session: { ...record.session, ...fields } });
+        if (getOpenId() === sessionId)
+          editorStore.getState().dispatch({ type: 'updateSession', fields });
+        else
+          repository.saveRecord(record, { ...record, session: { ...record.session, ...fields } });
       }),
 
     duplicateSession: (sessionId) =>

@@ -1,5 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { summarizeRecord, type SessionRecord, type SessionSummary } from '../../../lib/document/sessionRecord';
+import {
+  summarizeRecord,
+  type SessionRecord,
+  type SessionSummary,
+} from '../../../lib/document/sessionRecord';
 import type { ChangeContext } from '../../../lib/document/step';
 import { createSessionWrite, type SessionStorage } from '../../storage/sessionStorage';
 import { createWriteQueue } from '../../storage/writeQueue';
@@ -44,7 +48,10 @@ function sortSummaries(summaries: SessionSummary[]): SessionSummary[] {
 }
 
 function haveSameContent(first: SessionRecord, second: SessionRecord): boolean {
-  return shallow({ ...first, pendingSteps: null }, { ...second, pendingSteps: null }) && shallow(first.pendingSteps, second.pendingSteps);
+  return (
+    shallow({ ...first, pendingSteps: null }, { ...second, pendingSteps: null }) &&
+    shallow(first.pendingSteps, second.pendingSteps)
+  );
 }
 
 export function createSessionRepository(
@@ -108,7 +115,8 @@ export function createSessionRepository(
     openedRecord = record;
     saveRecord(previous, record);
     const { isPractice } = record.document;
-    if (isPractice !== previous.document.isPractice) savePreference(PRACTICE_KEY, String(isPractice));
+    if (isPractice !== previous.document.isPractice)
+      savePreference(PRACTICE_KEY, String(isPractice));
   });
 
   return {
