@@ -3,17 +3,19 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Selection } from '../../lib/edits/selection';
 import { areExpressionsEqual, getStructuralHash } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
-import { listSelectionHighlights } from '../../lib/typeset/highlights';
+import { listSelectionHighlights, type FormulaHighlight } from '../../lib/typeset/highlights';
 import type { SizedLayout } from '../../lib/typeset/layout';
 import { useEditorStore } from '../app/AppContext';
 import { FormulaSvg } from '../formula/FormulaSvg';
 import { FormulaTransition } from '../formula/FormulaTransition';
-import { isLongFormula } from './canvasArrangement';
+import { isLongFormula } from './canvasMetrics';
 
 interface CurrentFormulaProps {
   expression: Expression;
   sized: SizedLayout;
   selection: Selection | null;
+  /** Drawn while `selection` is null. */
+  highlights: readonly FormulaHighlight[];
   /** Typed changes appear at once. */
   isTyping: boolean;
 }
@@ -28,6 +30,7 @@ export function CurrentFormula({
   expression,
   sized,
   selection,
+  highlights,
   isTyping,
 }: CurrentFormulaProps): ReactElement {
   const isMotionReduced = useReducedMotion();
@@ -41,7 +44,10 @@ export function CurrentFormula({
       setOrigin(isChangeAnimated && !isTyping && !isMotionReduced && !isLong ? drawn : null);
     }
   }
-  const highlights = useMemo(() => listSelectionHighlights(selection), [selection]);
+  const drawnHighlights = useMemo(
+    () => (selection ? listSelectionHighlights(selection) : highlights),
+    [selection, highlights],
+  );
 
   return origin ? (
     <FormulaTransition
@@ -53,6 +59,6 @@ export function CurrentFormula({
       onEnd={() => setOrigin(null)}
     />
   ) : (
-    <FormulaSvg layout={sized.layout} fontSize={sized.fontSize} highlights={highlights} />
+    <FormulaSvg layout={sized.layout} fontSize={sized.fontSize} highlights={drawnHighlights} />
   );
 }

@@ -3,64 +3,49 @@ import { StyleSheet, View } from 'react-native';
 import type { AcceptedEdit, EditResult } from '../../lib/edits/editResult';
 import { formatLabelText } from '../../lib/edits/labelText';
 import { parseSource } from '../../lib/expression/parseSource';
-import { fitFormulaInBox } from '../../lib/typeset/fitFormulaInBox';
 import { listSelectionHighlights } from '../../lib/typeset/highlights';
-import { FormulaSvg } from '../formula/FormulaSvg';
-import { Card } from '../ui/Card';
+import { BoxedFormula } from '../formula/BoxedFormula';
+import { MathText } from '../formula/MathText';
 import { Text } from '../ui/Text';
-import { shadows, sizes, spacing } from '../ui/tokens';
+import { spacing } from '../ui/tokens';
+import { CANVAS_PADDING, type CanvasBounds } from './canvasMetrics';
 
-const MIN_HEIGHT = 104;
-/** From the formula's top edge. The dragged part passes between the two. */
-export const DROP_PREVIEW_OFFSET = -(MIN_HEIGHT + sizes.touchTarget + spacing.lg);
-
-const FORMULA_LIMITS = { height: 52, maxFontSize: 22, minFontSize: 14 };
+const FORMULA_LIMITS = { height: 56, fontSize: 22 };
 
 interface DropPreviewProps {
   result: EditResult;
-  width: number;
+  bounds: CanvasBounds;
   showsFormula: boolean;
 }
 
-/** What dropping the dragged part would give, or why it cannot be dropped there. */
-export function DropPreview({ result, width, showsFormula }: DropPreviewProps): ReactElement {
+function describeEdit({ label, addedConditions = [] }: AcceptedEdit): string {
+  const conditions = addedConditions.map((source) => `if ${formatLabelText(parseSource(source))}`);
+  return [label, ...conditions].join(', ');
+}
+
+/** The line that dropping the dragged part would add, or why it cannot be dropped there. */
+export function DropPreview({ result, bounds, showsFormula }: DropPreviewProps): ReactElement {
   return (
-    <View style={styles.container}>
-      <Card testID="drop-preview" style={[styles.card, { maxWidth: width }]}>
-        {result.ok ? (
-          <>
-            <Text variant="captionStrong" color="textMuted" numberOfLines={1}>
-              {[result.label, ...(result.addedConditions ?? []).map(formatCondition)].join(', ')}
-            </Text>
-            {showsFormula && <ResultFormula result={result} width={width - 2 * spacing.xl} />}
-          </>
-        ) : (
-          <Text variant="caption" color="removed" style={styles.reason}>
-            {result.message}
-          </Text>
-        )}
-      </Card>
+    <View testID="drop-preview" style={[styles.preview, { paddingLeft: bounds.indent }]}>
+      {result.ok ? (
+        <MathText text={describeEdit(result)} variant="captionStrong" color="accent" />
+      ) : (
+        <Text variant="caption" color="removed">
+          {result.message}
+        </Text>
+      )}
+      {result.ok && showsFormula && (
+        <BoxedFormula
+          expression={result.expression}
+          highlights={listSelectionHighlights(result.selection)}
+          width={bounds.width - bounds.indent - CANVAS_PADDING.right}
+          {...FORMULA_LIMITS}
+        />
+      )}
     </View>
   );
 }
 
-function ResultFormula({ result, width }: { result: AcceptedEdit; width: number }): ReactElement {
-  const { expression, selection } = result;
-  const sized = fitFormulaInBox(expression, { width, ...FORMULA_LIMITS });
-  return <FormulaSvg {...sized} highlights={listSelectionHighlights(selection)} />;
-}
-
-function formatCondition(source: string): string {
-  return `if ${formatLabelText(parseSource(source))}`;
-}
-
 const styles = StyleSheet.create({
-  container: { minHeight: MIN_HEIGHT, justifyContent: 'flex-end', pointerEvents: 'none' },
-  card: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.md,
-    boxShadow: shadows.floating,
-  },
-  reason: { textAlign: 'center' },
+  preview: { gap: spacing.sm, paddingVertical: spacing.sm, pointerEvents: 'none' },
 });

@@ -1,138 +1,129 @@
-import { Fragment, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { getEdgeBox } from '../../lib/edits/caretGeometry';
-import type { Selection } from '../../lib/edits/selection';
 import { getStructuralHash } from '../../lib/expression/equality';
-import type { Expression } from '../../lib/expression/expression';
-import type { FormulaCursor } from '../../lib/typing/preview';
-import type { Size } from '../../utils/geometry';
-import { ACTIONS_GAP, isLongFormula, PREVIOUS_STEP_HEIGHTS } from './canvasArrangement';
+import type { FormulaHighlight } from '../../lib/typeset/highlights';
+import type { TypingPreview } from '../../lib/typing/preview';
+import { LeadingEqualsSign } from '../formula/LeadingEqualsSign';
+import { isLongFormula, type CanvasBounds } from './canvasMetrics';
 import { CaretMark } from './CaretMark';
 import { CurrentFormula } from './CurrentFormula';
-import { DragLayer, type Drag } from './DragLayer';
-import { DROP_PREVIEW_OFFSET, DropPreview } from './DropPreview';
+import { DragLayer } from './DragLayer';
+import { DropPreview } from './DropPreview';
 import { FormulaAccessibility } from './FormulaAccessibility';
-import { FormulaAttachment } from './FormulaAttachment';
 import { OperatorPopover } from './OperatorPopover';
-import { PreviousStep, usePreviousStep } from './PreviousStep';
 import { SelectionActions } from './SelectionActions';
 import { SelectionHandles } from './SelectionHandles';
 import { TouchArea } from './TouchArea';
 import { useCanvasActions } from './useCanvasActions';
 import { useCanvasLayout } from './useCanvasLayout';
 import { useOperatorPopover } from './useOperatorPopover';
+import { usePartDrag } from './usePartDrag';
 import { useRevealEditedPart } from './useRevealEditedPart';
 import { useTouchGestures } from './useTouchGestures';
 import { ZoomChip } from './ZoomChip';
 import { ZoomLayer } from './ZoomLayer';
 
-interface EditableFormulaProps {
-  expression: Expression;
-  selection: Selection | null;
-  cursor: FormulaCursor | null;
+/** What the page arranges around the current line, so that nothing covers the formula. */
+export interface CanvasParts {
+  readonly canvas: ReactNode;
+  readonly zoomChip?: ReactNode;
+  /** The selection's actions, or the preview of a drop. */
+  readonly controls?: ReactNode;
+}
+
+export interface EditableFormulaProps extends TypingPreview {
   isTyping: boolean;
-  canvas: Size;
-  footerHeight: number;
-  badge: ReactNode;
-  onIsolate: () => void;
+  bounds: CanvasBounds;
+  hasEqualsSign: boolean;
+  /** Drawn while nothing is selected. */
+  highlights: readonly FormulaHighlight[];
+  renderParts: (parts: CanvasParts) => ReactElement;
 }
 
 export function EditableFormula(props: EditableFormulaProps): ReactElement {
-  const { expression, selection, cursor, isTyping, canvas, footerHeight, badge, onIsolate } = props;
-  const previousStep = usePreviousStep();
-  const content = { canvas, footerHeight, isTyping, hasPreviousStep: previousStep !== null };
-  const { sized, control, frame, previousStepDetail, isCompact, maxActionsTop } = useCanvasLayout(
+  const { expression, selection, cursor, isTyping, bounds, hasEqualsSign } = props;
+  const { sized, frame, canvasHeight, control } = useCanvasLayout(
     expression,
-    content,
+    bounds,
+    hasEqualsSign,
   );
   const { layout } = sized;
-  const { viewport, getCurrentBox, reveal } = control;
-  const { width, height: visibleHeight } = frame.area;
-  useRevealEditedPart({ sized, selection, cursor, visibleHeight, reveal });
+  const { getCurrentBox: getFormulaBox, reveal, overflow } = control;
+  useRevealEditedPart({ sized, selection, cursor, visibleHeight: canvasHeight, reveal });
 
   const actions = useCanvasActions(expression);
-  const { canvasRef, ...popover } = useOperatorPopover(expression, layout, getCurrentBox);
+  const { canvasRef, ...popover } = useOperatorPopover(expression, layout, getFormulaBox);
   const part = { expression, selection, actions, onOperatorPress: popover.open };
-  const { tap, longPress } = useTouchGestures({ ...part, layout, getFormulaBox: getCurrentBox });
+  const { tap, longPress } = useTouchGestures({ ...part, layout, getFormulaBox });
+  const {
+    gesture: pan,
+    drag,
+    offset,
+  } = usePartDrag({
+    expression,
+    layout,
+    selection,
+    isEnabled: !isTyping,
+    maxWidth: frame.area.width,
+    getFormulaBox,
+    onDrop: actions.applyEdit,
+  });
   const gesture = useMemo(
-    () => Gesture.Race(control.gesture, longPress, tap),
-    [control.gesture, longPress, tap],
+    () => Gesture.Race(Gesture.Simultaneous(pan, longPress), control.gesture, tap),
+    [pan, longPress, control.gesture, tap],
   );
-  const [drag, setDrag] = useState<Drag | null>(null);
-  const editable = selection && !isTyping ? { expression, sized, selection, longPress } : null;
-  const hasActions = (selection || cursor) && !isTyping && !drag;
-  const attachment = { frame, viewport };
-  const previousStepRow =
-    previousStep && previousStepDetail !== 'none' && !drag ? (
-      <FormulaAttachment
-        {...attachment}
-        edge="top"
-        offset={-PREVIOUS_STEP_HEIGHTS[previousStepDetail]}
-      >
-        <PreviousStep {...previousStep} badge={badge} detail={previousStepDetail} width={width} />
-      </FormulaAttachment>
-    ) : null;
 
-  return (
-    <View ref={canvasRef} collapsable={false} style={StyleSheet.absoluteFill}>
-      <TouchArea gesture={gesture}>
-        {previousStepRow}
+  function renderControls(): ReactNode {
+    if (drag?.drop) {
+      const showsFormula = !isLongFormula(layout);
+      return <DropPreview result={drag.drop.result} bounds={bounds} showsFormula={showsFormula} />;
+    }
+    return (selection || cursor) && !isTyping ? <SelectionActions {...part} /> : null;
+  }
+
+  // The dragged part is raised above the canvas.
+  const isClipped = !drag || overflow.x || overflow.y;
+  const canvas = (
+    <View
+      ref={canvasRef}
+      testID="canvas"
+      collapsable={false}
+      style={[{ height: canvasHeight }, isClipped && styles.clipped]}
+    >
+      <TouchArea gesture={gesture} isVerticallyScrollable={overflow.y}>
         <ZoomLayer frame={frame} control={control} layoutWidth={layout.width}>
+          {hasEqualsSign && <LeadingEqualsSign {...sized} />}
           <FormulaAccessibility {...part}>
             <CurrentFormula
               expression={expression}
               sized={sized}
-              selection={selection}
+              selection={drag?.part ?? selection}
+              highlights={props.highlights}
               isTyping={isTyping}
             />
           </FormulaAccessibility>
-          {cursor && (
+          {cursor && !drag && (
             <CaretMark
               box={getEdgeBox(layout, cursor.path, cursor.side)}
               fontSize={sized.fontSize}
             />
           )}
-          {editable && (
-            // A new formula ends any drag, whose paths refer to the old one.
-            <Fragment key={getStructuralHash(expression)}>
-              <DragLayer
-                {...editable}
-                maxWidth={width}
-                drag={drag}
-                onDragChange={setDrag}
-                onDrop={actions.applyEdit}
-              />
-              {!drag && <SelectionHandles {...editable} onSelect={actions.select} />}
-            </Fragment>
+          {drag && <DragLayer drag={drag} offset={offset} sized={sized} />}
+          {selection && !isTyping && !drag && (
+            <SelectionHandles
+              // A new formula ends a handle's drag, whose paths refer to the old one.
+              key={getStructuralHash(expression)}
+              expression={expression}
+              sized={sized}
+              selection={selection}
+              canvasGestures={[longPress, pan]}
+              onSelect={actions.select}
+            />
           )}
         </ZoomLayer>
       </TouchArea>
-      {drag?.drop && (
-        <FormulaAttachment {...attachment} edge="top" offset={DROP_PREVIEW_OFFSET} minTop={0}>
-          <DropPreview
-            result={drag.drop.result}
-            width={width}
-            showsFormula={!isLongFormula(layout)}
-          />
-        </FormulaAttachment>
-      )}
-      {hasActions && (
-        <FormulaAttachment
-          {...attachment}
-          edge="bottom"
-          offset={ACTIONS_GAP}
-          maxTop={maxActionsTop}
-        >
-          <SelectionActions
-            {...part}
-            isCompact={isCompact}
-            canvasWidth={canvas.width}
-            onIsolate={onIsolate}
-          />
-        </FormulaAttachment>
-      )}
-      <ZoomChip control={control} />
       {popover.target && (
         <OperatorPopover
           target={popover.target}
@@ -143,4 +134,8 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
       )}
     </View>
   );
+  const zoomChip = control.settledZoom !== 1 && <ZoomChip control={control} />;
+  return props.renderParts({ canvas, zoomChip, controls: renderControls() });
 }
+
+const styles = StyleSheet.create({ clipped: { overflow: 'hidden' } });

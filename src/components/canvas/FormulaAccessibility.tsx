@@ -51,7 +51,7 @@ export function FormulaAccessibility(props: FormulaAccessibilityProps): ReactEle
   ): FormulaAction {
     const run = (): void => {
       const part = navigate(expression, selection);
-      if (part && actions.finishTyping()) actions.select(part);
+      if (part) actions.select(part);
       // VoiceOver reads the value before React has updated it.
       AccessibilityInfo.announceForAccessibility(part ? describeSelection(part) : 'No more parts');
     };
@@ -72,8 +72,7 @@ export function FormulaAccessibility(props: FormulaAccessibilityProps): ReactEle
   ];
   if (selection) {
     const insertAfter = (): void => {
-      actions.setCaret(getCaretAfter(expression, selection));
-      actions.startTyping();
+      if (actions.setCaret(getCaretAfter(expression, selection))) actions.startTyping();
     };
     formulaActions.push({ name: 'insert', label: 'Type after this part', run: insertAfter });
   }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type LongPressGesture } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler';
 import { findNearestOperandIndex } from '../../lib/edits/caretGeometry';
 import { moveSpanEdge, type SelectionEdge } from '../../lib/edits/extendSelection';
 import { getOperandSpan, type OperandSpan, type Selection } from '../../lib/edits/selection';
@@ -16,7 +16,8 @@ interface SelectionHandlesProps {
   expression: Expression;
   sized: SizedLayout;
   selection: Selection;
-  longPress: LongPressGesture;
+  /** They wait while a touch is on a handle. */
+  canvasGestures: readonly GestureType[];
   onSelect: (selection: Selection) => void;
 }
 
@@ -33,7 +34,7 @@ const MIN_OPERAND_COUNT = 3;
 
 /** A handle under each end of the selection extends it over adjacent terms or factors. */
 export function SelectionHandles(props: SelectionHandlesProps): ReactElement | null {
-  const { expression, sized, selection, longPress, onSelect } = props;
+  const { expression, sized, selection, canvasGestures, onSelect } = props;
   const { layout, fontSize } = sized;
   const { colors } = useTheme();
   const [drag, setDrag] = useState<HandleDrag | null>(null);
@@ -50,7 +51,7 @@ export function SelectionHandles(props: SelectionHandlesProps): ReactElement | n
       .runOnJS(true)
       .minDistance(spacing.xs)
       .maxPointers(1)
-      .blocksExternalGesture(longPress)
+      .blocksExternalGesture(...canvasGestures)
       .onBegin(() => setDrag({ span, origin }))
       .onUpdate(({ translationX, translationY }) => {
         const start = drag?.origin ?? origin;

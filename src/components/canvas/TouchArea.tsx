@@ -2,9 +2,10 @@ import { createContext, memo, use, type ReactElement, type ReactNode } from 'rea
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 
-interface TouchAreaProps {
+interface DetectorProps {
   gesture: ComposedGesture;
-  children: ReactNode;
+  /** Whether vertical swipes move the formula rather than the page. */
+  isVerticallyScrollable: boolean;
 }
 
 const ContentContext = createContext<ReactNode>(null);
@@ -13,9 +14,10 @@ function Content(): ReactNode {
   return use(ContentContext);
 }
 
-const Detector = memo(function Detector({ gesture }: { gesture: ComposedGesture }): ReactElement {
+const Detector = memo(function Detector(props: DetectorProps): ReactElement {
+  const { gesture, isVerticallyScrollable } = props;
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction={isVerticallyScrollable ? 'none' : 'pan-y'}>
       <View testID="formula-touch-area" collapsable={false} style={StyleSheet.absoluteFill}>
         <Content />
       </View>
@@ -27,10 +29,13 @@ const Detector = memo(function Detector({ gesture }: { gesture: ComposedGesture 
  * Fills the canvas and detects `gesture`. `GestureDetector` reconfigures every native handler when
  * its props change, so `children`, which change on each keystroke, bypass it through a context.
  */
-export function TouchArea({ gesture, children }: TouchAreaProps): ReactElement {
+export function TouchArea({
+  children,
+  ...props
+}: DetectorProps & { children: ReactNode }): ReactElement {
   return (
     <ContentContext value={children}>
-      <Detector gesture={gesture} />
+      <Detector {...props} />
     </ContentContext>
   );
 }

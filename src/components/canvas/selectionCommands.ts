@@ -2,6 +2,7 @@ import ArrowLeftFromLine from 'lucide-react-native/icons/arrow-left-from-line';
 import ArrowRightFromLine from 'lucide-react-native/icons/arrow-right-from-line';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Diff from 'lucide-react-native/icons/diff';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -31,6 +32,7 @@ export interface Command {
   /** Set where `label` alone is ambiguous on the screen. */
   readonly accessibleName?: string;
   readonly icon: IconComponent;
+  readonly tone?: 'accent';
   /** Null disables the command. */
   readonly run: (() => void) | null;
 }
@@ -45,6 +47,7 @@ export interface CommandContext {
   /** Null if the selection cannot be isolated. */
   readonly isolate: (() => void) | null;
   readonly openOperator: (position: OperatorPosition) => void;
+  readonly openNextLine: () => void;
 }
 
 const MATRIX_AXES = ['row', 'column'] as const;
@@ -80,14 +83,21 @@ export function listPrimaryCommands(context: CommandContext): Command[] {
   ]);
 }
 
-/** The commands that depend on what surrounds the selection. */
+/** Next line, and the commands that depend on what surrounds the selection. */
 export function listContextCommands(context: CommandContext): Command[] {
-  const { root, selection, actions, openOperator } = context;
-  if (!selection) return [];
+  const { root, selection, actions, openOperator, openNextLine } = context;
+  const nextLine: Command = {
+    label: 'Next line',
+    icon: CornerDownLeft,
+    tone: 'accent',
+    run: openNextLine,
+  };
+  if (!selection) return [nextLine];
   const extendedLeft = extendSelection(root, selection, 'start');
   const extendedRight = extendSelection(root, selection, 'end');
   const operator = findInvisibleOperator(root, selection);
   return filterAvailableCommands([
+    nextLine,
     ...listMatrixCommands(root, selection, actions),
     extendedLeft && {
       label: 'Extend',

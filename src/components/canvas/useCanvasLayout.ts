@@ -1,39 +1,47 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { clampZoom, type FormulaFrame } from '../../lib/edits/viewport';
 import type { Expression } from '../../lib/expression/expression';
-import { fitFormula } from '../../lib/typeset/fitFormula';
 import { getDrawnSize, type SizedLayout } from '../../lib/typeset/layout';
+import { EQUALS_SIGN_WIDTH_EM } from '../formula/equalsSignLayout';
 import {
-  arrangeCanvas,
-  CANVAS_MARGIN,
-  FONT_SIZES,
-  type CanvasArrangement,
-  type CanvasContent,
-} from './canvasArrangement';
+  CANVAS_PADDING,
+  fitFormulaOnCanvas,
+  MIN_FORMULA_HEIGHT,
+  type CanvasBounds,
+} from './canvasMetrics';
 import { useViewport, type ViewportControl } from './useViewport';
 
-interface CanvasLayout extends CanvasArrangement {
+interface CanvasLayout {
   /** At the settled zoom. */
   readonly sized: SizedLayout;
+  readonly frame: FormulaFrame;
+  readonly canvasHeight: number;
   readonly control: ViewportControl;
 }
 
-function fitFormulaOnCanvas(expression: Expression, canvasWidth: number): SizedLayout {
-  return fitFormula(expression, { width: canvasWidth - 2 * CANVAS_MARGIN, ...FONT_SIZES });
-}
-
-/** Typesets `expression` and positions it. Only a new expression or width typesets again. */
+/** Typesets `expression`, and makes the canvas as tall as it, within `bounds`. */
 export function useCanvasLayout(
   expression: Expression,
-  content: Omit<CanvasContent, 'formula'>,
+  bounds: CanvasBounds,
+  hasEqualsSign: boolean,
 ): CanvasLayout {
-  const width = content.canvas.width;
-  const { layout, fontSize } = useMemo(
-    () => fitFormulaOnCanvas(expression, width),
-    [expression, width],
-  );
-  const arrangement = arrangeCanvas({ ...content, formula: getDrawnSize({ layout, fontSize }) });
-  const control = useViewport(arrangement.frame);
-  const zoomedFontSize = fontSize * control.settledZoom;
+  const { layout, fontSize } = fitFormulaOnCanvas(expression, bounds, hasEqualsSign);
+  const size = getDrawnSize({ layout, fontSize });
+  const [pinchedZoom, setPinchedZoom] = useState(1);
+  const settledZoom = clampZoom(size, pinchedZoom);
+
+  const paddingHeight = CANVAS_PADDING.top + CANVAS_PADDING.bottom;
+  const fittingHeight = Math.min(size.height * settledZoom, bounds.maxHeight - paddingHeight);
+  const x = bounds.indent + (hasEqualsSign ? EQUALS_SIGN_WIDTH_EM * fontSize : 0);
+  const area = {
+    x,
+    y: CANVAS_PADDING.top,
+    width: bounds.width - x - CANVAS_PADDING.right,
+    height: Math.ceil(Math.max(fittingHeight, MIN_FORMULA_HEIGHT)),
+  };
+  const frame = { ...size, area };
+  const control = useViewport(frame, settledZoom, setPinchedZoom);
+  const zoomedFontSize = fontSize * settledZoom;
   const sized = useMemo(() => ({ layout, fontSize: zoomedFontSize }), [layout, zoomedFontSize]);
-  return { ...arrangement, sized, control };
+  return { sized, frame, canvasHeight: area.height + paddingHeight, control };
 }

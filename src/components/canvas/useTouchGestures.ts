@@ -6,6 +6,7 @@ import { findTapTarget } from '../../lib/edits/hitTest';
 import type { OperatorPosition } from '../../lib/edits/operators';
 import type { Selection } from '../../lib/edits/selection';
 import type { Expression } from '../../lib/expression/expression';
+import { getNode } from '../../lib/expression/path';
 import type { FormulaLayout } from '../../lib/typeset/layout';
 import { getRegionBoxes } from '../../lib/typeset/regions';
 import { getDistanceToBox, type Box, type Point } from '../../utils/geometry';
@@ -49,10 +50,11 @@ export function useTouchGestures(options: TouchOptions): {
     if (!isSuccess) return;
     const { point, fontSize } = locateTouch(touch);
     const target = findTapTarget(expression, layout, fontSize, point);
-    if (target?.kind === 'node') return actions.tapNode(target.path);
-    if (!actions.finishTyping()) return;
-    actions.select(null);
-    if (target) onOperatorPress(target.position);
+    if (!target) return actions.tapBackground();
+    if (target.kind === 'node') return actions.tapNode(target.path);
+    const { path } = target.position;
+    const isFractionBar = getNode(expression, path).kind === 'quotient';
+    if (actions.select(isFractionBar ? { path } : null)) onOperatorPress(target.position);
   });
 
   const handleLongPressStart = useLatestCallback((touch: Point) => {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ComposedGesture } from 'react-native-gesture-handler';
 import {
   useDerivedValue,
@@ -7,21 +6,22 @@ import {
   type DerivedValue,
 } from 'react-native-reanimated';
 import {
-  clampZoom,
   getFormulaBox,
+  getScrollRange,
   revealBox,
   type FormulaFrame,
   type Viewport,
 } from '../../lib/edits/viewport';
 import { scaleBox, type Box } from '../../utils/geometry';
 import { durations } from '../ui/tokens';
-import { readViewport, useViewportGesture } from './useViewportGesture';
+import { readViewport, useViewportGesture, type Overflow } from './useViewportGesture';
 
 export interface ViewportControl {
   /** Follows the fingers, on the UI thread. */
   readonly viewport: DerivedValue<Viewport>;
   /** The zoom at the end of the last pinch, at which the formula is drawn. */
   readonly settledZoom: number;
+  readonly overflow: Overflow;
   readonly gesture: ComposedGesture;
   /** The formula's box on the canvas at this moment. */
   getCurrentBox(): Box;
@@ -30,24 +30,23 @@ export interface ViewportControl {
   resetZoom(): void;
 }
 
-export function useViewport(frame: FormulaFrame): ViewportControl {
-  const zoom = useSharedValue(1);
+export function useViewport(
+  frame: FormulaFrame,
+  settledZoom: number,
+  onZoomSettle: (zoom: number) => void,
+): ViewportControl {
+  const zoom = useSharedValue(settledZoom);
   const scrollX = useSharedValue(0);
   const scrollY = useSharedValue(0);
-  const [pinchedZoom, setPinchedZoom] = useState(1);
-  const settledZoom = clampZoom(frame, pinchedZoom);
+  const range = getScrollRange(frame, settledZoom);
+  const overflow = { x: range.x >= 1, y: range.y >= 1 };
   const viewport = useDerivedValue(() => ({
     zoom: zoom.get(),
     scrollX: scrollX.get(),
     scrollY: scrollY.get(),
   }));
 
-  const gesture = useViewportGesture(
-    { zoom, scrollX, scrollY },
-    frame,
-    settledZoom,
-    setPinchedZoom,
-  );
+  const gesture = useViewportGesture({ zoom, scrollX, scrollY }, frame, overflow, onZoomSettle);
 
   function getViewport(): Viewport {
     return readViewport({ zoom, scrollX, scrollY }, frame);
@@ -56,6 +55,7 @@ export function useViewport(frame: FormulaFrame): ViewportControl {
   return {
     viewport,
     settledZoom,
+    overflow,
     gesture,
     getCurrentBox: () => getFormulaBox(frame, getViewport()),
     reveal(box) {
@@ -67,7 +67,7 @@ export function useViewport(frame: FormulaFrame): ViewportControl {
     },
     resetZoom() {
       zoom.set(withTiming(1, { duration: durations.medium }));
-      setPinchedZoom(1);
+      onZoomSettle(1);
     },
   };
 }

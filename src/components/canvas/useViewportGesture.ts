@@ -12,8 +12,13 @@ import {
 
 type SharedViewport = Readonly<Record<keyof Viewport, SharedValue<number>>>;
 
+/** The axes on which the formula, at the settled zoom, is larger than the canvas. */
+export type Overflow = Readonly<Record<'x' | 'y', boolean>>;
+
 /** A finger that moves less than this many points is tapping. */
 export const TAP_SLOP = 12;
+/** Just below the distance at which the page's scroll view takes a touch. */
+export const SCROLL_SLOP = 7;
 
 export function readViewport(shared: SharedViewport, frame: FormulaFrame): Viewport {
   'worklet';
@@ -28,17 +33,21 @@ function writeViewport({ zoom, scrollX, scrollY }: SharedViewport, viewport: Vie
   scrollY.set(viewport.scrollY);
 }
 
+/** A swipe along an axis that does not overflow is left to the page, or to the back gesture. */
+function getActiveOffsets(isOverflowing: boolean): [number, number] {
+  const offset = isOverflowing ? SCROLL_SLOP : Number.MAX_SAFE_INTEGER;
+  return [-offset, offset];
+}
+
 /** Pinch and pan. The gesture reads `frame` from a shared value, so an edit does not rebuild it. */
 export function useViewportGesture(
   { zoom, scrollX, scrollY }: SharedViewport,
   frame: FormulaFrame,
-  settledZoom: number,
+  { x: overflowsX, y: overflowsY }: Overflow,
   onPinchEnd: (zoom: number) => void,
 ): ComposedGesture {
   const sharedFrame = useSharedValue(frame);
   useEffect(() => sharedFrame.set(frame), [sharedFrame, frame]);
-  const settledRange = getScrollRange(frame, settledZoom);
-  const canScroll = settledRange.x > 0 || settledRange.y > 0;
 
   return useMemo(() => {
     const shared = { zoom, scrollX, scrollY };
@@ -51,9 +60,9 @@ export function useViewportGesture(
       .onEnd(() => scheduleOnRN(onPinchEnd, zoom.get()));
 
     const pan = Gesture.Pan()
-      // A formula that fits leaves swipes to the navigator's back gesture.
-      .enabled(canScroll)
-      .minDistance(TAP_SLOP)
+      .enabled(overflowsX || overflowsY)
+      .activeOffsetX(getActiveOffsets(overflowsX))
+      .activeOffsetY(getActiveOffsets(overflowsY))
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {
         const current = readViewport(shared, sharedFrame.get());
@@ -68,5 +77,5 @@ export function useViewportGesture(
       });
 
     return Gesture.Simultaneous(pinch, pan);
-  }, [zoom, scrollX, scrollY, sharedFrame, canScroll, onPinchEnd]);
+  }, [zoom, scrollX, scrollY, sharedFrame, overflowsX, overflowsY, onPinchEnd]);
 }

@@ -1,52 +1,73 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { describeVerdict } from '../../lib/checks/describeVerdict';
-import type { StepVerdict } from '../../lib/derivation/model';
+import { Pressable, StyleSheet, View } from 'react-native';
+import type { Verdict } from '../../lib/page/line';
 import { Text } from '../ui/Text';
-import { radii, sizes, spacing } from '../ui/tokens';
+import { opacities, radii, sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
+import { getVerdictText, speakVerdict } from './verdictText';
 
-const ICONS = { checked: Check, differs: TriangleAlert, undecided: CircleDashed };
+const ICONS = { check: Check, warning: TriangleAlert };
 
 interface VerdictBadgeProps {
-  verdict: StepVerdict | null;
+  verdict: Verdict | null;
+  /** Makes a verdict that has words a button. A bare check mark has nothing to explain. */
+  onPress?: () => void;
 }
 
-/** Renders nothing while the check is pending, or if the step claims no equivalence. */
-export function VerdictBadge({ verdict }: VerdictBadgeProps): ReactElement | null {
+/** Renders nothing while the check is pending, or if the line claims nothing. */
+export function VerdictBadge({ verdict, onPress }: VerdictBadgeProps): ReactElement | null {
   const { colors } = useTheme();
-  if (verdict === null || verdict.status === 'unrelated') {
-    return null;
-  }
-  const isWarning = verdict.status === 'differs';
+  const text = getVerdictText(verdict);
+  if (!text) return null;
+  const isWarning = text.mark === 'warning';
   const color = isWarning ? 'warning' : 'textMuted';
-  const Icon = ICONS[verdict.status];
-  return (
+  const Icon = text.mark && ICONS[text.mark];
+  const name = speakVerdict(verdict) ?? undefined;
+  const badge = (
     <View
       style={[
         styles.badge,
         isWarning && [styles.pill, { backgroundColor: colors.warningBackground }],
       ]}
     >
-      <Icon size={sizes.smallIcon} color={colors[color]} aria-hidden />
-      <Text variant={isWarning ? 'captionStrong' : 'caption'} color={color} style={styles.text}>
-        {describeVerdict(verdict)}
-      </Text>
+      {Icon && <Icon size={sizes.smallIcon} color={colors[color]} aria-hidden />}
+      {text.label && (
+        <Text variant={isWarning ? 'captionStrong' : 'caption'} color={color} style={styles.text}>
+          {text.label}
+        </Text>
+      )}
     </View>
+  );
+  if (!onPress || !text.label) {
+    return (
+      <View testID="verdict" accessible role="img" aria-label={name} style={styles.text}>
+        {badge}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      testID="verdict"
+      role="button"
+      aria-label={name}
+      accessibilityHint="Explains this mark"
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, pressed && { opacity: opacities.pressed }]}
+    >
+      {badge}
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.xxs,
+  button: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  pill: {
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    paddingVertical: spacing.xs + spacing.xxs,
+    borderRadius: radii.field,
   },
-  pill: { paddingHorizontal: spacing.sm, borderRadius: radii.field },
   text: { flexShrink: 1 },
 });

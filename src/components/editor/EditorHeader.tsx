@@ -1,57 +1,59 @@
 import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import History from 'lucide-react-native/icons/history';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement } from 'react';
-import type { Session } from '../../lib/derivation/model';
-import { useSessionStore, useStores } from '../app/AppContext';
-import { RenameSessionDialog } from '../sessions/RenameSessionDialog';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useDispatch, useEditorStore } from '../app/AppContext';
 import { IconButton } from '../ui/IconButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { getEditorSubtitle } from './editorSubtitle';
+import { useOpenHistory } from './useOpenHistory';
+
+/** A narrower window has History in the menu alone, which leaves the title room. */
+const MIN_HISTORY_BUTTON_WIDTH = 360;
 
 export function EditorHeader(): ReactElement {
-  const { sessions, typing } = useStores();
-  const sessionId = useSessionStore((state) => state.open?.session.id);
-  const title = useSessionStore((state) => state.open?.session.title ?? '');
-  const stepIndex = useSessionStore((state) => state.open?.session.currentStepIndex ?? 0);
-  const stepCount = useSessionStore((state) => state.open?.steps.length ?? 0);
-  const [renamedSession, setRenamedSession] = useState<Session | null>(null);
-
-  function runAfterTyping(action: () => void): void {
-    if (typing.getState().finishTyping()) action();
-  }
+  const dispatch = useDispatch();
+  const openHistory = useOpenHistory();
+  const { width } = useWindowDimensions();
+  const title = useEditorStore((state) => state.session?.title ?? '');
+  const document = useEditorStore((state) => state.document);
+  const currentIndex = useEditorStore((state) => state.currentIndex);
+  const canUndo = useEditorStore((state) => state.canUndo);
+  const canRedo = useEditorStore((state) => state.canRedo);
 
   return (
-    <>
-      <ScreenHeader
-        title={title}
-        subtitle={`Step ${stepIndex}`}
-        onBack={() => router.dismissTo('/')}
-        titleAction={{
-          hint: 'Renames the session',
-          onPress: () =>
-            runAfterTyping(() => setRenamedSession(sessions.getState().open?.session ?? null)),
-        }}
-      >
-        <IconButton
-          icon={Undo2}
-          label="Undo"
-          disabled={stepIndex === 0}
-          onPress={() => runAfterTyping(sessions.getState().undo)}
-        />
-        <IconButton
-          icon={Redo2}
-          label="Redo"
-          disabled={stepIndex >= stepCount - 1}
-          onPress={() => runAfterTyping(sessions.getState().redo)}
-        />
-        <IconButton
-          icon={History}
-          label="History"
-          onPress={() => runAfterTyping(() => router.navigate(`/session/${sessionId}/history`))}
-        />
-      </ScreenHeader>
-      <RenameSessionDialog session={renamedSession} onClose={() => setRenamedSession(null)} />
-    </>
+    <ScreenHeader
+      title={title}
+      subtitle={getEditorSubtitle({ document, currentIndex })}
+      onBack={() => router.dismissTo('/')}
+      titleAction={{
+        hint: 'Renames the session',
+        onPress: () => dispatch({ type: 'openSheet', sheet: 'rename' }),
+      }}
+    >
+      <IconButton
+        icon={Undo2}
+        label="Undo"
+        disabled={!canUndo}
+        onPress={() => dispatch({ type: 'undo' })}
+      />
+      <IconButton
+        icon={Redo2}
+        label="Redo"
+        disabled={!canRedo}
+        onPress={() => dispatch({ type: 'redo' })}
+      />
+      {width >= MIN_HISTORY_BUTTON_WIDTH && (
+        <IconButton icon={History} label="History" onPress={openHistory} />
+      )}
+      <IconButton
+        icon={Ellipsis}
+        label="Session options"
+        onPress={() => dispatch({ type: 'openSheet', sheet: 'sessionOptions' })}
+      />
+    </ScreenHeader>
   );
 }

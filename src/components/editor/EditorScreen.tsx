@@ -1,35 +1,33 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { getCurrentStep } from '../../services/store/sessionStore';
-import { useEditorStore, useSessionStore } from '../app/AppContext';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDispatch } from '../app/AppContext';
 import { HistoryPane } from '../history/HistoryPane';
-import { UnreadableStep } from '../history/UnreadableStep';
 import { SaveErrorBanner } from '../sessions/SaveErrorBanner';
 import { Screen } from '../ui/Screen';
-import { spacing } from '../ui/tokens';
 import { useIsTablet } from '../ui/useIsTablet';
 import { EditorHeader } from './EditorHeader';
 import { EditorWorkspace } from './EditorWorkspace';
 
-function CurrentUnreadableStep(): ReactElement {
-  const source = useSessionStore((state) => getCurrentStep(state)?.source ?? '');
-  return (
-    <View style={styles.unreadableStep}>
-      <UnreadableStep source={source} />
-    </View>
-  );
-}
-
 export function EditorScreen(): ReactElement {
-  const isReadable = useEditorStore((state) => state.expression !== null);
-  const hasHistoryPane = useIsTablet();
+  const dispatch = useDispatch();
+  const { width, height } = useWindowDimensions();
+  const hasHistoryPane = useIsTablet() && width > height;
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch({ type: 'enterPage' });
+      return () => void dispatch({ type: 'leavePage' });
+    }, [dispatch]),
+  );
+
   return (
     <Screen edges={['top', 'left', 'right']}>
       <View style={styles.panes}>
         <View style={styles.editorPane}>
           <EditorHeader />
           <SaveErrorBanner />
-          {isReadable ? <EditorWorkspace /> : <CurrentUnreadableStep />}
+          <EditorWorkspace />
         </View>
         {hasHistoryPane && <HistoryPane />}
       </View>
@@ -40,5 +38,4 @@ export function EditorScreen(): ReactElement {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   editorPane: { flex: 1 },
-  unreadableStep: { flex: 1, justifyContent: 'center', padding: spacing.lg },
 });

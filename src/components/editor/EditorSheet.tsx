@@ -1,42 +1,84 @@
 import type { ReactElement } from 'react';
 import type { OperationTarget } from '../../lib/operations/operation';
+import type { SheetName } from '../../services/store/editor/editorState';
 import { OperationPanel } from '../algebra/OperationPanel';
 import { TransformPanel } from '../algebra/TransformPanel';
 import { TypeMenuPanel } from '../algebra/TypeMenuPanel';
+import { useDispatch, useEditorStore } from '../app/AppContext';
+import { VerdictPanel } from '../checks/VerdictPanel';
 import { SearchPanel } from '../functions/SearchPanel';
-import { useLastDefined } from '../ui/useLastDefined';
+import { LineOptionsPanel } from '../page/LineOptionsPanel';
+import { PageTextDialogs } from '../page/PageTextDialogs';
+import { ProblemOptionsPanel } from '../page/ProblemOptionsPanel';
+import { RenameSessionDialog } from '../sessions/RenameSessionDialog';
 import { SymbolsPanel } from '../symbols/SymbolsPanel';
 import { Overlay } from '../ui/Overlay';
+import { useLastDefined } from '../ui/useLastDefined';
+import { SessionOptionsPanel } from './SessionOptionsPanel';
+import { SheetBackdropFormula } from './SheetBackdropFormula';
 
-export type SheetName = 'transform' | 'typeMenu' | 'search' | 'symbols';
+/** These are tall enough to cover the current line. */
+const TOOLBAR_SHEETS: readonly SheetName[] = ['transform', 'type', 'search', 'symbols'];
+const PANEL_SHEETS: readonly SheetName[] = [
+  ...TOOLBAR_SHEETS,
+  'lineOptions',
+  'problemOptions',
+  'sessionOptions',
+  'verdict',
+];
 
-interface EditorSheetProps {
-  /** Null closes the sheet. */
-  name: SheetName | null;
-  target: OperationTarget | null;
-  onClose: () => void;
-}
+/** The sheet or dialog that is open over the page. `target` is null while the user types. */
+export function EditorSheet(props: { target: OperationTarget | null }): ReactElement {
+  const dispatch = useDispatch();
+  const sheet = useEditorStore((state) => state.sheet);
+  const renamedSession = useEditorStore((state) => (sheet === 'rename' ? state.session : null));
+  const isOpen = sheet !== null && PANEL_SHEETS.includes(sheet);
+  // A closing sheet keeps its content, although its action has already changed the page.
+  const name = useLastDefined(isOpen ? sheet : null);
+  const target = useLastDefined(isOpen ? props.target : null);
+  const line = useLastDefined(useEditorStore((state) => (isOpen ? state.line : null)));
+  const document = useLastDefined(useEditorStore((state) => (isOpen ? state.document : null)));
+  const closeSheet = (): boolean => dispatch({ type: 'closeSheet' });
 
-function renderPanel(name: SheetName, target: OperationTarget, onClose: () => void): ReactElement {
-  switch (name) {
-    case 'transform':
-      return <OperationPanel key={name} menu={TransformPanel} target={target} onClose={onClose} />;
-    case 'typeMenu':
-      return <OperationPanel key={name} menu={TypeMenuPanel} target={target} onClose={onClose} />;
-    case 'search':
-      return <SearchPanel target={target} onClose={onClose} />;
-    case 'symbols':
-      return <SymbolsPanel onClose={onClose} />;
+  function renderPanel(): ReactElement | null {
+    if (!line || !document) return null;
+    const common = { onClose: closeSheet };
+    switch (name) {
+      case 'transform':
+        return (
+          target && <OperationPanel key={name} menu={TransformPanel} target={target} {...common} />
+        );
+      case 'type':
+        return (
+          target && <OperationPanel key={name} menu={TypeMenuPanel} target={target} {...common} />
+        );
+      case 'search':
+        return target && <SearchPanel target={target} {...common} />;
+      case 'symbols':
+        return <SymbolsPanel {...common} />;
+      case 'lineOptions':
+        return <LineOptionsPanel line={line} {...common} />;
+      case 'problemOptions':
+        return <ProblemOptionsPanel document={document} currentIndex={line.index} {...common} />;
+      case 'sessionOptions':
+        return <SessionOptionsPanel {...common} />;
+      case 'verdict':
+        return <VerdictPanel line={line} {...common} />;
+      default:
+        return null;
+    }
   }
-}
 
-export function EditorSheet({ name, target, onClose }: EditorSheetProps): ReactElement {
-  // A closing sheet keeps its content, although the operation has already changed the target.
-  const shownName = useLastDefined(name);
-  const shownTarget = useLastDefined(name && target);
   return (
-    <Overlay isVisible={name !== null} onClose={onClose} animation="slide">
-      {shownName && shownTarget && renderPanel(shownName, shownTarget, onClose)}
-    </Overlay>
+    <>
+      {sheet && TOOLBAR_SHEETS.includes(sheet) && target && (
+        <SheetBackdropFormula target={target} />
+      )}
+      <Overlay isVisible={isOpen} onClose={closeSheet} animation="slide">
+        {renderPanel()}
+      </Overlay>
+      <PageTextDialogs />
+      <RenameSessionDialog session={renamedSession} onClose={closeSheet} />
+    </>
   );
 }

@@ -3,8 +3,8 @@ import Box from 'lucide-react-native/icons/box';
 import Brackets from 'lucide-react-native/icons/brackets';
 import ChartArea from 'lucide-react-native/icons/chart-area';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Equal from 'lucide-react-native/icons/equal';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Radical from 'lucide-react-native/icons/radical';
 import Search from 'lucide-react-native/icons/search';
 import Sigma from 'lucide-react-native/icons/sigma';
@@ -15,12 +15,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TypeMenuKind } from '../../lib/operations/catalog';
-import { useAlgebraStore } from '../app/AppContext';
+import type { SheetName } from '../../services/store/editor/editorState';
+import { useAlgebraStore, useDispatch } from '../app/AppContext';
 import type { IconComponent } from '../ui/icon';
 import { sizes, spacing } from '../ui/tokens';
 import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
 import { useTheme } from '../ui/useTheme';
-import type { SheetName } from './EditorSheet';
 import { ToolbarButton } from './ToolbarButton';
 
 const TYPE_MENU_ICONS: Record<TypeMenuKind, IconComponent> = {
@@ -38,19 +38,19 @@ const TYPE_MENU_ICONS: Record<TypeMenuKind, IconComponent> = {
 interface EditorToolbarProps {
   typeMenuKind: TypeMenuKind;
   typeMenuTitle: string;
-  onOpen: (sheetName: SheetName) => void;
 }
 
 export const EditorToolbar = memo(function EditorToolbar({
   typeMenuKind,
   typeMenuTitle,
-  onOpen,
 }: EditorToolbarProps): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const isLandscape = useIsPhoneLandscape();
   const isUnevaluated = useAlgebraStore((state) => state.isUnevaluated);
   const toggleUnevaluated = useAlgebraStore((state) => state.toggleUnevaluated);
+  const dispatch = useDispatch();
+  const openSheet = (sheet: SheetName): boolean => dispatch({ type: 'openSheet', sheet });
   return (
     <View
       style={[
@@ -65,26 +65,25 @@ export const EditorToolbar = memo(function EditorToolbar({
         <ToolbarButton
           label="Transform"
           icon={WandSparkles}
-          emphasis="primary"
-          onPress={() => onOpen('transform')}
+          onPress={() => openSheet('transform')}
         />
         <ToolbarButton
           label={typeMenuTitle}
           icon={TYPE_MENU_ICONS[typeMenuKind]}
           accessibilityHint="Opens the operations for this type"
-          onPress={() => onOpen('typeMenu')}
+          onPress={() => openSheet('type')}
         />
-        <ToolbarButton label="Search" icon={Search} onPress={() => onOpen('search')} />
+        <ToolbarButton label="Search" icon={Search} onPress={() => openSheet('search')} />
         <ToolbarButton
           label="Unevaluated"
-          icon={CirclePause}
-          emphasis={isUnevaluated ? 'active' : 'none'}
+          icon={PenLine}
+          isActive={isUnevaluated}
           role="switch"
           aria-checked={isUnevaluated}
           accessibilityHint="Writes the next operation out instead of computing it"
           onPress={toggleUnevaluated}
         />
-        <ToolbarButton label="Symbols" icon={Variable} onPress={() => onOpen('symbols')} />
+        <ToolbarButton label="Symbols" icon={Variable} onPress={() => openSheet('symbols')} />
       </View>
     </View>
   );

@@ -2,40 +2,32 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconComponent } from '../ui/icon';
 import { Text } from '../ui/Text';
-import { MAX_BAR_FONT_SCALE, radii, sizes, spacing, type ColorName } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../ui/tokens';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
-
-type Emphasis = 'primary' | 'active' | 'none';
 
 interface ToolbarButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   icon: IconComponent;
-  emphasis?: Emphasis;
+  /** Only a switch that is on looks selected. */
+  isActive?: boolean;
 }
-
-const EMPHASIS_COLORS: Record<Emphasis, { icon: ColorName; label: ColorName; pill?: ColorName }> = {
-  primary: { icon: 'onAccent', label: 'accent', pill: 'accent' },
-  active: { icon: 'accent', label: 'accent', pill: 'accentBackground' },
-  none: { icon: 'text', label: 'textMuted' },
-};
 
 export function ToolbarButton({
   label,
   icon: Icon,
-  emphasis = 'none',
+  isActive = false,
   ...props
 }: ToolbarButtonProps): ReactElement {
   const { colors } = useTheme();
-  const colorNames = EMPHASIS_COLORS[emphasis];
   return (
     <Touchable aria-label={label} {...props} style={styles.button}>
-      <View style={[styles.pill, colorNames.pill && { backgroundColor: colors[colorNames.pill] }]}>
-        <Icon size={sizes.icon} color={colors[colorNames.icon]} />
+      <View style={[styles.pill, isActive && { backgroundColor: colors.accentBackground }]}>
+        <Icon size={sizes.icon} color={isActive ? colors.accent : colors.text} />
       </View>
       <Text
         variant="toolbar"
-        color={colorNames.label}
+        color={isActive ? 'accent' : 'textMuted'}
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

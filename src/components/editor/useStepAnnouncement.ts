@@ -1,19 +1,17 @@
-import { useMemo } from 'react';
-import { describeVerdict } from '../../lib/checks/describeVerdict';
+import { speakMathText } from '../../lib/mathText/mathText';
+import { getStepLabel } from '../../lib/page/lineText';
 import { speakExpression } from '../../lib/speech/speakExpression';
-import type { OperationTarget } from '../../lib/operations/operation';
-import { getCurrentStep } from '../../services/store/sessionStore';
-import { useSessionStore } from '../app/AppContext';
+import { useEditorStore } from '../app/AppContext';
+import { getVerdictText } from '../checks/verdictText';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
-/**
- * Speaks each new step, and the warning if its check fails. `target` is null while the user types,
- * so keystrokes stay silent.
- */
-export function useStepAnnouncement(target: OperationTarget | null): void {
-  const label = useSessionStore((state) => getCurrentStep(state)?.label);
-  const verdict = useSessionStore((state) => getCurrentStep(state)?.verdict);
-  const root = target?.root;
-  useAnnouncement(useMemo(() => root && `${label}: ${speakExpression(root)}`, [label, root]));
-  useAnnouncement(verdict?.status === 'differs' ? describeVerdict(verdict) : null);
+/** Speaks each new current line, and the warning if its check fails. Keystrokes stay silent. */
+export function useStepAnnouncement(): void {
+  const expression = useEditorStore((state) => (state.mode === 'off' ? state.expression : null));
+  const label = useEditorStore(({ line }) => getStepLabel(line.step));
+  // After Next line, the line that has just been written is the one above.
+  const verdict = useEditorStore(({ mode, line }) => (mode === 'off' ? line : line.above)?.verdict);
+  const verdictText = getVerdictText(verdict ?? null);
+  useAnnouncement(expression && `${speakMathText(label)}: ${speakExpression(expression)}`);
+  useAnnouncement(verdictText?.mark === 'warning' ? verdictText.label : null);
 }

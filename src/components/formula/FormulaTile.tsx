@@ -15,10 +15,12 @@ interface ToneStyle {
   /** In points. */
   readonly strokeWidth: number;
   readonly dashPattern?: readonly number[];
+  readonly underline?: ColorName;
 }
 
 const TONE_STYLES: Readonly<Record<HighlightTone, ToneStyle>> = {
   selected: { color: 'accent', fill: 'accentBackground', strokeWidth: sizes.focusBorder },
+  mistake: { color: 'text', fill: 'warningBackground', strokeWidth: 0, underline: 'warning' },
   added: { color: 'added', fill: 'addedBackground', strokeWidth: 0 },
   removed: {
     color: 'removed',
@@ -27,6 +29,9 @@ const TONE_STYLES: Readonly<Record<HighlightTone, ToneStyle>> = {
     dashPattern: [3, 2],
   },
 };
+
+/** In points. */
+const UNDERLINE_HEIGHT = 2;
 
 interface FormulaTileProps {
   tile: Tile;
@@ -82,6 +87,14 @@ export const FormulaTile = memo(function FormulaTile({
             strokeDasharray={style.dashPattern?.map((length) => length * unitsPerPoint)}
           />
         );
+      })}
+      {layers.map(({ tone, boxes }) => {
+        const underline = tone && TONE_STYLES[tone].underline;
+        if (!underline || boxes.length === 0) return null;
+        const height = UNDERLINE_HEIGHT / fontSize;
+        const lines = boxes.map((box) => ({ ...box, y: box.y + box.height - height, height }));
+        const outline = createHighlightOutline(lines, FONT_UNITS_PER_EM);
+        return <Path key={tone} d={outline} fill={colors[underline]} />;
       })}
       {layers.map(({ tone, glyphs }) => (
         <GlyphRun

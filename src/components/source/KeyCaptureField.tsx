@@ -11,7 +11,7 @@ import {
 import type { TextRange } from '../../lib/typing/textBuffer';
 import type { HardwareKey } from '../../services/keyboardService';
 import { restoreHyphens } from '../../utils/restoreHyphens';
-import { useEditorStore, useTypingStore } from '../app/AppContext';
+import { useEditorStore } from '../app/AppContext';
 import { LITERAL_INPUT_PROPS } from '../ui/TextField';
 import { useFieldFocus } from './useFieldFocus';
 import { useHardwareKeys } from './useHardwareKeys';
@@ -27,9 +27,9 @@ interface PaddedFieldProps {
 
 function PaddedField({ onReset }: PaddedFieldProps): ReactElement {
   const fieldRef = useFieldFocus(true);
-  const showsSystemKeyboard = useTypingStore((state) => state.keyboard === 'system');
+  const showsSystemKeyboard = useEditorStore((state) => state.keyboard === 'system');
   const target = useEditorStore((state) => state.selection ?? state.caret);
-  const mode = useTypingStore((state) => state.mode);
+  const mode = useEditorStore((state) => state.mode);
   const { handleCommand, handleEnter, handleHardwareKey } = useKeyboardCommands();
   const [isFocused, setIsFocused] = useState(false);
   useHardwareKeys(isFocused, HARDWARE_KEYS, handleHardwareKey);
@@ -91,12 +91,12 @@ function PaddedField({ onReset }: PaddedFieldProps): ReactElement {
 /** The invisible field through which a hardware or system keyboard types in the formula. */
 export function KeyCaptureField(): ReactElement | null {
   const isScreenFocused = useIsFocused();
-  const hasTarget = useEditorStore((state) => state.selection !== null || state.caret !== null);
-  const isListening = useTypingStore(
-    ({ mode, run, isSelectionTypable }) =>
-      mode === 'formula' || (mode === 'off' && !run && hasTarget && isSelectionTypable),
+  const isListening = useEditorStore(
+    ({ mode, typing, selection, caret, sheet, question }) =>
+      mode === 'formula' ||
+      (mode === 'off' && !typing && !sheet && !question && (selection ?? caret) !== null),
   );
-  const keyboard = useTypingStore((state) => state.keyboard);
+  const keyboard = useEditorStore((state) => state.keyboard);
   const [resetCount, setResetCount] = useState(0);
   if (!isScreenFocused || !isListening) return null;
   // Focusing again would move the cursor on iOS, so a change of keyboard mounts a new field.

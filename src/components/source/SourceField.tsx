@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import type { HardwareKey } from '../../services/keyboardService';
 import { restoreHyphens } from '../../utils/restoreHyphens';
-import { useStores, useTypingStore } from '../app/AppContext';
+import { useDispatch, useEditorStore } from '../app/AppContext';
 import { Text } from '../ui/Text';
 import { LITERAL_INPUT_PROPS } from '../ui/TextField';
 import { MAX_BAR_FONT_SCALE, sizes, spacing, typography } from '../ui/tokens';
@@ -30,34 +30,35 @@ const HARDWARE_KEYS: readonly HardwareKey[] = ['Escape'];
 export function SourceField(): ReactElement {
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
-  const actions = useStores().typing.getState();
-  const isEditing = useTypingStore((state) => state.mode === 'source');
-  const showsSystemKeyboard = useTypingStore((state) => state.keyboard === 'system');
-  const requestedSelection = useTypingStore((state) => state.requestedSelection);
+  const dispatch = useDispatch();
+  const isEditing = useEditorStore((state) => state.mode === 'source');
+  const showsSystemKeyboard = useEditorStore((state) => state.keyboard === 'system');
+  const requestedSelection = useEditorStore((state) => state.typing?.requestedSelection);
   const { text, mark } = useDisplayedSource();
   const fieldRef = useFieldFocus(isEditing);
   const [width, setWidth] = useState(0);
   const blurTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [isFocused, setIsFocused] = useState(false);
-  useHardwareKeys(isFocused, HARDWARE_KEYS, actions.cancelTyping);
+  useHardwareKeys(isFocused, HARDWARE_KEYS, () => dispatch({ type: 'discardTyping' }));
 
   useEffect(() => () => clearTimeout(blurTimer.current), [isEditing]);
 
   function handleFocus(): void {
     setIsFocused(true);
     clearTimeout(blurTimer.current);
-    actions.startSourceTyping();
+    dispatch({ type: 'startSourceTyping' });
   }
 
   function handleBlur(): void {
     setIsFocused(false);
-    if (isEditing) blurTimer.current = setTimeout(actions.closeKeyboard, BLUR_DELAY_MS);
+    if (isEditing)
+      blurTimer.current = setTimeout(() => dispatch({ type: 'closeKeyboard' }), BLUR_DELAY_MS);
   }
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
     if (event.nativeEvent.key !== 'Enter') return;
     event.preventDefault();
-    actions.submitTyping();
+    dispatch({ type: 'submitTyping' });
   }
 
   const fontSize = typography.source.fontSize * Math.min(fontScale, MAX_BAR_FONT_SCALE);
@@ -81,10 +82,14 @@ export function SourceField(): ReactElement {
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onFocus={handleFocus}
         onBlur={handleBlur}
-        onChangeText={(newText) => actions.changeSourceText(restoreHyphens(text, newText))}
-        onSelectionChange={(event) => actions.changeSourceSelection(event.nativeEvent.selection)}
+        onChangeText={(newText) =>
+          dispatch({ type: 'changeSourceText', text: restoreHyphens(text, newText) })
+        }
+        onSelectionChange={({ nativeEvent: { selection } }) =>
+          dispatch({ type: 'changeSourceSelection', selection })
+        }
         onKeyPress={handleKeyPress}
-        onSubmitEditing={actions.submitTyping}
+        onSubmitEditing={() => dispatch({ type: 'submitTyping' })}
         style={[
           typography.source,
           styles.input,

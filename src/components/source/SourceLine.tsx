@@ -2,26 +2,26 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStores, useTypingStore } from '../app/AppContext';
+import { useEditorStore, useStores } from '../app/AppContext';
 import { IconButton } from '../ui/IconButton';
 import { radii, sizes, spacing, type ColorName } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { KeyCaptureField } from './KeyCaptureField';
 import { SourceField } from './SourceField';
 import { SourceNote } from './SourceNote';
-import { useTypingLifecycle } from './useTypingLifecycle';
+import { useAndroidBack } from './useAndroidBack';
 
 const ICON_SIZE = 18;
 
 /** The formula as editable text. It also hosts the keyboard input of the formula itself. */
 export const SourceLine = memo(function SourceLine(): ReactElement {
   const { colors } = useTheme();
-  const { copySelection, paste } = useStores().typing.getState();
-  const outlineColor = useTypingStore(({ error, mode }): ColorName => {
-    if (error) return 'removed';
+  const { copySelection, paste } = useStores().editor.getState();
+  const outlineColor = useEditorStore(({ typing, mode }): ColorName => {
+    if (typing?.error) return 'removed';
     return mode === 'source' ? 'accent' : 'border';
   });
-  useTypingLifecycle();
+  useAndroidBack();
 
   return (
     <View>

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ReadingHint } from '../../lib/input/parseInput';
 import type { TypingError } from '../../lib/typing/typingRun';
-import { useStores, useTypingStore } from '../app/AppContext';
+import { useDispatch, useEditorStore } from '../app/AppContext';
 import { Text } from '../ui/Text';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
@@ -43,7 +43,7 @@ function NoteText({
 }
 
 function ErrorNote({ error }: { error: TypingError }): ReactElement {
-  const { discardText } = useStores().typing.getState();
+  const dispatch = useDispatch();
   const description = `${error.message}, at character ${error.start + 1}`;
   useAnnouncement(description);
   return (
@@ -57,26 +57,26 @@ function ErrorNote({ error }: { error: TypingError }): ReactElement {
           columnCount={EXCERPT_COLUMN_COUNT}
         />
       </View>
-      <NoteButton title="Discard" onPress={discardText} />
+      <NoteButton title="Discard" onPress={() => dispatch({ type: 'discardTyping' })} />
     </View>
   );
 }
 
 function UnconfirmedNote(): ReactElement {
-  const { discardText, submitTyping } = useStores().typing.getState();
+  const dispatch = useDispatch();
   return (
     <View style={styles.note}>
       <View role="status" style={styles.message}>
         <NoteText color="textMuted">This change isn’t saved yet</NoteText>
       </View>
-      <NoteButton title="Discard" onPress={discardText} />
-      <NoteButton title="Save" onPress={submitTyping} />
+      <NoteButton title="Discard" onPress={() => dispatch({ type: 'discardTyping' })} />
+      <NoteButton title="Save" onPress={() => dispatch({ type: 'submitTyping' })} />
     </View>
   );
 }
 
 function HintNote({ hints }: { hints: readonly ReadingHint[] }): ReactElement | null {
-  const { applyHint, requestFocus } = useStores().typing.getState();
+  const dispatch = useDispatch();
   const [advanceCount, setAdvanceCount] = useState(0);
   const hintIndex = advanceCount % hints.length;
   const hint = hints[hintIndex];
@@ -84,7 +84,7 @@ function HintNote({ hints }: { hints: readonly ReadingHint[] }): ReactElement | 
 
   function showNextHint(): void {
     setAdvanceCount(hintIndex + 1);
-    requestFocus();
+    dispatch({ type: 'requestFocus' });
   }
 
   if (!hint) return null;
@@ -93,7 +93,10 @@ function HintNote({ hints }: { hints: readonly ReadingHint[] }): ReactElement | 
       <View role="status" style={styles.message}>
         <NoteText color="textMuted">{hint.message}</NoteText>
       </View>
-      <NoteButton title={hint.alternativeLabel} onPress={() => applyHint(hint)} />
+      <NoteButton
+        title={hint.alternativeLabel}
+        onPress={() => dispatch({ type: 'applyHint', hint })}
+      />
       {hints.length > 1 && (
         <NoteButton
           title={`${hintIndex + 1}/${hints.length} ›`}
@@ -107,9 +110,9 @@ function HintNote({ hints }: { hints: readonly ReadingHint[] }): ReactElement | 
 
 /** The line under the field: why its text is not saved, or how it was read. */
 export function SourceNote(): ReactElement | null {
-  const error = useTypingStore((state) => state.error);
-  const isUnconfirmed = useTypingStore(({ mode, run }) => mode === 'off' && run !== null);
-  const hints = useTypingStore((state) => state.hints);
+  const error = useEditorStore((state) => state.typing?.error);
+  const isUnconfirmed = useEditorStore(({ mode, typing }) => mode === 'off' && typing !== null);
+  const hints = useEditorStore((state) => state.hints);
   if (error) return <ErrorNote error={error} />;
   if (isUnconfirmed) return <UnconfirmedNote />;
   return hints.length > 0 ? <HintNote hints={hints} /> : null;

@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 import { printSourceWithSpans } from '../../lib/expression/printSource';
 import { getSelectionRange, getSpan } from '../../lib/typing/sourceRange';
 import type { TextRange } from '../../lib/typing/textBuffer';
-import { getCurrentStep } from '../../services/store/sessionStore';
-import { useEditorStore, useSessionStore, useTypingStore } from '../app/AppContext';
+import { useEditorStore } from '../app/AppContext';
 
 interface DisplayedSource {
   readonly text: string;
@@ -13,13 +12,13 @@ interface DisplayedSource {
 
 /** The user's own text while it is in the field or invalid, and canonical source otherwise. */
 export function useDisplayedSource(): DisplayedSource {
-  const typedText = useTypingStore(({ run, error }) =>
-    run && (run.display === 'text' || error) ? run.buffer.text : null,
+  const typedText = useEditorStore(({ typing }) =>
+    typing && (typing.run.display === 'text' || typing.error) ? typing.run.buffer.text : null,
   );
-  const preview = useTypingStore((state) => state.preview);
+  const preview = useEditorStore((state) => state.typing?.preview);
   const currentExpression = useEditorStore((state) => state.expression);
   const currentSelection = useEditorStore((state) => state.selection);
-  const storedSource = useSessionStore((state) => getCurrentStep(state)?.source ?? '');
+  const storedSource = useEditorStore((state) => state.line.step.source);
   const expression = typedText === null ? (preview?.expression ?? currentExpression) : null;
   const selection = preview ? preview.selection : currentSelection;
   const printed = useMemo(() => expression && printSourceWithSpans(expression), [expression]);

@@ -1,12 +1,12 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import { useTypingStore } from '../app/AppContext';
+import { useEditorStore } from '../app/AppContext';
 
 /** Keeps the focus in a field while `isActive`. Returns the ref to give that field. */
 export function useFieldFocus(isActive: boolean): RefObject<TextInput | null> {
   const fieldRef = useRef<TextInput>(null);
-  const keyboard = useTypingStore((state) => state.keyboard);
-  const focusRequestCount = useTypingStore((state) => state.focusRequestCount);
+  const keyboard = useEditorStore((state) => state.keyboard);
+  const focusRequestCount = useEditorStore((state) => state.focusRequestCount);
 
   // `showSoftInputOnFocus` only applies on focus, so a change of keyboard blurs and refocuses.
   useEffect(() => {

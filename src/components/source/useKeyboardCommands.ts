@@ -4,9 +4,10 @@ import {
   getParentSelection,
   getPreviousSelection,
 } from '../../lib/edits/navigation';
+import type { Selection } from '../../lib/edits/selection';
 import type { KeyCommand } from '../../lib/typing/keyCommand';
 import type { HardwareKey } from '../../services/keyboardService';
-import { useStores } from '../app/AppContext';
+import { useDispatch, useStores } from '../app/AppContext';
 
 interface KeyboardCommands {
   handleCommand(command: KeyCommand): void;
@@ -16,8 +17,10 @@ interface KeyboardCommands {
 
 /** What a keyboard does in the formula. Until typing starts, its keys act on the selection. */
 export function useKeyboardCommands(): KeyboardCommands {
-  const { typing, editor } = useStores();
-  const isTyping = (): boolean => typing.getState().run !== null;
+  const { editor } = useStores();
+  const dispatch = useDispatch();
+  const select = (selection: Selection | null): boolean => dispatch({ type: 'select', selection });
+  const isTyping = (): boolean => editor.getState().typing !== null;
 
   /** Key events can arrive in one batch, in which an earlier key has already ended the selection. */
   function hasTarget(): boolean {
@@ -26,15 +29,15 @@ export function useKeyboardCommands(): KeyboardCommands {
   }
 
   function handleEscape(): void {
-    if (isTyping()) typing.getState().cancelTyping();
-    else editor.getState().select(null);
+    if (isTyping()) dispatch({ type: 'discardTyping' });
+    else select(null);
   }
 
   function handleVerticalArrow(isUp: boolean): void {
-    const { expression, selection, select } = editor.getState();
+    const { expression, selection } = editor.getState();
     if (isTyping() || !expression || !selection) {
       // The slots of a template are in one sequence, with a numerator before its denominator.
-      typing.getState().pressKey({ kind: 'move', direction: isUp ? 'left' : 'right' });
+      dispatch({ type: 'pressKey', command: { kind: 'move', direction: isUp ? 'left' : 'right' } });
     } else {
       const getRelative = isUp ? getParentSelection : getChildSelection;
       select(getRelative(expression, selection) ?? selection);
@@ -44,20 +47,20 @@ export function useKeyboardCommands(): KeyboardCommands {
   return {
     handleCommand(command) {
       if (!hasTarget()) return;
-      const { expression, selection, select, deleteSelection } = editor.getState();
+      const { expression, selection } = editor.getState();
       if (isTyping() || !expression || !selection || command.kind === 'text') {
-        typing.getState().pressKey(command);
+        dispatch({ type: 'pressKey', command });
       } else if (command.kind === 'move') {
         const getAdjacent = command.direction === 'right' ? getNextSelection : getPreviousSelection;
         select(getAdjacent(expression, selection) ?? selection);
       } else {
-        deleteSelection();
+        dispatch({ type: 'deleteSelection' });
       }
     },
 
     handleEnter() {
-      if (isTyping()) typing.getState().submitTyping();
-      else if (hasTarget()) typing.getState().startTyping();
+      if (isTyping()) dispatch({ type: 'submitTyping' });
+      else if (hasTarget()) dispatch({ type: 'startTyping' });
     },
 
     handleHardwareKey(key) {

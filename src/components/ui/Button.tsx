@@ -6,7 +6,7 @@ import { radii, sizes, spacing, type ColorName } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useTheme } from './useTheme';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'plain';
+export type ButtonVariant = 'primary' | 'tinted' | 'secondary' | 'destructive' | 'plain' | 'link';
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -18,9 +18,11 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
 
 const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
   primary: { foreground: 'onAccent', background: 'accent' },
+  tinted: { foreground: 'accent', background: 'accentBackground' },
   secondary: { foreground: 'text', background: 'surfaceMuted' },
   destructive: { foreground: 'removed', background: 'removedBackground' },
   plain: { foreground: 'accent' },
+  link: { foreground: 'accent' },
 };
 
 export function Button({
@@ -47,7 +49,11 @@ export function Button({
       ]}
     >
       {Icon && <Icon size={sizes.icon} color={colors[foreground]} />}
-      <Text variant="heading" color={foreground} style={styles.label}>
+      <Text
+        variant={variant === 'link' ? 'smallButton' : 'heading'}
+        color={foreground}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -25,6 +25,8 @@ interface DialogProps {
   /** Stacked in this order above Cancel, or in one row with it on a phone in landscape. */
   actions: readonly DialogAction[];
   onClose: () => void;
+  /** For a tap outside the dialog and the back button. The default is `onClose`, as for Cancel. */
+  onDismiss?: () => void;
   children?: ReactNode;
 }
 
@@ -34,13 +36,14 @@ export function Dialog({
   message,
   actions,
   onClose,
+  onDismiss = onClose,
   children,
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsPhoneLandscape();
   return (
-    <Overlay isVisible={isVisible} onClose={onClose} animation="fade">
+    <Overlay isVisible={isVisible} onClose={onDismiss} animation="fade">
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View
           style={[

@@ -59,6 +59,7 @@ export const typography = {
   heading: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  smallButton: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
   toolbar: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14, letterSpacing: -0.1 },

@@ -7,13 +7,13 @@ import {
 } from './viewport';
 
 const area = { x: 10, y: 10, width: 300, height: 200 };
-const smallFrame = { width: 100, height: 40, area, centerY: 100 };
+const smallFrame = { width: 100, height: 40, area };
 const wideFrame = { ...smallFrame, width: 1000 };
 
 describe('getFormulaBox', () => {
-  it('centres a formula that fits, whatever the scroll offset', () => {
+  it('left-aligns a formula that fits, whatever the scroll offset', () => {
     const box = getFormulaBox(smallFrame, { zoom: 1, scrollX: 50, scrollY: 50 });
-    expect(box).toEqual({ x: 110, y: 80, width: 100, height: 40 });
+    expect(box).toEqual({ x: 10, y: 90, width: 100, height: 40 });
   });
 
   it('shows the start of a formula that does not fit', () => {

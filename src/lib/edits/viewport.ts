@@ -1,5 +1,5 @@
 import { clamp } from '../../utils/clamp';
-import type { Box, Point } from '../../utils/geometry';
+import type { Box, Point, Size } from '../../utils/geometry';
 
 /** How the user has moved the formula. Scroll offsets are in points, from its top left corner. */
 export interface Viewport {
@@ -15,8 +15,6 @@ export interface FormulaFrame {
   readonly height: number;
   /** The part of the canvas in which the formula scrolls. */
   readonly area: Box;
-  /** Where the formula's centre rests, as far as `area` allows. */
-  readonly centerY: number;
 }
 
 export const INITIAL_VIEWPORT: Viewport = { zoom: 1, scrollX: 0, scrollY: 0 };
@@ -30,7 +28,7 @@ const REGION_GRID_SIZE = 400;
 // Gestures call the functions marked 'worklet' on the UI thread. A worklet is not hoisted, so each
 // is declared before its callers.
 
-export function clampZoom({ width, height }: FormulaFrame, zoom: number): number {
+export function clampZoom({ width, height }: Size, zoom: number): number {
   'worklet';
   return clamp(zoom, MIN_ZOOM, clamp(Math.sqrt(MAX_ZOOMED_AREA / (width * height)), 1, MAX_ZOOM));
 }
@@ -49,17 +47,16 @@ export function clampViewport(frame: FormulaFrame, viewport: Viewport): Viewport
   return { zoom, scrollX: clamp(scrollX, 0, range.x), scrollY: clamp(scrollY, 0, range.y) };
 }
 
-/** The formula's box on the canvas: centred on an axis where it fits, scrolled where it does not. */
+/** The formula's box on the canvas: left-aligned and vertically centred, or else scrolled. */
 export function getFormulaBox(frame: FormulaFrame, viewport: Viewport): Box {
   'worklet';
   const { zoom, scrollX, scrollY } = clampViewport(frame, viewport);
   const { area } = frame;
   const width = frame.width * zoom;
   const height = frame.height * zoom;
-  const availableHeight = Math.max(area.height - height, 0);
   return {
-    x: area.x + Math.max((area.width - width) / 2, 0) - scrollX,
-    y: clamp(frame.centerY - height / 2, area.y, area.y + availableHeight) - scrollY,
+    x: area.x - scrollX,
+    y: area.y + Math.max((area.height - height) / 2, 0) - scrollY,
     width,
     height,
   };

@@ -2,7 +2,7 @@ import { padBox, type Box } from '../../utils/geometry';
 import type { FormulaLayout, Glyph } from './layout';
 import { getRegionBoxes, getRegionGlyphs, type Region } from './regions';
 
-export type HighlightTone = 'selected' | 'added' | 'removed';
+export type HighlightTone = 'selected' | 'added' | 'removed' | 'mistake';
 
 export interface FormulaHighlight {
   readonly region: Region;

@@ -1,19 +1,20 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSessionStore } from '../app/AppContext';
+import { StyleSheet } from 'react-native';
+import { useEditorStore, useSessionStore } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
-import { sizes, spacing } from '../ui/tokens';
+import { spacing } from '../ui/tokens';
 
 const PREFERENCE_KEY = 'isGestureTipDismissed';
-const TIP = 'Tap a part to select it, and again to widen. Touch and hold between terms to insert.';
+const TIP = 'Tap a part to select it, and again to widen. Drag a term to move it.';
 
+/** It follows the last line, so it covers nothing. */
 export const GestureTip = memo(function GestureTip(): ReactElement | null {
-  const { height } = useWindowDimensions();
+  const isTyping = useEditorStore((state) => state.mode !== 'off');
   const setPreference = useSessionStore((state) => state.setPreference);
   const isPending = useSessionStore(
     ({ preferences }) => preferences !== null && !(PREFERENCE_KEY in preferences),
   );
-  if (!isPending || height < sizes.shortHeight) return null;
+  if (!isPending || isTyping) return null;
   return (
     <Banner
       tone="info"
@@ -25,4 +26,4 @@ export const GestureTip = memo(function GestureTip(): ReactElement | null {
   );
 });
 
-const styles = StyleSheet.create({ tip: { marginHorizontal: spacing.lg } });
+const styles = StyleSheet.create({ tip: { marginTop: spacing.sm } });

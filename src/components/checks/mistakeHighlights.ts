@@ -1,0 +1,18 @@
+import type { Difference } from '../../lib/checks/comparison';
+import type { Line, Verdict } from '../../lib/page/line';
+import type { FormulaHighlight } from '../../lib/typeset/highlights';
+
+export const NO_HIGHLIGHTS: readonly FormulaHighlight[] = [];
+
+/** The evidence against a line that differs. */
+export function getEvidence(verdict: Verdict | null): Difference | null {
+  return verdict?.status === 'differs' && verdict.result?.status === 'differs'
+    ? verdict.result.evidence
+    : null;
+}
+
+/** Marks the wrong part of a line that differs, if that part is known. */
+export function listMistakeHighlights({ verdict }: Line): readonly FormulaHighlight[] {
+  const wrongPart = getEvidence(verdict)?.wrongPart;
+  return wrongPart ? [{ region: { path: wrongPart.path }, tone: 'mistake' }] : NO_HIGHLIGHTS;
+}

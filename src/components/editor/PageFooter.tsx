@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { OperationTarget } from '../../lib/operations/operation';
+import { EngineStatus } from '../algebra/EngineStatus';
+import { SuggestionRow } from '../algebra/SuggestionRow';
+import { useAlgebraStore, useEditorStore } from '../app/AppContext';
+import { MAX_PAGE_WIDTH, PAGE_MARGIN } from '../page/pageMetrics';
+import { MaxFontScaleContext } from '../ui/Text';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
+import { EditorNotice } from './EditorNotice';
+
+/** Messages, or else suggestions, under the page. `target` is null while the user types. */
+export function PageFooter({ target }: { target: OperationTarget | null }): ReactElement {
+  const { height } = useWindowDimensions();
+  const hasNotice = useEditorStore((state) => state.notice !== null);
+  const isRunning = useAlgebraStore((state) => state.runningTask !== null);
+  const hasUnsavedText = useEditorStore((state) => state.typing !== null);
+  const canSuggest = height >= sizes.shortHeight && !hasNotice && !isRunning && !hasUnsavedText;
+  // Typing does not wait for the engine, and on a small phone it needs the room.
+  const showsEngineStatus = target !== null || height >= sizes.compactHeight;
+  return (
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <View style={styles.footer}>
+        <View style={styles.messages}>
+          {showsEngineStatus && <EngineStatus />}
+          <EditorNotice />
+        </View>
+        {target && canSuggest && <SuggestionRow target={target} />}
+      </View>
+    </MaxFontScaleContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { alignSelf: 'center', width: '100%', maxWidth: MAX_PAGE_WIDTH },
+  messages: { gap: spacing.sm, paddingHorizontal: PAGE_MARGIN },
+});

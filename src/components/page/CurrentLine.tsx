@@ -1,0 +1,87 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isContinuation } from '../../lib/page/lineText';
+import { useDispatch, useEditorStore } from '../app/AppContext';
+import type { CanvasParts } from '../canvas/EditableFormula';
+import { FormulaCanvas } from '../canvas/FormulaCanvas';
+import { listMistakeHighlights, NO_HIGHLIGHTS } from '../checks/mistakeHighlights';
+import { MathText } from '../formula/MathText';
+import { StepConditions } from '../history/StepConditions';
+import { Card } from '../ui/Card';
+import { MaxFontScaleContext } from '../ui/Text';
+import { MAX_BAR_FONT_SCALE, spacing } from '../ui/tokens';
+import { CurrentLineHeader } from './CurrentLineHeader';
+import { LineActions } from './LineActions';
+import { LINE_INDENT, type PageMetrics } from './pageMetrics';
+import type { CurrentLineRefs } from './useCurrentLineReveal';
+
+interface CurrentLineProps extends CurrentLineRefs {
+  metrics: PageMetrics;
+}
+
+/** The line that takes touches and typing, on its card, with the actions under it. */
+export const CurrentLine = memo(function CurrentLine({
+  metrics,
+  rowRef,
+  cardRef,
+}: CurrentLineProps): ReactElement {
+  const dispatch = useDispatch();
+  const line = useEditorStore((state) => state.line);
+  const isTyping = useEditorStore((state) => state.mode !== 'off');
+  const hasPreview = useEditorStore((state) => state.typing !== null);
+  const { note, remark } = line.step;
+  const hasDetails = !isTyping && (line.conditions.length > 0 || remark !== null);
+
+  const header = (zoomChip: CanvasParts['zoomChip']): ReactElement | false =>
+    metrics.hasCardHeader && <CurrentLineHeader line={line} zoomChip={zoomChip} />;
+  const details = hasDetails && (
+    <View style={styles.details}>
+      <StepConditions
+        conditions={line.conditions}
+        onRemove={(condition) => dispatch({ type: 'removeCondition', condition })}
+      />
+      {remark && <MathText text={remark} variant="caption" color="textMuted" />}
+    </View>
+  );
+
+  function renderParts({ canvas, zoomChip, controls }: CanvasParts): ReactElement {
+    return (
+      <>
+        <Card ref={cardRef} collapsable={false} style={styles.card}>
+          {header(zoomChip)}
+          {canvas}
+          {details}
+        </Card>
+        {!isTyping && <View style={styles.controls}>{controls || <LineActions />}</View>}
+      </>
+    );
+  }
+
+  return (
+    <View ref={rowRef} testID="line" collapsable={false} style={styles.line}>
+      {note && <MathText text={note} style={styles.note} />}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <FormulaCanvas
+          bounds={metrics.canvas}
+          hasEqualsSign={isContinuation(line)}
+          highlights={hasPreview ? NO_HIGHLIGHTS : listMistakeHighlights(line)}
+          renderParts={renderParts}
+        />
+      </MaxFontScaleContext>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: spacing.xs },
+  note: { paddingLeft: LINE_INDENT, paddingBottom: spacing.sm },
+  card: { padding: 0 },
+  details: {
+    gap: spacing.xs,
+    marginTop: -spacing.xs,
+    paddingLeft: LINE_INDENT,
+    paddingRight: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  controls: { paddingTop: spacing.sm },
+});

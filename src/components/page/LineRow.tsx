@@ -1,0 +1,102 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { speakMathText } from '../../lib/mathText/mathText';
+import type { Line } from '../../lib/page/line';
+import { getVisibleLabel, isContinuation, listNewConditions } from '../../lib/page/lineText';
+import { speakExpression } from '../../lib/speech/speakExpression';
+import { useDispatch, useServices } from '../app/AppContext';
+import { VerdictBadge } from '../checks/VerdictBadge';
+import { speakVerdict } from '../checks/verdictText';
+import { MathText } from '../formula/MathText';
+import { speakCondition, StepConditions } from '../history/StepConditions';
+import { sizes, spacing } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
+import { getListedExpression, LineFormula } from './LineFormula';
+import { LINE_INDENT } from './pageMetrics';
+
+interface LineRowProps {
+  line: Line;
+  /** From 1, within its problem. */
+  lineNumber: number;
+  width: number;
+}
+
+/** Room for a check mark. A longer verdict moves under a formula that leaves it no room. */
+const MARGIN_WIDTH = spacing.xxl;
+
+function speakLine(line: Line, lineNumber: number): string {
+  const { note, remark } = line.step;
+  const expression = getListedExpression(line);
+  const formula = expression ? speakExpression(expression) : 'A long formula';
+  const label = getVisibleLabel(line);
+  const parts = [
+    `Line ${lineNumber}`,
+    note && speakMathText(note),
+    label && speakMathText(label),
+    isContinuation(line) ? `equals ${formula}` : formula,
+    ...listNewConditions(line).map((condition) => `where ${speakCondition(condition)}`),
+    remark && speakMathText(remark),
+    speakVerdict(line.verdict),
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+/** A line that is not current. A screen reader reads all of it as one button. */
+export const LineRow = memo(function LineRow({
+  line,
+  lineNumber,
+  width,
+}: LineRowProps): ReactElement {
+  const dispatch = useDispatch();
+  const { haptics } = useServices();
+  const { id: stepId, note, remark } = line.step;
+  const label = getVisibleLabel(line);
+
+  function makeCurrent(): void {
+    if (dispatch({ type: 'goToStep', stepId })) haptics.signalSelection();
+  }
+
+  return (
+    <Touchable
+      testID="line"
+      aria-label={speakLine(line, lineNumber)}
+      accessibilityHint="Makes this the current line"
+      onPress={makeCurrent}
+      onLongPress={() => dispatch({ type: 'openSheet', sheet: 'lineOptions', stepId })}
+      style={styles.line}
+    >
+      {note && <MathText text={note} style={styles.note} />}
+      {label && <MathText text={label} variant="caption" color="textMuted" style={styles.label} />}
+      <View style={styles.formulaRow}>
+        <View style={styles.formula}>
+          <LineFormula line={line} maxWidth={width - LINE_INDENT - MARGIN_WIDTH} />
+        </View>
+        <View style={styles.margin}>
+          <VerdictBadge
+            verdict={line.verdict}
+            onPress={() => dispatch({ type: 'openSheet', sheet: 'verdict', stepId })}
+          />
+        </View>
+      </View>
+      <StepConditions conditions={listNewConditions(line)} style={styles.detail} />
+      {remark && (
+        <MathText text={remark} variant="caption" color="textMuted" style={styles.detail} />
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { paddingLeft: LINE_INDENT },
+  note: { paddingVertical: spacing.xs },
+  label: { marginTop: spacing.xs + spacing.xxs, marginBottom: -spacing.xs },
+  formulaRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  formula: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs + spacing.xxs,
+    paddingRight: spacing.sm,
+  },
+  margin: { marginLeft: 'auto', maxWidth: '100%' },
+  detail: { paddingBottom: spacing.xs },
+});

@@ -1,0 +1,47 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Size } from '../../utils/geometry';
+import { useEditorStore } from '../app/AppContext';
+import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
+import { PageList } from './PageList';
+import { getPageMetrics } from './pageMetrics';
+
+interface PageProps {
+  /** Messages and suggestions, under the lines. */
+  footer?: ReactNode;
+}
+
+/** The session's lines, sized to the room that the screen leaves them. */
+export function Page({ footer }: PageProps): ReactElement {
+  const [size, setSize] = useState<Size | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isTyping = useEditorStore((state) => state.mode !== 'off');
+  const isLandscape = useIsPhoneLandscape();
+  const metrics = size && getPageMetrics(size, { isTyping, isLandscape });
+
+  return (
+    <View
+      testID="page-area"
+      style={styles.page}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen under another one in the stack can report an empty size.
+        if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+      }}
+    >
+      {size && metrics && (
+        <PageList
+          metrics={metrics}
+          visibleHeight={size.height - Math.max(metrics.reservedHeight, footerHeight)}
+        />
+      )}
+      <View
+        style={styles.footer}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 }, footer: { marginTop: 'auto' } });

@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { listPageRows, type PageRow } from '../../lib/page/pageRows';
+import { useEditorStore } from '../app/AppContext';
+import { VirtualList } from '../ui/VirtualList';
+import { CollapsedLines } from './CollapsedLines';
+import { CurrentLine } from './CurrentLine';
+import { GestureTip } from './GestureTip';
+import { LineRow } from './LineRow';
+import type { PageMetrics } from './pageMetrics';
+import { ProblemHeading } from './ProblemHeading';
+import { useCurrentLineReveal } from './useCurrentLineReveal';
+
+interface PageListProps {
+  metrics: PageMetrics;
+  /** The height above the controls that `metrics.reservedHeight` and the footer take. */
+  visibleHeight: number;
+}
+
+/** In points. Rows are typeset as they mount, so few are drawn ahead. */
+const DRAW_DISTANCE = 100;
+/** FlashList leaves out the rows above `initialScrollIndex` if its content is too short to scroll. */
+const MIN_INITIAL_ROW_INDEX = 30;
+
+const getRowKey = (row: PageRow): string => row.key;
+const getRowKind = (row: PageRow): string => row.kind;
+
+/** Every line of the session under its problem's heading. A keystroke renders only the current one. */
+export function PageList({ metrics, visibleHeight }: PageListProps): ReactElement {
+  const page = useEditorStore((state) => state.page);
+  const currentIndex = useEditorStore((state) => state.currentIndex);
+  const [expandedStepIds, setExpandedStepIds] = useState<ReadonlySet<string>>(new Set());
+  const rows = listPageRows(page, currentIndex, expandedStepIds);
+  const currentRowIndex = rows.findIndex(({ kind }) => kind === 'currentLine');
+  const [initialRowIndex] = useState(
+    currentRowIndex > MIN_INITIAL_ROW_INDEX ? currentRowIndex - 1 : undefined,
+  );
+  const { rowWidth: width } = metrics;
+  const { listRef, rowRef, cardRef, reveal, handleScroll } = useCurrentLineReveal({
+    currentRowIndex,
+    visibleHeight,
+    width,
+  });
+
+  function renderRow(row: PageRow): ReactElement {
+    switch (row.kind) {
+      case 'heading': {
+        const { problem } = row;
+        return (
+          <ProblemHeading
+            problem={problem}
+            isFirst={problem === page.problems[0]}
+            isSolved={page.isSolved(problem)}
+          />
+        );
+      }
+      case 'line': {
+        const lineNumber = row.index - row.problem.startIndex + 1;
+        return <LineRow line={page.getLine(row.index)} lineNumber={lineNumber} width={width} />;
+      }
+      case 'currentLine':
+        return <CurrentLine metrics={metrics} rowRef={rowRef} cardRef={cardRef} />;
+      case 'collapsed':
+        return (
+          <CollapsedLines
+            lineCount={row.lineCount}
+            onExpand={() => setExpandedStepIds(new Set([...expandedStepIds, row.stepId]))}
+          />
+        );
+    }
+  }
+
+  return (
+    <VirtualList
+      ref={listRef}
+      testID="page"
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={getRowKind}
+      initialScrollIndex={initialRowIndex}
+      drawDistance={DRAW_DISTANCE}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={{ paddingBottom: metrics.reservedHeight }}
+      renderItem={({ item }) => <View style={[styles.row, { width }]}>{renderRow(item)}</View>}
+      ListFooterComponent={GestureTip}
+      ListFooterComponentStyle={[styles.row, { width }]}
+      onLoad={reveal}
+      onScroll={handleScroll}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { alignSelf: 'center' } });

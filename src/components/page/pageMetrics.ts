@@ -1,0 +1,57 @@
+import type { Size } from '../../utils/geometry';
+import type { CanvasBounds } from '../canvas/canvasMetrics';
+import { sizes, spacing } from '../ui/tokens';
+
+/** All in points. */
+export interface PageMetrics {
+  /** The width of a row, between the page's margins. */
+  readonly rowWidth: number;
+  readonly canvas: CanvasBounds;
+  /** False if the card drops its header to leave room for the line above. */
+  readonly hasCardHeader: boolean;
+  /** Kept in view under the card, so that it does not move when controls come and go there. */
+  readonly reservedHeight: number;
+}
+
+interface PageState {
+  readonly isTyping: boolean;
+  readonly isLandscape: boolean;
+}
+
+export const PAGE_MARGIN = spacing.lg;
+/** From a row's left edge to its text and formulas. A problem's number stands in it. */
+export const LINE_INDENT = 34;
+export const LINE_FONT_SIZE = 22;
+export const MAX_PAGE_WIDTH = 820;
+
+const CARD_HEADER_HEIGHT = sizes.touchTarget - spacing.sm;
+/** Enough for a line with a fraction. */
+const LINE_ABOVE_HEIGHT = 60;
+const CONTROLS_HEIGHT = spacing.sm + sizes.button;
+const SUGGESTIONS_HEIGHT = 76;
+/** A page that is shorter than this while the user types has room for only two lines. */
+const COMPACT_HEIGHT = 230;
+
+function getReservedHeight({ isTyping, isLandscape }: PageState): number {
+  if (isTyping) return spacing.xs;
+  return CONTROLS_HEIGHT + (isLandscape ? spacing.xs : sizes.touchTarget + SUGGESTIONS_HEIGHT);
+}
+
+/** `size` is that of the page together with the messages and suggestions under it. */
+export function getPageMetrics(size: Size, state: PageState): PageMetrics {
+  const rowWidth = Math.min(size.width, MAX_PAGE_WIDTH) - 2 * PAGE_MARGIN;
+  const hasCardHeader = !state.isTyping || size.height >= COMPACT_HEIGHT;
+  const reservedHeight = getReservedHeight(state);
+  const neighborHeight = state.isTyping ? LINE_ABOVE_HEIGHT + reservedHeight : reservedHeight;
+  const maxHeight = size.height - neighborHeight - (hasCardHeader ? CARD_HEADER_HEIGHT : 0);
+  return {
+    rowWidth,
+    canvas: {
+      width: rowWidth - 2 * sizes.border,
+      maxHeight: maxHeight - spacing.sm,
+      indent: LINE_INDENT - sizes.border,
+    },
+    hasCardHeader,
+    reservedHeight,
+  };
+}
