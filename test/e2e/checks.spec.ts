@@ -1,32 +1,52 @@
-import { expect, test, type Locator, type Page } from '@playwright/test';
-import { enterSource, expectStepNumber, getButton, startSession } from './support/app';
+import { expect, test, type Page } from '@playwright/test';
+import { enterSource, expectSource, getButton, getSheet, startSession } from './support/app';
+import { enterLines, expectVerdict, getCurrentLine, getLine, readPage } from './support/page';
 
-function getBadge(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
+async function openDifference(page: Page): Promise<void> {
+  await startSession(page, '3x + 6 = 12');
+  await enterLines(page, 'x + 3 = 9');
+  await getButton(page, 'Differs').tap();
 }
 
-test('marks a correct hand edit as checked', async ({ page }) => {
-  await startSession(page, '(x + 3)^2 = -5 + 9');
-  await enterSource(page, '(x + 3)^2 = 4');
-  await expect(getBadge(page, 'Checked')).toBeVisible();
+test('a mistake stays marked, and the answer that follows it gets no check mark', async ({
+  page,
+}) => {
+  await startSession(page, '3x + 6 = 12');
+  await enterLines(page, 'x + 3 = 9', 'x = 6');
+  await expectVerdict(getLine(page, 'x plus 3 equals 9'), 'Differs');
+  await expectVerdict(getCurrentLine(page), 'Follows a mistake');
 });
 
-test('shows where a mistaken edit differs, in the Editor and in History', async ({ page }) => {
-  await startSession(page, '(x + 3)^2 = -5 + 9');
-  await enterSource(page, '(x + 3)^2 = 14');
-  await expect(getBadge(page, 'Differs at x = −1')).toBeVisible();
-  await getButton(page, 'History').tap();
-  await expect(getButton(page, 'Play slideshow')).toBeVisible();
-  await expect(getBadge(page, 'Differs at x = −1')).toBeVisible();
+test('a line that recovers from a mistake is checked', async ({ page }) => {
+  await startSession(page, '(a + b)^2');
+  await enterSource(page, 'a^2 + b^2');
+  await expectVerdict(getCurrentLine(page), 'Differs');
+  await enterSource(page, 'a^2 + 2ab + b^2');
+  await expectVerdict(getCurrentLine(page), 'Checked');
 });
 
-test('gives no verdict on an unrelated formula', async ({ page }) => {
-  await startSession(page, 'x^2 - 1');
-  await enterSource(page, 'sin(t) + sin(t)');
-  await expectStepNumber(page, 2);
-  await enterSource(page, '2 sin(t)');
-  await expect(getBadge(page, 'Checked')).toBeVisible();
-  await getButton(page, 'History').tap();
-  await expect(getButton(page, 'Play slideshow')).toBeVisible();
-  await expect(getBadge(page, /^(Checked|Not checked|Differs.*)$/)).toHaveCount(1);
+test('the sheet of a line that differs shows both lines at a point', async ({ page }) => {
+  await openDifference(page);
+  await expect(getSheet(page).getByLabel(/^With x equals/)).toBeVisible();
+});
+
+test('“I meant to change it” marks the line as changed', async ({ page }) => {
+  await openDifference(page);
+  await getButton(page, 'I meant to change it').tap();
+  await expectVerdict(getCurrentLine(page), 'Changed');
+});
+
+test('“Replace the line above” keeps only the new line', async ({ page }) => {
+  await openDifference(page);
+  await getButton(page, 'Replace the line above').tap();
+  await expectSource(page, 'x + 3 = 9');
+  await expect.poll(() => readPage(page)).toEqual(['Problem 1', 'x plus 3 equals 9']);
+});
+
+test('“It’s a new problem” starts a problem at the line', async ({ page }) => {
+  await openDifference(page);
+  await getButton(page, 'It’s a new problem').tap();
+  await expect
+    .poll(() => readPage(page))
+    .toEqual(['Problem 1', 'Line 1, 3 x plus 6 equals 12', 'Problem 2', 'x plus 3 equals 9']);
 });

@@ -1,7 +1,15 @@
 import { expect, test, type Page } from '@playwright/test';
 import { expectSource, expectStepNumber, startSession } from './support/app';
 import { recordEngineMessages } from './support/engineMessages';
-import { locateCaret, locatePart, selectFormulaPart, startTouch } from './support/formula';
+import {
+  dragTouch,
+  expectNoSelection,
+  locateCaret,
+  locatePart,
+  selectFormulaPart,
+  startTouch,
+} from './support/formula';
+import { getCurrentLine } from './support/page';
 
 /** Selects the marked part and drags it to the marked gap, without releasing it. */
 async function startDrag(page: Page, markedSource: string, markedTarget: string) {
@@ -18,7 +26,15 @@ test('a term dragged across the equals sign changes its sign in one step', async
   await touch.release();
   await expectSource(page, 'x = 3 - 5');
   await expectStepNumber(page, 2);
-  await expect(page.getByTestId('canvas').getByText('Move 5 to the right')).toBeVisible();
+  await expect(getCurrentLine(page).getByLabel(/^Move 5 to the right/)).toBeVisible();
+});
+
+test('a term drags without being selected, and nothing stays selected', async ({ page }) => {
+  await startSession(page, '2*x + 5 = 3');
+  const target = await locateCaret(page, '2*x + 5 = 3‸');
+  await dragTouch(page, await locatePart(page, '«2»*x + 5 = 3'), target);
+  await expectSource(page, '5 = 3 - 2*x');
+  await expectNoSelection(page);
 });
 
 test('a term is reordered within its sum', async ({ page }) => {

@@ -1,12 +1,19 @@
 import { expect, test } from '@playwright/test';
 import { expectSource, expectStepNumber, getButton, startSession } from './support/app';
-import { tapFormulaPart, tapOperator } from './support/formula';
+import { expectSelection, tapFormulaPart, tapOperator } from './support/formula';
 
 test('acceptance: the operator popover turns a sum into a product', async ({ page }) => {
   await startSession(page, 'a + b');
   await tapOperator(page, 'a ‹+› b');
   await getButton(page, 'Multiply').tap();
   await expectSource(page, 'a*b');
+});
+
+test('a tap on a fraction bar selects the fraction and opens the popover', async ({ page }) => {
+  await startSession(page, '1 + a/b');
+  await tapOperator(page, '1 + a‹/›b');
+  await expect(getButton(page, 'Multiply')).toBeVisible();
+  await expectSelection(page, '1 + «a/b»');
 });
 
 test('a tap between two factors opens the invisible product', async ({ page }) => {

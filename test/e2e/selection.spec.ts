@@ -42,7 +42,7 @@ test('a tap on empty canvas clears the selection', async ({ page }) => {
   await startSession(page, 'x + y');
   await selectFormulaPart(page, 'x + «y»');
   const { x, y } = await locatePart(page, '«x» + y');
-  await page.touchscreen.tap(x - 100, y - 100);
+  await page.touchscreen.tap(x + 220, y);
   await expectNoSelection(page);
 });
 

@@ -10,6 +10,7 @@ import {
 } from './support/app';
 import { getFormula, tapFormulaPart } from './support/formula';
 import { getKeypad, tapKeys } from './support/keypad';
+import { getLine } from './support/page';
 
 async function typeInSource(page: Page, text: string): Promise<void> {
   await getSourceField(page).tap();
@@ -74,7 +75,7 @@ test('Undo waits until an invalid line is discarded', async ({ page }) => {
 test('typing from an earlier step asks once, when the run ends', async ({ page }) => {
   await startSession(page, 'a');
   await enterSource(page, 'b');
-  await getButton(page, 'Undo').tap();
+  await getLine(page, 'a').tap();
   await getSourceField(page).fill('a+1');
   await expect(getFormula(page)).toHaveAccessibleName('a plus 1');
   await expect(getButton(page, 'Cancel')).toBeHidden();

@@ -8,6 +8,7 @@ import {
   startSession,
   submitOperation,
 } from './support/app';
+import { expectVerdict, getCurrentLine } from './support/page';
 
 test('completing the square takes three taps, and each line is checked', async ({ page }) => {
   await startSession(page, 'x^2 + 6x + 5 = 0');
@@ -19,7 +20,7 @@ test('completing the square takes three taps, and each line is checked', async (
   ] as const) {
     await getSuggestion(page, label).tap();
     await expectSource(page, expectedSource);
-    await expect(page.getByText('Checked', { exact: true })).toBeVisible();
+    await expectVerdict(getCurrentLine(page), 'Checked');
   }
 });
 

@@ -1,28 +1,39 @@
 import { render, screen } from '@testing-library/react-native';
-import type { StepVerdict } from '../../lib/derivation/model';
+import type { LineComparison } from '../../lib/checks/comparison';
+import type { VerdictStatus } from '../../lib/page/line';
 import { VerdictBadge } from './VerdictBadge';
 
-it.each<[string, StepVerdict]>([
-  ['Checked', { status: 'checked' }],
-  ['Not checked', { status: 'undecided' }],
-  ['Differs', { status: 'differs', counterexample: null }],
-  ['Differs at x = −1', { status: 'differs', counterexample: 'x = -1' }],
-  ['Differs at a = 1, b = 1', { status: 'differs', counterexample: 'a = 1, b = 1' }],
-])('shows "%s"', (expected, verdict) => {
-  render(<VerdictBadge verdict={verdict} />);
-  expect(screen.getByText(expected)).toBeTruthy();
+const CHECKED = { status: 'checked', provisos: [], reminder: null } as const;
+const IMPLIED = {
+  ...CHECKED,
+  status: 'implied',
+  reminder: 'checkSolutions',
+  falseRoot: null,
+} as const;
+
+function renderBadge(status: VerdictStatus, result: LineComparison | null = null): void {
+  render(<VerdictBadge verdict={{ status, result, referenceIndex: 1 }} onPress={jest.fn()} />);
+}
+
+it.each<[string, VerdictStatus, LineComparison | null]>([
+  ['Checked', 'checked', CHECKED],
+  [
+    'Checked, where x ≠ 0',
+    'checked',
+    { ...CHECKED, provisos: [{ kind: 'condition', source: 'x != 0' }] },
+  ],
+  ['Checked, Check the roots later', 'implied', IMPLIED],
+  ['x = −1 doesn’t work', 'implied', { ...IMPLIED, falseRoot: 'x = -1' }],
+  ['Differs', 'differs', null],
+  ['Follows a mistake', 'followsMistake', CHECKED],
+  ['Changed', 'changed', null],
+  ['Not checked', 'undecided', null],
+])('is named "%s"', (expected, status, result) => {
+  renderBadge(status, result);
+  expect(screen.getByTestId('verdict')).toHaveAccessibleName(expected);
 });
 
-it('leaves out a point that is too long to show in full', () => {
-  const counterexample = [...'abcdpqrs'].map((name) => `${name} = 1`).join(', ');
-  render(<VerdictBadge verdict={{ status: 'differs', counterexample }} />);
-  expect(screen.getByText('Differs')).toBeTruthy();
+it('renders nothing for a line that claims nothing', () => {
+  renderBadge('none');
+  expect(screen.toJSON()).toBeNull();
 });
-
-it.each<StepVerdict | null>([null, { status: 'unrelated' }])(
-  'renders nothing for %j',
-  (verdict) => {
-    render(<VerdictBadge verdict={verdict} />);
-    expect(screen.toJSON()).toBeNull();
-  },
-);

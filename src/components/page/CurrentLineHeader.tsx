@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 import { sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
-import { LINE_INDENT } from './pageMetrics';
+import { CANVAS_INDENT } from './pageMetrics';
 
 interface CurrentLineHeaderProps {
   line: Line;
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: LINE_INDENT - sizes.border,
+    paddingLeft: CANVAS_INDENT,
     // The buttons' touch targets reach into the canvas's padding.
     marginBottom: -spacing.sm,
     zIndex: 1,

@@ -21,6 +21,7 @@ interface PageState {
 export const PAGE_MARGIN = spacing.lg;
 /** From a row's left edge to its text and formulas. A problem's number stands in it. */
 export const LINE_INDENT = 34;
+export const CANVAS_INDENT = LINE_INDENT - sizes.border;
 export const LINE_FONT_SIZE = 22;
 export const MAX_PAGE_WIDTH = 820;
 
@@ -49,7 +50,7 @@ export function getPageMetrics(size: Size, state: PageState): PageMetrics {
     canvas: {
       width: rowWidth - 2 * sizes.border,
       maxHeight: maxHeight - spacing.sm,
-      indent: LINE_INDENT - sizes.border,
+      indent: CANVAS_INDENT,
     },
     hasCardHeader,
     reservedHeight,

@@ -23,7 +23,7 @@ function renderSourceLine(source: string) {
 
 function renderSelection(source: string, path: string) {
   const view = renderSourceLine(source);
-  act(() => view.editor.getState().select({ path }));
+  act(() => view.editor.getState().dispatch({ type: 'select', selection: { path } }));
   fireEvent(getCaptureField(), 'focus');
   return view;
 }
@@ -48,9 +48,14 @@ describe('in the formula', () => {
   });
 
   it('moves from the numerator to the denominator with Down while typing', () => {
-    const { typing, pressKey } = renderSelection('x', '');
-    const typeDigit = (text: string) => typing.getState().pressKey({ kind: 'template', text });
-    act(() => typing.getState().pressKey({ kind: 'template', text: '{□}/{□}' }));
+    const { editor, pressKey } = renderSelection('x', '');
+    const typeDigit = (text: string) =>
+      editor.getState().dispatch({ type: 'pressKey', command: { kind: 'template', text } });
+    act(() =>
+      editor
+        .getState()
+        .dispatch({ type: 'pressKey', command: { kind: 'template', text: '{□}/{□}' } }),
+    );
     act(() => typeDigit('1'));
     pressKey('ArrowDown');
     act(() => typeDigit('2'));
@@ -64,8 +69,10 @@ describe('in the formula', () => {
   });
 
   it('cancels the typing with Escape', () => {
-    const { typing, pressKey } = renderSelection('x + y', '1');
-    act(() => typing.getState().pressKey({ kind: 'text', text: 'z' }));
+    const { editor, pressKey } = renderSelection('x + y', '1');
+    act(() =>
+      editor.getState().dispatch({ type: 'pressKey', command: { kind: 'text', text: 'z' } }),
+    );
     pressKey('Escape');
     expect(getSourceField()).toHaveDisplayValue('x + y');
   });

@@ -18,7 +18,7 @@ export async function expectSource(page: Page, source: string): Promise<void> {
 }
 
 export async function expectStepNumber(page: Page, stepNumber: number): Promise<void> {
-  const subtitle = page.getByText(`Step ${stepNumber}`, { exact: true });
+  const subtitle = page.getByText(new RegExp(`^Step ${stepNumber}( · |$)`));
   await expect(subtitle.filter({ visible: true })).toBeVisible();
 }
 

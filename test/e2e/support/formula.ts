@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { CANVAS_MARGIN, FONT_SIZES } from '../../../src/components/canvas/canvasArrangement';
+import { fitFormulaOnCanvas } from '../../../src/components/canvas/canvasMetrics';
+import { CANVAS_INDENT } from '../../../src/components/page/pageMetrics';
 import { getCaretBox } from '../../../src/lib/edits/caretGeometry';
 import { extendSelection } from '../../../src/lib/edits/extendSelection';
 import { getParentSelection } from '../../../src/lib/edits/navigation';
@@ -10,7 +11,6 @@ import {
 } from '../../../src/lib/edits/selection';
 import { getChildPath } from '../../../src/lib/expression/path';
 import type { Expression } from '../../../src/lib/expression/expression';
-import { fitFormula } from '../../../src/lib/typeset/fitFormula';
 import type { FormulaLayout } from '../../../src/lib/typeset/layout';
 import { getRegionGlyphs } from '../../../src/lib/typeset/regions';
 import { speakExpression } from '../../../src/lib/speech/speakExpression';
@@ -46,12 +46,13 @@ async function locatePoint(
   choosePoint: (layout: FormulaLayout) => Point,
 ): Promise<Point> {
   await expect(getFormula(page)).toHaveAccessibleName(speakExpression(root));
+  await expect(page.getByTestId('double-tap-guard').filter({ visible: true })).toHaveCount(0);
   const box = await getStableBox(getFormula(page));
-  const canvasBox = await page.getByTestId('canvas').filter({ visible: true }).boundingBox();
-  const { layout } = fitFormula(root, {
-    width: canvasBox!.width - 2 * CANVAS_MARGIN,
-    ...FONT_SIZES,
-  });
+  const canvas = page.getByTestId('canvas').filter({ visible: true });
+  const { width } = (await canvas.boundingBox())!;
+  const hasEqualsSign = (await canvas.getByTestId('equals-sign').count()) > 0;
+  const bounds = { width, maxHeight: Infinity, indent: CANVAS_INDENT };
+  const { layout } = fitFormulaOnCanvas(root, bounds, hasEqualsSign);
   const { x, y } = choosePoint(layout);
   const fontSize = box.width / layout.width;
   return { x: box.x + x * fontSize, y: box.y + y * fontSize };

@@ -36,7 +36,11 @@ export type SheetName =
   | 'lineOptions'
   | 'problemOptions'
   | 'sessionOptions'
-  | 'verdict';
+  | 'verdict'
+  | 'note'
+  | 'label'
+  | 'problemTitle'
+  | 'rename';
 
 /** A typing run with what it takes to save it again, or to take it back. */
 export interface Typing {
