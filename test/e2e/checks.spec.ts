@@ -5,7 +5,7 @@ import { enterLines, expectVerdict, getCurrentLine, getLine, readPage } from './
 async function openDifference(page: Page): Promise<void> {
   await startSession(page, '3x + 6 = 12');
   await enterLines(page, 'x + 3 = 9');
-  await getButton(page, 'Differs').tap();
+  await getButton(page, /^Differs/).tap();
 }
 
 test('a mistake stays marked, and the answer that follows it gets no check mark', async ({
@@ -13,14 +13,14 @@ test('a mistake stays marked, and the answer that follows it gets no check mark'
 }) => {
   await startSession(page, '3x + 6 = 12');
   await enterLines(page, 'x + 3 = 9', 'x = 6');
-  await expectVerdict(getLine(page, 'x plus 3 equals 9'), 'Differs');
+  await expectVerdict(getLine(page, 'x plus 3 equals 9'), /^Differs/);
   await expectVerdict(getCurrentLine(page), 'Follows a mistake');
 });
 
 test('a line that recovers from a mistake is checked', async ({ page }) => {
   await startSession(page, '(a + b)^2');
   await enterSource(page, 'a^2 + b^2');
-  await expectVerdict(getCurrentLine(page), 'Differs');
+  await expectVerdict(getCurrentLine(page), /^Differs/);
   await enterSource(page, 'a^2 + 2ab + b^2');
   await expectVerdict(getCurrentLine(page), 'Checked');
 });

@@ -55,7 +55,9 @@ test('a sheet of three problems is written by touch and keypad, and survives a r
   await getButton(page, 'New problem').tap();
   await tapKeySequence(page, '(x+1)²↵x²+2x+1✓');
 
-  await getLine(page, '3 x minus 6 equals x plus 9').getByRole('button', { name: 'Differs' }).tap();
+  await getLine(page, '3 x minus 6 equals x plus 9')
+    .getByRole('button', { name: /^Differs/ })
+    .tap();
   await getButton(page, 'Correct this line').tap();
   await tapKeySequence(page, '⌫8✓');
   await chooseLineOption(page, 'Add a note');

@@ -18,12 +18,12 @@ function renderBadge(status: VerdictStatus, result: LineComparison | null = null
 it.each<[string, VerdictStatus, LineComparison | null]>([
   ['Checked', 'checked', CHECKED],
   [
-    'Checked, where x ≠ 0',
+    'Checked where x ≠ 0',
     'checked',
     { ...CHECKED, provisos: [{ kind: 'condition', source: 'x != 0' }] },
   ],
-  ['Checked, Check the roots later', 'implied', IMPLIED],
-  ['x = −1 doesn’t work', 'implied', { ...IMPLIED, falseRoot: 'x = -1' }],
+  ['Check the roots later', 'implied', IMPLIED],
+  ['x = −1 is a false root', 'implied', { ...IMPLIED, falseRoot: 'x = -1' }],
   ['Differs', 'differs', null],
   ['Follows a mistake', 'followsMistake', CHECKED],
   ['Changed', 'changed', null],

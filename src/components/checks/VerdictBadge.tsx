@@ -2,11 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { describeVerdict } from '../../lib/page/describeVerdict';
 import type { Verdict } from '../../lib/page/line';
 import { Text } from '../ui/Text';
 import { opacities, radii, sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
-import { getVerdictText, speakVerdict } from './verdictText';
+import { getVerdictText } from './verdictText';
 
 const ICONS = { check: Check, warning: TriangleAlert };
 
@@ -20,11 +21,11 @@ interface VerdictBadgeProps {
 export function VerdictBadge({ verdict, onPress }: VerdictBadgeProps): ReactElement | null {
   const { colors } = useTheme();
   const text = getVerdictText(verdict);
-  if (!text) return null;
+  if (!verdict || !text) return null;
   const isWarning = text.mark === 'warning';
   const color = isWarning ? 'warning' : 'textMuted';
   const Icon = text.mark && ICONS[text.mark];
-  const name = speakVerdict(verdict) ?? undefined;
+  const name = describeVerdict(verdict) ?? undefined;
   const badge = (
     <View
       style={[
@@ -33,7 +34,7 @@ export function VerdictBadge({ verdict, onPress }: VerdictBadgeProps): ReactElem
       ]}
     >
       {Icon && <Icon size={sizes.smallIcon} color={colors[color]} aria-hidden />}
-      {text.label && (
+      {text.label !== '' && (
         <Text variant={isWarning ? 'captionStrong' : 'caption'} color={color} style={styles.text}>
           {text.label}
         </Text>

@@ -1,6 +1,8 @@
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Check from 'lucide-react-native/icons/check';
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import Divide from 'lucide-react-native/icons/divide';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pointer from 'lucide-react-native/icons/pointer';
@@ -40,13 +42,25 @@ export const GESTURE_TOPICS: readonly HelpTopic[] = [
   },
   {
     icon: MoveHorizontal,
-    title: 'Drag a selected term',
+    title: 'Drag a term sideways',
     description: 'Reorders it, or moves it across the equals sign.',
   },
-  { icon: ZoomIn, title: 'Pinch', description: 'Zooms the formula. Drag beside it to pan.' },
+  { icon: ZoomIn, title: 'Pinch', description: 'Zooms the current line.' },
 ];
 
 export const WORKFLOW_TOPICS: readonly HelpTopic[] = [
+  {
+    icon: CornerDownLeft,
+    title: 'Write line by line',
+    description:
+      'Next line opens an empty line, and New problem starts afresh. Tap a problem’s heading to name, move or delete it.',
+  },
+  {
+    icon: Ellipsis,
+    title: 'Go back to any line',
+    description:
+      'Tap it, then use its options to correct it, add a note or delete it. Later lines stay, and Undo takes anything back.',
+  },
   {
     icon: WandSparkles,
     title: 'Choose by the result',
@@ -55,8 +69,8 @@ export const WORKFLOW_TOPICS: readonly HelpTopic[] = [
   },
   {
     icon: Check,
-    title: 'Every step is checked',
-    description: '“Checked” is proved. “Differs” comes with a value that shows the difference.',
+    title: 'Every line is checked',
+    description: 'A check mark is proved. Tap “Differs” to see what went wrong, and to correct it.',
   },
   {
     icon: ChartSpline,

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { speakMathText } from '../../lib/mathText/mathText';
+import { describeVerdict } from '../../lib/page/describeVerdict';
 import type { Line } from '../../lib/page/line';
 import { getVisibleLabel, isContinuation, listNewConditions } from '../../lib/page/lineText';
 import { speakExpression } from '../../lib/speech/speakExpression';
 import { useDispatch, useServices } from '../app/AppContext';
 import { VerdictBadge } from '../checks/VerdictBadge';
-import { speakVerdict } from '../checks/verdictText';
 import { MathText } from '../formula/MathText';
 import { speakCondition, StepConditions } from '../history/StepConditions';
 import { sizes, spacing } from '../ui/tokens';
@@ -36,7 +36,7 @@ function speakLine(line: Line, lineNumber: number): string {
     isContinuation(line) ? `equals ${formula}` : formula,
     ...listNewConditions(line).map((condition) => `where ${speakCondition(condition)}`),
     remark && speakMathText(remark),
-    speakVerdict(line.verdict),
+    line.verdict && describeVerdict(line.verdict),
   ];
   return parts.filter(Boolean).join(', ');
 }
