@@ -1,8 +1,8 @@
 import { test, type Page } from '@playwright/test';
-import { updateSession } from '../../../src/lib/derivation/sessionRecord';
 import { lightColors } from '../../../src/utils/palette';
 import { getButton, getSuggestion } from '../../../test/e2e/support/app';
 import { selectFormulaPart } from '../../../test/e2e/support/formula';
+import { expectVerdict, getCurrentLine } from '../../../test/e2e/support/page';
 import { choosePlot } from '../../../test/e2e/support/plot';
 import { createSeedRecord, launchWithRecords } from '../../../test/e2e/support/seeding';
 import { createHomeworkRecord } from '../records';
@@ -39,14 +39,14 @@ test('the README’s picture', async ({ page }) => {
 
   await emulateVariant(DEFAULT_VARIANT);
   await launchWithRecords(page, [
-    updateSession(createHomeworkRecord(), { currentStepIndex: 3 }),
+    { ...createHomeworkRecord(), currentIndex: 3 },
     createSeedRecord('Partial fractions', ['(3*x + 5)/(x**2 + 4*x + 3)']),
     createSeedRecord('Intersections', ['4 - x**2 = x + 2']),
   ]);
 
   await openSession('Completing the square');
   await getButton(page, 'Dismiss the tip').tap();
-  await page.getByText('Checked', { exact: true }).waitFor();
+  await expectVerdict(getCurrentLine(page), 'Checked');
   await selectFormulaPart(page, '«x**2 + 6*x + 9» = -5 + 9');
   await getSuggestion(page, 'Factor').waitFor();
   await captureScreen();
@@ -59,7 +59,7 @@ test('the README’s picture', async ({ page }) => {
   await getButton(page, 'Close').tap();
   await getButton(page, 'Back').tap();
   await openSession('Completing the square');
-  for (const name of ['Redo', 'Redo', 'History']) await getButton(page, name).tap();
+  await getButton(page, 'History').tap();
   await getButton(page, /^Step 5, .*Differs/).waitFor();
   await captureScreen();
 

@@ -13,14 +13,14 @@ const selectTab = (name: RegExp) => fireEvent.press(screen.getByRole('tab', { na
 function renderPanel() {
   const app = openTestSession([]);
   const onRender = jest.fn();
-  app.stores.typing.getState().startTyping();
+  app.stores.editor.getState().dispatch({ type: 'startTyping' });
   renderWithServices(
     <Profiler id="keypad" onRender={onRender}>
       <KeyboardPanel />
     </Profiler>,
     app,
   );
-  const getText = () => app.stores.typing.getState().run?.buffer.text;
+  const getText = () => app.stores.editor.getState().typing?.run.buffer.text;
   return { ...app, onRender, getText };
 }
 
@@ -66,7 +66,7 @@ it.each([/functions/, /Calculus/, /Matrix/, /Latin/, /Greek/])(
 
 it('repeats Backspace until it is released', () => {
   const { stores, getText } = renderPanel();
-  stores.typing.getState().pressKey({ kind: 'text', text: '123456' });
+  stores.editor.getState().pressKey({ kind: 'text', text: '123456' });
   fireEvent(getKey('Backspace'), 'longPress');
   act(() => jest.advanceTimersByTime(200));
   fireEvent(getKey('Backspace'), 'pressOut');

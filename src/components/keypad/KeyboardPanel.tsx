@@ -1,26 +1,26 @@
 import { memo, type ReactElement } from 'react';
-import { useServices, useStores, useTypingStore } from '../app/AppContext';
+import { useDispatch, useEditorStore, useServices } from '../app/AppContext';
 import { Keypad } from './Keypad';
 
 /** The Editor's keypad. Keystrokes do not re-render it. */
 export const KeyboardPanel = memo(function KeyboardPanel(): ReactElement {
   const { haptics } = useServices();
-  const { pressKey, requestFocus, setKeyboard, submitTyping } = useStores().typing.getState();
-  const keyboard = useTypingStore((state) => state.keyboard);
+  const dispatch = useDispatch();
+  const keyboard = useEditorStore((state) => state.keyboard);
 
-  function handleDone(): void {
-    if (submitTyping()) haptics.signalCommit();
+  function finishLine(type: 'submitTyping' | 'nextLine'): void {
+    if (dispatch({ type })) haptics.signalCommit();
   }
 
   return (
     <Keypad
       keyboard={keyboard}
-      enterLabel="Enter"
-      onKey={pressKey}
-      onDone={handleDone}
-      onEnter={handleDone}
-      onKeyboardChange={setKeyboard}
-      onFocus={requestFocus}
+      enterLabel="Next line"
+      onKey={(command) => dispatch({ type: 'pressKey', command })}
+      onDone={() => finishLine('submitTyping')}
+      onEnter={() => finishLine('nextLine')}
+      onKeyboardChange={(choice) => dispatch({ type: 'setKeyboard', keyboard: choice })}
+      onFocus={() => dispatch({ type: 'requestFocus' })}
     />
   );
 });
