@@ -1,32 +1,33 @@
-import fc from 'fast-check';
-import type { Step } from '../../src/lib/derivation/model';
+import type { Document, Step } from '../../src/lib/document/document';
+import { isEmptyStep } from '../../src/lib/document/step';
 import { startStepChecks } from '../../src/services/checks/startStepChecks';
 import { createSqliteStorage } from '../../src/services/storage/sqliteStorage';
 import { createNodeDatabase } from '../support/nodeDatabase';
 import { createNodeEngine } from '../support/nodeEngine';
-import { launchStore } from '../support/sessionFixtures';
-import { createTestApp } from '../support/testApp';
-import { applyOperation, EDITOR_ACTIONS, getTarget, type Picker } from '../support/userActions';
+import { createTestApp, launchTestApp } from '../support/testApp';
+import {
+  answerQuestion,
+  applyOperation,
+  createPicker,
+  EDITOR_ACTIONS,
+  getTarget,
+  REMOVING_ACTIONS,
+  type Picker,
+} from '../support/userActions';
 
 const SEED = 20270110;
 const ACTION_COUNT = 2000;
-const MAX_PICKS_PER_ACTION = 8;
 const ACTIONS_PER_SESSION = 125;
 const TEST_TIMEOUT_MS = 600_000;
-
-function createPicker(seed: number): Picker {
-  const values = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: MAX_PICKS_PER_ACTION });
-  return (items) => items[values.pop()! % items.length]!;
-}
 
 const nodeEngine = createNodeEngine();
 const database = createNodeDatabase();
 const openStorage = () => createSqliteStorage(async () => database);
 const { stores } = createTestApp({ engine: nodeEngine.engine, storage: openStorage() });
-const { sessions, algebra } = stores;
+const { sessions, editor, algebra } = stores;
 
 /** The last state that the user saw of each session, by its id. */
-const expectedSteps = new Map<string, readonly Step[]>();
+const expectedDocuments = new Map<string, Document>();
 const lostSteps: Step[] = [];
 const loggedErrors: unknown[] = [];
 const faultCounts = { cancel: 0, crash: 0, failedWrite: 0 };
@@ -39,7 +40,8 @@ function setWritesFailing(isFailing: boolean): void {
   };
 }
 
-async function runAction(actionIndex: number, pick: Picker): Promise<void> {
+/** Returns true if the user asked for lines to go. */
+async function runAction(actionIndex: number, pick: Picker): Promise<boolean> {
   const isCancelled = actionIndex % 151 === 150;
   const isCrashed = actionIndex % 263 === 262;
   const action = isCancelled || isCrashed ? applyOperation : pick(EDITOR_ACTIONS);
@@ -53,34 +55,19 @@ async function runAction(actionIndex: number, pick: Picker): Promise<void> {
     nodeEngine.terminatePage();
   }
   await result;
-}
-
-/** Returns true if the user agreed to drop the later steps. */
-function answerConfirmation(pick: Picker): boolean {
-  const { pendingCommit, confirmTruncation, cancelPendingCommit } = sessions.getState();
-  if (!pendingCommit) return false;
-  const isConfirmed = pick([true, true, false]);
-  if (isConfirmed) confirmTruncation({ keepsCopy: pick([true, false]) });
-  else cancelPendingCommit();
-  stores.typing.getState().discardText();
-  return isConfirmed;
+  return answerQuestion(stores, pick) || REMOVING_ACTIONS.includes(action);
 }
 
 async function runWalk(): Promise<void> {
   for (let actionIndex = 0; actionIndex < ACTION_COUNT; actionIndex += 1) {
     if (actionIndex % ACTIONS_PER_SESSION === 0) sessions.getState().createSession();
     setWritesFailing(actionIndex % 100 >= 85);
-    const before = sessions.getState().open!;
+    const before = editor.getState().document.steps.filter((step) => !isEmptyStep(step));
 
-    const pick = createPicker(SEED + actionIndex);
-    await runAction(actionIndex, pick);
-    const isTruncated = answerConfirmation(pick);
+    if (await runAction(actionIndex, createPicker(SEED + actionIndex))) continue;
 
-    const { steps } = sessions.getState().open!;
-    const keptCount = isTruncated ? before.session.currentStepIndex + 1 : before.steps.length;
-    lostSteps.push(
-      ...before.steps.slice(0, keptCount).filter((step) => steps[step.index]?.id !== step.id),
-    );
+    const ids = new Set(editor.getState().document.steps.map(({ id }) => id));
+    lostSteps.push(...before.filter(({ id }) => !ids.has(id)));
   }
 }
 
@@ -88,9 +75,11 @@ describe(`a seeded walk of ${ACTION_COUNT} actions on the real engine and SQLite
   beforeAll(async () => {
     jest.spyOn(console, 'error').mockImplementation((...details) => loggedErrors.push(details));
     jest.spyOn(console, 'warn').mockImplementation(() => {});
-    sessions.subscribe(({ open }) => open && expectedSteps.set(open.session.id, open.steps));
+    editor.subscribe(
+      ({ session, document }) => session && expectedDocuments.set(session.id, document),
+    );
     await sessions.getState().loadSessions();
-    const stopChecks = startStepChecks({ engine: nodeEngine.engine, sessionStore: sessions });
+    const stopChecks = startStepChecks({ engine: nodeEngine.engine, editorStore: editor });
     await runWalk();
     stopChecks();
     setWritesFailing(false);
@@ -109,21 +98,21 @@ describe(`a seeded walk of ${ACTION_COUNT} actions on the real engine and SQLite
     expect(loggedErrors).toEqual([]);
   });
 
-  it('drops no step without a confirmation', () => {
+  it('drops no step that the user did not remove', () => {
     expect(lostSteps).toEqual([]);
   });
 
   it('reloads to the same list of sessions', async () => {
-    const reloaded = await launchStore(openStorage());
+    const reloaded = (await launchTestApp(openStorage())).stores.sessions;
 
     expect(new Set(reloaded.getState().summaries)).toEqual(new Set(sessions.getState().summaries));
   });
 
-  it('reloads to the same steps', async () => {
+  it('reloads to the same documents', async () => {
     const storage = openStorage();
 
-    for (const [sessionId, steps] of expectedSteps) {
-      expect((await storage.readSession(sessionId))?.steps).toEqual(steps);
+    for (const [sessionId, document] of expectedDocuments) {
+      expect((await storage.readSession(sessionId))?.document).toEqual(document);
     }
   });
 });

@@ -5,6 +5,7 @@ import { createBlankSnapshot } from '../../src/lib/document/sessionRecord';
 import { createStep, TYPED_LINE, type ChangeContext } from '../../src/lib/document/step';
 import { insertSteps } from '../../src/lib/document/stepChanges';
 import { parseSource } from '../../src/lib/expression/parseSource';
+import type { SessionSeed } from '../../src/services/store/session/sessionState';
 
 export const CHANGE_CONTEXT: ChangeContext = {
   timestamp: '2027-01-01T00:00:00.000Z',
@@ -35,4 +36,8 @@ export function createSnapshot(...problems: (readonly LineFixture[])[]): Snapsho
     }),
   );
   return insertSteps(createBlankSnapshot(CHANGE_CONTEXT), steps);
+}
+
+export function createSeed(title: string, ...problems: (readonly LineFixture[])[]): SessionSeed {
+  return { title, createSnapshot: () => createSnapshot(...problems) };
 }

@@ -4,7 +4,7 @@ import type { Services } from '../../src/services/services';
 import { createAppStores, type AppStores } from '../../src/services/store/appStores';
 import { createFakeEngine } from './fakeEngine';
 import { createMemoryStorage } from './memoryStorage';
-import { createSnapshot, type LineFixture } from './sessionFixtures';
+import { createSeed, type LineFixture } from './sessionFixtures';
 
 export interface TestApp {
   readonly services: Services;
@@ -33,11 +33,17 @@ export function createTestApp(overrides: Partial<Services> = {}): TestApp {
   return { services, stores: createAppStores(services) };
 }
 
+/** Creates a test app on `storage`, and loads its list as the app does at launch. */
+export async function launchTestApp(storage: Services['storage']): Promise<TestApp> {
+  const app = createTestApp({ storage });
+  await app.stores.sessions.getState().loadSessions();
+  return app;
+}
+
 /** Creates a test app whose open session has a problem for each list of lines. */
 export function openTestPage(problems: LineFixture[][], overrides?: Partial<Services>): TestApp {
   const app = createTestApp(overrides);
-  const seed = { title: 'Session 1', createSnapshot: () => createSnapshot(...problems) };
-  app.stores.sessions.getState().createSession(seed);
+  app.stores.sessions.getState().createSession(createSeed('Session 1', ...problems));
   return app;
 }
 

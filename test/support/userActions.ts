@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { changeOperator } from '../../src/lib/edits/changeOperator';
 import { listMoves } from '../../src/lib/edits/moves';
 import { getOperator } from '../../src/lib/edits/operators';
@@ -7,6 +8,7 @@ import { getTypeMenu, listTransforms } from '../../src/lib/operations/catalog';
 import type { OperationTarget } from '../../src/lib/operations/operation';
 import { createOperationTask, SHOW_STEPS_TASK } from '../../src/services/algebra/algebraTask';
 import type { AppStores } from '../../src/services/store/appStores';
+import type { EditorAction } from '../../src/services/store/editorStore';
 import { getOperationTarget } from '../../src/services/store/operationTarget';
 import { createScalar } from './symbolFixtures';
 
@@ -15,6 +17,7 @@ export type Picker = <Item>(items: readonly Item[]) => Item;
 /** One user action in the Editor, through the store calls that the components make. */
 type UserAction = (stores: AppStores, pick: Picker, target: OperationTarget) => unknown;
 
+const MAX_PICKS_PER_ACTION = 12;
 const TYPED_LINES = [
   'x^2 + 6x + 5 = 0',
   '(x^2 - 1)/(x - 1)',
@@ -29,67 +32,104 @@ const TYPED_LINES = [
 ];
 const TYPED_PARTS = ['y', '2', 'a + b', '-1', 'sqrt(', ')', '= 1'];
 
-export function getTarget({ sessions, editor }: AppStores): OperationTarget | null {
-  return getOperationTarget(sessions.getState(), editor.getState());
+export function getTarget({ editor }: AppStores): OperationTarget | null {
+  return getOperationTarget(editor.getState());
 }
 
-function endTyping({ typing, sessions }: AppStores): void {
-  const isAwaitingConfirmation = () => sessions.getState().pendingCommit !== null;
-  if (!typing.getState().finishTyping() && !isAwaitingConfirmation()) {
-    typing.getState().discardText();
-    typing.getState().closeKeyboard();
-  }
+function dispatch({ editor }: AppStores, action: EditorAction): boolean {
+  return editor.getState().dispatch(action);
 }
 
-const typeLine: UserAction = (stores, pick) => {
-  stores.typing.getState().changeSourceText(pick(TYPED_LINES));
-  endTyping(stores);
-};
+function endTyping(stores: AppStores): void {
+  const isEnded = dispatch(stores, { type: 'submitTyping' });
+  if (!isEnded && !stores.editor.getState().question) dispatch(stores, { type: 'discardTyping' });
+}
+
+function typeAfter(action: EditorAction): UserAction {
+  return (stores, pick) => {
+    dispatch(stores, action);
+    dispatch(stores, { type: 'changeSourceText', text: pick(TYPED_LINES) });
+    endTyping(stores);
+  };
+}
+
+const typeLine = typeAfter({ type: 'startSourceTyping' });
+const typeNextLine = typeAfter({ type: 'nextLine' });
+const typeNewProblem = typeAfter({ type: 'newProblem' });
+const correctLine = typeAfter({ type: 'correctLine' });
 
 const typeOverSelection: UserAction = (stores, pick) => {
-  stores.typing.getState().pressKey({ kind: 'text', text: pick(TYPED_PARTS) });
+  dispatch(stores, { type: 'pressKey', command: { kind: 'text', text: pick(TYPED_PARTS) } });
   endTyping(stores);
 };
 
-const selectPart: UserAction = ({ editor }, pick, { root }) =>
-  editor.getState().select({ path: pick(listPaths(root)) });
+const selectPart: UserAction = (stores, pick, { root }) =>
+  dispatch(stores, { type: 'select', selection: { path: pick(listPaths(root)) } });
 
-const deletePart: UserAction = ({ editor }) => editor.getState().deleteSelection();
+const deletePart: UserAction = (stores) => dispatch(stores, { type: 'deleteSelection' });
 
-const unwrapPart: UserAction = ({ editor }, _pick, { root, selection }) =>
-  selection && editor.getState().applyEdit(unwrapSelection(root, selection));
+const unwrapPart: UserAction = (stores, _pick, { root, selection }) =>
+  selection && dispatch(stores, { type: 'applyEdit', result: unwrapSelection(root, selection) });
 
-const replaceOperator: UserAction = ({ editor }, pick, { root }) => {
+const replaceOperator: UserAction = (stores, pick, { root }) => {
   const position = { path: pick(listPaths(root)), index: 1 };
   if (!getOperator(root, position)) return;
-  editor
-    .getState()
-    .applyEdit(changeOperator(root, position, pick(['+', '*', '-', '/', '='] as const)));
+  const result = changeOperator(root, position, pick(['+', '*', '-', '/', '='] as const));
+  dispatch(stores, { type: 'applyEdit', result });
 };
 
-const movePart: UserAction = ({ editor }, pick, { root, selection, symbols }) => {
+const movePart: UserAction = (stores, pick, { root, selection, symbols }) => {
   const moves = listMoves(root, selection, symbols);
-  if (moves.length > 0) editor.getState().applyEdit(pick(moves).result);
+  if (moves.length > 0) dispatch(stores, { type: 'applyEdit', result: pick(moves).result });
 };
 
-const copyPart: UserAction = ({ typing }) => typing.getState().copySelection();
+const copyPart: UserAction = ({ editor }) => editor.getState().copySelection();
 
 const pastePart: UserAction = async (stores) => {
-  await stores.typing.getState().paste();
+  await stores.editor.getState().paste();
   endTyping(stores);
 };
 
-const undoStep: UserAction = ({ sessions }) => sessions.getState().undo();
+const pickStepId = ({ editor }: AppStores, pick: Picker): string =>
+  pick(editor.getState().document.steps).id;
 
-const redoStep: UserAction = ({ sessions }) => sessions.getState().redo();
+const goToLine: UserAction = (stores, pick) =>
+  dispatch(stores, { type: 'goToStep', stepId: pickStepId(stores, pick) });
 
-const declareSymbol: UserAction = ({ sessions }, pick) =>
-  sessions
-    .getState()
-    .saveSymbol(createScalar(pick(['x', 'y']), pick(['positive', 'integer'] as const)));
+const changeStructure: UserAction = (stores, pick) => {
+  const stepId = pickStepId(stores, pick);
+  const text = pick(['', 'Half of $b$', 'Two\nlines']);
+  const actions: EditorAction[] = [
+    { type: 'setNote', stepId, text },
+    { type: 'setLabel', stepId, text },
+    { type: 'setProblemTitle', stepId, text },
+    { type: 'startProblemAt', stepId },
+    { type: 'joinProblem', stepId },
+    { type: 'useInNewProblem', stepId },
+    { type: 'markIntentional', stepId, isIntentional: true },
+    { type: 'moveProblem', stepId, offset: pick([-1, 1] as const) },
+    { type: 'setAngleUnit', angleUnit: pick(['radians', 'degrees'] as const) },
+    { type: 'setPractice', isPractice: pick([true, false]) },
+  ];
+  dispatch(stores, pick(actions));
+};
 
-const deleteSymbol: UserAction = ({ sessions }, pick) =>
-  sessions.getState().deleteSymbol(pick(['x', 'y']));
+const deleteLines: UserAction = (stores, pick) => {
+  const type = pick(['deleteLine', 'deleteLine', 'replaceLineAbove', 'deleteProblem'] as const);
+  dispatch(stores, { type, stepId: pickStepId(stores, pick) });
+};
+
+const undoChange: UserAction = (stores) => dispatch(stores, { type: 'undo' });
+
+const redoChange: UserAction = (stores) => dispatch(stores, { type: 'redo' });
+
+const declareSymbol: UserAction = (stores, pick) => {
+  const symbol = createScalar(pick(['x', 'y']), pick(['positive', 'integer'] as const));
+  dispatch(stores, { type: 'saveSymbol', symbol });
+};
+
+const deleteSymbol: UserAction = (stores, pick) =>
+  dispatch(stores, { type: 'deleteSymbol', name: pick(['x', 'y']) });
 
 const toggleUnevaluated: UserAction = ({ algebra }) => algebra.getState().toggleUnevaluated();
 
@@ -102,11 +142,38 @@ export const applyOperation: UserAction = ({ algebra }, pick, target) => {
     .runTask(createOperationTask({ label, operationId: id, parameters: {} }));
 };
 
-/** A repeated entry is more likely to be picked. */
-export const EDITOR_ACTIONS: readonly UserAction[] = [
-  ...[typeLine, typeLine, typeOverSelection, typeOverSelection],
-  ...[selectPart, selectPart, selectPart, selectPart],
+/** Answers the open question, if there is one. True if the user agreed to drop later lines. */
+export function answerQuestion(stores: AppStores, pick: Picker): boolean {
+  const kind = stores.editor.getState().question?.kind;
+  const answer = pick(['insertBelow', 'correctLine', 'discardRest', null] as const);
+  if (kind === 'conditions') {
+    dispatch(stores, { type: 'answerConditions', doConditionsHold: pick([true, false]) });
+  } else if (kind && answer) {
+    dispatch(stores, { type: 'answerEarlierLine', answer });
+  } else if (kind) {
+    dispatch(stores, { type: 'discardTyping' });
+  }
+  return kind === 'earlierLine' && answer === 'discardRest';
+}
+
+/** The actions by which the user asks for lines to go. */
+export const REMOVING_ACTIONS: readonly UserAction[] = [deleteLines, undoChange, redoChange];
+
+/** The actions that need no engine. A repeated entry is more likely to be picked. */
+export const PAGE_ACTIONS: readonly UserAction[] = [
+  ...[typeLine, typeNextLine, typeNextLine, typeNewProblem, correctLine],
+  ...[typeOverSelection, typeOverSelection, selectPart, selectPart, selectPart, selectPart],
   ...[deletePart, unwrapPart, replaceOperator, movePart, copyPart, pastePart],
-  ...[undoStep, redoStep, declareSymbol, deleteSymbol, toggleUnevaluated, showSteps],
-  ...[applyOperation, applyOperation, applyOperation, applyOperation],
+  ...[goToLine, changeStructure, changeStructure, declareSymbol, deleteSymbol],
+  ...REMOVING_ACTIONS,
 ];
+
+export const EDITOR_ACTIONS: readonly UserAction[] = [
+  ...PAGE_ACTIONS,
+  ...[toggleUnevaluated, showSteps, applyOperation, applyOperation, applyOperation, applyOperation],
+];
+
+export function createPicker(seed: number): Picker {
+  const values = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: MAX_PICKS_PER_ACTION });
+  return (items) => items[values.pop()! % items.length]!;
+}

@@ -4,7 +4,8 @@ import { openTestSession } from '../../../test/support/testApp';
 import { ExportSheet } from './ExportSheet';
 
 function renderSheet(app = openTestSession(['a/b + c'])) {
-  return renderWithServices(<ExportSheet isVisible onClose={() => {}} />, app);
+  app.stores.editor.getState().dispatch({ type: 'openSheet', sheet: 'export' });
+  return renderWithServices(<ExportSheet />, app);
 }
 
 const pressOption = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
@@ -29,14 +30,12 @@ it.each([
 });
 
 it('stays open after sharing', async () => {
-  const onClose = jest.fn();
-  const app = openTestSession(['x']);
-  renderWithServices(<ExportSheet isVisible onClose={onClose} />, app);
+  const app = renderSheet();
 
   pressOption('Script (.py)');
 
   await waitFor(() => expect(app.services.sharing.shareFile).toHaveBeenCalled());
-  expect(onClose).not.toHaveBeenCalled();
+  expect(app.stores.editor.getState().sheet).toBe('export');
 });
 
 it('shows an error if the file cannot be written', async () => {
@@ -51,7 +50,7 @@ it('shows an error if the file cannot be written', async () => {
 
 it('copies only the selection as LaTeX', async () => {
   const { services, stores } = renderSheet();
-  act(() => stores.editor.getState().select({ path: '0' }));
+  act(() => void stores.editor.getState().dispatch({ type: 'select', selection: { path: '0' } }));
 
   pressOption('Copy the selection');
 

@@ -3,7 +3,6 @@ import { createFakeEngine, createTransformResponse } from '../../../test/support
 import { createTarget } from '../../../test/support/operationCases';
 import { renderWithServices } from '../../../test/support/renderWithServices';
 import { openTestSession } from '../../../test/support/testApp';
-import { getCurrentStep } from '../../services/store/sessionStore';
 import { SearchPanel } from './SearchPanel';
 
 // With no layout, FlashList would mount a row for every function.
@@ -43,7 +42,7 @@ describe('SearchPanel', () => {
     pressButton('Run');
 
     await waitFor(() => expect(onClose).toHaveBeenCalled());
-    expect(getCurrentStep(app.stores.sessions.getState())?.source).toBe('10');
+    expect(app.stores.editor.getState().line.step.source).toBe('10');
   });
 
   it('shows the advanced options only on request', async () => {

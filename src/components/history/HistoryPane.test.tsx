@@ -16,7 +16,7 @@ it('opens the slideshow of the open session', () => {
 
   fireEvent.press(getPlayButton());
 
-  const sessionId = stores.sessions.getState().open?.session.id;
+  const sessionId = stores.editor.getState().session?.id;
   expect(router.navigate).toHaveBeenCalledWith(`/session/${sessionId}/slideshow`);
 });
 

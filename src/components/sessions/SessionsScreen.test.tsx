@@ -36,9 +36,7 @@ it('opens a new session from the empty state', async () => {
 
   await pressButton('New session');
 
-  expect(router.push).toHaveBeenCalledWith(
-    `/session/${stores.sessions.getState().open?.session.id}`,
-  );
+  expect(router.push).toHaveBeenCalledWith(`/session/${stores.editor.getState().session?.id}`);
 });
 
 it('updates the last-edited time while the list is shown', async () => {
@@ -46,7 +44,7 @@ it('updates the last-edited time while the list is shown', async () => {
 
   await act(() => jest.advanceTimersByTimeAsync(3 * 60_000));
 
-  expect(screen.getByText('3 minutes ago · 2 steps')).toBeTruthy();
+  expect(screen.getByText('3 minutes ago · 1 step')).toBeTruthy();
 });
 
 it('keeps the Rename dialog open for an empty title', async () => {
@@ -67,11 +65,13 @@ it('lists a new step only after it is stored', async () => {
     .spyOn(storage, 'applyWrites')
     .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 500)));
 
-  await act(async () => stores.sessions.getState().commitSteps([createDraft('y')]));
-  expect(screen.queryByText(/3 steps/)).toBeNull();
+  await act(async () =>
+    stores.editor.getState().dispatch({ type: 'commitDrafts', drafts: [createDraft('y')] }),
+  );
+  expect(screen.queryByText(/2 steps/)).toBeNull();
 
   await act(() => jest.advanceTimersByTimeAsync(500));
-  expect(screen.getByText(/3 steps/)).toBeTruthy();
+  expect(screen.getByText(/2 steps/)).toBeTruthy();
 });
 
 it('lists an unsaved session under the save error', async () => {

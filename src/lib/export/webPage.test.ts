@@ -4,6 +4,10 @@ import { createScalar } from '../../../test/support/symbolFixtures';
 import type { StepDraft } from '../derivation/model';
 import { parseSource } from '../expression/parseSource';
 import { speakExpression } from '../speech/speakExpression';
+import { createSnapshot } from '../../../test/support/sessionFixtures';
+import type { Step } from '../document/document';
+import { createDerivation } from '../page/derivation';
+import { createPage } from '../page/page';
 import { generateWebPage } from './webPage';
 
 const QUADRATIC_FORMULA_DRAFTS = [
@@ -62,9 +66,27 @@ it('keeps markup in a title or label as text', () => {
   );
 });
 
+function renderSteps(fields: Partial<Step>): string {
+  const { document } = createSnapshot(['x']);
+  const steps = document.steps.map((step, index) => (index === 1 ? { ...step, ...fields } : step));
+  const page = createPage({ ...document, steps }, new Map());
+  return [...generateWebPage(createDerivation('Title', page))].join('');
+}
+
 it('shows an unreadable step as text', () => {
-  const { title, steps } = createDerivation('Title', []);
-  const damagedSteps = steps.map((step) => ({ ...step, source: '<b>(' }));
-  const page = [...generateWebPage({ title, steps: damagedSteps })].join('');
-  expect(page).toContain('<code>&lt;b&gt;(</code>');
+  expect(renderSteps({ source: '<b>(' })).toContain('<code>&lt;b&gt;(</code>');
+});
+
+it('shows a note as text, with its mathematics typeset', () => {
+  expect(renderSteps({ note: '<b>Use $y^2$' })).toContain(
+    '&lt;b&gt;Use <svg role="img" aria-label="y squared"',
+  );
+});
+
+it('shows the title of a problem as text', () => {
+  expect(renderSteps({ heading: { kind: 'problem', title: '<i>' } })).toContain('>&lt;i&gt;</h2>');
+});
+
+it('leaves out "Start"', () => {
+  expect(renderSteps({})).not.toContain('Start');
 });

@@ -1,5 +1,5 @@
+import { createSourceDerivation } from '../../../test/support/derivationFixtures';
 import { createFakeEngine } from '../../../test/support/fakeEngine';
-import type { Derivation, Step } from '../../lib/derivation/model';
 import { parseSource } from '../../lib/expression/parseSource';
 import { createRequestId, type EngineOp, type EngineRequest } from './protocol';
 
@@ -7,25 +7,7 @@ function createRequest<Op extends EngineOp>(op: Op, args: EngineRequest<Op>['arg
   return { id: createRequestId(), op, args, symbols: [], evaluate: true };
 }
 
-function createStep(index: number): Step {
-  return {
-    id: `step-${index}`,
-    sessionId: 'session',
-    index,
-    source: `x + ${index}`,
-    label: 'Type',
-    createdAt: '2027-01-01T00:00:00.000Z',
-    diffRemoved: [],
-    diffAdded: [],
-    unevaluated: false,
-    operation: { name: 'type', claimsEquivalence: true },
-    conditions: [],
-    symbols: [],
-    verdict: null,
-  };
-}
-
-const derivation: Derivation = { title: 'Sums', steps: [0, 1, 2, 3].map(createStep) };
+const derivation = createSourceDerivation('Sums', ['x + 1', 'x + 2', 'x + 3']);
 
 /** Makes every chunk of an export outlast its time slice. */
 function mockSlowClock() {

@@ -108,7 +108,14 @@ const unfinishedWorkSchema = createJsonSchema(
 );
 
 const comparisonSchema = createJsonSchema(
-  v.looseObject({ status: v.picklist(['checked', 'implied', 'differs', 'undecided', 'none']) }),
+  v.variant('status', [
+    v.looseObject({
+      status: v.picklist(['checked', 'implied']),
+      provisos: v.array(v.looseObject({})),
+    }),
+    v.looseObject({ status: v.literal('differs'), evidence: v.looseObject({}) }),
+    v.object({ status: v.picklist(['undecided', 'none']) }),
+  ]),
 );
 
 /**

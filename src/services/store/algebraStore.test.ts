@@ -4,7 +4,7 @@ import {
   createTransformResponse,
   type CannedRequest,
 } from '../../../test/support/fakeEngine';
-import { createDraft, listOpenSources } from '../../../test/support/sessionFixtures';
+import { createDraft } from '../../../test/support/sessionFixtures';
 import { openTestSession } from '../../../test/support/testApp';
 import { createOperationTask, createPreviewedTask } from '../algebra/algebraTask';
 import type { AppStores } from './appStores';
@@ -23,37 +23,41 @@ function openSession(canned: Partial<CannedRequest> = {}, source = SOURCE) {
   return openTestSession([source], { engine }).stores;
 }
 
+function listSources(editor: AppStores['editor']) {
+  return editor.getState().document.steps.map(({ source }) => source);
+}
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('runTask', () => {
   it('adds a step that is labelled with the transform', async () => {
-    const { algebra, sessions } = openSession();
+    const { algebra, editor } = openSession();
 
     await algebra.getState().runTask(FACTOR);
 
-    expect(sessions.getState().open?.steps.at(-1)).toMatchObject({
+    expect(editor.getState().document.steps.at(-1)).toMatchObject({
       source: '(x + 1)**2',
       label: 'Factor',
     });
   });
 
   it('replaces only the selection', async () => {
-    const { algebra, editor, sessions } = openSession({}, `${SOURCE} = -5 + 9`);
-    editor.getState().select({ path: '0' });
+    const { algebra, editor } = openSession({}, `${SOURCE} = -5 + 9`);
+    editor.getState().dispatch({ type: 'select', selection: { path: '0' } });
 
     await algebra.getState().runTask(FACTOR);
 
-    expect(listOpenSources(sessions)?.at(-1)).toBe('(x + 1)**2 = -5 + 9');
+    expect(listSources(editor).at(-1)).toBe('(x + 1)**2 = -5 + 9');
   });
 
   it('shows a refusal and adds no step', async () => {
-    const { algebra, editor, sessions } = openSession({ response: { ok: false, error: 'No' } });
+    const { algebra, editor } = openSession({ response: { ok: false, error: 'No' } });
 
     await algebra.getState().runTask(FACTOR);
 
     expect(editor.getState().notice).toMatchObject({ tone: 'error', message: 'No' });
-    expect(listOpenSources(sessions)).toEqual(['0', SOURCE]);
+    expect(listSources(editor)).toEqual(['0', SOURCE]);
   });
 
   it('shows the timeout message after 30 seconds', async () => {
@@ -66,13 +70,13 @@ describe('runTask', () => {
   });
 
   it('drops a result that arrives after the step has changed', async () => {
-    const { algebra, sessions } = openSession({ delayMs: 1000 });
+    const { algebra, editor } = openSession({ delayMs: 1000 });
 
     void algebra.getState().runTask(FACTOR);
-    sessions.getState().commitSteps([createDraft('y')]);
+    editor.getState().dispatch({ type: 'commitDrafts', drafts: [createDraft('y')] });
     await jest.advanceTimersByTimeAsync(1000);
 
-    expect(listOpenSources(sessions)).toEqual(['0', SOURCE, 'y']);
+    expect(listSources(editor)).toEqual(['0', SOURCE, 'y']);
   });
 
   it('turns Unevaluated off after one use', async () => {
@@ -96,33 +100,38 @@ describe('runTask', () => {
 
 describe('typing during a task', () => {
   it('cancels the task, so that the typed text cannot overwrite its result', async () => {
-    const { algebra, sessions, typing } = openSession({ delayMs: 100 });
+    const { algebra, editor } = openSession({ delayMs: 100 });
 
     void algebra.getState().runTask(FACTOR);
-    typing.getState().changeSourceText(`${SOURCE} + y`);
+    editor.getState().dispatch({ type: 'changeSourceText', text: `${SOURCE} + y` });
     await jest.advanceTimersByTimeAsync(1000);
 
-    expect(listOpenSources(sessions)).toEqual(['0', SOURCE, `${SOURCE} + y`]);
+    expect(listSources(editor)).toEqual(['0', SOURCE, `${SOURCE} + y`]);
   });
 
   it('withdraws the follow-up of an earlier task', () => {
-    const { editor, typing } = openSession();
+    const { editor } = openSession();
     const action = { label: 'Solve over the complex numbers', onPress: jest.fn() };
-    editor.getState().showNotice({ tone: 'info', message: 'No real solution', action });
+    editor
+      .getState()
+      .dispatch({
+        type: 'showNotice',
+        notice: { tone: 'info', message: 'No real solution', action },
+      });
 
-    typing.getState().changeSourceText(`${SOURCE})`);
+    editor.getState().dispatch({ type: 'changeSourceText', text: `${SOURCE})` });
 
     expect(editor.getState().notice).toBeNull();
   });
 
   it('keeps the task if the keyboard opens and nothing is typed', async () => {
-    const { algebra, sessions, typing } = openSession({ delayMs: 100 });
+    const { algebra, editor } = openSession({ delayMs: 100 });
 
     void algebra.getState().runTask(FACTOR);
-    typing.getState().startTyping();
+    editor.getState().dispatch({ type: 'startTyping' });
     await jest.advanceTimersByTimeAsync(1000);
 
-    expect(listOpenSources(sessions)).toEqual(['0', SOURCE, '(x + 1)**2']);
+    expect(listSources(editor)).toEqual(['0', SOURCE, '(x + 1)**2']);
   });
 });
 
@@ -140,8 +149,8 @@ describe('cancelTask', () => {
 });
 
 describe('a previewed task', () => {
-  function createPreview({ sessions, editor }: AppStores, resultSource: string) {
-    const target = getOperationTarget(sessions.getState(), editor.getState())!;
+  function createPreview({ editor }: AppStores, resultSource: string) {
+    const target = getOperationTarget(editor.getState())!;
     const draft = createDraft(resultSource);
     const outcome = {
       status: 'changed',
@@ -157,16 +166,16 @@ describe('a previewed task', () => {
 
     await stores.algebra.getState().runTask(createPreview(stores, 'x*(x + 1)'));
 
-    expect(listOpenSources(stores.sessions)?.at(-1)).toBe('x*(x + 1)');
+    expect(listSources(stores.editor).at(-1)).toBe('x*(x + 1)');
   });
 
   it('runs again if the formula has changed since the preview', async () => {
     const stores = openSession({}, 'x**2 + x');
     const task = createPreview(stores, 'x*(x + 1)');
-    stores.sessions.getState().commitSteps([createDraft(SOURCE)]);
+    stores.editor.getState().dispatch({ type: 'commitDrafts', drafts: [createDraft(SOURCE)] });
 
     await stores.algebra.getState().runTask(task);
 
-    expect(listOpenSources(stores.sessions)?.at(-1)).toBe('(x + 1)**2');
+    expect(listSources(stores.editor).at(-1)).toBe('(x + 1)**2');
   });
 });

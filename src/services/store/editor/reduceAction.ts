@@ -64,7 +64,7 @@ export function getRecord(state: EditorData): SessionRecord | null {
 
 function enterPage(state: EditorData, context: EditorContext): EditorData {
   const awaitsFormula = state.document.steps.length === 1 || isEmptyStep(getCurrentStep(state));
-  return awaitsFormula && !state.typing ? startTyping(state, context) : state;
+  return state.session && awaitsFormula && !state.typing ? startTyping(state, context) : state;
 }
 
 function leavePage(state: EditorData, context: EditorContext): EditorData {

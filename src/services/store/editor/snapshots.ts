@@ -65,6 +65,7 @@ export function undo(state: EditorData): EditorData {
   if (!snapshot) return state;
   return {
     ...showSnapshot(state, snapshot),
+    isChangeAnimated: true,
     undoStack: state.undoStack.slice(0, -1),
     redoStack: [...state.redoStack, getSnapshot(state)],
   };
@@ -75,6 +76,7 @@ export function redo(state: EditorData): EditorData {
   if (!snapshot) return state;
   return {
     ...showSnapshot(state, snapshot),
+    isChangeAnimated: true,
     undoStack: [...state.undoStack, getSnapshot(state)],
     redoStack: state.redoStack.slice(0, -1),
   };

@@ -1,10 +1,11 @@
 import { createMemoryStorage } from '../../../../test/support/memoryStorage';
+import { createDraft, createSeed } from '../../../../test/support/sessionFixtures';
 import {
-  createDraft,
-  launchStore,
-  listOpenSources,
+  launchTestApp,
+  listSources,
   listTitles,
-} from '../../../../test/support/sessionFixtures';
+  restartApp,
+} from '../../../../test/support/testApp';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -12,101 +13,123 @@ afterEach(() => jest.useRealTimers());
 /** Stores a session for each title, a second apart, and relaunches with none of them open. */
 async function launchWithSessions(...titles: string[]) {
   const storage = createMemoryStorage();
-  const firstLaunch = (await launchStore(storage)).getState();
+  const firstLaunch = (await launchTestApp(storage)).stores.sessions.getState();
   const ids = titles.map((title) => {
-    const id = firstLaunch.createSession({ title, drafts: [createDraft(title.toLowerCase())] });
+    const id = firstLaunch.createSession(createSeed(title, [title.toLowerCase()]));
     jest.advanceTimersByTime(1000);
     return id;
   });
   await firstLaunch.flushWrites();
-  const store = await launchStore(storage);
-  return { storage, store, actions: store.getState(), ids };
+  const app = await launchTestApp(storage);
+  const { sessions, editor } = app.stores;
+  return { app, sessions, editor, actions: sessions.getState(), ids };
 }
 
 it('starts a session with the step "0", labelled "Start"', async () => {
-  const store = await launchStore();
+  const { actions, editor } = await launchWithSessions();
 
-  store.getState().createSession();
+  actions.createSession();
 
-  expect(store.getState().open?.steps).toMatchObject([{ index: 0, source: '0', label: 'Start' }]);
+  expect(editor.getState().document.steps).toMatchObject([{ source: '0', label: 'Start' }]);
 });
 
 it('gives new sessions distinct titles', async () => {
-  const store = await launchStore();
+  const { app, actions } = await launchWithSessions();
 
-  store.getState().createSession();
-  store.getState().createSession();
+  actions.createSession();
+  actions.createSession();
 
-  expect(listTitles(store)).toEqual(['Session 2', 'Session 1']);
+  expect(listTitles(app)).toEqual(['Session 2', 'Session 1']);
+});
+
+it('starts a new session in Practice if the last switch turned it on', async () => {
+  const { app, actions, editor } = await launchWithSessions();
+  actions.createSession();
+  editor.getState().dispatch({ type: 'setPractice', isPractice: true });
+  const { stores } = await restartApp(app);
+
+  stores.sessions.getState().createSession();
+
+  expect(stores.editor.getState().document.isPractice).toBe(true);
 });
 
 it('lists the most recently edited session first', async () => {
-  const { store, actions, ids } = await launchWithSessions('A', 'B', 'C');
+  const { app, actions, editor, ids } = await launchWithSessions('A', 'B', 'C');
   await actions.openSession(ids[0]!);
 
-  actions.commitSteps([createDraft('x')]);
+  editor.getState().dispatch({ type: 'commitDrafts', drafts: [createDraft('x')] });
 
-  expect(listTitles(store)).toEqual(['A', 'C', 'B']);
+  expect(listTitles(app)).toEqual(['A', 'C', 'B']);
+});
+
+it('counts neither "Start" nor an empty line', async () => {
+  const { sessions, actions, editor, ids } = await launchWithSessions('A');
+  await actions.openSession(ids[0]!);
+
+  editor.getState().dispatch({ type: 'newProblem' });
+
+  expect(sessions.getState().summaries).toMatchObject([{ lineCount: 1, currentSource: 'a' }]);
 });
 
 it('keeps a session that is created while the list loads', async () => {
-  const { store, actions } = await launchWithSessions('A');
+  const { app, actions } = await launchWithSessions('A');
 
   const loading = actions.loadSessions();
   actions.createSession();
   await loading;
 
-  expect(listTitles(store)).toEqual(['Session 1', 'A']);
+  expect(listTitles(app)).toEqual(['Session 1', 'A']);
 });
 
 it('opens the session that was requested last', async () => {
-  const { store, actions, ids } = await launchWithSessions('A', 'B');
+  const { editor, actions, ids } = await launchWithSessions('A', 'B');
 
   await Promise.all(ids.map((id) => actions.openSession(id)));
 
-  expect(store.getState().open?.session.title).toBe('B');
+  expect(editor.getState().session?.title).toBe('B');
 });
 
 it('reports a session that does not exist', async () => {
-  const store = await launchStore();
+  const { sessions, actions } = await launchWithSessions();
 
-  await store.getState().openSession('missing');
+  await actions.openSession('missing');
 
-  expect(store.getState().openError).toBe('This session no longer exists.');
+  expect(sessions.getState().openError).toBe('This session no longer exists.');
 });
 
-it('renames a session that is not open', async () => {
-  const { storage, actions, ids } = await launchWithSessions('A');
+it.each([false, true])('renames a session whose being open is %s', async (isOpen) => {
+  const { app, actions, ids } = await launchWithSessions('A');
+  if (isOpen) await actions.openSession(ids[0]!);
 
   await actions.renameSession(ids[0]!, '  Week 3\nhomework ');
-  await actions.flushWrites();
 
-  expect(listTitles(await launchStore(storage))).toEqual(['Week 3 homework']);
+  expect(listTitles(await restartApp(app))).toEqual(['Week 3 homework']);
 });
 
 it('refuses an empty title', async () => {
-  const { store, actions, ids } = await launchWithSessions('A');
+  const { app, actions, ids } = await launchWithSessions('A');
 
   expect(await actions.renameSession(ids[0]!, ' ')).toBe('Enter a title');
-  expect(listTitles(store)).toEqual(['A']);
+  expect(listTitles(app)).toEqual(['A']);
 });
 
 it('makes a duplicate that is independent of the original', async () => {
-  const { store, actions, ids } = await launchWithSessions('A');
+  const { app, sessions, actions, ids } = await launchWithSessions('A');
   await actions.duplicateSession(ids[0]!);
 
   actions.deleteSession(ids[0]!);
   await actions.flushWrites();
-  await actions.openSession(store.getState().summaries[0]!.id);
+  await actions.openSession(sessions.getState().summaries[0]!.id);
 
-  expect(listTitles(store)).toEqual(['A copy']);
-  expect(listOpenSources(store)).toEqual(['0', 'a']);
+  expect(listTitles(app)).toEqual(['A copy']);
+  expect(listSources(app)).toEqual(['0', 'a']);
 });
 
 it('closes a session when it is deleted', async () => {
-  const store = await launchStore();
+  const { app, editor, actions } = await launchWithSessions();
 
-  store.getState().deleteSession(store.getState().createSession());
+  actions.deleteSession(actions.createSession());
 
-  expect(store.getState()).toMatchObject({ open: null, summaries: [] });
+  expect(editor.getState().session).toBeNull();
+  expect(listTitles(app)).toEqual([]);
 });
