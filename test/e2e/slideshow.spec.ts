@@ -1,9 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
-import { updateSession } from '../../src/lib/derivation/sessionRecord';
 import { getButton } from './support/app';
 import { createSeedRecord, openRecord, readStoredSession } from './support/seeding';
 
-const FIVE_STEPS = createSeedRecord('Lesson', ['x + x', '2*x', '2*x + 2', '2*(x + 1)']);
+const FIVE_STEPS = createSeedRecord('Lesson', ['x + x', '2*x', '2*x + 2', '2*(x + 1)', '2*(1 + x)']);
+
+function withSpeed(slideshowSecondsPerStep: number) {
+  return { ...FIVE_STEPS, session: { ...FIVE_STEPS.session, slideshowSecondsPerStep } };
+}
 
 async function playSlideshow(page: Page) {
   await getButton(page, 'History').tap();
@@ -11,7 +14,7 @@ async function playSlideshow(page: Page) {
 }
 
 async function openSlowSlideshow(page: Page) {
-  await openRecord(page, updateSession(FIVE_STEPS, { slideshowSecondsPerStep: 10 }));
+  await openRecord(page, withSpeed(10));
   await playSlideshow(page);
 }
 
@@ -21,14 +24,14 @@ async function expectSlide(page: Page, stepIndex: number) {
 
 test('acceptance: five steps at 1 s per step play in 5 s', async ({ page }) => {
   await page.clock.install();
-  await openRecord(page, updateSession(FIVE_STEPS, { slideshowSecondsPerStep: 1 }));
+  await openRecord(page, withSpeed(1));
   await playSlideshow(page);
   await expect(getButton(page, 'Play')).toBeVisible();
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
 
   await getButton(page, 'Play').tap();
 
-  for (let stepIndex = 0; stepIndex < 5; stepIndex += 1) {
+  for (let stepIndex = 1; stepIndex <= 5; stepIndex += 1) {
     await expectSlide(page, stepIndex);
     await page.clock.runFor(900);
     await expectSlide(page, stepIndex);
@@ -58,7 +61,7 @@ test('a swipe to the left shows the next step', async ({ page }) => {
   await page.mouse.move(100, 400, { steps: 8 });
   await page.mouse.up();
 
-  await expectSlide(page, 1);
+  await expectSlide(page, 2);
 });
 
 test('the controls fade while it plays, and return when it is paused', async ({ page }) => {

@@ -6,7 +6,7 @@ import { parseSource } from '../expression/parseSource';
 import { speakExpression } from '../speech/speakExpression';
 import { createSnapshot } from '../../../test/support/sessionFixtures';
 import type { Step } from '../document/document';
-import { createDerivation } from '../page/derivation';
+import { createDerivation as derivePage } from '../page/derivation';
 import { createPage } from '../page/page';
 import { generateWebPage } from './webPage';
 
@@ -70,7 +70,7 @@ function renderSteps(fields: Partial<Step>): string {
   const { document } = createSnapshot(['x']);
   const steps = document.steps.map((step, index) => (index === 1 ? { ...step, ...fields } : step));
   const page = createPage({ ...document, steps }, new Map());
-  return [...generateWebPage(createDerivation('Title', page))].join('');
+  return [...generateWebPage(derivePage('Title', page))].join('');
 }
 
 it('shows an unreadable step as text', () => {
