@@ -39,7 +39,9 @@ test('tapping a step restores it in the Editor', async ({ page }) => {
   await expectSource(page, 'a');
 });
 
-test('an edit from a restored step discards the later steps after a confirmation', async ({ page }) => {
+test('an edit from a restored step discards the later steps after a confirmation', async ({
+  page,
+}) => {
   await openRecord(page, { ...createSeedRecord('Proof', ['a', 'b', 'c']), currentIndex: 1 });
   await enterSource(page, 'z');
 

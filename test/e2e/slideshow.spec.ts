@@ -2,7 +2,13 @@ import { expect, test, type Page } from '@playwright/test';
 import { getButton } from './support/app';
 import { createSeedRecord, openRecord, readStoredSession } from './support/seeding';
 
-const FIVE_STEPS = createSeedRecord('Lesson', ['x + x', '2*x', '2*x + 2', '2*(x + 1)', '2*(1 + x)']);
+const FIVE_STEPS = createSeedRecord('Lesson', [
+  'x + x',
+  '2*x',
+  '2*x + 2',
+  '2*(x + 1)',
+  '2*(1 + x)',
+]);
 
 function withSpeed(slideshowSecondsPerStep: number) {
   return { ...FIVE_STEPS, session: { ...FIVE_STEPS.session, slideshowSecondsPerStep } };

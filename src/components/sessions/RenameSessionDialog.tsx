@@ -7,7 +7,7 @@ import { TextField } from '../ui/TextField';
 
 interface RenameSessionDialogProps {
   /** Null hides the dialog. */
-  session: Session | null;
+  session: Pick<Session, 'id' | 'title'> | null;
   onClose: () => void;
 }
 

@@ -1,10 +1,9 @@
 import { createDerivation } from '../../../test/support/derivationFixtures';
-import { createDraft } from '../../../test/support/sessionFixtures';
+import { createSnapshot, createDraft } from '../../../test/support/sessionFixtures';
 import { createScalar } from '../../../test/support/symbolFixtures';
 import type { StepDraft } from '../derivation/model';
 import { parseSource } from '../expression/parseSource';
 import { speakExpression } from '../speech/speakExpression';
-import { createSnapshot } from '../../../test/support/sessionFixtures';
 import type { Step } from '../document/document';
 import { createDerivation as derivePage } from '../page/derivation';
 import { createPage } from '../page/page';

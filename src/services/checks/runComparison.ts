@@ -10,6 +10,17 @@ import {
   MAX_BACKGROUND_ATTEMPT_COUNT,
 } from '../engine/protocol';
 
+/** The engine gives a status and a counterexample, and no provisos. */
+function completeResult(result: LineComparison): LineComparison {
+  if (result.status === 'checked' && !result.provisos)
+    return { ...result, provisos: [], reminder: null };
+  if ((result.status as string) === 'unrelated') return { status: 'none' };
+  if (!('counterexample' in result)) return result;
+  const point = result.counterexample as string | null;
+  const values = { previousValue: null, nextValue: null, wrongPart: null };
+  return { status: 'differs', evidence: { change: 'value', point, ...values } };
+}
+
 /**
  * Compares two formulas as background work of `engine`, in short attempts, each of which gets
  * further than the one before. Resolves to null if the engine is unavailable.
@@ -35,7 +46,7 @@ export async function runComparison(
       evaluate: true,
       deadlineMs,
     });
-    if (response.ok) return response.result;
+    if (response.ok) return completeResult(response.result);
     if (response.reason === 'unavailable') return null;
     if (response.reason !== 'deadline') break;
   }

@@ -112,12 +112,10 @@ describe('typing during a task', () => {
   it('withdraws the follow-up of an earlier task', () => {
     const { editor } = openSession();
     const action = { label: 'Solve over the complex numbers', onPress: jest.fn() };
-    editor
-      .getState()
-      .dispatch({
-        type: 'showNotice',
-        notice: { tone: 'info', message: 'No real solution', action },
-      });
+    editor.getState().dispatch({
+      type: 'showNotice',
+      notice: { tone: 'info', message: 'No real solution', action },
+    });
 
     editor.getState().dispatch({ type: 'changeSourceText', text: `${SOURCE})` });
 
