@@ -82,7 +82,7 @@ export function PageList({ metrics, visibleHeight }: PageListProps): ReactElemen
       keyboardShouldPersistTaps="always"
       contentContainerStyle={{ paddingBottom: metrics.reservedHeight }}
       renderItem={({ item }) => <View style={[styles.row, { width }]}>{renderRow(item)}</View>}
-      ListFooterComponent={GestureTip}
+      ListFooterComponent={<GestureTip />}
       ListFooterComponentStyle={[styles.row, { width }]}
       onLoad={reveal}
       onScroll={handleScroll}
