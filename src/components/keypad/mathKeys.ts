@@ -24,7 +24,7 @@ const DECIMAL_POINT_KEY = createTemplateKey('Decimal point', '.', { text: '.' })
 const COMMA_KEY: KeyDefinition = {
   label: 'Comma',
   face: { text: ',' },
-  command: { kind: 'text', text: ', ' },
+  command: { kind: 'text', text: ',' },
 };
 
 export const MATH_ROW_KEYS: readonly KeyDefinition[] = [

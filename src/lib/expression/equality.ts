@@ -5,6 +5,7 @@ import { getChildren } from './path';
 function getNodeAttributes(node: Expression): string {
   switch (node.kind) {
     case 'number':
+    case 'typedSign':
       return node.text;
     case 'string':
       return node.value;

@@ -14,7 +14,8 @@ export type LeafNode =
   | DependentVariableNode
   | ConstantNode
   | PlaceholderNode
-  | StringNode;
+  | StringNode
+  | TypedSignNode;
 
 export type CompoundNode =
   | GroupNode
@@ -35,7 +36,8 @@ export type CompoundNode =
   | IndexNode
   | ScaledNode
   | PrimedCallNode
-  | PrimedGroupNode;
+  | PrimedGroupNode
+  | TypedRowNode;
 
 export type Sign = '+' | '-' | '±' | '∓';
 
@@ -259,4 +261,16 @@ export interface PrimedGroupNode {
   readonly variable: string;
   readonly order: number;
   readonly children: readonly [Expression];
+}
+
+/** Typing that is not yet a formula, with its parts in the order typed. It is only ever drawn. */
+export interface TypedRowNode {
+  readonly kind: 'typedRow';
+  readonly children: readonly Expression[];
+}
+
+/** An operator, a bracket or unreadable characters in a `typedRow`. */
+export interface TypedSignNode {
+  readonly kind: 'typedSign';
+  readonly text: string;
 }

@@ -24,6 +24,7 @@ function getPrecedence(node: Expression): number {
     case 'quotient':
       return Precedence.product;
     case 'mixedNumber':
+    case 'typedRow':
       return Precedence.sum;
     case 'degrees':
     case 'percent':

@@ -114,7 +114,9 @@ function printNode(node: Expression, dialect: PythonDialect): string {
     case 'string':
       return `"${node.value}"`;
     case 'placeholder':
-      throw new TypeError('printPython: a placeholder has no Python form');
+    case 'typedRow':
+    case 'typedSign':
+      throw new TypeError(`printPython: a ${node.kind} has no Python form`);
     case 'relation':
       return printRelation(node, dialect);
     case 'system':

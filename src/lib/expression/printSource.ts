@@ -11,6 +11,7 @@ const SHADOWED_CONSTANTS = { e: 'exp(1)', i: 'sqrt(-1)' };
 function printLeaf(node: LeafNode, boundNames: readonly string[]): string {
   switch (node.kind) {
     case 'number':
+    case 'typedSign':
       return node.text;
     case 'mixedNumber':
       return `${node.whole} ${node.numerator}/${node.denominator}`;

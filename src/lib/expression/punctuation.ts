@@ -87,6 +87,8 @@ export function getPunctuation(node: CompoundNode): Punctuation {
       return getGridPunctuation(node.shape);
     case 'transpose':
       return createPunctuation('', '', '.T');
+    case 'typedRow':
+      return createPunctuation('', ' ', '');
     case 'degrees':
       return createPunctuation('', '', '°');
     case 'percent':

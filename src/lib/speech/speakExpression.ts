@@ -13,7 +13,7 @@ import { formatApproximation } from '../expression/rounding';
 import { speakApplication, speakCall } from './speakCall';
 import { speakMark, speakName } from './speakName';
 import { isSingleValue, speakBracketed, type Speaker } from './speaker';
-import { CONSTANT_WORDS, RELATION_WORDS, SIGN_WORDS } from './vocabulary';
+import { CONSTANT_WORDS, RELATION_WORDS, SIGN_WORDS, TYPED_SIGN_WORDS } from './vocabulary';
 
 const POWER_WORDS: ReadonlyMap<string, string> = new Map([
   ['2', 'squared'],
@@ -101,6 +101,10 @@ function speakNode(node: Expression): string {
       return `${node.prefix}${node.period} with ${node.period} repeating`;
     case 'approximation':
       return `approximately ${speakNumber(formatApproximation(node))}`;
+    case 'typedRow':
+      return node.children.map(speakNode).join(' ');
+    case 'typedSign':
+      return TYPED_SIGN_WORDS.get(node.text) ?? node.text;
     case 'degrees':
     case 'percent':
       return `${speakOperands(node).join()} ${node.kind}`;

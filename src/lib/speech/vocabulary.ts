@@ -16,6 +16,17 @@ export const RELATION_WORDS: Record<RelationOperator, string> = {
   '>=': 'is greater than or equal to',
 };
 
+export const TYPED_SIGN_WORDS: ReadonlyMap<string, string> = new Map(
+  Object.entries({
+    ...SIGN_WORDS,
+    ...RELATION_WORDS,
+    '*': 'times',
+    '(': 'open bracket',
+    ')': 'close bracket',
+    ',': 'comma',
+  }),
+);
+
 export const CONSTANT_WORDS: Record<ConstantName, string> = {
   pi: 'pi',
   e: 'e',

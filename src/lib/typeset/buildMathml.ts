@@ -17,6 +17,7 @@ import { buildProduct } from './notations/product';
 import { buildDisjunction, buildRelation, buildSystem, buildValue } from './notations/relation';
 import { buildDegrees, buildPercent } from './notations/scaled';
 import { buildSum } from './notations/sum';
+import { buildTypedRow, buildTypedSign } from './notations/typedRow';
 
 /** Returns a notation to use in place of the operand's own, or null to keep that one. */
 export type NotationOverride = (operand: Operand) => Notation | null;
@@ -94,6 +95,10 @@ function buildNotation(operand: Operand): Notation {
       return buildTranspose(operand);
     case 'index':
       return buildIndex(operand);
+    case 'typedRow':
+      return buildTypedRow(operand);
+    case 'typedSign':
+      return buildTypedSign(expression.text);
     case 'degrees':
       return buildDegrees(operand);
     case 'percent':

@@ -39,7 +39,9 @@ function deleteAtSlotStart(text: string, { template, slot, slotIndex }: SlotPosi
   const [content = '', ...otherContents] = template.slots.map((each) => getSlotContent(text, each));
   const wholeTemplate = selectRange(text, template);
   // Prefilled slots hold a name or one digit. Anything else is the user's, and takes a second press.
-  const holdsOtherInput = otherContents.some((other) => !/^([a-z]*|[01])$/.test(other));
+  const holdsOtherInput = otherContents.some(
+    (other) => !/^([a-z]*|‹.*›|[01]|10|True)$/.test(other),
+  );
   if (holdsOtherInput) return wholeTemplate;
   if (content === '') return deleteSelection(wholeTemplate);
   const unwrapped = insertOperand(wholeTemplate, content);

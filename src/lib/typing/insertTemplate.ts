@@ -1,5 +1,5 @@
-import { findTokenAfter, findTokenBefore, scanTokens, type Token } from './scanTokens';
-import { findSlot, isExponent, isFraction, listTemplates } from './templates';
+import { endsOperand, findTokenBefore, scanTokens } from './scanTokens';
+import { findSlot, isFraction, listTemplates } from './templates';
 import {
   createBufferWithCursor,
   getSelectedText,
@@ -12,10 +12,14 @@ import {
 const NAME_AT_END = /[A-Za-zΑ-ω](\w*[^\W_])?$/;
 const WORD_AT_START = /^[A-Za-z\d.Α-ω]/;
 
-/** Whether `left` and `right` would merge into one name or number (`x` and `2`, `2` and `e`). */
+/**
+ * Whether `left` and `right` would merge into one name or number (`x` and `2`, `2` and `e`), or
+ * read as a remainder (`5%` and `2`).
+ */
 function needsSpace(left: string, right: string): boolean {
   const leftEnd = left.slice(-32);
   if (/_\d+$/.test(leftEnd) && /^\d/.test(right)) return false;
+  if (leftEnd.endsWith('%')) return /^[\w.(Α-ω]/.test(right);
   if (NAME_AT_END.test(leftEnd)) return WORD_AT_START.test(right);
   return /[\d.]$/.test(leftEnd) && /^e/i.test(right);
 }
@@ -40,10 +44,6 @@ export function insertTemplate(buffer: TextBuffer, template: string): TextBuffer
   const { text, end } = insertOperand(buffer, template.slice(0, slotOffset) + content + suffix);
   const contentEnd = end - suffix.length;
   return selectRange(text, { start: contentEnd - content.length, end: contentEnd });
-}
-
-function endsOperand(token: Token | undefined): boolean {
-  return token?.kind === 'operand' || token?.kind === 'closer' || token?.kind === 'placeholder';
 }
 
 /** Selects the fraction that ends at the cursor, if there is one. */
@@ -71,13 +71,19 @@ export function insertPostfix(original: TextBuffer, suffix: string): TextBuffer 
   return insertTemplate(insertText(buffer, operand), suffix);
 }
 
+/** Whether the comma at `offset` groups the digits of a number: `1,000`. */
+function isThousandsSeparator(text: string, offset: number): boolean {
+  return /^\d,\d{3}(?!\d)/.test(text.slice(offset - 1, offset + 5));
+}
+
 /** The offset at which the term that ends at `offset` starts. */
 function findTermStart(text: string, offset: number): number {
   let depth = 0;
   let start = offset;
   for (const token of scanTokens(text.slice(0, offset)).reverse()) {
-    const isFactorOperator = /^[*/^]+$/.test(token.text);
-    if (depth === 0 && !endsOperand(token) && !isFactorOperator) break;
+    const isInTerm =
+      endsOperand(token) || /^[*/^]+$/.test(token.text) || isThousandsSeparator(text, token.start);
+    if (depth === 0 && !isInTerm) break;
     if (token.kind === 'closer') depth += 1;
     if (token.kind === 'opener') depth -= 1;
     start = token.start;
@@ -89,58 +95,12 @@ function findTermStart(text: string, offset: number): number {
 export function insertFraction(buffer: TextBuffer): TextBuffer {
   const { text, start, end } = buffer;
   const hasTerm = start === end && endsOperand(findTokenBefore(scanTokens(text), start));
-  const numerator = hasTerm ? { text, start: findTermStart(text, start), end } : buffer;
+  // After an extra closing bracket the search runs past the start of the slot.
+  const slotStart = findSlot(scanTokens(text), buffer)?.slot.start ?? 0;
+  const termStart = Math.min(Math.max(findTermStart(text, start), slotStart), start);
+  const numerator = hasTerm ? { text, start: termStart, end } : buffer;
   const fraction = insertTemplate(numerator, '{□}/{□}');
   if (getSelectedText(fraction) === PLACEHOLDER_TEXT) return fraction;
   const denominatorStart = fraction.end + '}/{'.length;
   return selectRange(fraction.text, { start: denominatorStart, end: denominatorStart + 1 });
-}
-
-/** Inserts a pair of brackets, or only the opening one in front of an operand. */
-export function openBracket(buffer: TextBuffer): TextBuffer {
-  const nextKind = findTokenAfter(scanTokens(buffer.text), buffer.end)?.kind;
-  const isBeforeOperand = nextKind === 'operand' || nextKind === 'opener';
-  return buffer.start === buffer.end && isBeforeOperand
-    ? insertText(buffer, '(')
-    : insertTemplate(buffer, '(□)');
-}
-
-function hasUnclosedBracket(text: string, opening: string, closing: string): boolean {
-  return text.split(opening).length > text.split(closing).length;
-}
-
-/** Whether the cursor is in an exponent or a fraction. */
-export function isInBraces({ text, start }: TextBuffer): boolean {
-  return hasUnclosedBracket(text.slice(0, start), '{', '}');
-}
-
-/** Moves past the enclosing round bracket, or inserts one if an opening bracket still needs it. */
-export function closeBracket(buffer: TextBuffer): TextBuffer {
-  const { text } = buffer;
-  const template = findSlot(scanTokens(text), buffer)?.template;
-  if (!template) return insertText(buffer, ')');
-  const afterTemplate = createBufferWithCursor(text, template.end);
-  if (template.opener.endsWith('{')) return closeBracket(afterTemplate);
-  const isBalanced = isInBraces(buffer) || !hasUnclosedBracket(text, '(', ')');
-  return isBalanced && template.opener.endsWith('(') ? afterTemplate : insertText(buffer, ')');
-}
-
-/**
- * Inserts an operator. At the end of an exponent a sign continues on the baseline, and a relation
- * leaves every completed template, because it can only be at the top level.
- */
-export function insertOperator(buffer: TextBuffer, operator: string): TextBuffer {
-  const { text, start, end } = buffer;
-  const tokens = scanTokens(text);
-  const position = findSlot(tokens, buffer);
-  const isAfterOperand = start === end && endsOperand(findTokenBefore(tokens, start));
-  if (!position || !isAfterOperand || end < position.slot.end) return insertText(buffer, operator);
-  const { template } = position;
-  const isComplete = !text.slice(end, template.end).includes(PLACEHOLDER_TEXT);
-  const leavesTemplate = /^[=<>]|^!=/.test(operator)
-    ? isComplete && template.opener !== 'Piecewise('
-    : operator !== '*' && isExponent(template);
-  return leavesTemplate
-    ? insertOperator(createBufferWithCursor(text, template.end), operator)
-    : insertText(buffer, operator);
 }

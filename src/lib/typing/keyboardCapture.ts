@@ -36,7 +36,10 @@ export function getTextCommands(state: CaptureState, text: string): KeyCommand[]
   }
   const deletions = repeatCommand({ kind: 'backspace' }, before.length - sharedLength);
   const insertion = after.slice(sharedLength);
-  return insertion === '' ? deletions : [...deletions, { kind: 'text', text: insertion }];
+  if (insertion === '') return deletions;
+  // A keyboard inserts one character or composes one word, so anything longer was pasted.
+  const isTyped = [...insertion].length === 1 || /^\w+ ?$/.test(insertion);
+  return [...deletions, { kind: isTyped ? 'text' : 'paste', text: insertion }];
 }
 
 /** The arrow keys that leave `lengthAfterCursor` characters after the field's cursor. */

@@ -6,14 +6,9 @@ import {
   PLACEHOLDER_TEXT,
   selectRange,
   type TextBuffer,
-  type TextRange,
 } from './textBuffer';
 
 export type Direction = 'left' | 'right';
-
-function isPlaceholder(text: string, { start, end }: TextRange): boolean {
-  return text.slice(start, end) === PLACEHOLDER_TEXT;
-}
 
 /** Puts the cursor at `offset`, or selects the placeholder that touches it. */
 export function snapCursor(text: string, offset: number): TextBuffer {
@@ -27,12 +22,7 @@ export function snapCursor(text: string, offset: number): TextBuffer {
 function leaveSlot(text: string, position: SlotPosition, direction: Direction): TextBuffer {
   const { template, slotIndex } = position;
   const isRight = direction === 'right';
-  const nextSlots = isRight
-    ? template.slots.slice(slotIndex + 1)
-    : template.slots.slice(0, slotIndex).reverse();
-  // Moving right passes over prefilled slots, such as the variable of an integral.
-  const emptySlot = isRight ? nextSlots.find((slot) => isPlaceholder(text, slot)) : undefined;
-  const slot = emptySlot ?? nextSlots[0];
+  const slot = template.slots[slotIndex + (isRight ? 1 : -1)];
   if (!slot) return snapCursor(text, isRight ? template.end : template.start);
   const isSingleArgument =
     template.opener !== '{' && scanTokens(text.slice(slot.start, slot.end)).length === 1;

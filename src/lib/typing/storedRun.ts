@@ -2,6 +2,7 @@ import type { SymbolDefinition } from '../derivation/model';
 import { parseStoredSource } from '../derivation/stepExpression';
 import type { TextLocation } from '../document/sessionRecord';
 import { printSource } from '../expression/printSource';
+import type { AngleUnit } from '../input/parseInput';
 import { createBufferWithCursor } from './textBuffer';
 import { createRun, type TypingRun } from './typingRun';
 import { isWholeFormula } from './typingTarget';
@@ -16,8 +17,9 @@ export function restoreRun(
   text: string,
   { source, target }: TextLocation,
   symbols: readonly SymbolDefinition[],
+  angleUnit?: AngleUnit,
 ): TypingRun | null {
   const base = parseStoredSource(source);
   const buffer = createBufferWithCursor(text, text.length);
-  return base && { ...createRun(base, target, symbols), display: 'text', buffer };
+  return base && { ...createRun(base, target, symbols, angleUnit), display: 'text', buffer };
 }

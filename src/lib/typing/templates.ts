@@ -1,3 +1,4 @@
+import { findFunction } from '../expression/names';
 import type { Token } from './scanTokens';
 import type { TextRange } from './textBuffer';
 
@@ -23,7 +24,7 @@ function closeSlot(bracket: OpenBracket, delimiter: Token, templates: Template[]
   if (sequence && slotTokens[0]?.start === sequence.start && slotTokens.length === 2) {
     bracket.slots.push(...sequence.slots);
     templates.pop();
-  } else {
+  } else if (slotTokens[0]?.kind !== 'option') {
     bracket.slots.push({
       start: slotTokens[0]?.start ?? slotStart,
       end: slotTokens.at(-1)?.end ?? slotStart,
@@ -38,15 +39,30 @@ function isSequence({ opener, slots }: Template): boolean {
   return opener === '[' || (opener === '(' && slots.length > 1);
 }
 
+function isBrace(text: string): boolean {
+  return /[{}]$/.test(text);
+}
+
+/** Drops the brackets that are still open inside the innermost brace. */
+function abandonOpenBrackets(openBrackets: OpenBracket[]): void {
+  const braceIndex = openBrackets.findLastIndex(({ opener }) => isBrace(opener.text));
+  if (braceIndex < 0) return;
+  const innerTokens = openBrackets.splice(braceIndex + 1).flatMap(({ slotTokens }) => slotTokens);
+  openBrackets[braceIndex]?.slotTokens.push(...innerTokens);
+}
+
 /** Lists the templates whose brackets are closed, inner ones before those that contain them. */
 export function listTemplates(tokens: readonly Token[]): Template[] {
   const templates: Template[] = [];
   const openBrackets: OpenBracket[] = [];
   for (const token of tokens) {
+    // Braces pair only with braces, so a bracket that is left open or is extra stays in its slot.
+    if (token.text.startsWith('}')) abandonOpenBrackets(openBrackets);
     const bracket = openBrackets.at(-1);
-    if (bracket && token.kind === 'separator') {
+    const isOwnDelimiter = bracket && isBrace(bracket.opener.text) === isBrace(token.text);
+    if (isOwnDelimiter && token.kind === 'separator') {
       closeSlot(bracket, token, templates);
-    } else if (bracket && token.kind === 'closer') {
+    } else if (isOwnDelimiter && token.kind === 'closer') {
       closeSlot(bracket, token, templates);
       openBrackets.pop();
       const { opener, slots } = bracket;
@@ -55,7 +71,8 @@ export function listTemplates(tokens: readonly Token[]): Template[] {
       const parent = openBrackets.at(-1);
       if (parent) {
         parent.slotTokens.push(token);
-        parent.sequence = isSequence(template) ? template : null;
+        const holdsArguments = parent.opener.text !== '(' && !isBrace(parent.opener.text);
+        parent.sequence = holdsArguments && isSequence(template) ? template : null;
       }
     } else {
       bracket?.slotTokens.push(token);
@@ -74,11 +91,16 @@ export interface SlotPosition {
   readonly slotIndex: number;
 }
 
-/** Finds the innermost slot that contains `range`. Whitespace after a slot counts as inside it. */
-export function findSlot(tokens: readonly Token[], range: TextRange): SlotPosition | null {
-  const template = listTemplates(tokens).find(
+/** The templates that contain `range`, from the innermost outwards. */
+export function listEnclosingTemplates(tokens: readonly Token[], range: TextRange): Template[] {
+  return listTemplates(tokens).filter(
     ({ start, end, opener }) => start + opener.length <= range.start && range.end < end,
   );
+}
+
+/** Finds the innermost slot that contains `range`. Whitespace after a slot counts as inside it. */
+export function findSlot(tokens: readonly Token[], range: TextRange): SlotPosition | null {
+  const [template] = listEnclosingTemplates(tokens, range);
   if (!template) return null;
   const slotIndex = Math.max(
     template.slots.findLastIndex((slot) => slot.start <= range.start),
@@ -94,4 +116,14 @@ export function isExponent(template: Template): boolean {
 
 export function isFraction(template: Template): boolean {
   return template.opener === '{' && template.slots.length === 2;
+}
+
+/** Whether `template` is an exponent, a fraction or typed braces. */
+export function isBraced(template: Template): boolean {
+  return isBrace(template.opener);
+}
+
+/** SymPy's name for the function that `template` calls, or '' if it calls no known one. */
+export function getFunctionName({ opener }: Template): string {
+  return findFunction(/^\w*/.exec(opener)?.[0] ?? '') ?? '';
 }

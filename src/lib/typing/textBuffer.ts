@@ -1,5 +1,13 @@
 export const PLACEHOLDER_TEXT = '□';
 
+/** Follows the bracket of a function that one key inserted, until the user types that bracket too. */
+export const IMPLIED_BRACKET_MARK = '⟪';
+
+/** Enclose the variable of an integral, sum or limit until the user sets it: `‹x›`. */
+export const DEFAULT_VARIABLE_MARKS = ['‹', '›'] as const;
+
+export const MARK_PATTERN = /[⟪‹›]/g;
+
 /** Character offsets. `end` is exclusive. */
 export interface TextRange {
   readonly start: number;
@@ -13,7 +21,8 @@ export interface TextBuffer extends TextRange {
 
 /**
  * How the user sees a buffer: as `text` in the source line, or `typeset` in the formula. A typeset
- * buffer holds exponents, numerators and denominators in braces, which group without being drawn.
+ * buffer holds exponents, numerators and denominators in braces, which group without being drawn,
+ * and the marks above. Its text is internal: `convertToReadableText` gives what a user may see.
  */
 export type BufferDisplay = 'text' | 'typeset';
 

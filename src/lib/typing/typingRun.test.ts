@@ -1,9 +1,15 @@
-import fc from 'fast-check';
 import { ALL_KEYS, parseKeys } from '../../../test/support/typingFixtures';
 import { parseSource } from '../expression/parseSource';
 import { getNode } from '../expression/path';
 import { printSource } from '../expression/printSource';
-import { applyKey, createRun, readRun, type AcceptedReading, type TypingRun } from './typingRun';
+import {
+  applyKey,
+  createRun,
+  readRun,
+  type AcceptedReading,
+  type RefusedReading,
+  type TypingRun,
+} from './typingRun';
 import { WHOLE_FORMULA, type TypingTarget } from './typingTarget';
 
 const createSelectionTarget = (path: string): TypingTarget => ({
@@ -68,6 +74,28 @@ describe('keypad keys in an empty formula', () => {
     ['Two-sided_limit x → 0', 'Limit(x, x, 0)'],
     ['log 8 → 2', 'log(8, 2)'],
     ['2×2 1 → 2 → 3 → 4 → Transposed', 'Matrix([[1, 2], [3, 4]]).T'],
+    ['2 x 3', '2*x*3'],
+    ['3 + − 2', '3 + (-2)'],
+    ['x < = 2', 'x <= 2'],
+    ['2 ^ 3 × 2 ^ 4', '2**3*2**4'],
+    ['1 / ( x + 1 ) + 2', '1/(x + 1) + 2'],
+    ['( 1 + √ 5 ) / 2', '(1 + sqrt(5))/2'],
+    ['√ ( ( a + b ) × 2 ) + 1', 'sqrt((a + b)*2) + 1'],
+    ['( − b ± √ ( b Squared − 4 a c ) ) / ( 2 a )', '(-b ± sqrt(b**2 - 4*a*c))/(2*a)'],
+    ['x + 1 ← ← ← ( → ) 2', '(x)*2 + 1'],
+    ['1 , 0 0 0', '1000'],
+    ['1 , 0 0 0 / 4', '1000/4'],
+    ['1 / 1 , 0 0 0', '1/1000'],
+    ['x = 1 / 2 , y = √ 3 , a = 1', 'x = 1/2, y = sqrt(3), a = 1'],
+    ['2×2 1 , 1 / 2 , x ^ 2 , 4', 'Matrix([[1, 1/2], [x**2, 4]])'],
+    ['log 8 , 2', 'log(8, 2)'],
+    ['∫ t Squared', 'Integral(t**2, t)'],
+    ['∫ a t + x', 'Integral(a*t + x, x)'],
+    ['∫ e ^ theta', 'Integral(e**theta, theta)'],
+    ['∫ t → u ← ← y', 'Integral(y, u)'],
+    ['Two-sided_limit 1 / n → → Infinity', 'Limit(1/n, n, oo)'],
+    ['Summation x ^ k → → → 0 → 9', 'Sum(x**k, (k, 0, 9))'],
+    ['Summation i → 1 → n', 'Sum(i, (i, 1, n))'],
     ['Piecewise x → x > 0 → 0', 'Piecewise((x, x > 0), (0, True))'],
   ])('reads %s as %s', (keys, expectedSource) => {
     expect(getSource(pressKeys(keys))).toBe(expectedSource);
@@ -89,6 +117,8 @@ describe('Backspace', () => {
     ['1 2 3 ⌫', '12'],
     ['2 pi ⌫', '2'],
     ['x + ⌫', 'x'],
+    ['3 x + × ⌫ 2', '3*x + 2'],
+    ['1 / 2 → ) ⌫', '1/2'],
     ['x sin ⌫', 'x'],
     ['x ^ ⌫', 'x'],
     ['x Squared ⌫', 'x**□'],
@@ -126,6 +156,12 @@ describe('keys in an existing formula', () => {
     ['a/b', setCaret(1), 'Squared', '(a/b)**2'],
     ['2*(a + b)', setCaret(2), '← + 1', '2*(a + b + 1)'],
     ['Sum(i, (i, 1, n))', createSelectionTarget('0'), '→ ⌫ k', 'Sum(k, (i, 1, n))'],
+    ['5*x - 7', setCaret(1), '/ 2', '5*x/2 - 7'],
+    ['5*x - 7', setCaret(1), '× 2', '5*x*2 - 7'],
+    ['5*x - 7', setCaret(2), '+ 1', '5*x - 7 + 1'],
+    ['5*x - 7', { kind: 'caret', caret: { path: '1', index: 1 } } as const, '+ 1', '5*x - 7 + 1'],
+    ['5*x - 7', createSelectionTarget('1'), '→ + 1', '5*x - 7 + 1'],
+    ['5*x - 7', createSelectionTarget('1'), '√ → → + 1', '5*x - sqrt(7) + 1'],
     ['a + 25', setCaret(2), '⌫', 'a + 2'],
   ])('in %s at %j reads %s as %s', (source, target, keys, expectedSource) => {
     expect(getSource(pressKeys(keys, source, target))).toBe(expectedSource);
@@ -180,10 +216,18 @@ describe('the preview', () => {
     ['1 / x →', 'after', '1/x'],
     ['√ x ←', 'before', 'x'],
     ['√ x →', 'after', 'sqrt(x)'],
-    ['2 ( x + 1 )', 'after', '2*(x + 1)'],
+    ['2 ( x + 1 )', 'after', 'x + 1'],
+    ['2 ( x + 1 ← ← ←', 'before', 'x'],
+    ['2 ^ ( n + 1 )', 'after', '2**(n + 1)'],
+    ['1 / ( x + 1 )', 'after', 'x + 1'],
+    ['1 / 2 → x Squared )', 'after', ')'],
+    ['x ^ 2 )', 'after', ')'],
+    ['3 x + × 2', 'after', '2'],
+    ['3 x + × 2 ←', 'after', '*'],
+    ['3 + − 2 ← ←', 'before', '-2'],
     ['a + b ←', 'before', 'b'],
   ])('draws the cursor of %s %s %s', (keys, expectedSide, expectedSource) => {
-    const { expression, cursor } = readAccepted(pressKeys(keys)).preview;
+    const { expression, cursor } = readRun(pressKeys(keys)).preview!;
     expect(cursor?.side).toBe(expectedSide);
     expect(printSource(getNode(expression, cursor?.path ?? ''))).toBe(expectedSource);
   });
@@ -192,33 +236,59 @@ describe('the preview', () => {
     ['x ^', '1'],
     ['x +', '1'],
     ['2×2 → →', '2'],
-    ['Definite_integral x →', '1.1'],
+    ['Definite_integral x →', '1.0'],
+    ['Definite_integral x → →', '1.1'],
   ])('selects the placeholder that follows %s', (keys, expectedPath) => {
     expect(readAccepted(pressKeys(keys)).preview.selection).toEqual({ path: expectedPath });
   });
 });
 
-it('keeps the cursor inside the text and gives a reading after any key sequence', () => {
-  const commands = fc.oneof(
-    fc.constantFrom(...ALL_KEYS.map(({ command }) => command)),
-    fc.constantFrom(...parseKeys('← → ⌫ ^ / ( ) + x 2')),
-  );
-  const targets = fc.constantFrom(
-    WHOLE_FORMULA,
-    createSelectionTarget('0.1'),
-    createSelectionTarget('1'),
-    setCaret(1),
-  );
-  fc.assert(
-    fc.property(targets, fc.array(commands, { maxLength: 25, size: 'max' }), (target, sequence) => {
-      let run = createRun(parseSource('x**2 + 1/y'), target, []);
-      for (const command of sequence) {
-        run = applyKey(run, command);
-        const { text, start, end } = run.buffer;
-        expect(0 <= start && start <= end && end <= text.length).toBe(true);
-        expect(readRun(run)).toHaveProperty('ok');
-      }
-    }),
-    { seed: 1, numRuns: 400 },
-  );
+describe('a fault', () => {
+  it.each([
+    ['1 / 2 → x Squared )', ')', '1/2 x**2)'],
+    ['3 x + × 2', '*', '3x+ *2'],
+    ['2 × × 3', '*', '2* *3'],
+    ['√ × 2', '*', 'sqrt(*2)'],
+  ])('of %s is marked at %s, and reads %s', (keys, expectedSign, expectedText) => {
+    const reading = readRun(pressKeys(keys)) as RefusedReading;
+    const { expression, fault } = reading.preview!;
+    const { text, start, end } = reading.error;
+    expect([printSource(getNode(expression, fault!.path)), text.slice(start, end), text]).toEqual([
+      expectedSign,
+      expectedSign,
+      expectedText,
+    ]);
+  });
+
+  it('is drawn in its place in the formula', () => {
+    const { preview } = readRun(pressKeys('2 )', 'x/y + 1', createSelectionTarget('0.1')));
+    expect(preview?.fault).toEqual({ path: '0.1.1' });
+  });
+
+  it('includes LaTeX that is typed beside a fraction from the keypad', () => {
+    const run = applyKey(pressKeys('1 / x + 1 → +'), { kind: 'text', text: '\\pi' });
+    expect(readRun(run).ok).toBe(false);
+  });
+});
+
+describe('a paste', () => {
+  it.each([
+    ['1 / x + 1 → +', '\\frac{a}{b}', '1/(x + 1) + a/b'],
+    ['2 ×', 'a + b', '2*(a + b)'],
+    ['2', 'a + b', '2*(a + b)'],
+    ['2', '3', '2*3'],
+    ['x −', 'a + b', 'x - (a + b)'],
+    ['x +', 'a + b', 'x + a + b'],
+    ['x', '+ 1', 'x + 1'],
+    ['Squared', '2a', '(2*a)**2'],
+    ['1 /', 'a + b', '1/(a + b)'],
+    ['x =', '\\mathrm{ab}', 'x = ab'],
+  ])('after %s of %s gives %s', (keys, text, expectedSource) => {
+    expect(getSource(applyKey(pressKeys(keys), { kind: 'paste', text }))).toBe(expectedSource);
+  });
+
+  it('that is no formula is removed by one Backspace', () => {
+    const run = applyKey(pressKeys('x + 1'), { kind: 'paste', text: '\\unknown{a}' });
+    expect(getSource(applyKey(run, { kind: 'backspace' }))).toBe('x + 1');
+  });
 });

@@ -2,13 +2,19 @@ import type { StepDraft, SymbolDefinition } from '../derivation/model';
 import { formatLabelText } from '../edits/labelText';
 import { getSelectedExpression, type Selection } from '../edits/selection';
 import type { Expression } from '../expression/expression';
+import { getNode } from '../expression/path';
 import { getBoundNamesAt, listSymbolNames } from '../expression/symbols';
-import { parseInput, parsePartialInput, type ReadingHint } from '../input/parseInput';
+import type { AngleUnit, ReadingHint } from '../input/parseInput';
 import { applyKeyCommand, type KeyCommand } from './keyCommand';
-import { getCaretCursor, locateBuffer, type TypingPreview } from './preview';
+import { pasteOperand } from './pasteOperand';
+import { getCaretCursor, locateBuffer, locateFault, type TypingPreview } from './preview';
+import { convertToReadableText } from './readableText';
+import { parseBuffer } from './parseBuffer';
+import { buildTypedFormula } from './typedFormula';
 import {
   collapseSelection,
   getSelectedText,
+  insertText,
   PLACEHOLDER_TEXT,
   selectAll,
   type BufferDisplay,
@@ -20,6 +26,7 @@ import {
   completeInput,
   getTargetPath,
   insertInput,
+  insertTypedFormula,
   isUnrelated,
   isWholeFormula,
   WHOLE_FORMULA,
@@ -40,13 +47,14 @@ export interface TypingRun {
   /** The variables of the sums and integrals around the target. */
   readonly boundNames: ReadonlySet<string>;
   readonly symbols: readonly SymbolDefinition[];
+  readonly angleUnit: AngleUnit;
   /** Definitions that came with pasted text. */
   readonly addedSymbols: readonly SymbolDefinition[];
   /** The whole text came from the clipboard. */
   readonly isPasted: boolean;
 }
 
-/** The range locates the cause in `text`. */
+/** The range locates the cause in `text`, which is readable text. */
 export interface TypingError extends TextRange {
   readonly message: string;
   readonly text: string;
@@ -61,7 +69,14 @@ export interface AcceptedReading {
   readonly hints: readonly ReadingHint[];
 }
 
-export type Reading = AcceptedReading | { readonly ok: false; readonly error: TypingError };
+export interface RefusedReading {
+  readonly ok: false;
+  readonly error: TypingError;
+  /** What was typed in the formula, with its fault. Null for the source line's text. */
+  readonly preview?: TypingPreview | null;
+}
+
+export type Reading = AcceptedReading | RefusedReading;
 
 /** Inside its binder, the variable `i` or `e` is typed as the bare letter. */
 function printSelectedText(
@@ -80,6 +95,7 @@ export function createRun(
   base: Expression,
   target: TypingTarget,
   symbols: readonly SymbolDefinition[],
+  angleUnit: AngleUnit = 'radians',
 ): TypingRun {
   const boundNames = getBoundNamesAt(base, getTargetPath(target));
   const text =
@@ -93,6 +109,7 @@ export function createRun(
     knownNames: new Set([...listSymbolNames(base), ...symbols.map(({ name }) => name)]),
     boundNames,
     symbols,
+    angleUnit,
     addedSymbols: [],
     isPasted: false,
   };
@@ -138,33 +155,74 @@ function isUnchanged(run: TypingRun): boolean {
   return display === 'text' ? buffer.text === initialText : isUntouched(run);
 }
 
+/** The run's text as a user may see it: in the source line, on the clipboard or in storage. */
+export function getRunText(run: TypingRun): string {
+  return convertToTextRun(run).buffer.text;
+}
+
+/** The same run, continued in the source line. */
+export function convertToTextRun(run: TypingRun): TypingRun {
+  if (run.display === 'text') return run;
+  const initialText = convertToReadableText(selectAll(run.initialText)).text;
+  return { ...run, display: 'text', buffer: convertToReadableText(run.buffer), initialText };
+}
+
+/** The formula with the run's keys drawn at its target, and `faultRange` of them marked. */
+function previewKeys(run: TypingRun, faultRange?: TextRange): TypingPreview | null {
+  const typed = buildTypedFormula(run.buffer.text, run.knownNames);
+  if (!typed) return null;
+  const root = insertTypedFormula(run.base, run.target, typed.expression);
+  const preview = locateBuffer(root, typed.spans, run.buffer) ?? {
+    expression: root,
+    selection: null,
+    cursor: null,
+  };
+  return { ...preview, fault: faultRange && locateFault(root, typed.spans, faultRange) };
+}
+
+/** `range` locates the cause in the run's buffer. */
+function refuseRun(run: TypingRun, message: string, { start, end }: TextRange): RefusedReading {
+  const cause = { text: run.buffer.text, start: Math.max(start, 0), end: Math.max(end, 0) };
+  if (run.display === 'text') return { ok: false, error: { message, ...cause }, preview: null };
+  return {
+    ok: false,
+    error: { message, ...convertToReadableText(cause) },
+    preview: previewKeys(run, cause),
+  };
+}
+
+function shiftRange({ start, end }: TextRange, distance: number): TextRange {
+  return { start: start + distance, end: end + distance };
+}
+
 /** Parses the run's text and puts it at its target. In the formula, operands may still be missing. */
 export function readRun(run: TypingRun): Reading {
   if (isUnchanged(run)) return readUnchangedRun(run);
-  const { base, target, display, buffer, knownNames, boundNames, symbols } = run;
-  const text = buffer.text.trim() === '' ? PLACEHOLDER_TEXT : completeInput(target, buffer.text);
-  const parse = display === 'typeset' ? parsePartialInput : parseInput;
-  const input = parse(text, knownNames, { boundNames, symbols });
-  if (!input.ok) return { ok: false, error: { ...input.error, text } };
+  const { base, target, display, buffer } = run;
+  const isEmpty = buffer.text.trim() === '';
+  const text = isEmpty ? PLACEHOLDER_TEXT : completeInput(target, buffer.text);
+  const prefixLength = text.length - buffer.text.length;
+  const input = parseBuffer(text, display, run);
+  if (!input.ok) return refuseRun(run, input.error.message, shiftRange(input.error, -prefixLength));
 
   const edit = insertInput(base, target, input.expression);
-  if (!edit.ok) {
-    return { ok: false, error: { message: edit.message, text, start: 0, end: text.length } };
-  }
+  if (!edit.ok) return refuseRun(run, edit.message, selectAll(buffer.text));
   const { expression, selection } = edit;
   const label = run.isPasted ? `Paste ${formatLabelText(input.expression)}` : edit.label;
   const draft = createTypedDraft(run, expression, label);
   const accepted = { ok: true, draft, selection, hints: input.hints } as const;
-  if (display === 'text') {
-    return { ...accepted, preview: { expression, selection: null, cursor: null } };
-  }
+  const plainPreview = {
+    expression,
+    selection: display === 'text' ? null : selection,
+    cursor: null,
+  };
+  if (display === 'text' || isEmpty) return { ...accepted, preview: plainPreview };
 
-  const prefixLength = text.length - buffer.text.length;
-  const range = { start: buffer.start + prefixLength, end: buffer.end + prefixLength };
-  const location = locateBuffer(expression, input.spans, { text, ...range });
-  // If the cursor is adjacent to no node, the typed part is selected instead.
-  const isLocated = buffer.text !== '' && (location.selection ?? location.cursor) !== null;
-  const preview = isLocated ? { expression, ...location } : { expression, selection, cursor: null };
+  // The cursor can be where the parsed formula has no node, such as between two signs.
+  const preview =
+    locateBuffer(expression, input.spans, { text, ...shiftRange(buffer, prefixLength) }) ??
+    previewKeys(run) ??
+    plainPreview;
   return { ...accepted, preview };
 }
 
@@ -174,7 +232,7 @@ function createWidenedBuffer(run: TypingRun, edge: 'start' | 'end'): TextBuffer 
   if (target.kind === 'caret' && isUnchanged(run)) return createCaretBuffer(base, target.caret);
   const reading = readRun(run);
   if (!reading.ok) return null;
-  const part = createTypesetBuffer(reading.preview.expression, reading.selection ?? { path: '' });
+  const part = createTypesetBuffer(reading.draft.expression, reading.selection ?? { path: '' });
   return collapseSelection(part, edge);
 }
 
@@ -187,21 +245,50 @@ function widenRun(run: TypingRun, edge: 'start' | 'end'): TypingRun | null {
   return { ...run, target: WHOLE_FORMULA, boundNames: new Set(), buffer, initialText };
 }
 
-/** Whether `command` applies to the operand left of the run's caret, which is not in the buffer. */
-function isSuffixAtCaret({ target, buffer }: TypingRun, command: KeyCommand): boolean {
-  const isSuffix =
-    command.kind === 'power' ||
-    command.kind === 'postfix' ||
-    (command.kind === 'text' && command.text === '!');
-  return isSuffix && target.kind === 'caret' && target.caret.index > 0 && buffer.text === '';
+/** Whether `command` continues the operand left of the run's caret, which is not in the buffer. */
+function continuesOperandAtCaret(
+  { base, target, buffer }: TypingRun,
+  command: KeyCommand,
+): boolean {
+  if (target.kind !== 'caret' || target.caret.index === 0 || buffer.text !== '') return false;
+  if (command.kind !== 'text' && command.kind !== 'operator') {
+    return ['power', 'postfix', 'fraction', 'closeBracket'].includes(command.kind);
+  }
+  // Between the terms of a sum, a sign starts a new term.
+  const isInSum = getNode(base, target.caret.path).kind === 'sum';
+  return /^[-+±]/.test(command.text) ? !isInSum : /^ ?[*/^=<>!°%',)]/.test(command.text);
 }
 
-/** Applies one key. A key that reaches past the edge of the typed part goes on in the formula. */
+/** The edge of the typed part that an arrow has brought the cursor to, if any. */
+function findReachedEdge(buffer: TextBuffer, command: KeyCommand): 'start' | 'end' | null {
+  if (command.kind !== 'move' || buffer.start < buffer.end) return null;
+  if (command.direction === 'left') return buffer.start === 0 ? 'start' : null;
+  return buffer.end === buffer.text.length ? 'end' : null;
+}
+
+/** Pastes a formula as one operand. Other text is inserted as it is, and selected if it is faulty. */
+function pasteText(run: TypingRun, text: string): TypingRun {
+  const input = parseBuffer(text, 'text', run);
+  if (input.ok && !/^\s*\+/.test(text)) {
+    const knownNames = new Set([...run.knownNames, ...listSymbolNames(input.expression)]);
+    return { ...run, knownNames, buffer: pasteOperand(run.buffer, input.expression) };
+  }
+  const pasted = { ...run, buffer: insertText(run.buffer, text) };
+  return readRun(pasted).ok
+    ? pasted
+    : { ...run, buffer: { ...pasted.buffer, start: run.buffer.start } };
+}
+
+/** Applies one key. A key that reaches the edge of the typed part goes on in the whole formula. */
 export function applyKey(run: TypingRun, command: KeyCommand): TypingRun {
-  const buffer = isSuffixAtCaret(run, command)
+  if (command.kind === 'paste' && run.display === 'typeset') return pasteText(run, command.text);
+  const buffer = continuesOperandAtCaret(run, command)
     ? null
     : applyKeyCommand(run.buffer, command, run.display);
-  if (buffer) return { ...run, buffer };
+  if (buffer) {
+    const edge = findReachedEdge(buffer, command);
+    return (edge && widenRun({ ...run, buffer }, edge)) ?? { ...run, buffer };
+  }
   const isForward = command.kind === 'move' && command.direction === 'right';
   const widenedRun = widenRun(run, isForward ? 'end' : 'start');
   return widenedRun ? applyKey(widenedRun, command) : run;

@@ -2,10 +2,11 @@ import { insertAtCaret, prefixCaretInput, type Caret } from '../edits/caret';
 import { createEditResult, refuseEdit, type EditResult } from '../edits/editResult';
 import { formatLabelText } from '../edits/labelText';
 import { getSelectedExpression, replaceSelection, type Selection } from '../edits/selection';
+import { PLACEHOLDER } from '../expression/builders';
 import { areExpressionsEqual } from '../expression/equality';
 import type { Expression } from '../expression/expression';
 import { ParseError } from '../expression/parseError';
-import { getChildren, withChildren } from '../expression/path';
+import { getChildren, replaceNode, withChildren } from '../expression/path';
 import { listSymbolNames } from '../expression/symbols';
 
 /** Where typed or pasted input is inserted in a formula. */
@@ -78,4 +79,17 @@ export function insertInput(root: Expression, target: TypingTarget, input: Expre
     if (error instanceof ParseError) return refuseEdit(error.message);
     throw error;
   }
+}
+
+/** Puts `typed`, which need not be a formula, at `target` without joining it to its neighbours. */
+export function insertTypedFormula(
+  root: Expression,
+  target: TypingTarget,
+  typed: Expression,
+): Expression {
+  const { expression, selection } =
+    target.kind === 'selection'
+      ? replaceSelection(root, target.selection, PLACEHOLDER)
+      : insertAtCaret(root, target.caret, PLACEHOLDER);
+  return replaceNode(expression, selection.path, typed);
 }
