@@ -1,86 +1,90 @@
+import type { SymbolDefinition } from '../derivation/model';
 import { parseStoredSource } from '../derivation/stepExpression';
 import type { Expression } from '../expression/expression';
-import { hasNode } from '../expression/path';
-import { listPlusMinusBranches } from '../expression/plusMinus';
-import { printPython } from '../expression/printPython';
+import { expandNotation } from '../expression/notation';
 import { hasPlaceholder } from '../expression/symbols';
-import { listRestrictions } from '../operations/restrictions';
-import { listAlternatives } from '../operations/statements';
-import type { CheckArguments, Comparison, Statement, StepPair, Value } from './checkProtocol';
+import { hasCallOf } from '../operations/nodes';
+import { writeRealRoots } from '../operations/rootReadings';
+import { countAlternatives, MAX_ALTERNATIVE_COUNT } from '../operations/statements';
+import type { CheckArguments, Decimal, Reading, Statement } from './checkProtocol';
+import { listClaims, type Claim } from './claims';
+import type { Proviso } from './comparison';
+import { listNewDecimals, nameDecimals } from './decimals';
+import { listDegreeClaims } from './degreeClaims';
+import { createStatement, createValues, isStatement } from './lineProtocol';
+import { HOLE_NAME, listParts } from './parts';
 
-const UNIVERSAL_CONSTANTS = ['True', 'Reals', 'Complexes', 'UniversalSet'];
 const COMPLEX_FUNCTION_NAMES = ['re', 'im', 'arg', 'conjugate'];
 
-/** Returns null unless both steps are complete, and both are relations or both are expressions. */
+interface CheckOptions {
+  readonly symbols?: readonly SymbolDefinition[];
+  readonly angleUnit?: 'radians' | 'degrees';
+}
+
+/** Returns null if a line is incomplete, or if `next` makes something new. */
 export function createCheckArguments(
   previous: Expression,
   next: Expression,
   conditions: readonly string[],
+  { symbols = [], angleUnit = 'radians' }: CheckOptions = {},
 ): CheckArguments | null {
   if (hasPlaceholder(previous) || hasPlaceholder(next)) return null;
-  const pair = createStepPair(previous, next);
-  return (
-    pair && {
-      ...pair,
-      conditions: createConditionStatements(conditions),
-      hasComplexVariables: [previous, next].some((step) => hasNode(step, isComplexFunction)),
-    }
-  );
+  if ([previous, next].some((line) => countAlternatives(line) > MAX_ALTERNATIVE_COUNT)) return null;
+  const usesDegrees = angleUnit === 'degrees';
+  const decimals = listNewDecimals(previous, next);
+  const readings = listClaims(previous, next)
+    .flatMap((claim) => (usesDegrees ? listDegreeClaims(claim) : [claim]))
+    .flatMap((claim) => listRootReadings(claim, symbols, decimals));
+  const [firstReading] = readings;
+  if (!firstReading) return null;
+  return {
+    readings,
+    decimals,
+    parts: listParts(next, firstReading.kind),
+    holeName: HOLE_NAME,
+    conditions: createConditionStatements(conditions),
+    hasComplexVariables: [previous, next].some((line) => hasCallOf(line, COMPLEX_FUNCTION_NAMES)),
+    usesDegrees,
+  };
 }
 
-function isComplexFunction(node: Expression): boolean {
-  return node.kind === 'call' && COMPLEX_FUNCTION_NAMES.includes(node.name);
+/** `x**(1/3)` is the real root, as at school, unless only the principal root makes a line right. */
+function listRootReadings(
+  claim: Claim,
+  symbols: readonly SymbolDefinition[],
+  decimals: readonly Decimal[],
+): Reading[] {
+  const real: Claim = [writeRealRoots(claim[0], symbols), writeRealRoots(claim[1], symbols)];
+  const isAmbiguous = real.some((line, index) => line !== claim[index]);
+  return [
+    createReading(real, decimals, null),
+    isAmbiguous ? createReading(claim, decimals, { kind: 'principalRoots' }) : null,
+  ].filter((reading) => reading !== null);
 }
 
-function createStepPair(previous: Expression, next: Expression): StepPair | null {
-  const previousStatement = createStatement(previous);
-  const nextStatement = createStatement(next);
-  if (previousStatement && nextStatement) {
-    return { kind: 'statements', previous: previousStatement, next: nextStatement };
+/** Returns null for a statement that is not made of comparisons. */
+function createReading(
+  [previousLine, writtenLine]: Claim,
+  decimals: readonly Decimal[],
+  proviso: Proviso | null,
+): Reading | null {
+  const nextLine = nameDecimals(writtenLine, decimals);
+  if (!isStatement(previousLine)) {
+    return {
+      kind: 'values',
+      previous: createValues(previousLine),
+      next: createValues(nextLine),
+      proviso,
+    };
   }
-  if (previousStatement || nextStatement) return null;
-  return { kind: 'values', previous: createValues(previous), next: createValues(next) };
+  const [previous, next] = [createStatement(previousLine), createStatement(nextLine)];
+  return previous && next && { kind: 'statements', previous, next, proviso };
 }
 
 /** The statements of the `conditions` that consist of comparisons. */
 export function createConditionStatements(conditions: readonly string[]): Statement[] {
   return conditions
     .map(parseStoredSource)
-    .map((condition) => condition && createStatement(condition))
+    .map((condition) => condition && createStatement(expandNotation(condition)))
     .filter((statement) => statement !== null);
-}
-
-function createValues(node: Expression): Value[] {
-  return listPlusMinusBranches(node).map((branch) => ({
-    expression: printPython(branch),
-    restrictions: listRestrictions(branch).flatMap(listComparisons),
-  }));
-}
-
-/** Returns null if `node` is not made of comparisons. */
-function createStatement(node: Expression): Statement | null {
-  const alternatives = listPlusMinusBranches(node).flatMap(listAlternatives);
-  if (!alternatives.flat().every((part) => part.kind === 'relation' || isAlwaysTrue(part))) {
-    return null;
-  }
-  return alternatives.map((parts) => ({
-    comparisons: parts.flatMap(listComparisons),
-    restrictions: parts.flatMap(listRestrictions).flatMap(listComparisons),
-  }));
-}
-
-/** Whether `node` is an answer such as "x is any real number". */
-function isAlwaysTrue(node: Expression): boolean {
-  const set = node.kind === 'call' && node.name === 'Contains' ? node.children[1] : node;
-  return set?.kind === 'constant' && UNIVERSAL_CONSTANTS.includes(set.name);
-}
-
-/** A chain gives one comparison per operator. */
-function listComparisons(node: Expression): Comparison[] {
-  if (node.kind !== 'relation') return [];
-  const sides = node.children.map((side) => printPython(side));
-  return node.operators.flatMap((operator, index) => {
-    const [left, right] = sides.slice(index, index + 2);
-    return left === undefined || right === undefined ? [] : [{ left, operator, right }];
-  });
 }

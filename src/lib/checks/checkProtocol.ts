@@ -1,5 +1,6 @@
 import type { RelationOperator } from '../expression/expression';
-import type { LineComparison } from './comparison';
+import type { Path } from '../expression/path';
+import type { LineComparison, Precision, Proviso } from './comparison';
 
 /** `left` and `right` are `printPython` texts. */
 export interface Comparison {
@@ -32,11 +33,38 @@ export type StepPair =
     }
   | { readonly kind: 'statements'; readonly previous: Statement; readonly next: Statement };
 
-export type CheckArguments = StepPair & {
+/** One way to understand the two lines, and what a check mark that relies on it must say. */
+export type Reading = StepPair & { readonly proviso: Proviso | null };
+
+/** A decimal of the next line that may be rounded. The readings have the symbol `name` for it. */
+export interface Decimal {
+  readonly name: string;
+  readonly text: string;
+  readonly precision: Precision;
+}
+
+/** A part of the next line that may be to blame for a difference. */
+export interface Part {
+  readonly path: Path;
+  readonly size: number;
+  readonly original: string;
+  /** The value, or the difference of the relation's sides, with the hole in place of the part. */
+  readonly template: string;
+  /** The whole line with the hole, of the same kind as the first reading. */
+  readonly next: StepPair['next'];
+}
+
+export interface CheckArguments {
+  /** The line is right if any reading is. Otherwise the first one gives the result. */
+  readonly readings: readonly Reading[];
+  readonly decimals: readonly Decimal[];
+  readonly parts: readonly Part[];
+  readonly holeName: string;
   /** The conditions of both steps. */
   readonly conditions: readonly Statement[];
   /** Otherwise a variable is real, unless it is declared complex. */
   readonly hasComplexVariables: boolean;
-};
+  readonly usesDegrees: boolean;
+}
 
 export type CheckResult = LineComparison;

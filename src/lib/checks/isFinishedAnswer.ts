@@ -1,16 +1,24 @@
 import type { Expression } from '../expression/expression';
+import { getChildren } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
-import { listAlternatives } from '../operations/statements';
+import { getLiteralValue } from '../operations/nodes';
+import {
+  countAlternatives,
+  listAlternatives,
+  MAX_ALTERNATIVE_COUNT,
+} from '../operations/statements';
 import { hasPendingCall, isPartlyExpanded, isSimplified } from './isSimplified';
 import { expandSetNotation, isSet } from './setNotation';
+
+const SUBJECT_KINDS = ['symbol', 'dependentVariable', 'primedCall'];
 
 /** The side of `relation` that is a lone variable: the middle of `1 < x < 2`, or else the first. */
 function findSubject(relation: Expression): Expression | undefined {
   if (relation.kind !== 'relation') return undefined;
   const isChain = relation.children.length === 3 && !relation.operators.includes('=');
-  return (isChain ? relation.children.slice(1, 2) : relation.children).find(
-    (side) => side.kind === 'symbol',
+  return (isChain ? relation.children.slice(1, 2) : relation.children).find((side) =>
+    SUBJECT_KINDS.includes(side.kind),
   );
 }
 
@@ -18,9 +26,11 @@ function findSubject(relation: Expression): Expression | undefined {
 function isSolvedForm(relations: readonly Expression[]): boolean {
   const subjectNames = relations.flatMap((relation) => {
     const subject = findSubject(relation);
-    return subject ? listFreeSymbols(subject) : [];
+    return subject?.kind === 'symbol' ? [subject.name] : [];
   });
   return relations.every((relation) => {
+    // `x ∈ ℝ` and "n is an integer" have nothing to solve.
+    if (relation.kind === 'constant' || relation.kind === 'call') return true;
     const subject = findSubject(relation);
     if (!subject || relation.kind !== 'relation') return false;
     const values = relation.children.filter((side) => side !== subject);
@@ -38,8 +48,16 @@ function isSolvedForm(relations: readonly Expression[]): boolean {
  */
 export function isFinishedAnswer(answer: Expression, problem: Expression): boolean {
   const statement = expandSetNotation(answer);
-  if (isRelational(statement)) return listAlternatives(statement).every(isSolvedForm);
+  if (isRelational(statement)) {
+    const isShort = countAlternatives(statement) <= MAX_ALTERNATIVE_COUNT;
+    return isShort && listAlternatives(statement).every(isSolvedForm);
+  }
   if (isSet(statement)) return isSimplified(statement);
-  if (isRelational(problem) && listFreeSymbols(answer).length > 0) return false;
+  if (isRelational(problem)) {
+    // After `2*x = 7 - 3`, a bare 4 continues the right side. After `2*x = 4`, a bare 2 is `x`.
+    const lastSide = getChildren(problem).at(-1);
+    const isSolution = lastSide !== undefined && getLiteralValue(lastSide) !== null;
+    return isSolution && listFreeSymbols(answer).length === 0 && isSimplified(answer);
+  }
   return isSimplified(answer) && (hasPendingCall(problem) || !isPartlyExpanded(answer));
 }

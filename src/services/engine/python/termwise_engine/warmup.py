@@ -50,8 +50,10 @@ def warm_up() -> None:
         previous, following = (
             [{"expression": _quote_symbols(source), "restrictions": []}] for source in step_sources
         )
-        pair = {"kind": "values", "previous": previous, "next": following}
-        _run_request("checkStep", {**pair, "conditions": [], "hasComplexVariables": False})
+        reading = {"kind": "values", "previous": previous, "next": following, "proviso": None}
+        options = {"holeName": "", "hasComplexVariables": False, "usesDegrees": False}
+        lists = {"decimals": [], "parts": [], "conditions": []}
+        _run_request("checkStep", {"readings": [reading], **lists, **options})
     integral = _quote_symbols("Integral(x*sin(x), x)")
     _run_request(
         "listSolutionSteps", {"method": "integral", "expression": integral, "usedNames": ["x"]}

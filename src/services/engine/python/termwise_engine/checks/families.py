@@ -2,10 +2,18 @@
 
 from collections.abc import Sequence
 
-from sympy import Expr, Symbol, cos, expand, pi, sin
+from sympy import Add, Dummy, Expr, Pow, Symbol, cos, expand, pi, sin
 
-from ..real_analysis.signs import SIGNS_BY_OPERATOR, ZERO, Sign
-from .statements import Alternative, Constraint, Statement, collect_variables, list_constraints
+from ..real_analysis.signs import NONZERO, SIGNS_BY_OPERATOR, ZERO, Sign
+from .statements import (
+    Alternative,
+    Constraint,
+    Statement,
+    collect_variables,
+    list_constraints,
+    list_expressions,
+    map_statement,
+)
 
 _CUSTOMARY_PARAMETER_NAMES = ("n", "k", "m")
 
@@ -19,12 +27,20 @@ def list_family_parameters(previous: Statement, following: Statement) -> list[Sy
         variable
         for variable in variables
         if len(variables) > 1
-        and (variable.is_integer or variable.name in _CUSTOMARY_PARAMETER_NAMES)
+        and is_parameter(variable)
         and (
             variable not in old_variables
-            or any(_is_period(item.diff(variable)) for item in expressions)
+            or any(
+                _is_period(term.diff(variable))
+                for item in expressions
+                for term in Add.make_args(item)
+            )
         )
     ]
+
+
+def is_parameter(variable: Symbol) -> bool:
+    return bool(variable.is_integer) or variable.name in _CUSTOMARY_PARAMETER_NAMES
 
 
 def _is_period(slope: Expr) -> bool:
@@ -34,7 +50,7 @@ def _is_period(slope: Expr) -> bool:
 def remove_parameter(statement: Statement, parameter: Symbol) -> Statement | None:
     """An equivalent statement without `parameter`, or None if the family has another form."""
     alternatives: list[Alternative] = []
-    for alternative in statement:
+    for alternative in _split_by_parity(statement, parameter):
         members = [item for item in alternative.comparisons if item.expression.has(parameter)]
         others = tuple(item for item in alternative.comparisons if item not in members)
         replacements = _describe_family(members, parameter)
@@ -46,6 +62,24 @@ def remove_parameter(statement: Statement, parameter: Symbol) -> Statement | Non
             Alternative(others + items, alternative.restrictions) for items in replacements
         ]
     return tuple(alternatives)
+
+
+def _split_by_parity(statement: Statement, parameter: Symbol) -> Statement:
+    """Write a family with `(-1)**n` as one family for even `n`, and one for odd `n`."""
+    powers = (power for item in list_expressions([statement]) for power in item.atoms(Pow))
+    if not any(power.base == -1 and power.exp.has(parameter) for power in powers):
+        return statement
+    half = Dummy(integer=True)
+
+    def select_parity(remainder: int) -> Statement:
+        return map_statement(
+            statement,
+            lambda side: expand(side.xreplace({parameter: 2 * half + remainder})).xreplace(
+                {half: parameter}
+            ),
+        )
+
+    return select_parity(0) + select_parity(1)
 
 
 def _describe_family(
@@ -68,7 +102,9 @@ def _describe_family(
     if not members:
         return [()]
     if len(members) == 1:
-        return endpoints if members[0].signs == ZERO else None
+        # `x != pi*n` excludes every member.
+        exclusion = [(Constraint(sin(expand(pi * bounds[0])), NONZERO),)]
+        return {ZERO: endpoints, NONZERO: exclusion}.get(members[0].signs)
     if len(members) > 2 or not all(item.is_inequality for item in members):
         return None
     first_is_lower, second_is_lower = (

@@ -1,71 +1,108 @@
-"""The `checkStep` operation."""
+"""The `checkStep` operation. Its arguments are `CheckArguments` in TypeScript."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping
+from dataclasses import replace
 from typing import Any
 
-from sympy import I
+from sympy import Dummy, Expr, Rational
 
 from ..context import RequestContext
-from .requests import build_statement, build_value
-from .solution_sets import compare_statements
-from .statements import Alternative, Statement, list_constraints
-from .values import Value, compare_values
-from .variables import RealContext
-from .verdicts import CHECKED, UNDECIDED, Verdict
-
-_STEP_KEYS = ("previous", "next")
-
-
-def check_step(args: dict[str, Any], context: RequestContext) -> Verdict:
-    has_complex_solutions = args["kind"] == "statements" and _has_complex_solutions(args, context)
-    if not (has_complex_solutions or args["hasComplexVariables"]):
-        context = RealContext(context.symbols)
-    conditions = [build_statement(condition, context) for condition in args["conditions"]]
-    if args["kind"] == "values":
-        previous, following = (
-            [build_value(item, context) for item in args[key]] for key in _STEP_KEYS
-        )
-        return _compare_branches(previous, following, conditions)
-    steps = [build_statement(args[key], context) for key in _STEP_KEYS]
-    if has_complex_solutions:
-        steps = [_drop_real_restrictions(step) for step in steps]
-    return compare_statements(steps[0], steps[1], conditions)
+from ..errors import RefusalError
+from ..real_analysis.zeros.scan import locate_zeros
+from .lines import LinePair, StatementPair, compare_lines
+from .points import list_chart_values
+from .requests import PairJson, build_pair, build_part, build_statement, has_complex_solutions
+from .rounding import DecimalJson, list_exact_values, list_numbers, rounds_to
+from .statements import collect_variables, get_only_equation
+from .variables import CheckContext
+from .verdicts import UNDECIDED, Evidence, Json, Verdict, serialize_verdict
+from .wrong_part import Part, find_wrong_part
 
 
-def _has_complex_solutions(args: dict[str, Any], context: RequestContext) -> bool:
-    """Whether the next step brings in `i`. An inequality always speaks of real numbers."""
-    operators = {
-        comparison["operator"]
-        for key in _STEP_KEYS
-        for alternative in args[key]
-        for comparison in alternative["comparisons"]
-    }
-    constraints = list_constraints([build_statement(args["next"], context)])
-    return operators <= {"=", "!="} and any(item.expression.has(I) for item in constraints)
+def check_step(args: dict[str, Any], context: RequestContext) -> Json:
+    """The line is right if any reading is. Otherwise the first reading gives the verdict."""
+    verdicts: list[Verdict] = []
+    for reading in args["readings"]:
+        verdict = _Check(args, reading, context).find_verdict(needs_part=not verdicts)
+        verdicts.append(verdict)
+        if verdict.is_right:
+            provisos = [*verdict.provisos, *filter(None, [reading["proviso"]])]
+            return serialize_verdict(replace(verdict, provisos=provisos), args["usesDegrees"])
+    return serialize_verdict(verdicts[0], args["usesDegrees"])
 
 
-def _drop_real_restrictions(statement: Statement) -> Statement:
-    return tuple(
-        Alternative(
-            alternative.comparisons,
-            tuple(item for item in alternative.restrictions if not item.is_inequality),
-        )
-        for alternative in statement
-    )
+class _Check:
+    def __init__(self, args: dict[str, Any], reading: PairJson, context: RequestContext) -> None:
+        self._reading = reading
+        self._parts = args["parts"]
+        self._hole_name: str = args["holeName"]
+        self._decimals: list[DecimalJson] = args["decimals"]
+        written = {item["name"]: Rational(item["text"]) for item in self._decimals}
+        self._has_complex_solutions = has_complex_solutions(reading)
+        is_real = not (self._has_complex_solutions or args["hasComplexVariables"])
+        self._context = CheckContext.create(context, is_real, written)
+        self._conditions = [build_statement(item, self._context) for item in args["conditions"]]
 
+    def find_verdict(self, needs_part: bool) -> Verdict:
+        pair = self._build_pair(self._reading, {})
+        verdict = compare_lines(pair, self._conditions)
+        if verdict.status == "differs" and self._decimals:
+            verdict = self._allow_for_rounding(pair) or verdict
+        if not (needs_part and verdict.status == "differs" and verdict.evidence):
+            return verdict
+        wrong_part = self._find_wrong_part(pair, verdict.evidence)
+        return replace(verdict, evidence=replace(verdict.evidence, wrong_part=wrong_part))
 
-def _compare_branches(
-    previous: Sequence[Value], following: Sequence[Value], conditions: Sequence[Statement]
-) -> Verdict:
-    """The two values of an expression with ± may match in either order."""
-    if len(previous) == len(following) == 1:
-        return compare_values(previous[0], following[0], conditions)
-    orders = [
-        [compare_values(previous[index], ordered[index], conditions) for index in (0, -1)]
-        for ordered in (following, following[::-1])
-    ]
-    if [CHECKED, CHECKED] in orders:
-        return CHECKED
-    # Only a point that rules out both orders is a counterexample.
-    shared = (verdict for verdict in orders[0] if verdict in orders[1] and verdict != CHECKED)
-    return next(shared, UNDECIDED)
+    def _build_pair(self, reading: PairJson, values: Mapping[str, Expr]) -> LinePair:
+        context = replace(self._context, values={**self._context.values, **values})
+        return build_pair(reading, context, self._has_complex_solutions)
+
+    def _allow_for_rounding(self, pair: LinePair) -> Verdict | None:
+        numbers = list_numbers([*pair.list_solution_values(), *pair.list_scalars()[0]])
+        for values in list_exact_values(self._decimals, numbers):
+            verdict = compare_lines(self._build_pair(self._reading, values), self._conditions)
+            if verdict.is_right:
+                rounded = [
+                    item["precision"]
+                    for item in self._decimals
+                    if values[item["name"]] != Rational(item["text"])
+                ]
+                coarsest = min(rounded, key=lambda precision: precision["count"])
+                return replace(verdict, provisos=[dict(coarsest)])
+        return UNDECIDED if self._rounds_scanned_zeros(pair) else None
+
+    def _rounds_scanned_zeros(self, pair: LinePair) -> bool:
+        """Whether the decimals match roots with no closed form. A scan for those is no proof."""
+        equation = get_only_equation(pair.previous) if isinstance(pair, StatementPair) else None
+        variables = collect_variables([equation.expression]) if equation else []
+        if (
+            not equation
+            or len(variables) != 1
+            or list_chart_values([equation.expression], variables[0])[1]
+        ):
+            return False
+        zeros = [Rational(abs(zero)) for zero in locate_zeros(equation.expression, variables[0])]
+        return all(any(rounds_to(zero, item) for zero in zeros) for item in self._decimals)
+
+    def _find_wrong_part(self, pair: LinePair, evidence: Evidence) -> tuple[str, Expr] | None:
+        if evidence.change == "noValue" or not self._parts:
+            return None
+        hole = Dummy(real=True)
+        context = replace(self._context, values={**self._context.values, self._hole_name: hole})
+        lines = {item["path"]: item["next"] for item in self._parts}
+
+        def is_right(part: Part, correction: Expr) -> bool:
+            reading: PairJson = {**self._reading, "next": lines[part.path]}
+            return (
+                self._build_pair(reading, {self._hole_name: correction})
+                .compare(self._conditions)
+                .is_right
+            )
+
+        try:
+            parts = [build_part(item, context, hole) for item in self._parts]
+            references = pair.list_references(evidence)
+            return find_wrong_part(parts, references, isinstance(pair, StatementPair), is_right)
+        except RefusalError:
+            # A line that cannot be evaluated is still wrong, and is marked as a whole.
+            return None

@@ -4,7 +4,7 @@ from collections.abc import Callable, Iterable, Sequence
 from itertools import combinations, product
 from math import prod
 
-from sympy import LC, Dummy, Expr, Mul, S, Symbol, expand, groebner, rem
+from sympy import LC, Abs, Dummy, Expr, Mul, S, Symbol, expand, groebner, ordered, rem
 
 from ..forms import expand_numerator
 from ..nodes import is_undefined
@@ -33,12 +33,12 @@ _SIGN_BY_VALUE = {-1: Sign.NEGATIVE, 0: Sign.ZERO, 1: Sign.POSITIVE}
 def prove_equivalence(
     first: Statement, second: Statement, conditions: Sequence[Statement], refute: Refutation
 ) -> bool:
-    return _prove_implication([first, *conditions], second, refute) and _prove_implication(
+    return prove_implication([first, *conditions], second, refute) and prove_implication(
         [second, *conditions], first, refute
     )
 
 
-def _prove_implication(
+def prove_implication(
     premises: Sequence[Statement], conclusion: Statement, refute: Refutation
 ) -> bool:
     choices = [[alternative.constraints for alternative in premise] for premise in premises]
@@ -98,6 +98,8 @@ def refute_by_algebra(constraints: Sequence[Constraint]) -> bool:
     if cases is not None:
         return all(map(refute_by_algebra, cases))
     variables = collect_variables(constraint.expression for constraint in constraints)
+    if len(variables) > 1 and (cases := _split_absolute_value(constraints)) is not None:
+        return all(map(refute_by_algebra, cases))
     if len(variables) == 1 and _refute_by_sign_chart(constraints, variables[0]):
         return True
     reduced = _eliminate_variable(constraints)
@@ -117,6 +119,22 @@ def _split_product(constraints: Sequence[Constraint]) -> list[list[Constraint]] 
     return None
 
 
+def _split_absolute_value(constraints: Sequence[Constraint]) -> list[list[Constraint]] | None:
+    """If there is an absolute value of a real number, returns one case for each of its signs."""
+    calls = (call for item in constraints for call in ordered(item.expression.atoms(Abs)))
+    call = next((call for call in calls if call.args[0].is_real), None)
+    if call is None:
+        return None
+    (argument,) = call.args
+    return [
+        [
+            *substitute_constraints(constraints, {call: value}),
+            Constraint(argument, SIGNS_BY_OPERATOR[operator]),
+        ]
+        for value, operator in ((argument, ">="), (-argument, "<"))
+    ]
+
+
 def _refute_by_remainder(constraints: Sequence[Constraint]) -> bool:
     """Simplifies an inequality with an equation: on the unit circle, `1 - x**2` is `y**2`."""
     polynomials = [item for item in constraints if item.expression.is_polynomial()]
@@ -133,6 +151,13 @@ def _refute_by_remainder(constraints: Sequence[Constraint]) -> bool:
 
 def _refute_by_identity(constraints: Sequence[Constraint]) -> bool:
     """Finds a nonzero expression that is identically zero, or equal ones with different signs."""
+    # Logarithms and roots split only over factors that SymPy knows to be positive.
+    positives = {
+        item.expression: Dummy(positive=True)
+        for item in constraints
+        if item.expression.is_Symbol and item.signs == SIGNS_BY_OPERATOR[">"]
+    }
+    constraints = substitute_constraints(constraints, positives)
     return any(
         not first.signs & second.signs and prove_zero(first.expression - second.expression)
         for first, second in combinations([Constraint(S.Zero, ZERO), *constraints], 2)

@@ -1,9 +1,9 @@
 """Candidates for a counterexample, simplest first."""
 
 from collections.abc import Iterable, Iterator, Sequence
-from itertools import islice
+from itertools import islice, product
 
-from sympy import Expr, Integer, LambertW, Rational, S, Symbol, ceiling, count_ops, floor
+from sympy import Expr, Integer, LambertW, Rational, S, Symbol, count_ops, floor, prime
 
 from ..real_analysis.model import INTEGER_PARAMETER
 from ..real_analysis.sign_chart import build_sign_chart, find_critical_points
@@ -73,16 +73,26 @@ def list_sample_points(
             {variable: Integer(axis + start) for axis, variable in enumerate(variables)}
             for start in (1, 2)
         ]
+    if len(variables) > 1:
+        # These have coordinates of both signs, with no arithmetic relation between them.
+        points += [
+            {
+                variable: sign**axis * first * Integer(prime(axis + 1))
+                for axis, variable in enumerate(variables)
+            }
+            for sign, first in product((1, -1), repeat=2)
+        ]
     return points
 
 
 def _list_values(variable: Symbol, boundaries: Iterable[Expr]) -> list[Expr]:
     values: set[Expr] = set(_SIMPLE_VALUES)
     for boundary in boundaries:
-        if boundary.free_symbols == {variable} and (slope := boundary.diff(variable)).is_Rational:
-            zero = -boundary.subs(variable, 0) / slope
-            if zero.is_real:
-                values |= {floor(zero) + 1, ceiling(zero) - 1}
+        if boundary.free_symbols == {variable} and boundary.is_rational_function(variable):
+            for cell in build_sign_chart([boundary], variable).cells:
+                # Two expressions can agree one unit from a boundary, where every power of it is 1.
+                values |= {floor(cell.test_point) + offset for offset in (-2, -1, 1, 2)}
+                values |= set() if cell.is_point else {cell.test_point}
     if not variable.is_real:
         values |= {Integer(-1) ** Rational(1, 2)}
     return sorted((value for value in values if _has_sign_of(value, variable)), key=get_complexity)

@@ -1,19 +1,24 @@
 """Builds statements and values from the JSON of `checkProtocol.ts`."""
 
+import ast
 from collections.abc import Iterable
-from typing import TypedDict
+from typing import Any, TypedDict
 
-from sympy import Determinant
+from sympy import Basic, Determinant, Expr, S, Symbol
 
 from ..arithmetic import is_matrix
 from ..builder import build_object
 from ..context import RequestContext
-from ..errors import RefusalError
-from ..real_analysis.signs import NONZERO, SIGNS_BY_OPERATOR
+from ..errors import NoValueError, RefusalError
+from ..real_analysis.relations import get_exact_values
+from ..real_analysis.signs import NONZERO
+from ..values import Formula
 from .entries import list_entries
-from .statements import Alternative, Constraint, Statement
+from .lines import LinePair, StatementPair, ValuePair
+from .statements import Alternative, Constraint, Statement, create_constraint
 from .values import Value
 from .variables import expand_matrix_symbols
+from .wrong_part import Part
 
 
 class ComparisonJson(TypedDict):
@@ -32,8 +37,71 @@ class ValueJson(TypedDict):
     restrictions: list[ComparisonJson]
 
 
-def build_value(value: ValueJson, context: RequestContext) -> Value:
-    formula = build_object(value["expression"], context)
+class PairJson(TypedDict):
+    kind: str
+    # Alternatives if `kind` is "statements", and values otherwise.
+    previous: list[Any]
+    next: list[Any]
+
+
+class PartJson(TypedDict):
+    path: str
+    size: int
+    original: str
+    template: str
+
+
+def has_complex_solutions(pair: PairJson) -> bool:
+    """Whether the next line brings in `i`. An inequality always speaks of real numbers."""
+    if pair["kind"] != "statements":
+        return False
+    before, after = (
+        [comparison for alternative in statement for comparison in alternative["comparisons"]]
+        for statement in (pair["previous"], pair["next"])
+    )
+    sides = [ast.parse(item[side], mode="eval") for item in after for side in ("left", "right")]
+    names = {node.id for side in sides for node in ast.walk(side) if isinstance(node, ast.Name)}
+    return "I" in names and all(item["operator"] in ("=", "!=") for item in before + after)
+
+
+def build_pair(pair: PairJson, context: RequestContext, has_complex_solutions: bool) -> LinePair:
+    lines = (pair["previous"], pair["next"])
+    if pair["kind"] == "values":
+        return ValuePair(*([_build_value(item, context) for item in line] for line in lines))
+    statements = [build_statement(line, context) for line in lines]
+    return StatementPair(
+        *(map(_drop_real_restrictions, statements) if has_complex_solutions else statements)
+    )
+
+
+def build_part(part: PartJson, context: RequestContext, hole: Symbol) -> Part:
+    original, template = (_build_exactly(part[key], context) for key in ("original", "template"))
+    if not all(isinstance(item, Expr) and not is_matrix(item) for item in (original, template)):
+        raise RefusalError("Only a number or a scalar formula can be corrected")
+    return Part(part["path"], part["size"], original, template, hole)
+
+
+def _drop_real_restrictions(statement: Statement) -> Statement:
+    return tuple(
+        Alternative(
+            alternative.comparisons,
+            tuple(item for item in alternative.restrictions if not item.is_inequality),
+        )
+        for alternative in statement
+    )
+
+
+def _build_exactly(text: str, context: RequestContext) -> Formula:
+    """A formula with no value, such as `1/0`, is NaN. A Float is the rational that it spells."""
+    try:
+        formula = build_object(text, context)
+    except NoValueError:
+        return S.NaN
+    return formula.xreplace(get_exact_values(formula)) if isinstance(formula, Basic) else formula
+
+
+def _build_value(value: ValueJson, context: RequestContext) -> Value:
+    formula = _build_exactly(value["expression"], context)
     return Value(formula, _build_restrictions(value["restrictions"], context))
 
 
@@ -68,7 +136,7 @@ def _build_comparisons(
     """An equation between matrices gives one constraint per entry."""
     constraints: list[Constraint] = []
     for comparison in comparisons:
-        left, right = (build_object(comparison[side], context) for side in ("left", "right"))
+        left, right = (_build_exactly(comparison[side], context) for side in ("left", "right"))
         operator = comparison["operator"]
         # Opposite a matrix, 0 is the zero matrix.
         if is_matrix(left) != is_matrix(right) and 0 in (left, right):
@@ -79,7 +147,7 @@ def _build_comparisons(
         ):
             raise RefusalError("These sides can’t be compared")
         constraints += [
-            Constraint(first - second, SIGNS_BY_OPERATOR["==" if operator == "=" else operator])
+            create_constraint(first, second, "==" if operator == "=" else operator)
             for first, second in zip(left.values, right.values, strict=True)
         ]
     return tuple(constraints)

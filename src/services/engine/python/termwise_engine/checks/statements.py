@@ -1,11 +1,11 @@
 """Relations in disjunctive normal form, and their truth value at a point."""
 
 from collections.abc import Callable, Iterable, Iterator, Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
-from sympy import Expr, Symbol
+from sympy import Expr, Rel, S, Symbol
 
-from ..real_analysis.signs import NONZERO, ZERO, Sign, get_sign
+from ..real_analysis.signs import NONZERO, SIGNS_BY_OPERATOR, ZERO, Sign, get_sign
 
 Point = Mapping[Symbol, Expr]
 
@@ -20,6 +20,16 @@ class Constraint:
 
     expression: Expr
     signs: frozenset[Sign]
+    # The two sides as the line has them, whose difference is `expression`.
+    sides: tuple[Expr, Expr] | None = field(default=None, compare=False)
+
+    def get_sides(self) -> tuple[Expr, Expr]:
+        return self.sides or (self.expression, S.Zero)
+
+    def get_relation(self, point: Point | None = None) -> Rel:
+        operator = next(name for name, signs in SIGNS_BY_OPERATOR.items() if signs == self.signs)
+        left, right = (side.xreplace(point or {}) for side in self.get_sides())
+        return Rel(left, right, operator, evaluate=False)
 
     @property
     def is_inequality(self) -> bool:
@@ -47,6 +57,26 @@ Statement = tuple[Alternative, ...]
 """A disjunction of alternatives."""
 
 
+def create_constraint(left: Expr, right: Expr, operator: str) -> Constraint:
+    return Constraint(left - right, SIGNS_BY_OPERATOR[operator], (left, right))
+
+
+def count_equations(statement: Statement) -> int:
+    """The most equations that any one alternative has."""
+    counts = (sum(item.signs == ZERO for item in part.comparisons) for part in statement)
+    return max(counts, default=0)
+
+
+def get_only_equation(statement: Statement) -> Constraint | None:
+    comparisons = [item for alternative in statement for item in alternative.comparisons]
+    is_single = len(statement) == len(comparisons) == 1
+    return comparisons[0] if is_single and comparisons[0].signs == ZERO else None
+
+
+def list_expressions(statements: Iterable[Statement]) -> list[Expr]:
+    return [constraint.expression for constraint in list_constraints(statements)]
+
+
 def list_constraints(statements: Iterable[Statement]) -> Iterator[Constraint]:
     for statement in statements:
         for alternative in statement:
@@ -66,7 +96,8 @@ def collect_variables(expressions: Iterable[Expr]) -> list[Symbol]:
 def map_constraints(
     constraints: Iterable[Constraint], transform: Callable[[Expr], Expr]
 ) -> tuple[Constraint, ...]:
-    return tuple(Constraint(transform(item.expression), item.signs) for item in constraints)
+    mapped = ((item.signs, *map(transform, item.get_sides())) for item in constraints)
+    return tuple(Constraint(left - right, signs, (left, right)) for signs, left, right in mapped)
 
 
 def substitute_constraints(constraints: Iterable[Constraint], point: Point) -> list[Constraint]:

@@ -1,40 +1,47 @@
 """Compares two expressions by their values."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
-from sympy import Abs, Basic, Expr, MatrixExpr, Order, S, Symbol
-
-from ..calculus.evaluation import evaluate_calculus
-from ..nodes import is_undefined
-from ..real_analysis.identities import prove_zero_by_expansion
-from ..real_analysis.signs import NONZERO, ZERO, Sign, get_sign
-from .antiderivatives import (
-    differentiate_antiderivative,
-    evaluate_definite,
-    is_inexact,
-    list_integration_variables,
+from sympy import (
+    Basic,
+    Derivative,
+    Dummy,
+    Expr,
+    MatrixExpr,
+    Rel,
 )
-from .domains import prove_zero_on_domain
+
+from ..calculus.generic_case import evaluate_generic_case
+from ..errors import NoValueError
+from ..nodes import is_undefined
+from .antiderivatives import (
+    has_antiderivative,
+    list_antiderivatives,
+    remove_antiderivatives,
+)
+from .claims import Claim, are_plainly_equal, decide_claims, list_antiderivative_claims
+from .constants import is_integration_constant, is_same_family, list_constants
 from .entries import list_entries
-from .points import list_sample_points
+from .provisos import list_domain_provisos
 from .statements import (
     Constraint,
-    Point,
     Statement,
     collect_variables,
-    evaluate_admissibility,
-    evaluate_constraints,
+    create_constraint,
     list_certain_constraints,
-    list_constraints,
-    map_constraints,
-    map_statement,
 )
-from .variables import create_function_renaming
-from .verdicts import CHECKED, UNDECIDED, UNRELATED, Verdict, create_differs_verdict
+from .substitutions import find_substitutions
+from .verdicts import (
+    CHECKED,
+    UNDECIDED,
+    UNRELATED,
+    Evidence,
+    Verdict,
+    create_differs_verdict,
+)
 
-_SAMPLE_COUNT = 30
-_INFINITIES = (S.Infinity, S.NegativeInfinity)
+_NO_VALUE = create_differs_verdict(Evidence("noValue"))
 
 
 @dataclass(frozen=True)
@@ -43,38 +50,26 @@ class Value:
     restrictions: tuple[Constraint, ...]
 
 
-@dataclass(frozen=True)
-class _Domain:
-    restrictions: Sequence[Constraint]
-    conditions: Sequence[Statement]
-
-
 def compare_values(previous: Value, following: Value, conditions: Sequence[Statement]) -> Verdict:
-    """Compares where `previous` is real and `following` is defined, real or not.
-
-    `2*log(x)` may therefore become `log(x**2)`, while the reverse step differs at x = -1.
-    """
+    """Compare where both are real. The verdict's conditions say how that narrows the domain."""
+    known = list_certain_constraints(conditions)
+    provisos = list_domain_provisos(previous.restrictions, following.restrictions, known)
+    if provisos is None:
+        return _NO_VALUE
     if previous.formula == following.formula or _are_equal_matrix_expressions(previous, following):
-        return CHECKED
-    restrictions = [
-        *previous.restrictions,
-        *(
-            Constraint(item.expression, NONZERO)
-            for item in following.restrictions
-            if _excludes_zero(item)
-        ),
-    ]
-    domain = _Domain(restrictions, conditions)
+        return Verdict("checked", provisos)
     first, second = list_entries(previous.formula), list_entries(following.formula)
     if first is None or second is None:
         return UNDECIDED
     if first.shape != second.shape:
-        return create_differs_verdict({}) if first.shape and second.shape else UNRELATED
-    return _compare_entries(list(zip(first.values, second.values, strict=True)), domain)
-
-
-def _excludes_zero(restriction: Constraint) -> bool:
-    return Sign.ZERO not in restriction.signs
+        return (
+            create_differs_verdict(Evidence("value")) if first.shape and second.shape else UNRELATED
+        )
+    pairs = list(zip(first.values, second.values, strict=True))
+    verdict = _compare_entries(pairs, [*previous.restrictions, *following.restrictions], conditions)
+    if len(pairs) == 1:
+        verdict = _allow_for_constants(verdict, *pairs[0])
+    return replace(verdict, conditions=[*provisos, *verdict.conditions])
 
 
 def _are_equal_matrix_expressions(first: Value, second: Value) -> bool:
@@ -86,84 +81,68 @@ def _are_equal_matrix_expressions(first: Value, second: Value) -> bool:
     )
 
 
-def _compare_entries(pairs: Sequence[tuple[Expr, Expr]], domain: _Domain) -> Verdict:
-    substitutions = _find_substitutions(domain.conditions)
-    differences = [_compute_difference(first, second, substitutions) for first, second in pairs]
-    differences = [item for item in differences if not prove_zero_by_expansion(item)]
-    if not differences:
-        return CHECKED
-    if any(difference.has(Order) or is_undefined(difference) for difference in differences):
-        return UNDECIDED
-    rename = create_function_renaming(differences)
-
-    def prepare_expression(expression: Expr) -> Expr:
-        return rename(evaluate_calculus(expression).xreplace(substitutions))
-
-    domain = _Domain(
-        map_constraints(domain.restrictions, prepare_expression),
-        [map_statement(condition, prepare_expression) for condition in domain.conditions],
+def _allow_for_constants(verdict: Verdict, first: Expr, second: Expr) -> Verdict:
+    """Let `C` absorb a constant, and remind of it where an antiderivative has none."""
+    has_constant = has_antiderivative(second) or any(
+        map(is_integration_constant, collect_variables([second]))
     )
-    is_exact = not any(map(is_inexact, differences))
-    differences = [prepare_expression(difference) for difference in differences]
-    # A difference can be constant, as in 3*(x + 2) and 3*x + 2. Its point is still worth showing.
-    variables = collect_variables(differences) or collect_variables(sum(pairs, ()))
-    point = _find_counterexample(differences, variables, domain) if is_exact else None
-    if point is not None:
-        return create_differs_verdict(point)
-    known = [*domain.restrictions, *list_certain_constraints(domain.conditions)]
-    is_proved = all(prove_zero_on_domain(item, known) for item in differences)
-    return CHECKED if is_proved else UNDECIDED
+    if list_antiderivatives([first]):
+        needs_reminder = verdict.is_right and not has_constant
+        return replace(verdict, reminder="constantOfIntegration") if needs_reminder else verdict
+    constants = list_constants(first)
+    if verdict.is_right or not constants or has_antiderivative(second):
+        return verdict
+    ordinate = Dummy("y", real=True)
+    if not is_same_family(
+        first - ordinate, second + (0 if has_constant else constants[0]) - ordinate
+    ):
+        return verdict
+    return CHECKED if has_constant else Verdict("checked", reminder="constantOfIntegration")
 
 
-def _find_substitutions(conditions: Sequence[Statement]) -> dict[Symbol, Expr]:
-    """The conditions that define a variable, such as `u = x**2`, solved for that variable."""
-    substitutions: dict[Symbol, Expr] = {}
-    for item in list_certain_constraints(conditions):
-        defined = [
-            name for name in collect_variables([item.expression]) if item.expression.diff(name) == 1
-        ]
-        if item.signs == ZERO and defined:
-            definition = (defined[0] - item.expression).xreplace(substitutions)
-            substitutions = {
-                name: value.xreplace({defined[0]: definition})
-                for name, value in substitutions.items()
-            } | {defined[0]: definition}
-    return substitutions
+def _compare_entries(
+    pairs: Sequence[tuple[Expr, Expr]],
+    restrictions: Sequence[Constraint],
+    conditions: Sequence[Statement],
+) -> Verdict:
+    pairs = [pair for pair in pairs if not are_plainly_equal(*pair)]
+    substitutions = find_substitutions(conditions)
+    assumed: list[Rel] = []
+    claims: list[Claim] = []
+    for first, second in pairs:
+        if list_antiderivatives([first, second]):
+            if (found := list_antiderivative_claims(first, second, substitutions)) is None:
+                return UNDECIDED
+            claims += found
+            continue
+        left, right = (_evaluate_side(side, assumed) for side in (first, second))
+        if left is None or right is None:
+            evidence = Evidence("noValue", {}, left, right)
+            return UNDECIDED if left is right else create_differs_verdict(evidence)
+        if left != right:
+            claims.append(Claim(left.xreplace(substitutions), right.xreplace(substitutions)))
+    restrictions = [
+        *restrictions,
+        *(create_constraint(item.lhs, item.rhs, item.rel_op) for item in assumed),
+    ]
+    verdict = decide_claims(claims, restrictions, conditions, substitutions)
+    # An integral inside a function has no single value, so a difference proves nothing.
+    is_ambiguous = any(_has_inner_antiderivative(side) for pair in pairs for side in pair)
+    if verdict.status == "differs" and is_ambiguous:
+        return UNDECIDED
+    return replace(verdict, conditions=list(dict.fromkeys(assumed)))
 
 
-def _compute_difference(first: Expr, second: Expr, substitutions: dict[Symbol, Expr]) -> Expr:
-    """An expression that is zero exactly if the two agree (antiderivatives up to a constant)."""
-    variables = list_integration_variables([first, second])
-    # After u = a*x, an integral over u alone is an antiderivative in x, the later letter.
-    originals = variables - substitutions.keys() or {
-        name for variable in variables for name in collect_variables([substitutions[variable]])[-1:]
-    }
-    if len(originals) == 1:
-        return differentiate_antiderivative(first - second, originals.pop(), substitutions)
-    # Equal infinite values have no difference. Otherwise, what both share needs no evaluation.
-    if first.has(*_INFINITIES) or second.has(*_INFINITIES):
-        first, second = evaluate_definite(first), evaluate_definite(second)
-    return S.Zero if first == second else evaluate_definite(first - second).xreplace(substitutions)
+def _has_inner_antiderivative(expression: Expr) -> bool:
+    """The derivative of an integral has a single value, and does not count."""
+    outer = remove_antiderivatives(expression)
+    derivatives = {node: Dummy() for node in outer.atoms(Derivative)}
+    return has_antiderivative(outer.xreplace(derivatives))
 
 
-def _find_counterexample(
-    differences: Sequence[Expr], variables: Sequence[Symbol], domain: _Domain
-) -> Point | None:
-    constraints = [*domain.restrictions, *list_constraints(domain.conditions)]
-    boundaries = [item.expression for item in constraints]
-    boundaries += [node.args[0] for difference in differences for node in difference.atoms(Abs)]
-    all_variables = collect_variables([*variables, *boundaries])
-    for point in list_sample_points(all_variables, boundaries, _SAMPLE_COUNT):
-        values = (difference.xreplace(point) for difference in differences)
-        if (
-            evaluate_admissibility(domain.conditions, point)
-            and evaluate_constraints(domain.restrictions, point)
-            # At a point, an infinite value is a pole. Without variables, it is a limit.
-            and any(
-                get_sign(value) in NONZERO
-                for value in values
-                if not (variables and value.is_infinite)
-            )
-        ):
-            return {variable: point[variable] for variable in variables}
-    return None
+def _evaluate_side(side: Expr, assumed: list[Rel]) -> Expr | None:
+    try:
+        value = evaluate_generic_case(side, assumed)
+    except NoValueError:
+        return None
+    return None if is_undefined(value) else value

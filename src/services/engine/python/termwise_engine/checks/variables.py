@@ -1,8 +1,8 @@
 """Turns everything that a counterexample can assign into a scalar symbol."""
 
 from collections import Counter
-from collections.abc import Callable, Sequence
-from dataclasses import dataclass
+from collections.abc import Callable, Mapping, Sequence
+from dataclasses import dataclass, field
 
 from sympy import Derivative, Expr, ImmutableMatrix, Limit, MatrixSymbol, Symbol
 from sympy.concrete.expr_with_limits import ExprWithLimits
@@ -15,17 +15,32 @@ _MAX_MATRIX_ENTRY_COUNT = 16
 
 
 @dataclass
-class RealContext(RequestContext):
-    """Makes a variable real, unless it is declared complex or noncommutative."""
+class CheckContext(RequestContext):
+    # Whether a variable is real, unless it is declared complex or noncommutative.
+    is_real: bool = True
+    # The names that stand for a decimal or a part of the line, and what is put in their place.
+    values: Mapping[str, Expr] = field(default_factory=dict)
+
+    @classmethod
+    def create(
+        cls, base: RequestContext, is_real: bool, values: Mapping[str, Expr]
+    ) -> "CheckContext":
+        return cls(**{**vars(base), "is_real": is_real, "values": values})
 
     def create_symbol(self, name: str) -> Expr:
+        if name in self.values:
+            return self.values[name]
         symbol = super().create_symbol(name)
         is_open = isinstance(symbol, Symbol) and symbol.is_commutative and not symbol.is_complex
-        return Symbol(name, real=True) if is_open else symbol
+        return Symbol(name, real=True) if is_open and self.is_real else symbol
 
 
 class _NamedValue(Symbol):
     """Stands for a function value or a matrix entry. Its name is the source of that."""
+
+
+def has_named_value(expression: Expr) -> bool:
+    return expression.has(_NamedValue)
 
 
 def print_variable(variable: Symbol) -> str:

@@ -69,7 +69,7 @@ def _rewrite_value(value: Expr, names: dict[Expr, Expr]) -> Expr:
     if has_integer_parameter or value.has(sympy.I):
         return sympy.expand(value, power_exp=False)
     if value.is_number and value.has(sympy.log):
-        # Expr other result of `simplify` may have moved a coefficient into an exponent.
+        # Any other result of `simplify` may have moved a coefficient into an exponent.
         simplified = sympy.simplify(value)
         value = simplified if simplified.is_Rational else value
     elif value.is_number:

@@ -1,0 +1,86 @@
+/** The ways in which people write solutions, as plain relations. */
+import { createCall, createConstant, createSymbol, createTuple } from '../expression/builders';
+import type { Expression } from '../expression/expression';
+import { hasNode, mapChildren } from '../expression/path';
+import { listFreeSymbols } from '../expression/symbols';
+import { isRelational } from '../expression/validation';
+import { isCallOf } from '../operations/nodes';
+import { listAlternatives } from '../operations/statements';
+import { substituteExpression } from '../operations/substitution';
+import { describeMembership, expandSetNotation, isSet } from './setNotation';
+
+/** The customary names of the integer in a periodic family of solutions. */
+export const PARAMETER_NAMES = ['n', 'k', 'm'];
+/** `x_1`, or `x_1_2` before a ±. */
+const NUMBERED_NAME_PATTERN = /^([A-Za-z]+)_(\d(?:_?\d)?)$/;
+
+function isEquation(node: Expression): boolean {
+  return node.kind === 'relation' && node.operators.every((operator) => operator === '=');
+}
+
+/** Drops "n is an integer", which the engine assumes of a family's parameter. */
+function removeParameterRange(node: Expression): Expression {
+  if (node.kind === 'system' || node.kind === 'disjunction') {
+    return mapChildren(node, removeParameterRange);
+  }
+  const [element, set] = node.kind === 'call' && node.name === 'Contains' ? node.children : [];
+  const isParameter = element?.kind === 'symbol' && PARAMETER_NAMES.includes(element.name);
+  return isParameter && set?.kind === 'constant' && set.name === 'Integers'
+    ? createConstant('True')
+    : node;
+}
+
+/** Reads `{1, 2}`, `S = [1, 2)`, `(1, 2)` and `1` as a statement about `unknowns`. */
+function readBareAnswer(node: Expression, unknowns: readonly string[]): Expression {
+  const [name, value] = isEquation(node) && node.kind === 'relation' ? node.children : [];
+  const isNamedSet = name?.kind === 'symbol' && !unknowns.includes(name.name);
+  const set = isNamedSet && value && isSet(value) ? value : node;
+  const symbols = [...unknowns].sort().map(createSymbol);
+  const element = symbols.length > 1 ? createTuple(symbols) : symbols[0];
+  if (!element) return node;
+  if (isSet(set)) return describeMembership(element, set);
+  if (node.kind !== 'tuple' && node.kind !== 'list') return node;
+  if (symbols.length > 1) return describeMembership(element, createCall('FiniteSet', [node]));
+  const isOpen = createConstant(node.kind === 'tuple' ? 'True' : 'False');
+  const interval = createCall('Interval', [...node.children, isOpen, isOpen]);
+  return node.children.length === 2 ? describeMembership(element, interval) : node;
+}
+
+/** Reads `x_1 = 2, x_2 = 3` as one alternative for each number, if `x` is among `unknowns`. */
+function readNumberedSolutions(node: Expression, unknowns: readonly string[]): Expression {
+  const groups = new Map<string, Expression[]>();
+  for (const relation of listAlternatives(node).flat()) {
+    const subject = relation.kind === 'relation' ? relation.children[0] : undefined;
+    const name = subject?.kind === 'symbol' && !unknowns.includes(subject.name) ? subject.name : '';
+    const [, stem = '', number = ''] = NUMBERED_NAME_PATTERN.exec(name) ?? [];
+    if (!subject || !unknowns.includes(stem)) return node;
+    const renamed = substituteExpression(relation, subject, createSymbol(stem));
+    groups.set(number, [...(groups.get(number) ?? []), renamed]);
+  }
+  const children = [...groups.values()].map((parts): Expression => ({
+    kind: 'system',
+    children: parts,
+  }));
+  return children.length > 0 ? { kind: 'disjunction', children } : node;
+}
+
+/** The free symbols of `node`, without the parameter of a periodic family. */
+function listUnknowns(node: Expression): string[] {
+  const isPeriodic = hasNode(node, (part) => part.kind === 'constant' && part.name === 'pi');
+  return listFreeSymbols(node).filter((name) => !(isPeriodic && PARAMETER_NAMES.includes(name)));
+}
+
+/** Reads `x - 2 = 0, x - 3 = 0` with "or": two equations rarely hold together for one unknown. */
+export function readCommasAsOr(node: Expression): Expression {
+  if (node.kind !== 'system' || listUnknowns(node).length !== 1) return node;
+  const children = node.children.filter((part) => part.kind !== 'constant');
+  return children.every(isEquation) ? { kind: 'disjunction', children } : node;
+}
+
+/** `node` with its sets and numbered solutions as relations. `other` is the line beside it. */
+export function readAnswer(node: Expression, other: Expression): Expression {
+  const isAfterStatement = isRelational(other) || isCallOf(other, ['Contains']);
+  const unknowns = isAfterStatement ? listFreeSymbols(other) : [];
+  const statement = expandSetNotation(removeParameterRange(readBareAnswer(node, unknowns)));
+  return readNumberedSolutions(statement, unknowns);
+}

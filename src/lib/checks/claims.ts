@@ -1,0 +1,166 @@
+/** Decides what a line claims about an earlier one, where people leave that to be understood. */
+import {
+  createCall,
+  createNumber,
+  createRelation,
+  createSymbol,
+  createTuple,
+} from '../expression/builders';
+import type { Expression } from '../expression/expression';
+import { expandNotation } from '../expression/notation';
+import { getChildren, hasNode, listNodes } from '../expression/path';
+import { printSource } from '../expression/printSource';
+import { listFreeSymbols } from '../expression/symbols';
+import { getLiteralValue, isCallOf } from '../operations/nodes';
+import { substituteExpression } from '../operations/substitution';
+import { PARAMETER_NAMES, readAnswer, readCommasAsOr } from './answerNotation';
+import { hasPendingCall } from './isSimplified';
+import { isStatement } from './lineProtocol';
+
+/** Two statements with the same solutions, or two expressions with the same value. */
+export type Claim = readonly [previous: Expression, next: Expression];
+
+function createEquation(left: Expression, right: Expression): Expression {
+  return createRelation(['='], [left, right]);
+}
+
+function isSame(first: Expression, second: Expression): boolean {
+  return printSource(first) === printSource(second);
+}
+
+/** The sides of `a = b` or `a = b = c`, and an empty list for any other formula. */
+function listSides(node: Expression): readonly Expression[] {
+  const isEquation = node.kind === 'relation' && node.operators.every((item) => item === '=');
+  return isEquation ? node.children : [];
+}
+
+function listUnknownFunctions(node: Expression): Expression[] {
+  return listNodes(node).filter((part) => part.kind === 'undefinedCall');
+}
+
+/** Writes the plain `y` of one line as the `y(x)` that the other differentiates. */
+function unifyDependentVariables([previous, next]: Claim): Claim {
+  const calls = [previous, next].flatMap(listUnknownFunctions);
+  const applyCalls = (line: Expression): Expression =>
+    calls.reduce(
+      (result, call) =>
+        call.kind === 'undefinedCall' && call.children.every(({ kind }) => kind === 'symbol')
+          ? substituteExpression(result, createSymbol(call.name), call)
+          : result,
+      line,
+    );
+  return [applyCalls(previous), applyCalls(next)];
+}
+
+/** The highest derivative of an unknown function in `line`, or null if it has none. */
+function findHighestDerivative(line: Expression): { variable: Expression; order: number } | null {
+  const derivatives = listNodes(line).flatMap((node) => {
+    const [body, range] = isCallOf(node, ['Derivative']) ? getChildren(node) : [];
+    if (!body || !range || listUnknownFunctions(body).length === 0) return [];
+    const [variable = range, order] = getChildren(range);
+    return [{ variable, order: (order && getLiteralValue(order)) ?? 1 }];
+  });
+  return derivatives.sort((first, second) => second.order - first.order)[0] ?? null;
+}
+
+/** If `next` has a higher derivative than the equation `previous`, differentiates both sides. */
+function differentiateToMatch([previous, next]: Claim): Claim {
+  const target = findHighestDerivative(next);
+  const order = target ? target.order - (findHighestDerivative(previous)?.order ?? 0) : 0;
+  const [left, right] = [listSides(previous)[0], listSides(previous).at(-1)];
+  const [nextLeft] = listSides(next);
+  if (!target || order <= 0 || !left || !right || !nextLeft) return [previous, next];
+  const range = createTuple([target.variable, createNumber(order)]);
+  const differentiate = (side: Expression): Expression => createCall('Derivative', [side, range]);
+  const isExplicit = isSubject(left) && isSubject(nextLeft) && hasSameFunctions(left, nextLeft);
+  return [createEquation(isExplicit ? nextLeft : differentiate(left), differentiate(right)), next];
+}
+
+function hasSameFunctions(first: Expression, second: Expression): boolean {
+  const [firstNames, secondNames] = [first, second].map((node) =>
+    listUnknownFunctions(node)
+      .map((call) => printSource(call))
+      .join(),
+  );
+  return firstNames === secondNames;
+}
+
+/** Whether `node` is a name, or the derivative of one: `y`, `f(x)` or `f′(x)`. */
+function isSubject(node: Expression): boolean {
+  const body = (isCallOf(node, ['Derivative']) && getChildren(node)[0]) || node;
+  return body.kind === 'undefinedCall' || node.kind === 'symbol';
+}
+
+/** Whether `next` names something new, as `u = x**2` or `f(2) = 4` do. */
+function introducesName([previous, next]: Claim): boolean {
+  const [subject] = listSides(next);
+  if (!subject || isCallOf(subject, ['Derivative'])) return false;
+  const isName = isSubject(subject) || isCallOf(subject, ['Subs']);
+  return isName && !hasNode(previous, (node) => isSame(node, subject));
+}
+
+/** The right sides of `y = f` and `y = g`, which are better compared as values. */
+function findFormulas([previous, next]: Claim): Claim | null {
+  const [subject, first, extra] = listSides(previous);
+  const [nextSubject, second, nextExtra] = listSides(next);
+  if (!subject || !first || !nextSubject || !second || extra || nextExtra) return null;
+  const names = [first, second].flatMap(listFreeSymbols);
+  const isFormula =
+    isSubject(subject) &&
+    isSame(subject, nextSubject) &&
+    (listFreeSymbols(first).length > 0 || hasPendingCall(first)) &&
+    !names.some((name) => PARAMETER_NAMES.includes(name)) &&
+    ![first, second].some((side) => hasNode(side, (node) => isSame(node, subject)));
+  return isFormula ? [first, second] : null;
+}
+
+function listStatementClaims(lines: Claim): Claim[] {
+  const [previous, next] = differentiateToMatch(unifyDependentVariables(lines));
+  if (introducesName([previous, next])) return [];
+  const formulas = findFormulas([previous, next]);
+  if (formulas) return [formulas];
+  const [previousList, nextList] = [readCommasAsOr(previous), readCommasAsOr(next)];
+  const mayBeSystem = previousList !== previous && nextList === next;
+  return [[previousList, nextList], ...(mayBeSystem ? [[previous, next] as const] : [])];
+}
+
+/** An expression after an equation continues one of its sides, or is the value of its unknown. */
+function listContinuationClaims([previous, next]: Claim): Claim[] {
+  const [left, right] = [listSides(previous)[0], listSides(previous).at(-1)];
+  if (!left || !right) return [];
+  const [unknown, otherUnknown] = listFreeSymbols(previous);
+  const isNumber = listFreeSymbols(next).length === 0;
+  const solutionClaims: Claim[] =
+    isNumber && unknown && !otherUnknown && !isSubject(left)
+      ? [[previous, createEquation(createSymbol(unknown), next)]]
+      : [];
+  if (getLiteralValue(right) === null || isSubject(left)) {
+    return [[right, next], ...solutionClaims, [left, next]];
+  }
+  return solutionClaims.length > 0 ? solutionClaims : [[left, next]];
+}
+
+/** An equation after an expression repeats it on the left, or names the number that it gives. */
+function listRestatementClaims([previous, next]: Claim): Claim[] {
+  const [left, right, ...others] = listSides(next);
+  if (!left || !right) return [];
+  const isNumber = (node: Expression): boolean => listFreeSymbols(node).length === 0;
+  if (isSame(left, previous)) {
+    if (others.length > 0) return [[createEquation(previous, previous), next]];
+    // `x**2 - 1`, then `x**2 - 1 = 0`, starts to solve an equation.
+    return isNumber(right) && !isNumber(previous) ? [] : [[previous, right]];
+  }
+  const namesNumber = left.kind === 'symbol' && isNumber(previous) && !hasPendingCall(previous);
+  return namesNumber && isNumber(right) && others.length === 0 ? [[previous, right]] : [];
+}
+
+/** What `next` may be claiming, likeliest first. Empty if it makes something new. */
+export function listClaims(previousLine: Expression, nextLine: Expression): Claim[] {
+  const [first, second] = [expandNotation(previousLine), expandNotation(nextLine)];
+  const next = readAnswer(second, first);
+  const lines: Claim = [readAnswer(first, second), next];
+  if (isStatement(lines[0])) {
+    return isStatement(next) ? listStatementClaims(lines) : listContinuationClaims(lines);
+  }
+  return isStatement(next) ? listRestatementClaims(lines) : [lines];
+}

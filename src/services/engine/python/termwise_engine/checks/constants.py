@@ -1,0 +1,65 @@
+"""Arbitrary constants, which may absorb others: `2*(x + C)` and `2*x + C` are one family."""
+
+import re
+from itertools import combinations, product
+
+from sympy import Expr, S, Symbol
+
+from ..real_analysis.identities import prove_zero
+from ..real_analysis.model import SolverLog, UnsolvableError
+from ..real_analysis.zeros.finder import find_zeros
+from ..symbols import VARIABLE_NAMES
+from .antiderivatives import remove_logarithm_bars
+from .statements import collect_variables
+
+_CONSTANT_PATTERN = re.compile(r"C(_\d+)?")
+# Beside an integral, these are constants too. Elsewhere they are more often coefficients.
+_INTEGRATION_CONSTANT_PATTERN = re.compile(r"[CcKk](_\d+)?")
+
+
+def list_constants(expression: Expr) -> list[Symbol]:
+    """In a formula with other capital letters, such as `Q = C*V`, `C` is a quantity."""
+    variables = collect_variables([expression])
+    constants = [item for item in variables if _CONSTANT_PATTERN.fullmatch(item.name)]
+    has_quantities = any(item.name[0].isupper() for item in variables if item not in constants)
+    return [] if has_quantities else constants
+
+
+def is_integration_constant(symbol: Symbol) -> bool:
+    return bool(_INTEGRATION_CONSTANT_PATTERN.fullmatch(symbol.name))
+
+
+def is_same_family(first: Expr, second: Expr) -> bool:
+    """Whether `first = 0` and `second = 0` give the same curves as their constants vary.
+
+    Solved for its constant, each is a function of the coordinates. Two functions have the same
+    level curves if their gradients are parallel.
+    """
+    variables = collect_variables([first, second])
+    coordinates = [item for item in variables if item.name in VARIABLE_NAMES]
+    levels = [_list_level_functions(expression) for expression in (first, second)]
+    return (
+        len(coordinates) > 1
+        and all(levels)
+        and all(
+            prove_zero(left.diff(x) * right.diff(y) - left.diff(y) * right.diff(x))
+            for left, right in product(*levels)
+            for x, y in combinations(coordinates, 2)
+        )
+    )
+
+
+def _list_level_functions(expression: Expr) -> list[Expr]:
+    """Solve `expression = 0` for each constant, with the others at 0. Empty if that fails."""
+    constants = list_constants(expression)
+    functions: list[Expr] = []
+    for constant in constants:
+        others = {other: S.Zero for other in constants if other != constant}
+        try:
+            zeros = find_zeros(expression.xreplace(others), constant, SolverLog()).candidates
+        except UnsolvableError:
+            return []
+        if not zeros:
+            return []
+        functions.append(remove_logarithm_bars(zeros[0].value))
+    return functions
