@@ -21,7 +21,7 @@ function describeCases(title: string, operationId: string, cases: readonly Opera
 
 describeCases('antiderivatives with a root', 'integrate', [
   ['(1 - x**2)**(-3/2)', 'x/sqrt(1 - x**2)'],
-  ['1/(x*sqrt(1 - x**2))', '-log((sqrt(1 - x**2) + 1)/x)'],
+  ['1/(x*sqrt(1 - x**2))', '-log(Abs((sqrt(1 - x**2) + 1)/x))'],
   ['x**2/(4 - x**2)**(3/2)', 'x/sqrt(4 - x**2) - asin(x/2)'],
   ['(x**2 + 2*x + 2)**(-3/2)', '(x + 1)/sqrt(x**2 + 2*x + 2)'],
   ['1/(x**3*sqrt(x**2 - 1))', 'atan(sqrt(x**2 - 1))/2 + sqrt(x**2 - 1)/(2*x**2)'],
@@ -29,7 +29,7 @@ describeCases('antiderivatives with a root', 'integrate', [
   ['1/((1 + x**2)*sqrt(1 - x**2))', 'sqrt(2)*atan(sqrt(2)*x/sqrt(1 - x**2))/2'],
   ['sqrt(x**2 + a**2)/x**2', 'asinh(x/a) - sqrt(x**2 + a**2)/x if a > 0'],
   ['(sqrt(x) + 1/sqrt(x))**2', 'x**2/2 + 2*x + log(x)'],
-  ['sqrt(1 + e**x)', 'log(sqrt(e**x + 1) - 1) - log(sqrt(e**x + 1) + 1) + 2*sqrt(e**x + 1)'],
+  ['sqrt(1 + e**x)', '-log(sqrt(e**x + 1) + 1) + log(Abs(sqrt(e**x + 1) - 1)) + 2*sqrt(e**x + 1)'],
 ]);
 
 describeCases('other antiderivatives', 'integrate', [
@@ -37,7 +37,7 @@ describeCases('other antiderivatives', 'integrate', [
     '1/(x**3 + x + 1)',
     'RootSum(31*t**3 - 3*t - 1, Lambda(t, t*log(-62*t**2/9 + x + 31*t/9 + 4/9)))',
   ],
-  ['1/sin(x)', 'log(1 - cos(x))/2 - log(cos(x) + 1)/2'],
+  ['1/sin(x)', 'log(Abs(csc(x) - cot(x)))'],
   ['Abs(sin(x))', NO_CLOSED_FORM],
 ]);
 
@@ -60,7 +60,7 @@ describeCases('definite integrals with singularities or parameters', 'evaluate',
   ['Integral(atan(1/x), (x, -1, 1))', '0'],
   ['Integral(1/(x**2*sqrt(x**2 - 9)), (x, 3, 6))', 'sqrt(3)/18'],
   ['Integral(x/((x**2 - 1/4)*sqrt(1 - x**2)), (x, -9/10, 9/10))', DIVERGENT],
-  ['Integral(cos(m*x)*cos(n*x), (x, 0, 2*pi))', '0 if m != n and m != -n', INTEGERS],
+  ['Integral(cos(m*x)*cos(n*x), (x, 0, 2*pi))', '0 if m != -n and m != n', INTEGERS],
   ['Integral(x**2*e**(-x**2/(2*s**2)), (x, -oo, oo))', 'sqrt(2)*sqrt(pi)*s**3 if s > 0'],
 ]);
 
@@ -95,7 +95,7 @@ describeCases('numeric values', 'numericValue', [
 
 describeCases('derivatives of absolute values', 'differentiate', [
   ['log(Abs(sec(x) + tan(x)))', '(tan(x)*sec(x) + sec(x)**2)/(tan(x) + sec(x))'],
-  ['Abs(log(x))', 'sign(log(x))/x'],
+  ['Abs(log(x))', 'sign(log(x))/x if x != 1'],
   ['Abs(e**x)', 'e**x'],
 ]);
 

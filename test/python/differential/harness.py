@@ -36,6 +36,7 @@ _NAMESPACE = {
     "Max": max,
     "Min": min,
     "Piecewise": lambda *pieces: next(value for value, condition in pieces if condition),
+    "RisingFactorial": mpmath.rf,
     "Si": mpmath.si,
     "cbrt": lambda radicand: _compute_root(radicand, 3),
     "ceiling": mpmath.ceil,
@@ -83,7 +84,8 @@ def evaluate_real(source, **values):
         value = compile_source(source)(**values)
     except (ZeroDivisionError, ValueError):
         return None
-    return mpmath.re(value) if mpmath.isfinite(value) and is_close(mpmath.im(value), 0) else None
+    is_real = mpmath.isfinite(value) and is_close(value, mpmath.re(value), 1e6 * mpmath.eps)
+    return mpmath.re(value) if is_real else None
 
 
 def is_close(first, second, tolerance=1e-9):

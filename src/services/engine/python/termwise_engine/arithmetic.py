@@ -2,26 +2,26 @@
 
 import math
 from functools import reduce
-from typing import Any
 
 from sympy import Add, Basic, Expr, MatrixBase, NDimArray, Poly, Rational, S
 
 from .errors import DIVISION_BY_ZERO_MESSAGE, TOO_LARGE_MESSAGE, RefusalError
+from .values import AnyMatrix, Formula, Operand, Value
 
 # Intermediate values may exceed what a formula can hold, as in `2**100000/2**99999`.
 MAX_DIGIT_COUNT = 200_000
 _INDETERMINATE_MESSAGE = "This is undefined: it has an indeterminate form"
 
 
-def is_matrix(value: Any) -> bool:
+def is_matrix(value: Value) -> bool:
     return bool(getattr(value, "is_Matrix", False))
 
 
-def describe_shape(matrix: Any) -> str:
+def describe_shape(matrix: AnyMatrix) -> str:
     return f"{matrix.rows}×{matrix.cols}"
 
 
-def require_square(matrix: Any, subject: str) -> None:
+def require_square(matrix: AnyMatrix, subject: str) -> None:
     """Refuse a non-square `matrix`. `subject` starts the message: "A determinant"."""
     if matrix.rows != matrix.cols:
         raise RefusalError(
@@ -29,7 +29,7 @@ def require_square(matrix: Any, subject: str) -> None:
         )
 
 
-def convert_to_operand(value: Any) -> Any:
+def convert_to_operand(value: Formula) -> Operand:
     """Return `value` as an operand of arithmetic. Lists and tuples would repeat or concatenate."""
     if isinstance(value, Poly):
         return value.as_expr()
@@ -38,7 +38,7 @@ def convert_to_operand(value: Any) -> Any:
     return value
 
 
-def add_terms(terms: list[Any]) -> Any:
+def add_terms(terms: list[Operand]) -> Operand:
     """Add all `terms` at once, since adding scalars in pairs takes quadratic time."""
     are_scalars = all(isinstance(term, Expr) and not is_matrix(term) for term in terms)
     total = Add(*terms) if are_scalars and len(terms) > 1 else reduce(_add_values, terms)
@@ -47,7 +47,7 @@ def add_terms(terms: list[Any]) -> Any:
     return total
 
 
-def _add_values(left: Any, right: Any) -> Any:
+def _add_values(left: Operand, right: Operand) -> Operand:
     if is_matrix(left) != is_matrix(right):
         matrix, scalar = (left, right) if is_matrix(left) else (right, left)
         if scalar == 0:
@@ -60,7 +60,7 @@ def _add_values(left: Any, right: Any) -> Any:
     return left + right
 
 
-def multiply_values(left: Any, right: Any) -> Any:
+def multiply_values(left: Operand, right: Operand) -> Operand:
     if is_matrix(left) and is_matrix(right) and left.cols != right.rows:
         raise RefusalError(
             f"A {describe_shape(left)} matrix can’t be multiplied by "
@@ -69,7 +69,7 @@ def multiply_values(left: Any, right: Any) -> Any:
     return left * right
 
 
-def divide_values(numerator: Any, denominator: Any) -> Any:
+def divide_values(numerator: Operand, denominator: Operand) -> Operand:
     if is_matrix(denominator):
         raise RefusalError("Nothing can be divided by a matrix; multiply by its inverse")
     if denominator.is_zero or (denominator.is_Add and denominator.expand(deep=False) == 0):
@@ -77,7 +77,7 @@ def divide_values(numerator: Any, denominator: Any) -> Any:
     return numerator / denominator
 
 
-def raise_to_power(base: Any, exponent: Any) -> Any:
+def raise_to_power(base: Operand, exponent: Operand) -> Operand:
     if is_matrix(base):
         require_square(base, "A power")
     elif base is S.Exp1 and is_matrix(exponent):

@@ -4,7 +4,6 @@ as Python, and the only strings that reach SymPy are names, numbers and option w
 import ast
 import re
 from collections.abc import Callable, Mapping
-from typing import Any
 
 from sympy import Float, Function, Integer, Rational, Symbol
 
@@ -13,10 +12,11 @@ from .calls import call_function
 from .context import RequestContext
 from .errors import RefusalError
 from .names import CONSTANTS
+from .values import Formula, Operand, Value
 
 NOT_MATHEMATICS_MESSAGE = "This isn’t mathematics that Termwise can compute"
 
-_OPERATORS: dict[type[ast.operator], Callable[[Any, Any], Any]] = {
+_OPERATORS: dict[type[ast.operator], Callable[[Operand, Operand], Operand]] = {
     ast.Mult: arithmetic.multiply_values,
     ast.Div: arithmetic.divide_values,
     ast.Pow: arithmetic.raise_to_power,
@@ -33,10 +33,10 @@ OPTION_KEYWORDS = frozenset({"domain", "hint", "method", "ord", "order"})
 _OPTION_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9_-]*")
 _DECIMAL_PATTERN = re.compile(r"(\d+\.?\d*|\.\d+)([eE][+-]?\d{1,5})?")
 
-Scope = Mapping[str, Any]
+Scope = Mapping[str, Symbol]
 
 
-def build_object(python_text: str, context: RequestContext) -> Any:
+def build_object(python_text: str, context: RequestContext) -> Formula:
     """Return the object that `python_text` denotes, or raise `RefusalError`."""
     return _Builder(context).build_node(ast.parse(python_text, mode="eval").body, {})
 
@@ -53,7 +53,7 @@ class _Builder:
     def __init__(self, context: RequestContext) -> None:
         self._context = context
 
-    def build_node(self, node: ast.expr, scope: Scope) -> Any:
+    def build_node(self, node: ast.expr, scope: Scope) -> Formula:
         """Build `node`. `scope` maps the names of the enclosing bound variables to symbols."""
         match node:
             case ast.Constant(value=bool() | None as value):
@@ -87,10 +87,10 @@ class _Builder:
             case _:
                 raise RefusalError(NOT_MATHEMATICS_MESSAGE)
 
-    def _build_operand(self, node: ast.expr, scope: Scope) -> Any:
+    def _build_operand(self, node: ast.expr, scope: Scope) -> Operand:
         return arithmetic.convert_to_operand(self.build_node(node, scope))
 
-    def _build_operation(self, node: ast.expr, scope: Scope) -> Any:
+    def _build_operation(self, node: ast.expr, scope: Scope) -> Operand:
         # A sum of n terms is a left-nested tree of depth n, which recursion would not survive.
         operations: list[ast.BinOp] = []
         while isinstance(node, ast.BinOp):
@@ -107,12 +107,12 @@ class _Builder:
                 raise RefusalError(NOT_MATHEMATICS_MESSAGE)
         return arithmetic.add_terms(terms)
 
-    def _build_entry(self, operand: Any, index: Any) -> Any:
+    def _build_entry(self, operand: Formula, index: Formula) -> Value:
         if isinstance(operand, Symbol):
             return call_function("IndexedBase", [operand], {}, self._context)[index]
         return operand[index]
 
-    def _build_call(self, node: ast.Call, scope: Scope) -> Any:
+    def _build_call(self, node: ast.Call, scope: Scope) -> Value:
         if (symbol_name := _get_symbol_name(node)) is not None:
             if symbol_name in scope:
                 return scope[symbol_name]
@@ -121,7 +121,7 @@ class _Builder:
             case ast.Name(id="Rational" | "Float" as name), [ast.Constant(value=str(text)), *_]:
                 return self._build_decimal(name, text)
             case ast.Call(func=ast.Name(id="Function"), args=[ast.Constant(value=str(name))]), _:
-                function: Any = Function(name)
+                function = Function(name)
                 return function(*(self._build_operand(item, scope) for item in node.args))
             case ast.Name(id=name), _:
                 arguments = self._build_arguments(name, node.args, scope)
@@ -130,13 +130,13 @@ class _Builder:
             case _:
                 raise RefusalError(NOT_MATHEMATICS_MESSAGE)
 
-    def _build_decimal(self, constructor_name: str, text: str) -> Any:
+    def _build_decimal(self, constructor_name: str, text: str) -> Operand:
         if not _DECIMAL_PATTERN.fullmatch(text):
             raise RefusalError(f"The number {text} is out of range")
         self._context.uses_decimals = True
         return Rational(text) if constructor_name == "Rational" else Float(text)
 
-    def _build_keyword(self, keyword: ast.keyword, scope: Scope) -> tuple[str, Any]:
+    def _build_keyword(self, keyword: ast.keyword, scope: Scope) -> tuple[str, Value]:
         match keyword.arg, keyword.value:
             case None, _:
                 raise RefusalError(NOT_MATHEMATICS_MESSAGE)
@@ -147,12 +147,12 @@ class _Builder:
             case str(name), value:
                 return name, self.build_node(value, scope)
 
-    def _build_arguments(self, name: str, nodes: list[ast.expr], scope: Scope) -> list[Any]:
+    def _build_arguments(self, name: str, nodes: list[ast.expr], scope: Scope) -> list[Value]:
         """Build a call's arguments. A variable that ranges between limits ignores its declared
         assumptions: a positive `x` must not make `Abs(x)` equal `x` between -1 and 1."""
         if name not in _BINDER_ASSUMPTIONS or not nodes:
             return [self.build_node(node, scope) for node in nodes]
-        limits: list[Any] = []
+        limits: list[Value] = []
         for node in reversed(nodes[1:]):
             match node:
                 case ast.Tuple(elts=[variable, lower, upper]) if variable_name := _get_symbol_name(

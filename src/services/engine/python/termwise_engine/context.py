@@ -1,9 +1,15 @@
 """The state that belongs to one request."""
 
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
-from typing import Any, TypedDict
+from typing import TypedDict
 
-from sympy import MatrixSymbol, Symbol
+from sympy import MatrixSymbol, Rel, Symbol
+
+from .values import Value
+
+MenuCaller = Callable[[str, list[Value], Mapping[str, Value], "RequestContext"], Value]
+"""Runs the menu entry that stands for a call by name, or returns None if there is none."""
 
 
 class SymbolDefinition(TypedDict):
@@ -21,8 +27,13 @@ class RequestContext:
     evaluate: bool = True
     # Set by the builder when it reads a decimal literal; results then print decimals.
     uses_decimals: bool = False
+    call_menu_operation: MenuCaller = lambda *_: None
+    # The remarks of the menu entries that the request's formulas called by name.
+    conditions: list[Rel] = field(default_factory=list)
+    integer_names: list[str] = field(default_factory=list)
+    note: str | None = None
 
-    def create_symbol(self, name: str) -> Any:
+    def create_symbol(self, name: str) -> Symbol | MatrixSymbol:
         """Return the `Symbol` or `MatrixSymbol` that the request's definitions give `name`."""
         definition = next((entry for entry in self.symbols if entry["name"] == name), None)
         if definition is None:

@@ -11,6 +11,7 @@ from .errors import describe_error
 from .functions.handler import run_function
 from .solutions.handler import list_solution_steps
 from .transforms.handler import apply_transform
+from .transforms.named_calls import call_menu_operation
 from .worked_steps.handler import list_worked_steps
 
 Handler = Callable[[Any, RequestContext], object]
@@ -30,7 +31,9 @@ def handle_request(request_json: str) -> str:
     """Answer one request. `KeyboardInterrupt`, which signals a deadline, propagates."""
     request = json.loads(request_json)
     handler = HANDLERS[request["op"]]
-    context = RequestContext(request["symbols"], request["evaluate"])
+    context = RequestContext(
+        request["symbols"], request["evaluate"], call_menu_operation=call_menu_operation
+    )
     try:
         return json.dumps({"ok": True, "result": handler(request["args"], context)})
     except Exception as error:  # SymPy reports unsupported input with arbitrary exception types.

@@ -1,86 +1,109 @@
-"""Antiderivatives, in the forms that a textbook gives."""
+"""Antiderivatives: by a textbook's methods where they apply, and otherwise by SymPy's."""
 
-from typing import Any
+from collections.abc import Collection
+from dataclasses import dataclass
 
 from sympy import (
     Abs,
     Add,
     Dummy,
+    Expr,
     I,
     Integral,
     Piecewise,
     Poly,
     Pow,
+    Rel,
     RootSum,
+    Symbol,
+    Tuple,
     apart,
-    csc,
     exp_polar,
     integrate,
     log,
     meijerg,
     roots,
-    sec,
 )
-from sympy.core.function import AppliedUndef
-from sympy.integrals.manualintegrate import manualintegrate
 from sympy.integrals.rationaltools import ratint
 
 from ..errors import RefusalError
 from ..real_analysis.rational_functions import is_univariate_rational
-from ..real_root import RealRoot
-from ..symbols import create_real_dummies, invert_mapping
+from ..symbols import create_real_dummies, invert_mapping, is_declared_complex
+from .integration import LogAbs, Plan, find_plan, resolve_logarithms, simplify_antiderivative
 from .pieces import has_unsupported_cases
-from .radicals import integrate_radical
-from .sampling import compare_derivative, is_antiderivative, is_negative_on_domain
+from .quadratic_roots import integrate_quadratic_root
+from .sampling import compare_derivative, is_antiderivative
+from .special_cases import require_nonzero_divisors, select_generic_cases
 
 NO_CLOSED_FORM_MESSAGE = "No closed form was found for this integral"
 
 
-def find_antiderivative(integrand: Any, variable: Any) -> Any:
-    dummies = create_real_dummies([variable]) if integrand.has(Abs) else {}
-    real_variable = dummies.get(variable, variable)
-    real_integrand = integrand.xreplace(dummies)
+@dataclass(frozen=True)
+class Antiderivative:
+    # Its logarithms may be `LogAbs`.
+    value: Expr
+    conditions: list[Rel]
+
+
+def create_real_symbols(symbols: Collection[Symbol]) -> dict[Expr, Expr]:
+    """Map `symbols` to real ones, apart from those that are declared complex."""
+    return create_real_dummies([symbol for symbol in symbols if not is_declared_complex(symbol)])
+
+
+def find_antiderivative(integrand: Expr, variable: Symbol, conditions: list[Rel]) -> Expr:
+    """Return an antiderivative, and append to `conditions` the relations that it relies on."""
+    real_symbols = create_real_symbols(integrand.free_symbols | {variable})
+    declared_symbols = invert_mapping(real_symbols)
+    real_integrand, real_variable = (item.xreplace(real_symbols) for item in (integrand, variable))
+    if found := find_quick_antiderivative(real_integrand, real_variable):
+        value = found.value.xreplace(declared_symbols)
+        conditions += [item.xreplace(declared_symbols) for item in found.conditions]
+    else:
+        value = select_generic_cases(
+            _integrate_with_sympy(integrand, variable), integrand, conditions
+        )
+        value = _make_logarithms_real(value, integrand, variable)
+    return resolve_logarithms(value, integrand)
+
+
+def find_quick_antiderivative(integrand: Expr, variable: Symbol) -> Antiderivative | None:
+    """Return what a textbook's methods give over real symbols, or None. Failing is quick too."""
+    candidate = integrate_quadratic_root(integrand, variable)
+    is_real = candidate is not None and not candidate.has(I, Integral, Piecewise, RootSum)
+    if is_real and is_antiderivative(candidate, integrand, variable):
+        return Antiderivative(_make_logarithms_real(candidate, integrand, variable), [])
+    if (plan := find_verified_plan(integrand, variable)) is None:
+        return None
+    value = simplify_antiderivative(plan.antiderivative, variable)
+    return Antiderivative(
+        value, plan.list_conditions() + require_nonzero_divisors(value, integrand, variable)
+    )
+
+
+def find_verified_plan(
+    integrand: Expr, variable: Symbol, used_names: Collection[str] = ()
+) -> Plan | None:
+    plan = find_plan(integrand, variable, used_names)
+    if plan is None:
+        return None
+    value = plan.antiderivative.replace(LogAbs, log)
+    return plan if is_antiderivative(value, integrand, variable, plan.list_conditions()) else None
+
+
+def _integrate_with_sympy(integrand: Expr, variable: Symbol) -> Expr:
+    real_symbols = create_real_symbols([variable]) if integrand.has(Abs) else {}
+    real_integrand, real_variable = (item.xreplace(real_symbols) for item in (integrand, variable))
     if has_unsupported_cases(real_integrand, real_variable):
         raise RefusalError(NO_CLOSED_FORM_MESSAGE)
-    antiderivative = _integrate_with_real_roots(real_integrand, real_variable)
+    antiderivative = _integrate_with_root_sums(real_integrand, real_variable) or (
+        _integrate_with_check(real_integrand, real_variable)
+    )
     if antiderivative.has(Integral, meijerg, exp_polar):
         raise RefusalError(NO_CLOSED_FORM_MESSAGE)
-    antiderivative = antiderivative.xreplace(invert_mapping(dummies))
-    return _make_logarithms_real(antiderivative, integrand, variable)
+    return antiderivative.xreplace(invert_mapping(real_symbols))
 
 
-def find_algebraic_antiderivative(integrand: Any, variable: Any) -> Any:
-    """Return the antiderivative that a substitution for a root gives, or None. It is quick."""
-    candidate = integrate_radical(integrand, variable)
-    if candidate is None or candidate.has(I, Integral, Piecewise, RootSum):
-        return None
-    return candidate if is_antiderivative(candidate, integrand, variable) else None
-
-
-def _integrate_with_real_roots(integrand: Any, variable: Any) -> Any:
-    """Integrate, substituting for an odd root of a linear radicand."""
-    real_roots = [node for node in integrand.atoms(RealRoot) if node.has(variable)]
-    if len(real_roots) != 1:
-        return (
-            find_algebraic_antiderivative(integrand, variable)
-            or _integrate_with_root_sums(integrand, variable)
-            or _integrate_by_rules(integrand, variable)
-            or _integrate_with_check(integrand, variable)
-        )
-    radicand, degree = real_roots[0].args
-    slope = radicand.diff(variable)
-    if slope.has(variable):
-        return integrate(integrand, variable)
-    root = Dummy("u", real=True)
-    inverse = (root**degree - radicand.subs(variable, 0)) / slope
-    substituted = integrand.xreplace({real_roots[0]: root}).subs(variable, inverse)
-    antiderivative: Any = integrate(substituted * inverse.diff(root), root)
-    if antiderivative.has(Integral):
-        raise RefusalError(NO_CLOSED_FORM_MESSAGE)
-    return antiderivative.subs(root, real_roots[0])
-
-
-def _integrate_with_root_sums(integrand: Any, variable: Any) -> Any:
+def _integrate_with_root_sums(integrand: Expr, variable: Symbol) -> Expr | None:
     """Sum over the poles that need the cubic or quartic formula. Return None if there are none.
 
     SymPy spends minutes on writing those out.
@@ -93,39 +116,16 @@ def _integrate_with_root_sums(integrand: Any, variable: Any) -> Any:
     )
 
 
-def _has_unsolved_poles(function: Any, variable: Any) -> bool:
+def _has_unsolved_poles(function: Expr, variable: Symbol) -> bool:
     denominator = Poly(function.as_numer_denom()[1], variable)
     return denominator.degree() > 2 and (
         sum(roots(denominator, cubics=False, quartics=False).values()) < denominator.degree()
     )
 
 
-def _integrate_by_rules(integrand: Any, variable: Any) -> Any:
-    """Return the textbook antiderivative where `integrate` is slow or unreadable, or None."""
-    has_power_of_sum = any(
-        power.base.is_Add and power.exp.is_Integer and abs(power.exp) > 2
-        for power in integrand.atoms(Pow)
-    )
-    needs_rules = has_power_of_sum or _has_root(integrand, variable) or integrand.has(sec, csc)
-    if not needs_rules or integrand.has(AppliedUndef):
-        return None
-    candidate: Any = manualintegrate(integrand, variable)
-    if candidate.has(Integral, I):
-        return None
-    # SymPy's range for a trigonometric substitution is unreliable, so the piece is tested instead.
-    candidate = candidate.replace(
-        lambda node: isinstance(node, Piecewise) and len(node.args) == 1,
-        lambda node: node.args[0].expr,
-    )
-    for form in (candidate, _make_even(candidate, variable)):
-        if is_antiderivative(form, integrand, variable):
-            return form
-    return None
-
-
-def _integrate_with_check(integrand: Any, variable: Any) -> Any:
+def _integrate_with_check(integrand: Expr, variable: Symbol) -> Expr:
     """Call `integrate`, whose answer for a root can hold for positive values alone."""
-    antiderivative: Any = integrate(integrand, variable)
+    antiderivative = integrate(integrand, variable)
     if not _has_root(integrand, variable) or antiderivative.has(Integral):
         return antiderivative
     # A case with imaginary numbers is for the values where the integrand is not real.
@@ -138,25 +138,25 @@ def _integrate_with_check(integrand: Any, variable: Any) -> Any:
     raise RefusalError(NO_CLOSED_FORM_MESSAGE)
 
 
-def _drop_imaginary_case(*pieces: Any) -> Any:
+def _drop_imaginary_case(*pieces: Tuple) -> Expr:
     real_values = [value for value, _ in pieces if not value.has(I)]
     return real_values[0] if len(real_values) == 1 else Piecewise(*pieces)
 
 
-def _has_root(integrand: Any, variable: Any) -> bool:
+def _has_root(integrand: Expr, variable: Symbol) -> bool:
     powers = integrand.atoms(Pow)
     return any(power.exp.is_integer is False and power.has(variable) for power in powers)
 
 
-def _make_even(antiderivative: Any, variable: Any) -> Any:
+def _make_even(antiderivative: Expr, variable: Symbol) -> Expr:
     """Extend the antiderivative of an odd function from positive to negative values."""
     real_variable = Dummy(real=True)
     even_form = antiderivative.xreplace({variable: Abs(real_variable)})
     return even_form.xreplace({real_variable: variable})
 
 
-def _make_logarithms_real(antiderivative: Any, integrand: Any, variable: Any) -> Any:
-    """Change each `c*log(u)` by a locally constant term, so that it is real more often."""
+def _make_logarithms_real(antiderivative: Expr, integrand: Expr, variable: Symbol) -> Expr:
+    """Change each term `c*log(u)` by a local constant, to `c*log(Abs(u))`."""
     for logarithm in antiderivative.atoms(log) - integrand.atoms(log):
         # A logarithm in a sum over roots depends on the root.
         if not logarithm.free_symbols <= antiderivative.free_symbols:
@@ -164,15 +164,6 @@ def _make_logarithms_real(antiderivative: Any, integrand: Any, variable: Any) ->
         placeholder = Dummy()
         template = antiderivative.xreplace({logarithm: placeholder})
         is_linear = not template.diff(placeholder).has(variable, placeholder)
-        argument = logarithm.args[0]
-        if is_linear and argument.has(variable) and not argument.has(I):
-            real_logarithm = log(_choose_argument(argument, integrand, variable))
-            antiderivative = template.xreplace({placeholder: real_logarithm})
+        if is_linear and logarithm.has(variable):
+            antiderivative = template.xreplace({placeholder: LogAbs(logarithm.args[0])})
     return antiderivative
-
-
-def _choose_argument(argument: Any, integrand: Any, variable: Any) -> Any:
-    """Return `Abs(argument)` for a real variable, and otherwise `1 - sin(x)` for `sin(x) - 1`."""
-    if variable.is_real:
-        return argument if argument.is_nonnegative else Abs(argument, evaluate=False)
-    return -argument if is_negative_on_domain(argument, integrand, variable) else argument

@@ -1,20 +1,18 @@
 """Convergence tests for infinite sums and products."""
 
-from typing import Any
-
-from sympy import Limit, Mul, S, Sum, combsimp, cos, limit, sin
+from sympy import Expr, Limit, Mul, Product, S, Sum, combsimp, cos, limit, sin
 
 from ..nodes import find_nodes
 
 
-def is_divergent(node: Any) -> bool:
+def is_divergent(node: Sum | Product) -> bool:
     """Whether a convergence test proves that the sum or product `node` diverges."""
     if not _is_infinite_and_numeric(node) or _passes_ratio_test(node):
         return False
     index, _, upper = node.limits[0]
     # SymPy's comparison tests ignore the signs of a sine, and reject the sum of `sin(k)/k`.
     if _has_periodic_terms(node):
-        term_limit: Any = limit(node.function, index, upper)
+        term_limit = limit(node.function, index, upper)
         neutral_term = S.Zero if isinstance(node, Sum) else S.One
         return term_limit != neutral_term and not term_limit.has(Limit)
     try:
@@ -23,7 +21,7 @@ def is_divergent(node: Any) -> bool:
         return False
 
 
-def is_slowly_oscillating(node: Any) -> bool:
+def is_slowly_oscillating(node: Sum | Product) -> bool:
     """Whether `node` is like the sum of `sin(k)/k`, whose tail no numeric method here estimates."""
     return (
         _is_infinite_and_numeric(node)
@@ -32,30 +30,30 @@ def is_slowly_oscillating(node: Any) -> bool:
     )
 
 
-def _is_infinite_and_numeric(node: Any) -> bool:
+def _is_infinite_and_numeric(node: Sum | Product) -> bool:
     return not node.free_symbols and len(node.limits) == 1 and node.has_finite_limits is False
 
 
-def _has_periodic_terms(node: Any) -> bool:
+def _has_periodic_terms(node: Sum | Product) -> bool:
     index = node.limits[0][0]
     calls = find_nodes(node.function, index, sin, cos)
     return any(call.args[0].is_polynomial(index) for call in calls)
 
 
-def _passes_ratio_test(node: Any) -> bool:
+def _passes_ratio_test(node: Sum | Product) -> bool:
     """Whether the terms of a sum shrink geometrically, apart from bounded factors."""
     index, lower, _ = node.limits[0]
     bound = Mul(*(factor for factor in Mul.make_args(node.function) if not _is_bounded(factor)))
     if not isinstance(node, Sum) or lower.is_infinite or bound.has(sin, cos):
         return False
     try:
-        ratio: Any = limit(combsimp(bound.subs(index, index + 1) / bound), index, S.Infinity)
+        ratio = limit(combsimp(bound.subs(index, index + 1) / bound), index, S.Infinity)
     except NotImplementedError:
         return False
     return bool(ratio.is_comparable and abs(ratio) < 1)
 
 
-def _is_bounded(factor: Any) -> bool:
+def _is_bounded(factor: Expr) -> bool:
     base, exponent = factor.as_base_exp()
     is_periodic = isinstance(base, sin | cos) and base.args[0].is_real and exponent.is_positive
     return bool(is_periodic or (base == -1 and exponent.is_real))

@@ -1,7 +1,6 @@
 """Derivatives."""
 
 from collections.abc import Sequence
-from typing import Any
 
 from sympy import (
     Abs,
@@ -10,6 +9,7 @@ from sympy import (
     Function,
     I,
     Mul,
+    Symbol,
     cot,
     csc,
     denom,
@@ -31,23 +31,23 @@ from ..symbols import create_real_dummies, invert_mapping, is_declared_complex
 class _Tangent(Function):
     """`tan` with the derivative `sec(x)**2`. SymPy's is `tan(x)**2 + 1`."""
 
-    def fdiff(self, argindex: int = 1) -> Any:
+    def fdiff(self, argindex: int = 1) -> Expr:
         return sec(self.args[0]) ** 2
 
 
 class _Cotangent(Function):
-    def fdiff(self, argindex: int = 1) -> Any:
+    def fdiff(self, argindex: int = 1) -> Expr:
         return -(csc(self.args[0]) ** 2)
 
 
 class _RealAbs(Function):
     """`Abs` of a real argument. SymPy does not know that `tan(x)` or `log(x)` is real."""
 
-    def fdiff(self, argindex: int = 1) -> Any:
+    def fdiff(self, argindex: int = 1) -> Expr:
         return sign(self.args[0])
 
 
-def compute_derivative(expression: Any, variable_counts: Sequence[Any]) -> Any:
+def compute_derivative(expression: Expr, variable_counts: Sequence[tuple[Symbol, int]]) -> Expr:
     """Differentiate along the real line, by each `(variable, order)` of `variable_counts`."""
     renamed = expression.replace(tan, _Tangent).replace(cot, _Cotangent)
     derivative = _differentiate_on_reals(renamed, variable_counts)
@@ -61,7 +61,9 @@ def compute_derivative(expression: Any, variable_counts: Sequence[Any]) -> Any:
     return powsimp(derivative, combine="exp")
 
 
-def _differentiate_on_reals(expression: Any, variable_counts: Sequence[Any]) -> Any:
+def _differentiate_on_reals(
+    expression: Expr, variable_counts: Sequence[tuple[Symbol, int]]
+) -> Expr:
     if not expression.has(Abs, sign, re, im):
         return diff(expression, *variable_counts)
     # Over the complex plane, the derivative of `Abs` is a formula in `re` and `im`.
@@ -72,13 +74,13 @@ def _differentiate_on_reals(expression: Any, variable_counts: Sequence[Any]) -> 
     return derivative.replace(Mul, _cancel_sign_over_abs).xreplace(invert_mapping(dummies))
 
 
-def _is_real_abs(node: Any) -> bool:
+def _is_real_abs(node: Expr) -> bool:
     return isinstance(node, Abs) and not node.has(I) and not is_declared_complex(node)
 
 
-def _cancel_sign_over_abs(*factors: Any) -> Any:
+def _cancel_sign_over_abs(*factors: Expr) -> Expr:
     """Rewrite `sign(u)/Abs(u)`, the derivative of `log(Abs(u))`, as `1/u`."""
-    product: Any = Mul(*factors)
+    product = Mul(*factors)
     for part in factors:
         if isinstance(part, sign) and 1 / Abs(part.args[0]) in factors:
             product *= Abs(part.args[0]) / part / part.args[0]

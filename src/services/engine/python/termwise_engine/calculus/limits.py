@@ -1,13 +1,13 @@
 """Limits, which are two-sided unless a side is given."""
 
-from typing import Any
-
 from sympy import (
     AccumBounds,
+    Expr,
     Limit,
     Piecewise,
     Pow,
     S,
+    Symbol,
     cancel,
     ceiling,
     exp,
@@ -21,58 +21,65 @@ from sympy import (
 )
 from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
-from ..errors import RefusalError
+from ..errors import NoValueError, RefusalError
 from ..nodes import find_nodes, is_undefined
 from ..printer import print_source
-from ..real_root import expand_real_roots
 
 _NO_CLOSED_FORM_MESSAGE = "No closed form was found for this limit"
-_DEPENDENCE_MESSAGE = "This limit depends on the other symbols; declare their signs in Symbols"
+DEPENDENCE_MESSAGE = "This limit depends on the other symbols; declare their signs in Symbols"
 _PHASES = (S.Zero, pi / 4, pi / 2, pi, 3 * pi / 2)
 
 
-def evaluate_limit(node: Any) -> Any:
+def evaluate_sides(node: Limit) -> list[Expr]:
+    """Return the limits from the left and from the right, or only the one that `node` asks for."""
     expression, variable, point, direction = node.args
-    expression = expand_real_roots(expression)
-    if str(direction) != "+-" or point.is_infinite:
-        return _evaluate_one_side(expression, variable, point, str(direction))
-    left, right = (_evaluate_one_side(expression, variable, point, side) for side in "-+")
-    if left == right or (left.is_finite and simplify(left - right) == 0):
+    sides = "-+" if str(direction) == "+-" and not point.is_infinite else [str(direction)]
+    return [evaluate_one_side(expression, variable, point, side) for side in sides]
+
+
+def merge_sides(sides: list[Expr]) -> Expr:
+    left, right = sides[0], sides[-1]
+    if left == right or (left.is_finite is not False and simplify(left - right) == 0):
         return right
-    raise RefusalError(
+    raise NoValueError(
         f"The limit does not exist: {_describe_value(left)} from the left, "
         f"{_describe_value(right)} from the right"
     )
 
 
-def _evaluate_one_side(expression: Any, variable: Any, point: Any, side: str) -> Any:
-    expression = expression.replace(
-        lambda node: isinstance(node, Piecewise),
+def select_pieces(expression: Expr, variable: Symbol, point: Expr, side: str) -> Expr:
+    """Replace each `Piecewise` with its piece beside `point`. SymPy takes the one at it."""
+    return expression.replace(
+        lambda node: isinstance(node, Piecewise) and node.has(variable),
         lambda node: _select_piece(node, variable, point, side),
     )
+
+
+def evaluate_one_side(expression: Expr, variable: Symbol, point: Expr, side: str) -> Expr:
+    expression = select_pieces(expression, variable, point, side)
     try:
         value = _compute_limit(expression, variable, point, side)
     except NotImplementedError as error:
         has_parameters = bool(expression.free_symbols - {variable})
         raise RefusalError(
-            _DEPENDENCE_MESSAGE if has_parameters else _NO_CLOSED_FORM_MESSAGE
+            DEPENDENCE_MESSAGE if has_parameters else _NO_CLOSED_FORM_MESSAGE
         ) from error
     if any(power.has(S.Infinity, S.NegativeInfinity) for power in value.atoms(Pow, exp)):
-        raise RefusalError(_DEPENDENCE_MESSAGE)
+        raise RefusalError(DEPENDENCE_MESSAGE)
     if value.has(AccumBounds) and _is_oscillating(expression, variable, point, side):
-        raise RefusalError("The limit does not exist: the values oscillate")
+        raise NoValueError("The limit does not exist: the values oscillate")
     if value.has(Limit, AccumBounds, S.NaN, S.ComplexInfinity):
         raise RefusalError(_NO_CLOSED_FORM_MESSAGE)
     return value
 
 
-def _compute_limit(expression: Any, variable: Any, point: Any, side: str) -> Any:
+def _compute_limit(expression: Expr, variable: Symbol, point: Expr, side: str) -> Expr:
     """Take a limit with `(-1)**n` as that of a sequence, since only integers make it real."""
     alternates = any(
         power.base.is_negative and power.exp.has(variable) for power in expression.atoms(Pow)
     )
     if not (alternates and point is S.Infinity):
-        value: Any = limit(expression, variable, point, side)
+        value = limit(expression, variable, point, side)
         # SymPy bounds each sine by itself, so it misses that `sin(x)**2 + cos(x)**2` is constant.
         if value.has(AccumBounds):
             value = limit(factor_terms(trigsimp(expression)), variable, point, side)
@@ -81,7 +88,7 @@ def _compute_limit(expression: Any, variable: Any, point: Any, side: str) -> Any
     return S.NaN if value is None else value
 
 
-def _is_oscillating(expression: Any, variable: Any, point: Any, side: str) -> bool:
+def _is_oscillating(expression: Expr, variable: Symbol, point: Expr, side: str) -> bool:
     """Whether fixing the phase of the periodic parts in different ways gives different limits."""
     calls = [
         call
@@ -93,7 +100,7 @@ def _is_oscillating(expression: Any, variable: Any, point: Any, side: str) -> bo
     ratios = [cancel(call.args[0] / calls[0].args[0]) for call in calls]
     if not all(ratio.is_Rational for ratio in ratios):
         return False
-    limits: set[Any] = set()
+    limits: set[Expr] = set()
     for phase in _PHASES:
         values = {call: call.func(ratio * phase) for call, ratio in zip(calls, ratios, strict=True)}
         if not is_undefined(instance := expression.xreplace(values)):
@@ -101,8 +108,7 @@ def _is_oscillating(expression: Any, variable: Any, point: Any, side: str) -> bo
     return len(limits) > 1
 
 
-def _select_piece(piecewise: Any, variable: Any, point: Any, side: str) -> Any:
-    """Return the piece that applies beside `point`. SymPy takes the one that applies at it."""
+def _select_piece(piecewise: Piecewise, variable: Symbol, point: Expr, side: str) -> Expr:
     for piece, condition in piecewise.args:
         if condition.free_symbols - {variable} or not point.is_number:
             break
@@ -118,6 +124,6 @@ def _select_piece(piecewise: Any, variable: Any, point: Any, side: str) -> Any:
     raise RefusalError(_NO_CLOSED_FORM_MESSAGE)
 
 
-def _describe_value(value: Any) -> str:
+def _describe_value(value: Expr) -> str:
     text = print_source(value).replace("-", "−")
     return text.replace("oo", "∞") if value.is_infinite else text

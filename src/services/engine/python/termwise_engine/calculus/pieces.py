@@ -6,12 +6,12 @@ cover one period only.
 
 from collections.abc import Iterator
 from itertools import combinations, pairwise
-from typing import Any
 
 from sympy import (
     Abs,
     DiracDelta,
     Dummy,
+    Expr,
     Heaviside,
     I,
     Max,
@@ -20,6 +20,7 @@ from sympy import (
     Rel,
     S,
     SingularityFunction,
+    Symbol,
     ceiling,
     cos,
     floor,
@@ -37,10 +38,9 @@ from sympy.functions.elementary.trigonometric import TrigonometricFunction
 from ..forms import split_square_factors
 from ..nodes import find_nodes, find_radicals
 from ..real_analysis.breakpoints import list_breakpoint_expressions
-from ..real_analysis.families import get_spacing, list_members, sort_distinct
-from ..real_analysis.model import SolverLog, UnsolvableError
-from ..real_analysis.signs import is_real_number
-from ..real_analysis.zeros.finder import find_zeros
+from ..real_analysis.model import UnsolvableError
+from ..real_analysis.sign_chart import build_sign_chart
+from ..real_analysis.signs import is_zero
 from ..symbols import is_declared_complex
 from .poles import list_denominators
 from .quadrature import are_finite_reals
@@ -48,10 +48,10 @@ from .quadrature import are_finite_reals
 _CASE_TYPES = (Abs, Heaviside, Max, Min, Piecewise, ceiling, floor, sign)
 
 # An integrand and its lower and upper limit.
-Piece = tuple[Any, Any, Any]
+Piece = tuple[Expr, Expr, Expr]
 
 
-def split_into_pieces(integrand: Any, variable: Any, lower: Any, upper: Any) -> list[Piece]:
+def split_into_pieces(integrand: Expr, variable: Symbol, lower: Expr, upper: Expr) -> list[Piece]:
     """Return pieces whose integrals add up to the whole. There is one if no split is found."""
     integrand = integrand.replace(_is_even_power_of_abs, lambda node: node.base.args[0] ** node.exp)
     if not (lower.is_extended_real and upper.is_extended_real):
@@ -71,7 +71,7 @@ def split_into_pieces(integrand: Any, variable: Any, lower: Any, upper: Any) -> 
     ]
 
 
-def has_unsupported_cases(integrand: Any, variable: Any) -> bool:
+def has_unsupported_cases(integrand: Expr, variable: Symbol) -> bool:
     """Whether SymPy would integrate the cases of `integrand` wrongly."""
     if integrand.has(DiracDelta) and find_nodes(
         integrand, variable, Abs, Max, Min, Piecewise, sign
@@ -81,36 +81,45 @@ def has_unsupported_cases(integrand: Any, variable: Any) -> bool:
         find_nodes(switch, variable, TrigonometricFunction)
         for node in find_nodes(integrand, variable, *_CASE_TYPES)
         if not isinstance(node, floor | ceiling)
-        for switch in _list_switches(node, variable)
+        for switch in list_switches(node, variable)
     )
 
 
-def _find_split_points(integrand: Any, variable: Any, start: Any, end: Any) -> list[Any]:
+def has_cases(integrand: Expr, variable: Symbol) -> bool:
+    return bool(find_nodes(integrand, variable, *_CASE_TYPES))
+
+
+def find_breakpoints(function: Expr, variable: Symbol, start: Expr, end: Expr) -> list[Expr]:
+    """Return `start`, the points where `function` may jump, and `end`."""
+    return _list_chart_points(list_breakpoint_expressions(function, variable), variable, start, end)
+
+
+def _find_split_points(integrand: Expr, variable: Symbol, start: Expr, end: Expr) -> list[Expr]:
     """Return `start`, the points where a case changes or a denominator is zero, and `end`."""
     nodes = find_nodes(integrand, variable, *_CASE_TYPES)
-    switches = [switch for node in nodes for switch in _list_switches(node, variable)]
+    switches = [switch for node in nodes for switch in list_switches(node, variable)]
     if any(switch.has(I) or switch.free_symbols - {variable} for switch in switches):
         raise UnsolvableError
-    expressions = {
-        *switches,
-        *(item for switch in switches for item in list_breakpoint_expressions(switch, variable)),
-        *list_denominators(integrand),
-    }
-    unknown = Dummy(real=True)
-    zeros: list[Any] = []
-    for expression in (item for item in expressions if item.free_symbols == {variable}):
-        found = find_zeros(expression.xreplace({variable: unknown}), unknown, SolverLog())
-        for value in (candidate.value for candidate in found.candidates):
-            if get_spacing(value) is not None:
-                zeros += list_members(value, start, end)
-            elif not value.is_number:
-                raise UnsolvableError
-            elif is_real_number(value) and start < value < end:
-                zeros.append(value)
-    return sort_distinct([start, *zeros, end])
+    denominators = [
+        item for item in list_denominators(integrand) if item.free_symbols == {variable}
+    ]
+    return _list_chart_points([*switches, *denominators], variable, start, end)
 
 
-def _list_switches(node: Any, variable: Any) -> list[Any]:
+def _list_chart_points(
+    expressions: list[Expr], variable: Symbol, start: Expr, end: Expr
+) -> list[Expr]:
+    chart = build_sign_chart(expressions, variable, start, end)
+    if chart.is_truncated or not chart.is_complete:
+        raise UnsolvableError
+    return [
+        start,
+        *(point for point in chart.points if not (is_zero(point - start) or is_zero(point - end))),
+        end,
+    ]
+
+
+def list_switches(node: Expr, variable: Symbol) -> list[Expr]:
     """Return expressions that are zero or undefined wherever `node` changes its case."""
     match node:
         case Max() | Min():
@@ -123,10 +132,10 @@ def _list_switches(node: Any, variable: Any) -> list[Any]:
             return [node.args[0].as_independent(variable, as_Add=False)[1]]
 
 
-def _select_cases(integrand: Any, variable: Any, point: Any) -> Any:
+def _select_cases(integrand: Expr, variable: Symbol, point: Expr) -> Expr:
     """Replace each function that has cases with the case that holds around `point`."""
 
-    def select_case(node: Any) -> Any:
+    def select_case(node: Expr) -> Expr:
         value = node.subs(variable, point)
         match node:
             case Abs(args=(argument,)):
@@ -147,7 +156,7 @@ def _select_cases(integrand: Any, variable: Any, point: Any) -> Any:
     )
 
 
-def _is_even_power_of_abs(node: Any) -> bool:
+def _is_even_power_of_abs(node: Expr) -> bool:
     """Whether `node` is like `Abs(sin(k*x))**2`, with symbols that are not declared complex."""
     is_even_power = node.is_Pow and node.exp.is_even and isinstance(node.base, Abs)
     if not is_even_power or is_declared_complex(node):
@@ -157,10 +166,10 @@ def _is_even_power_of_abs(node: Any) -> bool:
     return bool(argument.xreplace(values).is_real)
 
 
-def _remove_square_roots(integrand: Any, variable: Any) -> Any:
+def _remove_square_roots(integrand: Expr, variable: Symbol) -> Expr:
     """Write the root of a perfect square, as in an arc length, as an absolute value."""
     real_variable = Dummy(real=True)
-    replacements: dict[Any, Any] = {}
+    replacements: dict[Expr, Expr] = {}
     for radical in find_radicals(integrand, variable):
         for form in _list_radicand_forms(radical.base.xreplace({variable: real_variable})):
             outside, inside = split_square_factors(form)
@@ -171,10 +180,10 @@ def _remove_square_roots(integrand: Any, variable: Any) -> Any:
     return integrand.xreplace(replacements)
 
 
-def _list_radicand_forms(radicand: Any) -> Iterator[Any]:
+def _list_radicand_forms(radicand: Expr) -> Iterator[Expr]:
     yield radicand
     if radicand.has(TrigonometricFunction, HyperbolicFunction):
-        simplified: Any = trigsimp(radicand)
+        simplified = trigsimp(radicand)
         yield simplified
         yield simplified.replace(cos, lambda angle: 1 - 2 * sin(angle / 2) ** 2)
         yield simplified.replace(cos, lambda angle: 2 * cos(angle / 2) ** 2 - 1)

@@ -1,8 +1,22 @@
 """The poles that a definite integral must avoid. SymPy ignores them."""
 
-from typing import Any
-
-from sympy import Gt, Pow, S, cacheit, cot, csc, limit, sec, sign, tan, together
+from sympy import (
+    Expr,
+    Gt,
+    Integral,
+    Pow,
+    S,
+    Symbol,
+    cacheit,
+    cot,
+    csc,
+    limit,
+    sec,
+    sign,
+    tan,
+    together,
+)
+from sympy.logic.boolalg import Boolean
 
 from ..real_analysis.breakpoints import get_breakpoint_expression
 from ..real_analysis.families import get_spacing, list_members
@@ -11,23 +25,23 @@ from ..real_analysis.zeros.finder import find_zeros
 from ..symbols import create_real_dummies, invert_mapping
 
 
-def list_pole_conditions(integral: Any) -> list[Any]:
+def list_pole_conditions(integral: Integral) -> list[Boolean]:
     """Return relations that keep every pole outside the limits. One that cannot hold is false."""
     return [condition for condition, _ in _list_relevant_poles(integral)]
 
 
-def has_interior_pole(integral: Any) -> bool:
+def has_interior_pole(integral: Integral) -> bool:
     return S.false in list_pole_conditions(integral)
 
 
-def has_sign_changing_pole(integral: Any) -> bool:
+def has_sign_changing_pole(integral: Integral) -> bool:
     """Whether the areas on the two sides of an interior pole are infinite with opposite signs."""
     poles = _list_relevant_poles(integral)
     return any(condition is S.false and changes_sign for condition, changes_sign in poles)
 
 
 @cacheit
-def _list_relevant_poles(integral: Any) -> tuple[tuple[Any, bool], ...]:
+def _list_relevant_poles(integral: Integral) -> tuple[tuple[Boolean, bool], ...]:
     """Return, for each pole that may be inside, its condition and whether the sign changes."""
     variable, *bounds = integral.limits[0]
     if len(bounds) != 2:
@@ -38,7 +52,7 @@ def _list_relevant_poles(integral: Any) -> tuple[tuple[Any, bool], ...]:
     )
     if any(bound.is_extended_real is False for bound in bounds):
         return ()
-    poles: list[tuple[Any, bool]] = []
+    poles: list[tuple[Boolean, bool]] = []
     for pole in _list_poles(integrand, variable, bounds):
         lower, upper = (sign(bound) if bound.is_infinite else bound - pole for bound in bounds)
         # A pole at a limit makes the integral improper, which SymPy handles.
@@ -51,7 +65,7 @@ def _list_relevant_poles(integral: Any) -> tuple[tuple[Any, bool], ...]:
     return tuple(poles)
 
 
-def list_denominators(integrand: Any) -> list[Any]:
+def list_denominators(integrand: Expr) -> list[Expr]:
     """Return expressions whose zeros include the poles of `integrand`."""
     powers = together(integrand).atoms(Pow)
     return [
@@ -60,10 +74,10 @@ def list_denominators(integrand: Any) -> list[Any]:
     ]
 
 
-def _list_poles(integrand: Any, variable: Any, bounds: list[Any]) -> list[Any]:
+def _list_poles(integrand: Expr, variable: Symbol, bounds: list[Expr]) -> list[Expr]:
     """Return the real zeros of the denominators, and of a periodic family those beside a limit."""
     origin = next((bound for bound in bounds if bound.is_number and bound.is_finite), S.Zero)
-    poles: list[Any] = []
+    poles: list[Expr] = []
     for denominator in list_denominators(integrand):
         for zero in _list_zeros(denominator, variable):
             if (spacing := get_spacing(zero)) is not None:
@@ -73,7 +87,7 @@ def _list_poles(integrand: Any, variable: Any, bounds: list[Any]) -> list[Any]:
     return list(dict.fromkeys(poles))
 
 
-def _list_zeros(denominator: Any, variable: Any) -> list[Any]:
+def _list_zeros(denominator: Expr, variable: Symbol) -> list[Expr]:
     """Return the zeros that the solver finds and that exist whatever the other symbols are."""
     if not denominator.has(variable):
         return []

@@ -4,13 +4,13 @@ SymPy tries trigonometric substitutions and Meijer G-functions on these, which t
 often gives imaginary cases. Two algebraic substitutions make each of them a rational integral.
 """
 
-from typing import Any
-
 from sympy import (
     Abs,
     Dummy,
+    Expr,
     Poly,
     S,
+    Symbol,
     acos,
     atan,
     cancel,
@@ -26,12 +26,25 @@ from sympy import (
 from sympy.integrals.manualintegrate import manualintegrate
 from sympy.integrals.rationaltools import ratint, ratint_ratpart
 
+from ..nodes import find_radicals
 
-def integrate_quadratic_root(integrand: Any, variable: Any, root: Any, radicand: Any) -> Any:
-    """Integrate `integrand`, in which the symbol `root` stands for `sqrt(radicand)`.
 
-    Return None if a sign that selects the method is unknown, or if a table has the integral.
+def integrate_quadratic_root(function: Expr, variable: Symbol) -> Expr | None:
+    """Return an antiderivative that the caller must verify.
+
+    Return None for another kind of `function`, if a sign that selects the method is unknown, or if
+    a table has the integral.
     """
+    radicals = find_radicals(function, variable)
+    radicands = {power.base for power in radicals}
+    if len(radicands) != 1 or any(power.exp.q != 2 for power in radicals):
+        return None
+    (radicand,) = radicands
+    root = Dummy(positive=True)
+    integrand = function.xreplace({power: root**power.exp.p for power in radicals})
+    is_quadratic = radicand.is_polynomial(variable) and Poly(radicand, variable).degree() == 2
+    if not (is_quadratic and integrand.is_rational_function(variable, root)):
+        return None
     quadratic = _Quadratic(radicand, variable)
     if not quadratic.has_known_signs():
         return None
@@ -48,7 +61,7 @@ def integrate_quadratic_root(integrand: Any, variable: Any, root: Any, radicand:
 class _Quadratic:
     """`radicand`, written as `leading*(variable - center)**2 + extremum`."""
 
-    def __init__(self, radicand: Any, variable: Any) -> None:
+    def __init__(self, radicand: Expr, variable: Symbol) -> None:
         self._radicand = radicand
         self._variable = variable
         self._leading, linear, _ = Poly(radicand, variable).all_coeffs()
@@ -58,10 +71,10 @@ class _Quadratic:
     def has_known_signs(self) -> bool:
         return all(map(_has_known_sign, (self._leading, self._extremum)))
 
-    def integrate_quotient(self, numerator: Any) -> Any:
+    def integrate_quotient(self, numerator: Expr) -> Expr:
         """Integrate `numerator/sqrt(radicand)`, where `numerator` is a rational function."""
         variable = self._variable
-        pole_terms: Any = S.Zero
+        pole_terms = S.Zero
         for pole in self._list_simple_poles(numerator):
             residue = cancel(numerator * (variable - pole)).subs(variable, pole)
             pole_terms += residue * self._integrate_pole(pole)
@@ -79,7 +92,7 @@ class _Quadratic:
         algebraic = self._multiply_by_root(odd_algebraic + even_algebraic)
         return algebraic + pole_terms + odd_terms + even_terms
 
-    def _list_simple_poles(self, function: Any) -> list[Any]:
+    def _list_simple_poles(self, function: Expr) -> list[Expr]:
         variable = self._variable
         poles = [
             -base.subs(variable, 0) / base.diff(variable)
@@ -88,7 +101,7 @@ class _Quadratic:
         ]
         return [pole for pole in poles if _has_known_sign(self._radicand.subs(variable, pole))]
 
-    def _integrate_pole(self, pole: Any) -> Any:
+    def _integrate_pole(self, pole: Expr) -> Expr:
         """Integrate `1/((variable - pole)*sqrt(radicand))`."""
         variable, root = self._variable, sqrt(self._radicand)
         value = self._radicand.subs(variable, pole)
@@ -100,7 +113,7 @@ class _Quadratic:
             return acos(scale / sqrt(self._leading) / Abs(variable - pole)) / scale
         return atan(factor_terms(polar) / (scale * root)) / scale
 
-    def _integrate_odd_part(self, function: Any, offset: Any) -> tuple[Any, Any]:
+    def _integrate_odd_part(self, function: Expr, offset: Symbol) -> tuple[Expr, Expr]:
         """Integrate `offset*function/root` with `u = root`, for an even `function` of `offset`.
 
         Return the rational function that multiplies `root` in the result, and the other terms.
@@ -115,7 +128,7 @@ class _Quadratic:
             ratint(remainder, new).xreplace({new: root}),
         )
 
-    def _integrate_even_part(self, function: Any, offset: Any) -> tuple[Any, Any]:
+    def _integrate_even_part(self, function: Expr, offset: Symbol) -> tuple[Expr, Expr]:
         """Integrate `function/root` with `u = offset/root`. The result is as for the odd part."""
         new = Dummy(real=True)
         root, shift = sqrt(self._radicand), self._variable - self._center
@@ -125,17 +138,17 @@ class _Quadratic:
         rational, remainder = _split_rational_integral(integrand, new)
         # A multiple of `1/divisor` is a table integral in the original variable.
         multiple = cancel(remainder * divisor).xreplace({new: sqrt(1 / self._leading)})
-        others: Any = ratint(cancel(remainder - multiple / divisor), new)
+        others = ratint(cancel(remainder - multiple / divisor), new)
         table_term = multiple and multiple * manualintegrate(1 / root, self._variable)
         return (
             cancel(rational / new).xreplace({new: shift / root}) * shift / self._radicand,
             others.xreplace({new: shift / root}) + table_term,
         )
 
-    def _multiply_by_root(self, function: Any) -> Any:
+    def _multiply_by_root(self, function: Expr) -> Expr:
         """Return `function*sqrt(radicand)` with the radicand's factors merged into one power."""
-        exponent: Any = S.Half
-        parts: list[Any] = []
+        exponent = S.Half
+        parts: list[Expr] = []
         for part, step in zip(fraction(cancel(function)), (1, -1), strict=True):
             while part != 0 and (division := div(part, self._radicand, self._variable))[1] == 0:
                 part, exponent = division[0], exponent + step
@@ -144,11 +157,11 @@ class _Quadratic:
         return quotient * self._radicand**exponent * coefficient
 
 
-def _has_known_sign(value: Any) -> bool:
+def _has_known_sign(value: Expr) -> bool:
     return bool(value.is_positive or value.is_negative)
 
 
-def _split_rational_integral(integrand: Any, variable: Any) -> tuple[Any, Any]:
+def _split_rational_integral(integrand: Expr, variable: Symbol) -> tuple[Expr, Expr]:
     """Return the rational part of the antiderivative, and the integrand that remains."""
     numerator, denominator = (Poly(part, variable) for part in fraction(cancel(integrand)))
     polynomial, remainder = numerator.div(denominator)

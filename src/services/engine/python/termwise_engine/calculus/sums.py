@@ -1,30 +1,40 @@
 """Sums and products over an index."""
 
-from typing import Any
-
 from sympy import (
+    Abs,
     AccumBounds,
     Add,
     Dummy,
+    Expr,
+    Ge,
     Mul,
     Piecewise,
     Product,
+    Rel,
+    RisingFactorial,
     Sum,
+    Symbol,
     combsimp,
+    count_ops,
     factor,
     factorial,
     gamma,
 )
 
-from ..errors import RefusalError
+from ..errors import NoValueError, RefusalError
 from ..nodes import is_undefined
+from ..real_analysis.identities import prove_zero
 from .convergence import is_divergent
+from .special_cases import select_generic_cases
+from .undefined_terms import get_noun, require_defined_terms
 
 _MAX_WRITTEN_TERM_COUNT = 100
+_CHECKED_RANGE_COUNT = 6
 
 
-def evaluate_sum(node: Any) -> Any:
-    noun = "sum" if isinstance(node, Sum) else "product"
+def evaluate_sum(node: Sum | Product, conditions: list[Rel]) -> Expr:
+    """Return the value of `node`, and append to `conditions` the relations that it relies on."""
+    noun = get_noun(node)
     _, lower, upper = node.limits[-1]
     operation = Add if isinstance(node, Sum) else Mul
     if (upper - lower).is_finite and (upper - lower).is_number and not (upper - lower).is_integer:
@@ -32,23 +42,44 @@ def evaluate_sum(node: Any) -> Any:
     if is_empty_range(node):
         return operation.identity
     if (inner_sums := _list_inner_sums(node)) is not None:
-        return operation(*map(evaluate_sum, inner_sums))
+        return operation(*(evaluate_sum(inner, conditions) for inner in inner_sums))
+    require_defined_terms(node, conditions)
     value = node.doit()
     if value.has(Sum) and upper.is_Symbol and upper.is_real is None:
         value = _evaluate_for_counts(node, upper) or value
     if is_undefined(value):
         raise RefusalError(f"This {noun} is undefined")
     if value.has(AccumBounds) or (value.has(Sum, Product) and not isinstance(value, Piecewise)):
-        raise RefusalError(
-            f"This {noun} does not converge"
-            if is_divergent(node)
-            else f"No closed form was found for this {noun}"
-        )
+        if is_divergent(node):
+            raise NoValueError(f"This {noun} does not converge")
+        raise RefusalError(f"No closed form was found for this {noun}")
+    value = select_generic_cases(value, node, conditions)
+    if value.has(RisingFactorial) and not is_undefined(simplified := combsimp(value)):
+        value = min(value, simplified, key=count_ops)
+    conditions += _require_enough_terms(node, value)
     upper_symbols = upper.free_symbols
     return factor(value) if upper_symbols and value.is_polynomial(*upper_symbols) else value
 
 
-def is_empty_range(node: Any) -> bool:
+def _require_enough_terms(node: Sum | Product, value: Expr) -> list[Rel]:
+    """Return `n >= 1` if the closed form `value` fails for the shortest ranges, as a few do."""
+    index, lower, upper = node.limits[0]
+    count = next(iter(upper.free_symbols), None)
+    is_simple_range = count is not None and lower.is_Integer and (upper - count).is_Integer
+    if not is_simple_range or len(node.limits) > 1 or not node.function.has(count):
+        return []
+    failures = []
+    for last_index in range(lower, lower + _CHECKED_RANGE_COUNT):
+        values = {count: last_index - (upper - count)}
+        difference = node.xreplace(values).doit() - value.xreplace(values)
+        if is_undefined(difference) or not prove_zero(difference):
+            failures.append(values[count])
+    if len(failures) == _CHECKED_RANGE_COUNT:
+        raise RefusalError(f"No closed form was found for this {get_noun(node)}")
+    return [Ge(count, failures[-1] + 1, evaluate=False)] if failures else []
+
+
+def is_empty_range(node: Expr) -> bool:
     """Whether `node` is a sum or product with reversed limits, which SymPy negates or inverts."""
     if not isinstance(node, Sum | Product):
         return False
@@ -56,21 +87,27 @@ def is_empty_range(node: Any) -> bool:
     return bool((upper - lower).is_negative)
 
 
-def _list_inner_sums(node: Any) -> list[Any] | None:
-    """Write out the outer sum if an inner range depends on its index, and so may be empty."""
+def _list_inner_sums(node: Sum | Product) -> list[Sum | Product] | None:
+    """Write out the outer sum if it is short: an inner range may be empty, or a term undefined."""
     *inner_limits, (index, lower, upper) = node.limits
     is_short = (upper - lower).is_Integer and upper - lower < _MAX_WRITTEN_TERM_COUNT
-    if not (is_short and any(limit.has(index) for limit in inner_limits)):
+    if not (is_short and inner_limits):
         return None
     inner = node.func(node.function, *inner_limits)
     return [inner.xreplace({index: lower + offset}) for offset in range(upper - lower + 1)]
 
 
-def _evaluate_for_counts(node: Any, upper: Any) -> Any:
+def _is_convergence_case(node: Expr) -> bool:
+    return isinstance(node, Piecewise) and node.args[-1].has(Sum) and node.args[0].cond.has(Abs)
+
+
+def _evaluate_for_counts(node: Sum | Product, upper: Symbol) -> Expr | None:
     """Take `upper` to count terms, where SymPy answers for every complex value. May return None."""
     for minimum, assumption in ((0, "nonnegative"), (1, "positive")):
         count = Dummy(integer=True, **{assumption: True})
         closed_form = node.xreplace({upper: count}).doit()
+        # SymPy states where the infinite series converges, which a finite sum does not need.
+        closed_form = closed_form.replace(_is_convergence_case, lambda cases: cases.args[0].expr)
         if not closed_form.has(Sum):
             simplified = combsimp(closed_form) if closed_form.has(gamma, factorial) else closed_form
             return Piecewise((simplified.xreplace({count: upper}), upper >= minimum), (node, True))

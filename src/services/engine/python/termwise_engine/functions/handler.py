@@ -1,7 +1,8 @@
 """The `runFunction` request."""
 
+from collections.abc import Iterator
 from itertools import islice
-from typing import Any
+from typing import TypedDict
 
 from sympy import Basic, ConditionSet, GroebnerBasis, PermutationMatrix, Tuple
 from sympy.combinatorics import PermutationGroup
@@ -14,8 +15,9 @@ from ..builder import build_object
 from ..context import RequestContext
 from ..errors import RefusalError
 from ..nodes import is_undefined
-from ..transforms.handler import serialize_result
+from ..transforms.handler import TransformResult, serialize_result
 from ..transforms.output import TransformOutput
+from ..values import Formula
 
 _SERIES_TERM_COUNT = 6
 _ITERATOR_ITEM_COUNT = 12
@@ -25,7 +27,12 @@ _ENDLESS_ITERATOR_NAMES = frozenset(
 )
 
 
-def run_function(args: dict[str, Any], context: RequestContext) -> dict[str, Any]:
+class FunctionArguments(TypedDict):
+    name: str
+    calls: list[str]
+
+
+def run_function(args: FunctionArguments, context: RequestContext) -> TransformResult:
     outputs = [_run_call(args["name"], call_text, context) for call_text in args["calls"]]
     return {"results": [serialize_result(output, context) for output in outputs]}
 
@@ -42,7 +49,7 @@ def _run_call(name: str, call_text: str, context: RequestContext) -> TransformOu
         raise
 
 
-def _convert_to_finite_output(name: str, result: Any) -> TransformOutput:
+def _convert_to_finite_output(name: str, result: Formula) -> TransformOutput:
     """Turn `result` into a finite value, with a note if it is less than the whole answer."""
     match result:
         case None:
@@ -72,13 +79,13 @@ def _convert_to_finite_output(name: str, result: Any) -> TransformOutput:
     return TransformOutput(result, note="No closed form was found" if is_unsolved else None)
 
 
-def _list_parts(result: Any) -> list[Any]:
+def _list_parts(result: Formula) -> list[Formula]:
     if isinstance(result, list | tuple | Tuple):
         return [part for item in result for part in _list_parts(item)]
     return [result]
 
 
-def _truncate_fourier_series(series: Any) -> TransformOutput:
+def _truncate_fourier_series(series: FourierSeries) -> TransformOutput:
     partial_sum = series.truncate(_SERIES_TERM_COUNT)
     is_complete = partial_sum == series.function.expand()
     return TransformOutput(
@@ -86,7 +93,7 @@ def _truncate_fourier_series(series: Any) -> TransformOutput:
     )
 
 
-def _truncate_iterator(iterator: Any) -> TransformOutput:
+def _truncate_iterator(iterator: Iterator[Formula]) -> TransformOutput:
     items = list(islice(iterator, _ITERATOR_ITEM_COUNT + 1))
     if len(items) <= _ITERATOR_ITEM_COUNT:
         return TransformOutput(items)

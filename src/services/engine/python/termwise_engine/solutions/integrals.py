@@ -35,7 +35,7 @@ _MAX_RULE_DEPTH = 16
 def solve_integral(integral: Any, used_names: Sequence[str], log: StepLog) -> None:
     variable, *limits = integral.limits[0]
     planner = _Planner(variable, (limits[0], limits[1]) if limits else None, used_names, log)
-    expected = evaluate_integral(integral) if limits else None
+    expected = evaluate_integral(integral, []) if limits else None
     if has_interior_pole(integral):
         raise NoStepsError(f"{integral} has a pole between its limits")
     log.conditions += map(log.print_value, reduce_conditions(list_pole_conditions(integral)) or [])

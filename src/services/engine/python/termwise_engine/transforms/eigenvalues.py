@@ -1,22 +1,22 @@
 """Eigenvalues, eigenvectors and the characteristic polynomial."""
 
 from dataclasses import replace
-from typing import Any
 
 import sympy
-from sympy import Symbol
+from sympy import Expr, MatrixBase, Poly, Symbol
 
 from ..arithmetic import require_square
 from ..errors import RefusalError
 from ..real_analysis.model import Candidate, SolverLog, UnsolvableError
 from ..real_analysis.relations import get_exact_values
 from ..real_analysis.zeros.polynomial_roots import find_polynomial_roots
+from ..values import Operand
 from .evaluation import convert_to_decimals
-from .matrices import is_zero_entry, list_nonzero_conditions, show_entries
+from .matrices import find_rank_minor, is_zero_entry, list_nonzero_conditions, show_entries
 from .output import TransformOutput
 
 
-def compute_eigenvalues(operand: Any) -> TransformOutput:
+def compute_eigenvalues(operand: Operand) -> TransformOutput:
     matrix = show_entries(operand)
     require_square(matrix, "An eigenvalue")
     eigenvalues = sorted(_list_eigenvalues(matrix), key=_get_eigenvalue_key)
@@ -25,7 +25,7 @@ def compute_eigenvalues(operand: Any) -> TransformOutput:
     return TransformOutput(eigenvalues, note=note)
 
 
-def compute_eigenvectors(operand: Any) -> TransformOutput:
+def compute_eigenvectors(operand: Operand) -> TransformOutput:
     matrix = show_entries(operand)
     require_square(matrix, "An eigenvector")
     if exact_values := get_exact_values(matrix):
@@ -36,18 +36,23 @@ def compute_eigenvectors(operand: Any) -> TransformOutput:
         (value, vector) for value in eigenvalues for vector in _list_eigenvectors(matrix, value)
     ]
     denominators = [sympy.denom(entry) for _, vector in pairs for entry in vector]
+    # An eigenvalue has more eigenvectors wherever the rank of its matrix drops.
+    shifted = [
+        matrix - value * sympy.eye(matrix.rows) for value in eigenvalues if matrix.free_symbols
+    ]
+    minors = [find_rank_minor(item) for item in shifted]
     note = "Each pair is an eigenvalue and an eigenvector"
-    return TransformOutput(pairs, list_nonzero_conditions(denominators), note)
+    return TransformOutput(pairs, list_nonzero_conditions(denominators + minors), note)
 
 
-def compute_characteristic_polynomial(operand: Any, variable: Symbol) -> Any:
+def compute_characteristic_polynomial(operand: Operand, variable: Symbol) -> Expr:
     matrix = show_entries(operand)
     require_square(matrix, "A characteristic polynomial")
     coefficients = reversed(matrix.charpoly().all_coeffs())
     return sympy.Add(*(value * variable**power for power, value in enumerate(coefficients)))
 
 
-def _list_eigenvalues(matrix: Any) -> list[Any]:
+def _list_eigenvalues(matrix: MatrixBase) -> list[Expr]:
     """Return the eigenvalues, with `CRootOf` where the cubic or quartic formula would be needed."""
     return [
         root.value
@@ -56,18 +61,18 @@ def _list_eigenvalues(matrix: Any) -> list[Any]:
     ]
 
 
-def _find_roots(factor: Any) -> list[Candidate]:
+def _find_roots(factor: Poly) -> list[Candidate]:
     try:
         return find_polynomial_roots(factor, SolverLog(is_complex=True))
     except UnsolvableError as error:
         raise RefusalError("No closed form was found for the eigenvalues") from error
 
 
-def _list_eigenvectors(matrix: Any, eigenvalue: Any) -> list[Any]:
+def _list_eigenvectors(matrix: MatrixBase, eigenvalue: Expr) -> list[MatrixBase]:
     identity = sympy.eye(matrix.rows)
     if isinstance(eigenvalue, sympy.CRootOf):
         # For a simple eigenvalue, every nonzero column of this adjugate is an eigenvector.
-        minimal: Any = eigenvalue.poly
+        minimal = eigenvalue.poly
         adjugate = (minimal.gen * identity - matrix).adjugate()
         reduced = adjugate.applyfunc(lambda entry: sympy.rem(entry, minimal.as_expr(), minimal.gen))
         for column in map(reduced.col, range(reduced.cols)):
@@ -79,7 +84,7 @@ def _list_eigenvectors(matrix: Any, eigenvalue: Any) -> list[Any]:
     ]
 
 
-def _get_eigenvalue_key(value: Any) -> Any:
+def _get_eigenvalue_key(value: Expr) -> tuple[int, object]:
     if value.is_number:
         return 0, value.evalf(chop=True).as_real_imag()
     return 1, sympy.default_sort_key(value)

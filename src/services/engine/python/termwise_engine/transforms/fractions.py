@@ -1,9 +1,7 @@
 """Rewrites of fractions."""
 
-from typing import Any
-
 import sympy
-from sympy import Add, Mul, S
+from sympy import Add, Expr, Mul, S
 
 from ..algebraic_numbers import invert_algebraic_number
 from ..forms import create_fraction, multiply_out
@@ -13,7 +11,7 @@ from .output import apply_to_entries, skip_if_unchanged
 
 @skip_if_unchanged
 @apply_to_entries
-def split_into_partial_fractions(operand: Any) -> Any:
+def split_into_partial_fractions(operand: Expr) -> Expr:
     denominator = sympy.denom(sympy.together(operand))
     for variable in list_variables(denominator):
         if operand.is_rational_function(variable):
@@ -22,13 +20,13 @@ def split_into_partial_fractions(operand: Any) -> Any:
 
 
 @apply_to_entries
-def combine_fractions(operand: Any) -> Any:
+def combine_fractions(operand: Expr) -> Expr:
     numerator, denominator = sympy.fraction(sympy.together(operand))
     return create_fraction(multiply_out(numerator), denominator)
 
 
 @apply_to_entries
-def reduce_fraction(operand: Any) -> Any:
+def reduce_fraction(operand: Expr) -> Expr:
     numerator, denominator = operand.as_numer_denom()
     if operand.is_commutative and sympy.gcd(numerator, denominator) != 1:
         numerator, denominator = sympy.fraction(sympy.cancel(operand).together())
@@ -36,7 +34,7 @@ def reduce_fraction(operand: Any) -> Any:
 
 
 @apply_to_entries
-def rationalize_denominator(operand: Any) -> Any:
+def rationalize_denominator(operand: Expr) -> Expr:
     if operand.is_number and operand.has(sympy.I):
         return sympy.expand_complex(operand)
     rationalized = sympy.radsimp(operand)

@@ -1,9 +1,7 @@
 """Integration by parts and by a change of variable."""
 
-from typing import Any
-
 import sympy
-from sympy import Eq, Integral, Limit
+from sympy import Eq, Expr, Integral, Limit, Symbol, Tuple
 
 from ..calculus.evaluation import evaluate_calculus
 from ..errors import RefusalError
@@ -13,7 +11,7 @@ from ..real_analysis.zeros.finder import find_zeros
 from .output import TransformOutput
 
 
-def integrate_by_parts(operand: Any, part: Any) -> Any:
+def integrate_by_parts(operand: Expr, part: Expr) -> Expr:
     """Apply ∫u dv = uv − ∫v du with `part` as u."""
     variable, *bounds = _get_only_limit(operand)
     part = _bind_variable(part, variable)
@@ -30,7 +28,7 @@ def integrate_by_parts(operand: Any, part: Any) -> Any:
     return boundary_term - coefficient * Integral(integrand, *operand.limits)
 
 
-def change_variable(operand: Any, inner: Any, new_variable: Any) -> TransformOutput:
+def change_variable(operand: Expr, inner: Expr, new_variable: Symbol) -> TransformOutput:
     """Substitute `new_variable` for the expression `inner` in an integral."""
     variable, *bounds = _get_only_limit(operand)
     inner = _bind_variable(inner, variable)
@@ -46,13 +44,13 @@ def change_variable(operand: Any, inner: Any, new_variable: Any) -> TransformOut
     return TransformOutput(Integral(integrand, (new_variable, *new_bounds)))
 
 
-def _get_only_limit(operand: Any) -> Any:
+def _get_only_limit(operand: Expr) -> Tuple:
     if not isinstance(operand, Integral) or len(operand.limits) != 1:
         raise RefusalError("Select a single integral")
     return operand.limits[0]
 
 
-def _bind_variable(expression: Any, variable: Any) -> Any:
+def _bind_variable(expression: Expr, variable: Symbol) -> Expr:
     """Replace the declared symbol that has the name of the bound `variable` with that variable."""
     same_name_symbols = [
         symbol for symbol in expression.free_symbols if symbol.name == variable.name
@@ -60,7 +58,9 @@ def _bind_variable(expression: Any, variable: Any) -> Any:
     return expression.xreplace(dict.fromkeys(same_name_symbols, variable))
 
 
-def _rewrite_integrand(integrand: Any, variable: Any, inner: Any, new_variable: Any) -> Any:
+def _rewrite_integrand(
+    integrand: Expr, variable: Symbol, inner: Expr, new_variable: Symbol
+) -> Expr:
     quotient = integrand / inner.diff(variable)
     for form in (quotient, sympy.cancel(quotient), sympy.simplify(quotient)):
         substituted = form.subs(inner, new_variable)
@@ -80,7 +80,7 @@ def _rewrite_integrand(integrand: Any, variable: Any, inner: Any, new_variable: 
     return substituted * inverse.diff(new_variable)
 
 
-def _evaluate_at_bounds(expression: Any, variable: Any, lower: Any, upper: Any) -> list[Any]:
+def _evaluate_at_bounds(expression: Expr, variable: Symbol, lower: Expr, upper: Expr) -> list[Expr]:
     """Return the limits from inside at both bounds. `expression` must have no pole between."""
     is_reversed = bool((upper - lower).is_extended_negative)
     if expression.free_symbols == {variable} and lower.is_comparable and upper.is_comparable:

@@ -1,14 +1,12 @@
 """The operations on single numbers."""
 
-from typing import Any
-
 import sympy
-from sympy import Float, Mul
+from sympy import Expr, Float, Mul
 
 from .output import TransformOutput
 
 
-def factor_into_primes(operand: Any) -> TransformOutput:
+def factor_into_primes(operand: Expr) -> TransformOutput:
     if abs(operand) <= 1 and operand.is_Integer:
         return TransformOutput(None, note=f"{operand} has no prime factors")
     if sympy.isprime(abs(operand)):
@@ -18,6 +16,6 @@ def factor_into_primes(operand: Any) -> TransformOutput:
     return TransformOutput(sympy.sign(operand) * Mul(*powers))
 
 
-def convert_to_fraction(operand: Any) -> TransformOutput:
+def convert_to_fraction(operand: Expr) -> TransformOutput:
     value = sympy.nsimplify(operand, rational=True) if operand.has(Float) else operand
     return TransformOutput(value, keeps_decimals=False)

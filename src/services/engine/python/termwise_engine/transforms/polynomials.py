@@ -1,9 +1,7 @@
 """Rewrites of polynomials."""
 
-from typing import Any
-
 import sympy
-from sympy import Add, Mul, Poly, Pow, S
+from sympy import Add, Expr, Mul, Poly, Pow, S, Symbol
 from sympy.polys.polyerrors import BasePolynomialError
 
 from ..forms import multiply_out
@@ -13,13 +11,13 @@ from .output import apply_to_entries, skip_if_unchanged
 
 
 @apply_to_entries
-def expand_products(operand: Any) -> Any:
+def expand_products(operand: Expr) -> Expr:
     if operand.is_Matrix:
         return operand.replace(_is_power_of_matrix_sum, _repeat_factor).expand()
     return Add(*map(_expand_term, Add.make_args(operand)))
 
 
-def _expand_term(term: Any) -> Any:
+def _expand_term(term: Expr) -> Expr:
     """Multiply out `term`. A fraction whose denominator has a sum stays one fraction."""
     numerator, denominator = sympy.fraction(term)
     if denominator.has(Add) and denominator.free_symbols:
@@ -27,12 +25,12 @@ def _expand_term(term: Any) -> Any:
     return multiply_out(term)
 
 
-def _is_power_of_matrix_sum(node: Any) -> bool:
+def _is_power_of_matrix_sum(node: Expr) -> bool:
     is_natural_power = isinstance(node, sympy.MatPow) and node.exp.is_Integer and node.exp > 1
     return bool(is_natural_power and node.base.is_MatAdd)
 
 
-def _repeat_factor(power: Any) -> Any:
+def _repeat_factor(power: Expr) -> Expr:
     product = power.base
     for _ in range(power.exp - 1):
         product = sympy.MatAdd(
@@ -42,7 +40,7 @@ def _repeat_factor(power: Any) -> Any:
 
 
 @apply_to_entries
-def factor_expression(operand: Any) -> Any:
+def factor_expression(operand: Expr) -> Expr:
     if operand.is_Matrix:
         return operand
     if operand.is_number:
@@ -54,14 +52,14 @@ def factor_expression(operand: Any) -> Any:
     return _absorb_minus_sign(product) if starts_with_plus and has_minus_sign(product) else product
 
 
-def _has_root_coefficients(expression: Any) -> bool:
+def _has_root_coefficients(expression: Expr) -> bool:
     """Whether `expression` is a polynomial such as `x**2 + 2*sqrt(2)*x + 2`."""
     roots = {power for power in expression.atoms(Pow) if power.is_number}
     is_univariate = len(expression.free_symbols) == 1 and expression.is_polynomial()
     return is_univariate and len(roots) == 1 and all(root.exp is S.Half for root in roots)
 
 
-def _absorb_minus_sign(product: Any) -> Any:
+def _absorb_minus_sign(product: Expr) -> Expr:
     """Write `-(x - 2)*(x + 2)` as `(2 - x)*(x + 2)`."""
     coefficient, *factors = product.args
     # A lone bracket keeps the sign outside, as factoring by grouping needs.
@@ -75,13 +73,13 @@ def _absorb_minus_sign(product: Any) -> Any:
 
 @skip_if_unchanged
 @apply_to_entries
-def collect_powers(operand: Any, variable: Any) -> Any:
+def collect_powers(operand: Expr, variable: Symbol) -> Expr:
     return sympy.collect(sympy.expand(operand), variable)
 
 
 @skip_if_unchanged
 @apply_to_entries
-def nest_polynomial(operand: Any) -> Any:
+def nest_polynomial(operand: Expr) -> Expr:
     for variable in list_variables(operand):
         polynomial = _convert_to_polynomial(operand, variable)
         if polynomial is not None and polynomial.degree() >= 2 and operand.is_Add:
@@ -91,7 +89,7 @@ def nest_polynomial(operand: Any) -> Any:
 
 @skip_if_unchanged
 @apply_to_entries
-def complete_square(operand: Any) -> Any:
+def complete_square(operand: Expr) -> Expr:
     """Complete the square of every quadratic sum, in each of its variables."""
     if not operand.args:
         return operand
@@ -104,7 +102,7 @@ def complete_square(operand: Any) -> Any:
     return operand
 
 
-def _complete_sum(expression: Any) -> Any:
+def _complete_sum(expression: Expr) -> Expr:
     for variable in list_variables(expression):
         polynomial = _convert_to_polynomial(expression, variable)
         if polynomial is None or polynomial.degree() != 2:
@@ -117,7 +115,7 @@ def _complete_sum(expression: Any) -> Any:
     return expression
 
 
-def _convert_to_polynomial(expression: Any, variable: Any) -> Any:
+def _convert_to_polynomial(expression: Expr, variable: Symbol) -> Poly | None:
     try:
         return Poly(expression, variable)
     except BasePolynomialError:

@@ -6,20 +6,20 @@ operand are read from the syntax tree by the caller, so only those of other powe
 
 from collections import defaultdict
 from collections.abc import Callable
-from typing import Any
 
 import sympy
-from sympy import Gt, Integer, Mul, Pow, log
+from sympy import Expr, Gt, Integer, Mul, Pow, Rel, log
 from sympy.concrete.expr_with_limits import ExprWithLimits
 
 from ..real_analysis.reduction import reduce_conditions
 from ..symbols import invert_mapping
+from ..values import Formula
 from .output import TransformOutput, apply_to_entries, skip_if_unchanged
 
 
 @skip_if_unchanged
 @apply_to_entries
-def expand_logarithms(operand: Any) -> Any:
+def expand_logarithms(operand: Expr) -> Expr:
     if operand.has(ExprWithLimits, sympy.I):
         return sympy.expand_log(operand)
     # SymPy stores `log(x, 10)` as `log(x)/log(10)`, whose divisor must stay whole.
@@ -30,11 +30,11 @@ def expand_logarithms(operand: Any) -> Any:
     return _collect_whole_logarithms(distributed, divisors)
 
 
-def _is_base_divisor(power: Any) -> bool:
+def _is_base_divisor(power: Expr) -> bool:
     return power.exp == -1 and isinstance(power.base, log) and power.base.args[0].is_Atom
 
 
-def _collect_whole_logarithms(expression: Any, divisors: list[Any]) -> Any:
+def _collect_whole_logarithms(expression: Expr, divisors: list[Expr]) -> Expr:
     """Write `log(2, 10) + log(5, 10)`, which `log(10*x, 10)` leaves, as 1."""
     for divisor in divisors:
         base = divisor.base.args[0]
@@ -50,7 +50,7 @@ def _collect_whole_logarithms(expression: Any, divisors: list[Any]) -> Any:
     return expression
 
 
-def _expand_logarithm(argument: Any) -> Any:
+def _expand_logarithm(argument: Expr) -> Expr:
     if argument.is_Rational and argument.is_positive:
         return sympy.Add(
             *(count * log(prime) for prime, count in sympy.factorrat(argument).items())
@@ -67,12 +67,12 @@ def _expand_logarithm(argument: Any) -> Any:
 
 @skip_if_unchanged
 @apply_to_entries
-def combine_logarithms(operand: Any) -> Any:
+def combine_logarithms(operand: Expr) -> Expr:
     arguments = [logarithm.args[0] for logarithm in operand.atoms(log)]
     is_real = not operand.has(ExprWithLimits, sympy.I)
     force = is_real and not any(argument.is_negative for argument in arguments)
     # SymPy stores `log(x, 2)` as `log(x)/log(2)`, and would move the divisor into an exponent.
-    terms_by_divisor: dict[Any, list[Any]] = defaultdict(list)
+    terms_by_divisor: dict[Expr, list[Expr]] = defaultdict(list)
     for term in sympy.Add.make_args(operand):
         divisor = Mul(*(f for f in Mul.make_args(sympy.denom(term)) if isinstance(f, log)))
         terms_by_divisor[divisor].append(term * divisor)
@@ -84,39 +84,39 @@ def combine_logarithms(operand: Any) -> Any:
     )
 
 
-def expand_powers(operand: Any) -> TransformOutput:
-    def apply_law(expression: Any, force: bool) -> Any:
+def expand_powers(operand: Formula) -> TransformOutput:
+    def apply_law(expression: Expr, force: bool) -> Expr:
         with_split_bases = sympy.expand_power_base(expression, force=force)
         return with_split_bases.replace(_has_sum_exponent, _split_exponent)
 
     return _apply_power_law(operand, apply_law)
 
 
-def combine_powers(operand: Any) -> TransformOutput:
-    def apply_law(expression: Any, force: bool) -> Any:
+def combine_powers(operand: Formula) -> TransformOutput:
+    def apply_law(expression: Expr, force: bool) -> Expr:
         combined = sympy.powsimp(expression, force=force, deep=True)
         return combined.replace(_is_nested_power, _multiply_exponents) if force else combined
 
     return _apply_power_law(operand, apply_law)
 
 
-def _has_sum_exponent(node: Any) -> bool:
+def _has_sum_exponent(node: Expr) -> bool:
     return isinstance(node, Pow | sympy.exp) and node.exp.is_Add and bool(node.is_commutative)
 
 
-def _split_exponent(power: Any) -> Any:
+def _split_exponent(power: Expr) -> Expr:
     return Mul(*(power.base**term for term in power.exp.args))
 
 
-def _is_nested_power(node: Any) -> bool:
+def _is_nested_power(node: Expr) -> bool:
     return bool(node.is_Pow and isinstance(node.base, Pow | sympy.exp))
 
 
-def _multiply_exponents(power: Any) -> Any:
+def _multiply_exponents(power: Expr) -> Expr:
     return power.base.base ** (power.base.exp * power.exp)
 
 
-def _apply_power_law(operand: Any, rewrite: Callable[[Any, bool], Any]) -> TransformOutput:
+def _apply_power_law(operand: Formula, rewrite: Callable[[Expr, bool], Expr]) -> TransformOutput:
     """Apply `rewrite`, forcing it under the condition that the affected bases are positive."""
     rewrite_entries = apply_to_entries(rewrite)
     unconditional = rewrite_entries(operand, force=False)
@@ -131,7 +131,7 @@ def _apply_power_law(operand: Any, rewrite: Callable[[Any, bool], Any]) -> Trans
     return TransformOutput(unconditional)
 
 
-def _list_base_conditions(power: Any) -> list[Any]:
+def _list_base_conditions(power: Expr) -> list[Rel]:
     if power.exp.is_integer:
         return []
     relation = sympy.Ge if power.exp.is_positive else Gt

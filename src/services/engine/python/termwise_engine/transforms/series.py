@@ -1,28 +1,39 @@
 """Taylor, Laurent and asymptotic series."""
 
-from typing import Any
-
 import sympy
+from sympy import Expr, Function, Pow, Rel, Symbol, cos, cosh, exp, sin, sinh
 
-from ..calculus.evaluation import evaluate_calculus
+from ..calculus.generic_case import evaluate_generic_case
+from ..calculus.limits import select_pieces
 from ..errors import RefusalError
+from ..nodes import find_nodes
+from ..real_analysis.identities import prove_zero
+from ..real_analysis.signs import Sign, get_sign
 from ..real_root import expand_real_roots
-from .output import apply_to_entries
+from ..values import Value
+from .output import TransformOutput, apply_to_entries
+
+_NO_SERIES_MESSAGE = "This has no series at that point"
+_ENTIRE_TYPES = (cos, cosh, exp, sin, sinh)
+_NEIGHBOR_DISTANCE = sympy.Rational(1, 1000)
 
 
-@apply_to_entries
-def expand_series(operand: Any, variable: Any, point: Any, order: Any) -> Any:
-    function = expand_real_roots(evaluate_calculus(operand))
-    try:
-        series = function.series(variable, point, int(order))
-    except sympy.PoleError as error:
-        raise RefusalError("This has no series at that point") from error
-    if series == function and not function.is_rational_function(variable):
-        raise RefusalError("This has no series at that point")
-    if point.is_finite and function.has(sympy.Abs, sympy.sign, sympy.floor, sympy.Piecewise):
-        left_series = function.series(variable, point, int(order), dir="-")
-        if sympy.expand(left_series.removeO() - series.removeO()) != 0:
-            raise RefusalError("This has different series from the left and from the right")
+def expand_series(operand: Value, variable: Symbol, point: Expr, order: int) -> TransformOutput:
+    conditions: list[Rel] = []
+
+    @apply_to_entries
+    def expand_entries(entry: Expr) -> Expr:
+        function = expand_real_roots(evaluate_generic_case(entry, conditions))
+        return _expand_function(function, variable, point, int(order))
+
+    return TransformOutput(expand_entries(operand), conditions)
+
+
+def _expand_function(function: Expr, variable: Symbol, point: Expr, order: int) -> Expr:
+    if point.is_infinite or _is_meromorphic(function, variable):
+        series = _expand_from_side(function, variable, point, order, "+")
+    else:
+        series = _expand_from_both_sides(function, variable, point, order)
     remainder = series.getO()
     if point == 0 or point.is_infinite or remainder is None:
         return series
@@ -31,3 +42,48 @@ def expand_series(operand: Any, variable: Any, point: Any, order: Any) -> Any:
     shifted = sympy.expand_mul(series.removeO().subs(variable, offset + point))
     powers = shifted.xreplace({offset: sympy.UnevaluatedExpr(variable - point)})
     return sympy.Add(*sympy.Add.make_args(powers), remainder, evaluate=False)
+
+
+def _is_meromorphic(function: Expr, variable: Symbol) -> bool:
+    """Whether `function` is made of quotients and entire functions, which have no sides."""
+    calls, powers = (find_nodes(function, variable, kind) for kind in (Function, Pow))
+    return (
+        not function.has(sympy.Max, sympy.Min)
+        and all(power.exp.is_Integer for power in powers)
+        and all(isinstance(call, _ENTIRE_TYPES) for call in calls)
+        and all(call.args[0].is_polynomial(variable) for call in calls)
+    )
+
+
+def _expand_from_side(function: Expr, variable: Symbol, point: Expr, order: int, side: str) -> Expr:
+    try:
+        series = function.series(variable, point, order, dir=side)
+    except sympy.PoleError as error:
+        raise RefusalError(_NO_SERIES_MESSAGE) from error
+    if series == function and not function.is_rational_function(variable):
+        raise RefusalError(_NO_SERIES_MESSAGE)
+    return series
+
+
+def _expand_from_both_sides(function: Expr, variable: Symbol, point: Expr, order: int) -> Expr:
+    """Return the series that holds on each side of `point` where `function` is real."""
+    sides = [side for side in "+-" if _is_real_beside(function, variable, point, side)] or ["+"]
+    first, *others = (
+        _expand_from_side(
+            select_pieces(function, variable, point, side), variable, point, order, side
+        )
+        for side in sides
+    )
+    distance = sympy.Dummy(positive=True)
+    for other in others:
+        difference = (other.removeO() - first.removeO()).subs(variable, point - distance)
+        if not prove_zero(sympy.expand(difference)):
+            raise RefusalError("This has different series from the left and from the right")
+    return first
+
+
+def _is_real_beside(function: Expr, variable: Symbol, point: Expr, side: str) -> bool:
+    """Return False only if the assumptions or a value next to `point` rule that side out."""
+    neighbor = point + (_NEIGHBOR_DISTANCE if side == "+" else -_NEIGHBOR_DISTANCE)
+    is_allowed = not (variable * neighbor).is_negative
+    return is_allowed and get_sign(function.xreplace({variable: neighbor})) is not Sign.NONREAL

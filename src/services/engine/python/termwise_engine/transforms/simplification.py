@@ -1,9 +1,7 @@
 """Simplify, which returns the shortest of several equal forms."""
 
-from typing import Any
-
 import sympy
-from sympy import Add, Pow, S, log
+from sympy import Add, Expr, Pow, S, log
 
 from ..forms import create_fraction, split_square_factors
 from ..real_analysis.rational_functions import has_only_field_operations
@@ -15,11 +13,11 @@ _MAX_EXPANDED_EXPONENT = 12
 
 
 @apply_to_entries
-def simplify_expression(operand: Any) -> Any:
+def simplify_expression(operand: Expr) -> Expr:
     # `sympy.simplify` tries every kind of rewrite, most of which a rational function cannot need.
     if not has_only_field_operations(operand):
         cancelled = operand.replace(lambda node: isinstance(node, log | RealRoot), _cancel_inverse)
-        simplified: Any = sympy.simplify(cancelled, doit=False)
+        simplified = sympy.simplify(cancelled, doit=False)
         candidates = [simplified, simplified.replace(Pow, _factor_radicand)]
         candidates += _list_radical_forms(simplified)
     elif operand.is_polynomial():
@@ -30,7 +28,7 @@ def simplify_expression(operand: Any) -> Any:
     return min([*candidates, operand], key=sympy.count_ops)
 
 
-def _list_radical_forms(expression: Any) -> list[Any]:
+def _list_radical_forms(expression: Expr) -> list[Expr]:
     """Return `expression` with nested roots removed, or with a root cancelled from a fraction."""
     if expression.is_number:
         return [sympy.sqrtdenest(expression)] if expression.has(Pow) else []
@@ -44,7 +42,7 @@ def _list_radical_forms(expression: Any) -> list[Any]:
     return [sympy.cancel(rational).xreplace(roots)]
 
 
-def _cancel_inverse(node: Any) -> Any:
+def _cancel_inverse(node: Expr) -> Expr:
     """Reduce `log(exp(x))` and `cbrt(x**3)` to `x`, unless `x` is declared complex."""
     if is_declared_complex(node):
         return node
@@ -53,13 +51,13 @@ def _cancel_inverse(node: Any) -> Any:
     return node if real_form.has(sympy.Abs) else real_form.xreplace(invert_mapping(dummies))
 
 
-def _is_small(expression: Any) -> bool:
+def _is_small(expression: Expr) -> bool:
     """Whether multiplying out is quick. It is not for `(x + y + z)**100`."""
     sums = [power for power in expression.atoms(Pow) if power.base.is_Add]
     return all(abs(power.exp) <= _MAX_EXPANDED_EXPONENT for power in sums)
 
 
-def _share_denominator(polynomial: Any) -> Any:
+def _share_denominator(polynomial: Expr) -> Expr:
     """Write `x/2 + 1/2`, which SymPy makes of `(x + 1)/2`, as one fraction again."""
     denominators = {sympy.denom(term) for term in Add.make_args(polynomial)}
     if len(denominators) > 1:
@@ -67,13 +65,13 @@ def _share_denominator(polynomial: Any) -> Any:
     return create_fraction(*polynomial.as_numer_denom())
 
 
-def _factor_radicand(base: Any, exponent: Any) -> Any:
+def _factor_radicand(base: Expr, exponent: Expr) -> Expr:
     is_radical = exponent.is_Rational and not exponent.is_Integer and base.is_Add
     return Pow(sympy.factor(base) if is_radical else base, exponent)
 
 
 @apply_to_entries
-def simplify_signed_root(operand: Any) -> Any:
+def simplify_signed_root(operand: Expr) -> Expr | None:
     """Take square factors out of a square root that follows ±, which absorbs their sign."""
     coefficient, root = operand.as_coeff_Mul()
     outside, inside = split_square_factors(root**2)

@@ -1,11 +1,10 @@
 """Turns the user's relations into scalar ones with no integral, sum or derivative."""
 
 import sympy
-from sympy import And, Eq, Expr, Ge, Integral, Product, Rel, Sum, Symbol
+from sympy import And, Eq, Expr, Ge, Product, Rel, Sum, Symbol
 
 from ..calculus.evaluation import evaluate_calculus
 from ..calculus.generic_case import evaluate_generic_case
-from ..calculus.poles import list_pole_conditions
 from ..errors import RefusalError
 from ..real_analysis.reduction import list_facts
 from ..real_analysis.relations import list_relations
@@ -30,17 +29,9 @@ def prepare_problem(
 
 def _evaluate_side(side: Expr, facts: list[Rel]) -> Expr:
     """Return `side` in closed form, and append to `facts` the conditions of its convergence."""
-    sums = side.atoms(Sum)
-    if sums and all(node.has_finite_limits is False for node in sums) and not side.has(Integral):
-        value = evaluate_generic_case(side, facts)
-    else:
-        value = evaluate_calculus(side)
-        facts += [
-            condition
-            for node in side.atoms(Integral)
-            for condition in list_pole_conditions(node)
-            if condition.is_Relational and condition.free_symbols <= side.free_symbols
-        ]
+    # The special cases of a finite sum, such as a ratio of 1, can be solutions.
+    has_finite_sum = any(node.has_finite_limits is not False for node in side.atoms(Sum, Product))
+    value = evaluate_calculus(side) if has_finite_sum else evaluate_generic_case(side, facts)
     if value.has(sympy.binomial, sympy.factorial):
         expanded = sympy.expand_func(sympy.combsimp(value))
         value = expanded if expanded.is_rational_function() else value

@@ -1,8 +1,7 @@
 """Rewrites of trigonometric and hyperbolic functions."""
 
-from typing import Any
-
 import sympy
+from sympy import Expr, FunctionClass
 from sympy.functions.elementary.hyperbolic import HyperbolicFunction
 from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
@@ -13,7 +12,7 @@ _FUNCTION_TYPES = (TrigonometricFunction, HyperbolicFunction)
 
 @skip_if_unchanged
 @apply_to_entries
-def simplify_trigonometry(operand: Any) -> Any:
+def simplify_trigonometry(operand: Expr) -> Expr:
     simplified = sympy.trigsimp(operand)
     has_same_functions = simplified.atoms(*_FUNCTION_TYPES) == operand.atoms(*_FUNCTION_TYPES)
     is_shorter = sympy.count_ops(simplified) < sympy.count_ops(operand)
@@ -22,31 +21,31 @@ def simplify_trigonometry(operand: Any) -> Any:
 
 @skip_if_unchanged
 @apply_to_entries
-def expand_trigonometry(operand: Any) -> Any:
+def expand_trigonometry(operand: Expr) -> Expr:
     return sympy.expand_trig(operand)
 
 
 @skip_if_unchanged
 @apply_to_entries
-def rewrite_as_exponential(operand: Any) -> Any:
+def rewrite_as_exponential(operand: Expr) -> Expr:
     return operand.rewrite(list(_FUNCTION_TYPES), sympy.exp)
 
 
 @skip_if_unchanged
 @apply_to_entries
-def rewrite_as_sine(operand: Any) -> Any:
+def rewrite_as_sine(operand: Expr) -> Expr:
     return _rewrite_with(operand, sympy.sin, sympy.cos)
 
 
 @skip_if_unchanged
 @apply_to_entries
-def rewrite_as_cosine(operand: Any) -> Any:
+def rewrite_as_cosine(operand: Expr) -> Expr:
     return _rewrite_with(operand, sympy.cos, sympy.sin)
 
 
 @skip_if_unchanged
 @apply_to_entries
-def rewrite_as_tangent(operand: Any) -> Any:
+def rewrite_as_tangent(operand: Expr) -> Expr:
     # `sin(x)/cos(x)` needs no half angles.
     simplified = sympy.trigsimp(operand)
     functions = simplified.atoms(TrigonometricFunction)
@@ -55,7 +54,7 @@ def rewrite_as_tangent(operand: Any) -> Any:
     return operand.rewrite([TrigonometricFunction], sympy.tan)
 
 
-def _rewrite_with(operand: Any, function: Any, cofunction: Any) -> Any:
+def _rewrite_with(operand: Expr, function: FunctionClass, cofunction: FunctionClass) -> Expr:
     """Rewrite with `function`: by Pythagoras for even powers, by Euler for imaginary exponents."""
     rewritten = operand.replace(
         lambda node: node.is_Pow and isinstance(node.base, cofunction) and node.exp.is_even,
@@ -66,7 +65,7 @@ def _rewrite_with(operand: Any, function: Any, cofunction: Any) -> Any:
     )
 
 
-def _apply_euler_formula(exponential: Any) -> Any:
+def _apply_euler_formula(exponential: Expr) -> Expr:
     real_part, imaginary_part = sympy.expand(exponential.exp).as_independent(sympy.I, as_Add=True)
     angle = sympy.expand(imaginary_part / sympy.I)
     return sympy.exp(real_part) * (sympy.cos(angle) + sympy.I * sympy.sin(angle))

@@ -1,0 +1,47 @@
+import pytest
+
+from engine_requests import describe_transform
+
+
+@pytest.mark.parametrize("transform", ["evaluate", "numericValue"])
+@pytest.mark.parametrize("upper", ["100", "500", "oo"])
+def test_refuses_a_sum_through_an_undefined_term(transform, upper):
+    assert describe_transform(transform, f"Sum(1/(k*(k + 1)), (k, -5, {upper}))") == (
+        "refused: This sum is undefined: it has no term for k = −1"
+    )
+
+
+@pytest.mark.parametrize(
+    ("source", "expected"),
+    [
+        ("Sum(1/((k - 2)*(k - 1)), (k, 0, n))", "sum is undefined: it has no term for k = 1"),
+        ("Sum(1/(n - k), (k, 0, n))", "sum is undefined: it has no term for k = n"),
+        ("Product(k/(k - 30), (k, 1, n))", "product is undefined: it has no term for k = 30"),
+    ],
+)
+def test_refuses_an_undefined_term_before_a_symbolic_limit(source, expected):
+    assert describe_transform("evaluate", source) == f"refused: This {expected}"
+
+
+@pytest.mark.parametrize(
+    ("source", "expected"),
+    [
+        ("Sum(1/(k*(k + 1)), (k, 1, n))", "1 - 1/(n + 1)"),
+        ("Sum(1/(k*(k + 1)), (k, m, n))", "1/m - 1/(n + 1) if m > 0"),
+        ("Sum(1/((k + a)*(k + a + 1)), (k, 1, n))", "1/(a + 1) - 1/(a + n + 1) if a > -1"),
+    ],
+)
+def test_states_the_condition_that_keeps_every_term_defined(source, expected):
+    assert describe_transform("evaluate", source) == expected
+
+
+@pytest.mark.parametrize(
+    ("term", "expected"),
+    [
+        ("(-1)**k*binomial(n, k)", "0 if n >= 1"),
+        ("(-1)**k*k**2*binomial(n, k)", "0 if n >= 3"),
+        ("binomial(n, k)*x**k", "(x + 1)**n if n >= 0"),
+    ],
+)
+def test_states_how_many_terms_a_binomial_sum_needs(term, expected):
+    assert describe_transform("evaluate", f"Sum({term}, (k, 0, n))") == expected
