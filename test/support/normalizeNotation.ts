@@ -7,8 +7,10 @@ import {
   createProduct,
 } from '../../src/lib/expression/builders';
 import type { CallNode, Expression } from '../../src/lib/expression/expression';
+import { expandNotation, isNotationNode } from '../../src/lib/expression/notation';
 import { mapChildren } from '../../src/lib/expression/path';
 import { printSource } from '../../src/lib/expression/printSource';
+import { formatApproximation } from '../../src/lib/expression/rounding';
 
 /** Functions that share one notation because they have one meaning. */
 const SYNONYMS: ReadonlyMap<string, string> = new Map([
@@ -81,6 +83,12 @@ function normalizeCall(call: CallNode): Expression {
  */
 export function normalizeNotation(tree: Expression): Expression {
   const node = mapChildren(tree, normalizeNotation);
+  // A rounded number is copied as the digits that it shows.
+  if (node.kind === 'approximation') return normalizeNumber(formatApproximation(node));
+  // The mark only decides the name of the variable that the argument replaces.
+  if (node.kind === 'primedCall' && node.mark.style === 'dot')
+    return normalizeNotation({ ...node, mark: { ...node.mark, style: 'prime' } });
+  if (isNotationNode(node)) return normalizeNotation(expandNotation(node));
   switch (node.kind) {
     case 'group':
       return node.children[0];

@@ -55,6 +55,7 @@ const name = fc.oneof(
   createWordArbitrary('a b g l o r s E I N O U theta Delta Gamma Sigma Pi delta zeta gamma'),
   createWordArbitrary(`
     x2 x_2 C1 x_k x_i a_n a_ij v_max v_0x x_01 x_a_b m1v1 f_1 g2 theta_0 Delta_x Alpha e1 d_1 x_or
+    y_hat y_hat_i x_bar u_vec v_bold omega_prime f_inv R_mu_nu varphi phi
     pi oo sin log10 max ab dx mass cost Asin lim int sum mod deg if for and find times in Reals`),
 );
 

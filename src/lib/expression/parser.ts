@@ -40,8 +40,12 @@ function isChainTooLong(node: Expression): boolean {
  * The grammar of formulas, by recursive descent. Each method parses one level of precedence.
  * Typed input extends it through the methods that it overrides.
  */
-export class Parser extends TokenCursor {
+export class Parser extends TokenCursor<Token> {
   private recursionDepth = 0;
+
+  constructor(tokens: readonly Token[], source: string) {
+    super(tokens, source, { kind: 'end', text: '', start: source.length, end: source.length });
+  }
 
   /** Parses all of the tokens. Throws a ParseError if they are not one formula. */
   parseFormula(): Expression {

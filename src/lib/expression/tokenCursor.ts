@@ -1,24 +1,25 @@
 import { ParseError, type TextSpan } from './parseError';
-import type { Token } from './tokens';
+
+/** What the cursor needs of a token. Canonical source and typed input each have more kinds. */
+interface CursorToken extends TextSpan {
+  readonly kind: string;
+  readonly text: string;
+}
 
 const OPENING_BRACKETS = ['(', '[', '{'];
 const CLOSING_BRACKETS = [')', ']', '}'];
 
-export function isOperator(token: Token | undefined, ...texts: readonly string[]): boolean {
-  return token?.kind === 'operator' && texts.includes(token.text);
-}
-
-export function isOpeningBracket(token: Token | undefined): boolean {
+export function isOpeningBracket(token: CursorToken | undefined): boolean {
   return token?.kind === 'operator' && OPENING_BRACKETS.includes(token.text);
 }
 
-export function isClosingBracket(token: Token | undefined): boolean {
+export function isClosingBracket(token: CursorToken | undefined): boolean {
   return token?.kind === 'operator' && CLOSING_BRACKETS.includes(token.text);
 }
 
 /** For the index of each opening bracket, the index of the bracket of any kind that closes it. */
-function matchBrackets(tokens: readonly Token[]): Int32Array {
-  const closingIndexes = new Int32Array(tokens.length).fill(tokens.length - 1);
+function matchBrackets(tokens: readonly CursorToken[]): Int32Array {
+  const closingIndexes = new Int32Array(tokens.length).fill(tokens.length);
   const openingIndexes: number[] = [];
   tokens.forEach((token, index) => {
     if (isOpeningBracket(token)) openingIndexes.push(index);
@@ -29,17 +30,15 @@ function matchBrackets(tokens: readonly Token[]): Int32Array {
 }
 
 /** A position in a list of tokens, and the syntax errors that can be reported there. */
-export class TokenCursor {
+export class TokenCursor<Token extends CursorToken> {
   private index = 0;
-  private readonly endToken: Token;
   private closingIndexes: Int32Array | undefined;
 
   constructor(
-    private readonly tokens: readonly Token[],
+    protected readonly tokens: readonly Token[],
     readonly text: string,
-  ) {
-    this.endToken = { kind: 'end', text: '', start: text.length, end: text.length };
-  }
+    private readonly endToken: Token,
+  ) {}
 
   /** Offset -1 is the last consumed token. Offsets outside the list give the end token. */
   peek(offset = 0): Token {
@@ -75,20 +74,15 @@ export class TokenCursor {
     return operator;
   }
 
-  /** The offset of the bracket that closes the one at `offset`, or else of the last token. */
+  /** The offset of the bracket that closes the one at `offset`, or else of the end. */
   getClosingOffset(offset: number): number {
     this.closingIndexes ??= matchBrackets(this.tokens);
-    return (this.closingIndexes[this.index + offset] ?? this.tokens.length - 1) - this.index;
+    return (this.closingIndexes[this.index + offset] ?? this.tokens.length) - this.index;
   }
 
   /** From the start of `first` to the end of the last consumed token. */
   getSpanFrom(first: TextSpan): TextSpan {
     return { start: first.start, end: Math.max(first.start, this.peek(-1).end) };
-  }
-
-  /** Whether the tokens from `first` to the cursor are all of the tokens. */
-  coversInput(first: Token): boolean {
-    return first === this.tokens[0] && this.index === this.tokens.length;
   }
 
   getText({ start, end }: TextSpan): string {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { plainExpressionArbitrary } from '../../../test/support/expressionArbitrary';
+import { expressionArbitrary } from '../../../test/support/expressionArbitrary';
 import { requireParsed } from '../../../test/support/typedInput';
 import { parseSource } from '../expression/parseSource';
 import { printSource } from '../expression/printSource';
@@ -27,7 +27,7 @@ describe.each([
 ])('%s', (_name, parse) => {
   it('reads canonical source as the same tree, given its names', () => {
     fc.assert(
-      fc.property(plainExpressionArbitrary, (tree) => {
+      fc.property(expressionArbitrary, (tree) => {
         const result = parse(printSource(tree), new Set(listSymbolNames(tree)));
         expect(requireParsed(result).expression).toEqual(tree);
       }),

@@ -1,19 +1,20 @@
-import { bindConstants } from '../expression/binders';
 import type { Expression } from '../expression/expression';
 import { MAX_SOURCE_LENGTH, TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE } from '../expression/limits';
 import { ParseError, type TextSpan } from '../expression/parseError';
-import { checkTreeSize, findTreeError } from '../expression/validation';
-import type { InputContext } from './inputContext';
-import { InputParser } from './inputParser';
-import { hasLatex } from './latex/delimiters';
-import { translateLatex } from './latex/translateLatex';
-import type { DeclaredSymbol } from './matrixShape';
+import { findTreeError } from '../expression/validation';
+import { GRAMMAR } from './grammar/grammar';
+import { parseFormula } from './grammar/infix';
+import { InputParser } from './grammar/parser';
+import type { AngleUnit, InputContext, InputOptions } from './inputContext';
+import { extractMath } from './latex/pastedText';
+import { scanLatex } from './latex/scanLatex';
+import { hasLatex } from './latex/sentences';
+import { readExercise } from './lexer/exercises';
+import { scanText } from './lexer/scanText';
 import { HintCollector, type ReadingHint } from './readingHints';
-import { convertNestedList, convertToSystem } from './reinterpretNode';
-import { applyDependencies, applyIndexes } from './resolveSymbols';
-import { tokenizeInput } from './tokens/tokenizeInput';
+import { resolveNames } from './resolve/resolveNames';
 
-export type { ReadingHint };
+export type { AngleUnit, InputOptions, ReadingHint };
 
 export interface InputError extends TextSpan {
   readonly message: string;
@@ -27,89 +28,74 @@ export interface ParsedInput {
   readonly spans: ReadonlyMap<Expression, TextSpan>;
 }
 
-export type InputResult = ParsedInput | { readonly ok: false; readonly error: InputError };
-
-export type AngleUnit = 'radians' | 'degrees';
-
-/** What the session and the text's destination add to the text. */
-export interface InputOptions {
-  /** Variables of the sums and integrals around the destination. `i` or `e` can be among them. */
-  readonly boundNames?: ReadonlySet<string>;
-  /** The unit of a plain number inside a trigonometric function. The default is radians. */
-  readonly angleUnit?: AngleUnit;
-  /** The session's symbols. Bars and `^T` read differently beside a matrix. */
-  readonly symbols?: readonly DeclaredSymbol[];
-}
-
-interface ReadOptions extends InputOptions {
-  readonly knownNames: ReadonlySet<string>;
-  readonly isPartial: boolean;
-}
+export type InputResult = (ParsedInput | { readonly ok: false; readonly error: InputError }) & {
+  /** If the text is a numbered list, the text of each item, which can be a problem of its own. */
+  readonly items?: readonly string[];
+};
 
 const NO_NAMES: ReadonlySet<string> = new Set();
+const NO_DEPENDENCIES: ReadonlyMap<string, readonly string[]> = new Map();
 
-function parseTypedText(
-  text: string,
-  { knownNames, boundNames = NO_NAMES, symbols = [], isPartial }: ReadOptions,
-  isLatex: boolean,
-): ParsedInput {
-  const span = { start: 0, end: text.length };
-  const context: InputContext = {
-    text,
-    knownNames,
-    symbols,
-    isPartial,
-    isLatex,
-    hints: new HintCollector(text),
-  };
-  const parser = new InputParser(tokenizeInput(context), context);
-  const root = convertToSystem(convertNestedList(parser.parseFormula(), span));
-  // Each pass visits every node, so the size is checked before it as well as at the end.
-  checkTreeSize(root, span);
-  const dependencies = parser.dependencies.resolve();
-  const dependentRoot = applyDependencies(bindConstants(root, [...boundNames]), dependencies);
-  if (dependencies.size > 0) checkTreeSize(dependentRoot, span);
-  const expression = applyIndexes(dependentRoot, knownNames);
+/** @param formula The context's text, with everything around its formulas blanked. */
+function parseFormulaText(formula: string, context: InputContext): ParsedInput {
+  const parser = new InputParser(
+    (context.isLatex ? scanLatex : scanText)(formula, context),
+    context,
+    GRAMMAR,
+  );
+  const root = parseFormula(parser);
+  const spans: Map<Expression, TextSpan> = parser.records;
+  const written = { root, spans, hasName: (name: string) => parser.hasName(name) };
+  const expression = resolveNames(written, parser.dependencies.resolve(), context);
   const treeError = findTreeError(expression);
-  if (treeError) throw new ParseError(treeError, span);
-  return { ok: true, expression, hints: context.hints.listHints(), spans: parser.spans };
+  if (treeError) throw new ParseError(treeError, { start: 0, end: context.text.length });
+  return { ok: true, expression, hints: context.hints.listHints(), spans };
 }
 
-function parseLatex(latex: string, options: ReadOptions): ParsedInput {
-  const { typedText, names, getLatexSpan } = translateLatex(latex);
-  const knownNames = new Set([...options.knownNames, ...names]);
-  try {
-    return {
-      ...parseTypedText(typedText, { ...options, knownNames }, true),
-      spans: new Map(),
-    };
-  } catch (error) {
-    if (!(error instanceof ParseError)) throw error;
-    throw new ParseError(error.message, getLatexSpan(error));
+function describeError(error: unknown, text: string): InputError {
+  if (error instanceof ParseError)
+    return { message: error.message, start: error.start, end: error.end };
+  // Hermes has a small stack, which can overflow just before `MAX_BRACKET_DEPTH` is reached.
+  if (error instanceof RangeError && error.message.startsWith('Maximum call stack size')) {
+    return { message: TOO_DEEP_MESSAGE, start: 0, end: text.length };
   }
+  throw error;
 }
 
-/** Hermes has a small stack, which can overflow just before `MAX_BRACKET_DEPTH` is reached. */
-function isStackOverflow(error: unknown): boolean {
-  return error instanceof RangeError && error.message.startsWith('Maximum call stack size');
-}
-
-function readInput(text: string, options: ReadOptions): InputResult {
+function readInput(
+  text: string,
+  knownNames: ReadonlySet<string>,
+  options: InputOptions,
+  isPartial: boolean,
+): InputResult {
   if (text.length > MAX_SOURCE_LENGTH) {
     return {
       ok: false,
       error: { message: TOO_LONG_MESSAGE, start: MAX_SOURCE_LENGTH, end: text.length },
     };
   }
+  const context: InputContext = {
+    text,
+    knownNames,
+    boundNames: options.boundNames ?? NO_NAMES,
+    angleUnit: options.angleUnit ?? 'radians',
+    symbols: options.symbols ?? [],
+    dependentVariables: options.dependentVariables ?? NO_DEPENDENCIES,
+    isPartial,
+    isLatex: hasLatex(text),
+    hints: new HintCollector(text),
+  };
+  const exercise = readExercise(text, context);
+  let result: InputResult;
   try {
-    return hasLatex(text) ? parseLatex(text, options) : parseTypedText(text, options, false);
+    result = parseFormulaText(
+      context.isLatex ? extractMath(exercise.formula) : exercise.formula,
+      context,
+    );
   } catch (error) {
-    if (isStackOverflow(error)) {
-      return { ok: false, error: { message: TOO_DEEP_MESSAGE, start: 0, end: text.length } };
-    }
-    if (!(error instanceof ParseError)) throw error;
-    return { ok: false, error: { message: error.message, start: error.start, end: error.end } };
+    result = { ok: false, error: describeError(error, text) };
   }
+  return exercise.items ? { ...result, items: exercise.items } : result;
 }
 
 /**
@@ -122,7 +108,7 @@ export function parseInput(
   knownNames: ReadonlySet<string>,
   options: InputOptions = {},
 ): InputResult {
-  return readInput(text, { ...options, knownNames, isPartial: false });
+  return readInput(text, knownNames, options, false);
 }
 
 /** Like `parseInput`, with a placeholder for each missing operand: `x^` is `x**□`. */
@@ -131,5 +117,5 @@ export function parsePartialInput(
   knownNames: ReadonlySet<string>,
   options: InputOptions = {},
 ): InputResult {
-  return readInput(text, { ...options, knownNames, isPartial: true });
+  return readInput(text, knownNames, options, true);
 }

@@ -21,8 +21,8 @@ import {
 } from './notation';
 import { buildArray, buildMatrix, splitEvenly } from './notations/matrix';
 
-function isLetter({ tag, text }: MathmlNode): boolean {
-  return tag === 'mi' && /^[A-Za-z]$/.test(text);
+function isLetter({ tag, text, attributes }: MathmlNode): boolean {
+  return tag === 'mi' && attributes?.mathvariant !== 'bold' && /^[A-Za-z]$/.test(text);
 }
 
 /** `v[k]`, with marked brackets wherever plain ones would paste back as a factor. */

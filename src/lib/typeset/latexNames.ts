@@ -1,15 +1,17 @@
 import { isBindableConstantName, listBinderVariables } from '../expression/binders';
 import type { Expression } from '../expression/expression';
+import { findFunction, splitName } from '../expression/names';
 import { findParent, listNodes, type Path } from '../expression/path';
 import { getBoundNamesAt, listSymbolNames } from '../expression/symbols';
-import { findFunction } from '../input/functionNames';
-import { isSyntaxWord } from '../input/syntaxWords';
+import { isSyntaxWord } from '../expression/vocabulary';
 import { GREEK_LETTERS } from './greekLetters';
 import { createFunctionName, createIdentifier, withLatexCommand, type MathmlNode } from './mathml';
 import { createName } from './notations/name';
 
 /** A stem, then digits or one subscript. */
 const SIMPLE_NAME_PATTERN = /^([A-Za-z]+)(?:\d*|_([A-Za-z]+|[1-9]\d*|0))$/;
+/** An accent on one letter pastes back as that name. A prime and ⁻¹ paste back as operations. */
+const ACCENT_PATTERN = /^([^_\d]+)_(?:hat|bar|tilde|vec|bold)(?=_|$)/;
 
 /** The facts about a whole formula that decide how one of its names is written. */
 export interface NameContext {
@@ -39,7 +41,14 @@ export function createNameContext(root: Expression): NameContext {
 }
 
 /** Whether the name's usual spelling pastes back as something else, wherever it stands. */
-function isAmbiguousName(name: string, { symbolNames }: NameContext): boolean {
+function isAmbiguousName(accentedName: string, { symbolNames }: NameContext): boolean {
+  const name = accentedName.replace(ACCENT_PATTERN, '$1');
+  const parts = splitName(name);
+  if (parts.modifiers.length > 0) return true;
+  // Greek indexes paste back one by one: R_μν.
+  const hasGreekIndexes =
+    parts.subscripts.length > 1 && parts.subscripts.every((part) => GREEK_LETTERS.has(part));
+  if (hasGreekIndexes) return isSyntaxWord(parts.stem);
   const [, stem, subscript] = SIMPLE_NAME_PATTERN.exec(name) ?? [];
   if (!stem || isSyntaxWord(stem) || (subscript && isSyntaxWord(subscript))) return true;
   // `x2` and `x_2` are both typeset as x₂.
@@ -91,7 +100,7 @@ function isSuperscript(root: Expression, path: Path): boolean {
 
 /** Whether the name `x_k` would paste back as the entry `x[k]`. */
 function readsAsEntry(name: string, path: Path, { root, indexedNames }: NameContext): boolean {
-  const [, stem = '', subscript] = /^([^_]+)_([A-Za-z]{1,2})$/.exec(name) ?? [];
+  const [, stem = '', subscript] = /^(.+)_([A-Za-z]{1,2})$/.exec(name) ?? [];
   if (!subscript) return false;
   const boundNames = getBoundNamesAt(root, path);
   return indexedNames.has(stem) || [...subscript].some((letter) => boundNames.has(letter));
@@ -111,7 +120,10 @@ function isAmbiguousSymbol(name: string, path: Path, context: NameContext): bool
 
 /** `\mathnormal{…}` looks like any variable, and pastes back as exactly that name. */
 function createLiteralName(name: string): MathmlNode {
-  const isWord = name.length > 1 && !GREEK_LETTERS.has(name) && !/^[^_]+_[^_]+$/.test(name);
+  const isDrawn =
+    /^[^_]+_[^_]+$/.test(name) &&
+    splitName(name).modifiers.every((modifier) => modifier === 'prime');
+  const isWord = name.length > 1 && !GREEK_LETTERS.has(name) && !isDrawn;
   return withLatexCommand(isWord ? createIdentifier(name) : createName(name), 'mathnormal');
 }
 
@@ -122,7 +134,7 @@ export function markSymbolName(name: string, path: Path, context: NameContext): 
 
 /** The marked form of an undefined function's name, or null if its usual form pastes back. */
 export function markFunctionName(name: string): MathmlNode | null {
-  if (/^[fgh](_[1-9])?$/.test(name)) return null;
+  if (/^[fgh](_inv)?(_[1-9])?$/.test(name)) return null;
   if (GREEK_LETTERS.has(name)) return withLatexCommand(createName(name), 'operatorname');
   const isPlainWord =
     /^(?![dei]$)[A-Za-z]+$/.test(name) && !findFunction(name) && !isSyntaxWord(name);

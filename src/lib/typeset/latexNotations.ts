@@ -1,11 +1,16 @@
 import { listBinderVariables } from '../expression/binders';
-import type { ConstantName, Expression } from '../expression/expression';
+import { convertToSystem, isNestedList, isPair, isSetOperand } from '../expression/collections';
+import type {
+  ConstantName,
+  DerivativeMark,
+  Expression,
+  PrimedCallNode,
+} from '../expression/expression';
+import { findMatrixShape } from '../expression/matrixShape';
 import { findParent } from '../expression/path';
 import { isArithmetic, isCondition } from '../expression/validation';
-import { findMatrixShape } from '../input/matrixShape';
-import { isPair, isSetOperand } from '../input/notations/setsAndLogic';
-import { convertToSystem, isNestedList } from '../input/reinterpretNode';
 import type { NotationOverride } from './buildMathml';
+import { hasDots } from './latexDerivatives';
 import { buildBlockMatrix, buildEntry, buildLatexArray } from './latexMatrices';
 import { capturesNextTerm } from './latexScopes';
 import {
@@ -15,6 +20,10 @@ import {
   type NameContext,
 } from './latexNames';
 import {
+  createAccented,
+  createElement,
+  createOperator,
+  type MathmlNode,
   createParenthesized,
   createRow,
   createText,
@@ -34,6 +43,7 @@ import {
 import { buildSequence } from './notations/brackets';
 import { buildCall, buildNamedCall } from './notations/call';
 import { defineOperation } from './notations/infix';
+import { buildSymbol, createName } from './notations/name';
 import { applyToArguments, LETTER_FUNCTION_NOTATIONS } from './notations/specialFunction';
 
 /** Constants whose conventional letter could also be a name of the user's. */
@@ -125,6 +135,22 @@ function buildOption(option: Operand, name: string): Notation {
   return { mathml: createRow(createText(`${name}=`), value), precedence: Precedence.relation };
 }
 
+/** Every prime is written out, since y⁽⁴⁾ pastes back as a power. */
+function createPrimes({ order }: DerivativeMark): MathmlNode {
+  return createOperator("'".repeat(order), 'ORD');
+}
+
+/** `y'(0)` pastes back as a call, while `y'(x + 1)` would be a product. */
+function createPrimedName({ name, mark, children: [argument] }: PrimedCallNode): MathmlNode {
+  const isPlain =
+    /^(?![dei])[A-Za-z]$/.test(name) &&
+    (argument.kind === 'symbol' || (argument.kind === 'number' && !argument.text.includes('e')));
+  const stem = (isPlain ? null : markFunctionName(name)) ?? createName(name);
+  return hasDots(mark)
+    ? createAccented(stem, mark.order === 1 ? '˙' : '¨')
+    : createElement('msup', [stem, createPrimes(mark)]);
+}
+
 function buildLatexNotation(operand: Operand, context: NameContext): Notation | null {
   const { expression, path, children } = operand;
   switch (expression.kind) {
@@ -140,6 +166,12 @@ function buildLatexNotation(operand: Operand, context: NameContext): Notation | 
       const name = markFunctionName(expression.name);
       return name && applyToArguments(name, children);
     }
+    case 'dependentVariable': {
+      const { name, mark } = expression;
+      return mark && !hasDots(mark) ? buildSymbol(name, { superscript: createPrimes(mark) }) : null;
+    }
+    case 'primedCall':
+      return applyToArguments(createPrimedName(expression), children);
     case 'call':
       return buildLatexCall(operand, expression.name, context);
     case 'keyword':

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createSourceDerivation } from '../../../test/support/derivationFixtures';
-import { plainExpressionArbitrary } from '../../../test/support/expressionArbitrary';
+import { expressionArbitrary } from '../../../test/support/expressionArbitrary';
 import { normalizeNotation } from '../../../test/support/normalizeNotation';
 import { notationArbitrary } from '../../../test/support/notationArbitrary';
 import { requireParsed } from '../../../test/support/typedInput';
@@ -25,7 +25,7 @@ function removeDigitUnderscores(source: string): string {
 }
 
 describe.each([
-  ['every kind of node', plainExpressionArbitrary],
+  ['every kind of node', expressionArbitrary],
   ['every notation', notationArbitrary],
 ])('LaTeX of formulas with %s', (_description, arbitrary) => {
   it('pastes back into the same session with the same meaning', () => {

@@ -1,6 +1,7 @@
 import type { Expression } from '../expression/expression';
-import { isLatexWord } from '../input/latex/characters';
+import { isLatexWord } from '../expression/vocabulary';
 import { buildMathml } from './buildMathml';
+import { showHiddenVariables } from './latexDerivatives';
 import { createLatexOverride } from './latexNotations';
 import { escapeLatexText, LATEX_FUNCTION_NAMES, LATEX_SYMBOLS } from './latexSymbols';
 import { getTrailingElement, INVISIBLE_TIMES, type MathmlNode } from './mathml';
@@ -11,6 +12,15 @@ const TABLE_ENVIRONMENTS: ReadonlyMap<string, string> = new Map([
   ['(', 'pmatrix'],
   ['|', 'vmatrix'],
   ['{', 'cases'],
+]);
+
+const ACCENT_COMMANDS: ReadonlyMap<string, string> = new Map([
+  ['^', '\\hat'],
+  ['¯', '\\bar'],
+  ['~', '\\tilde'],
+  ['\u20d7', '\\vec'],
+  ['˙', '\\dot'],
+  ['¨', '\\ddot'],
 ]);
 
 /** Fences that look the same on both sides, so only `\left` and `\right` tell them apart. */
@@ -24,7 +34,8 @@ const LETTER_RUN_PATTERN =
  * Math-mode LaTeX for amsmath and amssymb, in the notation that the app shows. `parseInput` reads
  * it back with the same meaning.
  */
-export function printLatex(expression: Expression): string {
+export function printLatex(formula: Expression): string {
+  const expression = showHiddenVariables(formula);
   const mathml = buildMathml(expression, createLatexOverride(expression));
   return separateLetters(printNode(mathml).replace(/ {2,}/g, ' ').trim());
 }
@@ -58,6 +69,8 @@ function printSymbol(text: string): string {
 
 function printIdentifier({ text, texClass, attributes }: MathmlNode): string {
   const symbol = LATEX_SYMBOLS.get(text);
+  if (attributes?.mathvariant === 'bold')
+    return symbol ? `\\boldsymbol{${symbol}}` : `\\mathbf{${text}}`;
   if (symbol) return symbol;
   const name = text.replaceAll('_', '\\_');
   if (texClass === 'OP') {
@@ -101,6 +114,7 @@ function printArgument(node: MathmlNode): string {
 function printScript(marker: '_' | '^', script: MathmlNode | undefined): string {
   if (!script) return '';
   const latex = printNode(script);
+  if (/^'+$/.test(latex)) return latex;
   return /^[A-Za-z\d]$/.test(latex) ? `${marker}${latex}` : `${marker}{${latex}}`;
 }
 
@@ -156,6 +170,6 @@ function printElement(node: MathmlNode): string {
     case 'munderover':
       return printScripted(first, second, third);
     case 'mover':
-      return `${second.text === '~' ? '\\tilde' : '\\overline'}${printArgument(first)}`;
+      return `${ACCENT_COMMANDS.get(second.text) ?? '\\overline'}${printArgument(first)}`;
   }
 }

@@ -1,176 +1,140 @@
-import { ParseError } from '../../expression/parseError';
-import { findFunction } from '../functionNames';
-import { translateLeftRight, translateOpening } from './fences';
-import { translateFraction } from './fractions';
-import { translateFunction, translateOperatorName } from './functions';
-import { translatePossibleInterval } from './intervals';
-import type { ItemReader, Translator } from './itemReader';
-import type { LatexItem } from './latexItems';
+import { findFunction } from '../../expression/names';
+import { emitLetter, REFUSALS } from '../lexer/signs';
+import { createUnmatchedError, scanEnvironment } from './environments';
+import { scanFence } from './fences';
+import type { LatexScanner } from './latexScanner';
 import {
-  translateAccent,
-  translateBlackboard,
-  translateDelta,
-  translateLiteralName,
-  translateStyled,
+  emitFunction,
+  findNumberSet,
+  scanBlackboard,
+  scanLiteralName,
+  scanModified,
+  scanOperatorName,
+  scanStyled,
 } from './names';
-import { translateBraces } from './sets';
-import { SYMBOL_COMMANDS } from './symbols';
-import {
-  getText,
-  isCharacter,
-  joinTranslations,
-  printItems,
-  type Translation,
-} from './translation';
+import { GREEK_COMMANDS, MODIFIER_COMMANDS, SIGN_COMMANDS } from './symbols';
 
-const NEGATED_SIGNS: ReadonlyMap<string, string> = new Map([
-  ['=', '!='],
-  ['∈', '∉'],
-]);
+/** Scans the arguments of `command`, whose name has just been consumed. */
+type CommandRule = (scanner: LatexScanner, command: string) => void;
 
-function translateRoot(
-  item: LatexItem,
-  reader: ItemReader,
-  { translate }: Translator,
-): Translation {
-  if (isCharacter(reader.peekVisible(), '(')) return joinTranslations(item, '√');
-  if (!isCharacter(reader.peek(), '[')) {
-    return joinTranslations(item, '√{', translate(reader.readArgument(item)), '}');
+const COMMAND = /\\([A-Za-z]+|[^]?)/y;
+const CONGRUENCE_SIGN = /\\equiv/g;
+
+/** A command that the grammar knows as `operator`, followed by each argument in braces. */
+function defineOperator(operator: string, argumentCount: number): CommandRule {
+  return (scanner) => {
+    scanner.emit('operator', operator);
+    for (let count = 0; count < argumentCount; count++) scanner.scanArgument();
+  };
+}
+
+function scanRoot(scanner: LatexScanner): void {
+  const span = scanner.getSpan();
+  const next = scanner.skipSpaces();
+  scanner.emit('operator', next === '[' ? '\\root' : '√', span);
+  if (next === '(') return;
+  if (scanner.match(/\[/y)) {
+    scanner.emitSpelling('{', span);
+    scanner.scanSequence(/\]/y);
+    scanner.match(/\]/y);
+    scanner.emitSpelling('}', span);
   }
-  reader.read();
-  const index = reader.readEnclosed(
-    item,
-    (part) => isCharacter(part, '['),
-    (part) => isCharacter(part, ']'),
+  scanner.scanArgument();
+}
+
+/** `\dot{x}` and `\ddot{x}`. */
+function scanDots(scanner: LatexScanner, command: string): void {
+  const span = scanner.getSpan();
+  const tokens = scanner.capture(() => scanner.scanArgument());
+  scanner.emitAll(tokens.length === 3 ? tokens.slice(1, 2) : tokens);
+  scanner.emitSpelling(
+    '˙ '.repeat(command.length - 2),
+    scanner.getSpan(scanner.offset - 1) ?? span,
   );
-  const radicand = translate(reader.readArgument(item));
-  if (printItems(index) === '3') return joinTranslations(item, '∛{', radicand, '}');
-  return joinTranslations(item, '{root(', radicand, ', ', translate(index), ')}');
 }
 
-function translateNegatedSign(item: LatexItem, sign: Translation): Translation {
-  const negatedSign = NEGATED_SIGNS.get(getText(sign).trim());
-  if (!negatedSign)
-    throw new ParseError('Termwise can only read \\not before = or \\in', item.span);
-  return joinTranslations(item, negatedSign);
+function scanConjugate(scanner: LatexScanner): void {
+  scanner.emitSpelling('{ conjugate (');
+  scanner.scanArgument();
+  scanner.emitSpelling(') }', scanner.getSpan(scanner.offset - 1));
 }
 
-/** Translates the command that `reader` has just read, consuming its arguments. */
-export function translateCommand(
-  item: LatexItem,
-  reader: ItemReader,
-  translator: Translator,
-): Translation {
-  const readArgument = (): Translation => translator.translate(reader.readArgument(item));
-  switch (item.name) {
-    case 'frac':
-    case 'dfrac':
-    case 'tfrac':
-    case 'cfrac':
-    case 'nicefrac':
-    case 'sfrac':
-      return translateFraction(item, readArgument(), readArgument());
-    case 'binom':
-    case 'dbinom':
-    case 'tbinom':
-      return joinTranslations(item, '{binomial(', readArgument(), ', ', readArgument(), ')}');
-    case 'sqrt':
-      return translateRoot(item, reader, translator);
-    case 'left':
-      return translateLeftRight(item, reader, translator);
-    case '{':
-      return translateBraces(item, reader, translator);
-    case 'operatorname':
-      return translateOperatorName(item, reader, translator);
-    case 'mathnormal':
-      return translateLiteralName(item, reader, translator);
-    case 'mathinner':
-      return translatePossibleInterval(item, reader.readArgument(item), translator);
-    case 'mathopen':
-      return translateOpening(item, reader, translator);
-    case 'text':
-    case 'textrm':
-    case 'textit':
-    case 'textbf':
-    case 'mbox':
-    case 'mathrm':
-    case 'mathit':
-    case 'mathsf':
-      return translateStyled(item, reader, translator);
-    case 'mathbf':
-    case 'boldsymbol':
-    case 'bm':
-    case 'mathcal':
-    case 'mathscr':
-    case 'mathfrak':
-    case 'ensuremath':
-    case 'cancel':
-    case 'bcancel':
-    case 'underline':
-    case 'overrightarrow':
-    case 'mathop':
-    case 'vec':
-    case 'boxed':
-      return readArgument();
-    case 'mathbin': {
-      const sign = reader.readArgument(item);
-      return printItems(sign) === '\\times'
-        ? joinTranslations(item, '⨉')
-        : translator.translate(sign);
-    }
-    case 'overset':
-    case 'stackrel':
-      reader.readArgument(item);
-      return readArgument();
-    case 'underset': {
-      const [script, base] = [reader.readArgument(item), readArgument()];
-      if (getText(base).trim() !== 'lim') return base;
-      return joinTranslations(item, base, '_{', translator.translate(script), '}');
-    }
-    case 'underbrace':
-    case 'overbrace': {
-      const content = readArgument();
-      if (isCharacter(reader.peekVisible(), '_', '^') && reader.read()) reader.readArgument(item);
-      return content;
-    }
-    case 'not':
-      return translateNegatedSign(item, readArgument());
-    case 'mathbb':
-      // `\mathbb{E}[X]` is an expectation.
-      return reader.peekVisible()?.text === 'E' &&
-        /^([[(]|\\left)$/.test(reader.peek(1)?.text ?? '')
-        ? translateOperatorName(item, reader, translator)
-        : translateBlackboard(item, reader, translator);
-    case 'bar':
-    case 'hat':
-    case 'tilde':
-    case 'widehat':
-    case 'widetilde':
-      return translateAccent(item, reader, translator);
-    case 'overline':
-      return joinTranslations(item, '{conjugate(', readArgument(), ')}');
-    case 'dot':
-      return joinTranslations(item, '{d{', readArgument(), '}/d t}');
-    case 'ddot':
-      return joinTranslations(item, '{d^2{', readArgument(), '}/d t^2}');
-    case 'Delta':
-      return translateDelta(item, reader, translator);
-    case 'begin':
-    case 'end':
-    case 'right':
-      throw new ParseError(`This \\${item.name} is missing its other half`, item.span);
-    case 'label':
-    case 'tag':
-    case 'color':
-    case 'textcolor':
-    case 'hspace':
-    case 'phantom':
-      reader.readArgument(item);
-      return [];
+function scanNegatedSign(scanner: LatexScanner): void {
+  const sign = scanner.match(/ *(?:(=)|\\in(?![A-Za-z]))/y);
+  if (!sign) throw scanner.createError('Termwise can only read \\not before = or \\in');
+  scanner.emit('operator', sign[1] ? '!=' : '∉');
+}
+
+/** `\underset{x \to 0}{\lim}` is a limit. Under anything else, the script is a remark. */
+function scanUnderset(scanner: LatexScanner): void {
+  const scriptOffset = scanner.offset;
+  scanner.readRawArgument();
+  const isLimit = scanner.match(/ *\{ *\\(?:lim|operatorname *\{lim\}) *\}/y);
+  if (!isLimit) return scanner.scanContent();
+  const end = scanner.offset;
+  scanner.emitSpelling('\\lim _');
+  scanner.offset = scriptOffset;
+  scanner.scanArgument();
+  scanner.offset = end;
+}
+
+/** The label of `\underbrace{x}_{a}` is a remark. */
+function scanBraced(scanner: LatexScanner): void {
+  scanner.scanContent();
+  if (scanner.match(/ *[_^]/y)) scanner.readRawArgument();
+}
+
+const RULES_BY_COMMANDS: Record<string, CommandRule> = {
+  'frac dfrac tfrac cfrac nicefrac sfrac': defineOperator('\\frac', 2),
+  'binom dbinom tbinom': defineOperator('\\binom', 2),
+  mathinner: defineOperator('\\interval', 1),
+  pmod: defineOperator('\\pmod', 1),
+  mod: (scanner) =>
+    scanner.emit('operator', scanner.hasMatch(CONGRUENCE_SIGN) ? '\\pmod' : '\\mod'),
+  sqrt: scanRoot,
+  left: scanFence,
+  begin: (scanner) => scanEnvironment(scanner),
+  'dot ddot dddot': scanDots,
+  overline: scanConjugate,
+  not: scanNegatedSign,
+  underset: scanUnderset,
+  'underbrace overbrace': scanBraced,
+  operatorname: scanOperatorName,
+  mathnormal: scanLiteralName,
+  mathbb: scanBlackboard,
+  'text textrm textit textbf mbox mathrm mathit mathsf': scanStyled,
+  // `v\mathopen{[}k\mathclose{]}` is an entry, and `\mathbin{\times}` is a Cartesian product.
+  mathopen: (scanner) => scanner.emitSpelling(scanner.match(/\{\[\}/y) ? '\\entry [' : ''),
+  mathbin: (scanner) => scanner.emitSpelling(scanner.match(/\{\\times\}/y) ? '⨉' : ''),
+  'overset stackrel label tag color textcolor hspace phantom': (scanner) =>
+    scanner.readRawArgument(),
+  'end right': (scanner, command) => {
+    throw createUnmatchedError(`\\${command}`, scanner.getSpan());
+  },
+};
+
+const COMMAND_RULES: ReadonlyMap<string, CommandRule> = new Map(
+  Object.entries(RULES_BY_COMMANDS).flatMap(([commands, rule]) =>
+    commands.split(' ').map((command) => [command, rule] as const),
+  ),
+);
+
+/** Scans the command at the offset, with its arguments. */
+export function scanCommand(scanner: LatexScanner): void {
+  const command = scanner.match(COMMAND)?.[1] ?? '';
+  const rule = COMMAND_RULES.get(command);
+  if (rule) return rule(scanner, command);
+  if (GREEK_COMMANDS.has(command)) return emitLetter(scanner, command);
+  const spelling =
+    command.trim() === '' ? '' : (SIGN_COMMANDS.get(command) ?? findNumberSet(command));
+  if (spelling !== undefined) {
+    const refusal = REFUSALS.get(spelling);
+    if (refusal) throw scanner.createError(refusal);
+    scanner.listDepth += Number(spelling === '\\set {') - Number(spelling === '}');
+    return scanner.emitSpelling(spelling);
   }
-  const symbol = SYMBOL_COMMANDS.get(item.name);
-  if (symbol !== undefined) return joinTranslations(item, symbol);
-  if (item.name === 'lg' || findFunction(item.name))
-    return translateFunction(item, item.name, reader, translator);
-  throw new ParseError(`Termwise can’t read the LaTeX command \\${item.name}`, item.span);
+  const modifier = MODIFIER_COMMANDS.get(command);
+  if (modifier) return scanModified(scanner, command, modifier);
+  if (findFunction(command)) return emitFunction(scanner, command);
+  throw scanner.createError(`Termwise can’t read the LaTeX command \\${command}`);
 }

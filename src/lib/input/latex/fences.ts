@@ -1,118 +1,57 @@
-import { readLeftRight } from './bracketContent';
-import { findLoneEnvironment, translateCases } from './environments';
-import type { ItemReader, Translator } from './itemReader';
-import type { LatexItem } from './latexItems';
-import { translateRestriction } from './desmos';
-import { translateSet } from './sets';
-import { isRelationSign } from './symbols';
-import {
-  isCharacter,
-  isCommand,
-  joinTranslations,
-  encloseSeveral,
-  isComma,
-  printItems,
-  splitItems,
-  type Translation,
-} from './translation';
+import { ParseError } from '../../expression/parseError';
+import { REFUSALS } from '../lexer/signs';
+import { scanEnvironment } from './environments';
+import type { LatexScanner } from './latexScanner';
+import { SIGN_COMMANDS } from './symbols';
 
-/** `v\mathopen{[}k\mathclose{]}` is an entry. */
-export function translateOpening(
-  item: LatexItem,
-  reader: ItemReader,
-  { translate }: Translator,
-): Translation {
-  const previous = reader.peek(-2);
-  const fence = reader.peekVisible()?.kind === 'group' ? (reader.read()?.children ?? []) : [];
-  const isAfterOperand =
-    previous &&
-    !isCharacter(previous, ...' ,(') &&
-    !isRelationSign(previous) &&
-    !isCommand(previous, 'in', 'cup', 'cap');
-  if (printItems(fence) !== '[' || !isAfterOperand) return translate(fence);
-  const indexes = reader.readEnclosed(
-    item,
-    (part) => isCommand(part, 'mathopen'),
-    (part) => isCommand(part, 'mathclose'),
-  );
-  reader.readArgument(item);
-  return joinTranslations(item, ' .[', translate(indexes), ']');
-}
+const RIGHT = /\\right(?![A-Za-z])/y;
+const FENCE_END = /\\right(?![A-Za-z])|\}/y;
+const DELIMITER = /\\([A-Za-z]+|[^])|[^]/y;
+/** A table that has no brackets of its own. */
+const BARE_TABLE = /\\begin(?= *\{(?:array|matrix|aligned|gathered|align|split)\*?\})/y;
 
-/** `\left. F \right|_{x = 2}`. With two limits, the typed notation `[F]_a^b` takes over. */
-function translateEvaluation(
-  item: LatexItem,
-  body: Translation,
-  reader: ItemReader,
-  { translate }: Translator,
-): Translation {
-  const hasSubscript = isCharacter(reader.peekVisible(), '_');
-  const subscript = hasSubscript ? (reader.peek(1)?.children ?? []) : [];
-  const assignments = splitItems(subscript, isComma).map((part) =>
-    splitItems(part, (sign) => isCharacter(sign, '=')),
-  );
-  if (assignments.some((sides) => sides.length !== 2) || isCharacter(reader.peek(2), '^')) {
-    return joinTranslations(item, ' [', body, ']');
-  }
-  reader.read();
-  reader.read();
-  const variables = assignments.map(([variable = []]) => translate(variable));
-  const values = assignments.map(([, value = []]) => translate(value));
-  return joinTranslations(
-    item,
-    '{Subs(',
-    body,
-    ', ',
-    encloseSeveral(item, variables),
-    ', ',
-    encloseSeveral(item, values),
-    ')}',
+/** The spelling of the delimiter after `\left` or `\right`. */
+function readDelimiter(scanner: LatexScanner): string {
+  scanner.skipSpaces();
+  const [written = '', command] = scanner.match(DELIMITER) ?? [];
+  const spelling = command ? SIGN_COMMANDS.get(command) : written;
+  if (spelling !== undefined && !REFUSALS.has(spelling)) return spelling;
+  throw scanner.createError(
+    REFUSALS.get(spelling ?? '') ?? `Termwise can’t read the bracket ${written}`,
   );
 }
 
-/** `\left( … \right)`, with any pair of delimiters. */
-export function translateLeftRight(
-  item: LatexItem,
-  reader: ItemReader,
-  translator: Translator,
-): Translation {
-  const { translate } = translator;
-  const previous = reader.peek(-2);
-  const { opening, content, closing } = readLeftRight(item, reader);
-  const [left, right] = [printItems(opening), printItems(closing)];
-  const table = findLoneEnvironment(content);
-
-  if (left === '\\{') {
-    const isElement = right !== '.' && /^([pbv]matrix|cases)$/.test(table?.name ?? '');
-    return table && !isElement
-      ? translateCases(table, translator)
-      : (translateRestriction(item, content, [previous, reader.peek()], translator) ??
-          translateSet(item, content, translator));
-  }
-  if (left === '.' && right === '|')
-    return translateEvaluation(item, translate(content), reader, translator);
-  const isBareTable = table?.name === 'array' || table?.name === 'matrix';
-  if (isBareTable && (left === '(' || left === '[')) return translate(content);
+/** The tokens that stand for the fences `left` and `right`. */
+function getSpellings(left: string, right: string, isTable: boolean): [string, string] {
+  if (left === '.' && right === '|') return ['\\evaluate {', '}'];
+  if (left === '|' && right === '|') return ['\\bars {', '}'];
+  if (left === '‖' && right === '‖') return ['‖ {', '} ‖'];
+  if (isTable && (left === '(' || left === '[' || left === '\\set {')) return ['', ''];
+  if (left === '\\set {' && right === '.') return ['{', '}'];
   // `]0, 1[` is the open interval.
-  if (left === ']' || right === '[') {
-    return joinTranslations(
-      item,
-      left === '[' ? ' [' : '(',
-      translate(content),
-      right === ']' ? ']' : ')',
-    );
-  }
-  const [open, close] = [opening, closing].map((fence) =>
-    printItems(fence) === '.' ? [] : translate(fence),
-  );
-  // Braces keep a bar inside the content from closing this one.
-  const isBar = /\||vert/i.test(left);
-  return joinTranslations(
-    item,
-    open ?? [],
-    isBar ? '{' : '',
-    translate(content),
-    isBar ? '}' : '',
-    close ?? [],
-  );
+  if (left === ']' || right === '[') return [left === '[' ? '[' : '(', right === ']' ? ']' : ')'];
+  return [left === '.' ? '' : left, right === '.' ? '' : right];
+}
+
+/** Scans from after `\left` through the delimiter of its `\right`. */
+export function scanFence(scanner: LatexScanner): void {
+  const span = scanner.getSpan();
+  const left = readDelimiter(scanner);
+  let isTable = false;
+  const tokens = scanner.capture(() => {
+    scanner.listDepth++;
+    scanner.skipSpaces();
+    scanner.start = scanner.offset;
+    const tokenCount = scanner.match(BARE_TABLE)
+      ? (scanEnvironment(scanner, left === '\\set {'), scanner.tokens.length)
+      : -1;
+    scanner.scanSequence(FENCE_END);
+    isTable = scanner.tokens.length === tokenCount;
+    scanner.listDepth--;
+  });
+  if (!scanner.match(RIGHT)) throw new ParseError('This bracket is never closed', span);
+  const [opening, closing] = getSpellings(left, readDelimiter(scanner), isTable);
+  // Only a plain square bracket directly after a letter is an index.
+  scanner.isSpaced ||= opening === '[';
+  scanner.emitEnclosed(opening, tokens, closing, span);
 }

@@ -1,118 +1,114 @@
-import { isGreekLetterName, isIdentifier, isUndefinedFunctionName } from '../../expression/names';
+import { findCommonFunction, findFunction, isIdentifier } from '../../expression/names';
 import { ParseError } from '../../expression/parseError';
-import { findCommonFunction, findFunction } from '../functionNames';
-import type { ItemReader, Translator } from './itemReader';
-import type { LatexItem } from './latexItems';
-import { BLACKBOARD_LETTERS, TEXT_WORDS } from './symbols';
-import {
-  getText,
-  isCharacter,
-  isCommand,
-  joinTranslations,
-  printItems,
-  type Translation,
-} from './translation';
+import { createStringToken } from '../../expression/tokens';
+import { TEXT_WORDS } from '../../expression/vocabulary';
+import { CHARACTER_NAMES, emitLetter } from '../lexer/signs';
+import type { LatexScanner } from './latexScanner';
 
 /** A remark beside a step, such as `(divide by 2)`, that states no relation. */
 const REMARK_PATTERN = /^\((?!mod|if|for|when|where)[^=<>\\]*\)$/;
+const NUMBER_SET_SIGNS: Record<string, string> = { N: 'ℕ', Z: 'ℤ', Q: 'ℚ', R: 'ℝ', C: 'ℂ' };
 
-export function isBeforeBracket(reader: ItemReader): boolean {
-  const next = reader.peekVisible();
-  const first = next?.kind === 'group' ? next.children[0] : next;
-  return isCharacter(first, '(') || isCommand(first, 'left', 'big', 'bigl', 'Big', 'Bigl');
+export function findNumberSet(letter: string): string | undefined {
+  return letter.length === 1 ? CHARACTER_NAMES.get(NUMBER_SET_SIGNS[letter] ?? '') : undefined;
 }
 
-/** The name that `items` spell, in any font: `\theta_{\mathrm{max}}` is theta_max. */
-export function readName(items: readonly LatexItem[]): string {
-  return printItems(items).replace(/\\(?:mathrm|mathnormal)?/g, '');
+/** The name that `latex` spells, in any font: `\theta_{\mathrm{max}}` is theta_max. */
+function readName(latex: string): string {
+  return latex.replace(/\\(?:mathrm|mathnormal)?|[{}\s]/g, '').replace("'", '_prime');
+}
+
+/** Consumes one argument, and leaves the current lexeme starting at its command. */
+function readText(scanner: LatexScanner): { text: string; rescan: () => void } {
+  const { offset } = scanner;
+  const text = scanner.readRawArgument();
+  return {
+    text,
+    rescan() {
+      scanner.offset = offset;
+      scanner.scanContent();
+    },
+  };
 }
 
 /** `\mathnormal{i}` is exactly the variable of that name. */
-export function translateLiteralName(
-  item: LatexItem,
-  reader: ItemReader,
-  translator: Translator,
-): Translation {
-  const content = reader.readArgument(item);
-  const name = readName(content);
-  if (!isIdentifier(name)) return translator.translate(content);
-  translator.declareName(name);
-  return joinTranslations(item, ` Symbol("${name}")`);
+export function scanLiteralName(scanner: LatexScanner): void {
+  const { text, rescan } = readText(scanner);
+  const name = readName(text);
+  if (isIdentifier(name)) scanner.emit('symbol', name);
+  else rescan();
 }
 
-/** `\text{…}` and the font commands: a word, one name, or just their content. */
-export function translateStyled(
-  item: LatexItem,
-  reader: ItemReader,
-  translator: Translator,
-): Translation {
-  const content = reader.readArgument(item);
-  const text = printItems(content).replaceAll('\\_', '_');
-  const word = TEXT_WORDS.get(text.toLowerCase().replace(/[.,]$/, ''));
-  if (word) return joinTranslations(item, word);
-  const quotedText = /^``(.*)''$/.exec(text)?.[1];
-  if (quotedText !== undefined) return joinTranslations(item, `"${quotedText}"`);
-  const optionName = /^([A-Za-z]\w*)=$/.exec(text)?.[1];
-  if (optionName) {
-    translator.declareName(optionName);
-    return joinTranslations(item, ` ${text}`);
+/** `\text{…}` and the font commands: a word, an option, one name, or just their content. */
+export function scanStyled(scanner: LatexScanner, command: string): void {
+  const span = scanner.getSpan();
+  const argument = readText(scanner);
+  const text = argument.text
+    .replaceAll('\\_', '_')
+    .replace(/\\[ ,;]|~/g, ' ')
+    .trim();
+  const spelling = TEXT_WORDS.get(text.toLowerCase().replace(/[.,]$/, ''));
+  if (spelling) return scanner.emitSpelling(spelling);
+  if (/^(if \w )?(is )?(even|odd)$/.test(text)) {
+    throw scanner.createError('Write “n even” as n mod 2 = 0, and “n odd” as n mod 2 = 1');
   }
-  if (!/^[A-Za-z]\w+$/.test(text) || /^d[a-z]$/.test(text)) {
-    if (/[a-z]{2} [a-z]{2}/i.test(text) && item.name.startsWith('text')) {
-      if (REMARK_PATTERN.test(text)) return [];
-      throw new ParseError(`“${text}” is text, not mathematics`, item.span);
-    }
-    return translator.translate(content);
-  }
-  const isCall = isBeforeBracket(reader) && (findFunction(text) || isUndefinedFunctionName(text));
-  if (!isCall && !findCommonFunction(text)) translator.declareName(text);
-  return joinTranslations(item, ` ${text} `);
+  // Normalizing has dropped the backticks that open the quotation.
+  if (text.endsWith("''"))
+    return scanner.emit('string', createStringToken(text.slice(0, -2), span).text);
+  if (/^[A-Za-z]\w*=$/.test(text)) return scanner.emitSpelling(`${text.slice(0, -1)} =`);
+  if (/^[A-Za-z]\w+$/.test(text) && !/^d[a-z]$/.test(text)) return scanner.emit('name', text);
+  if (!command.startsWith('text') || !/[a-z]{2} [a-z]{2}/i.test(text)) return argument.rescan();
+  if (!REMARK_PATTERN.test(text)) throw new ParseError(`“${text}” is text, not mathematics`, span);
 }
 
-export function translateAccent(
-  item: LatexItem,
-  reader: ItemReader,
-  { translate }: Translator,
-): Translation {
-  const content = translate(reader.readArgument(item));
-  const text = getText(content).trim();
-  const accent = item.name.replace('wide', '');
-  if (accent === 'tilde' && text === '∞') return joinTranslations(item, ' zoo ');
-  if (!/^[A-Za-zΑ-ω]$/.test(text)) {
-    throw new ParseError(`Termwise can only read \\${item.name} on one letter`, item.span);
-  }
-  return joinTranslations(item, ` ${text}_{${accent}}`);
+export function emitFunction(scanner: LatexScanner, name: string): void {
+  if (findCommonFunction(name)) scanner.emit('name', name);
+  else scanner.emit(findFunction(name) ? 'function' : 'undefinedFunction', name);
 }
 
-/** Δx and Δθ are single names. */
-export function translateDelta(
-  item: LatexItem,
-  reader: ItemReader,
-  { translate }: Translator,
-): Translation {
-  const next = reader.peekVisible();
-  const isGreek =
-    next?.kind === 'command' &&
-    isGreekLetterName(next.name.replace(/^var/, '')) &&
-    !/^(pi|Delta)$/.test(next.name);
-  if (!next || !(isGreek || /^[A-Za-z]$/.test(next.name))) return joinTranslations(item, ' Δ');
-  reader.read();
-  return joinTranslations(item, ` Δ${getText(translate([next])).trim()}`);
+export function scanOperatorName(scanner: LatexScanner): void {
+  scanner.match(/\*/y);
+  const text = scanner.readRawArgument().trim();
+  const name = readName(text);
+  if (!isIdentifier(name)) throw scanner.createError('Give this function a name made of letters');
+  // A Greek letter or a `\mathnormal` name is the user's own function, and never SymPy's.
+  if (/^\\(?!mathrm)/.test(text)) scanner.emit('undefinedFunction', name);
+  else if (/^[dei]$/.test(name)) scanner.emit('name', name);
+  else if (name === 'mod' || name === 'lim') scanner.emit('operator', `\\${name}`);
+  else if (name === 'lg') scanner.emitSpelling('log _ 10');
+  else emitFunction(scanner, name);
 }
 
-export function translateBlackboard(
-  item: LatexItem,
-  reader: ItemReader,
-  { translate }: Translator,
-): Translation {
-  const content = reader.readArgument(item);
-  const letter = printItems(content);
-  if ((letter === 'N' || letter === 'I') && isCharacter(reader.peekVisible(), '_')) {
-    reader.read();
-    const subscript = translate(reader.readArgument(item));
-    return letter === 'N'
-      ? joinTranslations(item, ' Naturals', subscript, ' ')
-      : joinTranslations(item, ' Identity(', subscript, ')');
-  }
-  return joinTranslations(item, BLACKBOARD_LETTERS.get(letter) ?? translate(content));
+/** `\hat{y}`, `\vec u` and `\mathbf{u}` are names of their own. Bold leaves anything else as it is. */
+export function scanModified(scanner: LatexScanner, command: string, modifier: string): void {
+  const [start, span] = [scanner.start, scanner.getSpan()];
+  const tokens = scanner.capture(() => scanner.scanContent());
+  const [token] = tokens;
+  const name = token?.kind === 'name' && tokens.length === 1 ? token.text : null;
+  const isDeclaredMatrix = scanner.context.symbols.some(
+    (symbol) => symbol.name === name && symbol.kind === 'matrix',
+  );
+  const isVectorMark = modifier === 'bold' || modifier === 'vec';
+  scanner.start = start;
+  if (name === 'oo' && modifier === 'tilde') return scanner.emit('name', 'zoo');
+  if (isVectorMark && (!name || isDeclaredMatrix)) return scanner.emitAll(tokens);
+  if (!name) throw new ParseError(`Termwise can only read \\${command} on one letter`, span);
+  emitLetter(scanner, name);
+  scanner.extendName(scanner.tokens.length - 1, [modifier]);
+}
+
+/** `\mathbb{R}`, `\mathbb{N}_0`, the identity `\mathbb{I}_n` and the expectation `\mathbb{E}[X]`. */
+export function scanBlackboard(scanner: LatexScanner): void {
+  const { text, rescan } = readText(scanner);
+  const letter = text.trim();
+  const name = letter === 'U' ? 'UniversalSet' : findNumberSet(letter);
+  if (letter === 'N' && scanner.match(/ *_ *(?:0|\{0\})/y)) scanner.emit('name', 'Naturals0');
+  else if (name) scanner.emit('name', name);
+  else if (letter === 'E' && scanner.peek(/ *(?:[[(]|\\left)/y))
+    scanner.emit('undefinedFunction', 'E');
+  else if (letter === 'I' && scanner.match(/ *_/y)) {
+    scanner.emitSpelling('{ Identity (');
+    scanner.scanArgument();
+    scanner.emitSpelling(') }');
+  } else rescan();
 }

@@ -1,11 +1,11 @@
-import { hasLatex } from './delimiters';
-import { blankText } from './sentences';
+import { blankSentences, blankText, hasLatex } from './sentences';
 
 /** Takes up an offset, and is dropped when the text is normalized. */
 const ZERO_WIDTH_SPACE = '\u200b';
 
 /** A Markdown code fence, or the tags of Wikipedia's source. */
 const WRAPPER_PATTERN = /```[a-z]*(?=\s|$)|<\/?math(?: display="?[a-z]+"?)?>/g;
+const DIGIT_SEPARATOR_PATTERN = /([^]?\d)(\{,\}|,\\! ?|\\,)(?=(\d+))/g;
 const ESCAPED_COMMAND_PATTERN =
   /\\\\(?:[dt]?frac|sqrt|left|begin|int|sum|lim|sin|cos|pi|cdot|times)/;
 
@@ -33,17 +33,20 @@ function blankBareDelimiters(text: string): string {
   return text.replace('[', ' ').replace(/\](\s*)$/, ' $1');
 }
 
-/** `1{,}000` is one number. Any other `{,}` is a comma, so `3{,}14` is refused like `3,14`. */
-function resolveBracedCommas(text: string): string {
-  return text.replace(/\{,\}(?=(\d*))/g, (_match, digits: string, offset: number) => {
-    const before = text.slice(Math.max(0, offset - 2), offset);
-    const isThousands = digits.length === 3 && /[1-9]$|\d0$/.test(before);
-    return isThousands ? ZERO_WIDTH_SPACE.repeat(3) : `${ZERO_WIDTH_SPACE},${ZERO_WIDTH_SPACE}`;
-  });
+/** `1{,}000` and `1,\!000` are one number, and `1\,000` is `1 000`. `3{,}14` is refused like `3,14`. */
+function joinDigitGroups(text: string): string {
+  return text.replace(
+    DIGIT_SEPARATOR_PATTERN,
+    (_match, before: string, separator: string, after: string) => {
+      const isThousands = after.length === 3 && !/^\D?0$/.test(before);
+      const replacement = separator === '\\,' ? ' ' : isThousands ? '' : ',';
+      return before + replacement.padEnd(separator.length, ZERO_WIDTH_SPACE);
+    },
+  );
 }
 
-/** Undoes what the source of a paste did to its LaTeX, keeping every offset. */
-export function cleanPastedText(text: string): string {
+/** Blanks all but the formulas, and undoes what the source of a paste did to them, keeping every offset. */
+export function extractMath(text: string): string {
   const latex = unescapeBackslashes(blankRenderedCopy(text).replace(WRAPPER_PATTERN, blankText));
-  return resolveBracedCommas(blankBareDelimiters(latex));
+  return blankSentences(joinDigitGroups(blankBareDelimiters(latex)));
 }

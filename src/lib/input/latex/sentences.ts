@@ -1,4 +1,10 @@
-import { isPhraseWord } from '../tokens/phrases';
+import { PHRASES } from '../../expression/vocabulary';
+import { FORMULA_BREAK } from '../lexer/normalizeText';
+
+/** A row break with its optional spacing, an escaped dollar sign, or a math delimiter. */
+const DELIMITER_PATTERN = /(\\\\(?:\[[\d.]+[a-z]{2}\])?|\\\$|\$\$?|\\[[\]()])/;
+/** `\text{if $x > 0$}`, in which the dollar signs return to mathematics. */
+const NESTED_MATH_PATTERN = /(\\(?:text[a-z]*|mbox) ?\{[^{}$]*)\$([^$]*)\$([ .,]*)\}/g;
 
 /** A word or a mark that only a sentence has. */
 const PROSE_PATTERN = /\b(?!or\b|and\b)[A-Za-z]{2,}|[:?!`#]|\.(?!\d)|\*\*/g;
@@ -15,7 +21,7 @@ export function blankText(text: string): string {
 }
 
 /** A marker starts a line, so only the first part of the text can start with one. */
-export function blankListMarkers(text: string, isFirstPart: boolean): string {
+function blankListMarkers(text: string, isFirstPart: boolean): string {
   return text.replace(isFirstPart ? FIRST_ITEM_PATTERN : LATER_ITEM_PATTERN, blankText);
 }
 
@@ -23,7 +29,7 @@ export function blankListMarkers(text: string, isFirstPart: boolean): string {
  * Blanks the sentence outside the delimiters. What stays is a formula's other side, as in
  * `so y = $x^2$`, and the `or` or `and` between two formulas.
  */
-export function blankProse(text: string, isBetweenFormulas: boolean): string {
+function blankProse(text: string, isBetweenFormulas: boolean): string {
   const marks = [...text.matchAll(PROSE_PATTERN)];
   const [firstMark, lastMark] = [marks[0], marks.at(-1)];
   if (!firstMark || !lastMark) return text;
@@ -40,13 +46,46 @@ export function blankProse(text: string, isBetweenFormulas: boolean): string {
 }
 
 /** Whether the formula `parts[index]` is a variable that the sentence mentions: `solve for $x$`. */
-export function isMentionedName(parts: readonly string[], index: number): boolean {
+function isMentionedName(parts: readonly string[], index: number): boolean {
   const [before = '', after = ''] = [parts[index - 2], parts[index + 2]];
   const isOperand = /[-+=<>]\s*$/.test(before) || /^\s*[-+=<>]/.test(after);
   const isBesideWord = /[a-z]{2} $/.test(before) || /^ [a-z]{2}/.test(after);
   // In `$2x$ times $y$`, the y is part of the mathematics.
   const isSpokenOperand = [before, after].some((text) =>
-    isPhraseWord(text.trim().split(' ')[0] ?? ''),
+    PHRASES.get(text.trim().split(' ')[0] ?? '')?.some(
+      ({ spelling }) => !/^[\\\n∈]/.test(spelling),
+    ),
   );
   return NAME_PATTERN.test(parts[index] ?? '') && isBesideWord && !isOperand && !isSpokenOperand;
+}
+
+export function hasLatex(text: string): boolean {
+  return /[\\$]|\d\{,\}\d/.test(text);
+}
+
+function isDelimiter(part: string): boolean {
+  return /^(\$\$?|\\[[\]()])$/.test(part);
+}
+
+/** Blanks out `$`, `\[` and the like, and the sentence around them, keeping every offset. */
+export function blankSentences(text: string): string {
+  const parts = text.replace(NESTED_MATH_PATTERN, '$1}$2 $3 ').split(DELIMITER_PATTERN);
+  const formulaCount = Math.floor(parts.filter(isDelimiter).length / 2);
+  let isInMath = false;
+  return parts
+    .map((part, index) => {
+      if (part.startsWith('\\\\')) return '\\\\'.padEnd(part.length);
+      if (isDelimiter(part)) {
+        isInMath = !isInMath;
+        return isInMath ? blankText(part) : FORMULA_BREAK.padEnd(part.length);
+      }
+      if (formulaCount === 0) return part;
+      if (isInMath)
+        return formulaCount > 1 && isMentionedName(parts, index) ? blankText(part) : part;
+      const sentence = blankListMarkers(part, index === 0);
+      return hasLatex(sentence)
+        ? sentence
+        : blankProse(sentence, index > 0 && index < parts.length - 1);
+    })
+    .join('');
 }

@@ -53,7 +53,11 @@ function isSymbolOrItsPower(expression: Expression): boolean {
 
 function startsWithGroup(expression: Expression): boolean {
   const [firstChild] = getChildren(expression);
-  return expression.kind === 'group' || (firstChild !== undefined && startsWithGroup(firstChild));
+  return (
+    expression.kind === 'group' ||
+    expression.kind === 'primedGroup' ||
+    (firstChild !== undefined && startsWithGroup(firstChild))
+  );
 }
 
 function needsDotBetween(left: Factor, right: Factor): boolean {

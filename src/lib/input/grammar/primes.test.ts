@@ -1,0 +1,18 @@
+import { readAsSource } from '../../../../test/support/typedInput';
+
+describe('an order in brackets', () => {
+  it.each(["y^(4) = y'", "y^{(4)} = y'", "y⁽⁴⁾ = y'", String.raw`y^{\left(4\right)} = y'`])(
+    'is a derivative in %s',
+    (input) => {
+      expect(readAsSource(input)).toBe(readAsSource("y'''' = y'"));
+    },
+  );
+
+  it.each([2, 3])('is a power if it is %i', (order) => {
+    expect(readAsSource(`y' = y^(${order})`)).toContain(`y⟨x⟩**(${order})`);
+  });
+
+  it('is a power if its name has no prime', () => {
+    expect(readAsSource("y' = x^(4)")).toContain('x**(4)');
+  });
+});
