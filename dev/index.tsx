@@ -13,10 +13,12 @@ import { emulateNativeTouch } from './emulateNativeTouch';
 import { startIframeEngineHost } from './iframeEngineHost';
 
 const WORKER_START_DELAY_MS = 20;
+/** A browser has no file system to set space aside in. */
+const NO_DISK_RESERVE = { allocate() {}, release() {} };
 
 const { transport, link } = createHostedTransport();
 const services = {
-  ...createDeviceServices(createMathEngine(transport)),
+  ...createDeviceServices(createMathEngine(transport), NO_DISK_RESERVE),
   sharing: downloadShareService,
   keyboard: createKeyboardService(browserHardwareKeys),
   // A browser cannot detect a screen reader, and react-native-web always reports one.

@@ -7,8 +7,9 @@ import { createHapticsService, type HapticsService } from './hapticsService';
 import { createScreenReaderService, type ScreenReaderService } from './screenReaderService';
 import { createKeyboardService, type KeyboardService } from './keyboardService';
 import { createShareService, type ShareService } from './sharing/shareService';
+import { createDiskReserve } from './storage/diskReserve';
 import type { SessionStorage } from './storage/sessionStorage';
-import { createSqliteStorage } from './storage/sqliteStorage';
+import { createSqliteStorage, type DiskReserve } from './storage/sqliteStorage';
 
 const DATABASE_NAME = 'termwise.db';
 
@@ -24,10 +25,10 @@ export interface Services {
   readonly createId: () => string;
 }
 
-export function createDeviceServices(engine: MathEngine): Services {
+export function createDeviceServices(engine: MathEngine, diskReserve: DiskReserve = createDiskReserve()): Services {
   return {
     engine,
-    storage: createSqliteStorage(() => openDatabaseAsync(DATABASE_NAME)),
+    storage: createSqliteStorage(() => openDatabaseAsync(DATABASE_NAME), diskReserve),
     sharing: createShareService(),
     clipboard: createClipboardService(),
     haptics: createHapticsService(),

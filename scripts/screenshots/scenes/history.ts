@@ -1,4 +1,4 @@
-import { chooseOperation, getButton, startSession } from '../../../test/e2e/support/app';
+import { chooseOperation, enterSource, getButton, startSession } from '../../../test/e2e/support/app';
 import { openRecord } from '../../../test/e2e/support/seeding';
 import { createHomeworkRecord } from '../records';
 import { test } from '../sceneTest';
@@ -37,4 +37,26 @@ test('a worked solution', async ({ page, captureState }) => {
 
   await getButton(page, 'Read the steps').tap();
   await captureState('history-solution');
+});
+
+test('problems and notes in History and the slideshow', async ({ page, captureState }) => {
+  await page.goto('/');
+  await getButton(page, 'Example: Eigenvalues').waitFor();
+  await captureState('sessions-examples');
+
+  await getButton(page, 'Example: Eigenvalues').tap();
+  await getButton(page, 'History').tap();
+  await getButton(page, /^Step 1, /).waitFor();
+  await captureState('history-notes');
+
+  await getButton(page, 'Play slideshow').tap();
+  await getButton(page, 'Pause').tap();
+  await captureState('history-slideshow-note');
+});
+
+test('editing an earlier line', async ({ page, captureState }) => {
+  await openRecord(page, { ...createHomeworkRecord(), currentIndex: 2 });
+  await enterSource(page, 'x^2 + 6x = 5');
+  await getButton(page, 'Insert the result below').waitFor();
+  await captureState('editor-earlier-line');
 });

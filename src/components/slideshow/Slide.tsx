@@ -1,18 +1,18 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import type { Line } from '../../lib/page/line';
 import { getLineDiff } from '../../lib/page/lineDiff';
 import { getStepLabel } from '../../lib/page/lineText';
 import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
+import { MathText } from '../formula/MathText';
 import { StepConditions } from '../history/StepConditions';
 import { UnreadableStep } from '../history/UnreadableStep';
-import { Text } from '../ui/Text';
-import { radii, spacing } from '../ui/tokens';
+import { radii, sizes, spacing, typography } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { SlideFormula } from './SlideFormula';
-import { getSlideSizes } from './slideSizes';
+import { createFormulaBox, getSlideSizes } from './slideSizes';
 
 interface SlideProps {
   line: Line;
@@ -21,7 +21,7 @@ interface SlideProps {
   height: number;
 }
 
-/** The label stays at one height on every slide, with the previous formula above it. */
+/** The formula gets the height that the note, the label and the conditions leave. */
 export const Slide = memo(function Slide({
   line,
   isAnimated,
@@ -29,48 +29,53 @@ export const Slide = memo(function Slide({
   height,
 }: SlideProps): ReactElement {
   const { colors } = useTheme();
-  const { formulaBox, previousFormulaBox, labelFontSize, gap } = useMemo(
+  const [formulaHeight, setFormulaHeight] = useState<number | null>(null);
+  const { maxFontSize, previousFormulaBox, textVariant, gap } = useMemo(
     () => getSlideSizes(width, height),
     [width, height],
+  );
+  const formulaBox = useMemo(
+    () => (formulaHeight === null ? null : createFormulaBox(width, formulaHeight, maxFontSize)),
+    [width, formulaHeight, maxFontSize],
   );
   const { step, above } = line;
   const diff = getLineDiff(line);
   const expression = getStepExpression(step);
   const previousExpression = above && getStepExpression(above.step);
   const unreadableStep = <UnreadableStep source={step.source} />;
-  const labelPadding = { paddingHorizontal: labelFontSize, paddingVertical: labelFontSize / 4 };
+  const { fontSize } = typography[textVariant];
 
   return (
     <View importantForAccessibility="no-hide-descendants" style={[styles.slide, { gap }]}>
-      <View style={[styles.upperPart, { gap }]}>
-        {previousExpression && (
-          <FormulaErrorBoundary expression={previousExpression} fallback={null}>
-            <SlideFormula
-              expression={previousExpression}
-              marks={diff.removed}
-              tone="removed"
-              box={previousFormulaBox}
-            />
-          </FormulaErrorBoundary>
-        )}
-        <View style={[styles.label, labelPadding, { backgroundColor: colors.surfaceMuted }]}>
-          {above && (
-            <View>
-              <ArrowDown size={labelFontSize} color={colors.text} />
-            </View>
+      {previousFormulaBox && (
+        <View style={[styles.previousFormula, { height: previousFormulaBox.height + gap }]}>
+          {previousExpression && (
+            <FormulaErrorBoundary expression={previousExpression} fallback={null}>
+              <SlideFormula
+                expression={previousExpression}
+                marks={diff.removed}
+                tone="removed"
+                box={previousFormulaBox}
+              />
+            </FormulaErrorBoundary>
           )}
-          <Text
-            variant="heading"
-            numberOfLines={2}
-            allowFontScaling={false}
-            style={[styles.labelText, { fontSize: labelFontSize, lineHeight: 1.4 * labelFontSize }]}
-          >
-            {getStepLabel(step)}
-          </Text>
         </View>
+      )}
+      <View style={[styles.label, { backgroundColor: colors.surfaceMuted }]}>
+        {above && (
+          <View>
+            <ArrowDown size={fontSize} color={colors.text} />
+          </View>
+        )}
+        <MathText text={getStepLabel(step)} variant={textVariant} />
       </View>
-      <View style={[styles.lowerPart, { gap }]}>
-        {expression ? (
+      {step.note !== null && <MathText text={step.note} style={styles.text} />}
+      <View
+        onLayout={({ nativeEvent }) => setFormulaHeight(nativeEvent.layout.height)}
+        style={styles.formula}
+      >
+        {!expression && unreadableStep}
+        {expression && formulaBox && (
           <FormulaErrorBoundary expression={expression} fallback={unreadableStep}>
             <SlideFormula
               expression={expression}
@@ -80,30 +85,27 @@ export const Slide = memo(function Slide({
               fromExpression={isAnimated ? previousExpression : null}
             />
           </FormulaErrorBoundary>
-        ) : (
-          unreadableStep
         )}
-        <StepConditions
-          conditions={line.conditions}
-          fontSize={labelFontSize}
-          style={styles.conditions}
-        />
       </View>
+      <StepConditions conditions={line.conditions} fontSize={fontSize} style={styles.conditions} />
+      {step.remark !== null && <MathText text={step.remark} color="textMuted" style={styles.text} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  slide: { flex: 1 },
-  upperPart: { flex: 4, alignItems: 'center', justifyContent: 'flex-end' },
-  lowerPart: { flex: 5, alignItems: 'center' },
+  slide: { flex: 1, alignItems: 'center', paddingBottom: spacing.xs },
+  previousFormula: { justifyContent: 'flex-end' },
   label: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.sheet,
   },
-  labelText: { flexShrink: 1, textAlign: 'center' },
+  text: { maxWidth: sizes.maxContentWidth, overflow: 'hidden' },
+  formula: { flex: 1, minHeight: '30%', alignItems: 'center', justifyContent: 'center' },
   conditions: { justifyContent: 'center' },
 });

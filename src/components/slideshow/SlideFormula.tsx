@@ -1,4 +1,6 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { getDiffHighlights } from '../../lib/derivation/diffMarks';
 import type { Expression } from '../../lib/expression/expression';
 import { fitFormulaInBox, type BoxFitOptions } from '../../lib/typeset/fitFormulaInBox';
@@ -7,6 +9,8 @@ import { FormulaTransition } from '../formula/FormulaTransition';
 
 /** Slow enough for a class to follow, and shorter than the fastest slide. */
 const TRANSITION_MS = 450;
+/** How long the added parts stay green after the transition. */
+const HIGHLIGHT_MS = 900;
 
 interface SlideFormulaProps {
   expression: Expression;
@@ -15,6 +19,15 @@ interface SlideFormulaProps {
   box: BoxFitOptions;
   /** The formula that this one is animated from when it mounts. */
   fromExpression?: Expression | null;
+}
+
+function FadingLayer({ children }: { children: ReactNode }): ReactElement {
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(withDelay(HIGHLIGHT_MS, withTiming(0, { duration: TRANSITION_MS })));
+  }, [opacity]);
+  const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return <Animated.View style={[StyleSheet.absoluteFill, style]}>{children}</Animated.View>;
 }
 
 export function SlideFormula({
@@ -44,6 +57,15 @@ export function SlideFormula({
       />
     );
   }
-  const color = tone === 'removed' ? 'textMuted' : 'text';
-  return <FormulaSvg {...fitted} color={color} highlights={highlights} />;
+  if (tone === 'removed') return <FormulaSvg {...fitted} color="textMuted" highlights={highlights} />;
+  return (
+    <View>
+      <FormulaSvg {...fitted} />
+      {fromExpression && (
+        <FadingLayer>
+          <FormulaSvg {...fitted} highlights={highlights} />
+        </FadingLayer>
+      )}
+    </View>
+  );
 }

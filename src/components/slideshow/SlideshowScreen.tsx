@@ -5,8 +5,9 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { Session } from '../../lib/document/sessionRecord';
-import { listWrittenIndexes, omitStart } from '../../lib/page/derivation';
+import { findProblemTitle, listWrittenIndexes, omitStart } from '../../lib/page/derivation';
 import { useDispatch, useEditorStore, useServices } from '../app/AppContext';
+import { MathText } from '../formula/MathText';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -38,6 +39,7 @@ function Slideshow({ session }: { session: Session }): ReactElement {
   const playback = usePlayback(stepCount, session.slideshowSecondsPerStep, screenReader);
   const stepNumber = playback.stepIndex + 1;
   const line = page.getLine(stepIndexes[playback.stepIndex] ?? 0);
+  const problemTitle = findProblemTitle(page, line.index);
   const { isIdle, reportActivity } = useIdleState(playback.isPlaying);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
@@ -55,14 +57,12 @@ function Slideshow({ session }: { session: Session }): ReactElement {
           <Animated.View style={controlsStyle}>
             <IconButton icon={X} label="Close slideshow" onPress={closeSlideshow} />
           </Animated.View>
-          <Text
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.stepNumber}
-          >
-            Step {stepNumber} of {stepCount}
-          </Text>
+          <View style={[styles.titles, isCompact && styles.compactTitles]}>
+            {problemTitle !== null && <MathText text={problemTitle} variant="heading" />}
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              Step {stepNumber} of {stepCount}
+            </Text>
+          </View>
         </View>
         <SlideStage line={line} stepNumber={stepNumber} playback={playback} />
         <View style={[styles.footer, isCompact && styles.compactFooter]}>
@@ -90,7 +90,8 @@ function Slideshow({ session }: { session: Session }): ReactElement {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  stepNumber: { flex: 1, marginRight: sizes.touchTarget, textAlign: 'center' },
+  titles: { flex: 1, alignItems: 'center', marginRight: sizes.touchTarget },
+  compactTitles: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
   footer: {
     alignSelf: 'center',
     width: '100%',

@@ -2,7 +2,7 @@ import { getStepExpression } from '../derivation/stepExpression';
 import { isPlainSymbol, listUsedNames } from '../derivation/stepSymbols';
 import { convertIntegerConditions, type Premises } from '../document/conditions';
 import type { Step } from '../document/document';
-import type { Problem } from '../document/problems';
+import { getProblemAt, type Problem } from '../document/problems';
 import { isEmptyStep } from '../document/step';
 import type { Line } from './line';
 import { getStepLabel } from './lineText';
@@ -32,11 +32,15 @@ export function formatHeading({ kind, number, title }: Problem): string {
   return title === null ? `Problem ${number}` : `${number}. ${title}`;
 }
 
-/** The heading that stands above `line` outside the page, or null if it has none. */
-export function findHeading({ problems }: Page, line: Line): string | null {
-  const problem = problems.find(({ endIndex }) => line.index < endIndex);
-  if (!problem || line.above || line.index < problem.startIndex) return null;
+/** What the problem of the step at `index` is called, unless it is the only one and untitled. */
+export function findProblemTitle({ document, problems }: Page, index: number): string | null {
+  const problem = getProblemAt(document, index);
   return problems.length > 1 ? formatHeading(problem) : problem.title;
+}
+
+/** The problem's title if `line` is its first line, and otherwise null. */
+export function findHeading(page: Page, line: Line): string | null {
+  return line.above || line.index === 0 ? null : findProblemTitle(page, line.index);
 }
 
 /** The indexes of the steps that hold a formula, from "Start" on. */
@@ -50,7 +54,7 @@ export function omitStart<Item>(items: readonly Item[]): readonly Item[] {
 }
 
 /** `symbols` are the declared ones that the step uses. */
-export function createDerivationStep(page: Page, stepIndex: number, index: number): DerivationStep {
+function createDerivationStep(page: Page, stepIndex: number, index: number): DerivationStep {
   const line = page.getLine(stepIndex);
   const { source, unevaluated, operation, note, remark } = line.step;
   const { conditions, symbols } = convertIntegerConditions(line);

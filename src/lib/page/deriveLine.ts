@@ -121,6 +121,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
   const { index, previous, initialSymbols, angleUnit, isPractice } = inputs;
   const references = getReferences(previous);
   const symbols = deriveSymbols(step, previous?.symbols ?? initialSymbols);
+  const comparisonKeys: string[] = [];
   let missingComparison: ComparisonRequest | null = null;
 
   const verdict = isEmptyStep(step)
@@ -134,7 +135,8 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
           angleUnit,
         );
         const result = comparisons.get(request.key);
-        if (!result) missingComparison = request;
+        if (result) comparisonKeys.push(request.key);
+        else missingComparison = request;
         return result;
       });
 
@@ -149,6 +151,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
     symbols,
     verdict: knownVerdict,
     restsOnMistake: doesRestOnMistake(step, references.above, knownVerdict),
+    comparisonKeys,
     missingComparison,
   };
 }

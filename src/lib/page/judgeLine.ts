@@ -69,9 +69,8 @@ export function judgeLine(
   if (step.isIntentionalChange) return { ...NO_VERDICT, status: 'changed' };
   const result = above.verdict ? compare(above) : undefined;
   if (!result) return null;
-  if (!above.restsOnMistake) {
-    if (doesFollow(result)) return judgeFollower(step, above, result, origin, compare);
-    if (result.status === 'none') return NO_VERDICT;
+  if (!above.restsOnMistake && doesFollow(result)) {
+    return judgeFollower(step, above, result, origin, compare);
   }
 
   for (const reference of [lastCorrectLine, origin].filter((line) => line !== above)) {

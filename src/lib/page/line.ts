@@ -47,6 +47,8 @@ export interface Line {
   readonly verdict: Verdict | null;
   /** Whether this line differs, or was made from a line that does. */
   readonly restsOnMistake: boolean;
+  /** The keys of the comparisons that `verdict` was made from. */
+  readonly comparisonKeys: readonly string[];
   /** The comparison that `verdict` needs next. */
   readonly missingComparison: ComparisonRequest | null;
 }

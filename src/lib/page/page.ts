@@ -19,6 +19,8 @@ export interface Page {
   isSolved(problem: Problem): boolean;
   /** The comparison that the verdicts of `problem` need next, or null if they are complete. */
   findMissingComparison(problem: Problem): ComparisonRequest | null;
+  /** The comparisons without those that only an earlier state of the document needed. */
+  listUsedComparisons(): Comparisons;
 }
 
 /** `lineCache` must come from a page whose comparisons are all among `comparisons`. */
@@ -103,6 +105,14 @@ export function createPage(
       while (line?.verdict === null && !line.missingComparison) line = line.above;
       const request = line?.missingComparison ?? findAnswerComparison(problem);
       return request && !comparisons.has(request.key) ? request : null;
+    },
+
+    listUsedComparisons() {
+      const keys = new Set([
+        ...document.steps.flatMap((_, index) => getLine(index).comparisonKeys),
+        ...problems.map((problem) => findAnswerComparison(problem)?.key),
+      ]);
+      return new Map([...comparisons].filter(([key]) => keys.has(key)));
     },
   };
 }

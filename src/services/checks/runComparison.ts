@@ -10,17 +10,6 @@ import {
   MAX_BACKGROUND_ATTEMPT_COUNT,
 } from '../engine/protocol';
 
-/** The engine gives a status and a counterexample, and no provisos. */
-function completeResult(result: LineComparison): LineComparison {
-  if (result.status === 'checked' && !result.provisos)
-    return { ...result, provisos: [], reminder: null };
-  if ((result.status as string) === 'unrelated') return { status: 'none' };
-  if (!('counterexample' in result)) return result;
-  const point = result.counterexample as string | null;
-  const values = { previousValue: null, nextValue: null, wrongPart: null };
-  return { status: 'differs', evidence: { change: 'value', point, ...values } };
-}
-
 /**
  * Compares two formulas as background work of `engine`, in short attempts, each of which gets
  * further than the one before. Resolves to null if the engine is unavailable.
@@ -33,7 +22,7 @@ export async function runComparison(
   const previous = parseStoredSource(request.previousSource);
   const next = parseStoredSource(request.nextSource);
   const { conditions, symbols } = convertIntegerConditions(request);
-  const args = previous && next && createCheckArguments(previous, next, conditions);
+  const args = previous && next && createCheckArguments(previous, next, conditions, { symbols, angleUnit: request.angleUnit });
   if (!args) return { status: 'none' };
 
   for (let attemptCount = 0; attemptCount < MAX_BACKGROUND_ATTEMPT_COUNT; attemptCount += 1) {
@@ -46,7 +35,7 @@ export async function runComparison(
       evaluate: true,
       deadlineMs,
     });
-    if (response.ok) return completeResult(response.result);
+    if (response.ok) return response.result;
     if (response.reason === 'unavailable') return null;
     if (response.reason !== 'deadline') break;
   }

@@ -40,7 +40,7 @@ export interface SessionStorage {
   /** Resolves to null if no session has `sessionId`. */
   readSession(sessionId: string): Promise<SessionRecord | null>;
   readPreferences(): Promise<Preferences>;
-  /** Applies all of `writes` in order, or rejects and applies none. */
+  /** Applies all of `writes` in order, or rejects and applies at most their deletions. */
   applyWrites(writes: readonly StorageWrite[]): Promise<void>;
 }
 

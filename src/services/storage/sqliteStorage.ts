@@ -1,22 +1,58 @@
 import { type Database, rollBackOpenTransaction, runTransaction } from './database';
 import { prepareDatabase } from './schema';
-import type { SessionStorage } from './sessionStorage';
+import { NewerDatabaseError, type SessionStorage, type StorageWrite } from './sessionStorage';
 import { selectPreferences, selectRecord, selectSummaries } from './sqliteReads';
 import { executeWrite } from './sqliteWrites';
 
+/** Disk space that is set aside, because SQLite needs some even to open a database or to delete. */
+export interface DiskReserve {
+  allocate(): void;
+  release(): void;
+}
+
+function executeWrites(database: Database, writes: readonly StorageWrite[]): Promise<void> {
+  return runTransaction(database, async () => {
+    for (const write of writes) await executeWrite(database, write);
+  });
+}
+
 /** Opens one connection on first use. If opening or migrating fails, the next call tries again. */
-export function createSqliteStorage(openDatabase: () => Promise<Database>): SessionStorage {
+export function createSqliteStorage(
+  openDatabase: () => Promise<Database>,
+  reserve?: DiskReserve,
+): SessionStorage {
   let connection: Database | null = null;
   let isPrepared = false;
   let previousTask: Promise<unknown> = Promise.resolve();
 
+  /** Runs `task`, and if that fails, runs `retry` in the space of the reserve. */
+  async function runWithReserve(task: () => Promise<void>, retry = task): Promise<void> {
+    try {
+      await task();
+    } catch (error) {
+      if (!reserve || error instanceof NewerDatabaseError) throw error;
+      reserve.release();
+      await retry();
+    }
+  }
+
+  function allocateReserve(): void {
+    try {
+      reserve?.allocate();
+    } catch (error) {
+      console.warn('allocateReserve failed', error);
+    }
+  }
+
   async function getDatabase(): Promise<Database> {
-    connection ??= await openDatabase();
+    const database = (connection ??= await openDatabase());
     // A transaction is still open here only if the previous task's ROLLBACK failed too.
-    await rollBackOpenTransaction(connection);
-    if (!isPrepared) await prepareDatabase(connection);
+    await rollBackOpenTransaction(database);
+    if (isPrepared) return database;
+    await runWithReserve(() => prepareDatabase(database));
     isPrepared = true;
-    return connection;
+    allocateReserve();
+    return database;
   }
 
   /** Tasks share the connection, so one must never run inside another's transaction. */
@@ -27,15 +63,24 @@ export function createSqliteStorage(openDatabase: () => Promise<Database>): Sess
     return result;
   }
 
+  /** On a full disk the deletions go alone, and the checkpoint frees the log for the other writes. */
+  function applyWrites(database: Database, writes: readonly StorageWrite[]): Promise<void> {
+    const deletions = writes.filter(({ kind }) => kind === 'deleteSession');
+    if (deletions.length === 0) return executeWrites(database, writes);
+    return runWithReserve(
+      () => executeWrites(database, writes),
+      async () => {
+        await executeWrites(database, deletions);
+        await database.execAsync('PRAGMA wal_checkpoint(RESTART)');
+        await executeWrites(database, writes);
+      },
+    );
+  }
+
   return {
     listSessions: () => runExclusively(selectSummaries),
     readSession: (sessionId) => runExclusively((database) => selectRecord(database, sessionId)),
     readPreferences: () => runExclusively(selectPreferences),
-    applyWrites: (writes) =>
-      runExclusively((database) =>
-        runTransaction(database, async () => {
-          for (const write of writes) await executeWrite(database, write);
-        }),
-      ),
+    applyWrites: (writes) => runExclusively((database) => applyWrites(database, writes)),
   };
 }

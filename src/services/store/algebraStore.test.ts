@@ -177,3 +177,42 @@ describe('a previewed task', () => {
     expect(listSources(stores.editor).at(-1)).toBe('(x + 1)**2');
   });
 });
+
+describe('a task on a typed line whose verdict is undecided', () => {
+  async function startTask() {
+    const response = { ok: true, result: { status: 'undecided' } } as const;
+    const { engine } = createFakeEngine({ cannedRequests: [{ op: 'checkStep', response }] });
+    const lines = [createDraft('x = 1', { addedConditions: ['x != -1'] }), 'x**2 = 1'];
+    const { algebra, editor } = openTestSession(lines, { engine }).stores;
+    const run = jest.fn().mockResolvedValue({ status: 'unchanged', note: 'Nothing changed' });
+    void algebra.getState().runTask({ label: 'Solve', run });
+    await jest.advanceTimersByTimeAsync(100);
+    return { editor, run };
+  }
+
+  it('asks whether the conditions hold before it runs', async () => {
+    const { editor, run } = await startTask();
+
+    expect(editor.getState().question).toEqual({ kind: 'conditions', conditions: ['x != -1'] });
+    expect(run).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    [true, ['x != -1']],
+    [false, []],
+  ])('runs on the answer %s with the conditions %j', async (doConditionsHold, conditions) => {
+    const { editor, run } = await startTask();
+
+    editor.getState().dispatch({ type: 'answerConditions', doConditionsHold });
+
+    expect(run.mock.calls).toMatchObject([[{}, { target: { conditions } }]]);
+  });
+
+  it('does not run if the question is cancelled', async () => {
+    const { editor, run } = await startTask();
+
+    editor.getState().dispatch({ type: 'cancelQuestion' });
+
+    expect(run).not.toHaveBeenCalled();
+  });
+});

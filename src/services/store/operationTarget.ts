@@ -5,6 +5,5 @@ import type { EditorState } from './editorStore';
 export function getOperationTarget(state: EditorState): OperationTarget | null {
   const { session, expression, selection, premises, document } = state;
   if (!session || !expression) return null;
-  const target = { root: expression, selection, ...premises, angleUnit: document.angleUnit };
-  return target;
+  return { root: expression, selection, ...premises, angleUnit: document.angleUnit };
 }

@@ -101,11 +101,19 @@ export function createSessionRepository(
     setState({ preferences: { ...getState().preferences, [key]: value } });
   }
 
+  /** Ends the typing in the open session, and drops the comparisons that only its Undo could need. */
+  function closeRecord(): void {
+    editorStore.getState().dispatch({ type: 'leavePage' });
+    const comparisons = editorStore.getState().page.listUsedComparisons();
+    if (openedRecord && comparisons.size < openedRecord.comparisons.size) {
+      saveRecord(openedRecord, { ...openedRecord, comparisons });
+    }
+  }
+
   function openRecord(record: SessionRecord | null): void {
-    const { dispatch } = editorStore.getState();
-    dispatch({ type: 'leavePage' });
+    closeRecord();
     openedRecord = record;
-    dispatch({ type: 'openSession', record });
+    editorStore.getState().dispatch({ type: 'openSession', record });
     setState({ openError: null });
   }
 
