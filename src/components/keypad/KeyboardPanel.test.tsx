@@ -66,7 +66,9 @@ it.each([/functions/, /Calculus/, /Matrix/, /Latin/, /Greek/])(
 
 it('repeats Backspace until it is released', () => {
   const { stores, getText } = renderPanel();
-  stores.editor.getState().dispatch({ type: 'pressKey', command: { kind: 'text', text: '123456' } });
+  stores.editor
+    .getState()
+    .dispatch({ type: 'pressKey', command: { kind: 'text', text: '123456' } });
   fireEvent(getKey('Backspace'), 'longPress');
   act(() => jest.advanceTimersByTime(200));
   fireEvent(getKey('Backspace'), 'pressOut');

@@ -31,10 +31,14 @@ const SYSTEM_KEYBOARD_TABS = ['numbers', 'system'] as const;
 const ONE_KEY_TABS: readonly KeypadTab[] = ['functions', 'calculus', 'matrix'];
 
 /** The room for the system keyboard, or for the home bar when that keyboard is hidden. */
-function BottomSpacer(): ReactElement {
+function BottomSpacer({ isInOverlay }: { isInOverlay: boolean }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { height } = useReanimatedKeyboardAnimation();
-  const style = useAnimatedStyle(() => ({ height: Math.max(-height.value, bottom) + KEY_GAP }));
+  const style = useAnimatedStyle(() => {
+    const keyboardHeight = -height.value;
+    const room = Math.max(keyboardHeight, bottom) - (isInOverlay ? keyboardHeight : 0);
+    return { height: room + KEY_GAP };
+  });
   return <Animated.View style={style} />;
 }
 
@@ -42,6 +46,8 @@ export type KeyboardKind = 'keypad' | 'system';
 
 interface KeypadProps {
   keyboard: KeyboardKind;
+  /** An overlay fills the window's width, and already ends above the system keyboard. */
+  isInOverlay?: boolean;
   /** The accessible name of ↵. */
   enterLabel: string;
   onKey: (command: KeyCommand) => void;
@@ -55,6 +61,7 @@ interface KeypadProps {
 /** The keypad, or the math row above the system keyboard. */
 export function Keypad(props: KeypadProps): ReactElement {
   const { keyboard, enterLabel, onKey, onDone, onEnter, onKeyboardChange, onFocus } = props;
+  const { isInOverlay = false } = props;
   const colors = useKeypadColors();
   const { haptics } = useServices();
   const { left, right } = useSafeAreaInsets();
@@ -91,8 +98,8 @@ export function Keypad(props: KeypadProps): ReactElement {
         { backgroundColor: colors.panel, borderTopColor: colors.edge },
         // The background extends to the window's edges, and the keys stay in the safe area.
         {
-          marginLeft: -left,
-          marginRight: -right,
+          marginLeft: isInOverlay ? 0 : -left,
+          marginRight: isInOverlay ? 0 : -right,
           paddingLeft: left + KEY_GAP,
           paddingRight: right + KEY_GAP,
         },
@@ -125,7 +132,7 @@ export function Keypad(props: KeypadProps): ReactElement {
           </View>
         )}
       </KeyRolloverArea>
-      <BottomSpacer />
+      <BottomSpacer isInOverlay={isInOverlay} />
     </View>
   );
 }

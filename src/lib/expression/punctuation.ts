@@ -36,10 +36,12 @@ function getGridPunctuation(shape: readonly number[]): Punctuation {
   };
 }
 
+const ONE_WORD_KINDS = ['number', 'repeatingDecimal', 'symbol', 'constant', 'placeholder'];
+
 /** Typed `v[n + 1]` is a product, so a lone index that is not one word ends with a comma. */
 function getIndexPunctuation({ children }: IndexNode): Punctuation {
   const isAmbiguous =
-    children.length === 2 && children.slice(1).some((index) => 'children' in index);
+    children.length === 2 && children.slice(1).some(({ kind }) => !ONE_WORD_KINDS.includes(kind));
   return {
     opening: '',
     getSeparator: (index) => (index === 1 ? '[' : ', '),

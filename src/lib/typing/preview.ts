@@ -3,6 +3,7 @@ import { isOperandList } from '../edits/operands';
 import type { Selection } from '../edits/selection';
 import type { Expression } from '../expression/expression';
 import { getChildPath, getChildren, getNode, getParentPath, type Path } from '../expression/path';
+import { listSelectionHighlights, type FormulaHighlight } from '../typeset/highlights';
 import { endsOperand, findTokenAfter, findTokenBefore, scanTokens, type Token } from './scanTokens';
 import { listTemplates } from './templates';
 import type { TextBuffer, TextRange } from './textBuffer';
@@ -25,6 +26,15 @@ export interface TypingPreview {
 interface TypedNode extends TextRange {
   readonly path: Path;
   readonly node: Expression;
+}
+
+/** The selection in the accent colour, and the fault in red. */
+export function listPreviewHighlights({
+  selection,
+  fault,
+}: Pick<TypingPreview, 'selection' | 'fault'>): FormulaHighlight[] {
+  const faultHighlights: FormulaHighlight[] = fault ? [{ region: fault, tone: 'removed' }] : [];
+  return [...listSelectionHighlights(selection), ...faultHighlights];
 }
 
 export function getCaretCursor(root: Expression, { path, index }: Caret): FormulaCursor {

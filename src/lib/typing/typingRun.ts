@@ -168,7 +168,7 @@ export function convertToTextRun(run: TypingRun): TypingRun {
 }
 
 /** The formula with the run's keys drawn at its target, and `faultRange` of them marked. */
-function previewKeys(run: TypingRun, faultRange?: TextRange): TypingPreview | null {
+export function previewKeys(run: TypingRun, faultRange?: TextRange): TypingPreview | null {
   const typed = buildTypedFormula(run.buffer.text, run.knownNames);
   if (!typed) return null;
   const root = insertTypedFormula(run.base, run.target, typed.expression);
