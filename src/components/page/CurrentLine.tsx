@@ -9,7 +9,7 @@ import { MathText } from '../formula/MathText';
 import { StepConditions } from '../history/StepConditions';
 import { Card } from '../ui/Card';
 import { MaxFontScaleContext } from '../ui/Text';
-import { MAX_BAR_FONT_SCALE, spacing } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
 import { CurrentLineHeader } from './CurrentLineHeader';
 import { LineActions } from './LineActions';
 import { LINE_INDENT, type PageMetrics } from './pageMetrics';
@@ -32,6 +32,9 @@ export const CurrentLine = memo(function CurrentLine({
   const { note, remark } = line.step;
   const hasDetails = !isTyping && (line.conditions.length > 0 || remark !== null);
 
+  const detailsHeight = hasDetails ? sizes.touchTarget : 0;
+  const bounds = { ...metrics.canvas, maxHeight: metrics.canvas.maxHeight - detailsHeight };
+
   const header = (zoomChip: CanvasParts['zoomChip']): ReactElement | false =>
     metrics.hasCardHeader && <CurrentLineHeader line={line} zoomChip={zoomChip} />;
   const details = hasDetails && (
@@ -49,7 +52,7 @@ export const CurrentLine = memo(function CurrentLine({
       <>
         <Card ref={cardRef} collapsable={false} style={styles.card}>
           {header(zoomChip)}
-          {canvas}
+          <View style={!metrics.hasCardHeader && styles.centeredCanvas}>{canvas}</View>
           {details}
         </Card>
         {!isTyping && <View style={styles.controls}>{controls || <LineActions />}</View>}
@@ -62,7 +65,7 @@ export const CurrentLine = memo(function CurrentLine({
       {note && <MathText text={note} style={styles.note} />}
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
         <FormulaCanvas
-          bounds={metrics.canvas}
+          bounds={bounds}
           hasEqualsSign={isContinuation(line)}
           highlights={hasPreview ? NO_HIGHLIGHTS : listMistakeHighlights(line)}
           renderParts={renderParts}
@@ -76,6 +79,8 @@ const styles = StyleSheet.create({
   line: { paddingVertical: spacing.xs },
   note: { paddingLeft: LINE_INDENT, paddingBottom: spacing.sm },
   card: { padding: 0 },
+  // The canvas has more padding below the formula than above it.
+  centeredCanvas: { top: spacing.sm },
   details: {
     gap: spacing.xs,
     marginTop: -spacing.xs,

@@ -2,7 +2,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '../../utils/geometry';
 import { useEditorStore } from '../app/AppContext';
+import { sizes } from '../ui/tokens';
 import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
+import { useTheme } from '../ui/useTheme';
 import { PageList } from './PageList';
 import { getPageMetrics } from './pageMetrics';
 
@@ -15,6 +17,8 @@ interface PageProps {
 export function Page({ footer }: PageProps): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { colors } = useTheme();
   const isTyping = useEditorStore((state) => state.mode !== 'off');
   const isLandscape = useIsPhoneLandscape();
   const metrics = size && getPageMetrics(size, { isTyping, isLandscape });
@@ -32,8 +36,10 @@ export function Page({ footer }: PageProps): ReactElement {
         <PageList
           metrics={metrics}
           visibleHeight={size.height - Math.max(metrics.reservedHeight, footerHeight)}
+          onScrolledChange={setIsScrolled}
         />
       )}
+      {isScrolled && <View style={[styles.topEdge, { backgroundColor: colors.border }]} />}
       <View
         style={styles.footer}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
@@ -44,4 +50,8 @@ export function Page({ footer }: PageProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1 }, footer: { marginTop: 'auto' } });
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  topEdge: { position: 'absolute', left: 0, right: 0, height: sizes.border },
+  footer: { marginTop: 'auto' },
+});

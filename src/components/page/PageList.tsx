@@ -15,6 +15,8 @@ interface PageListProps {
   metrics: PageMetrics;
   /** The height above the controls that `metrics.reservedHeight` and the footer take. */
   visibleHeight: number;
+  /** Reports whether any content is above the top edge. */
+  onScrolledChange: (isScrolled: boolean) => void;
 }
 
 /** In points. Rows are typeset as they mount, so few are drawn ahead. */
@@ -26,7 +28,11 @@ const getRowKey = (row: PageRow): string => row.key;
 const getRowKind = (row: PageRow): string => row.kind;
 
 /** Every line of the session under its problem's heading. A keystroke renders only the current one. */
-export function PageList({ metrics, visibleHeight }: PageListProps): ReactElement {
+export function PageList({
+  metrics,
+  visibleHeight,
+  onScrolledChange,
+}: PageListProps): ReactElement {
   const page = useEditorStore((state) => state.page);
   const currentIndex = useEditorStore((state) => state.currentIndex);
   const [expandedStepIds, setExpandedStepIds] = useState<ReadonlySet<string>>(new Set());
@@ -36,7 +42,7 @@ export function PageList({ metrics, visibleHeight }: PageListProps): ReactElemen
     currentRowIndex > MIN_INITIAL_ROW_INDEX ? currentRowIndex - 1 : undefined,
   );
   const { rowWidth: width } = metrics;
-  const { listRef, rowRef, cardRef, reveal, handleScroll } = useCurrentLineReveal({
+  const { listRef, rowRef, cardRef, reveal, recordScrollOffset } = useCurrentLineReveal({
     currentRowIndex,
     visibleHeight,
     width,
@@ -80,12 +86,15 @@ export function PageList({ metrics, visibleHeight }: PageListProps): ReactElemen
       initialScrollIndex={initialRowIndex}
       drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="always"
-      contentContainerStyle={{ paddingBottom: metrics.reservedHeight }}
+      contentContainerStyle={{ paddingBottom: metrics.bottomPadding }}
       renderItem={({ item }) => <View style={[styles.row, { width }]}>{renderRow(item)}</View>}
       ListFooterComponent={<GestureTip />}
       ListFooterComponentStyle={[styles.row, { width }]}
       onLoad={reveal}
-      onScroll={handleScroll}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        recordScrollOffset(contentOffset.y);
+        onScrolledChange(contentOffset.y >= 1);
+      }}
     />
   );
 }

@@ -11,6 +11,8 @@ export interface PageMetrics {
   readonly hasCardHeader: boolean;
   /** Kept in view under the card, so that it does not move when controls come and go there. */
   readonly reservedHeight: number;
+  /** Under the last row, so that the page can scroll that far. */
+  readonly bottomPadding: number;
 }
 
 interface PageState {
@@ -54,5 +56,6 @@ export function getPageMetrics(size: Size, state: PageState): PageMetrics {
     },
     hasCardHeader,
     reservedHeight,
+    bottomPadding: reservedHeight - (state.isTyping ? 0 : CONTROLS_HEIGHT),
   };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent, View } from 'react-native';
+import type { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { PageRow } from '../../lib/page/pageRows';
 import { useStores } from '../app/AppContext';
@@ -20,7 +20,7 @@ interface RevealOptions {
 
 interface CurrentLineReveal extends CurrentLineRefs {
   readonly listRef: RefObject<VirtualListRef<PageRow> | null>;
-  handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+  recordScrollOffset(offset: number): void;
   reveal(): void;
 }
 
@@ -74,8 +74,8 @@ export function useCurrentLineReveal(options: RevealOptions): CurrentLineReveal 
     rowRef,
     cardRef,
     reveal,
-    handleScroll({ nativeEvent }) {
-      scrollOffset.current = nativeEvent.contentOffset.y;
+    recordScrollOffset(offset) {
+      scrollOffset.current = offset;
     },
   };
 }

@@ -25,7 +25,7 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
       <Switch
         aria-label={label}
         value={isOn}
-        trackColor={{ true: colors.accent }}
+        trackColor={{ false: colors.gridMajor, true: colors.accent }}
         onValueChange={onChange}
       />
     </View>
