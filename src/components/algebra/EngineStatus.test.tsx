@@ -12,7 +12,7 @@ function renderStatus(options?: Parameters<typeof createFakeEngine>[0]) {
     <EngineStatus />,
     openTestSession(['x'], { engine: fake.engine }),
   );
-  return { ...fake, algebra: stores.algebra };
+  return { ...fake, ...stores };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -36,6 +36,16 @@ describe('EngineStatus', () => {
     expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
     act(() => jest.advanceTimersByTime(1));
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeVisible();
+  });
+
+  it('confirms a cancellation', () => {
+    const { algebra, editor } = renderStatus();
+    act(() => void algebra.getState().runTask(ENDLESS_TASK));
+    act(() => jest.advanceTimersByTime(2000));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(editor.getState().notice?.message).toMatch(/^Factor was cancelled/);
   });
 
   it('reloads the engine from the failed state', () => {

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { AlgebraTask } from '../../services/algebra/algebraTask';
-import { useAlgebraStore, useServices } from '../app/AppContext';
+import { useAlgebraStore, useDispatch, useServices } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -34,9 +34,16 @@ export function EngineStatus(): ReactElement | null {
   const { state, cause } = useStore(engine.status);
   const task = useAlgebraStore((algebra) => algebra.runningTask);
   const cancelTask = useAlgebraStore((algebra) => algebra.cancelTask);
+  const dispatch = useDispatch();
   const isBusy = useHasRunFor(task, SPINNER_DELAY_MS);
   const canCancel = useHasRunFor(task, CANCEL_DELAY_MS);
   useAnnouncement(canCancel ? `${task?.label} is still running. You can cancel it.` : null);
+
+  function cancelWithNotice(): void {
+    const message = `${task?.label} was cancelled. The formula is unchanged.`;
+    cancelTask();
+    dispatch({ type: 'showNotice', notice: { tone: 'info', message } });
+  }
 
   if (state === 'failed') {
     return (
@@ -55,7 +62,7 @@ export function EngineStatus(): ReactElement | null {
         {state === 'loading' ? 'Loading math engine…' : `${task?.label}…`}
       </Text>
       {canCancel && (
-        <Button label="Cancel" variant="plain" onPress={cancelTask} style={styles.cancel} />
+        <Button label="Cancel" variant="plain" onPress={cancelWithNotice} style={styles.cancel} />
       )}
     </View>
   );

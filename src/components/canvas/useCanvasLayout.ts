@@ -25,7 +25,10 @@ export function useCanvasLayout(
   bounds: CanvasBounds,
   hasEqualsSign: boolean,
 ): CanvasLayout {
-  const { layout, fontSize } = fitFormulaOnCanvas(expression, bounds, hasEqualsSign);
+  const { layout, fontSize } = useMemo(
+    () => fitFormulaOnCanvas(expression, bounds, hasEqualsSign),
+    [expression, bounds, hasEqualsSign],
+  );
   const size = getDrawnSize({ layout, fontSize });
   const [pinchedZoom, setPinchedZoom] = useState(1);
   const settledZoom = clampZoom(size, pinchedZoom);

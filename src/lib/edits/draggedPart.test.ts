@@ -8,7 +8,7 @@ it.each([
   ['x/«3» = 2', 'x/«3» = 2'],
   ['«2»*x/3 = 2', '«2»*x/3 = 2'],
   ['x**«2» = 4', '«x**2» = 4'],
-  ['(«a» + b)*c', '«(a + b)»*c'],
+  ['(«a» + b)*c', '(«a + b»)*c'],
   ['sin(a + «b»)', 'sin(a + «b»)'],
 ])('picks up from %s the part %s', (markedSource, expected) => {
   const { root, selection } = parseSelection(markedSource);

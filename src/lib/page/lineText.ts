@@ -1,6 +1,7 @@
 import { getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
 import { isDirectEdit, isEmptyStep } from '../document/step';
+import { hasApproximation } from '../expression/notation';
 import { isRelational } from '../expression/validation';
 import type { Line } from './line';
 
@@ -24,6 +25,8 @@ export function listNewConditions({ conditions, above }: Line): string[] {
 export function isContinuation({ step, above, verdict }: Line): boolean {
   const expression = getStepExpression(step);
   if (!above || !expression || isEmptyStep(step) || isRelational(expression)) return false;
+  // A rounded value is drawn with its own leading "≈".
+  if (hasApproximation(expression)) return false;
   if (verdict) return verdict.status !== 'none' && verdict.status !== 'changed';
   return step.operation.claimsEquivalence && !step.isIntentionalChange;
 }
