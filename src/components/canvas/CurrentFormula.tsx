@@ -14,7 +14,6 @@ interface CurrentFormulaProps {
   expression: Expression;
   sized: SizedLayout;
   selection: Selection | null;
-  /** Drawn while `selection` is null. */
   highlights: readonly FormulaHighlight[];
   /** Typed changes appear at once. */
   isTyping: boolean;
@@ -45,7 +44,7 @@ export function CurrentFormula({
     }
   }
   const drawnHighlights = useMemo(
-    () => (selection ? listSelectionHighlights(selection) : highlights),
+    () => [...highlights, ...listSelectionHighlights(selection)],
     [selection, highlights],
   );
 

@@ -37,7 +37,6 @@ export interface EditableFormulaProps extends TypingPreview {
   isTyping: boolean;
   bounds: CanvasBounds;
   hasEqualsSign: boolean;
-  /** Drawn while nothing is selected. */
   highlights: readonly FormulaHighlight[];
   renderParts: (parts: CanvasParts) => ReactElement;
 }

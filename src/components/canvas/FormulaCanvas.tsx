@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { FormulaHighlight } from '../../lib/typeset/highlights';
 import { getCaretCursor } from '../../lib/typing/preview';
 import { useEditorStore } from '../app/AppContext';
 import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
@@ -30,6 +31,12 @@ export function FormulaCanvas(props: FormulaCanvasProps): ReactElement {
     [preview, expression, selection, caret],
   );
 
+  // The paths of `props.highlights` do not apply to a preview.
+  const highlights = useMemo((): readonly FormulaHighlight[] => {
+    if (!preview) return props.highlights;
+    return preview.fault ? [{ region: preview.fault, tone: 'removed' }] : [];
+  }, [preview, props.highlights]);
+
   function renderMessage(message: string): ReactElement {
     const canvas = (
       <View style={styles.message}>
@@ -45,7 +52,7 @@ export function FormulaCanvas(props: FormulaCanvasProps): ReactElement {
       expression={formula.expression}
       fallback={renderMessage(UNDRAWABLE_MESSAGE)}
     >
-      <EditableFormula {...props} {...formula} isTyping={isTyping} />
+      <EditableFormula {...props} {...formula} highlights={highlights} isTyping={isTyping} />
     </FormulaErrorBoundary>
   );
 }

@@ -2,7 +2,7 @@ import type { Difference } from '../../lib/checks/comparison';
 import type { Line, Verdict } from '../../lib/page/line';
 import type { FormulaHighlight } from '../../lib/typeset/highlights';
 
-export const NO_HIGHLIGHTS: readonly FormulaHighlight[] = [];
+const NO_HIGHLIGHTS: readonly FormulaHighlight[] = [];
 
 /** The evidence against a line that differs. */
 export function getEvidence(verdict: Verdict | null): Difference | null {

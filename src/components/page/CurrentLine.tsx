@@ -4,7 +4,7 @@ import { isContinuation } from '../../lib/page/lineText';
 import { useDispatch, useEditorStore } from '../app/AppContext';
 import type { CanvasParts } from '../canvas/EditableFormula';
 import { FormulaCanvas } from '../canvas/FormulaCanvas';
-import { listMistakeHighlights, NO_HIGHLIGHTS } from '../checks/mistakeHighlights';
+import { listMistakeHighlights } from '../checks/mistakeHighlights';
 import { MathText } from '../formula/MathText';
 import { StepConditions } from '../history/StepConditions';
 import { Card } from '../ui/Card';
@@ -28,7 +28,6 @@ export const CurrentLine = memo(function CurrentLine({
   const dispatch = useDispatch();
   const line = useEditorStore((state) => state.line);
   const isTyping = useEditorStore((state) => state.mode !== 'off');
-  const hasPreview = useEditorStore((state) => state.typing !== null);
   const { note, remark } = line.step;
   const hasDetails = !isTyping && (line.conditions.length > 0 || remark !== null);
 
@@ -67,7 +66,7 @@ export const CurrentLine = memo(function CurrentLine({
         <FormulaCanvas
           bounds={bounds}
           hasEqualsSign={isContinuation(line)}
-          highlights={hasPreview ? NO_HIGHLIGHTS : listMistakeHighlights(line)}
+          highlights={listMistakeHighlights(line)}
           renderParts={renderParts}
         />
       </MaxFontScaleContext>

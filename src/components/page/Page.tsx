@@ -21,7 +21,7 @@ export function Page({ footer }: PageProps): ReactElement {
   const { colors } = useTheme();
   const isTyping = useEditorStore((state) => state.mode !== 'off');
   const isLandscape = useIsPhoneLandscape();
-  const metrics = size && getPageMetrics(size, { isTyping, isLandscape });
+  const metrics = size && getPageMetrics(size, { isTyping, isLandscape, footerHeight });
 
   return (
     <View
@@ -32,16 +32,10 @@ export function Page({ footer }: PageProps): ReactElement {
         if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
       }}
     >
-      {size && metrics && (
-        <PageList
-          metrics={metrics}
-          visibleHeight={size.height - Math.max(metrics.reservedHeight, footerHeight)}
-          onScrolledChange={setIsScrolled}
-        />
-      )}
+      {size && metrics && <PageList metrics={metrics} onScrolledChange={setIsScrolled} />}
       {isScrolled && <View style={[styles.topEdge, { backgroundColor: colors.border }]} />}
       <View
-        style={styles.footer}
+        style={[styles.footer, { backgroundColor: colors.background }]}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         {footer}
@@ -53,5 +47,6 @@ export function Page({ footer }: PageProps): ReactElement {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   topEdge: { position: 'absolute', left: 0, right: 0, height: sizes.border },
-  footer: { marginTop: 'auto' },
+  // It covers the list's padding. Resizing the list instead would move a page that is scrolled to its end.
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

@@ -13,8 +13,6 @@ import { useCurrentLineReveal } from './useCurrentLineReveal';
 
 interface PageListProps {
   metrics: PageMetrics;
-  /** The height above the controls that `metrics.reservedHeight` and the footer take. */
-  visibleHeight: number;
   /** Reports whether any content is above the top edge. */
   onScrolledChange: (isScrolled: boolean) => void;
 }
@@ -28,11 +26,7 @@ const getRowKey = (row: PageRow): string => row.key;
 const getRowKind = (row: PageRow): string => row.kind;
 
 /** Every line of the session under its problem's heading. A keystroke renders only the current one. */
-export function PageList({
-  metrics,
-  visibleHeight,
-  onScrolledChange,
-}: PageListProps): ReactElement {
+export function PageList({ metrics, onScrolledChange }: PageListProps): ReactElement {
   const page = useEditorStore((state) => state.page);
   const currentIndex = useEditorStore((state) => state.currentIndex);
   const [expandedStepIds, setExpandedStepIds] = useState<ReadonlySet<string>>(new Set());
@@ -41,7 +35,7 @@ export function PageList({
   const [initialRowIndex] = useState(
     currentRowIndex > MIN_INITIAL_ROW_INDEX ? currentRowIndex - 1 : undefined,
   );
-  const { rowWidth: width } = metrics;
+  const { rowWidth: width, visibleHeight } = metrics;
   const { listRef, rowRef, cardRef, reveal, recordScrollOffset } = useCurrentLineReveal({
     currentRowIndex,
     visibleHeight,

@@ -9,8 +9,8 @@ export interface PageMetrics {
   readonly canvas: CanvasBounds;
   /** False if the card drops its header to leave room for the line above. */
   readonly hasCardHeader: boolean;
-  /** Kept in view under the card, so that it does not move when controls come and go there. */
-  readonly reservedHeight: number;
+  /** Where the card must end. The rest is kept for controls, so that it never moves for them. */
+  readonly visibleHeight: number;
   /** Under the last row, so that the page can scroll that far. */
   readonly bottomPadding: number;
 }
@@ -18,6 +18,8 @@ export interface PageMetrics {
 interface PageState {
   readonly isTyping: boolean;
   readonly isLandscape: boolean;
+  /** Of the messages or suggestions over the page's bottom edge. */
+  readonly footerHeight: number;
 }
 
 export const PAGE_MARGIN = spacing.lg;
@@ -35,12 +37,12 @@ const SUGGESTIONS_HEIGHT = 76;
 /** A page that is shorter than this while the user types has room for only two lines. */
 const COMPACT_HEIGHT = 230;
 
-function getReservedHeight({ isTyping, isLandscape }: PageState): number {
-  if (isTyping) return spacing.xs;
-  return CONTROLS_HEIGHT + (isLandscape ? spacing.xs : sizes.touchTarget + SUGGESTIONS_HEIGHT);
+function getReservedHeight({ isTyping, isLandscape, footerHeight }: PageState): number {
+  if (isTyping) return spacing.xs + footerHeight;
+  const typicalHeight = isLandscape ? spacing.xs : sizes.touchTarget + SUGGESTIONS_HEIGHT;
+  return CONTROLS_HEIGHT + Math.max(typicalHeight, footerHeight);
 }
 
-/** `size` is that of the page together with the messages and suggestions under it. */
 export function getPageMetrics(size: Size, state: PageState): PageMetrics {
   const rowWidth = Math.min(size.width, MAX_PAGE_WIDTH) - 2 * PAGE_MARGIN;
   const hasCardHeader = !state.isTyping || size.height >= COMPACT_HEIGHT;
@@ -55,7 +57,7 @@ export function getPageMetrics(size: Size, state: PageState): PageMetrics {
       indent: CANVAS_INDENT,
     },
     hasCardHeader,
-    reservedHeight,
+    visibleHeight: size.height - reservedHeight,
     bottomPadding: reservedHeight - (state.isTyping ? 0 : CONTROLS_HEIGHT),
   };
 }
