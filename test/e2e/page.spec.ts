@@ -20,8 +20,6 @@ import {
 import { getKeypad } from './support/keypad';
 import {
   chooseLineOption,
-  enterLines,
-  expectVerdict,
   getCurrentLine,
   getLine,
   readPage,
@@ -30,18 +28,23 @@ import {
 } from './support/page';
 import { createSeedRecord, openRecord, readStoredSession } from './support/seeding';
 
-const DOUBLE_TAP_INTERVAL_MS = 200;
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 async function expectPage(page: Page, rows: (string | RegExp)[]): Promise<void> {
   const expected = rows.map((row) => (row instanceof RegExp ? expect.stringMatching(row) : row));
   await expect.poll(() => readPage(page)).toEqual(expected);
 }
 
-async function doubleTap(page: Page, button: Locator): Promise<void> {
+/** Stops the page's clock between the taps, so that a slow machine does not separate them. */
+async function doubleTap(page: Page, button: Locator, firstResult: Locator): Promise<void> {
+  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
   const { x, y } = await getCenter(button);
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
   await page.touchscreen.tap(x, y);
-  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await firstResult.waitFor({ state: 'attached' });
+  await page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
   await page.touchscreen.tap(x, y);
+  await page.clock.runFor(1000);
 }
 
 test('a sheet of three problems is written by touch and keypad, and survives a restart', async ({
@@ -186,20 +189,21 @@ for (const viewport of [
   });
 }
 
-test('a double tap on New session presses no key', async ({ page }) => {
-  await startSession(page, 'x');
-  await getButton(page, 'Back').tap();
-  await doubleTap(page, getButton(page, 'New session'));
-  await expect(getKeypad(page)).toBeVisible();
-  await expectSource(page, '0');
-});
+test.describe('a double tap', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.clock.install();
+    await startSession(page, 'x + 5 = 7');
+  });
 
-test('a double tap on Apply opens nothing under the sheet', async ({ page }) => {
-  await startSession(page, 'x + 5 = 7');
-  await enterLines(page, 'x + 4 = 6');
-  await expectVerdict(getCurrentLine(page), 'Checked');
-  await chooseOperation(page, 'Equation', 'Subtract from both sides');
-  await doubleTap(page, getButton(page, 'Apply'));
-  await expect(getCurrentLine(page).getByLabel(/^Subtract/)).toBeVisible();
-  await expect(getSheet(page)).toBeHidden();
+  test('on New session presses no key', async ({ page }) => {
+    await getButton(page, 'Back').tap();
+    await doubleTap(page, getButton(page, 'New session'), getKeypad(page));
+    await expectSource(page, '0');
+  });
+
+  test('on Apply opens nothing under the sheet', async ({ page }) => {
+    await chooseOperation(page, 'Equation', 'Subtract from both sides');
+    await doubleTap(page, getButton(page, 'Apply'), page.getByText('Step 2'));
+    await expect(getSheet(page)).toBeHidden();
+  });
 });

@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { getEdgeBox } from '../../lib/edits/caretGeometry';
 import { getStructuralHash } from '../../lib/expression/equality';
 import type { FormulaHighlight } from '../../lib/typeset/highlights';
 import type { TypingPreview } from '../../lib/typing/preview';
 import { LeadingEqualsSign } from '../formula/LeadingEqualsSign';
-import { isLongFormula, type CanvasBounds } from './canvasMetrics';
+import { CANVAS_OVERLAP, isLongFormula, type CanvasBounds } from './canvasMetrics';
 import { CaretMark } from './CaretMark';
 import { CurrentFormula } from './CurrentFormula';
 import { DragLayer } from './DragLayer';
@@ -89,9 +89,9 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
       ref={canvasRef}
       testID="canvas"
       collapsable={false}
-      style={[{ height: canvasHeight }, isClipped && styles.clipped]}
+      style={{ height: canvasHeight, marginTop: -CANVAS_OVERLAP }}
     >
-      <TouchArea gesture={gesture} isVerticallyScrollable={overflow.y}>
+      <TouchArea gesture={gesture} isVerticallyScrollable={overflow.y} isClipped={isClipped}>
         <ZoomLayer frame={frame} control={control} layoutWidth={layout.width}>
           {hasEqualsSign && <LeadingEqualsSign {...sized} />}
           <FormulaAccessibility {...part}>
@@ -136,5 +136,3 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
   const zoomChip = control.settledZoom !== 1 && <ZoomChip control={control} />;
   return props.renderParts({ canvas, zoomChip, controls: renderControls() });
 }
-
-const styles = StyleSheet.create({ clipped: { overflow: 'hidden' } });

@@ -14,6 +14,8 @@ export interface CanvasBounds {
 }
 
 const FONT_SIZES = { maxFontSize: 34, minFontSize: 22 } as const;
+/** The canvas reaches this far into the view above it, to take taps that just miss the formula. */
+export const CANVAS_OVERLAP = 20;
 /** The bottom padding holds the selection handles. */
 export const CANVAS_PADDING = { top: spacing.sm, right: spacing.md, bottom: spacing.xl } as const;
 /** Keeps the canvas at one height while letters, digits and exponents come and go. */

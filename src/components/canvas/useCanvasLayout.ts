@@ -4,6 +4,7 @@ import type { Expression } from '../../lib/expression/expression';
 import { getDrawnSize, type SizedLayout } from '../../lib/typeset/layout';
 import { EQUALS_SIGN_WIDTH_EM } from '../formula/equalsSignLayout';
 import {
+  CANVAS_OVERLAP,
   CANVAS_PADDING,
   fitFormulaOnCanvas,
   MIN_FORMULA_HEIGHT,
@@ -38,7 +39,7 @@ export function useCanvasLayout(
   const x = bounds.indent + (hasEqualsSign ? EQUALS_SIGN_WIDTH_EM * fontSize : 0);
   const area = {
     x,
-    y: CANVAS_PADDING.top,
+    y: CANVAS_OVERLAP + CANVAS_PADDING.top,
     width: bounds.width - x - CANVAS_PADDING.right,
     height: Math.ceil(Math.max(fittingHeight, MIN_FORMULA_HEIGHT)),
   };
@@ -46,5 +47,5 @@ export function useCanvasLayout(
   const control = useViewport(frame, settledZoom, setPinchedZoom);
   const zoomedFontSize = fontSize * settledZoom;
   const sized = useMemo(() => ({ layout, fontSize: zoomedFontSize }), [layout, zoomedFontSize]);
-  return { sized, frame, canvasHeight: area.height + paddingHeight, control };
+  return { sized, frame, canvasHeight: CANVAS_OVERLAP + area.height + paddingHeight, control };
 }

@@ -43,7 +43,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('CurrentLine', () => {
   it('selects a tapped part with a haptic signal', () => {
     const app = renderLine(['x']);
-    const center = { x: METRICS.canvas.indent + 10, y: 26 };
+    const center = { x: METRICS.canvas.indent + 10, y: 46 };
     act(() =>
       fireGestureHandler(getByGestureTestId('formula-tap'), [{ state: State.END, ...center }]),
     );
