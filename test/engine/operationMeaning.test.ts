@@ -110,10 +110,21 @@ describe('a power with an odd root', () => {
     ['solve', 'x**(1/3) = 2', 'x = 8', 'Solve for x'],
     ['evaluate', 'Integral(x**(2/3), (x, 0, 1))', '3/5', 'Evaluate'],
     ['expand', '(x**(1/3) + 1)**2', 'x**(2/3) + 2*x**(1/3) + 1', 'Expand'],
+    ['combinePowers', 'x**(1/3)*x**(1/5)', 'x**(8/15)', 'Combine powers'],
     ['differentiate', 'x**(4/3)', '4*x**(1/3)/3', 'Differentiate with respect to x'],
   ])('%s on %s names no reading, since both agree', async (id, source, expected, label) => {
     const outcome = await runCase(engine, id, source);
     expect([describeOutcome(outcome), getLabel(outcome)]).toEqual([expected, label]);
+  });
+
+  it('writes a real root as a power again', async () => {
+    const outcome = await runCase(engine, 'simplify', 'x**(5/3)/x**(1/3)');
+    expect(describeOutcome(outcome)).toBe('x**(4/3) if x != 0');
+  });
+
+  it('names the reading that gives a result for a symbolic limit', async () => {
+    const outcome = await runCase(engine, 'evaluate', 'Integral(x**(1/3), (x, 0, a))');
+    expect(getLabel(outcome)).toMatch(/^Evaluate, with (principal|real) roots$/);
   });
 
   it('takes the real root of a substituted negative value', async () => {

@@ -78,6 +78,7 @@ describe('a numeric value', () => {
     ['pi', '3', 'Approx("3.14159265358979", 3)'],
     ['Approx("3.14159265358979", 6)', '10', 'Approx("3.14159265358979", 10)'],
     ['Approx("3.14159265358979", 6)', '30', 'Approx("3.14159265358979", 15)'],
+    ['123456', '2', 'Approx("123456", 2)'],
     ['2.71828', '2', 'Approx("2.71828", 2)'],
   ])(
     'of %s shows the %s digits that were chosen, if they are known',
@@ -116,6 +117,14 @@ describe('a result keeps the typed notation', () => {
   ])('%s on %s gives %s', async (id, source, expected) => {
     expect(await getResult(id, source)).toBe(expected);
   });
+});
+
+it('drops only the conditions that a substitution changes', async () => {
+  const outcome = await runCase(engine, 'substitute', 'x = a + pi*n', {
+    parameters: { original: 'n', replacement: '1' },
+    conditions: ['a > 0', 'n > 0'],
+  });
+  expect(outcome).toMatchObject({ draft: { removedConditions: ['n > 0'] } });
 });
 
 describe('a nested statement', () => {

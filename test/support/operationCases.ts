@@ -1,4 +1,5 @@
 import type { Assumption } from '../../src/lib/derivation/model';
+import { findIntegerName } from '../../src/lib/document/conditions';
 import { parseSource } from '../../src/lib/expression/parseSource';
 import { printSource } from '../../src/lib/expression/printSource';
 import type { OperationTarget } from '../../src/lib/operations/operation';
@@ -46,11 +47,13 @@ export function runCase(
   return runOperation(engine, { operationId, target, parameters, evaluate });
 }
 
-/** `x + 1 if x != 1`, `unchanged`, or `refused: <message>`. An approximation is given in full. */
+/** `x + 1 if x != 1`, `unchanged`, or `refused: <message>`. An approximation is given in full, and
+ * the condition that a periodic answer's parameter is an integer is left out. */
 export function describeOutcome(outcome: OperationOutcome): string {
   if (outcome.status === 'unchanged') return 'unchanged';
   if (outcome.status === 'failed') return `${outcome.reason}: ${outcome.message}`;
   const { expression, addedConditions = [] } = outcome.draft;
-  const suffix = addedConditions.length > 0 ? ` if ${addedConditions.join(' and ')}` : '';
+  const relations = addedConditions.filter((source) => findIntegerName(source) === null);
+  const suffix = relations.length > 0 ? ` if ${relations.join(' and ')}` : '';
   return printSource(expression).replace(/Approx\("([^"]+)", \d+\)/g, '$1') + suffix;
 }

@@ -1,23 +1,29 @@
-import { useMemo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import Eye from 'lucide-react-native/icons/eye';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { listSuggestionCandidates, rankSuggestions } from '../../lib/operations/suggestions';
 import { speakExpression } from '../../lib/speech/speakExpression';
 import { createPreviewedTask } from '../../services/algebra/algebraTask';
-import { useStores } from '../app/AppContext';
-import { BoxedFormula } from '../formula/BoxedFormula';
+import { useEditorStore, useStores } from '../app/AppContext';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { radii, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
+import { ResultPreview } from './ResultPreview';
 import { usePreviewOutcomes } from './usePreviews';
 
-const RESULT_BOX = { width: 220, height: 36, fontSize: 18 };
+const RESULT_HEIGHTS = { height: 36, maxHeight: 56 };
+const MAX_RESULT_WIDTH = 360;
 
 /** The best few results for the selection, each one tap away. */
 export function SuggestionRow({ target }: { target: OperationTarget }): ReactElement | null {
   const { algebra } = useStores();
   const outcomes = usePreviewOutcomes(target);
+  const isPractice = useEditorStore(({ document }) => document.isPractice);
+  const [revealedTarget, setRevealedTarget] = useState<OperationTarget | null>(null);
+  const maxWidth = Math.min(MAX_RESULT_WIDTH, useWindowDimensions().width - 4 * spacing.lg);
   const hasOutcomes = Object.keys(outcomes).length > 0;
   const candidates = useMemo(
     () => (hasOutcomes ? listSuggestionCandidates(target) : []),
@@ -31,6 +37,20 @@ export function SuggestionRow({ target }: { target: OperationTarget }): ReactEle
     }),
   );
   if (suggestions.length === 0) return null;
+  // Even a label, such as "Add 9 to both sides", would give the next step away.
+  if (isPractice && revealedTarget !== target) {
+    return (
+      <View style={[styles.row, styles.revealRow]}>
+        <Button
+          label="Show suggestions"
+          variant="plain"
+          icon={Eye}
+          isCompact
+          onPress={() => setRevealedTarget(target)}
+        />
+      </View>
+    );
+  }
 
   return (
     <ScrollView
@@ -46,12 +66,16 @@ export function SuggestionRow({ target }: { target: OperationTarget }): ReactEle
           aria-label={`${outcome.draft.label}: ${speakExpression(outcome.replacement)}`}
           onPress={() => algebra.getState().runTask(createPreviewedTask(call, target, outcome))}
         >
-          <Card style={styles.card}>
+          <Card style={[styles.card, { maxWidth: maxWidth + spacing.xxl }]}>
             <Text variant="caption" color="textMuted" numberOfLines={1}>
               {outcome.draft.label}
             </Text>
             <View style={styles.result}>
-              <BoxedFormula expression={outcome.replacement} {...RESULT_BOX} />
+              <ResultPreview
+                expression={outcome.replacement}
+                maxWidth={maxWidth}
+                {...RESULT_HEIGHTS}
+              />
             </View>
           </Card>
         </Touchable>
@@ -62,11 +86,12 @@ export function SuggestionRow({ target }: { target: OperationTarget }): ReactEle
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  revealRow: { alignItems: 'flex-start' },
   card: {
-    maxWidth: RESULT_BOX.width + spacing.xxl,
+    flexGrow: 1,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs + spacing.xxs,
     borderRadius: radii.field,
   },
-  result: { minHeight: RESULT_BOX.height, justifyContent: 'center', marginVertical: spacing.xxs },
+  result: { marginVertical: spacing.xxs },
 });

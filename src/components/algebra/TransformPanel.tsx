@@ -1,9 +1,11 @@
-import { useMemo, type ReactElement } from 'react';
+import Eye from 'lucide-react-native/icons/eye';
+import { useMemo, useState, type ReactElement } from 'react';
 import { listTransforms } from '../../lib/operations/catalog';
 import type { OperationDefinition } from '../../lib/operations/operation';
 import { isPreviewedTransform } from '../../lib/operations/previewCalls';
 import { createPreviewedTask } from '../../services/algebra/algebraTask';
 import { groupByOutcome } from '../../services/algebra/groupByOutcome';
+import { useEditorStore } from '../app/AppContext';
 import { SheetPanel } from '../ui/SheetPanel';
 import { CommandGrid } from './CommandGrid';
 import {
@@ -21,6 +23,8 @@ export function TransformPanel(props: OperationMenuProps): ReactElement {
   const { target, onRun, onClose } = props;
   const outcomes = usePreviewOutcomes(target);
   const openingOutcomes = useOpeningOutcomes(outcomes);
+  const isPractice = useEditorStore(({ document }) => document.isPractice);
+  const [showsResults, setShowsResults] = useState(!isPractice);
   const transforms = useMemo(() => listTransforms(target), [target]);
 
   const previewed = transforms.filter(isPreviewedTransform);
@@ -36,8 +40,19 @@ export function TransformPanel(props: OperationMenuProps): ReactElement {
     onRun(createPreviewedTask({ label, operationId: id, parameters: {} }, target, outcomes[id]));
   }
 
+  const panelProps = { title: 'Transform', subtitle: describeTarget(target), onClose };
+  if (!showsResults) {
+    const reveal = { label: 'Show results', icon: Eye, onPress: () => setShowsResults(true) };
+    return (
+      <SheetPanel {...panelProps} height="tall">
+        <CommandGrid commands={[...listFeaturedCommands(props), reveal]} />
+        <CommandGrid title="Rewrite" commands={createOperationCommands(previewed, props)} />
+        <CommandGrid title="More" commands={createOperationCommands(parameterized, props)} />
+      </SheetPanel>
+    );
+  }
   return (
-    <SheetPanel title="Transform" subtitle={describeTarget(target)} height="tall" onClose={onClose}>
+    <SheetPanel {...panelProps} height="tall">
       <CommandGrid commands={listFeaturedCommands(props)} />
       {distinct.map((operation) => (
         <PreviewRow

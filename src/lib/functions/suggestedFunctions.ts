@@ -1,3 +1,4 @@
+import { expandNotation } from '../expression/notation';
 import { hasNode } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
@@ -25,7 +26,7 @@ function classifyOperand(target: OperationTarget): keyof typeof SUGGESTED_NAMES 
   const valueType = getValueType(operand, target.symbols);
   if (valueType === 'matrix' || valueType === 'array') return valueType;
   if (isRelational(operand)) {
-    if (hasCallOf(operand, ['Derivative', 'diff'])) return 'differentialEquation';
+    if (hasCallOf(expandNotation(operand), ['Derivative', 'diff'])) return 'differentialEquation';
     return operand.kind === 'system' ? 'system' : 'relation';
   }
   if (operand.kind === 'list' || operand.kind === 'tuple') return 'list';

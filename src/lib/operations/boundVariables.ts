@@ -2,6 +2,7 @@ import type { SymbolDefinition } from '../derivation/model';
 import { listBinderVariables } from '../expression/binders';
 import type { Expression } from '../expression/expression';
 import { getChildren, getNode, splitPath, type Path } from '../expression/path';
+import { getKnownSign } from './knownSign';
 import { createComparison, getLiteralValue, isCallOf } from './nodes';
 
 /** The variable of a sum, product or definite integral. */
@@ -15,11 +16,15 @@ const INDEXED_CALL_NAMES = ['Sum', 'summation', 'Product', 'product'];
 
 function listBounds(variable: Expression, lower: Expression, upper: Expression): Expression[] {
   const lowerValue = getLiteralValue(lower);
-  const upperValue =
-    upper.kind === 'constant' && upper.name === 'oo' ? Infinity : getLiteralValue(upper);
-  if (lowerValue === null || upperValue === null || lowerValue > upperValue) return [];
-  const upperBounds = upperValue === Infinity ? [] : [createComparison(variable, '<=', upper)];
-  return [createComparison(variable, '>=', lower), ...upperBounds];
+  if (lowerValue === null) return [];
+  const lowerBound = createComparison(variable, '>=', lower);
+  if (upper.kind === 'constant' && upper.name === 'oo') return [lowerBound];
+  const upperValue = getLiteralValue(upper);
+  const isAscending =
+    upperValue === null
+      ? lowerValue <= 0 && getKnownSign(upper, []) === 'positive'
+      : lowerValue <= upperValue;
+  return isAscending ? [lowerBound, createComparison(variable, '<=', upper)] : [];
 }
 
 function listOwnRangeVariables(node: Expression, childIndex: number): RangeVariable[] {

@@ -15,8 +15,8 @@ export interface StepDescription {
   readonly requiredConditions?: readonly Expression[];
   /** The refusal for when `requiredConditions` cannot hold. */
   readonly contradictionMessage?: string;
-  /** True if `requiredConditions` replace the previous step's conditions. */
-  readonly resetsConditions?: boolean;
+  /** Canonical source of the inherited conditions that `requiredConditions` replace. */
+  readonly removedConditions?: readonly string[];
   readonly isUnevaluated?: boolean;
   readonly note?: string;
   readonly addedSymbols?: readonly SymbolDefinition[];

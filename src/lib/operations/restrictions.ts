@@ -56,9 +56,17 @@ function listCallRestrictions({ name, children }: CallNode): Expression[] {
   }
 }
 
+/** `cbrt(x)**2` is zero exactly where `x` is. */
+function removeRoot(denominator: Expression): Expression {
+  const node = removeGroups(denominator);
+  const root = node.kind === 'power' ? node.children[0] : node;
+  const [radicand = node] = getChildren(root);
+  return isCallOf(root, ['cbrt', 'root']) ? removeGroups(radicand) : node;
+}
+
 /** What the outermost operation of `node` requires of its operands. */
 export function listOwnRestrictions(node: Expression): Expression[] {
-  if (node.kind === 'quotient') return [createComparison(removeGroups(node.children[1]), '!=')];
+  if (node.kind === 'quotient') return [createComparison(removeRoot(node.children[1]), '!=')];
   if (node.kind === 'power') return listPowerRestrictions(node);
   return node.kind === 'call' ? listCallRestrictions(node) : [];
 }

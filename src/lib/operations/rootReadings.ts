@@ -5,9 +5,18 @@
 import type { SymbolDefinition } from '../derivation/model';
 import { createCall, createNumber, createPower, createQuotient } from '../expression/builders';
 import type { Expression } from '../expression/expression';
-import { getNode, hasNode, listPaths, mapChildren, type Path } from '../expression/path';
+import {
+  getChildPath,
+  getNode,
+  hasNode,
+  listPaths,
+  mapChildren,
+  type Path,
+} from '../expression/path';
+import { listFreeSymbols } from '../expression/symbols';
 import { getKnownSign } from './knownSign';
 import { getLiteralValue, ONE, removeGroups } from './nodes';
+import { isReordering } from './reordering';
 import { isNoncommutative } from './valueType';
 
 export type RootReading = 'real' | 'principal';
@@ -92,4 +101,35 @@ export function writeRealRoots(root: Expression, symbols: readonly SymbolDefinit
 
 export function labelRootReading(label: string, reading: RootReading): string {
   return `${label}, with ${reading} roots`;
+}
+
+function readRealPower(node: Expression): { base: Expression; fraction: OddFraction } | null {
+  const [root, exponent] = node.kind === 'power' ? node.children : [node, ONE];
+  if (root.kind !== 'call' || (root.name !== 'cbrt' && root.name !== 'root')) return null;
+  const [base, degree = createNumber(3)] = root.children;
+  const fraction = findOddFraction(createQuotient(exponent, degree));
+  return base && fraction && fraction.numerator > 0 ? { base, fraction } : null;
+}
+
+/** Writes the real roots of `result` as powers again, for the bases that `operand` has in powers. */
+export function restorePowers(
+  result: Expression,
+  operand: Expression,
+  symbols: readonly SymbolDefinition[],
+): Expression {
+  const bases = listAmbiguousPowerPaths(operand, symbols)
+    .map((path) => removeGroups(getNode(operand, getChildPath(path, 0))))
+    .filter((base) => listFreeSymbols(base).length > 0);
+  function visitNode(node: Expression): Expression {
+    const power = readRealPower(node);
+    if (!power || !bases.some((base) => isReordering(base, power.base))) {
+      return mapChildren(node, visitNode);
+    }
+    const { numerator, denominator } = power.fraction;
+    return createPower(
+      power.base,
+      createQuotient(createNumber(numerator), createNumber(denominator)),
+    );
+  }
+  return visitNode(result);
 }

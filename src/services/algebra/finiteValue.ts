@@ -1,5 +1,6 @@
 import { listBinderNames } from '../../lib/expression/binders';
 import type { Expression } from '../../lib/expression/expression';
+import { expandNotation } from '../../lib/expression/notation';
 import { parseSource } from '../../lib/expression/parseSource';
 import { getChildren, hasNode } from '../../lib/expression/path';
 import { listPlusMinusBranches } from '../../lib/expression/plusMinus';
@@ -24,13 +25,18 @@ function hasInfinity(node: Expression): boolean {
   return listBinderNames(node).length === 0 && getChildren(node).some(hasInfinity);
 }
 
+function isNumber(value: Expression): boolean {
+  const hasFunction = hasNode(expandNotation(value), ({ kind }) => kind === 'undefinedCall');
+  return !hasFunction && listFreeSymbols(value).length === 0;
+}
+
 /** Rejects if `value`, the parameter of a step on both sides, is infinite or undefined. */
 export async function checkFiniteValue(client: AlgebraClient, value: Expression): Promise<void> {
   if (isEvidentlyFinite(client, value)) return;
   const error = new OperationError('This step needs a finite value, and ∞ is not one', 'value');
   if (value.kind === 'constant' && hasInfinity(value)) throw error;
   const { results } = await client.request('applyTransform', {
-    transform: listFreeSymbols(value).length === 0 ? 'numericValue' : 'combineTerms',
+    transform: isNumber(value) ? 'numericValue' : 'combineTerms',
     operands: listPlusMinusBranches(value).map((branch) => printPython(branch)),
     parameters: {},
   });

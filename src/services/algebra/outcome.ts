@@ -1,3 +1,4 @@
+import { createIntegerCondition } from '../../lib/document/conditions';
 import { replaceSelection, type Replacement } from '../../lib/edits/selection';
 import { areExpressionsEqual } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
@@ -40,6 +41,9 @@ export interface StepResult extends StepDescription {
   readonly replacement: Expression;
   /** True if restrictions that the step removes or adds become conditions. */
   readonly tracksDomain?: boolean;
+  /** The integer parameters that a periodic answer introduces. */
+  readonly integerNames?: readonly string[];
+  readonly remark?: string;
   readonly followUp?: OperationCall;
 }
 
@@ -89,10 +93,14 @@ export async function createOutcome(
       expression,
       label: result.label,
       operation: { name: operationName, claimsEquivalence: result.claimsEquivalence },
-      addedConditions: conditions.map((condition) =>
-        printSource(restoreDerivativeNotation(condition, [target.root, expression])),
-      ),
-      resetsConditions: result.resetsConditions,
+      addedConditions: [
+        ...conditions.map((condition) =>
+          printSource(restoreDerivativeNotation(condition, [target.root, expression])),
+        ),
+        ...(result.integerNames ?? []).map(createIntegerCondition),
+      ],
+      removedConditions: result.removedConditions,
+      remark: result.remark,
       addedSymbols: result.addedSymbols,
       unevaluated: result.isUnevaluated,
     },

@@ -12,6 +12,7 @@ import { isReordering } from '../../lib/operations/reordering';
 import {
   labelRootReading,
   listAmbiguousPowerPaths,
+  restorePowers,
   writeRealRoots,
   type RootReading,
 } from '../../lib/operations/rootReadings';
@@ -123,8 +124,14 @@ export async function runRootReadings(
   if (plan.kind === 'written' || plan.kind === 'signDependent') {
     return runPlan(client, target, plan, call);
   }
+  const realPlan = {
+    ...plan,
+    usesRealRoots: true,
+    formatResult: (result: Expression) =>
+      restorePowers(plan.formatResult?.(result) ?? result, target.root, client.symbols),
+  };
   const runReading = (reading: RootReading): Promise<OperationOutcome> =>
-    runPlan(client, target, { ...plan, usesRealRoots: reading === 'real' }, call);
+    runPlan(client, target, reading === 'real' ? realPlan : plan, call);
 
   const chosenReading = call.parameters[READING_PARAMETER];
   if (chosenReading === 'real' || chosenReading === 'principal') {
@@ -137,5 +144,10 @@ export async function runRootReadings(
   if (isAborted) return announceReading(real, 'real', call);
   const principal = await runReading('principal');
   if (haveSameResult(target, [real, principal])) return principal;
-  return announceReading(real, 'real', call);
+  if (real.status === 'changed' || principal.status !== 'changed') {
+    return announceReading(real, 'real', call);
+  }
+  // SymPy knows fewer rules for real roots. A rewrite that needs no condition holds for them too.
+  const holdsForBoth = real.status === 'unchanged' && !principal.draft.addedConditions?.length;
+  return holdsForBoth ? principal : announceReading(principal, 'principal', call);
 }

@@ -1,4 +1,3 @@
-import type { SymbolDefinition } from '../../lib/derivation/model';
 import { formatLabelText } from '../../lib/edits/labelText';
 import { createConstant, createSymbol, createTuple } from '../../lib/expression/builders';
 import type { Expression } from '../../lib/expression/expression';
@@ -18,21 +17,16 @@ import { writeRealRoots } from '../../lib/operations/rootReadings';
 import { listAlternatives, listRelations } from '../../lib/operations/statements';
 import { substituteExpression } from '../../lib/operations/substitution';
 import { createUnusedName } from '../../lib/operations/variables';
+import { listScalarProperties } from '../../lib/symbols/assumptions';
 import type { AlgebraClient } from './algebraClient';
 import type { StepResult } from './outcome';
 import { parseConditions } from './stepConditions';
 
-function createIntegerDefinition(name: string): SymbolDefinition {
-  return { name, kind: 'scalar', assumptions: ['integer', 'commutative'], rows: null, cols: null };
-}
-
 /** One name for each unknown. A name that is declared as a plain integer may be used again. */
 function listIntegerNames({ root, symbols }: OperationTarget, count: number): string[] {
-  const isPlainInteger = ({ name, assumptions }: SymbolDefinition): boolean =>
-    assumptions.join() === createIntegerDefinition(name).assumptions.join();
   const usedNames = [
     ...listSymbolNames(root),
-    ...symbols.filter((symbol) => !isPlainInteger(symbol)).map(({ name }) => name),
+    ...symbols.filter(({ assumptions }) => listScalarProperties(assumptions).join() !== 'integer').map(({ name }) => name),
   ];
   const names: string[] = [];
   while (names.length < count)
@@ -99,7 +93,10 @@ export async function runSolve(
     : plan.statement;
   const note = isolatedTerm
     ? result.note?.replaceAll(unknown, formatLabelText(isolatedTerm))
-    : result.note;
+    : (result.note ?? undefined);
+  // The note of a restricted problem names the values that were left out, and stays with the line.
+  const isRestricted = target.conditions.length > 0 || listRestrictions(statement).length > 0;
+  const isRemark = isRestricted && result.integerNames.length === 0;
   const complexCall: OperationCall = {
     ...call,
     label: 'Show complex solutions',
@@ -112,8 +109,9 @@ export async function runSolve(
       target,
     ),
     requiredConditions: result.conditions.map(readSource),
-    addedSymbols: result.integerNames.map(createIntegerDefinition),
-    note: note ?? plan.note,
+    integerNames: result.integerNames,
+    remark: isRemark ? note : undefined,
+    note: isRemark && !result.hasComplexSolutions ? plan.note : (note ?? plan.note),
     followUp: result.hasComplexSolutions ? complexCall : undefined,
   };
 }

@@ -84,7 +84,9 @@ export async function findStepConditions(
   const rangeVariables = listRangeVariablesAt(target.root, result.selection.path);
   const isOnRangeVariable = (condition: Expression): boolean =>
     rangeVariables.some(({ definition }) => listFreeSymbols(condition).includes(definition.name));
-  const inherited = result.resetsConditions ? [] : parseConditions(target);
+  const inherited = target.conditions
+    .filter((source) => !result.removedConditions?.includes(source))
+    .map((source) => parseSource(source));
   const facts = [
     ...inherited.filter((condition) => !isOnRangeVariable(condition)),
     ...rangeVariables.flatMap(({ bounds }) => bounds),

@@ -1,11 +1,13 @@
-import { createSumOfTerms, getSignedTerms } from '../../edits/operands';
+import { createSumOfTerms, getSignedTerms, isSingleTermSum } from '../../edits/operands';
 import {
+  createApproximation,
   createConstant,
   createNumber,
   createProduct,
   createQuotient,
 } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
+import { mapChildren } from '../../expression/path';
 import { addDegreeSigns, isAngle } from '../angles';
 import {
   DEFAULT_DIGIT_COUNT,
@@ -66,6 +68,13 @@ function planNumericValue(
   };
 }
 
+/** Numeric value leaves a whole number exact, but 123456 to two significant digits is 1.2 × 10⁵. */
+function roundInteger(side: Expression, digitCount: number): Expression {
+  if (isSingleTermSum(side)) return mapChildren(side, (term) => roundInteger(term, digitCount));
+  const isLong = side.kind === 'number' && side.text.replace(/0+$/, '').length > digitCount;
+  return isLong && /^\d+$/.test(side.text) ? createApproximation(side.text, digitCount) : side;
+}
+
 const numericValue: OperationDefinition = {
   id: 'numericValue',
   label: 'Numeric value',
@@ -85,7 +94,12 @@ const significantDigits: OperationDefinition = {
   createPlan({ target, values }) {
     const digitCount = getLiteralValue(values.getInteger('digits', 1, MAX_DIGIT_COUNT)) ?? 1;
     const label = `Numeric value to ${digitCount} significant ${digitCount === 1 ? 'digit' : 'digits'}`;
-    return planNumericValue(target, label, digitCount);
+    const plan = planNumericValue(target, label, digitCount);
+    return {
+      ...plan,
+      formatResult: (result) =>
+        mapSides(plan.formatResult?.(result) ?? result, (side) => roundInteger(side, digitCount)),
+    };
   },
 };
 

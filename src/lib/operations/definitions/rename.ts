@@ -6,6 +6,7 @@ import { parseSource } from '../../expression/parseSource';
 import { listNodes, mapChildren } from '../../expression/path';
 import { getOperand, type OperationDefinition } from '../operation';
 import { OperationError } from '../operationError';
+import { rewriteConditions } from '../rewrittenConditions';
 import { listLikelyVariables } from '../variables';
 
 /** The names of the symbols, bound or free, and of the undefined functions. */
@@ -74,8 +75,7 @@ export const renameOperation: OperationDefinition = {
       selection: { path: '' },
       claimsEquivalence: false,
       replacement: renameInTree(target.root, oldName, newName),
-      requiredConditions: conditions.map((condition) => renameInTree(condition, oldName, newName)),
-      resetsConditions: true,
+      ...rewriteConditions(target, (node) => renameInTree(node, oldName, newName)),
       addedSymbols: renamedDefinition && [renamedDefinition],
     };
   },

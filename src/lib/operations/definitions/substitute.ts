@@ -14,6 +14,7 @@ import {
 import { OperationError } from '../operationError';
 import type { ParameterDefinition, ParameterValues } from '../parameters';
 import type { SideTask, StepDescription } from '../plan';
+import { rewriteConditions } from '../rewrittenConditions';
 import { refuseCapture, substituteExpressions, type Substitution } from '../substitution';
 import { listLikelyVariables } from '../variables';
 import { followWrittenOrder } from '../writtenOrder';
@@ -141,14 +142,15 @@ export const substituteOperation: OperationDefinition = {
 
     const replaceIn = (node: Expression): Expression => substituteExpressions(node, substitutions);
     const written = replaceIn(operand);
+    const { requiredConditions, removedConditions } = rewriteConditions(target, replaceIn);
     const conditions = target.conditions.map((source) => parseSource(source));
     const description: StepDescription = {
       label: formatLabel(substitutions),
       selection,
       claimsEquivalence: false,
-      requiredConditions: conditions.map(replaceIn),
+      requiredConditions,
       contradictionMessage: `That value breaks the condition ${conditions.map(formatLabelText).join(', ')}`,
-      resetsConditions: selection.path === '' && !selection.range,
+      removedConditions: operand === target.root ? removedConditions : [],
     };
     if (!isComputed) return { ...description, kind: 'written', replacement: written };
 
