@@ -11,8 +11,15 @@ function renderPracticeRow(): void {
   app.stores.editor.getState().dispatch({ type: 'setPractice', isPractice: true });
   renderWithServices(<SuggestionRow target={target} />, app);
   const draft = createDraft('(x - 1)*(x + 1)', { label: 'Factor' });
-  const factor = { status: 'changed', draft, replacement: draft.expression, selection: null } as const;
-  act(() => app.stores.previews.setState({ subject: { target, evaluate: true }, outcomes: { factor } }));
+  const factor = {
+    status: 'changed',
+    draft,
+    replacement: draft.expression,
+    selection: null,
+  } as const;
+  act(() =>
+    app.stores.previews.setState({ subject: { target, evaluate: true }, outcomes: { factor } }),
+  );
 }
 
 describe('SuggestionRow in Practice', () => {

@@ -26,7 +26,9 @@ import { parseConditions } from './stepConditions';
 function listIntegerNames({ root, symbols }: OperationTarget, count: number): string[] {
   const usedNames = [
     ...listSymbolNames(root),
-    ...symbols.filter(({ assumptions }) => listScalarProperties(assumptions).join() !== 'integer').map(({ name }) => name),
+    ...symbols
+      .filter(({ assumptions }) => listScalarProperties(assumptions).join() !== 'integer')
+      .map(({ name }) => name),
   ];
   const names: string[] = [];
   while (names.length < count)
