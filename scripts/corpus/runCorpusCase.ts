@@ -42,7 +42,13 @@ function readText(text: string, corpusCase: CorpusCase): ParsedInput {
 
 function createTarget(corpusCase: CorpusCase & { input: string }): OperationTarget {
   const root = readText(corpusCase.input, corpusCase).expression;
-  return { root, selection: null, symbols: listSymbols(corpusCase), conditions: [], angleUnit: corpusCase.angleUnit };
+  return {
+    root,
+    selection: null,
+    symbols: listSymbols(corpusCase),
+    conditions: [],
+    angleUnit: corpusCase.angleUnit,
+  };
 }
 
 /** Types each line into a blank session with Next line, as a user would. */

@@ -25,7 +25,10 @@ export interface Services {
   readonly createId: () => string;
 }
 
-export function createDeviceServices(engine: MathEngine, diskReserve: DiskReserve = createDiskReserve()): Services {
+export function createDeviceServices(
+  engine: MathEngine,
+  diskReserve: DiskReserve = createDiskReserve(),
+): Services {
   return {
     engine,
     storage: createSqliteStorage(() => openDatabaseAsync(DATABASE_NAME), diskReserve),

@@ -1,4 +1,9 @@
-import { chooseOperation, enterSource, getButton, startSession } from '../../../test/e2e/support/app';
+import {
+  chooseOperation,
+  enterSource,
+  getButton,
+  startSession,
+} from '../../../test/e2e/support/app';
 import { openRecord } from '../../../test/e2e/support/seeding';
 import { createHomeworkRecord } from '../records';
 import { test } from '../sceneTest';

@@ -84,6 +84,32 @@ function ConditionsDialog(): ReactElement {
   );
 }
 
+function NumberedListDialog(): ReactElement {
+  const dispatch = useDispatch();
+  const count = useEditorStore(({ question }) =>
+    question?.kind === 'numberedList' ? question.texts.length : null,
+  );
+  const problems = formatCount(useLastDefined(count) ?? 0, 'problem');
+
+  function keepTogether(): void {
+    dispatch({ type: 'cancelQuestion' });
+    dispatch({ type: 'submitTyping' });
+  }
+
+  return (
+    <Dialog
+      isVisible={count !== null}
+      title="This is a numbered list"
+      message="Each item can be a problem of its own, at the end of the page."
+      actions={[
+        { label: `Make ${problems}`, onPress: () => dispatch({ type: 'answerNumberedList' }) },
+        { label: 'Keep them together', variant: 'secondary', onPress: keepTogether },
+      ]}
+      onClose={() => dispatch({ type: 'cancelQuestion' })}
+    />
+  );
+}
+
 /** Asks the editor store's question, if it has one. */
 export function QuestionDialogs(): ReactElement {
   return (
@@ -91,6 +117,7 @@ export function QuestionDialogs(): ReactElement {
       <EarlierLineDialog />
       <StepLimitDialog />
       <ConditionsDialog />
+      <NumberedListDialog />
     </>
   );
 }

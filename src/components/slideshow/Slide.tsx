@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import type { Line } from '../../lib/page/line';
 import { getLineDiff } from '../../lib/page/lineDiff';
-import { getStepLabel } from '../../lib/page/lineText';
+import { getVisibleLabel } from '../../lib/page/lineText';
 import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
 import { MathText } from '../formula/MathText';
 import { StepConditions } from '../history/StepConditions';
@@ -39,6 +39,7 @@ export const Slide = memo(function Slide({
     [width, formulaHeight, maxFontSize],
   );
   const { step, above } = line;
+  const label = getVisibleLabel(line);
   const diff = getLineDiff(line);
   const expression = getStepExpression(step);
   const previousExpression = above && getStepExpression(above.step);
@@ -61,14 +62,16 @@ export const Slide = memo(function Slide({
           )}
         </View>
       )}
-      <View style={[styles.label, { backgroundColor: colors.surfaceMuted }]}>
-        {above && (
-          <View>
-            <ArrowDown size={fontSize} color={colors.text} />
-          </View>
-        )}
-        <MathText text={getStepLabel(step)} variant={textVariant} />
-      </View>
+      {label !== null && (
+        <View style={[styles.label, { backgroundColor: colors.surfaceMuted }]}>
+          {above && (
+            <View>
+              <ArrowDown size={fontSize} color={colors.text} />
+            </View>
+          )}
+          <MathText text={label} variant={textVariant} />
+        </View>
+      )}
       {step.note !== null && <MathText text={step.note} style={styles.text} />}
       <View
         onLayout={({ nativeEvent }) => setFormulaHeight(nativeEvent.layout.height)}
@@ -88,7 +91,9 @@ export const Slide = memo(function Slide({
         )}
       </View>
       <StepConditions conditions={line.conditions} fontSize={fontSize} style={styles.conditions} />
-      {step.remark !== null && <MathText text={step.remark} color="textMuted" style={styles.text} />}
+      {step.remark !== null && (
+        <MathText text={step.remark} color="textMuted" style={styles.text} />
+      )}
     </View>
   );
 });

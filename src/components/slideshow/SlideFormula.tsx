@@ -1,6 +1,11 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { getDiffHighlights } from '../../lib/derivation/diffMarks';
 import type { Expression } from '../../lib/expression/expression';
 import { fitFormulaInBox, type BoxFitOptions } from '../../lib/typeset/fitFormulaInBox';
@@ -57,7 +62,8 @@ export function SlideFormula({
       />
     );
   }
-  if (tone === 'removed') return <FormulaSvg {...fitted} color="textMuted" highlights={highlights} />;
+  if (tone === 'removed')
+    return <FormulaSvg {...fitted} color="textMuted" highlights={highlights} />;
   return (
     <View>
       <FormulaSvg {...fitted} />

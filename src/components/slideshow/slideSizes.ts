@@ -12,7 +12,11 @@ interface SlideSizes {
 const MIN_HEIGHT_FOR_TWO_FORMULAS = 280;
 const MIN_SIDE_FOR_LARGE_TEXT = 500;
 
-export function createFormulaBox(width: number, height: number, maxFontSize: number): BoxFitOptions {
+export function createFormulaBox(
+  width: number,
+  height: number,
+  maxFontSize: number,
+): BoxFitOptions {
   return { width, height, maxFontSize, minFontSize: maxFontSize / 2 };
 }
 
@@ -22,7 +26,9 @@ export function getSlideSizes(width: number, height: number): SlideSizes {
   const maxFontSize = Math.min(width / 7, height / (showsPrevious ? 5 : 3));
   return {
     maxFontSize,
-    previousFormulaBox: showsPrevious ? createFormulaBox(width, height / 5, 0.55 * maxFontSize) : null,
+    previousFormulaBox: showsPrevious
+      ? createFormulaBox(width, height / 5, 0.55 * maxFontSize)
+      : null,
     textVariant: Math.min(width, height) >= MIN_SIDE_FOR_LARGE_TEXT ? 'title' : 'heading',
     gap: height / 30,
   };

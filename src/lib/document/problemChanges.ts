@@ -1,16 +1,23 @@
 import type { Heading, Snapshot, Step } from './document';
 import { getProblemAt, listProblems, UNTITLED_PROBLEM, type Problem } from './problems';
-import { getStep, updateStepFields } from './step';
-import { insertSteps, removeSteps, updateStep } from './stepChanges';
+import { getStep, isEmptyStep, updateStepFields } from './step';
+import { insertSteps, removeSteps, rewriteStep, updateStep } from './stepChanges';
 
-/** Adds a problem at the end of the page, and makes its last step current. */
-export function appendProblem(
-  { document }: Snapshot,
-  [first, ...rest]: readonly [Step, ...Step[]],
-  title: string | null,
-): Snapshot {
-  const firstStep = updateStepFields(first, { heading: { kind: 'problem', title } });
-  return insertSteps({ document, currentIndex: document.steps.length - 1 }, [firstStep, ...rest]);
+/**
+ * Adds a problem with `step` at the end of the page, and makes that step current. A last problem
+ * that is still blank is used instead, so that asking twice adds no second one.
+ */
+export function addProblem({ document }: Snapshot, step: Step, title: string | null): Snapshot {
+  const currentIndex = document.steps.length - 1;
+  const end = { document, currentIndex };
+  const last = getProblemAt(document, currentIndex);
+  const isBlank = currentIndex === 0 || isEmptyStep(getStep(document, last.startIndex));
+  if (!isBlank || last.kind !== 'problem' || last.startIndex !== currentIndex) {
+    return insertSteps(end, [updateStepFields(step, { heading: { kind: 'problem', title } })]);
+  }
+  const titled = setProblemTitle(end, currentIndex, title ?? last.title);
+  if (isEmptyStep(step)) return titled;
+  return currentIndex === 0 ? insertSteps(titled, [step]) : rewriteStep(titled, currentIndex, step);
 }
 
 export function setProblemTitle(snapshot: Snapshot, index: number, title: string | null): Snapshot {

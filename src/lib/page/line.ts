@@ -16,6 +16,9 @@ export interface ComparisonRequest {
 /** The results so far, by `ComparisonRequest.key`. */
 export type Comparisons = ReadonlyMap<string, LineComparison>;
 
+/** Stands in for a result that did not come in time. It is replaced if one does, and never stored. */
+export const TIMED_OUT: LineComparison = { status: 'undecided' };
+
 export type VerdictStatus =
   'checked' | 'implied' | 'differs' | 'followsMistake' | 'changed' | 'undecided' | 'none';
 

@@ -1,4 +1,8 @@
-import { createDraft, createSnapshot, type LineFixture } from '../../../test/support/sessionFixtures';
+import {
+  createDraft,
+  createSnapshot,
+  type LineFixture,
+} from '../../../test/support/sessionFixtures';
 import { collectComparisons } from '../../../test/support/verdictFixtures';
 import type { LineComparison } from '../checks/comparison';
 import type { Document } from '../document/document';
@@ -34,7 +38,9 @@ const isSolved = (page: Page) => page.isSolved(page.problems[0]!);
 
 describe('verdicts', () => {
   it('gives no check mark to a line that follows a mistake', () => {
-    const page = checkLines(['3*x + 6 = 12', 'x + 3 = 9', 'x = 6'], { 'x + 3 = 9 -> x = 6': 'checked' });
+    const page = checkLines(['3*x + 6 = 12', 'x + 3 = 9', 'x = 6'], {
+      'x + 3 = 9 -> x = 6': 'checked',
+    });
     expect(listStatuses(page)).toEqual(['differs', 'followsMistake']);
   });
 
@@ -62,7 +68,9 @@ describe('verdicts', () => {
   });
 
   it('does not compare the first line of a problem with the problem above', () => {
-    const page = checkDocument(createSnapshot(['a', 'b'], ['c', 'd']).document, { 'c -> d': 'checked' });
+    const page = checkDocument(createSnapshot(['a', 'b'], ['c', 'd']).document, {
+      'c -> d': 'checked',
+    });
     expect(listStatuses(page)).toEqual(['differs', 'none', 'checked']);
   });
 
@@ -77,7 +85,10 @@ describe('a change on purpose', () => {
   const LINES = ['a', createDraft('b', { operation: PARTIAL_EDIT }), 'c'];
 
   it('is how an edit of one part is taken, and later lines are judged from it', () => {
-    expect(listStatuses(checkLines(LINES, { 'b -> c': 'checked' }))).toEqual(['changed', 'checked']);
+    expect(listStatuses(checkLines(LINES, { 'b -> c': 'checked' }))).toEqual([
+      'changed',
+      'checked',
+    ]);
   });
 
   it('is not assumed in Practice', () => {
@@ -90,8 +101,13 @@ describe('a change on purpose', () => {
   });
 
   it('can be declared for a whole line', () => {
-    const { document } = updateStep(createSnapshot(['a', 'b', 'c']), 2, { isIntentionalChange: true });
-    expect(listStatuses(checkDocument(document, { 'b -> c': 'checked' }))).toEqual(['changed', 'checked']);
+    const { document } = updateStep(createSnapshot(['a', 'b', 'c']), 2, {
+      isIntentionalChange: true,
+    });
+    expect(listStatuses(checkDocument(document, { 'b -> c': 'checked' }))).toEqual([
+      'changed',
+      'checked',
+    ]);
   });
 });
 
@@ -126,7 +142,9 @@ describe('after squaring both sides', () => {
 
 describe('Solved', () => {
   it('needs a finished answer', () => {
-    expect(isSolved(checkLines(['2*x + 2 = 6', '2*x = 4'], { '2*x + 2 = 6 -> 2*x = 4': 'checked' }))).toBe(false);
+    expect(
+      isSolved(checkLines(['2*x + 2 = 6', '2*x = 4'], { '2*x + 2 = 6 -> 2*x = 4': 'checked' })),
+    ).toBe(false);
   });
 
   it('needs more than the question', () => {
@@ -163,12 +181,18 @@ describe('the conditions above a typed line', () => {
   });
 
   it('come back with a line that recovers from a mistake', () => {
-    const page = checkLines(['x**2/x', REDUCED, '2*x', '1*x'], { 'x**2/x -> x': 'checked', 'x -> 1*x': 'checked' });
+    const page = checkLines(['x**2/x', REDUCED, '2*x', '1*x'], {
+      'x**2/x -> x': 'checked',
+      'x -> 1*x': 'checked',
+    });
     expect(getLastLine(page).conditions).toEqual(['x != 0']);
   });
 
   it('never cross into another problem', () => {
-    const { document } = createSnapshot(['x**2/x', REDUCED], [createDraft('x + 1', { operation: SIMPLIFY })]);
+    const { document } = createSnapshot(
+      ['x**2/x', REDUCED],
+      [createDraft('x + 1', { operation: SIMPLIFY })],
+    );
     expect(getLastLine(checkDocument(document, {})).conditions).toEqual([]);
   });
 });
@@ -185,5 +209,10 @@ it('derives no line of another problem', () => {
   const { document } = createSnapshot(['a', 'b'], ['c']);
   const page = createPage(document, new Map());
   page.getLine(3);
-  expect(document.steps.map((step) => page.lineCache.has(step))).toEqual([false, false, false, true]);
+  expect(document.steps.map((step) => page.lineCache.has(step))).toEqual([
+    false,
+    false,
+    false,
+    true,
+  ]);
 });

@@ -2,7 +2,7 @@ import { createCheckArguments } from '../../lib/checks/checkArguments';
 import type { LineComparison } from '../../lib/checks/comparison';
 import { parseStoredSource } from '../../lib/derivation/stepExpression';
 import { convertIntegerConditions } from '../../lib/document/conditions';
-import type { ComparisonRequest } from '../../lib/page/line';
+import { TIMED_OUT, type ComparisonRequest } from '../../lib/page/line';
 import type { MathEngine } from '../engine/mathEngine';
 import {
   BACKGROUND_DEADLINE_MS,
@@ -22,7 +22,10 @@ export async function runComparison(
   const previous = parseStoredSource(request.previousSource);
   const next = parseStoredSource(request.nextSource);
   const { conditions, symbols } = convertIntegerConditions(request);
-  const args = previous && next && createCheckArguments(previous, next, conditions, { symbols, angleUnit: request.angleUnit });
+  const args =
+    previous &&
+    next &&
+    createCheckArguments(previous, next, conditions, { symbols, angleUnit: request.angleUnit });
   if (!args) return { status: 'none' };
 
   for (let attemptCount = 0; attemptCount < MAX_BACKGROUND_ATTEMPT_COUNT; attemptCount += 1) {
@@ -37,7 +40,8 @@ export async function runComparison(
     });
     if (response.ok) return response.result;
     if (response.reason === 'unavailable') return null;
+    if (response.reason === 'refused') return { status: 'undecided' };
     if (response.reason !== 'deadline') break;
   }
-  return { status: 'undecided' };
+  return TIMED_OUT;
 }

@@ -1,7 +1,11 @@
 import { createFakeEngine, type CannedRequest } from '../../../test/support/fakeEngine';
 import { createDraft, createSnapshot } from '../../../test/support/sessionFixtures';
 import { openSnapshot } from '../../../test/support/stepChecking';
-import { BACKGROUND_DEADLINE_MS, MAX_BACKGROUND_ATTEMPT_COUNT } from '../engine/protocol';
+import {
+  BACKGROUND_DEADLINE_MS,
+  createFailure,
+  MAX_BACKGROUND_ATTEMPT_COUNT,
+} from '../engine/protocol';
 import { IDLE_DELAY_MS, startStepChecks } from './startStepChecks';
 
 const CHECKED = { status: 'checked', provisos: [], reminder: null };
@@ -76,7 +80,7 @@ it('tries a slow step again, each time with the same short deadline', async () =
   ]);
   await jest.runAllTimersAsync();
   expect(commands).toMatchObject(
-    Array(MAX_BACKGROUND_ATTEMPT_COUNT).fill({ deadlineMs: BACKGROUND_DEADLINE_MS }),
+    Array(2 * MAX_BACKGROUND_ATTEMPT_COUNT).fill({ deadlineMs: BACKGROUND_DEADLINE_MS }),
   );
 });
 
@@ -84,6 +88,16 @@ it('leaves a step undecided after the last attempt', async () => {
   const { listStatuses } = startChecks({ delayMs: BACKGROUND_DEADLINE_MS + 1 });
   await jest.runAllTimersAsync();
   expect(listStatuses().at(-1)).toBe('undecided');
+});
+
+it('replaces "undecided" if a slow comparison succeeds in its second turn', async () => {
+  const { engine, listStatuses } = startChecks({}, true, [['x + x', '2*x']]);
+  const request = jest.spyOn(engine, 'request');
+  for (let count = 0; count < MAX_BACKGROUND_ATTEMPT_COUNT; count += 1) {
+    request.mockResolvedValueOnce(createFailure('slow', 'deadline'));
+  }
+  await jest.runAllTimersAsync();
+  expect(listStatuses()).toEqual(['none', 'checked']);
 });
 
 it('gives no verdict on a step that claims no equivalence', async () => {

@@ -1,5 +1,6 @@
+import type { LineComparison } from '../../lib/checks/comparison';
 import { getProblemAt } from '../../lib/document/problems';
-import type { ComparisonRequest } from '../../lib/page/line';
+import { TIMED_OUT, type ComparisonRequest } from '../../lib/page/line';
 import type { MathEngine } from '../engine/mathEngine';
 import type { EditorState, EditorStore } from '../store/editorStore';
 import { runComparison } from './runComparison';
@@ -28,31 +29,39 @@ function findNextRequest({ page, document, currentIndex }: EditorState): Compari
   return null;
 }
 
-/** Runs `request` and gives its result to the editor. False if the engine is unavailable. */
+/** Runs `request` and gives its result to the editor. Null if the engine is unavailable. */
 async function addComparison(
   { engine, editorStore }: CheckDependencies,
   request: ComparisonRequest,
   deadlineMs?: number,
-): Promise<boolean> {
+): Promise<LineComparison | null> {
   const sessionId = editorStore.getState().session?.id;
   const result = await runComparison(engine, request, deadlineMs);
-  const { session, dispatch } = editorStore.getState();
-  if (result && session?.id === sessionId) {
+  const { session, comparisons, dispatch } = editorStore.getState();
+  const isOpen = (comparisons.get(request.key) ?? TIMED_OUT) === TIMED_OUT;
+  if (result && isOpen && session?.id === sessionId) {
     dispatch({ type: 'addComparison', key: request.key, result });
   }
-  return result !== null;
+  return result;
 }
 
-/** Runs the page's missing comparisons without a pause, for as long as `shouldContinue` says. */
+/**
+ * Runs the page's missing comparisons without a pause, for as long as `shouldContinue` says. One
+ * that runs out of time gets a second turn after the others, when the engine's caches are warm.
+ */
 export async function checkLinesWhile(
   dependencies: CheckDependencies,
   shouldContinue: (state: EditorState) => boolean,
   deadlineMs?: number,
 ): Promise<void> {
   const { getState } = dependencies.editorStore;
+  const slowRequests: ComparisonRequest[] = [];
   while (shouldContinue(getState())) {
-    const request = findNextRequest(getState());
-    if (!request || !(await addComparison(dependencies, request, deadlineMs))) return;
+    const newRequest = findNextRequest(getState());
+    const request = newRequest ?? slowRequests.shift();
+    const result = request && (await addComparison(dependencies, request, deadlineMs));
+    if (!result) return;
+    if (result === TIMED_OUT && newRequest) slowRequests.push(newRequest);
   }
 }
 

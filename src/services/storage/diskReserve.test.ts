@@ -27,7 +27,9 @@ it('releases the reserve to delete a session', async () => {
   await storage.listSessions();
   fillDisk();
 
-  await expect(storage.applyWrites([{ kind: 'deleteSession', sessionId: 'a' }])).resolves.toBeUndefined();
+  await expect(
+    storage.applyWrites([{ kind: 'deleteSession', sessionId: 'a' }]),
+  ).resolves.toBeUndefined();
 });
 
 it('keeps the reserve when another write fails', async () => {
@@ -35,7 +37,9 @@ it('keeps the reserve when another write fails', async () => {
   await storage.listSessions();
   fillDisk();
 
-  await expect(storage.applyWrites([{ kind: 'savePreference', key: 'a', value: 'b' }])).rejects.toThrow();
+  await expect(
+    storage.applyWrites([{ kind: 'savePreference', key: 'a', value: 'b' }]),
+  ).rejects.toThrow();
   expect(reserve.release).not.toHaveBeenCalled();
 });
 

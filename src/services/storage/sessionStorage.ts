@@ -6,6 +6,7 @@ import {
   type SessionRecord,
   type SessionSummary,
 } from '../../lib/document/sessionRecord';
+import { TIMED_OUT } from '../../lib/page/line';
 
 export type Preferences = Readonly<Record<string, string>>;
 
@@ -79,7 +80,9 @@ export function createSessionWrite(
     symbols: symbols === previous?.document.symbols ? null : symbols,
     addedComparisons: hasSameComparisons
       ? []
-      : [...comparisons].filter(([key]) => !previous?.comparisons.has(key)),
+      : [...comparisons].filter(
+          ([key, result]) => result !== TIMED_OUT && result !== previous?.comparisons.get(key),
+        ),
     removedComparisonKeys: previousKeys.filter((key) => !comparisons.has(key)),
   };
 }

@@ -94,9 +94,11 @@ export function createEditorStore({ clipboard, createId }: EditorDependencies): 
     if (state === previous) return isDone;
     const { document, comparisons, session } = state;
     const isEdited = document !== previous.document;
+    // Lines that were derived from a result that is now replaced must be derived again.
+    const replacesResult = action.type === 'addComparison' && previous.comparisons.has(action.key);
     const page =
       isEdited || comparisons !== previous.comparisons
-        ? createPage(document, comparisons, previous.page.lineCache)
+        ? createPage(document, comparisons, replacesResult ? undefined : previous.page.lineCache)
         : previous.page;
     store.setState({
       ...state,

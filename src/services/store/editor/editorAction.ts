@@ -51,6 +51,8 @@ export type SessionAction =
   | { readonly type: 'leavePage' }
   | { readonly type: 'answerEarlierLine'; readonly answer: EarlierLineAnswer }
   | { readonly type: 'answerConditions'; readonly doConditionsHold: boolean }
+  /** Makes a problem of each item. */
+  | { readonly type: 'answerNumberedList' }
   | { readonly type: 'cancelQuestion' }
   | { readonly type: 'closeSheet' }
   | { readonly type: 'showNotice'; readonly notice: Notice }

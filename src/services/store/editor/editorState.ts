@@ -24,6 +24,8 @@ export type Question =
   | { readonly kind: 'earlierLine'; readonly steps: readonly Step[] }
   /** `steps` do not fit in the session. */
   | { readonly kind: 'stepLimit'; readonly steps: readonly Step[] }
+  /** The text in the source field is a list of exercises, whose items are `texts`. */
+  | { readonly kind: 'numberedList'; readonly texts: readonly string[] }
   /** An operation needs to know whether `conditions` hold on the current line. */
   | { readonly kind: 'conditions'; readonly conditions: readonly string[] };
 

@@ -1,6 +1,12 @@
 import { createDraft, type LineFixture } from '../../../../test/support/sessionFixtures';
-import { openTestPage } from '../../../../test/support/testApp';
-import { advanceToSync, enterEditor, openEditor, type TestEditor } from '../../../../test/support/typingFixtures';
+import { openTestPage, restartApp } from '../../../../test/support/testApp';
+import {
+  advanceToSync,
+  enterEditor,
+  openEditor,
+  type TestEditor,
+} from '../../../../test/support/typingFixtures';
+import { TIMED_OUT } from '../../../lib/page/line';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -114,17 +120,52 @@ describe('New problem', () => {
 
 describe('a change of structure', () => {
   it.each([
-    [{ type: 'deleteLine' }, 2, [['a', 'c'], ['d', 'e']]],
+    [
+      { type: 'deleteLine' },
+      2,
+      [
+        ['a', 'c'],
+        ['d', 'e'],
+      ],
+    ],
     [{ type: 'deleteLine' }, 4, [['a', 'b', 'c'], ['e']]],
-    [{ type: 'deleteLine' }, 0, [['a', 'b', 'c'], ['d', 'e']]],
+    [
+      { type: 'deleteLine' },
+      0,
+      [
+        ['a', 'b', 'c'],
+        ['d', 'e'],
+      ],
+    ],
     [{ type: 'replaceLineAbove' }, 5, [['a', 'b', 'c'], ['e']]],
-    [{ type: 'replaceLineAbove' }, 4, [['a', 'b', 'c'], ['d', 'e']]],
+    [
+      { type: 'replaceLineAbove' },
+      4,
+      [
+        ['a', 'b', 'c'],
+        ['d', 'e'],
+      ],
+    ],
     [{ type: 'startProblemAt' }, 2, [['a'], ['b', 'c'], ['d', 'e']]],
     [{ type: 'joinProblem' }, 5, [['a', 'b', 'c', 'd', 'e']]],
     [{ type: 'useInNewProblem' }, 2, [['a', 'b', 'c'], ['d', 'e'], ['b']]],
     [{ type: 'deleteProblem' }, 2, [['d', 'e']]],
-    [{ type: 'moveProblem', offset: 1 }, 2, [['d', 'e'], ['a', 'b', 'c']]],
-    [{ type: 'moveProblem', offset: -1 }, 2, [['a', 'b', 'c'], ['d', 'e']]],
+    [
+      { type: 'moveProblem', offset: 1 },
+      2,
+      [
+        ['d', 'e'],
+        ['a', 'b', 'c'],
+      ],
+    ],
+    [
+      { type: 'moveProblem', offset: -1 },
+      2,
+      [
+        ['a', 'b', 'c'],
+        ['d', 'e'],
+      ],
+    ],
   ] as const)('%j at step %i gives %j', (action, index, expectedProblems) => {
     const editor = openPage(['a', 'b', 'c'], ['d', 'e']);
     editor.dispatch({ ...action, stepId: editor.getStepId(index) });
@@ -146,7 +187,11 @@ describe('a change of structure', () => {
   it('keeps a condition for the results that were computed under it', () => {
     const operation = { name: 'simplify', claimsEquivalence: true };
     const reduced = createDraft('x + x', { operation, addedConditions: ['x != 0'] });
-    const { dispatch, getState, getStepId } = openEditor('x + x**2/x', reduced, createDraft('2*x', { operation }));
+    const { dispatch, getState, getStepId } = openEditor(
+      'x + x**2/x',
+      reduced,
+      createDraft('2*x', { operation }),
+    );
     dispatch({ type: 'deleteLine', stepId: getStepId(2) });
     expect(getState().line.conditions).toEqual(['x != 0']);
   });
@@ -173,7 +218,10 @@ describe('Correct this line', () => {
   it('has the next line checked again', () => {
     const { submit, getState } = correctMiddleLine();
     submit();
-    expect(getState().page.getLine(3)).toMatchObject({ verdict: null, above: { step: { source: 'b + 1' } } });
+    expect(getState().page.getLine(3)).toMatchObject({
+      verdict: null,
+      above: { step: { source: 'b + 1' } },
+    });
   });
 
   it('is reverted by Discard', () => {
@@ -195,8 +243,18 @@ it('drops the cached comparisons that no line needs when the session closes', as
   const { dispatch, getState, stores, services } = openEditor('a', 'b');
   const { session, line } = getState();
   const usedKey = line.missingComparison!.key;
-  for (const key of [usedKey, 'unused']) dispatch({ type: 'addComparison', key, result: { status: 'undecided' } });
+  for (const key of [usedKey, 'unused'])
+    dispatch({ type: 'addComparison', key, result: { status: 'undecided' } });
   stores.sessions.getState().createSession();
   await stores.sessions.getState().flushWrites();
-  expect([...(await services.storage.readSession(session!.id))!.comparisons.keys()]).toEqual([usedKey]);
+  expect([...(await services.storage.readSession(session!.id))!.comparisons.keys()]).toEqual([
+    usedKey,
+  ]);
+});
+
+it('does not store that a comparison ran out of time', async () => {
+  const editor = openEditor('a', 'b');
+  const { key } = editor.getState().line.missingComparison!;
+  editor.dispatch({ type: 'addComparison', key, result: TIMED_OUT });
+  expect((await restartApp(editor)).stores.editor.getState().line.verdict).toBeNull();
 });

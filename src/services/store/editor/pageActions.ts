@@ -1,6 +1,6 @@
 import { getStepExpression } from '../../../lib/derivation/stepExpression';
 import { applyChange } from '../../../lib/document/documentChange';
-import { appendProblem, setProblemTitle } from '../../../lib/document/problemChanges';
+import { addProblem } from '../../../lib/document/problemChanges';
 import { getProblemAt } from '../../../lib/document/problems';
 import { createEmptyStep, getStep, isEmptyStep } from '../../../lib/document/step';
 import { insertSteps } from '../../../lib/document/stepChanges';
@@ -13,7 +13,6 @@ import {
   commitSnapshot,
   exceedsStepLimit,
   getCurrentStep,
-  isBlank,
   redo,
   showSnapshot,
   undo,
@@ -45,17 +44,8 @@ function openNextLine(state: EditorData, context: EditorContext): EditorData {
   return typeOverLine(showSnapshot(state, snapshot), context);
 }
 
-/** A last problem that is still blank is used, so that a second tap adds no second one. */
-function openNewProblem(state: EditorData, text: string, context: EditorContext): EditorData {
-  const { document } = state;
-  const title = normalizeTitle(text) || null;
-  const end = { document, currentIndex: document.steps.length - 1 };
-  const last = getProblemAt(document, end.currentIndex);
-  const isReusable =
-    last.kind === 'problem' && last.startIndex === end.currentIndex && isBlank(end);
-  const snapshot = isReusable
-    ? setProblemTitle(end, end.currentIndex, title ?? last.title)
-    : appendProblem(state, [createEmptyStep(context)], title);
+function openNewProblem(state: EditorData, title: string, context: EditorContext): EditorData {
+  const snapshot = addProblem(state, createEmptyStep(context), normalizeTitle(title) || null);
   const committed = commitSnapshot(state, snapshot);
   return committed.question ? committed : typeOverLine(committed, context);
 }
@@ -67,7 +57,7 @@ function copyToNewProblem(state: EditorData, stepId: string, context: EditorCont
   const label = kind === 'problem' ? `From problem ${number}` : 'From the definitions';
   const line = context.getLine({ document: state.document, currentIndex });
   const step = copyLine(line, label, state.document.symbols, context);
-  return commitSnapshot(state, appendProblem(state, [step], null), [step]);
+  return commitSnapshot(state, addProblem(state, step, null), [step]);
 }
 
 /** `state` has no active typing run. */

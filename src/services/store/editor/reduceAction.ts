@@ -3,8 +3,9 @@ import type { SessionRecord } from '../../../lib/document/sessionRecord';
 import { isEmptyStep } from '../../../lib/document/step';
 import { countLaterSteps } from '../../../lib/document/stepChanges';
 import { paste } from './clipboard';
-import type { EditorAction, PageAction } from './editorAction';
+import type { ClipboardItem, EditorAction, PageAction } from './editorAction';
 import type { EditorContext, EditorData, Notice } from './editorState';
+import { answerNumberedList, findListItems, offerProblems } from './numberedList';
 import { reducePageAction } from './pageActions';
 import { getCurrentStep, getSnapshot, isBlank } from './snapshots';
 import { answerConditions, answerEarlierLine } from './stepCommits';
@@ -57,7 +58,7 @@ export function openRecord(record: SessionRecord, context: EditorContext): Edito
 /** What must be stored of `state`, or null while no session is open. */
 export function getRecord(state: EditorData): SessionRecord | null {
   const { session, document, currentIndex, typing, question, comparisons } = state;
-  const pendingSteps = question && question.kind !== 'conditions' && !typing ? question.steps : [];
+  const pendingSteps = question && 'steps' in question && !typing ? question.steps : [];
   const stored = typing?.stored ?? null;
   return session && { session, document, currentIndex, typing: stored, pendingSteps, comparisons };
 }
@@ -70,6 +71,14 @@ function enterPage(state: EditorData, context: EditorContext): EditorData {
 function leavePage(state: EditorData, context: EditorContext): EditorData {
   const ended = endTyping(state, context);
   return { ...ended, ...KEYBOARD_CLOSED, question: state.question, sheet: null, notice: null };
+}
+
+/** A numbered list goes through the source field, unless it would overwrite typing there. */
+function pasteItem(state: EditorData, item: ClipboardItem, context: EditorContext): EditorData {
+  const run = state.typing?.run;
+  const hasText = run && run.buffer.text !== '' && run.buffer.text !== run.initialText;
+  if (hasText || !findListItems(item.source, state)) return paste(state, item, context);
+  return offerProblems(changeSourceText(state, item.source, context), state);
 }
 
 export interface Transition {
@@ -106,15 +115,15 @@ export function reduceAction(
     case 'startSourceTyping':
       return accept(startSourceTyping(state, context));
     case 'changeSourceText':
-      return accept(changeSourceText(state, action.text, context));
+      return accept(offerProblems(changeSourceText(state, action.text, context), state));
     case 'changeSourceSelection':
       return accept(changeSourceSelection(state, action.selection));
     case 'applyHint':
       return accept(applyHint(state, action.hint, context));
     case 'paste':
-      return accept(paste(state, action.item, context));
+      return accept(pasteItem(state, action.item, context));
     case 'saveTyping':
-      return accept(saveTyping(state, context).state);
+      return accept(state.question ? state : saveTyping(state, context).state);
     case 'submitTyping': {
       const ended = endTyping(state, context);
       return ended.typing ? { state: ended, isDone: false } : accept(ended);
@@ -139,6 +148,8 @@ export function reduceAction(
       return accept(answerEarlierLine(state, action.answer));
     case 'answerConditions':
       return accept(answerConditions(state, action.doConditionsHold));
+    case 'answerNumberedList':
+      return accept(answerNumberedList(state, context));
     case 'cancelQuestion':
       return accept({ ...state, question: null });
     case 'closeSheet':
@@ -149,7 +160,7 @@ export function reduceAction(
       return accept({ ...state, notice: null });
     case 'addComparison': {
       const comparisons = new Map(state.comparisons).set(action.key, action.result);
-      return accept(state.comparisons.has(action.key) ? state : { ...state, comparisons });
+      return accept({ ...state, comparisons });
     }
     default:
       return reduceAfterTyping(state, action, context);
