@@ -9,6 +9,7 @@ def request_steps(problem, line=None, method_id=None, unknown=None, conditions=(
         "problem": problem,
         "conditions": list(conditions),
         "usedNames": [],
+        "angleUnit": "radians",
         "unknown": unknown,
         "methodId": method_id,
     }

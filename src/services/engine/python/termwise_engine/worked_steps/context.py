@@ -21,6 +21,7 @@ class Context:
     """What holds at the current line, such as `x > 0` or the `u = x**2` of a substitution."""
     used_names: tuple[str, ...] = ()
     """The names in the rest of the formula, if the problem is a part of one."""
+    uses_degrees: bool = False
 
     def compute(self, node: Node) -> Expr:
         return self.calculator.compute(node)

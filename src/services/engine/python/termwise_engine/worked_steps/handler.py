@@ -1,18 +1,20 @@
 """The `listWorkedSteps` operation. Its shapes are those of `workedStepsProtocol.ts`."""
 
+from dataclasses import replace
 from typing import TypedDict
 
 from ..context import RequestContext
 from ..errors import RefusalError
-from ..symbols import VARIABLE_NAMES
+from ..symbols import VARIABLE_NAMES, create_unused_name
 from .context import Context
 from .formula.parser import UnsupportedSourceError, parse_formula
 from .formula.source import print_formula
-from .formula.tree import Node, create_symbol, list_names
+from .formula.tree import Node, count_nodes, create_symbol, is_call, list_names, walk
 from .formula.values import Calculator
 from .methods import METHODS
 from .rules import Method, NoStepsError, Step
 from .strategy import derive
+from .topics.relations.systems import is_definition
 from .verification import is_correct_solution
 
 
@@ -23,6 +25,7 @@ class StepsArguments(TypedDict):
     usedNames: list[str]
     unknown: str | None
     methodId: str | None
+    angleUnit: str
 
 
 class StepJson(TypedDict):
@@ -46,46 +49,89 @@ class StepsResult(TypedDict):
     unknown: str | None
 
 
+# A call that names a task, and the method that it asks for.
+_INSTRUCTIONS = {
+    "apart": "partialFractions",
+    "cancel": "simplify",
+    "expand": "simplify",
+    "expand_log": "expandLogarithms",
+    "expand_trig": "expandAngles",
+    "factor": "factor",
+    "logcombine": "simplify",
+    "radsimp": "simplify",
+    "simplify": "simplify",
+    "together": "simplify",
+    "trigsimp": "trigonometry",
+}
+_MAX_NODE_COUNT = 400
+_NO_STEPS: StepsResult = {"steps": None, "methods": [], "methodId": None, "unknown": None}
+
+
 def list_worked_steps(args: StepsArguments, request: RequestContext) -> StepsResult:
     try:
         line, problem = parse_formula(args["line"]), parse_formula(args["problem"])
         conditions = tuple(map(parse_formula, args["conditions"]))
     except UnsupportedSourceError:
-        return {"steps": None, "methods": [], "methodId": None, "unknown": None}
+        return _NO_STEPS
+    method_id = args["methodId"] or _INSTRUCTIONS.get(problem.text)
+    line, problem = map(_remove_instruction, (line, problem))
+    # The rules reorder factors, which matrix symbols do not allow.
+    is_commutative = all(request.create_symbol(name).is_commutative for name in list_names(line))
+    if not is_commutative or count_nodes(line) > _MAX_NODE_COUNT:
+        return _NO_STEPS
     unknown = args["unknown"] or _choose_unknown(problem)
     context = Context(
         Calculator(request, problem),
         problem,
-        create_symbol(unknown or VARIABLE_NAMES[0]),
+        create_symbol(unknown),
         conditions,
         tuple(args["usedNames"]),
+        args["angleUnit"] == "degrees" or any(part.kind == "degrees" for part in walk(problem)),
     )
     solutions = _list_solutions(problem, context)
-    methods = sorted(solutions, key=lambda method: method.id != args["methodId"])
-    for method in methods:
+    for method in sorted(solutions, key=lambda method: method.id != method_id):
         steps = solutions[method] if line == problem else _try_method(method, line, context)
         if steps is not None and _is_verified(line, steps, context):
+            labels = {item.id: item.label for item in solutions}
             return {
                 "steps": list(map(_print_step, steps)),
-                "methods": [{"id": item.id, "label": item.label} for item in solutions],
+                "methods": [{"id": key, "label": label} for key, label in labels.items()],
                 "methodId": method.id,
                 "unknown": unknown,
             }
-    return {"steps": None, "methods": [], "methodId": None, "unknown": unknown}
+    return {**_NO_STEPS, "unknown": unknown}
 
 
-def _choose_unknown(problem: Node) -> str | None:
+def _remove_instruction(line: Node) -> Node:
+    return line.children[0] if is_call(line, *_INSTRUCTIONS) else line
+
+
+def _choose_unknown(problem: Node) -> str:
+    """The customary letter, unless the problem already gives that one, as `y = 2*x + 1` does."""
     names = list_names(problem)
-    return next((name for name in (*VARIABLE_NAMES, *names) if name in names), None)
+    if is_call(problem, "Matrix", "eigenvals"):
+        return create_unused_name(("lambda", "mu"), names)
+    given = problem.children[0].text if is_definition(problem) and len(names) > 1 else None
+    candidates = [name for name in (*VARIABLE_NAMES, *names) if name in names and name != given]
+    return next(iter(candidates), VARIABLE_NAMES[0])
 
 
 def _list_solutions(problem: Node, context: Context) -> dict[Method, list[Step]]:
     """Return the steps of each method that has its own. With none, `problem` may be finished."""
     solutions: dict[Method, list[Step]] = {}
+    refusal: RefusalError | None = None
     for method in METHODS:
-        steps = _try_method(method, problem, context) if method.accepts(problem, context) else None
+        try:
+            steps = (
+                _try_method(method, problem, context) if method.accepts(problem, context) else None
+            )
+        except RefusalError as error:
+            # A singular matrix has no inverse, but it has a determinant.
+            refusal, steps = refusal or error, None
         if steps is not None and steps not in solutions.values():
             solutions[method] = steps
+    if refusal and not any(solutions.values()):
+        raise refusal
     return {method: steps for method, steps in solutions.items() if steps} or solutions
 
 
@@ -94,7 +140,15 @@ def _try_method(method: Method, line: Node, context: Context) -> list[Step] | No
         steps = derive(line, method.rules, context)
     except (NoStepsError, UnsupportedSourceError):
         return None
-    return steps if method.is_finished(steps[-1].result if steps else line, context) else None
+    if not method.is_finished(steps[-1].result if steps else line, context):
+        return None
+    if steps:
+        answer = steps.pop()
+        remark = method.describe_answer(
+            answer.result, replace(context, conditions=answer.conditions)
+        )
+        steps.append(replace(answer, working=f"{answer.working}\n{remark}".strip()))
+    return steps
 
 
 def _is_verified(line: Node, steps: list[Step], context: Context) -> bool:

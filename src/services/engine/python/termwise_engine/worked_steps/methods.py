@@ -2,5 +2,6 @@
 
 from .rules import Method
 from .topics import expression_methods
+from .topics.relations import methods as relation_methods
 
-METHODS: tuple[Method, ...] = (*expression_methods.METHODS,)
+METHODS: tuple[Method, ...] = (*expression_methods.METHODS, *relation_methods.METHODS)

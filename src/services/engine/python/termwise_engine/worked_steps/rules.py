@@ -44,6 +44,8 @@ class RootRule:
         return self.rule(node, context)
 
 
+Predicate = Callable[[Node, Context], bool]
+
 Table = Sequence[Rule]
 """Rules in order of preference: the first that applies anywhere in the line makes the step."""
 
@@ -54,11 +56,13 @@ class Method:
 
     id: str
     label: str
-    accepts: Callable[[Node, Context], bool]
+    accepts: Predicate
     """Whether the method suits a first line."""
     rules: Table
-    is_finished: Callable[[Node, Context], bool] = lambda _line, _context: True
+    is_finished: Predicate = lambda _line, _context: True
     """Whether a line to which no rule applies is an answer."""
+    describe_answer: Callable[[Node, Context], str] = lambda _line, _context: ""
+    """A closing remark on the last line, such as the outcome of a check."""
 
 
 def rewrite(

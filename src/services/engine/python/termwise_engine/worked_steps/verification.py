@@ -6,6 +6,7 @@ from itertools import pairwise
 from sympy import Expr, Integral, Rational, Symbol, exp, flatten
 from sympy.core.function import AppliedUndef
 
+from ..arithmetic import is_matrix
 from ..calculus.evaluation import evaluate_calculus
 from ..numeric import compile_real_function
 from ..real_analysis.signs import approximate_number
@@ -46,10 +47,10 @@ def _are_equivalent(
     problem: Node, answer: Node, conditions: Sequence[Node], context: Context
 ) -> bool:
     if not is_statement(problem):
-        return _have_equal_values(problem, answer, conditions, context)
+        return have_equal_values(problem, answer, conditions, context)
     has_same_shape = answer.kind == "relation" and problem.operators == answer.operators
     if has_same_shape and all(
-        first == second or _have_equal_values(first, second, conditions, context)
+        first == second or have_equal_values(first, second, conditions, context)
         for first, second in zip(problem.children, answer.children, strict=True)
     ):
         return True
@@ -80,7 +81,7 @@ def _meets_conditions(conditions: Sequence[Node], point: Point, context: Context
     return all(holds_at(relation, point, context.calculator) for relation in relations)
 
 
-def _have_equal_values(
+def have_equal_values(
     problem: Node, answer: Node, conditions: Sequence[Node], context: Context
 ) -> bool:
     if is_statement(answer) or len(list_branches(problem)) != len(list_branches(answer)):
@@ -122,7 +123,7 @@ def _pair_entries(problem: Expr, answer: Expr) -> list[tuple[Expr, Expr]]:
             break
         values = derivatives
     expected, actual = map(evaluate_calculus, values)
-    if expected.is_Matrix:
+    if is_matrix(expected):
         return list(zip(flatten(expected), flatten(actual), strict=True))
     return [(expected, actual)]
 
@@ -150,24 +151,31 @@ def _have_equal_solutions(
     integers = [
         context.compute(item.children[0]) for item in conditions if is_call(item, "Contains")
     ]
+    # A step's condition on the unknown is part of the answer, and must not hide a lost solution.
+    claims = [
+        item for item in conditions if context.has_unknown(item) and item not in context.conditions
+    ]
+    given = [item for item in conditions if item not in claims]
     checked_count = 0
     for sample in _list_points([problem, answer, *conditions], context):
-        if not _meets_conditions(conditions, sample, context):
+        if not _meets_conditions(given, sample, context):
             continue
         base = sample | dict.fromkeys(integers, Rational(checked_count - 1))
         points = [base, *_list_boundary_points(answer, base, context)]
         if checked_count == 0:
             points += [base | {unknown: value} for value in _SAMPLES]
         for point in points:
-            is_comparable = _meets_conditions(conditions, point, context)
-            if is_comparable and holds_at(problem, point, calculator) != holds_at(
-                answer, point, calculator
-            ):
+            if not _meets_conditions(given, point, context):
+                continue
+            is_claimed = holds_at(answer, point, calculator) and _meets_conditions(
+                claims, point, context
+            )
+            if is_claimed != holds_at(problem, point, calculator):
                 return False
         if checked_count == 0 and _has_lost_root(problem, answer, base, integers, context):
             return False
         checked_count += 1
-        if checked_count == _POINT_COUNT:
+        if checked_count == _POINT_COUNT or len(sample) == 1:
             break
     return checked_count > 0
 

@@ -155,10 +155,15 @@ def create_product(factors: Iterable[Node]) -> Node:
 
 
 def join_statements(kind: Literal["system", "disjunction"], statements: Iterable[Node]) -> Node:
-    parts = [part for item in statements for part in list_parts(kind, item)]
-    if not parts:
-        return NO_SOLUTION
-    return parts[0] if len(parts) == 1 else Node(kind, tuple(parts))
+    """Join `statements` without repeats, and without those that are always or never true."""
+    parts = list(dict.fromkeys(part for item in statements for part in list_parts(kind, item)))
+    always = [
+        part for part in parts if is_call(part, "Contains") and part.children[1].text == "Reals"
+    ]
+    never = [part for part in parts if part == NO_SOLUTION]
+    decisive, neutral = (never, always) if kind == "system" else (always, never)
+    parts = decisive[:1] or [part for part in parts if part not in neutral] or neutral[:1]
+    return Node(kind, tuple(parts)) if len(parts) > 1 else next(iter(parts), NO_SOLUTION)
 
 
 def list_parts(kind: Kind, node: Node) -> tuple[Node, ...]:
@@ -174,7 +179,9 @@ def replace_children(node: Node, children: Iterable[Node]) -> Node:
     if node.kind == "quotient" and new_children[0] != node.children[0]:
         is_negative, numerator = split_sign(new_children[0])
         return apply_sign(is_negative, node._replace(children=(numerator, new_children[1])))
-    if node.kind not in ("sum", "product", "system", "disjunction"):
+    if node.kind in ("system", "disjunction"):
+        return join_statements(node.kind, new_children)
+    if node.kind not in ("sum", "product"):
         return node._replace(children=new_children)
     merged: list[Node] = []
     signs: list[str] = []

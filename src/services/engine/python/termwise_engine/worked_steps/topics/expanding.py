@@ -25,6 +25,7 @@ from ..formula.tree import (
     replace_children,
     split_power,
     split_sign,
+    walk,
 )
 from ..rules import RootRule, Rule, Step
 
@@ -103,10 +104,16 @@ def _distribute(term: Node, context: Context) -> list[Step] | None:
 def _apply_formula(
     term: Node, factors: list[Node], terms: list[Node], title: str, hint: str, context: Context
 ) -> list[Step]:
-    """Write `terms` in place of `factors`, and then work each of them out."""
+    """Write `terms` in place of `factors`, and work them out: at once if they are simple."""
     values = create_sum(context.write(context.abstract(item)) for item in terms)
-    steps = [Step(_replace_factors(term, factors, create_sum(terms)), title, hint)]
-    return [*steps, Step(_replace_factors(term, factors, values), "Work out each term")]
+    written, result = (
+        _replace_factors(term, factors, item) for item in (create_sum(terms), values)
+    )
+    if not any(
+        part.kind in ("product", "quotient", "call") for factor in factors for part in walk(factor)
+    ):
+        return [Step(result, title, hint)]
+    return [Step(written, title, hint), Step(result, "Work out each term")]
 
 
 def _list_binomial_terms(binomial_sum: Node, count: int) -> list[Node]:

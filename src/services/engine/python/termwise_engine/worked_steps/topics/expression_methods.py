@@ -1,15 +1,185 @@
-"""The tasks that an expression can stand for."""
+"""The tasks that an expression can stand for, with the most natural one first."""
+
+from dataclasses import replace
 
 from ..context import Context
 from ..formula.domain import CALCULUS_NAMES
-from ..formula.shapes import is_statement
-from ..formula.tree import Node, has_call
-from ..rules import Method
+from ..formula.shapes import (
+    TRIGONOMETRIC_NAMES,
+    has_plus_minus,
+    is_constant,
+    is_matrix,
+    is_statement,
+)
+from ..formula.tree import Node, has_call, is_call, is_sum, split_quotient, split_sign, walk
+from ..rules import Method, RootRule, Table
+from . import division, identities, logarithms, matrices, row_reduction
+from .factoring import FACTOR, is_reducible, take_out_bracket
+from .partial_fractions import split_into_partial_fractions
+from .relations.sides import is_solved
+from .relations.solving import SOLVE
 from .simplifying import SIMPLIFY
 
 
-def is_scalar_expression(problem: Node, _context: Context) -> bool:
-    return not is_statement(problem) and not has_call(problem, "Matrix", *CALCULUS_NAMES)
+def _is_scalar(problem: Node, _context: Context) -> bool:
+    is_collection = any(part.kind in ("tuple", "list") for part in walk(problem))
+    return not (is_statement(problem) or is_collection or has_call(problem, *CALCULUS_NAMES))
 
 
-METHODS = (Method("simplify", "Simplify", is_scalar_expression, SIMPLIFY),)
+def _is_algebraic(problem: Node, context: Context) -> bool:
+    return _is_scalar(problem, context) and not is_constant(problem) and not has_plus_minus(problem)
+
+
+def _is_trigonometric(problem: Node, context: Context) -> bool:
+    return _is_scalar(problem, context) and has_call(problem, *TRIGONOMETRIC_NAMES)
+
+
+def _has_variable_angle(problem: Node, context: Context) -> bool:
+    return _is_trigonometric(problem, context) and not all(
+        map(is_constant, identities.list_angles(problem))
+    )
+
+
+def _is_quotient(problem: Node, context: Context) -> bool:
+    return _is_algebraic(problem, context) and split_sign(problem)[1].kind == "quotient"
+
+
+def _is_polynomial_division(problem: Node, context: Context) -> bool:
+    """A long numerator over a short denominator is divided, even if factoring would cancel it."""
+    polynomials = _is_quotient(problem, context) and division.read_rational_function(
+        problem, context
+    )
+    if not polynomials or not all(map(is_sum, problem.children)):
+        return False
+    return (
+        polynomials[0].degree() > max(2, polynomials[1].degree())
+        and len(problem.children[0].children) > 2
+    )
+
+
+def _has_several_denominators(problem: Node, context: Context) -> bool:
+    denominator = split_quotient(problem)[1]
+    has_brackets = any(map(is_sum, walk(denominator)))
+    return (
+        _is_quotient(problem, context)
+        and has_brackets
+        and is_reducible(context.abstract(denominator))
+    )
+
+
+def _has_common_bracket(problem: Node, context: Context) -> bool:
+    """`x*(x + 1) + 2*(x + 1)` asks to be factored, and `3*(x + 1) + 2*(x + 1)` does not."""
+    step = (
+        _is_algebraic(problem, context) and is_sum(problem) and take_out_bracket(problem, context)
+    )
+    return bool(step) and not is_constant(step.result.children[-1])
+
+
+def _has_matrix(problem: Node, _context: Context) -> bool:
+    return (
+        has_call(problem, "Matrix")
+        and not is_statement(problem)
+        and not has_call(problem, *CALCULUS_NAMES)
+    )
+
+
+def _is_matrix_arithmetic(problem: Node, context: Context) -> bool:
+    return _has_matrix(problem, context) and not is_call(problem, "eigenvals", "rref")
+
+
+def _is_worked_out(line: Node, _context: Context) -> bool:
+    return is_matrix(line) or not has_call(line, "Matrix")
+
+
+def _is_reducible_matrix(problem: Node, _context: Context) -> bool:
+    rows = matrices.read_rows(problem.children[0] if is_call(problem, "rref") else problem)
+    return rows is not None and 1 < len(rows) <= row_reduction.MAX_ROW_COUNT
+
+
+def _is_square_matrix(problem: Node, _context: Context) -> bool:
+    return matrices.read_square_rows(problem) is not None
+
+
+def _has_eigenvalues(problem: Node, context: Context) -> bool:
+    return _is_square_matrix(
+        problem.children[0] if is_call(problem, "eigenvals") else problem, context
+    )
+
+
+_DIVIDE: Table = (RootRule(division.divide_each_term), RootRule(division.continue_division))
+_DIVISION = Method("divide", "Divide", _is_polynomial_division, _DIVIDE)
+
+METHODS = (
+    Method(
+        "trigonometry",
+        "Simplify",
+        _has_variable_angle,
+        (RootRule(identities.simplify_with_identities),),
+    ),
+    Method(
+        "exactValue",
+        "Exact value",
+        lambda problem, context: _is_trigonometric(problem, context) and is_constant(problem),
+        (*identities.EXACT_VALUE_RULES, *SIMPLIFY),
+    ),
+    _DIVISION,
+    Method("factor", "Factor", _has_common_bracket, FACTOR),
+    Method("simplify", "Simplify", _is_scalar, SIMPLIFY),
+    Method(
+        "partialFractions",
+        "Partial fractions",
+        _has_several_denominators,
+        (RootRule(division.continue_division), split_into_partial_fractions),
+    ),
+    replace(_DIVISION, accepts=_is_quotient),
+    Method("factor", "Factor", _is_algebraic, FACTOR),
+    Method(
+        "completeSquare",
+        "Complete the square",
+        _is_algebraic,
+        (RootRule(division.complete_square),),
+    ),
+    Method(
+        "expandLogarithms",
+        "Expand the logarithms",
+        lambda problem, context: _is_scalar(problem, context) and has_call(problem, "log"),
+        (*logarithms.INVERSE_RULES, logarithms.expand_logarithm, *SIMPLIFY[:-1]),
+    ),
+    Method(
+        "expandAngles",
+        "Expand",
+        _has_variable_angle,
+        (*identities.ADDITION_RULES, RootRule(identities.expand_multiple_angle), *SIMPLIFY),
+    ),
+    Method(
+        "matrixArithmetic",
+        "Work it out",
+        _is_matrix_arithmetic,
+        matrices.MATRIX_RULES,
+        _is_worked_out,
+    ),
+    Method(
+        "rowReduction", "Row reduce", _is_reducible_matrix, (RootRule(row_reduction.reduce_rows),)
+    ),
+    Method(
+        "determinant",
+        "Determinant",
+        _is_square_matrix,
+        (RootRule(matrices.ask_for_determinant), *matrices.MATRIX_RULES),
+        _is_worked_out,
+    ),
+    Method(
+        "inverse",
+        "Inverse",
+        _is_square_matrix,
+        (RootRule(matrices.ask_for_inverse), *matrices.MATRIX_RULES),
+        _is_worked_out,
+    ),
+    Method(
+        "eigenvalues",
+        "Eigenvalues",
+        _has_eigenvalues,
+        (RootRule(matrices.write_characteristic_equation), *SOLVE),
+        is_solved,
+    ),
+)

@@ -9,6 +9,7 @@ from ..formula.shapes import (
     is_literal,
     is_matrix,
     is_rational,
+    is_statement,
     list_fraction_factors,
     read_integer,
     read_root,
@@ -81,7 +82,7 @@ def _have_one_base(first: Node, second: Node) -> bool:
     if base != split_power(second)[0] or read_root(base):
         return False
     if is_literal(base):
-        return len(powers) == 2 or not all(map(is_constant, powers))
+        return len(powers) == 2
     return bool(powers) or base.kind in ("symbol", "constant", "call")
 
 
@@ -157,6 +158,8 @@ def multiply_exponents(node: Node, context: Context) -> Step | None:
     if node.kind != "power" or node.children[0].kind != "power":
         return None
     (base, inner), outer = node.children[0].children, node.children[1]
+    if is_statement(context.problem) and context.has_unknown(inner) and is_constant(outer):
+        return None  # An equation in `(2**x)**2` is a quadratic in `2**x`.
     if context.compute(base).is_negative and not context.compute(outer).is_integer:
         return None
     return Step(

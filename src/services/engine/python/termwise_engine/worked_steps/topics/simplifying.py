@@ -3,7 +3,7 @@
 from ..context import Context
 from ..formula.shapes import TRIGONOMETRIC_NAMES, is_constant
 from ..formula.source import quote
-from ..formula.tree import Node, has_call, is_call
+from ..formula.tree import Node, has_call, is_call, is_sum, walk
 from ..rules import Step, Table, restrict
 from ..strategy import condense
 from . import expanding, fractions, logarithms, numbers, powers, roots
@@ -16,7 +16,7 @@ def evaluate_special_angle(node: Node, context: Context) -> Step | None:
     if not is_call(node, *names) or not is_constant(node):
         return None
     value = context.write(context.compute(node))
-    if has_call(value, *names):
+    if has_call(value, *names) or any(map(is_sum, walk(value))):
         return None
     return Step(value, "Use the exact values", f"Find {quote(node)} on the unit circle.")
 

@@ -1,0 +1,319 @@
+"""Simplifying with trigonometric identities, and proving them."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import permutations, product
+
+from ..context import Context
+from ..formula.patterns import fill
+from ..formula.shapes import TRIGONOMETRIC_NAMES, has_brackets, is_constant, read_integer
+from ..formula.source import quote
+from ..formula.tree import (
+    ONE,
+    Node,
+    count_nodes,
+    create_integer,
+    create_product,
+    create_relation,
+    create_sum,
+    is_call,
+    is_sum,
+    list_terms,
+    replace_nodes,
+    split_quotient,
+    walk,
+)
+from ..rules import RootRule, Step, Table, rewrite
+from ..strategy import condense, derive
+from .factoring import FACTOR
+from .simplifying import ARITHMETIC, COLLECT, SIMPLIFY
+
+# The first two add up to the third.
+_PYTHAGOREAN_SUMS = (
+    ("sin(u)**2", "cos(u)**2", "1"),
+    ("1", "-sin(u)**2", "cos(u)**2"),
+    ("1", "-cos(u)**2", "sin(u)**2"),
+    ("1", "tan(u)**2", "sec(u)**2"),
+    ("1", "cot(u)**2", "csc(u)**2"),
+    ("sec(u)**2", "-1", "tan(u)**2"),
+    ("csc(u)**2", "-1", "cot(u)**2"),
+    ("sec(u)**2", "-tan(u)**2", "1"),
+    ("csc(u)**2", "-cot(u)**2", "1"),
+)
+_DOUBLE_ANGLE_SUMS = (
+    ("cos(u)**2", "-sin(u)**2", "cos(2*u)"),
+    ("2*cos(u)**2", "-1", "cos(2*u)"),
+    ("1", "-2*sin(u)**2", "cos(2*u)"),
+)
+_QUOTIENTS = {"tan": "sin(u)/cos(u)", "cot": "cos(u)/sin(u)", "sec": "1/cos(u)", "csc": "1/sin(u)"}
+_DOUBLE_ANGLE_TITLE = "Use the double angle formula"
+_ADDITION_TITLE = "Use the angle addition formula"
+_ADDITION_FORMULAS = (
+    ("sin(a - b)", "sin(a)*cos(b) - cos(a)*sin(b)"),
+    ("sin(a + b)", "sin(a)*cos(b) + cos(a)*sin(b)"),
+    ("cos(a - b)", "cos(a)*cos(b) + sin(a)*sin(b)"),
+    ("cos(a + b)", "cos(a)*cos(b) - sin(a)*sin(b)"),
+)
+# Pairs of table angles whose sum or difference is each odd multiple of 15°.
+_TABLE_DEGREES = (45, 30, 60, 120, 135, 150, 210, 225, 240, 300, 315)
+
+
+def list_angles(node: Node) -> list[Node]:
+    calls = (part for part in walk(node) if is_call(part, *TRIGONOMETRIC_NAMES))
+    return list(dict.fromkeys(call.children[0] for call in calls))
+
+
+def _join_two_terms(
+    node: Node, sums: Sequence[tuple[str, str, str]], title: str, context: Context
+) -> Step | None:
+    """Replace two terms that are the same multiple of the two addends of an identity."""
+    if not is_sum(node) or any(map(has_brackets, node.children)):
+        return None
+    terms = list_terms(node)
+    for angle, templates in product(list_angles(node), sums):
+        parts = [fill(template, u=angle) for template in templates]
+        first, second, total = map(context.abstract, parts)
+        for left, right in permutations(range(len(terms)), 2):
+            multiple = context.abstract(terms[left]) / first
+            if multiple.as_numer_denom()[1].is_Number and multiple * second == context.abstract(
+                terms[right]
+            ):
+                joined = {min(left, right): [context.write(multiple * total)], max(left, right): []}
+                result = create_sum(
+                    item for index, term in enumerate(terms) for item in joined.get(index, [term])
+                )
+                identity = create_relation(create_sum(parts[:2]), "=", parts[2])
+                return Step(result, title, f"Use {quote(identity)}.")
+    return None
+
+
+def apply_pythagoras(node: Node, context: Context) -> Step | None:
+    return _join_two_terms(node, _PYTHAGOREAN_SUMS, "Use a Pythagorean identity", context)
+
+
+def fold_double_cosine(node: Node, context: Context) -> Step | None:
+    return _join_two_terms(node, _DOUBLE_ANGLE_SUMS, _DOUBLE_ANGLE_TITLE, context)
+
+
+def write_with_sine_and_cosine(node: Node, _context: Context) -> Step | None:
+    if not is_call(node, *_QUOTIENTS):
+        return None
+    hint = f"Use ${node.text}(u) = {_QUOTIENTS[node.text]}$."
+    return Step(
+        fill(_QUOTIENTS[node.text], u=node.children[0]), "Write it with sine and cosine", hint
+    )
+
+
+def expand_multiple_angle(line: Node, context: Context) -> Step | None:
+    """Split the largest multiple of an angle, if the line has another multiple of that angle."""
+    multiples = {angle: context.abstract(angle).as_coeff_Mul() for angle in list_angles(line)}
+    for angle, (count, unit) in sorted(multiples.items(), key=lambda item: -item[1][0]):
+        smaller = [
+            other for other, part in multiples.values() if part == unit and 0 < other < count
+        ]
+        is_alone = len(multiples) == 1 and count == 2
+        if not (is_alone or (smaller and (count / min(smaller)).is_Integer)) or unit == 1:
+            continue
+        if smaller and count / min(smaller) % 2:
+            first, second = (
+                context.write((count - min(smaller)) * unit),
+                context.write(min(smaller) * unit),
+            )
+            split = replace_nodes(line, {angle: create_sum([first, second])}.get)
+            expanded = derive(split, ADDITION_RULES, context)
+            return expanded[-1] if expanded else None
+        half = context.write(count / 2 * unit)
+        formulas = {
+            "sin": "2*sin(u)*cos(u)",
+            "cos": _choose_double_cosine(line, half),
+            "tan": "2*tan(u)/(1 - tan(u)**2)",
+        }
+        calls = {fill(f"{name}(u)", u=angle): fill(text, u=half) for name, text in formulas.items()}
+        used = [name for name, call in zip(formulas, calls, strict=True) if call in walk(line)]
+        hint = " and ".join(f"${name}(2*u) = {formulas[name]}$" for name in used)
+        return Step(replace_nodes(line, calls.get), _DOUBLE_ANGLE_TITLE, f"Use {hint}.")
+    return None
+
+
+def _choose_double_cosine(line: Node, half: Node) -> str:
+    """Prefer the form that brings in no new function."""
+    has_sine, has_cosine = (fill(f"{name}(u)", u=half) in walk(line) for name in ("sin", "cos"))
+    if has_sine == has_cosine:
+        return "cos(u)**2 - sin(u)**2"
+    return "1 - 2*sin(u)**2" if has_sine else "2*cos(u)**2 - 1"
+
+
+def split_special_angle(node: Node, context: Context) -> Step | None:
+    """`sin(75°)` is `sin(45° + 30°)`."""
+    if not is_call(node, "sin", "cos", "tan") or not is_constant(node) or is_sum(node.children[0]):
+        return None
+    angle = node.children[0]
+    degree = fill("1°")
+    count = context.compute(angle) / context.compute(degree)
+    for first, second in product(_TABLE_DEGREES, (30, -30, 45, -45)):
+        if count % 30 == 15 and count % 45 and first + second == count:
+            unit = context.abstract(degree) if angle.kind == "degrees" else context.compute(degree)
+            parts = create_sum(context.write(value * unit) for value in (first, second))
+            return Step(node._replace(children=(parts,)), "Write the angle with two known angles")
+    return None
+
+
+def replace_squared_cosine(node: Node, _context: Context) -> Step | None:
+    match node:
+        case Node("power", (Node("call", (angle,), "cos"), exponent)) if (
+            read_integer(exponent) or 0
+        ) > 1:
+            rest = read_integer(exponent) or 0
+            remaining = fill("cos(u)**n", u=angle, n=create_integer(rest - 2)) if rest > 2 else ONE
+            result = create_product([remaining, fill("1 - sin(u)**2", u=angle)])
+            return Step(result, "Use a Pythagorean identity", "Use $cos(u)**2 = 1 - sin(u)**2$.")
+    return None
+
+
+def factor_for_pythagoras(node: Node, context: Context) -> list[Step] | None:
+    """Factor a sum such as `sin(x)**4 - cos(x)**4`, if an identity then shortens a factor."""
+    steps = derive(node, FACTOR, context) if is_sum(node) and not is_constant(node) else []
+    for index, step in enumerate(steps):
+        if shortened := derive(step.result, (apply_pythagoras,), context):
+            return steps[: index + 1] + shortened
+    return None
+
+
+ADDITION_RULES: Table = (
+    *(
+        rewrite(call, terms, _ADDITION_TITLE, f"Use ${call} = {terms}$.")
+        for call, terms in _ADDITION_FORMULAS
+    ),
+    rewrite("tan(a - b)", "(tan(a) - tan(b))/(1 + tan(a)*tan(b))", _ADDITION_TITLE),
+    rewrite("tan(a + b)", "(tan(a) + tan(b))/(1 - tan(a)*tan(b))", _ADDITION_TITLE),
+)
+
+SYMMETRY_RULES: Table = (
+    *(
+        rewrite(f"{name}(-u)", f"{name}(u)", "An even function ignores the sign")
+        for name in ("cos", "sec")
+    ),
+    *(
+        rewrite(f"{name}(-u)", f"-{name}(u)", "An odd function passes the sign out")
+        for name in ("sin", "tan", "cot", "csc")
+    ),
+)
+
+_FOLD_ANGLES: Table = (
+    rewrite(
+        "2*sin(u)*cos(u)", "sin(2*u)", _DOUBLE_ANGLE_TITLE, "Use $sin(2*u) = 2*sin(u)*cos(u)$."
+    ),
+    fold_double_cosine,
+    *(
+        rewrite(terms, call, _ADDITION_TITLE, f"Use ${call} = {terms}$.")
+        for call, terms in _ADDITION_FORMULAS
+    ),
+)
+
+_FOLD_QUOTIENTS: Table = tuple(
+    rewrite(pattern, template, f"Use ${quotient} = {name}(u)$")
+    for name, quotient in _QUOTIENTS.items()
+    for top, bottom in [quotient.split("/")]
+    for pattern, template in (
+        (quotient, f"{name}(u)"),
+        (f"{top}**n/{bottom}**n" if top != "1" else f"1/{bottom}**n", f"{name}(u)**n"),
+        (f"a*{top}/{bottom}" if top != "1" else f"a/{bottom}", f"a*{name}(u)"),
+        (f"a*{top}**n/{bottom}**n" if top != "1" else f"a/{bottom}**n", f"a*{name}(u)**n"),
+    )
+)
+
+_UNFOLD: Table = (
+    *SYMMETRY_RULES,
+    apply_pythagoras,
+    *ADDITION_RULES,
+    condense("Simplify", ARITHMETIC),
+    RootRule(expand_multiple_angle),
+    *SIMPLIFY[len(ARITHMETIC) :],
+    factor_for_pythagoras,
+    write_with_sine_and_cosine,
+)
+_FOLD: Table = (*_FOLD_ANGLES, *_FOLD_QUOTIENTS, condense("Simplify", COLLECT))
+_REDUCE_TO_SINE: Table = (*_UNFOLD[len(SYMMETRY_RULES) + 1 : -2], replace_squared_cosine)
+
+EXACT_VALUE_RULES: Table = (
+    split_special_angle,
+    *ADDITION_RULES,
+)
+
+
+def _extend_path(line: Node, steps: list[Step], rules: Table, context: Context) -> list[Step]:
+    return steps + derive(steps[-1].result if steps else line, rules, context)
+
+
+def _list_paths(line: Node, context: Context) -> list[list[Step]]:
+    unfolded = derive(line, _UNFOLD, context)
+    reduced = _extend_path(
+        line, _extend_path(line, unfolded, _REDUCE_TO_SINE, context), _UNFOLD, context
+    )
+    return [_extend_path(line, steps, _FOLD, context) for steps in ([], unfolded, reduced)]
+
+
+def simplify_with_identities(line: Node, context: Context) -> list[Step]:
+    """Return the shortest way to the smallest form that unfolding and then folding passes."""
+    prefixes = [
+        path[:length] for path in _list_paths(line, context) for length in range(len(path) + 1)
+    ]
+    return min(
+        prefixes, key=lambda steps: (count_nodes(steps[-1].result if steps else line), len(steps))
+    )
+
+
+def _sort_operands(node: Node) -> Node:
+    children = tuple(map(_sort_operands, node.children))
+    if node.kind == "product":
+        return node._replace(children=tuple(sorted(children)))
+    return (
+        create_sum(sorted(list_terms(node._replace(children=children))))
+        if is_sum(node)
+        else node._replace(children=children)
+    )
+
+
+def prove_identity(line: Node, context: Context) -> list[Step] | None:
+    """Transform the two sides until they are the same, with as few steps as possible."""
+    if line.kind != "relation" or len(set(map(_sort_operands, line.children))) == 1:
+        return None
+    left_forms, right_forms = (
+        {
+            _sort_operands(path[length - 1].result if length else side): path[:length]
+            for path in reversed(_list_paths(side, context))
+            for length in range(len(path), -1, -1)
+        }
+        for side in line.children
+    )
+    meetings = [
+        (steps, right_forms[form]) for form, steps in left_forms.items() if form in right_forms
+    ]
+    if not meetings:
+        return _cross_multiply(line, context)
+    left_steps, right_steps = min(meetings, key=lambda pair: len(pair[0]) + len(pair[1]))
+    left, right = line.children
+    steps = [replace(step, result=create_relation(step.result, "=", right)) for step in left_steps]
+    left = left_steps[-1].result if left_steps else left
+    return steps + [
+        replace(step, result=create_relation(left, "=", step.result)) for step in right_steps
+    ]
+
+
+def _cross_multiply(line: Node, context: Context) -> list[Step] | None:
+    steps: list[Step] = []
+    sides = list(line.children)
+    for index, side in enumerate(line.children):
+        for step in derive(side, _UNFOLD, context):
+            sides[index] = step.result
+            steps.append(replace(step, result=line._replace(children=tuple(sides))))
+    (a, b), (c, d) = map(split_quotient, sides)
+    if b == d == ONE:
+        return None
+    result = create_relation(create_product([a, d]), "=", create_product([c, b]))
+    conditions = context.require_nonzero(b, d)
+    return [*steps, Step(result, "Multiply both sides by the denominators", conditions=conditions)]
+
+
+def is_proved(line: Node, _context: Context) -> bool:
+    return line.kind == "relation" and len(set(map(_sort_operands, line.children))) == 1

@@ -1,0 +1,159 @@
+"""Checking the values that solving has found against the problem."""
+
+from sympy import Expr, Integer, check_assumptions
+
+from ....real_analysis.signs import approximate_number
+from ...context import Context
+from ...formula.domain import Point, holds_at, is_defined_at, list_restrictions
+from ...formula.shapes import has_plus_minus, is_constant
+from ...formula.source import quote
+from ...formula.tree import (
+    Node,
+    create_relation,
+    has_call,
+    is_call,
+    join_statements,
+    list_names,
+    list_parts,
+    substitute,
+    walk,
+)
+from ...rules import Step
+from ...strategy import derive_result
+from ..simplifying import COLLECT
+from .sides import is_equation, is_inequality, is_solved
+
+_FAMILY_INDEXES = range(-24, 25)
+_SAMPLE_INDEXES = range(4)
+
+
+def _list_cases(line: Node, context: Context) -> tuple[Node, ...]:
+    """Return the cases of a line that gives values for the unknown, or else none."""
+    cases = list_parts("disjunction", line)
+    is_answer = all(is_equation(case) and is_solved(case, context) for case in cases)
+    return cases if is_answer and not has_plus_minus(line) else ()
+
+
+def _list_members(case: Node, indexes: range, context: Context) -> list[Node]:
+    """Return the value of `case`, or some values of a periodic one. One with parameters has none."""
+    value = case.children[1]
+    integers = [item.children[0] for item in context.conditions if is_call(item, "Contains")]
+    if not integers or integers[0] not in walk(value):
+        return [value] if is_constant(value) else []
+    integer = context.abstract(integers[0])
+    members = [
+        context.write(context.abstract(value).xreplace({integer: Integer(index)}))
+        for index in indexes
+    ]
+    return members if all(map(is_constant, members)) else []
+
+
+def _create_point(value: Node, context: Context) -> Point:
+    return {context.compute(context.unknown): context.compute(value)}
+
+
+def _list_bounds(context: Context) -> list[Node]:
+    return [
+        item
+        for item in context.conditions
+        if list_names(item) == [context.unknown.text] and item.kind == "relation"
+    ]
+
+
+def _find_objection(value: Node, context: Context) -> str | None:
+    """Return why `value` is not a solution of the problem, or None if it is one."""
+    point, problem = _create_point(value, context), context.problem
+    is_testable = list_names(problem) == [context.unknown.text] and not has_call(problem, "Matrix")
+    if is_testable and context.compute(value).is_real is not False:
+        if not is_defined_at(problem, point, context.calculator):
+            return "makes the original equation undefined"
+        if not holds_at(problem, point, context.calculator):
+            return (
+                f"gives {_quote_sides(value, context)}, which is false"
+                if is_equation(problem)
+                else "does not fit"
+            )
+    for bound in _list_bounds(context):
+        if not holds_at(bound, point, context.calculator):
+            return f"does not meet {quote(bound)}"
+    is_allowed = check_assumptions(context.compute(value), context.compute(context.unknown))
+    return (
+        f"is not allowed for {quote(context.unknown)}"
+        if is_allowed is False and context.compute(value).is_real
+        else None
+    )
+
+
+def _quote_sides(value: Node, context: Context) -> str:
+    sides = [
+        derive_result(substitute(side, context.unknown, value), COLLECT, context)
+        for side in context.problem.children
+    ]
+    return quote(context.problem._replace(children=tuple(sides)))
+
+
+def drop_false_roots(line: Node, context: Context) -> Step | None:
+    kept: list[Node] = []
+    objections: list[str] = []
+    for case in _list_cases(line, context):
+        reasons = [
+            _find_objection(value, context)
+            for value in _list_members(case, _SAMPLE_INDEXES, context)
+        ]
+        if reasons and all(reasons):
+            objections.append(f"{quote(case)} {reasons[0]}.")
+        else:
+            kept.append(case)
+    if not objections:
+        return None
+    return Step(
+        join_statements("disjunction", kept),
+        "Check the solutions, and drop the false one"
+        if len(objections) == 1
+        else "Check the solutions, and drop the false ones",
+        "Put each value into the original equation.",
+        working="\n".join(objections),
+    )
+
+
+def describe_check(answer: Node, context: Context) -> str:
+    """Say that the values fit, for a kind of equation whose method can add false ones."""
+    problem = context.problem
+    is_risky = any(map(context.has_unknown, list_restrictions(problem))) or has_call(problem, "Abs")
+    if not is_risky or not is_equation(problem) or list_names(problem) != [context.unknown.text]:
+        return ""
+    cases = [case for case in _list_cases(answer, context) if is_constant(case.children[1])]
+    if not cases:
+        return ""
+    verb = "satisfies" if len(cases) == 1 else "satisfy"
+    return f"Check: {' and '.join(map(quote, cases))} {verb} the original equation."
+
+
+def list_angles_in_range(line: Node, context: Context) -> Step | None:
+    """Replace periodic solutions with their members between the bounds that the problem gives."""
+    parts = list_parts("system", line)
+    bounds = [*filter(is_inequality, parts), *_list_bounds(context)]
+    others = [part for part in parts if not is_inequality(part)]
+    cases = _list_cases(others[0], context) if len(others) == 1 and bounds else ()
+    if all(is_constant(case.children[1]) for case in cases):
+        return None
+    values: dict[Expr, Node] = {}
+    for case in cases:
+        members = _list_members(case, _FAMILY_INDEXES, context)
+        fits = [
+            all(
+                holds_at(bound, _create_point(member, context), context.calculator)
+                for bound in bounds
+            )
+            for member in members
+        ]
+        if not members or (len(members) > 1 and (fits[0] or fits[-1])):
+            return None
+        values |= {
+            approximate_number(context.compute(member)).round(12): member
+            for member, is_inside in zip(members, fits, strict=True)
+            if is_inside
+        }
+    answer = (create_relation(context.unknown, "=", values[key]) for key in sorted(values))
+    hint = "Try the whole numbers 0, 1, 2 and so on, and the negative ones, in each case."
+    return Step(join_statements("disjunction", answer), "List the solutions in the interval", hint)
