@@ -13,7 +13,7 @@ test('adds the steps of a quadratic equation to the history', async ({ page }) =
   await expectSource(page, 'x = -1 or x = -5');
   await expectStepNumber(page, 4);
   await getButton(page, 'Read the steps').tap();
-  await expect(page.getByText('Factor: 1 and 5 add to 6 and multiply to 5')).toBeVisible();
+  await expect(page.getByText('Factor the left side')).toBeVisible();
 });
 
 test('integrates by parts', async ({ page }) => {
@@ -28,6 +28,6 @@ test('offers the result if there are no steps', async ({ page }) => {
   await startSession(page, 'Integral(Abs(x), (x, -1, 2))');
   await chooseOperation(page, 'Integral', 'Show steps');
   await expect(page.getByText('No step-by-step method was found for this')).toBeVisible();
-  await getButton(page, 'Show the result').tap();
+  await getButton(page, 'Show the answer').tap();
   await expectSource(page, '5/2');
 });

@@ -8,7 +8,7 @@ import {
   type OperationTarget,
 } from '../../lib/operations/operation';
 import { canPlot } from '../../lib/plot/plotDefinition';
-import { canShowSteps } from '../../lib/solutions/findProblem';
+import { canShowSteps } from '../../lib/workedSteps/canShowSteps';
 import { SHOW_STEPS_TASK, type AlgebraTask } from '../../services/algebra/algebraTask';
 import type { Command } from './CommandGrid';
 

@@ -1,5 +1,6 @@
 import { createCall } from '../expression/builders';
 import type { CallNode, Expression } from '../expression/expression';
+import { getChildPath, getChildren, type Path } from '../expression/path';
 
 const MAX_DERIVATIVE_ORDER = 6;
 
@@ -56,4 +57,14 @@ function listDerivativeVariables(call: CallNode): Expression[] | null {
     } else return null;
   }
   return variables.length <= MAX_DERIVATIVE_ORDER ? variables : null;
+}
+
+/** The leftmost derivative or integral that can be worked out and contains no other. */
+export function findCalculusPath(node: Expression, path: Path = ''): Path | null {
+  if (isUndefinedFunction(node)) return null;
+  for (const [index, child] of getChildren(node).entries()) {
+    const innerPath = findCalculusPath(child, getChildPath(path, index));
+    if (innerPath !== null) return innerPath;
+  }
+  return readCalculusCall(node) ? path : null;
 }

@@ -1,34 +1,11 @@
-import type { Statement } from '../checks/checkProtocol';
-import type { RelationOperator } from '../expression/expression';
-
-/** A term in the user's own order: `coefficient` (`printPython` text) times its brackets. */
-export interface WrittenTerm {
-  readonly coefficient: string;
-  readonly brackets: readonly WrittenBracket[];
-}
-
-export interface WrittenBracket {
-  readonly terms: readonly WrittenTerm[];
-  readonly exponent: number;
-}
-
-export interface WrittenEquation {
-  readonly left: readonly WrittenTerm[];
-  readonly operator: RelationOperator;
-  readonly right: readonly WrittenTerm[];
-  readonly unknown: string;
-}
-
 /** Each `expression` is `printPython` text. */
 export type SolutionArguments =
-  | ({ readonly method: 'equation'; readonly conditions: readonly Statement[] } & WrittenEquation)
   | {
       readonly method: 'integral';
       readonly expression: string;
       /** Names that a substitution variable must avoid. */
       readonly usedNames: readonly string[];
     }
-  | { readonly method: 'rowReduction'; readonly expression: string }
   | { readonly method: 'simplification'; readonly expression: string };
 
 export interface SolutionStep {

@@ -10,6 +10,7 @@ import type {
   TransformResult,
 } from '../../lib/operations/transformProtocol';
 import type { SolutionArguments, SolutionResult } from '../../lib/solutions/solutionProtocol';
+import type { StepsArguments, StepsResult } from '../../lib/workedSteps/workedStepsProtocol';
 import type { InProcessOperations } from './inProcessOperations';
 
 /** The operations that SymPy answers. Each has a handler in `termwise_engine.dispatch`. */
@@ -19,6 +20,7 @@ interface WorkerOperations {
   findConditions: { args: ConditionArguments; result: ConditionResult };
   findSigns: { args: SignArguments; result: SignResult };
   checkStep: { args: CheckArguments; result: CheckResult };
+  listWorkedSteps: { args: StepsArguments; result: StepsResult };
   listSolutionSteps: { args: SolutionArguments; result: SolutionResult };
 }
 

@@ -3,9 +3,8 @@ import type { Expression } from '../../lib/expression/expression';
 import { getNode } from '../../lib/expression/path';
 import { printPython } from '../../lib/expression/printPython';
 import { printSource } from '../../lib/expression/printSource';
-import { nestCalls, readCalculusCall } from '../../lib/solutions/calculusCalls';
+import { findCalculusPath, nestCalls, readCalculusCall } from '../../lib/solutions/calculusCalls';
 import { listDerivativeSteps } from '../../lib/solutions/derivativeSteps';
-import { findCalculusPath } from '../../lib/solutions/findProblem';
 import type { SolutionArguments } from '../../lib/solutions/solutionProtocol';
 import type { WorkedStep } from '../../lib/solutions/workedStep';
 

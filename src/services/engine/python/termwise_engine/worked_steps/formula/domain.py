@@ -13,6 +13,7 @@ from .tree import (
     Node,
     create_call,
     create_relation,
+    has_call,
     is_call,
     replace_children,
     split_quotient,
@@ -36,7 +37,7 @@ def list_restrictions(node: Node) -> Iterator[Node]:
     match node:
         case Node("quotient", (_, denominator)):
             yield create_relation(denominator, "!=", ZERO)
-        case Node("power", (base, exponent)):
+        case Node("power", (base, exponent)) if not has_call(base, "Matrix"):
             is_negative, magnitude = split_sign(exponent)
             if is_negative and magnitude.kind != "symbol":
                 yield create_relation(base, "!=", ZERO)

@@ -1,5 +1,7 @@
 """Dividing polynomials, and completing the square."""
 
+from dataclasses import replace
+
 from sympy import Expr, Poly
 
 from ..context import Context
@@ -15,7 +17,6 @@ from ..formula.tree import (
     is_sum,
     list_terms,
     negate,
-    split_quotient,
     split_sign,
 )
 from ..rules import Step
@@ -73,11 +74,8 @@ def divide_leading_terms(node: Node, context: Context) -> Step | None:
 def continue_division(node: Node, context: Context) -> Step | None:
     """Divide in the last term of a sum, so that its sign goes into the division."""
     *earlier_terms, last_term = list_terms(node)
-    step = split_quotient(last_term)[1].children and divide_leading_terms(last_term, context)
-    if not step:
-        return None
-    result = create_sum([*earlier_terms, step.result])
-    return Step(result, step.title, step.hint, step.conditions, step.working)
+    step = divide_leading_terms(last_term, context)
+    return step and replace(step, result=create_sum([*earlier_terms, step.result]))
 
 
 def complete_square(line: Node, context: Context) -> list[Step] | None:

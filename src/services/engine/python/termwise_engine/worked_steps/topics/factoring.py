@@ -36,8 +36,11 @@ _GROUPINGS = ((0, 1, 2, 3), (0, 2, 1, 3), (0, 3, 1, 2))
 
 
 def is_reducible(value: Expr) -> bool:
-    """Whether `value` has more than one factor that is not a number."""
-    return bool(value.free_symbols) and sum(count for _, count in factor_list(value)[1]) > 1
+    """Whether `value` is a polynomial with more than one factor that is not a number."""
+    numerator, denominator = value.as_numer_denom()
+    if not numerator.free_symbols or denominator.free_symbols:
+        return False
+    return sum(count for _, count in factor_list(numerator)[1]) > 1
 
 
 def _list_values(node: Node, context: Context) -> list[Expr]:

@@ -56,7 +56,9 @@ def _find_pivot_row(matrix: Matrix, first_row: int, column: int) -> int | None:
 
     def get_cost(row: int) -> tuple[bool, bool]:
         pivot = matrix[row, column]
-        is_divisor = pivot == 1 or all((entry / pivot).is_Integer for entry in matrix[row, :])
+        is_divisor = (pivot - 1).is_zero or all(
+            (entry / pivot).is_Integer for entry in matrix[row, :]
+        )
         return pivot.is_zero is None, not is_divisor
 
     return min(rows, key=get_cost, default=None)

@@ -35,7 +35,7 @@ def _list_cases(line: Node, context: Context) -> tuple[Node, ...]:
 
 
 def _list_members(case: Node, indexes: range, context: Context) -> list[Node]:
-    """Return the value of `case`, or some values of a periodic one. One with parameters has none."""
+    """Return the value of `case`, some values of a periodic one, or none if it has a parameter."""
     value = case.children[1]
     integers = [item.children[0] for item in context.conditions if is_call(item, "Contains")]
     if not integers or integers[0] not in walk(value):

@@ -185,7 +185,8 @@ def _describe_signs(expression: Node, cell: Cell, context: Context) -> str:
     signs = ("−" if is_negative else "") + (f"{above or '(+)'}/{below}" if below else above)
     name = _SIGN_NAMES[find_sign(expression)]
     if signs.count("(") < 2:
-        return f"{interval}: {name}, as at {quote(create_relation(context.unknown, '=', context.write(cell.test_point)))}"
+        sample = create_relation(context.unknown, "=", context.write(cell.test_point))
+        return f"{interval}: {name}, as at {quote(sample)}"
     return f"{interval}: {signs} is {name}"
 
 

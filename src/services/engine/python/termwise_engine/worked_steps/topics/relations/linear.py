@@ -180,7 +180,9 @@ def divide_sides(
     )
     result = node._replace(children=sides)
     title = f"Divide {name_sides(node)} by {quote(divisor)}"
-    if value == -1 or (is_rational(divisor) and split_quotient(divisor)[1] != ONE):
+    if divisor == create_negation(ONE) or (
+        is_rational(divisor) and split_quotient(divisor)[1] != ONE
+    ):
         title = f"Multiply {name_sides(node)} by {quote(context.write(1 / value))}"
     if has_direction and value.is_negative:
         result, title = flip_operators(result), f"{title}, and reverse the sign"

@@ -107,9 +107,7 @@ def take_root(left: Node, right: Node, context: Context) -> Step | None:
         return Step(_equate(base, create_root(right, degree)), title)
     value = context.compute(right)
     if value.is_negative and _is_real_problem(context):
-        return refute(
-            f"{quote(left)} is never negative, so {quote(_equate(left, right))} has no real solution"
-        )
+        return refute(f"{quote(left)} is never negative, so it can’t be {quote(right)}")
     conditions = (
         () if value.is_number or value.is_nonnegative else (create_relation(right, ">=", ZERO),)
     )

@@ -89,7 +89,8 @@ def invert_trigonometric_function(left: Node, right: Node, context: Context) -> 
             "tan": [],
         }
         offsets = [first, *others[name]]
-    hint = f"Find the angles in one turn of the unit circle. They repeat every {quote(_write_angle(period, context))}."
+    spacing = quote(_write_angle(period, context))
+    hint = f"Find the angles in one turn of the unit circle. They repeat every {spacing}."
     return _write_families(left.children[0], offsets, period, "Find all the angles", hint, context)
 
 
