@@ -26,7 +26,7 @@ function createDraft({ root }: OperationTarget, scope: Selection, step: EngineSt
     // Every step states its conditions in full, because a substitution ends when it is undone.
     resetsConditions: true,
     addedConditions: step.conditions.map((condition) => printSource(parseSource(condition))),
-    ...(step.working ? { remark: step.working } : {}),
+    remark: step.working || undefined,
   };
 }
 

@@ -88,7 +88,7 @@ function requestSteps(
     usedNames: [...listUsedNames(root, conditions)],
     unknown: unknown ?? (selected?.kind === 'symbol' ? selected.name : null),
     methodId: methodId ?? null,
-    angleUnit: 'radians',
+    angleUnit: target.angleUnit ?? 'radians',
   });
 }
 

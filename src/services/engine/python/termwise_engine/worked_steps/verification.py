@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from itertools import pairwise
 
-from sympy import Expr, Integral, Rational, Symbol, exp, flatten
+from sympy import Expr, Integral, Rational, Symbol, check_assumptions, exp, flatten
 from sympy.core.function import AppliedUndef
 
 from ..arithmetic import is_matrix
@@ -78,7 +78,12 @@ def _fit_assumptions(value: Expr, symbol: Symbol) -> Expr:
 
 def _meets_conditions(conditions: Sequence[Node], point: Point, context: Context) -> bool:
     relations = [item for item in conditions if not is_call(item, "Contains")]
-    return all(holds_at(relation, point, context.calculator) for relation in relations)
+    is_allowed = all(
+        check_assumptions(value, symbol) is not False
+        for symbol, value in point.items()
+        if value.is_real
+    )
+    return is_allowed and all(holds_at(item, point, context.calculator) for item in relations)
 
 
 def have_equal_values(

@@ -18,6 +18,7 @@ from .factoring import FACTOR, is_reducible, take_out_bracket
 from .partial_fractions import split_into_partial_fractions
 from .relations.sides import is_solved
 from .relations.solving import SOLVE
+from .scientific_notation import compute_in_scientific_notation
 from .simplifying import SIMPLIFY
 
 
@@ -40,8 +41,16 @@ def _has_variable_angle(problem: Node, context: Context) -> bool:
     )
 
 
+def _has_sum(problem: Node, context: Context) -> bool:
+    return _is_algebraic(problem, context) and any(map(is_sum, walk(problem)))
+
+
+def _is_factored(line: Node, _context: Context) -> bool:
+    return not is_sum(line)
+
+
 def _is_quotient(problem: Node, context: Context) -> bool:
-    return _is_algebraic(problem, context) and split_sign(problem)[1].kind == "quotient"
+    return _has_sum(problem, context) and split_sign(problem)[1].kind == "quotient"
 
 
 def _is_polynomial_division(problem: Node, context: Context) -> bool:
@@ -122,6 +131,9 @@ METHODS = (
         lambda problem, context: _is_trigonometric(problem, context) and is_constant(problem),
         (*identities.EXACT_VALUE_RULES, *SIMPLIFY),
     ),
+    Method(
+        "scientific", "Scientific notation", _is_scalar, (RootRule(compute_in_scientific_notation),)
+    ),
     _DIVISION,
     Method("factor", "Factor", _has_common_bracket, FACTOR),
     Method("simplify", "Simplify", _is_scalar, SIMPLIFY),
@@ -132,7 +144,7 @@ METHODS = (
         (RootRule(division.continue_division), split_into_partial_fractions),
     ),
     replace(_DIVISION, accepts=_is_quotient),
-    Method("factor", "Factor", _is_algebraic, FACTOR),
+    Method("factor", "Factor", _has_sum, FACTOR, _is_factored),
     Method(
         "completeSquare",
         "Complete the square",

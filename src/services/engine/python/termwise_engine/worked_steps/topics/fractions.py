@@ -34,6 +34,7 @@ from ..formula.tree import (
     walk,
 )
 from ..rules import Step
+from .numbers import divide_numbers
 
 _COMMON_DENOMINATOR_HINT = "Find the lowest common multiple of the denominators."
 
@@ -49,8 +50,20 @@ def convert_mixed_number(node: Node, context: Context) -> Step | None:
     )
 
 
+def _has_fractions_to_add(node: Node) -> bool:
+    """The parts of a compound fraction are each made one fraction first."""
+    terms = (term for part in walk(node) if is_sum(part) for term in part.children)
+    return node.kind == "quotient" and any(
+        not is_constant(split_quotient(term)[1]) for term in terms
+    )
+
+
 def divide_by_fraction(node: Node, _context: Context) -> Step | None:
-    if node.kind != "quotient" or split_quotient(node.children[1])[1] == ONE:
+    if (
+        node.kind != "quotient"
+        or split_quotient(node.children[1])[1] == ONE
+        or _has_fractions_to_add(node)
+    ):
         return None
     dividend, divisor = node.children
     is_negative, magnitude = split_sign(divisor)
@@ -61,7 +74,7 @@ def divide_by_fraction(node: Node, _context: Context) -> Step | None:
 
 def multiply_fractions(node: Node, _context: Context) -> Step | None:
     """Join the factors under one bar. `2/3*x` is left as it is: its fraction is a coefficient."""
-    if node.kind not in ("product", "quotient"):
+    if node.kind not in ("product", "quotient") or _has_fractions_to_add(node):
         return None
     above, below = list_fraction_factors(node)
     pairs = [split_quotient(factor) for factor in above]
@@ -82,6 +95,8 @@ def cancel_numbers(node: Node, context: Context) -> Step | None:
     above, below = list_fraction_factors(node)
     if not (above and below and is_literal(above[0]) and is_literal(below[0])):
         return None
+    if above[0] == below[0] and set(above[1:]) & set(below[1:]):
+        return None  # `cancel_equal_factors` cancels them together.
     top, bottom = context.compute(above[0]), context.compute(below[0])
     ratio = top / bottom
     if (ratio.p, ratio.q) == (top, bottom):
@@ -145,17 +160,24 @@ def _are_worth_joining(node: Node, context: Context) -> bool:
     )
 
 
-def find_numeric_denominator(node: Node, context: Context) -> Step | None:
+def add_unlike_fractions(node: Node, context: Context) -> list[Step] | None:
+    """Add numbers, once each of their fractions is in lowest terms."""
     if not is_sum(node) or not all(map(is_rational, list_terms(node))):
+        return None
+    if all(map(is_literal, node.children)) or any(
+        cancel_numbers(term, context) or divide_numbers(term, context) or split_sign(term)[0]
+        for term in node.children
+    ):
         return None
     values = [context.compute(term) for term in list_terms(node)]
     denominator = ilcm(*(value.q for value in values))
-    terms = [
+    total = create_sum(
         create_fraction(create_integer(value * denominator), create_integer(denominator))
         for value in values
-    ]
+    )
     title = f"Use the common denominator {quote(denominator)}"
-    return Step(create_sum(terms), title, _COMMON_DENOMINATOR_HINT)
+    addition = add_like_fractions(total, context)
+    return [Step(total, title, _COMMON_DENOMINATOR_HINT), *([addition] if addition else [])]
 
 
 def write_factored(value: Expr, context: Context) -> Node:
@@ -225,11 +247,11 @@ def cancel_equal_factors(node: Node, context: Context) -> Step | None:
     above, below = list_fraction_factors(node)
     shared: list[Node] = []
     for factor in list(above):
-        if factor in below and not is_literal(factor):
+        if factor in below:
             shared.append(factor)
             above.remove(factor)
             below.remove(factor)
-    if not shared:
+    if all(map(is_literal, shared)):
         return None
     common = create_product(shared)
     return Step(

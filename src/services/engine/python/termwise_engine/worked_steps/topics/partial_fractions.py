@@ -126,7 +126,8 @@ def _substitute_roots(
             values[constant] = (value * constant / multiple).cancel()
             pairs = [(variable, root), (value, multiple), (constant, values[constant])]
             point, equation, solution = (_quote_equation(a, b, context) for a, b in pairs)
-            lines.append(f"Put {point}: {equation}, so {solution}.")
+            working = solution if multiple == constant else f"{equation}, so {solution}"
+            lines.append(f"Put {point}: {working}.")
     return values, lines
 
 
