@@ -1,10 +1,11 @@
 import { listUsedNames } from '../../lib/derivation/stepSymbols';
+import type { Expression } from '../../lib/expression/expression';
 import { expandNotation } from '../../lib/expression/notation';
 import { hasNode } from '../../lib/expression/path';
 import { printSource } from '../../lib/expression/printSource';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { isNoncommutative } from '../../lib/operations/valueType';
-import { findCalculusPath } from '../../lib/solutions/calculusCalls';
+import { findCalculusPath, readCalculusCall } from '../../lib/solutions/calculusCalls';
 import { readSolutionStep } from '../../lib/solutions/workedStep';
 import type { EngineStep } from '../../lib/workedSteps/workedStepsProtocol';
 import type { AlgebraClient } from '../algebra/algebraClient';
@@ -14,10 +15,14 @@ import { evaluateCalculusCalls } from './evaluateCalculusCalls';
 export async function findCalculusSteps(
   client: AlgebraClient,
   { root, conditions, symbols }: OperationTarget,
+  part: Expression,
 ): Promise<EngineStep[] | null> {
-  const formula = expandNotation(root);
+  const formula = expandNotation(part);
   if (findCalculusPath(formula) === null) return null;
-  if (hasNode(formula, (node) => isNoncommutative(node, symbols))) return null;
+  if (
+    hasNode(formula, (node) => readCalculusCall(node) !== null && isNoncommutative(node, symbols))
+  )
+    return null;
   const usedNames = [...listUsedNames(root, conditions)];
   const steps = await evaluateCalculusCalls(formula, usedNames, async (args) => {
     const result = await client.request('listSolutionSteps', args);

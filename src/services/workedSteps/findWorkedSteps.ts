@@ -53,8 +53,7 @@ export async function findWorkedSteps(
     const partSolution = await solveSelection(client, request);
     if (partSolution?.status === 'steps') return partSolution;
     const result = await requestSteps(client, request, target.root, request.problem ?? target.root);
-    const steps = result.steps ?? (await findCalculusSteps(client, target));
-    return createOutcome(target, WHOLE_FORMULA, { ...result, steps });
+    return createOutcome(target, WHOLE_FORMULA, result);
   } catch (error) {
     return createFailedOutcome(error);
   }
@@ -73,7 +72,7 @@ async function solveSelection(
   return isEquivalent ? createOutcome(request.target, selection, result) : null;
 }
 
-function requestSteps(
+async function requestSteps(
   client: AlgebraClient,
   { target, methodId, unknown }: WorkedStepsRequest,
   line: Expression,
@@ -81,7 +80,7 @@ function requestSteps(
 ): Promise<StepsResult> {
   const { root, selection, symbols, conditions } = target;
   const selected = selection && getSelectedExpression(root, selection);
-  return client.request('listWorkedSteps', {
+  const result = await client.request('listWorkedSteps', {
     line: printForRules(line, symbols),
     problem: printForRules(problem, symbols),
     conditions,
@@ -90,6 +89,7 @@ function requestSteps(
     methodId: methodId ?? null,
     angleUnit: target.angleUnit ?? 'radians',
   });
+  return { ...result, steps: result.steps ?? (await findCalculusSteps(client, target, line)) };
 }
 
 function createOutcome(

@@ -155,8 +155,9 @@ def create_product(factors: Iterable[Node]) -> Node:
 
 
 def join_statements(kind: Literal["system", "disjunction"], statements: Iterable[Node]) -> Node:
-    """Join `statements` without repeats, and without those that are always or never true."""
-    parts = list(dict.fromkeys(part for item in statements for part in list_parts(kind, item)))
+    """Join `statements` without repeated cases, and without those always or never true."""
+    parts = [part for item in statements for part in list_parts(kind, item)]
+    parts = list(dict.fromkeys(parts)) if kind == "disjunction" else parts
     always = [
         part for part in parts if is_call(part, "Contains") and part.children[1].text == "Reals"
     ]

@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from functools import reduce
 
-from sympy import Basic, Expr, Function, Integer, Rational, S, Symbol, pi
+from sympy import Basic, Determinant, Expr, Function, Integer, Rational, S, Symbol, pi
 
 from ... import arithmetic
 from ...calls import call_function
@@ -127,7 +127,8 @@ class Calculator:
             case "call":
                 arguments = [build(child) for child in children if child.kind != "keyword"]
                 keywords = {c.text: build(c.children[0]) for c in children if c.kind == "keyword"}
-                return call_function(text, arguments, keywords, self._request)
+                value = call_function(text, arguments, keywords, self._request)
+                return value.doit() if isinstance(value, Determinant) else value
             case _:
                 raise UnsupportedSourceError(f"a {kind} with operators {operators} has no value")
 

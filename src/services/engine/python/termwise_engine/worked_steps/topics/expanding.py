@@ -13,6 +13,7 @@ from ..formula.tree import (
     TWO,
     Node,
     apply_sign,
+    count_nodes,
     create_integer,
     create_negation,
     create_power,
@@ -25,7 +26,6 @@ from ..formula.tree import (
     replace_children,
     split_power,
     split_sign,
-    walk,
 )
 from ..rules import RootRule, Rule, Step
 
@@ -109,9 +109,7 @@ def _apply_formula(
     written, result = (
         _replace_factors(term, factors, item) for item in (create_sum(terms), values)
     )
-    if not any(
-        part.kind in ("product", "quotient", "call") for factor in factors for part in walk(factor)
-    ):
+    if count_nodes(written) <= count_nodes(result) + 2:
         return [Step(result, title, hint)]
     return [Step(written, title, hint), Step(result, "Work out each term")]
 
@@ -179,7 +177,7 @@ def _expand_parts(
     for index, step in enumerate(model):
         pairs = zip(parts, results, strict=True)
         new_parts = [
-            steps[index].result if len(steps) == len(model) else part for part, steps in pairs
+            steps[min(index, len(steps) - 1)].result if steps else part for part, steps in pairs
         ]
         merged_steps.append(replace(step, result=join(new_parts)))
     return merged_steps
@@ -191,6 +189,10 @@ def _is_multiplication(steps: list[Step]) -> bool:
 
 def _expand_terms(expansion: Expansion, node: Node, context: Context) -> list[Step]:
     return _expand_parts(expansion, list_terms(node), create_sum, context)
+
+
+def multiply_conjugates(node: Node, context: Context) -> list[Step] | None:
+    return _expand_conjugates(node, context) if node.kind == "product" else None
 
 
 def _create_inner_rule(expansion: Expansion) -> Rule:

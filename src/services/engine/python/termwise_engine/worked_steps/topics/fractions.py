@@ -1,5 +1,6 @@
 """Fractions, of numbers and of polynomials."""
 
+from collections import Counter
 from functools import reduce
 
 from sympy import Expr, factor_list, gcd, ilcm, lcm
@@ -210,6 +211,23 @@ def factor_denominators(node: Node, context: Context) -> Node:
     return create_sum(map(factor_term, list_terms(node)))
 
 
+def find_common_multiple(denominators: list[Node], context: Context) -> Node:
+    """Return the lowest common multiple, with the factors as written if that is possible."""
+    common = reduce(lcm, map(context.abstract, denominators))
+    factors = dict.fromkeys(factor for item in denominators for factor in list_factors(item))
+    written = create_product(
+        sorted(factors, key=lambda factor: (not is_literal(factor), has_brackets(factor)))
+    )
+    is_lowest = (context.abstract(written) / common).cancel() in (1, -1)
+    if (
+        is_lowest
+        and sum(map(is_literal, factors.keys() - {ONE})) < 2
+        and not split_sign(written)[0]
+    ):
+        return written
+    return split_sign(write_factored(common, context))[1]
+
+
 def find_common_denominator(node: Node, context: Context) -> Step | None:
     if not is_sum(node) or has_plus_minus(node) or not _are_worth_joining(node, context):
         return None
@@ -218,8 +236,7 @@ def find_common_denominator(node: Node, context: Context) -> Step | None:
         return None
     if (factored := factor_denominators(node, context)) != create_sum(list_terms(node)):
         return Step(factored, "Factor the denominators", "That shows which factors they share.")
-    common = reduce(lcm, (context.abstract(bottom) for _, bottom in fractions))
-    denominator = split_sign(write_factored(common, context))[1]
+    denominator = find_common_multiple([bottom for _, bottom in fractions], context)
     terms = [
         create_fraction(multiply_numerator(top, bottom, denominator, context), denominator)
         for top, bottom in fractions
@@ -230,9 +247,12 @@ def find_common_denominator(node: Node, context: Context) -> Step | None:
 
 def multiply_numerator(top: Node, bottom: Node, multiple: Node, context: Context) -> Node:
     """Return `top/bottom` times `multiple`, a multiple of `bottom`, without expanding brackets."""
-    missing = write_factored(
-        (context.abstract(multiple) / context.abstract(bottom)).cancel(), context
-    )
+    kept, cancelled = Counter(list_factors(multiple)), Counter(list_factors(bottom))
+    if cancelled - kept - Counter([ONE]):
+        ratio = (context.abstract(multiple) / context.abstract(bottom)).cancel()
+        missing = write_factored(ratio, context)
+    else:
+        missing = create_product((kept - cancelled).elements())
     (is_top_negative, first), (is_missing_negative, second) = split_sign(top), split_sign(missing)
     factors = list_factors(first) + list_factors(second)
     brackets = [factor for factor in factors if has_brackets(factor)]

@@ -25,6 +25,7 @@ from ..formula.tree import (
 )
 from ..rules import RootRule, Step, Table, rewrite
 from ..strategy import condense, derive
+from .expanding import multiply_conjugates
 from .factoring import FACTOR
 from .simplifying import ARITHMETIC, COLLECT, SIMPLIFY
 
@@ -229,6 +230,7 @@ _UNFOLD: Table = (
     condense("Simplify", ARITHMETIC),
     RootRule(expand_multiple_angle),
     *SIMPLIFY[len(ARITHMETIC) :],
+    multiply_conjugates,
     factor_for_pythagoras,
     write_with_sine_and_cosine,
 )

@@ -2,9 +2,10 @@
 
 from collections.abc import Iterable
 
+from ...errors import SINGULAR_MATRIX_MESSAGE, RefusalError
 from ..context import Context
 from ..formula.patterns import fill
-from ..formula.shapes import is_matrix, read_integer
+from ..formula.shapes import is_constant, is_matrix, read_integer
 from ..formula.source import quote
 from ..formula.tree import (
     ONE,
@@ -64,10 +65,15 @@ def _multiply_entries(first: Node, second: Node) -> Node:
     return Node("product", (first, second))
 
 
+def simplify_entries(node: Node, context: Context) -> Step | None:
+    rows = read_rows(node)
+    if not rows or has_call(node, "det"):
+        return None
+    entries = ((derive_result(entry, EXPAND, context) for entry in row) for row in rows)
+    return Step(create_matrix(entries), "Work out each entry")
+
+
 def simplify_scalars(node: Node, context: Context) -> Step | None:
-    if rows := read_rows(node):
-        entries = ((derive_result(entry, EXPAND, context) for entry in row) for row in rows)
-        return Step(create_matrix(entries), "Work out each entry")
     if node.kind not in _ARITHMETIC_KINDS or has_call(node, "Matrix"):
         return None
     brackets = {part for child in node.children for part in walk(child) if is_sum(part)}
@@ -76,7 +82,18 @@ def simplify_scalars(node: Node, context: Context) -> Step | None:
     )
     if inner != node:
         return Step(inner, "Work out the brackets")
-    return Step(derive_result(node, EXPAND, context), "Simplify")
+    return Step(
+        derive_result(node, EXPAND, context),
+        "Work out the numbers" if is_constant(node) else "Simplify",
+    )
+
+
+def _add_entries(signs: tuple[str, ...], entries: tuple[Node, ...]) -> Node:
+    """A negative entry keeps its brackets, unless it comes first."""
+    first, *others = (
+        create_negation(entry, sign) for sign, entry in zip(signs, entries, strict=True)
+    )
+    return create_sum([entries[0] if signs[0] == "+" else first, *others])
 
 
 def add_matrices(node: Node, context: Context) -> Step | None:
@@ -85,7 +102,7 @@ def add_matrices(node: Node, context: Context) -> Step | None:
         return None
     context.compute(node)  # It refuses shapes that do not match.
     rows = (
-        (node._replace(children=entries) for entries in zip(*row_group, strict=True))
+        (_add_entries(node.operators, entries) for entries in zip(*row_group, strict=True))
         for row_group in zip(*operands, strict=True)
     )
     verb = "Negate" if len(operands) == 1 else "Subtract" if "-" in node.operators else "Add"
@@ -103,6 +120,8 @@ def scale_matrix(node: Node, _context: Context) -> Step | None:
     if not scalars or not others or not (rows := read_rows(others[0])):
         return None
     scalar = apply_sign(is_negative, create_product(scalars))
+    if scalar == ONE:
+        return Step(create_product(others), "Multiplying by 1 changes nothing")
     scaled = create_matrix((_multiply_entries(scalar, entry) for entry in row) for row in rows)
     return Step(create_product([scaled, *others[1:]]), f"Multiply each entry by {quote(scalar)}")
 
@@ -197,9 +216,10 @@ def invert_matrix(node: Node, context: Context) -> list[Step] | None:
     rows = read_square_rows(node.children[0]) if is_power else _read_operand(node, "inv", "Inverse")
     if not rows or not 2 <= len(rows) <= _MAX_ADJUGATE_SIZE:
         return None
-    context.compute(node)  # It refuses a singular matrix.
     determinant = create_call("det", node.children[0])
-    conditions = context.require_nonzero(context.write(context.compute(determinant).doit()))
+    if context.compute(determinant).is_zero:
+        raise RefusalError(SINGULAR_MATRIX_MESSAGE)
+    conditions = context.require_nonzero(context.write(context.compute(determinant)))
     if len(rows) == 2:
         (a, b), (c, d) = rows
         adjugate = create_matrix([[d, negate(b)], [negate(c), a]])
@@ -255,6 +275,7 @@ def ask_for_inverse(line: Node, context: Context) -> Step | None:
 
 
 MATRIX_RULES: Table = (
+    simplify_entries,
     simplify_scalars,
     expand_determinant,
     transpose_matrix,

@@ -10,6 +10,7 @@ from ...formula.source import quote
 from ...formula.tree import (
     Node,
     create_relation,
+    create_sum,
     has_call,
     is_call,
     join_statements,
@@ -127,6 +128,49 @@ def describe_check(answer: Node, context: Context) -> str:
         return ""
     verb = "satisfies" if len(cases) == 1 else "satisfy"
     return f"Check: {' and '.join(map(quote, cases))} {verb} the original equation."
+
+
+def tidy_families(line: Node, context: Context) -> Step | None:
+    """Start each family within its first period, and drop one that another includes."""
+    integers = [
+        context.abstract(item.children[0])
+        for item in context.conditions
+        if is_call(item, "Contains")
+    ]
+    cases = _list_cases(line, context) if integers else ()
+    values = [context.abstract(case.children[1]).expand() for case in cases]
+    families = [(value.subs(integers[0], 0), value.coeff(integers[0])) for value in values]
+    if not all(period != 0 and (offset / period).is_Rational for offset, period in families):
+        return None
+    reduced = [
+        (offset if -1 < offset / period < 1 else offset / period % 1 * period, period)
+        for offset, period in families
+    ]
+    kept = [
+        (offset, period)
+        for index, (offset, period) in enumerate(reduced)
+        if not any(
+            (period / spacing).is_Integer
+            and ((offset - start) / spacing).is_Integer
+            and (period != spacing or other < index)
+            for other, (start, spacing) in enumerate(reduced)
+        )
+    ]
+    if kept == families:
+        return None
+    sums = (
+        create_sum(context.write(term) for term in (offset, period * integers[0]) if term != 0)
+        for offset, period in kept
+    )
+    answer = join_statements(
+        "disjunction", (create_relation(context.unknown, "=", item) for item in sums)
+    )
+    return Step(
+        answer,
+        "Write each solution only once"
+        if len(kept) < len(families)
+        else "Start from the first turn",
+    )
 
 
 def list_angles_in_range(line: Node, context: Context) -> Step | None:

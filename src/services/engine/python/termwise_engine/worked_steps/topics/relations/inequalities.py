@@ -29,8 +29,9 @@ from ...formula.tree import (
     walk,
 )
 from ...rules import Step
-from ...strategy import find_next_steps
+from ...strategy import derive_result, find_next_steps
 from ..fractions import find_common_denominator
+from ..simplifying import EXPAND
 from .sides import REVERSED_OPERATORS, is_inequality, is_solved, list_kernels, reverse_relation
 
 _SIGN_SYMBOLS = {Sign.POSITIVE: "+", Sign.NEGATIVE: "−"}
@@ -140,7 +141,7 @@ def _chart_statement(statement: Node, context: Context) -> list[Cell] | None:
     return chart.cells if chart.is_complete and not chart.is_truncated else None
 
 
-def split_by_sign(node: Node, context: Context) -> Step | None:
+def split_by_sign(node: Node, context: Context) -> list[Step] | None:
     """Remove absolute values, with a case for each interval on which none changes its sign."""
     kernels = list_kernels(node, context) if node.kind == "relation" else []
     operands = {kernel: kernel.children[0] for kernel in kernels if is_call(kernel, "Abs")}
@@ -162,9 +163,11 @@ def split_by_sign(node: Node, context: Context) -> Step | None:
     hint = (
         "Cut the number line where an absolute value is 0. The bars change the sign of a negative."
     )
-    return Step(
-        join_statements("disjunction", cases), "Remove the bars, one interval at a time", hint
-    )
+    result = join_statements("disjunction", cases)
+    return [
+        Step(result, "Remove the bars, one interval at a time", hint),
+        Step(derive_result(result, EXPAND, context), "Simplify each case"),
+    ]
 
 
 def _describe_signs(expression: Node, cell: Cell, context: Context) -> str:

@@ -1,8 +1,6 @@
 """Clearing fractions, and isolating the one part of a relation that has the unknown."""
 
-from functools import reduce
-
-from sympy import Add, Expr, lcm
+from sympy import Add, Expr
 
 from ...context import Context
 from ...formula.domain import holds_at
@@ -25,7 +23,7 @@ from ...formula.tree import (
     split_sign,
 )
 from ...rules import Step
-from ..fractions import factor_denominators, is_polynomial, multiply_numerator, write_factored
+from ..fractions import factor_denominators, find_common_multiple, is_polynomial, multiply_numerator
 from .sides import (
     flip_operators,
     get_subject_index,
@@ -72,8 +70,7 @@ def clear_fractions(node: Node, context: Context) -> Step | None:
     if not all(is_polynomial(part, context) for part in parts):
         return None
     denominators = [bottom for side in fractions for _, bottom in side if bottom != ONE]
-    common = reduce(lcm, map(context.abstract, denominators))
-    multiple = split_sign(write_factored(common, context))[1]
+    multiple = find_common_multiple(denominators, context)
     if not is_equation(node) and not context.compute(multiple).is_positive:
         return None
     factored = tuple(factor_denominators(side, context) for side in node.children)
@@ -157,11 +154,9 @@ def divide_side(side: Node, divisor: Expr, is_termwise: bool, context: Context) 
     numerator, denominator = Add(*values).cancel().as_numer_denom()
     if denominator.is_Number and numerator.is_Number:
         return context.write(numerator / denominator)
-    if all(term.could_extract_minus_sign() for term in Add.make_args(denominator)) or (
-        numerator.is_Add
-        and denominator.is_Add
-        and numerator.could_extract_minus_sign()
-        and denominator.could_extract_minus_sign()
+    is_negative = context.compute(context.write(denominator)).is_negative
+    if is_negative or (
+        numerator.could_extract_minus_sign() and denominator.could_extract_minus_sign()
     ):
         numerator, denominator = -numerator, -denominator
     return create_fraction(context.write(numerator), context.write(denominator))

@@ -103,15 +103,17 @@ def take_root(left: Node, right: Node, context: Context) -> Step | None:
     title = f"Take the {name} of both sides"
     if right == ZERO:
         return Step(_equate(base, ZERO), title)
+    root = create_root(right, degree)
+    root = context.write(context.compute(root)) if context.compute(root).is_Rational else root
     if degree % 2:
-        return Step(_equate(base, create_root(right, degree)), title)
+        return Step(_equate(base, root), title)
     value = context.compute(right)
     if value.is_negative and _is_real_problem(context):
         return refute(f"{quote(left)} is never negative, so it can’t be {quote(right)}")
     conditions = (
         () if value.is_number or value.is_nonnegative else (create_relation(right, ">=", ZERO),)
     )
-    result = _equate(base, create_negation(create_root(right, degree), "±"))
+    result = _equate(base, create_negation(root, "±"))
     return Step(result, title, "There is a positive root and a negative one.", conditions)
 
 

@@ -46,7 +46,11 @@ def _isolate(node: Node, context: Context) -> Step | list[Step] | None:
 
 def _solve_simple_cases(node: Node, context: Context) -> Step | None:
     """After `x - 2 = 0 or 2*x + 1 = 0`, solving both is one step."""
-    if node.kind != "disjunction" or not all(case.kind == "relation" for case in node.children):
+    if (
+        node == context.problem
+        or node.kind != "disjunction"
+        or not all(case.kind == "relation" for case in node.children)
+    ):
         return None
     solutions = [derive(case, (_isolate, _tidy_sides), context) for case in node.children]
     if (
@@ -167,6 +171,7 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
         _only_with_several_kernels(identities.write_with_sine_and_cosine),
         # Every case is solved.
         _rationalize_answer,
+        RootRule(answers.tidy_families),
         RootRule(answers.list_angles_in_range),
         RootRule(inequalities.join_intervals),
         RootRule(answers.drop_false_roots),

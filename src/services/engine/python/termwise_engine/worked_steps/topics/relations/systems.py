@@ -27,7 +27,7 @@ from ...formula.tree import (
     substitute,
 )
 from ...rules import RootRule, Step, Table
-from ...strategy import condense, derive
+from ...strategy import condense, derive, derive_result
 from ..simplifying import EXPAND
 from .sides import get_difference, is_equation, is_solved, refute
 from .solving import SOLVE
@@ -47,9 +47,11 @@ def _list_equations(node: Node) -> tuple[Node, ...]:
 
 
 def _replace_equations(system: Node, replacements: dict[int, Node]) -> Node:
-    return replace_children(
-        system, (replacements.get(index, item) for index, item in enumerate(system.children))
-    )
+    """Once every value is known, the unknowns are put in their usual order."""
+    equations = [replacements.get(index, item) for index, item in enumerate(system.children)]
+    if all(is_definition(item) and is_constant(item.children[1]) for item in equations):
+        equations.sort(key=_rank_names)
+    return replace_children(system, equations)
 
 
 def is_definition(node: Node) -> bool:
@@ -139,6 +141,18 @@ def substitute_values(node: Node, _context: Context) -> Step | None:
         _replace_equations(node, {index: results[index]}),
         f"Put {used} into {_name_equation(index)}",
     )
+
+
+def finish_cases(line: Node, context: Context) -> list[Step] | None:
+    """Find the other unknown for all the values of the first at once."""
+    steps = [step for case in line.children if (step := substitute_values(case, context))]
+    if line.kind != "disjunction" or len(steps) < len(line.children):
+        return None
+    substituted = join_statements("disjunction", (step.result for step in steps))
+    return [
+        Step(substituted, "Put each value into the other equation"),
+        Step(derive_result(substituted, (solve_single_unknown,), context), "Work out each case"),
+    ]
 
 
 def substitute_expression(node: Node, _context: Context) -> Step | None:
@@ -246,7 +260,7 @@ def _choose_elimination(rows: list[dict[Expr, Expr]]) -> _Elimination | None:
         if part in rows[changed] and len(rows[kept]) > 1 and len(rows[changed]) > 1
     ]
 
-    def get_cost(choice: _Elimination) -> tuple[int, int, int, Expr]:
+    def get_cost(choice: _Elimination) -> tuple[int, int, int, Expr, bool]:
         part, kept, changed = choice
         first, second = rows[kept], rows[changed]
         multipliers = [
@@ -254,7 +268,14 @@ def _choose_elimination(rows: list[dict[Expr, Expr]]) -> _Elimination | None:
             for row in rows
             if part in row
         ]
-        return len(first.keys() - second.keys()), -len(second), len(multipliers), sum(multipliers)
+        is_subtraction = bool(first[part] * second[part] > 0)
+        return (
+            len(first.keys() - second.keys()),
+            -len(second),
+            len(multipliers),
+            sum(multipliers),
+            is_subtraction,
+        )
 
     is_triangular = sorted(map(len, rows)) == list(range(1, len(rows) + 1))
     return None if is_triangular else min(candidates, key=get_cost, default=None)
@@ -301,6 +322,7 @@ _BACK_SUBSTITUTION: Table = (
     drop_decided_equation,
     solve_single_unknown,
     distribute_cases,
+    RootRule(finish_cases),
     substitute_values,
 )
 
