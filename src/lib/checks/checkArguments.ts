@@ -3,6 +3,7 @@ import { parseStoredSource } from '../derivation/stepExpression';
 import type { Expression } from '../expression/expression';
 import { expandNotation } from '../expression/notation';
 import { hasPlaceholder } from '../expression/symbols';
+import { listAngleNames } from '../operations/angles';
 import { hasCallOf } from '../operations/nodes';
 import { writeRealRoots } from '../operations/rootReadings';
 import { countAlternatives, MAX_ALTERNATIVE_COUNT } from '../operations/statements';
@@ -31,9 +32,10 @@ export function createCheckArguments(
   if (hasPlaceholder(previous) || hasPlaceholder(next)) return null;
   if ([previous, next].some((line) => countAlternatives(line) > MAX_ALTERNATIVE_COUNT)) return null;
   const usesDegrees = angleUnit === 'degrees';
+  const angleNames = usesDegrees ? [previous, next].flatMap(listAngleNames) : [];
   const decimals = listNewDecimals(previous, next);
   const readings = listClaims(previous, next)
-    .flatMap((claim) => (usesDegrees ? listDegreeClaims(claim) : [claim]))
+    .flatMap((claim) => (usesDegrees ? listDegreeClaims(claim, angleNames) : [claim]))
     .flatMap((claim) => listRootReadings(claim, symbols, decimals));
   const [firstReading] = readings;
   if (!firstReading) return null;

@@ -1,47 +1,21 @@
-import { createDegrees, createNumber, createQuotient, createSymbol } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { expandNotation } from '../expression/notation';
-import { hasNode } from '../expression/path';
-import { listFreeSymbols } from '../expression/symbols';
-import { isCallOf } from '../operations/nodes';
-import { substituteExpression } from '../operations/substitution';
+import { addDegreeSigns, hasPi, isAngle, markAngleNumbers } from '../operations/angles';
 import type { Claim } from './claims';
 import { isStatement } from './lineProtocol';
 
-const TRIGONOMETRIC_NAMES = ['sin', 'cos', 'tan', 'sec', 'csc', 'cot'];
-const ANGLE_CALL_NAMES = [...TRIGONOMETRIC_NAMES, ...TRIGONOMETRIC_NAMES.map((name) => `a${name}`)];
-const ONE_DEGREE = expandNotation(createDegrees(createNumber(1)));
-
-function hasAngle(line: Expression): boolean {
-  return hasNode(
-    line,
-    (node) => isCallOf(node, ANGLE_CALL_NAMES) || (node.kind === 'constant' && node.name === 'pi'),
-  );
-}
-
-/** Takes the numbers of `line` to be degrees, so that `x = 60` becomes `x/1° = 60`. */
-function readInDegrees(line: Expression, other: Expression): Expression {
-  if (!isStatement(line)) return expandNotation(createDegrees(line));
-  return listFreeSymbols(other)
-    .map(createSymbol)
-    .reduce(
-      (result: Expression, symbol) =>
-        substituteExpression(result, symbol, createQuotient(symbol, ONE_DEGREE)),
-      line,
-    );
-}
-
-/** `claim`, and its reading in degrees if only one line shows that its numbers are angles. */
-export function listDegreeClaims(claim: Claim): Claim[] {
+/**
+ * In a session in degrees, a student's `x = 60` means 60°. Returns that reading of `claim`, if it
+ * has one, and then `claim` itself. `angleNames` are the symbols that stand for angles.
+ */
+export function listDegreeClaims(claim: Claim, angleNames: readonly string[]): Claim[] {
   const [previous, next] = claim;
-  if (hasAngle(previous) === hasAngle(next)) return [claim];
-  if (hasAngle(next)) return [claim, [readInDegrees(previous, next), next]];
-  const inDegrees: Claim = [previous, readInDegrees(next, previous)];
-  const solvesForAngle =
-    isStatement(previous) &&
-    hasNode(
-      previous,
-      (node) => isCallOf(node, TRIGONOMETRIC_NAMES) && listFreeSymbols(node).length > 0,
-    );
-  return solvesForAngle ? [inDegrees, claim] : [claim, inDegrees];
+  if (!isStatement(previous)) {
+    const mayBeAngle = (isAngle(previous) || hasPi(previous)) && !hasPi(next);
+    return mayBeAngle ? [claim, [previous, expandNotation(addDegreeSigns(next))]] : [claim];
+  }
+  const markLine = (line: Expression): Expression =>
+    expandNotation(markAngleNumbers(line, angleNames));
+  const marked: Claim = [markLine(previous), markLine(next)];
+  return marked.some((line, index) => line !== claim[index]) ? [marked, claim] : [claim];
 }

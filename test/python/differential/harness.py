@@ -9,6 +9,7 @@ import os
 import random
 import signal
 from contextlib import contextmanager
+from functools import cache
 
 import mpmath
 import pytest
@@ -62,6 +63,7 @@ def parametrize_cases(create_case):
     return pytest.mark.parametrize("case", cases, ids=str)
 
 
+@cache
 def compile_source(source):
     """Return a function of keyword arguments that evaluates canonical source with mpmath alone.
 
