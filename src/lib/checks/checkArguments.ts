@@ -42,7 +42,7 @@ export function createCheckArguments(
   return {
     readings,
     decimals,
-    parts: listParts(next, firstReading.kind),
+    parts: listParts(previous, next, firstReading.kind),
     holeName: HOLE_NAME,
     conditions: createConditionStatements(conditions),
     hasComplexVariables: [previous, next].some((line) => hasCallOf(line, COMPLEX_FUNCTION_NAMES)),

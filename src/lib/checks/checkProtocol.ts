@@ -47,6 +47,8 @@ export interface Decimal {
 export interface Part {
   readonly path: Path;
   readonly size: number;
+  /** Whether the previous line has the same part. */
+  readonly isCopied: boolean;
   readonly original: string;
   /** The value, or the difference of the relation's sides, with the hole in place of the part. */
   readonly template: string;

@@ -24,7 +24,7 @@ function createEquation(left: Expression, right: Expression): Expression {
   return createRelation(['='], [left, right]);
 }
 
-function isSame(first: Expression, second: Expression): boolean {
+export function isSame(first: Expression, second: Expression): boolean {
   return printSource(first) === printSource(second);
 }
 

@@ -27,10 +27,20 @@ function listPrecisions(line: Expression): [text: string, precision: Precision][
   });
 }
 
+/** An answer such as 1629 or 37° may be rounded. A smaller number is more likely a mistake. */
+function listWholeAnswer(line: Expression): [text: string, precision: Precision][] {
+  const isSolution = line.kind === 'relation' && line.children[0]?.kind === 'symbol';
+  const answer = (isSolution && line.children[1]) || line;
+  const number = answer.kind === 'degrees' ? answer.children[0] : answer;
+  const pattern = answer.kind === 'degrees' ? /^\d+$/ : /^\d{3,}$/;
+  const isWhole = number.kind === 'number' && pattern.test(number.text);
+  return isWhole ? [[number.text, { kind: 'decimalPlaces', count: 0 }]] : [];
+}
+
 /** The decimals of `next` that may be rounded: those that were not copied from `previous`. */
 export function listNewDecimals(previous: Expression, next: Expression): Decimal[] {
   const copied = new Map(listPrecisions(previous));
-  return [...new Map(listPrecisions(next))]
+  return [...new Map([...listPrecisions(next), ...listWholeAnswer(next)])]
     .filter(([text]) => !copied.has(text))
     .map(([text, precision], index) => ({ name: `decimal_${index}`, text, precision }));
 }

@@ -26,7 +26,9 @@ function describeProviso(proviso: Proviso): string[] {
     case 'principalRoots':
       return ['with principal roots'];
     case 'decimalPlaces':
-      return [`to ${formatCount(proviso.count, 'decimal place')}`];
+      return proviso.count === 0
+        ? ['to the nearest whole number']
+        : [`to ${formatCount(proviso.count, 'decimal place')}`];
     case 'significantFigures':
       return [`to ${formatCount(proviso.count, 'significant figure')}`];
   }

@@ -13,6 +13,7 @@ import { getPlusMinusBranches } from '../expression/plusMinus';
 import { printPython } from '../expression/printPython';
 import { isArithmetic, isRelational } from '../expression/validation';
 import { readCommasAsOr } from './answerNotation';
+import { isSame } from './claims';
 import type { Part, StepPair } from './checkProtocol';
 import { hasPendingCall } from './isSimplified';
 import { createStatement, createValues } from './lineProtocol';
@@ -46,9 +47,10 @@ function findDifference(line: Expression): Expression | undefined {
 }
 
 /** The parts of `next` that the engine may blame. `kind` is that of the first reading. */
-export function listParts(next: Expression, kind: StepPair['kind']): Part[] {
+export function listParts(previous: Expression, next: Expression, kind: StepPair['kind']): Part[] {
   if (listNodes(next).length > MAX_NODE_COUNT || hasPendingCall(next)) return [];
   if (kind === 'statements' && !isRelational(next)) return [];
+  const previousNodes = listNodes(previous);
   // The value of `y = f` is its last side.
   const isFormula = kind === 'values' && next.kind === 'relation';
   const rootPath = isFormula ? getChildPath('', next.children.length - 1) : '';
@@ -69,6 +71,7 @@ export function listParts(next: Expression, kind: StepPair['kind']): Part[] {
       {
         path,
         size,
+        isCopied: previousNodes.some((node) => isSame(node, original)),
         original: printUpperBranch(original),
         template: printUpperBranch(template),
         next: holed,

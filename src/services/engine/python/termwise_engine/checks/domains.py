@@ -2,11 +2,12 @@
 
 from collections.abc import Sequence
 
-from sympy import Dummy, Expr
+from sympy import Abs, Dummy, Expr, trigsimp
+from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from ..real_analysis.identities import list_sign_cases, prove_zero
-from ..real_analysis.signs import Sign
-from .implication import refute_by_signs
+from ..real_analysis.signs import SIGNS_BY_OPERATOR, Sign
+from .implication import refute_by_sign_chart, refute_by_signs
 from .statements import Constraint, collect_variables, substitute_constraints
 
 _MAX_SPLIT_VARIABLE_COUNT = 2
@@ -14,9 +15,40 @@ _MAX_SPLIT_VARIABLE_COUNT = 2
 
 def prove_zero_on_domain(expression: Expr, constraints: Sequence[Constraint]) -> bool:
     """True only if `expression` is zero wherever it is defined and all `constraints` hold."""
+    expression = _resolve_absolute_values(expression, constraints)
     return prove_zero(_narrow_variables(expression, constraints)) or _prove_by_signs(
         expression, constraints
     )
+
+
+def _resolve_absolute_values(expression: Expr, constraints: Sequence[Constraint]) -> Expr:
+    """Remove the bars from each function of one variable whose sign the `constraints` fix."""
+
+    def simplify_radicand(radical: Expr) -> Expr:
+        return trigsimp(radical.base) ** radical.exp
+
+    def resolve_call(argument: Expr) -> Expr:
+        own = [
+            item for item in constraints if item.expression.free_symbols == argument.free_symbols
+        ]
+        variables = collect_variables([argument])
+        if not own or len(variables) != 1 or not variables[0].is_real:
+            return Abs(argument)
+        for operator, value in (("<", argument), (">", -argument)):
+            opposite = Constraint(argument, SIGNS_BY_OPERATOR[operator])
+            if refute_by_sign_chart([*own, opposite], variables[0]):
+                return value
+        return Abs(argument)
+
+    # After a trigonometric substitution, `sqrt(1 - sin(t)**2)` is `Abs(cos(t))`.
+    return expression.replace(_is_trigonometric_radical, simplify_radicand).replace(
+        Abs, resolve_call
+    )
+
+
+def _is_trigonometric_radical(node: Expr) -> bool:
+    is_radical = node.is_Pow and node.exp.is_Rational and node.exp.q == 2
+    return bool(is_radical and node.base.is_Add and node.base.has(TrigonometricFunction))
 
 
 def _prove_by_signs(expression: Expr, constraints: Sequence[Constraint]) -> bool:

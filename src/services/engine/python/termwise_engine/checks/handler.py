@@ -38,7 +38,7 @@ class _Check:
         self._hole_name: str = args["holeName"]
         self._decimals: list[DecimalJson] = args["decimals"]
         written = {item["name"]: Rational(item["text"]) for item in self._decimals}
-        self._has_complex_solutions = has_complex_solutions(reading)
+        self._has_complex_solutions = has_complex_solutions(reading, context)
         is_real = not (self._has_complex_solutions or args["hasComplexVariables"])
         self._context = CheckContext.create(context, is_real, written)
         self._conditions = [build_statement(item, self._context) for item in args["conditions"]]
@@ -102,7 +102,8 @@ class _Check:
         try:
             parts = [build_part(item, context, hole) for item in self._parts]
             references = pair.list_references(evidence)
-            return find_wrong_part(parts, references, isinstance(pair, StatementPair), is_right)
+            is_relation = isinstance(pair, StatementPair)
+            return find_wrong_part(parts, references, evidence.point, is_relation, is_right)
         except RefusalError:
             # A line that cannot be evaluated is still wrong, and is marked as a whole.
             return None

@@ -100,7 +100,7 @@ def refute_by_algebra(constraints: Sequence[Constraint]) -> bool:
     variables = collect_variables(constraint.expression for constraint in constraints)
     if len(variables) > 1 and (cases := _split_absolute_value(constraints)) is not None:
         return all(map(refute_by_algebra, cases))
-    if len(variables) == 1 and _refute_by_sign_chart(constraints, variables[0]):
+    if len(variables) == 1 and refute_by_sign_chart(constraints, variables[0]):
         return True
     reduced = _eliminate_variable(constraints)
     if reduced is not None and refute_by_algebra(reduced):
@@ -164,7 +164,7 @@ def _refute_by_identity(constraints: Sequence[Constraint]) -> bool:
     )
 
 
-def _refute_by_sign_chart(constraints: Sequence[Constraint], variable: Symbol) -> bool:
+def refute_by_sign_chart(constraints: Sequence[Constraint], variable: Symbol) -> bool:
     values, is_complete = list_chart_values((item.expression for item in constraints), variable)
     return is_complete and all(
         evaluate_admissibility([], {variable: value}) is False

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from sympy import Expr, Poly, Symbol
+from sympy import Expr, Poly, Symbol, expand
 
 from ..calculus.evaluation import evaluate_calculus
 from ..real_analysis.factors import list_factors
@@ -24,6 +24,7 @@ from .statements import (
     collect_variables,
     count_equations,
     evaluate_constraints,
+    evaluate_statement,
     get_only_equation,
     list_certain_constraints,
     list_expressions,
@@ -33,7 +34,7 @@ from .substitutions import find_substitutions
 from .variables import create_function_renaming
 from .verdicts import CHECKED, UNDECIDED, Evidence, Verdict, create_differs_verdict
 
-_SAMPLE_COUNT = 5
+_SAMPLE_COUNT = 20
 
 
 def compare_statements(
@@ -54,9 +55,13 @@ def compare_statements(
 
     verdict = _compare_on_common_domain(previous, following, conditions)
     if verdict.is_right:
-        is_accident = _have_unrelated_factors(previous, following)
+        is_accident = _have_unrelated_factors(previous, following) or _changes_one_side(
+            previous, following
+        )
         return create_differs_verdict(Evidence("equation")) if is_accident else verdict
-    if _are_identities(previous, following, conditions) or _absorbs_constant(previous, following):
+    if _are_identities(previous, following, conditions):
+        return CHECKED
+    if _absorbs_constant(previous, following, was_integrated=not is_exact):
         return CHECKED
     if not is_exact:
         return UNDECIDED
@@ -128,32 +133,35 @@ def _are_identities(
     previous: Statement, following: Statement, conditions: Sequence[Statement]
 ) -> bool:
     """Each line of a proof of an identity holds on its own domain, and the domains may differ."""
+    steps = (previous, following)
     known = list_certain_constraints(conditions)
-    return all(
-        (equation := get_only_equation(step)) is not None
-        and not _is_nonzero_somewhere(step, equation)
-        and prove_zero_on_domain(equation.expression, [*step[0].restrictions, *known])
-        for step in (previous, following)
+    return all(map(_looks_like_identity, steps)) and all(
+        prove_zero_on_domain(step[0].comparisons[0].expression, [*step[0].restrictions, *known])
+        for step in steps
     )
 
 
-def _is_nonzero_somewhere(step: Statement, equation: Constraint) -> bool:
-    """A few sample points spare most equations the search for a proof."""
-    variables = collect_variables(list_expressions([step]))
-    return any(
-        evaluate_constraints(step[0].restrictions, point)
-        and get_sign(equation.expression.xreplace(point)) in NONZERO
-        for point in list_sample_points(variables, list_expressions([step]), _SAMPLE_COUNT)
-    )
+def _looks_like_identity(step: Statement) -> bool:
+    """Whether `step` is an equation that holds at sample points, which is worth trying to prove."""
+    if get_only_equation(step) is None:
+        return False
+    expressions = list_expressions([step])
+    points = list_sample_points(collect_variables(expressions), expressions, _SAMPLE_COUNT)
+    inside = (point for point in points if evaluate_constraints(step[0].restrictions, point))
+    return all(evaluate_statement(step, point) is not False for point in inside)
 
 
-def _absorbs_constant(previous: Statement, following: Statement) -> bool:
+def _absorbs_constant(previous: Statement, following: Statement, was_integrated: bool) -> bool:
     first, second = get_only_equation(previous), get_only_equation(following)
     if first is None or second is None:
         return False
+    constants = list_constants(second.expression)
     # A line that is solved for the constant gives its value, and so absorbs nothing.
-    is_solved = any(side in list_constants(second.expression) for side in second.get_sides())
-    return not is_solved and is_same_family(first.expression, second.expression)
+    if not constants or any(side in constants for side in second.get_sides()):
+        return False
+    needs_constant = was_integrated and not list_constants(first.expression)
+    family = first.expression + (constants[0] if needs_constant else 0)
+    return is_same_family(family, second.expression)
 
 
 def _have_unrelated_factors(previous: Statement, following: Statement) -> bool:
@@ -176,6 +184,16 @@ def _have_unrelated_factors(previous: Statement, following: Statement) -> bool:
     # An identity can relate factors in different functions, such as `sec(x)` and `cos(x)`.
     kernels = {kernel for base in old + new for kernel in _list_kernels(base, variables[0])}
     return bool(old and new) and len(kernels) <= 1
+
+
+def _changes_one_side(previous: Statement, following: Statement) -> bool:
+    """Whether an equation with no solution keeps one side, while the other gains a constant."""
+    first, second = get_only_equation(previous), get_only_equation(following)
+    if first is None or second is None or not expand(first.expression).is_number:
+        return False
+    pairs = zip(first.get_sides(), second.get_sides(), strict=True)
+    changes = [expand(after - before) for before, after in pairs if before.free_symbols]
+    return len(changes) == 2 and all(item.is_number for item in changes) and changes.count(0) == 1
 
 
 def _has_no_zero(factor: Expr, variable: Symbol) -> bool:

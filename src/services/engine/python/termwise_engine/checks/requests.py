@@ -1,6 +1,5 @@
 """Builds statements and values from the JSON of `checkProtocol.ts`."""
 
-import ast
 from collections.abc import Iterable
 from typing import Any, TypedDict
 
@@ -15,7 +14,7 @@ from ..real_analysis.signs import NONZERO
 from ..values import Formula
 from .entries import list_entries
 from .lines import LinePair, StatementPair, ValuePair
-from .statements import Alternative, Constraint, Statement, create_constraint
+from .statements import Alternative, Constraint, Statement, create_constraint, list_expressions
 from .values import Value
 from .variables import expand_matrix_symbols
 from .wrong_part import Part
@@ -47,21 +46,19 @@ class PairJson(TypedDict):
 class PartJson(TypedDict):
     path: str
     size: int
+    isCopied: bool
     original: str
     template: str
 
 
-def has_complex_solutions(pair: PairJson) -> bool:
+def has_complex_solutions(pair: PairJson, context: RequestContext) -> bool:
     """Whether the next line brings in `i`. An inequality always speaks of real numbers."""
     if pair["kind"] != "statements":
         return False
-    before, after = (
-        [comparison for alternative in statement for comparison in alternative["comparisons"]]
-        for statement in (pair["previous"], pair["next"])
-    )
-    sides = [ast.parse(item[side], mode="eval") for item in after for side in ("left", "right")]
-    names = {node.id for side in sides for node in ast.walk(side) if isinstance(node, ast.Name)}
-    return "I" in names and all(item["operator"] in ("=", "!=") for item in before + after)
+    alternatives = [*pair["previous"], *pair["next"]]
+    operators = {item["operator"] for part in alternatives for item in part["comparisons"]}
+    expressions = list_expressions([build_statement(pair["next"], context)])
+    return operators <= {"=", "!="} and any(item.has(S.ImaginaryUnit) for item in expressions)
 
 
 def build_pair(pair: PairJson, context: RequestContext, has_complex_solutions: bool) -> LinePair:
@@ -78,7 +75,7 @@ def build_part(part: PartJson, context: RequestContext, hole: Symbol) -> Part:
     original, template = (_build_exactly(part[key], context) for key in ("original", "template"))
     if not all(isinstance(item, Expr) and not is_matrix(item) for item in (original, template)):
         raise RefusalError("Only a number or a scalar formula can be corrected")
-    return Part(part["path"], part["size"], original, template, hole)
+    return Part(part["path"], part["size"], part["isCopied"], original, template, hole)
 
 
 def _drop_real_restrictions(statement: Statement) -> Statement:

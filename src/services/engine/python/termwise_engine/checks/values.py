@@ -9,7 +9,9 @@ from sympy import (
     Dummy,
     Expr,
     MatrixExpr,
+    Pow,
     Rel,
+    S,
 )
 
 from ..calculus.generic_case import evaluate_generic_case
@@ -66,10 +68,32 @@ def compare_values(previous: Value, following: Value, conditions: Sequence[State
             create_differs_verdict(Evidence("value")) if first.shape and second.shape else UNRELATED
         )
     pairs = list(zip(first.values, second.values, strict=True))
-    verdict = _compare_entries(pairs, [*previous.restrictions, *following.restrictions], conditions)
+    restrictions = [*previous.restrictions, *following.restrictions]
+    verdict = _compare_entries(pairs, restrictions, conditions)
+    if not verdict.is_right and (bounds := _list_base_bounds([*first.values, *second.values])):
+        retried = _compare_entries(pairs, [*restrictions, *bounds], conditions)
+        if retried.is_right:
+            verdict = replace(retried, conditions=[item.get_relation() for item in bounds])
     if len(pairs) == 1:
         verdict = _allow_for_constants(verdict, *pairs[0])
+    # That an antiderivative is undefined at some points goes without saying.
+    variables = [item.limits[0][0] for item in list_antiderivatives(first.values)]
+    provisos = [item for item in provisos if not (item.rel_op == "!=" and item.has(*variables))]
     return replace(verdict, conditions=[*provisos, *verdict.conditions])
+
+
+def _list_base_bounds(scalars: Sequence[Expr]) -> list[Constraint]:
+    """The laws of powers with variable exponents, such as `(a*b)**n`, assume positive bases."""
+    powers = [power for scalar in scalars for power in scalar.atoms(Pow) if power.exp.free_symbols]
+    free_symbols = collect_variables(scalars)
+    bases = [
+        item for item in collect_variables(power.base for power in powers) if item in free_symbols
+    ]
+    return [
+        create_constraint(base, S.Zero, ">")
+        for base in bases
+        if base.is_real and not base.is_positive
+    ]
 
 
 def _are_equal_matrix_expressions(first: Value, second: Value) -> bool:
