@@ -160,15 +160,15 @@ function createNotationNodeArbitrary(operand: ExpressionArbitrary): ExpressionAr
   );
 }
 
-function createOperandArbitrary(depth: number, notationWeight: number): ExpressionArbitrary {
+function createOperandArbitrary(depth: number): ExpressionArbitrary {
   if (depth === 0) return leaf;
-  const operand = createOperandArbitrary(depth - 1, notationWeight);
+  const operand = createOperandArbitrary(depth - 1);
   return fc.oneof(
     { weight: 4, arbitrary: leaf },
     { weight: 5, arbitrary: createArithmeticArbitrary(operand) },
     { weight: 2, arbitrary: createCallArbitrary(operand) },
     { weight: 1, arbitrary: createStructureArbitrary(operand) },
-    { weight: notationWeight, arbitrary: createNotationNodeArbitrary(operand) },
+    { weight: 2, arbitrary: createNotationNodeArbitrary(operand) },
   );
 }
 
@@ -179,31 +179,24 @@ function createStatementArbitrary(
   return createListArbitrary(fc.oneof(...parts), 2, 3).map((children) => ({ kind, children }));
 }
 
-function createFormulaArbitrary(notationWeight: number): ExpressionArbitrary {
-  const operand = createOperandArbitrary(MAX_OPERAND_DEPTH, notationWeight);
-  const smallOperand = createOperandArbitrary(1, notationWeight);
-  const relation = createRelationArbitrary(smallOperand);
-  const system = createStatementArbitrary('system', relation);
-  const disjunction = createStatementArbitrary('disjunction', relation, system);
-  const nestedSystem = createStatementArbitrary('system', relation, system, disjunction);
-  return fc.oneof(
-    { weight: 12, arbitrary: operand },
-    { weight: 4, arbitrary: createRelationArbitrary(operand) },
-    { weight: 2, arbitrary: system },
-    { weight: 2, arbitrary: disjunction },
-    { weight: notationWeight > 0 ? 1 : 0, arbitrary: nestedSystem },
-    {
-      weight: 2,
-      arbitrary: fc.record({
-        kind: fc.constantFrom('tuple' as const, 'list' as const),
-        children: createListArbitrary(smallOperand, 1, 3),
-      }),
-    },
-  );
-}
+const operand = createOperandArbitrary(MAX_OPERAND_DEPTH);
+const smallOperand = createOperandArbitrary(1);
+const relation = createRelationArbitrary(smallOperand);
+const system = createStatementArbitrary('system', relation);
+const disjunction = createStatementArbitrary('disjunction', relation, system);
 
-/** Valid formulas that between them have every kind of node. */
-export const expressionArbitrary = createFormulaArbitrary(2);
-
-/** Valid formulas without notation nodes or nested systems. */
-export const plainExpressionArbitrary = createFormulaArbitrary(0);
+/** Valid formulas that between them have every kind of node that can be stored. */
+export const expressionArbitrary: ExpressionArbitrary = fc.oneof(
+  { weight: 12, arbitrary: operand },
+  { weight: 4, arbitrary: createRelationArbitrary(operand) },
+  { weight: 2, arbitrary: system },
+  { weight: 2, arbitrary: disjunction },
+  { weight: 1, arbitrary: createStatementArbitrary('system', relation, system, disjunction) },
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      kind: fc.constantFrom('tuple' as const, 'list' as const),
+      children: createListArbitrary(smallOperand, 1, 3),
+    }),
+  },
+);

@@ -13,7 +13,7 @@ import type { HardwareKey } from '../../services/keyboardService';
 import { restoreHyphens } from '../../utils/restoreHyphens';
 import { LITERAL_INPUT_PROPS } from '../ui/TextField';
 import type { KeyboardKind } from './Keypad';
-import { useHardwareKeys } from '../source/useHardwareKeys';
+import { useHardwareKeys } from './useHardwareKeys';
 
 const CENTER_OFFSET = INITIAL_CAPTURE.lengthAfterCursor;
 const CENTER: TextRange = { start: CENTER_OFFSET, end: CENTER_OFFSET };

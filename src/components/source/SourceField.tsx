@@ -9,6 +9,7 @@ import {
 import type { HardwareKey } from '../../services/keyboardService';
 import { restoreHyphens } from '../../utils/restoreHyphens';
 import { useDispatch, useEditorStore } from '../app/AppContext';
+import { useHardwareKeys } from '../keypad/useHardwareKeys';
 import { Text } from '../ui/Text';
 import { LITERAL_INPUT_PROPS } from '../ui/TextField';
 import { MAX_BAR_FONT_SCALE, sizes, spacing, typography } from '../ui/tokens';
@@ -16,7 +17,6 @@ import { useTheme } from '../ui/useTheme';
 import { MarkedSource } from './MarkedSource';
 import { useDisplayedSource } from './useDisplayedSource';
 import { useFieldFocus } from './useFieldFocus';
-import { useHardwareKeys } from './useHardwareKeys';
 
 /** A change of keyboard and a press on the keypad blur the field only for a moment. */
 const BLUR_DELAY_MS = 120;

@@ -2,6 +2,8 @@ import { useMemo } from 'react';
 import { printSourceWithSpans } from '../../lib/expression/printSource';
 import { getSelectionRange, getSpan } from '../../lib/typing/sourceRange';
 import type { TextRange } from '../../lib/typing/textBuffer';
+import { getRunText } from '../../lib/typing/typingRun';
+import { isShownAsText } from '../../services/store/editor/typingSave';
 import { useEditorStore } from '../app/AppContext';
 
 interface DisplayedSource {
@@ -13,7 +15,7 @@ interface DisplayedSource {
 /** The user's own text while it is in the field or invalid, and canonical source otherwise. */
 export function useDisplayedSource(): DisplayedSource {
   const typedText = useEditorStore(({ typing }) =>
-    typing && (typing.run.display === 'text' || typing.error) ? typing.run.buffer.text : null,
+    typing && isShownAsText(typing) ? getRunText(typing.run) : null,
   );
   const preview = useEditorStore((state) => state.typing?.preview);
   const currentExpression = useEditorStore((state) => state.expression);

@@ -48,7 +48,7 @@ export function useKeyboardCommands(): KeyboardCommands {
     handleCommand(command) {
       if (!hasTarget()) return;
       const { expression, selection } = editor.getState();
-      if (isTyping() || !expression || !selection || command.kind === 'text') {
+      if (isTyping() || !expression || !selection || 'text' in command) {
         dispatch({ type: 'pressKey', command });
       } else if (command.kind === 'move') {
         const getAdjacent = command.direction === 'right' ? getNextSelection : getPreviousSelection;

@@ -46,6 +46,13 @@ export function listSymbolNames(root: Expression): string[] {
   return [...new Set(nodes.flatMap((node) => (node.kind === 'symbol' ? node.name : [])))];
 }
 
+/** The name and variables of each function that `root` writes without its arguments. */
+export function listDependentVariables(root: Expression): [string, readonly string[]][] {
+  return listNodes(root).flatMap((node) =>
+    node.kind === 'dependentVariable' ? [[node.name, node.variables]] : [],
+  );
+}
+
 /** The variables of every integral, sum, limit, derivative or the like that encloses `path`. */
 export function getBoundNamesAt(root: Expression, path: Path): ReadonlySet<string> {
   const names = new Set<string>();

@@ -46,12 +46,15 @@ export function insertTemplate(buffer: TextBuffer, template: string): TextBuffer
   return selectRange(text, { start: contentEnd - content.length, end: contentEnd });
 }
 
-/** Selects the fraction that ends at the cursor, if there is one. */
+/** Selects the fraction or mixed number that ends at the cursor, if there is one. */
 function selectPrecedingFraction(buffer: TextBuffer): TextBuffer {
   const fraction = listTemplates(scanTokens(buffer.text)).find(
     (template) => isFraction(template) && template.end === buffer.start,
   );
-  return fraction && buffer.start === buffer.end ? selectRange(buffer.text, fraction) : buffer;
+  if (!fraction || buffer.start < buffer.end) return buffer;
+  const before = findTokenBefore(scanTokens(buffer.text), fraction.start);
+  const start = before && /^\d+$/.test(before.text) ? before.start : fraction.start;
+  return { ...buffer, start };
 }
 
 /**
@@ -59,6 +62,15 @@ function selectPrecedingFraction(buffer: TextBuffer): TextBuffer {
  * Without either it inserts a placeholder for that operand.
  */
 export function insertPostfix(original: TextBuffer, suffix: string): TextBuffer {
+  const hiddenVariables = /⟨[^⟨⟩]*⟩$/.exec(original.text.slice(0, original.end));
+  if (hiddenVariables && /^['˙]$/.test(suffix)) {
+    // A prime stands between a name and its hidden variable: `y'⟨x⟩`.
+    const { text } = insertText(
+      createBufferWithCursor(original.text, hiddenVariables.index),
+      suffix,
+    );
+    return createBufferWithCursor(text, original.end + suffix.length);
+  }
   // A suffix directly after a fraction would apply to its denominator alone.
   const buffer = selectPrecedingFraction(original);
   const selectedText = getSelectedText(buffer);

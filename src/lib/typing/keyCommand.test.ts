@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { plainExpressionArbitrary } from '../../../test/support/expressionArbitrary';
+import { expressionArbitrary } from '../../../test/support/expressionArbitrary';
 import { parseKeys } from '../../../test/support/typingFixtures';
 import { applyKeyCommand, type KeyCommand } from './keyCommand';
 import { createBufferWithCursor, type TextBuffer } from './textBuffer';
@@ -51,9 +51,7 @@ describe('holding a key in any formula', () => {
   }
 
   function assertForFormulas(check: (text: string) => void): void {
-    const texts = plainExpressionArbitrary.map(
-      (root) => createTypesetBuffer(root, { path: '' }).text,
-    );
+    const texts = expressionArbitrary.map((root) => createTypesetBuffer(root, { path: '' }).text);
     fc.assert(fc.property(texts, check), { seed: 1, numRuns: 150 });
   }
 

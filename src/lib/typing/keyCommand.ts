@@ -37,6 +37,7 @@ function insertCharacters(buffer: TextBuffer, text: string, display: BufferDispl
   // A lone bracket would pair with the one that closes the slot.
   if (text === '(' && findSlot(scanTokens(buffer.text), buffer))
     return openBracket(buffer, display);
+  if (text === "'") return insertPostfix(buffer, text);
   if (text === ',') return insertComma(buffer);
   // A space does not fill a blank, or replace the entry that a comma moved to.
   if (text === ' ' && buffer.start < buffer.end) return buffer;

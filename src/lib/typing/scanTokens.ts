@@ -15,7 +15,7 @@ export interface Token extends TextRange {
 const ATOM_PATTERNS = [
   /Approx\("[^"]*", \d+\)|Symbol\("\w+"\)|‹[^›]*›/,
   /[A-Za-z]\w*['˙]*⟨[^⟩]*⟩/,
-  /\d+ \d+\/\d+|\d+\.\d*\[\d+\]|[\d.]+e[+-]?\d+/,
+  /\d+\.\d*\[\d+\]|[\d.]+e[+-]?\d+/,
 ];
 
 const TOKEN_PATTERNS = [

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { plainExpressionArbitrary } from '../../../test/support/expressionArbitrary';
+import { expressionArbitrary } from '../../../test/support/expressionArbitrary';
 import type { Selection } from '../edits/selection';
 import { parseSource } from '../expression/parseSource';
 import { printSource } from '../expression/printSource';
@@ -21,7 +21,7 @@ it.each<[string, Selection, string]>([
 
 it('gives text that reads back as the same formula', () => {
   fc.assert(
-    fc.property(plainExpressionArbitrary, (expression) => {
+    fc.property(expressionArbitrary, (expression) => {
       const { text } = createTypesetBuffer(expression, { path: '' });
       const result = parsePartialInput(text, new Set(listSymbolNames(expression)));
       expect(result.ok ? printSource(result.expression) : result.error).toBe(

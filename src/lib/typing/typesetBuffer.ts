@@ -36,7 +36,18 @@ function listProductSplices(root: Expression, printed: SpannedSource, path: Path
 }
 
 function listSplices(root: Expression, printed: SpannedSource, path: Path): Splice[] {
-  switch (getNode(root, path).kind) {
+  const node = getNode(root, path);
+  switch (node.kind) {
+    case 'mixedNumber': {
+      const { start, end } = getSpan(printed, path);
+      return [
+        {
+          start: start + node.whole.length,
+          end,
+          text: `{${node.numerator}}/{${node.denominator}}`,
+        },
+      ];
+    }
     case 'power':
       return listBraceSplices(root, printed, path, 1);
     case 'quotient':

@@ -74,6 +74,12 @@ describe('keypad keys in an empty formula', () => {
     ['Two-sided_limit x → 0', 'Limit(x, x, 0)'],
     ['log 8 → 2', 'log(8, 2)'],
     ['2×2 1 → 2 → 3 → 4 → Transposed', 'Matrix([[1, 2], [3, 4]]).T'],
+    ['3 0 °', '30°'],
+    ['2 0 % 5 0', '20%*50'],
+    ['2 Fraction_after_a_whole_number 1 → 3 → + 1', '2 1/3 + 1'],
+    ['y Prime Prime + y', "y''⟨x⟩ + y⟨x⟩"],
+    ['x Dot_derivative', 'x˙⟨t⟩'],
+    ['phi + Variant_phi', 'phi + varphi'],
     ['2 x 3', '2*x*3'],
     ['3 + − 2', '3 + (-2)'],
     ['x < = 2', 'x <= 2'],
@@ -162,6 +168,12 @@ describe('keys in an existing formula', () => {
     ['5*x - 7', { kind: 'caret', caret: { path: '1', index: 1 } } as const, '+ 1', '5*x - 7 + 1'],
     ['5*x - 7', createSelectionTarget('1'), '→ + 1', '5*x - 7 + 1'],
     ['5*x - 7', createSelectionTarget('1'), '√ → → + 1', '5*x - sqrt(7) + 1'],
+    ["y'⟨t⟩ = 2", createSelectionTarget('1'), 'y', "y'⟨t⟩ = y⟨t⟩"],
+    ["y'⟨t⟩ = y⟨t⟩", WHOLE_FORMULA, '→ Prime Prime', "y'⟨t⟩ = y''⟨t⟩"],
+    ["y'⟨t⟩ = y⟨t⟩", WHOLE_FORMULA, '→ ⌫ 2', "y'⟨t⟩ = 2"],
+    ['x + 1 1/2', WHOLE_FORMULA, '→ ⌫ 3', 'x + 1 1/3'],
+    ['x + 1 1/2', WHOLE_FORMULA, '→ Squared', 'x + (1 1/2)**2'],
+    ['x + Approx("1.4142", 2)', WHOLE_FORMULA, '→ ⌫ 3', 'x + 3'],
     ['a + 25', setCaret(2), '⌫', 'a + 2'],
   ])('in %s at %j reads %s as %s', (source, target, keys, expectedSource) => {
     expect(getSource(pressKeys(keys, source, target))).toBe(expectedSource);
@@ -243,6 +255,24 @@ describe('the preview', () => {
   });
 });
 
+describe('in degrees', () => {
+  const typeInDegrees = (keys: string, source = '□') =>
+    getSource(
+      parseKeys(keys).reduce(
+        applyKey,
+        createRun(parseSource(source), WHOLE_FORMULA, [], 'degrees'),
+      ),
+    );
+
+  it('gives a typed angle its sign', () => {
+    expect(typeInDegrees('sin 3 0')).toBe('sin(30°)');
+  });
+
+  it('keeps an angle in radians that the formula already has', () => {
+    expect(typeInDegrees('→ + 1', 'sin(2)')).toBe('sin(2) + 1');
+  });
+});
+
 describe('a fault', () => {
   it.each([
     ['1 / 2 → x Squared )', ')', '1/2 x**2)'],
@@ -277,6 +307,7 @@ describe('a paste', () => {
     ['2 ×', 'a + b', '2*(a + b)'],
     ['2', 'a + b', '2*(a + b)'],
     ['2', '3', '2*3'],
+    ['2', '1/2', '2*(1/2)'],
     ['x −', 'a + b', 'x - (a + b)'],
     ['x +', 'a + b', 'x + a + b'],
     ['x', '+ 1', 'x + 1'],

@@ -1,9 +1,11 @@
 import type { StepDraft, SymbolDefinition } from '../derivation/model';
 import { formatLabelText } from '../edits/labelText';
 import { getSelectedExpression, type Selection } from '../edits/selection';
+import { isNumericFunction } from '../expression/arity';
+import { areExpressionsEqual } from '../expression/equality';
 import type { Expression } from '../expression/expression';
-import { getNode } from '../expression/path';
-import { getBoundNamesAt, listSymbolNames } from '../expression/symbols';
+import { getNode, listNodes } from '../expression/path';
+import { getBoundNamesAt, listDependentVariables, listSymbolNames } from '../expression/symbols';
 import type { AngleUnit, ReadingHint } from '../input/parseInput';
 import { applyKeyCommand, type KeyCommand } from './keyCommand';
 import { pasteOperand } from './pasteOperand';
@@ -48,6 +50,8 @@ export interface TypingRun {
   readonly boundNames: ReadonlySet<string>;
   readonly symbols: readonly SymbolDefinition[];
   readonly angleUnit: AngleUnit;
+  /** The formula's functions that are written without arguments, with their variables. */
+  readonly dependentVariables: ReadonlyMap<string, readonly string[]>;
   /** Definitions that came with pasted text. */
   readonly addedSymbols: readonly SymbolDefinition[];
   /** The whole text came from the clipboard. */
@@ -110,6 +114,7 @@ export function createRun(
     boundNames,
     symbols,
     angleUnit,
+    dependentVariables: new Map(listDependentVariables(base)),
     addedSymbols: [],
     isPasted: false,
   };
@@ -195,6 +200,18 @@ function shiftRange({ start, end }: TextRange, distance: number): TextRange {
   return { start: start + distance, end: end + distance };
 }
 
+/** Radians while the buffer holds an angle in radians from `base`, which must not gain a °. */
+function getAngleUnit(run: TypingRun): AngleUnit {
+  if (run.angleUnit === 'radians' || run.display === 'text') return run.angleUnit;
+  const hasRadianAngle = listNodes(run.base).some((node) => {
+    if (node.kind !== 'call' || !isNumericFunction(node.name)) return false;
+    const { text } = createTypesetBuffer(node, { path: '' });
+    const input = run.buffer.text.includes(text) ? parseBuffer(text, 'typeset', run) : null;
+    return input?.ok && !areExpressionsEqual(input.expression, node);
+  });
+  return hasRadianAngle ? 'radians' : 'degrees';
+}
+
 /** Parses the run's text and puts it at its target. In the formula, operands may still be missing. */
 export function readRun(run: TypingRun): Reading {
   if (isUnchanged(run)) return readUnchangedRun(run);
@@ -202,7 +219,7 @@ export function readRun(run: TypingRun): Reading {
   const isEmpty = buffer.text.trim() === '';
   const text = isEmpty ? PLACEHOLDER_TEXT : completeInput(target, buffer.text);
   const prefixLength = text.length - buffer.text.length;
-  const input = parseBuffer(text, display, run);
+  const input = parseBuffer(text, display, { ...run, angleUnit: getAngleUnit(run) });
   if (!input.ok) return refuseRun(run, input.error.message, shiftRange(input.error, -prefixLength));
 
   const edit = insertInput(base, target, input.expression);

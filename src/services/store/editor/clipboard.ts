@@ -5,7 +5,7 @@ import { getSelectedExpression } from '../../../lib/edits/selection';
 import { printSource } from '../../../lib/expression/printSource';
 import { listSymbolNames } from '../../../lib/expression/symbols';
 import { getSelectedText } from '../../../lib/typing/textBuffer';
-import { isUntouched, type TypingRun } from '../../../lib/typing/typingRun';
+import { convertToTextRun, isUntouched, type TypingRun } from '../../../lib/typing/typingRun';
 import { WHOLE_FORMULA } from '../../../lib/typing/typingTarget';
 import type { ClipboardItem } from './editorAction';
 import type { EditorContext, EditorData, EditorView } from './editorState';
@@ -17,7 +17,7 @@ import {
   pressKey,
   updateRun,
 } from './typingInput';
-import { endTyping, readTyping } from './typingSave';
+import { endTyping, isShownAsText, readTyping } from './typingSave';
 
 export function createTextItem(source: string): ClipboardItem {
   return { source, symbolNames: null, symbols: [] };
@@ -28,8 +28,8 @@ export function getItemToCopy(
   state: EditorData & EditorView,
 ): { item: ClipboardItem; description: string } | null {
   const { typing, line } = state;
-  if (typing && (typing.error || typing.run.display === 'text')) {
-    const { buffer, initialText } = typing.run;
+  if (typing && isShownAsText(typing)) {
+    const { buffer, initialText } = convertToTextRun(typing.run);
     const text = getSelectedText(buffer) || buffer.text;
     if (text !== initialText) return { item: createTextItem(text), description: 'the text' };
   }
@@ -88,6 +88,6 @@ export function paste(state: EditorData, item: ClipboardItem, context: EditorCon
   const { typing, mode } = state;
   const isMidRun = typing && (mode === 'source' || !isUntouched(typing.run));
   if (!isMidRun) return pasteAsStep(state, item, context);
-  const command = { kind: 'text', text: item.source } as const;
+  const command = { kind: 'paste', text: item.source } as const;
   return pressKey(updateRun(state, addItemSymbols(typing.run, item)), command, context);
 }

@@ -153,3 +153,25 @@ describe('invalid text in one part of a formula, after the app has been ended', 
     expect(correctText(await relaunchEditor(editor), '23')).toBe('x + 23 + y');
   });
 });
+
+describe('a fault that is typed on the keypad', () => {
+  function typeExtraBracket() {
+    const editor = openEditor();
+    editor.pressKeys('1 / 2 → x Squared )');
+    return editor;
+  }
+
+  it('is marked at once, with the cursor after it', () => {
+    const preview = typeExtraBracket().getState().typing?.preview;
+    expect([preview?.fault, preview?.cursor]).toEqual([
+      { path: '2' },
+      { path: '2', side: 'after' },
+    ]);
+  });
+
+  it('is restored as readable text', async () => {
+    const editor = typeExtraBracket();
+    advanceToSync();
+    expect((await getRestoredTyping(editor))?.run.buffer.text).toBe('1/2 x**2)');
+  });
+});

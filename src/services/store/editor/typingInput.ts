@@ -3,7 +3,7 @@ import type { Snapshot } from '../../../lib/document/document';
 import { isEmptyStep } from '../../../lib/document/step';
 import { PLACEHOLDER } from '../../../lib/expression/builders';
 import { printSource } from '../../../lib/expression/printSource';
-import { listSymbolNames } from '../../../lib/expression/symbols';
+import { listDependentVariables, listSymbolNames } from '../../../lib/expression/symbols';
 import type { ReadingHint } from '../../../lib/input/parseInput';
 import type { KeyCommand } from '../../../lib/typing/keyCommand';
 import {
@@ -14,7 +14,13 @@ import {
   type TextBuffer,
   type TextRange,
 } from '../../../lib/typing/textBuffer';
-import { applyKey, createRun, isUntouched, type TypingRun } from '../../../lib/typing/typingRun';
+import {
+  applyKey,
+  convertToTextRun,
+  createRun,
+  isUntouched,
+  type TypingRun,
+} from '../../../lib/typing/typingRun';
 import { isWholeFormula, WHOLE_FORMULA, type TypingTarget } from '../../../lib/typing/typingTarget';
 import type { EditorContext, EditorData, Typing } from './editorState';
 import { getCurrentStep, getSnapshot, isBlank } from './snapshots';
@@ -36,9 +42,21 @@ export function createLineRun(
   context: EditorContext,
 ): TypingRun {
   const { step, above, symbols } = context.getLine(snapshot);
-  const run = createRun(getStepExpression(step) ?? PLACEHOLDER, target, symbols);
-  const namesAbove = listSymbolNames((above && getStepExpression(above.step)) ?? PLACEHOLDER);
-  return { ...run, knownNames: new Set([...run.knownNames, ...namesAbove]) };
+  const run = createRun(
+    getStepExpression(step) ?? PLACEHOLDER,
+    target,
+    symbols,
+    snapshot.document.angleUnit,
+  );
+  const formulaAbove = (above && getStepExpression(above.step)) ?? PLACEHOLDER;
+  return {
+    ...run,
+    knownNames: new Set([...run.knownNames, ...listSymbolNames(formulaAbove)]),
+    dependentVariables: new Map([
+      ...listDependentVariables(formulaAbove),
+      ...run.dependentVariables,
+    ]),
+  };
 }
 
 /** A run in the source field. It starts empty on a blank line, so that typing replaces the 0 or □. */
@@ -63,12 +81,14 @@ export function updateRun(
   const { typing, notice } = state;
   if (!typing) return state;
   const reading = run.display === 'typeset' ? readTyping(run) : null;
-  const accepted = reading?.ok && { preview: reading.preview, error: null };
+  // The message of a fault waits for a pause in typing. The fault itself is marked at once.
+  const error = reading?.ok ? null : typing.error;
+  const preview = reading?.preview ?? typing.preview;
   // A notice's action applies to the formula as it was before this text.
   const isNoticeStale = notice?.action && run.buffer.text !== run.initialText;
   return {
     ...state,
-    typing: { ...typing, run, requestedSelection, ...accepted },
+    typing: { ...typing, run, requestedSelection, preview, error },
     notice: isNoticeStale ? null : notice,
   };
 }
@@ -115,7 +135,7 @@ export function startSourceTyping(state: EditorData, context: EditorContext): Ed
   if (!typing) return beginTyping(inField, createSourceRun(state, context), context);
   if (typing.run.display === 'text') return inField;
   const reading = readTyping(typing.run);
-  if (!reading.ok) return updateRun(inField, { ...typing.run, display: 'text' });
+  if (!reading.ok) return updateRun(inField, convertToTextRun(typing.run));
   const { addedSymbols, knownNames } = typing.run;
   const run = createSourceRun(typing.base, context, printSource(reading.draft.expression));
   return saveTyping(updateRun(inField, { ...run, addedSymbols, knownNames }), context).state;

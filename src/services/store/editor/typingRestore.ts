@@ -19,7 +19,7 @@ export function restoreTyping(
   const before = hasAddedStep ? removeSteps(state, currentIndex, currentIndex + 1) : state;
   const base = putStep(getSnapshot(before), before.currentIndex, baseStep);
   const { symbols } = context.getLine(base);
-  const partRun = location && restoreRun(text, location, symbols);
+  const partRun = location && restoreRun(text, location, symbols, base.document.angleUnit);
   const run = partRun ?? createSourceRun(base, context, text);
   const ownsCurrentStep = hasAddedStep || placement === 'replace';
   const typing: Typing = {

@@ -11,7 +11,7 @@ import {
 } from '../../../lib/document/stepChanges';
 import { printSource } from '../../../lib/expression/printSource';
 import { getRunLocation } from '../../../lib/typing/storedRun';
-import { readRun, type Reading, type TypingRun } from '../../../lib/typing/typingRun';
+import { getRunText, readRun, type Reading, type TypingRun } from '../../../lib/typing/typingRun';
 import { isWholeFormula } from '../../../lib/typing/typingTarget';
 import type { EditorContext, EditorData, Question, Typing } from './editorState';
 import { exceedsStepLimit, getCurrentStep, recordUndoPoint, showSnapshot } from './snapshots';
@@ -26,6 +26,11 @@ export function readTyping(run: TypingRun): Reading {
   const text = run.buffer.text.replace(LEADING_EQUALS_PATTERN, '$1 ');
   const reading = readRun({ ...run, buffer: { ...run.buffer, text } });
   return reading.ok ? reading : { ok: false, error: { ...reading.error, text: run.buffer.text } };
+}
+
+/** Whether the source field shows the typed text, because it is typed there or is no formula. */
+export function isShownAsText({ run, preview, error }: Typing): boolean {
+  return run.display === 'text' || error !== null || preview?.fault !== undefined;
 }
 
 function describeTypedStep({ base, placement, isPartial }: Typing): Partial<StepDraft> {
@@ -60,7 +65,7 @@ function placeStep({ base, placement }: Typing, step: Step | null): Snapshot | Q
 function storeTyping(typing: Typing, reading: Reading, { currentIndex }: Snapshot): StoredTyping {
   const { run, base, placement } = typing;
   return {
-    text: reading.ok ? printSource(reading.draft.expression) : run.buffer.text,
+    text: reading.ok ? printSource(reading.draft.expression) : getRunText(run),
     location: reading.ok ? null : getRunLocation(run),
     placement,
     baseStep: getCurrentStep(base),
