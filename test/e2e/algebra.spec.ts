@@ -93,3 +93,47 @@ test('a cancelled factor becomes a visible condition', async ({ page }) => {
 
   await expect(getButton(page, /^Remove the condition x/)).toBeVisible();
 });
+
+test('Substitute takes several values, typed on the keypad', async ({ page }) => {
+  await startSession(page, 'v = u + a*t');
+  await chooseOperation(page, 'Transform', 'Substitute');
+
+  await page.getByRole('button', { name: '3', exact: true }).tap();
+  await getSheet(page).getByRole('textbox', { name: 'With', exact: true }).nth(1).fill('5');
+  await getButton(page, 'Apply').tap();
+
+  await expectSource(page, 'v = 5 + 3*a');
+});
+
+test('the principal root is one tap away from the real one', async ({ page }) => {
+  await startSession(page, 'x^(2/3) = 4');
+  await submitOperation(page, 'Transform', 'Solve');
+  await expectSource(page, 'x = -8 or x = 8');
+
+  await getButton(page, 'Use principal roots').tap();
+
+  await expectSource(page, 'x = 8');
+  await expect(page.getByText('Solve for x, with principal roots').first()).toBeVisible();
+});
+
+test('a form offers the numeric value of an equation with no closed form', async ({ page }) => {
+  await startSession(page, 'cos(x) = x');
+  await submitOperation(page, 'Transform', 'Solve');
+
+  await getButton(page, 'Numeric value').tap();
+
+  await expectSource(page, 'x = Approx("0.739085133215161", 6)');
+});
+
+test('a double tap on Apply adds one step, and presses nothing behind the sheet', async ({
+  page,
+}) => {
+  await startSession(page, 'x - 3 = 1');
+  await chooseOperation(page, 'Equation', 'Add to both sides');
+
+  await getButton(page, 'Apply').dblclick({ delay: 60 });
+
+  await expectSource(page, 'x - 3 + 3 = 1 + 3');
+  await expect(getSheet(page)).toBeHidden();
+  await expectStepNumber(page, 2);
+});

@@ -1,4 +1,10 @@
-import { chooseOperation, getButton, getSheet, startSession } from '../../../test/e2e/support/app';
+import {
+  chooseOperation,
+  getButton,
+  getSheet,
+  getSuggestion,
+  startSession,
+} from '../../../test/e2e/support/app';
 import { test } from '../sceneTest';
 import { openTransformWithResults } from '../transformSheet';
 
@@ -65,4 +71,18 @@ test('Search and Symbols', async ({ page, captureState }) => {
   await page.getByRole('textbox', { name: 'Rows' }).fill('101');
   await getButton(page, 'Save').tap();
   await captureState('sheet-symbol-error');
+});
+
+test('Substitute with several values', async ({ page, captureState }) => {
+  await startSession(page, 's = u t + a t^2/2');
+  await chooseOperation(page, 'Transform', 'Substitute');
+  await getSheet(page).getByRole('textbox', { name: 'With', exact: true }).first().fill('3/2');
+  await captureState('sheet-substitute');
+});
+
+test('previews of two roots', async ({ page, captureState }) => {
+  await startSession(page, '2x^2 + 3x - 1 = 0');
+  await getSuggestion(page, 'Solve for x').waitFor();
+  await getSuggestion(page, 'Solve for x').scrollIntoViewIfNeeded();
+  await captureState('suggestion-two-roots');
 });

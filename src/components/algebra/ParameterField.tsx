@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ParameterDefinition } from '../../lib/operations/parameters';
+import { MathField } from '../mathField/MathField';
 import { CheckboxRow } from '../ui/CheckboxRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { TextField } from '../ui/TextField';
@@ -38,15 +39,18 @@ export function ParameterField({
       />
     );
   }
+  const fieldProps = {
+    label,
+    value: text,
+    error,
+    autoFocus,
+    placeholder: isOptional ? 'Optional' : undefined,
+  };
+  if (kind !== 'word') return <MathField {...fieldProps} onChange={onChange} />;
   return (
     <TextField
-      label={label}
+      {...fieldProps}
       isSource
-      value={text}
-      error={error}
-      placeholder={isOptional ? 'Optional' : undefined}
-      inputMode={kind === 'integer' ? 'numeric' : 'text'}
-      autoFocus={autoFocus}
       selectTextOnFocus
       returnKeyType="go"
       submitBehavior="submit"

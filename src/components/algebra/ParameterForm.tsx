@@ -1,10 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getOperand, type OperationTarget } from '../../lib/operations/operation';
-import type { ParameterTexts } from '../../lib/operations/parameters';
+import { getKnownNames, type ParameterTexts } from '../../lib/operations/parameters';
 import { createOperationTask, type AlgebraTask } from '../../services/algebra/algebraTask';
 import { useAlgebraStore } from '../app/AppContext';
+import { MathForm } from '../mathField/MathForm';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { SheetPanel } from '../ui/SheetPanel';
@@ -48,6 +49,7 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
   const hasRoomForOperand = !useIsPhoneLandscape();
   const isRunning = useAlgebraStore((state) => state.runningTask !== null);
   const isUnevaluated = useAlgebraStore((state) => state.isUnevaluated);
+  const knownNames = useMemo(() => getKnownNames(target), [target]);
   const [texts, setTexts] = useState(initialTexts);
   const { failure, clearFailure, submitTask } = useTaskSubmission(onClose);
   const [showsAllFields, setShowsAllFields] = useState(false);
@@ -65,55 +67,62 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
   const firstBlankField = fields.find(({ name, isOptional }) => !isOptional && !initialTexts[name]);
 
   return (
-    <SheetPanel
-      title={title}
-      subtitle={subtitle}
-      onBack={onBack}
-      onClose={onClose}
-      action={{ label: submitLabel, disabled: isRunning, onPress: submitForm }}
-      status={
-        <>
-          {failure && !hasFieldError && (
-            <Banner tone="error" message={failure.message} action={followUpAction} />
-          )}
-          <EngineStatus />
-        </>
-      }
+    <MathForm
+      symbols={target.symbols}
+      knownNames={knownNames}
+      angleUnit={target.angleUnit}
+      onSubmit={submitForm}
     >
-      <View style={styles.fields}>
-        {hasRoomForOperand && (
-          <OperandPreview operand={getOperand(target)} label={props.operandLabel} />
-        )}
-        {isUnevaluated && <Banner tone="info" message="Unevaluated is on" />}
-        {groupIntoRows(shownFields).map((row) => (
-          <View key={row[0]?.name} style={styles.row}>
-            {row.map((field) => (
-              <View key={field.name} style={styles.cell}>
-                <ParameterField
-                  definition={field}
-                  text={texts[field.name] ?? ''}
-                  error={failure && field.name === invalidName ? failure.message : null}
-                  autoFocus={field === firstBlankField}
-                  onChange={(text) => {
-                    setTexts({ ...texts, [field.name]: text });
-                    clearFailure();
-                  }}
-                  onSubmit={submitForm}
-                />
-              </View>
-            ))}
-          </View>
-        ))}
-        {shownFields.length < fields.length && (
-          <Button
-            label="More options"
-            variant="plain"
-            icon={ChevronDown}
-            onPress={() => setShowsAllFields(true)}
-          />
-        )}
-      </View>
-    </SheetPanel>
+      <SheetPanel
+        title={title}
+        subtitle={subtitle}
+        onBack={onBack}
+        onClose={onClose}
+        action={{ label: submitLabel, disabled: isRunning, onPress: submitForm }}
+        status={
+          <>
+            {failure && !hasFieldError && (
+              <Banner tone="error" message={failure.message} action={followUpAction} />
+            )}
+            <EngineStatus />
+          </>
+        }
+      >
+        <View style={styles.fields}>
+          {hasRoomForOperand && (
+            <OperandPreview operand={getOperand(target)} label={props.operandLabel} />
+          )}
+          {isUnevaluated && <Banner tone="info" message="Unevaluated is on" />}
+          {groupIntoRows(shownFields).map((row) => (
+            <View key={row[0]?.name} style={styles.row}>
+              {row.map((field) => (
+                <View key={field.name} style={styles.cell}>
+                  <ParameterField
+                    definition={field}
+                    text={texts[field.name] ?? ''}
+                    error={failure && field.name === invalidName ? failure.message : null}
+                    autoFocus={field === firstBlankField}
+                    onChange={(text) => {
+                      setTexts((current) => ({ ...current, [field.name]: text }));
+                      clearFailure();
+                    }}
+                    onSubmit={submitForm}
+                  />
+                </View>
+              ))}
+            </View>
+          ))}
+          {shownFields.length < fields.length && (
+            <Button
+              label="More options"
+              variant="plain"
+              icon={ChevronDown}
+              onPress={() => setShowsAllFields(true)}
+            />
+          )}
+        </View>
+      </SheetPanel>
+    </MathForm>
   );
 }
 

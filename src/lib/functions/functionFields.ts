@@ -12,6 +12,13 @@ interface FunctionField extends ParameterDefinition {
 
 const VISIBLE_OPTION_COUNT = 2;
 
+const FIELD_KINDS = {
+  value: 'expression',
+  values: 'expression',
+  switch: 'switch',
+  text: 'word',
+} as const;
+
 /** Whether the items of the selection are the arguments, as in `Max` of `[1, 5, 2]`. */
 export function spreadsOperand({ parameters }: CatalogFunction, target: OperationTarget): boolean {
   const { kind } = getOperand(target);
@@ -67,7 +74,7 @@ export function listFunctionFields(
   return [...required, ...options].map((parameter) => ({
     name: parameter.name,
     label: formatParameterLabel(parameter.name),
-    kind: parameter.kind === 'switch' ? 'switch' : 'expression',
+    kind: FIELD_KINDS[parameter.kind],
     isOptional: !parameter.isRequired,
     isAdvanced: !parameter.isRequired && !visibleOptions.includes(parameter),
     getInitialValue: () => fillTemplate(parameter.initialText, target),

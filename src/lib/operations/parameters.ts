@@ -17,7 +17,7 @@ export interface ParameterDefinition {
   readonly label: string;
   /** The plural kinds are comma-separated. The text of a `switch` is `true` or `false`. */
   readonly kind:
-    'expression' | 'variable' | 'variables' | 'integer' | 'integers' | 'choice' | 'switch';
+    'expression' | 'variable' | 'variables' | 'integer' | 'integers' | 'word' | 'choice' | 'switch';
   readonly isOptional?: boolean;
   readonly choices?: readonly ParameterChoice[];
   /** Parameters with the same index share a row of the form. */
@@ -54,15 +54,19 @@ export function getInitialTexts(
 }
 
 function splitItems(text: string): string[] {
-  return text.split(/[\s,;()[\]×]+/).filter((item) => item !== '');
+  return text.split(/[\s,;()[\]×*]+/).filter((item) => item !== '');
+}
+
+/** The names that a field reads as they are written, and not as products of letters. */
+export function getKnownNames({ root, symbols }: OperationTarget): ReadonlySet<string> {
+  return new Set([...listSymbolNames(root), ...symbols.map(({ name }) => name)]);
 }
 
 export function createParameterValues(
   texts: ParameterTexts,
   target: OperationTarget,
 ): ParameterValues {
-  const formulaNames = listSymbolNames(target.root);
-  const knownNames = new Set([...formulaNames, ...target.symbols.map(({ name }) => name)]);
+  const knownNames = getKnownNames(target);
   const boundNames = getBoundNamesAt(target.root, getSelection(target).path);
   const getText = (name: string): string => texts[name]?.trim() ?? '';
 
