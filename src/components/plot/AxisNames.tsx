@@ -4,7 +4,7 @@ import type { Expression } from '../../lib/expression/expression';
 import { toScreenPoint, type PlotFrame } from '../../lib/plot/viewport';
 import { clamp } from '../../utils/clamp';
 import { BoxedFormula } from '../formula/BoxedFormula';
-import { sizes, spacing } from '../ui/tokens';
+import { spacing } from '../ui/tokens';
 import { NAME_BOX, VariableName } from './VariableName';
 
 interface AxisNamesProps {
@@ -15,12 +15,11 @@ interface AxisNamesProps {
 
 /** Keeps a name clear of the numbers when they stay at the canvas's edge. */
 const EDGE_CLEARANCE = 48;
-const ZOOM_BUTTONS_BOTTOM = sizes.touchTarget + spacing.lg;
 
 /** The variables' names, at the positive ends of their axes. */
 export function AxisNames({ frame, variable, dependentVariable }: AxisNamesProps): ReactElement {
   const origin = toScreenPoint(frame, { x: 0, y: 0 });
-  const top = clamp(origin.y - NAME_BOX.height, ZOOM_BUTTONS_BOTTOM, frame.height - EDGE_CLEARANCE);
+  const top = clamp(origin.y - NAME_BOX.height, spacing.sm, frame.height - EDGE_CLEARANCE);
   const left = clamp(origin.x + spacing.sm, EDGE_CLEARANCE, frame.width - NAME_BOX.width);
   return (
     <View aria-hidden style={styles.layer}>

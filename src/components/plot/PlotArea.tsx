@@ -6,6 +6,7 @@ import { radii, sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { MarkedPointRow } from './MarkedPointRow';
 import { PlotCanvas } from './PlotCanvas';
+import { PlotHeader } from './PlotHeader';
 import {
   createInteractionState,
   reduceInteraction,
@@ -13,16 +14,18 @@ import {
   type InteractionState,
 } from './plotInteraction';
 import type { PlotVariables } from './usePlotVariables';
+import { ZoomButtons } from './ZoomButtons';
 
 interface PlotAreaProps {
   definition: PlotDefinition;
   variables: PlotVariables;
+  subtitle: string;
 }
 
 const UNIT_SCALE = { x: 1, y: 1 };
 
-/** The canvas, and under it the marked points. The first window is fitted to the measured size. */
-export function PlotArea({ definition, variables }: PlotAreaProps): ReactElement {
+/** The header, the canvas and the marked points. The first window is fitted to the measured size. */
+export function PlotArea({ definition, variables, subtitle }: PlotAreaProps): ReactElement {
   const { plot, variable, sliders } = variables;
   const { colors } = useTheme();
   const { haptics } = useServices();
@@ -46,6 +49,9 @@ export function PlotArea({ definition, variables }: PlotAreaProps): ReactElement
     sliders.length > 0 ? 'Reset the view or move a slider' : 'Zoom out or reset the view';
   return (
     <View style={styles.area}>
+      <PlotHeader subtitle={subtitle}>
+        <ZoomButtons dispatch={dispatch} />
+      </PlotHeader>
       <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}>
         <View
           testID="plot-area"

@@ -15,7 +15,6 @@ import { PlotGrid } from './PlotGrid';
 import type { InteractionAction, InteractionState } from './plotInteraction';
 import { TraceReadout } from './TraceReadout';
 import { usePlotGesture } from './usePlotGesture';
-import { ZoomButtons } from './ZoomButtons';
 
 interface PlotCanvasProps {
   definition: PlotDefinition;
@@ -71,7 +70,6 @@ export function PlotCanvas(props: PlotCanvasProps): ReactElement {
           <Banner tone="info" message={emptyMessage} style={styles.banner} />
         </View>
       )}
-      <ZoomButtons dispatch={dispatch} />
       {trace && <TraceReadout frame={frame} trace={trace} />}
     </>
   );

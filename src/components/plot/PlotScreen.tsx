@@ -8,9 +8,9 @@ import { useStores } from '../app/AppContext';
 import { Button } from '../ui/Button';
 import { LoadingIndicator } from '../ui/LoadingIndicator';
 import { Screen } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollableEmptyState } from '../ui/ScrollableEmptyState';
 import { useGoBack } from '../ui/useGoBack';
+import { PlotHeader } from './PlotHeader';
 import { PlotView } from './PlotView';
 import { usePreparedPlot } from './usePreparedPlot';
 
@@ -18,58 +18,58 @@ interface PlotMessageProps {
   title: string;
   message: string;
   onRetry?: () => void;
-  onBack: () => void;
 }
 
-function PlotMessage({ title, message, onRetry, onBack }: PlotMessageProps): ReactElement {
+function PlotMessage({ title, message, onRetry }: PlotMessageProps): ReactElement {
+  const returnToEditor = useGoBack();
   return (
-    <ScrollableEmptyState icon={ChartSpline} title={title} message={message}>
-      {onRetry && <Button label="Try again" onPress={onRetry} />}
-      <Button label="Back to the formula" variant="secondary" onPress={onBack} />
-    </ScrollableEmptyState>
+    <>
+      <PlotHeader />
+      <ScrollableEmptyState icon={ChartSpline} title={title} message={message}>
+        {onRetry && <Button label="Try again" onPress={onRetry} />}
+        <Button label="Back to the formula" variant="secondary" onPress={returnToEditor} />
+      </ScrollableEmptyState>
+    </>
   );
 }
 
-interface TargetPlotProps {
-  target: OperationTarget;
-  onBack: () => void;
-}
-
-function TargetPlot({ target, onBack }: TargetPlotProps): ReactElement {
+function TargetPlot({ target }: { target: OperationTarget }): ReactElement {
   const { outcome, retry } = usePreparedPlot(target);
-  if (!outcome) return <LoadingIndicator label="Preparing the plot" />;
+  const subtitle = describeTarget(target);
+  if (!outcome) {
+    return (
+      <>
+        <PlotHeader subtitle={subtitle} />
+        <LoadingIndicator label="Preparing the plot" />
+      </>
+    );
+  }
   if (outcome.status === 'ready') {
-    return <PlotView definition={outcome.definition} symbols={target.symbols} />;
+    return (
+      <PlotView definition={outcome.definition} symbols={target.symbols} subtitle={subtitle} />
+    );
   }
   return (
     <PlotMessage
       title="Can’t plot this"
       message={outcome.message}
       onRetry={outcome.reason === 'refused' ? undefined : retry}
-      onBack={onBack}
     />
   );
 }
 
 export function PlotScreen(): ReactElement {
   const { editor } = useStores();
-  const returnToEditor = useGoBack();
   const [target] = useState(() => getOperationTarget(editor.getState()));
 
   return (
     <Screen>
-      <ScreenHeader
-        title="Plot"
-        subtitle={target ? describeTarget(target) : undefined}
-        onBack={returnToEditor}
-      />
       {target && canPlot(target) ? (
-        <TargetPlot target={target} onBack={returnToEditor} />
+        <TargetPlot target={target} />
       ) : (
         <PlotMessage
           title="Nothing to plot"
           message="Write or select a formula with a variable, such as x² − 2."
-          onBack={returnToEditor}
         />
       )}
     </Screen>

@@ -14,10 +14,11 @@ import { VariablePicker } from './VariablePicker';
 interface PlotViewProps {
   definition: PlotDefinition;
   symbols: readonly SymbolDefinition[];
+  subtitle: string;
 }
 
 /** The plot with its legend and sliders, which are under it in portrait and beside it in landscape. */
-export function PlotView({ definition, symbols }: PlotViewProps): ReactElement {
+export function PlotView({ definition, symbols, subtitle }: PlotViewProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const variables = usePlotVariables(definition, symbols);
   const { variable, sliders, setVariable, setValue } = variables;
@@ -25,7 +26,12 @@ export function PlotView({ definition, symbols }: PlotViewProps): ReactElement {
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <View style={isLandscape ? styles.row : styles.column}>
-        <PlotArea key={variable} definition={definition} variables={variables} />
+        <PlotArea
+          key={variable}
+          definition={definition}
+          variables={variables}
+          subtitle={subtitle}
+        />
         <Card style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.controls}>
             <PlotLegend definition={definition} />
@@ -52,6 +58,6 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   panel: { marginRight: spacing.lg, marginBottom: spacing.sm, padding: 0, overflow: 'hidden' },
   bottomPanel: { maxHeight: '38%', marginLeft: spacing.lg },
-  sidePanel: { width: '34%', maxWidth: sizes.sidePane, marginTop: spacing.xs },
+  sidePanel: { width: '34%', maxWidth: sizes.sidePane, marginTop: spacing.sm },
   controls: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });
