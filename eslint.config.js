@@ -3,6 +3,17 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 
 /** A directory may import only the directories after it. */
 const LAYERS = ['app', 'src/components', 'src/services', 'src/lib', 'src/utils'];
+/** The same for the directories of src/lib. Those in one row may not import each other. */
+const LIBRARY_LAYERS = [
+  ['export'],
+  ['page', 'solutions', 'typing', 'plot', 'functions', 'dragging'],
+  ['document'],
+  ['checks'],
+  ['operations', 'diff'],
+  ['edits', 'symbols', 'mathText'],
+  ['derivation', 'input', 'typeset', 'speech'],
+  ['expression'],
+];
 const TOOLING_DIRECTORIES = ['dev', 'test', 'scripts'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const SET_OPERATIONS = [
@@ -20,6 +31,15 @@ const layerZones = LAYERS.map((layer, index) => ({
   from: [...LAYERS.slice(0, index), ...TOOLING_DIRECTORIES],
   message: `Imports run one way: ${LAYERS.join(' → ')}.`,
 }));
+
+const libraryZones = LIBRARY_LAYERS.flatMap((names, index) =>
+  names.map((name) => ({
+    target: `src/lib/${name}`,
+    from: 'src/lib',
+    except: [name, ...LIBRARY_LAYERS.slice(index + 1).flat()],
+    message: `src/lib/${name} may import only the later rows of LIBRARY_LAYERS.`,
+  })),
+);
 
 module.exports = defineConfig([
   globalIgnores(['.venv', 'generated', '**/dist', '**/.expo', 'ios', 'android']),
@@ -50,7 +70,13 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: 'index.tsx', from: TOOLING_DIRECTORIES }] },
+        {
+          zones: [
+            ...layerZones,
+            ...libraryZones,
+            { target: 'index.tsx', from: TOOLING_DIRECTORIES },
+          ],
+        },
       ],
       'no-restricted-imports': [
         'error',

@@ -1,4 +1,4 @@
-import { listMoves } from '../../src/lib/edits/moves';
+import { listMoves } from '../../src/lib/dragging/moves';
 import { parseSource } from '../../src/lib/expression/parseSource';
 import { getNode } from '../../src/lib/expression/path';
 import { printSource } from '../../src/lib/expression/printSource';

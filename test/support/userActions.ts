@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { changeOperator } from '../../src/lib/edits/changeOperator';
-import { listMoves } from '../../src/lib/edits/moves';
+import { listMoves } from '../../src/lib/dragging/moves';
 import { getOperator } from '../../src/lib/edits/operators';
 import { unwrapSelection } from '../../src/lib/edits/unwrap';
 import { listPaths } from '../../src/lib/expression/path';

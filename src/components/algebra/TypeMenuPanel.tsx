@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { listMoves } from '../../lib/edits/moves';
+import { listMoves } from '../../lib/dragging/moves';
 import { getTypeMenu } from '../../lib/operations/catalog';
 import { useDispatch } from '../app/AppContext';
 import { SheetPanel } from '../ui/SheetPanel';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { getSignedSelection } from '../../lib/edits/moveAcross';
+import { getSignedSelection } from '../../lib/dragging/moveAcross';
 import type { SizedLayout } from '../../lib/typeset/layout';
 import type { Point } from '../../utils/geometry';
 import { CaretMark } from './CaretMark';

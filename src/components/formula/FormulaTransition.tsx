@@ -9,7 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { planTransition } from '../../lib/derivation/diffTransition';
+import { planTransition } from '../../lib/diff/diffTransition';
 import type { Expression } from '../../lib/expression/expression';
 import { getDrawnSize, type SizedLayout } from '../../lib/typeset/layout';
 import { durations } from '../ui/tokens';

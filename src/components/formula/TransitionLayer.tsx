@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { TransitionPart, TransitionRole } from '../../lib/derivation/diffTransition';
+import type { TransitionPart, TransitionRole } from '../../lib/diff/diffTransition';
 import { getDrawnSize, type SizedLayout } from '../../lib/typeset/layout';
 import { FormulaPainting } from './FormulaPainting';
 

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getDiffHighlights } from '../../lib/derivation/diffMarks';
+import { getDiffHighlights } from '../../lib/diff/diffMarks';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import type { Line } from '../../lib/page/line';
 import { getLineDiff } from '../../lib/page/lineDiff';

@@ -6,7 +6,7 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import { getDiffHighlights } from '../../lib/derivation/diffMarks';
+import { getDiffHighlights } from '../../lib/diff/diffMarks';
 import type { Expression } from '../../lib/expression/expression';
 import { fitFormulaInBox, type BoxFitOptions } from '../../lib/typeset/fitFormulaInBox';
 import { FormulaSvg } from '../formula/FormulaSvg';

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 
 import { formatCount } from '../../utils/formatCount';
-import { getDiffHighlights } from '../derivation/diffMarks';
+import { getDiffHighlights } from '../diff/diffMarks';
 import { getStepExpression, parseStoredSource } from '../derivation/stepExpression';
 import { splitMathText } from '../mathText/mathText';
 import { omitStart, type Derivation, type DerivationStep } from '../page/derivation';

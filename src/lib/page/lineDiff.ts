@@ -1,4 +1,4 @@
-import { diffTrees } from '../derivation/diffTrees';
+import { diffTrees } from '../diff/diffTrees';
 import { getStepExpression } from '../derivation/stepExpression';
 import type { Line } from './line';
 

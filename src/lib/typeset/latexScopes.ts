@@ -2,6 +2,7 @@ import { listBinderNames } from '../expression/binders';
 import type { Expression } from '../expression/expression';
 import { findParent, hasNode, type Path } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
+// eslint-disable-next-line import/no-restricted-paths -- nodes.ts depends only on expression/.
 import { isCallOf } from '../operations/nodes';
 import { OPEN_BINDER_NAMES } from './notations/sum';
 

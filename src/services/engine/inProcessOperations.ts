@@ -1,4 +1,4 @@
-import { diffTrees } from '../../lib/derivation/diffTrees';
+import { diffTrees } from '../../lib/diff/diffTrees';
 import type { Derivation } from '../../lib/page/derivation';
 import { generateLatexDocument } from '../../lib/export/latex';
 import { generateScript } from '../../lib/export/script';

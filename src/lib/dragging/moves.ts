@@ -1,13 +1,13 @@
 import type { SymbolDefinition } from '../derivation/model';
 import type { Expression } from '../expression/expression';
 import { getChildren, getNode } from '../expression/path';
-import { getOperandCount, type Caret } from './caret';
-import { listGaps } from './caretGeometry';
+import { getOperandCount, type Caret } from '../edits/caret';
+import { listGaps } from '../edits/caretGeometry';
 import { findCrossing } from './crossing';
-import type { AcceptedEdit, EditResult } from './editResult';
+import type { AcceptedEdit, EditResult } from '../edits/editResult';
 import { moveAcross } from './moveAcross';
 import { reorderOperands } from './reorder';
-import { getOperandSpan, type Selection } from './selection';
+import { getOperandSpan, type Selection } from '../edits/selection';
 
 interface Move {
   readonly label: string;

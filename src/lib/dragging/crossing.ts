@@ -1,8 +1,8 @@
 import type { Expression, RelationNode } from '../expression/expression';
 import { getChildPath, getChildren, splitPath, type Path } from '../expression/path';
 import { isRelational } from '../expression/validation';
-import { isSingleTermSum } from './operands';
-import { getOperandSpan, type Selection } from './selection';
+import { isSingleTermSum } from '../edits/operands';
+import { getOperandSpan, type Selection } from '../edits/selection';
 
 /** A selection on one side of a relation with two sides. */
 export interface Crossing {

@@ -3,10 +3,15 @@ import { createProduct } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { getNode } from '../expression/path';
 import { isNoncommutative } from '../operations/valueType';
-import { createEditResult, refuseEdit, type EditResult } from './editResult';
-import { formatLabelText } from './labelText';
-import { createSumOfTerms, getFactors, getSignedTerms } from './operands';
-import { getSpanExpression, replaceAndSelectNode, selectSpan, type OperandSpan } from './selection';
+import { createEditResult, refuseEdit, type EditResult } from '../edits/editResult';
+import { formatLabelText } from '../edits/labelText';
+import { createSumOfTerms, getFactors, getSignedTerms } from '../edits/operands';
+import {
+  getSpanExpression,
+  replaceAndSelectNode,
+  selectSpan,
+  type OperandSpan,
+} from '../edits/selection';
 
 const REORDER = { name: 'reorder', claimsEquivalence: true };
 

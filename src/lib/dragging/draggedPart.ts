@@ -1,7 +1,7 @@
 import type { Expression } from '../expression/expression';
 import { getChildPath, getChildren, getNode, splitPath, type Path } from '../expression/path';
 import { findCrossing } from './crossing';
-import { getOperandSpan, type Selection } from './selection';
+import { getOperandSpan, type Selection } from '../edits/selection';
 
 /** Whether the node at `path` is one of several terms or factors, or the divisor of a side. */
 function isMovableOperand(root: Expression, path: Path): boolean {

@@ -4,7 +4,7 @@ import { createScalar } from '../../../test/support/symbolFixtures';
 import type { Expression, RelationOperator } from '../expression/expression';
 import { parseSource } from '../expression/parseSource';
 import { printSource } from '../expression/printSource';
-import type { AcceptedEdit } from './editResult';
+import type { AcceptedEdit } from '../edits/editResult';
 import { listDropTargets, moveSelection } from './moves';
 
 /** An exact rational number with a positive denominator, so that equalities can be decided. */

@@ -18,17 +18,17 @@ import { PLACEHOLDER_MESSAGE } from '../operations/operationError';
 import { divideSide, isOrdering, multiplySide, reverseRelationOperator } from '../operations/sides';
 import { isNoncommutative } from '../operations/valueType';
 import type { Crossing } from './crossing';
-import { getRemainingOperands } from './deleteSelection';
-import { createEditResult, refuseEdit, type EditResult } from './editResult';
-import { formatLabelText } from './labelText';
-import { createSumOfTerms, getSignedTerms } from './operands';
+import { getRemainingOperands } from '../edits/deleteSelection';
+import { createEditResult, refuseEdit, type EditResult } from '../edits/editResult';
+import { formatLabelText } from '../edits/labelText';
+import { createSumOfTerms, getSignedTerms } from '../edits/operands';
 import {
   getOperandSpan,
   getSelectedExpression,
   replaceSelection,
   selectSpan,
   type Selection,
-} from './selection';
+} from '../edits/selection';
 
 const MOVE_ACROSS = { name: 'moveAcross', claimsEquivalence: true };
 
