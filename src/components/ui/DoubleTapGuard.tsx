@@ -10,6 +10,8 @@ const GUARD_RADIUS = sizes.touchTarget / 2;
 /** A tap that a second one could still turn into a double tap. `x` and `y` are in the window. */
 interface RecentTap extends Point {
   readonly layerId: string;
+  /** Of the touch event, which an overlay and the screen that renders it both receive. */
+  readonly timestamp: number;
 }
 
 interface TouchLayer {
@@ -20,15 +22,23 @@ interface TouchLayer {
 
 const recentTapStore = createStore<{ tap: RecentTap | null }>(() => ({ tap: null }));
 
+/** Whether `tap` fell on a guard, which must then stay. */
+function isGuarded({ layerId, x, y, timestamp }: RecentTap): boolean {
+  const { tap: first } = recentTapStore.getState();
+  if (!first || first.layerId === layerId || first.timestamp === timestamp) return false;
+  return Math.max(Math.abs(x - first.x), Math.abs(y - first.y)) <= GUARD_RADIUS;
+}
+
 /** A layer is a screen or an overlay: something that a tap in another layer can open or uncover. */
 export function useTouchLayer(): TouchLayer {
   const id = useId();
   return {
     id,
-    recordTap({ nativeEvent: { changedTouches } }) {
+    recordTap({ nativeEvent: { changedTouches }, timeStamp: timestamp }) {
       const [touch] = changedTouches;
       if (!touch) return;
-      const tap = { layerId: id, x: touch.pageX, y: touch.pageY };
+      const tap = { layerId: id, x: touch.pageX, y: touch.pageY, timestamp };
+      if (isGuarded(tap)) return;
       recentTapStore.setState({ tap });
       setTimeout(() => {
         if (recentTapStore.getState().tap === tap) recentTapStore.setState({ tap: null });
