@@ -45,18 +45,19 @@ test('an edited session is listed with its step count', async ({ page }) => {
 
   await getButton(page, 'Back').tap();
 
-  await expect(getButton(page, 'Session 1, Just now, 2 steps')).toBeVisible();
+  await expect(getButton(page, 'Session 1, Just now, 1 step')).toBeVisible();
 });
 
 test('an example opens as a session that can be edited', async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'Example: Completing the square').tap();
-  await expectSource(page, 'x = -5 or x = -1');
+  await expectSource(page, 'x**2 + 6*x + 5 = 0');
 
-  await enterSource(page, 'x = -1');
+  await getButton(page, 'Next line').tap();
+  await enterSource(page, 'x^2 + 6x + 9 = 4');
   await getButton(page, 'Back').tap();
 
-  await expect(getButton(page, 'Completing the square, Just now, 10 steps')).toBeVisible();
+  await expect(getButton(page, 'Completing the square, Just now, 9 steps')).toBeVisible();
 });
 
 test('a session is renamed', async ({ page }) => {
@@ -83,7 +84,7 @@ test('a duplicate has the same steps', async ({ page }) => {
   await launchWithRecords(page, [createSeedRecord('Homework', ['x', 'x + 1'])]);
 
   await chooseAction(page, 'Homework', 'Duplicate');
-  await getButton(page, 'Homework copy, Just now, 3 steps').tap();
+  await getButton(page, 'Homework copy, Just now, 2 steps').tap();
 
   await expectSource(page, 'x + 1');
 });

@@ -1,4 +1,5 @@
 import type { StepDraft, SymbolDefinition } from '../../src/lib/derivation/model';
+import { updateStep } from '../../src/lib/document/stepChanges';
 import { parseSource } from '../../src/lib/expression/parseSource';
 import { createDerivation as derivePage, type Derivation } from '../../src/lib/page/derivation';
 import { createPage } from '../../src/lib/page/page';
@@ -31,4 +32,11 @@ export function createSourceDerivation(
     return { expression: parseSource(source), label, operation, ...additions };
   });
   return createDerivation(title, drafts);
+}
+
+/** One titled problem, whose only line has `note`. */
+export function createAnnotatedDerivation(problemTitle: string, note: string): Derivation {
+  const heading = { kind: 'problem', title: problemTitle } as const;
+  const { document } = updateStep(createSnapshot(['x']), 1, { heading, note });
+  return derivePage('Title', createPage(document, new Map()));
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import type { Line } from '../../lib/page/line';
 import { getLineDiff } from '../../lib/page/lineDiff';
-import { getVisibleLabel } from '../../lib/page/lineText';
+import { getRemark, getVisibleLabel } from '../../lib/page/lineText';
 import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
 import { MathText } from '../formula/MathText';
 import { StepConditions } from '../history/StepConditions';
@@ -40,6 +40,7 @@ export const Slide = memo(function Slide({
   );
   const { step, above } = line;
   const label = getVisibleLabel(line);
+  const remark = getRemark(line);
   const diff = getLineDiff(line);
   const expression = getStepExpression(step);
   const previousExpression = above && getStepExpression(above.step);
@@ -91,9 +92,7 @@ export const Slide = memo(function Slide({
         )}
       </View>
       <StepConditions conditions={line.conditions} fontSize={fontSize} style={styles.conditions} />
-      {step.remark !== null && (
-        <MathText text={step.remark} color="textMuted" style={styles.text} />
-      )}
+      {remark !== null && <MathText text={remark} color="textMuted" style={styles.text} />}
     </View>
   );
 });

@@ -28,6 +28,8 @@ export interface Step {
   readonly removedSymbolNames: readonly string[];
   /** What the operation said about its result, such as a solution that a condition excluded. */
   readonly remark: string | null;
+  /** The formula that the operation ran on, if no verdict can tell whether the step still fits. */
+  readonly operandSource: string | null;
   /** The user's text above the formula. `$…$` in it is typeset. */
   readonly note: string | null;
   /** What the user wrote in place of `label`. If it is empty, the page shows no label. */

@@ -31,6 +31,7 @@ export function createStep(draft: StepDraft, { timestamp, createId }: ChangeCont
     addedSymbols: draft.addedSymbols ?? [],
     removedSymbolNames: draft.removedSymbolNames ?? [],
     remark: draft.remark ?? null,
+    operandSource: null,
     note: null,
     customLabel: null,
     isIntentionalChange: false,

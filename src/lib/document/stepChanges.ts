@@ -102,6 +102,7 @@ export function mergeSteps(original: Step, steps: readonly Step[]): Step {
     operation: keepsFormula
       ? original.operation
       : { name: isByHand ? TYPED_LINE.name : last.operation.name, claimsEquivalence },
+    operandSource: isByHand ? null : original.operandSource,
     addedConditions: [...new Set(conditions)],
     removedConditions: [original, ...steps].flatMap((step) => step.removedConditions),
     addedSymbols: mergeSymbols(

@@ -1,4 +1,7 @@
-import { createDerivation } from '../../../test/support/derivationFixtures';
+import {
+  createAnnotatedDerivation,
+  createDerivation,
+} from '../../../test/support/derivationFixtures';
 import { createDraft } from '../../../test/support/sessionFixtures';
 import { createScalar } from '../../../test/support/symbolFixtures';
 import type { StepDraft } from '../derivation/model';
@@ -30,5 +33,17 @@ it('keeps commands and line breaks in a title as text', () => {
 it('spells the mathematical characters of a label in LaTeX', () => {
   expect(exportDocument(createDraft('x', { label: 'Add x² − π' }))).toContain(
     tex`Add x\textsuperscript{2} \ensuremath{-} \ensuremath{\pi}`,
+  );
+});
+
+it('writes the title of a problem and a note as text, with their mathematics', () => {
+  const derivation = createAnnotatedDerivation('Find $y$', '50% of $y^2$\n\\input{a}');
+  expect([...generateLatexDocument(derivation)].join('')).toContain(
+    [
+      tex`\item[] \textbf{Find $y$}`,
+      tex`\item[1.] Edit`,
+      tex`\par 50\% of $y^2$`,
+      tex`\par \textbackslash{}input\{a\}`,
+    ].join('\n'),
   );
 });

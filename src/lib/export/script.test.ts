@@ -1,4 +1,8 @@
-import { createSourceDerivation, type SourceStep } from '../../../test/support/derivationFixtures';
+import {
+  createAnnotatedDerivation,
+  createSourceDerivation,
+  type SourceStep,
+} from '../../../test/support/derivationFixtures';
 import { createScalar } from '../../../test/support/symbolFixtures';
 import { generateScript } from './script';
 
@@ -74,4 +78,9 @@ print(step_2)
       '# Step 1: a exit() b\n',
     );
   });
+});
+
+it('keeps the title of a problem and every line of a note in comments', () => {
+  const derivation = createAnnotatedDerivation('Expand', 'First\nimport os');
+  expect([...generateScript(derivation)].join('')).toContain('# Expand\n# First\n# import os\n');
 });

@@ -5,7 +5,7 @@ import type { Step } from '../document/document';
 import { getProblemAt, type Problem } from '../document/problems';
 import { isEmptyStep } from '../document/step';
 import type { Line } from './line';
-import { getStepLabel } from './lineText';
+import { getRemark, getStepLabel } from './lineText';
 import type { Page } from './page';
 
 /** A step as History, the slideshow and the exports present it. */
@@ -56,7 +56,7 @@ export function omitStart<Item>(items: readonly Item[]): readonly Item[] {
 /** `symbols` are the declared ones that the step uses. */
 function createDerivationStep(page: Page, stepIndex: number, index: number): DerivationStep {
   const line = page.getLine(stepIndex);
-  const { source, unevaluated, operation, note, remark } = line.step;
+  const { source, unevaluated, operation, note } = line.step;
   const { conditions, symbols } = convertIntegerConditions(line);
   const expression = symbols.length > 0 ? getStepExpression(line.step) : null;
   const usedNames = expression ? listUsedNames(expression, conditions) : new Set();
@@ -67,7 +67,7 @@ function createDerivationStep(page: Page, stepIndex: number, index: number): Der
     unevaluated,
     operation,
     note,
-    remark,
+    remark: getRemark(line),
     conditions,
     symbols: symbols.filter((symbol) => usedNames.has(symbol.name) && !isPlainSymbol(symbol)),
     heading: findHeading(page, line),

@@ -16,6 +16,15 @@ export function getVisibleLabel({ step, index }: Line): string | null {
   return index === 0 || isDirectEdit(step) || isEmptyStep(step) ? null : step.label;
 }
 
+/** The text under the line: a warning if it was computed from a formula that is no longer above. */
+export function getRemark({ step, above }: Line): string | null {
+  const isOutdated =
+    above && step.operandSource !== null && step.operandSource !== above.step.source;
+  return isOutdated
+    ? `This was worked out from $${step.operandSource}$, not from the line above.`
+    : step.remark;
+}
+
 /** The conditions that hold on `line` and not on the line above. */
 export function listNewConditions({ conditions, above }: Line): string[] {
   return conditions.filter((condition) => !above?.conditions.includes(condition));

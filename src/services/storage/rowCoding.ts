@@ -55,6 +55,7 @@ const detailsSchema = v.object({
   addedSymbols: v.optional(v.array(symbolSchema), []),
   removedSymbolNames: textListSchema,
   remark: optionalTextSchema,
+  operandSource: optionalTextSchema,
   note: optionalTextSchema,
   customLabel: optionalTextSchema,
   isIntentionalChange: v.optional(v.boolean(), false),

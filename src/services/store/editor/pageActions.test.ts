@@ -7,6 +7,7 @@ import {
   type TestEditor,
 } from '../../../../test/support/typingFixtures';
 import { TIMED_OUT } from '../../../lib/page/line';
+import { getRemark } from '../../../lib/page/lineText';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -257,4 +258,18 @@ it('does not store that a comparison ran out of time', async () => {
   const { key } = editor.getState().line.missingComparison!;
   editor.dispatch({ type: 'addComparison', key, result: TIMED_OUT });
   expect((await restartApp(editor)).stores.editor.getState().line.verdict).toBeNull();
+});
+
+it('says that a derivative is not of the line above, once that line is corrected', () => {
+  const editor = openEditor('x**2');
+  const operation = { name: 'differentiate', claimsEquivalence: false };
+  editor.dispatch({ type: 'commitDrafts', drafts: [createDraft('2*x', { operation })] });
+  expect(getRemark(editor.getState().line)).toBeNull();
+  editor.goToStep(1);
+  editor.dispatch({ type: 'correctLine' });
+  editor.changeSource('x^3');
+  editor.submit();
+  expect(getRemark(editor.getState().page.getLine(2))).toMatch(
+    /from \$x\*\*2\$, not from the line above/,
+  );
 });

@@ -2,7 +2,12 @@ import type { StepDraft, SymbolDefinition } from '../../../lib/derivation/model'
 import { getStepExpression } from '../../../lib/derivation/stepExpression';
 import { areSymbolsEqual, isPlainSymbol, listUsedNames } from '../../../lib/derivation/stepSymbols';
 import type { Snapshot, Step } from '../../../lib/document/document';
-import { createStep, isEmptyStep } from '../../../lib/document/step';
+import {
+  createStep,
+  isDirectEdit,
+  isEmptyStep,
+  updateStepFields,
+} from '../../../lib/document/step';
 import {
   countLaterSteps,
   discardLaterSteps,
@@ -28,6 +33,11 @@ function hasEffect(step: Step, previous: Step): boolean {
   return step.source !== previous.source || lists.some((list) => list.length > 0);
 }
 
+function recordOperand(step: Step, operand: Step | undefined): Step {
+  if (!operand || step.operation.claimsEquivalence || isDirectEdit(step)) return step;
+  return updateStepFields(step, { operandSource: operand.source });
+}
+
 interface CommitOptions {
   /** What is selected in the last new step. */
   readonly selection?: Selection | null;
@@ -44,13 +54,15 @@ export function commitDrafts(
   context: EditorContext,
   { selection = null, amendStepId, base = state }: CommitOptions = {},
 ): EditorData {
-  const current = getCurrentStep(state);
+  const { step: current, above } = context.getLine(state);
+  const isInPlace = current.id === amendStepId || isEmptyStep(current);
+  const operand = isInPlace ? above?.step : current;
   const steps = drafts
     .map((draft) => createStep(draft, context))
-    .filter((step, index, all) => hasEffect(step, all[index - 1] ?? current));
+    .filter((step, index, all) => hasEffect(step, all[index - 1] ?? current))
+    .map((step, index, all) => recordOperand(step, all[index - 1] ?? operand));
   const [first, ...rest] = steps;
   if (!first) return { ...state, selection, caret: null };
-  const isInPlace = current.id === amendStepId || isEmptyStep(current);
   if (!isInPlace && countLaterSteps(state) > 0) {
     return { ...state, sheet: null, question: { kind: 'earlierLine', steps } };
   }

@@ -1,0 +1,73 @@
+import { createIntegerCondition } from '../../src/lib/document/conditions';
+import { createOperationTask } from '../../src/services/algebra/algebraTask';
+import { createNodeEngine } from '../support/nodeEngine';
+import { checkPage } from '../support/stepChecking';
+import { openTestSession } from '../support/testApp';
+import { enterEditor } from '../support/typingFixtures';
+
+const { engine, dispose } = createNodeEngine();
+
+afterAll(dispose);
+
+function openPage(...sources: string[]) {
+  const editor = enterEditor(openTestSession(sources, { engine }));
+  return {
+    ...editor,
+    runOperation: (operationId: string) =>
+      editor.stores.algebra
+        .getState()
+        .runTask(createOperationTask({ label: operationId, operationId, parameters: {} })),
+    writeLine(type: 'startSourceTyping' | 'nextLine' | 'newProblem', text: string) {
+      editor.dispatch({ type });
+      editor.changeSource(text);
+      editor.submit();
+    },
+    listStatuses: async () =>
+      (await checkPage(engine, editor.stores.editor)).map(({ status }) => status),
+  };
+}
+
+it('shows "n is an integer" with a periodic answer, and declares no symbol', async () => {
+  const { runOperation, getState } = openPage('sin(x) = 1/2');
+  await runOperation('solve');
+  expect(getState().line).toMatchObject({ conditions: [createIntegerCondition('n')], symbols: [] });
+});
+
+describe.each(['startSourceTyping', 'nextLine', 'newProblem'] as const)(
+  'a question written by %s',
+  (type) => {
+    it('does not take n as an integer from the answer above', async () => {
+      const { runOperation, writeLine, getLastStep } = openPage('sin(x) = 1/2');
+      await runOperation('solve');
+      writeLine(type, '4n + 1 = 7');
+      await runOperation('solve');
+      expect(getLastStep()?.source).toBe('n = 3/2');
+    });
+
+    it('does not lose a root to the condition of a reduced fraction', async () => {
+      const { runOperation, writeLine, getLastStep } = openPage('(x**2 - 1)/(x**2 + 3*x + 2)');
+      await runOperation('simplify');
+      writeLine(type, 'x^2 = 1');
+      await runOperation('solve');
+      expect(getLastStep()?.source).toBe('x = -1 or x = 1');
+    });
+  },
+);
+
+it('solves a typed line that follows under the condition above it', async () => {
+  const { runOperation, writeLine, getLastStep } = openPage('(x**2 - 1)/(x + 1) = -2');
+  await runOperation('simplify');
+  writeLine('nextLine', 'x + 1 = 0');
+  await runOperation('solve');
+  expect(getLastStep()?.source).not.toContain('x = -1');
+});
+
+it('marks a slip, and gives the answer that follows from it no check mark', async () => {
+  const { listStatuses } = openPage('3*x + 6 = 12', 'x + 3 = 9', 'x = 6');
+  expect(await listStatuses()).toEqual(['differs', 'followsMistake']);
+});
+
+it('checks the line that corrects a slip', async () => {
+  const { listStatuses } = openPage('(a + b)**2', 'a**2 + b**2', 'a**2 + 2*a*b + b**2');
+  expect(await listStatuses()).toEqual(['differs', 'checked']);
+});
