@@ -71,3 +71,16 @@ it('checks the line that corrects a slip', async () => {
   const { listStatuses } = openPage('(a + b)**2', 'a**2 + b**2', 'a**2 + 2*a*b + b**2');
   expect(await listStatuses()).toEqual(['differs', 'checked']);
 });
+
+it.each([
+  ['sin(x**2) + C', 'checked'],
+  ['sin(x) + C', 'differs'],
+])('follows an integral past a typed substitution, to %s', async (answer, status) => {
+  const lines = ['Integral(2*x*cos(x**2), x)', 'u = x**2', 'Integral(cos(u), u)', 'sin(u) + C'];
+  expect(await openPage(...lines, answer).listStatuses()).toEqual([
+    'none',
+    'checked',
+    'checked',
+    status,
+  ]);
+});

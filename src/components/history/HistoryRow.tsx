@@ -4,7 +4,7 @@ import { getDiffHighlights } from '../../lib/diff/diffMarks';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import type { Line } from '../../lib/page/line';
 import { getLineDiff } from '../../lib/page/lineDiff';
-import { getStepLabel } from '../../lib/page/lineText';
+import { getRemark, getStepLabel } from '../../lib/page/lineText';
 import { VerdictBadge } from '../checks/VerdictBadge';
 import { Formula } from '../formula/Formula';
 import { MathText } from '../formula/MathText';
@@ -43,6 +43,7 @@ export const HistoryRow = memo(function HistoryRow({
 }: HistoryRowProps): ReactElement {
   const { colors } = useTheme();
   const { step, above, verdict } = line;
+  const remark = getRemark(line);
   const diff = getLineDiff(line);
   const expression = getStepExpression(step);
   const previousExpression = above && diff.removed.length > 0 && getStepExpression(above.step);
@@ -107,9 +108,7 @@ export const HistoryRow = memo(function HistoryRow({
             <UnreadableStep source={step.source} />
           )}
           <StepConditions conditions={line.conditions} />
-          {step.remark !== null && (
-            <MathText text={step.remark} variant="caption" color="textMuted" />
-          )}
+          {remark !== null && <MathText text={remark} variant="caption" color="textMuted" />}
         </Card>
       </Touchable>
     </View>

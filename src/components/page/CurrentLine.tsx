@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isContinuation } from '../../lib/page/lineText';
+import { getRemark, isContinuation } from '../../lib/page/lineText';
 import { useDispatch, useEditorStore } from '../app/AppContext';
 import type { CanvasParts } from '../canvas/EditableFormula';
 import { FormulaCanvas } from '../canvas/FormulaCanvas';
@@ -28,7 +28,8 @@ export const CurrentLine = memo(function CurrentLine({
   const dispatch = useDispatch();
   const line = useEditorStore((state) => state.line);
   const isTyping = useEditorStore((state) => state.mode !== 'off');
-  const { note, remark } = line.step;
+  const { note } = line.step;
+  const remark = getRemark(line);
   const hasDetails = !isTyping && (line.conditions.length > 0 || remark !== null);
 
   const detailsHeight = hasDetails ? sizes.touchTarget : 0;

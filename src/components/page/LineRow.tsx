@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { speakMathText } from '../../lib/mathText/mathText';
 import { describeVerdict } from '../../lib/page/describeVerdict';
 import type { Line } from '../../lib/page/line';
-import { getVisibleLabel, isContinuation, listNewConditions } from '../../lib/page/lineText';
+import {
+  getRemark,
+  getVisibleLabel,
+  isContinuation,
+  listNewConditions,
+} from '../../lib/page/lineText';
 import { speakExpression } from '../../lib/speech/speakExpression';
 import { useDispatch, useServices } from '../app/AppContext';
 import { VerdictBadge } from '../checks/VerdictBadge';
@@ -25,7 +30,8 @@ interface LineRowProps {
 const MARGIN_WIDTH = spacing.xxl;
 
 function speakLine(line: Line, lineNumber: number): string {
-  const { note, remark } = line.step;
+  const { note } = line.step;
+  const remark = getRemark(line);
   const expression = getListedExpression(line);
   const formula = expression ? speakExpression(expression) : 'A long formula';
   const label = getVisibleLabel(line);
@@ -49,7 +55,8 @@ export const LineRow = memo(function LineRow({
 }: LineRowProps): ReactElement {
   const dispatch = useDispatch();
   const { haptics } = useServices();
-  const { id: stepId, note, remark } = line.step;
+  const { id: stepId, note } = line.step;
+  const remark = getRemark(line);
   const label = getVisibleLabel(line);
 
   function makeCurrent(): void {

@@ -7,6 +7,7 @@ import { hasPlaceholder, listFreeSymbols } from '../expression/symbols';
 import { createComparisonRequest } from './comparisonRequest';
 import { judgeLine, NO_VERDICT, type References } from './judgeLine';
 import type { ComparisonRequest, Comparisons, Line, Verdict } from './line';
+import { isSideWorking, isSubstitution } from './sideWorking';
 
 /** What a line depends on, apart from its step and the comparisons. */
 export interface LineInputs extends Pick<Document, 'angleUnit' | 'isPractice'> {
@@ -25,7 +26,7 @@ const NO_REFERENCES: References = { above: null, lastCorrectLine: null, origin: 
 function getReferences(previous: Line | null): References {
   if (!previous) return NO_REFERENCES;
   const { step, above, lastCorrectLine, origin, verdict, restsOnMistake } = previous;
-  if (isEmptyStep(step)) return { above, lastCorrectLine, origin };
+  if (isEmptyStep(step) || previous.isSideWorking) return { above, lastCorrectLine, origin };
   const isNewOrigin = verdict?.status === 'none' || verdict?.status === 'changed';
   return {
     above: previous,
@@ -121,6 +122,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
   const { index, previous, initialSymbols, angleUnit, isPractice } = inputs;
   const references = getReferences(previous);
   const symbols = deriveSymbols(step, previous?.symbols ?? initialSymbols);
+  const substitutions = previous && references.origin !== previous ? previous.substitutions : NONE;
   const comparisonKeys: string[] = [];
   let missingComparison: ComparisonRequest | null = null;
 
@@ -130,7 +132,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
         const request = createComparisonRequest(
           reference.step.source,
           step.source,
-          [...new Set([...reference.conditions, ...step.addedConditions])],
+          [...new Set([...reference.conditions, ...step.addedConditions, ...substitutions])],
           symbols,
           angleUnit,
         );
@@ -143,11 +145,22 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
   // A line cannot be judged before it is known whether the line above rests on a mistake.
   const isWaiting = references.above?.verdict === null;
   const knownVerdict = isWaiting ? null : verdict;
+  const { above } = references;
+  const isBeside =
+    above !== null &&
+    knownVerdict?.status === 'none' &&
+    isClaim(step) &&
+    isSideWorking(step, above.step);
   return {
     step,
     index,
     ...references,
     ...deriveConditions(step, references, verdict),
+    substitutions:
+      isBeside && isSubstitution(step, above.step)
+        ? [...substitutions, step.source]
+        : substitutions,
+    isSideWorking: isBeside,
     symbols,
     verdict: knownVerdict,
     restsOnMistake: doesRestOnMistake(step, references.above, knownVerdict),

@@ -34,7 +34,7 @@ export interface Verdict {
 export interface Line {
   readonly step: Step;
   readonly index: number;
-  /** The nearest line above in the same problem that holds a formula. Never "Start". */
+  /** The nearest line above in the same problem that holds a formula, and is no side working. */
   readonly above: Line | null;
   /** The nearest line above that does not rest on a mistake. */
   readonly lastCorrectLine: Line | null;
@@ -44,6 +44,10 @@ export interface Line {
   readonly conditions: readonly string[];
   /** Conditions from above that hold only if a typed line follows, which is not known. */
   readonly unconfirmedConditions: readonly string[];
+  /** The substitutions, such as `u = x**2`, written beside an integral since `origin`. */
+  readonly substitutions: readonly string[];
+  /** True for an equation beside an integral, which the lines below are not compared with. */
+  readonly isSideWorking: boolean;
   /** The declared symbols in force here. */
   readonly symbols: readonly SymbolDefinition[];
   /** Null until the comparisons of this line, and of the lines above it, have run. */
