@@ -86,15 +86,16 @@ export function parseSquareCall(parser: InputParser, name: string, first: Token)
 
 /** `N(t)` and `N(1 - p)` mean a count, while `N(pi)` and `N(x/3, 5)` are SymPy's numeric value. */
 function isAtCountName(parser: InputParser): boolean {
-  let hasVariable = false;
-  for (let offset = 1, end = parser.skipAtom(1); offset < end; offset++) {
-    if (parser.isAt(',', offset)) return false;
+  if (parser.hasEnclosed(',', 1)) return false;
+  for (let offset = 2, end = parser.skipAtom(1); offset < end; offset++) {
     const { kind, text } = parser.peek(offset);
-    hasVariable ||=
+    if (
       kind === 'symbol' ||
-      (kind === 'name' && !isConstantName(text) && (text === 'N' || !findFunction(text)));
+      (kind === 'name' && !isConstantName(text) && (text === 'N' || !findFunction(text)))
+    )
+      return true;
   }
-  return hasVariable;
+  return false;
 }
 
 /** The function that the name at the cursor calls. `γ(x - v*t)` is a product, unlike `Γ(x)`. */

@@ -66,14 +66,13 @@ export function finishConjunction(
   separators: readonly Token[],
   first: Token,
 ): Expression {
-  const isLogical = separators.every(({ text }) => text === '∧' || text === '\\and');
+  // At the top level, the word only lists: `x^2 and 2x`.
+  const isLogical = separators.every(({ text }) => text === '∧') || parser.bracketDepth > 0;
   const alternatives = separators.some(({ text }) => text === '∧') ? null : expandValueList(parts);
   if (alternatives || areAlternatives(parser, parts, separators)) {
     return parser.finishNode({ kind: 'disjunction', children: alternatives ?? parts }, first);
   }
-  const isNumbers = parts.every((part) => !Number.isNaN(getLiteralValue(part)));
-  if (isLogical && !isNumbers && !parts.every(isCondition))
-    return parser.finishCall('And', parts, first);
+  if (isLogical && !parts.every(isCondition)) return parser.finishCall('And', parts, first);
   return parser.finishNode(
     parts.some(isCondition) ? { kind: 'system', children: parts } : createTuple(parts),
     first,

@@ -156,7 +156,10 @@ export function parseCommonFunction(parser: InputParser, name: string): Expressi
   if (base) call = parser.finishCall(name, [...args, base], first);
   else if (args.length === 1 && /^log$/i.test(first.text))
     hints.add('Read log as the natural logarithm', 'Use base 10', insertAt(first.end, '_{10}'));
-  else if (first.text === 'ln' && /\(\d+,\d+\)$/.test(parser.getText(parser.getSpanFrom(first)))) {
+  else if (
+    first.text === 'ln' &&
+    /^\\?ln ?\(\d+,\d+\)$/.test(parser.getText(parser.getSpanFrom(first)))
+  ) {
     throw parser.createError(
       'ln has no base. If this is one number, write its decimals after a point',
       first,
@@ -176,7 +179,7 @@ export function parseMarkedFunction(parser: InputParser): Expression {
   const rootIndex = name === 'RootOf' && parser.accept('_') ? [parseScript(parser)] : [];
   if (parser.isAt('_') || parser.isAt('**'))
     throw parser.createError(`Termwise can’t read a subscript or power on ${first.text}`, first);
-  const isEnclosed = parser.isAt('[') || parser.isAt('(') || parser.isAt('\\set');
+  const isEnclosed = isOpeningBracket(parser.peek()) || parser.isAt('\\set');
   const operand =
     isEnclosed || (parser.isAt('\\matrix') && name === 'Array')
       ? parser.parsePrimary()

@@ -5,6 +5,7 @@ import {
   MAX_BRACKET_DEPTH,
   MAX_DEPTH,
   MAX_NODE_COUNT,
+  MAX_SOURCE_LENGTH,
   TOO_DEEP_MESSAGE,
   TOO_MANY_NODES_MESSAGE,
 } from '../../expression/limits';
@@ -228,7 +229,7 @@ export class InputParser extends TokenCursor<Token> {
     }
     const { start, end } = this.getSpanFrom(first);
     if (depth > MAX_DEPTH) throw new ParseError(TOO_DEEP_MESSAGE, { start, end });
-    if (nodeCount > MAX_NODE_COUNT) throw new ParseError(TOO_MANY_NODES_MESSAGE, { start, end });
+    if (nodeCount > MAX_NODE_COUNT || this.records.size > MAX_SOURCE_LENGTH) throw new ParseError(TOO_MANY_NODES_MESSAGE, { start, end });
     this.records.set(node, { start, end, nodeCount, depth });
     return node;
   }

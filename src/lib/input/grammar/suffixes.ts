@@ -66,7 +66,9 @@ function parseIndexes(parser: InputParser, closing: string): Expression[] {
 export const parseEntry: SuffixRule = (parser, operand, first) => {
   const previous = parser.peek(-1);
   if (!parser.accept('\\entry')) {
-    if (previous.kind === 'number' || parser.peek().isSpaced) return null;
+    // A list is never an index, so `A[[1], [2]]` is a product of matrices.
+    const isMatrix = parser.isAt('[', 1) || parser.hasEnclosed(';');
+    if (previous.kind === 'number' || parser.peek().isSpaced || isMatrix) return null;
     const isIndex =
       parser.skipAtom(0) === 3 ||
       parser.hasEnclosed(',') ||

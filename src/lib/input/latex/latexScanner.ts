@@ -12,9 +12,21 @@ const GROUP_SIGN = /\\[^]|[{}]/g;
 /** These divide the innermost group, fence or cell in two. */
 const INFIX_COMMAND = /\\(over|choose)(?![A-Za-z])/y;
 
+/** For the offset of each opening brace, that of its closing one. */
+function matchBraces(text: string): Map<number, number> {
+  const ends = new Map<number, number>();
+  const starts: number[] = [];
+  for (const { 0: sign, index } of text.matchAll(GROUP_SIGN)) {
+    if (sign === '{') starts.push(index);
+    else if (sign === '}') ends.set(starts.pop() ?? -1, index);
+  }
+  return ends;
+}
+
 /** Adds LaTeX's groups and arguments to the scanner. */
 export class LatexScanner extends Scanner {
   private depth = 0;
+  private groupEnds: ReadonlyMap<number, number> | undefined;
 
   /** @param scanItem Scans one character or command, with the arguments that it takes. */
   constructor(
@@ -97,13 +109,9 @@ export class LatexScanner extends Scanner {
   readRawArgument(): string {
     if (this.skipSpaces() !== '{') return this.match(/\\[A-Za-z]+|[^}]/y)?.[0] ?? '';
     const start = this.offset + 1;
-    let depth = 0;
-    for (let sign; (sign = this.match(GROUP_SIGN)?.[0]);) {
-      depth += Number(sign === '{') - Number(sign === '}');
-      if (depth === 0) return this.text.slice(start, this.offset - 1);
-    }
-    this.offset = this.text.length;
-    return this.text.slice(start);
+    const end = (this.groupEnds ??= matchBraces(this.text)).get(this.offset) ?? this.text.length;
+    this.offset = Math.min(end + 1, this.text.length);
+    return this.text.slice(start, end);
   }
 
   /** The tokens that `scan` emits, instead of emitting them. */

@@ -7,6 +7,8 @@ import type { LatexScanner } from './latexScanner';
 
 /** A remark beside a step, such as `(divide by 2)`, that states no relation. */
 const REMARK_PATTERN = /^\((?!mod|if|for|when|where)[^=<>\\]*\)$/;
+/** Examining longer arguments at every level of their nesting would take quadratic time. */
+const MAX_NESTED_TEXT_LENGTH = 200;
 const NUMBER_SET_SIGNS: Record<string, string> = { N: 'ℕ', Z: 'ℤ', Q: 'ℚ', R: 'ℝ', C: 'ℂ' };
 
 export function findNumberSet(letter: string): string | undefined {
@@ -18,12 +20,12 @@ function readName(latex: string): string {
   return latex.replace(/\\(?:mathrm|mathnormal)?|[{}\s]/g, '').replace("'", '_prime');
 }
 
-/** Consumes one argument, and leaves the current lexeme starting at its command. */
+/** Consumes one argument as text, which is empty if it can only be a formula. `rescan` scans it as one. */
 function readText(scanner: LatexScanner): { text: string; rescan: () => void } {
   const { offset } = scanner;
   const text = scanner.readRawArgument();
   return {
-    text,
+    text: text.length > MAX_NESTED_TEXT_LENGTH && text.includes('{') ? '' : text,
     rescan() {
       scanner.offset = offset;
       scanner.scanContent();
@@ -62,8 +64,10 @@ export function scanStyled(scanner: LatexScanner, command: string): void {
 }
 
 export function emitFunction(scanner: LatexScanner, name: string): void {
-  if (findCommonFunction(name)) scanner.emit('name', name);
-  else scanner.emit(findFunction(name) ? 'function' : 'undefinedFunction', name);
+  if (findCommonFunction(name)) return scanner.emit('name', name);
+  scanner.emit(findFunction(name) ? 'function' : 'undefinedFunction', name);
+  // The braces of `\Re{z + w}` hold the whole operand, unless it has brackets of its own.
+  if (scanner.peek(/ *\{(?! *(?:[([]|\\left|\\big|\\\{))/iy)) scanner.scanArgument();
 }
 
 export function scanOperatorName(scanner: LatexScanner): void {

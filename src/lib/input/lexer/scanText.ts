@@ -10,14 +10,14 @@ import { CODE_MESSAGE, emitLetter, findCharacterName, scanSign } from './signs';
 import { emitWord } from './words';
 
 const LETTERS = /[A-Za-z]+/y;
-/** An underscore at the end belongs to the subscript that follows: `x_{1}`, `x_θ`. */
-const IDENTIFIER = /[A-Za-z](?:\w*[A-Za-z\d])?/y;
+/** It leaves the underscore of `x_{1}` to the subscript, and the 0 of `sin0.5` to the number. */
+const IDENTIFIER = /[A-Za-z](?:\w*[A-Za-z])?(?:[\d_]*\d(?!\d|\.\d))?/y;
 const QUOTED_NAME = /(Symbol|Function) *\( *["']([A-Za-z]\w*)["'] *\)/y;
 const MODULE_MEMBER =
   /(np|numpy|math|Math|cmath|sp|sym|sympy|scipy|S)\.(?:linalg\.|special\.)?(?!T\b)(?=[A-Za-z])/y;
 /** `a_{2n}` is an entry of a sequence, while `v_{0x}` is a name. */
 const NAME_SUBSCRIPT =
-  /_(?:[{(](?!\d+[ijkmn][})])([A-Za-z\dΑ-ω][\wΑ-ω ]*)[})]|([A-Za-z]+\d*|\d+|[Α-ω]))/y;
+  /_(?:[{(](?!\d+[ijkmn][})])([A-Za-z\dΑ-ω][\wΑ-ω ]*)[})]|([A-Za-z]+\d*|\d+(?!\d|\.\d)|[Α-ω]))/y;
 const HIDDEN_VARIABLES = /⟨([A-Za-z]\w*(?:, ?[A-Za-z]\w*)*)⟩/y;
 /** ∑ and ∏ are often typed as Greek letters: `Σ_{k=1}^n`, `Σ k from k=1 to n`. */
 const SERIES_RANGE = /_[{(]? ?\w+ ?=/y;

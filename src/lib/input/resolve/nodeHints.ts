@@ -20,6 +20,10 @@ const NUMBER_SET_SIGNS: ReadonlyMap<string, string> = new Map(
 /** The rest of `(f + g)(x)`, after the g. */
 const APPLIED_ARGUMENT = /\s*\)\s*(\([^()]*\))/y;
 
+function isOnlyName(text: string, { start, end }: TextSpan): boolean {
+  return !/[A-Za-z]/.test(text.slice(end)) && text.search(/[A-Za-z]/) === start;
+}
+
 /** Hints for a symbol that can also be a constant, a function, a power or a calculator's operator. */
 function addSymbolHint(
   { spans, hasName }: WrittenFormula,
@@ -58,7 +62,7 @@ function addSymbolHint(
   } else if (digits && /^[a-z][2-9]$/.test(name) && hasName(letter) && !hasName(`${letter}1`)) {
     // `x2` beside `x` is often x² that lost its superscript when it was copied.
     offer(`Use ${letter}^${digits}`, `${letter}^${digits}`, 'one name');
-  } else if (coefficient && letter === 'x' && context.text.match(/[A-Za-z]/g)?.length === 1)
+  } else if (coefficient && letter === 'x' && isOnlyName(context.text, span))
     offer(`Use ×${digits}`, `×${digits}`, 'one name');
   else if (
     nextSpan &&
