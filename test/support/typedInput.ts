@@ -7,7 +7,10 @@ import {
 } from '../../src/lib/input/parseInput';
 
 export function requireParsed(result: InputResult): ParsedInput {
-  if (!result.ok) throw new Error(`expected a formula, got the error "${result.error.message}"`);
+  if (!result.ok)
+    throw new Error(
+      `expected a formula, got the error "${result.error.message}" at offset ${result.error.start}`,
+    );
   return result;
 }
 

@@ -80,3 +80,8 @@ export function createCallNode(
   if (sides.length !== 2) throw new ParseError(`${name} takes two arguments`, span);
   return createRelation([operator], sides);
 }
+
+/** Whether `name=…` can be an option of the function. In `solve(x + y = 1, y=2)` it is an equation. */
+export function canBeOption(name: string, functionName: string): boolean {
+  return name.length > 2 || !/solve|^(And|Or|Xor|Implies|Equivalent|FiniteSet)$/.test(functionName);
+}

@@ -108,6 +108,8 @@ const ENTRIES: readonly Entry[] = [
   ['Not', { arity: [1, 1], result: 'other', isCondition: true }],
 
   ['det', { words: ['det'], aliases: ['determinant'] }],
+  ['eigenvals', { aliases: ['eigenvalues'] }],
+  ['eigenvects', { aliases: ['eigenvectors'] }],
   ['trace', { aliases: ['tr'] }],
   ...defineAll('Determinant Trace', { arity: [1, 1] }),
   ...defineAll('Transpose Inverse', { arity: [1, 1], result: 'matrix' }),

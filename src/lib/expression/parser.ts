@@ -8,6 +8,7 @@ import {
   PLACEHOLDER,
 } from './builders';
 import {
+  canBeOption,
   createCallNode,
   readApproximation,
   readQuotedName,
@@ -26,9 +27,6 @@ import { findNodeError, isCondition, isRelational } from './validation';
 
 export const SIGNS: readonly Sign[] = ['+', '-', '±', '∓'];
 
-/** Calls in which `y=2` is an equation. Their options all have longer names. */
-const EQUATION_CALL_PATTERN = /solve|^(And|Or|Xor|Implies|Equivalent|FiniteSet)$/;
-
 /** `a/b/c` and `A.T.T` nest through their first child without recursing in the parser. */
 function isChainTooLong(node: Expression): boolean {
   let depth = 0;
@@ -37,8 +35,8 @@ function isChainTooLong(node: Expression): boolean {
 }
 
 /**
- * The grammar of formulas, by recursive descent. Each method parses one level of precedence.
- * Typed input extends it through the methods that it overrides.
+ * The strict grammar of canonical source, by recursive descent. It takes no context and guesses
+ * nothing, so a stored formula keeps its meaning whatever changes in the grammar of typed input.
  */
 export class Parser extends TokenCursor<Token> {
   private recursionDepth = 0;
@@ -57,7 +55,7 @@ export class Parser extends TokenCursor<Token> {
   }
 
   /** One element of a comma-separated list, where `or` binds tighter than the comma. */
-  parseElement(): Expression {
+  private parseElement(): Expression {
     return this.parseJoined('disjunction', ['or'], () =>
       this.parseJoined('system', ['and'], () => this.parseRelation()),
     );
@@ -77,24 +75,20 @@ export class Parser extends TokenCursor<Token> {
     return this.finishNode(isList ? createTuple(parts) : { kind, children: parts }, first);
   }
 
-  protected parseRelation(): Expression {
+  private parseRelation(): Expression {
     const first = this.peek();
-    const firstSide = this.parseSide();
+    const firstSide = this.parseSum();
     const children = [firstSide];
     const operators: RelationOperator[] = [];
     for (let operator; (operator = this.acceptAny(RELATION_OPERATORS));) {
       operators.push(operator);
-      children.push(this.parseSide());
+      children.push(this.parseSum());
     }
     if (operators.length === 0) return firstSide;
     return this.finishNode({ kind: 'relation', operators, children }, first);
   }
 
-  parseSide(): Expression {
-    return this.parseSum();
-  }
-
-  parseSum(): Expression {
+  private parseSum(): Expression {
     const first = this.peek();
     const signs = [this.acceptAny(SIGNS) ?? '+'];
     const children = [this.parseTerm()];
@@ -105,20 +99,24 @@ export class Parser extends TokenCursor<Token> {
     return this.finishSum(signs, children, first);
   }
 
-  finishSum(signs: readonly Sign[], children: readonly Expression[], first: TextSpan): Expression {
+  private finishSum(
+    signs: readonly Sign[],
+    children: readonly Expression[],
+    first: TextSpan,
+  ): Expression {
     if (children.length === 1 && signs[0] === '+') return createSum(signs, children);
     return this.finishNode({ kind: 'sum', signs, children }, first);
   }
 
   /** Products and quotients, left to right: `a*b/c*d` is `((a*b)/c)*d`. */
-  parseTerm(): Expression {
+  private parseTerm(): Expression {
     const first = this.peek();
     let factors = [this.parseFactor()];
     for (;;) {
-      if (this.acceptMultiplication()) {
+      if (this.accept('*')) {
         factors.push(this.parseFactor());
       } else if (this.accept('/')) {
-        const children = [this.finishProduct(factors, first), this.parseDenominator()] as const;
+        const children = [this.finishProduct(factors, first), this.parseFactor()] as const;
         factors = [this.finishNode({ kind: 'quotient', children }, first)];
       } else {
         return this.finishProduct(factors, first);
@@ -126,21 +124,13 @@ export class Parser extends TokenCursor<Token> {
     }
   }
 
-  protected acceptMultiplication(): boolean {
-    return this.accept('*');
-  }
-
-  protected parseDenominator(): Expression {
-    return this.parseFactor();
-  }
-
-  finishProduct(factors: readonly Expression[], first: TextSpan): Expression {
+  private finishProduct(factors: readonly Expression[], first: TextSpan): Expression {
     if (factors.length === 1) return createProduct(factors);
     return this.finishNode({ kind: 'product', children: factors }, first);
   }
 
   /** A power, with any signs that follow another operator: the `-b` of `a*-b`. */
-  parseFactor(): Expression {
+  private parseFactor(): Expression {
     return this.parseNested(() => {
       const first = this.peek();
       const sign = this.acceptAny(SIGNS);
@@ -149,7 +139,7 @@ export class Parser extends TokenCursor<Token> {
   }
 
   /** Every cycle of the grammar passes through here, so that no input overflows the stack. */
-  parseNested(parse: () => Expression): Expression {
+  private parseNested(parse: () => Expression): Expression {
     if (++this.recursionDepth > MAX_BRACKET_DEPTH) {
       throw new ParseError(TOO_DEEP_MESSAGE, this.peek());
     }
@@ -163,15 +153,11 @@ export class Parser extends TokenCursor<Token> {
     let base = this.parsePrimary();
     for (let node; (node = this.parseSuffix(base, first));) base = node;
     if (!this.accept('**')) return base;
-    return this.finishNode({ kind: 'power', children: [base, this.parseExponent()] }, first);
-  }
-
-  protected parseExponent(): Expression {
-    return this.parseFactor();
+    return this.finishNode({ kind: 'power', children: [base, this.parseFactor()] }, first);
   }
 
   /** Applies one `°`, `%`, `'⟨x⟩`, `.T` or `[…]` to `operand`, or returns null if none follows. */
-  protected parseSuffix(operand: Expression, first: Token): Expression | null {
+  private parseSuffix(operand: Expression, first: Token): Expression | null {
     if (this.accept('°')) return this.finishNode({ kind: 'degrees', children: [operand] }, first);
     if (this.accept('%')) return this.finishNode({ kind: 'percent', children: [operand] }, first);
     if (operand.kind === 'group' && this.isAt("'")) {
@@ -180,8 +166,7 @@ export class Parser extends TokenCursor<Token> {
       return this.finishNode({ ...operand, kind: 'primedGroup', variable, order }, first);
     }
     if (this.isAt('.') && this.peek(1).text === 'T') {
-      this.advance();
-      this.advance();
+      this.skip(2);
       return this.finishNode({ kind: 'transpose', children: [operand] }, first);
     }
     if (!this.isAt('[')) return null;
@@ -190,7 +175,7 @@ export class Parser extends TokenCursor<Token> {
     return this.finishNode({ kind: 'index', children: [operand, ...indexes] }, first);
   }
 
-  parsePrimary(): Expression {
+  private parsePrimary(): Expression {
     const first = this.peek();
     if (first.kind === 'name') return this.parseName();
     if (first.kind === 'number') return this.parseNumber();
@@ -214,7 +199,7 @@ export class Parser extends TokenCursor<Token> {
   }
 
   /** `2`, or the mixed number `1 1/2`. */
-  protected parseNumber(): Expression {
+  private parseNumber(): Expression {
     const whole = this.advance().text;
     const [numerator, denominator] = [this.peek().text, this.peek(2).text];
     const isMixed =
@@ -222,11 +207,11 @@ export class Parser extends TokenCursor<Token> {
       this.isAt('/', 1) &&
       [whole, numerator, denominator].every((text) => /^\d+$/.test(text));
     if (!isMixed) return createNumber(whole);
-    for (let count = 0; count < 3; count++) this.advance();
+    this.skip(3);
     return { kind: 'mixedNumber', whole, numerator, denominator };
   }
 
-  protected parseName(): Expression {
+  private parseName(): Expression {
     const token = this.advance();
     const isQuoted = token.text === 'Function' && this.isAt('(');
     const name = isQuoted
@@ -286,14 +271,14 @@ export class Parser extends TokenCursor<Token> {
   }
 
   /** Parses the bracketed arguments of a known function whose name began at `first`. */
-  parseCall(name: string, first: Token): Expression {
+  private parseCall(name: string, first: Token): Expression {
     const args = this.parseList(')', (index) =>
       index > 0 && this.isAtKeyword(name) ? this.parseKeyword() : this.parseElement(),
     );
     return this.finishNode(createCallNode(name, args, this.getSpanFrom(first)), first);
   }
 
-  parseUndefinedCall(name: string, first: Token): Expression {
+  private parseUndefinedCall(name: string, first: Token): Expression {
     return this.finishNode({ kind: 'undefinedCall', name, children: this.parseList(')') }, first);
   }
 
@@ -302,8 +287,7 @@ export class Parser extends TokenCursor<Token> {
     const name = this.peek();
     if (name.kind !== 'name' || !isIdentifier(name.text) || !this.isAt('=', 1)) return false;
     if (this.peek(2).kind === 'string') return true;
-    const isEquation = name.text.length <= 2 && EQUATION_CALL_PATTERN.test(functionName);
-    return name.end === this.peek(1).start && !isEquation;
+    return name.end === this.peek(1).start && canBeOption(name.text, functionName);
   }
 
   private parseKeyword(): Expression {
@@ -316,7 +300,7 @@ export class Parser extends TokenCursor<Token> {
   }
 
   /** Parses from the opening bracket at the cursor through `closing`. Allows a trailing comma. */
-  parseList(
+  private parseList(
     closing: string,
     parseItem: (index: number) => Expression = () => this.parseElement(),
   ): Expression[] {
@@ -330,14 +314,14 @@ export class Parser extends TokenCursor<Token> {
     return items;
   }
 
-  expectClosing(closing: string, opening: Token): void {
+  private expectClosing(closing: string, opening: Token): void {
     if (this.accept(closing)) return;
     if (this.peek().kind === 'end') throw new ParseError('This bracket is never closed', opening);
     throw this.createUnexpectedTokenError();
   }
 
   /** Normalizes and validates a node whose text runs from `first` to the cursor. */
-  finishNode(node: Expression, first: TextSpan): Expression {
+  private finishNode(node: Expression, first: TextSpan): Expression {
     const error = isChainTooLong(node) ? TOO_DEEP_MESSAGE : findNodeError(node);
     if (error) throw new ParseError(error, this.getSpanFrom(first));
     return 'children' in node ? dropRequiredGroups(node) : node;

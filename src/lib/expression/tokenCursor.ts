@@ -53,6 +53,10 @@ export class TokenCursor<Token extends CursorToken> {
     return token;
   }
 
+  skip(tokenCount: number): void {
+    this.index = Math.min(this.index + tokenCount, this.tokens.length);
+  }
+
   isAt(operator: string, offset = 0): boolean {
     const token = this.peek(offset);
     return token.kind === 'operator' && token.text === operator;

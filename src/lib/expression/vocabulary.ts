@@ -28,6 +28,7 @@ const PHRASE_TABLE: Record<Fixity, Record<string, readonly string[]>> = {
       'limit(?=[_ ]|\\(\\S ?->)',
       'lim(?=[_ ]|\\(\\S ?->)',
     ],
+    '-': ['negative'],
     abs: ['absolute value of'],
     asin: ['arc sin'],
     acos: ['arc cos'],
@@ -92,7 +93,7 @@ export const PHRASES: ReadonlyMap<string, readonly Phrase[]> = groupPhrases();
 
 /** The words that start an exercise, as alternatives of a regular expression. */
 export const INSTRUCTION_WORDS =
-  'solve|simplify|evaluate|calculate|compute|expand|factor|factori[sz]e|find|plot|graph|what|is|let';
+  'solve|simplify|evaluate|calculate|compute|expand|factor|factori[sz]e|find|determine|work out|show that|prove(?: that)?|verify(?: that)?|plot|graph|sketch|what|is|let';
 
 /** Other spellings of constants, in lower case. */
 export const CONSTANT_ALIASES: ReadonlyMap<string, string> = new Map([

@@ -27,6 +27,13 @@ describe('input with the matrices A and B and the vector v', () => {
     ['[[1,2],[3,4]]^T', 'Matrix([[1, 2], [3, 4]]).T'],
     [String.raw`\left(AB\right)^{T}`, '(A*B).T'],
     ['A**{T}', 'A.T'],
+    ['[[1,2],[3,4]][[5],[6]]', 'Matrix([[1, 2], [3, 4]])*Matrix([[5], [6]])'],
+    ['A[1; 2]', 'A*Matrix([[1], [2]])'],
+    ['the inverse of AB', 'inverse(A*B)'],
+    ['eigenvalues of [[2,1],[1,2]]', 'eigenvals(Matrix([[2, 1], [1, 2]]))'],
+    ['determinant of A', 'det(A)'],
+    ["A'", 'A.T'],
+    ['v × v', 'cross(v, v)'],
     ['A**T', 'A**T'],
     ['(1 + r)^T', '(1 + r)**T'],
   ])('reads %s as %s', (input, expected) => {

@@ -9,7 +9,7 @@ import type { AngleUnit, InputContext, InputOptions } from './inputContext';
 import { extractMath } from './latex/pastedText';
 import { scanLatex } from './latex/scanLatex';
 import { hasLatex } from './latex/sentences';
-import { readExercise } from './lexer/exercises';
+import { readExercise, type Exercise } from './lexer/exercises';
 import { scanText } from './lexer/scanText';
 import { HintCollector, type ReadingHint } from './readingHints';
 import { resolveNames } from './resolve/resolveNames';
@@ -28,10 +28,8 @@ export interface ParsedInput {
   readonly spans: ReadonlyMap<Expression, TextSpan>;
 }
 
-export type InputResult = (ParsedInput | { readonly ok: false; readonly error: InputError }) & {
-  /** If the text is a numbered list, the text of each item, which can be a problem of its own. */
-  readonly items?: readonly string[];
-};
+export type InputResult = (ParsedInput | { readonly ok: false; readonly error: InputError }) &
+  Omit<Exercise, 'formula'>;
 
 const NO_NAMES: ReadonlySet<string> = new Set();
 const NO_DEPENDENCIES: ReadonlyMap<string, readonly string[]> = new Map();
@@ -85,17 +83,14 @@ function readInput(
     isLatex: hasLatex(text),
     hints: new HintCollector(text),
   };
-  const exercise = readExercise(text, context);
+  const { formula, ...exercise } = readExercise(text, context);
   let result: InputResult;
   try {
-    result = parseFormulaText(
-      context.isLatex ? extractMath(exercise.formula) : exercise.formula,
-      context,
-    );
+    result = parseFormulaText(context.isLatex ? extractMath(formula) : formula, context);
   } catch (error) {
     result = { ok: false, error: describeError(error, text) };
   }
-  return exercise.items ? { ...result, items: exercise.items } : result;
+  return { ...result, ...exercise };
 }
 
 /**

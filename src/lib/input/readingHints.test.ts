@@ -42,6 +42,21 @@ describe('reading hints', () => {
     ['D[Sin[x], {x, 2}]', 'Read D[…] as an entry', 'Derivative(sin(x), (x, 2))'],
     ['{{1,x^{2}},{3,4}}', 'Read as a set of sets', 'Matrix([[1, x**2], [3, 4]])'],
     ['(f - g)(x + 1)', 'Read (f - g)(…) as a product', '(f(x + 1) - g(x + 1))'],
+    ['6x10^8/3x10^4', 'Read 3x10^4 as one number', '6*10**8/3*10**4'],
+    ['6/3*10^4', 'Read 3 apart from its power of 10', '6/(3*10**4)'],
+    ['1.6 e-19', 'Read 1.6 e-19 as scientific notation', '1.6*e - 19'],
+    ['(2) 3x=12', 'Read (2) as an exercise’s label', '(2)*3*x = 12'],
+    ['x + y = 3 (1)', 'Read the last bracket as an equation’s number', 'x + y = 3*(1)'],
+    ['(x+1(x-1)', 'Closed the open bracket at the end', '(x + 1)*(x - 1)'],
+    ['sqrt(x+1', 'Closed the open bracket at the end', 'sqrt(x) + 1'],
+    ['x<-2, x>2', 'Read these as alternatives, with “or”', 'x < -2, x > 2'],
+    ['x=2 and x=3', 'Read these as alternatives, with “or”', 'x = 2, x = 3'],
+    ['ω′ = 2ω', 'Read ω′ as a derivative', 'omega_prime = 2*omega'],
+    [String.raw`\omega' = 2\omega`, 'Read \\omega′ as a derivative', 'omega_prime = 2*omega'],
+    [String.raw`\log x`, 'Read log as the natural logarithm', 'log(x, 10)'],
+    ['tan 45', 'Read 45 in radians', 'tan(45°)'],
+    ['sin(x+30)°', 'Read ° as applying to the function’s value', 'sin((x + 30)°)'],
+    ['5 min', 'Read min as one name', '5*m*i*n'],
     ['2½', 'Read 2 1/2 as 2 + 1/2', '2*(1/2)'],
     ['lim x->0 x+x', 'Read lim as covering every term with x', '(Limit(x, x, 0)) + x'],
   ])('on %j say "%s" and offer %s', (input, message, alternative) => {
@@ -67,6 +82,9 @@ describe('reading hints', () => {
     '(a + b)(x)',
     '(f + g)(x',
     '∂_{xy} u',
+    'sin(x',
+    'sin 2',
+    "y' = y",
   ])('are absent for %j', (input) => {
     expect(listHints(input)).toEqual([]);
   });

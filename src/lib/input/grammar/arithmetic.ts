@@ -1,6 +1,7 @@
 import { isFiniteSet, isPair, isSetOperation } from '../../expression/collections';
 import type { Expression, Sign } from '../../expression/expression';
 import { isVector } from '../../expression/matrixShape';
+import { isConstantName, isGreekLetterName } from '../../expression/names';
 import { ParseError, type TextSpan } from '../../expression/parseError';
 import { SIGNS } from '../../expression/parser';
 import { isOpeningBracket } from '../../expression/tokenCursor';
@@ -9,7 +10,7 @@ import { bracketSpan, replaceSpan } from '../readingHints';
 import { isName, isOperandEnd, isOperandStart, isSign, type Token } from '../token';
 import { acceptDifferential, findDifferentialOwner, isAtFinalDifferential } from './differentials';
 import { isAtEvaluationBar, parseEvaluation } from './evaluation';
-import type { InputParser } from './parser';
+import { describeStrayWord, type InputParser } from './parser';
 import { stripDelimiters } from './reinterpretNode';
 import { countSideTokens } from './scripts';
 
@@ -133,6 +134,16 @@ export function isAtUnionLetter(parser: InputParser, left: Expression | undefine
   return isSet && (isOpeningBracket(parser.peek(1)) || parser.isAt('\\set', 1));
 }
 
+/** Before a number, a new long name is a word of a sentence: the `Write` of `Write 0.75 as…`. */
+function isProseWord({ context }: InputParser, { kind, text }: Token): boolean {
+  const isQuantity =
+    context.isLatex ||
+    context.knownNames.has(text) ||
+    isGreekLetterName(text) ||
+    isConstantName(text);
+  return kind === 'name' && /^[A-Za-z]{4,}$/.test(text) && !isQuantity;
+}
+
 /** Parses a factor that follows the others with no operator. */
 function parseAdjacentFactor(parser: InputParser, factors: Expression[]): boolean {
   if (!isAtFactor(parser) || isAtUnionLetter(parser, factors.at(-1))) return false;
@@ -147,6 +158,9 @@ function parseAdjacentFactor(parser: InputParser, factors: Expression[]): boolea
       start: previous.start,
       end: next.end,
     });
+  }
+  if (next.kind === 'number' && next.isSpaced && isProseWord(parser, previous)) {
+    throw new ParseError(describeStrayWord(previous.text), previous);
   }
   const factor = parseFactor(parser);
   const [condition, other] = next.text === '\\set' && isFiniteSet(factor) ? factor.children : [];

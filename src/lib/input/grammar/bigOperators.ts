@@ -71,10 +71,26 @@ function findOnlyVariable(body: Expression): Expression | null {
   return otherName ? null : createSymbol(name);
 }
 
+/** In `differentiate y = x^2` and `integrate f(x) = 2x`, the body is the right side. */
+function skipDefinedName(parser: InputParser, operator: Token): void {
+  const name = parser.peek();
+  const words = parser.getText(operator);
+  if (name.kind !== 'name' || !/ate$|^derivative/i.test(words)) return;
+  if (name.text === 'y' && parser.isAt('=', 1)) parser.skip(2);
+  else if (
+    /ate$/i.test(words) &&
+    /^[fgh]$/.test(name.text) &&
+    parser.isAt('(', 1) &&
+    parser.isAt('=', 4)
+  )
+    parser.skip(5);
+}
+
 /** `∫ f dx`, `∫_a^b f dx`, `∫ dx f` and `integrate f from a to b`. */
 export function parseIntegral(parser: InputParser): Expression {
   const first = parser.advance();
   if (parser.isAt('(') && parser.hasEnclosed(',')) return parseCall(parser, 'Integral', first);
+  skipDefinedName(parser, first);
   let limits = parseLeadingLimits(parser);
   if (limits) requireLimits(parser, limits, first);
   const integral: OpenIntegral = { bracketDepth: parser.bracketDepth, variable: null };
@@ -110,7 +126,9 @@ export function parseIntegral(parser: InputParser): Expression {
 
 /** `derivative of f`, by x or by the only variable unless `with respect to t` follows. */
 export function parseSpokenDerivative(parser: InputParser): Expression {
-  const [first, order, body] = [parser.advance(), parseOrder(parser), parseSum(parser)];
+  const [first, order] = [parser.advance(), parseOrder(parser)];
+  skipDefinedName(parser, first);
+  const body = parseSum(parser);
   const variable = parser.accept('\\wrt')
     ? parseVariable(parser)
     : (findOnlyVariable(body) ?? createSymbol('x'));

@@ -1,6 +1,6 @@
 import { createTuple } from '../../expression/builders';
 import { isFiniteSet, isNestedList } from '../../expression/collections';
-import { createCallNode, readApproximation } from '../../expression/constructors';
+import { canBeOption, createCallNode, readApproximation } from '../../expression/constructors';
 import type { Expression } from '../../expression/expression';
 import {
   findFunction,
@@ -15,9 +15,6 @@ import { parseElement } from './infix';
 import type { InputParser } from './parser';
 import { isAtPoint } from './primes';
 
-/** Calls in which `y=2` is an equation. Their options all have longer names. */
-const EQUATION_CALL_PATTERN = /solve|^(And|Or|Xor|Implies|Equivalent|FiniteSet)$/;
-
 /** SymPy's name for each function whose two arguments Wolfram orders the other way round. */
 const REORDERED_FUNCTIONS: ReadonlyMap<string, string> = new Map([
   ['Log', 'log'],
@@ -28,8 +25,10 @@ const REORDERED_FUNCTIONS: ReadonlyMap<string, string> = new Map([
 function isAtKeyword(parser: InputParser, functionName: string): boolean {
   const { kind, text } = parser.peek();
   if (kind !== 'name' || !parser.isAt('=', 1)) return false;
-  const isEquation = text.length <= 2 && EQUATION_CALL_PATTERN.test(functionName);
-  return parser.peek(2).kind === 'string' || (!parser.peek(1).isSpaced && !isEquation);
+  return (
+    parser.peek(2).kind === 'string' ||
+    (!parser.peek(1).isSpaced && canBeOption(text, functionName))
+  );
 }
 
 function parseKeyword(parser: InputParser): Expression {

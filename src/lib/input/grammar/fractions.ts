@@ -49,7 +49,7 @@ export function parseNumber(parser: InputParser): Expression {
   const isMixed =
     numerator && denominator && (form[0] === 'n' || Number(numerator) < Number(denominator));
   if (!isMixed) return parser.record(createNumber(text), token);
-  form.forEach(() => parser.advance());
+  parser.skip(form.length);
   if (form[0] === '\\frac') {
     const fraction = `${numerator}/${denominator}`;
     parser.context.hints.add(

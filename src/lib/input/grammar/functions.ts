@@ -89,9 +89,11 @@ export function parseSquareRoot(parser: InputParser): Expression {
   const [first, opening] = [parser.advance(), parser.peek()];
   if (!parser.isAt('(') || !parser.isAt('∧', 2))
     return parser.finishCall('sqrt', [parseRadicand(parser)], first);
-  const [index, radicand] = parser.enterBrackets(
-    () => [parseVariable(parser), parser.advance() && parseSum(parser)] as const,
-  );
+  const [index, radicand] = parser.enterBrackets(() => {
+    const degree = parseVariable(parser);
+    parser.advance();
+    return [degree, parseSum(parser)] as const;
+  });
   parser.expectClosing(')', opening);
   return parser.finishCall('root', [radicand, index], first);
 }

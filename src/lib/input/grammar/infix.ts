@@ -127,8 +127,10 @@ function findInfixRule(parser: InputParser, left: Expression): InfixRule | undef
   if (text === '->') return isRelational(left) && parser.bracketDepth === 0 ? IMPLIES : undefined;
   if (text !== ',' && text !== ';') return INFIX_RULES.get(text);
   // In brackets, a comma separates elements. Before `or` and `and`, it is only punctuation.
-  if (parser.isAt('∨', 1) || parser.isAt('\\and', 1))
-    return parser.advance() && findInfixRule(parser, left);
+  if (parser.isAt('∨', 1) || parser.isAt('\\and', 1)) {
+    parser.advance();
+    return findInfixRule(parser, left);
+  }
   return parser.bracketDepth === 0 ? CONJUNCTION : undefined;
 }
 

@@ -1,16 +1,18 @@
+import { isNumericFunction } from '../../expression/arity';
 import { createNumber, createPower } from '../../expression/builders';
-import { readQuotedName } from '../../expression/constructors';
 import type { Expression } from '../../expression/expression';
+import { findMatrixShape } from '../../expression/matrixShape';
 import {
   findCommonFunction,
   findFunction,
   isConstantName,
   isGreekLetterName,
 } from '../../expression/names';
+import { ParseError } from '../../expression/parseError';
 import { getChildren } from '../../expression/path';
 import { insertAt, replaceSpan } from '../readingHints';
 import { isOperandStart } from '../token';
-import { parseList } from './brackets';
+import { parseTerm } from './arithmetic';
 import {
   findCalledFunction,
   isAtUndefinedCall,
@@ -23,6 +25,7 @@ import { acceptDifferential, isAtSlashedDerivative } from './differentials';
 import { isMinusOne, parseCommonFunction } from './functions';
 import type { InputParser } from './parser';
 import { parsePrimedCall } from './primes';
+import { convertNestedList } from './reinterpretNode';
 import { parseScript } from './scripts';
 
 /** A name before `(`: a call, or a factor before a bracket. */
@@ -31,7 +34,7 @@ function parseBeforeBracket(parser: InputParser): Expression {
   const name = token.text;
   const { hints, isLatex } = parser.context;
   if (name === 'Function')
-    readQuotedName(parser.advance() && parseList(parser, ')').slice(1), parser.getSpanFrom(token));
+    throw new ParseError('Put one name in quotes after this, such as Function("y")', token);
   const functionName = findCalledFunction(parser);
   if (functionName || isAtUndefinedCall(parser)) {
     parser.advance();
@@ -105,6 +108,15 @@ function findWolframFunction(parser: InputParser, name: string): string | undefi
     : undefined;
 }
 
+/** `floor of x`, and before a matrix `inverse of A` or `eigenvalues of [[1, 2], [3, 4]]`. */
+function parseSpokenCall(parser: InputParser, name: string): Expression {
+  const [first, word] = [parser.advance(), parser.advance()];
+  const operand = convertNestedList(parseTerm(parser), first);
+  if (isNumericFunction(name) || findMatrixShape(operand, parser.context.symbols))
+    return parser.finishCall(name, [operand], first);
+  throw new ParseError(`Termwise reads “${first.text} of” only before a matrix`, word);
+}
+
 /** Decides, from what follows it, whether the name at the cursor is an operator, a call or a leaf. */
 export function parseName(parser: InputParser): Expression {
   const token = parser.peek();
@@ -123,6 +135,12 @@ export function parseName(parser: InputParser): Expression {
   if (next.kind !== 'operator') return parser.parseNamedLeaf();
   if (next.text === '(') return parseBeforeBracket(parser);
   if (next.text === '**' && isAtFunctionPower(parser, name)) return parseFunctionPower(parser);
+  const spokenName =
+    next.text === '\\of' &&
+    name.length > 3 &&
+    !parser.context.knownNames.has(name) &&
+    findFunction(name);
+  if (spokenName) return parseSpokenCall(parser, spokenName);
   const wolframName = next.text === '[' && findWolframFunction(parser, name);
   return wolframName
     ? parseSquareCall(parser, wolframName, parser.advance())

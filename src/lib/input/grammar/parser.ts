@@ -229,7 +229,8 @@ export class InputParser extends TokenCursor<Token> {
     }
     const { start, end } = this.getSpanFrom(first);
     if (depth > MAX_DEPTH) throw new ParseError(TOO_DEEP_MESSAGE, { start, end });
-    if (nodeCount > MAX_NODE_COUNT || this.records.size > MAX_SOURCE_LENGTH) throw new ParseError(TOO_MANY_NODES_MESSAGE, { start, end });
+    if (nodeCount > MAX_NODE_COUNT || this.records.size > MAX_SOURCE_LENGTH)
+      throw new ParseError(TOO_MANY_NODES_MESSAGE, { start, end });
     this.records.set(node, { start, end, nodeCount, depth });
     return node;
   }
@@ -279,7 +280,9 @@ function describeStrayOperator(operator: string, written: string): string | null
   if (operator === '\\from') return 'Give the limits like this: ∫_0^1 or ∑_{k=1}^n';
   if (operator === ':') return 'A colon can’t be used here. For a ratio or a division, use /';
   const isWord = /^\\(of|to|as|the|wrt|stray)$/.test(operator);
-  return isWord
-    ? `Termwise can’t read the word “${written}” here. Write this part with signs`
-    : null;
+  return isWord ? describeStrayWord(written) : null;
+}
+
+export function describeStrayWord(word: string): string {
+  return `Termwise can’t read the word “${word}” here. Write this part with signs`;
 }

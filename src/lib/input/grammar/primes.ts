@@ -176,6 +176,6 @@ export function parseBracketedOrder(
     'Use a power',
     replaceSpan(span, `^${order} `),
   );
-  for (let index = 0; index < tokenCount; index++) parser.advance();
+  parser.skip(tokenCount);
   return finishMarkedName(parser, name, { style: 'prime', order }, first);
 }

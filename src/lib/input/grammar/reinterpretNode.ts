@@ -22,11 +22,17 @@ export function convertNestedList(node: Expression, span: TextSpan): Expression 
 }
 
 function isCollection(node: Expression): boolean {
-  return node.kind === 'list' || isFiniteSet(node);
+  return (
+    node.kind === 'list' ||
+    isFiniteSet(node) ||
+    (node.kind === 'group' && isCollection(node.children[0]))
+  );
 }
 
 /** In arithmetic, `[x + 1]` and LaTeX's `\{x + 1\}` are brackets. */
 function convertOperand(node: Expression, span: TextSpan): Expression {
+  if (node.kind === 'group')
+    return mapChildren(node, (child) => (isFiniteSet(child) ? child : convertOperand(child, span)));
   const [content, other] = isCollection(node) ? getChildren(node) : [];
   const isBracket = content && !other && content.kind !== 'list';
   return isBracket ? { kind: 'group', children: [content] } : convertNestedList(node, span);

@@ -3,6 +3,7 @@ import { isSetOperation } from '../../expression/collections';
 import type { Expression } from '../../expression/expression';
 import { isNumberSetName } from '../../expression/names';
 import { getChildren } from '../../expression/path';
+import { isClosingBracket } from '../../expression/tokenCursor';
 import { isCondition } from '../../expression/validation';
 import type { Token } from '../token';
 import { parseArgument } from './brackets';
@@ -126,6 +127,7 @@ export function parseBraces(parser: InputParser): Expression {
   const [opening, previous] = [parser.peek(), parser.peek(-1)];
   const isAfterSetSign =
     /^[∈∉∪∩∖]$/.test(previous.text) ||
+    (previous.text === 'U' && isClosingBracket(parser.peek(-2))) ||
     (parser.isAt('-', -1) && isNumberSetName(parser.peek(-2).text));
   const content = parseSetContent(parser, opening);
   if (!Array.isArray(content)) return content;

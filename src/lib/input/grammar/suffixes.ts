@@ -108,14 +108,13 @@ export const parseMember: SuffixRule = (parser, operand, first) => {
   const name = parser.isAt('(', 2) && findFunction(member.text);
   const isMethod = name && (/^[a-z]/.test(name) || MATRIX_METHOD_NAMES.has(name));
   if (!isName(member, 'T') && !isMethod) return null;
-  parser.advance();
-  parser.advance();
+  parser.skip(2);
   if (!isMethod || member.text === 'T')
     return parser.finishNode({ kind: 'transpose', children: [operand] }, first);
-  const args = parser.isAt(')', 1)
-    ? (parser.advance(), parser.advance(), [])
-    : parseList(parser, ')');
-  return parser.finishCall(name, [operand, ...args], first);
+  // In partial input, empty brackets would get a placeholder.
+  const hasArguments = !parser.isAt(')', 1);
+  if (!hasArguments) parser.skip(2);
+  return parser.finishCall(name, [operand, ...(hasArguments ? parseList(parser, ')') : [])], first);
 };
 
 /** `^T` on a matrix is its transpose. Canonical source's `A**T` is a power. */

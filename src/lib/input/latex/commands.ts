@@ -44,13 +44,9 @@ function scanRoot(scanner: LatexScanner): void {
 
 /** `\dot{x}` and `\ddot{x}`. */
 function scanDots(scanner: LatexScanner, command: string): void {
-  const span = scanner.getSpan();
   const tokens = scanner.capture(() => scanner.scanArgument());
   scanner.emitAll(tokens.length === 3 ? tokens.slice(1, 2) : tokens);
-  scanner.emitSpelling(
-    '˙ '.repeat(command.length - 2),
-    scanner.getSpan(scanner.offset - 1) ?? span,
-  );
+  scanner.emitSpelling('˙ '.repeat(command.length - 2), scanner.getSpan(scanner.offset - 1));
 }
 
 function scanConjugate(scanner: LatexScanner): void {

@@ -42,11 +42,11 @@ export function scanFence(scanner: LatexScanner): void {
     scanner.listDepth++;
     scanner.skipSpaces();
     scanner.start = scanner.offset;
-    const tokenCount = scanner.match(BARE_TABLE)
-      ? (scanEnvironment(scanner, left === '\\set {'), scanner.tokens.length)
-      : -1;
+    const hasTable = scanner.match(BARE_TABLE) !== null;
+    if (hasTable) scanEnvironment(scanner, left === '\\set {');
+    const tokenCount = scanner.tokens.length;
     scanner.scanSequence(FENCE_END);
-    isTable = scanner.tokens.length === tokenCount;
+    isTable = hasTable && scanner.tokens.length === tokenCount;
     scanner.listDepth--;
   });
   if (!scanner.match(RIGHT)) throw new ParseError('This bracket is never closed', span);

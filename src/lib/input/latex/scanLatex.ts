@@ -5,7 +5,7 @@ import { scanNumber } from '../lexer/numbers';
 import { scanPhrase } from '../lexer/phrases';
 import { isAtNumber, isLetter } from '../lexer/scanText';
 import { emitLetter, scanSign } from '../lexer/signs';
-import { isOperator, type Token } from '../token';
+import { isOperandEnd, isOperator, type Token } from '../token';
 import { scanCommand } from './commands';
 import { LatexScanner } from './latexScanner';
 import { SUPERSCRIPT_SUFFIXES } from './symbols';
@@ -18,7 +18,7 @@ const SHORT_SCRIPT =
 /** A matrix's subscript `2 \times 3` only states its size. */
 const MATRIX_SIZE = /\s*\{\s*\w\s*\\times\s*\w\s*\}/y;
 /** `{}^{n}C_{r}`, `^nC_r` and `{}_{n}P_{r}`. */
-const COMBINATION = /\{\}\s*[_^](?=\s*(?:\w|\{[^{}]*\})\s*([CP])\s*_)/y;
+const COMBINATION = /(?:\{\}\s*)?[_^](?=\s*(?:\w|\{[^{}]*\})\s*([CP])\s*_)/y;
 const SUBSCRIPT_SIGN = /\s*_/y;
 
 function scanLetters(scanner: LatexScanner): void {
@@ -95,23 +95,27 @@ function scanSuperscript(scanner: LatexScanner): void {
   scanner.emitAll(tokens);
 }
 
-/** Braces that no command takes are invisible on the page, so they do not group. */
-function scanGroup(scanner: LatexScanner): void {
+function scanCombination(scanner: LatexScanner): boolean {
   const letter = scanner.match(COMBINATION)?.[1];
-  if (!letter) return scanner.scanContent();
+  if (!letter) return false;
   scanner.emitSpelling(`{ ${letter === 'C' ? 'binomial' : 'FallingFactorial'} (`);
   scanner.scanArgument();
   scanner.match(/\s*[CP]\s*_/y);
   scanner.emitSpelling(',');
   scanner.scanArgument();
   scanner.emitSpelling(') }');
+  return true;
 }
 
 /** With `isArgument`, only one letter or digit is scanned, as in `\frac12`. */
 function scanItem(scanner: LatexScanner, isArgument: boolean): void {
   const character = scanner.text.charAt(scanner.offset);
   if (character === '\\') return scanCommand(scanner);
-  if (character === '{') return scanGroup(scanner);
+  const canBeCombination =
+    character === '{' || (character === '^' && !isOperandEnd(scanner.previous));
+  if (canBeCombination && scanCombination(scanner)) return;
+  // Braces that no command takes are invisible on the page, so they do not group.
+  if (character === '{') return scanner.scanContent();
   const isNumber = isAtNumber(scanner);
   if (isArgument && (isLetter(character) || (isNumber && character !== '.'))) {
     scanner.offset++;

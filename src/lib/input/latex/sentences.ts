@@ -60,7 +60,7 @@ function isMentionedName(parts: readonly string[], index: number): boolean {
 }
 
 export function hasLatex(text: string): boolean {
-  return /[\\$]|\d\{,\}\d/.test(text);
+  return /[\\$]|\d\{,\}\d|\{\}[_^]/.test(text);
 }
 
 function isDelimiter(part: string): boolean {

@@ -5,7 +5,7 @@ import type { InputContext } from '../inputContext';
 import { insertAt, replaceSpan } from '../readingHints';
 import { FORMULA_BREAK } from './normalizeText';
 
-const INFIX_WORD = String.raw`(?:or|and|mod|\\(?:cdot|times|div|pm|mp|[lgn]eq?|in|cup|cap|setminus|land|lor|oplus|otimes|bmod|mapsto|mathbin|quad|\w+arrow))\b`;
+const INFIX_WORD = String.raw`(?:or|and(?! (?:${INSTRUCTION_WORDS}))|mod|\\(?:cdot|times|div|pm|mp|[lgn]eq?|in|cup|cap|setminus|land|lor|oplus|otimes|bmod|mapsto|mathbin|quad|\w+arrow))\b`;
 /** A colon, or a space and then a formula, which can start with a sign but not with an operator. */
 const BEFORE_FORMULA = String.raw`(?=\s*:(?!=)|\s+(?!${INFIX_WORD})(?:[^\s\-−+±*×·/÷^=<>≤≥≠∈∉∪∩∧∨⇒%,;!')\]]|[-−+±]\S))`;
 const COUNTER = String.raw`(?:\d{1,3}[a-h]?|[a-h]|[iv]{2,4}|i)`;
@@ -19,25 +19,33 @@ const LABEL = new RegExp(
 const INLINE_LABEL = new RegExp(String.raw`[\w)²³,;.][^\S\n]+(?=\(?(${COUNTER})\)\s)`, 'g');
 /** `(1)`, `…(2)`, `(eq. 1)`, `①` and `[2 marks]`, at the end of a row. */
 const TRAILING_LABEL =
-  /(?:\\q?quad|[\s&]|\.{3}|…|-{2,6}>?)\s?(?:\\text\{)?(?:\((?:[Ee]qn?\.? ?)?(?:\d{1,2}|[iv]{1,4})\)|([([]\d+ ?(?:marks?|points?|pts?)[)\]]|[①-⒇]))\}?\s*$/;
+  /(?:\\q?quad|[\s&]|\.{3}|…|-{2,6}>?)\s?(?:\\text\{)?(?:\((?:[Ee]qn?\.? ?)?(?:\d{1,2}|[iv]{1,4})\)|\[\d\]|([([]\d+ ?(?:marks?|points?|pts?)[)\]]|[①-⒇]))\}?\s*$/;
 const TRAILING_LABEL_LENGTH = 40;
 const ROW = /[^\n\u2028]+/g;
 const LATEX_ROW = /(?:[^\n\u2028\\$]|\\(?![\\\])]|begin|end)[^]){1,2000}/g;
 const RELATION_SIGN = /[=<>≤≥≠]|\\[lgn]eq?\b/;
 const INSTRUCTION = new RegExp(
-  String.raw`\s*(what['’]s|${INSTRUCTION_WORDS})${BEFORE_FORMULA}`,
+  String.raw`\s*(?:and )?(what['’]s|${INSTRUCTION_WORDS})${BEFORE_FORMULA}`,
   'iy',
 );
 /** What follows an instruction: `for x:`, `x if`, `the equation` or a colon. */
 const INSTRUCTION_OBJECT =
-  /(?:\s+(?:(?:the )?(?:equation|inequality|expression|system|following)s?\b|(?:the )?value of(?! \w (?:if|when|given))|for \w+\b|(?:the value of )?\w+ (?:if|when|given)\b)){0,2}\s*:?/y;
-const TRAILING_INSTRUCTION = /[\s,.](?:[Ss]olve )?(for) [A-Za-zα-ω]\w*[.?]?\s*$/;
+  /(?:\s+(?:(?:the )?(?:equation|inequality|expression|system|following)s?\b|(?:the )?value of(?! \w (?:if|when|given))|fully|completely|for \w+\b|(?:the value of )?\w+ (?:if|when|given)\b|\w(?=:(?!=)))){0,2}(?:\s*:|[.,](?= ))?/y;
+const TRAILING_INSTRUCTION = /[\s,.](?:(?:[Ss]olve )?for|[Ff]ind) [A-Za-zα-ω]\w*[.?]?\s*$/;
+
+/** What an exercise asks for: `Solve for y` is the verb `solve` and the unknown `y`. */
+export interface Instruction {
+  /** In lower case. */
+  readonly verb: string;
+  readonly unknown?: string;
+}
 
 export interface Exercise {
   /** The input with everything around its formulas blanked, so that every offset is kept. */
   readonly formula: string;
-  /** The text of each item, if the input is a numbered list. */
+  /** If the input is a numbered list, the text of each item, which can be a problem of its own. */
   readonly items?: readonly string[];
+  readonly instruction?: Instruction;
 }
 
 function matchAt(pattern: RegExp, text: string, offset: number): RegExpExecArray | null {
@@ -102,7 +110,7 @@ function findTrailingLabel(row: string): { start: number; isFactor: boolean } | 
   const isOperand = /^[fgh]$|^\\(?!pi)/.test(word) || findCommonFunction(word.replace('\\', ''));
   const isComplete = /[^-+−*×·/÷^_=<>≤≥≠±(&]$/.test(before) && !isOperand;
   return isComplete && RELATION_SIGN.test(before)
-    ? { start, isFactor: /^ \(\d/.test(match[0]) }
+    ? { start, isFactor: /^ [([]\d/.test(match[0]) }
     : null;
 }
 
@@ -128,59 +136,83 @@ function addLabelHint(span: TextSpan, { text, hints }: InputContext): void {
   }
 }
 
+/** The labels and the instructions that start the lines of `text`. */
+function listLeadingSpans(
+  text: string,
+  context: InputContext,
+): { labels: TextSpan[]; instructions: TextSpan[] } {
+  const labels: TextSpan[] = [];
+  const instructions: TextSpan[] = [];
+  for (const { 0: line, index } of text.matchAll(ROW)) {
+    const lineLabels = listLabels(line, context);
+    lineLabels.forEach(({ start, end }) => labels.push({ start: index + start, end: index + end }));
+    for (const { end: start } of lineLabels.length > 0 ? lineLabels : [{ end: 0 }]) {
+      const end = skipInstruction(line, start, context);
+      if (end > start) instructions.push({ start: index + start, end: index + end });
+    }
+  }
+  return { labels, instructions };
+}
+
+/** The equation numbers and marks that end the rows of `text`. A lone `(2)` gets a hint. */
+function listTrailingLabels(text: string, { isLatex, isPartial, hints }: InputContext): TextSpan[] {
+  const rows = /[)\]①-⒇]/.test(text) ? [...text.matchAll(isLatex ? LATEX_ROW : ROW)] : [];
+  const labels = rows.flatMap(({ 0: row, index }) => {
+    const label = findTrailingLabel(row);
+    if (!label || (label.isFactor && isPartial)) return [];
+    return { ...label, start: index + label.start, end: index + row.length };
+  });
+  const [label, otherLabel] = labels;
+  if (label?.isFactor && !otherLabel) {
+    hints.add(
+      'Read the last bracket as an equation’s number',
+      'Multiply by it',
+      insertAt(label.start, '*'),
+    );
+  }
+  return labels;
+}
+
+/** The quotation marks around all of `text`. */
+function listQuotationMarks(text: string): TextSpan[] {
+  const opening = /^\s*[“"](?=[^“”"]+[”"]\s*$)/.exec(text)?.[0];
+  const end = text.trimEnd().length;
+  return opening
+    ? [
+        { start: 0, end: opening.length },
+        { start: end - 1, end },
+      ]
+    : [];
+}
+
+function readInstruction(words: string): Instruction {
+  const verb = /^\W*(?!for\b)([a-z]+)/i.exec(words)?.[1]?.toLowerCase() ?? 'solve';
+  const [, named, sought] = /\bfor (\w+)|(\w+) (?:if|when|given)\b/.exec(words) ?? [];
+  return { verb, unknown: named ?? sought };
+}
+
 /** Separates the formulas of `text` from the numbers, instructions and marks of an exercise. */
 export function readExercise(text: string, context: InputContext): Exercise {
   // Every label and instruction is set apart by a space, a quotation mark or a circle.
   if (!/[\s“"①-⒛]/.test(text)) return { formula: text };
-  const labels: TextSpan[] = [];
-  const otherSpans: TextSpan[] = [];
-  for (const { 0: line, index } of text.matchAll(ROW)) {
-    const lineLabels = listLabels(line, context);
-    lineLabels.forEach(({ start, end }) => labels.push({ start: index + start, end: index + end }));
-    for (const { end } of lineLabels.length > 0 ? lineLabels : [{ end: 0 }]) {
-      const instructionEnd = skipInstruction(line, end, context);
-      if (instructionEnd > end)
-        otherSpans.push({ start: index + end, end: index + instructionEnd });
-    }
-  }
-  const factorStarts: number[] = [];
-  const rows = /[)\]①-⒇]/.test(text) ? text.matchAll(context.isLatex ? LATEX_ROW : ROW) : [];
-  for (const { 0: row, index } of rows) {
-    const label = findTrailingLabel(row);
-    if (!label || (label.isFactor && context.isPartial)) continue;
-    otherSpans.push({ start: index + label.start, end: index + row.length });
-    if (label.isFactor) factorStarts.push(index + label.start);
-  }
-  const tailStart = Math.max(0, text.length - TRAILING_LABEL_LENGTH);
-  const unknown = TRAILING_INSTRUCTION.exec(text.slice(tailStart));
-  if (unknown && !context.knownNames.has('for'))
-    otherSpans.push({ start: tailStart + unknown.index, end: text.length });
-  const quotation = /^\s*[“"](?=[^“”"]+[”"]\s*$)/.exec(text);
-  if (quotation) {
-    const end = text.trimEnd().length;
-    otherSpans.push({ start: 0, end: quotation[0].length }, { start: end - 1, end });
-  }
+  const { labels, instructions } = listLeadingSpans(text, context);
+  if (labels.length === 1 && labels[0]) addLabelHint(labels[0], context);
+  const ending = context.knownNames.has('for')
+    ? undefined
+    : TRAILING_INSTRUCTION.exec(text.slice(-TRAILING_LABEL_LENGTH))?.[0];
+  if (ending) instructions.push({ start: text.length - ending.length, end: text.length });
 
-  const [label, factorStart] = [labels[0], factorStarts[0]];
-  if (label && labels.length === 1) addLabelHint(label, context);
-  if (factorStart !== undefined && factorStarts.length === 1) {
-    context.hints.add(
-      'Read the last bracket as an equation’s number',
-      'Multiply by it',
-      insertAt(factorStart, '*'),
-    );
-  }
   const formula = blankSpans(text, [
     ...labels.map((span) => ({ ...span, isBreak: true })),
-    ...otherSpans,
+    ...instructions,
+    ...listTrailingLabels(text, context),
+    ...listQuotationMarks(text),
   ]);
   const items = labels
-    .map(({ end }, index) =>
-      formula
-        .slice(end, labels[index + 1]?.start)
-        .trim()
-        .replace(/[,;]$/, ''),
-    )
+    .map(({ end }, index) => formula.slice(end, labels[index + 1]?.start).trim())
+    .map((item) => item.replace(/[,;]$/, ''))
     .filter((item) => item !== '');
-  return items.length > 1 ? { formula, items } : { formula };
+  if (items.length > 1) return { formula, items };
+  const words = instructions.map(({ start, end }) => text.slice(start, end)).join(' ');
+  return words ? { formula, instruction: readInstruction(words) } : { formula };
 }

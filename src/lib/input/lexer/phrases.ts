@@ -4,7 +4,7 @@ import { isOperandEnd } from '../token';
 import type { Scanner } from './scanner';
 
 /** The source of a look-ahead for an operand, or for a sign that is written as part of one. */
-const BEFORE_OPERAND = String.raw`(?=[_^]|\s*[^\s\-+±*×·/÷^=<>!,;:?'%°)\]}_.&]|\s*\.\d|\s+[-+]\S)`;
+const BEFORE_OPERAND = String.raw`(?=_|\s*\^|\s*[^\s\-+±*×·/÷^=<>!,;:?'%°)\]}_.&]|\s*\.\d|\s+[-+±∓]\S)`;
 const NEXT_WORD = /\s+([A-Za-z]+)/y;
 const LIMIT_WORD = /lim/gi;
 

@@ -59,12 +59,10 @@ function scanWord(scanner: Scanner): void {
   if (letters.length > 1) {
     const [, maker, name] = (/^[SF]/.test(letters) && scanner.match(QUOTED_NAME)) || [];
     if (name) return scanner.emit(maker === 'Symbol' ? 'symbol' : 'undefinedFunction', name);
-    if (
-      (next !== '_' || !/^(or|and)$/i.test(letters)) &&
-      !scanner.context.knownNames.has(scanner.peek(IDENTIFIER)?.[0] ?? '') &&
-      scanPhrase(scanner, letters)
-    )
-      return;
+    // A known name can start like an operator: `int_0`, `or2`.
+    const identifier = scanner.peek(IDENTIFIER)?.[0] ?? '';
+    const isLongerName = identifier !== letters && scanner.context.knownNames.has(identifier);
+    if (!isLongerName && scanPhrase(scanner, letters)) return;
   }
   const moduleName = next === '.' ? scanner.match(MODULE_MEMBER)?.[1] : undefined;
   const word = scanner.match(IDENTIFIER)?.[0] ?? '';

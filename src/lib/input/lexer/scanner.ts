@@ -141,7 +141,8 @@ export class Scanner {
   extendName(index: number, parts: readonly string[]): void {
     const token = this.tokens[index];
     if (!token) throw new RangeError(`extendName: no token at index ${index}`);
-    if (token.text.split('_').length > MAX_NAME_PART_COUNT) throw this.createError('This name has too many subscripts');
+    if (token.text.split('_').length > MAX_NAME_PART_COUNT)
+      throw this.createError('This name has too many subscripts');
     const suffix = parts.reduce((text, part, partIndex) => {
       const isSeparate = isGreekLetterName(part) || isGreekLetterName(parts[partIndex - 1] ?? '');
       return text + (partIndex === 0 || isSeparate ? '_' : '') + part;

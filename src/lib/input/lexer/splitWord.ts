@@ -20,7 +20,7 @@ const APPLICATION_PATTERN = new RegExp(
 );
 /** `mgsin` before its argument, and `RTlnK`, whose inner capital no English word has. */
 const COEFFICIENT_PATTERN =
-  /^[A-Za-z]{2,3}(?:sin|cos|tan|ln)$|^[A-Za-z]{1,2}[A-Z](?:sin|cos|tan|ln)[A-Za-z]$/;
+  /^[A-Za-z]{2,3}(?:sin|cos|tan|ln)$|^[A-Za-z]{1,2}[A-Z](?:sin|cos|tan|ln)[A-Za-z]$|^x?lne$/;
 const APPLICATION_PART_PATTERN = new RegExp(`${FUNCTION}|${GREEK}|phi|pi|.`, 'g');
 const PI_PRODUCT_PATTERN = /^(?:[a-z]?pi|pi[a-z]|pi(?:rh|ft|nx|kx)|ipi[a-z])$/;
 
