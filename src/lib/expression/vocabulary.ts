@@ -1,7 +1,7 @@
 import { findCommonFunction, findFunction, isGreekLetterName, isSourceKeyword } from './names';
 
-/** Where a phrase stands: before an operand, between two, or after one. */
-export type Fixity = 'prefix' | 'infix' | 'suffix';
+/** Where a phrase stands: before an operand, between two, after one, or as one. */
+export type Fixity = 'prefix' | 'infix' | 'suffix' | 'operand';
 
 export interface Phrase {
   readonly fixity: Fixity;
@@ -72,11 +72,15 @@ const PHRASE_TABLE: Record<Fixity, Record<string, readonly string[]>> = {
     '%': ['percent'],
     '°': ['deg(?!\\()', 'degree(?!\\()', 'degrees'],
   },
+  operand: {
+    EmptySet: ['no (?:real )?(?:solution|root)s?'],
+    Reals: ['all real(?:s| numbers| values)'],
+  },
 };
 
 function groupPhrases(): Map<string, Phrase[]> {
   const phrasesByWord = new Map<string, Phrase[]>();
-  for (const fixity of ['prefix', 'infix', 'suffix'] as const) {
+  for (const fixity of ['prefix', 'infix', 'suffix', 'operand'] as const) {
     for (const [spelling, patterns] of Object.entries(PHRASE_TABLE[fixity])) {
       for (const pattern of patterns) {
         const word = pattern.replace(/[^a-z].*/, '');
@@ -112,7 +116,11 @@ export const TEXT_WORDS: ReadonlyMap<string, string> = new Map([
   ['otherwise', 'True'],
   ['else', 'True'],
   ['elsewhere', 'True'],
-  ['no solution', 'EmptySet'],
+  ...['no solution', 'no solutions', 'no real solutions'].map((words): [string, string] => [
+    words,
+    'EmptySet',
+  ]),
+  ['all real numbers', 'Reals'],
   ['undefined', 'nan'],
 ]);
 

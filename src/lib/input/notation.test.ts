@@ -110,6 +110,9 @@ describe('typed notation', () => {
     ['{1} U {2}', 'Union(FiniteSet(1), FiniteSet(2))'],
     ['{x | x > 0}', 'ConditionSet(x, x > 0)'],
     [String.raw`\begin{cases}x &+ y &= 3 \\ x &- y &= 1\end{cases}`, 'x + y = 3, x - y = 1'],
+    ['No real solutions', 'EmptySet'],
+    ['x in all real numbers', 'Contains(x, Reals)'],
+    ['x₁,₂ = ±1', 'x[1, 2] = ±1'],
     ['= 2x + 3', '2*x + 3'],
   ])('reads the statement %s as %s', (input, expected) => {
     expect(readAsSource(input)).toBe(expected);

@@ -19,7 +19,7 @@ function splitLines(text: string): string[] {
 /** Positions that any operand fills without brackets. */
 const TEXT_POSITIONS = splitLines(`
   w = Z ¦ Z < w ¦ 0 < Z <= w ¦ w = Z, p = 1 ¦ w = 1 or p = Z ¦ w = Z and p > 0 ¦ w = 1 for p > Z
-  w*(Z) ¦ w/(Z) ¦ w^(Z) ¦ w^{Z} ¦ (Z)^w ¦ (Z)! ¦ {Z}/{w} ¦ w ÷ (Z) ¦ √(Z) ¦ ⌊Z⌋ ¦ ‖w + (Z)‖ ¦ 2[Z]
+  w*(Z) ¦ w/(Z) ¦ w^(Z) ¦ w^{Z} ¦ (Z)^w ¦ (Z)! ¦ {Z}/{w} ¦ w ÷ (Z) ¦ √(Z) ¦ ⌊Z⌋ ¦ ‖w + (Z)‖ ¦ 2[w + (Z)]
   sin(Z) ¦ log_(Z) w ¦ Max(w, Z) ¦ f(Z) ¦ Sin[Z] ¦ (w, Z) ¦ {w, Z} ¦ [[w, Z], [Z, 1]] ¦ [w, Z; 1, 2]
   w in [Z, 1] ¦ w ∈ (0, Z] ¦ (0, Z) U (Z, 3) ¦ ∫_(Z)^1 w dw ¦ ∫ w (Z) dw ¦ ∑_{k=1}^{Z} k
   lim_{w->Z} w ¦ integrate w from 0 to Z ¦ w = integral from (Z) to 1 of w dw ¦ d/dw(Z)

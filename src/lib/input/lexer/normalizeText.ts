@@ -59,7 +59,7 @@ const REPLACEMENTS: ReadonlyMap<string, string> = new Map([
 
 const SUPERSCRIPT = '[⁰¹²³⁴-⁹⁺⁻⁽⁾ⁿⁱᵃᵇᶜᵈᵉᶠᵍʰʲᵏˡᵐᵒᵖʳˢᵗᵘᵛʷˣʸᶻᶿ]';
 const SUPERSCRIPT_RUN = `${SUPERSCRIPT}+(?:[⁄ᐟ]${SUPERSCRIPT}+)?`;
-const SUBSCRIPT_RUN = '[₀-₎ₐ-ₓₕ-ₜᵢᵣᵤᵥⱼ]+';
+const SUBSCRIPT_RUN = '[₀-₎ₐ-ₓₕ-ₜᵢᵣᵤᵥⱼ]+(?:,[₀-₉]+)*';
 /** Common signs, and characters that would lose their meaning if they were folded. */
 const KEPT_CHARACTERS = ' -~\\t\\nα-ρσ-ω√∫∑∏∂±°□×·÷⟨⟩∉˙ϕϵϑϱℕℤℚℝℂ¼-¾⅐-⅞①-⒛';
 const UNIT_PATTERN = new RegExp(

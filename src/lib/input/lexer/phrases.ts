@@ -17,7 +17,10 @@ function getPattern(phrase: Phrase): RegExp {
     const words = phrase.pattern.replace(/ (?![?\]])/g, ' +');
     // Only ∫, ∑, ∏ and lim take a script.
     const end = /^([∫∑∏]|\\lim)$/.test(phrase.spelling) ? '(?![A-Za-z\\d])' : '(?![\\w^])';
-    pattern = new RegExp(words + end + (phrase.fixity === 'suffix' ? '' : BEFORE_OPERAND), 'iy');
+    pattern = new RegExp(
+      words + end + (/^(prefix|infix)$/.test(phrase.fixity) ? BEFORE_OPERAND : ''),
+      'iy',
+    );
     patterns.set(phrase, pattern);
   }
   return pattern;
@@ -31,7 +34,7 @@ function canStandHere(scanner: Scanner, { fixity, spelling }: Phrase, word: stri
   const isProduct = word.length === 2 && !isSpaced && previous?.kind !== 'operator';
   if (spelling === '∈' && previous?.kind === 'number' && !scanner.peek(/in *[[({ℕℤℚℝℂ]/y))
     return false;
-  return fixity === 'prefix' || (isOperandEnd(previous) && !isProduct);
+  return fixity === 'prefix' || fixity === 'operand' || (isOperandEnd(previous) && !isProduct);
 }
 
 /** Scans the operator that is written in words, if one starts with `word` at the offset. */
@@ -42,7 +45,9 @@ export function scanPhrase(scanner: Scanner, word: string): boolean {
     return true;
   }
   // `In` and `As` are products.
-  const phrases = PHRASES.get(word.length > 2 || word === 'If' ? word.toLowerCase() : word);
+  const phrases = PHRASES.get(
+    word.length > 2 || /^(If|No)$/.test(word) ? word.toLowerCase() : word,
+  );
   if (!phrases || scanner.context.knownNames.has(word)) return false;
   const phrase = phrases.find(
     (candidate) => canStandHere(scanner, candidate, word) && scanner.match(getPattern(candidate)),
