@@ -107,11 +107,13 @@ def _remove_instruction(line: Node) -> Node:
 
 
 def _choose_unknown(problem: Node) -> str:
-    """The customary letter, unless the problem already gives that one, as `y = 2*x + 1` does."""
+    """The customary letter: `y` in `2*x + y = 1`, but `x` in `y = 2*x + 1`, which gives `y`."""
     names = list_names(problem)
     if is_call(problem, "Matrix", "eigenvals"):
         return create_unused_name(("lambda", "mu"), names)
     given = problem.children[0].text if is_definition(problem) and len(names) > 1 else None
+    if sorted(names) == ["x", "y"] and problem.kind == "relation" and not given:
+        return "y"
     candidates = [name for name in (*VARIABLE_NAMES, *names) if name in names and name != given]
     return next(iter(candidates), VARIABLE_NAMES[0])
 

@@ -25,16 +25,19 @@ def find_next_steps(line: Node, rules: Table, context: Context) -> list[Step]:
 def derive(line: Node, rules: Table, context: Context) -> list[Step]:
     """Apply `rules` until none applies. Each step states all of the conditions that it needs."""
     steps: list[Step] = []
+    visited = {line}
     while next_steps := find_next_steps(line, rules, context):
         for step in next_steps:
-            line = step.result
-            conditions = _list_live_conditions(
-                (*context.conditions, *step.conditions), line, context
+            conditions = (*context.conditions, *step.conditions)
+            context = replace(
+                context, conditions=_list_live_conditions(conditions, step.result, context)
             )
-            context = replace(context, conditions=conditions)
-            steps.append(replace(step, conditions=conditions))
-        if len(steps) > _MAX_STEP_COUNT:
-            raise NoStepsError(f"more than {_MAX_STEP_COUNT} steps, the last {steps[-1].title!r}")
+            if step.result != line:
+                steps.append(replace(step, conditions=context.conditions))
+            line = step.result
+        if line in visited or len(steps) > _MAX_STEP_COUNT:
+            raise NoStepsError(f"the rules repeat, or exceed {_MAX_STEP_COUNT} steps, at {line}")
+        visited.add(line)
     return steps
 
 

@@ -30,6 +30,8 @@ _POINT_COUNT = 3
 _TOLERANCE = 1e-9
 _SCAN_GRID = [index / 8 + 0.0137 for index in range(-100, 101)]
 _BISECTION_COUNT = 45
+# A crossing is rounded to a fraction, so that a hole such as that of `(x**2 - 4)/(x - 2)` is hit.
+_MAX_DENOMINATOR = 10**5
 _PERIOD_INDEXES = range(-30, 31)
 
 
@@ -226,7 +228,7 @@ def _has_lost_root(
     for branch in list_branches(problem):
         left, right = (evaluate_calculus(context.compute(side)) for side in branch.children)
         for root in _list_crossings((left - right).xreplace(parameters), unknown):
-            point = {**base, unknown: Rational(root)}
+            point = {**base, unknown: Rational(root).limit_denominator(_MAX_DENOMINATOR)}
             is_known = any(abs(root - known) < 1e-4 for known in known_roots)
             is_allowed = _meets_conditions(context.conditions, point, context)
             if not is_known and is_allowed and is_defined_at(branch, point, context.calculator):

@@ -7,7 +7,7 @@ from functools import partial
 from sympy import Add, Expr, binomial
 
 from ..context import Context
-from ..formula.shapes import has_brackets, has_plus_minus, is_constant, read_integer
+from ..formula.shapes import has_brackets, has_plus_minus, is_constant, is_statement, read_integer
 from ..formula.tree import (
     ONE,
     TWO,
@@ -104,12 +104,12 @@ def _distribute(term: Node, context: Context) -> list[Step] | None:
 def _apply_formula(
     term: Node, factors: list[Node], terms: list[Node], title: str, hint: str, context: Context
 ) -> list[Step]:
-    """Write `terms` in place of `factors`, and work them out: at once if they are simple."""
+    """Write `terms` in place of `factors`, and work them out: at once if that is routine."""
     values = create_sum(context.write(context.abstract(item)) for item in terms)
     written, result = (
         _replace_factors(term, factors, item) for item in (create_sum(terms), values)
     )
-    if count_nodes(written) <= count_nodes(result) + 2:
+    if is_statement(context.problem) or count_nodes(written) <= count_nodes(result) + 2:
         return [Step(result, title, hint)]
     return [Step(written, title, hint), Step(result, "Work out each term")]
 

@@ -6,6 +6,7 @@ from ..context import Context
 from ..formula.domain import CALCULUS_NAMES
 from ..formula.shapes import (
     TRIGONOMETRIC_NAMES,
+    has_brackets,
     has_plus_minus,
     is_constant,
     is_matrix,
@@ -19,7 +20,7 @@ from .partial_fractions import split_into_partial_fractions
 from .relations.sides import is_solved
 from .relations.solving import SOLVE
 from .scientific_notation import compute_in_scientific_notation
-from .simplifying import SIMPLIFY
+from .simplifying import EXPAND, SIMPLIFY
 
 
 def _is_scalar(problem: Node, _context: Context) -> bool:
@@ -55,23 +56,23 @@ def _is_quotient(problem: Node, context: Context) -> bool:
 
 def _is_polynomial_division(problem: Node, context: Context) -> bool:
     """A long numerator over a short denominator is divided, even if factoring would cancel it."""
-    polynomials = _is_quotient(problem, context) and division.read_rational_function(
-        problem, context
-    )
-    if not polynomials or not all(map(is_sum, problem.children)):
+    if problem.kind != "quotient" or not _is_quotient(problem, context):
         return False
-    return (
-        polynomials[0].degree() > max(2, polynomials[1].degree())
-        and len(problem.children[0].children) > 2
-    )
+    numerator, denominator = problem.children
+    if not is_sum(numerator) or any(map(has_brackets, numerator.children)):
+        return False
+    if not has_brackets(denominator):
+        return not is_constant(denominator) and context.abstract(problem).cancel().is_polynomial()
+    polynomials = division.read_rational_function(problem, context)
+    is_long = polynomials and polynomials[0].degree() > max(2, polynomials[1].degree())
+    return bool(is_long) and is_sum(denominator) and len(numerator.children) > 2
 
 
 def _has_several_denominators(problem: Node, context: Context) -> bool:
     denominator = split_quotient(problem)[1]
-    has_brackets = any(map(is_sum, walk(denominator)))
     return (
         _is_quotient(problem, context)
-        and has_brackets
+        and has_brackets(denominator)
         and is_reducible(context.abstract(denominator))
     )
 
@@ -155,7 +156,12 @@ METHODS = (
         "expandLogarithms",
         "Expand the logarithms",
         lambda problem, context: _is_scalar(problem, context) and has_call(problem, "log"),
-        (*logarithms.INVERSE_RULES, logarithms.expand_logarithm, *SIMPLIFY[:-1]),
+        (
+            *logarithms.INVERSE_RULES,
+            logarithms.expand_logarithm,
+            *EXPAND,
+            logarithms.write_number_as_power,
+        ),
     ),
     Method(
         "expandAngles",

@@ -13,6 +13,7 @@ from ..formula.shapes import (
     is_literal,
     is_rational,
     list_fraction_factors,
+    read_integer,
 )
 from ..formula.source import quote
 from ..formula.tree import (
@@ -153,6 +154,12 @@ def add_like_fractions(node: Node, context: Context) -> Step | None:
 
 def _are_worth_joining(node: Node, context: Context) -> bool:
     """False for `x**2/2 + x/3`, which is a polynomial in its usual form."""
+    if (
+        has_brackets(context.problem)
+        and not is_sum(context.problem)
+        and not any(factor.kind == "quotient" for factor in list_factors(context.problem))
+    ):
+        return False  # `(x + 1/x)**2` asks to be expanded.
     fractions = [split_quotient(term) for term in list_terms(node)]
     like_parts = {context.abstract(term).as_coeff_Mul()[1] for term in node.children}
     return any(
@@ -261,21 +268,31 @@ def multiply_numerator(top: Node, bottom: Node, multiple: Node, context: Context
     return apply_sign(is_top_negative != is_missing_negative, product)
 
 
+def _count_factors(factors: list[Node]) -> Counter[Node]:
+    """A power of a bracket counts as that many of the bracket."""
+    counts: Counter[Node] = Counter()
+    for factor in factors:
+        base, exponent = split_power(factor) if has_brackets(factor) else (factor, ONE)
+        counts[base] += read_integer(exponent) or 1
+    return counts
+
+
+def _join_factors(counts: Counter[Node]) -> Node:
+    return create_product(
+        create_power(base, create_integer(count)) for base, count in counts.items()
+    )
+
+
 def cancel_equal_factors(node: Node, context: Context) -> Step | None:
     if node.kind != "quotient":
         return None
-    above, below = list_fraction_factors(node)
-    shared: list[Node] = []
-    for factor in list(above):
-        if factor in below:
-            shared.append(factor)
-            above.remove(factor)
-            below.remove(factor)
+    above, below = map(_count_factors, list_fraction_factors(node))
+    shared = above & below
     if all(map(is_literal, shared)):
         return None
-    common = create_product(shared)
+    common = _join_factors(shared)
     return Step(
-        create_fraction(create_product(above), create_product(below)),
+        create_fraction(_join_factors(above - shared), _join_factors(below - shared)),
         f"Cancel the common factor {quote(common)}",
         "It is a factor of both the numerator and the denominator.",
         () if has_plus_minus(common) else context.require_nonzero(common),

@@ -12,19 +12,22 @@ from ..formula.tree import (
     ONE,
     Node,
     count_nodes,
+    create_call,
     create_integer,
     create_product,
     create_relation,
     create_sum,
+    has_call,
     is_call,
     is_sum,
     list_terms,
     replace_nodes,
     split_quotient,
+    substitute,
     walk,
 )
 from ..rules import RootRule, Step, Table, rewrite
-from ..strategy import condense, derive
+from ..strategy import condense, derive, derive_result, find_next_steps
 from .expanding import multiply_conjugates
 from .factoring import FACTOR
 from .simplifying import ARITHMETIC, COLLECT, SIMPLIFY
@@ -106,34 +109,35 @@ def write_with_sine_and_cosine(node: Node, _context: Context) -> Step | None:
 
 
 def expand_multiple_angle(line: Node, context: Context) -> Step | None:
-    """Split the largest multiple of an angle, if the line has another multiple of that angle."""
+    """Split the largest multiple of an angle, if it is alone or the line has a smaller one."""
     multiples = {angle: context.abstract(angle).as_coeff_Mul() for angle in list_angles(line)}
     for angle, (count, unit) in sorted(multiples.items(), key=lambda item: -item[1][0]):
         smaller = [
             other for other, part in multiples.values() if part == unit and 0 < other < count
         ]
-        is_alone = len(multiples) == 1 and count == 2
-        if not (is_alone or (smaller and (count / min(smaller)).is_Integer)) or unit == 1:
+        is_alone = len(multiples) == 1 and count in (2, 3)
+        smallest = min(smaller, default=1 if is_alone else count)
+        ratio = count / smallest
+        if is_constant(angle) or not ratio.is_Integer or ratio == 1:
             continue
-        if smaller and count / min(smaller) % 2:
-            first, second = (
-                context.write((count - min(smaller)) * unit),
-                context.write(min(smaller) * unit),
-            )
-            split = replace_nodes(line, {angle: create_sum([first, second])}.get)
-            expanded = derive(split, ADDITION_RULES, context)
-            return expanded[-1] if expanded else None
-        half = context.write(count / 2 * unit)
-        formulas = {
-            "sin": "2*sin(u)*cos(u)",
-            "cos": _choose_double_cosine(line, half),
-            "tan": "2*tan(u)/(1 - tan(u)**2)",
-        }
-        calls = {fill(f"{name}(u)", u=angle): fill(text, u=half) for name, text in formulas.items()}
-        used = [name for name, call in zip(formulas, calls, strict=True) if call in walk(line)]
-        hint = " and ".join(f"${name}(2*u) = {formulas[name]}$" for name in used)
-        return Step(replace_nodes(line, calls.get), _DOUBLE_ANGLE_TITLE, f"Use {hint}.")
+        if ratio % 2 == 0:
+            return _halve_angle(line, angle, context.write(count / 2 * unit))
+        parts = create_sum(context.write(value * unit) for value in (count - smallest, smallest))
+        result = derive_result(substitute(line, angle, parts), ADDITION_RULES, context)
+        return Step(result, _ADDITION_TITLE, f"Write {quote(angle)} as {quote(parts)}.")
     return None
+
+
+def _halve_angle(line: Node, angle: Node, half: Node) -> Step:
+    formulas = {
+        "sin": "2*sin(u)*cos(u)",
+        "cos": _choose_double_cosine(line, half),
+        "tan": "2*tan(u)/(1 - tan(u)**2)",
+    }
+    used = {name: text for name, text in formulas.items() if create_call(name, angle) in walk(line)}
+    results = {create_call(name, angle): fill(text, u=half) for name, text in used.items()}
+    hint = " and ".join(f"${name}(2*u) = {text}$" for name, text in used.items())
+    return Step(replace_nodes(line, results.get), _DOUBLE_ANGLE_TITLE, f"Use {hint}.")
 
 
 def _choose_double_cosine(line: Node, half: Node) -> str:
@@ -237,10 +241,18 @@ _UNFOLD: Table = (
 _FOLD: Table = (*_FOLD_ANGLES, *_FOLD_QUOTIENTS, condense("Simplify", COLLECT))
 _REDUCE_TO_SINE: Table = (*_UNFOLD[len(SYMMETRY_RULES) + 1 : -2], replace_squared_cosine)
 
-EXACT_VALUE_RULES: Table = (
-    split_special_angle,
-    *ADDITION_RULES,
-)
+
+def _fold_unknown_angles(line: Node, context: Context) -> list[Step] | None:
+    """`2*sin(15°)*cos(15°)` is `sin(2*15°)`, whose value is in the table."""
+    if line != context.problem or not has_call(
+        derive_result(line, COLLECT, context), *TRIGONOMETRIC_NAMES
+    ):
+        return None
+    steps = find_next_steps(line, (apply_pythagoras, *_FOLD_ANGLES), context)
+    return steps and _extend_path(line, steps, COLLECT, context)
+
+
+EXACT_VALUE_RULES: Table = (RootRule(_fold_unknown_angles), split_special_angle, *ADDITION_RULES)
 
 
 def _extend_path(line: Node, steps: list[Step], rules: Table, context: Context) -> list[Step]:
@@ -261,8 +273,13 @@ def simplify_with_identities(line: Node, context: Context) -> list[Step]:
         path[:length] for path in _list_paths(line, context) for length in range(len(path) + 1)
     ]
     return min(
-        prefixes, key=lambda steps: (count_nodes(steps[-1].result if steps else line), len(steps))
+        prefixes, key=lambda steps: (_measure_size(steps[-1].result if steps else line), len(steps))
     )
+
+
+def _measure_size(node: Node) -> tuple[bool, int]:
+    """One term counts as simpler than a sum."""
+    return any(map(is_sum, walk(node))), count_nodes(node)
 
 
 def _sort_operands(node: Node) -> Node:

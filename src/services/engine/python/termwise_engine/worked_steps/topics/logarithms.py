@@ -1,9 +1,16 @@
 """The values and the laws of logarithms."""
 
-from sympy import Rational
+from sympy import Rational, perfect_power
 
 from ..context import Context
-from ..formula.shapes import create_logarithm, is_constant, is_rational, read_logarithm, read_root
+from ..formula.shapes import (
+    create_logarithm,
+    is_constant,
+    is_rational,
+    read_integer,
+    read_logarithm,
+    read_root,
+)
 from ..formula.source import quote
 from ..formula.tree import (
     ONE,
@@ -38,6 +45,12 @@ INVERSE_RULES = (
     rewrite("log(e)", "1", "The logarithm of its own base is 1"),
     rewrite("log(1, b)", "0", "The logarithm of 1 is 0"),
     rewrite("log(1)", "0", "The logarithm of 1 is 0"),
+    rewrite(
+        "log(a, b)*log(c, a)",
+        "log(c, b)",
+        "Change the base",
+        "Use $log(c, a) = log(c, b)/log(a, b)$.",
+    ),
     rewrite("exp(a)", "e**a", "Write it as a power of $e$"),
 )
 
@@ -125,6 +138,29 @@ def combine_logarithms(node: Node, context: Context) -> Step | None:
     ]
     law = "log(a) - log(b) = log(a/b)" if below else "log(a) + log(b) = log(a*b)"
     return Step(create_sum(terms), "Combine the logarithms", f"Use ${law}$.")
+
+
+def write_number_as_power(node: Node, _context: Context) -> list[Step] | None:
+    """`log(8)` is `3*log(2)`."""
+    logarithm = read_logarithm(node)
+    power = (
+        logarithm
+        and (read_integer(logarithm[0]) or 0) > 1
+        and perfect_power(int(logarithm[0].text))
+    )
+    if not logarithm or not power:
+        return None
+    root, exponent = map(create_integer, power)
+    return [
+        Step(
+            create_logarithm(create_power(root, exponent), logarithm[1]),
+            "Write the number as a power",
+        ),
+        Step(
+            create_product([exponent, create_logarithm(root, logarithm[1])]),
+            "Bring the exponent down",
+        ),
+    ]
 
 
 def expand_logarithm(node: Node, context: Context) -> Step | None:

@@ -4,6 +4,7 @@ from ..context import Context
 from ..formula.shapes import (
     IMAGINARY_UNIT,
     create_root,
+    has_brackets,
     has_plus_minus,
     is_constant,
     is_literal,
@@ -117,7 +118,7 @@ def subtract_exponents(node: Node, context: Context) -> Step | None:
     bases: list[Node] = []
     for index, top in enumerate(above):
         bottom = next((item for item in below if item != top and _have_one_base(top, item)), None)
-        if bottom is None or has_plus_minus(top):
+        if bottom is None or has_plus_minus(top) or has_brackets(top) and has_brackets(bottom):
             continue
         (base, upper), (_, lower) = split_power(top), split_power(bottom)
         position = below.index(bottom)
@@ -250,7 +251,9 @@ def write_roots_as_powers(node: Node, context: Context) -> Step | None:
         return create_power(base, create_quotient(exponent, create_integer(root[1])))
 
     roots = [factor for factor in factors if convert_root(factor) != factor]
-    if not roots or (node != context.problem and len(roots) == 1 and not below):
+    # `x*sqrt(x)` and `sqrt(x)/x` are the results of other rules.
+    is_result = len(roots) == 1 and roots[0] in above and node != context.problem
+    if not roots or is_result:
         return None
     return Step(
         create_fraction(*(create_product(map(convert_root, part)) for part in (above, below))),

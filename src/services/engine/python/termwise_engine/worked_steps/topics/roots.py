@@ -70,7 +70,10 @@ def split_root_of_fraction(node: Node, context: Context) -> Step | None:
     if not root or root[0].kind != "quotient":
         return None
     numerator, denominator = root[0].children
-    if denominator.kind == "constant" or not context.compute(denominator).is_nonnegative:
+    is_perfect = all(
+        _split_factor(factor, root[1])[2] == ONE for factor in list_factors(denominator)
+    )
+    if not (is_perfect or is_rational(root[0])) or not context.compute(denominator).is_nonnegative:
         return None
     result = create_quotient(create_root(numerator, root[1]), create_root(denominator, root[1]))
     return Step(result, "Take the root of the numerator and of the denominator")

@@ -126,8 +126,9 @@ def describe_check(answer: Node, context: Context) -> str:
     cases = [case for case in _list_cases(answer, context) if is_constant(case.children[1])]
     if not cases:
         return ""
-    verb = "satisfies" if len(cases) == 1 else "satisfy"
-    return f"Check: {' and '.join(map(quote, cases))} {verb} the original equation."
+    *others, last = map(quote, cases)
+    subject = f"{', '.join(others)} and {last} satisfy" if others else f"{last} satisfies"
+    return f"Check: {subject} the original equation."
 
 
 def tidy_families(line: Node, context: Context) -> Step | None:

@@ -267,7 +267,7 @@ def remove_logarithm(node: Node, context: Context) -> Step | None:
         value, title = other[0], "Drop the logarithms"
         hint = "The logarithms have the same base, so compare what is inside them."
     elif not any(map(read_logarithm, list_kernels(right, context))):
-        value, title = Node("power", (base, right)), "Write it as a power"
+        value, title = create_power(base, right), "Write it as a power"
         hint = "$log(a, b) = c$ means that $a = b**c$."
     else:
         return None

@@ -35,7 +35,7 @@ from ..simplifying import EXPAND
 from .sides import REVERSED_OPERATORS, is_inequality, is_solved, list_kernels, reverse_relation
 
 _SIGN_SYMBOLS = {Sign.POSITIVE: "+", Sign.NEGATIVE: "−"}
-_SIGN_NAMES = {Sign.POSITIVE: "positive", Sign.NEGATIVE: "negative", Sign.ZERO: "0"}
+_SIGN_NAMES = {Sign.POSITIVE: "positive", Sign.NEGATIVE: "negative", Sign.ZERO: "zero"}
 
 
 def _is_simple_inequality(node: Node, context: Context) -> bool:
@@ -64,8 +64,12 @@ def remove_absolute_value(node: Node, context: Context) -> Step | None:
         return Step(
             node._replace(children=squares), "Square both sides", "Neither side is negative."
         )
-    if operator == "!=" or context.compute(bound).is_positive is False:
+    if operator == "!=":
         return None
+    if context.compute(bound).is_positive is False:
+        cells = _chart_statement(node, context)
+        title = "An absolute value is never negative"
+        return Step(_write_solution(node, cells, context), title) if cells else None
     if "<" in operator:
         chain = Node("relation", (negate(bound), operand, bound), operators=(operator, operator))
         hint = f"{quote(operand)} is within {quote(bound)} of 0."
@@ -187,6 +191,8 @@ def _describe_signs(expression: Node, cell: Cell, context: Context) -> str:
     )
     signs = ("−" if is_negative else "") + (f"{above or '(+)'}/{below}" if below else above)
     name = _SIGN_NAMES[find_sign(expression)]
+    if cell.is_point:
+        return f"{interval}: {name}"
     if signs.count("(") < 2:
         sample = create_relation(context.unknown, "=", context.write(cell.test_point))
         return f"{interval}: {name}, as at {quote(sample)}"
@@ -204,22 +210,12 @@ def make_sign_table(node: Node, context: Context) -> Step | None:
     if cells is None:
         return None
     result = _write_solution(node, cells, context)
-    points = [quote(context.write(cell.lower)) for cell in cells if cell.is_point]
-    if not points:
-        sign = _describe_signs(node.children[0], cells[0], context).split(": ")[1]
-        return Step(
-            result,
-            "Test one value",
-            "The left side is never 0, so its sign never changes.",
-            working=f"The left side is never 0, and it is {sign}.",
-        )
-    rows = [_describe_signs(node.children[0], cell, context) for cell in cells if not cell.is_point]
-    return Step(
-        result,
-        "Make a sign table",
-        "Find where each factor is 0, and test one value in each interval between those points.",
-        working="\n".join([f"The sign can change only at {', '.join(points)}.", *rows]),
-    )
+    rows = "\n".join(_describe_signs(node.children[0], cell, context) for cell in cells)
+    if len(cells) == 1:
+        hint = "The left side is never 0, so its sign never changes."
+        return Step(result, "Test one value", hint, working=f"{hint}\n{rows}")
+    hint = "Find where each factor is 0, and test one value in each interval between those points."
+    return Step(result, "Make a sign table", hint, working=rows)
 
 
 def is_factored_inequality(node: Node, context: Context) -> bool:

@@ -8,14 +8,24 @@ from sympy import Expr, Poly, gcd
 from ...context import Context
 from ...formula.domain import list_branches
 from ...formula.patterns import fill
-from ...formula.shapes import create_root, has_brackets, has_plus_minus, read_integer, read_root
+from ...formula.shapes import (
+    create_root,
+    has_brackets,
+    has_plus_minus,
+    is_rational,
+    is_statement,
+    read_integer,
+    read_root,
+)
 from ...formula.source import quote
 from ...formula.tree import (
+    ONE,
     TWO,
     ZERO,
     Node,
     create_negation,
     create_power,
+    create_quotient,
     create_relation,
     create_sum,
     is_sum,
@@ -56,6 +66,9 @@ def _equate(left: Node, right: Node) -> Node:
 
 
 def _is_real_problem(context: Context) -> bool:
+    """False if the problem has `i` or a complex unknown, or asks for eigenvalues."""
+    if not is_statement(context.problem):
+        return False
     return bool(context.compute(context.unknown).is_real) and fill("i") not in walk(context.problem)
 
 
@@ -117,6 +130,18 @@ def take_root(left: Node, right: Node, context: Context) -> Step | None:
     return Step(result, title, "There is a positive root and a negative one.", conditions)
 
 
+@on_equation
+def take_symbolic_root(left: Node, right: Node, context: Context) -> Step | None:
+    """`(1 + r)**n = c`, for a positive base."""
+    base, exponent = split_power(left)
+    if is_rational(exponent) or context.has_unknown(exponent) or context.has_unknown(right):
+        return None
+    reciprocal = create_quotient(ONE, exponent)
+    conditions = (*context.require_positive(right), *context.require_nonzero(exponent))
+    title = f"Raise both sides to the power {quote(reciprocal)}"
+    return Step(_equate(base, create_power(right, reciprocal)), title, conditions=conditions)
+
+
 def split_plus_minus(node: Node, _context: Context) -> Step | None:
     if node.kind != "relation" or not has_plus_minus(node):
         return None
@@ -155,16 +180,21 @@ def move_all_to_left(node: Node, context: Context) -> Step | None:
         value = context.abstract(difference)
         if (
             is_equation(node)
-            and _has_negative_lead(value)
-            and not _has_negative_lead(context.abstract(left))
+            and _has_negative_lead(value, context)
+            and not _has_negative_lead(context.abstract(left), context)
         ):
             value, title = -value, "Move every term to one side"
         difference = context.write(value)
     return replace(step, result=node._replace(children=(difference, ZERO)), title=title)
 
 
-def _has_negative_lead(value: Expr) -> bool:
-    return bool(value.free_symbols) and Poly(value).LC().could_extract_minus_sign()
+def _has_negative_lead(value: Expr, context: Context) -> bool:
+    polynomial = value.as_poly(context.abstract(context.unknown))
+    return (
+        polynomial is not None
+        and polynomial.degree() > 0
+        and polynomial.LC().could_extract_minus_sign()
+    )
 
 
 def divide_by_common_number(node: Node, context: Context) -> Step | None:
@@ -182,7 +212,7 @@ def divide_by_common_number(node: Node, context: Context) -> Step | None:
     if not (polynomial.domain.is_ZZ or polynomial.domain.is_QQ):
         return None
     divisor = reduce(gcd, polynomial.coeffs()) * (-1 if polynomial.LC() < 0 else 1)
-    if divisor == 1 or not divisor.is_Integer:
+    if divisor == 1 or (divisor == -1 and len(list_kernels(left, context)) > 1):
         return None
     return divide_sides(node, context.write(divisor), context, "Make the coefficients simpler.")
 

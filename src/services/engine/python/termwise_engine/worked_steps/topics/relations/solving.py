@@ -138,6 +138,7 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
         polynomial.split_plus_minus,
         # The part that has the unknown now stands alone.
         polynomial.take_root,
+        polynomial.take_symbolic_root,
         radical.raise_both_sides,
         radical.split_absolute_value,
         exponential.write_with_one_base,

@@ -98,7 +98,9 @@ def invert_trigonometric_function(left: Node, right: Node, context: Context) -> 
 def take_reciprocals(left: Node, right: Node, context: Context) -> Step | None:
     if not is_call(left, *_RECIPROCALS) or context.has_unknown(right) or right == ZERO:
         return None
-    result = create_relation(left._replace(text=_RECIPROCALS[left.text]), "=", fill("1/c", c=right))
+    result = create_relation(
+        left._replace(text=_RECIPROCALS[left.text]), "=", context.write(1 / context.abstract(right))
+    )
     return Step(result, "Take the reciprocal of both sides")
 
 
