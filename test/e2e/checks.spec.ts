@@ -25,6 +25,12 @@ test('a line that recovers from a mistake is checked', async ({ page }) => {
   await expectVerdict(getCurrentLine(page), 'Checked');
 });
 
+test('an answer that keeps a false root says which', async ({ page }) => {
+  await startSession(page, 'sqrt(x + 2) = x');
+  await enterLines(page, 'x + 2 = x^2', 'x = 2 or x = -1');
+  await expectVerdict(getCurrentLine(page), 'x = −1 is a false root');
+});
+
 test('the sheet of a line that differs shows both lines at a point', async ({ page }) => {
   await openDifference(page);
   await expect(getSheet(page).getByLabel(/^With x equals/)).toBeVisible();

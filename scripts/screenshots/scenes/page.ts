@@ -81,7 +81,7 @@ test('a lesson', async ({ page, captureState }) => {
 test('a false root', async ({ page, captureState }) => {
   await startSession(page, 'sqrt(x + 2) = x');
   await enterLines(page, 'x + 2 = x^2', 'x^2 - x - 2 = 0', 'x = 2 or x = -1');
-  await getCurrentLine(page).getByTestId('verdict').waitFor();
+  await expectVerdict(getCurrentLine(page), /false root/);
   await captureState('page-false-root');
 });
 

@@ -1,4 +1,4 @@
-import type { LineComparison } from '../checks/comparison';
+import { findFalseRoot, type LineComparison } from '../checks/comparison';
 import { isFinishedAnswer } from '../checks/isFinishedAnswer';
 import { getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
@@ -43,7 +43,8 @@ function judgeFollower(
   const overall = isAnswerTo(step, origin) ? compare(origin) : reminder;
   if (!overall) return null;
   if (overall.status === 'checked') return createVerdict('checked', overall, origin);
-  return overall.status === 'differs' && overall !== reminder
+  const isRefuted = overall.status === 'differs' || findFalseRoot(overall) !== null;
+  return isRefuted && overall !== reminder
     ? createVerdict('implied', overall, origin)
     : createVerdict('implied', reminder, reference);
 }
