@@ -1,11 +1,13 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { getEdgeBox } from '../../lib/edits/caretGeometry';
 import { getStructuralHash } from '../../lib/expression/equality';
 import type { FormulaHighlight } from '../../lib/typeset/highlights';
 import type { TypingPreview } from '../../lib/typing/preview';
 import { LeadingEqualsSign } from '../formula/LeadingEqualsSign';
+import { sizes } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
 import { CANVAS_OVERLAP, isLongFormula, type CanvasBounds } from './canvasMetrics';
 import { CaretMark } from './CaretMark';
 import { CurrentFormula } from './CurrentFormula';
@@ -52,6 +54,7 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
   const { getCurrentBox: getFormulaBox, reveal, overflow } = control;
   useRevealEditedPart({ sized, selection, cursor, visibleHeight: canvasHeight, reveal });
 
+  const { colors } = useTheme();
   const actions = useCanvasActions(expression);
   const { canvasRef, ...popover } = useOperatorPopover(expression, layout, getFormulaBox);
   const part = { expression, selection, actions, onOperatorPress: popover.open };
@@ -123,6 +126,7 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
           )}
         </ZoomLayer>
       </TouchArea>
+      {overflow.y && <View style={[styles.edge, { backgroundColor: colors.border }]} />}
       {popover.target && (
         <OperatorPopover
           target={popover.target}
@@ -136,3 +140,8 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
   const zoomChip = control.settledZoom !== 1 && <ZoomChip control={control} />;
   return props.renderParts({ canvas, zoomChip, controls: renderControls() });
 }
+
+const styles = StyleSheet.create({
+  // Shows that a formula which is cut off there scrolls inside the canvas.
+  edge: { height: sizes.border, marginTop: 'auto' },
+});

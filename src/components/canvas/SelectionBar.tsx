@@ -49,6 +49,7 @@ export function SelectionBar({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.chipScroller}
         contentContainerStyle={styles.chips}
       >
         {contextCommands.map(({ label, accessibleName = label, icon, tone, run }) => (
@@ -76,5 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
-  chips: { alignItems: 'center', gap: spacing.sm },
+  // It reaches the window's edge, where a cut chip shows that the row scrolls.
+  chipScroller: { marginRight: -spacing.lg },
+  chips: { alignItems: 'center', gap: spacing.sm, paddingRight: spacing.lg },
 });

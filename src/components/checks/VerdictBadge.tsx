@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { describeVerdict } from '../../lib/page/describeVerdict';
 import type { Verdict } from '../../lib/page/line';
 import { Text } from '../ui/Text';
-import { opacities, radii, sizes, spacing } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, opacities, radii, sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 import { getVerdictText } from './verdictText';
 
@@ -35,7 +35,12 @@ export function VerdictBadge({ verdict, onPress }: VerdictBadgeProps): ReactElem
     >
       {Icon && <Icon size={sizes.smallIcon} color={colors[color]} aria-hidden />}
       {text.label !== '' && (
-        <Text variant={isWarning ? 'captionStrong' : 'caption'} color={color} style={styles.text}>
+        <Text
+          variant={isWarning ? 'captionStrong' : 'caption'}
+          color={color}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.text}
+        >
           {text.label}
         </Text>
       )}

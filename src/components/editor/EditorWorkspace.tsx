@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  sharedSourceLine: { flex: 1, alignSelf: 'auto', paddingHorizontal: spacing.sm },
+  sharedSourceLine: { flex: 1, alignSelf: 'auto' },
 });

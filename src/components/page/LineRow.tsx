@@ -96,7 +96,7 @@ export const LineRow = memo(function LineRow({
 const styles = StyleSheet.create({
   line: { paddingLeft: LINE_INDENT },
   note: { paddingVertical: spacing.xs },
-  label: { marginTop: spacing.xs + spacing.xxs, marginBottom: -spacing.xs },
+  label: { marginTop: spacing.xs + spacing.xxs, marginBottom: -spacing.xxs },
   formulaRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   formula: {
     minHeight: sizes.touchTarget,
@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   margin: { marginLeft: 'auto', maxWidth: '100%' },
-  detail: { paddingBottom: spacing.xs },
+  detail: { paddingBottom: spacing.sm },
 });

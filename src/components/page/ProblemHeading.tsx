@@ -8,8 +8,8 @@ import { speakMathText } from '../../lib/mathText/mathText';
 import { useDispatch, useStores } from '../app/AppContext';
 import { MathText } from '../formula/MathText';
 import { Chip } from '../ui/Chip';
-import { Text } from '../ui/Text';
-import { radii, sizes, spacing } from '../ui/tokens';
+import { MaxFontScaleContext, Text } from '../ui/Text';
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
 import { LINE_INDENT } from './pageMetrics';
@@ -66,7 +66,9 @@ export function ProblemHeading({ problem, isFirst, isSolved }: ProblemHeadingPro
         />
         {isSolved && (
           <View>
-            <Chip icon={Check} label="Solved" tone="accent" />
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <Chip icon={Check} label="Solved" tone="accent" />
+            </MaxFontScaleContext>
           </View>
         )}
       </Touchable>
