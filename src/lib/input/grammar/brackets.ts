@@ -8,7 +8,7 @@ import { insertAt } from '../readingHints';
 import { isOperandEnd, isSign, type Token } from '../token';
 import { createInterval, Level, parseElement, parseExpression } from './infix';
 import type { InputParser, OperandRule } from './parser';
-import { stripDelimiters } from './reinterpretNode';
+import { convertNestedList, stripDelimiters } from './reinterpretNode';
 
 type ItemRule = (parser: InputParser, index: number) => Expression;
 
@@ -130,11 +130,14 @@ export function parseSquareBrackets(parser: InputParser): Expression {
   const createList = (children: readonly Expression[]): Expression =>
     parser.finishNode({ kind: 'list', children }, opening);
   if (rows.length === 1) return createList(items);
+  const filledRows = rows.filter((row) => row.length > 0);
   // NumPy prints each row in brackets of its own, one a line.
-  const lists = rows
-    .filter((row) => row.length > 0)
-    .map((row) => (row.length === 1 && row[0]?.kind === 'list' ? row[0] : createList(row)));
-  return createList(lists);
+  const isNested = filledRows.every((row) => row.length === 1 && row[0]?.kind === 'list');
+  if (isNested) return createList(filledRows.flat());
+  return parser.finishNode(
+    convertNestedList(createList(filledRows.map(createList)), parser.getSpanFrom(opening)),
+    opening,
+  );
 }
 
 /** The bar of `3|12` and `P(A|B)`, which would read as the start of an absolute value. */
