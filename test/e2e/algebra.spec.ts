@@ -137,3 +137,14 @@ test('a double tap on Apply adds one step, and presses nothing behind the sheet'
   await expect(getSheet(page)).toBeHidden();
   await expectStepNumber(page, 2);
 });
+
+test('the keypad leaves the active field in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startSession(page, 's = u*t + a*t^2/2');
+  await chooseOperation(page, 'Transform', 'Substitute');
+  const field = getSheet(page).getByRole('textbox', { name: 'With', exact: true }).nth(2);
+
+  await field.fill('3/2');
+
+  await expect(field).toBeInViewport({ ratio: 0.9 });
+});

@@ -76,7 +76,7 @@ test('Search and Symbols', async ({ page, captureState }) => {
 test('Substitute with several values', async ({ page, captureState }) => {
   await startSession(page, 's = u t + a t^2/2');
   await chooseOperation(page, 'Transform', 'Substitute');
-  await getSheet(page).getByRole('textbox', { name: 'With', exact: true }).first().fill('3/2');
+  await getSheet(page).getByRole('textbox', { name: 'With', exact: true }).nth(2).fill('3/2');
   await captureState('sheet-substitute');
 });
 

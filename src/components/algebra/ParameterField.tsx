@@ -16,6 +16,7 @@ interface ParameterFieldProps {
   error: string | null;
   autoFocus: boolean;
   onChange: (text: string) => void;
+  onFocus?: () => void;
   onSubmit: () => void;
 }
 
@@ -25,6 +26,7 @@ export function ParameterField({
   error,
   autoFocus,
   onChange,
+  onFocus,
   onSubmit,
 }: ParameterFieldProps): ReactElement {
   if (kind === 'choice') {
@@ -46,7 +48,7 @@ export function ParameterField({
     autoFocus,
     placeholder: isOptional ? 'Optional' : undefined,
   };
-  if (kind !== 'word') return <MathField {...fieldProps} onChange={onChange} />;
+  if (kind !== 'word') return <MathField {...fieldProps} onChange={onChange} onFocus={onFocus} />;
   return (
     <TextField
       {...fieldProps}

@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getOperand, type OperationTarget } from '../../lib/operations/operation';
 import { getKnownNames, type ParameterTexts } from '../../lib/operations/parameters';
 import { createOperationTask, type AlgebraTask } from '../../services/algebra/algebraTask';
@@ -8,12 +7,10 @@ import { useAlgebraStore } from '../app/AppContext';
 import { MathForm } from '../mathField/MathForm';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { SheetPanel } from '../ui/SheetPanel';
-import { spacing } from '../ui/tokens';
-import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
 import { EngineStatus } from './EngineStatus';
 import { OperandPreview } from './OperandPreview';
 import { ParameterField, type FieldDefinition } from './ParameterField';
+import { ParameterSheet } from './ParameterSheet';
 import { useTaskSubmission } from './useTaskSubmission';
 
 interface ParameterFormProps {
@@ -30,23 +27,10 @@ interface ParameterFormProps {
   onClose: () => void;
 }
 
-/** Consecutive fields with the same `rowIndex` share a row. */
-function groupIntoRows(fields: readonly FieldDefinition[]): FieldDefinition[][] {
-  const rows: FieldDefinition[][] = [];
-  for (const field of fields) {
-    const lastRow = rows.at(-1);
-    if (field.rowIndex !== undefined && lastRow?.[0]?.rowIndex === field.rowIndex)
-      lastRow.push(field);
-    else rows.push([field]);
-  }
-  return rows;
-}
-
 /** Asks for a task's parameters and runs it. After a failure it stays open with what was typed. */
 export function ParameterForm(props: ParameterFormProps): ReactElement {
   const { title, subtitle, submitLabel, target, initialTexts, onBack, onClose } = props;
   const fields = props.fields.filter(({ isShown }) => isShown?.(target) ?? true);
-  const hasRoomForOperand = !useIsPhoneLandscape();
   const isRunning = useAlgebraStore((state) => state.runningTask !== null);
   const isUnevaluated = useAlgebraStore((state) => state.isUnevaluated);
   const knownNames = useMemo(() => getKnownNames(target), [target]);
@@ -73,7 +57,7 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
       angleUnit={target.angleUnit}
       onSubmit={submitForm}
     >
-      <SheetPanel
+      <ParameterSheet
         title={title}
         subtitle={subtitle}
         onBack={onBack}
@@ -87,47 +71,35 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
             <EngineStatus />
           </>
         }
-      >
-        <View style={styles.fields}>
-          {hasRoomForOperand && (
-            <OperandPreview operand={getOperand(target)} label={props.operandLabel} />
-          )}
-          {isUnevaluated && <Banner tone="info" message="Unevaluated is on" />}
-          {groupIntoRows(shownFields).map((row) => (
-            <View key={row[0]?.name} style={styles.row}>
-              {row.map((field) => (
-                <View key={field.name} style={styles.cell}>
-                  <ParameterField
-                    definition={field}
-                    text={texts[field.name] ?? ''}
-                    error={failure && field.name === invalidName ? failure.message : null}
-                    autoFocus={field === firstBlankField}
-                    onChange={(text) => {
-                      setTexts((current) => ({ ...current, [field.name]: text }));
-                      clearFailure();
-                    }}
-                    onSubmit={submitForm}
-                  />
-                </View>
-              ))}
-            </View>
-          ))}
-          {shownFields.length < fields.length && (
+        operand={<OperandPreview operand={getOperand(target)} label={props.operandLabel} />}
+        notice={isUnevaluated && <Banner tone="info" message="Unevaluated is on" />}
+        fields={shownFields}
+        invalidName={invalidName}
+        renderField={(field, onFocus) => (
+          <ParameterField
+            definition={field}
+            text={texts[field.name] ?? ''}
+            error={failure && field.name === invalidName ? failure.message : null}
+            autoFocus={field === firstBlankField}
+            onChange={(text) => {
+              setTexts((current) => ({ ...current, [field.name]: text }));
+              clearFailure();
+            }}
+            onFocus={onFocus}
+            onSubmit={submitForm}
+          />
+        )}
+        footer={
+          shownFields.length < fields.length && (
             <Button
               label="More options"
               variant="plain"
               icon={ChevronDown}
               onPress={() => setShowsAllFields(true)}
             />
-          )}
-        </View>
-      </SheetPanel>
+          )
+        }
+      />
     </MathForm>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  cell: { flex: 1, minWidth: 0 },
-});

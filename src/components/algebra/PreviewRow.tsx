@@ -58,7 +58,7 @@ export function PreviewRow({ label, outcome, onPress }: PreviewRowProps): ReactE
       onPress={onPress}
       style={[styles.row, { borderBottomColor: colors.border }]}
     >
-      <Text variant="label" color={outcome?.status === 'unchanged' ? 'textMuted' : 'text'}>
+      <Text variant="captionStrong" color="textMuted">
         {label}
       </Text>
       <View style={styles.result}>{renderResult()}</View>
@@ -67,7 +67,7 @@ export function PreviewRow({ label, outcome, onPress }: PreviewRowProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.sm, paddingBottom: spacing.xs, borderBottomWidth: sizes.border },
+  row: { gap: spacing.xs, paddingVertical: spacing.sm, borderBottomWidth: sizes.border },
   result: { minHeight: RESULT_HEIGHT, justifyContent: 'center' },
   skeleton: { width: 2 * sizes.touchTarget, height: spacing.lg, borderRadius: radii.highlight },
 });

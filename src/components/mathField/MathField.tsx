@@ -30,6 +30,7 @@ interface MathFieldProps {
   error?: string | null;
   placeholder?: string;
   autoFocus?: boolean;
+  onFocus?: () => void;
 }
 
 /** A labelled field that holds a typeset formula. It must be inside a `MathForm`. */
@@ -58,6 +59,7 @@ export function MathField(props: MathFieldProps): ReactElement {
 
   function startTyping(): void {
     activateField({ id, run: createFieldRun(value, fieldContext), value, onChange });
+    props.onFocus?.();
   }
 
   const restartIfReplaced = useEffectEvent(() => {

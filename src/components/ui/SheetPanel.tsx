@@ -6,6 +6,7 @@ import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { spacing } from './tokens';
 import { useIsPhoneLandscape } from './useIsPhoneLandscape';
+import { useRevealedRange, type ContentRange } from './useRevealedRange';
 import { useSheetLayout } from './useSheetLayout';
 
 export interface SheetPanelProps
@@ -19,6 +20,10 @@ export interface SheetPanelProps
   action?: Pick<ButtonProps, 'label' | 'icon' | 'disabled' | 'onPress'>;
   /** The progress or failure of `action`, shown next to it. */
   status?: ReactNode;
+  /** True while a keypad is docked under the sheet, which also moves `action` to the header. */
+  isAboveKeypad?: boolean;
+  /** The part of the content that is kept in view. */
+  revealedRange?: ContentRange;
 }
 
 /** One page of a sheet. Render several in turn inside one `Overlay` for a sheet with pages. */
@@ -28,14 +33,18 @@ export function SheetPanel({
   isScrollable = true,
   action,
   status,
+  isAboveKeypad = false,
+  revealedRange,
   children,
   ...headerProps
 }: SheetPanelProps): ReactElement {
   const { onClose, onBack } = headerProps;
   useImperativeHandle(use(PageBackContext), () => onBack);
-  const isActionInHeader = useIsPhoneLandscape();
+  const isActionInHeader = useIsPhoneLandscape() || isAboveKeypad;
+  const revealProps = useRevealedRange(revealedRange);
   const hasFooter = action !== undefined && !isActionInHeader;
-  const bottomPadding = { paddingBottom: useSheetLayout().bottomInset + spacing.lg };
+  const { bottomInset } = useSheetLayout();
+  const bottomPadding = { paddingBottom: (isAboveKeypad ? 0 : bottomInset) + spacing.lg };
 
   return (
     <SheetFrame
@@ -51,6 +60,7 @@ export function SheetPanel({
       {isActionInHeader && status ? <View style={styles.headerStatus}>{status}</View> : null}
       {isScrollable ? (
         <ScrollView
+          {...revealProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.body, !hasFooter && bottomPadding]}
         >
