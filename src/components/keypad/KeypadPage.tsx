@@ -17,11 +17,12 @@ interface KeypadPageProps {
 }
 
 export function KeypadPage({ tab, doneKey, onPress }: KeypadPageProps): ReactElement {
-  const { isWide, rowCount } = useKeypadMetrics();
+  const { isWide, rowCount, pageWidth } = useKeypadMetrics();
 
   function renderGrid(definitions: readonly KeyDefinition[]): ReactElement {
+    const keyWidth = pageWidth / Math.ceil((definitions.length + 1) / rowCount);
     const keys = definitions.map((definition) => (
-      <MathKey key={definition.label} definition={definition} onPress={onPress} />
+      <MathKey key={definition.label} definition={definition} width={keyWidth} onPress={onPress} />
     ));
     return <KeyGrid keys={[...keys, doneKey]} rowCount={rowCount} />;
   }

@@ -7,23 +7,30 @@ import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
 import { KeyButton } from './KeyButton';
 import type { KeyDefinition, KeyFace } from './keyDefinition';
-import { useKeypadMetrics } from './keypadMetrics';
+import { KEY_GAP, useKeypadMetrics } from './keypadMetrics';
 import { isNumeralKey } from './mathKeys';
 
 const FACE_FONT_SIZE = 20;
 const WORD_FONT_SIZE = 15;
 /** A wider typeset face is set at the size of a word. */
 const MAX_SYMBOL_WIDTH_EM = 1.4;
+/** The width of the longest word, cos⁻¹. */
+const MAX_WORD_WIDTH_EM = 2.5;
 
 interface MathKeyProps {
   definition: KeyDefinition;
+  /** The key's width, if its face may have to shrink to fit it. */
+  width?: number;
   onPress: (definition: KeyDefinition) => void;
 }
 
-function Face({ face }: { face: KeyFace }): ReactElement {
+function Face({ face, maxWidth }: { face: KeyFace; maxWidth: number }): ReactElement {
   const { rowHeight } = useKeypadMetrics();
   if ('text' in face) {
-    const fontSize = face.text.length > 1 ? WORD_FONT_SIZE : FACE_FONT_SIZE;
+    const fontSize =
+      face.text.length > 1
+        ? Math.min(WORD_FONT_SIZE, maxWidth / MAX_WORD_WIDTH_EM)
+        : FACE_FONT_SIZE;
     return (
       <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, { fontSize }]}>
         {face.text}
@@ -32,18 +39,22 @@ function Face({ face }: { face: KeyFace }): ReactElement {
   }
   const layout = typesetExpression(parseSource(face.source));
   const maxFontSize = layout.width > MAX_SYMBOL_WIDTH_EM ? WORD_FONT_SIZE : FACE_FONT_SIZE;
-  const fontSize = Math.min(maxFontSize, (rowHeight - spacing.sm) / layout.height);
+  const fontSize = Math.min(
+    maxFontSize,
+    (rowHeight - spacing.sm) / layout.height,
+    maxWidth / layout.width,
+  );
   return <FormulaSvg layout={layout} fontSize={fontSize} />;
 }
 
-export function MathKey({ definition, onPress }: MathKeyProps): ReactElement {
+export function MathKey({ definition, width = Infinity, onPress }: MathKeyProps): ReactElement {
   return (
     <KeyButton
       label={definition.label}
       tone={isNumeralKey(definition) ? 'bright' : 'plain'}
       onPress={() => onPress(definition)}
     >
-      <Face face={definition.face} />
+      <Face face={definition.face} maxWidth={width - 2 * KEY_GAP} />
     </KeyButton>
   );
 }

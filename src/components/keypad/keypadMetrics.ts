@@ -4,6 +4,7 @@ import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
 
 const SHORT_ROW_MAX_HEIGHT = 700;
 const ROW_HEIGHT = 52;
+const PAGE_WIDTH_RATIO = 6 / 7;
 
 export const KEY_GAP = spacing.xs;
 export const MAX_KEYPAD_WIDTH = 560;
@@ -14,11 +15,14 @@ interface KeypadMetrics {
   /** The height of a key's touch target, which includes the gap around the key. */
   readonly rowHeight: number;
   readonly rowCount: number;
+  /** The width of a page of keys, without the control keys beside it. */
+  readonly pageWidth: number;
 }
 
 export function useKeypadMetrics(): KeypadMetrics {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isWide = useIsPhoneLandscape();
   const rowHeight = height < SHORT_ROW_MAX_HEIGHT ? sizes.touchTarget : ROW_HEIGHT;
-  return { isWide, rowHeight, rowCount: isWide ? 2 : 4 };
+  const pageWidth = (isWide ? width : Math.min(width, MAX_KEYPAD_WIDTH)) * PAGE_WIDTH_RATIO;
+  return { isWide, rowHeight, rowCount: isWide ? 2 : 4, pageWidth };
 }

@@ -19,6 +19,8 @@ export interface TypingPreview {
   readonly expression: Expression;
   readonly selection: Selection | null;
   readonly cursor: FormulaCursor | null;
+  /** True if `expression` draws the keys one by one, and so has no canonical source. */
+  readonly isAsTyped?: boolean;
   /** The part that stops the typed text from being a formula. */
   readonly fault?: Selection;
 }

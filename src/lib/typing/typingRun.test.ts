@@ -203,16 +203,22 @@ describe('keys in an existing formula', () => {
   it.each([
     ['x + y', createSelectionTarget('1'), 'z', 'Replace y with z'],
     ['x + □', createSelectionTarget('1'), '2', 'Fill in 2'],
-    ['a + b', setCaret(1), '− 3', 'Insert − 3'],
+    ['a + b', setCaret(1), '− 3', 'Insert −3'],
     ['x + y', createSelectionTarget('0'), '→ → → ⌫ z', 'Replace y with z'],
     ['x + y', WHOLE_FORMULA, 'a', 'New formula'],
-    ['x + y', WHOLE_FORMULA, '→ + 1', 'Edit formula'],
+    ['x + y', WHOLE_FORMULA, '→ + 1', 'Insert 1'],
+    ['x + y', WHOLE_FORMULA, '→ = 1', 'Edit formula'],
   ])('labels %s at %j after %s "%s"', (source, target, keys, expectedLabel) => {
     expect(readAccepted(pressKeys(keys, source, target)).draft.label).toBe(expectedLabel);
   });
 });
 
 describe('the preview', () => {
+  it('shows terms that are typed at a caret in their sum, with the cursor', () => {
+    const { expression, cursor } = readAccepted(pressKeys('− 3', 'a + b', setCaret(1))).preview;
+    expect([printSource(expression), cursor]).toEqual(['a - 3 + b', { path: '1', side: 'after' }]);
+  });
+
   it('shows a cursor and no selection after typing over a part', () => {
     expect(readAccepted(pressKeys('z', 'x + y', createSelectionTarget('1'))).preview).toMatchObject(
       {

@@ -4,7 +4,7 @@ import { getSelectedExpression, type Selection } from '../edits/selection';
 import { isNumericFunction } from '../expression/arity';
 import { areExpressionsEqual } from '../expression/equality';
 import type { Expression } from '../expression/expression';
-import { getNode, listNodes } from '../expression/path';
+import { listNodes } from '../expression/path';
 import { getBoundNamesAt, listDependentVariables, listSymbolNames } from '../expression/symbols';
 import type { AngleUnit, ReadingHint } from '../input/parseInput';
 import { applyKeyCommand, type KeyCommand } from './keyCommand';
@@ -182,7 +182,11 @@ export function previewKeys(run: TypingRun, faultRange?: TextRange): TypingPrevi
     selection: null,
     cursor: null,
   };
-  return { ...preview, fault: faultRange && locateFault(root, typed.spans, faultRange) };
+  return {
+    ...preview,
+    isAsTyped: true,
+    fault: faultRange && locateFault(root, typed.spans, faultRange),
+  };
 }
 
 /** `range` locates the cause in the run's buffer. */
@@ -263,17 +267,11 @@ function widenRun(run: TypingRun, edge: 'start' | 'end'): TypingRun | null {
 }
 
 /** Whether `command` continues the operand left of the run's caret, which is not in the buffer. */
-function continuesOperandAtCaret(
-  { base, target, buffer }: TypingRun,
-  command: KeyCommand,
-): boolean {
+function continuesOperandAtCaret({ target, buffer }: TypingRun, command: KeyCommand): boolean {
   if (target.kind !== 'caret' || target.caret.index === 0 || buffer.text !== '') return false;
-  if (command.kind !== 'text' && command.kind !== 'operator') {
-    return ['power', 'postfix', 'fraction', 'closeBracket'].includes(command.kind);
-  }
-  // Between the terms of a sum, a sign starts a new term.
-  const isInSum = getNode(base, target.caret.path).kind === 'sum';
-  return /^[-+±]/.test(command.text) ? !isInSum : /^ ?[*/^=<>!°%',)]/.test(command.text);
+  return command.kind === 'text'
+    ? /^[-+±*/^=<>!°%',)]/.test(command.text)
+    : ['operator', 'power', 'postfix', 'fraction', 'closeBracket'].includes(command.kind);
 }
 
 /** The edge of the typed part that an arrow has brought the cursor to, if any. */

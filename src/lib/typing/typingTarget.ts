@@ -1,6 +1,7 @@
 import { insertAtCaret, prefixCaretInput, type Caret } from '../edits/caret';
 import { createEditResult, refuseEdit, type EditResult } from '../edits/editResult';
 import { formatLabelText } from '../edits/labelText';
+import { createSumOfTerms, getSignedTerms } from '../edits/operands';
 import { getSelectedExpression, replaceSelection, type Selection } from '../edits/selection';
 import { PLACEHOLDER } from '../expression/builders';
 import { areExpressionsEqual } from '../expression/equality';
@@ -57,12 +58,28 @@ function describeReplacement(previous: Expression, next: Expression): string {
   return `Replace ${formatLabelText(previous)} with ${formatLabelText(next)}`;
 }
 
+/** The terms that `next` has beyond all of those of `previous`, if they are adjacent. */
+function findInsertedTerms(previous: Expression, next: Expression): Expression | null {
+  const [oldTerms, newTerms] = [getSignedTerms(previous), getSignedTerms(next)];
+  const insertedCount = newTerms.length - oldTerms.length;
+  if (insertedCount <= 0) return null;
+  const index = newTerms.findIndex(({ sign, term }, termIndex) => {
+    const oldTerm = oldTerms[termIndex];
+    return oldTerm?.sign !== sign || !areExpressionsEqual(oldTerm.term, term);
+  });
+  const insertedTerms = newTerms.splice(index, insertedCount);
+  const isRestUnchanged = areExpressionsEqual(createSumOfTerms(newTerms), previous);
+  return isRestUnchanged ? createSumOfTerms(insertedTerms) : null;
+}
+
 function describeInput(root: Expression, target: TypingTarget, input: Expression): string {
   if (target.kind === 'caret') return `Insert ${formatLabelText(input).replace(/^□ ?| ?□$/g, '')}`;
   if (!isWholeFormula(target)) {
     return describeReplacement(getSelectedExpression(root, target.selection), input);
   }
   const [previous, next] = findChangedPair(root, input);
+  const insertedTerms = findInsertedTerms(previous, next);
+  if (insertedTerms) return `Insert ${formatLabelText(insertedTerms)}`;
   if (previous !== root) return describeReplacement(previous, next);
   return isUnrelated(root, input) ? 'New formula' : 'Edit formula';
 }

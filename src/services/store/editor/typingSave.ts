@@ -30,7 +30,7 @@ export function readTyping(run: TypingRun): Reading {
 
 /** Whether the source field shows the typed text, because it is typed there or is no formula. */
 export function isShownAsText({ run, preview, error }: Typing): boolean {
-  return run.display === 'text' || error !== null || preview?.fault !== undefined;
+  return run.display === 'text' || error !== null || preview?.isAsTyped === true;
 }
 
 function describeTypedStep({ base, placement, isPartial }: Typing): Partial<StepDraft> {
