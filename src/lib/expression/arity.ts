@@ -6,10 +6,6 @@ export function isNumericFunction(name: string): boolean {
   return getFunctionDefinition(name).isNumeric === true;
 }
 
-export function hasKnownArity(name: string): boolean {
-  return getFunctionDefinition(name).arity !== undefined;
-}
-
 function getArity(name: string): Arity {
   return getFunctionDefinition(name).arity ?? [0, Infinity];
 }
