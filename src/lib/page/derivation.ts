@@ -27,7 +27,7 @@ export interface Derivation {
 }
 
 /** "Problem 2", "2. Solve for x" or "Definitions". It may hold `$…$`. */
-export function formatHeading({ kind, number, title }: Problem): string {
+function formatHeading({ kind, number, title }: Problem): string {
   if (kind === 'definitions') return title ?? 'Definitions';
   return title === null ? `Problem ${number}` : `${number}. ${title}`;
 }

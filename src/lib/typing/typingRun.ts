@@ -29,7 +29,6 @@ import {
   getTargetPath,
   insertInput,
   insertTypedFormula,
-  isUnrelated,
   isWholeFormula,
   WHOLE_FORMULA,
   type TypingTarget,
@@ -121,13 +120,12 @@ export function createRun(
 }
 
 function createTypedDraft(
-  { base, addedSymbols }: TypingRun,
+  { addedSymbols }: TypingRun,
   expression: Expression,
   label: string,
 ): StepDraft {
   const operation = { name: 'type', claimsEquivalence: true };
-  const resetsConditions = isUnrelated(base, expression);
-  return { expression, label, operation, resetsConditions, addedSymbols };
+  return { expression, label, operation, addedSymbols };
 }
 
 /** The reading of a run that changes nothing. Its draft takes back the step that the run saved. */

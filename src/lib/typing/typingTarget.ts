@@ -31,7 +31,7 @@ export function completeInput(target: TypingTarget, text: string): string {
 }
 
 /** Whether `next` is a new problem rather than a new form of `previous`. */
-export function isUnrelated(previous: Expression, next: Expression): boolean {
+function isUnrelated(previous: Expression, next: Expression): boolean {
   const previousNames = new Set(listSymbolNames(previous));
   return !listSymbolNames(next).some((name) => previousNames.has(name));
 }

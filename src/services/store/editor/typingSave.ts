@@ -48,8 +48,7 @@ function describeTypedStep({ base, placement, isPartial }: Typing): Partial<Step
 function createTypedStep(typing: Typing, draft: StepDraft, context: EditorContext): Step | null {
   if (printSource(draft.expression) === getCurrentStep(typing.base).source) return null;
   if (draft.expression === typing.run.base) return null;
-  // Whether a typed line keeps the conditions is for its verdict to say.
-  const typedDraft = { ...draft, ...describeTypedStep(typing), resetsConditions: false };
+  const typedDraft = { ...draft, ...describeTypedStep(typing) };
   return createStep(typedDraft, { ...context, createId: () => typing.stepId });
 }
 
