@@ -38,6 +38,13 @@ export interface Difference {
   readonly wrongPart: { readonly path: Path; readonly correction: string } | null;
 }
 
+/** A known faulty rule that gives the next line. Both texts are for users, and may hold `$…$`. */
+export interface Mistake {
+  readonly id: string;
+  readonly title: string;
+  readonly sentence: string;
+}
+
 /** The result of comparing a line with an earlier one. */
 export type LineComparison =
   | {
@@ -52,7 +59,7 @@ export type LineComparison =
       /** If the line is an answer, a value in it that does not solve the earlier line. */
       readonly falseRoot: string | null;
     }
-  | { readonly status: 'differs'; readonly evidence: Difference }
+  | { readonly status: 'differs'; readonly evidence: Difference; readonly mistake?: Mistake }
   | { readonly status: 'undecided' }
   | { readonly status: 'none' };
 

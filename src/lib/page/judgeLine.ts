@@ -51,7 +51,7 @@ function judgeFollower(
 
 /** Outside Practice, changing one part is how a formula is reworked, unless it is a known mistake. */
 function isQuietChange(step: Step, result: LineComparison, isPractice: boolean): boolean {
-  const isNamedMistake = 'mistake' in result && Boolean(result.mistake);
+  const isNamedMistake = result.status === 'differs' && result.mistake !== undefined;
   return step.operation.name === PARTIAL_EDIT.name && !isPractice && !isNamedMistake;
 }
 
