@@ -2,6 +2,7 @@
 import { createCall, createConstant, createSymbol, createTuple } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { hasNode, mapChildren } from '../expression/path';
+import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
 import { isCallOf } from '../operations/nodes';
@@ -11,8 +12,8 @@ import { describeMembership, expandSetNotation, isSet } from './setNotation';
 
 /** The customary names of the integer in a periodic family of solutions. */
 export const PARAMETER_NAMES = ['n', 'k', 'm'];
-/** `x_1`, or `x_1_2` before a ±. */
-const NUMBERED_NAME_PATTERN = /^([A-Za-z]+)_(\d(?:_?\d)?)$/;
+/** `x_1`, or else `x_12` or `x[1, 2]` before a ±. */
+const NUMBERED_NAME_PATTERN = /^([A-Za-z]+)(_\d(?:_?\d)?|\[1, 2\])$/;
 
 function isEquation(node: Expression): boolean {
   return node.kind === 'relation' && node.operators.every((operator) => operator === '=');
@@ -51,9 +52,10 @@ function readNumberedSolutions(node: Expression, unknowns: readonly string[]): E
   const groups = new Map<string, Expression[]>();
   for (const relation of listAlternatives(node).flat()) {
     const subject = relation.kind === 'relation' ? relation.children[0] : undefined;
-    const name = subject?.kind === 'symbol' && !unknowns.includes(subject.name) ? subject.name : '';
-    const [, stem = '', number = ''] = NUMBERED_NAME_PATTERN.exec(name) ?? [];
-    if (!subject || !unknowns.includes(stem)) return node;
+    const [, stem = '', number = ''] =
+      NUMBERED_NAME_PATTERN.exec(subject ? printSource(subject) : '') ?? [];
+    if (!subject || !unknowns.includes(stem) || unknowns.includes(printSource(subject)))
+      return node;
     const renamed = substituteExpression(relation, subject, createSymbol(stem));
     groups.set(number, [...(groups.get(number) ?? []), renamed]);
   }

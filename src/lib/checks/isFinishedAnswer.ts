@@ -11,7 +11,7 @@ import {
 import { hasPendingCall, isPartlyExpanded, isSimplified } from './isSimplified';
 import { expandSetNotation, isSet } from './setNotation';
 
-const SUBJECT_KINDS = ['symbol', 'dependentVariable', 'primedCall'];
+const SUBJECT_KINDS = ['symbol', 'index', 'dependentVariable', 'primedCall'];
 
 /** The side of `relation` that is a lone variable: the middle of `1 < x < 2`, or else the first. */
 function findSubject(relation: Expression): Expression | undefined {

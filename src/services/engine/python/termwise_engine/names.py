@@ -95,7 +95,7 @@ MATRIX_CONSTRUCTORS: dict[str, Callable[..., Any]] = {
     for name in ["companion", "hstack", "jordan_block", "orthogonalize", "vstack", "wilkinson"]
 }
 
-CONSTANTS: dict[str, Any] = {
+CONSTANTS: dict[str, Basic] = {
     name: getattr(sympy, name)
     for name in [
         "E",

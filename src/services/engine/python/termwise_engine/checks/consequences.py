@@ -1,6 +1,7 @@
 """Recognizes the operations that keep every solution of a statement but can add others."""
 
 from collections.abc import Iterator, Sequence
+from math import prod
 
 import sympy
 from sympy import Abs, Add, Expr, Mul, Pow, log
@@ -44,9 +45,14 @@ def _recognize_operation(
     previous: Statement, following: Statement, conditions: Sequence[Statement]
 ) -> Reminder | None:
     if 0 < count_equations(following) < count_equations(previous):
-        is_combination = prove_implication(
-            [previous, *conditions], following, refute_by_algebra
-        ) and not prove_equivalence(previous, (), conditions, refute_by_algebra)
+        is_rational = all(
+            item.is_rational_function() for item in list_expressions([previous, following])
+        )
+        is_combination = (
+            (not is_rational or _get_degree(following) <= _get_degree(previous))
+            and prove_implication([previous, *conditions], following, refute_by_algebra)
+            and not prove_equivalence(previous, (), conditions, refute_by_algebra)
+        )
         return "keepEquations" if is_combination else None
     if count_equations(previous) != 1 or len(previous) != 1:
         return None
@@ -67,6 +73,18 @@ def _recognize_operation(
         compare_solution_sets((*previous, *following), following, conditions).is_right
     )
     return "checkSolutions" if keeps_solutions else None
+
+
+def _get_degree(statement: Statement) -> int:
+    """Bézout's bound on the number of solutions, which combining equations does not raise."""
+    return sum(
+        prod(
+            sympy.total_degree(expand_numerator(item.expression)) or 1
+            for item in alternative.comparisons
+            if item.signs == ZERO
+        )
+        for alternative in statement
+    )
 
 
 def _is_answer(statement: Statement) -> bool:

@@ -10,10 +10,12 @@ from sympy import (
     MatrixExpr,
     MatrixSymbol,
     NDimArray,
+    cacheit,
     flatten,
 )
 
 from ..calculus.evaluation import evaluate_calculus
+from ..values import Formula
 from .variables import expand_matrix_symbols
 
 
@@ -24,7 +26,8 @@ class Entries:
     values: list[Expr]
 
 
-def list_entries(formula: Expr) -> Entries | None:
+@cacheit
+def list_entries(formula: Formula) -> Entries | None:
     """Returns None if `formula` has no scalar entries: a set, or a large matrix symbol."""
     if not isinstance(formula, Basic | MatrixBase | NDimArray):
         return None

@@ -1,25 +1,32 @@
-"""The `checkStep` operation. Its arguments are `CheckArguments` in TypeScript."""
+"""The `checkStep` operation."""
 
 from collections.abc import Mapping
 from dataclasses import replace
-from typing import Any
 
 from sympy import Dummy, Expr, Rational
+from sympy.core.function import AppliedUndef
 
 from ..context import RequestContext
 from ..errors import RefusalError
 from ..real_analysis.zeros.scan import locate_zeros
 from .lines import LinePair, StatementPair, compare_lines
 from .points import list_chart_values
-from .requests import PairJson, build_pair, build_part, build_statement, has_complex_solutions
-from .rounding import DecimalJson, list_exact_values, list_numbers, rounds_to
+from .requests import (
+    CheckArguments,
+    PairJson,
+    build_pair,
+    build_part,
+    build_statement,
+    has_complex_solutions,
+)
+from .rounding import list_exact_values, list_numbers, rounds_to
 from .statements import collect_variables, get_only_equation
 from .variables import CheckContext
 from .verdicts import UNDECIDED, Evidence, Json, Verdict, serialize_verdict
 from .wrong_part import Part, find_wrong_part
 
 
-def check_step(args: dict[str, Any], context: RequestContext) -> Json:
+def check_step(args: CheckArguments, context: RequestContext) -> Json:
     """The line is right if any reading is. Otherwise the first reading gives the verdict."""
     verdicts: list[Verdict] = []
     for reading in args["readings"]:
@@ -32,11 +39,11 @@ def check_step(args: dict[str, Any], context: RequestContext) -> Json:
 
 
 class _Check:
-    def __init__(self, args: dict[str, Any], reading: PairJson, context: RequestContext) -> None:
+    def __init__(self, args: CheckArguments, reading: PairJson, context: RequestContext) -> None:
         self._reading = reading
         self._parts = args["parts"]
-        self._hole_name: str = args["holeName"]
-        self._decimals: list[DecimalJson] = args["decimals"]
+        self._hole_name = args["holeName"]
+        self._decimals = args["decimals"]
         written = {item["name"]: Rational(item["text"]) for item in self._decimals}
         self._has_complex_solutions = has_complex_solutions(reading, context)
         is_real = not (self._has_complex_solutions or args["hasComplexVariables"])
@@ -85,7 +92,10 @@ class _Check:
         return all(any(rounds_to(zero, item) for zero in zeros) for item in self._decimals)
 
     def _find_wrong_part(self, pair: LinePair, evidence: Evidence) -> tuple[str, Expr] | None:
-        if evidence.change == "noValue" or not self._parts:
+        has_unknown_function = any(
+            item.has(AppliedUndef) for line in pair.list_scalars() for item in line
+        )
+        if evidence.change == "noValue" or has_unknown_function or not self._parts:
             return None
         hole = Dummy(real=True)
         context = replace(self._context, values={**self._context.values, self._hole_name: hole})

@@ -14,6 +14,7 @@ from ..real_analysis.signs import NONZERO
 from ..values import Formula
 from .entries import list_entries
 from .lines import LinePair, StatementPair, ValuePair
+from .rounding import DecimalJson
 from .statements import Alternative, Constraint, Statement, create_constraint, list_expressions
 from .values import Value
 from .variables import expand_matrix_symbols
@@ -41,6 +42,7 @@ class PairJson(TypedDict):
     # Alternatives if `kind` is "statements", and values otherwise.
     previous: list[Any]
     next: list[Any]
+    proviso: dict[str, object] | None
 
 
 class PartJson(TypedDict):
@@ -49,6 +51,17 @@ class PartJson(TypedDict):
     isCopied: bool
     original: str
     template: str
+    next: list[Any]
+
+
+class CheckArguments(TypedDict):
+    readings: list[PairJson]
+    decimals: list[DecimalJson]
+    parts: list[PartJson]
+    holeName: str
+    conditions: list[list[AlternativeJson]]
+    hasComplexVariables: bool
+    usesDegrees: bool
 
 
 def has_complex_solutions(pair: PairJson, context: RequestContext) -> bool:

@@ -1,6 +1,6 @@
 """The `findConditions` and `findSigns` requests."""
 
-from typing import Any
+from typing import TypedDict
 
 from sympy import Rel
 
@@ -20,7 +20,17 @@ _SIGN_NAMES: dict[frozenset[int], str] = {
 }
 
 
-def find_conditions(args: dict[str, Any], context: RequestContext) -> dict[str, Any]:
+class ConditionArguments(TypedDict):
+    required: list[str]
+    known: list[str]
+
+
+class SignArguments(TypedDict):
+    operands: list[str]
+    known: list[str]
+
+
+def find_conditions(args: ConditionArguments, context: RequestContext) -> dict[str, object]:
     conditions = reduce_conditions(
         _build_relations(args["required"], context), _build_relations(args["known"], context)
     )
@@ -28,7 +38,7 @@ def find_conditions(args: dict[str, Any], context: RequestContext) -> dict[str, 
     return {"conditions": sources, "isSatisfiable": conditions is not None}
 
 
-def find_signs(args: dict[str, Any], context: RequestContext) -> dict[str, Any]:
+def find_signs(args: SignArguments, context: RequestContext) -> dict[str, list[str]]:
     facts = list_facts(_build_relations(args["known"], context))
     operands = [build_object(text, context) for text in args["operands"]]
     signs = [find_possible_signs(operand, facts) for operand in operands]
