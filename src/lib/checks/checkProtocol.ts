@@ -49,6 +49,8 @@ export interface Part {
   readonly size: number;
   /** Whether the previous line has the same part. */
   readonly isCopied: boolean;
+  /** Whether the previous line has the whole side of the relation that the part is in. */
+  readonly isSideCopied: boolean;
   readonly original: string;
   /** The value, or the difference of the relation's sides, with the hole in place of the part. */
   readonly template: string;

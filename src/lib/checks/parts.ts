@@ -12,6 +12,7 @@ import {
 import { getPlusMinusBranches } from '../expression/plusMinus';
 import { printPython } from '../expression/printPython';
 import { isArithmetic, isRelational } from '../expression/validation';
+import { listRelations } from '../operations/statements';
 import { readCommasAsOr } from './answerNotation';
 import { isSame } from './claims';
 import type { Part, StepPair } from './checkProtocol';
@@ -30,6 +31,10 @@ function listScalarPaths(node: Expression, path: Path): Path[] {
     listScalarPaths(child, getChildPath(path, index)),
   );
   return isRelational(node) ? inner : [path, ...inner];
+}
+
+function listSides(line: Expression): Expression[] {
+  return listRelations(line).flatMap(getChildren);
 }
 
 function printUpperBranch(node: Expression): string {
@@ -51,6 +56,9 @@ export function listParts(previous: Expression, next: Expression, kind: StepPair
   if (listNodes(next).length > MAX_NODE_COUNT || hasPendingCall(next)) return [];
   if (kind === 'statements' && !isRelational(next)) return [];
   const previousNodes = listNodes(previous);
+  const copiedSides = listSides(next).filter((side) =>
+    listSides(previous).some((other) => isSame(side, other)),
+  );
   // The value of `y = f` is its last side.
   const isFormula = kind === 'values' && next.kind === 'relation';
   const rootPath = isFormula ? getChildPath('', next.children.length - 1) : '';
@@ -71,6 +79,7 @@ export function listParts(previous: Expression, next: Expression, kind: StepPair
       {
         path,
         size,
+        isSideCopied: copiedSides.some((side) => listNodes(side).includes(original)),
         isCopied: previousNodes.some((node) => isSame(node, original)),
         original: printUpperBranch(original),
         template: printUpperBranch(template),

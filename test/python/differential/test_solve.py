@@ -6,6 +6,7 @@ from itertools import pairwise, product
 import mpmath
 
 from differential.harness import (
+    compile_source,
     evaluate_real,
     parametrize_cases,
     skip_if_refused,
@@ -84,9 +85,14 @@ def compare_sides(left, operator, right, **values):
 def evaluate_side(source, values):
     if source.lstrip("-") == "oo":
         return mpmath.mpf(source.replace("oo", "inf"))
-    value = evaluate_real(source, **values)
-    # At a pole that is not a rational number, rounding leaves a large finite value.
-    return None if value is None or (abs(value) > 1e20 and "**(" not in source) else value
+    try:
+        value = compile_source(source)(**values)
+    except ZeroDivisionError:
+        return None
+    # At an irrational pole or end of the domain, rounding leaves a large or an imaginary part.
+    is_pole = abs(value) > 1 / TOLERANCE and "**(" not in source
+    is_real = mpmath.isfinite(value) and abs(mpmath.im(value)) < TOLERANCE
+    return mpmath.re(value) if is_real and not is_pole else None
 
 
 def split_answer(answer):
@@ -132,14 +138,15 @@ def list_crossings(left, right):
 
 
 def replace_polynomial_roots(answer):
-    """Write each `CRootOf`, whose index counts the real roots from the left, as a decimal."""
+    """Write each `CRootOf`, whose index counts the real roots from the left, as a fraction."""
 
     def find_root(match):
         degree = max(map(int, re.findall(r"\*\*(\d+)", match[1])))
         with mpmath.workdps(2 * WORKING_DIGIT_COUNT):
             coefficients = mpmath.taylor(lambda x: evaluate_real(match[1], x=x), 0, degree)
             roots = mpmath.polyroots(coefficients[::-1], maxsteps=500, extraprec=200)
-        return f"({sorted(root for root in roots if root.imag == 0)[int(match[2])]})"
+        root = sorted(root for root in roots if root.imag == 0)[int(match[2])]
+        return f"({int(root * 10**WORKING_DIGIT_COUNT)}/10**{WORKING_DIGIT_COUNT})"
 
     return re.sub(r"CRootOf\(([^,]*), (\d+)\)", find_root, answer)
 

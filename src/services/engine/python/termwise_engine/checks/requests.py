@@ -49,6 +49,7 @@ class PartJson(TypedDict):
     path: str
     size: int
     isCopied: bool
+    isSideCopied: bool
     original: str
     template: str
     next: list[Any]
@@ -88,7 +89,9 @@ def build_part(part: PartJson, context: RequestContext, hole: Symbol) -> Part:
     original, template = (_build_exactly(part[key], context) for key in ("original", "template"))
     if not all(isinstance(item, Expr) and not is_matrix(item) for item in (original, template)):
         raise RefusalError("Only a number or a scalar formula can be corrected")
-    return Part(part["path"], part["size"], part["isCopied"], original, template, hole)
+    return Part(
+        part["path"], part["size"], part["isCopied"], part["isSideCopied"], original, template, hole
+    )
 
 
 def _drop_real_restrictions(statement: Statement) -> Statement:

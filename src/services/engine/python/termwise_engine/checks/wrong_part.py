@@ -30,6 +30,8 @@ class Part:
     size: int
     # Whether the previous line has the same part.
     is_copied: bool
+    # Whether the previous line has the whole side that the part is in.
+    is_side_copied: bool
     original: Expr
     # The value, or the difference of the sides of a relation, with `hole` in place of the part.
     template: Expr
@@ -94,9 +96,9 @@ def find_wrong_part(
     return None
 
 
-def _get_rank(part: Part) -> tuple[int, bool, bool]:
-    """A number is likelier to be wrong than a variable, and a new part than a copied one."""
-    return part.size, not part.original.is_number, part.is_copied
+def _get_rank(part: Part) -> tuple[bool, int, bool, bool]:
+    """A new side or part is likelier to be wrong than a copied one, and a number than a name."""
+    return part.is_side_copied, part.size, not part.original.is_number, part.is_copied
 
 
 def _list_nearby_points(variables: Sequence[Symbol], origin: Point) -> list[Point]:
