@@ -155,7 +155,7 @@ def assert_same_solutions(case):
     left, operator, right, restrictions = case
     with skip_on_timeout():
         result = skip_if_refused(
-            run_solve(f"{CALL_NAMES[operator]}({left}, {right})", restrictions)
+            run_solve(f"{CALL_NAMES[operator]}({left}, {right}, evaluate=False)", restrictions)
         )
     with mpmath.workdps(WORKING_DIGIT_COUNT):
         answer = replace_polynomial_roots(result["source"])
