@@ -15,6 +15,7 @@ from .methods import METHODS
 from .rules import Method, NoStepsError, Step
 from .strategy import derive
 from .topics.relations.systems import is_definition
+from .topics.relations.trigonometric import declare_integers
 from .verification import is_correct_solution
 
 
@@ -89,10 +90,14 @@ def list_worked_steps(args: StepsArguments, request: RequestContext) -> StepsRes
         args["angleUnit"] == "degrees" or any(part.kind == "degrees" for part in walk(problem)),
     )
     solutions = _list_solutions(problem, context)
+    labels = {method.id: method.label for method in solutions}
+    context = replace(context, conditions=(*conditions, *declare_integers(line, context)))
     for method in sorted(solutions, key=lambda method: method.id != method_id):
         steps = solutions[method] if line == problem else _try_method(method, line, context)
-        if steps is not None and _is_verified(line, steps, context):
-            labels = {item.id: item.label for item in solutions}
+        # A later line may have false roots that only the problem rules out.
+        if steps is not None and any(
+            _is_verified(item, steps, context) for item in dict.fromkeys((problem, line))
+        ):
             return {
                 "steps": list(map(_print_step, steps)),
                 "methods": [{"id": key, "label": label} for key, label in labels.items()],

@@ -5,7 +5,7 @@ from dataclasses import replace
 from sympy import Expr, Poly
 
 from ..context import Context
-from ..formula.shapes import has_brackets
+from ..formula.shapes import has_brackets, is_rational
 from ..formula.source import quote
 from ..formula.tree import (
     TWO,
@@ -76,6 +76,16 @@ def continue_division(node: Node, context: Context) -> Step | None:
     *earlier_terms, last_term = list_terms(node)
     step = divide_leading_terms(last_term, context)
     return step and replace(step, result=create_sum([*earlier_terms, step.result]))
+
+
+def combine_constants(line: Node, context: Context) -> Step | None:
+    """`(x + 3)**2 - 9 + 2` keeps its bracket."""
+    constants = [term for term in list_terms(line) if is_rational(term)]
+    if len(constants) < 2:
+        return None
+    others = [term for term in list_terms(line) if not is_rational(term)]
+    total = context.write(context.compute(create_sum(constants)))
+    return Step(create_sum([*others, total]), "Combine the numbers")
 
 
 def complete_square(line: Node, context: Context) -> list[Step] | None:

@@ -16,16 +16,36 @@ from ..formula.tree import Node, has_call, is_call, is_sum, split_quotient, spli
 from ..rules import Method, RootRule, Table
 from . import division, identities, logarithms, matrices, row_reduction
 from .factoring import FACTOR, is_reducible, take_out_bracket
+from .numbers import multiply_numbers
 from .partial_fractions import split_into_partial_fractions
+from .powers import evaluate_exponent
 from .relations.sides import is_solved
 from .relations.solving import SOLVE
 from .scientific_notation import compute_in_scientific_notation
 from .simplifying import EXPAND, SIMPLIFY
 
+_SCHOOL_FUNCTION_NAMES = (
+    *TRIGONOMETRIC_NAMES,
+    "asin",
+    "acos",
+    "atan",
+    "Abs",
+    "cbrt",
+    "factorial",
+    "log",
+    "root",
+    "sqrt",
+)
+
 
 def _is_scalar(problem: Node, _context: Context) -> bool:
     is_collection = any(part.kind in ("tuple", "list") for part in walk(problem))
     return not (is_statement(problem) or is_collection or has_call(problem, *CALCULUS_NAMES))
+
+
+def _has_only_school_functions(line: Node, _context: Context) -> bool:
+    """False while a call such as `gcd(12, 18)`, which no rule knows, has a value to compute."""
+    return all(part.text in _SCHOOL_FUNCTION_NAMES for part in walk(line) if part.kind == "call")
 
 
 def _is_algebraic(problem: Node, context: Context) -> bool:
@@ -40,6 +60,10 @@ def _has_variable_angle(problem: Node, context: Context) -> bool:
     return _is_trigonometric(problem, context) and not all(
         map(is_constant, identities.list_angles(problem))
     )
+
+
+def _is_in_scientific_notation(problem: Node, context: Context) -> bool:
+    return compute_in_scientific_notation(problem, context) is not None
 
 
 def _has_sum(problem: Node, context: Context) -> bool:
@@ -133,11 +157,14 @@ METHODS = (
         (*identities.EXACT_VALUE_RULES, *SIMPLIFY),
     ),
     Method(
-        "scientific", "Scientific notation", _is_scalar, (RootRule(compute_in_scientific_notation),)
+        "scientific",
+        "Scientific notation",
+        _is_in_scientific_notation,
+        (RootRule(compute_in_scientific_notation), evaluate_exponent, multiply_numbers),
     ),
     _DIVISION,
     Method("factor", "Factor", _has_common_bracket, FACTOR),
-    Method("simplify", "Simplify", _is_scalar, SIMPLIFY),
+    Method("simplify", "Simplify", _is_scalar, SIMPLIFY, _has_only_school_functions),
     Method(
         "partialFractions",
         "Partial fractions",
@@ -150,7 +177,7 @@ METHODS = (
         "completeSquare",
         "Complete the square",
         _is_algebraic,
-        (RootRule(division.complete_square),),
+        (RootRule(division.complete_square), RootRule(division.combine_constants)),
     ),
     Method(
         "expandLogarithms",

@@ -1,8 +1,9 @@
-"""Simplifying with trigonometric identities, and proving them."""
+"""Simplifying with trigonometric identities."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 from itertools import permutations, product
+
+from sympy import Rational
 
 from ..context import Context
 from ..formula.patterns import fill
@@ -22,7 +23,6 @@ from ..formula.tree import (
     is_sum,
     list_terms,
     replace_nodes,
-    split_quotient,
     substitute,
     walk,
 )
@@ -30,7 +30,7 @@ from ..rules import RootRule, Step, Table, rewrite
 from ..strategy import condense, derive, derive_result, find_next_steps
 from .expanding import multiply_conjugates
 from .factoring import FACTOR
-from .simplifying import ARITHMETIC, COLLECT, SIMPLIFY
+from .simplifying import ALGEBRA, ARITHMETIC, COLLECT
 
 # The first two add up to the third.
 _PYTHAGOREAN_SUMS = (
@@ -117,7 +117,7 @@ def expand_multiple_angle(line: Node, context: Context) -> Step | None:
         ]
         is_alone = len(multiples) == 1 and count in (2, 3)
         smallest = min(smaller, default=1 if is_alone else count)
-        ratio = count / smallest
+        ratio = Rational(count, smallest)
         if is_constant(angle) or not ratio.is_Integer or ratio == 1:
             continue
         if ratio % 2 == 0:
@@ -227,19 +227,22 @@ _FOLD_QUOTIENTS: Table = tuple(
     )
 )
 
-_UNFOLD: Table = (
+_TIDY = condense("Simplify", ARITHMETIC)
+_SIMPLIFY_ALGEBRA: Table = (_TIDY, *ALGEBRA)
+
+UNFOLD: Table = (
     *SYMMETRY_RULES,
     apply_pythagoras,
     *ADDITION_RULES,
-    condense("Simplify", ARITHMETIC),
+    _TIDY,
     RootRule(expand_multiple_angle),
-    *SIMPLIFY[len(ARITHMETIC) :],
+    *ALGEBRA,
     multiply_conjugates,
     factor_for_pythagoras,
     write_with_sine_and_cosine,
 )
 _FOLD: Table = (*_FOLD_ANGLES, *_FOLD_QUOTIENTS, condense("Simplify", COLLECT))
-_REDUCE_TO_SINE: Table = (*_UNFOLD[len(SYMMETRY_RULES) + 1 : -2], replace_squared_cosine)
+_REDUCE_TO_SINE: Table = (*_SIMPLIFY_ALGEBRA, replace_squared_cosine)
 
 
 def _fold_unknown_angles(line: Node, context: Context) -> list[Step] | None:
@@ -259,10 +262,11 @@ def _extend_path(line: Node, steps: list[Step], rules: Table, context: Context) 
     return steps + derive(steps[-1].result if steps else line, rules, context)
 
 
-def _list_paths(line: Node, context: Context) -> list[list[Step]]:
-    unfolded = derive(line, _UNFOLD, context)
+def list_paths(line: Node, context: Context) -> list[list[Step]]:
+    """Return three ways to rewrite `line`: by folding, after unfolding, and through sines alone."""
+    unfolded = derive(line, UNFOLD, context)
     reduced = _extend_path(
-        line, _extend_path(line, unfolded, _REDUCE_TO_SINE, context), _UNFOLD, context
+        line, _extend_path(line, unfolded, _REDUCE_TO_SINE, context), UNFOLD, context
     )
     return [_extend_path(line, steps, _FOLD, context) for steps in ([], unfolded, reduced)]
 
@@ -270,7 +274,7 @@ def _list_paths(line: Node, context: Context) -> list[list[Step]]:
 def simplify_with_identities(line: Node, context: Context) -> list[Step]:
     """Return the shortest way to the smallest form that unfolding and then folding passes."""
     prefixes = [
-        path[:length] for path in _list_paths(line, context) for length in range(len(path) + 1)
+        path[:length] for path in list_paths(line, context) for length in range(len(path) + 1)
     ]
     return min(
         prefixes, key=lambda steps: (_measure_size(steps[-1].result if steps else line), len(steps))
@@ -280,59 +284,3 @@ def simplify_with_identities(line: Node, context: Context) -> list[Step]:
 def _measure_size(node: Node) -> tuple[bool, int]:
     """One term counts as simpler than a sum."""
     return any(map(is_sum, walk(node))), count_nodes(node)
-
-
-def _sort_operands(node: Node) -> Node:
-    children = tuple(map(_sort_operands, node.children))
-    if node.kind == "product":
-        return node._replace(children=tuple(sorted(children)))
-    return (
-        create_sum(sorted(list_terms(node._replace(children=children))))
-        if is_sum(node)
-        else node._replace(children=children)
-    )
-
-
-def prove_identity(line: Node, context: Context) -> list[Step] | None:
-    """Transform the two sides until they are the same, with as few steps as possible."""
-    if line.kind != "relation" or len(set(map(_sort_operands, line.children))) == 1:
-        return None
-    left_forms, right_forms = (
-        {
-            _sort_operands(path[length - 1].result if length else side): path[:length]
-            for path in reversed(_list_paths(side, context))
-            for length in range(len(path), -1, -1)
-        }
-        for side in line.children
-    )
-    meetings = [
-        (steps, right_forms[form]) for form, steps in left_forms.items() if form in right_forms
-    ]
-    if not meetings:
-        return _cross_multiply(line, context)
-    left_steps, right_steps = min(meetings, key=lambda pair: len(pair[0]) + len(pair[1]))
-    left, right = line.children
-    steps = [replace(step, result=create_relation(step.result, "=", right)) for step in left_steps]
-    left = left_steps[-1].result if left_steps else left
-    return steps + [
-        replace(step, result=create_relation(left, "=", step.result)) for step in right_steps
-    ]
-
-
-def _cross_multiply(line: Node, context: Context) -> list[Step] | None:
-    steps: list[Step] = []
-    sides = list(line.children)
-    for index, side in enumerate(line.children):
-        for step in derive(side, _UNFOLD, context):
-            sides[index] = step.result
-            steps.append(replace(step, result=line._replace(children=tuple(sides))))
-    (a, b), (c, d) = map(split_quotient, sides)
-    if b == d == ONE:
-        return None
-    result = create_relation(create_product([a, d]), "=", create_product([c, b]))
-    conditions = context.require_nonzero(b, d)
-    return [*steps, Step(result, "Multiply both sides by the denominators", conditions=conditions)]
-
-
-def is_proved(line: Node, _context: Context) -> bool:
-    return line.kind == "relation" and len(set(map(_sort_operands, line.children))) == 1

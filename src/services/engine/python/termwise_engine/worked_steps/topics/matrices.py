@@ -213,7 +213,11 @@ def expand_determinant(node: Node, _context: Context) -> Step | None:
 
 def invert_matrix(node: Node, context: Context) -> list[Step] | None:
     is_power = node.kind == "power" and node.children[1] == create_integer(-1)
-    rows = read_square_rows(node.children[0]) if is_power else _read_operand(node, "inv", "Inverse")
+    rows = (
+        read_square_rows(node.children[0])
+        if is_power
+        else _read_operand(node, "inv", "inverse", "Inverse")
+    )
     if not rows or not 2 <= len(rows) <= _MAX_ADJUGATE_SIZE:
         return None
     determinant = create_call("det", node.children[0])

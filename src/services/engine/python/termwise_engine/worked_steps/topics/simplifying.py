@@ -69,8 +69,8 @@ COLLECT: Table = (*ARITHMETIC, expanding.collect_like_terms, fractions.cancel_nu
 
 EXPAND: Table = (*COLLECT, *expanding.EXPAND_BRACKETS)
 
-SIMPLIFY: Table = (
-    *ARITHMETIC,
+ALGEBRA: Table = (
+    restrict(expanding.multiply_conjugates, is_constant),
     fractions.cancel_equal_factors,
     powers.write_roots_as_powers,
     fractions.find_common_denominator,
@@ -81,6 +81,8 @@ SIMPLIFY: Table = (
     roots.rationalize_denominator,
     logarithms.combine_logarithms,
 )
+
+SIMPLIFY: Table = (*ARITHMETIC, *ALGEBRA)
 
 tidy_up = condense("Simplify", COLLECT)
 """For a longer solution, in which arithmetic and like terms are routine."""

@@ -143,7 +143,7 @@ def take_logarithm(node: Node, context: Context) -> Step | None:
 
 
 @on_equation
-def take_logarithms_of_products(left: Node, right: Node, context: Context) -> list[Step] | None:
+def take_logarithms_of_products(left: Node, right: Node, context: Context) -> Step | None:
     equation = create_relation(left, "=", right)
     kernels = list_kernels(equation, context)
     if (
@@ -155,11 +155,17 @@ def take_logarithms_of_products(left: Node, right: Node, context: Context) -> li
     if not all(context.compute(side).is_positive for side in (left, right)):
         return None
     logarithms = create_relation(create_logarithm(left, EULER), "=", create_logarithm(right, EULER))
-    expanded = derive_result(logarithms, (expand_logarithm,), context)
-    return [
-        Step(logarithms, "Take the natural logarithm of both sides", "The bases are different."),
-        Step(expanded, "Bring the exponents down", "Use $log(a**n) = n*log(a)$."),
-    ]
+    return Step(logarithms, "Take the natural logarithm of both sides", "The bases are different.")
+
+
+@on_equation
+def bring_exponents_down(left: Node, right: Node, context: Context) -> Step | None:
+    arguments = [logarithm[0] for side in (left, right) if (logarithm := read_logarithm(side))]
+    kernels = [kernel for argument in arguments for kernel in list_kernels(argument, context)]
+    if any(map(is_sum, arguments)) or not any(_is_exponential(item, context) for item in kernels):
+        return None
+    result = derive_result(create_relation(left, "=", right), (expand_logarithm,), context)
+    return Step(result, "Bring the exponents down", "Use $log(a**n) = n*log(a)$.")
 
 
 @on_equation

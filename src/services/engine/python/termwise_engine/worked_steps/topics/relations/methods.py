@@ -9,10 +9,10 @@ from ...formula.tree import Node, has_call, list_names, walk
 from ...rules import Method, Predicate, RootRule, Step, Table
 from ...strategy import find_next_steps
 from ...verification import have_equal_values
-from .. import identities
+from .. import proofs
 from ..expanding import EXPAND_BRACKETS
 from ..simplifying import SIMPLIFY
-from . import answers, linear, polynomial, systems
+from . import answers, elimination, linear, polynomial, quadratic, systems
 from .sides import get_difference, is_equation, is_solved
 from .solving import SOLVE, create_solving_table
 
@@ -46,8 +46,8 @@ def _suits_substitution(problem: Node, context: Context) -> bool:
 def _suits_elimination(problem: Node, context: Context) -> bool:
     if not _is_system(problem, context):
         return False
-    steps = find_next_steps(problem, (systems.write_standard_forms,), context)
-    return systems.eliminate_unknown(steps[0].result if steps else problem, context) is not None
+    steps = find_next_steps(problem, (elimination.write_standard_forms,), context)
+    return elimination.eliminate_unknown(steps[0].result if steps else problem, context) is not None
 
 
 def _is_quadratic(problem: Node, context: Context) -> bool:
@@ -57,8 +57,8 @@ def _is_quadratic(problem: Node, context: Context) -> bool:
         or has_plus_minus(problem)
     ):
         return False
-    quadratic = polynomial.read_quadratic(problem.children[0], problem.children[1], context)
-    return quadratic is not None and quadratic.degree() == 2 and quadratic.gen.is_Symbol
+    difference = quadratic.read_quadratic(problem.children[0], problem.children[1], context)
+    return difference is not None and difference.degree() == 2 and difference.gen.is_Symbol
 
 
 def _suits_square_roots(problem: Node, context: Context) -> bool:
@@ -135,8 +135,8 @@ METHODS = (
         "identity",
         "Prove the identity",
         _is_identity,
-        (RootRule(identities.prove_identity),),
-        identities.is_proved,
+        (RootRule(proofs.prove_identity),),
+        proofs.is_proved,
         lambda _line, _context: "The two sides are the same, so the identity holds.",
     ),
     _SUBSTITUTION,
@@ -144,7 +144,7 @@ METHODS = (
         "elimination",
         "Elimination",
         _suits_elimination,
-        systems.ELIMINATION,
+        elimination.ELIMINATION,
         systems.is_system_solved,
     ),
     replace(_SUBSTITUTION, accepts=_is_system),
@@ -165,7 +165,7 @@ METHODS = (
             late_rules=(
                 RootRule(_expand_problem),
                 RootRule(_bring_to_standard_form),
-                polynomial.apply_quadratic_formula,
+                quadratic.apply_formula,
             )
         ),
     ),
@@ -173,7 +173,7 @@ METHODS = (
         "completingSquare",
         "Completing the square",
         _suits_completing,
-        create_solving_table((polynomial.complete_square,), (RootRule(_expand_problem),)),
+        create_solving_table((quadratic.complete_square,), (RootRule(_expand_problem),)),
     ),
     _create_method("solve", "Solve", _is_other_relation, SOLVE),
     Method(

@@ -5,12 +5,17 @@ from collections.abc import Callable, Iterator
 from sympy import Expr
 
 from ...context import Context
-from ...formula.shapes import has_plus_minus, read_integer
+from ...formula.shapes import IMAGINARY_UNIT, has_plus_minus, is_statement, read_integer
 from ...formula.source import quote
 from ...formula.tree import (
     NO_SOLUTION,
+    ONE,
+    ZERO,
     Node,
+    apply_sign,
+    contains,
     create_product,
+    create_relation,
     create_sum,
     is_call,
     list_factors,
@@ -28,6 +33,10 @@ SidesRule = Callable[[Node, Node, Context], Step | list[Step] | None]
 
 def is_equation(node: Node) -> bool:
     return node.kind == "relation" and node.operators == ("=",)
+
+
+def equate(left: Node, right: Node) -> Node:
+    return create_relation(left, "=", right)
 
 
 def is_inequality(node: Node) -> bool:
@@ -78,7 +87,7 @@ def split_term(term: Node, context: Context) -> tuple[Node, Node]:
     is_negative, magnitude = split_sign(term)
     numerator, denominator = split_quotient(magnitude)
     if context.has_unknown(denominator):
-        return create_product([negate(create_product([]))] if is_negative else []), magnitude
+        return apply_sign(is_negative, ONE), magnitude
     factors = list_factors(numerator)
     constant = context.abstract(create_product(f for f in factors if not context.has_unknown(f)))
     coefficient = (-1 if is_negative else 1) * constant / context.abstract(denominator)
@@ -94,40 +103,32 @@ def get_difference(left: Node, right: Node, context: Context) -> Expr:
     return context.abstract(left) - context.abstract(right)
 
 
-def subtract_terms(side: Node, terms: list[Node], context: Context) -> Node:
+def _get_like_part(term: Node, context: Context) -> Expr | None:
+    """Return `term` without its number. A term with ± is like no other."""
+    return None if has_plus_minus(term) else context.abstract(term).as_coeff_Mul()[1]
+
+
+def _subtract_terms(side: Node, terms: list[Node], context: Context) -> Node:
     """Return `side` minus `terms`, with like terms combined and all others as written."""
-    remaining = (
-        [term for term in list_terms(side) if context.abstract(split_sign(term)[1]) != 0]
-        if not has_plus_minus(side)
-        else list_terms(side)
-    )
+    remaining = [term for term in list_terms(side) if term != ZERO]
     for term in terms:
-        like_part = context.abstract(term).as_coeff_Mul()[1]
-        index = next(
-            (
-                index
-                for index, other in enumerate(remaining)
-                if other == term
-                or (
-                    not has_plus_minus(other)
-                    and context.abstract(other).as_coeff_Mul()[1] == like_part
-                )
-            ),
-            None,
+        like_parts = [_get_like_part(other, context) for other in remaining]
+        if _get_like_part(term, context) not in like_parts:
+            remaining.insert(0 if has_plus_minus(side) else len(remaining), negate(term))
+            continue
+        index = (
+            remaining.index(term)
+            if term in remaining
+            else like_parts.index(_get_like_part(term, context))
         )
-        if index is None:
-            position = 0 if has_plus_minus(side) else len(remaining)
-            remaining.insert(position, negate(term))
-        elif (difference := context.abstract(remaining[index]) - context.abstract(term)) == 0:
-            del remaining[index]
-        else:
-            remaining[index] = context.write(difference)
+        difference = context.abstract(remaining[index]) - context.abstract(term)
+        remaining[index : index + 1] = [context.write(difference)] if difference != 0 else []
     return create_sum(remaining)
 
 
 def move_terms(relation: Node, terms: list[Node], context: Context, hint: str = "") -> Step:
     """Subtract `terms` from every side."""
-    sides = tuple(subtract_terms(side, terms, context) for side in relation.children)
+    sides = tuple(_subtract_terms(side, terms, context) for side in relation.children)
     target = name_sides(relation)
     if split_sign(terms[0])[0]:
         title = f"Add {quote(create_sum(map(negate, terms)))} to {target}"
@@ -152,6 +153,22 @@ def flip_operators(relation: Node) -> Node:
         operators=tuple(REVERSED_OPERATORS[item] for item in relation.operators)
     )
     return reverse_relation(flipped) if len(relation.children) > 2 else flipped
+
+
+def is_real_problem(context: Context) -> bool:
+    """False if the problem has `i` or a complex unknown, or asks for eigenvalues."""
+    is_real_statement = is_statement(context.problem) and not contains(
+        context.problem, IMAGINARY_UNIT
+    )
+    return is_real_statement and bool(context.compute(context.unknown).is_real)
+
+
+def require_real_root(radicand: Node, context: Context) -> tuple[Node, ...]:
+    """Return the condition `radicand >= 0`, if it depends on a parameter."""
+    value = context.compute(radicand)
+    return (
+        () if value.is_number or value.is_nonnegative else (create_relation(radicand, ">=", ZERO),)
+    )
 
 
 def refute(reason: str) -> Step:

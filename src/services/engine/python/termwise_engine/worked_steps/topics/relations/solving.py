@@ -1,8 +1,8 @@
 """The order in which a teacher solves a relation in one unknown."""
 
 from ...context import Context
-from ...formula.shapes import has_plus_minus, is_rational, read_root
-from ...formula.tree import Node, is_sum, join_statements, replace_nodes, split_power
+from ...formula.shapes import has_plus_minus
+from ...formula.tree import Node, is_sum, join_statements, split_power
 from ...rules import RootRule, Rule, Step, Table
 from ...strategy import condense, derive, derive_result, find_next_steps
 from .. import identities, roots
@@ -10,8 +10,17 @@ from ..expanding import EXPAND_BRACKETS
 from ..fractions import cancel_equal_factors, find_common_denominator
 from ..logarithms import expand_logarithm
 from ..matrices import expand_determinant
-from ..simplifying import COLLECT
-from . import answers, exponential, inequalities, linear, polynomial, radical, trigonometric
+from ..simplifying import COLLECT, EXPAND
+from . import (
+    answers,
+    exponential,
+    inequalities,
+    linear,
+    polynomial,
+    quadratic,
+    radical,
+    trigonometric,
+)
 from .sides import is_equation, is_inequality, is_solved, list_kernels
 
 _tidy_sides = condense("Simplify", COLLECT)
@@ -20,11 +29,9 @@ _tidy_sides = condense("Simplify", COLLECT)
 def _expand_unknown_brackets(node: Node, context: Context) -> list[Step] | None:
     if node.kind != "relation" or has_plus_minus(node) or not context.has_unknown(node):
         return None
-    return (
-        None
-        if is_solved(node, context) and not is_sum(node.children[1])
-        else find_next_steps(node, EXPAND_BRACKETS, context)
-    )
+    if is_solved(node, context) and not is_sum(node.children[1]):
+        return None
+    return find_next_steps(node, EXPAND_BRACKETS, context)
 
 
 def _is_invertible(node: Node, context: Context) -> bool:
@@ -66,19 +73,6 @@ def _solve_simple_cases(node: Node, context: Context) -> Step | None:
     return Step(join_statements("disjunction", cases), "Solve each case", conditions=conditions)
 
 
-def _simplify_square_root(line: Node, context: Context) -> Step | None:
-    def simplify_root(node: Node) -> Node | None:
-        root = read_root(node)
-        rules = (*COLLECT, roots.rationalize_denominator)
-        return derive_result(node, rules, context) if root and is_rational(root[0]) else None
-
-    return (
-        Step(replace_nodes(line, simplify_root), "Simplify the root")
-        if has_plus_minus(line)
-        else None
-    )
-
-
 def _use_sign_table(node: Node, context: Context) -> Step | list[Step] | None:
     if not inequalities.is_factored_inequality(node, context):
         return None
@@ -95,22 +89,18 @@ def _only_with_several_kernels(rule: Rule) -> Rule:
 
 def _simplify_compound_fractions(node: Node, context: Context) -> list[Step] | None:
     """Clearing fractions needs numerators and denominators that have none of their own."""
-    return (
-        find_next_steps(node, (find_common_denominator, cancel_equal_factors), context)
-        if node.kind == "quotient"
-        else None
-    )
+    if node.kind != "quotient":
+        return None
+    return find_next_steps(node, (find_common_denominator, cancel_equal_factors), context)
 
 
 def _rationalize_answer(node: Node, context: Context) -> Step | None:
-    if node.kind != "relation" or not is_solved(node, context):
+    if not is_solved(node, context) or not find_next_steps(
+        node, (roots.rationalize_denominator,), context
+    ):
         return None
-    steps = derive(node, (roots.rationalize_denominator, *COLLECT, *EXPAND_BRACKETS), context)
-    return (
-        Step(steps[-1].result, "Rationalize the denominator")
-        if steps and "denominator" in steps[0].title
-        else None
-    )
+    result = derive_result(node, (roots.rationalize_denominator, *EXPAND), context)
+    return Step(result, "Rationalize the denominator")
 
 
 def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Table:
@@ -120,8 +110,9 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
         expand_determinant,
         exponential.compare_exponents,
         polynomial.finish_grouping,
-        polynomial.reject_negative_discriminant,
-        RootRule(_simplify_square_root),
+        quadratic.evaluate_discriminant,
+        quadratic.reject_negative_discriminant,
+        quadratic.simplify_root,
         *early_rules,
         linear.clear_fractions,
         _tidy_sides,
@@ -132,10 +123,11 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
         radical.write_power_as_root,
         *identities.SYMMETRY_RULES,
         exponential.change_to_one_base,
+        exponential.bring_exponents_down,
         exponential.join_logarithms,
         _solve_simple_cases,
         _isolate,
-        polynomial.split_plus_minus,
+        quadratic.split_plus_minus,
         # The part that has the unknown now stands alone.
         polynomial.take_root,
         polynomial.take_symbolic_root,
@@ -167,13 +159,13 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
         polynomial.divide_by_common_number,
         inequalities.join_fractions,
         polynomial.factor_left_side,
-        polynomial.apply_quadratic_formula,
+        quadratic.apply_formula,
         inequalities.make_sign_table,
         _only_with_several_kernels(identities.write_with_sine_and_cosine),
         # Every case is solved.
         _rationalize_answer,
-        RootRule(answers.tidy_families),
         RootRule(answers.list_angles_in_range),
+        RootRule(answers.tidy_families),
         RootRule(inequalities.join_intervals),
         RootRule(answers.drop_false_roots),
     )

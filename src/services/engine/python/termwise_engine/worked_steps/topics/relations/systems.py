@@ -1,10 +1,8 @@
-"""Systems of equations, by substitution and by elimination."""
+"""Systems of equations, and solving them by substitution."""
 
 from dataclasses import replace
-from itertools import combinations
-from typing import NamedTuple
 
-from sympy import Expr, ilcm
+from sympy import Expr
 
 from ....symbols import VARIABLE_NAMES
 from ...context import Context
@@ -15,13 +13,10 @@ from ...formula.tree import (
     NO_SOLUTION,
     Node,
     contains,
-    create_relation,
-    create_sum,
     create_symbol,
     join_statements,
     list_names,
     list_parts,
-    list_terms,
     replace_children,
     replace_nodes,
     substitute,
@@ -37,20 +32,25 @@ _ORDINALS = ("first", "second", "third", "fourth", "fifth", "sixth")
 MAX_EQUATION_COUNT = len(_ORDINALS)
 
 
-def _name_equation(index: int) -> str:
+def name_equation(index: int) -> str:
     return f"the {_ORDINALS[index]} equation"
 
 
-def _list_equations(node: Node) -> tuple[Node, ...]:
+def list_equations(node: Node) -> tuple[Node, ...]:
     is_system = node.kind == "system" and all(map(is_equation, node.children))
     return node.children if is_system and not has_plus_minus(node) else ()
 
 
-def _replace_equations(system: Node, replacements: dict[int, Node]) -> Node:
+def rank_names(term: Node) -> list[tuple[int, str]]:
+    ranks = {name: rank for rank, name in enumerate(VARIABLE_NAMES)}
+    return [(ranks.get(name, len(ranks)), name) for name in list_names(term)]
+
+
+def replace_equations(system: Node, replacements: dict[int, Node]) -> Node:
     """Once every value is known, the unknowns are put in their usual order."""
     equations = [replacements.get(index, item) for index, item in enumerate(system.children)]
     if all(is_definition(item) and is_constant(item.children[1]) for item in equations):
-        equations.sort(key=_rank_names)
+        equations.sort(key=rank_names)
     return replace_children(system, equations)
 
 
@@ -76,7 +76,7 @@ def is_system_solved(line: Node, _context: Context) -> bool:
 
 
 def drop_decided_equation(node: Node, context: Context) -> Step | None:
-    for index, equation in enumerate(_list_equations(node)):
+    for index, equation in enumerate(list_equations(node)):
         if not is_constant(equation):
             continue
         if not holds_at(equation, {}, context.calculator):
@@ -93,7 +93,7 @@ def distribute_cases(node: Node, _context: Context) -> Step | None:
     if node.kind != "system" or not indexes:
         return None
     cases = (
-        _replace_equations(node, {indexes[0]: case}) for case in node.children[indexes[0]].children
+        replace_equations(node, {indexes[0]: case}) for case in node.children[indexes[0]].children
     )
     return Step(join_statements("disjunction", cases), "Take each value in turn")
 
@@ -103,14 +103,12 @@ def solve_single_unknown(node: Node, context: Context) -> list[Step] | None:
         return None
     for index, part in enumerate(node.children):
         names = list_names(part)
-        local = (
-            replace(context, problem=part, unknown=create_symbol(names[0]))
-            if len(names) == 1
-            else None
-        )
-        if local and (steps := derive(part, SOLVE, local)) and is_solved(steps[-1].result, local):
+        if len(names) != 1:
+            continue
+        local = replace(context, problem=part, unknown=create_symbol(names[0]))
+        if (steps := derive(part, SOLVE, local)) and is_solved(steps[-1].result, local):
             return [
-                replace(step, result=_replace_equations(node, {index: step.result}))
+                replace(step, result=replace_equations(node, {index: step.result}))
                 for step in steps
             ]
     return None
@@ -118,7 +116,7 @@ def solve_single_unknown(node: Node, context: Context) -> list[Step] | None:
 
 def substitute_values(node: Node, _context: Context) -> Step | None:
     """Put the values that are known into the equation that then has the fewest unknowns."""
-    equations = _list_equations(node)
+    equations = list_equations(node)
     known = {
         item.children[0]: item
         for item in reversed(equations)
@@ -138,8 +136,8 @@ def substitute_values(node: Node, _context: Context) -> Step | None:
         if item in known.values() and contains(equations[index], item.children[0])
     )
     return Step(
-        _replace_equations(node, {index: results[index]}),
-        f"Put {used} into {_name_equation(index)}",
+        replace_equations(node, {index: results[index]}),
+        f"Put {used} into {name_equation(index)}",
     )
 
 
@@ -156,7 +154,7 @@ def finish_cases(line: Node, context: Context) -> list[Step] | None:
 
 
 def substitute_expression(node: Node, _context: Context) -> Step | None:
-    equations = _list_equations(node)
+    equations = list_equations(node)
     unsolved = [index for index, equation in enumerate(equations) if not is_definition(equation)]
     for definition in filter(is_definition, equations):
         name, value = definition.children
@@ -165,160 +163,55 @@ def substitute_expression(node: Node, _context: Context) -> Step | None:
         ]
         if targets := [index for index in candidates if contains(equations[index], name)]:
             results = {index: substitute(equations[index], name, value) for index in targets}
-            where = _name_equation(targets[0]) if len(targets) == 1 else "the other equations"
+            where = name_equation(targets[0]) if len(targets) == 1 else "the other equations"
             hint = f"Put {quote(value)} in place of {quote(name)}."
             return Step(
-                _replace_equations(node, results), f"Substitute for {quote(name)} in {where}", hint
+                replace_equations(node, results), f"Substitute for {quote(name)} in {where}", hint
             )
     return None
 
 
-def isolate_variable(node: Node, context: Context) -> Step | None:
+def _rate_isolation(equation: Node, name: Node, context: Context) -> tuple[bool, bool, Expr] | None:
+    """Return how awkward it is to solve `equation` for `name`, or None if it is not linear."""
+    difference = get_difference(equation.children[0], equation.children[1], context).expand()
+    polynomial = difference.as_poly(context.abstract(name))
+    if polynomial is None or polynomial.degree() != 1:
+        return None
+    slope = polynomial.LC()
+    return not slope.is_Number, not difference.as_poly().is_linear, abs(slope.as_coeff_Mul()[0])
+
+
+def isolate_variable(line: Node, context: Context) -> Step | None:
     """Solve one equation for the unknown that makes the fewest fractions."""
-    equations = _list_equations(node) or (node,)
+    equations = list_parts("system", line)
     if not all(map(is_equation, equations)):
         return None
-    defined = {equation.children[0].text for equation in equations if is_definition(equation)}
-    choices: list[tuple[bool, bool, Expr, int, Node]] = []
-    for index, equation in enumerate(equations):
-        difference = get_difference(equation.children[0], equation.children[1], context).expand()
-        for name in (
-            sorted(set(list_names(equation)) - defined) if not is_definition(equation) else []
-        ):
-            polynomial = difference.as_poly(context.abstract(create_symbol(name)))
-            if polynomial is not None and polynomial.degree() == 1:
-                slope = polynomial.LC()
-                size = abs(slope) if slope.is_Number else 0
-                choices.append(
-                    (
-                        not slope.is_Number,
-                        difference.as_poly().total_degree() > 1,
-                        size,
-                        index,
-                        create_symbol(name),
-                    )
-                )
+    defined = [equation.children[0] for equation in equations if is_definition(equation)]
+    choices = [
+        (cost, index, name)
+        for index, equation in enumerate(equations)
+        for name in map(create_symbol, list_names(equation))
+        if not is_definition(equation) and name not in defined
+        if (cost := _rate_isolation(equation, name, context))
+    ]
     if not choices:
         return None
-    *_, index, name = min(choices)
-    step = derive(
-        equations[index], SOLVE, replace(context, problem=equations[index], unknown=name)
-    )[-1]
-    if node.kind != "system":
-        return Step(step.result, f"Solve for {quote(name)}", conditions=step.conditions)
-    title = f"Solve {_name_equation(index)} for {quote(name)}"
-    hint = "Choose the unknown that is easiest to get by itself."
-    return Step(_replace_equations(node, {index: step.result}), title, hint, step.conditions)
-
-
-def _read_terms(value: Expr) -> dict[Expr, Expr]:
-    return {
-        part: factor
-        for part, factor in value.expand().as_coefficients_dict().items()
-        if factor != 0
-    }
-
-
-def _write_standard_form(difference: Expr, context: Context) -> Node:
-    constant, rest = difference.expand().as_coeff_Add()
-    terms = sorted(list_terms(context.write(rest)), key=_rank_names)
-    return create_relation(create_sum(terms), "=", context.write(-constant))
-
-
-def _rank_names(term: Node) -> list[tuple[int, str]]:
-    ranks = {name: rank for rank, name in enumerate(VARIABLE_NAMES)}
-    return [(ranks.get(name, len(ranks)), name) for name in list_names(term)]
-
-
-def write_standard_forms(node: Node, context: Context) -> Step | None:
-    forms: dict[int, Node] = {}
-    for index, equation in enumerate(_list_equations(node)):
-        if len(list_names(equation)) > 1:
-            difference = get_difference(equation.children[0], equation.children[1], context)
-            scale = ilcm(1, *(value.q for value in _read_terms(difference).values()))
-            forms[index] = _write_standard_form(scale * difference, context)
-    if sum(len(list_names(item)) > 1 for item in node.children) < 2:
+    _, index, name = min(choices)
+    local = replace(context, problem=equations[index], unknown=name)
+    steps = derive(equations[index], SOLVE, local)
+    if not steps:
         return None
-    hint = "Clear any fractions, and put the unknowns on the left and the number on the right."
-    return Step(_replace_equations(node, forms), "Line up the equations", hint) if forms else None
-
-
-class _Elimination(NamedTuple):
-    """Removes `part` from the equation at `changed`, with a multiple of the one at `kept`."""
-
-    part: Expr
-    kept: int
-    changed: int
-
-
-def _choose_elimination(rows: list[dict[Expr, Expr]]) -> _Elimination | None:
-    """Go on with the unknown that the fewest equations have, and prefer small multipliers."""
-    candidates = [
-        _Elimination(part, kept, changed)
-        for kept, changed in combinations(range(len(rows)), 2)
-        for part in sorted(rows[kept], key=str)
-        if part in rows[changed] and len(rows[kept]) > 1 and len(rows[changed]) > 1
-    ]
-
-    def get_cost(choice: _Elimination) -> tuple[int, int, int, Expr, bool]:
-        part, kept, changed = choice
-        first, second = rows[kept], rows[changed]
-        multipliers = [
-            abs(ilcm(first[part], row[part]) ** 2 / (first[part] * row[part]))
-            for row in rows
-            if part in row
-        ]
-        is_subtraction = bool(first[part] * second[part] > 0)
-        return (
-            len(first.keys() - second.keys()),
-            -len(second),
-            len(multipliers),
-            sum(multipliers),
-            is_subtraction,
-        )
-
-    is_triangular = sorted(map(len, rows)) == list(range(1, len(rows) + 1))
-    return None if is_triangular else min(candidates, key=get_cost, default=None)
-
-
-def eliminate_unknown(node: Node, context: Context) -> Step | None:
-    """With two equations, multiplying them is a step of its own."""
-    differences = [
-        get_difference(item.children[0], item.children[1], context)
-        for item in _list_equations(node)
-    ]
-    rows = [_read_terms(difference.expand().as_coeff_Add()[1]) for difference in differences]
-    choice = (
-        _choose_elimination(rows)
-        if all(value.is_Integer for row in rows for value in row.values())
-        else None
+    if line.kind != "system":
+        return Step(steps[-1].result, f"Solve for {quote(name)}", conditions=steps[-1].conditions)
+    return Step(
+        replace_equations(line, {index: steps[-1].result}),
+        f"Solve {name_equation(index)} for {quote(name)}",
+        "Choose the unknown that is easiest to get by itself.",
+        steps[-1].conditions,
     )
-    if choice is None:
-        return None
-    part, kept, changed = choice
-    multiple = ilcm(rows[kept][part], rows[changed][part])
-    scales = {index: abs(multiple / rows[index][part]) for index in (kept, changed)}
-    scaled = {index: scale * differences[index] for index, scale in scales.items()}
-    name = quote(context.write(part))
-    if len(rows) == 2 and (indexes := [index for index in scales if scales[index] != 1]):
-        forms = {index: _write_standard_form(scaled[index], context) for index in indexes}
-        actions = " and ".join(
-            f"{_name_equation(index)} by {quote(scales[index])}" for index in indexes
-        )
-        hint = f"Make the coefficients of {name} the same size."
-        return Step(_replace_equations(node, forms), f"Multiply {actions}", hint)
-    source, target = (
-        ("" if scale == 1 else f"{quote(scale)} × ") + _name_equation(index)
-        for index, scale in scales.items()
-    )
-    is_opposite = rows[kept][part] * rows[changed][part] < 0
-    combined = scaled[changed] + scaled[kept] * (1 if is_opposite else -1)
-    title = f"Add {source} to {target}" if is_opposite else f"Subtract {source} from {target}"
-    result = _replace_equations(node, {changed: _write_standard_form(combined, context)})
-    return Step(result, title, f"That eliminates {name}.")
 
 
-_BACK_SUBSTITUTION: Table = (
+BACK_SUBSTITUTION: Table = (
     drop_decided_equation,
     solve_single_unknown,
     distribute_cases,
@@ -327,15 +220,8 @@ _BACK_SUBSTITUTION: Table = (
 )
 
 SUBSTITUTION: Table = (
-    *_BACK_SUBSTITUTION,
+    *BACK_SUBSTITUTION,
     condense("Simplify", EXPAND),
     substitute_expression,
     RootRule(isolate_variable),
-)
-
-ELIMINATION: Table = (
-    *_BACK_SUBSTITUTION,
-    write_standard_forms,
-    eliminate_unknown,
-    *SUBSTITUTION[len(_BACK_SUBSTITUTION) :],
 )

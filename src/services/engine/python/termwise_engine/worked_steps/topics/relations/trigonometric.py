@@ -4,7 +4,7 @@ from sympy import Expr, acos, asin, atan, pi, sqrt
 
 from ...context import Context
 from ...formula.patterns import fill
-from ...formula.shapes import TRIGONOMETRIC_NAMES
+from ...formula.shapes import TRIGONOMETRIC_NAMES, is_statement
 from ...formula.source import quote
 from ...formula.tree import (
     ZERO,
@@ -15,6 +15,7 @@ from ...formula.tree import (
     has_call,
     is_call,
     join_statements,
+    list_names,
     negate,
     replace_nodes,
 )
@@ -40,6 +41,14 @@ def _write_angle(radians: Expr, context: Context) -> Node:
     if not context.uses_degrees:
         return context.write(radians)
     return context.write(radians * 180 / pi * context.abstract(fill("1°")))
+
+
+def declare_integers(line: Node, context: Context) -> tuple[Node, ...]:
+    """The `n` of a family that the student wrote is an integer, whether or not they said so."""
+    new_names = set(list_names(line)) - set(list_names(context.problem))
+    is_periodic = is_statement(context.problem) and has_call(context.problem, *TRIGONOMETRIC_NAMES)
+    names = [name for name in _INTEGER_NAMES if is_periodic and name in new_names]
+    return tuple(fill(f"Contains({name}, Integers)") for name in names)
 
 
 def _write_families(
