@@ -22,7 +22,7 @@ from ...formula.tree import (
 from ...rules import Step
 from ...strategy import derive_result
 from ..simplifying import COLLECT
-from .sides import is_equation, is_inequality, is_solved
+from .sides import is_equation, is_inequality, is_solved, list_bounds
 
 _FAMILY_INDEXES = range(-24, 25)
 _SAMPLE_INDEXES = range(4)
@@ -53,14 +53,6 @@ def _create_point(value: Node, context: Context) -> Point:
     return {context.compute(context.unknown): context.compute(value)}
 
 
-def _list_bounds(context: Context) -> list[Node]:
-    return [
-        item
-        for item in context.conditions
-        if list_names(item) == [context.unknown.text] and item.kind == "relation"
-    ]
-
-
 def _find_objection(value: Node, context: Context) -> str | None:
     """Return why `value` is not a solution of the problem, or None if it is one."""
     point, problem = _create_point(value, context), context.problem
@@ -74,7 +66,7 @@ def _find_objection(value: Node, context: Context) -> str | None:
                 if is_equation(problem)
                 else "does not fit"
             )
-    for bound in _list_bounds(context):
+    for bound in list_bounds(context):
         if not holds_at(bound, point, context.calculator):
             return f"does not meet {quote(bound)}"
     is_allowed = check_assumptions(context.compute(value), context.compute(context.unknown))
@@ -177,7 +169,7 @@ def tidy_families(line: Node, context: Context) -> Step | None:
 def list_angles_in_range(line: Node, context: Context) -> Step | None:
     """Replace periodic solutions with their members between the bounds that the problem gives."""
     parts = list_parts("system", line)
-    bounds = [*filter(is_inequality, parts), *_list_bounds(context)]
+    bounds = [*filter(is_inequality, parts), *list_bounds(context)]
     others = [part for part in parts if not is_inequality(part)]
     cases = _list_cases(others[0], context) if len(others) == 1 and bounds else ()
     if all(is_constant(case.children[1]) for case in cases):

@@ -32,7 +32,14 @@ from ...rules import Step
 from ...strategy import derive_result, find_next_steps
 from ..fractions import find_common_denominator
 from ..simplifying import EXPAND
-from .sides import REVERSED_OPERATORS, is_inequality, is_solved, list_kernels, reverse_relation
+from .sides import (
+    REVERSED_OPERATORS,
+    is_inequality,
+    is_solved,
+    list_bounds,
+    list_kernels,
+    reverse_relation,
+)
 
 _SIGN_SYMBOLS = {Sign.POSITIVE: "+", Sign.NEGATIVE: "−"}
 _SIGN_NAMES = {Sign.POSITIVE: "positive", Sign.NEGATIVE: "negative", Sign.ZERO: "zero"}
@@ -260,3 +267,18 @@ def join_intervals(line: Node, context: Context) -> Step | None:
     return (
         Step(result, "Join the intervals", "Draw them on one number line.") if is_shorter else None
     )
+
+
+def apply_bounds(line: Node, context: Context) -> Step | None:
+    """Cut solved inequalities down to the conditions, such as the domain of a logarithm."""
+    bounds = list_bounds(context)
+    has_interval = is_call(line, "Contains") or any(map(is_inequality, walk(line)))
+    if not bounds or not has_interval or not is_solved(line, context):
+        return None
+    statement = Node("system", (line, *bounds))
+    cells = _chart_statement(statement, context)
+    if cells is None or (result := _write_solution(statement, cells, context)) == _write_solution(
+        line, cells, context
+    ):
+        return None
+    return Step(result, f"Keep only the part where {' and '.join(map(quote, bounds))}")

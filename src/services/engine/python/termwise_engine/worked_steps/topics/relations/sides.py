@@ -19,6 +19,7 @@ from ...formula.tree import (
     create_sum,
     is_call,
     list_factors,
+    list_names,
     list_terms,
     negate,
     split_quotient,
@@ -153,6 +154,12 @@ def flip_operators(relation: Node) -> Node:
         operators=tuple(REVERSED_OPERATORS[item] for item in relation.operators)
     )
     return reverse_relation(flipped) if len(relation.children) > 2 else flipped
+
+
+def list_bounds(context: Context) -> list[Node]:
+    """Return the conditions that are about the unknown alone."""
+    relations = (item for item in context.conditions if item.kind == "relation")
+    return [item for item in relations if list_names(item) == [context.unknown.text]]
 
 
 def is_real_problem(context: Context) -> bool:

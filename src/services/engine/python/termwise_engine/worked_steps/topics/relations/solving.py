@@ -167,6 +167,7 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
         RootRule(answers.list_angles_in_range),
         RootRule(answers.tidy_families),
         RootRule(inequalities.join_intervals),
+        RootRule(inequalities.apply_bounds),
         RootRule(answers.drop_false_roots),
     )
 
