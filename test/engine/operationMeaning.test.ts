@@ -66,9 +66,9 @@ describe('calculus on both sides of an equation', () => {
     expect(describeOutcome(outcome)).toMatch(/^sin\(x\) = .* \+ C$/);
   });
 
-  it('says that it needs an identity', async () => {
+  it('says under the line that it needs an identity', async () => {
     expect(await runCase(engine, 'differentiate', 'x**2 = 4')).toMatchObject({
-      note: 'This follows only if the equation holds for every x',
+      draft: { remark: 'This follows only if the equation holds for every x' },
     });
   });
 });

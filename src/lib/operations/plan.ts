@@ -19,6 +19,8 @@ export interface StepDescription {
   readonly removedConditions?: readonly string[];
   readonly isUnevaluated?: boolean;
   readonly note?: string;
+  /** Unlike `note`, it stays under the line. */
+  readonly remark?: string;
   readonly addedSymbols?: readonly SymbolDefinition[];
   /** Set if the result does not equal the selection, so that it cannot replace it in a relation. */
   readonly valueChange?: ValueChange;

@@ -43,7 +43,6 @@ export interface StepResult extends StepDescription {
   readonly tracksDomain?: boolean;
   /** The integer parameters that a periodic answer introduces. */
   readonly integerNames?: readonly string[];
-  readonly remark?: string;
   readonly followUp?: OperationCall;
 }
 

@@ -6,7 +6,7 @@ import { listFreeSymbols } from '../../expression/symbols';
 import { isRelational } from '../../expression/validation';
 import { findEquationOfSide } from '../changedValue';
 import { getOperand, getSelection, type OperationInput, type OperationTarget } from '../operation';
-import type { OperationPlan } from '../plan';
+import type { OperationPlan, StepDescription } from '../plan';
 import { addToSide, listSides, mapSides } from '../sides';
 import { substituteExpression } from '../substitution';
 import { createUnusedName, listUsedNames } from '../variables';
@@ -71,16 +71,17 @@ function describeAssumptions(
   equation: Expression,
   variable: string,
   dependentNames: readonly string[],
-): string | undefined {
+): Pick<StepDescription, 'note' | 'remark'> {
   const names = listFreeSymbols(equation);
   const constantNames = names.filter((name) => name !== variable && !dependentNames.includes(name));
   const hasFunction =
     dependentNames.some((name) => names.includes(name)) || hasNode(equation, isUnknownFunction);
-  const remarks = [
-    ...(hasFunction ? [] : [`This follows only if the equation holds for every ${variable}`]),
-    ...(constantNames.length > 0 ? [`Held constant: ${constantNames.join(', ')}`] : []),
-  ];
-  return remarks.join('. ') || undefined;
+  return {
+    remark: hasFunction
+      ? undefined
+      : `This follows only if the equation holds for every ${variable}`,
+    note: constantNames.length > 0 ? `Held constant: ${constantNames.join(', ')}` : undefined,
+  };
 }
 
 /** Antiderivatives of equal sides differ by a constant, unless one stays an unevaluated integral. */
@@ -112,9 +113,7 @@ export function planCalculus(
     selection: getSelection(target),
     claimsEquivalence: false,
     valueChange: { writeOperation: createForm },
-    note: isRelational(operand)
-      ? describeAssumptions(operand, variable, dependentNames)
-      : undefined,
+    ...(isRelational(operand) && describeAssumptions(operand, variable, dependentNames)),
   };
   if (!input.evaluate) {
     const replacement = mapSides(operand, createSideForm);
