@@ -15,6 +15,7 @@ from ..formula.tree import (
     count_nodes,
     create_call,
     create_integer,
+    create_power,
     create_product,
     create_relation,
     create_sum,
@@ -23,6 +24,7 @@ from ..formula.tree import (
     is_sum,
     list_terms,
     replace_nodes,
+    split_power,
     substitute,
     walk,
 )
@@ -115,7 +117,7 @@ def expand_multiple_angle(line: Node, context: Context) -> Step | None:
         smaller = [
             other for other, part in multiples.values() if part == unit and 0 < other < count
         ]
-        is_alone = len(multiples) == 1 and count in (2, 3)
+        is_alone = len(multiples) == 1 and count in (2, 3, 4)
         smallest = min(smaller, default=1 if is_alone else count)
         ratio = Rational(count, smallest)
         if is_constant(angle) or not ratio.is_Integer or ratio == 1:
@@ -164,15 +166,13 @@ def split_special_angle(node: Node, context: Context) -> Step | None:
 
 
 def replace_squared_cosine(node: Node, _context: Context) -> Step | None:
-    match node:
-        case Node("power", (Node("call", (angle,), "cos"), exponent)) if (
-            read_integer(exponent) or 0
-        ) > 1:
-            rest = read_integer(exponent) or 0
-            remaining = fill("cos(u)**n", u=angle, n=create_integer(rest - 2)) if rest > 2 else ONE
-            result = create_product([remaining, fill("1 - sin(u)**2", u=angle)])
-            return Step(result, "Use a Pythagorean identity", "Use $cos(u)**2 = 1 - sin(u)**2$.")
-    return None
+    base, exponent = split_power(node)
+    count = read_integer(exponent) or 0
+    if not is_call(base, "cos") or count < 2:
+        return None
+    remaining = create_power(base, create_integer(count - 2)) if count > 2 else ONE
+    result = create_product([remaining, fill("1 - sin(u)**2", u=base.children[0])])
+    return Step(result, "Use a Pythagorean identity", "Use $cos(u)**2 = 1 - sin(u)**2$.")
 
 
 def factor_for_pythagoras(node: Node, context: Context) -> list[Step] | None:

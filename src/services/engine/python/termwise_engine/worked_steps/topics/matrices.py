@@ -65,6 +65,14 @@ def _multiply_entries(first: Node, second: Node) -> Node:
     return Node("product", (first, second))
 
 
+def write_identity_matrix(node: Node, _context: Context) -> Step | None:
+    size = read_integer(node.children[0]) if is_call(node, "eye", "Identity") else None
+    if not size or size > _MAX_COFACTOR_SIZE:
+        return None
+    rows = ((ONE if row == column else ZERO for column in range(size)) for row in range(size))
+    return Step(create_matrix(rows), "Write out the identity matrix")
+
+
 def simplify_entries(node: Node, context: Context) -> Step | None:
     rows = read_rows(node)
     if not rows or has_call(node, "det"):
@@ -278,7 +286,17 @@ def ask_for_inverse(line: Node, context: Context) -> Step | None:
     return Step(create_power(line, negate(ONE)), "Take the inverse", is_equivalent=False)
 
 
+DETERMINANT_RULES: Table = (
+    write_identity_matrix,
+    simplify_entries,
+    expand_determinant,
+    scale_matrix,
+    add_matrices,
+)
+"""Turns the determinant in an equation into a polynomial."""
+
 MATRIX_RULES: Table = (
+    write_identity_matrix,
     simplify_entries,
     simplify_scalars,
     expand_determinant,

@@ -168,13 +168,10 @@ def bring_exponents_down(left: Node, right: Node, context: Context) -> Step | No
     return Step(result, "Bring the exponents down", "Use $log(a**n) = n*log(a)$.")
 
 
-@on_equation
-def write_with_one_exponential(left: Node, right: Node, context: Context) -> Step | None:
+def write_with_one_exponential(node: Node, context: Context) -> Step | None:
     """`4**x + 2**(x + 1)` is `(2**x)**2 + 2*2**x`."""
-    equation = create_relation(left, "=", right)
-    kernels = [
-        kernel for kernel in list_kernels(equation, context) if _is_exponential(kernel, context)
-    ]
+    parts = list_kernels(node, context) if _is_comparison(node, context) else []
+    kernels = [part for part in parts if _is_exponential(part, context)]
     if len(kernels) < 2:
         return None
     base = _find_smallest_base(kernels[0].children[0], context)
@@ -196,10 +193,10 @@ def write_with_one_exponential(left: Node, right: Node, context: Context) -> Ste
         create_sum(
             context.write(context.abstract(term).xreplace(values)) for term in list_terms(side)
         )
-        for side in (left, right)
+        for side in node.children
     )
     hint = "Use $a**(m + n) = a**m*a**n$ and $a**(m*n) = (a**m)**n$."
-    return Step(equation._replace(children=sides), f"Write each power with {quote(unit)}", hint)
+    return Step(node._replace(children=sides), f"Write each power with {quote(unit)}", hint)
 
 
 def _list_domain(node: Node, context: Context) -> tuple[Node, ...]:

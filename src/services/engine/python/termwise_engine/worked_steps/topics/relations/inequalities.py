@@ -9,7 +9,7 @@ from ....real_analysis.signs import Sign, get_sign
 from ...context import Context
 from ...formula.domain import holds_at, is_defined_at, list_restrictions
 from ...formula.patterns import fill
-from ...formula.shapes import has_brackets, list_fraction_factors, read_root
+from ...formula.shapes import has_brackets, list_fraction_factors, read_integer, read_root
 from ...formula.source import quote
 from ...formula.tree import (
     TWO,
@@ -25,6 +25,7 @@ from ...formula.tree import (
     list_parts,
     negate,
     replace_nodes,
+    split_power,
     split_sign,
     walk,
 )
@@ -232,9 +233,8 @@ def is_factored_inequality(node: Node, context: Context) -> bool:
     left = split_sign(node.children[0])[1]
     above, below = list_fraction_factors(left)
     factors = list(filter(context.has_unknown, above + below))
-    is_nonlinear = (
-        len(factors) > 1 or any(map(context.has_unknown, below)) or factors[0].kind == "power"
-    )
+    has_power = any((read_integer(split_power(factor)[1]) or 0) > 1 for factor in factors)
+    is_nonlinear = len(factors) > 1 or has_power or any(map(context.has_unknown, below))
     has_open_work = any(
         is_sum(factor) and any(map(has_brackets, factor.children)) for factor in factors
     )
@@ -242,7 +242,7 @@ def is_factored_inequality(node: Node, context: Context) -> bool:
         not is_sum(left)
         and is_nonlinear
         and not has_open_work
-        and list_kernels(left, context) == [context.unknown]
+        and len(list_kernels(left, context)) == 1
     )
 
 

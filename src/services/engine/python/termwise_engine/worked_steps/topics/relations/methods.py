@@ -19,6 +19,8 @@ from .solving import SOLVE, create_solving_table
 
 def _is_algebraic_statement(problem: Node, _context: Context) -> bool:
     has_function = any(part.kind == "undefinedCall" for part in walk(problem))
+    if has_call(problem, "Matrix") and not has_call(problem, "det", "Determinant"):
+        return False
     return is_statement(problem) and not has_call(problem, *CALCULUS_NAMES) and not has_function
 
 

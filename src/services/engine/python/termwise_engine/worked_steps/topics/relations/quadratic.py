@@ -103,7 +103,7 @@ def reject_negative_discriminant(node: Node, context: Context) -> Step | None:
     radicands = filter(is_rational, _list_radicands(node))
     if not any(split_sign(radicand)[0] for radicand in radicands) or not is_real_problem(context):
         return None
-    return refute("A negative number has no real square root, so there is no real solution")
+    return refute("A negative number has no real square root, so this has no real solution")
 
 
 def simplify_root(node: Node, context: Context) -> Step | None:

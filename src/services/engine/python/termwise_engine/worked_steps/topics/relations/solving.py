@@ -9,7 +9,7 @@ from .. import identities, roots
 from ..expanding import EXPAND_BRACKETS
 from ..fractions import cancel_equal_factors, find_common_denominator
 from ..logarithms import expand_logarithm
-from ..matrices import expand_determinant
+from ..matrices import DETERMINANT_RULES
 from ..simplifying import COLLECT, EXPAND
 from . import (
     answers,
@@ -107,7 +107,7 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
     """A method puts its own rules before the sides are simplified, or just after."""
     return (
         # These come before simplifying, which would undo the step that led to them.
-        expand_determinant,
+        *DETERMINANT_RULES,
         exponential.compare_exponents,
         polynomial.finish_grouping,
         quadratic.evaluate_discriminant,

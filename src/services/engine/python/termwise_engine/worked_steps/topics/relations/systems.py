@@ -171,6 +171,12 @@ def substitute_expression(node: Node, _context: Context) -> Step | None:
     return None
 
 
+def _list_unknown_names(problem: Node) -> list[str]:
+    """In `a*x + y = 1, x - y = 2`, the letter `a` is a parameter."""
+    customary = [name for name in list_names(problem) if name in VARIABLE_NAMES]
+    return customary if len(customary) >= len(problem.children) else list_names(problem)
+
+
 def _rate_isolation(equation: Node, name: Node, context: Context) -> tuple[bool, bool, Expr] | None:
     """Return how awkward it is to solve `equation` for `name`, or None if it is not linear."""
     difference = get_difference(equation.children[0], equation.children[1], context).expand()
@@ -187,11 +193,12 @@ def isolate_variable(line: Node, context: Context) -> Step | None:
     if not all(map(is_equation, equations)):
         return None
     defined = [equation.children[0] for equation in equations if is_definition(equation)]
+    unknowns = _list_unknown_names(context.problem)
     choices = [
         (cost, index, name)
         for index, equation in enumerate(equations)
         for name in map(create_symbol, list_names(equation))
-        if not is_definition(equation) and name not in defined
+        if not is_definition(equation) and name not in defined and name.text in unknowns
         if (cost := _rate_isolation(equation, name, context))
     ]
     if not choices:

@@ -105,8 +105,15 @@ def invert_trigonometric_function(left: Node, right: Node, context: Context) -> 
 
 @on_equation
 def take_reciprocals(left: Node, right: Node, context: Context) -> Step | None:
-    if not is_call(left, *_RECIPROCALS) or context.has_unknown(right) or right == ZERO:
+    if not is_call(left, *_RECIPROCALS) or context.has_unknown(right):
         return None
+    if right == ZERO and left.text != "cot":
+        return refute(f"{quote(left)} is never 0")
+    if right == ZERO:
+        return Step(
+            create_relation(left._replace(text="cos"), "=", ZERO),
+            "The cotangent is 0 where the cosine is",
+        )
     result = create_relation(
         left._replace(text=_RECIPROCALS[left.text]), "=", context.write(1 / context.abstract(right))
     )
