@@ -55,7 +55,10 @@ export async function findWorkedSteps(
     const result = await requestSteps(client, request, target.root, request.problem ?? target.root);
     return createOutcome(target, WHOLE_FORMULA, result);
   } catch (error) {
-    return createFailedOutcome(error);
+    const failure = createFailedOutcome(error);
+    // Finding the answer alone can take far less time than finding its steps.
+    if (failure.reason !== 'timeout') return failure;
+    return { ...failure, followUp: createAnswerCall(target.root, null) };
   }
 }
 

@@ -9,6 +9,7 @@ from ..formula.shapes import (
     has_brackets,
     has_plus_minus,
     is_constant,
+    is_literal,
     is_matrix,
     is_statement,
 )
@@ -43,9 +44,15 @@ def _is_scalar(problem: Node, _context: Context) -> bool:
     return not (is_statement(problem) or is_collection or has_call(problem, *CALCULUS_NAMES))
 
 
-def _has_only_school_functions(line: Node, _context: Context) -> bool:
-    """False while a call such as `gcd(12, 18)`, which no rule knows, has a value to compute."""
-    return all(part.text in _SCHOOL_FUNCTION_NAMES for part in walk(line) if part.kind == "call")
+def _is_simplified(line: Node, context: Context) -> bool:
+    """False where only the engine can go on, as with `gcd(12, 18)`, `2**100` or `(x + 1)**50`."""
+    is_large_power = line.kind == "power" and (
+        has_brackets(line) or all(map(is_literal, line.children))
+    )
+    calls = (part.text for part in walk(line) if part.kind == "call")
+    return all(name in _SCHOOL_FUNCTION_NAMES for name in calls) and not (
+        is_large_power and line == context.problem
+    )
 
 
 def _is_algebraic(problem: Node, context: Context) -> bool:
@@ -164,7 +171,7 @@ METHODS = (
     ),
     _DIVISION,
     Method("factor", "Factor", _has_common_bracket, FACTOR),
-    Method("simplify", "Simplify", _is_scalar, SIMPLIFY, _has_only_school_functions),
+    Method("simplify", "Simplify", _is_scalar, SIMPLIFY, _is_simplified),
     Method(
         "partialFractions",
         "Partial fractions",
