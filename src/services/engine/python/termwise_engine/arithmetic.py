@@ -5,7 +5,7 @@ from functools import reduce
 
 from sympy import Add, Basic, Expr, MatrixBase, NDimArray, Poly, Rational, S
 
-from .errors import DIVISION_BY_ZERO_MESSAGE, TOO_LARGE_MESSAGE, RefusalError
+from .errors import DIVISION_BY_ZERO_MESSAGE, TOO_LARGE_MESSAGE, NoValueError, RefusalError
 from .values import AnyMatrix, Formula, Operand, Value
 
 # Intermediate values may exceed what a formula can hold, as in `2**100000/2**99999`.
@@ -43,7 +43,7 @@ def add_terms(terms: list[Operand]) -> Operand:
     are_scalars = all(isinstance(term, Expr) and not is_matrix(term) for term in terms)
     total = Add(*terms) if are_scalars and len(terms) > 1 else reduce(_add_values, terms)
     if total is S.NaN:
-        raise RefusalError(_INDETERMINATE_MESSAGE)
+        raise NoValueError(_INDETERMINATE_MESSAGE)
     return total
 
 
@@ -73,7 +73,7 @@ def divide_values(numerator: Operand, denominator: Operand) -> Operand:
     if is_matrix(denominator):
         raise RefusalError("Nothing can be divided by a matrix; multiply by its inverse")
     if denominator.is_zero or (denominator.is_Add and denominator.expand(deep=False) == 0):
-        raise RefusalError(DIVISION_BY_ZERO_MESSAGE)
+        raise NoValueError(DIVISION_BY_ZERO_MESSAGE)
     return numerator / denominator
 
 
@@ -83,9 +83,9 @@ def raise_to_power(base: Operand, exponent: Operand) -> Operand:
     elif base is S.Exp1 and is_matrix(exponent):
         return exponent.as_explicit().exp()
     elif base.is_zero and exponent.is_negative:
-        raise RefusalError(DIVISION_BY_ZERO_MESSAGE)
+        raise NoValueError(DIVISION_BY_ZERO_MESSAGE)
     elif exponent is S.Zero and base.is_infinite:
-        raise RefusalError(_INDETERMINATE_MESSAGE)
+        raise NoValueError(_INDETERMINATE_MESSAGE)
     elif exponent.is_Rational and base.is_number:
         magnitudes = [max(abs(number.p), number.q) for number in base.atoms(Rational)]
         digits_per_factor = math.log10(max(magnitudes, default=1))

@@ -25,7 +25,7 @@ from sympy import (
 
 from .arithmetic import is_matrix
 from .context import RequestContext
-from .errors import TOO_LARGE_MESSAGE, RefusalError
+from .errors import TOO_LARGE_MESSAGE, NoValueError, RefusalError
 from .names import FUNCTIONS, MATRIX_CONSTRUCTORS, METHOD_NAMES
 from .printer import print_source
 from .real_root import create_root
@@ -111,7 +111,7 @@ def call_function(
         keywords = {key: _convert_integers(value) for key, value in keywords.items()}
     result = _convert_result(function(*arguments, **keywords))
     if any(result is value for value in _UNDEFINED_VALUES):
-        raise RefusalError(f"{name}({', '.join(map(print_source, arguments))}) is undefined")
+        raise NoValueError(f"{name}({', '.join(map(print_source, arguments))}) is undefined")
     return result
 
 
