@@ -19,15 +19,15 @@ test('adds the steps of a quadratic equation to the history', async ({ page }) =
 test('integrates by parts', async ({ page }) => {
   await startSession(page, 'Integral(x e^x, x)');
   await chooseOperation(page, 'Integral', 'Show steps');
-  await expectSource(page, 'x*e**x - e**x');
+  await expectSource(page, 'x*e**x - e**x + C');
   await getButton(page, 'Undo').tap();
-  await expectSource(page, 'x*e**x - Integral(e**x, x)');
+  await expectSource(page, 'x*e**x - e**x');
 });
 
 test('offers the result if there are no steps', async ({ page }) => {
-  await startSession(page, 'Integral(Abs(x), (x, -1, 2))');
+  await startSession(page, 'Integral(sqrt(sin(x)), (x, 0, pi/2))');
   await chooseOperation(page, 'Integral', 'Show steps');
   await expect(page.getByText('No step-by-step method was found for this')).toBeVisible();
   await getButton(page, 'Show the answer').tap();
-  await expectSource(page, '5/2');
+  await expectSource(page, 'sqrt(pi)*gamma(3/4)/(2*gamma(5/4))');
 });

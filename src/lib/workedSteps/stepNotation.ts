@@ -43,8 +43,15 @@ function listFunctionNotations(node: Expression): Expression[] {
 /** Writes `y(x)` and its derivatives in `result` as `problem` does: y, y′. */
 export function restoreNotation(result: Expression, problem: Expression): Expression {
   const notations = listFunctionNotations(problem);
-  const restoreNode = (node: Expression): Expression =>
-    notations.find((notation) => areExpressionsEqual(expandNotation(notation), node)) ??
-    mapChildren(node, restoreNode);
-  return notations.length > 0 ? restoreNode(result) : result;
+  const variableNames = listFreeSymbols(problem);
+  const restoreNode = (node: Expression): Expression => {
+    // Implicit differentiation makes a function of what the problem has as a plain variable.
+    if (node.kind === 'undefinedCall' && variableNames.includes(node.name)) {
+      const variables = node.children.flatMap(listFreeSymbols);
+      return { kind: 'dependentVariable', name: node.name, variables, mark: null };
+    }
+    const notation = notations.find((item) => areExpressionsEqual(expandNotation(item), node));
+    return notation ?? mapChildren(node, restoreNode);
+  };
+  return restoreNode(result);
 }

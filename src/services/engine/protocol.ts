@@ -9,7 +9,6 @@ import type {
   TransformArguments,
   TransformResult,
 } from '../../lib/operations/transformProtocol';
-import type { SolutionArguments, SolutionResult } from '../../lib/solutions/solutionProtocol';
 import type { StepsArguments, StepsResult } from '../../lib/workedSteps/workedStepsProtocol';
 import type { InProcessOperations } from './inProcessOperations';
 
@@ -21,7 +20,6 @@ interface WorkerOperations {
   findSigns: { args: SignArguments; result: SignResult };
   checkStep: { args: CheckArguments; result: CheckResult };
   listWorkedSteps: { args: StepsArguments; result: StepsResult };
-  listSolutionSteps: { args: SolutionArguments; result: SolutionResult };
 }
 
 type EngineOperations = WorkerOperations & InProcessOperations;

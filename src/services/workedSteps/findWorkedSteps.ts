@@ -11,7 +11,6 @@ import type { StepsMethod, StepsResult } from '../../lib/workedSteps/workedSteps
 import { createAlgebraClient, type AlgebraClient } from '../algebra/algebraClient';
 import { createFailedOutcome, type OperationOutcome } from '../algebra/outcome';
 import type { MathEngine } from '../engine/mathEngine';
-import { findCalculusSteps } from '../solutions/findCalculusSteps';
 
 export interface WorkedStepsRequest {
   readonly target: OperationTarget;
@@ -75,7 +74,7 @@ async function solveSelection(
   return isEquivalent ? createOutcome(request.target, selection, result) : null;
 }
 
-async function requestSteps(
+function requestSteps(
   client: AlgebraClient,
   { target, methodId, unknown }: WorkedStepsRequest,
   line: Expression,
@@ -83,7 +82,7 @@ async function requestSteps(
 ): Promise<StepsResult> {
   const { root, selection, symbols, conditions } = target;
   const selected = selection && getSelectedExpression(root, selection);
-  const result = await client.request('listWorkedSteps', {
+  return client.request('listWorkedSteps', {
     line: printForRules(line, symbols),
     problem: printForRules(problem, symbols),
     conditions,
@@ -92,7 +91,6 @@ async function requestSteps(
     methodId: methodId ?? null,
     angleUnit: target.angleUnit ?? 'radians',
   });
-  return { ...result, steps: result.steps ?? (await findCalculusSteps(client, target, line)) };
 }
 
 function createOutcome(

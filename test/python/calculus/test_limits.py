@@ -44,3 +44,21 @@ def test_differentiates_an_absolute_value_by_its_definition(symbols):
 )
 def test_excludes_only_the_parameter_values_that_change_a_limit(source, expected):
     assert describe_transform("evaluate", source) == expected
+
+
+@pytest.mark.parametrize(
+    ("source", "expected"),
+    [
+        ("Limit((1 + sqrt(1 - cos(x)))**(1/Abs(x)), x, 0)", "e**(sqrt(2)/2)"),
+        (
+            "Limit((1 + sin(x))**(1/x**2), x, 0)",
+            "refused: The limit does not exist: 0 from the left, ∞ from the right",
+        ),
+    ],
+)
+def test_takes_the_limit_of_a_power_from_each_side(source, expected):
+    assert describe_transform("evaluate", source) == expected
+
+
+def test_ignores_the_side_where_the_function_is_not_real():
+    assert describe_transform("evaluate", "Limit(sqrt(x - 2)/(x - 2), x, 2)") == "oo"

@@ -41,6 +41,7 @@ def test_states_the_condition_that_keeps_every_term_defined(source, expected):
         ("(-1)**k*binomial(n, k)", "0 if n >= 1"),
         ("(-1)**k*k**2*binomial(n, k)", "0 if n >= 3"),
         ("binomial(n, k)*x**k", "(x + 1)**n if n >= 0"),
+        ("k**2*binomial(n, k)", "n*(n + 1)*2**(n - 1)/2 if n >= 0"),
     ],
 )
 def test_states_how_many_terms_a_binomial_sum_needs(term, expected):

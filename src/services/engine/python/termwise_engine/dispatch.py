@@ -9,7 +9,6 @@ from .conditions.handler import find_conditions, find_signs
 from .context import RequestContext
 from .errors import describe_error
 from .functions.handler import run_function
-from .solutions.handler import list_solution_steps
 from .transforms.handler import apply_transform
 from .transforms.named_calls import call_menu_operation
 from .worked_steps.handler import list_worked_steps
@@ -21,7 +20,6 @@ HANDLERS: dict[str, Handler] = {
     "checkStep": check_step,
     "findConditions": find_conditions,
     "findSigns": find_signs,
-    "listSolutionSteps": list_solution_steps,
     "listWorkedSteps": list_worked_steps,
     "runFunction": run_function,
 }

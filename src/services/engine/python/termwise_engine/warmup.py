@@ -30,6 +30,12 @@ _EQUATION_SAMPLES = ("Eq(x**2 + 6*x + 4, 0)", "Eq(2*sin(x), 1)", "Eq(sqrt(3*x), 
 
 _STEP_SAMPLES = (("sin(2*x)", "2*sin(x)*cos(x)"), ("sqrt(x**2 + 2)", "x + sqrt(2)"))
 
+_WORKED_SAMPLES = (
+    "Derivative(x*sin(x**2), x)",
+    "Integral(x*sin(x) + 1/(x**2 - 1), x)",
+    "Limit((sqrt(x + 1) - 1)/x, x, 0)",
+)
+
 
 def warm_up() -> None:
     for transform, operand in _TRANSFORM_SAMPLES:
@@ -54,10 +60,10 @@ def warm_up() -> None:
         options = {"holeName": "", "hasComplexVariables": False, "usesDegrees": False}
         lists = {"decimals": [], "parts": [], "conditions": []}
         _run_request("checkStep", {"readings": [reading], **lists, **options})
-    integral = _quote_symbols("Integral(x*sin(x), x)")
-    _run_request(
-        "listSolutionSteps", {"method": "integral", "expression": integral, "usedNames": ["x"]}
-    )
+    for source in _WORKED_SAMPLES:
+        problem = {"line": source, "problem": source, "conditions": [], "usedNames": []}
+        choices = {"unknown": None, "methodId": None, "angleUnit": "radians"}
+        _run_request("listWorkedSteps", {**problem, **choices})
 
 
 def _run_transform(transform: str, operand: str, parameters: dict[str, str]) -> None:

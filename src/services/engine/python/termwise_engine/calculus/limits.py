@@ -2,12 +2,15 @@
 
 from sympy import (
     AccumBounds,
+    Dummy,
     Expr,
     Limit,
     Piecewise,
     Pow,
+    Rational,
     S,
     Symbol,
+    cacheit,
     cancel,
     ceiling,
     exp,
@@ -15,6 +18,7 @@ from sympy import (
     floor,
     limit,
     limit_seq,
+    log,
     pi,
     simplify,
     trigsimp,
@@ -24,17 +28,32 @@ from sympy.functions.elementary.trigonometric import TrigonometricFunction
 from ..errors import NoValueError, RefusalError
 from ..nodes import find_nodes, is_undefined
 from ..printer import print_source
+from ..real_analysis.signs import Sign, get_sign
 
 _NO_CLOSED_FORM_MESSAGE = "No closed form was found for this limit"
 DEPENDENCE_MESSAGE = "This limit depends on the other symbols; declare their signs in Symbols"
+_NEIGHBOR_DISTANCE = Rational(1, 10**6)
 _PHASES = (S.Zero, pi / 4, pi / 2, pi, 3 * pi / 2)
 
 
 def evaluate_sides(node: Limit) -> list[Expr]:
     """Return the limits from the left and from the right, or only the one that `node` asks for."""
     expression, variable, point, direction = node.args
-    sides = "-+" if str(direction) == "+-" and not point.is_infinite else [str(direction)]
+    is_two_sided = str(direction) == "+-" and not point.is_infinite
+    sides = list_real_sides(expression, variable, point) if is_two_sided else str(direction)
     return [evaluate_one_side(expression, variable, point, side) for side in sides]
+
+
+def list_real_sides(function: Expr, variable: Symbol, point: Expr) -> str:
+    """Return "-+", without a side that the assumptions or a nonreal value there rule out."""
+    neighbors = {"-": point - _NEIGHBOR_DISTANCE, "+": point + _NEIGHBOR_DISTANCE}
+    sides = [
+        side
+        for side, neighbor in neighbors.items()
+        if not (variable * neighbor).is_negative
+        if get_sign(function.xreplace({variable: neighbor.evalf(30)})) is not Sign.NONREAL
+    ]
+    return "".join(sides) or "-+"
 
 
 def merge_sides(sides: list[Expr]) -> Expr:
@@ -55,6 +74,7 @@ def select_pieces(expression: Expr, variable: Symbol, point: Expr, side: str) ->
     )
 
 
+@cacheit
 def evaluate_one_side(expression: Expr, variable: Symbol, point: Expr, side: str) -> Expr:
     expression = select_pieces(expression, variable, point, side)
     try:
@@ -79,6 +99,20 @@ def _compute_limit(expression: Expr, variable: Symbol, point: Expr, side: str) -
         power.base.is_negative and power.exp.has(variable) for power in expression.atoms(Pow)
     )
     if not (alternates and point is S.Infinity):
+        # SymPy's shortcut for the form `1**oo` forgets the side, and so does its `sqrt(x**2)`.
+        expression = expression.replace(
+            lambda node: node.is_Pow and all(part.has(variable) for part in node.args),
+            lambda power: exp(power.exp * log(power.base), evaluate=False),
+        )
+        if point.is_finite is not False:
+            distance = Dummy(positive=True)
+            nearby = point + distance if side == "+" else point - distance
+            expression, variable, point, side = (
+                expression.subs(variable, nearby),
+                distance,
+                S.Zero,
+                "+",
+            )
         value = limit(expression, variable, point, side)
         # SymPy bounds each sine by itself, so it misses that `sin(x)**2 + cos(x)**2` is constant.
         if value.has(AccumBounds):

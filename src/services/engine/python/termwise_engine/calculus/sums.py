@@ -1,7 +1,6 @@
 """Sums and products over an index."""
 
 from sympy import (
-    Abs,
     AccumBounds,
     Add,
     Dummy,
@@ -98,7 +97,7 @@ def _list_inner_sums(node: Sum | Product) -> list[Sum | Product] | None:
 
 
 def _is_convergence_case(node: Expr) -> bool:
-    return isinstance(node, Piecewise) and node.args[-1].has(Sum) and node.args[0].cond.has(Abs)
+    return isinstance(node, Piecewise) and node.args[-1].has(Sum)
 
 
 def _evaluate_for_counts(node: Sum | Product, upper: Symbol) -> Expr | None:
@@ -106,7 +105,7 @@ def _evaluate_for_counts(node: Sum | Product, upper: Symbol) -> Expr | None:
     for minimum, assumption in ((0, "nonnegative"), (1, "positive")):
         count = Dummy(integer=True, **{assumption: True})
         closed_form = node.xreplace({upper: count}).doit()
-        # SymPy states where the infinite series converges, which a finite sum does not need.
+        # SymPy states where an infinite series converges, which a finite sum does not need.
         closed_form = closed_form.replace(_is_convergence_case, lambda cases: cases.args[0].expr)
         if not closed_form.has(Sum):
             simplified = combsimp(closed_form) if closed_form.has(gamma, factorial) else closed_form

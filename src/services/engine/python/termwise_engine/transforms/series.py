@@ -4,18 +4,16 @@ import sympy
 from sympy import Expr, Function, Pow, Rel, Symbol, cos, cosh, exp, sin, sinh
 
 from ..calculus.generic_case import evaluate_generic_case
-from ..calculus.limits import select_pieces
+from ..calculus.limits import list_real_sides, select_pieces
 from ..errors import RefusalError
 from ..nodes import find_nodes
 from ..real_analysis.identities import prove_zero
-from ..real_analysis.signs import Sign, get_sign
 from ..real_root import expand_real_roots
 from ..values import Value
 from .output import TransformOutput, apply_to_entries
 
 _NO_SERIES_MESSAGE = "This has no series at that point"
 _ENTIRE_TYPES = (cos, cosh, exp, sin, sinh)
-_NEIGHBOR_DISTANCE = sympy.Rational(1, 1000)
 
 
 def expand_series(operand: Value, variable: Symbol, point: Expr, order: int) -> TransformOutput:
@@ -67,7 +65,7 @@ def _expand_from_side(function: Expr, variable: Symbol, point: Expr, order: int,
 
 def _expand_from_both_sides(function: Expr, variable: Symbol, point: Expr, order: int) -> Expr:
     """Return the series that holds on each side of `point` where `function` is real."""
-    sides = [side for side in "+-" if _is_real_beside(function, variable, point, side)] or ["+"]
+    sides = list_real_sides(function, variable, point)[::-1]
     first, *others = (
         _expand_from_side(
             select_pieces(function, variable, point, side), variable, point, order, side
@@ -80,10 +78,3 @@ def _expand_from_both_sides(function: Expr, variable: Symbol, point: Expr, order
         if not prove_zero(sympy.expand(difference)):
             raise RefusalError("This has different series from the left and from the right")
     return first
-
-
-def _is_real_beside(function: Expr, variable: Symbol, point: Expr, side: str) -> bool:
-    """Return False only if the assumptions or a value next to `point` rule that side out."""
-    neighbor = point + (_NEIGHBOR_DISTANCE if side == "+" else -_NEIGHBOR_DISTANCE)
-    is_allowed = not (variable * neighbor).is_negative
-    return is_allowed and get_sign(function.xreplace({variable: neighbor})) is not Sign.NONREAL

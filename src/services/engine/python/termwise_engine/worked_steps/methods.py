@@ -2,6 +2,12 @@
 
 from .rules import Method
 from .topics import expression_methods
+from .topics.calculus import methods as calculus_methods
 from .topics.relations import methods as relation_methods
 
-METHODS: tuple[Method, ...] = (*expression_methods.METHODS, *relation_methods.METHODS)
+METHODS: tuple[Method, ...] = (
+    *calculus_methods.METHODS,
+    *expression_methods.METHODS,
+    *relation_methods.METHODS,
+    calculus_methods.IMPLICIT_DIFFERENTIATION,
+)

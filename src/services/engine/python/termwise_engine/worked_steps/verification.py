@@ -7,7 +7,9 @@ from sympy import Expr, Integral, Rational, Symbol, check_assumptions, exp, flat
 from sympy.core.function import AppliedUndef
 
 from ..arithmetic import is_matrix
+from ..calculus.derivatives import compute_derivative
 from ..calculus.evaluation import evaluate_calculus
+from ..calculus.generic_case import evaluate_generic_case
 from ..numeric import compile_real_function
 from ..real_analysis.signs import approximate_number
 from .context import Context
@@ -40,7 +42,10 @@ def is_correct_solution(line: Node, steps: Sequence[Step], context: Context) -> 
 
     A step that makes something new takes the place of `line`.
     """
-    problem = next((step.result for step in reversed(steps) if not step.is_equivalent), line)
+    # A later line of an integral lacks its constant, and may be in terms of a substitution.
+    has_same_shape = is_statement(line) == is_statement(context.problem)
+    start = context.problem if has_call(context.problem, "Integral") and has_same_shape else line
+    problem = next((step.result for step in reversed(steps) if not step.is_equivalent), start)
     answer, conditions = steps[-1].result, steps[-1].conditions
     return problem == answer or _are_equivalent(problem, answer, conditions, context)
 
@@ -56,7 +61,19 @@ def _are_equivalent(
         for first, second in zip(problem.children, answer.children, strict=True)
     ):
         return True
+    if has_same_shape and is_call(answer.children[0], "Derivative"):
+        return _is_implicit_derivative(problem, answer, context)
     return _have_equal_solutions(problem, answer, conditions, context)
+
+
+def _is_implicit_derivative(problem: Node, answer: Node, context: Context) -> bool:
+    """Whether the value that `answer` gives a derivative makes the sides of `problem` equal."""
+    derivative, slope = map(context.compute, answer.children)
+    left, right = (
+        context.write(evaluate_calculus(context.compute(side)).xreplace({derivative: slope}))
+        for side in problem.children
+    )
+    return have_equal_values(left, right, (), context)
 
 
 def _list_points(nodes: Sequence[Node], context: Context) -> Iterator[dict[Symbol, Expr]]:
@@ -125,11 +142,11 @@ def _pair_entries(problem: Expr, answer: Expr) -> list[tuple[Expr, Expr]]:
         variable = max(indefinite, key=lambda integral: integral.count_ops()).limits[-1][0]
         if any(not item.free_symbols >= {variable} for item in indefinite):
             break
-        derivatives = [value.diff(variable) for value in values]
+        derivatives = [compute_derivative(value, [(variable, 1)]) for value in values]
         if derivatives[0].has(*indefinite):
             break
         values = derivatives
-    expected, actual = map(evaluate_calculus, values)
+    expected, actual = (evaluate_generic_case(value, []) for value in values)
     if is_matrix(expected):
         return list(zip(flatten(expected), flatten(actual), strict=True))
     return [(expected, actual)]

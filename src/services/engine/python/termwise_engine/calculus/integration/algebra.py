@@ -28,12 +28,17 @@ from .model import Move, Problem, create_rewrite
 from .shapes import distribute_brackets, is_power_sum, list_bracket_exponents, split_constant
 
 _MAX_EXPANDED_EXPONENT = 12
+PARTIAL_FRACTIONS_LABEL = "Split it into partial fractions"
 _EXPANSION_LABEL = "Expand the brackets"
 
 
 def split_sum(problem: Problem) -> Iterator[Move]:
     if problem.integrand.is_Add:
-        yield Move("Sum rule", remainders=tuple(order_terms(problem.integrand)))
+        yield Move(
+            "Sum rule",
+            remainders=tuple(order_terms(problem.integrand)),
+            hint="Integrate each term by itself.",
+        )
 
 
 def extract_constant(problem: Problem) -> Iterator[Move]:
@@ -78,7 +83,7 @@ def split_rational_function(problem: Problem) -> Iterator[Move]:
         fraction = factor_terms(remainder) / integrand.as_numer_denom()[1]
         yield create_rewrite("Divide the polynomials", quotient + fraction)
     elif (fractions := _find_partial_fractions(integrand, denominator)).is_Add:
-        yield create_rewrite("Split into partial fractions", fractions)
+        yield create_rewrite(PARTIAL_FRACTIONS_LABEL, fractions)
     elif fractions != integrand and split_constant(fractions, variable)[1].is_Pow:
         yield create_rewrite("Factor the denominator", fractions)
 
@@ -110,17 +115,24 @@ def _find_factoring_root(polynomial: Poly) -> Expr | None:
 
 
 def separate_rational_part(problem: Problem) -> Iterator[Move]:
-    """Ostrogradsky's method, for a repeated factor of the denominator that has no simple roots."""
+    """Ostrogradsky's method, for a repeated factor of the denominator that has irrational roots."""
     integrand, variable = problem.integrand, problem.variable
     if not integrand.is_rational_function(variable):
         return
     numerator, denominator = (Poly(part, variable) for part in integrand.as_numer_denom())
     factors = denominator.factor_list()[1]
-    is_needed = any(base.degree() > 2 and count > 1 for base, count in factors)
+    is_needed = any(count > 1 and _has_irrational_roots(base) for base, count in factors)
     if is_needed and numerator.degree() < denominator.degree():
         rational, remainder = ratint_ratpart(numerator, denominator, variable)
         label = f"Separate the derivative of {problem.quote_value(rational)}"
         yield Move(label, rational, (factor(remainder),) if remainder != 0 else ())
+
+
+def _has_irrational_roots(polynomial: Poly) -> bool:
+    """Whether the irreducible `polynomial` is neither linear nor a quadratic without real roots."""
+    return polynomial.degree() > 2 or (
+        polynomial.degree() == 2 and bool(polynomial.discriminant().is_positive)
+    )
 
 
 def split_rational_factor(problem: Problem) -> Iterator[Move]:
@@ -131,7 +143,7 @@ def split_rational_factor(problem: Problem) -> Iterator[Move]:
         fractions = Add.make_args(apart(rational, variable))
         if len(fractions) > 1:
             terms = (fraction * other for fraction in fractions)
-            yield create_rewrite("Split into partial fractions", Add(*terms))
+            yield create_rewrite(PARTIAL_FRACTIONS_LABEL, Add(*terms))
 
 
 def _split_rational_factors(product: Expr, variable: Symbol) -> tuple[Expr, Expr]:

@@ -18,6 +18,7 @@ from sympy import (
 )
 
 from ...forms import multiply_out
+from ...printer.ordering import order_terms
 from .logarithms import LogAbs
 from .shapes import distribute_brackets, extract_common_factors, has_nested_fraction, split_constant
 
@@ -29,7 +30,7 @@ def simplify_antiderivative(antiderivative: Expr, variable: Symbol) -> Expr:
     simplified = antiderivative.replace(
         lambda node: _has_compound_argument(node, variable), _simplify_argument
     )
-    terms = [_simplify_term(term, variable) for term in _list_terms(simplified, variable)]
+    terms = [_simplify_term(term, variable) for term in list_terms(simplified, variable)]
     expanded_terms = [distribute_brackets(term, _MAX_EXPANDED_EXPONENT) for term in terms]
     forms = (
         Add(*items).as_independent(variable, as_Add=True)[1] for items in (terms, expanded_terms)
@@ -59,13 +60,13 @@ def _simplify_argument(node: Expr) -> Expr:
     return node
 
 
-def _list_terms(expression: Expr, variable: Symbol) -> list[Expr]:
+def list_terms(expression: Expr, variable: Symbol) -> list[Expr]:
     """Distribute constant factors over sums, at every level."""
     if expression.is_Add:
-        return [term for part in expression.args for term in _list_terms(part, variable)]
+        return [term for part in order_terms(expression) for term in list_terms(part, variable)]
     constant, dependent = split_constant(expression, variable)
     if dependent.is_Add:
-        return [constant * term for term in _list_terms(dependent, variable)]
+        return [constant * term for term in list_terms(dependent, variable)]
     return [expression]
 
 

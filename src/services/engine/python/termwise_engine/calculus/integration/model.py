@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
 
-from sympy import Expr, Rel, S, Symbol, cos, cot, csc, expand_trig, sec, sin, tan
+from sympy import Eq, Expr, Rel, S, Symbol, cos, cot, csc, expand_trig, sec, sin, tan
 
 from ...printer import print_source
 from ...symbols import create_unused_name
@@ -18,8 +18,8 @@ class Substitution:
     definition: Expr
     # If `variable` is an angle: its sine and cosine, as functions of the previous variable.
     sine_and_cosine: tuple[Expr, Expr] | None = None
-    # Relations that `definition` needs, although the final antiderivative does not.
-    conditions: tuple[Rel, ...] = ()
+    # If `definition` inverts only one branch: the equation that selects that branch.
+    branch: Eq | None = None
 
     def substitute_back(self, expression: Expr) -> Expr:
         if self.sine_and_cosine is None:
@@ -49,6 +49,8 @@ class Move:
     substitution: Substitution | None = None
     # Relations on the other symbols, such as `a > 0`.
     conditions: tuple[Rel, ...] = ()
+    # A sentence that helps to take the step.
+    hint: str = ""
 
 
 @dataclass(frozen=True)

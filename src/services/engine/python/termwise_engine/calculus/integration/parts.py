@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from sympy import Expr, Mul, Symbol, cos, cosh, factor, factor_terms, log, powsimp, sin, sinh
+from sympy import Abs, Expr, Mul, Symbol, cos, cosh, factor, factor_terms, log, powsimp, sin, sinh
 from sympy.functions.elementary.hyperbolic import InverseHyperbolicFunction
 from sympy.functions.elementary.trigonometric import InverseTrigonometricFunction
 
@@ -44,6 +44,7 @@ def integrate_by_parts(problem: Problem) -> Iterator[Move]:
         first * antiderivative,
         (-_simplify_remainder(remainder, variable),),
         conditions=tuple(plan.list_conditions()),
+        hint="Use $Integral(u, v) = u*v - Integral(v, u)$.",
     )
 
 
@@ -59,6 +60,10 @@ def _choose_first_factor(integrand: Expr, variable: Symbol) -> Expr | None:
     if denominators:
         return integrand / denominators[0]
     polynomial = Mul(*(part for part in factors if part.is_polynomial(variable)))
+    # The derivative of the exponent of `exp(-x**2)` needs one factor `x`.
+    exponent = (integrand / polynomial).as_base_exp()[1]
+    if exponent.has(variable**2) and polynomial.is_Pow and polynomial.base == variable:
+        return polynomial / variable
     if polynomial != 1:
         return polynomial
     waves = [
@@ -75,7 +80,7 @@ def _is_natural_power(part: Expr, *types: type) -> bool:
 
 
 def _is_algebraic(expression: Expr, variable: Symbol) -> bool:
-    return bool(expression.is_algebraic_expr(variable))
+    return bool(expression.replace(Abs, lambda argument: argument).is_algebraic_expr(variable))
 
 
 def _is_repeated_linear_divisor(part: Expr, variable: Symbol) -> bool:

@@ -3,8 +3,8 @@
 from collections.abc import Iterator
 
 from sympy import (
+    Eq,
     Expr,
-    Gt,
     Pow,
     S,
     Symbol,
@@ -72,9 +72,9 @@ def substitute_angle(problem: Problem) -> Iterator[Move]:
     else:
         function, root_function, derivative = sec(angle), tan(angle), sec(angle) * tan(angle)
         # For a negative `ratio`, this angle is in the wrong quadrant by the constant pi.
-        branch = Gt(problem.variable, scale, evaluate=False)
+        branch = Eq(problem.variable, scale * function, evaluate=False)
         sine_and_cosine = (root_ratio / ratio, 1 / ratio)
-        substitution = Substitution(angle, atan(root_ratio), sine_and_cosine, (branch,))
+        substitution = Substitution(angle, atan(root_ratio), sine_and_cosine, branch)
     replacements = {
         **_list_inverse_functions(substitution, ratio),
         **{power: (constant.root * root_function) ** (2 * power.exp) for power, _ in powers},
@@ -89,12 +89,19 @@ def substitute_angle(problem: Problem) -> Iterator[Move]:
         f"d{variable} = {problem.quote_differential(scale * derivative, angle)}"
     )
     conditions = leading.conditions + constant.conditions
-    yield Move(label, S.Zero, (integrand,), substitution, conditions)
+    yield Move(
+        label,
+        S.Zero,
+        (integrand,),
+        substitution,
+        conditions,
+        "A Pythagorean identity then turns the sum into one square.",
+    )
 
 
 def _list_inverse_functions(substitution: Substitution, ratio: Expr) -> dict[Expr, Expr]:
     angle: Symbol = substitution.variable
-    if substitution.conditions:
+    if substitution.branch is not None:
         return {}
     complement = {acos(ratio): pi / 2 - angle} if substitution.definition == asin(ratio) else {}
     return {substitution.definition: angle, **complement}

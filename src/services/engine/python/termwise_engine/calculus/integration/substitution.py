@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from functools import lru_cache, reduce
 
 from sympy import (
+    Add,
     Expr,
     Function,
     Mul,
@@ -55,6 +56,12 @@ Candidate = tuple[Substitution, Expr]
 
 def substitute_to_standard_form(problem: Problem) -> Iterator[Move]:
     """Substitute if that leaves a standard integral or a sum of powers."""
+    constant, dependent = split_constant(problem.integrand, problem.variable)
+    is_plain = list_linear_parts(dependent, problem.variable) == [problem.variable]
+    if constant != 1 and (
+        dependent.is_Add or (is_plain and find_entry(dependent, problem.variable))
+    ):
+        return
     # Division is the usual method for a polynomial over a linear denominator.
     if problem.integrand.is_rational_function(problem.variable):
         numerator, denominator = problem.integrand.as_numer_denom()
@@ -74,12 +81,14 @@ def substitute_nonlinear_part(problem: Problem) -> Iterator[Move]:
 
 
 def substitute_linear_part(problem: Problem) -> Iterator[Move]:
-    """Substitute for the one linear function, apart from the variable itself, that occurs."""
-    parts = set(list_linear_parts(problem.integrand, problem.variable)) - {problem.variable}
-    shifted_parts = {part for part in parts if part.is_Add}
-    for substitution, integrand in _list_candidates(problem):
-        if {substitution.definition} == shifted_parts:
-            yield _create_move(problem, substitution, integrand)
+    """Substitute for the base of a completed square, or for the only shifted linear function."""
+    integrand, variable = problem.integrand, problem.variable
+    shifted_parts = {part for part in list_linear_parts(integrand, variable) if part.is_Add}
+    sums = find_nodes(integrand, variable, Add)
+    squared_parts = {part for part in shifted_parts if any(total.has(part**2) for total in sums)}
+    for substitution, result in _list_candidates(problem):
+        if {substitution.definition} == (squared_parts or shifted_parts):
+            yield _create_move(problem, substitution, result)
 
 
 def substitute_remaining_part(problem: Problem) -> Iterator[Move]:
@@ -104,10 +113,26 @@ def _is_standard(integrand: Expr, variable: Symbol) -> bool:
 
 def _create_move(problem: Problem, substitution: Substitution, integrand: Expr) -> Move:
     new, definition = substitution.variable, substitution.definition
-    rate = _differentiate(definition, problem.variable)
-    differential = problem.quote_differential(rate, problem.variable)
-    label = f"Substitute {new} = {problem.quote_value(definition)}, d{new} = {differential}"
-    return Move(label, remainders=(integrand,), substitution=substitution)
+    variable, name = problem.variable, problem.quote_value(problem.variable)
+    if (inverse := _invert_root(substitution, variable)) is None:
+        rate = _differentiate(definition, variable)
+        differentials = f"d{new} = {problem.quote_differential(rate, variable)}"
+    else:
+        differential = problem.quote_differential(factor(inverse.diff(new)), new)
+        differentials = f"so {name} = {problem.quote_value(inverse)}, d{name} = {differential}"
+    label = f"Substitute {new} = {problem.quote_value(definition)}, {differentials}"
+    hint = "Write the whole integrand, and the differential, with the new variable."
+    return Move(label, remainders=(integrand,), substitution=substitution, hint=hint)
+
+
+def _invert_root(substitution: Substitution, variable: Symbol) -> Expr | None:
+    """Return `variable` in terms of a root of it, whose own differential is a longer formula."""
+    root = substitution.definition
+    if root not in _list_roots(root, variable):
+        return None
+    power = substitution.variable ** (1 / root.exp if root.is_Pow else root.args[1])
+    inverse = _substitute_inverse(variable, variable, _get_radicand(root), power)
+    return None if inverse.has(variable) or not inverse.is_rational_function() else inverse
 
 
 def _list_candidates(problem: Problem) -> list[Candidate]:
@@ -218,8 +243,9 @@ def _eliminate_variable(
 ) -> Expr | None:
     """Write the quotient without `variable`, given that `part` equals `value`. May return None."""
     (new,) = value.free_symbols
-    quotient = signsimp(extract_common_factors(numerator) / extract_common_factors(denominator))
+    quotient = extract_common_factors(numerator) / extract_common_factors(denominator)
     if quotient.has(variable):
+        quotient = signsimp(quotient)
         quotient = powsimp(quotient, combine="exp")
         quotient = expand_power_exp(quotient) if part.is_Pow or part.func is exp else quotient
         quotient = _substitute_inverse(quotient.subs(part, value), variable, part, value)
@@ -259,5 +285,6 @@ def _simplify_integrand(integrand: Expr, variable: Symbol) -> Expr:
     if has_nested_fraction(integrand) and integrand.is_rational_function(variable):
         return factor(integrand)
     if integrand.is_Add:
-        return integrand
+        content, primitive = integrand.primitive()
+        return primitive if content == 1 else Mul(content, primitive, evaluate=False)
     return powsimp(extract_common_factors(integrand), combine="exp")

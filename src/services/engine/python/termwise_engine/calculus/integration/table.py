@@ -5,6 +5,7 @@ from functools import cache
 
 from sympy import (
     Abs,
+    Add,
     Chi,
     Ci,
     Dummy,
@@ -53,6 +54,7 @@ from .shapes import (
 
 _T = Dummy("t", real=True)
 _MAX_QUOTED_LENGTH = 36
+_POWER_LABEL = "Power rule"
 
 # An antiderivative, and the relations on the other symbols that it needs.
 Entry = tuple[Expr, tuple[Rel, ...]]
@@ -94,13 +96,19 @@ def use_standard_integral(problem: Problem) -> Iterator[Move]:
     # Only within a longer solution does a linear inner function need no substitution.
     is_plain = list_linear_parts(integrand, variable) in ([], [variable])
     if (is_plain or problem.is_nested) and (entry := find_entry(integrand, variable)):
-        yield Move(_describe_entry(problem, entry[0]), entry[0], conditions=entry[1])
+        label = _describe_entry(problem, entry[0])
+        hint = (
+            "Raise the exponent by 1, and divide by the new exponent."
+            if label == _POWER_LABEL
+            else ""
+        )
+        yield Move(label, entry[0], conditions=entry[1], hint=hint)
 
 
 def _describe_entry(problem: Problem, antiderivative: Expr) -> str:
     base, exponent = problem.integrand.as_base_exp()
     if base == problem.variable and exponent != -1:
-        return "Power rule"
+        return _POWER_LABEL
     quoted = problem.quote_value(problem.integrand), problem.quote_value(antiderivative)
     if max(map(len, quoted)) > _MAX_QUOTED_LENGTH:
         return "Use a standard integral"
@@ -131,14 +139,15 @@ def find_entry(integrand: Expr, variable: Symbol) -> Entry | None:
 
 def _integrate_power(power: Expr) -> Expr | None:
     base, exponent = power.as_base_exp()
-    if exponent.has(_T):
-        return None
-    if base == _T:
+    if base == _T and not exponent.has(_T):
         return LogAbs(_T) if exponent == -1 else _T ** (exponent + 1) / (exponent + 1)
-    if isinstance(base, RealRoot) and base.args[0] == _T:
+    if isinstance(base, RealRoot) and base.args[0] == _T and not exponent.has(_T):
         degree = base.args[1]
         return base ** (exponent + degree) * degree / (exponent + degree)
-    return _T * power / (exponent + 1) if base == Abs(_T) and exponent != -1 else None
+    exponents = power.as_powers_dict()
+    total = Add(*exponents.values())
+    has_bars = {Abs(_T)} <= set(exponents) <= {_T, Abs(_T)} and total.is_positive
+    return _T * power / (total + 1) if has_bars and not total.has(_T) else None
 
 
 def _integrate_exponentials(product: Expr, variable: Symbol) -> Expr | None:

@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from functools import reduce
 
-from sympy import Basic, Determinant, Expr, Function, Integer, Rational, S, Symbol, pi
+from sympy import Basic, Determinant, Expr, Function, Integer, Rational, Rel, S, Symbol, pi
 
 from ... import arithmetic
 from ...calls import call_function
@@ -118,6 +118,8 @@ class Calculator:
                 return build(children[0]) / 100
             case "transpose":
                 return build(children[0]).T
+            case "relation" if len(operators) == 1:
+                return Rel(*map(build, children), "==" if operators == ("=",) else operators[0])
             case "tuple":
                 return tuple(map(build, children))
             case "list":

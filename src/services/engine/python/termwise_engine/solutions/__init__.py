@@ -1,1 +1,0 @@
-"""Derivations that apply one textbook rule per step."""
