@@ -1,5 +1,5 @@
 import { GREEK_LETTER_NAMES } from '../../lib/expression/names';
-import { createTemplateKey, type KeyDefinition } from './keyDefinition';
+import { createOperatorKey, createTemplateKey, type KeyDefinition } from './keyDefinition';
 
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 /** In the order of `GREEK_LETTER_NAMES`. */
@@ -15,6 +15,8 @@ const SUBSCRIPT_KEY: KeyDefinition = {
   command: { kind: 'text', text: '_' },
 };
 
+const DEFINITION_KEY = createOperatorKey('Is defined as', ' := ', ':=');
+
 export function listLatinKeys(isShifted: boolean): KeyDefinition[] {
   const letterKeys = LATIN_LETTERS.map((letter) => {
     const capital = letter.toUpperCase();
@@ -22,7 +24,7 @@ export function listLatinKeys(isShifted: boolean): KeyDefinition[] {
       ? createTemplateKey(`Capital ${capital}`, capital)
       : createTemplateKey(letter, letter);
   });
-  return [...letterKeys, SUBSCRIPT_KEY];
+  return [...letterKeys, SUBSCRIPT_KEY, DEFINITION_KEY];
 }
 
 export function listGreekKeys(isShifted: boolean): KeyDefinition[] {

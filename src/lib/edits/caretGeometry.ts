@@ -18,6 +18,7 @@ const CENTER_DISTANCE_WEIGHT = 0.1;
 const STATEMENT_KINDS: ReadonlySet<Expression['kind']> = new Set([
   'relation',
   'system',
+  'definition',
   'disjunction',
   'tuple',
   'list',

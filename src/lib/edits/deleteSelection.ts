@@ -78,6 +78,7 @@ function canCollapse(node: Expression): boolean {
     case 'quotient':
     case 'power':
     case 'group':
+    case 'definition':
     case 'sum':
     case 'transpose':
     case 'degrees':

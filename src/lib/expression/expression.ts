@@ -26,6 +26,7 @@ export type CompoundNode =
   | RelationNode
   | DisjunctionNode
   | SystemNode
+  | DefinitionNode
   | CallNode
   | UndefinedCallNode
   | KeywordNode
@@ -182,6 +183,12 @@ export interface DisjunctionNode {
 export interface SystemNode {
   readonly kind: 'system';
   readonly children: readonly Expression[];
+}
+
+/** `g := 9.81` or `f(x) := x**2`. It is always a whole formula, and it is not a relation. */
+export interface DefinitionNode {
+  readonly kind: 'definition';
+  readonly children: readonly [head: Expression, value: Expression];
 }
 
 /**

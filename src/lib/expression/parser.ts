@@ -47,9 +47,16 @@ export class Parser extends TokenCursor<Token> {
 
   /** Parses all of the tokens. Throws a ParseError if they are not one formula. */
   parseFormula(): Expression {
-    const formula = this.parseJoined('disjunction', ['or'], () =>
+    const first = this.peek();
+    let formula = this.parseJoined('disjunction', ['or'], () =>
       this.parseJoined('system', [',', 'and'], () => this.parseRelation()),
     );
+    if (this.accept(':=')) {
+      formula = this.finishNode(
+        { kind: 'definition', children: [formula, this.parseSum()] },
+        first,
+      );
+    }
     if (this.peek().kind !== 'end') throw this.createUnexpectedTokenError();
     return formula;
   }

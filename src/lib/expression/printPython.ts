@@ -1,4 +1,4 @@
-import { createCall, createSum } from './builders';
+import { createCall, createRelation, createSum } from './builders';
 import type {
   CallNode,
   CompoundNode,
@@ -119,6 +119,8 @@ function printNode(node: Expression, dialect: PythonDialect): string {
       throw new TypeError(`printPython: a ${node.kind} has no Python form`);
     case 'relation':
       return printRelation(node, dialect);
+    case 'definition':
+      return printRelation(createRelation(['='], node.children), dialect);
     case 'system':
       return printCall(createCall('And', node.children), dialect);
     case 'disjunction':

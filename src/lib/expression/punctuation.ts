@@ -72,6 +72,8 @@ export function getPunctuation(node: CompoundNode): Punctuation {
       return createPunctuation('', ' or ', '');
     case 'system':
       return createPunctuation('', ', ', '');
+    case 'definition':
+      return createPunctuation('', ' := ', '');
     case 'group':
     case 'call':
     case 'undefinedCall':

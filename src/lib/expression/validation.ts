@@ -1,6 +1,6 @@
 import { flatMapArray } from '../../utils/flatMapArray';
 import { findArityError, isNumericFunction } from './arity';
-import type { CallNode, Expression } from './expression';
+import type { CallNode, DefinitionNode, Expression } from './expression';
 import { getFunctionDefinition } from './functionTable';
 import {
   MAX_DEPTH,
@@ -66,6 +66,8 @@ function findChildError(parent: Expression, child: Expression): string | null {
       return acceptsAnyValue(parent) || parent.kind === 'system' || parent.kind === 'disjunction'
         ? null
         : NESTED_EQUATION_MESSAGE;
+    case 'definition':
+      return 'A definition needs a line of its own';
     case 'keyword':
       return parent.kind === 'call' ? null : `The option ${child.name} belongs in a function`;
     case 'string':
@@ -89,8 +91,23 @@ function findCallError({ name, children }: CallNode): string | null {
   return findArityError(name, keywordIndex);
 }
 
+function findDefinitionError({ children: [head, value] }: DefinitionNode): string | null {
+  if (head.kind === 'constant' || head.kind === 'call') {
+    return `${head.name} already has a meaning. Give the definition another name`;
+  }
+  if (isRelational(value)) return 'Write a value after :=, not an equation';
+  const parts = head.kind === 'undefinedCall' ? head.children : [head];
+  if (parts.some(({ kind }) => kind !== 'symbol' && kind !== 'placeholder')) {
+    return 'Write a name before :=, such as a, or a function of variables, such as f(x)';
+  }
+  const names = parts.flatMap((part) => (part.kind === 'symbol' ? [part.name] : []));
+  return new Set(names).size < names.length ? 'Give each variable its own letter' : null;
+}
+
 /** Checks `node` against its direct children only. Returns a message for the user, or null. */
 export function findNodeError(node: Expression): string | null {
+  const definitionError = node.kind === 'definition' ? findDefinitionError(node) : null;
+  if (definitionError) return definitionError;
   const children = getChildren(node);
   for (const child of children) {
     const error = findChildError(node, child);

@@ -2,6 +2,7 @@ import type { Expression } from '../expression/expression';
 import { MAX_SOURCE_LENGTH, TOO_DEEP_MESSAGE, TOO_LONG_MESSAGE } from '../expression/limits';
 import { ParseError, type TextSpan } from '../expression/parseError';
 import { findTreeError } from '../expression/validation';
+import { listHeadWords } from './grammar/definitions';
 import { GRAMMAR } from './grammar/grammar';
 import { parseFormula } from './grammar/infix';
 import { InputParser } from './grammar/parser';
@@ -72,9 +73,10 @@ function readInput(
       error: { message: TOO_LONG_MESSAGE, start: MAX_SOURCE_LENGTH, end: text.length },
     };
   }
+  const headWords = listHeadWords(text);
   const context: InputContext = {
     text,
-    knownNames,
+    knownNames: headWords.length > 0 ? new Set([...knownNames, ...headWords]) : knownNames,
     boundNames: options.boundNames ?? NO_NAMES,
     angleUnit: options.angleUnit ?? 'radians',
     symbols: options.symbols ?? [],

@@ -25,7 +25,7 @@ const OPERAND_STARTS: ReadonlySet<string> = new Set([
 ]);
 const OPERAND_ENDS: ReadonlySet<string> = new Set(`)]}⟩□!'˙°%|‖⌋⌉`);
 const SIGNS: ReadonlySet<string> = new Set('+-±∓');
-const RELATION_SIGNS: ReadonlySet<string> = new Set([...RELATION_OPERATORS, '≈', '∈', '∉']);
+const RELATION_SIGNS: ReadonlySet<string> = new Set([...RELATION_OPERATORS, '≈', '∈', '∉', ':=']);
 
 export function isOperator(token: Token | undefined, text: string): boolean {
   return token?.text === text && token.kind === 'operator';

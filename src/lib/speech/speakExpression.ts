@@ -146,6 +146,8 @@ function speakNode(node: Expression): string {
           .join('')
       );
     }
+    case 'definition':
+      return speakOperands(node).join(' is defined as ');
     case 'disjunction':
       return speakOperands(node).join(', or ');
     case 'system':

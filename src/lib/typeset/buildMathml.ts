@@ -14,7 +14,13 @@ import { buildMixedNumber, buildNumber, buildRepeatingDecimal } from './notation
 import { buildPower } from './notations/power';
 import { buildDependentVariable, buildPrimedCall, buildPrimedGroup } from './notations/prime';
 import { buildProduct } from './notations/product';
-import { buildDisjunction, buildRelation, buildSystem, buildValue } from './notations/relation';
+import {
+  buildDefinition,
+  buildDisjunction,
+  buildRelation,
+  buildSystem,
+  buildValue,
+} from './notations/relation';
 import { buildDegrees, buildPercent } from './notations/scaled';
 import { buildSum } from './notations/sum';
 import { buildTypedRow, buildTypedSign } from './notations/typedRow';
@@ -26,7 +32,8 @@ export type NotationOverride = (operand: Operand) => Notation | null;
 export function buildMathml(expression: Expression, override?: NotationOverride): MathmlNode {
   const root = createOperand(expression, '', override);
   if (isConstant(root, 'EmptySet')) return withPath(createText('no solution'), root.path);
-  return isRelational(expression) ? buildOperand(root) : buildValue(root);
+  const isStatement = isRelational(expression) || expression.kind === 'definition';
+  return isStatement ? buildOperand(root) : buildValue(root);
 }
 
 function createOperand(expression: Expression, path: Path, override?: NotationOverride): Operand {
@@ -78,6 +85,8 @@ function buildNotation(operand: Operand): Notation {
       return buildDisjunction(operand);
     case 'system':
       return buildSystem(operand);
+    case 'definition':
+      return buildDefinition(operand);
     case 'call':
       return buildCall(operand, expression.name);
     case 'undefinedCall':

@@ -20,7 +20,7 @@ const ATOM_PATTERNS = [
 
 const TOKEN_PATTERNS = [
   ...ATOM_PATTERNS,
-  /\*\*\{|\}\/\{|\*\*(?!\*\{)|[<>!=]=|\.T\b/,
+  /\*\*\{|\}\/\{|\*\*(?!\*\{)|[<>!=:]=|\.T\b/,
   /\w+="[^"]*"/,
   // A call, and the end of (x²)′. One letter before a bracket can be a factor, so it stays apart.
   /(?:Function\("\w+"\)|[A-Za-z]\w+|f(?=\(⟪))['˙]*\(⟪?|\)'+⟨\w+⟩/,
@@ -35,7 +35,7 @@ function getTokenKind(text: string): Token['kind'] {
   if (/[([{⟪]$/.test(text)) return 'opener';
   if (/^[)\]}]/.test(text)) return 'closer';
   if (text.endsWith('"')) return 'option';
-  return /^([-+±∓*/^=<>]+|!=|or|and)$/.test(text) ? 'operator' : 'operand';
+  return /^([-+±∓*/^=<>]+|[!:]=|or|and)$/.test(text) ? 'operator' : 'operand';
 }
 
 /** Splits any text into tokens, valid input or not. Whitespace yields no token. */
@@ -58,7 +58,7 @@ export function endsOperand(token: Token | undefined): boolean {
 }
 
 export function isRelationSign(text: string): boolean {
-  return /^([=<>]|!=)/.test(text);
+  return /^([=<>]|[!:]=)/.test(text);
 }
 
 export function findTokenBefore(tokens: readonly Token[], offset: number): Token | undefined {

@@ -11,6 +11,7 @@ import {
 import { getChildren } from '../../expression/path';
 import { isOperandEnd, type Token } from '../token';
 import { parseList } from './brackets';
+import { findDefinedKind } from './definitions';
 import { parseElement } from './infix';
 import type { InputParser } from './parser';
 import { isAtPoint } from './primes';
@@ -101,6 +102,7 @@ function isAtCountName(parser: InputParser): boolean {
 export function findCalledFunction(parser: InputParser): string | undefined {
   const token = parser.peek();
   const name = token.text;
+  if (findDefinedKind(parser, name)) return undefined;
   const isGreekCharacter = isGreekLetterName(name) && !/^[a-z]/i.test(parser.getText(token));
   if (isGreekCharacter && name !== 'Gamma' && name !== 'zeta') return undefined;
   return isConstantName(name) || (name === 'N' && isAtCountName(parser))
@@ -113,6 +115,7 @@ export function isAtUndefinedCall(parser: InputParser): boolean {
   const name = parser.peek().text;
   const { isLatex, knownNames } = parser.context;
   if (isConstantName(name)) return false;
+  if (findDefinedKind(parser, name) === 'value') return false;
   // A name that has a derivative is a function in `y(0)`, and a factor in `y(y + 1)`.
   const hasDerivative =
     parser.hasName(name, "'") || parser.hasName(name, '˙') || parser.dependencies.get(name);

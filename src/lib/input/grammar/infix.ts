@@ -7,12 +7,14 @@ import { isRelational } from '../../expression/validation';
 import type { Token } from '../token';
 import { isAtUnionLetter, parseSum } from './arithmetic';
 import { finishConjunction, finishDisjunction } from './connectives';
+import { finishDefinition } from './definitions';
 import type { InputParser } from './parser';
 import { convertNestedList, stripDelimiters } from './reinterpretNode';
 import { markRounded, markRoundedSides } from './rounding';
 
 /** How tightly an operator binds. A sum binds more tightly than all of these. */
 export const Level = {
+  definition: -1,
   implication: 0,
   disjunction: 1,
   conjunction: 2,
@@ -89,6 +91,7 @@ const RELATION: InfixRule = {
 };
 
 const INFIX_RULES: ReadonlyMap<string, InfixRule> = new Map([
+  [':=', { level: Level.definition, isVariadic: true, finish: finishDefinition }],
   ['↦', defineCall('Lambda', Level.implication)],
   ['⇒', IMPLIES],
   ['⇔', defineCall('Equivalent', Level.implication, true)],
@@ -137,7 +140,7 @@ function findInfixRule(parser: InputParser, left: Expression): InfixRule | undef
 /** An expression whose operators bind at least as tightly as `minLevel`, by precedence climbing. */
 export function parseExpression(
   parser: InputParser,
-  minLevel: number = Level.implication,
+  minLevel: number = Level.definition,
 ): Expression {
   const first = parser.peek();
   let left = parser.accept('≈') ? markRounded(parser, parseSum(parser)) : parseSum(parser);

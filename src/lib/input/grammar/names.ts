@@ -20,6 +20,7 @@ import {
   parseSquareCall,
   parseUndefinedCall,
 } from './calls';
+import { isAtDefinedFunction } from './definitions';
 import { parseSlashedDerivative } from './derivatives';
 import { acceptDifferential, isAtSlashedDerivative } from './differentials';
 import { isMinusOne, parseCommonFunction } from './functions';
@@ -35,6 +36,9 @@ function parseBeforeBracket(parser: InputParser): Expression {
   const { hints, isLatex } = parser.context;
   if (name === 'Function')
     throw new ParseError('Put one name in quotes after this, such as Function("y")', token);
+  if (!isConstantName(name) && isAtDefinedFunction(parser)) {
+    return parseUndefinedCall(parser, name, parser.advance());
+  }
   const functionName = findCalledFunction(parser);
   if (functionName || isAtUndefinedCall(parser)) {
     parser.advance();

@@ -6,6 +6,7 @@ import { getDefaultPrimeVariable } from '../../expression/vocabulary';
 import { replaceSpan } from '../readingHints';
 import type { Token } from '../token';
 import { parseList } from './brackets';
+import { findDefinedKind } from './definitions';
 import type { InputParser } from './parser';
 import { convertNestedList, stripDelimiters } from './reinterpretNode';
 import { createOrderedVariable } from './scripts';
@@ -65,7 +66,10 @@ function finishMarkedName(
   first: Token,
 ): Expression {
   const hiddenVariables = parseHiddenVariables(parser);
-  const isFunction = first.kind === 'undefinedFunction' || isUndefinedFunctionName(name);
+  const isFunction =
+    first.kind === 'undefinedFunction' ||
+    isUndefinedFunctionName(name) ||
+    findDefinedKind(parser, name) === 'function';
   if (mark && !hiddenVariables && parser.isAt('(') && (isFunction || isAtPoint(parser, 0)))
     return parsePrimedCall(parser, name, mark, first);
   const variables = hiddenVariables ?? (mark ? [getDerivativeVariable(parser, mark, name)] : []);

@@ -33,7 +33,8 @@ const SPELLINGS: ReadonlyMap<string, string> = new Map([
     '**': '^ ** .^ .**',
     '*': '.*',
     '/': './',
-    '=': '== :=',
+    '=': '==',
+    ':=': ':=',
     '!=': '!= <> ~= =/=',
     '<=': '<= =<',
     '>=': '>= =>',
@@ -74,7 +75,7 @@ export const REFUSALS: ReadonlyMap<string, string> = new Map([
 
 /** The longest sign. A phone's keyboard can put a space inside `<=` and `>=`. */
 const SIGN =
-  /<=>|<->|==>|=\/=|\+\/-|-\/\+|\.\*\*|\.\.\.|\.[*/^]|\*\*|->|\+-|[<>] ?=|[!=:~]=|=[<>]|<>|&&|\|\||__|\/\/|[^][\udc00-\udfff]?/y;
+  /<=>|<->|==>|=\/=|\+\/-|-\/\+|\.\*\*|\.\.\.|\.[*/^]|\*\*|->|\+-|[<>:] ?=|[!=~]=|=[<>]|<>|&&|\|\||__|\/\/|[^][\udc00-\udfff]?/y;
 const RELATION_SIGN = /[=<>∈∉]/g;
 /** After an operand, `+-` is two signs in `3+-2`, and one in `3 +- 2` and `-b+-sqrt(d)`. */
 const PLUS_MINUS_OPERAND = / |sqrt|√|\\sqrt/y;

@@ -111,6 +111,7 @@ export function resolveNames(
     const innerBindings = isCall ? extendBindings(node, bindings) : bindings;
     const written = getChildren(node);
     const children = written.map((child, index) => {
+      if (node.kind === 'definition' && index === 0) return child;
       addNodeHints(formula, child, node, index, context);
       return resolveNode(child, innerBindings, isCall && index === 0 && node.name === 'Derivative');
     });

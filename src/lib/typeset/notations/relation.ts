@@ -63,6 +63,14 @@ export function buildRelation(
   return { mathml, precedence: Precedence.relation };
 }
 
+export const DEFINITION_SIGN = ':=';
+
+export function buildDefinition({ children }: Operand): Notation {
+  const sides = children.map((side) => buildOperand(side, Precedence.sum));
+  const mathml = createJoinedRow(sides, createOperator(DEFINITION_SIGN, 'REL'));
+  return { mathml, precedence: Precedence.relation };
+}
+
 export function buildDisjunction({ children }: Operand): Notation {
   const alternatives = children.map((child) => buildOperand(child, Precedence.relation));
   const mathml = createJoinedRow(alternatives, createConnective('or'));

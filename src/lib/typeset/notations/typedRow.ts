@@ -7,7 +7,7 @@ import {
   type MathmlNode,
 } from '../mathml';
 import { buildOperand, createAtom, Precedence, type Notation, type Operand } from '../notation';
-import { createConnective, RELATION_SIGNS } from './relation';
+import { createConnective, DEFINITION_SIGN, RELATION_SIGNS } from './relation';
 
 const BINARY_SIGNS = { '+': '+', '-': '−', '±': '±', '∓': '∓', '*': '×', '/': '/', '**': '^' };
 
@@ -18,6 +18,7 @@ const SIGNS: ReadonlyMap<string, MathmlNode> = new Map([
   ...Object.entries(RELATION_SIGNS).map(
     ([text, sign]) => [text, createOperator(sign, 'REL')] as const,
   ),
+  [':=', createOperator(DEFINITION_SIGN, 'REL')],
   [',', createOperator(',', 'PUNCT')],
   ['or', createConnective('or')],
   ['and', createConnective('and')],
