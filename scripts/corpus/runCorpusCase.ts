@@ -4,7 +4,7 @@ import { parseInput, type ParsedInput } from '../../src/lib/input/parseInput';
 import type { OperationTarget } from '../../src/lib/operations/operation';
 import { runOperation } from '../../src/services/algebra/runOperation';
 import type { MathEngine } from '../../src/services/engine/mathEngine';
-import { runWorkedSolution } from '../../src/services/solutions/runWorkedSolution';
+import { findWorkedSteps } from '../../src/services/workedSteps/findWorkedSteps';
 import { createSnapshot } from '../../test/support/sessionFixtures';
 import { checkPage, openSnapshot } from '../../test/support/stepChecking';
 import { createMatrixSymbol, createScalar } from '../../test/support/symbolFixtures';
@@ -90,9 +90,10 @@ async function computeResult(engine: MathEngine, corpusCase: CorpusCase): Promis
       return { source: printSource(expression), conditions: addedConditions };
     }
     case 'steps': {
-      const outcome = await runWorkedSolution(engine, { target: createTarget(corpusCase) });
+      const outcome = await findWorkedSteps(engine, { target: createTarget(corpusCase) });
       if (outcome.status === 'failed') return { error: outcome.message };
-      const lines = outcome.drafts.map(({ label, expression }) => ({
+      if (outcome.status === 'unchanged') return { error: outcome.note };
+      const lines = outcome.steps.map(({ draft: { label, expression } }) => ({
         label,
         source: printSource(expression),
       }));

@@ -36,6 +36,16 @@ test('the sheet of a line that differs shows both lines at a point', async ({ pa
   await expect(getSheet(page).getByLabel(/^With x equals/)).toBeVisible();
 });
 
+test('the correction is shown only on request', async ({ page }) => {
+  await startSession(page, '3(x - 2) = x + 8');
+  await enterLines(page, '3x - 2 = x + 8');
+  await getButton(page, /^Differs/).tap();
+  const correction = getSheet(page).getByRole('img', { name: '3 x minus 6 equals x plus 8' });
+  await expect(correction).toBeHidden();
+  await getButton(page, 'Show the correction').tap();
+  await expect(correction).toBeVisible();
+});
+
 test('“I meant to change it” marks the line as changed', async ({ page }) => {
   await openDifference(page);
   await getButton(page, 'I meant to change it').tap();

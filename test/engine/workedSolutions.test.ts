@@ -3,7 +3,7 @@ import { parseSource } from '../../src/lib/expression/parseSource';
 import { printSource } from '../../src/lib/expression/printSource';
 import type { OperationTarget } from '../../src/lib/operations/operation';
 import { runOperation } from '../../src/services/algebra/runOperation';
-import { runWorkedSolution } from '../../src/services/solutions/runWorkedSolution';
+import { findWorkedSteps } from '../../src/services/workedSteps/findWorkedSteps';
 import {
   ANTIDERIVATIVES,
   DEFINITE_INTEGRALS,
@@ -31,9 +31,9 @@ function createTarget(source: string, fields: Partial<OperationTarget> = {}): Op
 }
 
 async function listDrafts(source: string, fields?: Partial<OperationTarget>): Promise<StepDraft[]> {
-  const outcome = await runWorkedSolution(node.engine, { target: createTarget(source, fields) });
-  if (outcome.status === 'failed') throw new Error(`no steps for ${source}: ${outcome.message}`);
-  return outcome.drafts;
+  const outcome = await findWorkedSteps(node.engine, { target: createTarget(source, fields) });
+  if (outcome.status !== 'steps') throw new Error(`no steps for ${source}: ${outcome.status}`);
+  return outcome.steps.map(({ draft }) => draft);
 }
 
 async function listLines(source: string, fields?: Partial<OperationTarget>): Promise<string[]> {
@@ -159,7 +159,7 @@ describe('a problem without steps', () => {
   it.each(['Derivative(gamma(x), x)', 'Integral(x**x, (x, 0, 1))'])(
     'offers the result of %s',
     async (source) => {
-      expect(await runWorkedSolution(node.engine, { target: createTarget(source) })).toMatchObject({
+      expect(await findWorkedSteps(node.engine, { target: createTarget(source) })).toMatchObject({
         status: 'failed',
         message: 'No step-by-step method was found for this',
         followUp: { operationId: 'evaluate' },
@@ -169,6 +169,6 @@ describe('a problem without steps', () => {
 
   it('reports a cancelled request', async () => {
     const request = { target: createTarget('2*x = 4'), signal: AbortSignal.abort() };
-    expect(await runWorkedSolution(node.engine, request)).toMatchObject({ reason: 'cancelled' });
+    expect(await findWorkedSteps(node.engine, request)).toMatchObject({ reason: 'cancelled' });
   });
 });

@@ -6,7 +6,8 @@ import { unwrapSelection } from '../../src/lib/edits/unwrap';
 import { listPaths } from '../../src/lib/expression/path';
 import { getTypeMenu, listTransforms } from '../../src/lib/operations/catalog';
 import type { OperationTarget } from '../../src/lib/operations/operation';
-import { createOperationTask, SHOW_STEPS_TASK } from '../../src/services/algebra/algebraTask';
+import { createOperationTask } from '../../src/services/algebra/algebraTask';
+import { HINT_TASK, SHOW_STEPS_TASK } from '../../src/services/workedSteps/walkthroughTasks';
 import type { AppStores } from '../../src/services/store/appStores';
 import type { EditorAction } from '../../src/services/store/editorStore';
 import { getOperationTarget } from '../../src/services/store/operationTarget';
@@ -133,7 +134,11 @@ const deleteSymbol: UserAction = (stores, pick) =>
 
 const toggleUnevaluated: UserAction = ({ algebra }) => algebra.getState().toggleUnevaluated();
 
-const showSteps: UserAction = ({ algebra }) => algebra.getState().runTask(SHOW_STEPS_TASK);
+const showSteps: UserAction = ({ algebra }, pick) =>
+  algebra.getState().runTask(pick([SHOW_STEPS_TASK, HINT_TASK]));
+
+const revealSteps: UserAction = (stores, pick) =>
+  dispatch(stores, { type: 'revealSteps', stepCount: pick([1, Infinity]) });
 
 export const applyOperation: UserAction = ({ algebra }, pick, target) => {
   const { id, label } = pick([...listTransforms(target), ...getTypeMenu(target).operations]);
@@ -170,7 +175,15 @@ export const PAGE_ACTIONS: readonly UserAction[] = [
 
 export const EDITOR_ACTIONS: readonly UserAction[] = [
   ...PAGE_ACTIONS,
-  ...[toggleUnevaluated, showSteps, applyOperation, applyOperation, applyOperation, applyOperation],
+  ...[
+    toggleUnevaluated,
+    showSteps,
+    revealSteps,
+    applyOperation,
+    applyOperation,
+    applyOperation,
+    applyOperation,
+  ],
 ];
 
 export function createPicker(seed: number): Picker {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton, startSession } from '../../../test/e2e/support/app';
+import { chooseOperation, getButton, startSession } from '../../../test/e2e/support/app';
 import { locateCaret, locatePart, startTouch } from '../../../test/e2e/support/formula';
 import {
   chooseLineOption,
@@ -38,7 +38,14 @@ test('homework', async ({ page, captureState }) => {
   await getButton(page, /^Differs/).tap();
   await captureState('page-verdict');
 
+  await getButton(page, 'Show the correction').tap();
+  await captureState('page-correction');
+
   await getButton(page, 'Close').tap();
+  await getButton(page, 'Hint').tap();
+  await page.getByTestId('walkthrough').waitFor();
+  await captureState('page-hint-after-mistake');
+
   await getButton(page, /^Problem 2/).tap();
   await captureState('page-problem-options');
 
@@ -80,9 +87,23 @@ test('a lesson', async ({ page, captureState }) => {
 
 test('a false root', async ({ page, captureState }) => {
   await startSession(page, 'sqrt(x + 2) = x');
-  await enterLines(page, 'x + 2 = x^2', 'x^2 - x - 2 = 0', 'x = 2 or x = -1');
+  await enterLines(page, 'x + 2 = x^2', 'x^2 - x - 2 = 0');
+  await getButton(page, 'Hint').tap();
+  await page.getByTestId('walkthrough').waitFor();
+  await captureState('page-hint');
+
+  await enterLines(page, 'x = 2 or x = -1');
   await expectVerdict(getCurrentLine(page), /false root/);
   await captureState('page-false-root');
+});
+
+test('worked steps', async ({ page, captureState }) => {
+  await startSession(page, 'x^2 + 6x + 5 = 0');
+  await chooseOperation(page, 'Equation', 'Show steps');
+  await page.getByRole('radio', { name: 'Completing the square' }).tap();
+  await page.getByRole('radio', { name: 'Completing the square', checked: true }).waitFor();
+  await getButton(page, 'Next step').tap();
+  await captureState('page-steps');
 });
 
 test('a drag', async ({ page, captureState }) => {

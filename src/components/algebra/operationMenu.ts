@@ -9,7 +9,8 @@ import {
 } from '../../lib/operations/operation';
 import { canPlot } from '../../lib/plot/plotDefinition';
 import { canShowSteps } from '../../lib/workedSteps/canShowSteps';
-import { SHOW_STEPS_TASK, type AlgebraTask } from '../../services/algebra/algebraTask';
+import type { AlgebraTask } from '../../services/algebra/algebraTask';
+import { SHOW_STEPS_TASK } from '../../services/workedSteps/walkthroughTasks';
 import type { Command } from './CommandGrid';
 
 /** What the Transform sheet and the type menu receive. */

@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Difference } from '../../lib/checks/comparison';
+import type { Change, Difference } from '../../lib/checks/comparison';
+import { getStepExpression, parseStoredSource } from '../../lib/derivation/stepExpression';
+import { replaceSelection, type Replacement } from '../../lib/edits/selection';
+import { printSource } from '../../lib/expression/printSource';
 import type { Line } from '../../lib/page/line';
-import type { FormulaHighlight } from '../../lib/typeset/highlights';
+import { listSelectionHighlights, type FormulaHighlight } from '../../lib/typeset/highlights';
 import { Formula } from '../formula/Formula';
 import { MathText } from '../formula/MathText';
 import { Text } from '../ui/Text';
 import { radii, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
-import { listMistakeHighlights } from './mistakeHighlights';
+import { getMistake, listMistakeHighlights } from './mistakeHighlights';
 
 interface EvidenceTableProps {
   line: Line;
   above: Line;
   evidence: Difference;
+  showsCorrection: boolean;
 }
 
 interface EvidenceRowProps {
@@ -25,6 +29,17 @@ interface EvidenceRowProps {
 }
 
 const FONT_SIZES = { fontSize: 20, minFontSize: 15 };
+
+const SOLUTION_CHANGES: Partial<Record<Change, string>> = {
+  lostSolution: 'solves the line above, so this line loses a solution.',
+  gainedSolution: 'solves only this line, so it gains a solution.',
+};
+
+function createCorrection({ step }: Line, { wrongPart }: Difference): Replacement | null {
+  const expression = getStepExpression(step);
+  const part = wrongPart && parseStoredSource(wrongPart.correction);
+  return expression && part && replaceSelection(expression, { path: wrongPart.path }, part);
+}
 
 function EvidenceRow({ caption, source, highlights, value }: EvidenceRowProps): ReactElement {
   return (
@@ -44,10 +59,15 @@ function EvidenceRow({ caption, source, highlights, value }: EvidenceRowProps): 
 }
 
 /** A line that differs under the line above, each with its value at the point that shows it. */
-export function EvidenceTable({ line, above, evidence }: EvidenceTableProps): ReactElement {
+export function EvidenceTable(props: EvidenceTableProps): ReactElement {
+  const { line, above, evidence, showsCorrection } = props;
   const { colors } = useTheme();
   const { change, point, previousValue, nextValue } = evidence;
   const hasValues = previousValue !== null || nextValue !== null;
+  const correction = showsCorrection ? createCorrection(line, evidence) : null;
+  const solutionChange = SOLUTION_CHANGES[change];
+  // Without a named mistake, the sheet's own sentence says this.
+  const isNamed = getMistake(line.verdict) !== undefined;
   const subject = change === 'derivative' ? 'The derivatives at' : 'With';
   return (
     <View style={[styles.table, { backgroundColor: colors.background }]}>
@@ -65,6 +85,17 @@ export function EvidenceTable({ line, above, evidence }: EvidenceTableProps): Re
         highlights={listMistakeHighlights(line)}
         value={hasValues ? nextValue : undefined}
       />
+      {correction && (
+        <EvidenceRow
+          caption="Corrected"
+          source={printSource(correction.expression)}
+          highlights={listSelectionHighlights(correction.selection)}
+          value={undefined}
+        />
+      )}
+      {isNamed && solutionChange && point !== null && (
+        <MathText text={`$${point}$ ${solutionChange}`} variant="caption" color="textMuted" />
+      )}
     </View>
   );
 }

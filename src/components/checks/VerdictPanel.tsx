@@ -1,11 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Line } from '../../lib/page/line';
+import { MathText } from '../formula/MathText';
 import { useSheetAction } from '../page/useSheetAction';
 import { Button } from '../ui/Button';
 import { SheetPanel } from '../ui/SheetPanel';
-import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
 import { EvidenceTable } from './EvidenceTable';
 import { getEvidence } from './mistakeHighlights';
@@ -22,8 +22,14 @@ function findMistake(line: Line): Line | null {
   return candidate;
 }
 
+interface DifferenceActionsProps {
+  stepId: string;
+  /** Null if no correction is known, or it is already shown. */
+  onShowCorrection: (() => void) | null;
+}
+
 /** Correcting a line that differs, and the three ways out if it is not a mistake. */
-function DifferenceActions({ stepId }: { stepId: string }): ReactElement {
+function DifferenceActions({ stepId, onShowCorrection }: DifferenceActionsProps): ReactElement {
   const closeWith = useSheetAction();
   return (
     <View style={styles.actions}>
@@ -32,12 +38,15 @@ function DifferenceActions({ stepId }: { stepId: string }): ReactElement {
         icon={Pencil}
         onPress={() => closeWith({ type: 'correctLine' })}
       />
-      <Button
-        label="I meant to change it"
-        variant="tinted"
-        onPress={() => closeWith({ type: 'markIntentional', stepId, isIntentional: true })}
-      />
+      {onShowCorrection && (
+        <Button label="Show the correction" variant="tinted" onPress={onShowCorrection} />
+      )}
       <View style={styles.links}>
+        <Button
+          label="I meant to change it"
+          variant="link"
+          onPress={() => closeWith({ type: 'markIntentional', stepId, isIntentional: true })}
+        />
         <Button
           label="Replace the line above"
           variant="link"
@@ -58,14 +67,29 @@ export function VerdictPanel({ line, onClose }: VerdictPanelProps): ReactElement
   const closeWith = useSheetAction();
   const { verdict, above, step } = line;
   const text = getVerdictText(verdict);
+  const [showsCorrection, setShowsCorrection] = useState(false);
   const evidence = getEvidence(verdict);
   const mistake = verdict?.status === 'followsMistake' ? findMistake(line) : null;
   return (
     <SheetPanel title={text?.title ?? 'This line'} onClose={onClose}>
       <View style={styles.content}>
-        <Text>{text?.explanation ?? 'It is being checked.'}</Text>
-        {evidence && above && <EvidenceTable line={line} above={above} evidence={evidence} />}
-        {verdict?.status === 'differs' && <DifferenceActions stepId={step.id} />}
+        <MathText text={text?.explanation ?? 'It is being checked.'} />
+        {evidence && above && (
+          <EvidenceTable
+            line={line}
+            above={above}
+            evidence={evidence}
+            showsCorrection={showsCorrection}
+          />
+        )}
+        {verdict?.status === 'differs' && (
+          <DifferenceActions
+            stepId={step.id}
+            onShowCorrection={
+              evidence?.wrongPart && !showsCorrection ? () => setShowsCorrection(true) : null
+            }
+          />
+        )}
         {mistake && (
           <Button
             label="Go to the mistake"

@@ -1,4 +1,4 @@
-import type { Difference } from '../../lib/checks/comparison';
+import type { Difference, Mistake } from '../../lib/checks/comparison';
 import type { Line, Verdict } from '../../lib/page/line';
 import type { FormulaHighlight } from '../../lib/typeset/highlights';
 
@@ -9,6 +9,11 @@ export function getEvidence(verdict: Verdict | null): Difference | null {
   return verdict?.status === 'differs' && verdict.result?.status === 'differs'
     ? verdict.result.evidence
     : null;
+}
+
+/** The known mistake that reproduces a line that differs. */
+export function getMistake(verdict: Verdict | null): Mistake | undefined {
+  return verdict?.result?.status === 'differs' ? verdict.result.mistake : undefined;
 }
 
 /** Marks the wrong part of a line that differs, if that part is known. */

@@ -7,7 +7,7 @@ import {
 } from '../../lib/checks/describeComparison';
 import { describeVerdict } from '../../lib/page/describeVerdict';
 import type { Verdict } from '../../lib/page/line';
-import { getEvidence } from './mistakeHighlights';
+import { getEvidence, getMistake } from './mistakeHighlights';
 
 /** What the margin and the verdict's sheet say. */
 export interface VerdictText {
@@ -57,7 +57,10 @@ export function getVerdictText(verdict: Verdict | null): VerdictText | null {
   if (status !== 'differs') {
     return { mark: null, label: summary, title: summary, explanation: EXPLANATIONS[status] };
   }
+  const mistake = getMistake(verdict);
+  const warning = { mark: 'warning', label: 'Differs' } as const;
+  if (mistake) return { ...warning, title: mistake.title, explanation: mistake.sentence };
   const evidence = getEvidence(verdict);
   const [explanation = EXPLANATIONS.differs] = evidence ? explainDifference(evidence) : [];
-  return { mark: 'warning', label: 'Differs', title: 'This line differs', explanation };
+  return { ...warning, title: 'This line differs', explanation };
 }

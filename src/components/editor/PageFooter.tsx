@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { OperationTarget } from '../../lib/operations/operation';
+import { getOpenWalkthrough } from '../../services/store/editor/walkthrough';
 import { EngineStatus } from '../algebra/EngineStatus';
 import { SuggestionRow } from '../algebra/SuggestionRow';
 import { useAlgebraStore, useEditorStore } from '../app/AppContext';
@@ -15,7 +16,10 @@ export function PageFooter({ target }: { target: OperationTarget | null }): Reac
   const hasNotice = useEditorStore((state) => state.notice !== null);
   const isRunning = useAlgebraStore((state) => state.runningTask !== null);
   const hasUnsavedText = useEditorStore((state) => state.typing !== null);
-  const canSuggest = height >= sizes.shortHeight && !hasNotice && !isRunning && !hasUnsavedText;
+  // A suggestion would give away what a hint holds back.
+  const hasWalkthrough = useEditorStore((state) => getOpenWalkthrough(state) !== null);
+  const isBusy = hasNotice || isRunning || hasUnsavedText || hasWalkthrough;
+  const canSuggest = height >= sizes.shortHeight && !isBusy;
   // Typing does not wait for the engine, and on a small phone it needs the room.
   const showsEngineStatus = target !== null || height >= sizes.compactHeight;
   return (

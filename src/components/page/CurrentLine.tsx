@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getRemark, isContinuation } from '../../lib/page/lineText';
+import { getOpenWalkthrough } from '../../services/store/editor/walkthrough';
 import { useDispatch, useEditorStore } from '../app/AppContext';
 import type { CanvasParts } from '../canvas/EditableFormula';
 import { FormulaCanvas } from '../canvas/FormulaCanvas';
@@ -14,6 +15,7 @@ import { CurrentLineHeader } from './CurrentLineHeader';
 import { LineActions } from './LineActions';
 import { LINE_INDENT, type PageMetrics } from './pageMetrics';
 import type { CurrentLineRefs } from './useCurrentLineReveal';
+import { WalkthroughCard } from './WalkthroughCard';
 
 interface CurrentLineProps extends CurrentLineRefs {
   metrics: PageMetrics;
@@ -27,6 +29,7 @@ export const CurrentLine = memo(function CurrentLine({
 }: CurrentLineProps): ReactElement {
   const dispatch = useDispatch();
   const line = useEditorStore((state) => state.line);
+  const walkthrough = useEditorStore(getOpenWalkthrough);
   const isTyping = useEditorStore((state) => state.mode !== 'off');
   const { note } = line.step;
   const remark = getRemark(line);
@@ -50,11 +53,14 @@ export const CurrentLine = memo(function CurrentLine({
   function renderParts({ canvas, zoomChip, controls }: CanvasParts): ReactElement {
     return (
       <>
-        <Card ref={cardRef} collapsable={false} style={styles.card}>
-          {header(zoomChip)}
-          <View style={!metrics.hasCardHeader && styles.centeredCanvas}>{canvas}</View>
-          {details}
-        </Card>
+        <View ref={cardRef} collapsable={false}>
+          <Card style={styles.card}>
+            {header(zoomChip)}
+            <View style={!metrics.hasCardHeader && styles.centeredCanvas}>{canvas}</View>
+            {details}
+          </Card>
+          {walkthrough && !isTyping && <WalkthroughCard walkthrough={walkthrough} />}
+        </View>
         {!isTyping && <View style={styles.controls}>{controls || <LineActions />}</View>}
       </>
     );

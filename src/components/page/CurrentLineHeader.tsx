@@ -6,6 +6,7 @@ import type { Line } from '../../lib/page/line';
 import { getVisibleLabel } from '../../lib/page/lineText';
 import { getStep, isEmptyStep } from '../../lib/document/step';
 import type { EditorData } from '../../services/store/editor/editorState';
+import { getFollowedHint } from '../../services/store/editor/walkthrough';
 import { useDispatch, useEditorStore } from '../app/AppContext';
 import { VerdictBadge } from '../checks/VerdictBadge';
 import { MathText } from '../formula/MathText';
@@ -52,13 +53,14 @@ export function CurrentLineHeader({ line, zoomChip }: CurrentLineHeaderProps): R
   const isTyping = useEditorStore((state) => state.mode !== 'off');
   const hasPreview = useEditorStore((state) => state.typing !== null);
   const typingCaption = useEditorStore(getTypingCaption);
-  const label = typingCaption ?? getVisibleLabel(line);
+  const hint = useEditorStore(getFollowedHint);
+  const label = hint ?? typingCaption ?? getVisibleLabel(line);
   const hasFormula = line.index > 0 && !isEmptyStep(line.step);
 
   return (
     <View style={styles.header}>
       <View style={styles.label}>
-        {label && <MathText text={label} variant="caption" color="textMuted" />}
+        {label && <MathText text={label} variant="caption" color={hint ? 'accent' : 'textMuted'} />}
       </View>
       {zoomChip}
       {isTyping && (line.above || hasFormula) && <NewProblemButton />}

@@ -5,7 +5,7 @@ import type { PageRow } from '../../lib/page/pageRows';
 import { useStores } from '../app/AppContext';
 import type { VirtualListRef } from '../ui/VirtualList';
 
-/** The current line's row, and its card inside that row. */
+/** The current line's row, and inside that row its card, together with any hint. */
 export interface CurrentLineRefs {
   readonly rowRef: RefObject<View | null>;
   readonly cardRef: RefObject<View | null>;
@@ -23,6 +23,8 @@ interface CurrentLineReveal extends CurrentLineRefs {
   recordScrollOffset(offset: number): void;
   reveal(): void;
 }
+
+const REVEALING_FIELDS = ['document', 'typing', 'walkthrough'] as const;
 
 /**
  * After each edit, and whenever the page changes size, scrolls as little as possible to show the
@@ -59,7 +61,7 @@ export function useCurrentLineReveal(options: RevealOptions): CurrentLineReveal 
     // By the next frame the list has measured its rows.
     let frame = requestAnimationFrame(reveal);
     const unsubscribe = editor.subscribe((state, previous) => {
-      if (state.document === previous.document && state.typing === previous.typing) return;
+      if (REVEALING_FIELDS.every((field) => state[field] === previous[field])) return;
       cancelAnimationFrame(frame);
       frame = requestAnimationFrame(reveal);
     });

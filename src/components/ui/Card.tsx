@@ -1,11 +1,10 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radii, sizes, spacing } from './tokens';
 import { useTheme } from './useTheme';
 
 interface CardProps extends ViewProps {
   isSelected?: boolean;
-  ref?: Ref<View>;
 }
 
 export function Card({ isSelected = false, style, ...props }: CardProps): ReactElement {

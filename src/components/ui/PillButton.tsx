@@ -8,7 +8,7 @@ import { useTheme } from './useTheme';
 
 interface PillButtonProps {
   label: string;
-  icon: IconComponent;
+  icon?: IconComponent;
   /** Tints the one button of a row that is most likely to come next. */
   isMain?: boolean;
   onPress: () => void;
@@ -21,7 +21,7 @@ export function PillButton({ label, icon: Icon, isMain, onPress }: PillButtonPro
   const backgroundColor = isMain ? colors.accentBackground : colors.surfaceMuted;
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, { backgroundColor }]}>
-      <Icon size={sizes.smallIcon} color={colors[color]} />
+      {Icon && <Icon size={sizes.smallIcon} color={colors[color]} />}
       <Text variant="smallButton" color={color}>
         {label}
       </Text>

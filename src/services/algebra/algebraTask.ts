@@ -1,12 +1,14 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
+import type { Line } from '../../lib/page/line';
 import type { MathEngine } from '../engine/mathEngine';
 import { createFailure, createRequestId, type FailureReason } from '../engine/protocol';
-import { runWorkedSolution, type WorkedSolutionOutcome } from '../solutions/runWorkedSolution';
+import type { WalkthroughPlan } from '../workedSteps/walkthroughPlan';
 import type { OperationOutcome } from './outcome';
 import { runOperation } from './runOperation';
 
-export type AlgebraOutcome = OperationOutcome | WorkedSolutionOutcome;
+export type AlgebraOutcome =
+  OperationOutcome | { readonly status: 'steps'; readonly plan: WalkthroughPlan };
 
 export type AlgebraFailure = Extract<AlgebraOutcome, { status: 'failed' }>;
 
@@ -14,6 +16,8 @@ export interface TaskRequest {
   readonly target: OperationTarget;
   readonly evaluate: boolean;
   readonly signal: AbortSignal;
+  /** The line that holds `target`. A preview has none. */
+  readonly line?: Line;
   /** Set for a preview. */
   readonly deadlineMs?: number;
 }
@@ -21,10 +25,10 @@ export interface TaskRequest {
 /** `run` computes an outcome and changes nothing. */
 export interface AlgebraTask {
   readonly label: string;
+  /** Makes the task wait until the current line has been checked. */
+  readonly needsVerdict?: true;
   run(engine: MathEngine, request: TaskRequest): Promise<AlgebraOutcome>;
 }
-
-export const SHOW_STEPS_TASK: AlgebraTask = { label: 'Show steps', run: runWorkedSolution };
 
 export function createOperationTask({ label, ...call }: OperationCall): AlgebraTask {
   return { label, run: (engine, request) => runOperation(engine, { ...call, ...request }) };

@@ -83,7 +83,8 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
   ): Promise<AlgebraFailure | null> {
     const signal = startTask(task);
     const evaluate = !store.getState().isUnevaluated;
-    const outcome = await runTaskSafely(task, engine, { target, evaluate, signal });
+    const { line } = editorStore.getState();
+    const outcome = await runTaskSafely(task, engine, { target, line, evaluate, signal });
     if (signal.aborted) return createTaskFailure('cancelled');
     controller = null;
     store.setState({ runningTask: null });
@@ -96,7 +97,7 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
         showNotice('info', outcome.note);
         return null;
       case 'steps':
-        commitDrafts(outcome.drafts, null);
+        dispatch({ type: 'startWalkthrough', plan: outcome.plan });
         return null;
       case 'changed': {
         const stepId = commitDrafts([outcome.draft], outcome.selection, amendStepId);
@@ -140,7 +141,8 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
     run: (task: AlgebraTask, target: OperationTarget) => Promise<Result>,
   ): Promise<Result | null> {
     if (!dispatch({ type: 'startTask' })) return null;
-    if (hasOpenConditions() && !(await settleConditions(task))) return null;
+    const mustWait = task.needsVerdict || hasOpenConditions();
+    if (mustWait && !(await settleConditions(task))) return null;
     const target = getOperationTarget(editorStore.getState());
     return target && run(task, target);
   }

@@ -8,6 +8,7 @@ import type { Selection } from '../../../lib/edits/selection';
 import type { ReadingHint } from '../../../lib/input/parseInput';
 import type { KeyCommand } from '../../../lib/typing/keyCommand';
 import type { TextRange } from '../../../lib/typing/textBuffer';
+import type { WalkthroughPlan } from '../../workedSteps/walkthroughPlan';
 import type { EditorData, Notice, SheetName } from './editorState';
 
 /** The system clipboard holds only `source`. The rest keeps its meaning within the app. */
@@ -86,6 +87,9 @@ export type PageAction =
       readonly selection?: Selection | null;
       readonly amendStepId?: string;
     }
+  | { readonly type: 'startWalkthrough'; readonly plan: WalkthroughPlan }
+  | { readonly type: 'revealSteps'; readonly stepCount: number }
+  | { readonly type: 'closeWalkthrough' }
   | { readonly type: 'saveSymbol'; readonly symbol: SymbolDefinition }
   | { readonly type: 'deleteSymbol'; readonly name: string }
   | { readonly type: 'removeCondition'; readonly condition: string }

@@ -11,6 +11,7 @@ import type { Page } from '../../../lib/page/page';
 import type { TypingPreview } from '../../../lib/typing/preview';
 import type { TextRange } from '../../../lib/typing/textBuffer';
 import type { TypingError, TypingRun } from '../../../lib/typing/typingRun';
+import type { WalkthroughPlan } from '../../workedSteps/walkthroughPlan';
 
 export interface Notice {
   readonly tone: 'error' | 'info';
@@ -43,6 +44,15 @@ export type SheetName =
   | 'label'
   | 'problemTitle'
   | 'rename';
+
+/** A hint, or worked steps that the user reveals one at a time. */
+export interface Walkthrough {
+  readonly plan: WalkthroughPlan;
+  readonly shownCount: number;
+  /** The page before the first step, and after the last one shown. */
+  readonly start: Snapshot;
+  readonly end: Snapshot;
+}
 
 /** A typing run with what it takes to save it again, or to take it back. */
 export interface Typing {
@@ -85,6 +95,8 @@ export interface EditorData extends Snapshot {
   /** While a sheet is open, a hardware keyboard does not type over the selection. */
   readonly sheet: SheetName | null;
   readonly question: Question | null;
+  /** The latest one. `getOpenWalkthrough` says whether it still applies. */
+  readonly walkthrough: Walkthrough | null;
   readonly notice: Notice | null;
   /** False if the current formula comes from a direct edit, whose result must appear at once. */
   readonly isChangeAnimated: boolean;

@@ -19,6 +19,7 @@ import {
 } from './snapshots';
 import { applyEdit, commitDrafts, removeCondition, setSymbol } from './stepCommits';
 import { startTyping } from './typingInput';
+import { revealSteps, startWalkthrough } from './walkthrough';
 
 function findStepIndex({ document }: EditorData, stepId: string): number {
   return document.steps.findIndex(({ id }) => id === stepId);
@@ -94,6 +95,12 @@ export function reducePageAction(
     }
     case 'commitDrafts':
       return commitDrafts(state, action.drafts, context, action);
+    case 'startWalkthrough':
+      return startWalkthrough(state, action.plan, context);
+    case 'revealSteps':
+      return revealSteps(state, action.stepCount, context);
+    case 'closeWalkthrough':
+      return { ...state, walkthrough: null };
     case 'saveSymbol':
       return setSymbol(state, action.symbol.name, action.symbol, context);
     case 'deleteSymbol':

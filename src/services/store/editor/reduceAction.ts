@@ -40,6 +40,7 @@ export function createEditorData(snapshot: Snapshot): EditorData {
     hints: [],
     sheet: null,
     question: null,
+    walkthrough: null,
     notice: null,
     isChangeAnimated: false,
     focusRequestCount: 0,

@@ -45,6 +45,8 @@ interface CommitOptions {
   readonly amendStepId?: string;
   /** The document that the steps are added to, if that is not the state's own. */
   readonly base?: Snapshot;
+  /** Inserts the steps under an earlier line without asking. */
+  readonly keepsLaterLines?: boolean;
 }
 
 /** Adds a step for each draft that changes something. From an earlier line, it asks first. */
@@ -52,7 +54,7 @@ export function commitDrafts(
   state: EditorData,
   drafts: readonly StepDraft[],
   context: EditorContext,
-  { selection = null, amendStepId, base = state }: CommitOptions = {},
+  { selection = null, amendStepId, base = state, keepsLaterLines }: CommitOptions = {},
 ): EditorData {
   const { step: current, above } = context.getLine(state);
   const isInPlace = current.id === amendStepId || isEmptyStep(current);
@@ -63,7 +65,7 @@ export function commitDrafts(
     .map((step, index, all) => recordOperand(step, all[index - 1] ?? operand));
   const [first, ...rest] = steps;
   if (!first) return { ...state, selection, caret: null };
-  if (!isInPlace && countLaterSteps(state) > 0) {
+  if (!isInPlace && !keepsLaterLines && countLaterSteps(state) > 0) {
     return { ...state, sheet: null, question: { kind: 'earlierLine', steps } };
   }
   const snapshot = isInPlace
