@@ -15,6 +15,7 @@ import { getRunText, readRun, type Reading, type TypingRun } from '../../../lib/
 import { isWholeFormula } from '../../../lib/typing/typingTarget';
 import type { EditorContext, EditorData, Question, Typing } from './editorState';
 import { exceedsStepLimit, getCurrentStep, recordUndoPoint, showSnapshot } from './snapshots';
+import { keepInstruction } from './typedInstruction';
 
 export const KEYBOARD_CLOSED = { mode: 'off', keyboard: 'keypad' } as const;
 
@@ -113,7 +114,8 @@ export function endTyping(state: EditorData, context: EditorContext): EditorData
   const { typing, hints } = saved;
   if (!typing || typing.error) return saved;
   if (question) return { ...saved, ...KEYBOARD_CLOSED, question };
-  const ended = showSnapshot({ ...saved, ...KEYBOARD_CLOSED, typing: null }, dropEmptyLine(saved));
+  const snapshot = keepInstruction(dropEmptyLine(saved), typing.run);
+  const ended = showSnapshot({ ...saved, ...KEYBOARD_CLOSED, typing: null }, snapshot);
   return {
     ...recordUndoPoint(ended, dropEmptyLine(typing.base)),
     hints,
