@@ -6,7 +6,7 @@ const LAYERS = ['app', 'src/components', 'src/services', 'src/lib', 'src/utils']
 /** The same for the directories of src/lib. Those in one row may not import each other. */
 const LIBRARY_LAYERS = [
   ['export'],
-  ['page', 'solutions', 'typing', 'plot', 'functions', 'dragging'],
+  ['page', 'workedSteps', 'typing', 'plot', 'functions', 'dragging'],
   ['document'],
   ['checks'],
   ['operations', 'diff'],

@@ -5,6 +5,7 @@ import { getChildren } from '../../lib/expression/path';
 import { listFreeSymbols } from '../../lib/expression/symbols';
 import { findTreeError, isRelational } from '../../lib/expression/validation';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
+import { readTask } from '../../lib/workedSteps/problemTitle';
 import { printForRules } from '../../lib/workedSteps/stepNotation';
 import { placeSteps, type WorkedStep } from '../../lib/workedSteps/workedStep';
 import type { StepsMethod, StepsResult } from '../../lib/workedSteps/workedStepsProtocol';
@@ -16,6 +17,8 @@ export interface WorkedStepsRequest {
   readonly target: OperationTarget;
   /** The first line of the problem, if `target` is a later one. */
   readonly problem?: Expression;
+  /** The problem's title. One such as "Solve for y" or "Factorise" chooses the default task. */
+  readonly title?: string | null;
   /** One of the `methods` of an earlier outcome. */
   readonly methodId?: string;
   /** One of the `unknowns` of an earlier outcome. A selected variable has the same effect. */
@@ -76,19 +79,21 @@ async function solveSelection(
 
 function requestSteps(
   client: AlgebraClient,
-  { target, methodId, unknown }: WorkedStepsRequest,
+  { target, title, methodId, unknown }: WorkedStepsRequest,
   line: Expression,
   problem: Expression,
 ): Promise<StepsResult> {
   const { root, selection, symbols, conditions } = target;
   const selected = selection && getSelectedExpression(root, selection);
+  const task = readTask(title ?? '');
+  const titleUnknown = listFreeSymbols(problem).find((name) => name === task.unknown);
   return client.request('listWorkedSteps', {
     line: printForRules(line, symbols),
     problem: printForRules(problem, symbols),
     conditions,
     usedNames: [...listUsedNames(root, conditions)],
-    unknown: unknown ?? (selected?.kind === 'symbol' ? selected.name : null),
-    methodId: methodId ?? null,
+    unknown: unknown ?? (selected?.kind === 'symbol' ? selected.name : titleUnknown) ?? null,
+    methodId: methodId ?? task.methodId ?? null,
     angleUnit: target.angleUnit ?? 'radians',
   });
 }

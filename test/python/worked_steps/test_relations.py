@@ -51,6 +51,7 @@ def test_quadratic_has_three_methods(method_id, first_title):
         ("-3 < 1 - 2*x <= 5", "-2 <= x < 2"),
         ("Abs(2*x + 1) >= 7", "x <= -4 or x >= 3"),
         ("(x + 1)/(x - 2) <= 2", "x < 2 or x >= 5"),
+        ("log(x, 2) + log(x - 2, 2) < 3", "2 < x < 4"),
         ("log(x - 1, 2) < 3", "1 < x < 9"),
         ("3*x + 2*y = 16, 5*x - 3*y = -5", "x = 2, y = 5"),
         ("x + 2*y = 4, 2*x + 4*y = 8", "x = 4 - 2*y"),

@@ -104,6 +104,9 @@ def list_worked_steps(args: StepsArguments, request: RequestContext) -> StepsRes
                 "methodId": method.id,
                 "unknown": unknown,
             }
+    if line != problem:
+        # The student may have taken a way that no method of the problem can go on from.
+        return list_worked_steps({**args, "problem": args["line"]}, request)
     return {**_NO_STEPS, "unknown": unknown}
 
 

@@ -175,11 +175,10 @@ def _have_equal_solutions(
     integers = [
         context.compute(item.children[0]) for item in conditions if is_call(item, "Contains")
     ]
-    # A step's condition on the unknown is part of the answer, and must not hide a lost solution.
-    claims = [
-        item for item in conditions if context.has_unknown(item) and item not in context.conditions
+    # A step's condition on the unknown must hide neither a lost solution nor a false one.
+    given = [
+        item for item in conditions if item in context.conditions or not context.has_unknown(item)
     ]
-    given = [item for item in conditions if item not in claims]
     checked_count = 0
     for sample in _list_points([problem, answer, *conditions], context):
         if not _meets_conditions(given, sample, context):
@@ -191,10 +190,7 @@ def _have_equal_solutions(
         for point in points:
             if not _meets_conditions(given, point, context):
                 continue
-            is_claimed = holds_at(answer, point, calculator) and _meets_conditions(
-                claims, point, context
-            )
-            if is_claimed != holds_at(problem, point, calculator):
+            if holds_at(answer, point, calculator) != holds_at(problem, point, calculator):
                 return False
         if checked_count == 0 and _has_lost_root(problem, answer, base, integers, context):
             return False

@@ -19,19 +19,16 @@ from .identities import UNFOLD, list_paths
 
 
 def _sort_operands(node: Node) -> Node:
-    children = tuple(map(_sort_operands, node.children))
-    if node.kind == "product":
-        return node._replace(children=tuple(sorted(children)))
-    return (
-        create_sum(sorted(list_terms(node._replace(children=children))))
-        if is_sum(node)
-        else node._replace(children=children)
-    )
+    """Return a tree that is the same for every order of the terms and the factors."""
+    inner = node._replace(children=tuple(map(_sort_operands, node.children)))
+    if inner.kind == "product":
+        return inner._replace(children=tuple(sorted(inner.children)))
+    return create_sum(sorted(list_terms(inner))) if is_sum(inner) else inner
 
 
 def prove_identity(line: Node, context: Context) -> list[Step] | None:
     """Transform the two sides until they are the same, with as few steps as possible."""
-    if line.kind != "relation" or len(set(map(_sort_operands, line.children))) == 1:
+    if line.kind != "relation" or is_proved(line, context):
         return None
     left_forms, right_forms = (
         {

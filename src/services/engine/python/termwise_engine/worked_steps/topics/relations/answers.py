@@ -70,11 +70,9 @@ def _find_objection(value: Node, context: Context) -> str | None:
         if not holds_at(bound, point, context.calculator):
             return f"does not meet {quote(bound)}"
     is_allowed = check_assumptions(context.compute(value), context.compute(context.unknown))
-    return (
-        f"is not allowed for {quote(context.unknown)}"
-        if is_allowed is False and context.compute(value).is_real
-        else None
-    )
+    if is_allowed is False and context.compute(value).is_real:
+        return f"is not allowed for {quote(context.unknown)}"
+    return None
 
 
 def _quote_sides(value: Node, context: Context) -> str:
@@ -101,9 +99,7 @@ def drop_false_roots(line: Node, context: Context) -> Step | None:
         return None
     return Step(
         join_statements("disjunction", kept),
-        "Check the solutions, and drop the false one"
-        if len(objections) == 1
-        else "Check the solutions, and drop the false ones",
+        "Check each solution",
         "Put each value into the original equation.",
         working="\n".join(objections),
     )
@@ -123,6 +119,11 @@ def describe_check(answer: Node, context: Context) -> str:
     return f"Check: {subject} the original equation."
 
 
+def _includes_family(outer: tuple[Expr, Expr], inner: tuple[Expr, Expr]) -> bool:
+    """Each family is an offset and a period."""
+    return (inner[1] / outer[1]).is_Integer and ((inner[0] - outer[0]) / outer[1]).is_Integer
+
+
 def tidy_families(line: Node, context: Context) -> Step | None:
     """Start each family within its first period, and drop one that another includes."""
     integers = [
@@ -135,18 +136,16 @@ def tidy_families(line: Node, context: Context) -> Step | None:
     families = [(value.subs(integers[0], 0), value.coeff(integers[0])) for value in values]
     if not all(period != 0 and (offset / period).is_Rational for offset, period in families):
         return None
-    reduced = [
+    reduced = dict.fromkeys(
         (offset if -1 < offset / period < 1 else offset / period % 1 * period, period)
         for offset, period in families
-    ]
+    )
     kept = [
-        (offset, period)
-        for index, (offset, period) in enumerate(reduced)
+        family
+        for family in reduced
         if not any(
-            (period / spacing).is_Integer
-            and ((offset - start) / spacing).is_Integer
-            and (period != spacing or other < index)
-            for other, (start, spacing) in enumerate(reduced)
+            _includes_family(other, family) and not _includes_family(family, other)
+            for other in reduced
         )
     ]
     if kept == families:
