@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import Divide from 'lucide-react-native/icons/divide';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pointer from 'lucide-react-native/icons/pointer';
@@ -73,9 +74,15 @@ export const WORKFLOW_TOPICS: readonly HelpTopic[] = [
     description: 'A check mark is proved. Tap “Differs” to see what went wrong, and to correct it.',
   },
   {
+    icon: Lightbulb,
+    title: 'Stuck? Ask for a hint',
+    description:
+      'Hint says what to do next, and shows the step only if you ask. Practice, in a session’s menu, keeps results hidden too.',
+  },
+  {
     icon: ChartSpline,
     title: 'Show steps and Plot',
-    description: 'Both are in Transform, whenever the selection allows them.',
+    description: 'Both are in Transform. Steps appear one at a time.',
   },
   {
     icon: Presentation,

@@ -14,7 +14,7 @@ import { getPageMetrics } from './pageMetrics';
 
 const METRICS = getPageMetrics(
   { width: 390, height: 600 },
-  { isTyping: false, isLandscape: false, footerHeight: 0 },
+  { isTyping: false, isLandscape: false, hasWalkthrough: false, footerHeight: 0 },
 );
 
 function renderLine(lines: LineFixture[]): TestApp {

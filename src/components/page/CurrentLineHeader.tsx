@@ -65,7 +65,7 @@ export function CurrentLineHeader({ line, zoomChip }: CurrentLineHeaderProps): R
       {zoomChip}
       {isTyping && (line.above || hasFormula) && <NewProblemButton />}
       {!isTyping && !hasPreview && (
-        <View style={styles.verdict}>
+        <View style={label ? styles.sharedVerdict : styles.verdict}>
           <VerdictBadge
             verdict={line.verdict}
             onPress={() => dispatch({ type: 'openSheet', sheet: 'verdict' })}
@@ -95,7 +95,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   label: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm, pointerEvents: 'none' },
-  verdict: { maxWidth: '60%' },
+  verdict: { flexShrink: 1 },
+  sharedVerdict: { maxWidth: '55%' },
   button: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

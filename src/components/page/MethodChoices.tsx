@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { createSymbol } from '../../lib/expression/builders';
 import { printSource } from '../../lib/expression/printSource';
 import { speakMathText } from '../../lib/mathText/mathText';
@@ -58,26 +58,16 @@ export function MethodChoices({ plan }: { plan: WalkthroughPlan }): ReactElement
   return (
     <>
       {groups.map(([name, options]) => (
-        <ScrollView
-          key={name}
-          role="radiogroup"
-          aria-label={name}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="always"
-          style={styles.scroller}
-          contentContainerStyle={styles.row}
-        >
+        <View key={name} role="radiogroup" aria-label={name} style={styles.row}>
           {options.map(renderOption)}
-        </ScrollView>
+        </View>
       ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginRight: -spacing.md },
-  row: { gap: spacing.xs + spacing.xxs, paddingRight: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs + spacing.xxs },
   option: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
     paddingHorizontal: spacing.md,

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getOpenWalkthrough } from '../../services/store/editor/walkthrough';
 import type { Size } from '../../utils/geometry';
 import { useEditorStore } from '../app/AppContext';
 import { sizes } from '../ui/tokens';
@@ -20,8 +21,10 @@ export function Page({ footer }: PageProps): ReactElement {
   const [isScrolled, setIsScrolled] = useState(false);
   const { colors } = useTheme();
   const isTyping = useEditorStore((state) => state.mode !== 'off');
+  const hasWalkthrough = useEditorStore((state) => getOpenWalkthrough(state) !== null);
   const isLandscape = useIsPhoneLandscape();
-  const metrics = size && getPageMetrics(size, { isTyping, isLandscape, footerHeight });
+  const metrics =
+    size && getPageMetrics(size, { isTyping, isLandscape, hasWalkthrough, footerHeight });
 
   return (
     <View

@@ -18,6 +18,8 @@ export interface PageMetrics {
 interface PageState {
   readonly isTyping: boolean;
   readonly isLandscape: boolean;
+  /** A hint or worked steps take the room of the suggestions. */
+  readonly hasWalkthrough: boolean;
   /** Of the messages or suggestions over the page's bottom edge. */
   readonly footerHeight: number;
 }
@@ -37,9 +39,11 @@ const SUGGESTIONS_HEIGHT = 76;
 /** A page that is shorter than this while the user types has room for only two lines. */
 const COMPACT_HEIGHT = 230;
 
-function getReservedHeight({ isTyping, isLandscape, footerHeight }: PageState): number {
+function getReservedHeight(state: PageState): number {
+  const { isTyping, isLandscape, hasWalkthrough, footerHeight } = state;
   if (isTyping) return spacing.xs + footerHeight;
-  const typicalHeight = isLandscape ? spacing.xs : sizes.touchTarget + SUGGESTIONS_HEIGHT;
+  const typicalHeight =
+    isLandscape || hasWalkthrough ? spacing.xs : sizes.touchTarget + SUGGESTIONS_HEIGHT;
   return CONTROLS_HEIGHT + Math.max(typicalHeight, footerHeight);
 }
 

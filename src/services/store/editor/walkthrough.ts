@@ -50,7 +50,8 @@ export function startWalkthrough(
   plan: WalkthroughPlan,
   context: EditorContext,
 ): EditorData {
-  const replaced = plan.isAlternative && getOpenWalkthrough(state);
+  const replaced = plan.isAlternative ? getOpenWalkthrough(state) : null;
+  if (plan.isAlternative && !replaced) return state;
   const base = replaced ? commitSnapshot(state, replaced.start) : state;
   const start = getSnapshot(base);
   const started = { ...base, walkthrough: { plan, start, end: start, shownCount: 0 } };
