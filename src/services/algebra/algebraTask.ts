@@ -16,8 +16,9 @@ export interface TaskRequest {
   readonly target: OperationTarget;
   readonly evaluate: boolean;
   readonly signal: AbortSignal;
-  /** The line that holds `target`. A preview has none. */
+  /** The line that holds `target`, and the title of its problem. A preview has neither. */
   readonly line?: Line;
+  readonly title?: string | null;
   /** Set for a preview. */
   readonly deadlineMs?: number;
 }

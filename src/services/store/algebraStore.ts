@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StepDraft } from '../../lib/derivation/model';
+import { getProblemAt } from '../../lib/document/problems';
 import type { Selection } from '../../lib/edits/selection';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
 import {
@@ -83,8 +84,9 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
   ): Promise<AlgebraFailure | null> {
     const signal = startTask(task);
     const evaluate = !store.getState().isUnevaluated;
-    const { line } = editorStore.getState();
-    const outcome = await runTaskSafely(task, engine, { target, line, evaluate, signal });
+    const { line, document } = editorStore.getState();
+    const { title } = getProblemAt(document, line.index);
+    const outcome = await runTaskSafely(task, engine, { target, line, title, evaluate, signal });
     if (signal.aborted) return createTaskFailure('cancelled');
     controller = null;
     store.setState({ runningTask: null });

@@ -32,8 +32,8 @@ async function findPlan(
 
 export const SHOW_STEPS_TASK: AlgebraTask = {
   label: 'Show steps',
-  run(engine, { target, line, signal }) {
-    const request = { target, problem: findProblem(line) };
+  run(engine, { target, line, title, signal }) {
+    const request = { target, title, problem: findProblem(line) };
     return findPlan(engine, { kind: 'steps', request, skipsMistake: false }, signal);
   },
 };
@@ -42,7 +42,7 @@ export const SHOW_STEPS_TASK: AlgebraTask = {
 export const HINT_TASK: AlgebraTask = {
   label: 'Hint',
   needsVerdict: true,
-  run(engine, { target: currentTarget, line, signal }) {
+  run(engine, { target: currentTarget, line, title, signal }) {
     const correctLine = line?.restsOnMistake ? line.lastCorrectLine : null;
     const root = correctLine && getStepExpression(correctLine.step);
     const target = {
@@ -50,7 +50,7 @@ export const HINT_TASK: AlgebraTask = {
       ...(root && { root, ...convertIntegerConditions(correctLine) }),
       selection: null,
     };
-    const request = { target, problem: findProblem(correctLine ?? line) };
+    const request = { target, title, problem: findProblem(correctLine ?? line) };
     return findPlan(engine, { kind: 'hint', request, skipsMistake: root !== null }, signal);
   },
 };
