@@ -13,6 +13,8 @@ import type { CorpusCase } from './corpusCase';
 /** The line's status, with the other fields of the comparison that decided it. */
 interface CorpusVerdict {
   readonly status: string;
+  /** The id of the faulty rule that gives the line. */
+  readonly mistake?: string;
 }
 
 export type CorpusResult =
@@ -68,7 +70,11 @@ async function checkLines(
     if (message !== undefined) throw new InputRefusal(message);
   }
   const verdicts = await checkPage(engine, editorStore);
-  return verdicts.map(({ status, result }) => ({ ...result, status }));
+  return verdicts.map(({ status, result }) => ({
+    ...result,
+    status,
+    mistake: status === 'differs' && result?.status === 'differs' ? result.mistake?.id : undefined,
+  }));
 }
 
 async function computeResult(engine: MathEngine, corpusCase: CorpusCase): Promise<CorpusResult> {

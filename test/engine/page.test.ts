@@ -84,3 +84,15 @@ it.each([
     status,
   ]);
 });
+
+it.each([
+  ['3(x - 2) = x + 8', '3x - 2 = x + 8', 'partialDistribution'],
+  ['y = sin 2x', "y' = cos 2x", 'chainRule'],
+  ['x^2 + 5x + 6 = 0', 'x_1 = 2, x_2 = 3', 'rootSigns'],
+])('names the mistake from %s to %s', async (previous, next, id) => {
+  const { writeLine, listStatuses, getState } = openPage('1');
+  writeLine('newProblem', previous);
+  writeLine('nextLine', next);
+  await listStatuses();
+  expect(getState().line.verdict?.result).toMatchObject({ mistake: { id } });
+});

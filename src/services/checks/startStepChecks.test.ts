@@ -1,6 +1,7 @@
 import { createFakeEngine, type CannedRequest } from '../../../test/support/fakeEngine';
 import { createDraft, createSnapshot } from '../../../test/support/sessionFixtures';
 import { openSnapshot } from '../../../test/support/stepChecking';
+import { createComparison } from '../../../test/support/verdictFixtures';
 import {
   BACKGROUND_DEADLINE_MS,
   createFailure,
@@ -122,4 +123,36 @@ it('starts no check after it is stopped', async () => {
   stopChecks();
   await jest.runAllTimersAsync();
   expect(listStatuses()).toEqual(['none', 'checked', null, null]);
+});
+
+describe('a line that differs', () => {
+  const MISTAKE = { id: 'unlikeTerms', title: 'Title', sentence: 'Sentence.' };
+
+  function startMistakeSearch(response: CannedRequest['response']) {
+    const cannedRequests: CannedRequest[] = [
+      { op: 'checkStep', response: { ok: true, result: createComparison('differs') } },
+      { op: 'findMistake', response, delayMs: CHECK_DURATION_MS },
+    ];
+    const editorStore = openSnapshot(createSnapshot(['2*x + 3', '5*x']));
+    startStepChecks({ engine: createFakeEngine({ cannedRequests }).engine, editorStore });
+    return () => editorStore.getState().line.verdict?.result;
+  }
+
+  it('has its verdict before its mistake is named', async () => {
+    const getResult = startMistakeSearch({ ok: true, result: MISTAKE });
+    await jest.advanceTimersByTimeAsync(IDLE_DELAY_MS + 1);
+    expect(getResult()).toEqual(createComparison('differs'));
+  });
+
+  it('gets the name of its mistake', async () => {
+    const getResult = startMistakeSearch({ ok: true, result: MISTAKE });
+    await jest.runAllTimersAsync();
+    expect(getResult()).toMatchObject({ status: 'differs', mistake: MISTAKE });
+  });
+
+  it('keeps its verdict if the search for its mistake runs out of time', async () => {
+    const getResult = startMistakeSearch('never');
+    await jest.runAllTimersAsync();
+    expect(getResult()).toEqual(createComparison('differs'));
+  });
 });

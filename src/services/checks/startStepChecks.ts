@@ -3,6 +3,7 @@ import { getProblemAt } from '../../lib/document/problems';
 import { TIMED_OUT, type ComparisonRequest } from '../../lib/page/line';
 import type { MathEngine } from '../engine/mathEngine';
 import type { EditorState, EditorStore } from '../store/editorStore';
+import { findMistake } from './findMistake';
 import { runComparison } from './runComparison';
 
 /**
@@ -29,18 +30,27 @@ function findNextRequest({ page, document, currentIndex }: EditorState): Compari
   return null;
 }
 
-/** Runs `request` and gives its result to the editor. Null if the engine is unavailable. */
+/**
+ * Runs `request` and gives its result to the editor, and afterwards the name of its mistake, so that
+ * the verdict never waits for one. Null if the engine is unavailable.
+ */
 async function addComparison(
   { engine, editorStore }: CheckDependencies,
   request: ComparisonRequest,
   deadlineMs?: number,
 ): Promise<LineComparison | null> {
   const sessionId = editorStore.getState().session?.id;
+  const isSameSession = (): boolean => editorStore.getState().session?.id === sessionId;
   const result = await runComparison(engine, request, deadlineMs);
-  const { session, comparisons, dispatch } = editorStore.getState();
+  const { comparisons, dispatch } = editorStore.getState();
   const isOpen = (comparisons.get(request.key) ?? TIMED_OUT) === TIMED_OUT;
-  if (result && isOpen && session?.id === sessionId) {
-    dispatch({ type: 'addComparison', key: request.key, result });
+  if (!result || !isOpen || !isSameSession()) return result;
+  dispatch({ type: 'addComparison', key: request.key, result });
+  if (result.status !== 'differs') return result;
+
+  const mistake = await findMistake(engine, request, deadlineMs);
+  if (mistake && isSameSession()) {
+    dispatch({ type: 'addComparison', key: request.key, result: { ...result, mistake } });
   }
   return result;
 }

@@ -1,4 +1,6 @@
 import type { CheckArguments, CheckResult } from '../../lib/checks/checkProtocol';
+import type { Mistake } from '../../lib/checks/comparison';
+import type { MistakeArguments } from '../../lib/checks/mistakeArguments';
 import type { SymbolDefinition } from '../../lib/derivation/model';
 import type { FunctionArguments } from '../../lib/functions/functionProtocol';
 import type {
@@ -19,6 +21,7 @@ interface WorkerOperations {
   findConditions: { args: ConditionArguments; result: ConditionResult };
   findSigns: { args: SignArguments; result: SignResult };
   checkStep: { args: CheckArguments; result: CheckResult };
+  findMistake: { args: MistakeArguments; result: Mistake | null };
   listWorkedSteps: { args: StepsArguments; result: StepsResult };
 }
 

@@ -9,6 +9,7 @@ from .conditions.handler import find_conditions, find_signs
 from .context import RequestContext
 from .errors import describe_error
 from .functions.handler import run_function
+from .mistakes.handler import find_mistake
 from .transforms.handler import apply_transform
 from .transforms.named_calls import call_menu_operation
 from .worked_steps.handler import list_worked_steps
@@ -19,6 +20,7 @@ HANDLERS: dict[str, Handler] = {
     "applyTransform": apply_transform,
     "checkStep": check_step,
     "findConditions": find_conditions,
+    "findMistake": find_mistake,
     "findSigns": find_signs,
     "listWorkedSteps": list_worked_steps,
     "runFunction": run_function,

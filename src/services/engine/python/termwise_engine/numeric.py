@@ -10,7 +10,7 @@ from .real_root import expand_real_roots
 
 RealFunction = Callable[[float], float]
 
-_FUNCTIONS: dict[str, Callable[..., Any]] = {
+FLOAT_FUNCTIONS: dict[str, Callable[..., Any]] = {
     **{
         name: getattr(math, name)
         for name in [
@@ -71,7 +71,7 @@ def _compile_expression(expression: Expr, variable: Symbol) -> RealFunction:
     # A sum or an integral takes too long at each of hundreds of points.
     if expression.has(Integral, Product, Sum):
         return lambda _value: math.nan
-    function = _FUNCTIONS.get(type(expression).__name__)
+    function = FLOAT_FUNCTIONS.get(type(expression).__name__)
     if function is None:
         return lambda value: float(expression.xreplace({variable: Float(value)}))
     operands = [_compile_expression(argument, variable) for argument in expression.args]

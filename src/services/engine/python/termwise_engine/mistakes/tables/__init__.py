@@ -1,0 +1,1 @@
+"""The faulty rules, one table for each topic."""
