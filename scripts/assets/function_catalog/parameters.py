@@ -66,7 +66,7 @@ def list_parameters(member: Member) -> list[Parameter]:
     return [Parameter(first_name, "values" if is_variadic else "value"), *filter(None, converted)]
 
 
-def _has_own_eval(value: Any) -> bool:
+def _has_own_eval(value: object) -> bool:
     """A `Function` subclass is constructed from `*args`, but its `eval` names them."""
     return (
         isinstance(value, type)
@@ -115,7 +115,7 @@ def _get_suggested_text(member: Member, name: str) -> str:
     return "$variable" if name in _VARIABLE_NAMES else ""
 
 
-def _print_default(default: Any) -> str:
+def _print_default(default: object) -> str:
     if isinstance(default, float):
         return str(default)
     return print_source(default) if isinstance(default, int | sympy.Basic) else ""
