@@ -58,6 +58,7 @@ def test_quintic_has_five_complex_roots():
         ("Eq(cbrt(x)**2 - cbrt(x) - 6, 0)", "x = -8 or x = 27"),
         ("Eq(root(x - 1, 5)**3, -8)", "x = -31"),
         ("Eq(cbrt(x), x)", "x = -1 or x = 0 or x = 1"),
+        ("Eq(cbrt(x + 7), cbrt(x) + 1)", "x = -8 or x = 1"),
         ("Lt(cbrt(x), 1)", "x < 1"),
         ("Lt(cbrt(x)**2, 4)", "-8 < x < 8"),
     ],

@@ -6,7 +6,7 @@ Each returns the left sides of the equations that replace it, or None if it does
 from collections.abc import Callable
 
 import sympy
-from sympy import Abs, Dummy, Expr, Piecewise, Pow, Rational, Symbol, log
+from sympy import Abs, Dummy, Expr, Piecewise, Symbol, log
 
 from ...forms import get_numerator
 from ...nodes import find_nodes, find_radicals
@@ -44,16 +44,26 @@ def _factor_radicands(expression: Expr, variable: Symbol) -> list[Expr] | None:
 
 
 def _clear_radicals(expression: Expr, variable: Symbol) -> list[Expr] | None:
-    principal = expression.replace(RealRoot, lambda base, degree: Pow(base, Rational(1, degree)))
-    radicals = find_radicals(principal, variable)
+    # The other real roots stay real: as powers, they would lose their negative values.
+    radicals = {
+        **{power: (power.base, power.exp) for power in find_radicals(expression, variable)},
+        **{
+            call: (call.args[0], 1 / call.args[1])
+            for call in find_nodes(expression, variable, RealRoot)
+        },
+    }
     if not radicals:
         return None
     # Multiplying over every branch of one radical leaves an expression that is free of it.
-    base = radicals[-1].base
-    powers = [power for power in radicals if power.base == base]
-    degree = sympy.ilcm(1, *(power.exp.q for power in powers))
+    base = max((radicand for radicand, _ in radicals.values()), key=sympy.count_ops)
+    exponents = {
+        node: exponent for node, (radicand, exponent) in radicals.items() if radicand == base
+    }
+    degree = sympy.ilcm(1, *(exponent.q for exponent in exponents.values()))
     root = Dummy()
-    substituted = principal.xreplace({power: root ** (power.exp * degree) for power in powers})
+    substituted = expression.xreplace(
+        {node: root ** (exponent * degree) for node, exponent in exponents.items()}
+    )
     numerator = get_numerator(substituted)
     if not numerator.is_polynomial(root):
         return None
