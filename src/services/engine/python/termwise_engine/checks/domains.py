@@ -7,6 +7,7 @@ from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from ..real_analysis.identities import list_sign_cases, prove_zero
 from ..real_analysis.signs import SIGNS_BY_OPERATOR, Sign
+from ..symbols import invert_mapping
 from .implication import refute_by_sign_chart, refute_by_signs
 from .statements import Constraint, collect_variables, substitute_constraints
 
@@ -16,6 +17,7 @@ _MAX_SPLIT_VARIABLE_COUNT = 2
 def prove_zero_on_domain(expression: Expr, constraints: Sequence[Constraint]) -> bool:
     """True only if `expression` is zero wherever it is defined and all `constraints` hold."""
     expression = _resolve_absolute_values(expression, constraints)
+    expression = _split_radicals(expression, constraints)
     return prove_zero(_narrow_variables(expression, constraints)) or _prove_by_signs(
         expression, constraints
     )
@@ -44,6 +46,16 @@ def _resolve_absolute_values(expression: Expr, constraints: Sequence[Constraint]
     return expression.replace(_is_trigonometric_radical, simplify_radicand).replace(
         Abs, resolve_call
     )
+
+
+def _split_radicals(expression: Expr, constraints: Sequence[Constraint]) -> Expr:
+    """Write `sqrt(cos(x)**3)` as `cos(x)**(3/2)` if a constraint keeps `cos(x)` nonnegative."""
+    dummies = {
+        item.expression: Dummy(nonnegative=True)
+        for item in constraints
+        if item.expression.is_Function and item.signs <= SIGNS_BY_OPERATOR[">="]
+    }
+    return expression.xreplace(dummies).xreplace(invert_mapping(dummies))
 
 
 def _is_trigonometric_radical(node: Expr) -> bool:

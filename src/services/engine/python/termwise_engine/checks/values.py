@@ -113,13 +113,12 @@ def _allow_for_constants(verdict: Verdict, first: Expr, second: Expr) -> Verdict
     if list_antiderivatives([first]):
         needs_reminder = verdict.is_right and not has_constant
         return replace(verdict, reminder="constantOfIntegration") if needs_reminder else verdict
-    constants = list_constants(first)
+    constants = list_constants(first) or list_constants(second)
     if verdict.is_right or not constants or has_antiderivative(second):
         return verdict
     ordinate = Dummy("y", real=True)
-    if not is_same_family(
-        first - ordinate, second + (0 if has_constant else constants[0]) - ordinate
-    ):
+    families = [side + (0 if list_constants(side) else constants[0]) for side in (first, second)]
+    if not is_same_family(families[0] - ordinate, families[1] - ordinate):
         return verdict
     return CHECKED if has_constant else Verdict("checked", reminder="constantOfIntegration")
 
