@@ -48,13 +48,17 @@ def create_definite_integral(generator):
     return create_integrand(generator), BOUNDS[lower], BOUNDS[upper]
 
 
+def compile_result(result):
+    if "RootSum" in result["source"]:
+        pytest.skip("mpmath has no sum over roots")
+    return compile_source(result["source"])
+
+
 @parametrize_cases(create_integrand)
 def test_antiderivative_has_the_integrand_as_its_slope(case):
     with skip_on_timeout():
         result = skip_if_refused(run_transform("evaluate", f"Integral({case}, x)"))
-    if "RootSum" in result["source"]:
-        pytest.skip("mpmath has no sum over roots")
-    antiderivative = compile_source(result["source"])
+    antiderivative = compile_result(result)
     with mpmath.workdps(DIGIT_COUNT):
         for point in map(mpmath.mpf, POINTS):
             if (expected := evaluate_real(case, x=point)) is not None:
@@ -83,4 +87,4 @@ def test_definite_integral_equals_its_quadrature(case):
     with skip_on_timeout():
         result = run_transform("evaluate", "Integral({}, (x, {}, {}))".format(*case))
     assert "converge" not in result.get("error", "")
-    assert is_close(compile_source(skip_if_refused(result)["source"])(), expected, 1e-6)
+    assert is_close(compile_result(skip_if_refused(result))(), expected, 1e-6)

@@ -246,13 +246,14 @@ def write_with_one_angle(problem: Problem) -> Iterator[Move]:
 
 
 def multiply_by_conjugate(problem: Problem) -> Iterator[Move]:
-    """Turn a denominator `1 ± sin(x)` or `1 ± cos(x)` into one square."""
+    """Turn a denominator such as `1 ± sin(x)` or `1 ± sec(x)` into one square."""
     numerator, denominator = problem.integrand.as_numer_denom()
     constant, dependent = denominator.as_independent(problem.variable, as_Add=True)
     coefficient, function = dependent.as_coeff_Mul()
-    if isinstance(function, sin | cos) and abs(constant) == abs(coefficient):
+    if isinstance(function, sin | cos | sec | csc) and abs(constant) == abs(coefficient):
         conjugate = 1 - dependent / constant
-        square = _IDENTITIES[function.func].partner(function.args[0]) ** 2
+        sign = 1 if isinstance(function, sin | cos) else -1
+        square = sign * _IDENTITIES[function.func].partner(function.args[0]) ** 2
         label = f"Multiply above and below by {problem.quote_value(conjugate)}"
         yield create_rewrite(label, numerator * conjugate / (constant * square))
 

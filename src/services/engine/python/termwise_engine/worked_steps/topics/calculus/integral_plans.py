@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 
 from sympy import Add, Dummy, Eq, Expr, Rel, S, Symbol
 
-from ....calculus.integrals import evaluate_from_side, has_value_at
+from ....calculus.fundamental_theorem import evaluate_from_side, has_value_at
 from ....calculus.integration import (
     PARTIAL_FRACTIONS_LABEL,
     Plan,
