@@ -138,6 +138,16 @@ describe('the written solution', () => {
     expect(drafts.at(-1)?.addedConditions).toEqual(['x > 0']);
   });
 
+  it('reads the bounds of an angle as degrees in a session in degrees', async () => {
+    const source = '2*sin(x) = 1, 0 <= x < 360';
+    expect(await getLastSource(source, { angleUnit: 'degrees' })).toBe('x = 30° or x = 150°');
+  });
+
+  it('solves for the unknown that the title of the problem names', async () => {
+    const request = { target: createTarget('v = u + a*t'), title: 'Solve for $a$' };
+    expect(await findWorkedSteps(node.engine, request)).toMatchObject({ unknown: 'a' });
+  });
+
   it('states the condition of a division by a parameter', async () => {
     expect((await listDrafts('a*x + b = c')).at(-1)?.addedConditions).toEqual(['a != 0']);
   });

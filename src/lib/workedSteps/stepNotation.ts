@@ -7,6 +7,8 @@ import { getChildren, mapChildren } from '../expression/path';
 import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
+import { listAngleNames, markAngleNumbers } from '../operations/angles';
+import type { OperationTarget } from '../operations/operation';
 import { writeRealRoots } from '../operations/rootReadings';
 
 const KINDS_WITH_RULES: readonly Expression['kind'][] = ['degrees', 'percent', 'mixedNumber'];
@@ -27,11 +29,12 @@ function writeNegativeBasesAsRoots(
 
 /**
  * School takes the real root in `x**(2/3) = 4` and in `(-8)**(1/3)`. Any other power stays, so that
- * the laws of exponents apply to it.
+ * the laws of exponents apply to it. In degrees, the 360 of `x < 360` is an angle.
  */
-export function printForRules(root: Expression, symbols: readonly SymbolDefinition[]): string {
+export function printForRules(root: Expression, { symbols, angleUnit }: OperationTarget): string {
+  const marked = angleUnit === 'degrees' ? markAngleNumbers(root, listAngleNames(root)) : root;
   const writeRoots = isRelational(root) ? writeRealRoots : writeNegativeBasesAsRoots;
-  return printSource(writeRoots(expandOtherNotation(root), symbols));
+  return printSource(writeRoots(expandOtherNotation(marked), symbols));
 }
 
 function listFunctionNotations(node: Expression): Expression[] {

@@ -83,13 +83,13 @@ function requestSteps(
   line: Expression,
   problem: Expression,
 ): Promise<StepsResult> {
-  const { root, selection, symbols, conditions } = target;
+  const { root, selection, conditions } = target;
   const selected = selection && getSelectedExpression(root, selection);
   const task = readTask(title ?? '');
   const titleUnknown = listFreeSymbols(problem).find((name) => name === task.unknown);
   return client.request('listWorkedSteps', {
-    line: printForRules(line, symbols),
-    problem: printForRules(problem, symbols),
+    line: printForRules(line, target),
+    problem: printForRules(problem, target),
     conditions,
     usedNames: [...listUsedNames(root, conditions)],
     unknown: unknown ?? (selected?.kind === 'symbol' ? selected.name : titleUnknown) ?? null,

@@ -58,6 +58,11 @@ def test_expression_ends_in_its_usual_form(problem, expected):
     assert get_answer(problem) == expected
 
 
+def test_problem_in_mixed_numbers_also_gets_its_answer_as_one():
+    step = request_steps("1 1/2 + 2 2/3")["steps"][-1]
+    assert step["working"] == "As a mixed number, that is $4 1/6$."
+
+
 def test_cancelling_states_the_excluded_value():
     assert request_steps("(x**2 - 9)/(x + 3)")["steps"][-1]["conditions"] == ["x != -3"]
 

@@ -1,7 +1,7 @@
 import pytest
 
 from termwise_engine.worked_steps.formula.parser import UnsupportedSourceError, parse_formula
-from termwise_engine.worked_steps.formula.patterns import fill, find_match, list_matches
+from termwise_engine.worked_steps.formula.patterns import fill, list_matches
 from termwise_engine.worked_steps.formula.source import print_formula
 
 
@@ -29,7 +29,7 @@ def test_unknown_notation_is_refused():
 
 
 def test_last_wildcard_takes_the_remaining_operands():
-    bindings = find_match("a*(b + c)", parse_formula("2*x*(x - y + 1)"))
+    bindings = next(list_matches("a*(b + c)", parse_formula("2*x*(x - y + 1)"))).bindings
     assert {name: print_formula(node) for name, node in bindings.items()} == {
         "a": "2*x",
         "b": "x",

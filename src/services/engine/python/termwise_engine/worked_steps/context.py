@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sympy import Basic, Expr
+from sympy import Basic, Expr, pi
 
 from ..symbols import create_unused_name
-from .formula.tree import ZERO, Node, contains, create_relation, create_symbol, list_names
+from .formula.tree import ONE, ZERO, Node, contains, create_relation, create_symbol, list_names
 from .formula.values import Calculator
 
 
@@ -31,6 +31,11 @@ class Context:
 
     def write(self, value: Basic | int) -> Node:
         return self.calculator.write(value)
+
+    def write_angle(self, radians: Expr) -> Node:
+        if not self.uses_degrees:
+            return self.write(radians)
+        return self.write(radians * 180 / pi * self.abstract(Node("degrees", (ONE,))))
 
     def has_unknown(self, node: Node) -> bool:
         return contains(node, self.unknown)

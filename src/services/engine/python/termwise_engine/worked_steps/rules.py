@@ -72,12 +72,11 @@ def rewrite(
     hint: str = "",
     *,
     where: Callable[..., object] | None = None,
-    positive: str = "",
 ) -> Rule:
     """Return the rule that turns `pattern` into `template`.
 
     `title` and `hint` may name a wildcard: "Divide by {a}". `where` gets the context, and the
-    wildcards as keywords. `positive` lists the one-letter wildcards that must be positive.
+    wildcards as keywords.
     """
 
     def apply_rule(node: Node, context: Context) -> Step | None:
@@ -85,15 +84,11 @@ def rewrite(
             bindings = match.bindings
             if where and not where(context, **bindings):
                 continue
-            operands = [bindings[name] for name in positive]
-            if any(context.compute(operand).is_positive is False for operand in operands):
-                continue
             quoted = {name: quote(value) for name, value in bindings.items()}
             return Step(
                 match.replace_with(fill(template, **bindings)),
                 title.format_map(quoted),
                 hint.format_map(quoted),
-                context.require_positive(*operands),
             )
         return None
 

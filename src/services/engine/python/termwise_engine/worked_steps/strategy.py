@@ -71,7 +71,7 @@ def _apply_everywhere(rule: Rule, line: Node, context: Context) -> list[Step]:
     """Rewrite the first match, and along with it the later ones that have the same titles."""
     matches: dict[Node, list[Step]] = {}
 
-    def find_match(node: Node) -> Node | None:
+    def record_match(node: Node) -> Node | None:
         steps = _list_results(rule, node, context)
         first_steps = next(iter(matches.values()), steps)
         if not steps or [step.title for step in steps] != [step.title for step in first_steps]:
@@ -79,7 +79,7 @@ def _apply_everywhere(rule: Rule, line: Node, context: Context) -> list[Step]:
         matches[node] = steps
         return node
 
-    replace_nodes(line, find_match)
+    replace_nodes(line, record_match)
     merged_steps: list[Step] = []
     for steps in zip(*matches.values(), strict=True):
         results = {node: step.result for node, step in zip(matches, steps, strict=True)}

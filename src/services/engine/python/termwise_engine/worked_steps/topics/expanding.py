@@ -217,7 +217,6 @@ def _create_root_rule(expansion: Expansion) -> RootRule:
 
 _EXPANSIONS = (_expand_power, _expand_conjugates, _distribute)
 
-EXPAND_WITHIN_SUMS = tuple(map(_create_inner_rule, _EXPANSIONS))
 EXPAND_BRACKETS = tuple(
     create_rule(expansion)
     for expansion in _EXPANSIONS

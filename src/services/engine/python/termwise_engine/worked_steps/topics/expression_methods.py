@@ -17,6 +17,7 @@ from ..formula.tree import Node, has_call, is_call, is_sum, split_quotient, spli
 from ..rules import Method, RootRule, Table
 from . import division, identities, logarithms, matrices, row_reduction
 from .factoring import FACTOR, is_reducible, take_out_bracket
+from .fractions import describe_mixed_number
 from .numbers import multiply_numbers
 from .partial_fractions import split_into_partial_fractions
 from .powers import evaluate_exponent
@@ -171,7 +172,7 @@ METHODS = (
     ),
     _DIVISION,
     Method("factor", "Factor", _has_common_bracket, FACTOR),
-    Method("simplify", "Simplify", _is_scalar, SIMPLIFY, _is_simplified),
+    Method("simplify", "Simplify", _is_scalar, SIMPLIFY, _is_simplified, describe_mixed_number),
     Method(
         "partialFractions",
         "Partial fractions",

@@ -52,6 +52,17 @@ def convert_mixed_number(node: Node, context: Context) -> Step | None:
     )
 
 
+def describe_mixed_number(answer: Node, context: Context) -> str:
+    """A problem in mixed numbers is answered with one too."""
+    is_mixed = any(part.kind == "mixedNumber" for part in walk(context.problem))
+    if not is_mixed or not is_rational(answer) or is_literal(answer):
+        return ""
+    value = context.compute(answer)
+    whole, remainder = divmod(abs(value.p), value.q)
+    mixed = apply_sign(bool(value < 0), Node("mixedNumber", text=f"{whole} {remainder}/{value.q}"))
+    return f"As a mixed number, that is {quote(mixed)}." if whole else ""
+
+
 def _has_fractions_to_add(node: Node) -> bool:
     """The parts of a compound fraction are each made one fraction first."""
     terms = (term for part in walk(node) if is_sum(part) for term in part.children)

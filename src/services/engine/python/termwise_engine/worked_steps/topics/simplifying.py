@@ -15,7 +15,8 @@ def evaluate_special_angle(node: Node, context: Context) -> Step | None:
     names = TRIGONOMETRIC_NAMES + _INVERSE_NAMES
     if not is_call(node, *names) or not is_constant(node):
         return None
-    value = context.write(context.compute(node))
+    write = context.write_angle if node.text in _INVERSE_NAMES else context.write
+    value = write(context.compute(node))
     if has_call(value, *names) or any(map(is_sum, walk(value))):
         return None
     return Step(value, "Use the exact values", f"Find {quote(node)} on the unit circle.")

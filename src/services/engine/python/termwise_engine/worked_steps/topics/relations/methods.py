@@ -120,10 +120,6 @@ def _create_method(method_id: str, label: str, accepts: Predicate, rules: Table)
     return Method(method_id, label, accepts, rules, is_solved, answers.describe_check)
 
 
-def _simplify_sides(line: Node, context: Context) -> list[Step]:
-    return find_next_steps(line, SIMPLIFY, context)
-
-
 _SUBSTITUTION = Method(
     "substitution",
     "Substitution",

@@ -4,13 +4,13 @@ from ...context import Context
 from ...formula.shapes import has_plus_minus
 from ...formula.tree import Node, is_sum, join_statements, split_power
 from ...rules import RootRule, Rule, Step, Table
-from ...strategy import condense, derive, derive_result, find_next_steps
+from ...strategy import derive, derive_result, find_next_steps
 from .. import identities, roots
 from ..expanding import EXPAND_BRACKETS
 from ..fractions import cancel_equal_factors, find_common_denominator
 from ..logarithms import expand_logarithm
 from ..matrices import DETERMINANT_RULES
-from ..simplifying import COLLECT, EXPAND
+from ..simplifying import EXPAND, tidy_up
 from . import (
     answers,
     exponential,
@@ -22,8 +22,6 @@ from . import (
     trigonometric,
 )
 from .sides import is_equation, is_inequality, is_solved, list_kernels
-
-_tidy_sides = condense("Simplify", COLLECT)
 
 
 def _expand_unknown_brackets(node: Node, context: Context) -> list[Step] | None:
@@ -59,7 +57,7 @@ def _solve_simple_cases(node: Node, context: Context) -> Step | None:
         or not all(case.kind == "relation" for case in node.children)
     ):
         return None
-    solutions = [derive(case, (_isolate, _tidy_sides), context) for case in node.children]
+    solutions = [derive(case, (_isolate, tidy_up), context) for case in node.children]
     if (
         sum(map(bool, solutions)) < 2
         or len({tuple(step.title for step in steps) for steps in solutions}) == 1
@@ -115,7 +113,7 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
         quadratic.simplify_root,
         *early_rules,
         linear.clear_fractions,
-        _tidy_sides,
+        tidy_up,
         linear.decide_relation,
         *late_rules,
         polynomial.split_zero_product,

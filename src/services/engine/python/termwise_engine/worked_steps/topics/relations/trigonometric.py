@@ -37,12 +37,6 @@ _SQUARES = (
 )
 
 
-def _write_angle(radians: Expr, context: Context) -> Node:
-    if not context.uses_degrees:
-        return context.write(radians)
-    return context.write(radians * 180 / pi * context.abstract(fill("1°")))
-
-
 def declare_integers(line: Node, context: Context) -> tuple[Node, ...]:
     """The `n` of a family that the student wrote is an integer, whether or not they said so."""
     new_names = set(list_names(line)) - set(list_names(context.problem))
@@ -56,7 +50,7 @@ def _write_families(
 ) -> Step:
     declared = (item.children[0] for item in context.conditions if is_call(item, "Contains"))
     integer = next(declared, None) or context.create_variable(_INTEGER_NAMES)
-    turns = _write_angle(period * context.abstract(integer), context)
+    turns = context.write_angle(period * context.abstract(integer))
     cases = (
         create_relation(angle, "=", turns if offset == ZERO else create_sum([offset, turns]))
         for offset in offsets
@@ -87,18 +81,16 @@ def invert_trigonometric_function(left: Node, right: Node, context: Context) -> 
             "cos": [principal, -principal],
             "tan": [principal],
         }[name]
-        offsets = [
-            _write_angle(item, context) for item in sorted({item % period for item in values})
-        ]
+        offsets = [context.write_angle(item) for item in sorted({item % period for item in values})]
     else:
         first = create_call(f"a{name}", right)
         others = {
-            "sin": [create_sum([_write_angle(pi, context), negate(first)])],
+            "sin": [create_sum([context.write_angle(pi), negate(first)])],
             "cos": [negate(first)],
             "tan": [],
         }
         offsets = [first, *others[name]]
-    spacing = quote(_write_angle(period, context))
+    spacing = quote(context.write_angle(period))
     hint = f"Find the angles in one turn of the unit circle. They repeat every {spacing}."
     return _write_families(left.children[0], offsets, period, "Find all the angles", hint, context)
 
@@ -135,7 +127,7 @@ def equate_angles(left: Node, right: Node, context: Context) -> Step | None:
         return None
     (first,), (second,) = left.children, right.children
     mirror = (
-        create_sum([_write_angle(pi, context), negate(second)])
+        create_sum([context.write_angle(pi), negate(second)])
         if left.text == "sin"
         else negate(second)
     )
@@ -185,9 +177,7 @@ def join_sine_and_cosine(left: Node, right: Node, context: Context) -> Step | No
         hint = "Where the cosine is 0 the sine is not, so no solution is lost."
         return Step(result, f"Divide by {quote(kernels[1])} to get a tangent", hint)
     shift = atan(b / a)
-    written_shift = (
-        _write_angle(shift, context) if (shift / pi).is_Rational else context.write(shift)
-    )
+    written_shift = context.write_angle(shift) if (shift / pi).is_Rational else context.write(shift)
     amplitude = context.write(sqrt(a**2 + b**2) * a / abs(a))
     result = fill(
         "r*sin(u + p) = c", r=amplitude, u=angle, p=written_shift, c=context.write(constant)
