@@ -62,6 +62,11 @@ def list_matches(pattern: str, node: Node) -> Iterator[Match]:
         yield Match(bindings, node, tuple(index for index in operands if index not in rest))
 
 
+def find_match(pattern: str, node: Node) -> Bindings | None:
+    """Return the bindings of the first way in which all of `node` matches `pattern`."""
+    return next(_match_node(parse_formula(pattern), node, {}), None)
+
+
 def _is_wildcard(pattern: Node) -> bool:
     return pattern.kind == "symbol"
 
