@@ -28,6 +28,7 @@ BRACKET_RULES = (
         "Only one term was multiplied",
         "The {a} multiplies every term in the bracket.",
         create_rewrite("a*(b + c) -> a*b + c", "-a*(b + c) -> -a*b + c", where=_is_multiplier),
+        is_general=True,
     ),
     FaultyRule(
         "termNotMultiplied",

@@ -8,7 +8,7 @@ from sympy import gcd
 
 from ...worked_steps.context import Context
 from ...worked_steps.formula.patterns import fill, list_matches
-from ...worked_steps.formula.shapes import has_plus_minus, read_integer
+from ...worked_steps.formula.shapes import has_plus_minus, is_rational, read_integer
 from ...worked_steps.formula.tree import (
     ONE,
     Node,
@@ -99,7 +99,9 @@ FRACTION_RULES = (
         "A term was cancelled",
         "Only a factor of the whole numerator and the whole denominator cancels, and {a} is a "
         "term of a sum.",
-        create_rewrite("(a + b)/(a + c) -> b/c", "(a + b)/a -> b", "a/(a + b) -> 1/b"),
+        create_rewrite(
+            "(a + b)/(a + c) -> b/c", "(a + b)/a -> b", "a/(a + b) -> 1/b", "(a + b)/(a*c) -> b/c"
+        ),
     ),
     FaultyRule(
         "partialCancelling",
@@ -133,6 +135,14 @@ FRACTION_RULES = (
         create_rewrite("k*(a/b) -> a/b", "k*j/b -> j/b"),
         Distance.SIMPLIFIED,
         accepts_line=lambda line: any(node.kind == "quotient" for node in walk(line)),
+    ),
+    FaultyRule(
+        "mixedNumberMultiplied",
+        "Only the whole number was multiplied",
+        "The {k} multiplies the fraction too. It is easiest to make an improper fraction first.",
+        create_rewrite(
+            "k*(j + a/b) -> k*j + a/b", where=lambda a, b, **_: is_rational(create_quotient(a, b))
+        ),
     ),
     FaultyRule(
         "productCrossMultiplied",

@@ -154,6 +154,7 @@ POWER_RULES = (
         "A factor left the root unchanged",
         "The factor {a} comes out of the root as its square root.",
         join_rewrites(_take_out_square, create_rewrite("sqrt(a*b) -> a*sqrt(b)")),
+        is_general=True,
     ),
     FaultyRule(
         "rootOfSquare",
