@@ -4,6 +4,7 @@ import mpmath
 import pytest
 
 from differential.harness import (
+    DIGIT_COUNT,
     compile_source,
     evaluate_real,
     is_close,
@@ -103,3 +104,26 @@ def test_answer_has_the_solutions_of_the_problem(case):
         pair = [values[lower], values[upper]]
         if None not in pair and pair[0] * pair[1] < 0 and "/(" not in difference:
             assert any(lower < root < upper for root in roots)
+
+
+def create_integrand(generator):
+    a, b = generator.randint(1, 5), generator.randint(2, 6)
+    return generator.choice(
+        [
+            f"{a}/({b} + e**({a}*x))",
+            f"x/(x**4 + {2 * a}*x**2 + {a * a + b})",
+            f"x**{a % 3 + 1}*cos({b}*x)",
+            f"sin(x)**{a + 1}*cos(x)**{b}",
+            f"{create_linear(generator)}/(x**2 - {b * b})",
+            f"x*sqrt({a}*x**2 + {b})",
+        ]
+    )
+
+
+@parametrize_cases(create_integrand)
+def test_antiderivative_differentiates_to_its_integrand(case):
+    antiderivative = compile_source(list_steps(f"Integral({case}, x)")[-1]["source"])
+    with mpmath.workdps(DIGIT_COUNT):
+        for x in _POINTS:
+            slope = mpmath.diff(lambda value: antiderivative(x=value, C=0), x)
+            assert is_close(slope, evaluate_real(case, x=x))
