@@ -4,6 +4,7 @@ import { bindConstants } from '../../expression/binders';
 import type { Expression } from '../../expression/expression';
 import { hasNode } from '../../expression/path';
 import { listFreeSymbols } from '../../expression/symbols';
+import { createFunctionOfFunctions, findFunctionVariable } from '../functionVariables';
 import { getLiteralValue } from '../nodes';
 import {
   getOperand,
@@ -48,13 +49,19 @@ const differentiate: OperationDefinition = {
   ],
   isApplicable: isQuantityOrEquation,
   createPlan(input) {
-    const name = input.values.getVariable('variable');
-    const order = input.values.getInteger('order', 1, MAX_ORDER);
-    const variable = createSymbol(name);
+    const { target, values } = input;
+    const byFunction = findFunctionVariable(values.getExpression('variable'), target.root);
+    const name = byFunction?.name ?? values.getVariable('variable');
+    const order = values.getInteger('order', 1, MAX_ORDER);
+    const variable = byFunction?.node ?? createSymbol(name);
     const isFirstOrder = getLiteralValue(order) === 1;
     const repetition = isFirstOrder ? '' : ` ${formatLabelText(order)} times`;
-    return planCalculus(input, `Differentiate${repetition} with respect to ${name}`, name, (side) =>
-      createCall('Derivative', [side, isFirstOrder ? variable : createTuple([variable, order])]),
+    const label = `Differentiate${repetition} with respect to ${formatLabelText(variable)}`;
+    const createForm = (side: Expression): Expression =>
+      createCall('Derivative', [side, isFirstOrder ? variable : createTuple([variable, order])]);
+    if (!byFunction) return planCalculus(input, label, name, createForm);
+    return planCalculus(input, label, name, createForm, (dependentName) =>
+      createFunctionOfFunctions(dependentName, byFunction, target.root),
     );
   },
 };

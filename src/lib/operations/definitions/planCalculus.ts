@@ -5,6 +5,7 @@ import { getChildren, getNode, hasNode } from '../../expression/path';
 import { listFreeSymbols } from '../../expression/symbols';
 import { isRelational } from '../../expression/validation';
 import { findEquationOfSide } from '../changedValue';
+import { isDerivativeByFunction } from '../functionVariables';
 import { getOperand, getSelection, type OperationInput, type OperationTarget } from '../operation';
 import type { OperationPlan, StepDescription } from '../plan';
 import { addToSide, listSides, mapSides } from '../sides';
@@ -36,22 +37,22 @@ function listDependentNames(operand: Expression, variable: string): string[] {
 function markDependentNames(
   side: Expression,
   names: readonly string[],
-  variable: string,
+  createFunction: (name: string) => Expression,
 ): Expression {
   return names.reduce(
-    (node, name) =>
-      substituteExpression(node, createSymbol(name), {
-        kind: 'dependentVariable',
-        name,
-        variables: [variable],
-        mark: null,
-      }),
+    (node, name) => substituteExpression(node, createSymbol(name), createFunction(name)),
     side,
   );
 }
 
 function isUnknownFunction(node: Expression): boolean {
   return ['undefinedCall', 'dependentVariable', 'primedCall'].includes(node.kind);
+}
+
+/** `f(x)`, or the ∂L/∂θ̇ of a Lagrangian, whose derivative is clearer without the chain rule. */
+function isUnknownQuantity(side: Expression): boolean {
+  const [body = side] = isDerivativeByFunction(side) ? getChildren(side) : [];
+  return body.kind === 'undefinedCall';
 }
 
 function isFunctionName(side: Expression, variable: string): boolean {
@@ -96,18 +97,28 @@ function isIndefiniteIntegral(node: Expression): boolean {
   return isIntegral(node) && listBinderVariables(node).every(({ staysFree }) => staysFree);
 }
 
-/** Wraps each side with `createForm`, and evaluates the result unless Unevaluated is on. */
+/**
+ * Wraps each side with `createForm`, and evaluates the result unless Unevaluated is on.
+ *
+ * @param createFunction Writes a name that depends on `variable`, such as the y of `y = x**2`.
+ */
 export function planCalculus(
   input: OperationInput,
   label: string,
   variable: string,
   createForm: (side: Expression) => Expression,
+  createFunction = (name: string): Expression => ({
+    kind: 'dependentVariable',
+    name,
+    variables: [variable],
+    mark: null,
+  }),
 ): OperationPlan {
   const target = selectDefiningEquation(input.target, variable);
   const operand = getOperand(target);
   const dependentNames = listDependentNames(operand, variable);
   const createSideForm = (side: Expression): Expression =>
-    createForm(markDependentNames(side, dependentNames, variable));
+    createForm(markDependentNames(side, dependentNames, createFunction));
   const description = {
     label,
     selection: getSelection(target),
@@ -127,7 +138,7 @@ export function planCalculus(
     getSideTask(side) {
       const form = createSideForm(side);
       const isDependentName = side.kind === 'symbol' && dependentNames.includes(side.name);
-      const isFunction = isRelational(operand) && side.kind === 'undefinedCall';
+      const isFunction = isRelational(operand) && isUnknownQuantity(side);
       const isUnknown =
         isFunction || isDependentName || (side.kind === 'dependentVariable' && !side.mark);
       return isUnknown ? { written: form } : { operand: form };
