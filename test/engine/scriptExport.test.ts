@@ -39,6 +39,19 @@ const CASES: ScriptCase[] = [
     steps: ['x + y = 3, x - y = 1', 'x = 2, y = 1'],
     expected: 'Eq(x, 2) & Eq(y, 1)',
   },
+  {
+    name: 'a differential equation',
+    steps: [
+      `q''⟨t⟩ + 2*q'⟨t⟩ + 5*q⟨t⟩ = 0, Function("q")(0) = 1, q'(0) = 0`,
+      'q⟨t⟩ = e**(-t)*(cos(2*t) + sin(2*t)/2)',
+    ],
+    expected: 'Eq(Function("q")(t), exp(-t)*(cos(2*t) + sin(2*t)/2))',
+  },
+  {
+    name: 'a recurrence',
+    steps: ['a[n + 1,] = 2*a[n], a_0 = 3', 'a[n] = 3*2**n'],
+    expected: 'Eq(IndexedBase("a")[n], 3*2**n)',
+  },
   { name: 'two solutions', steps: ['x = -5 or x = -1'], expected: 'Eq(x, -5) | Eq(x, -1)' },
   { name: 'no solution', steps: ['x**2/x = 0', 'EmptySet'], expected: 'S.EmptySet' },
   {
@@ -172,7 +185,7 @@ const CASES: ScriptCase[] = [
 const COMPARISON_PROGRAM = `
 import runpy, sys
 from sympy import *
-x, y = symbols("x y")
+n, t, x, y = symbols("n t x y")
 printed = []
 def record_print(value, file=None):
     if file is None:

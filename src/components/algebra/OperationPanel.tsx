@@ -1,6 +1,10 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
 import type { OperationDefinition, OperationTarget } from '../../lib/operations/operation';
-import { getInitialTexts, type ParameterTexts } from '../../lib/operations/parameters';
+import {
+  getInitialTexts,
+  hasShownField,
+  type ParameterTexts,
+} from '../../lib/operations/parameters';
 import { createOperationTask, type AlgebraTask } from '../../services/algebra/algebraTask';
 import { useStores } from '../app/AppContext';
 import type { OperationMenuProps } from './operationMenu';
@@ -27,7 +31,7 @@ export function OperationPanel({ menu: Menu, target, onClose }: OperationPanelPr
   }
 
   function chooseOperation(chosen: OperationDefinition): void {
-    if (chosen.parameters.length > 0) setOperation(chosen);
+    if (hasShownField(chosen.parameters, target)) setOperation(chosen);
     else runTask(createTask(chosen, {}));
   }
 

@@ -7,6 +7,7 @@ import {
   type OperationDefinition,
   type OperationTarget,
 } from '../../lib/operations/operation';
+import { hasShownField } from '../../lib/operations/parameters';
 import { canPlot } from '../../lib/plot/plotDefinition';
 import { canShowSteps } from '../../lib/workedSteps/canShowSteps';
 import type { AlgebraTask } from '../../services/algebra/algebraTask';
@@ -30,10 +31,10 @@ export function describeTarget(target: OperationTarget): string {
 
 export function createOperationCommands(
   operations: readonly OperationDefinition[],
-  { onChoose }: OperationMenuProps,
+  { target, onChoose }: OperationMenuProps,
 ): Command[] {
   return operations.map((operation) => ({
-    label: operation.parameters.length > 0 ? `${operation.label}…` : operation.label,
+    label: hasShownField(operation.parameters, target) ? `${operation.label}…` : operation.label,
     onPress: () => onChoose(operation),
   }));
 }

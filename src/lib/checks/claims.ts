@@ -11,6 +11,7 @@ import { expandNotation } from '../expression/notation';
 import { getChildren, hasNode, listNodes } from '../expression/path';
 import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
+import { findFunctionProblem, hasUnknownFunction } from '../operations/functionProblem';
 import { getLiteralValue, isCallOf } from '../operations/nodes';
 import { substituteExpression } from '../operations/substitution';
 import { PARAMETER_NAMES, readAnswer, readCommasAsOr } from './answerNotation';
@@ -114,8 +115,20 @@ function findFormulas([previous, next]: Claim): Claim | null {
   return isFormula ? [first, second] : null;
 }
 
+/** A differential equation is reworked without repeating its initial conditions. */
+function omitInitialConditions([previous, next]: Claim): Claim {
+  const problem =
+    previous.kind === 'system' && next.kind === 'relation' && findFunctionProblem(previous);
+  const [equation, otherEquation] = problem
+    ? getChildren(previous).filter((part) => hasUnknownFunction(part, problem))
+    : [];
+  return [equation && !otherEquation ? equation : previous, next];
+}
+
 function listStatementClaims(lines: Claim): Claim[] {
-  const [previous, next] = differentiateToMatch(unifyDependentVariables(lines));
+  const [previous, next] = differentiateToMatch(
+    unifyDependentVariables(omitInitialConditions(lines)),
+  );
   if (introducesName([previous, next])) return [];
   const formulas = findFormulas([previous, next]);
   if (formulas) return [formulas];

@@ -12,7 +12,12 @@ export type Proviso =
   | { readonly kind: 'principalRoots' }
   | Precision;
 
-export type Reminder = 'constantOfIntegration' | 'checkSolutions' | 'keepEquations';
+export type Reminder =
+  | 'constantOfIntegration'
+  | 'checkSolutions'
+  | 'keepEquations'
+  | 'applyConditions'
+  | 'particularSolution';
 
 export type Change =
   /** Two expressions have different values at the point. */
@@ -24,7 +29,11 @@ export type Change =
   | 'lostSolution'
   | 'gainedSolution'
   /** The real solutions are the same by accident, as when neither equation has any. */
-  | 'equation';
+  | 'equation'
+  /** A function, put into its differential equation or recurrence, gives different sides. */
+  | 'notSolution'
+  /** A function solves the equation, but not an initial or boundary condition. */
+  | 'unmetCondition';
 
 /** The evidence against a line. Every string is canonical source. */
 export interface Difference {

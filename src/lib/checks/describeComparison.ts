@@ -6,6 +6,8 @@ const REMINDERS: Record<Reminder, string> = {
   constantOfIntegration: 'Remember + C',
   checkSolutions: 'This can add solutions, so check your answers in the first line',
   keepEquations: 'This follows from the system, but is only part of it',
+  applyConditions: 'It solves the equation. Use the conditions to find its constants',
+  particularSolution: 'It is a solution, but the general solution has more arbitrary constants',
 };
 
 /** Canonical source as plain text: `x = −1, y = 2`. */
@@ -69,11 +71,20 @@ function describeChange({ change, point }: Difference): string {
         : `A solution was gained: ${solution} satisfies this line, but not the line above.`;
     case 'equation':
       return 'This doesn’t follow from the line above, although it has the same real solutions.';
+    case 'notSolution':
+      return 'Put into the equation, this gives two different sides.';
+    case 'unmetCondition':
+      return 'This solves the equation, but doesn’t meet one of its conditions.';
   }
 }
 
 function describeValues({ change, point, previousValue, nextValue }: Difference): string[] {
   if (previousValue === null && nextValue === null) return [];
+  if (previousValue !== null && (change === 'notSolution' || change === 'unmetCondition')) {
+    const position = point === null ? 'Here' : `At ${formatSourceText(point)},`;
+    const subject = change === 'notSolution' ? 'equation' : 'condition';
+    return [`${position} the ${subject} reads ${formatSourceText(previousValue)}.`];
+  }
   const describeValue = (value: string | null): string =>
     value === null ? 'has no value' : `gives ${formatSourceText(value)}`;
   const subject = change === 'derivative' ? 'the derivative of ' : '';

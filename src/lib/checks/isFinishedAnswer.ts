@@ -2,6 +2,7 @@ import type { Expression } from '../expression/expression';
 import { getChildren } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
+import { findFunctionProblem, isSolutionForm } from '../operations/functionProblem';
 import { getLiteralValue } from '../operations/nodes';
 import {
   countAlternatives,
@@ -48,6 +49,10 @@ function isSolvedForm(relations: readonly Expression[]): boolean {
  */
 export function isFinishedAnswer(answer: Expression, problem: Expression): boolean {
   const statement = expandSetNotation(answer);
+  const functionProblem = findFunctionProblem(problem);
+  if (functionProblem && isRelational(statement)) {
+    return isSolutionForm(statement, functionProblem) && !hasPendingCall(statement);
+  }
   if (isRelational(statement)) {
     const isShort = countAlternatives(statement) <= MAX_ALTERNATIVE_COUNT;
     return isShort && listAlternatives(statement).every(isSolvedForm);

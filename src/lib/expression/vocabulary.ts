@@ -149,10 +149,17 @@ export function isLatexWord(letters: string, isBeforeBracket: boolean): boolean 
   );
 }
 
-/** Primes differentiate by x, or by t when x has a prime or only t is in the formula. */
+/** Charge, current, angle, population and temperature. */
+const TIME_DEPENDENT_NAMES = ['q', 'Q', 'I', 'theta', 'N', 'P', 'T'];
+
+/**
+ * Primes differentiate by x. They differentiate by t when x has a prime, or when the formula has no
+ * x but has t, or a prime on a quantity that customarily varies with time.
+ */
 export function getDefaultPrimeVariable(
   hasName: (name: string) => boolean,
-  isXPrimed: boolean,
+  isPrimed: (name: string) => boolean,
 ): string {
-  return isXPrimed || (hasName('t') && !hasName('x')) ? 't' : 'x';
+  const suggestsTime = hasName('t') || TIME_DEPENDENT_NAMES.some(isPrimed);
+  return isPrimed('x') || (suggestsTime && !hasName('x')) ? 't' : 'x';
 }

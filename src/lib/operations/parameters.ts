@@ -44,6 +44,14 @@ export interface ParameterValues {
   getIntegers(name: string): Expression[];
 }
 
+/** Whether a form for `target` would have a field. Otherwise the operation runs at once. */
+export function hasShownField(
+  definitions: readonly ParameterDefinition[],
+  target: OperationTarget,
+): boolean {
+  return definitions.some(({ isShown }) => isShown?.(target) ?? true);
+}
+
 export function getInitialTexts(
   definitions: readonly ParameterDefinition[],
   target: OperationTarget,

@@ -2,6 +2,7 @@ import type { SymbolDefinition } from '../derivation/model';
 import { getSelectedExpression, type Selection } from '../edits/selection';
 import type { Expression } from '../expression/expression';
 import type { ValueChange } from './changedValue';
+import type { FunctionProblem } from './functionProblem';
 import { listSides } from './sides';
 import type { ValueSign } from './transformProtocol';
 
@@ -71,7 +72,15 @@ export interface SolvePlan extends StepDescription {
   readonly isolatedTerm?: Expression;
 }
 
-export type OperationPlan = WrittenPlan | SignDependentPlan | TransformPlan | SolvePlan;
+/** Solves the differential equation or recurrence `statement` for its unknown functions. */
+export interface FunctionSolvePlan extends StepDescription {
+  readonly kind: 'solveForFunctions';
+  readonly statement: Expression;
+  readonly problem: FunctionProblem;
+}
+
+export type OperationPlan =
+  WrittenPlan | SignDependentPlan | TransformPlan | SolvePlan | FunctionSolvePlan;
 
 /** One task for each side of the selection. */
 export function listSideTasks(
@@ -84,7 +93,7 @@ export function listSideTasks(
 
 /** The expressions whose value the engine computes for `plan`. */
 export function listEngineOperands(root: Expression, plan: OperationPlan): Expression[] {
-  if (plan.kind === 'solve') return [plan.statement];
+  if (plan.kind === 'solve' || plan.kind === 'solveForFunctions') return [plan.statement];
   if (plan.kind !== 'transform') return [];
   return listSideTasks(root, plan).flatMap((task) => ('operand' in task ? [task.operand] : []));
 }

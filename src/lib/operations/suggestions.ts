@@ -5,6 +5,7 @@ import { isRelational } from '../expression/validation';
 import { listBinderNames } from '../expression/binders';
 import { getOperation } from './catalog';
 import { findSquaredBase } from './definitions/bothSidesPowers';
+import { findFunctionProblem } from './functionProblem';
 import { getLiteralValue, hasCallOf } from './nodes';
 import {
   getOperand,
@@ -61,6 +62,7 @@ function isSolutionList(operand: Expression): boolean {
 function listIndicatedIds(operand: Expression): string[] {
   const [left] =
     operand.kind === 'relation' && operand.operators.join() === '=' ? operand.children : [];
+  if (findFunctionProblem(operand)) return ['solve'];
   const isComputable =
     listFreeSymbols(operand).length === 0 ||
     hasCallOf(operand, ['Determinant', 'det']) ||
@@ -81,7 +83,8 @@ export function listSuggestionCandidates(target: OperationTarget): OperationCall
   const isExcluded = (id: string): boolean =>
     (id === 'solve' && (!isRelational(operand) || isSolutionList(operand))) ||
     (id === 'numericValue' && !isRelational(operand) && listFreeSymbols(operand).length > 0);
-  return [...listIndicatedIds(operand), ...listGeneralIds(operand).filter((id) => !isExcluded(id))]
+  const generalIds = listGeneralIds(operand).filter((id) => !isExcluded(id));
+  return [...new Set([...listIndicatedIds(operand), ...generalIds])]
     .map(getOperation)
     .filter((operation) => operation.isApplicable(target))
     .map(({ id, label, parameters }) => ({

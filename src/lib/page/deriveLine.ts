@@ -5,6 +5,7 @@ import type { Document, Step } from '../document/document';
 import { isDirectEdit, isEmptyStep } from '../document/step';
 import { hasPlaceholder, listFreeSymbols } from '../expression/symbols';
 import { createComparisonRequest } from './comparisonRequest';
+import { findFunctionLineRole } from './functionLines';
 import { judgeLine, NO_VERDICT, type References } from './judgeLine';
 import type { ComparisonRequest, Comparisons, Line, Verdict } from './line';
 import { isSideWorking, isSubstitution } from './sideWorking';
@@ -145,19 +146,20 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
   // A line cannot be judged before it is known whether the line above rests on a mistake.
   const isWaiting = references.above?.verdict === null;
   const knownVerdict = isWaiting ? null : verdict;
-  const { above } = references;
+  const { above, origin } = references;
   const isBeside =
     above !== null &&
     knownVerdict?.status === 'none' &&
-    isClaim(step) &&
-    isSideWorking(step, above.step);
+    ((isClaim(step) && isSideWorking(step, above.step)) ||
+      (step.operation.claimsEquivalence &&
+        findFunctionLineRole(step, (origin ?? above).step) === 'auxiliary'));
   return {
     step,
     index,
     ...references,
     ...deriveConditions(step, references, verdict),
     substitutions:
-      isBeside && isSubstitution(step, above.step)
+      isBeside && isSideWorking(step, above.step) && isSubstitution(step, above.step)
         ? [...substitutions, step.source]
         : substitutions,
     isSideWorking: isBeside,

@@ -14,14 +14,16 @@ function describeChecked(result: LineComparison | null): string {
   if (result?.status !== 'checked') return 'Checked';
   const provisos = describeProvisos(result.provisos);
   const text = provisos === null ? 'Checked' : `Checked ${provisos}`;
+  if (result.reminder === 'particularSolution') return `${text}, but not general`;
   return result.reminder === 'constantOfIntegration' ? `${text}, but remember + C` : text;
 }
 
 function describeImplied(result: LineComparison | null): string {
   const falseRoot = formatPoint(result && findFalseRoot(result));
   if (falseRoot !== null) return `${falseRoot} is a false root`;
-  const isPartOfSystem = result?.status === 'implied' && result.reminder === 'keepEquations';
-  return isPartOfSystem ? 'Follows from the system' : 'Check the roots later';
+  const reminder = result?.status === 'implied' ? result.reminder : null;
+  if (reminder === 'applyConditions') return 'Now use the conditions';
+  return reminder === 'keepEquations' ? 'Follows from the system' : 'Check the roots later';
 }
 
 /** The verdict in a few words, or null for a step that makes something new. */

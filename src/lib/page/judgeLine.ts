@@ -3,6 +3,7 @@ import { isFinishedAnswer } from '../checks/isFinishedAnswer';
 import { getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
 import { PARTIAL_EDIT } from '../document/step';
+import { findFunctionLineRole } from './functionLines';
 import type { Line, Verdict, VerdictStatus } from './line';
 
 /** The lines that a step can be compared with. */
@@ -68,13 +69,18 @@ export function judgeLine(
 ): Verdict | null {
   if (!above || !lastCorrectLine || !origin || !step.operation.claimsEquivalence) return NO_VERDICT;
   if (step.isIntentionalChange) return { ...NO_VERDICT, status: 'changed' };
-  const result = above.verdict ? compare(above) : undefined;
+  const role = findFunctionLineRole(step, origin.step);
+  if (role === 'auxiliary') return NO_VERDICT;
+  // Only the origin is sure to have all of the conditions that a solution must meet.
+  const correctLines = role === 'solution' ? [origin] : [lastCorrectLine, origin];
+  const nearest = role === 'solution' && !above.restsOnMistake ? origin : above;
+  const result = above.verdict ? compare(nearest) : undefined;
   if (!result) return null;
   if (!above.restsOnMistake && doesFollow(result)) {
-    return judgeFollower(step, above, result, origin, compare);
+    return judgeFollower(step, nearest, result, origin, compare);
   }
 
-  for (const reference of [lastCorrectLine, origin].filter((line) => line !== above)) {
+  for (const reference of correctLines.filter((line) => line !== nearest)) {
     const recovery = compare(reference);
     if (!recovery) return null;
     if (doesFollow(recovery)) return judgeFollower(step, reference, recovery, origin, compare);
@@ -82,5 +88,5 @@ export function judgeLine(
   if (doesFollow(result)) return createVerdict('followsMistake', result, above);
   const isChanged =
     result.status === 'differs' && !above.restsOnMistake && isQuietChange(step, result, isPractice);
-  return createVerdict(isChanged ? 'changed' : result.status, result, above);
+  return createVerdict(isChanged ? 'changed' : result.status, result, nearest);
 }

@@ -46,7 +46,7 @@ export interface Line {
   readonly unconfirmedConditions: readonly string[];
   /** The substitutions, such as `u = x**2`, written beside an integral since `origin`. */
   readonly substitutions: readonly string[];
-  /** True for an equation beside an integral, which the lines below are not compared with. */
+  /** True for an equation beside an integral or a differential equation, which the lines below are not compared with. */
   readonly isSideWorking: boolean;
   /** The declared symbols in force here. */
   readonly symbols: readonly SymbolDefinition[];

@@ -97,7 +97,8 @@ export function createPage(
 
     isSolved(problem) {
       const request = findAnswerComparison(problem);
-      return request !== null && comparisons.get(request.key)?.status === 'checked';
+      const result = request && comparisons.get(request.key);
+      return result?.status === 'checked' && result.reminder !== 'particularSolution';
     },
 
     findMissingComparison(problem) {

@@ -70,7 +70,7 @@ function isSymbol(node: Expression, name: string): boolean {
 
 function isConventionallyDependent(side: Expression): boolean {
   if (side.kind === 'dependentVariable' || side.kind === 'primedCall') return true;
-  return side.kind === 'undefinedCall'
+  return side.kind === 'undefinedCall' || side.kind === 'index'
     ? side.children.every(({ kind }) => kind === 'symbol')
     : isSymbol(side, VERTICAL_NAME);
 }
@@ -99,12 +99,20 @@ function readExplicitRelation(relation: RelationNode): ExplicitRelation | null {
   return { dependentVariable: right, curve: { label: relation, body: left, ...style } };
 }
 
+/** The `t` of `q(t)` or `q⟨t⟩`, and the `n` of `a[n]`. */
+export function listArgumentNames(subject: Expression): readonly string[] {
+  if (subject.kind === 'dependentVariable') return subject.variables;
+  return getChildren(subject)
+    .slice(subject.kind === 'index' ? 1 : 0)
+    .flatMap(listFreeSymbols);
+}
+
 function createDefinition(
   curves: readonly Curve[],
   statement: Expression | null,
   dependentVariable: Expression | null,
 ): PlotDefinition {
-  const declared = dependentVariable ? getChildren(dependentVariable).flatMap(listFreeSymbols) : [];
+  const declared = dependentVariable ? listArgumentNames(dependentVariable) : [];
   const names = listLikelyVariables(createList(curves.map(({ body }) => body)));
   const variables = [...new Set([...declared, ...names])];
   return { curves, variables, statement, region: null, dependentVariable, conditions: [] };

@@ -3,7 +3,7 @@ import { isSeries } from '../expression/binders';
 import type { Expression } from '../expression/expression';
 import { getChildren, listNodes } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
-import type { PlotDefinition } from './plotDefinition';
+import { listArgumentNames, type PlotDefinition } from './plotDefinition';
 
 /** The real values that a symbol may take. */
 export interface VariableDomain {
@@ -31,7 +31,14 @@ function listSeriesLimitNames(body: Expression): string[] {
     .flatMap(listFreeSymbols);
 }
 
-/** A symbol in the limits of a sum or product is an integer, whether or not it is declared so. */
+/** Whether `label` is the term of a sequence in `name`: `a[n] = …`, or `a(n) = …`. */
+function isSequenceIn(name: string, label: Expression): boolean {
+  const [subject] = label.kind === 'relation' ? label.children : [];
+  const isTerm = subject?.kind === 'index' || (subject?.kind === 'undefinedCall' && name === 'n');
+  return isTerm && listArgumentNames(subject).includes(name);
+}
+
+/** An index, and a symbol in the limits of a sum, are integers whether or not they are declared so. */
 export function getVariableDomain(
   name: string,
   { curves }: PlotDefinition,
@@ -39,9 +46,11 @@ export function getVariableDomain(
 ): VariableDomain {
   const assumptions = symbols.find((symbol) => symbol.name === name)?.assumptions ?? [];
   const isAssumed = (assumption: Assumption): boolean => assumptions.includes(assumption);
-  const isSeriesLimit = curves.some(({ label }) => listSeriesLimitNames(label).includes(name));
+  const isIndex = curves.some(
+    ({ label }) => isSequenceIn(name, label) || listSeriesLimitNames(label).includes(name),
+  );
   return {
-    isInteger: isAssumed('integer') || isSeriesLimit,
+    isInteger: isAssumed('integer') || isIndex,
     hasNegatives: !isAssumed('positive'),
     hasZero: !isAssumed('positive') && !isAssumed('negative') && !isAssumed('nonzero'),
     hasPositives: !isAssumed('negative'),

@@ -17,7 +17,10 @@ export function hasDots({ style, order }: DerivativeMark): boolean {
 function areVariablesInferred(nodes: readonly Expression[]): boolean {
   const primeVariable = getDefaultPrimeVariable(
     (name) => nodes.some((node) => 'name' in node && node.name === name),
-    nodes.some((node) => 'mark' in node && node.name === 'x' && node.mark && !hasDots(node.mark)),
+    (name) =>
+      nodes.some(
+        (node) => 'mark' in node && node.name === name && node.mark && !hasDots(node.mark),
+      ),
   );
   const otherNames = new Set(
     nodes.flatMap((node) => (node.kind === 'symbol' ? node.name : listBinderNames(node))),

@@ -17,6 +17,7 @@ import {
   type OperationOutcome,
   type StepResult,
 } from './outcome';
+import { runFunctionSolve } from './runFunctionSolve';
 import { runSolve } from './runSolve';
 import { runTransform } from './runTransform';
 import { listCertainRestrictions, parseConditions } from './stepConditions';
@@ -62,6 +63,7 @@ async function computeResult(
   if (hasPlaceholder(getSelectedExpression(target.root, plan.selection))) {
     throw new OperationError(PLACEHOLDER_MESSAGE);
   }
+  if (plan.kind === 'solveForFunctions') return runFunctionSolve(client, plan);
   return plan.kind === 'solve'
     ? runSolve(client, target, plan, call)
     : runTransform(client, target, plan);

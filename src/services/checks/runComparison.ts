@@ -1,5 +1,6 @@
 import { createCheckArguments } from '../../lib/checks/checkArguments';
 import type { LineComparison } from '../../lib/checks/comparison';
+import { createSolutionArguments } from '../../lib/checks/solutionArguments';
 import { parseStoredSource } from '../../lib/derivation/stepExpression';
 import { convertIntegerConditions } from '../../lib/document/conditions';
 import { TIMED_OUT, type ComparisonRequest } from '../../lib/page/line';
@@ -22,9 +23,10 @@ export async function runComparison(
   const previous = parseStoredSource(request.previousSource);
   const next = parseStoredSource(request.nextSource);
   const { conditions, symbols } = convertIntegerConditions(request);
+  if (!previous || !next) return { status: 'none' };
+  const solutionArguments = createSolutionArguments(previous, next, symbols);
   const args =
-    previous &&
-    next &&
+    solutionArguments ??
     createCheckArguments(previous, next, conditions, { symbols, angleUnit: request.angleUnit });
   if (!args) return { status: 'none' };
 
@@ -32,7 +34,7 @@ export async function runComparison(
     const id = createRequestId();
     const response = await engine.request({
       id,
-      op: 'checkStep',
+      op: solutionArguments ? 'checkSolution' : 'checkStep',
       args,
       symbols,
       evaluate: true,

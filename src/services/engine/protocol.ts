@@ -1,6 +1,7 @@
 import type { CheckArguments, CheckResult } from '../../lib/checks/checkProtocol';
 import type { Mistake } from '../../lib/checks/comparison';
 import type { MistakeArguments } from '../../lib/checks/mistakeArguments';
+import type { SolutionCheckArguments } from '../../lib/checks/solutionArguments';
 import type { SymbolDefinition } from '../../lib/derivation/model';
 import type { FunctionArguments } from '../../lib/functions/functionProtocol';
 import type {
@@ -20,6 +21,7 @@ interface WorkerOperations {
   runFunction: { args: FunctionArguments; result: TransformResult };
   findConditions: { args: ConditionArguments; result: ConditionResult };
   findSigns: { args: SignArguments; result: SignResult };
+  checkSolution: { args: SolutionCheckArguments; result: CheckResult };
   checkStep: { args: CheckArguments; result: CheckResult };
   findMistake: { args: MistakeArguments; result: Mistake | null };
   listWorkedSteps: { args: StepsArguments; result: StepsResult };

@@ -13,9 +13,9 @@ def solve_for_slope(slope, options=""):
 @pytest.mark.parametrize(
     ("slope", "expected"),
     [
-        ("y**2", "[y = -1/(x + C1), y = 0]"),
-        ("y*(1 - y)", "[y = 1/(C1*e**(-x) + 1), y = 0]"),
-        ("y", "y = C1*e**x"),
+        ("y**2", "[y = 1/(C - x), y = 0]"),
+        ("y*(1 - y)", "[y = e**x/(e**x + C), y = 0]"),
+        ("y", "y = C*e**x"),
     ],
 )
 def test_adds_the_constant_solutions_that_the_family_lacks(slope, expected):

@@ -84,8 +84,14 @@ export function parseSquareCall(parser: InputParser, name: string, first: Token)
   );
 }
 
+function hasDerivative(parser: InputParser, name: string): boolean {
+  const isDependent = parser.dependencies.get(name) !== undefined;
+  return isDependent || parser.hasName(name, "'") || parser.hasName(name, '˙');
+}
+
 /** `N(t)` and `N(1 - p)` mean a count, while `N(pi)` and `N(x/3, 5)` are SymPy's numeric value. */
 function isAtCountName(parser: InputParser): boolean {
+  if (hasDerivative(parser, 'N')) return true;
   if (parser.hasEnclosed(',', 1)) return false;
   for (let offset = 2, end = parser.skipAtom(1); offset < end; offset++) {
     const { kind, text } = parser.peek(offset);
@@ -117,9 +123,8 @@ export function isAtUndefinedCall(parser: InputParser): boolean {
   if (isConstantName(name)) return false;
   if (findDefinedKind(parser, name) === 'value') return false;
   // A name that has a derivative is a function in `y(0)`, and a factor in `y(y + 1)`.
-  const hasDerivative =
-    parser.hasName(name, "'") || parser.hasName(name, '˙') || parser.dependencies.get(name);
-  if (hasDerivative && isAtPoint(parser, 1)) return true;
+  if (hasDerivative(parser, name) && isAtPoint(parser, 1)) return true;
+  if (parser.isSequenceName(name)) return true;
   const hasOneLetter = /^(name|symbol)$/.test(parser.peek(2).kind) && parser.isAt(')', 3);
   const isDefinition = parser.isAt('=', 4) && !isOperandEnd(parser.peek(-1));
   if (hasOneLetter && (isLatex || isDefinition)) return true;

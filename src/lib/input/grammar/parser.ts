@@ -18,6 +18,7 @@ import { findNodeError } from '../../expression/validation';
 import type { InputContext } from '../inputContext';
 import { isOperandStart, type Token } from '../token';
 import { Dependencies } from './dependencies';
+import { findSequenceNames } from './sequences';
 import { reinterpretNode, stripDelimiters } from './reinterpretNode';
 
 /** Parses the operand that starts at the cursor. */
@@ -71,6 +72,7 @@ export class InputParser extends TokenCursor<Token> {
   bracketDepth = 0;
   private recursionDepth = 0;
   private readonly namesBySuffix = new Map<string, ReadonlySet<string>>();
+  private sequenceNames: ReadonlySet<string> | undefined;
 
   constructor(
     tokens: readonly Token[],
@@ -94,6 +96,12 @@ export class InputParser extends TokenCursor<Token> {
       this.namesBySuffix.set(suffix, (names = new Set(matches.map(({ text }) => text))));
     }
     return names.has(name);
+  }
+
+  /** Whether `name` is the sequence of a recurrence, such as the a of `a(n + 1) = 2a(n)`. */
+  isSequenceName(name: string): boolean {
+    this.sequenceNames ??= findSequenceNames(this.tokens);
+    return this.sequenceNames.has(name);
   }
 
   /** The offset after the token at `offset`, or after its closing bracket if it opens one. */

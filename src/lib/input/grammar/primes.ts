@@ -19,7 +19,10 @@ function getDerivativeVariable(parser: InputParser, { style }: DerivativeMark, n
   if (style === 'dot') return 't';
   const [variable, otherVariable] = parser.dependencies.get(name) ?? [];
   if (variable && !otherVariable) return variable;
-  return getDefaultPrimeVariable((other) => parser.hasName(other), parser.hasName('x', "'"));
+  return getDefaultPrimeVariable(
+    (other) => parser.hasName(other),
+    (other) => parser.hasName(other, "'"),
+  );
 }
 
 /** Whether the brackets at `offset` hold a point, as in `y(t)` and `y(pi/2)`, and not `y(y + 1)`. */

@@ -2,14 +2,17 @@ import { formatLabelText } from '../../edits/labelText';
 import { getSelectedExpression, replaceSelection } from '../../edits/selection';
 import { createSymbol } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
+import { expandNotation } from '../../expression/notation';
 import { getNode } from '../../expression/path';
 import { getBoundNamesAt, listFreeSymbols } from '../../expression/symbols';
 import { isRelational } from '../../expression/validation';
 import { listAngleNames, markAngleNumbers } from '../angles';
+import { findFunctionProblem, getFunctionNotation, type FunctionProblem } from '../functionProblem';
 import { createComparison } from '../nodes';
 import { getOperand, type OperationDefinition, type OperationTarget } from '../operation';
 import { OperationError } from '../operationError';
 import type { ParameterDefinition } from '../parameters';
+import type { FunctionSolvePlan } from '../plan';
 import { listSides } from '../sides';
 import {
   findEnclosingStatement,
@@ -21,10 +24,34 @@ import { substituteExpression } from '../substitution';
 import { getValueType } from '../valueType';
 import { createUnusedName, listLikelyVariables, listUsedNames } from '../variables';
 
+/** Selecting a symbol, such as the `k` of `x'' + k*x = 0`, asks for that symbol instead. */
+function findUnknownFunctions(target: OperationTarget): FunctionProblem | null {
+  return getOperand(target).kind === 'symbol' ? null : findFunctionProblem(target.root);
+}
+
+function needsForm(target: OperationTarget): boolean {
+  return findUnknownFunctions(target) === null;
+}
+
+function planFunctionSolve(root: Expression, problem: FunctionProblem): FunctionSolvePlan {
+  const subjects = problem.names.map((name) =>
+    formatLabelText(expandNotation(getFunctionNotation(root, name, problem.variable))),
+  );
+  return {
+    kind: 'solveForFunctions',
+    label: `Solve for ${subjects.join(', ')}`,
+    selection: { path: '' },
+    claimsEquivalence: true,
+    statement: root,
+    problem,
+  };
+}
+
 export const COMPLEX_PARAMETER: ParameterDefinition = {
   name: 'isComplex',
   label: 'Include complex solutions',
   kind: 'switch',
+  isShown: needsForm,
   getInitialValue: () => 'false',
 };
 
@@ -55,7 +82,9 @@ export const solve: OperationDefinition = {
       name: 'variables',
       label: 'Solve for',
       kind: 'variables',
-      getInitialValue: (target) => listLikelyUnknowns(target).join(', '),
+      isShown: needsForm,
+      getInitialValue: (target) =>
+        (findUnknownFunctions(target)?.names ?? listLikelyUnknowns(target)).join(', '),
     },
     COMPLEX_PARAMETER,
   ],
@@ -69,6 +98,10 @@ export const solve: OperationDefinition = {
       );
     }
     const variables = values.getVariables('variables');
+    const problem = findFunctionProblem(root);
+    if (problem?.names.some((name) => variables.includes(name))) {
+      return planFunctionSolve(root, problem);
+    }
     const absentName = variables.find((name) => !listFreeSymbols(root).includes(name));
     if (absentName !== undefined) {
       throw new OperationError(`${absentName} doesn’t appear in the formula`, 'variables');

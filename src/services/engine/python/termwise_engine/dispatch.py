@@ -4,6 +4,7 @@ import json
 from collections.abc import Callable
 from typing import Any
 
+from .checks.function_solutions import check_solution
 from .checks.handler import check_step
 from .conditions.handler import find_conditions, find_signs
 from .context import RequestContext
@@ -18,6 +19,7 @@ Handler = Callable[[Any, RequestContext], object]
 
 HANDLERS: dict[str, Handler] = {
     "applyTransform": apply_transform,
+    "checkSolution": check_solution,
     "checkStep": check_step,
     "findConditions": find_conditions,
     "findMistake": find_mistake,

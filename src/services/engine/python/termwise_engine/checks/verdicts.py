@@ -12,8 +12,23 @@ from .statements import Point
 from .variables import print_variable
 
 Json = dict[str, object]
-Change = Literal["value", "derivative", "noValue", "lostSolution", "gainedSolution", "equation"]
-Reminder = Literal["constantOfIntegration", "checkSolutions", "keepEquations"]
+Change = Literal[
+    "value",
+    "derivative",
+    "noValue",
+    "lostSolution",
+    "gainedSolution",
+    "equation",
+    "notSolution",
+    "unmetCondition",
+]
+Reminder = Literal[
+    "constantOfIntegration",
+    "checkSolutions",
+    "keepEquations",
+    "applyConditions",
+    "particularSolution",
+]
 
 
 @dataclass(frozen=True)

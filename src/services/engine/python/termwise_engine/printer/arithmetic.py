@@ -4,6 +4,7 @@ from abc import ABC, abstractmethod
 
 from sympy import Expr, Integer, MatPow, Mul, Pow, Rational, S, UnevaluatedExpr, exp, log
 
+from ..ordered_sum import OrderedSum
 from ..values import Formula
 from .numbers import print_float, print_integer, print_terminating_decimal
 from .ordering import has_minus_sign, order_factors, order_terms
@@ -34,7 +35,7 @@ class ArithmeticPrinter(ABC):
             return self.print_other(value), ATOM
         if isinstance(value, UnevaluatedExpr):
             return self._print_with_precedence(value.args[0])
-        if value.is_Add or getattr(value, "is_MatAdd", False):
+        if value.is_Add or isinstance(value, OrderedSum) or getattr(value, "is_MatAdd", False):
             return self._print_sum(value), SUM
         if has_minus_sign(value):
             return f"-{self._print_magnitude(value)}", SUM

@@ -2,6 +2,7 @@
 
 from sympy import Expr, I, MatPow, Mul, Order, S, Symbol, UnevaluatedExpr, default_sort_key, exp, pi
 
+from ..ordered_sum import OrderedSum
 from ..symbols import VARIABLE_NAMES, list_variables
 
 _INTEGER_NAMES = ("n", "k", "m")
@@ -17,6 +18,8 @@ def has_minus_sign(term: Expr) -> bool:
 
 def order_terms(expression: Expr) -> list[Expr]:
     """Return the terms of a sum in descending powers, or in ascending powers for a series."""
+    if isinstance(expression, OrderedSum):
+        return list(expression.args)
     if expression.is_Matrix:
         terms = sorted(expression.args, key=_get_matrix_term_key)
     elif (remainder := expression.getO()) is not None:

@@ -1,86 +1,94 @@
-"""`dsolve`, with the constant solutions that SymPy loses when it separates the variables."""
+"""Solve, for differential equations and recurrences."""
 
-from sympy import Derivative, Dict, Dummy, Eq, Expr, Mul, Symbol, dsolve, factor, simplify, solve
+from collections.abc import Sequence
+
+from sympy import Derivative, Eq, Expr, Rel, Symbol, Tuple
 from sympy.core.function import AppliedUndef
 
-from ..nodes import is_undefined
-from ..real_analysis.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
-from ..real_analysis.zeros.finder import find_zeros
+from ..errors import RefusalError
+from ..function_equations.problem import FunctionProblem, read_problem
+from ..function_equations.solver import Answer, solve_problem
+from ..function_equations.textbook_form import arrange_equation
+from ..real_analysis.model import INTEGER_PARAMETER, UnsolvableError
+from ..real_analysis.relations import substitute_sides
+from ..statement import Alternatives
 from ..symbols import create_unused_name
 from ..values import Formula
 from .output import TransformOutput
 
 
+def solve_for_functions(
+    operand: list[Rel], functions: Sequence[Symbol], variable: Symbol, is_recurrence: bool
+) -> TransformOutput:
+    """The answer names each function by its symbol in `functions`: `y = C*exp(x)`."""
+    problem = read_problem(operand, [item.name for item in functions], variable, is_recurrence)
+    try:
+        return _create_output(solve_problem(problem))
+    except UnsolvableError as error:
+        kind = "recurrence" if is_recurrence else "differential equation"
+        raise RefusalError(f"No closed form was found that solves this {kind}") from error
+
+
 def solve_differential_equation(
     eq: Formula, func: Expr | None = None, **options: Formula
 ) -> TransformOutput | None:
-    """The parameters have SymPy's names. Return None for anything but one ordinary equation."""
+    """`dsolve`, with SymPy's parameter names. Return None for what Solve does not cover."""
     if not isinstance(eq, Eq | Expr) or options.get("hint", "default") != "default":
         return None
-    difference = eq.lhs - eq.rhs if isinstance(eq, Eq) else eq
-    functions = {func} if func else {item.expr for item in difference.atoms(Derivative)}
+    equation = eq if isinstance(eq, Eq) else Eq(eq, 0, evaluate=False)
+    functions = {func} if func else {item.expr for item in equation.atoms(Derivative)}
     if len(functions) != 1:
         return None
     (function,) = functions
     if not isinstance(function, AppliedUndef) or len(function.args) != 1:
         return None
-    constants = _list_constant_solutions(difference, function)
-    if initial_values := options.get("ics"):
-        matches = [
-            item for item in constants if _meets_initial_values(item, function, initial_values)
-        ]
-        return TransformOutput(Eq(function, matches[0])) if matches else None
-    general = dsolve(eq, function, **options)
-    solutions = general if isinstance(general, list) else [general]
-    missing = [
-        constant
-        for constant in constants
-        if not any(_includes_constant(item, function, constant, difference) for item in solutions)
-    ]
-    if not missing:
-        return TransformOutput(general)
-    name = create_unused_name(("n", "k", "m"), [symbol.name for symbol in difference.free_symbols])
-    integer = {INTEGER_PARAMETER: Symbol(name, integer=True)}
-    is_periodic = any(constant.has(INTEGER_PARAMETER) for constant in missing)
-    return TransformOutput(
-        [*solutions, *(Eq(function, constant.xreplace(integer)) for constant in missing)],
-        integer_names=[name] if is_periodic else [],
-    )
-
-
-def _list_constant_solutions(difference: Expr, function: Expr) -> list[Expr]:
-    (variable,) = function.args
-    constant = Dummy(real=True)
-    residual = difference.subs(function, constant).doit()
-    if is_undefined(residual):
-        return []
-    factors = Mul.make_args(factor(residual.as_numer_denom()[0]))
-    equation = Mul(*(part for part in factors if part.has(constant) and not part.has(variable)))
+    conditions = [Eq(*item, evaluate=False) for item in dict(options.get("ics") or {}).items()]
+    problem = read_problem([equation, *conditions], [function.name], function.args[0], False)
     try:
-        zeros = find_zeros(equation, constant, SolverLog()).candidates if equation != 1 else []
+        answer = solve_problem(problem)
     except UnsolvableError:
-        return []
-    return [zero.value for zero in zeros if simplify(residual.subs(constant, zero.value)) == 0]
-
-
-def _meets_initial_values(constant: Expr, function: Expr, initial_values: Dict) -> bool:
-    return all(
-        value == (constant if key.func == function.func else 0)
-        for key, value in dict(initial_values).items()
+        return None
+    # The result can be an operand, so it must have the same symbols as the rest of its formula.
+    originals = {item.name: item for item in Tuple(equation, *conditions).free_symbols}
+    originals[function.name] = function
+    integers = _name_integer(answer)
+    equations = [substitute_sides(item.equations[0], integers) for item in answer.solutions]
+    symbols = {s: originals.get(s.name, Symbol(s.name)) for s in Tuple(*equations).free_symbols}
+    equations = [substitute_sides(item, symbols) for item in equations]
+    return TransformOutput(
+        equations[0] if len(equations) == 1 else equations,
+        [*answer.conditions, *(bound for item in answer.solutions for bound in item.bounds)],
+        integer_names=[symbol.name for symbol in integers.values()],
     )
 
 
-def _includes_constant(solution: Eq, function: Expr, constant: Expr, difference: Expr) -> bool:
-    """Whether finite values of the constants of integration make `solution` equal `constant`."""
-    (variable,) = function.args
-    residual = (solution.lhs - solution.rhs).subs(function, constant)
-    unknowns = solution.free_symbols - difference.free_symbols
-    if is_undefined(residual) or not unknowns:
-        return residual == 0
-    if residual.xreplace(dict.fromkeys(unknowns, 0)) == 0:
-        return True
-    try:
-        assignments = solve(residual, list(unknowns), dict=True)
-    except NotImplementedError:
-        return False
-    return any(not any(value.has(variable) for value in item.values()) for item in assignments)
+def _name_integer(answer: Answer) -> dict[Expr, Expr]:
+    """Give an unused name to the integer of a periodic family, such as `y = pi*n`."""
+    if not any(Tuple(*item.equations).has(INTEGER_PARAMETER) for item in answer.solutions):
+        return {}
+    used_names = [item.name for item in (*answer.problem.parameters, answer.problem.variable)]
+    name = create_unused_name(("n", "k", "m"), used_names)
+    return {INTEGER_PARAMETER: Symbol(name, integer=True)}
+
+
+def _create_output(answer: Answer) -> TransformOutput:
+    problem, integers = answer.problem, _name_integer(answer)
+    solutions = [solution.substitute_symbols(integers) for solution in answer.solutions]
+    rows = [
+        [*(arrange_equation(problem, item, equation) for equation in item.equations), *item.bounds]
+        for item in solutions
+    ]
+    return TransformOutput(
+        Alternatives(rows),
+        [*problem.facts, *answer.conditions],
+        _describe_answer(problem, len(solutions)),
+        [symbol.name for symbol in integers.values()],
+    )
+
+
+def _describe_answer(problem: FunctionProblem, solution_count: int) -> str | None:
+    if solution_count == 0:
+        return "No solution of the equation meets these conditions"
+    if solution_count > 1 and len(problem.conditions) >= problem.order:
+        return "These conditions don’t determine one solution, and there may be more"
+    return None

@@ -6,6 +6,7 @@ Differentiate, Integrate, Limit and Sum have none: the catalog writes their unev
 
 from . import (
     arrays,
+    differential_equations,
     eigenvalues,
     evaluation,
     fractions,
@@ -55,6 +56,7 @@ TRANSFORMS: dict[str, Transform] = {
     "integrateByParts": integration.integrate_by_parts,
     "changeVariable": integration.change_variable,
     "solve": solve.solve_problems,
+    "solveForFunctions": differential_equations.solve_for_functions,
     "solveNumerically": solve_numerically.solve_numerically,
     "determinant": matrices.compute_determinant,
     "inverse": matrices.compute_inverse,

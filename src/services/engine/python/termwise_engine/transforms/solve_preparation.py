@@ -2,6 +2,7 @@
 
 import sympy
 from sympy import And, Eq, Expr, Ge, Product, Rel, Sum, Symbol
+from sympy.core.function import AppliedUndef
 
 from ..calculus.evaluation import evaluate_calculus
 from ..calculus.generic_case import evaluate_generic_case
@@ -21,6 +22,10 @@ def prepare_problem(
         for part in statement.args if isinstance(statement, And) else [statement]:
             if not getattr(part, "is_Relational", False):
                 raise RefusalError("Solve needs an equation or an inequality")
+            if part.has(AppliedUndef) and part.free_symbols.isdisjoint(variables):
+                raise RefusalError(
+                    "To use a function’s value, Solve needs one equation for each function"
+                )
             sides = [_evaluate_side(side, facts) for side in part.args]
             relations += _split_matrix_equation(part.func(*sides, evaluate=False))
             facts += _list_term_count_facts(part, variables)

@@ -1,0 +1,1 @@
+"""Differential equations and recurrences: equations whose unknowns are functions."""
