@@ -39,7 +39,7 @@ afterEach(() => {
 it('draws the formula of a session opened from the list', async () => {
   await openExample();
 
-  await layOutView('canvas');
+  await layOutView('page-area');
 
   expect(screen.getByTestId('formula').findAllByType(Path)).not.toHaveLength(0);
 });

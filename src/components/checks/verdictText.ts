@@ -42,7 +42,7 @@ function describeFollower({ status, result }: Verdict, summary: string): Verdict
   return {
     mark: 'check',
     // The mark stands for the word.
-    label: summary.replace(/^Checked,? ?/, ''),
+    label: summary.replace(/^Checked(, but)? ?/, ''),
     title: 'Checked',
     explanation: sentences.filter(Boolean).join(' '),
   };

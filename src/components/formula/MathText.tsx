@@ -15,7 +15,7 @@ import {
 } from '../../lib/mathText/mathText';
 import { typesetExpression } from '../../lib/typeset/typesetExpression';
 import { MaxFontScaleContext, Text } from '../ui/Text';
-import { typography, type ColorName, type TextVariant } from '../ui/tokens';
+import { spacing, typography, type ColorName, type TextVariant } from '../ui/tokens';
 import { FormulaErrorBoundary } from './FormulaErrorBoundary';
 import { FormulaSvg } from './FormulaSvg';
 
@@ -38,15 +38,17 @@ const SPACE_WIDTH = 0.28;
 const BASELINE_BELOW_CENTER = 0.364;
 /** The math font looks smaller than the interface font at the same size. */
 const MATH_SCALE = 1.15;
-/** Fits the narrowest phone at the default text size. */
-const MAX_FORMULA_WIDTH_EM = 13;
+/** In points. A formula wraps so that it fits a line of the page, a dialog or a side sheet. */
+const MAX_FORMULA_WIDTH = 320;
+const WINDOW_MARGINS = 100;
 
 /** Padded so that, centred in a row of words, it shares their baseline. */
 function InlineFormula({ expression, textSize, color }: InlineFormulaProps): ReactElement {
-  const layout = typesetExpression(expression, { maxWidthEm: MAX_FORMULA_WIDTH_EM });
+  const maxWidth = Math.min(useWindowDimensions().width - WINDOW_MARGINS, MAX_FORMULA_WIDTH);
   const fontSize = textSize * MATH_SCALE;
+  const layout = typesetExpression(expression, { maxWidthEm: maxWidth / fontSize });
   const heightAboveCenter = layout.baseline * fontSize - BASELINE_BELOW_CENTER * textSize;
-  const imbalance = layout.height * fontSize - 2 * heightAboveCenter;
+  const imbalance = layout.isWrapped ? 0 : layout.height * fontSize - 2 * heightAboveCenter;
   return (
     <View style={{ paddingTop: Math.max(imbalance, 0), paddingBottom: Math.max(-imbalance, 0) }}>
       <FormulaSvg layout={layout} fontSize={fontSize} color={color} />
@@ -96,7 +98,11 @@ export function MathText({
   }
 
   return (
-    <View accessible aria-label={speakMathText(text)} style={[styles.shrinking, style]}>
+    <View
+      accessible
+      aria-label={speakMathText(text)}
+      style={[styles.shrinking, styles.text, style]}
+    >
       {text.split('\n').map(renderParagraph)}
     </View>
   );
@@ -104,6 +110,7 @@ export function MathText({
 
 const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
+  text: { gap: spacing.xxs },
   paragraph: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 });
