@@ -22,6 +22,8 @@ export type Reminder =
 export type Change =
   /** Two expressions have different values at the point. */
   | 'value'
+  /** The lines, or the parts of the next line, measure different things. */
+  | 'dimension'
   /** Two antiderivatives have different derivatives at the point. */
   | 'derivative'
   /** The line gives a value to something that has none, or the reverse. */
@@ -43,6 +45,8 @@ export interface Difference {
   /** A line at the point: a number, or a relation between numbers. Null if it has no value. */
   readonly previousValue: string | null;
   readonly nextValue: string | null;
+  /** For users: which dimensions differ. */
+  readonly message?: string;
   /** The smallest part of the next line whose replacement makes that line right. */
   readonly wrongPart: { readonly path: Path; readonly correction: string } | null;
 }

@@ -52,11 +52,13 @@ export function describeReminder(reminder: Reminder): string {
   return REMINDERS[reminder];
 }
 
-function describeChange({ change, point }: Difference): string {
+function describeChange({ change, point, message }: Difference): string {
   const solution = point === null ? null : formatSourceText(point);
   switch (change) {
     case 'value':
       return 'This line has a different value from the line above.';
+    case 'dimension':
+      return `The units don’t match. ${message}`;
     case 'derivative':
       return 'Differentiating the two lines gives different results.';
     case 'noValue':

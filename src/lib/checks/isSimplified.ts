@@ -13,8 +13,9 @@ const EVALUABLE_CALL_NAMES = ['Abs', 'factorial', 'binomial', 'floor', 'ceiling'
 const TRIGONOMETRIC_NAMES = ['sin', 'cos', 'tan', 'sec', 'csc', 'cot'];
 const MAX_TRIAL_DIVISOR = 1000;
 
+/** A quantity counts, since two of them still combine into one. */
 function isLiteral(node: Expression): boolean {
-  return getLiteralValue(node) !== null;
+  return node.kind === 'quantity' || getLiteralValue(node) !== null;
 }
 
 function hasRepeats(keys: readonly string[]): boolean {

@@ -83,6 +83,7 @@ function canCollapse(node: Expression): boolean {
     case 'transpose':
     case 'degrees':
     case 'percent':
+    case 'quantity':
     case 'primedCall':
     case 'primedGroup':
       return true;

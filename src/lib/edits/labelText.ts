@@ -3,6 +3,7 @@ import type { Expression } from '../expression/expression';
 import { mapChildren } from '../expression/path';
 import { printSource } from '../expression/printSource';
 import { formatApproximation } from '../expression/rounding';
+import { formatUnit, MARKED_UNIT_PATTERN } from '../expression/units/unitText';
 import { GREEK_LETTERS } from '../typeset/greekLetters';
 
 const MAX_LENGTH = 32;
@@ -35,7 +36,10 @@ const LETTERS = new Map([...GREEK_LETTERS, ['pi', 'π']]);
 export function formatLabelText(expression: Expression): string {
   const text = REPLACEMENTS.reduce(
     (source, [pattern, replacement]) => source.replace(pattern, replacement),
-    printSource(rewriteForLabel(expression)),
+    printSource(rewriteForLabel(expression)).replace(
+      new RegExp(MARKED_UNIT_PATTERN, 'g'),
+      (_, unit: string) => ` ${formatUnit(unit)}`,
+    ),
   ).replace(/[A-Za-z]+(?![A-Za-z(])/g, (name) => LETTERS.get(name) ?? name);
   return text.length > MAX_LENGTH ? `${text.slice(0, MAX_LENGTH - 1).trimEnd()}…` : text;
 }

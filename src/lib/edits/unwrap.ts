@@ -11,6 +11,7 @@ const WRAPPER_KINDS: ReadonlySet<Expression['kind']> = new Set([
   'transpose',
   'degrees',
   'percent',
+  'quantity',
   'primedCall',
   'primedGroup',
 ]);

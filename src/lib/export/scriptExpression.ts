@@ -16,6 +16,7 @@ import { getPlusMinusBranches, hasPlusMinus } from '../expression/plusMinus';
 import { printPython } from '../expression/printPython';
 import { isArithmetic, isRelational } from '../expression/validation';
 import type { ScriptNames } from './scriptNames';
+import { printScriptQuantity } from './scriptQuantity';
 import { getMatrixShape, type Definitions } from './scriptShapes';
 
 /** CPython refuses to convert longer integers to or from text by default. */
@@ -166,6 +167,7 @@ export function printScriptExpression(
     printSymbol: (name) => names.useSymbol(name, definitions.get(name)),
     printUndefinedFunction: (name) => names.useFunction(name),
     printSympyName: (name) => `sp.${name}`,
+    printQuantity: (magnitude, unit) => printScriptQuantity(magnitude, unit, names),
     printCall(name, args) {
       if (CLASS_METHOD_NAMES.includes(name)) return `sp.Matrix.${name}(${args.join(', ')})`;
       return MATRIX_METHOD_NAMES.has(name) && args.length > 0

@@ -53,6 +53,17 @@ export class ScriptNames {
     return identifier;
   }
 
+  /** `name` is a unit of `sympy.physics.units`. */
+  useUnit(name: string): string {
+    const identifier = this.getIdentifier('unit', name);
+    if (!this.values.has(identifier)) {
+      const alias = identifier === name ? '' : ` as ${identifier}`;
+      this.values.set(identifier, name);
+      this.declarations.unshift(`from sympy.physics.units import ${name}${alias}`);
+    }
+    return identifier;
+  }
+
   /** The lines that declare every name as it was first used. */
   listDeclarations(): string[] {
     const names = this.plainSymbolNames;
@@ -67,7 +78,7 @@ export class ScriptNames {
     return lines;
   }
 
-  private getIdentifier(kind: 'symbol' | 'function', name: string): string {
+  private getIdentifier(kind: 'symbol' | 'function' | 'unit', name: string): string {
     const key = `${kind} ${name}`;
     let identifier = this.identifiers.get(key);
     if (identifier === undefined) {

@@ -15,6 +15,8 @@ function getNodeAttributes(node: Expression): string {
     case 'undefinedCall':
     case 'keyword':
       return node.name;
+    case 'quantity':
+      return node.unit;
     case 'sum':
       return node.signs.join();
     case 'relation':

@@ -36,6 +36,7 @@ export type CompoundNode =
   | TransposeNode
   | IndexNode
   | ScaledNode
+  | QuantityNode
   | PrimedCallNode
   | PrimedGroupNode
   | TypedRowNode;
@@ -252,6 +253,13 @@ export interface IndexNode {
 export interface ScaledNode {
   readonly kind: 'degrees' | 'percent';
   readonly children: readonly [Expression];
+}
+
+/** `9.81⟦m/s^2⟧`, which is shown as 9.81 m/s². `unit` is the text that `printUnit` gives. */
+export interface QuantityNode {
+  readonly kind: 'quantity';
+  readonly unit: string;
+  readonly children: readonly [magnitude: Expression];
 }
 
 /** The derivative of an undefined function, at its argument: `f'(x)`, `f''(2)`, `x˙(0)`. */

@@ -41,6 +41,10 @@ export function hasApproximation(root: Expression): boolean {
   return hasNode(root, ({ kind }) => kind === 'approximation');
 }
 
+export function hasQuantity(root: Expression): boolean {
+  return hasNode(root, ({ kind }) => kind === 'quantity');
+}
+
 function createDerivative(body: Expression, variable: Expression, order: number): Expression {
   const range = order === 1 ? variable : createTuple([variable, createNumber(order)]);
   return createCall('Derivative', [body, range]);

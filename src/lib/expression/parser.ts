@@ -118,12 +118,12 @@ export class Parser extends TokenCursor<Token> {
   /** Products and quotients, left to right: `a*b/c*d` is `((a*b)/c)*d`. */
   private parseTerm(): Expression {
     const first = this.peek();
-    let factors = [this.parseFactor()];
+    let factors = [this.parseQuantity()];
     for (;;) {
       if (this.accept('*')) {
-        factors.push(this.parseFactor());
+        factors.push(this.parseQuantity());
       } else if (this.accept('/')) {
-        const children = [this.finishProduct(factors, first), this.parseFactor()] as const;
+        const children = [this.finishProduct(factors, first), this.parseQuantity()] as const;
         factors = [this.finishNode({ kind: 'quotient', children }, first)];
       } else {
         return this.finishProduct(factors, first);
@@ -134,6 +134,15 @@ export class Parser extends TokenCursor<Token> {
   private finishProduct(factors: readonly Expression[], first: TextSpan): Expression {
     if (factors.length === 1) return createProduct(factors);
     return this.finishNode({ kind: 'product', children: factors }, first);
+  }
+
+  /** A factor, with its unit if it has one. */
+  private parseQuantity(): Expression {
+    const first = this.peek();
+    const factor = this.parseFactor();
+    if (this.peek().kind !== 'unit') return factor;
+    const unit = this.advance().text;
+    return this.finishNode({ kind: 'quantity', unit, children: [factor] }, first);
   }
 
   /** A power, with any signs that follow another operator: the `-b` of `a*-b`. */

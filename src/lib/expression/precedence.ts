@@ -6,10 +6,12 @@ const Precedence = {
   relation: 2,
   sum: 3,
   product: 4,
-  power: 5,
+  /** A unit follows the whole of a power: `10**8⟦m/s⟧`. */
+  quantity: 5,
+  power: 6,
   /** `30°`, `20%`. */
-  scaled: 6,
-  atom: 7,
+  scaled: 7,
+  atom: 8,
 } as const;
 
 function getPrecedence(node: Expression): number {
@@ -19,6 +21,7 @@ function getPrecedence(node: Expression): number {
     case 'relation':
     case 'sum':
     case 'product':
+    case 'quantity':
     case 'power':
       return Precedence[node.kind];
     case 'quotient':
@@ -54,7 +57,9 @@ function wouldNeedBrackets(parent: Expression, childIndex: number, child: Expres
     case 'quotient':
       return precedence <= (childIndex === 0 ? Precedence.sum : Precedence.product);
     case 'power':
-      return precedence <= (childIndex === 0 ? Precedence.scaled : Precedence.product);
+      return precedence <= (childIndex === 0 ? Precedence.scaled : Precedence.quantity);
+    case 'quantity':
+      return precedence <= Precedence.quantity;
     case 'transpose':
     case 'index':
       return childIndex === 0 && (precedence < Precedence.atom || isNumeral(child));

@@ -11,6 +11,8 @@ import type {
 import { expandNotation, isNotationNode } from './notation';
 import { needsBrackets } from './precedence';
 import { getPunctuation } from './punctuation';
+import { getUnit } from './units/unitTable';
+import { findUnitOffset, listSimpleFactors } from './units/unitText';
 
 /** How Python text refers to variables and to SymPy. */
 interface PythonDialect {
@@ -18,6 +20,17 @@ interface PythonDialect {
   printUndefinedFunction(name: string): string;
   printSympyName(name: string): string;
   printCall(name: string, args: readonly string[]): string;
+  printQuantity(magnitude: string, unit: string): string;
+}
+
+/** The engine has no table of units, so each quantity carries the definition of its own. */
+function printEngineQuantity(magnitude: string, unit: string): string {
+  const factors = listSimpleFactors(unit).map(({ symbol, exponent }) => {
+    const { scale, sympyName } = getUnit(symbol);
+    return [symbol, exponent, scale, sympyName ?? ''];
+  });
+  const definition = { text: unit, factors, offset: findUnitOffset(unit) ?? '0' };
+  return `Quantity(${magnitude}, ${JSON.stringify(definition)})`;
 }
 
 /** For the engine's `ast` walk, which resolves every name and makes int literals exact. */
@@ -26,6 +39,7 @@ const ENGINE_DIALECT: PythonDialect = {
   printUndefinedFunction: (name) => `Function("${name}")`,
   printSympyName: (name) => name,
   printCall: (name, args) => `${name}(${args.join(', ')})`,
+  printQuantity: printEngineQuantity,
 };
 
 export const RELATION_CLASS_NAMES: Record<RelationOperator, string> = {
@@ -129,6 +143,8 @@ function printNode(node: Expression, dialect: PythonDialect): string {
       return printCall(addLimitDirection(node), dialect);
     case 'undefinedCall':
       return dialect.printUndefinedFunction(node.name) + printChildren(node, dialect);
+    case 'quantity':
+      return dialect.printQuantity(printNode(node.children[0], dialect), node.unit);
     case 'keyword':
       return node.name + printChildren(node, dialect);
     case 'matrix':

@@ -1,4 +1,5 @@
 import type { CompoundNode, DerivativeMark, IndexNode } from './expression';
+import { markUnit } from './units/unitText';
 
 /** The text around and between a node's children, which source and Python have in common. */
 interface Punctuation {
@@ -97,6 +98,8 @@ export function getPunctuation(node: CompoundNode): Punctuation {
       return createPunctuation('', '', '°');
     case 'percent':
       return createPunctuation('', '', '%');
+    case 'quantity':
+      return createPunctuation('', '', markUnit(node.unit));
     case 'primedGroup': {
       const primes = printMark({ style: 'prime', order: node.order });
       return createPunctuation('(', '', `)${primes}⟨${node.variable}⟩`);

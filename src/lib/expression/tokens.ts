@@ -1,8 +1,9 @@
 import { ParseError, type TextSpan } from './parseError';
+import { readMarkedUnit } from './units/unitText';
 
 /** `text` is the canonical spelling, and the span is where the token was written. */
 export interface Token extends TextSpan {
-  readonly kind: 'number' | 'repeatingDecimal' | 'name' | 'string' | 'operator' | 'end';
+  readonly kind: 'number' | 'repeatingDecimal' | 'name' | 'string' | 'unit' | 'operator' | 'end';
   readonly text: string;
 }
 
@@ -25,17 +26,18 @@ export function createStringToken(value: string, span: TextSpan): Token {
 }
 
 const SOURCE_TOKEN_PATTERN =
-  /(\d+\.\d*\[\d+\])|(\d+(?:\.\d*)?(?:[eE][+-]?\d+)?)|([A-Za-z]\w*)|"([^"]*)"|(\*\*|[<>!:]=|[-+±∓*/=<>()[\],.□°%'˙⟨⟩])|\S/g;
+  /(\d+\.\d*\[\d+\])|(\d+(?:\.\d*)?(?:[eE][+-]?\d+)?)|([A-Za-z]\w*)|"([^"]*)"|⟦([^⟦⟧]*)⟧|(\*\*|[<>!:]=|[-+±∓*/=<>()[\],.□°%'˙⟨⟩])|\S/g;
 
 export function tokenizeSource(source: string): Token[] {
   return Array.from(source.matchAll(SOURCE_TOKEN_PATTERN), (match): Token => {
-    const [text, repeatingDecimal, number, name, stringValue, operator] = match;
+    const [text, repeatingDecimal, number, name, stringValue, unit, operator] = match;
     const start = match.index;
     const end = start + text.length;
     if (repeatingDecimal) return { kind: 'repeatingDecimal', text, start, end };
     if (number) return { kind: 'number', text: normalizeNumber(number), start, end };
     if (operator || name === 'or' || name === 'and') return { kind: 'operator', text, start, end };
     if (name) return { kind: 'name', text, start, end };
+    if (unit) return { kind: 'unit', text: readMarkedUnit(unit, { start, end }), start, end };
     if (stringValue !== undefined) return createStringToken(stringValue, { start, end });
     throw new ParseError(`“${text}” can’t be used in a formula`, { start, end });
   });

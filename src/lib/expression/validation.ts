@@ -24,6 +24,7 @@ const ARITHMETIC_KINDS: ReadonlySet<Expression['kind']> = new Set([
   'transpose',
   'degrees',
   'percent',
+  'quantity',
   'primedCall',
   'primedGroup',
 ]);

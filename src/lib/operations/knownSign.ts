@@ -1,6 +1,7 @@
 import type { SymbolDefinition } from '../derivation/model';
 import type { Expression, PowerNode, SumNode } from '../expression/expression';
 import { expandNotation, isNotationNode } from '../expression/notation';
+import { findUnitOffset } from '../expression/units/unitText';
 import { getLiteralValue } from './nodes';
 
 type KnownSign = 'positive' | 'negative' | 'zero' | 'nonzero' | 'unknown';
@@ -58,6 +59,9 @@ export function getKnownSign(node: Expression, symbols: readonly SymbolDefinitio
       const signs = ['positive', 'negative', 'nonzero'] as const;
       return signs.find((sign) => assumptions.includes(sign)) ?? 'unknown';
     }
+    case 'quantity':
+      // 0 °C is not zero, and −5 °C is not negative.
+      return findUnitOffset(node.unit) ? 'unknown' : getSign(node.children[0]);
     case 'group':
     case 'product':
       return multiplySigns(node.children.map(getSign));

@@ -38,6 +38,7 @@ export function getValueType(node: Expression, symbols: readonly SymbolDefinitio
     case 'product':
     case 'quotient':
     case 'power':
+    case 'quantity':
       return combineTypes(node.children.map(getType));
     case 'call': {
       const { result = 'scalar' } = getFunctionDefinition(node.name);

@@ -2,7 +2,7 @@ import type { SymbolDefinition } from '../derivation/model';
 import { createSum, createSymbol } from '../expression/builders';
 import { areExpressionsEqual } from '../expression/equality';
 import type { Expression, RelationNode, RelationOperator } from '../expression/expression';
-import { expandNotation } from '../expression/notation';
+import { expandNotation, hasQuantity } from '../expression/notation';
 import { getChildren, hasNode } from '../expression/path';
 import { listPlusMinusBranches } from '../expression/plusMinus';
 import { hasPlaceholder, listFreeSymbols } from '../expression/symbols';
@@ -227,6 +227,7 @@ function isScalarFunction(body: Expression, symbols: readonly SymbolDefinition[]
   return (
     !isNoncommutative(body, symbols) &&
     !hasPlaceholder(body) &&
+    !hasQuantity(body) &&
     !hasNode(expandNotation(body), ({ kind }) => kind === 'undefinedCall' || kind === 'index')
   );
 }

@@ -13,6 +13,7 @@ import { formatApproximation } from '../expression/rounding';
 import { speakApplication, speakCall } from './speakCall';
 import { speakMark, speakName } from './speakName';
 import { isSingleValue, speakBracketed, type Speaker } from './speaker';
+import { speakUnit } from './speakUnit';
 import { CONSTANT_WORDS, RELATION_WORDS, SIGN_WORDS, TYPED_SIGN_WORDS } from './vocabulary';
 
 const POWER_WORDS: ReadonlyMap<string, string> = new Map([
@@ -108,6 +109,10 @@ function speakNode(node: Expression): string {
     case 'degrees':
     case 'percent':
       return `${speakOperands(node).join()} ${node.kind}`;
+    case 'quantity': {
+      const magnitude = speakOperands(node).join();
+      return `${magnitude} ${speakUnit(node.unit, magnitude !== '1')}`;
+    }
     case 'dependentVariable':
       return speakName(node.name) + speakMark(node.mark);
     case 'primedCall':

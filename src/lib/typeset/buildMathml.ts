@@ -14,6 +14,7 @@ import { buildMixedNumber, buildNumber, buildRepeatingDecimal } from './notation
 import { buildPower } from './notations/power';
 import { buildDependentVariable, buildPrimedCall, buildPrimedGroup } from './notations/prime';
 import { buildProduct } from './notations/product';
+import { buildQuantity } from './notations/quantity';
 import {
   buildDefinition,
   buildDisjunction,
@@ -112,6 +113,8 @@ function buildNotation(operand: Operand): Notation {
       return buildDegrees(operand);
     case 'percent':
       return buildPercent(operand);
+    case 'quantity':
+      return buildQuantity(operand, expression.unit);
     case 'primedCall':
       return buildPrimedCall(operand, expression);
     case 'primedGroup':

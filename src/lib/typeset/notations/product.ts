@@ -68,6 +68,7 @@ function needsDotBetween(left: Factor, right: Factor): boolean {
 
   if (left.precedence === Precedence.application) return right.precedence !== left.precedence;
   if (['!', '|', '%'].includes(trailingText) || leftKind === 'degrees') return true;
+  if (leftKind === 'quantity') return true;
   if (leftKind === 'dependentVariable') return getLeadingElement(right.mathml).text === '(';
   if (leftName === false) return false;
   if (getLeadingElement(right.mathml).text === '(') {

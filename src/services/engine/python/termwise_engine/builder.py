@@ -12,6 +12,9 @@ from .calls import call_function
 from .context import RequestContext
 from .errors import RefusalError
 from .names import CONSTANTS
+from .units.definitions import Unit, create_base_units, read_unit
+from .units.dimensions import Dimensions
+from .units.temperatures import require_clear_temperatures
 from .values import Formula, Operand, Value
 
 NOT_MATHEMATICS_MESSAGE = "This isn’t mathematics that Termwise can compute"
@@ -38,7 +41,18 @@ Scope = Mapping[str, Symbol]
 
 def build_object(python_text: str, context: RequestContext) -> Formula:
     """Return the object that `python_text` denotes, or raise `RefusalError`."""
-    return _Builder(context).build_node(ast.parse(python_text, mode="eval").body, {})
+    root = ast.parse(python_text, mode="eval").body
+    if not has_quantity(python_text):
+        return _Builder(context).build_node(root, {})
+    require_clear_temperatures(root)
+    formula = _Builder(context).build_node(root, {})
+    if not context.omits_units:
+        Dimensions().read(formula)
+    return formula
+
+
+def has_quantity(python_text: str) -> bool:
+    return "Quantity(" in python_text
 
 
 def _get_symbol_name(node: ast.expr) -> str | None:
@@ -120,6 +134,9 @@ class _Builder:
         match node.func, node.args:
             case ast.Name(id="Rational" | "Float" as name), [ast.Constant(value=str(text)), *_]:
                 return self._build_decimal(name, text)
+            case ast.Name(id="Quantity"), [magnitude, definition]:
+                unit = read_unit(ast.literal_eval(definition))
+                return self._build_quantity(self._build_operand(magnitude, scope), unit)
             case ast.Call(func=ast.Name(id="Function"), args=[ast.Constant(value=str(name))]), _:
                 function = Function(name)
                 return function(*(self._build_operand(item, scope) for item in node.args))
@@ -129,6 +146,12 @@ class _Builder:
                 return call_function(name, arguments, keywords, self._context)
             case _:
                 raise RefusalError(NOT_MATHEMATICS_MESSAGE)
+
+    def _build_quantity(self, magnitude: Operand, unit: Unit) -> Operand:
+        self._context.written_units.append(unit)
+        self._context.uses_decimals = True
+        value = arithmetic.add_terms([magnitude, unit.offset]) * unit.scale
+        return value if self._context.omits_units else value * create_base_units(unit.dimension)
 
     def _build_decimal(self, constructor_name: str, text: str) -> Operand:
         if not _DECIMAL_PATTERN.fullmatch(text):

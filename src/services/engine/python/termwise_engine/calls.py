@@ -36,6 +36,7 @@ _FACTORIAL_NAMES = frozenset({"factorial", "factorial2", "gamma", "subfactorial"
 # These refuse SymPy's own integers.
 _PYTHON_INTEGER_NAMES = frozenset({"POSform", "SOPform", "rot_givens", "subsets", "variations"})
 _MATRIX_FUNCTION_NAMES = frozenset({"adjoint", "det", "trace", "transpose"})
+_REWRITE_NAMES = frozenset({"apart", "cancel", "factor", "together"})
 _UNDEFINED_VALUES = (S.NaN, S.ComplexInfinity)
 
 
@@ -106,6 +107,8 @@ def call_function(
             if name in METHOD_NAMES
             else f"{name} isn’t a mathematical function"
         )
+    if context.written_units and _reads_units_as_variables(name, function):
+        raise RefusalError(f"{name} works on numbers without units")
     if name in _PYTHON_INTEGER_NAMES:
         arguments = _convert_integers(arguments)
         keywords = {key: _convert_integers(value) for key, value in keywords.items()}
@@ -113,6 +116,11 @@ def call_function(
     if any(result is value for value in _UNDEFINED_VALUES):
         raise NoValueError(f"{name}({', '.join(map(print_source, arguments))}) is undefined")
     return result
+
+
+def _reads_units_as_variables(name: str, function: Callable[..., Value]) -> bool:
+    module = getattr(getattr(function, "func", function), "__module__", "")
+    return module.startswith(("sympy.polys", "sympy.ntheory")) and name not in _REWRITE_NAMES
 
 
 def _require_declared_matrices(operand: Formula) -> None:

@@ -6,6 +6,7 @@ from typing import TypedDict
 
 from sympy import MatrixSymbol, Rel, Symbol
 
+from .units.definitions import Unit
 from .values import Value
 
 MenuCaller = Callable[[str, list[Value], Mapping[str, Value], "RequestContext"], Value]
@@ -32,6 +33,10 @@ class RequestContext:
     conditions: list[Rel] = field(default_factory=list)
     integer_names: list[str] = field(default_factory=list)
     note: str | None = None
+    # The units that the builder has read, in order. Results are shown in these where they fit.
+    written_units: list[Unit] = field(default_factory=list)
+    # Whether the builder gives a quantity's magnitude in SI base units, without those units.
+    omits_units: bool = False
 
     def create_symbol(self, name: str) -> Symbol | MatrixSymbol:
         """Return the `Symbol` or `MatrixSymbol` that the request's definitions give `name`."""

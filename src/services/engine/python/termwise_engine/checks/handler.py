@@ -1,16 +1,19 @@
 """The `checkStep` operation."""
 
+import json
 from collections.abc import Mapping
 from dataclasses import replace
 
 from sympy import Dummy, Expr, Rational
 from sympy.core.function import AppliedUndef
 
+from ..builder import has_quantity
 from ..context import RequestContext
 from ..errors import RefusalError
 from ..real_analysis.zeros.scan import locate_zeros
 from .lines import LinePair, StatementPair, compare_lines
 from .points import list_chart_values
+from .quantities import LineDimensions, list_magnitudes
 from .requests import (
     CheckArguments,
     PairJson,
@@ -22,7 +25,7 @@ from .requests import (
 from .rounding import list_exact_values, list_numbers, rounds_to
 from .statements import collect_variables, get_only_equation
 from .variables import CheckContext
-from .verdicts import UNDECIDED, Evidence, Json, Verdict, serialize_verdict
+from .verdicts import UNDECIDED, Evidence, Json, Verdict, create_differs_verdict, serialize_verdict
 from .wrong_part import Part, find_wrong_part
 
 
@@ -30,12 +33,25 @@ def check_step(args: CheckArguments, context: RequestContext) -> Json:
     """The line is right if any reading is. Otherwise the first reading gives the verdict."""
     verdicts: list[Verdict] = []
     for reading in args["readings"]:
-        verdict = _Check(args, reading, context).find_verdict(needs_part=not verdicts)
+        if has_quantity(json.dumps(reading)):
+            verdict = _check_quantities(args, reading, context)
+        else:
+            verdict = _Check(args, reading, context).find_verdict(needs_part=not verdicts)
         verdicts.append(verdict)
         if verdict.is_right:
             provisos = [*verdict.provisos, *filter(None, [reading["proviso"]])]
             return serialize_verdict(replace(verdict, provisos=provisos), args["usesDegrees"])
     return serialize_verdict(verdicts[0], args["usesDegrees"])
+
+
+def _check_quantities(args: CheckArguments, reading: PairJson, context: RequestContext) -> Verdict:
+    written = {item["name"]: Rational(item["text"]) for item in args["decimals"]}
+    is_real = not args["hasComplexVariables"]
+    dimensions = LineDimensions(reading, CheckContext.create(context, is_real, written))
+    if mismatch := dimensions.find_mismatch():
+        return create_differs_verdict(mismatch)
+    check = _Check(args, reading, replace(context, omits_units=True))
+    return dimensions.attach_units(check.find_verdict(needs_part=False))
 
 
 class _Check:
@@ -66,6 +82,7 @@ class _Check:
 
     def _allow_for_rounding(self, pair: LinePair) -> Verdict | None:
         numbers = list_numbers([*pair.list_solution_values(), *pair.list_scalars()[0]])
+        numbers = [*list_magnitudes(numbers, self._context.written_units), *numbers]
         for values in list_exact_values(self._decimals, numbers):
             verdict = compare_lines(self._build_pair(self._reading, values), self._conditions)
             if verdict.is_right:

@@ -14,6 +14,7 @@ from .variables import print_variable
 Json = dict[str, object]
 Change = Literal[
     "value",
+    "dimension",
     "derivative",
     "noValue",
     "lostSolution",
@@ -40,6 +41,8 @@ class Evidence:
     next_value: Expr | Alternatives | None = None
     # The path of the wrong part of the next line, and its correction.
     wrong_part: tuple[str, Expr] | None = None
+    # For users: which dimensions differ.
+    message: str | None = None
 
 
 @dataclass(frozen=True)
@@ -87,6 +90,7 @@ def serialize_verdict(verdict: Verdict, uses_degrees: bool) -> Json:
             "point": point,
             "previousValue": _print_value(evidence.previous_value),
             "nextValue": _print_value(evidence.next_value),
+            **({"message": evidence.message} if evidence.message else {}),
             "wrongPart": part and {"path": part[0], "correction": print_source(part[1])},
         },
     }

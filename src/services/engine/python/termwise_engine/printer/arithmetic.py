@@ -1,23 +1,27 @@
 """The notation of numbers, sums, products and powers, with the fewest brackets."""
 
 from abc import ABC, abstractmethod
+from collections.abc import Sequence
 
 from sympy import Expr, Integer, MatPow, Mul, Pow, Rational, S, UnevaluatedExpr, exp, log
 
 from ..ordered_sum import OrderedSum
+from ..units.definitions import Measurement, Unit, is_unit_power
 from ..values import Formula
 from .numbers import print_float, print_integer, print_terminating_decimal
 from .ordering import has_minus_sign, order_factors, order_terms
+from .quantities import measure_value, print_decimal_magnitude
 
-SUM, PRODUCT, POWER, ATOM = range(4)
+SUM, PRODUCT, QUANTITY, POWER, ATOM = range(5)
 
 # Source, and the precedence of its outermost operator.
 Printed = tuple[str, int]
 
 
 class ArithmeticPrinter(ABC):
-    def __init__(self, uses_decimals: bool) -> None:
+    def __init__(self, uses_decimals: bool, written_units: Sequence[Unit]) -> None:
         self._uses_decimals = uses_decimals
+        self._written_units = written_units
 
     @abstractmethod
     def print_other(self, value: Formula) -> str:
@@ -30,6 +34,16 @@ class ArithmeticPrinter(ABC):
         """Print `value`, in brackets if it binds looser than `precedence`."""
         return _add_brackets(self._print_with_precedence(value), precedence)
 
+    def print_measurement(self, measurement: Measurement) -> str:
+        magnitude, unit = measurement.magnitude, measurement.unit
+        is_negative = has_minus_sign(magnitude)
+        size = -magnitude if is_negative else magnitude
+        text = print_decimal_magnitude(size) or self.print_operand(size, POWER)
+        if not is_negative:
+            return f"{text}⟦{unit.text}⟧"
+        # −5 °C is not the negative of the temperature 5 °C.
+        return f"(-{text})⟦{unit.text}⟧" if unit.offset else f"-{text}⟦{unit.text}⟧"
+
     def _print_with_precedence(self, value: Formula) -> Printed:
         if not isinstance(value, Expr):
             return self.print_other(value), ATOM
@@ -41,7 +55,7 @@ class ArithmeticPrinter(ABC):
             return f"-{self._print_magnitude(value)}", SUM
         if value.is_Float:
             return print_float(value), ATOM
-        if value.is_Rational or value.is_Mul or _is_reciprocal(value):
+        if value.is_Rational or value.is_Mul or _is_reciprocal(value) or is_unit_power(value):
             return self._print_product(*_split_coefficient(value))
         if isinstance(value, Pow | MatPow | exp):
             return self._print_power(value.base, value.exp)
@@ -61,7 +75,12 @@ class ArithmeticPrinter(ABC):
         return _add_brackets(self._print_product(-coefficient, factors), PRODUCT)
 
     def _print_product(self, coefficient: Expr, factors: list[Expr]) -> Printed:
-        numerator, denominator = self._split_number(coefficient)
+        if unit_powers := list(filter(is_unit_power, factors)):
+            magnitude = Mul(coefficient, *(factor for factor in factors if factor.is_number))
+            numerator, denominator = [self._print_quantity(magnitude, unit_powers)], []
+            factors = [item for item in factors if not (item.is_number or item in unit_powers)]
+        else:
+            numerator, denominator = self._split_number(coefficient)
         for factor in order_factors(_restore_logarithm_base(factors)):
             if _is_reciprocal(factor):
                 denominator.append(self._print_power(factor.base, -factor.exp))
@@ -71,6 +90,17 @@ class ArithmeticPrinter(ABC):
             return _join_factors(numerator)
         dividend = _add_brackets(_join_factors(numerator), PRODUCT)
         return f"{dividend}/{_add_brackets(_join_factors(denominator), POWER)}", PRODUCT
+
+    def _print_quantity(self, magnitude: Expr, unit_powers: list[Expr]) -> Printed:
+        measurement, index = measure_value(magnitude, unit_powers, self._written_units)
+        source = self.print_measurement(measurement)
+        if index == 1:
+            return source, QUANTITY
+        # A root of a power would lose the sign or the phase of any other magnitude.
+        if not magnitude.is_positive:
+            root = self._print_quantity(S.One, unit_powers)[0]
+            return f"{self.print_operand(magnitude, QUANTITY)}*{root}", PRODUCT
+        return f"sqrt({source})" if index == 2 else f"root({source}, {index})", ATOM
 
     def _split_number(self, coefficient: Expr) -> tuple[list[Printed], list[Printed]]:
         """Return the factors that a positive `coefficient` adds above and below the bar."""
@@ -111,7 +141,7 @@ def _add_brackets(printed: Printed, precedence: int) -> str:
 def _join_factors(factors: list[Printed]) -> Printed:
     if len(factors) <= 1:
         return factors[0] if factors else ("1", ATOM)
-    return "*".join(_add_brackets(factor, POWER) for factor in factors), PRODUCT
+    return "*".join(_add_brackets(factor, QUANTITY) for factor in factors), PRODUCT
 
 
 def _restore_logarithm_base(factors: list[Expr]) -> list[Expr]:

@@ -1,7 +1,7 @@
 """The printer's entry point and the notation of everything but arithmetic."""
 
 import re
-from collections.abc import Iterable, Iterator, Mapping
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from itertools import islice
 
 import sympy
@@ -15,6 +15,7 @@ from ..names import CONSTANTS, FUNCTIONS
 from ..real_root import RealRoot
 from ..statement import Alternatives, Chain
 from ..symbols import create_unused_name
+from ..units.definitions import Measurement, Unit
 from ..values import Formula, Value
 from .arithmetic import ATOM, ArithmeticPrinter
 from .numbers import MAX_SOURCE_LENGTH, print_integer
@@ -29,12 +30,17 @@ _RESERVED_NAMES = frozenset({*_CONSTANT_NAMES.values(), "None", "and", "or"})
 _CLASS_NAMES = {value: name for name, value in FUNCTIONS.items() if isinstance(value, type)}
 
 
-def print_source(value: Value | Chain | Alternatives, uses_decimals: bool = False) -> str:
+def print_source(
+    value: Value | Chain | Alternatives | Measurement,
+    uses_decimals: bool = False,
+    written_units: Sequence[Unit] = (),
+) -> str:
     """Return `value` as source that `parseSource` reads, or raise `RefusalError`.
 
-    With `uses_decimals`, a rational coefficient that terminates prints as a decimal.
+    With `uses_decimals`, a rational coefficient that terminates prints as a decimal. A quantity
+    prints in one of `written_units` where one fits.
     """
-    source = _SourcePrinter(uses_decimals).print_statement(_rename_dummies(value))
+    source = _SourcePrinter(uses_decimals, written_units).print_statement(_rename_dummies(value))
     if len(source) > MAX_SOURCE_LENGTH:
         raise RefusalError(TOO_LARGE_MESSAGE)
     return source
@@ -86,6 +92,8 @@ class _SourcePrinter(ArithmeticPrinter):
                 return f"Array({self._print_nested_list(value.tolist())})"
             case sympy.NDimArray():
                 return self.print_value(value[()])
+            case Measurement():
+                return self.print_measurement(value)
             case Chain(operands=(first, *remaining), operators=operators):
                 links = zip(operators, map(self.print_value, remaining), strict=True)
                 return self.print_value(first) + "".join(f" {sign} {side}" for sign, side in links)

@@ -8,9 +8,10 @@ from typing import Generic, TypeVar
 from sympy import Expr, MatrixBase, NDimArray, Rel
 
 from ..statement import Alternatives
+from ..units.definitions import Measurement
 from ..values import Formula, Value
 
-OutputValue = TypeVar("OutputValue", bound=Value | Alternatives)
+OutputValue = TypeVar("OutputValue", bound=Value | Alternatives | Measurement)
 
 
 @dataclass(frozen=True)

@@ -1,0 +1,1 @@
+"""Quantities, which the engine holds in SymPy's SI base units."""
