@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ParameterDefinition } from '../../lib/operations/parameters';
 import { MathField } from '../mathField/MathField';
 import { CheckboxRow } from '../ui/CheckboxRow';
+import { Chip } from '../ui/Chip';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { TextField } from '../ui/TextField';
+import { spacing } from '../ui/tokens';
 
 export interface FieldDefinition extends Omit<ParameterDefinition, 'getInitialValue'> {
   /** The form shows it only on request. */
@@ -13,6 +16,7 @@ export interface FieldDefinition extends Omit<ParameterDefinition, 'getInitialVa
 interface ParameterFieldProps {
   definition: FieldDefinition;
   text: string;
+  suggestions?: readonly string[];
   error: string | null;
   autoFocus: boolean;
   onChange: (text: string) => void;
@@ -23,6 +27,7 @@ interface ParameterFieldProps {
 export function ParameterField({
   definition: { label, kind, choices = [], isOptional },
   text,
+  suggestions = [],
   error,
   autoFocus,
   onChange,
@@ -50,14 +55,32 @@ export function ParameterField({
   };
   if (kind !== 'word') return <MathField {...fieldProps} onChange={onChange} onFocus={onFocus} />;
   return (
-    <TextField
-      {...fieldProps}
-      isSource
-      selectTextOnFocus
-      returnKeyType="go"
-      submitBehavior="submit"
-      onChangeText={onChange}
-      onSubmitEditing={onSubmit}
-    />
+    <>
+      <TextField
+        {...fieldProps}
+        isSource
+        selectTextOnFocus
+        returnKeyType="go"
+        submitBehavior="submit"
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+      />
+      {suggestions.length > 0 && (
+        <View style={styles.suggestions}>
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              tone={suggestion === text ? 'accent' : 'neutral'}
+              onPress={() => onChange(suggestion)}
+            />
+          ))}
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -78,6 +78,7 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
         renderField={(field, onFocus) => (
           <ParameterField
             definition={field}
+            suggestions={field.listSuggestions?.(target) ?? []}
             text={texts[field.name] ?? ''}
             error={failure && field.name === invalidName ? failure.message : null}
             autoFocus={field === firstBlankField}

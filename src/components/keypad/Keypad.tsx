@@ -22,6 +22,7 @@ const ALL_TABS = [
   'functions',
   'calculus',
   'matrix',
+  'units',
   'latin',
   'greek',
   'system',

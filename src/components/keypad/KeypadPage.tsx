@@ -8,6 +8,7 @@ import { LetterPage } from './LetterPage';
 import { MathKey } from './MathKey';
 import { CALCULUS_KEYS, FUNCTION_KEYS, NUMBER_KEYS, WIDE_NUMBER_KEYS } from './mathKeys';
 import { MatrixPage } from './MatrixPage';
+import { UnitPage } from './UnitPage';
 
 interface KeypadPageProps {
   tab: KeypadTab;
@@ -36,6 +37,8 @@ export function KeypadPage({ tab, doneKey, onPress }: KeypadPageProps): ReactEle
       return renderGrid(CALCULUS_KEYS);
     case 'matrix':
       return <MatrixPage doneKey={doneKey} onPress={onPress} />;
+    case 'units':
+      return <UnitPage doneKey={doneKey} onPress={onPress} />;
     case 'latin':
       return <LetterPage key={tab} listKeys={listLatinKeys} doneKey={doneKey} onPress={onPress} />;
     case 'greek':

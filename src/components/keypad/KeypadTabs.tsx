@@ -5,7 +5,8 @@ import { radii, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
 
-export type KeypadTab = 'numbers' | 'functions' | 'calculus' | 'matrix' | 'latin' | 'greek';
+export type KeypadTab =
+  'numbers' | 'functions' | 'calculus' | 'matrix' | 'units' | 'latin' | 'greek';
 
 /** `system` is the system keyboard, which replaces the keypad's page. */
 export type KeyboardTab = KeypadTab | 'system';
@@ -22,15 +23,16 @@ const TABS: Record<KeyboardTab, TabTexts> = {
   functions: { title: 'f(x)', label: 'f(x), functions' },
   calculus: { title: 'Calculus', shortTitle: 'Calc', label: 'Calculus' },
   matrix: { title: 'Matrix', label: 'Matrix' },
+  units: { title: 'Units', label: 'Units' },
   latin: { title: 'xyz', label: 'xyz, Latin letters' },
   greek: { title: 'αβγ', label: 'αβγ, Greek letters' },
   system: { title: 'abc', label: 'abc, system keyboard' },
 };
 
-/** Seven tabs have to fit a 320 pt phone. */
+/** Eight tabs have to fit a 320 pt phone. */
 const MAX_TAB_FONT_SCALE = 1.15;
-/** Below this window width, the full titles leave no room for seven touch targets. */
-const MIN_FULL_TITLE_WIDTH = 350;
+/** Below this window width, the full titles leave no room for eight touch targets. */
+const MIN_FULL_TITLE_WIDTH = 375;
 
 interface KeypadTabsProps {
   tabs: readonly KeyboardTab[];
@@ -53,7 +55,7 @@ export function KeypadTabs({ tabs, selectedTab, onSelect }: KeypadTabsProps): Re
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => onSelect(tab)}
-            style={styles.tab}
+            style={[styles.tab, isNarrow && styles.narrowTab]}
           >
             <Text
               variant="captionStrong"
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  narrowTab: { flexBasis: 0, minWidth: 0 },
   indicator: {
     position: 'absolute',
     bottom: spacing.sm,

@@ -31,7 +31,8 @@ function listPrecisions(line: Expression): [text: string, precision: Precision][
 function listWholeAnswer(line: Expression): [text: string, precision: Precision][] {
   const isSolution = line.kind === 'relation' && line.children[0]?.kind === 'symbol';
   const answer = (isSolution && line.children[1]) || line;
-  const number = answer.kind === 'degrees' || answer.kind === 'quantity' ? answer.children[0] : answer;
+  const number =
+    answer.kind === 'degrees' || answer.kind === 'quantity' ? answer.children[0] : answer;
   const pattern = answer.kind === 'degrees' ? /^\d+$/ : /^\d{3,}$/;
   const isWhole = number.kind === 'number' && pattern.test(number.text);
   return isWhole ? [[number.text, { kind: 'decimalPlaces', count: 0 }]] : [];

@@ -79,7 +79,7 @@ function isSimplifiedCall(call: CallNode): boolean {
   if (!argument || PENDING_CALL_NAMES.includes(call.name)) return false;
   const value = getLiteralValue(argument);
   if (TRIGONOMETRIC_NAMES.includes(call.name)) return listFreeSymbols(argument).length > 0;
-  if (value === null) return true;
+  if (value === null) return argument.kind !== 'quantity';
   if (call.name === 'sqrt') return !hasPowerFactor(value, 2);
   if (call.name === 'cbrt') return !hasPowerFactor(value, 3);
   return !EVALUABLE_CALL_NAMES.includes(call.name);

@@ -11,6 +11,8 @@ export interface InputOptions {
   readonly angleUnit?: AngleUnit;
   /** The session's symbols. Bars and `^T` read differently beside a matrix. */
   readonly symbols?: readonly DeclaredSymbol[];
+  /** Whether the formula or the line above has a unit. A lone letter after a number is then one too. */
+  readonly hasUnits?: boolean;
   /** The functions that the formula shows without arguments, with their variables: y⟨x⟩ is y to [x]. */
   readonly dependentVariables?: ReadonlyMap<string, readonly string[]>;
 }

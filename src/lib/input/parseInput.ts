@@ -81,6 +81,7 @@ function readInput(
     angleUnit: options.angleUnit ?? 'radians',
     symbols: options.symbols ?? [],
     dependentVariables: options.dependentVariables ?? NO_DEPENDENCIES,
+    hasUnits: options.hasUnits ?? false,
     isPartial,
     isLatex: hasLatex(text),
     hints: new HintCollector(text),

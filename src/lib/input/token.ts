@@ -11,7 +11,15 @@ export interface Token extends TextSpan {
    * `function`, as in `\max`, and an `undefinedFunction`, as in `Function("y")`.
    */
   readonly kind:
-    'number' | 'name' | 'symbol' | 'function' | 'undefinedFunction' | 'string' | 'operator' | 'end';
+    | 'number'
+    | 'name'
+    | 'symbol'
+    | 'function'
+    | 'undefinedFunction'
+    | 'string'
+    | 'unit'
+    | 'operator'
+    | 'end';
   readonly text: string;
   /** Whether a space was written before the token. */
   readonly isSpaced: boolean;
@@ -42,7 +50,9 @@ export function isVariable({ kind, text }: Token): boolean {
 
 /** Excludes signs and bars, whose role depends on what precedes them. */
 export function isOperandStart({ kind, text }: Token): boolean {
-  return kind === 'operator' ? OPERAND_STARTS.has(text) : kind !== 'end' && kind !== 'string';
+  return kind === 'operator'
+    ? OPERAND_STARTS.has(text)
+    : kind !== 'end' && kind !== 'string' && kind !== 'unit';
 }
 
 export function isOperandEnd(token: Token | undefined): boolean {

@@ -9,6 +9,7 @@ import {
 import { applyToBothSides } from './definitions/bothSidesFunction';
 import { BOTH_SIDES_POWER_OPERATIONS } from './definitions/bothSidesPowers';
 import { CALCULUS_OPERATIONS } from './definitions/calculus';
+import { convertUnit } from './definitions/convertUnit';
 import { INTEGRAL_OPERATIONS } from './definitions/integrals';
 import { renameOperation } from './definitions/rename';
 import { REWRITE_OPERATIONS } from './definitions/rewrites';
@@ -42,6 +43,7 @@ interface TypeMenu {
 }
 
 const TRANSFORMS = [
+  convertUnit,
   ...REWRITE_OPERATIONS,
   ...CALCULUS_OPERATIONS,
   solve,
@@ -72,8 +74,15 @@ export function getOperation(id: string): OperationDefinition {
   return operation;
 }
 
-const EVALUATIONS = ['evaluate', 'numericValue', 'significantDigits'].map(getOperation);
-const RELATION_OPERATIONS = [solve, ...REARRANGING_OPERATIONS, ...BOTH_SIDES_OPERATIONS];
+const EVALUATIONS = ['convertUnit', 'evaluate', 'numericValue', 'significantDigits'].map(
+  getOperation,
+);
+const RELATION_OPERATIONS = [
+  solve,
+  convertUnit,
+  ...REARRANGING_OPERATIONS,
+  ...BOTH_SIDES_OPERATIONS,
+];
 
 const TYPE_MENUS: Record<TypeMenuKind, Omit<TypeMenu, 'kind'>> = {
   matrix: { title: 'Matrix', operations: MATRIX_OPERATIONS },

@@ -1,5 +1,6 @@
 import { createNumber } from '../expression/builders';
 import type { Expression } from '../expression/expression';
+import { hasQuantity } from '../expression/notation';
 import { getChildren } from '../expression/path';
 import { getBoundNamesAt, hasPlaceholder, listSymbolNames } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
@@ -24,6 +25,8 @@ export interface ParameterDefinition {
   readonly rowIndex?: number;
   /** False if the form leaves the field out for `target`. */
   isShown?(target: OperationTarget): boolean;
+  /** Texts that one tap puts in the field. */
+  listSuggestions?(target: OperationTarget): readonly string[];
   getInitialValue(target: OperationTarget): string;
 }
 
@@ -84,6 +87,7 @@ export function createParameterValues(
       boundNames,
       symbols: target.symbols,
       angleUnit: target.angleUnit,
+      hasUnits: hasQuantity(target.root),
     });
     if (!result.ok) throw new OperationError(result.error.message, name);
     if (hasPlaceholder(result.expression)) throw new OperationError('Fill in every □', name);

@@ -1,3 +1,4 @@
+import type { UnitFactor } from '../expression/units/unitText';
 import { closeBracket, markImpliedBracket, openBracket } from './brackets';
 import {
   markDefaultVariable,
@@ -12,6 +13,7 @@ import {
   rejoinThousands,
 } from './insertOperator';
 import { insertFraction, insertPostfix, insertTemplate } from './insertTemplate';
+import { insertUnit, raiseUnit, shortenUnit } from './insertUnit';
 import { moveCursor, type Direction } from './moveCursor';
 import { scanTokens } from './scanTokens';
 import { findSlot } from './templates';
@@ -27,6 +29,7 @@ export type KeyCommand =
   | { readonly kind: 'operator'; readonly text: string }
   /** Text that attaches to the preceding operand: `!`, `°`, `.T`. */
   | { readonly kind: 'postfix'; readonly text: string }
+  | { readonly kind: 'unit'; readonly factor: UnitFactor }
   | { readonly kind: 'power'; readonly exponent: string }
   | { readonly kind: 'fraction' | 'openBracket' | 'closeBracket' | 'backspace' }
   | { readonly kind: 'move'; readonly direction: Direction };
@@ -66,7 +69,12 @@ function applyCommand(
     case 'postfix':
       return insertPostfix(buffer, command.text);
     case 'power':
-      return insertPostfix(buffer, isTypeset ? `**{${command.exponent}}` : `^${command.exponent}`);
+      return (
+        raiseUnit(buffer, command.exponent) ??
+        insertPostfix(buffer, isTypeset ? `**{${command.exponent}}` : `^${command.exponent}`)
+      );
+    case 'unit':
+      return insertUnit(buffer, command.factor);
     case 'fraction':
       return isTypeset
         ? insertFraction(leaveEndedTemplates(buffer, '/'))
@@ -76,7 +84,7 @@ function applyCommand(
     case 'closeBracket':
       return closeBracket(buffer, display);
     case 'backspace':
-      return deleteBackward(buffer, display);
+      return shortenUnit(buffer) ?? deleteBackward(buffer, display);
     case 'move':
       return moveCursor(buffer, command.direction);
   }

@@ -22,9 +22,9 @@ function refuseText(message: string, start: number, end: number): InputResult {
 export function parseBuffer(
   text: string,
   display: BufferDisplay,
-  { knownNames, boundNames, symbols, angleUnit, dependentVariables }: BufferContext,
+  { knownNames, boundNames, symbols, angleUnit, dependentVariables, hasUnits }: BufferContext,
 ): InputResult {
-  const options = { boundNames, symbols, angleUnit, dependentVariables };
+  const options = { boundNames, symbols, angleUnit, dependentVariables, hasUnits };
   if (display === 'text') return parseInput(text, knownNames, options);
 
   const hasKeypadBraces = /\*\*\{|\}\/\{/.test(text);

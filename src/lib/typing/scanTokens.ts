@@ -13,7 +13,7 @@ export interface Token extends TextRange {
 
 /** Source that is drawn as one name or number, so that no key can split it. */
 const ATOM_PATTERNS = [
-  /Approx\("[^"]*", \d+\)|Symbol\("\w+"\)|‹[^›]*›/,
+  /Approx\("[^"]*", \d+\)|Symbol\("\w+"\)|‹[^›]*›|⟦[^⟦⟧]*⟧/,
   /[A-Za-z]\w*['˙]*⟨[^⟩]*⟩/,
   /\d+\.\d*\[\d+\]|[\d.]+e[+-]?\d+/,
 ];

@@ -1,6 +1,7 @@
 import type { Expression } from '../expression/expression';
 import { MAX_DEPTH, MAX_NODE_COUNT } from '../expression/limits';
 import { getChildren } from '../expression/path';
+import { MARKED_UNIT_PATTERN, parseUnit, printUnit } from '../expression/units/unitText';
 import { parseInput } from '../input/parseInput';
 import { scanTokens, type Token } from './scanTokens';
 import { isExponent, isFraction, listTemplates, type Template } from './templates';
@@ -17,6 +18,15 @@ function fillPlaceholders(node: Expression, fillings: Expression[]): Expression 
   if (node.kind === 'placeholder') return fillings.shift() ?? node;
   const children = getChildren(node).map((child) => fillPlaceholders(child, fillings));
   return ('children' in node ? { ...node, children } : { ...node }) as Expression;
+}
+
+function findMarkedUnit(text: string): string | null {
+  const factors = parseUnit(MARKED_UNIT_PATTERN.exec(text)?.[1] ?? '');
+  return factors && printUnit(factors);
+}
+
+function isSuffix({ text }: Pick<Token, 'text'>): boolean {
+  return text === '.T' || findMarkedUnit(text) !== null;
 }
 
 class TypedFormulaBuilder {
@@ -38,7 +48,7 @@ class TypedFormulaBuilder {
     const items: Expression[] = [];
     for (let token; (token = this.tokens[this.index]) && token.start < range.end;) {
       const template = this.templatesByStart.get(token.start);
-      const takesOperand = token.text === '.T' || (template && isExponent(template));
+      const takesOperand = isSuffix(token) || (template && isExponent(template));
       const operand = takesOperand ? (items.pop() ?? { kind: 'placeholder' }) : null;
       const node = template ? this.buildTemplate(template, operand) : null;
       const item = node ?? this.buildToken(token, operand);
@@ -65,6 +75,8 @@ class TypedFormulaBuilder {
   }
 
   private buildToken({ kind, text }: Token, operand: Expression | null): Expression {
+    const unit = findMarkedUnit(text);
+    if (operand && unit) return { kind: 'quantity', unit, children: [operand] };
     if (operand) return { kind: 'transpose', children: [operand] };
     if (kind === 'placeholder') return { kind };
     if (/^[\d.]+$/.test(text)) return { kind: 'number', text };
@@ -106,7 +118,7 @@ function isTooLarge(tokens: readonly Token[]): boolean {
     tokens.some(({ kind, text }, index) => {
       depth = Math.max(depth + Number(kind === 'opener') - Number(kind === 'closer'), 0);
       // These nest through their operand, with no bracket around it.
-      if (text === '.T' || (text === '**{' && tokens[index - 1]?.text === '}')) suffixCount++;
+      if (isSuffix({ text }) || (text === '**{' && tokens[index - 1]?.text === '}')) suffixCount++;
       return 2 * depth + suffixCount > MAX_DEPTH;
     })
   );

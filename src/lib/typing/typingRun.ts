@@ -4,6 +4,7 @@ import { getSelectedExpression, type Selection } from '../edits/selection';
 import { isNumericFunction } from '../expression/arity';
 import { areExpressionsEqual } from '../expression/equality';
 import type { Expression } from '../expression/expression';
+import { hasQuantity } from '../expression/notation';
 import { listNodes } from '../expression/path';
 import { getBoundNamesAt, listDependentVariables, listSymbolNames } from '../expression/symbols';
 import type { AngleUnit, ReadingHint } from '../input/parseInput';
@@ -51,6 +52,7 @@ export interface TypingRun {
   readonly angleUnit: AngleUnit;
   /** The formula's functions that are written without arguments, with their variables. */
   readonly dependentVariables: ReadonlyMap<string, readonly string[]>;
+  readonly hasUnits: boolean;
   /** Definitions that came with pasted text. */
   readonly addedSymbols: readonly SymbolDefinition[];
   /** The whole text came from the clipboard. */
@@ -114,6 +116,7 @@ export function createRun(
     symbols,
     angleUnit,
     dependentVariables: new Map(listDependentVariables(base)),
+    hasUnits: hasQuantity(base),
     addedSymbols: [],
     isPasted: false,
   };

@@ -11,6 +11,7 @@ import { isName, isOperandEnd, isOperandStart, isSign, type Token } from '../tok
 import { acceptDifferential, findDifferentialOwner, isAtFinalDifferential } from './differentials';
 import { isAtEvaluationBar, parseEvaluation } from './evaluation';
 import { describeStrayWord, type InputParser } from './parser';
+import { findNegativeTemperature, isAtUnitOfFraction, parseUnitOf } from './quantities';
 import { stripDelimiters } from './reinterpretNode';
 import { countSideTokens } from './scripts';
 
@@ -62,26 +63,36 @@ function addExponentHints(parser: InputParser, base: Token, first: Token): void 
   }
 }
 
-/** A power, with any signs that follow another operator: the `-b` of `a*-b`. */
+/** A power with its unit, if it has one. The keypad can raise the two together. */
 export function parseFactor(parser: InputParser): Expression {
   const first = parser.peek();
+  const power = parsePower(parser);
+  const quantity = parseUnitOf(parser, power, first);
+  if (quantity === power || !parser.accept('**')) return quantity;
+  const exponent = parser.parseNested(parsePower);
+  return parser.finishNode({ kind: 'power', children: [quantity, exponent] }, first);
+}
+
+/** A power, with any signs that follow another operator: the `-b` of `a*-b`. */
+export function parsePower(parser: InputParser): Expression {
+  const first = parser.peek();
   const sign = isSign(first) && parser.acceptAny(SIGNS);
-  if (sign) return finishSum(parser, [sign], [parser.parseNested(parseFactor)], first);
+  if (sign) return finishSum(parser, [sign], [parser.parseNested(parsePower)], first);
   let base = parser.parsePrimary();
   for (let node; (node = parser.parseSuffix(base, first));) base = node;
   if (!parser.isAt('**') || (parser.scope.isLimitPoint && countSideTokens(parser) > 0)) return base;
   const baseToken = parser.peek(-1);
   parser.advance();
   const exponentToken = parser.peek();
-  const exponent = parser.parseNested(parseFactor);
+  const exponent = parser.parseNested(parsePower);
   addExponentHints(parser, baseToken, exponentToken);
   return parser.finishNode({ kind: 'power', children: [base, exponent] }, first);
 }
 
 /** A factor, in which scientific notation is one number: the `3×10^4` of `6/3×10^4`. */
-export function parseWholeFactor(parser: InputParser): Expression {
+export function parseWholeFactor(parser: InputParser, parsePart = parseFactor): Expression {
   const first = parser.peek();
-  const factor = parseFactor(parser);
+  const factor = parsePart(parser);
   if (
     factor.kind !== 'number' ||
     first.kind !== 'number' ||
@@ -103,7 +114,7 @@ export function parseWholeFactor(parser: InputParser): Expression {
   const sign = parser.peek();
   if (!parser.acceptAny(['×', '·'])) return factor;
   hints.add(`Read ${written} as one number`, `Use ${factor.text} alone`, replaceSpan(sign, '*'));
-  return parser.finishProduct([factor, parseFactor(parser)], first);
+  return parser.finishProduct([factor, parsePart(parser)], first);
 }
 
 /** Whether the bar at the cursor, which follows an operand, opens a fence instead of closing one. */
@@ -207,6 +218,12 @@ function defineDivision(parseDivisor: (parser: InputParser) => Expression): Fact
     const dividend = parser.finishProduct(factors.splice(0), first);
     parser.advance();
     const divisorToken = parser.peek();
+    if (isAtUnitOfFraction(parser, dividend)) {
+      const children = [dividend, parsePower(parser)] as const;
+      const fraction = parser.finishNode({ kind: 'quotient', children }, first);
+      factors.push(parseUnitOf(parser, fraction, first));
+      return true;
+    }
     const divisor = parseDivisor(parser);
     if (divisorToken.kind !== 'operator' || parser.isAt('('))
       addScopeHint(parser, 'denominator', divisorToken);
@@ -289,6 +306,11 @@ function finishSum(
   first: Token,
 ): Expression {
   const [term] = children;
+  const temperature = findNegativeTemperature(signs[0], term);
+  if (temperature) {
+    const terms = [parser.record(temperature, first), ...children.slice(1)];
+    return finishSum(parser, ['+', ...signs.slice(1)], terms, first);
+  }
   return term && children.length === 1 && signs[0] === '+'
     ? term
     : parser.finishNode({ kind: 'sum', signs, children }, first);

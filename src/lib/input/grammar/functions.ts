@@ -6,7 +6,14 @@ import { getChildren } from '../../expression/path';
 import { isOpeningBracket } from '../../expression/tokenCursor';
 import { bracketSpan, insertAt } from '../readingHints';
 import { isName, type Token } from '../token';
-import { addScopeHint, isAtFactor, parseFactor, parseSum, parseWholeFactor } from './arithmetic';
+import {
+  addScopeHint,
+  isAtFactor,
+  parseFactor,
+  parsePower,
+  parseSum,
+  parseWholeFactor,
+} from './arithmetic';
 import { parseArgument } from './brackets';
 import {
   findCalledFunction,
@@ -67,7 +74,7 @@ function parseBareArgument(parser: InputParser, functionToken: Token): Expressio
 function parseRadicand(parser: InputParser): Expression {
   const first = parser.peek();
   if (isOpeningBracket(first)) return parser.parsePrimary();
-  const radicand = parseWholeFactor(parser);
+  const radicand = parseWholeFactor(parser, parsePower);
   addScopeHint(parser, 'root', first);
   return radicand;
 }

@@ -24,10 +24,7 @@ export const parseDegrees: SuffixRule = (parser, operand, first) => {
   const { kind, text } = parser.peek();
   if (kind === 'name' && /^[CF]$/.test(text) && !parser.context.knownNames.has(text)) {
     parser.advance();
-    throw parser.createError(
-      `°${text} is a unit, and formulas here have none. Write the number alone`,
-      first,
-    );
+    return parser.finishNode({ kind: 'quantity', unit: `°${text}`, children: [operand] }, first);
   }
   const [angle] = takesAngle(operand) ? getChildren(operand) : [];
   // Textbooks write sin(x + 30)°. In canonical source, the same text is the sine's value in degrees.

@@ -13,6 +13,7 @@ import {
   scanStyled,
 } from './names';
 import { GREEK_COMMANDS, MODIFIER_COMMANDS, SIGN_COMMANDS } from './symbols';
+import { scanUnitCommand } from './units';
 
 /** Scans the arguments of `command`, whose name has just been consumed. */
 type CommandRule = (scanner: LatexScanner, command: string) => void;
@@ -98,6 +99,7 @@ const RULES_BY_COMMANDS: Record<string, CommandRule> = {
   operatorname: scanOperatorName,
   mathnormal: scanLiteralName,
   mathbb: scanBlackboard,
+  SI: scanUnitCommand,
   'text textrm textit textbf mbox mathrm mathit mathsf': scanStyled,
   // `v\mathopen{[}k\mathclose{]}` is an entry, and `\mathbin{\times}` is a Cartesian product.
   mathopen: (scanner) => scanner.emitSpelling(scanner.match(/\{\[\}/y) ? '\\entry [' : ''),

@@ -9,6 +9,7 @@ import { isOperandEnd, isOperator, type Token } from '../token';
 import { scanCommand } from './commands';
 import { LatexScanner } from './latexScanner';
 import { SUPERSCRIPT_SUFFIXES } from './symbols';
+import { scanLatexUnit } from './units';
 
 const LETTERS = /[A-Za-z]+/y;
 const NEVER = /(?!)/y;
@@ -110,6 +111,7 @@ function scanCombination(scanner: LatexScanner): boolean {
 /** With `isArgument`, only one letter or digit is scanned, as in `\frac12`. */
 function scanItem(scanner: LatexScanner, isArgument: boolean): void {
   const character = scanner.text.charAt(scanner.offset);
+  if (!isArgument && '\\^{'.includes(character) && scanLatexUnit(scanner)) return;
   if (character === '\\') return scanCommand(scanner);
   const canBeCombination =
     character === '{' || (character === '^' && !isOperandEnd(scanner.previous));

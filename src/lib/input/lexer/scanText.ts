@@ -7,6 +7,7 @@ import { scanNumber } from './numbers';
 import { scanPhrase } from './phrases';
 import { Scanner } from './scanner';
 import { CODE_MESSAGE, emitLetter, findCharacterName, scanSign } from './signs';
+import { UnitScanner } from './units';
 import { emitWord } from './words';
 
 const LETTERS = /[A-Za-z]+/y;
@@ -163,12 +164,15 @@ export function isAtNumber({ text, offset }: Scanner): boolean {
 /** The tokens of typed text. `formula` is the input with its labels and instructions blanked. */
 export function scanText(formula: string, context: InputContext): Token[] {
   const scanner = new Scanner(formula, context);
+  const units = new UnitScanner(scanner);
   while (scanner.offset < scanner.text.length) {
     scanner.start = scanner.offset;
     const character = scanner.text.charAt(scanner.offset);
     if (character === ' ' || character === '\t') {
       scanner.offset++;
       scanner.isSpaced = true;
+    } else if (units.scanUnit()) {
+      continue;
     } else if (isLetter(character)) {
       scanWord(scanner);
     } else if (isAtNumber(scanner)) {

@@ -28,9 +28,6 @@ const FUNCTION_NAME = /\s+([A-Za-z]+)/y;
 /** The `⟨x⟩` of canonical source follows a whole name, and so does an option's quoted value. */
 const AFTER_WHOLE_NAME = /['˙]*⟨|\s*=\s*["']/y;
 const OPTION_SIGN = /=/y;
-const SCRIPT_SIGN = /[_^]/y;
-/** Units whose letters would read as a constant or a function. */
-const UNIT_PATTERN = /^(min|mins|sec|secs|in|mi|eV|keV|MeV)$/;
 
 /** Option names, method names, known names and function names are never split. */
 function isWholeWord(scanner: Scanner, word: string): boolean {
@@ -106,21 +103,8 @@ function listWordParts(scanner: Scanner, word: string): string[] {
   return /(mg|gh|bh)$/.test(word) && scanner.peek(BRACKET) ? [...parts, '*'] : parts;
 }
 
-/** The `min` of `5 min` is one name, so that it holds no imaginary unit. */
-function isUnit(scanner: Scanner, word: string): boolean {
-  if (scanner.previous?.kind !== 'number' || !UNIT_PATTERN.test(word)) return false;
-  const isApplied = scanner.peek(BRACKET) ?? scanner.peek(OPERAND) ?? scanner.peek(SCRIPT_SIGN);
-  return word === 'sec' ? !isApplied && !scanner.context.isPartial : !scanner.peek(BRACKET);
-}
-
 /** Emits the names, numbers and operators that `word`, which has just been consumed, stands for. */
 export function emitWord(scanner: Scanner, word: string): void {
-  const { hints, knownNames } = scanner.context;
-  if (!knownNames.has(word) && isUnit(scanner, word)) {
-    const edits = replaceSpan(scanner.getSpan(), [...word].join(' '));
-    hints.add(`Read ${word} as one name`, `Use ${[...word].join('·')}`, edits);
-    return scanner.emit('symbol', word);
-  }
   const shorthand = expandShorthand(scanner, word);
   const parts = shorthand ? shorthand.split(' ') : listWordParts(scanner, word);
   const isSpelledOut = parts.length > 1 && parts.join('').length === scanner.offset - scanner.start;

@@ -70,7 +70,8 @@ function planNumericValue(
 
 /** Numeric value leaves a whole number exact, but 123456 to two significant digits is 1.2 × 10⁵. */
 function roundInteger(side: Expression, digitCount: number): Expression {
-  if (isSingleTermSum(side) || side.kind === 'quantity') return mapChildren(side, (term) => roundInteger(term, digitCount));
+  if (isSingleTermSum(side) || side.kind === 'quantity')
+    return mapChildren(side, (term) => roundInteger(term, digitCount));
   const isLong = side.kind === 'number' && side.text.replace(/0+$/, '').length > digitCount;
   return isLong && /^\d+$/.test(side.text) ? createApproximation(side.text, digitCount) : side;
 }

@@ -3,6 +3,7 @@ import type { Snapshot } from '../../../lib/document/document';
 import { isEmptyStep } from '../../../lib/document/step';
 import { PLACEHOLDER } from '../../../lib/expression/builders';
 import { printSource } from '../../../lib/expression/printSource';
+import { hasQuantity } from '../../../lib/expression/notation';
 import { listDependentVariables, listSymbolNames } from '../../../lib/expression/symbols';
 import type { ReadingHint } from '../../../lib/input/parseInput';
 import type { KeyCommand } from '../../../lib/typing/keyCommand';
@@ -52,6 +53,7 @@ export function createLineRun(
   return {
     ...run,
     knownNames: new Set([...run.knownNames, ...listSymbolNames(formulaAbove)]),
+    hasUnits: run.hasUnits || hasQuantity(formulaAbove),
     dependentVariables: new Map([
       ...listDependentVariables(formulaAbove),
       ...run.dependentVariables,

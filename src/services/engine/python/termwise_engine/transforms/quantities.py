@@ -15,7 +15,7 @@ from ..printer.numbers import print_terminating_decimal
 from ..units.definitions import Measurement, Unit
 from ..units.dimensions import Dimensions
 from ..units.display import describe_dimension
-from ..values import Value
+from ..values import Formula, Value
 from .evaluation import convert_to_decimals, evaluate_exactly
 from .output import Result, Transform, TransformOutput
 
@@ -23,13 +23,13 @@ _SOLVER_NAMES = frozenset({"solve", "solveNumerically"})
 _EVALUATION_NAMES = frozenset({"evaluate", "numericValue"})
 
 
-def works_on_magnitudes(transform_name: str, operand: Value) -> bool:
+def works_on_magnitudes(transform_name: str, operand: Formula) -> bool:
     is_scalar = isinstance(operand, Expr) and not operand.is_Matrix
     return transform_name in _SOLVER_NAMES or (is_scalar and transform_name in _EVALUATION_NAMES)
 
 
 def transform_magnitudes(
-    transform: Transform, operand: Value, magnitudes: Value, parameters: Mapping[str, Value]
+    transform: Transform, operand: Formula, magnitudes: Formula, parameters: Mapping[str, Value]
 ) -> Result:
     """Apply `transform` to `magnitudes`, which is `operand` without its units."""
     dimensions = Dimensions()
@@ -51,7 +51,7 @@ def transform_magnitudes(
     )
 
 
-def convert_quantity(operand: Value, magnitudes: Value, unit: Unit) -> Measurement:
+def convert_quantity(operand: Formula, magnitudes: Formula, unit: Unit) -> Measurement:
     """Return `operand` in `unit`: exactly if that is a short decimal, and rounded otherwise."""
     if not isinstance(operand, Expr) or operand.is_Matrix or operand.free_symbols:
         raise RefusalError("Only a value can be converted. Select a number with its unit")

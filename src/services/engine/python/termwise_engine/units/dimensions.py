@@ -11,7 +11,7 @@ from sympy.physics.units import Quantity
 from ..errors import RefusalError
 from ..real_root import RealRoot
 from ..statement import Alternatives, Chain
-from ..values import Formula, Value
+from ..values import Formula
 from .definitions import Dimension, create_base_units
 from .display import describe_dimension
 
@@ -39,7 +39,7 @@ class Dimensions:
         self._unknowns: defaultdict[Basic, Dummy] = defaultdict(Dummy)
         self._solutions: dict[Expr, Dimension] = {}
 
-    def read(self, value: Value) -> Dimension | None:
+    def read(self, value: Formula) -> Dimension | None:
         """Return the dimension of a scalar, or None for zero and for any other value.
 
         Raise `DimensionError` if `value` contradicts itself or an earlier formula.
@@ -56,7 +56,7 @@ class Dimensions:
         return None
 
     def equate(
-        self, values: Iterable[Value], message: str = _COMPARISON_MESSAGE
+        self, values: Iterable[Formula], message: str = _COMPARISON_MESSAGE
     ) -> Dimension | None:
         """Read `values`, which must have one dimension, and return that."""
         dimensions = [item for value in values if (item := self.read(value)) is not None]
@@ -181,7 +181,7 @@ class Dimensions:
                     return self._get_unknown(value)
         return S.Zero
 
-    def _require_numbers(self, values: Iterable[Value], subject: str) -> None:
+    def _require_numbers(self, values: Iterable[Formula], subject: str) -> None:
         for value in values:
             self._unify(self._read_factor(value), S.Zero, subject + " can’t be {}")
 

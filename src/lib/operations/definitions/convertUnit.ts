@@ -1,0 +1,113 @@
+import { createNumber } from '../../expression/builders';
+import type { Expression } from '../../expression/expression';
+import { hasQuantity } from '../../expression/notation';
+import { hasNode, listNodes } from '../../expression/path';
+import { listFreeSymbols } from '../../expression/symbols';
+import { findUnitOffset, formatUnit, parseUnit, printUnit } from '../../expression/units/unitText';
+import {
+  getOperand,
+  getSelection,
+  type OperationDefinition,
+  type OperationTarget,
+} from '../operation';
+import { OperationError } from '../operationError';
+import { listSides } from '../sides';
+
+/** Units that people convert between, the likeliest first. */
+const UNIT_FAMILIES = [
+  'm ft km mi cm in',
+  'm/s km/h mph ft/s',
+  'm/s^2 ft/s^2',
+  'kg lb g oz',
+  's min h ms day',
+  'K °C °F',
+  'L m^3 mL cm^3',
+  'm^2 ft^2 cm^2 km^2',
+  'N lbf kN',
+  'J kJ eV kWh kcal',
+  'W kW mW',
+  'Pa kPa atm bar psi',
+  'kg/m^3 g/cm^3',
+].map((family) => family.split(' '));
+
+function listUnits(root: Expression): string[] {
+  return listNodes(root).flatMap((node) => (node.kind === 'quantity' ? [node.unit] : []));
+}
+
+function isConvertible(side: Expression): boolean {
+  return hasQuantity(side) && listFreeSymbols(side).length === 0;
+}
+
+/** Only a single quantity shows, without the engine, what it measures. */
+function listLikelyUnits(target: OperationTarget): string[] {
+  const [unit = '', ...others] = listUnits(getOperand(target));
+  const family = UNIT_FAMILIES.find((units) => [unit, ...others].every((u) => units.includes(u)));
+  const hasProduct = others.length > 0 && hasNode(getOperand(target), isProductOfQuantities);
+  return hasProduct ? [] : (family?.filter((item) => item !== unit).map(formatUnit) ?? []);
+}
+
+function isProductOfQuantities(node: Expression): boolean {
+  const isProduct = node.kind === 'product' || node.kind === 'quotient';
+  return isProduct && node.children.filter(hasQuantity).length > 1;
+}
+
+function readUnitField(text: string): string {
+  const plainText = text
+    .replace(/[⁰¹²³⁴-⁹⁻]+/g, '^$&')
+    .normalize('NFKC')
+    .replace(/−/g, '-')
+    .replace(/[⟦⟧]/g, '')
+    .replace(/ per /g, '/')
+    .replace(/^(?:deg(?:rees?)? ?|° ?)?(?:([CF])(?:elsius|ahrenheit))$|^deg ?([CF])$/, '°$1$2');
+  const factors = parseUnit(plainText);
+  if (!factors) throw new OperationError('Enter a unit, such as ft, km/h or m/s^2', 'unit');
+  return printUnit(factors);
+}
+
+/** Refuses the conversions that are right by dimension, but that can mean two things. */
+function checkMeaning(operand: Expression, unit: string): void {
+  const isSum = (node: Expression): boolean =>
+    node.kind === 'sum' && node.children.length > 1 && hasQuantity(node);
+  if (findUnitOffset(unit) && hasNode(operand, isSum)) {
+    throw new OperationError(
+      `This could be a temperature or a difference, so it can’t be given in ${unit}. Use kelvins`,
+    );
+  }
+  const units = [unit, ...listUnits(operand)];
+  const hasPi = hasNode(operand, (node) => node.kind === 'constant' && node.name === 'pi');
+  if (!hasPi && ['Hz', 'rad'].every((symbol) => units.some((item) => item.includes(symbol)))) {
+    throw new OperationError('Hz counts turns, and a turn is 2π rad. Write the factor 2π first');
+  }
+}
+
+export const convertUnit: OperationDefinition = {
+  id: 'convertUnit',
+  label: 'Convert to',
+  section: 'rewrite',
+  parameters: [
+    {
+      name: 'unit',
+      label: 'Unit',
+      kind: 'word',
+      getInitialValue: (target) => listLikelyUnits(target)[0] ?? '',
+      listSuggestions: listLikelyUnits,
+    },
+  ],
+  isApplicable: (target) => listSides(getOperand(target)).some(isConvertible),
+  createPlan({ target, values }) {
+    const unit = readUnitField(values.getText('unit'));
+    const operand = getOperand(target);
+    checkMeaning(operand, unit);
+    const isFromKelvins = findUnitOffset(unit) && !listUnits(operand).some(findUnitOffset);
+    return {
+      kind: 'transform',
+      transform: 'convertUnit',
+      label: `Convert to ${formatUnit(unit)}`,
+      selection: getSelection(target),
+      claimsEquivalence: false,
+      parameters: { unit: { kind: 'quantity', unit, children: [createNumber(1)] } },
+      note: isFromKelvins ? 'Converted as a temperature, not as a difference of two' : undefined,
+      getSideTask: (side) => (isConvertible(side) ? { operand: side } : { written: side }),
+    };
+  },
+};
