@@ -10,6 +10,7 @@ import { REWRITE_CASES } from '../fixtures/algebra/rewriteCases';
 import { SOLVE_CASES } from '../fixtures/algebra/solveCases';
 import { SUBSTITUTION_CASES } from '../fixtures/algebra/substitutionCases';
 import { TYPE_MENU_CASES } from '../fixtures/algebra/typeMenuCases';
+import { UNIT_CASES } from '../fixtures/algebra/unitCases';
 import { createNodeEngine, type NodeEngine } from '../support/nodeEngine';
 import { createTarget, describeOutcome, runCase } from '../support/operationCases';
 
@@ -20,6 +21,7 @@ const CASES = {
   ...SUBSTITUTION_CASES,
   ...BOTH_SIDES_CASES,
   ...TYPE_MENU_CASES,
+  ...UNIT_CASES,
 };
 
 let node: NodeEngine;

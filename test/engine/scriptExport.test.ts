@@ -26,6 +26,11 @@ const CASES: ScriptCase[] = [
     steps: ['1/2*x + (1 + 2)/4 + 2**(-1) + 4**(1/2) - 2*3/9'],
     expected: 'x/2 + S(31)/12',
   },
+  {
+    name: 'quantities',
+    steps: ['(1/2)⟦km/h⟧*meter*(30⟦°C⟧ - 20⟦°C⟧)'],
+    expected: '5000*Symbol("meter")*units.meter*units.kelvin/units.hour',
+  },
   { name: 'exact decimals', steps: ['0.7 + 0.1 - 0.8 + 1e-3*x'], expected: 'x/1000' },
   {
     name: 'a numeric value',
@@ -185,6 +190,7 @@ const CASES: ScriptCase[] = [
 const COMPARISON_PROGRAM = `
 import runpy, sys
 from sympy import *
+from sympy.physics import units
 n, t, x, y = symbols("n t x y")
 printed = []
 def record_print(value, file=None):

@@ -36,7 +36,6 @@ describe('parseInput errors', () => {
     ['47_8', 'a number can’t have a subscript', '47_8'],
     ['ln(2,5)', 'ln has no base', 'ln(2,5)'],
     ['max(1,05)', 'Decimals use a point', ','],
-    ['20°C', '°C is a unit', '20°C'],
     ['sin x ≈ x', '≈ goes beside a rounded number', '≈'],
     ['inverse of x + 1', 'only before a matrix', 'of'],
     ['Write 0.75 as a fraction', 'can’t read the word “Write”', 'Write'],

@@ -56,15 +56,6 @@ describe('typed notation', () => {
   });
 
   it.each([
-    ['2 in * 3 in', '2*in*3*in'],
-    ['5 min', '5*min'],
-    ['2 sec + 3', '2*sec + 3'],
-    ['2 sec x', '2*sec(x)'],
-  ])('finds no constant or function in the units of %s', (input, expected) => {
-    expect(readAsSource(input)).toBe(expected);
-  });
-
-  it.each([
     [String.raw`\varphi + \phi`, 'varphi + phi'],
     ['φ + ϕ', 'varphi + phi'],
     ['φ', 'phi'],

@@ -56,7 +56,6 @@ describe('reading hints', () => {
     [String.raw`\log x`, 'Read log as the natural logarithm', 'log(x, 10)'],
     ['tan 45', 'Read 45 in radians', 'tan(45°)'],
     ['sin(x+30)°', 'Read ° as applying to the function’s value', 'sin((x + 30)°)'],
-    ['5 min', 'Read min as one name', '5*m*i*n'],
     ['2½', 'Read 2 1/2 as 2 + 1/2', '2*(1/2)'],
     ['lim x->0 x+x', 'Read lim as covering every term with x', '(Limit(x, x, 0)) + x'],
   ])('on %j say "%s" and offer %s', (input, message, alternative) => {

@@ -10,6 +10,7 @@ import type { OperationPlan, SignDependentPlan, WrittenPlan } from '../../lib/op
 import { writeRealRoots } from '../../lib/operations/rootReadings';
 import type { ValueSign } from '../../lib/operations/transformProtocol';
 import type { AlgebraClient } from './algebraClient';
+import { checkDimensions } from './dimensions';
 import { checkFiniteValue } from './finiteValue';
 import {
   createFailedOutcome,
@@ -58,6 +59,7 @@ async function computeResult(
   if (plan.kind === 'written' || plan.kind === 'signDependent') {
     if (plan.finiteValue) await checkFiniteValue(client, plan.finiteValue);
     const written = plan.kind === 'written' ? plan : await resolveSigns(client, target, plan);
+    if (plan.finiteValue) await checkDimensions(client, written.replacement);
     return { ...written, usesRealRoots: true };
   }
   if (hasPlaceholder(getSelectedExpression(target.root, plan.selection))) {

@@ -16,32 +16,35 @@ interface UnitSite {
   readonly longest: UnitCandidate;
   /** The longest that has no name of the problem's own. */
   readonly allowed: UnitCandidate | undefined;
+  /** Whether it follows a number and a space. */
   readonly isSpaced: boolean;
 }
 
 const MARKED_UNIT = new RegExp(MARKED_UNIT_PATTERN, 'y');
-/** A name or a script, whose digits are no number, or else a number and what closes around it. */
+/** A number or a closing bracket. The digits of a name and of a script are skipped. */
 const BEFORE_UNIT =
-  /((?:x?10(?:\^|\*\*)[{(]?-?\d+|\d[\d.]*(?:e[+-]?\d+)?|[π¼-¾⅐-⅞])[)}]* *)|[A-Za-z]\w*|(?:\^|\*\*|_)[{(]?-?[\d.]+/g;
+  /((?:x?10(?:\^|\*\*)[{(]?-?\d+|\d[\d.]*(?:e[+-]?\d+)?|[π¼-¾⅐-⅞])[)}]* *|\) +)|[A-Za-z]\w*|(?:\^|\*\*|_)(?:[{(]-?[\d.]+[})]|-?[\d.]+)/g;
 /** Pairs of letters that formulas also have as products: mg sin θ, Gm/r, kT. */
 const PRODUCT_PATTERN = /^(mg|cd|kT|nT|pV|μ[Ng]|[cfGMT][gsLT]|[fGMT]m|[cfT][A-Z])$/;
 /** Without a space, only a word that would otherwise be misread is a unit: `5min`, `20°C`. */
 const UNSPACED_PATTERN = /^(.{3,}|in|mi|eV|°.)$/;
 
-function findSite({ text, context }: Scanner, start: number): UnitSite | null {
+function findSite({ text, context }: Scanner, start: number, before: string): UnitSite | null {
   const candidates = listUnitCandidates(text, start);
   const longest = candidates.at(-1);
   const isKnown = (word: string): boolean => context.knownNames.has(word.replace('°', ''));
   const allowed = candidates.findLast(({ words }) => !words.some(isKnown));
   // While it is being typed, `2 sec` can still become `2 sec x`.
   if (!longest || (context.isPartial && longest.words[0] === 'sec')) return null;
-  return { start, longest, allowed, isSpaced: text[start - 1] === ' ' };
+  // After a bracket, `in` is ∈.
+  if (before.includes(')') && longest.words[0] === 'in') return null;
+  return { start, longest, allowed, isSpaced: /^[^)].* $/.test(before) };
 }
 
 function listSites(scanner: Scanner): UnitSite[] {
   const sites: UnitSite[] = [];
-  for (const { 1: number, index } of scanner.text.matchAll(BEFORE_UNIT)) {
-    const site = number && findSite(scanner, index + number.length);
+  for (const { 1: before, index } of scanner.text.matchAll(BEFORE_UNIT)) {
+    const site = before && findSite(scanner, index + before.length, before);
     if (site) sites.push(site);
   }
   return sites;

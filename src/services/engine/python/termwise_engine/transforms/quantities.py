@@ -23,6 +23,11 @@ _SOLVER_NAMES = frozenset({"solve", "solveNumerically"})
 _EVALUATION_NAMES = frozenset({"evaluate", "numericValue"})
 
 
+def check_dimensions(operand: Formula) -> None:
+    """Refuse `operand` if its units do not match."""
+    Dimensions().read(operand)
+
+
 def works_on_magnitudes(transform_name: str, operand: Formula) -> bool:
     is_scalar = isinstance(operand, Expr) and not operand.is_Matrix
     return transform_name in _SOLVER_NAMES or (is_scalar and transform_name in _EVALUATION_NAMES)
@@ -36,7 +41,7 @@ def transform_magnitudes(
     dimension = dimensions.resolve(dimensions.read(operand))
     result = transform(magnitudes, **parameters)
     output = result if isinstance(result, TransformOutput) else TransformOutput(result)
-    value = output.value
+    value: Formula = output.value
     if transform is convert_to_decimals and value.is_Integer and value != 0 and dimension != 0:
         # A whole number of seconds need not be a whole number of hours.
         value = Float(value)

@@ -83,7 +83,8 @@ def _list_derived_units() -> list[Unit]:
 def _list_written_units(parts: Sequence[Unit], dimension: Dimension) -> Iterator[Unit]:
     """Yield the units such as L, mol/L and N/m, which no product of base units gives."""
     yield from (part for part in parts if part.dimension not in BASE_SYMBOLS)
-    if len(list_exponents(dimension)) > 1:
+    # A speed or an acceleration reads badly in W/N or N/kg.
+    if len(list_exponents(dimension)) > 1 and dimension not in (meter - second, meter - 2 * second):
         for top, bottom in permutations(parts, 2):
             if top.dimension not in BASE_SYMBOLS or bottom.dimension not in BASE_SYMBOLS:
                 text = f"{top.text}/{bottom.text}"
