@@ -80,6 +80,11 @@ it.each([
   ['evaluate', '30⟦°C⟧ - 20⟦°C⟧', '10⟦K⟧'],
   ['solve', 'x + 3⟦km⟧ < 5000⟦m⟧', 'x < 2⟦km⟧'],
   ['solve', 'x + y = 10⟦m⟧, x - y = 2⟦m⟧', 'x = 6⟦m⟧, y = 4⟦m⟧'],
+  [
+    'solve',
+    'Derivative(y⟨t⟩, t) = 9.8⟦m/s^2⟧*t, Function("y")(0) = 2⟦m⟧',
+    'y⟨t⟩ = 4.9⟦m/s^2⟧*t**2 + 2⟦m⟧',
+  ],
 ])('%s keeps the units of %s', async (operationId, source, expected) => {
   expect(describeOutcome(await runCase(engine, operationId, source))).toBe(expected);
 });

@@ -9,6 +9,7 @@ from sympy.core.function import AppliedUndef
 from sympy.physics.units import Quantity
 
 from ..errors import RefusalError
+from ..ordered_sum import OrderedSum
 from ..real_root import RealRoot
 from ..statement import Alternatives, Chain
 from ..values import Formula
@@ -36,7 +37,7 @@ class Dimensions:
     """What the formulas that have been read so far imply about their variables' dimensions."""
 
     def __init__(self) -> None:
-        self._unknowns: defaultdict[Basic, Dummy] = defaultdict(Dummy)
+        self._unknowns: defaultdict[object, Dummy] = defaultdict(Dummy)
         self._solutions: dict[Expr, Dimension] = {}
 
     def read(self, value: Formula) -> Dimension | None:
@@ -86,6 +87,7 @@ class Dimensions:
         if not isinstance(statement, Chain | sympy.Rel):
             return self._attach_logic_units(statement)
         sides = statement.operands if isinstance(statement, Chain) else statement.args
+        sides = tuple(side.replace(OrderedSum, Add) for side in sides)
         subject = next((side for side in sides if side.free_symbols), sides[0])
         dimension = self._attach_inner_units(subject)[1]
         sides = tuple(self.attach_units(side, dimension) for side in sides)
@@ -128,7 +130,7 @@ class Dimensions:
         if isinstance(value, Quantity):
             return value
         if value.is_Symbol or isinstance(value, AppliedUndef | sympy.Indexed):
-            self.read(value.args)
+            self._read_arguments(value)
             return self._get_unknown(value)
         if value.is_Atom:
             return S.Zero
@@ -142,6 +144,12 @@ class Dimensions:
             dimension = self.equate(value.args)
             return S.Zero if isinstance(value, _RATIO_FUNCTIONS) else dimension
         return self._read_construct(value)
+
+    def _read_arguments(self, call: Expr) -> None:
+        """An argument has one dimension in all calls: beside `y(2 s)`, `t` is a time."""
+        for index, argument in enumerate(call.args):
+            if (dimension := self.read(argument)) is not None and isinstance(call, AppliedUndef):
+                self._unify(self._unknowns[call.func, index], dimension, _COMPARISON_MESSAGE)
 
     def _read_factor(self, value: Expr) -> Dimension:
         dimension = self.read(value)
