@@ -45,7 +45,7 @@ test('a factored session is there after a reload', async ({ page }) => {
   await applyTransform(page, 'Factor');
   await expectSource(page, '3*(a + b)*(y + z)');
   await getButton(page, 'Back').tap();
-  await expect(page.getByText('3 steps')).toBeVisible();
+  await expect(page.getByText('2 steps')).toBeVisible();
 
   await page.reload();
   await getButton(page, /^Session 1/).tap();
