@@ -32,7 +32,7 @@ from ...formula.tree import (
     substitute,
 )
 from ...rules import Step
-from .calls import create_derivative, derivative_rule
+from .calls import derivative_rule
 from .limit_forms import LimitProblem, limit_rule
 
 _MAX_ROUND_COUNT = 6
@@ -169,7 +169,7 @@ def _repeat_lhopital_rule(limit: LimitProblem) -> list[Step] | None:
         derivatives = [compute_derivative(part, [(limit.variable, 1)]) for part in limit.quotient]
         written = [context.write(derivative) for derivative in derivatives]
         working = "\n".join(
-            f"{quote(create_derivative(part, limit.node.children[1]))} = {quote(result)}"
+            f"The derivative of {quote(part)} is {quote(result)}."
             for part, result in zip(parts, written, strict=True)
         )
         hint = f"The limit has the form {form}. Differentiate the top and the bottom separately."
