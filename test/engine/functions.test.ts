@@ -21,7 +21,7 @@ describe('with the prefilled arguments', () => {
     ['legendre', '2', '3*x**2/2 - 1/2'],
     ['Max', '[1, 5, 2]', '5'],
     ['jacobian', 'Matrix([[x*y], [x + y]])', 'Matrix([[y, x], [1, 1]])'],
-    ['laplace_transform', 't', '(1/s**2, 0, True)'],
+    ['laplace_transform', 't', '1/s**2'],
     ['is_positive_definite', 'Matrix([[2, 1], [1, 2]])', 'True'],
     ['factorint', '360', 'Dict((2, 3), (3, 2), (5, 1))'],
     ['groebner', 'x + y = 3, x - y = 1', '[x - 2, y - 1]'],

@@ -44,7 +44,7 @@ describe('an operation that changes the value of one part of a relation', () => 
     ['norm', 'v = «Matrix([[3], [4]])»', 'norm(v) = 5'],
     ['Abs', 'x < «-2»', 'Abs(-2) = 2'],
     ['degree', 'y = «x**3 + 1»', 'degree(x**3 + 1, x) = 3'],
-    ['laplace_transform', 'y = «t»', '(1/s**2, 0, True)'],
+    ['laplace_transform', 'y = «t»', 'laplace_transform(t, t, s) = 1/s**2 if s > 0'],
   ])('the function %s on %s gives %s', async (name, source, expected) => {
     expect(describeOutcome(await callFunction(engine, name, source))).toBe(expected);
   });

@@ -97,6 +97,11 @@ const ENTRIES: readonly Entry[] = [
   ['Limit', { ...LIMIT, aliases: ['lim'] }],
   ['limit', LIMIT],
   ['Subs', { arity: [3, 3], binder: 'point' }],
+  ...defineAll(
+    `LaplaceTransform laplace_transform inverse_laplace_transform fourier_transform
+     inverse_fourier_transform`,
+    { binder: 'point' },
+  ),
   ['Lambda', { arity: [2, 2], binder: 'signature', result: 'other' }],
 
   ['ConditionSet', { binder: 'signature', result: 'other' }],

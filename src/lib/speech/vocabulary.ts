@@ -69,6 +69,8 @@ export const FUNCTION_WORDS: ReadonlyMap<string, string> = new Map([
     [`a${name}h`, `inverse hyperbolic ${word}`],
   ]),
   ['log', 'natural log'],
+  ['Heaviside', 'the unit step'],
+  ['LaplaceTransform', 'the Laplace transform'],
   ['exp', 'the exponential'],
   ['sqrt', 'the square root'],
   ['cbrt', 'the cube root'],

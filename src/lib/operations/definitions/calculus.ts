@@ -17,6 +17,7 @@ import { listSides } from '../sides';
 import { listRelations } from '../statements';
 import { getValueType } from '../valueType';
 import { createUnusedName, createVariableParameter, listLikelyVariables } from '../variables';
+import { INTEGRAL_TRANSFORM_OPERATIONS } from './integralTransforms';
 import { planCalculus } from './planCalculus';
 
 const MAX_ORDER = 100;
@@ -187,4 +188,11 @@ const sum: OperationDefinition = {
   },
 };
 
-export const CALCULUS_OPERATIONS = [differentiate, integrate, limit, series, sum];
+export const CALCULUS_OPERATIONS = [
+  differentiate,
+  integrate,
+  limit,
+  series,
+  sum,
+  ...INTEGRAL_TRANSFORM_OPERATIONS,
+];

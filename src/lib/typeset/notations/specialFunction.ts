@@ -1,7 +1,9 @@
 import {
   createElement,
+  createFenced,
   createFunctionName,
   createIdentifier,
+  createNumeral,
   createOperator,
   createParenthesized,
   createRow,
@@ -40,6 +42,23 @@ function defineFamily(letter: string): CallNotationBuilder {
       [argument],
     ),
   );
+}
+
+/** `LaplaceTransform(f, t, s)` is ℒₜ{f}(s). */
+function defineIntegralTransform(letter: string, isInverse: boolean): CallNotationBuilder {
+  return ({ children }) => {
+    const [body, variable, point, extra] = children;
+    if (!body || !variable || !point || extra || children.some(isKeyword)) return null;
+    const scripts = [createIdentifier(letter), buildOperand(variable)];
+    const head = isInverse
+      ? createElement('msubsup', [
+          ...scripts,
+          createRow(createOperator('−', 'ORD'), createNumeral('1')),
+        ])
+      : createElement('msub', scripts);
+    const argument = createFenced('{', buildOperand(body), '}');
+    return applyToArguments(createRow(head, argument), [point]);
+  };
 }
 
 /** `RootOf(p, k)` is the root of p with index k. */
@@ -82,6 +101,12 @@ export const LETTER_FUNCTION_NOTATIONS: CallNotations = {
   lowergamma: defineRenamed(createIdentifier('γ')),
   LambertW: defineRenamed(createUprightIdentifier('W')),
   DiracDelta: defineUnary((argument) => applyToArguments(createIdentifier('δ'), [argument])),
+  Heaviside: defineUnary((argument) => applyToArguments(createUprightIdentifier('u'), [argument])),
+  LaplaceTransform: defineIntegralTransform('ℒ', false),
+  laplace_transform: defineIntegralTransform('ℒ', false),
+  inverse_laplace_transform: defineIntegralTransform('ℒ', true),
+  fourier_transform: defineIntegralTransform('ℱ', false),
+  inverse_fourier_transform: defineIntegralTransform('ℱ', true),
   KroneckerDelta: defineBinary((first, second) => ({
     mathml: createElement('msub', [createIdentifier('δ'), buildOperandList([first, second])]),
     precedence: Precedence.atom,

@@ -127,6 +127,8 @@ class _SourcePrinter(ArithmeticPrinter):
                 return f"{self.print_value(value.lhs)} {operator} {self.print_value(value.rhs)}"
             case AppliedUndef():
                 return self._print_call(f'Function("{value.func.__name__}")', value.args)
+            case sympy.Heaviside(args=(argument, sympy.S.Half)):
+                return self._print_call("Heaviside", [argument])
             case RealRoot(args=(radicand, 3)):
                 return self._print_call("cbrt", [radicand])
             case RealRoot():

@@ -10,7 +10,15 @@ from ..calls import UNEVALUATED_FORMS
 from ..context import RequestContext
 from ..symbols import create_unused_name, list_variables
 from ..values import Value
-from . import differential_equations, eigenvalues, evaluation, matrices, series, solve
+from . import (
+    differential_equations,
+    eigenvalues,
+    evaluation,
+    integral_transforms,
+    matrices,
+    series,
+    solve,
+)
 from .output import Transform, TransformOutput
 
 
@@ -65,6 +73,11 @@ _MATRIX_TRANSFORMS: dict[str, Transform] = {
 _TRANSFORMS: dict[str, Transform] = {
     **{name: _create_evaluation(name) for name in UNEVALUATED_FORMS},
     "dsolve": differential_equations.solve_differential_equation,
+    "LaplaceTransform": integral_transforms.compute_laplace_transform,
+    "laplace_transform": integral_transforms.compute_laplace_transform,
+    "inverse_laplace_transform": integral_transforms.compute_inverse_laplace_transform,
+    "fourier_transform": integral_transforms.compute_fourier_transform,
+    "inverse_fourier_transform": integral_transforms.compute_inverse_fourier_transform,
     "series": _expand_series,
     "solve": _solve_equations,
 }
