@@ -71,3 +71,12 @@ test('all steps are copied as LaTeX', async ({ page }) => {
   await expect(page.getByText('Copied')).toBeVisible();
   expect(await readClipboard(page)).toMatch(/\\frac\{a\}\{b\}[^]*\\sqrt\{c\}/);
 });
+
+test('the current formula is copied as a NumPy function', async ({ page }) => {
+  await startSession(page, 'y = a sin x');
+
+  await chooseExport(page, 'Copy as NumPy');
+
+  await expect(page.getByText('Copied as a NumPy function')).toBeVisible();
+  expect(await readClipboard(page)).toContain('def y(a, x):\n    return a*numpy.sin(x)');
+});

@@ -11,6 +11,7 @@ import { useDispatch, useEditorStore } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Sheet } from '../ui/Sheet';
+import { CodeExport } from './CodeExport';
 import { ExportOption } from './ExportOption';
 import { useExport } from './useExport';
 
@@ -78,6 +79,9 @@ function ExportOptions({ title }: { title: string }): ReactElement {
         description="Aligned, with their labels."
         onPress={() => exportDerivation(createDerivation(title, page), 'latex')}
       />
+      {expression && (
+        <CodeExport title={`Copy the ${selection ? 'selection' : 'formula'} as code`} />
+      )}
     </>
   );
 }

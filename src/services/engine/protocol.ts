@@ -3,6 +3,7 @@ import type { Mistake } from '../../lib/checks/comparison';
 import type { MistakeArguments } from '../../lib/checks/mistakeArguments';
 import type { SolutionCheckArguments } from '../../lib/checks/solutionArguments';
 import type { SymbolDefinition } from '../../lib/derivation/model';
+import type { CodeArguments } from '../../lib/export/codeFunction';
 import type { FunctionArguments } from '../../lib/functions/functionProtocol';
 import type {
   ConditionArguments,
@@ -24,6 +25,7 @@ interface WorkerOperations {
   checkSolution: { args: SolutionCheckArguments; result: CheckResult };
   checkStep: { args: CheckArguments; result: CheckResult };
   findMistake: { args: MistakeArguments; result: Mistake | null };
+  printCode: { args: CodeArguments; result: string };
   listWorkedSteps: { args: StepsArguments; result: StepsResult };
 }
 

@@ -6,6 +6,7 @@ from typing import Any
 
 from .checks.function_solutions import check_solution
 from .checks.handler import check_step
+from .code_printing import print_code
 from .conditions.handler import find_conditions, find_signs
 from .context import RequestContext
 from .errors import describe_error
@@ -25,6 +26,7 @@ HANDLERS: dict[str, Handler] = {
     "findMistake": find_mistake,
     "findSigns": find_signs,
     "listWorkedSteps": list_worked_steps,
+    "printCode": print_code,
     "runFunction": run_function,
 }
 
