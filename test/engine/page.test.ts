@@ -96,3 +96,14 @@ it.each([
   await listStatuses();
   expect(getState().line.verdict?.result).toMatchObject({ mistake: { id } });
 });
+
+it('checks partial fractions against the fraction, past the working for A and B', async () => {
+  const { listStatuses } = openPage(
+    '(5*x + 1)/((x - 1)*(x + 2))',
+    'A/(x - 1) + B/(x + 2)',
+    '5*x + 1 = A*(x + 2) + B*(x - 1)',
+    'A = 2, B = 3',
+    '2/(x - 1) + 3/(x + 2)',
+  );
+  expect(await listStatuses()).toEqual(['none', 'none', 'none', 'checked']);
+});

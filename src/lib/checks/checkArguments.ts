@@ -13,6 +13,7 @@ import type { Proviso } from './comparison';
 import { listNewDecimals, nameDecimals } from './decimals';
 import { listDegreeClaims } from './degreeClaims';
 import { createStatement, createValues, isStatement } from './lineProtocol';
+import { isNewWork } from './newWork';
 import { HOLE_NAME, listParts } from './parts';
 
 const COMPLEX_FUNCTION_NAMES = ['re', 'im', 'arg', 'conjugate'];
@@ -31,6 +32,7 @@ export function createCheckArguments(
 ): CheckArguments | null {
   if (hasPlaceholder(previous) || hasPlaceholder(next)) return null;
   if ([previous, next].some((line) => countAlternatives(line) > MAX_ALTERNATIVE_COUNT)) return null;
+  if (isNewWork(previous, next)) return null;
   const usesDegrees = angleUnit === 'degrees';
   const angleNames = usesDegrees ? [previous, next].flatMap(listAngleNames) : [];
   const decimals = listNewDecimals(previous, next);

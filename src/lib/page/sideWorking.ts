@@ -1,3 +1,4 @@
+import { isAside } from '../checks/newWork';
 import { getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
 import type { Expression } from '../expression/expression';
@@ -11,11 +12,12 @@ function isIntegral(node: Expression): boolean {
 
 /**
  * Whether `step` is an equation written beside the integral of `above`, such as `u = x**2` or
- * `du = 2x dx`. The next line then continues the integral, and not that equation.
+ * `du = 2x dx`, or another aside. The next line then continues `above`, and not `step`.
  */
 export function isSideWorking(step: Step, above: Step): boolean {
   const [expression, previous] = [getStepExpression(step), getStepExpression(above)];
   if (!expression || !previous) return false;
+  if (isAside(previous, expression)) return true;
   return isRelational(expression) && !isRelational(previous) && hasNode(previous, isIntegral);
 }
 
