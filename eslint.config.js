@@ -12,6 +12,7 @@ const LIBRARY_LAYERS = [
   ['operations', 'diff'],
   ['edits', 'symbols', 'mathText'],
   ['derivation', 'input', 'typeset', 'speech'],
+  ['definitions'],
   ['expression'],
 ];
 const TOOLING_DIRECTORIES = ['dev', 'test', 'scripts'];

@@ -15,6 +15,8 @@ const CASE_SCHEMA = v.variant('kind', [
     input: v.string(),
     operation: v.string(),
     parameters: v.optional(v.record(v.string(), v.string()), {}),
+    /** The typed lines of the Definitions section. */
+    definitions: v.optional(v.array(v.string()), []),
   }),
   v.object({ ...COMMON_FIELDS, kind: v.literal('steps'), input: v.string() }),
   v.object({ ...COMMON_FIELDS, kind: v.literal('check'), lines: v.array(v.string()) }),

@@ -1,13 +1,19 @@
+import { declareDefinedNames } from '../../src/lib/definitions/declaredNames';
+import { NO_DEFINITIONS } from '../../src/lib/definitions/definition';
+import { DefinitionError } from '../../src/lib/definitions/expandDefinitions';
 import type { SymbolDefinition } from '../../src/lib/derivation/model';
 import { printSource } from '../../src/lib/expression/printSource';
 import { parseInput, type ParsedInput } from '../../src/lib/input/parseInput';
 import type { OperationTarget } from '../../src/lib/operations/operation';
+import { resolveTarget } from '../../src/lib/operations/resolveTarget';
 import { runOperation } from '../../src/services/algebra/runOperation';
 import type { MathEngine } from '../../src/services/engine/mathEngine';
+import type { EditorStore } from '../../src/services/store/editorStore';
 import { findWorkedSteps } from '../../src/services/workedSteps/findWorkedSteps';
 import { createSnapshot } from '../../test/support/sessionFixtures';
 import { checkPage, openSnapshot } from '../../test/support/stepChecking';
 import { createMatrixSymbol, createScalar } from '../../test/support/symbolFixtures';
+import { typeLines } from '../../test/support/typedLines';
 import type { CorpusCase } from './corpusCase';
 
 /** The line's status, with the other fields of the comparison that decided it. */
@@ -33,43 +39,45 @@ function listSymbols({ symbols }: CorpusCase): SymbolDefinition[] {
   );
 }
 
-function readText(text: string, corpusCase: CorpusCase): ParsedInput {
-  const result = parseInput(text, new Set(Object.keys(corpusCase.symbols)), {
-    symbols: listSymbols(corpusCase),
+function readText(text: string, corpusCase: CorpusCase, definitions = NO_DEFINITIONS): ParsedInput {
+  const symbols = declareDefinedNames(listSymbols(corpusCase), definitions);
+  const result = parseInput(text, new Set(symbols.map(({ name }) => name)), {
+    symbols,
     angleUnit: corpusCase.angleUnit,
   });
   if (!result.ok) throw new InputRefusal(result.error.message);
   return result;
 }
 
-function createTarget(corpusCase: CorpusCase & { input: string }): OperationTarget {
-  const root = readText(corpusCase.input, corpusCase).expression;
-  return {
-    root,
-    selection: null,
-    symbols: listSymbols(corpusCase),
-    conditions: [],
-    angleUnit: corpusCase.angleUnit,
-  };
-}
-
-/** Types each line into a blank session with Next line, as a user would. */
-async function checkLines(
-  engine: MathEngine,
-  corpusCase: CorpusCase & { lines: readonly string[] },
-): Promise<CorpusVerdict[]> {
+/** A session with the case's settings, in which `lines` were typed one under another. */
+function openTypedSession(corpusCase: CorpusCase, lines: readonly string[]): EditorStore {
   const editorStore = openSnapshot(createSnapshot());
   const { dispatch } = editorStore.getState();
   dispatch({ type: 'setAngleUnit', angleUnit: corpusCase.angleUnit ?? 'radians' });
   for (const symbol of listSymbols(corpusCase)) dispatch({ type: 'saveSymbol', symbol });
-  for (const text of corpusCase.lines) {
-    dispatch({ type: 'nextLine' });
-    dispatch({ type: 'changeSourceText', text });
-    dispatch({ type: 'submitTyping' });
-    const message = editorStore.getState().typing?.error?.message;
-    if (message !== undefined) throw new InputRefusal(message);
-  }
-  const verdicts = await checkPage(engine, editorStore);
+  const message = typeLines(editorStore, lines);
+  if (message !== null) throw new InputRefusal(message);
+  return editorStore;
+}
+
+function createTarget(corpusCase: CorpusCase & { input: string }): OperationTarget {
+  const lines = corpusCase.kind === 'operation' ? corpusCase.definitions : [];
+  const definitions = openTypedSession(corpusCase, lines).getState().line.definitionsBelow;
+  return resolveTarget({
+    root: readText(corpusCase.input, corpusCase, definitions).expression,
+    selection: null,
+    symbols: listSymbols(corpusCase),
+    conditions: [],
+    angleUnit: corpusCase.angleUnit,
+    definitions,
+  });
+}
+
+async function checkLines(
+  engine: MathEngine,
+  corpusCase: CorpusCase & { lines: readonly string[] },
+): Promise<CorpusVerdict[]> {
+  const verdicts = await checkPage(engine, openTypedSession(corpusCase, corpusCase.lines));
   return verdicts.map(({ status, result }) => ({
     ...result,
     status,
@@ -118,7 +126,8 @@ export async function runCorpusCase(
   try {
     return await computeResult(engine, corpusCase);
   } catch (error) {
-    if (error instanceof InputRefusal) return { error: error.message };
+    if (error instanceof InputRefusal || error instanceof DefinitionError)
+      return { error: error.message };
     throw error;
   }
 }

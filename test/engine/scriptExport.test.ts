@@ -169,6 +169,12 @@ const CASES: ScriptCase[] = [
     expected: 'Array([[[S.Half], [x]], [[3], [4]]])',
   },
   {
+    name: 'defined values, functions and matrices',
+    steps: ['a := 1/2', 'f(t) := t**2 + a', 'A := Matrix([[1, 2], [3, 4]])', 'f(det(A))*x'],
+    expected: '9*x/2',
+  },
+  { name: 'a definition', steps: ['x := 5', 'f(x) := x**2'], expected: 'Lambda(x, x**2)' },
+  {
     name: 'steps that cannot be built',
     steps: ['x + □', '9**9**9', 'inv(Matrix([[1, 2], [2, 4]]))', '1/0', 'x'],
     expected: 'x',

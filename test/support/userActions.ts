@@ -30,11 +30,18 @@ const TYPED_LINES = [
   'x = -3 ± 2',
   'x +* 2',
   '1/0',
+  'y := x + 1',
+  'x := 2y',
+  'f(t) := t^2 + y',
+  'f(x) + f(1, 2)',
+  'y = f(3)',
 ];
 const TYPED_PARTS = ['y', '2', 'a + b', '-1', 'sqrt(', ')', '= 1'];
 
+/** The current formula as the page shows it, which is what touches and edits act on. */
 export function getTarget({ editor }: AppStores): OperationTarget | null {
-  return getOperationTarget(editor.getState());
+  const { expression, selection, premises } = editor.getState();
+  return expression && { root: expression, selection, ...premises };
 }
 
 function dispatch({ editor }: AppStores, action: EditorAction): boolean {
@@ -57,6 +64,7 @@ function typeAfter(action: EditorAction): UserAction {
 const typeLine = typeAfter({ type: 'startSourceTyping' });
 const typeNextLine = typeAfter({ type: 'nextLine' });
 const typeNewProblem = typeAfter({ type: 'newProblem' });
+const typeDefinition = typeAfter({ type: 'openDefinitions' });
 const correctLine = typeAfter({ type: 'correctLine' });
 
 const typeOverSelection: UserAction = (stores, pick) => {
@@ -107,6 +115,7 @@ const changeStructure: UserAction = (stores, pick) => {
     { type: 'startProblemAt', stepId },
     { type: 'joinProblem', stepId },
     { type: 'useInNewProblem', stepId },
+    { type: 'useAsDefinition' },
     { type: 'markIntentional', stepId, isIntentional: true },
     { type: 'moveProblem', stepId, offset: pick([-1, 1] as const) },
     { type: 'setAngleUnit', angleUnit: pick(['radians', 'degrees'] as const) },
@@ -140,7 +149,9 @@ const showSteps: UserAction = ({ algebra }, pick) =>
 const revealSteps: UserAction = (stores, pick) =>
   dispatch(stores, { type: 'revealSteps', stepCount: pick([1, Infinity]) });
 
-export const applyOperation: UserAction = ({ algebra }, pick, target) => {
+export const applyOperation: UserAction = ({ algebra, editor }, pick) => {
+  const target = getOperationTarget(editor.getState());
+  if (!target) return;
   const { id, label } = pick([...listTransforms(target), ...getTypeMenu(target).operations]);
   return algebra
     .getState()
@@ -166,7 +177,7 @@ export const REMOVING_ACTIONS: readonly UserAction[] = [deleteLines, undoChange,
 
 /** The actions that need no engine. A repeated entry is more likely to be picked. */
 export const PAGE_ACTIONS: readonly UserAction[] = [
-  ...[typeLine, typeNextLine, typeNextLine, typeNewProblem, correctLine],
+  ...[typeLine, typeNextLine, typeNextLine, typeNewProblem, typeDefinition, correctLine],
   ...[typeOverSelection, typeOverSelection, selectPart, selectPart, selectPart, selectPart],
   ...[deletePart, unwrapPart, replaceOperator, movePart, copyPart, pastePart],
   ...[goToLine, changeStructure, changeStructure, declareSymbol, deleteSymbol],

@@ -22,15 +22,14 @@ export function TypeMenuPanel(props: OperationMenuProps): ReactElement {
   const { title, operations } = getTypeMenu(target);
   const bothSides = operations.filter(({ section }) => section === 'bothSides');
   const others = operations.filter((operation) => !bothSides.includes(operation));
-  const moves = listMoves(target.root, target.selection, target.symbols).map(
-    ({ label, result }) => ({
-      label,
-      onPress() {
-        dispatch({ type: 'applyEdit', result });
-        onClose();
-      },
-    }),
-  );
+  const { root, selection, symbols } = target.written ?? target;
+  const moves = listMoves(root, selection, symbols).map(({ label, result }) => ({
+    label,
+    onPress() {
+      dispatch({ type: 'applyEdit', result });
+      onClose();
+    },
+  }));
 
   return (
     <SheetPanel title={title} subtitle={describeTarget(target)} onClose={onClose}>

@@ -25,8 +25,9 @@ export interface OperationMenuProps {
 }
 
 export function describeTarget(target: OperationTarget): string {
-  const operand = getOperand(target);
-  return operand === target.root ? 'Whole formula' : `Selection: ${formatLabelText(operand)}`;
+  const written = target.written ?? target;
+  const operand = getOperand(written);
+  return operand === written.root ? 'Whole formula' : `Selection: ${formatLabelText(operand)}`;
 }
 
 export function createOperationCommands(

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -6,6 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useEditorStore } from '../app/AppContext';
+import { useSheetAction } from '../page/useSheetAction';
 import { OptionList } from '../ui/OptionList';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SheetPanel } from '../ui/SheetPanel';
@@ -20,6 +22,7 @@ const ANGLE_UNITS = [
 
 export function SessionOptionsPanel({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useDispatch();
+  const closeWith = useSheetAction();
   const openHistory = useOpenHistory();
   const angleUnit = useEditorStore(({ document }) => document.angleUnit);
   const isPractice = useEditorStore(({ document }) => document.isPractice);
@@ -46,6 +49,11 @@ export function SessionOptionsPanel({ onClose }: { onClose: () => void }): React
         />
         <OptionList
           options={[
+            {
+              label: 'Definitions',
+              icon: Bookmark,
+              onPress: () => closeWith({ type: 'openDefinitions' }),
+            },
             {
               label: 'Rename',
               icon: Pencil,

@@ -33,7 +33,7 @@ function useUncoveredSize(): Size | null {
 export function SheetBackdropFormula({ target }: { target: OperationTarget }): ReactElement | null {
   const { colors } = useTheme();
   const size = useUncoveredSize();
-  const { root, selection } = target;
+  const { root, selection } = target.written ?? target;
   const highlights = useMemo(() => listSelectionHighlights(selection), [selection]);
   if (!size) return null;
   return (

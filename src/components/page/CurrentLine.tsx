@@ -13,6 +13,7 @@ import { MaxFontScaleContext } from '../ui/Text';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
 import { CurrentLineHeader } from './CurrentLineHeader';
 import { LineActions } from './LineActions';
+import { LineRemark } from './LineRemark';
 import { LINE_INDENT, type PageMetrics } from './pageMetrics';
 import type { CurrentLineRefs } from './useCurrentLineReveal';
 import { WalkthroughCard } from './WalkthroughCard';
@@ -46,7 +47,7 @@ export const CurrentLine = memo(function CurrentLine({
         conditions={line.conditions}
         onRemove={(condition) => dispatch({ type: 'removeCondition', condition })}
       />
-      {remark && <MathText text={remark} variant="caption" color="textMuted" />}
+      <LineRemark line={line} />
     </View>
   );
 

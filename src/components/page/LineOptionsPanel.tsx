@@ -1,3 +1,4 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Copy from 'lucide-react-native/icons/copy';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
@@ -6,6 +7,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Type from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
+import { convertToDefinition } from '../../lib/definitions/convertToDefinition';
+import { getStepExpression } from '../../lib/derivation/stepExpression';
 import type { Line } from '../../lib/page/line';
 import { useDispatch } from '../app/AppContext';
 import { OptionList } from '../ui/OptionList';
@@ -21,6 +24,8 @@ export function LineOptionsPanel({ line, onClose }: LineOptionsPanelProps): Reac
   const dispatch = useDispatch();
   const closeWith = useSheetAction();
   const { id: stepId, note } = line.step;
+  const formula = getStepExpression(line.step);
+  const canDefine = formula !== null && convertToDefinition(formula) !== null;
   return (
     <SheetPanel title="This line" onClose={onClose}>
       <OptionList
@@ -34,6 +39,11 @@ export function LineOptionsPanel({ line, onClose }: LineOptionsPanelProps): Reac
             label: 'Insert a line below',
             icon: CornerDownLeft,
             onPress: () => closeWith({ type: 'nextLine' }),
+          },
+          canDefine && {
+            label: 'Use as a definition',
+            icon: Bookmark,
+            onPress: () => closeWith({ type: 'useAsDefinition' }),
           },
           {
             label: note === null ? 'Add a note' : 'Edit the note',

@@ -17,6 +17,7 @@ import { speakCondition, StepConditions } from '../history/StepConditions';
 import { sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { getListedExpression, LineFormula } from './LineFormula';
+import { LineRemark } from './LineRemark';
 import { LINE_INDENT } from './pageMetrics';
 
 interface LineRowProps {
@@ -56,7 +57,6 @@ export const LineRow = memo(function LineRow({
   const dispatch = useDispatch();
   const { haptics } = useServices();
   const { id: stepId, note } = line.step;
-  const remark = getRemark(line);
   const label = getVisibleLabel(line);
 
   function makeCurrent(): void {
@@ -86,9 +86,7 @@ export const LineRow = memo(function LineRow({
         </View>
       </View>
       <StepConditions conditions={listNewConditions(line)} style={styles.detail} />
-      {remark && (
-        <MathText text={remark} variant="caption" color="textMuted" style={styles.detail} />
-      )}
+      <LineRemark line={line} style={styles.detail} />
     </Touchable>
   );
 });

@@ -2,14 +2,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import Variable from 'lucide-react-native/icons/variable';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import type { Definition } from '../../lib/definitions/definition';
 import type { SymbolDefinition } from '../../lib/derivation/model';
 import type { SymbolEntry } from '../../lib/symbols/symbolEntries';
-import { useDispatch } from '../app/AppContext';
+import { useDispatch, useEditorStore } from '../app/AppContext';
 import { Dialog } from '../ui/Dialog';
 import { EmptyState } from '../ui/EmptyState';
 import { SheetPanel } from '../ui/SheetPanel';
 import { useLastDefined } from '../ui/useLastDefined';
 import { useSheetLayout } from '../ui/useSheetLayout';
+import { DefinitionList } from './DefinitionList';
 import { SymbolFormPage } from './SymbolFormPage';
 import { SymbolRow } from './SymbolRow';
 import { useSymbolEntries } from './useSymbolEntries';
@@ -17,6 +19,7 @@ import { useSymbolEntries } from './useSymbolEntries';
 export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useDispatch();
   const entries = useSymbolEntries();
+  const definitions = useEditorStore(({ line }) => line.definitionsBelow);
   const { bottomInset } = useSheetLayout();
   const [editedSymbol, setEditedSymbol] = useState<SymbolDefinition | 'new' | null>(null);
   const [nameToDelete, setNameToDelete] = useState<string | null>(null);
@@ -36,6 +39,19 @@ export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement
     onClose();
     dispatch({ type: 'pressKey', command: { kind: 'template', text: name } });
     dispatch({ type: 'submitTyping' });
+  }
+
+  /** A function's arguments are still to be typed, so the keypad stays open. */
+  function insertDefinedName({ name, parameters }: Definition): void {
+    if (parameters.length === 0) return insertSymbol(name);
+    onClose();
+    const text = `${name}(${parameters.map(() => '□').join(', ')})`;
+    dispatch({ type: 'pressKey', command: { kind: 'template', text } });
+  }
+
+  function openDefinitions(): void {
+    onClose();
+    dispatch({ type: 'openDefinitions' });
   }
 
   function renderRow({ item: entry }: { item: SymbolEntry }): ReactElement {
@@ -67,7 +83,7 @@ export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement
   return (
     <SheetPanel
       title="Symbols"
-      subtitle="Assumptions and shapes"
+      subtitle="Assumptions, shapes and definitions"
       height="tall"
       isScrollable={false}
       onClose={onClose}
@@ -79,12 +95,21 @@ export function SymbolsPanel({ onClose }: { onClose: () => void }): ReactElement
         renderItem={renderRow}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Variable}
-            title="No symbols yet"
-            message="The letters in your formula appear here. Add a symbol to declare a matrix."
+        ListFooterComponent={
+          <DefinitionList
+            definitions={definitions}
+            onInsert={insertDefinedName}
+            onAdd={openDefinitions}
           />
+        }
+        ListEmptyComponent={
+          definitions.length > 0 ? null : (
+            <EmptyState
+              icon={Variable}
+              title="No symbols yet"
+              message="The letters in your formula appear here. Add a symbol to declare a matrix."
+            />
+          )
         }
       />
       <Dialog

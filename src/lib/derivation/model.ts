@@ -31,6 +31,17 @@ export interface StepOperation {
   readonly claimsEquivalence: boolean;
 }
 
+/** What it takes to run the operation of a step again. */
+export interface StepCall {
+  readonly operationId: string;
+  readonly parameters: Readonly<Record<string, string>>;
+  /** The selection in the operand. Null stands for the whole formula. */
+  readonly selection: {
+    readonly path: string;
+    readonly range?: { readonly start: number; readonly end: number };
+  } | null;
+}
+
 /** What an edit or an operation provides. `createStep` makes a step of it. */
 export interface StepDraft {
   readonly expression: Expression;
@@ -49,4 +60,7 @@ export interface StepDraft {
   readonly unevaluated?: boolean;
   /** Stays under the line, as when a condition excluded a solution. */
   readonly remark?: string;
+  /** Canonical source of the definitions that the operation's parameters used. */
+  readonly definitionSources?: readonly string[];
+  readonly call?: StepCall;
 }

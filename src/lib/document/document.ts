@@ -1,4 +1,4 @@
-import type { StepOperation, SymbolDefinition } from '../derivation/model';
+import type { StepCall, StepOperation, SymbolDefinition } from '../derivation/model';
 import type { AngleUnit } from '../input/parseInput';
 
 export type { AngleUnit };
@@ -28,8 +28,12 @@ export interface Step {
   readonly removedSymbolNames: readonly string[];
   /** What the operation said about its result, such as a solution that a condition excluded. */
   readonly remark: string | null;
-  /** The formula that the operation ran on, if no verdict can tell whether the step still fits. */
+  /** The formula that the operation ran on, if it used a definition or claims no equivalence. */
   readonly operandSource: string | null;
+  /** Canonical source of the definitions that the operation used. */
+  readonly definitionSources: readonly string[];
+  /** Set only beside `operandSource`. */
+  readonly call: StepCall | null;
   /** The user's text above the formula. `$…$` in it is typeset. */
   readonly note: string | null;
   /** What the user wrote in place of `label`. If it is empty, the page shows no label. */

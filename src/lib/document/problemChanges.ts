@@ -1,6 +1,12 @@
 import type { Heading, Snapshot, Step } from './document';
 import { getProblemAt, listProblems, UNTITLED_PROBLEM, type Problem } from './problems';
-import { getStep, isEmptyStep, updateStepFields } from './step';
+import {
+  createEmptyStep,
+  getStep,
+  isEmptyStep,
+  updateStepFields,
+  type ChangeContext,
+} from './step';
 import { insertSteps, removeSteps, rewriteStep, updateStep } from './stepChanges';
 
 /**
@@ -18,6 +24,21 @@ export function addProblem({ document }: Snapshot, step: Step, title: string | n
   const titled = setProblemTitle(end, currentIndex, title ?? last.title);
   if (isEmptyStep(step)) return titled;
   return currentIndex === 0 ? insertSteps(titled, [step]) : rewriteStep(titled, currentIndex, step);
+}
+
+/**
+ * Puts a Definitions section before the first problem, and makes its empty line current. A blank
+ * page also gets an empty line for that problem.
+ */
+export function addDefinitionsSection({ document }: Snapshot, context: ChangeContext): Snapshot {
+  const first = getProblemAt(document, 0);
+  const start = { document, currentIndex: 0 };
+  const written = first.startIndex === 0 ? insertSteps(start, [createEmptyStep(context)]) : start;
+  const headed = updateStep(written, 1, { heading: { kind: 'problem', title: first.title } });
+  const heading: Heading = { kind: 'definitions', title: null };
+  const steps = [...headed.document.steps];
+  steps.splice(1, 0, updateStepFields(createEmptyStep(context), { heading }));
+  return { document: { ...document, steps }, currentIndex: 1 };
 }
 
 export function setProblemTitle(snapshot: Snapshot, index: number, title: string | null): Snapshot {

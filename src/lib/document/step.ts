@@ -32,6 +32,8 @@ export function createStep(draft: StepDraft, { timestamp, createId }: ChangeCont
     removedSymbolNames: draft.removedSymbolNames ?? [],
     remark: draft.remark ?? null,
     operandSource: null,
+    definitionSources: draft.definitionSources ?? [],
+    call: draft.call ?? null,
     note: null,
     customLabel: null,
     isIntentionalChange: false,

@@ -103,6 +103,10 @@ export function mergeSteps(original: Step, steps: readonly Step[]): Step {
       ? original.operation
       : { name: isByHand ? TYPED_LINE.name : last.operation.name, claimsEquivalence },
     operandSource: isByHand ? null : original.operandSource,
+    definitionSources: isByHand
+      ? []
+      : [...new Set([original, ...steps].flatMap((step) => step.definitionSources))],
+    call: null,
     addedConditions: [...new Set(conditions)],
     removedConditions: [original, ...steps].flatMap((step) => step.removedConditions),
     addedSymbols: mergeSymbols(

@@ -1,5 +1,10 @@
 import type { Derivation, DerivationStep } from '../page/derivation';
+import { omitDefinitions, readDefinition } from '../definitions/definition';
+import { expandDefinitions } from '../definitions/expandDefinitions';
 import { getStepExpression } from '../derivation/stepExpression';
+import { createCall, createSymbol, createTuple } from '../expression/builders';
+import type { Expression } from '../expression/expression';
+import type { Line } from '../page/line';
 import { MAX_PYTHON_DIGIT_COUNT, printScriptExpression } from './scriptExpression';
 import { ScriptNames } from './scriptNames';
 import { findOmissionReason } from './scriptOmissions';
@@ -24,6 +29,14 @@ def build_step(index):
             sys.exit(1)`;
 }
 
+/** `formula` with the values of defined names. A definition gives its value, or a `Lambda`. */
+function resolveFormula(formula: Expression, { definitions }: Line): Expression {
+  const parameters = readDefinition(formula)?.parameters ?? [];
+  const value = expandDefinitions(formula, omitDefinitions(definitions, parameters));
+  if (parameters.length === 0) return value;
+  return createCall('Lambda', [createTuple(parameters.map(createSymbol)), value]);
+}
+
 function printStep(step: DerivationStep, isLast: boolean, names: ScriptNames): string {
   const lines = [
     ...(step.heading === null ? [] : [printComment(step.heading)]),
@@ -31,13 +44,17 @@ function printStep(step: DerivationStep, isLast: boolean, names: ScriptNames): s
     printComment(`Step ${step.index}: ${step.label}`),
     ...step.conditions.map((condition) => printComment(`Holds if ${condition}`)),
   ];
-  const expression = getStepExpression(step);
-  const reason = expression ? findOmissionReason(expression) : 'it is unreadable';
+  const { line } = step;
+  const written = getStepExpression(step);
+  const expression = written && !line.definitionError && resolveFormula(written, line);
+  const fault = written ? 'its definitions do not apply' : 'it is unreadable';
+  const reason = expression ? findOmissionReason(expression) : fault;
   if (!expression || reason) {
     lines.push(printComment(`Left out because ${reason}:`), printComment(step.source));
     if (isLast) lines.push(`sys.exit("The last step is left out because ${reason}")`);
     return lines.join('\n');
   }
+  if (written && expression !== written) lines.push(printComment(`Written as ${step.source}`));
   const definitions = new Map(step.symbols.map((definition) => [definition.name, definition]));
   const value = printScriptExpression(expression, definitions, names);
   lines.push(

@@ -1,3 +1,4 @@
+import type { Definitions } from '../definitions/definition';
 import type { StepDraft, SymbolDefinition } from '../derivation/model';
 import { getSelectedExpression, type Selection } from '../edits/selection';
 import type { Expression } from '../expression/expression';
@@ -14,6 +15,10 @@ export interface OperationTarget {
   readonly conditions: readonly string[];
   /** The unit in which results give angles. Radians if it is absent. */
   readonly angleUnit?: AngleUnit;
+  /** The definitions in force. `resolveTarget` has applied them to `root` and `conditions`. */
+  readonly definitions?: Definitions;
+  /** The target as the page shows it, if it was resolved. */
+  readonly written?: OperationTarget;
 }
 
 export interface OperationInput {

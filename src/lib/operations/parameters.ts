@@ -1,10 +1,13 @@
+import { declareDefinedNames } from '../definitions/declaredNames';
+import { NO_DEFINITIONS, omitDefinitions } from '../definitions/definition';
+import { expandDefinitions } from '../definitions/expandDefinitions';
 import { createNumber } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { hasQuantity } from '../expression/notation';
 import { getChildren } from '../expression/path';
 import { getBoundNamesAt, hasPlaceholder, listSymbolNames } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
-import { parseInput } from '../input/parseInput';
+import { parseInput, type InputResult } from '../input/parseInput';
 import { getSelection, type OperationTarget } from './operation';
 import { OperationError } from './operationError';
 
@@ -20,6 +23,8 @@ export interface ParameterDefinition {
   readonly kind:
     'expression' | 'variable' | 'variables' | 'integer' | 'integers' | 'word' | 'choice' | 'switch';
   readonly isOptional?: boolean;
+  /** True if a lone name in this `expression` field is that variable, and never its value. */
+  readonly canNameVariable?: boolean;
   readonly choices?: readonly ParameterChoice[];
   /** Parameters with the same index share a row of the form. */
   readonly rowIndex?: number;
@@ -69,8 +74,46 @@ function splitItems(text: string): string[] {
 }
 
 /** The names that a field reads as they are written, and not as products of letters. */
-export function getKnownNames({ root, symbols }: OperationTarget): ReadonlySet<string> {
-  return new Set([...listSymbolNames(root), ...symbols.map(({ name }) => name)]);
+export function getKnownNames(target: OperationTarget): ReadonlySet<string> {
+  const { root, symbols, definitions = NO_DEFINITIONS } = target;
+  const declaredNames = [...symbols, ...definitions].map(({ name }) => name);
+  return new Set([...listSymbolNames(root), ...declaredNames]);
+}
+
+function parseFieldText(text: string, target: OperationTarget): InputResult {
+  return parseInput(text, getKnownNames(target), {
+    boundNames: getBoundNamesAt(target.root, getSelection(target).path),
+    symbols: declareDefinedNames(target.symbols, target.definitions ?? NO_DEFINITIONS),
+    angleUnit: target.angleUnit,
+    hasUnits: hasQuantity(target.root),
+  });
+}
+
+/** The names that the fields give as variables. */
+export function listVariableNames(
+  fields: readonly ParameterDefinition[],
+  texts: ParameterTexts,
+): string[] {
+  return fields.flatMap(({ name, kind, canNameVariable }) => {
+    const text = texts[name]?.trim() ?? '';
+    const words = kind === 'variable' || kind === 'variables' ? splitItems(text) : [];
+    return (canNameVariable ? [text] : words).flatMap((word) => {
+      const result = parseInput(word, new Set([word]));
+      return result.ok && result.expression.kind === 'symbol' ? [result.expression.name] : [];
+    });
+  });
+}
+
+/** The formulas in the `expression` fields, as they are written. */
+export function listFieldValues(
+  fields: readonly ParameterDefinition[],
+  texts: ParameterTexts,
+  target: OperationTarget,
+): Expression[] {
+  return fields.flatMap(({ name, kind }) => {
+    const result = kind === 'expression' ? parseFieldText(texts[name] ?? '', target) : null;
+    return result?.ok ? [result.expression] : [];
+  });
 }
 
 export function createParameterValues(
@@ -79,19 +122,15 @@ export function createParameterValues(
 ): ParameterValues {
   const knownNames = getKnownNames(target);
   const boundNames = getBoundNamesAt(target.root, getSelection(target).path);
+  const definitions = omitDefinitions(target.definitions ?? NO_DEFINITIONS, [...boundNames]);
   const getText = (name: string): string => texts[name]?.trim() ?? '';
 
   function parseAnyText(name: string, text: string): Expression {
     if (text === '') throw new OperationError('Enter a value', name);
-    const result = parseInput(text, knownNames, {
-      boundNames,
-      symbols: target.symbols,
-      angleUnit: target.angleUnit,
-      hasUnits: hasQuantity(target.root),
-    });
+    const result = parseFieldText(text, target);
     if (!result.ok) throw new OperationError(result.error.message, name);
     if (hasPlaceholder(result.expression)) throw new OperationError('Fill in every □', name);
-    return result.expression;
+    return expandDefinitions(result.expression, definitions);
   }
 
   function parseText(name: string, text: string): Expression {

@@ -1,18 +1,31 @@
-import type { SymbolDefinition } from '../derivation/model';
+import { DefinitionError } from '../definitions/expandDefinitions';
 import { serializeSymbols } from '../derivation/stepSymbols';
 import type { AngleUnit } from '../document/document';
-import type { ComparisonRequest } from './line';
+import { expandSource } from '../operations/resolveTarget';
+import type { ComparisonRequest, Line } from './line';
 
-/** Leaves out the symbols that neither formula mentions, so that declaring one checks nothing again. */
+/**
+ * The request holds the values of defined names, so changing one checks its lines again. It leaves
+ * out the symbols that neither formula mentions, so declaring one checks nothing again. Null if
+ * `definitions` cannot be applied.
+ */
 export function createComparisonRequest(
-  previousSource: string,
-  nextSource: string,
-  conditions: readonly string[],
-  declaredSymbols: readonly SymbolDefinition[],
+  writtenPrevious: string,
+  writtenNext: string,
+  writtenConditions: readonly string[],
+  { symbols: declaredSymbols, definitions }: Pick<Line, 'symbols' | 'definitions'>,
   angleUnit: AngleUnit,
-): ComparisonRequest {
-  const sources = [previousSource, nextSource, ...conditions].join('\n');
-  const symbols = declaredSymbols.filter(({ name }) => sources.includes(name));
-  const key = `${sources}\n${angleUnit}${symbols.length > 0 ? serializeSymbols(symbols) : ''}`;
-  return { key, previousSource, nextSource, conditions, symbols, angleUnit };
+): ComparisonRequest | null {
+  try {
+    const previousSource = expandSource(writtenPrevious, definitions);
+    const nextSource = expandSource(writtenNext, definitions);
+    const conditions = writtenConditions.map((condition) => expandSource(condition, definitions));
+    const sources = [previousSource, nextSource, ...conditions].join('\n');
+    const symbols = declaredSymbols.filter(({ name }) => sources.includes(name));
+    const key = `${sources}\n${angleUnit}${symbols.length > 0 ? serializeSymbols(symbols) : ''}`;
+    return { key, previousSource, nextSource, conditions, symbols, angleUnit };
+  } catch (error) {
+    if (error instanceof DefinitionError) return null;
+    throw error;
+  }
 }

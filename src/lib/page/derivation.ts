@@ -1,3 +1,4 @@
+import { DefinitionError, tryExpansion } from '../definitions/expandDefinitions';
 import { getStepExpression } from '../derivation/stepExpression';
 import { isPlainSymbol, listUsedNames } from '../derivation/stepSymbols';
 import { convertIntegerConditions, type Premises } from '../document/conditions';
@@ -59,7 +60,9 @@ function createDerivationStep(page: Page, stepIndex: number, index: number): Der
   const { source, unevaluated, operation, note } = line.step;
   const { conditions, symbols } = convertIntegerConditions(line);
   const expression = symbols.length > 0 ? getStepExpression(line.step) : null;
-  const usedNames = expression ? listUsedNames(expression, conditions) : new Set();
+  const expanded = expression && tryExpansion(expression, line.definitions);
+  const formula = expanded instanceof DefinitionError ? expression : expanded;
+  const usedNames = formula ? listUsedNames(formula, conditions) : new Set();
   return {
     index,
     source,

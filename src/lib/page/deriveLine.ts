@@ -1,3 +1,4 @@
+import type { Definitions } from '../definitions/definition';
 import type { SymbolDefinition } from '../derivation/model';
 import { getStepExpression } from '../derivation/stepExpression';
 import { listConditionNames, mergeSymbols } from '../derivation/stepSymbols';
@@ -8,6 +9,12 @@ import { createComparisonRequest } from './comparisonRequest';
 import { findFunctionLineRole } from './functionLines';
 import { judgeLine, NO_VERDICT, type References } from './judgeLine';
 import type { ComparisonRequest, Comparisons, Line, Verdict } from './line';
+import {
+  deriveDefinitions,
+  findContinuedLine,
+  fitComparison,
+  isDefinitionStep,
+} from './lineDefinitions';
 import { isSideWorking, isSubstitution } from './sideWorking';
 
 /** What a line depends on, apart from its step and the comparisons. */
@@ -17,6 +24,7 @@ export interface LineInputs extends Pick<Document, 'angleUnit' | 'isPractice'> {
   readonly previous: Line | null;
   /** The symbols in force where the problem starts. */
   readonly initialSymbols: readonly SymbolDefinition[];
+  readonly initialDefinitions: Definitions;
 }
 
 type Conditions = Pick<Line, 'conditions' | 'unconfirmedConditions'>;
@@ -45,6 +53,23 @@ function deriveSymbols(step: Step, inherited: Line['symbols']): Line['symbols'] 
 /** Whether the user wrote `step` as the next form of the line above, which it may not be. */
 function isClaim(step: Step): boolean {
   return isDirectEdit(step) && step.operation.claimsEquivalence;
+}
+
+/** A typed line goes on from the work above a run of definitions, if they supply its values. */
+function findReferences(step: Step, previous: Line | null): References {
+  const references = getReferences(previous);
+  const { above } = references;
+  const canContinue = isClaim(step) && !isDefinitionStep(step);
+  const continued =
+    canContinue && above && isDefinitionStep(above.step) && findContinuedLine(above);
+  return continued ? getReferences(continued) : references;
+}
+
+/** A definition follows from nothing, and only an operation's result follows from a definition. */
+function startsAnew(step: Step, { above }: References): boolean {
+  return (
+    isDefinitionStep(step) || (isClaim(step) && above !== null && isDefinitionStep(above.step))
+  );
 }
 
 /** Whether `step` is a stage in the editing of `above`: one of the two has an unfilled slot. */
@@ -120,28 +145,32 @@ function deriveConditions(step: Step, references: References, verdict: Verdict |
 }
 
 export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparisons): Line {
-  const { index, previous, initialSymbols, angleUnit, isPractice } = inputs;
-  const references = getReferences(previous);
+  const { index, previous, initialSymbols, initialDefinitions, angleUnit, isPractice } = inputs;
+  const references = findReferences(step, previous);
+  const defined = deriveDefinitions(step, previous?.definitionsBelow ?? initialDefinitions);
+  const { definitions } = defined;
   const symbols = deriveSymbols(step, previous?.symbols ?? initialSymbols);
   const substitutions = previous && references.origin !== previous ? previous.substitutions : NONE;
   const comparisonKeys: string[] = [];
   let missingComparison: ComparisonRequest | null = null;
 
-  const verdict = isEmptyStep(step)
-    ? NO_VERDICT
-    : judgeLine(step, references, isPractice, (reference) => {
-        const request = createComparisonRequest(
-          reference.step.source,
-          step.source,
-          [...new Set([...reference.conditions, ...step.addedConditions, ...substitutions])],
-          symbols,
-          angleUnit,
-        );
-        const result = comparisons.get(request.key);
-        if (result) comparisonKeys.push(request.key);
-        else missingComparison = request;
-        return result;
-      });
+  const verdict =
+    isEmptyStep(step) || startsAnew(step, references)
+      ? NO_VERDICT
+      : judgeLine(step, references, isPractice, (reference) => {
+          const request = createComparisonRequest(
+            reference.step.source,
+            step.source,
+            [...new Set([...reference.conditions, ...step.addedConditions, ...substitutions])],
+            { symbols, definitions },
+            angleUnit,
+          );
+          if (!request) return { status: 'undecided' };
+          const result = comparisons.get(request.key);
+          if (result) comparisonKeys.push(request.key);
+          else missingComparison = request;
+          return result && fitComparison(result, step, definitions);
+        });
 
   // A line cannot be judged before it is known whether the line above rests on a mistake.
   const isWaiting = references.above?.verdict === null;
@@ -164,6 +193,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
         : substitutions,
     isSideWorking: isBeside,
     symbols,
+    ...defined,
     verdict: knownVerdict,
     restsOnMistake: doesRestOnMistake(step, references.above, knownVerdict),
     comparisonKeys,

@@ -1,4 +1,5 @@
 import type { LineComparison } from '../checks/comparison';
+import type { Definitions } from '../definitions/definition';
 import type { SymbolDefinition } from '../derivation/model';
 import type { AngleUnit, Step } from '../document/document';
 
@@ -50,6 +51,12 @@ export interface Line {
   readonly isSideWorking: boolean;
   /** The declared symbols in force here. */
   readonly symbols: readonly SymbolDefinition[];
+  /** The definitions from above that are in force here. */
+  readonly definitions: Definitions;
+  /** `definitions`, with this line's own. */
+  readonly definitionsBelow: Definitions;
+  /** Why `definitions` cannot be applied to this line, or why it cannot be one, in the user's words. */
+  readonly definitionError: string | null;
   /** Null until the comparisons of this line, and of the lines above it, have run. */
   readonly verdict: Verdict | null;
   /** Whether this line differs, or was made from a line that does. */

@@ -4,6 +4,8 @@ import { isDirectEdit, isEmptyStep } from '../document/step';
 import { hasApproximation } from '../expression/notation';
 import { isRelational } from '../expression/validation';
 import type { Line } from './line';
+import { isDefinitionStep } from './lineDefinitions';
+import { describeOutdatedResult } from './outdatedResult';
 
 /** What History calls the step. */
 export function getStepLabel({ customLabel, label }: Step): string {
@@ -16,13 +18,9 @@ export function getVisibleLabel({ step, index }: Line): string | null {
   return index === 0 || isDirectEdit(step) || isEmptyStep(step) ? null : step.label;
 }
 
-/** The text under the line: a warning if it was computed from a formula that is no longer above. */
-export function getRemark({ step, above }: Line): string | null {
-  const isOutdated =
-    above && step.operandSource !== null && step.operandSource !== above.step.source;
-  return isOutdated
-    ? `This was worked out from $${step.operandSource}$, not from the line above.`
-    : step.remark;
+/** The text under the line. A fault or a warning takes the place of the operation's own remark. */
+export function getRemark(line: Line): string | null {
+  return line.definitionError ?? describeOutdatedResult(line) ?? line.step.remark;
 }
 
 /** The conditions that hold on `line` and not on the line above. */
@@ -34,6 +32,7 @@ export function listNewConditions({ conditions, above }: Line): string[] {
 export function isContinuation({ step, above, verdict }: Line): boolean {
   const expression = getStepExpression(step);
   if (!above || !expression || isEmptyStep(step) || isRelational(expression)) return false;
+  if (isDefinitionStep(step)) return false;
   // A rounded value is drawn with its own leading "≈".
   if (hasApproximation(expression)) return false;
   if (verdict) return verdict.status !== 'none' && verdict.status !== 'changed';

@@ -1,3 +1,4 @@
+import { NO_DEFINITIONS } from '../definitions/definition';
 import type { Document, Step } from '../document/document';
 import { getProblemAt, listProblems, type Problem } from '../document/problems';
 import { getStep, isEmptyStep } from '../document/step';
@@ -5,6 +6,9 @@ import { createComparisonRequest } from './comparisonRequest';
 import { deriveLine, type LineInputs } from './deriveLine';
 import { isAnswerTo } from './judgeLine';
 import type { ComparisonRequest, Comparisons, Line } from './line';
+import { isDefinitionStep } from './lineDefinitions';
+
+type ProblemStart = Pick<LineInputs, 'initialSymbols' | 'initialDefinitions'>;
 
 /** The lines that earlier pages of one session derived, each with its inputs. */
 export type LineCache = WeakMap<Step, LineInputs & { readonly line: Line }>;
@@ -33,25 +37,30 @@ export function createPage(
   const problems = listProblems(document);
   const lines = new Map<number, Line>();
 
-  function getInitialSymbols(problem: Problem): Line['symbols'] {
+  function getProblemStart(problem: Problem): ProblemStart {
     const [first] = problems;
     const followsDefinitions = first?.kind === 'definitions' && problem !== first;
-    return followsDefinitions ? getLine(first.endIndex - 1).symbols : document.symbols;
+    const last = followsDefinitions ? getLine(first.endIndex - 1) : null;
+    return {
+      initialSymbols: last?.symbols ?? document.symbols,
+      initialDefinitions: last?.definitionsBelow ?? NO_DEFINITIONS,
+    };
   }
 
-  function getCachedLine(index: number, previous: Line | null, symbols: Line['symbols']): Line {
+  function getCachedLine(index: number, previous: Line | null, start: ProblemStart): Line {
     const step = getStep(document, index);
     const cached = lineCache.get(step);
     const missingKey = cached?.line.missingComparison?.key;
     const isValid =
       cached?.index === index &&
       cached.previous === previous &&
-      cached.initialSymbols === symbols &&
+      cached.initialSymbols === start.initialSymbols &&
+      cached.initialDefinitions === start.initialDefinitions &&
       cached.angleUnit === angleUnit &&
       cached.isPractice === isPractice &&
       (missingKey === undefined || !comparisons.has(missingKey));
     if (isValid) return cached.line;
-    const inputs = { index, previous, initialSymbols: symbols, angleUnit, isPractice };
+    const inputs = { index, previous, ...start, angleUnit, isPractice };
     const line = deriveLine(step, inputs, comparisons);
     lineCache.set(step, { ...inputs, line });
     return line;
@@ -61,32 +70,31 @@ export function createPage(
     const known = lines.get(index);
     if (known) return known;
     const problem = getProblemAt(document, index);
-    const initialSymbols = getInitialSymbols(problem);
+    const start = getProblemStart(problem);
     let firstIndex = index;
     while (firstIndex > problem.startIndex && !lines.has(firstIndex - 1)) firstIndex -= 1;
     let previous = firstIndex > problem.startIndex ? getLine(firstIndex - 1) : null;
     for (let lineIndex = firstIndex; lineIndex <= index; lineIndex += 1) {
-      previous = getCachedLine(lineIndex, previous, initialSymbols);
+      previous = getCachedLine(lineIndex, previous, start);
       lines.set(lineIndex, previous);
     }
     return getLine(index);
   }
 
   /** Conditions added on the way are left out, so that an answer that lost a root to one fails. */
-  function findAnswerComparison({ startIndex, endIndex }: Problem): ComparisonRequest | null {
-    const first = getLine(startIndex);
+  function findAnswerComparison({ kind, startIndex, endIndex }: Problem): ComparisonRequest | null {
+    let firstIndex = startIndex;
+    while (firstIndex < endIndex && isDefinitionStep(getStep(document, firstIndex)))
+      firstIndex += 1;
+    if (kind === 'definitions' || firstIndex === endIndex) return null;
+    const first = getLine(firstIndex);
     const bottom = getLine(endIndex - 1);
     const last = isEmptyStep(bottom.step) ? bottom.above : bottom;
-    if (!last?.above || !last.verdict || last.restsOnMistake || !isAnswerTo(last.step, first))
+    if (!last || last.index <= firstIndex || isDefinitionStep(last.step)) return null;
+    if (!last.above || !last.verdict || last.restsOnMistake || !isAnswerTo(last.step, first))
       return null;
     const { conditions, step } = first;
-    return createComparisonRequest(
-      step.source,
-      last.step.source,
-      conditions,
-      last.symbols,
-      angleUnit,
-    );
+    return createComparisonRequest(step.source, last.step.source, conditions, last, angleUnit);
   }
 
   return {

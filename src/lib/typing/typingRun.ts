@@ -5,6 +5,7 @@ import { isNumericFunction } from '../expression/arity';
 import { areExpressionsEqual } from '../expression/equality';
 import type { Expression } from '../expression/expression';
 import { hasQuantity } from '../expression/notation';
+import type { DeclaredSymbol } from '../expression/matrixShape';
 import { listNodes } from '../expression/path';
 import { getBoundNamesAt, listDependentVariables, listSymbolNames } from '../expression/symbols';
 import type { AngleUnit, ReadingHint } from '../input/parseInput';
@@ -48,7 +49,7 @@ export interface TypingRun {
   readonly knownNames: ReadonlySet<string>;
   /** The variables of the sums and integrals around the target. */
   readonly boundNames: ReadonlySet<string>;
-  readonly symbols: readonly SymbolDefinition[];
+  readonly symbols: readonly DeclaredSymbol[];
   readonly angleUnit: AngleUnit;
   /** The formula's functions that are written without arguments, with their variables. */
   readonly dependentVariables: ReadonlyMap<string, readonly string[]>;
@@ -99,7 +100,7 @@ function printSelectedText(
 export function createRun(
   base: Expression,
   target: TypingTarget,
-  symbols: readonly SymbolDefinition[],
+  symbols: readonly DeclaredSymbol[],
   angleUnit: AngleUnit = 'radians',
 ): TypingRun {
   const boundNames = getBoundNamesAt(base, getTargetPath(target));

@@ -1,3 +1,4 @@
+import { DefinitionError } from '../../lib/definitions/expandDefinitions';
 import { createIntegerCondition } from '../../lib/document/conditions';
 import { replaceSelection, type Replacement } from '../../lib/edits/selection';
 import { areExpressionsEqual } from '../../lib/expression/equality';
@@ -122,6 +123,9 @@ export function createFailedOutcome(
   if (error instanceof OperationError) {
     const { message, parameterName } = error;
     return { status: 'failed', message, reason: 'refused', parameterName };
+  }
+  if (error instanceof DefinitionError) {
+    return { status: 'failed', message: error.message, reason: 'refused' };
   }
   if (error instanceof ParseError) {
     const message = `${UNREADABLE_RESULT_MESSAGE}. ${error.message}`;

@@ -2,6 +2,7 @@ import type { Expression } from '../../lib/expression/expression';
 import { isCondition, isRelational } from '../../lib/expression/validation';
 import type { CatalogFunction } from '../../lib/functions/catalog';
 import { findDelegation } from '../../lib/functions/delegation';
+import { listFunctionFields } from '../../lib/functions/functionFields';
 import { planFunction, type FunctionPlan } from '../../lib/functions/planFunction';
 import { listRangeVariablesAt } from '../../lib/operations/boundVariables';
 import { getOperand, getSelection, type OperationTarget } from '../../lib/operations/operation';
@@ -13,14 +14,10 @@ import { getValueType } from '../../lib/operations/valueType';
 import type { MathEngine } from '../engine/mathEngine';
 import { createAlgebraClient, type AlgebraClient, type RequestOptions } from './algebraClient';
 import type { AlgebraTask } from './algebraTask';
-import {
-  createFailedOutcome,
-  createOutcome,
-  type OperationOutcome,
-  type StepResult,
-} from './outcome';
+import { createOutcome, type OperationOutcome, type StepResult } from './outcome';
 import { runOperation } from './runOperation';
 import { transformSides } from './runTransform';
+import { runWithDefinitions } from './runWithDefinitions';
 
 interface FunctionRequest extends RequestOptions {
   readonly definition: CatalogFunction;
@@ -69,6 +66,10 @@ async function computeResult(
   return { ...result, note: result.note ?? 'The result replaced the whole formula' };
 }
 
+export function getFunctionOperationId({ name }: CatalogFunction): string {
+  return `function:${name}`;
+}
+
 /** Runs one catalog function. It changes nothing: committing the draft is up to the caller. */
 export async function runFunction(
   engine: MathEngine,
@@ -83,16 +84,17 @@ export async function runFunction(
       evaluate: evaluate && !delegation.isUnevaluated,
     });
   }
-  try {
-    const plan = planFunction(definition, target, parameters, evaluate);
-    const rangeVariables = listRangeVariablesAt(target.root, getSelection(target).path);
-    const symbols = [...rangeVariables.map((variable) => variable.definition), ...target.symbols];
+  const operationId = getFunctionOperationId(definition);
+  const call = { label: definition.name, operationId, parameters };
+  const fields = listFunctionFields(definition, target);
+  return runWithDefinitions(target, call, fields, async (resolved) => {
+    const plan = planFunction(definition, resolved, parameters, evaluate);
+    const rangeVariables = listRangeVariablesAt(resolved.root, getSelection(resolved).path);
+    const symbols = [...rangeVariables.map((variable) => variable.definition), ...resolved.symbols];
     const client = createAlgebraClient(engine, symbols, request);
-    const result = await computeResult(client, target, definition.name, plan);
-    return await createOutcome(client, target, `function:${definition.name}`, result);
-  } catch (error) {
-    return createFailedOutcome(error);
-  }
+    const result = await computeResult(client, resolved, definition.name, plan);
+    return createOutcome(client, resolved, operationId, result);
+  });
 }
 
 export function createFunctionTask(

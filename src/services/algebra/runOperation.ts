@@ -12,6 +12,7 @@ import type { MathEngine } from '../engine/mathEngine';
 import { createAlgebraClient, type AlgebraClient, type RequestOptions } from './algebraClient';
 import { createFailedOutcome, type OperationOutcome } from './outcome';
 import { runRootReadings } from './runRootReadings';
+import { runWithDefinitions } from './runWithDefinitions';
 
 interface OperationRequest extends RequestOptions {
   readonly operationId: string;
@@ -50,8 +51,7 @@ async function runWithNumericOffer(
   return { ...outcome, followUp: { ...call, label: 'Numeric value', parameters } };
 }
 
-/** Runs one catalog operation. It changes nothing: committing the outcome's draft is up to the caller. */
-export async function runOperation(
+async function runOnValues(
   engine: MathEngine,
   request: OperationRequest,
 ): Promise<OperationOutcome> {
@@ -73,4 +73,16 @@ export async function runOperation(
   } catch (error) {
     return createFailedOutcome(error);
   }
+}
+
+/** Runs one catalog operation. It changes nothing: committing the outcome's draft is up to the caller. */
+export function runOperation(
+  engine: MathEngine,
+  request: OperationRequest,
+): Promise<OperationOutcome> {
+  const { operationId, parameters } = request;
+  const { label, parameters: fields } = getOperation(operationId);
+  return runWithDefinitions(request.target, { label, operationId, parameters }, fields, (target) =>
+    runOnValues(engine, { ...request, target }),
+  );
 }

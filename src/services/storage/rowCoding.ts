@@ -47,6 +47,15 @@ export const symbolRowSchema = v.object({
 const textListSchema = v.optional(v.array(v.string()), []);
 const optionalTextSchema = v.nullish(v.string(), null);
 
+const rangeSchema = v.object({ start: v.number(), end: v.number() });
+const selectionSchema = v.object({ path: v.string(), range: v.optional(rangeSchema) });
+
+const callSchema = v.object({
+  operationId: v.string(),
+  parameters: v.record(v.string(), v.string()),
+  selection: v.nullable(selectionSchema),
+});
+
 /** The fields that most steps do not use. The `details` column holds only those that are set. */
 const detailsSchema = v.object({
   addedConditions: textListSchema,
@@ -56,6 +65,8 @@ const detailsSchema = v.object({
   removedSymbolNames: textListSchema,
   remark: optionalTextSchema,
   operandSource: optionalTextSchema,
+  definitionSources: textListSchema,
+  call: v.nullish(callSchema, null),
   note: optionalTextSchema,
   customLabel: optionalTextSchema,
   isIntentionalChange: v.optional(v.boolean(), false),
@@ -78,12 +89,10 @@ const stepSchema = v.object({
   ...detailsSchema.entries,
 });
 
-const rangeSchema = v.object({ start: v.number(), end: v.number() });
-
 const targetSchema = v.variant('kind', [
   v.object({
     kind: v.literal('selection'),
-    selection: v.object({ path: v.string(), range: v.optional(rangeSchema) }),
+    selection: selectionSchema,
   }),
   v.object({ kind: v.literal('caret'), caret: v.object({ path: v.string(), index: v.number() }) }),
 ]);

@@ -10,12 +10,13 @@ import {
   type AlgebraFailure,
   type AlgebraTask,
 } from '../algebra/algebraTask';
+import { findRecomputeTask } from '../algebra/recomputeTask';
 import { checkLinesWhile } from '../checks/startStepChecks';
 import type { MathEngine } from '../engine/mathEngine';
 import type { HapticsService } from '../hapticsService';
 import { getCurrentStep, haveSameFormula } from './editor/snapshots';
 import type { EditorStore, Notice } from './editorStore';
-import { getOperationTarget } from './operationTarget';
+import { getOperationTarget, getRecomputeTarget } from './operationTarget';
 
 interface AlgebraState {
   readonly isUnevaluated: boolean;
@@ -25,6 +26,8 @@ interface AlgebraState {
   tryTask(task: AlgebraTask): Promise<AlgebraFailure | null>;
   /** Like `tryTask`, but a failure becomes the Editor's notice. */
   runTask(task: AlgebraTask): Promise<void>;
+  /** Makes an outdated line current, and replaces it with what its operation gives now. */
+  recomputeLine(stepId: string): Promise<void>;
   cancelTask(): void;
 }
 
@@ -156,6 +159,15 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
     tryTask: (task) => runOnSelection(task, tryOnTarget),
     async runTask(task) {
       await runOnSelection(task, runOnTarget);
+    },
+    async recomputeLine(stepId) {
+      if (!dispatch({ type: 'goToStep', stepId })) return;
+      const state = editorStore.getState();
+      const { call, unevaluated } = state.line.step;
+      const [task, target] = [call && findRecomputeTask(call), getRecomputeTarget(state)];
+      if (!task || !target) return showNotice('error', 'This line can’t be worked out again');
+      set({ isUnevaluated: unevaluated });
+      await runOnTarget(task, target, stepId);
     },
     cancelTask() {
       controller?.abort();

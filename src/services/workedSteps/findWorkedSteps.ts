@@ -6,6 +6,7 @@ import { listFreeSymbols } from '../../lib/expression/symbols';
 import { findTreeError, isRelational } from '../../lib/expression/validation';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
 import { readTask } from '../../lib/workedSteps/problemTitle';
+import { findDefinitionStep } from '../../lib/workedSteps/definitionStep';
 import { printForRules } from '../../lib/workedSteps/stepNotation';
 import { placeSteps, type WorkedStep } from '../../lib/workedSteps/workedStep';
 import type { StepsMethod, StepsResult } from '../../lib/workedSteps/workedStepsProtocol';
@@ -109,7 +110,11 @@ function createOutcome(
     const followUp = createAnswerCall(target.root, unknown);
     return { status: 'failed', message: NO_STEPS_MESSAGE, reason: 'refused', followUp };
   }
-  const steps = placeSteps(target, scope, result.steps);
+  const definitionStep = findDefinitionStep(target);
+  const steps = [
+    ...(definitionStep ? [definitionStep] : []),
+    ...placeSteps(target, scope, result.steps),
+  ];
   if (steps.length === 0) return { status: 'unchanged', note: 'There is nothing left to work out' };
   const message = steps.map(({ draft }) => findTreeError(draft.expression)).find(Boolean);
   if (message) return { status: 'failed', message, reason: 'refused' };

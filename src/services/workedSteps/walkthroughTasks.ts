@@ -1,6 +1,8 @@
+import { DefinitionError, tryExpansion } from '../../lib/definitions/expandDefinitions';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import { convertIntegerConditions } from '../../lib/document/conditions';
 import type { Expression } from '../../lib/expression/expression';
+import { resolveTarget } from '../../lib/operations/resolveTarget';
 import type { Line } from '../../lib/page/line';
 import type { AlgebraOutcome, AlgebraTask } from '../algebra/algebraTask';
 import type { MathEngine } from '../engine/mathEngine';
@@ -14,7 +16,9 @@ export type MethodChoice = Pick<WorkedStepsRequest, 'methodId' | 'unknown'>;
 function findProblem(line: Line | undefined): Expression | undefined {
   const status = line?.verdict?.status;
   const origin = status === 'none' || status === 'changed' ? null : line?.origin;
-  return (origin && getStepExpression(origin.step)) ?? undefined;
+  const formula = origin && getStepExpression(origin.step);
+  const problem = line && formula ? tryExpansion(formula, line.definitions) : undefined;
+  return problem instanceof DefinitionError ? undefined : problem;
 }
 
 async function findPlan(
@@ -45,11 +49,11 @@ export const HINT_TASK: AlgebraTask = {
   run(engine, { target: currentTarget, line, title, signal }) {
     const correctLine = line?.restsOnMistake ? line.lastCorrectLine : null;
     const root = correctLine && getStepExpression(correctLine.step);
-    const target = {
-      ...currentTarget,
+    const target = resolveTarget({
+      ...(currentTarget.written ?? currentTarget),
       ...(root && { root, ...convertIntegerConditions(correctLine) }),
       selection: null,
-    };
+    });
     const request = { target, title, problem: findProblem(correctLine ?? line) };
     return findPlan(engine, { kind: 'hint', request, skipsMistake: root !== null }, signal);
   },

@@ -54,6 +54,7 @@ const ROW_PARAMETERS = ROWS.flatMap(
       {
         ...shared,
         name: originalName,
+        canNameVariable: true,
         label: rowIndex === 0 ? 'Replace' : 'Also replace',
         getInitialValue: (target) => listReplaceableNames(target)[rowIndex] ?? '',
       },

@@ -75,6 +75,10 @@ export type PageAction =
   | { readonly type: 'newProblem'; readonly title?: string }
   /** Copies the line, with its conditions and symbols, to a new problem at the end of the page. */
   | { readonly type: 'useInNewProblem'; readonly stepId: string }
+  /** Opens an empty line in the Definitions section, which is added if the page has none. */
+  | { readonly type: 'openDefinitions' }
+  /** Makes a definition of the equation on the current line. */
+  | { readonly type: 'useAsDefinition' }
   /** Types in the current line, in place. */
   | { readonly type: 'correctLine' }
   /** Commits an accepted edit as one step, or shows why it was refused. */

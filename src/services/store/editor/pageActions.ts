@@ -1,12 +1,14 @@
 import { getStepExpression } from '../../../lib/derivation/stepExpression';
+import type { Snapshot } from '../../../lib/document/document';
 import { applyChange } from '../../../lib/document/documentChange';
-import { addProblem } from '../../../lib/document/problemChanges';
+import { addDefinitionsSection, addProblem } from '../../../lib/document/problemChanges';
 import { getProblemAt } from '../../../lib/document/problems';
 import { createEmptyStep, getStep, isEmptyStep } from '../../../lib/document/step';
 import { insertSteps } from '../../../lib/document/stepChanges';
 import { normalizeTitle } from '../../../lib/document/titles';
 import { deleteSelection } from '../../../lib/edits/deleteSelection';
-import { copyLine } from '../../../lib/page/copyLine';
+import { copyDefinitions, copyLine } from '../../../lib/page/copyLine';
+import { defineFromLine } from './definitionActions';
 import type { PageAction } from './editorAction';
 import type { EditorContext, EditorData } from './editorState';
 import {
@@ -45,10 +47,23 @@ function openNextLine(state: EditorData, context: EditorContext): EditorData {
   return typeOverLine(showSnapshot(state, snapshot), context);
 }
 
-function openNewProblem(state: EditorData, title: string, context: EditorContext): EditorData {
-  const snapshot = addProblem(state, createEmptyStep(context), normalizeTitle(title) || null);
+/** Commits `snapshot`, whose current line is empty, and starts typing in that line. */
+function openEmptyLine(state: EditorData, snapshot: Snapshot, context: EditorContext): EditorData {
   const committed = commitSnapshot(state, snapshot);
   return committed.question ? committed : typeOverLine(committed, context);
+}
+
+function openNewProblem(state: EditorData, title: string, context: EditorContext): EditorData {
+  const snapshot = addProblem(state, createEmptyStep(context), normalizeTitle(title) || null);
+  return openEmptyLine(state, snapshot, context);
+}
+
+function typeDefinition(state: EditorData, context: EditorContext): EditorData {
+  const first = getProblemAt(state.document, 0);
+  if (first.kind === 'problem')
+    return openEmptyLine(state, addDefinitionsSection(state, context), context);
+  const end = { document: state.document, currentIndex: first.endIndex - 1 };
+  return openNextLine(showSnapshot(state, end), context);
 }
 
 function copyToNewProblem(state: EditorData, stepId: string, context: EditorContext): EditorData {
@@ -58,7 +73,13 @@ function copyToNewProblem(state: EditorData, stepId: string, context: EditorCont
   const label = kind === 'problem' ? `From problem ${number}` : 'From the definitions';
   const line = context.getLine({ document: state.document, currentIndex });
   const step = copyLine(line, label, state.document.symbols, context);
-  return commitSnapshot(state, addProblem(state, step, null), [step]);
+  const section = getProblemAt(state.document, 0);
+  const sectionEnd = { document: state.document, currentIndex: section.endIndex - 1 };
+  const inherited =
+    section.kind === 'definitions' ? context.getLine(sectionEnd).definitionsBelow : [];
+  const steps = [...copyDefinitions(line, inherited, context), step];
+  const [first = step, ...rest] = steps;
+  return commitSnapshot(state, insertSteps(addProblem(state, first, null), rest), steps);
 }
 
 /** `state` has no active typing run. */
@@ -82,6 +103,10 @@ export function reducePageAction(
       return openNewProblem(state, action.title ?? '', context);
     case 'useInNewProblem':
       return copyToNewProblem(state, action.stepId, context);
+    case 'openDefinitions':
+      return typeDefinition(state, context);
+    case 'useAsDefinition':
+      return defineFromLine(state, context);
     case 'correctLine': {
       const placement = state.currentIndex === 0 ? 'append' : 'replace';
       return startTyping({ ...state, sheet: null }, context, placement);

@@ -1,3 +1,4 @@
+import { listUsedDefinitions, type Definitions } from '../../../lib/definitions/definition';
 import type { StepDraft, SymbolDefinition } from '../../../lib/derivation/model';
 import { getStepExpression } from '../../../lib/derivation/stepExpression';
 import { areSymbolsEqual, isPlainSymbol, listUsedNames } from '../../../lib/derivation/stepSymbols';
@@ -33,9 +34,18 @@ function hasEffect(step: Step, previous: Step): boolean {
   return step.source !== previous.source || lists.some((list) => list.length > 0);
 }
 
-function recordOperand(step: Step, operand: Step | undefined): Step {
-  if (!operand || step.operation.claimsEquivalence || isDirectEdit(step)) return step;
-  return updateStepFields(step, { operandSource: operand.source });
+/** Keeps what a result was computed from, unless its verdict alone can tell that it is outdated. */
+function recordOperand(step: Step, operand: Step | undefined, definitions: Definitions): Step {
+  if (!operand || isDirectEdit(step)) return step;
+  const formula = getStepExpression(operand);
+  const used = formula ? listUsedDefinitions(formula, definitions) : [];
+  const definitionSources = [
+    ...new Set([...used.map(({ source }) => source), ...step.definitionSources]),
+  ];
+  const hasDefinition = definitionSources.length > 0 || formula?.kind === 'definition';
+  return step.operation.claimsEquivalence && !hasDefinition
+    ? updateStepFields(step, { call: null })
+    : updateStepFields(step, { operandSource: operand.source, definitionSources });
 }
 
 interface CommitOptions {
@@ -56,13 +66,14 @@ export function commitDrafts(
   context: EditorContext,
   { selection = null, amendStepId, base = state, keepsLaterLines }: CommitOptions = {},
 ): EditorData {
-  const { step: current, above } = context.getLine(state);
-  const isInPlace = current.id === amendStepId || isEmptyStep(current);
+  const { step: current, above, definitions } = context.getLine(state);
+  const isAmendment = current.id === amendStepId;
+  const isInPlace = isAmendment || isEmptyStep(current);
   const operand = isInPlace ? above?.step : current;
   const steps = drafts
     .map((draft) => createStep(draft, context))
-    .filter((step, index, all) => hasEffect(step, all[index - 1] ?? current))
-    .map((step, index, all) => recordOperand(step, all[index - 1] ?? operand));
+    .filter((step, index, all) => isAmendment || hasEffect(step, all[index - 1] ?? current))
+    .map((step, index, all) => recordOperand(step, all[index - 1] ?? operand, definitions));
   const [first, ...rest] = steps;
   if (!first) return { ...state, selection, caret: null };
   if (!isInPlace && !keepsLaterLines && countLaterSteps(state) > 0) {

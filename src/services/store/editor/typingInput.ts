@@ -1,3 +1,4 @@
+import { declareDefinedNames } from '../../../lib/definitions/declaredNames';
 import { getStepExpression } from '../../../lib/derivation/stepExpression';
 import type { Snapshot } from '../../../lib/document/document';
 import { isEmptyStep } from '../../../lib/document/step';
@@ -42,11 +43,11 @@ export function createLineRun(
   target: TypingTarget,
   context: EditorContext,
 ): TypingRun {
-  const { step, above, symbols } = context.getLine(snapshot);
+  const { step, above, symbols, definitionsBelow } = context.getLine(snapshot);
   const run = createRun(
     getStepExpression(step) ?? PLACEHOLDER,
     target,
-    symbols,
+    declareDefinedNames(symbols, definitionsBelow),
     snapshot.document.angleUnit,
   );
   const formulaAbove = (above && getStepExpression(above.step)) ?? PLACEHOLDER;

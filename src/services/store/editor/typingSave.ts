@@ -13,6 +13,7 @@ import { printSource } from '../../../lib/expression/printSource';
 import { getRunLocation } from '../../../lib/typing/storedRun';
 import { getRunText, readRun, type Reading, type TypingRun } from '../../../lib/typing/typingRun';
 import { isWholeFormula } from '../../../lib/typing/typingTarget';
+import { checkTypedDefinition } from './definitionActions';
 import type { EditorContext, EditorData, Question, Typing } from './editorState';
 import { exceedsStepLimit, getCurrentStep, recordUndoPoint, showSnapshot } from './snapshots';
 import { keepInstruction } from './typedInstruction';
@@ -83,7 +84,7 @@ interface SaveResult {
 export function saveTyping(state: EditorData, context: EditorContext): SaveResult {
   const { typing } = state;
   if (!typing) return { state, question: null };
-  const reading = readTyping(typing.run);
+  const reading = checkTypedDefinition(readTyping(typing.run), typing, context);
   if (!reading.ok) {
     const stored = storeTyping(typing, reading, state);
     const invalidTyping = { ...typing, error: reading.error, stored };

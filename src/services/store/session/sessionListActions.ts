@@ -11,7 +11,7 @@ import {
   findTitleError,
   normalizeTitle,
 } from '../../../lib/document/titles';
-import { copyLine } from '../../../lib/page/copyLine';
+import { copyDefinitions, copyLine } from '../../../lib/page/copyLine';
 import { NewerDatabaseError } from '../../storage/sessionStorage';
 import type { EditorStore } from '../editorStore';
 import { PRACTICE_KEY, type SessionRepository } from './sessionRepository';
@@ -83,7 +83,7 @@ export function createSessionListActions(
           const { steps } = createBlankSnapshot(context).document;
           const copy = copyLine(line, `Continued from “${title}”`, document.symbols, context);
           const blank = { document: { ...document, steps }, currentIndex: 0 };
-          return insertSteps(blank, [copy, ...pendingSteps]);
+          return insertSteps(blank, [...copyDefinitions(line, [], context), copy, ...pendingSteps]);
         },
       });
     },
