@@ -107,6 +107,14 @@ describe('checks', () => {
       ['1 + 1', 'g(x) := x', 'g(3)'],
       ['none', 'none'],
     ],
+    [
+      ['x := 3', '2x = 4', 'x = 5'],
+      ['none', 'differs'],
+    ],
+    [
+      ['m := 2', 'a := 3', 'F := 6', 'F = m a', 'F = 2a'],
+      ['none', 'none', 'none', 'checked'],
+    ],
   ])('judges %j as %j', async (lines, statuses) => {
     expect(await listStatuses(openLines(...lines))).toEqual(statuses);
   });

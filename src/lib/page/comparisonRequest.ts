@@ -1,27 +1,52 @@
-import { DefinitionError } from '../definitions/expandDefinitions';
+import { omitDefinitions, type Definitions } from '../definitions/definition';
+import { DefinitionError, expandDefinitions } from '../definitions/expandDefinitions';
+import { parseStoredSource } from '../derivation/stepExpression';
 import { serializeSymbols } from '../derivation/stepSymbols';
 import type { AngleUnit } from '../document/document';
+import { listFreeSymbols } from '../expression/symbols';
+import { isRelational } from '../expression/validation';
 import { expandSource } from '../operations/resolveTarget';
 import type { ComparisonRequest, Line } from './line';
 
 /**
+ * After `x := 3`, the lines `2*x = 4` and `x = 5` are both false, which would make them equivalent.
+ * So where the values leave an equation no unknown, the letters of both lines are its unknowns.
+ */
+function releaseUnknowns(
+  previousSource: string,
+  nextSource: string,
+  definitions: Definitions,
+): Definitions {
+  if (definitions.length === 0) return definitions;
+  const [previous, next] = [parseStoredSource(previousSource), parseStoredSource(nextSource)];
+  if (!previous || !next || !isRelational(previous)) return definitions;
+  if (listFreeSymbols(expandDefinitions(previous, definitions)).length > 0) return definitions;
+  const nextNames = listFreeSymbols(next);
+  return omitDefinitions(
+    definitions,
+    listFreeSymbols(previous).filter((name) => nextNames.includes(name)),
+  );
+}
+
+/**
  * The request holds the values of defined names, so changing one checks its lines again. It leaves
  * out the symbols that neither formula mentions, so declaring one checks nothing again. Null if
- * `definitions` cannot be applied.
+ * the definitions of `line` cannot be applied.
  */
 export function createComparisonRequest(
   writtenPrevious: string,
   writtenNext: string,
   writtenConditions: readonly string[],
-  { symbols: declaredSymbols, definitions }: Pick<Line, 'symbols' | 'definitions'>,
+  line: Pick<Line, 'symbols' | 'definitions'>,
   angleUnit: AngleUnit,
 ): ComparisonRequest | null {
   try {
+    const definitions = releaseUnknowns(writtenPrevious, writtenNext, line.definitions);
     const previousSource = expandSource(writtenPrevious, definitions);
     const nextSource = expandSource(writtenNext, definitions);
     const conditions = writtenConditions.map((condition) => expandSource(condition, definitions));
     const sources = [previousSource, nextSource, ...conditions].join('\n');
-    const symbols = declaredSymbols.filter(({ name }) => sources.includes(name));
+    const symbols = line.symbols.filter(({ name }) => sources.includes(name));
     const key = `${sources}\n${angleUnit}${symbols.length > 0 ? serializeSymbols(symbols) : ''}`;
     return { key, previousSource, nextSource, conditions, symbols, angleUnit };
   } catch (error) {
