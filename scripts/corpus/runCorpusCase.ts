@@ -6,6 +6,7 @@ import { printSource } from '../../src/lib/expression/printSource';
 import { parseInput, type ParsedInput } from '../../src/lib/input/parseInput';
 import type { OperationTarget } from '../../src/lib/operations/operation';
 import { resolveTarget } from '../../src/lib/operations/resolveTarget';
+import { formatProblemTitle } from '../../src/lib/workedSteps/problemTitle';
 import { runOperation } from '../../src/services/algebra/runOperation';
 import type { MathEngine } from '../../src/services/engine/mathEngine';
 import type { EditorStore } from '../../src/services/store/editorStore';
@@ -26,7 +27,7 @@ interface CorpusVerdict {
 export type CorpusResult =
   | { source: string; hints: string[] }
   | { source: string; conditions: readonly string[] }
-  | { lines: { label: string; source: string }[] }
+  | { lines: { label: string; source: string; remark?: string }[] }
   | { verdicts: CorpusVerdict[] }
   | { error: string };
 
@@ -104,12 +105,18 @@ async function computeResult(engine: MathEngine, corpusCase: CorpusCase): Promis
       return { source: printSource(expression), conditions: addedConditions };
     }
     case 'steps': {
-      const outcome = await findWorkedSteps(engine, { target: createTarget(corpusCase) });
+      const { instruction } = parseInput(
+        corpusCase.input,
+        new Set(Object.keys(corpusCase.symbols)),
+      );
+      const title = instruction && formatProblemTitle(instruction);
+      const outcome = await findWorkedSteps(engine, { target: createTarget(corpusCase), title });
       if (outcome.status === 'failed') return { error: outcome.message };
       if (outcome.status === 'unchanged') return { error: outcome.note };
-      const lines = outcome.steps.map(({ draft: { label, expression } }) => ({
+      const lines = outcome.steps.map(({ draft: { label, expression, remark } }) => ({
         label,
         source: printSource(expression),
+        remark,
       }));
       return { lines };
     }

@@ -63,6 +63,7 @@ describe('operations', () => {
     [['x := 3', 'x^2'], 'differentiate', { variable: 'x' }, '2*x'],
     [['x := 3', 'y := x^2', 'dy/dx'], 'evaluate', {}, '6'],
     [['s := 5t^2', "s'"], 'evaluate', {}, '10*t'],
+    [['g := 9.81 m/s^2', 'g * 2 s'], 'evaluate', {}, '19.62⟦m/s⟧'],
     [['A := [[1,2],[3,4]]', '|A|'], 'evaluate', {}, '-2'],
     [['A := [[1,2],[3,4]]', 'A'], 'determinant', {}, '-2'],
   ])('after %j, %s with %j gives %s', async (lines, operationId, parameters, expected) => {
