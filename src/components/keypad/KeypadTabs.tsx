@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  narrowTab: { flexBasis: 0, minWidth: 0 },
+  narrowTab: { minWidth: 0 },
   indicator: {
     position: 'absolute',
     bottom: spacing.sm,

@@ -28,7 +28,7 @@ function Face({ face, maxWidth }: { face: KeyFace; maxWidth: number }): ReactEle
   const { rowHeight } = useKeypadMetrics();
   if ('text' in face) {
     const fontSize =
-      face.text.length > 1
+      face.isWord || face.text.length > 1
         ? Math.min(WORD_FONT_SIZE, maxWidth / MAX_WORD_WIDTH_EM)
         : FACE_FONT_SIZE;
     return (

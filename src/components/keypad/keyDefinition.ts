@@ -1,7 +1,8 @@
 import type { KeyCommand } from '../../lib/typing/keyCommand';
 
-/** Interface text, or canonical source that is typeset. */
-export type KeyFace = { readonly text: string } | { readonly source: string };
+/** Interface text, or canonical source that is typeset. `isWord` sets one letter as small as several. */
+export type KeyFace =
+  { readonly text: string; readonly isWord?: boolean } | { readonly source: string };
 
 export interface KeyDefinition {
   /** The accessible name. */

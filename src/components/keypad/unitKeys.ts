@@ -20,7 +20,7 @@ export function createUnitKey(
   const { name } = getUnit(symbol);
   return {
     label: isDivisor ? `Per ${name}` : capitalize(name),
-    face: { text: isDivisor ? `/${symbol}` : symbol },
+    face: { text: isDivisor ? `/${symbol}` : symbol, isWord: true },
     command: { kind: 'unit', factor: { symbol, exponent: isDivisor ? -1 : 1 } },
   };
 }
@@ -41,7 +41,10 @@ export const CONSTANT_KEYS: readonly KeyDefinition[] = [
   createConstantKey('Gravitational constant', 'G', '6.6743e-11⟦N*m^2/kg^2⟧'),
   createConstantKey('Speed of light', 'c', '299792458⟦m/s⟧'),
   createConstantKey('Planck constant', 'h', '6.62607015e-34⟦J*s⟧'),
-  createConstantKey('Reduced Planck constant', 'hbar', '1.054571817e-34⟦J*s⟧'),
+  {
+    ...createConstantKey('Reduced Planck constant', 'h', '1.054571817e-34⟦J*s⟧'),
+    face: { text: 'ħ' },
+  },
   createConstantKey('Elementary charge', 'e', '1.602176634e-19⟦C⟧'),
   createConstantKey('Boltzmann constant', 'k_B', '1.380649e-23⟦J/K⟧'),
   createConstantKey('Avogadro constant', 'N_A', '6.02214076e23⟦mol^-1⟧'),

@@ -38,17 +38,20 @@ function isConvertible(side: Expression): boolean {
   return hasQuantity(side) && listFreeSymbols(side).length === 0;
 }
 
-/** Only a single quantity shows, without the engine, what it measures. */
+/** Only a quantity, or a sum of them, shows without the engine what it measures. */
 function listLikelyUnits(target: OperationTarget): string[] {
   const [unit = '', ...others] = listUnits(getOperand(target));
-  const family = UNIT_FAMILIES.find((units) => [unit, ...others].every((u) => units.includes(u)));
-  const hasProduct = others.length > 0 && hasNode(getOperand(target), isProductOfQuantities);
-  return hasProduct ? [] : (family?.filter((item) => item !== unit).map(formatUnit) ?? []);
+  const family = UNIT_FAMILIES.find((units) =>
+    [unit, ...others].every((item) => units.includes(item)),
+  );
+  if (!family || hasNode(getOperand(target), changesDimension)) return [];
+  return family.filter((item) => item !== unit).map(formatUnit);
 }
 
-function isProductOfQuantities(node: Expression): boolean {
-  const isProduct = node.kind === 'product' || node.kind === 'quotient';
-  return isProduct && node.children.filter(hasQuantity).length > 1;
+function changesDimension(node: Expression): boolean {
+  if (node.kind === 'product') return node.children.filter(hasQuantity).length > 1;
+  if (node.kind === 'quotient') return hasQuantity(node.children[1]);
+  return (node.kind === 'power' || node.kind === 'call') && hasQuantity(node);
 }
 
 function readUnitField(text: string): string {

@@ -2,6 +2,7 @@ import type { Expression } from '../../expression/expression';
 import { listUnitFactors, splitAtSlash, type UnitFactor } from '../../expression/units/unitText';
 import {
   createElement,
+  createIdentifier,
   createJoinedRow,
   createNumeral,
   createOperator,
@@ -26,6 +27,8 @@ const NO_BREAK = { linebreak: 'nobreak' };
 const SYMBOL_PART_PATTERN = /[A-Za-z]+|./g;
 
 function buildSymbolPart(part: string): MathmlNode {
+  // The math font has no upright μ.
+  if (part === 'μ') return createIdentifier(part);
   return part === '°'
     ? createElement('msup', [createRow(), createOperator('∘', 'ORD')])
     : createUprightIdentifier(part);
