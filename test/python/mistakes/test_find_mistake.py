@@ -52,6 +52,11 @@ def test_answer_several_steps_on_has_no_name():
     assert find_mistake("3*(x - 2) = x + 8", "x = 5") is None
 
 
+def test_line_that_only_shares_a_solution_with_a_mistake_has_no_name():
+    # Moving 6 without changing its sign also leads to x = 6.
+    assert find_mistake("3*x + 6 = 12", "x + 3 = 9") is None
+
+
 def test_line_that_two_rules_give_has_no_name():
     # Subtracting 2 and multiplying by 2 both give -4.
     assert find_mistake("2*x = -2", "x = -4") is None

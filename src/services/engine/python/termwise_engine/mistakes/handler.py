@@ -17,6 +17,7 @@ from ..worked_steps.formula.tree import (
     has_call,
     is_call,
     list_names,
+    list_terms,
     walk,
 )
 from ..worked_steps.formula.values import Calculator
@@ -143,7 +144,12 @@ def _is_coincidence(distance: Distance, result: Node, line: Node, context: Conte
     sides = zip(previous.children, line.children, strict=False)
     if any(have_equal_values(*pair) for pair in sides):
         return True
+    # Scaling keeps the terms of each side, so a further term shows that something else was done.
+    has_further_term = result.kind == "relation" and any(
+        len(list_terms(side)) > len(list_terms(result_side))
+        for side, result_side in zip(line.children, result.children, strict=False)
+    )
     # Several steps on, any slip can end at the same number.
     is_answer = all(side == context.unknown or is_constant(side) for side in line.children)
     unknown_count = sum(node == context.unknown for node in walk(result))
-    return distance == Distance.SCALED and is_answer and unknown_count > 1
+    return distance == Distance.SCALED and (has_further_term or is_answer and unknown_count > 1)
