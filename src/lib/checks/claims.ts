@@ -13,6 +13,7 @@ import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
 import { findFunctionProblem, hasUnknownFunction } from '../operations/functionProblem';
 import { getLiteralValue, isCallOf } from '../operations/nodes';
+import { listRestrictions } from '../operations/restrictions';
 import { substituteExpression } from '../operations/substitution';
 import { PARAMETER_NAMES, readAnswer, readCommasAsOr } from './answerNotation';
 import { hasPendingCall } from './isSimplified';
@@ -74,7 +75,13 @@ function differentiateToMatch([previous, next]: Claim): Claim {
   const range = createTuple([target.variable, createNumber(order)]);
   const differentiate = (side: Expression): Expression => createCall('Derivative', [side, range]);
   const isExplicit = isSubject(left) && isSubject(nextLeft) && hasSameFunctions(left, nextLeft);
-  return [createEquation(isExplicit ? nextLeft : differentiate(left), differentiate(right)), next];
+  const equation = createEquation(
+    isExplicit ? nextLeft : differentiate(left),
+    differentiate(right),
+  );
+  // The y > 0 of `log(y) = x` still holds when the logarithm has been differentiated away.
+  const domain = listRestrictions(previous).filter((item) => listUnknownFunctions(item).length > 0);
+  return [equation, domain.length > 0 ? { kind: 'system', children: [next, ...domain] } : next];
 }
 
 function hasSameFunctions(first: Expression, second: Expression): boolean {

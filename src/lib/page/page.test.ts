@@ -147,6 +147,19 @@ describe('Solved', () => {
     ).toBe(false);
   });
 
+  it('stays when the answer is substituted back', () => {
+    const lines = ['2*x + 2 = 6', 'x = 2', '2*2 + 2 = 6'];
+    expect(
+      isSolved(
+        checkLines(lines, {
+          '2*x + 2 = 6 -> x = 2': 'checked',
+          'x = 2 -> 2*2 + 2 = 6': 'none',
+          '2*x + 2 = 6 -> 2*2 + 2 = 6': 'none',
+        }),
+      ),
+    ).toBe(true);
+  });
+
   it('needs more than the question', () => {
     expect(isSolved(checkLines(['x = 2'], { 'x = 2 -> x = 2': 'checked' }))).toBe(false);
   });

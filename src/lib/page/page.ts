@@ -89,7 +89,7 @@ export function createPage(
     if (kind === 'definitions' || firstIndex === endIndex) return null;
     const first = getLine(firstIndex);
     const bottom = getLine(endIndex - 1);
-    const last = isEmptyStep(bottom.step) ? bottom.above : bottom;
+    const last = isEmptyStep(bottom.step) || bottom.isSideWorking ? bottom.above : bottom;
     if (!last || last.index <= firstIndex || isDefinitionStep(last.step)) return null;
     if (!last.above || !last.verdict || last.restsOnMistake || !isAnswerTo(last.step, first))
       return null;

@@ -17,6 +17,8 @@ def find_substitutions(conditions: Sequence[Statement]) -> dict[Symbol, Expr]:
     for item in list_certain_constraints(conditions):
         variables = collect_variables([item.expression])
         defined = [name for name in variables if item.expression.diff(name) == 1]
+        # In `u = t - a`, the coefficient of `a` is 1 too.
+        defined.sort(key=lambda name: name not in item.get_sides())
         if item.signs == ZERO and defined:
             definition = (defined[0] - item.expression).xreplace(substitutions)
             substitutions = {
