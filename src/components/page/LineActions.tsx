@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getProblemAt } from '../../lib/document/problems';
 import { hasPlaceholder } from '../../lib/expression/symbols';
-import { getOpenWalkthrough } from '../../services/store/editor/walkthrough';
+import { getOpenWalkthrough, hasStepsToReveal } from '../../services/store/editor/walkthrough';
 import type { EditorState } from '../../services/store/editorStore';
 import { HINT_TASK } from '../../services/workedSteps/walkthroughTasks';
 import { useDispatch, useEditorStore, useStores } from '../app/AppContext';
@@ -16,7 +16,9 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 /** In a narrower window, or with larger text, the buttons fit one row only without their icons. */
 const MIN_ICON_WINDOW_WIDTH = 384;
 
-function isAtSolvedAnswer({ page, document, currentIndex }: EditorState): boolean {
+function isAtSolvedAnswer(state: EditorState): boolean {
+  if (hasStepsToReveal(state)) return false;
+  const { page, document, currentIndex } = state;
   const problem = getProblemAt(document, currentIndex);
   return currentIndex === problem.endIndex - 1 && page.isSolved(problem);
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listPageRows, type PageRow } from '../../lib/page/pageRows';
+import { hasStepsToReveal } from '../../services/store/editor/walkthrough';
 import { useEditorStore } from '../app/AppContext';
 import { VirtualList } from '../ui/VirtualList';
 import { CollapsedLines } from './CollapsedLines';
@@ -29,6 +30,7 @@ const getRowKind = (row: PageRow): string => row.kind;
 export function PageList({ metrics, onScrolledChange }: PageListProps): ReactElement {
   const page = useEditorStore((state) => state.page);
   const currentIndex = useEditorStore((state) => state.currentIndex);
+  const isRevealingSteps = useEditorStore(hasStepsToReveal);
   const [expandedStepIds, setExpandedStepIds] = useState<ReadonlySet<string>>(new Set());
   const rows = listPageRows(page, currentIndex, expandedStepIds);
   const currentRowIndex = rows.findIndex(({ kind }) => kind === 'currentLine');
@@ -46,11 +48,12 @@ export function PageList({ metrics, onScrolledChange }: PageListProps): ReactEle
     switch (row.kind) {
       case 'heading': {
         const { problem } = row;
+        const isBeingWorked = isRevealingSteps && currentIndex === problem.endIndex - 1;
         return (
           <ProblemHeading
             problem={problem}
             isFirst={problem === page.problems[0]}
-            isSolved={page.isSolved(problem)}
+            isSolved={!isBeingWorked && page.isSolved(problem)}
           />
         );
       }

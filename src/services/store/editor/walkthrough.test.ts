@@ -2,7 +2,7 @@ import { createDraft } from '../../../../test/support/sessionFixtures';
 import { openEditor } from '../../../../test/support/typingFixtures';
 import { parseSource } from '../../../lib/expression/parseSource';
 import type { WalkthroughPlan } from '../../workedSteps/walkthroughPlan';
-import { getOpenWalkthrough } from './walkthrough';
+import { getOpenWalkthrough, hasStepsToReveal } from './walkthrough';
 
 const METHODS = ['first', 'second'].map((id) => ({ id, label: id }));
 
@@ -28,6 +28,13 @@ it('closes a hint once its step is shown', () => {
   const editor = startWalkthrough('hint');
   editor.dispatch({ type: 'revealSteps', stepCount: 1 });
   expect(getOpenWalkthrough(editor.getState())).toBeNull();
+});
+
+it('has steps to reveal until the last one is shown', () => {
+  const editor = startWalkthrough('steps');
+  expect(hasStepsToReveal(editor.getState())).toBe(true);
+  editor.dispatch({ type: 'revealSteps', stepCount: 2 });
+  expect(hasStepsToReveal(editor.getState())).toBe(false);
 });
 
 it('takes back all the steps of one tap with one Undo', () => {

@@ -14,6 +14,13 @@ export function getOpenWalkthrough(state: EditorData): Walkthrough | null {
   return isOpen ? walkthrough : null;
 }
 
+/** Whether the current line is a worked step that more are to follow, so it is not the answer. */
+export function hasStepsToReveal(state: EditorData): boolean {
+  const walkthrough = getOpenWalkthrough(state);
+  if (walkthrough?.plan.kind !== 'steps') return false;
+  return walkthrough.shownCount < walkthrough.plan.solution.steps.length;
+}
+
 /** What the hint said to do, while the user types the line under the one that it was given for. */
 export function getFollowedHint({ walkthrough, typing, document }: EditorData): string | null {
   if (walkthrough?.plan.kind !== 'hint' || !typing) return null;
