@@ -36,6 +36,13 @@ test('the sheet of a line that differs shows both lines at a point', async ({ pa
   await expect(getSheet(page).getByLabel(/^With x equals/)).toBeVisible();
 });
 
+test('the sheet names a known mistake', async ({ page }) => {
+  await startSession(page, '3(x - 2) = x + 8');
+  await enterLines(page, '3x - 2 = x + 8');
+  await getButton(page, /^Differs/).tap();
+  await expect(getSheet(page).getByRole('heading')).toHaveText('Only one term was multiplied');
+});
+
 test('the correction is shown only on request', async ({ page }) => {
   await startSession(page, '3(x - 2) = x + 8');
   await enterLines(page, '3x - 2 = x + 8');

@@ -33,6 +33,12 @@ it.each<[string, VerdictStatus, LineComparison | null]>([
   expect(screen.getByTestId('verdict')).toHaveAccessibleName(expected);
 });
 
+it('does not write out a reminder that the line above has', () => {
+  const verdict = { status: 'implied', result: IMPLIED, referenceIndex: 1 } as const;
+  render(<VerdictBadge verdict={verdict} verdictAbove={verdict} />);
+  expect(screen.queryByText('Check the roots later')).toBeNull();
+});
+
 it('renders nothing for a line that claims nothing', () => {
   renderBadge('none');
   expect(screen.toJSON()).toBeNull();

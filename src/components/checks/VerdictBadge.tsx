@@ -13,15 +13,23 @@ const ICONS = { check: Check, warning: TriangleAlert };
 
 interface VerdictBadgeProps {
   verdict: Verdict | null;
+  /** The line above's verdict. A reminder that is inherited from it is not written out again. */
+  verdictAbove?: Verdict | null;
   /** Makes a verdict that has words a button. A bare check mark has nothing to explain. */
   onPress?: () => void;
 }
 
 /** Renders nothing while the check is pending, or if the line claims nothing. */
-export function VerdictBadge({ verdict, onPress }: VerdictBadgeProps): ReactElement | null {
+export function VerdictBadge({
+  verdict,
+  verdictAbove,
+  onPress,
+}: VerdictBadgeProps): ReactElement | null {
   const { colors } = useTheme();
   const text = getVerdictText(verdict);
   if (!verdict || !text) return null;
+  const isInherited = verdict.status === 'implied' && verdict.result === verdictAbove?.result;
+  const label = isInherited && text.mark === 'check' ? '' : text.label;
   const isWarning = text.mark === 'warning';
   const color = isWarning ? 'warning' : 'textMuted';
   const Icon = text.mark && ICONS[text.mark];
@@ -34,19 +42,19 @@ export function VerdictBadge({ verdict, onPress }: VerdictBadgeProps): ReactElem
       ]}
     >
       {Icon && <Icon size={sizes.smallIcon} color={colors[color]} aria-hidden />}
-      {text.label !== '' && (
+      {label !== '' && (
         <Text
           variant={isWarning ? 'captionStrong' : 'caption'}
           color={color}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.text}
         >
-          {text.label}
+          {label}
         </Text>
       )}
     </View>
   );
-  if (!onPress || !text.label) {
+  if (!onPress || !label) {
     return (
       <View testID="verdict" accessible role="img" aria-label={name} style={styles.text}>
         {badge}

@@ -26,7 +26,7 @@ function isAtSolvedAnswer(state: EditorState): boolean {
 function canHint(state: EditorState): boolean {
   const { expression, currentIndex } = state;
   const hasFormula = currentIndex > 0 && expression !== null && !hasPlaceholder(expression);
-  return hasFormula && getOpenWalkthrough(state) === null;
+  return hasFormula && expression.kind !== 'definition' && getOpenWalkthrough(state) === null;
 }
 
 /** The ways on from the current line, under its card. */

@@ -48,6 +48,8 @@ function TypesetLine(props: LineFormulaProps & { expression: Expression }): Reac
   const overflow = PAINT_OVERFLOW * sized.fontSize;
   return (
     <ScrollView
+      // The list reuses rows, and another line must not keep this one's offset.
+      key={line.step.id}
       horizontal
       keyboardShouldPersistTaps="always"
       style={[styles.scroller, { width: maxWidth + overflow, margin: -overflow }]}

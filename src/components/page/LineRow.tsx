@@ -81,6 +81,7 @@ export const LineRow = memo(function LineRow({
         <View style={styles.margin}>
           <VerdictBadge
             verdict={line.verdict}
+            verdictAbove={line.above?.verdict}
             onPress={() => dispatch({ type: 'openSheet', sheet: 'verdict', stepId })}
           />
         </View>
