@@ -64,6 +64,9 @@ describe('operations', () => {
     [['x := 3', 'y := x^2', 'dy/dx'], 'evaluate', {}, '6'],
     [['s := 5t^2', "s'"], 'evaluate', {}, '10*t'],
     [['g := 9.81 m/s^2', 'g * 2 s'], 'evaluate', {}, '19.62⟦m/s⟧'],
+    [['f(x) := Piecewise((x, 0 < x < 3), (-x, x <= 0))', 'f(-2) + f(1)'], 'evaluate', {}, '3'],
+    [['f(x) := Piecewise((sin(x)/x, x != 0), (1, True))', 'f(0)'], 'evaluate', {}, '1'],
+    [['f(x) := Piecewise((x, x > 0))', 'f(0)'], 'evaluate', {}, 'None of the cases applies here'],
     [['A := [[1,2],[3,4]]', '|A|'], 'evaluate', {}, '-2'],
     [['A := [[1,2],[3,4]]', 'A'], 'determinant', {}, '-2'],
   ])('after %j, %s with %j gives %s', async (lines, operationId, parameters, expected) => {

@@ -27,6 +27,7 @@ function getTypingCaption({ typing }: EditorData): string | null {
   if (typing?.placement !== 'replace') return null;
   const step = getStep(typing.base.document, typing.base.currentIndex);
   if (!isEmptyStep(step)) return 'Correcting this line';
+  if (step.heading?.kind === 'definitions') return 'Define a name, such as g := 9.81';
   return step.heading ? 'First line' : 'Next line';
 }
 

@@ -40,6 +40,6 @@ export function LineRemark({ line, style }: LineRemarkProps): ReactElement | nul
 }
 
 const styles = StyleSheet.create({
-  remark: { gap: spacing.xs },
+  remark: { gap: spacing.sm },
   action: { flexDirection: 'row' },
 });

@@ -13,7 +13,7 @@ import { MATRIX_METHOD_NAMES } from '../expression/names';
 import { expandNotation } from '../expression/notation';
 import { mapChildren } from '../expression/path';
 import { getPlusMinusBranches, hasPlusMinus } from '../expression/plusMinus';
-import { printPython } from '../expression/printPython';
+import { printPython, RELATION_CLASS_NAMES } from '../expression/printPython';
 import { isArithmetic, isRelational } from '../expression/validation';
 import type { ScriptNames } from './scriptNames';
 import { printScriptQuantity } from './scriptQuantity';
@@ -90,10 +90,20 @@ function removeRangeAssumptions(call: CallNode, definitions: Definitions): Expre
   );
 }
 
+/** `Piecewise` rejects an unevaluated comparison of two numbers, which a function's value can have. */
+function evaluateComparisons(node: Expression): Expression {
+  if (node.kind !== 'relation') return mapChildren(node, evaluateComparisons);
+  const links = node.operators.map((operator, index) =>
+    createCall(RELATION_CLASS_NAMES[operator], node.children.slice(index, index + 2)),
+  );
+  return links.length === 1 && links[0] ? links[0] : createCall('And', links);
+}
+
 function adaptCall(call: CallNode, definitions: Definitions): Expression {
   const [operand, ...others] = call.children;
   const [degree] = others;
   if (!operand) return call;
+  if (call.name === 'Piecewise') return evaluateComparisons(call);
   if (call.name === 'cbrt') return createCall('real_root', [operand, createNumber(3)]);
   if (
     call.name === 'root' &&

@@ -66,7 +66,7 @@ export function buildRelation(
 export const DEFINITION_SIGN = ':=';
 
 export function buildDefinition({ children }: Operand): Notation {
-  const sides = children.map((side) => buildOperand(side, Precedence.sum));
+  const sides = children.map((side) => buildValue(side, Precedence.sum));
   const mathml = createJoinedRow(sides, createOperator(DEFINITION_SIGN, 'REL'));
   return { mathml, precedence: Precedence.relation };
 }

@@ -5,7 +5,9 @@ import ast
 import re
 from collections.abc import Callable, Mapping
 
-from sympy import Float, Function, Integer, Rational, Symbol
+from sympy import Float, Function, Integer, Rational, Symbol, false, true
+from sympy.core.relational import Relational
+from sympy.logic.boolalg import Boolean
 
 from . import arithmetic
 from .calls import call_function
@@ -61,6 +63,16 @@ def _get_symbol_name(node: ast.expr) -> str | None:
             return name
         case _:
             return None
+
+
+def _decide_condition(condition: Formula) -> Formula:
+    """Replace each comparison of two numbers by its truth value."""
+    if isinstance(condition, bool):
+        return true if condition else false
+    if not isinstance(condition, Boolean):
+        return condition
+    comparisons = [item for item in condition.atoms(Relational) if not item.free_symbols]
+    return condition.xreplace({item: item.func(*item.args) for item in comparisons})
 
 
 class _Builder:
@@ -140,6 +152,9 @@ class _Builder:
             case ast.Call(func=ast.Name(id="Function"), args=[ast.Constant(value=str(name))]), _:
                 function = Function(name)
                 return function(*(self._build_operand(item, scope) for item in node.args))
+            case ast.Name(id="Piecewise"), _:
+                cases = self._build_cases(node.args, scope)
+                return call_function("Piecewise", cases, {}, self._context)
             case ast.Name(id=name), _:
                 arguments = self._build_arguments(name, node.args, scope)
                 keywords = dict(self._build_keyword(keyword, scope) for keyword in node.keywords)
@@ -152,6 +167,24 @@ class _Builder:
         self._context.uses_decimals = True
         value = arithmetic.add_terms([magnitude, unit.offset]) * unit.scale
         return value if self._context.omits_units else value * create_base_units(unit.dimension)
+
+    def _build_cases(self, nodes: list[ast.expr], scope: Scope) -> list[Value]:
+        """Build the `(value, condition)` pairs that can apply. The value of any other pair may be
+        undefined, as `sin(x)/x` is once `x` has been replaced by 0."""
+        cases: list[Value] = []
+        for node in nodes:
+            match node:
+                case ast.Tuple(elts=[value, written_condition]):
+                    condition = _decide_condition(self.build_node(written_condition, scope))
+                case _:
+                    raise RefusalError(NOT_MATHEMATICS_MESSAGE)
+            if condition is not false:
+                cases.append((self.build_node(value, scope), condition))
+            if condition is true:
+                break
+        if not cases:
+            raise RefusalError("None of the cases applies here")
+        return cases
 
     def _build_decimal(self, constructor_name: str, text: str) -> Operand:
         if not _DECIMAL_PATTERN.fullmatch(text):
