@@ -115,6 +115,7 @@ it.each([
   ['-5 °C', '268.15 K'],
   ['100 °F', '37.8 °C'],
   ['2 kg * a = 10 N', 'a = 5 m/s^2'],
+  ['dy/dt = 9.8 m/s^2 * t', 'y = 4.9 m/s^2 * t^2 + C'],
   ['6.626e-34 J s * 3e8 m/s / 500 nm', '3.98×10^-19 J'],
 ])('accepts %s, then %s', async (previous, next) => {
   expect(await checkLines(previous, next)).toMatchObject({ status: 'checked' });

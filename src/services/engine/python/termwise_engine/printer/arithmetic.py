@@ -75,10 +75,13 @@ class ArithmeticPrinter(ABC):
         return _add_brackets(self._print_product(-coefficient, factors), PRODUCT)
 
     def _print_product(self, coefficient: Expr, factors: list[Expr]) -> Printed:
-        if unit_powers := list(filter(is_unit_power, factors)):
+        unit_powers = list(filter(is_unit_power, factors))
+        factors = [factor for factor in factors if factor not in unit_powers]
+        # In a product that SymPy has not evaluated, the units can still cancel.
+        if unit_powers and Mul(*unit_powers) != 1:
             magnitude = Mul(coefficient, *(factor for factor in factors if factor.is_number))
             numerator, denominator = [self._print_quantity(magnitude, unit_powers)], []
-            factors = [item for item in factors if not (item.is_number or item in unit_powers)]
+            factors = [factor for factor in factors if not factor.is_number]
         else:
             numerator, denominator = self._split_number(coefficient)
         for factor in order_factors(_restore_logarithm_base(factors)):

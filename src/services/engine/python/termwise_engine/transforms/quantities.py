@@ -19,7 +19,7 @@ from ..values import Formula, Value
 from .evaluation import convert_to_decimals, evaluate_exactly
 from .output import Result, Transform, TransformOutput
 
-_SOLVER_NAMES = frozenset({"solve", "solveNumerically"})
+_SOLVER_NAMES = frozenset({"solve", "solveNumerically", "solveForFunctions"})
 _EVALUATION_NAMES = frozenset({"evaluate", "numericValue"})
 
 
@@ -45,7 +45,7 @@ def transform_magnitudes(
     if transform is convert_to_decimals and value.is_Integer and value != 0 and dimension != 0:
         # A whole number of seconds need not be a whole number of hours.
         value = Float(value)
-    has_magnitudes = output.note is not None and re.search(r"\d", output.note)
+    has_magnitudes = output.note is not None and re.search(r"\b\d", output.note)
     return replace(
         output,
         value=dimensions.attach_units(value, dimension)

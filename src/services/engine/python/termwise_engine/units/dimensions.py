@@ -124,7 +124,9 @@ class Dimensions:
         raise RefusalError("The result can’t be written with units")
 
     def _get_unknown(self, value: Expr) -> Dummy:
-        return self._unknowns[value.func if isinstance(value, AppliedUndef) else value]
+        """A name has one dimension, whether it is written `y` or `y(t)`."""
+        is_named = isinstance(value, sympy.Symbol | AppliedUndef) and not value.is_Dummy
+        return self._unknowns[value.name if is_named else value]
 
     def _read_scalar(self, value: Expr) -> Dimension | None:
         if isinstance(value, Quantity):
