@@ -1,3 +1,4 @@
+import { resolveTarget } from '../../src/lib/operations/resolveTarget';
 import { createCode } from '../../src/services/algebra/createCode';
 import { createNodeEngine } from '../support/nodeEngine';
 import { createTarget } from '../support/operationCases';
@@ -20,5 +21,12 @@ it.each([
 it('converts quantities to SI base units', async () => {
   expect(await createCode(engine, createTarget('72⟦km/h⟧*t'), 'numpy')).toMatchObject({
     code: expect.stringMatching(/^# .* SI base units\n.*return 20\*t/s),
+  });
+});
+
+it('keeps the name and the parameter order of a definition', async () => {
+  const target = resolveTarget(createTarget('h(v, theta) := v*sin(theta)'));
+  expect(await createCode(engine, target, 'numpy')).toMatchObject({
+    code: expect.stringContaining('def h(v, theta):'),
   });
 });
