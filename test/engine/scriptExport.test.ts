@@ -57,6 +57,11 @@ const CASES: ScriptCase[] = [
     steps: ['a[n + 1,] = 2*a[n], a_0 = 3', 'a[n] = 3*2**n'],
     expected: 'Eq(IndexedBase("a")[n], 3*2**n)',
   },
+  {
+    name: 'a gradient and a dot product',
+    steps: ['dot(∇(x*y), Matrix([[1], [2]]))'],
+    expected: 'Derivative(x*y, x) + 2*Derivative(x*y, y)',
+  },
   { name: 'two solutions', steps: ['x = -5 or x = -1'], expected: 'Eq(x, -5) | Eq(x, -1)' },
   { name: 'no solution', steps: ['x**2/x = 0', 'EmptySet'], expected: 'S.EmptySet' },
   {

@@ -16,7 +16,7 @@ import {
   PLACEHOLDER,
 } from '../../src/lib/expression/builders';
 import { RELATION_OPERATORS } from '../../src/lib/expression/constructors';
-import type { Expression } from '../../src/lib/expression/expression';
+import type { Expression, NablaOperator } from '../../src/lib/expression/expression';
 import { SIGNS } from '../../src/lib/expression/parser';
 import { withChildren } from '../../src/lib/expression/path';
 
@@ -157,6 +157,16 @@ function createNotationNodeArbitrary(operand: ExpressionArbitrary): ExpressionAr
       order: fc.constantFrom(1, 2, 4),
       children: fc.tuple(operand),
     }),
+    fc.record({
+      kind: fc.constant('nabla' as const),
+      operator: fc.constantFrom<NablaOperator>('gradient', 'divergence', 'curl', 'laplacian'),
+      children: fc.tuple(operand),
+    }),
+    fc
+      .tuple(fc.constantFrom('dot', 'cross'), operand)
+      .map(([name, factor]) =>
+        createCall(name, [createProduct([factor, createSymbol('u_vec')]), createSymbol('v_bold')]),
+      ),
   );
 }
 

@@ -115,22 +115,26 @@ export const CALCULUS_KEYS: readonly KeyDefinition[] = [
   createTemplateKey('Definite integral', 'Integral(□, (x, □, □))'),
   createTemplateKey('Double integral', 'Integral(□, x, y)'),
   createTemplateKey('Infinity', '∞', { source: 'oo' }),
+  createTemplateKey('Gradient', '∇(□)', { source: '∇(f)' }),
 
   createTemplateKey('First derivative', 'Derivative(□, x)'),
   createTemplateKey('Second derivative', 'Derivative(□, (x, 2))'),
   createTemplateKey('Derivative by another variable', 'Derivative(□, □)'),
   createPostfixKey('Prime', "'", { source: "y'⟨x⟩" }),
+  createTemplateKey('Laplacian', '∇²(□)', { source: '∇²(f)' }),
 
   createTemplateKey('Two-sided limit', 'Limit(□, x, □)'),
   createTemplateKey('Limit from the left', 'Limit(□, x, □, dir="-")'),
   createTemplateKey('Limit from the right', 'Limit(□, x, □, dir="+")'),
   createPostfixKey('Dot derivative', '˙', { source: 'x˙⟨t⟩' }),
+  createTemplateKey('Divergence', '∇·(□)', { source: '∇·(F)' }),
 
   createTemplateKey('Summation', 'Sum(□, (n, □, □))'),
   createTemplateKey('Product', 'Product(□, (n, □, □))'),
   createTemplateKey('Piecewise', 'Piecewise((□, □), (□, True))', {
     source: 'Piecewise((□, □), (□, □))',
   }),
+  createTemplateKey('Curl', '∇×(□)', { source: '∇×(F)' }),
 ];
 
 export function createMatrixKey(rowCount: number, columnCount: number): KeyDefinition {
@@ -146,9 +150,13 @@ export const MATRIX_KEYS: readonly KeyDefinition[] = [
   createMatrixKey(3, 3),
   createMatrixKey(2, 1),
   createMatrixKey(3, 1),
+  createPostfixKey('Vector arrow', '\u20d7', { source: 'v_vec' }),
+  createTemplateKey('Norm', 'norm(□)'),
 
   createFunctionKey('Determinant', 'Determinant', 'det'),
   createFunctionKey('Trace', 'Trace', 'tr'),
   createPostfixKey('Transposed', '.T', { source: '□.T' }),
   createPowerKey('Inverted', '-1', { source: '□**(-1)' }),
+  { ...createOperatorKey('Dot product', '·'), face: { source: 'dot(u, v)' } },
+  { ...createOperatorKey('Cross product', '×'), face: { source: 'cross(u, v)' } },
 ];

@@ -2,8 +2,9 @@ import { listBinderVariables, type BinderVariable } from '../expression/binders'
 import { createCall, createNumber, createSymbol, createTuple } from '../expression/builders';
 import type { DependentVariableNode, Expression } from '../expression/expression';
 import { MAX_NODE_COUNT } from '../expression/limits';
+import { COORDINATES, isCallAtPoint, isCoordinate } from '../expression/nabla';
 import { expandNotation } from '../expression/notation';
-import { mapChildren } from '../expression/path';
+import { getChildren, hasNode, mapChildren } from '../expression/path';
 import { listDependentVariables, listFreeSymbols, listSymbolNames } from '../expression/symbols';
 import { findSizeError, findTreeError } from '../expression/validation';
 import {
@@ -181,6 +182,33 @@ function expandPlainForm(node: Expression, plain: Expression, scope: Scope): Exp
   return expanded === plain ? node : markExpansion(node, expanded);
 }
 
+/** Whether ∇ is taken at a point. `z := x**2 + y**2` defines a field, and gives no point. */
+function isFixedCoordinate(name: string, { locals, definitions }: Scope): boolean {
+  const local = locals.get(name);
+  if (local) return local.kind !== 'symbol' || local.name !== name;
+  const definition = findDefinition(definitions, name);
+  return definition !== undefined && !hasNode(definition.value, isCoordinate);
+}
+
+/** After `f(x, y) := …`, the f of ∇f is f(x, y). */
+function addCoordinates(operand: Expression, { definitions }: Scope): Expression {
+  if (operand.kind !== 'symbol') return operand;
+  const parameterCount = findDefinition(definitions, operand.name)?.parameters.length ?? 0;
+  const children = COORDINATES.slice(0, parameterCount).map(createSymbol);
+  return parameterCount > 0 ? { kind: 'undefinedCall', name: operand.name, children } : operand;
+}
+
+/** At a point, the coordinates take their values only after differentiation. */
+function expandNablaNode(written: Expression, scope: Scope): Expression {
+  const node = mapChildren(written, (operand) => addCoordinates(operand, scope));
+  const isAtPoint =
+    getChildren(node).some(isCallAtPoint) ||
+    COORDINATES.some((name) => isFixedCoordinate(name, scope));
+  if (isAtPoint) return expandPlainForm(written, expandNotation(node), scope);
+  const expanded = mapChildren(node, (operand) => expandNode(operand, scope));
+  return node === written ? expanded : markExpansion(written, expanded);
+}
+
 function expandNode(node: Expression, scope: Scope): Expression {
   if ((scope.budget.nodeCount -= 1) < 0) throw new DefinitionError(TOO_LARGE_MESSAGE);
   if (node.kind === 'symbol') return expandSymbol(node, node.name, scope);
@@ -188,6 +216,7 @@ function expandNode(node: Expression, scope: Scope): Expression {
     const derivative = createDerivative(node.children[0], node.variable, node.order);
     return expandPlainForm(node, derivative, scope);
   }
+  if (node.kind === 'nabla') return expandNablaNode(node, scope);
   if (node.kind === 'dependentVariable') {
     const isValue =
       scope.locals.has(node.name) ||

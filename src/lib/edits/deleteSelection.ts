@@ -86,6 +86,7 @@ function canCollapse(node: Expression): boolean {
     case 'quantity':
     case 'primedCall':
     case 'primedGroup':
+    case 'nabla':
       return true;
     case 'relation':
       return node.children.length === 2;

@@ -14,6 +14,7 @@ const WRAPPER_KINDS: ReadonlySet<Expression['kind']> = new Set([
   'quantity',
   'primedCall',
   'primedGroup',
+  'nabla',
 ]);
 
 /** The argument of a node that has exactly one. */

@@ -35,6 +35,8 @@ function getNodeAttributes(node: Expression): string {
       return [node.name, node.mark?.style, node.mark?.order, ...node.variables].join();
     case 'primedCall':
       return [node.name, node.mark.style, node.mark.order].join();
+    case 'nabla':
+      return node.operator;
     case 'primedGroup':
       return `${node.variable},${node.order}`;
     default:

@@ -39,6 +39,7 @@ export type CompoundNode =
   | QuantityNode
   | PrimedCallNode
   | PrimedGroupNode
+  | NablaNode
   | TypedRowNode;
 
 export type Sign = '+' | '-' | '±' | '∓';
@@ -275,6 +276,15 @@ export interface PrimedGroupNode {
   readonly kind: 'primedGroup';
   readonly variable: string;
   readonly order: number;
+  readonly children: readonly [Expression];
+}
+
+export type NablaOperator = 'gradient' | 'divergence' | 'curl' | 'laplacian';
+
+/** `∇(f)`, `∇·(F)`, `∇×(F)` or `∇²(f)`. The brackets belong to this node. */
+export interface NablaNode {
+  readonly kind: 'nabla';
+  readonly operator: NablaOperator;
   readonly children: readonly [Expression];
 }
 

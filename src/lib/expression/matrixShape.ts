@@ -11,7 +11,7 @@ export interface DeclaredSymbol {
 
 type Shape = readonly [rowCount: number, columnCount: number];
 
-const SHAPE_PRESERVING_NAMES = ['Inverse', 'inv', 'adjugate', 'conjugate'];
+const SHAPE_PRESERVING_NAMES = ['Inverse', 'inv', 'adjugate', 'conjugate', 'cross'];
 const TRANSPOSING_NAMES = ['Transpose', 'transpose', 'Adjoint', 'adjoint'];
 
 /** The shape of `node` if it is a literal or declared matrix, or arithmetic on them. Otherwise null. */
@@ -49,27 +49,42 @@ export function findMatrixShape(
   }
 }
 
-/** The function that bars around `content` mean: a determinant, a norm or an absolute value. */
-export function getBarFunction(content: Expression, symbols: readonly DeclaredSymbol[]): string {
-  const shape = findMatrixShape(content, symbols);
-  if (!shape) return 'Abs';
-  return shape.filter((length) => length === 1).length === 1 ? 'norm' : 'det';
+/** Whether `name` is drawn with an arrow or in bold. */
+export function isVectorName(name: string): boolean {
+  return (
+    name.includes('_') &&
+    splitName(name).modifiers.some((modifier) => modifier === 'vec' || modifier === 'bold')
+  );
 }
 
 /** Whether `node` is a row or column, a name with an arrow or in bold, or arithmetic on them. */
 export function isVector(node: Expression, symbols: readonly DeclaredSymbol[]): boolean {
+  const shape = findMatrixShape(node, symbols);
+  if (shape) return shape.filter((length) => length === 1).length === 1;
   switch (node.kind) {
     case 'symbol':
-      if (!node.name.includes('_')) break;
-      return splitName(node.name).modifiers.some(
-        (modifier) => modifier === 'vec' || modifier === 'bold',
-      );
+    case 'dependentVariable':
+    case 'undefinedCall':
+    case 'primedCall':
+      return isVectorName(node.name);
     case 'group':
     case 'sum':
     case 'product':
       return node.children.some((child) => isVector(child, symbols));
+    case 'quotient':
+      return isVector(node.children[0], symbols);
     case 'call':
-      if (node.name === 'cross') return true;
+      return node.name === 'cross';
+    case 'nabla':
+      if (node.operator === 'laplacian') return isVector(node.children[0], symbols);
+      return node.operator !== 'divergence';
+    default:
+      return false;
   }
-  return getBarFunction(node, symbols) === 'norm';
+}
+
+/** The function that bars around `content` mean: a determinant, a norm or an absolute value. */
+export function getBarFunction(content: Expression, symbols: readonly DeclaredSymbol[]): string {
+  if (isVector(content, symbols)) return 'norm';
+  return findMatrixShape(content, symbols) ? 'det' : 'Abs';
 }

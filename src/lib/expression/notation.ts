@@ -14,6 +14,7 @@ import type {
   PrimedCallNode,
   RepeatingDecimalNode,
 } from './expression';
+import { expandNabla } from './nabla';
 import { hasNode, mapChildren } from './path';
 
 const NOTATION_KINDS = [
@@ -25,6 +26,7 @@ const NOTATION_KINDS = [
   'dependentVariable',
   'primedCall',
   'primedGroup',
+  'nabla',
 ] as const;
 
 /** A node that records how something was written, and means what plain nodes can also express. */
@@ -94,6 +96,8 @@ function expandNode(node: NotationNode): Expression {
       return expandDependentVariable(node);
     case 'primedCall':
       return expandPrimedCall(node);
+    case 'nabla':
+      return expandNabla(node);
     case 'primedGroup':
       return createDerivative(node.children[0], createSymbol(node.variable), node.order);
   }

@@ -16,6 +16,7 @@ import {
 } from './constructors';
 import type { DerivativeMark, Expression, RelationOperator, Sign } from './expression';
 import { MAX_BRACKET_DEPTH, TOO_DEEP_MESSAGE } from './limits';
+import { NABLA_SIGNS } from './nabla';
 import { isConstantName, isFunctionName, isIdentifier } from './names';
 import { ParseError, type TextSpan } from './parseError';
 import { getChildren } from './path';
@@ -201,6 +202,7 @@ export class Parser extends TokenCursor<Token> {
     }
     if (first.kind === 'string') return { kind: 'string', value: this.advance().text };
     if (this.accept('□')) return PLACEHOLDER;
+    if (this.isAt('∇')) return this.parseNabla();
     if (this.isAt('['))
       return this.finishNode({ kind: 'list', children: this.parseList(']') }, first);
     if (!this.isAt('(')) throw this.createMissingOperandError();
@@ -212,6 +214,17 @@ export class Parser extends TokenCursor<Token> {
     }
     if (isRelational(content)) return content;
     return this.finishNode({ kind: 'group', children: [content] }, first);
+  }
+
+  private parseNabla(): Expression {
+    const first = this.advance();
+    const signed = ['divergence', 'curl', 'laplacian'] as const;
+    const operator = signed.find((name) => this.accept(NABLA_SIGNS[name])) ?? 'gradient';
+    const opening = this.peek();
+    if (!this.accept('(')) throw this.createMissingOperandError();
+    const operand = this.parseSum();
+    this.expectClosing(')', opening);
+    return this.finishNode({ kind: 'nabla', operator, children: [operand] }, first);
   }
 
   /** `2`, or the mixed number `1 1/2`. */

@@ -46,8 +46,8 @@ describe('expressionArbitrary', () => {
     expect(trees.map(findTreeError).filter((error) => error !== null)).toEqual([]);
   });
 
-  it('generates all 30 kinds of node', () => {
+  it('generates all 31 kinds of node', () => {
     const kinds = trees.flatMap((tree) => listPaths(tree).map((path) => getNode(tree, path).kind));
-    expect(new Set(kinds).size).toBe(30);
+    expect(new Set(kinds).size).toBe(31);
   });
 });

@@ -1,5 +1,6 @@
 import type { CompoundNode, DerivativeMark, IndexNode } from './expression';
 import { markUnit } from './units/unitText';
+import { NABLA_SIGNS } from './nabla';
 
 /** The text around and between a node's children, which source and Python have in common. */
 interface Punctuation {
@@ -100,6 +101,8 @@ export function getPunctuation(node: CompoundNode): Punctuation {
       return createPunctuation('', '', '%');
     case 'quantity':
       return createPunctuation('', '', markUnit(node.unit));
+    case 'nabla':
+      return createPunctuation(`∇${NABLA_SIGNS[node.operator]}(`, '', ')');
     case 'primedGroup': {
       const primes = printMark({ style: 'prime', order: node.order });
       return createPunctuation('(', '', `)${primes}⟨${node.variable}⟩`);

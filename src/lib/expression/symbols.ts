@@ -42,7 +42,9 @@ export function listFreeSymbols(node: Expression): string[] {
 
 /** Every symbol's name, bound or free, in order of first appearance. */
 export function listSymbolNames(root: Expression): string[] {
-  const nodes = listNodes(expandNotation(root));
+  const expanded = expandNotation(root);
+  // The f of ∇f is a symbol only as it is written.
+  const nodes = (expanded === root ? [root] : [expanded, root]).flatMap(listNodes);
   return [...new Set(nodes.flatMap((node) => (node.kind === 'symbol' ? node.name : [])))];
 }
 

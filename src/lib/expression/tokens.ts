@@ -26,7 +26,7 @@ export function createStringToken(value: string, span: TextSpan): Token {
 }
 
 const SOURCE_TOKEN_PATTERN =
-  /(\d+\.\d*\[\d+\])|(\d+(?:\.\d*)?(?:[eE][+-]?\d+)?)|([A-Za-z]\w*)|"([^"]*)"|⟦([^⟦⟧]*)⟧|(\*\*|[<>!:]=|[-+±∓*/=<>()[\],.□°%'˙⟨⟩])|\S/g;
+  /(\d+\.\d*\[\d+\])|(\d+(?:\.\d*)?(?:[eE][+-]?\d+)?)|([A-Za-z]\w*)|"([^"]*)"|⟦([^⟦⟧]*)⟧|(\*\*|[<>!:]=|[-+±∓*/=<>()[\],.□°%'˙⟨⟩∇·×²])|\S/g;
 
 export function tokenizeSource(source: string): Token[] {
   return Array.from(source.matchAll(SOURCE_TOKEN_PATTERN), (match): Token => {

@@ -16,6 +16,9 @@ import { printSource } from './printSource';
 
 export const NESTED_EQUATION_MESSAGE = 'An equation can only be at the top level';
 
+/** Each ∇ multiplies the size of the derivatives that the formula stands for. */
+const MAX_NABLA_DEPTH = 3;
+
 const ARITHMETIC_KINDS: ReadonlySet<Expression['kind']> = new Set([
   'sum',
   'product',
@@ -27,6 +30,7 @@ const ARITHMETIC_KINDS: ReadonlySet<Expression['kind']> = new Set([
   'quantity',
   'primedCall',
   'primedGroup',
+  'nabla',
 ]);
 
 /** A relation, or relations joined by commas or `or`. */
@@ -105,6 +109,14 @@ function findDefinitionError({ children: [head, value] }: DefinitionNode): strin
   return new Set(names).size < names.length ? 'Give each variable its own letter' : null;
 }
 
+function getNablaDepth(node: Expression): number {
+  const innerDepth = getChildren(node).reduce(
+    (depth, child) => Math.max(depth, getNablaDepth(child)),
+    0,
+  );
+  return innerDepth + Number(node.kind === 'nabla');
+}
+
 /** Checks `node` against its direct children only. Returns a message for the user, or null. */
 export function findNodeError(node: Expression): string | null {
   const definitionError = node.kind === 'definition' ? findDefinitionError(node) : null;
@@ -115,6 +127,9 @@ export function findNodeError(node: Expression): string | null {
     if (error) return error;
   }
   if (node.kind === 'call') return findCallError(node);
+  if (node.kind === 'nabla' && getNablaDepth(node) > MAX_NABLA_DEPTH) {
+    return `∇ can be applied at most ${MAX_NABLA_DEPTH} times over`;
+  }
   if (node.kind === 'undefinedCall' && children.length === 0) {
     return `${node.name} takes at least one argument`;
   }

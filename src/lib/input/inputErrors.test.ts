@@ -41,7 +41,6 @@ describe('parseInput errors', () => {
     ['Write 0.75 as a fraction', 'can’t read the word “Write”', 'Write'],
     ['x//2', 'write floor(a/b)', '//'],
     ['f∘g', 'Write a composition as f(g(x))', '∘'],
-    ['\\nabla f', 'Write out the partial derivatives', '\\nabla'],
     ['\\langle a, b \\rangle', 'a dot product as dot(a, b)', '\\langle'],
     ['A \\subseteq B', 'write A ∩ B = A', '\\subseteq'],
     ['\\frac{1,5}{3}', 'Decimals use a point', ','],

@@ -26,7 +26,7 @@ export interface Token extends TextSpan {
 }
 
 const OPERAND_STARTS: ReadonlySet<string> = new Set([
-  ...'([{□√∛∜∫∑∏∂⌊⌈¬',
+  ...'([{□√∛∜∫∑∏∂∇⌊⌈¬',
   ...'lim derivative frac binom root bars set matrix cases interval evaluate'
     .split(' ')
     .map((word) => `\\${word}`),

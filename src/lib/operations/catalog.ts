@@ -20,6 +20,7 @@ import {
   MATRIX_OPERATIONS,
   NUMBER_OPERATIONS,
 } from './definitions/typeOperations';
+import { SCALAR_FIELD_OPERATIONS, VECTOR_FIELD_OPERATIONS } from './definitions/vectorCalculus';
 import { removeGroups } from './nodes';
 import { getOperand, type OperationDefinition, type OperationTarget } from './operation';
 import { listRelations } from './statements';
@@ -60,6 +61,8 @@ const BOTH_SIDES_OPERATIONS = [
 export const OPERATIONS: readonly OperationDefinition[] = [
   ...TRANSFORMS,
   ...MATRIX_OPERATIONS,
+  ...SCALAR_FIELD_OPERATIONS,
+  ...VECTOR_FIELD_OPERATIONS,
   ...ARRAY_OPERATIONS,
   ...INTEGRAL_OPERATIONS,
   ...NUMBER_OPERATIONS,
@@ -85,7 +88,7 @@ const RELATION_OPERATIONS = [
 ];
 
 const TYPE_MENUS: Record<TypeMenuKind, Omit<TypeMenu, 'kind'>> = {
-  matrix: { title: 'Matrix', operations: MATRIX_OPERATIONS },
+  matrix: { title: 'Matrix', operations: [...VECTOR_FIELD_OPERATIONS, ...MATRIX_OPERATIONS] },
   array: { title: 'Array', operations: ARRAY_OPERATIONS },
   integral: { title: 'Integral', operations: [...EVALUATIONS, ...INTEGRAL_OPERATIONS] },
   sum: { title: 'Sum', operations: EVALUATIONS },
@@ -101,6 +104,7 @@ const TYPE_MENUS: Record<TypeMenuKind, Omit<TypeMenu, 'kind'>> = {
       ...EVALUATIONS,
       isolate,
       ...BOTH_SIDES_OPERATIONS,
+      ...SCALAR_FIELD_OPERATIONS,
     ],
   },
 };
@@ -123,6 +127,7 @@ function getMenuKind(operand: Expression, target: OperationTarget): TypeMenuKind
     const operators = listRelations(operand).flatMap((relation) => relation.operators);
     return operators.every((operator) => operator === '=') ? 'equation' : 'inequality';
   }
+  if (operand.kind === 'nabla') return 'derivative';
   const callKind = operand.kind === 'call' ? CALL_KINDS.get(operand.name) : undefined;
   const valueType = getValueType(operand, target.symbols);
   return callKind ?? (valueType === 'matrix' || valueType === 'array' ? valueType : 'generic');

@@ -2,6 +2,7 @@ import { listBinderVariables, type BinderVariable } from '../expression/binders'
 import { createCall, createSymbol, createTuple } from '../expression/builders';
 import { areExpressionsEqual } from '../expression/equality';
 import type { DependentVariableNode, Expression } from '../expression/expression';
+import { isCoordinate } from '../expression/nabla';
 import { expandNotation } from '../expression/notation';
 import { getChildren, mapChildren } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
@@ -143,7 +144,9 @@ export function substituteExpressions(
   const replacement = findReplacement(root, substitutions);
   if (replacement) return replacement;
   if (root.kind === 'dependentVariable') return substituteInDependentVariable(root, substitutions);
-  if (root.kind === 'primedGroup') {
+  const isAtPoint =
+    root.kind === 'nabla' && substitutions.some(({ original }) => isCoordinate(original));
+  if (root.kind === 'primedGroup' || isAtPoint) {
     const derivative = expandNotation(root);
     const result = substituteExpressions(derivative, substitutions);
     return result === derivative ? root : result;

@@ -10,8 +10,11 @@ const INFIX_WORDS: ReadonlyMap<string, string> = new Map([
   ['Intersection', 'intersection'],
   ['Complement', 'without'],
   ['Contains', 'is in'],
+  ['dot', 'dot'],
+  ['cross', 'cross'],
 ]);
 
+const VECTOR_PRODUCT_NAMES = ['dot', 'cross'];
 const OPEN_FLAG_NAMES = ['left_open', 'right_open'];
 
 function speakPiecewise(pieces: readonly Expression[], speaker: Speaker): string {
@@ -47,7 +50,9 @@ function speakInfix({ name, children }: CallNode, speaker: Speaker): string | nu
   if (word === undefined) return null;
   const operands = children.map((child) => {
     const isInfix =
-      child.kind === 'disjunction' || (child.kind === 'call' && INFIX_WORDS.has(child.name));
+      child.kind === 'disjunction' ||
+      (child.kind === 'call' && INFIX_WORDS.has(child.name)) ||
+      (child.kind === 'sum' && VECTOR_PRODUCT_NAMES.includes(name));
     return isInfix ? speakBracketed(speaker.speak(child)) : speaker.speak(child);
   });
   return operands.join(` ${word} `);

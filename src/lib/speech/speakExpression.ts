@@ -75,7 +75,7 @@ function speakPower(node: PowerNode): string {
   const [base, exponent] = node.children;
   const baseText = speakNode(base);
   // "sine of x squared" could be either power, so a comma sets a called base apart.
-  const isCall = ['call', 'undefinedCall', 'primedCall'].includes(base.kind);
+  const isCall = ['call', 'undefinedCall', 'primedCall', 'nabla'].includes(base.kind);
   const isScientific = base.kind === 'number' && !isSingleValue(base);
   const head =
     isScientific || needsBrackets(node, 0)
@@ -117,6 +117,8 @@ function speakNode(node: Expression): string {
       return speakName(node.name) + speakMark(node.mark);
     case 'primedCall':
       return speakApplication(speakName(node.name) + speakMark(node.mark), node.children, SPEAKER);
+    case 'nabla':
+      return speakApplication(`the ${node.operator}`, node.children, SPEAKER);
     case 'primedGroup':
       return (
         speakBracketed(speakNode(node.children[0])) +

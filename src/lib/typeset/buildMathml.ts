@@ -25,6 +25,7 @@ import {
 import { buildDegrees, buildPercent } from './notations/scaled';
 import { buildSum } from './notations/sum';
 import { buildTypedRow, buildTypedSign } from './notations/typedRow';
+import { buildNabla } from './notations/vector';
 
 /** Returns a notation to use in place of the operand's own, or null to keep that one. */
 export type NotationOverride = (operand: Operand) => Notation | null;
@@ -117,6 +118,8 @@ function buildNotation(operand: Operand): Notation {
       return buildQuantity(operand, expression.unit);
     case 'primedCall':
       return buildPrimedCall(operand, expression);
+    case 'nabla':
+      return buildNabla(operand, expression.operator);
     case 'primedGroup':
       return buildPrimedGroup(operand, expression.order);
   }

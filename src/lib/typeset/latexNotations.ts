@@ -6,7 +6,7 @@ import type {
   Expression,
   PrimedCallNode,
 } from '../expression/expression';
-import { findMatrixShape } from '../expression/matrixShape';
+import { getBarFunction, isVector } from '../expression/matrixShape';
 import { findParent } from '../expression/path';
 import { isArithmetic, isCondition } from '../expression/validation';
 import type { NotationOverride } from './buildMathml';
@@ -91,8 +91,12 @@ function needsFunctionName(call: Operand, name: string): boolean {
         (children.length === 2 && children.some((child) => isCallTo(child, 'Contains')))
       );
     case 'Abs':
-      // Bars around a matrix are its determinant.
-      return children.some(({ expression }) => findMatrixShape(expression, []));
+      // Bars around a matrix are its determinant, and around a vector its norm.
+      return children.some(({ expression }) => getBarFunction(expression, []) !== 'Abs');
+    case 'dot':
+    case 'cross':
+      // Beside anything but a vector, the sign is a multiplication.
+      return !children.every(({ expression }) => isVector(expression, []));
     case 'Or':
       // `x = 1 ∨ y` reads as two values of x.
       return (

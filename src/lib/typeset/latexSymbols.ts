@@ -22,6 +22,7 @@ export const LATEX_SYMBOLS: ReadonlyMap<string, string> = new Map([
     '‴': "'''",
     '∞': '\\infty',
     '∂': '\\partial',
+    '∇': '\\nabla',
     '√': '\\surd',
     '∫': '\\int',
     '∑': '\\sum',

@@ -22,6 +22,7 @@ const TOKEN_PATTERNS = [
   ...ATOM_PATTERNS,
   /\*\*\{|\}\/\{|\*\*(?!\*\{)|[<>!=:]=|\.T\b/,
   /\w+="[^"]*"/,
+  /∇[·×²]?\(/,
   // A call, and the end of (x²)′. One letter before a bracket can be a factor, so it stays apart.
   /(?:Function\("\w+"\)|[A-Za-z]\w+|f(?=\(⟪))['˙]*\(⟪?|\)'+⟨\w+⟩/,
   /[A-Za-z]\w*|[\d.]+|[\uD800-\uDBFF].|\S/,
@@ -35,7 +36,7 @@ function getTokenKind(text: string): Token['kind'] {
   if (/[([{⟪]$/.test(text)) return 'opener';
   if (/^[)\]}]/.test(text)) return 'closer';
   if (text.endsWith('"')) return 'option';
-  return /^([-+±∓*/^=<>]+|[!:]=|or|and)$/.test(text) ? 'operator' : 'operand';
+  return /^([-+±∓*·×/^=<>]+|[!:]=|or|and)$/.test(text) ? 'operator' : 'operand';
 }
 
 /** Splits any text into tokens, valid input or not. Whitespace yields no token. */

@@ -92,7 +92,7 @@ class TypedFormulaBuilder {
     if (opener === '(' && this.text[content.end] === ')') {
       return { kind: 'group', children: [this.buildRow(content)] };
     }
-    if (!isFraction(template) && !/^[A-Za-z(]/.test(opener)) return null;
+    if (!isFraction(template) && !/^[A-Za-z(∇]/.test(opener)) return null;
     // The grammar gives the shape, whatever the slots hold.
     const blankText = slots.reduceRight(
       (text, slot) =>

@@ -1,8 +1,13 @@
 import { DefinitionError } from '../../lib/definitions/expandDefinitions';
 import { createIntegerCondition } from '../../lib/document/conditions';
-import { replaceSelection, type Replacement } from '../../lib/edits/selection';
+import {
+  getSelectedExpression,
+  replaceSelection,
+  type Replacement,
+} from '../../lib/edits/selection';
 import { areExpressionsEqual } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
+import { hasVectorAsNumber, VECTOR_AS_NUMBER_MESSAGE } from '../../lib/expression/namedVectors';
 import { ParseError } from '../../lib/expression/parseError';
 import { printSource } from '../../lib/expression/printSource';
 import { findTreeError, isRelational } from '../../lib/expression/validation';
@@ -84,6 +89,13 @@ export async function createOutcome(
   }
   const treeError = findTreeError(expression);
   if (treeError !== null) throw new OperationError(treeError);
+  const original = getSelectedExpression(target.root, computed.selection);
+  const claimed = computed.claimsEquivalence
+    ? [original, result.replacement]
+    : [result.replacement];
+  if (claimed.some((part) => hasVectorAsNumber(part, target.symbols))) {
+    throw new OperationError(VECTOR_AS_NUMBER_MESSAGE);
+  }
 
   const conditions = await findStepConditions(client, target, result, expression);
   const keepsSelection = target.selection !== null && !isRelational(result.replacement);

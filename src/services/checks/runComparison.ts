@@ -1,6 +1,7 @@
 import { createCheckArguments } from '../../lib/checks/checkArguments';
 import type { LineComparison } from '../../lib/checks/comparison';
 import { createSolutionArguments } from '../../lib/checks/solutionArguments';
+import { hasVectorAsNumber } from '../../lib/expression/namedVectors';
 import { parseStoredSource } from '../../lib/derivation/stepExpression';
 import { convertIntegerConditions } from '../../lib/document/conditions';
 import { TIMED_OUT, type ComparisonRequest } from '../../lib/page/line';
@@ -29,6 +30,9 @@ export async function runComparison(
     solutionArguments ??
     createCheckArguments(previous, next, conditions, { symbols, angleUnit: request.angleUnit });
   if (!args) return { status: 'none' };
+  if ([previous, next].some((line) => hasVectorAsNumber(line, symbols))) {
+    return { status: 'undecided' };
+  }
 
   for (let attemptCount = 0; attemptCount < MAX_BACKGROUND_ATTEMPT_COUNT; attemptCount += 1) {
     const id = createRequestId();

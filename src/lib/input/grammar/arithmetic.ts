@@ -12,7 +12,7 @@ import { acceptDifferential, findDifferentialOwner, isAtFinalDifferential } from
 import { isAtEvaluationBar, parseEvaluation } from './evaluation';
 import { describeStrayWord, type InputParser } from './parser';
 import { findNegativeTemperature, isAtUnitOfFraction, parseUnitOf } from './quantities';
-import { stripDelimiters } from './reinterpretNode';
+import { convertToColumn, stripDelimiters } from './reinterpretNode';
 import { countSideTokens } from './scripts';
 
 /** Parses an operator and its right operand into `factors`. Returns false if it does not apply. */
@@ -188,27 +188,29 @@ function parseMultiplication(parser: InputParser, factors: Expression[]): boolea
 }
 
 /** Between vectors, `×` and `·` are the cross and dot products. */
-function defineVectorProduct(name: string): FactorRule {
+function defineVectorProduct(name: 'cross' | 'dot'): FactorRule {
   return (parser, factors, first) => {
-    const { symbols } = parser.context;
-    const left = factors.at(-1);
-    if (!left || !isVector(left, symbols)) return parseMultiplication(parser, factors);
+    const readVector = (factor: Expression | undefined): Expression | null => {
+      // `[0, 1] × [0, 1]` may be a product of intervals.
+      if (!factor || (name === 'cross' && isPair(factor))) return null;
+      const vector = convertToColumn(factor);
+      return isVector(vector, parser.context.symbols) ? vector : null;
+    };
+    const left = readVector(factors.at(-1));
+    if (!left) return parseMultiplication(parser, factors);
     parser.advance();
     const rightToken = parser.peek();
     const right = [parseFactor(parser)];
-    const hasVector = (): boolean => right.slice(-1).some((factor) => isVector(factor, symbols));
-    while (!hasVector() && parseAdjacentFactor(parser, right));
-    if (!hasVector()) right.forEach((factor) => factors.push(factor));
-    else
-      factors.splice(
-        -1,
-        1,
-        parser.finishCall(
-          name,
-          [left, stripDelimiters(parser.finishProduct(right, rightToken), rightToken)],
-          first,
-        ),
-      );
+    while (!readVector(right.at(-1)) && parseAdjacentFactor(parser, right));
+    const last = right.at(-1);
+    const vector = last?.kind === 'placeholder' ? last : readVector(last);
+    if (!vector) {
+      right.forEach((factor) => factors.push(factor));
+      return true;
+    }
+    const product = parser.finishProduct([...right.slice(0, -1), vector], rightToken);
+    const operands = [left, stripDelimiters(product, rightToken)];
+    factors.splice(-1, 1, parser.finishCall(name, operands, first));
     return true;
   };
 }

@@ -8,7 +8,7 @@ import { insertAt } from '../readingHints';
 import { isOperandEnd, isSign, type Token } from '../token';
 import { createInterval, Level, parseElement, parseExpression } from './infix';
 import type { InputParser, OperandRule } from './parser';
-import { convertNestedList, stripDelimiters } from './reinterpretNode';
+import { convertNestedList, convertToColumn, stripDelimiters } from './reinterpretNode';
 
 type ItemRule = (parser: InputParser, index: number) => Expression;
 
@@ -150,7 +150,8 @@ function isAtRelationBar(parser: InputParser): boolean {
 }
 
 /** Bars are an absolute value, or around a matrix its determinant, or around a vector its norm. */
-function finishBars(parser: InputParser, content: Expression, opening: Token): Expression {
+function finishBars(parser: InputParser, written: Expression, opening: Token): Expression {
+  const content = convertToColumn(written);
   const operand = stripDelimiters(content, parser.getSpanFrom(opening));
   return parser.finishCall(getBarFunction(operand, parser.context.symbols), [content], opening);
 }
@@ -175,8 +176,8 @@ export function defineFence(closing: string, functionName?: string): OperandRule
       fence: opening.text,
     });
     parser.expectClosing(closing, opening);
-    return functionName
-      ? parser.finishCall(functionName, [content], opening)
-      : finishBars(parser, content, opening);
+    if (!functionName) return finishBars(parser, content, opening);
+    const argument = functionName === 'norm' ? convertToColumn(content) : content;
+    return parser.finishCall(functionName, [argument], opening);
   };
 }

@@ -1,8 +1,9 @@
 import type { Expression } from '../../expression/expression';
+import { isVector } from '../../expression/matrixShape';
 import { ParseError } from '../../expression/parseError';
 import type { Token } from '../token';
 import type { InputParser } from './parser';
-import { convertNestedList } from './reinterpretNode';
+import { convertNestedList, convertToColumn } from './reinterpretNode';
 
 /** The text before `:=`, if it is a name with optional parameters. */
 const HEAD_PATTERN = /^\s*[A-Za-z]\w*\s*(?:\([^()]*\)\s*)?(?=:=|≔)/;
@@ -35,6 +36,8 @@ export function finishDefinition(
   if (secondSign || !head || !value) {
     throw new ParseError('Write each definition on a line of its own', secondSign ?? first);
   }
-  const children = [head, convertNestedList(value, parser.getSpanFrom(first))] as const;
+  const isVectorHead = isVector(head, []);
+  const matrix = convertNestedList(value, parser.getSpanFrom(first));
+  const children = [head, isVectorHead ? convertToColumn(matrix) : matrix] as const;
   return parser.finishNode({ kind: 'definition', children }, first);
 }

@@ -35,6 +35,7 @@ import {
   parseSubscript,
 } from './suffixes';
 import { parseCases, parseMatrix } from './tables';
+import { parseNabla } from './vectors';
 
 const OPERAND_RULES: Record<string, OperandRule> = {
   '(': (parser) =>
@@ -55,6 +56,7 @@ const OPERAND_RULES: Record<string, OperandRule> = {
   '∑': defineSeries('Sum'),
   '∏': defineSeries('Product'),
   '∂': parsePartialDerivative,
+  '∇': parseNabla,
   '¬': (parser) => {
     const first = parser.advance();
     return parser.finishCall('Not', [parseFactor(parser)], first);

@@ -6,7 +6,8 @@ import type { CallNode, Expression } from '../../expression/expression';
 import { isNumberSetName, MATRIX_METHOD_NAMES } from '../../expression/names';
 import type { TextSpan } from '../../expression/parseError';
 import { getChildren, mapChildren } from '../../expression/path';
-import { isArithmetic } from '../../expression/validation';
+import { isArithmetic, isRelational } from '../../expression/validation';
+import { createColumn } from '../../expression/vectorCalculus';
 
 const MATRIX_FUNCTION_PATTERN = /^(det|trace|transpose|Determinant|Trace|Transpose|Inverse)$/;
 
@@ -19,6 +20,14 @@ export function convertNestedList(node: Expression, span: TextSpan): Expression 
     [node],
     span,
   );
+}
+
+/** Where a vector is expected, `[1, 2, 3]` and `(1, 2, 3)` are columns. */
+export function convertToColumn(node: Expression): Expression {
+  const entries = node.kind === 'list' || node.kind === 'tuple' ? node.children : [];
+  const isEntry = (entry: Expression): boolean =>
+    !isRelational(entry) && !['list', 'tuple', 'matrix', 'string'].includes(entry.kind);
+  return entries.length > 1 && entries.every(isEntry) ? createColumn(entries) : node;
 }
 
 function isCollection(node: Expression): boolean {

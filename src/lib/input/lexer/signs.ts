@@ -26,7 +26,7 @@ const FIRST_FORMS: ReadonlyMap<string, RegExp> = new Map([
 
 const SPELLINGS: ReadonlyMap<string, string> = new Map([
   ...Array.from(
-    `-+±∓*×·/÷=≈<>()[]{},;:.□|‖!'˙°%_?√∛∜∫∑∏∂⌊⌋⌈⌉∈∉∪∩∖△⊗⨉∧∨⊕⇒⇔↦¬\n`,
+    `-+±∓*×·/÷=≈<>()[]{},;:.□|‖!'˙°%_?√∛∜∫∑∏∂∇⌊⌋⌈⌉∈∉∪∩∖△⊗⨉∧∨⊕⇒⇔↦¬\n`,
     (sign): [string, string] => [sign, sign],
   ),
   ...Object.entries({
@@ -66,7 +66,6 @@ export const REFUSALS: ReadonlyMap<string, string> = new Map([
   ['__', CODE_MESSAGE],
   ['...', 'Write out every term, or use Sum(…) for a pattern'],
   ['//', 'For a whole-number division, write floor(a/b)'],
-  ['∇', 'Termwise has no ∇. Write out the partial derivatives, such as ∂f/∂x'],
   ['⟨', 'Termwise has no ⟨ ⟩. Write a vector as Matrix([1, 2]), and a dot product as dot(a, b)'],
   ['⊂', SUBSET_MESSAGE],
   ['⊆', SUBSET_MESSAGE],

@@ -1,6 +1,7 @@
 import { formatLabelText } from '../../edits/labelText';
 import { createSymbol } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
+import { COORDINATES } from '../../expression/nabla';
 import { expandNotation } from '../../expression/notation';
 import { parseSource } from '../../expression/parseSource';
 import { listNodes, mapChildren } from '../../expression/path';
@@ -18,6 +19,10 @@ function listNames(root: Expression): string[] {
 
 function renameInTree(root: Expression, oldName: string, newName: string): Expression {
   const rename = (name: string): string => (name === oldName ? newName : name);
+  // ∇ differentiates by the coordinates, whatever the names in its operand become.
+  if (root.kind === 'nabla' && [oldName, newName].some((name) => COORDINATES.includes(name))) {
+    return renameInTree(expandNotation(root), oldName, newName);
+  }
   const node = mapChildren(root, (child) => renameInTree(child, oldName, newName));
   if (node.kind === 'primedGroup') return { ...node, variable: rename(node.variable) };
   if (node.kind === 'dependentVariable') {

@@ -29,6 +29,7 @@ import {
   LETTER_FUNCTION_NOTATIONS,
   SPECIAL_FUNCTION_NOTATIONS,
 } from './specialFunction';
+import { VECTOR_NOTATIONS } from './vector';
 
 const CALL_NOTATIONS: ReadonlyMap<string, CallNotationBuilder> = new Map(
   [
@@ -50,6 +51,7 @@ const CALL_NOTATIONS: ReadonlyMap<string, CallNotationBuilder> = new Map(
     SERIES_NOTATIONS,
     SET_NOTATIONS,
     SPECIAL_FUNCTION_NOTATIONS,
+    VECTOR_NOTATIONS,
   ].flatMap((notations) => Object.entries(notations)),
 );
 

@@ -37,6 +37,7 @@ _FACTORIAL_NAMES = frozenset({"factorial", "factorial2", "gamma", "subfactorial"
 _PYTHON_INTEGER_NAMES = frozenset({"POSform", "SOPform", "rot_givens", "subsets", "variations"})
 _MATRIX_FUNCTION_NAMES = frozenset({"adjoint", "det", "trace", "transpose"})
 _REWRITE_NAMES = frozenset({"apart", "cancel", "factor", "together"})
+_VECTOR_FUNCTION_NAMES = frozenset({"cross", "dot", "norm"})
 _UNDEFINED_VALUES = (S.NaN, S.ComplexInfinity)
 
 
@@ -101,6 +102,8 @@ def call_function(
         return _call_method(name, arguments, keywords)
 
     function = _OVERRIDES.get(name) or FUNCTIONS.get(name)
+    if function is None and name in _VECTOR_FUNCTION_NAMES:
+        raise RefusalError("Define the components of each vector first, such as u := [1; 2; 3]")
     if function is None:
         raise RefusalError(
             f"{name} needs a matrix or an array"
