@@ -167,6 +167,10 @@ def _make_real(symbol: Symbol) -> Symbol:
     return Symbol(symbol.name, real=True) if symbol.is_complex is None else symbol
 
 
+def _remove_assumptions(call: Expr) -> Expr:
+    return Function(call.name)(*call.args)
+
+
 def _read_relations(relations: Iterable[Rel], problem: FunctionProblem) -> list[Rel]:
     """Split chains, make the symbols real, and write `a[n + 1]`, `a_n` and `a_0` as calls."""
     known = {item.name: item for item in (*problem.parameters, *problem.unknowns, problem.variable)}
@@ -181,6 +185,7 @@ def _read_relations(relations: Iterable[Rel], problem: FunctionProblem) -> list[
 
     def read_side(side: Expr) -> Expr:
         side = side.replace(Indexed, lambda base, *indexes: Function(base.name)(*indexes))
+        side = side.replace(lambda node: isinstance(node, AppliedUndef), _remove_assumptions)
         return side.xreplace({symbol: read_symbol(symbol) for symbol in side.atoms(Symbol)})
 
     parts = [

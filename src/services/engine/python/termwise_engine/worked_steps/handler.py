@@ -5,6 +5,7 @@ from typing import TypedDict
 
 from ..context import RequestContext
 from ..errors import RefusalError
+from ..real_analysis.model import UnsolvableError
 from ..symbols import VARIABLE_NAMES, create_unused_name
 from .context import Context
 from .formula.parser import UnsupportedSourceError, parse_formula
@@ -95,8 +96,9 @@ def list_worked_steps(args: StepsArguments, request: RequestContext) -> StepsRes
     for method in sorted(solutions, key=lambda method: method.id != method_id):
         steps = solutions[method] if line == problem else _try_method(method, line, context)
         # A later line may have false roots that only the problem rules out.
-        if steps is not None and any(
-            _is_verified(item, steps, context) for item in dict.fromkeys((problem, line))
+        if steps is not None and (
+            method.is_self_verifying
+            or any(_is_verified(item, steps, context) for item in dict.fromkeys((problem, line)))
         ):
             return {
                 "steps": list(map(_print_step, steps)),
@@ -148,7 +150,7 @@ def _list_solutions(problem: Node, context: Context) -> dict[Method, list[Step]]
 def _try_method(method: Method, line: Node, context: Context) -> list[Step] | None:
     try:
         steps = derive(line, method.rules, context)
-    except (NoStepsError, UnsupportedSourceError):
+    except (NoStepsError, UnsolvableError, UnsupportedSourceError):
         return None
     if not method.is_finished(steps[-1].result if steps else line, context):
         return None

@@ -63,6 +63,8 @@ class Method:
     """Whether a line to which no rule applies is an answer."""
     describe_answer: Callable[[Node, Context], str] = lambda _line, _context: ""
     """A closing remark on the last line, such as the outcome of a check."""
+    is_self_verifying: bool = False
+    """Whether `is_finished` also verifies the answer, which is a function and not a value."""
 
 
 def rewrite(

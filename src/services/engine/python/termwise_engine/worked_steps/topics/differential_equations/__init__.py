@@ -1,0 +1,1 @@
+"""Separable, first-order linear and constant-coefficient second-order equations."""

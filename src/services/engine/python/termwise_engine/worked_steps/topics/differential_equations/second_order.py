@@ -1,0 +1,244 @@
+"""The characteristic equation, and undetermined coefficients."""
+
+from dataclasses import dataclass, replace
+
+from sympy import (
+    Add,
+    Dummy,
+    Eq,
+    Expr,
+    I,
+    Poly,
+    S,
+    Symbol,
+    Tuple,
+    cos,
+    count_ops,
+    exp,
+    expand,
+    im,
+    roots,
+    sin,
+    solve,
+)
+from sympy.simplify.fu import TR8
+
+from ....function_equations.problem import FunctionProblem, Solution
+from ....function_equations.solver import solve_problem
+from ....function_equations.textbook_form import arrange_equation
+from ....symbols import create_unused_name
+from ...context import Context
+from ...formula.source import quote
+from ...formula.tree import (
+    ZERO,
+    Node,
+    create_negation,
+    create_relation,
+    create_sum,
+    create_symbol,
+    join_statements,
+)
+from ...rules import NoStepsError, Step
+from .notation import (
+    get_problem,
+    has_derivative,
+    read_solutions,
+    write_combination,
+    write_equation,
+    write_solutions,
+)
+
+_MAX_TRIAL_TERM_COUNT = 6
+_COEFFICIENT_NAMES = ("A", "B", "D", "F", "G", "H", "J", "L")
+
+
+@dataclass(frozen=True)
+class ConstantCoefficientForm:
+    """`a*y'' + b*y' + c*y = forcing`, where `coefficients` are the numbers `a`, `b` and `c`."""
+
+    coefficients: tuple[Expr, ...]
+    forcing: Expr
+
+    def apply_to(self, value: Expr, variable: Symbol) -> Expr:
+        orders = enumerate(reversed(self.coefficients))
+        return expand(Add(*(item * value.diff(variable, order) for order, item in orders)))
+
+
+def find_form(problem: FunctionProblem) -> ConstantCoefficientForm | None:
+    if problem.order != 2 or not problem.is_linear():
+        return None
+    dummies = {problem.functions[0].diff(problem.variable, order): Dummy() for order in (2, 1, 0)}
+    difference = problem.differences[0].xreplace(dummies)
+    coefficients = tuple(difference.diff(dummy) for dummy in dummies.values())
+    forcing = -difference.xreplace(dict.fromkeys(dummies.values(), 0))
+    is_numeric = all(item.is_number and item.is_real for item in coefficients)
+    return ConstantCoefficientForm(coefficients, forcing) if is_numeric else None
+
+
+def _get_form(context: Context) -> ConstantCoefficientForm:
+    form = find_form(get_problem(context))
+    if form is None:
+        raise NoStepsError(f"{context.problem} does not have constant coefficients")
+    return form
+
+
+def _create_part_name(context: Context, subscript: str) -> Node:
+    return create_symbol(f"{get_problem(context).unknowns[0].name}_{subscript}")
+
+
+def _read_subject(line: Node) -> Node | None:
+    return line.children[0] if line.operators == ("=",) else None
+
+
+def _find_general_solution(context: Context, forcing: Expr) -> Solution:
+    problem, form = get_problem(context), _get_form(context)
+    equation = Eq(form.apply_to(problem.functions[0], problem.variable), forcing, evaluate=False)
+    return solve_problem(replace(problem, equations=(equation,), conditions=())).solutions[0]
+
+
+def _write_value(solution: Solution, context: Context) -> Node:
+    return context.write(
+        arrange_equation(get_problem(context), solution, solution.equations[0]).rhs
+    )
+
+
+def write_characteristic_equation(line: Node, context: Context) -> Step | None:
+    if not has_derivative(line):
+        return None
+    problem, form = get_problem(context), _get_form(context)
+    names = [item.name for item in (*problem.parameters, *problem.unknowns, problem.variable)]
+    root = Symbol(create_unused_name(("r", "m", "lambda"), names))
+    terms = zip(form.coefficients, (root**2, root, 1), strict=True)
+    trial = write_equation(problem.functions[0], exp(root * problem.variable), context)
+    return Step(
+        create_relation(write_combination(terms, context), "=", ZERO),
+        "Write the characteristic equation",
+        f"Try {quote(trial)}" + (", with 0 in place of the other terms." if form.forcing else "."),
+    )
+
+
+def _read_root_equations(line: Node, context: Context) -> tuple[Symbol, list[Eq]] | None:
+    """Return the equations of `line` and their one symbol, if that is new to the problem."""
+    problem = get_problem(context)
+    equations = [solution.equations[0] for solution in read_solutions(line, context)]
+    symbols = Tuple(*equations).free_symbols
+    is_new = symbols.isdisjoint({problem.variable, *problem.unknowns, *problem.parameters})
+    is_part = _read_subject(line) in (_create_part_name(context, item) for item in "hp")
+    return (symbols.pop(), equations) if len(symbols) == 1 and is_new and not is_part else None
+
+
+def _list_roots(context: Context) -> list[Expr]:
+    return sorted(
+        roots(Poly(_get_form(context).coefficients, Dummy())), key=lambda r: r.as_real_imag()
+    )
+
+
+def solve_characteristic_equation(line: Node, context: Context) -> Step | None:
+    symbol, equations = _read_root_equations(line, context) or (None, [])
+    if not equations or all(equation.lhs == symbol for equation in equations):
+        return None
+    name, values = context.write(symbol), _list_roots(context)
+    leading, linear, constant = _get_form(context).coefficients
+    working = f"The discriminant is {quote(context.write(linear**2 - 4 * leading * constant))}."
+    if im(values[0]) == 0:
+        cases = [create_relation(name, "=", context.write(value)) for value in values]
+        result = join_statements("disjunction", cases)
+    else:
+        real, imaginary = values[-1].as_real_imag()
+        terms = [context.write(real)] if real else []
+        terms.append(create_negation(context.write(imaginary * I), "±"))
+        result = create_relation(name, "=", create_sum(terms))
+    return Step(
+        result, "Find its roots", "Factor it, or use the quadratic formula.", working=working
+    )
+
+
+def write_homogeneous_solution(line: Node, context: Context) -> Step | None:
+    _, equations = _read_root_equations(line, context) or (None, [])
+    values = _list_roots(context)
+    if not equations or any(equation.rhs.expand() not in values for equation in equations):
+        return None
+    if len(values) == 1:
+        variable = quote(context.write(get_problem(context).variable))
+        hint = f"A repeated root gives an exponential, and {variable} times that exponential."
+    elif im(values[0]) == 0:
+        hint = "Each root is the rate of an exponential."
+    else:
+        hint = "The real part is the rate of an exponential, and the imaginary part a frequency."
+    solution = _find_general_solution(context, S.Zero)
+    if _get_form(context).forcing == 0:
+        return Step(write_solutions([solution], context), "Write the general solution", hint)
+    result = create_relation(_create_part_name(context, "h"), "=", _write_value(solution, context))
+    return Step(result, "Write the homogeneous solution", hint)
+
+
+def _list_functions(value: Expr, variable: Symbol) -> list[Expr]:
+    terms = [term for term in Add.make_args(expand(value)) if term != 0]
+    return [term.as_independent(variable, as_Add=False)[1] for term in terms]
+
+
+def _list_trial_terms(form: ConstantCoefficientForm, variable: Symbol) -> list[Expr]:
+    """Each forcing term and its derivatives, times `variable` until none is homogeneous."""
+    trial_terms: list[Expr] = []
+    for function in _list_functions(TR8(form.forcing), variable):
+        group = [function]
+        for member in group:
+            group += [f for f in _list_functions(member.diff(variable), variable) if f not in group]
+            if len(group) > _MAX_TRIAL_TERM_COUNT:
+                raise NoStepsError(f"the derivatives of {function} do not repeat")
+        while any(form.apply_to(member, variable) == 0 for member in group):
+            group = [variable * member for member in group]
+        trial_terms += [member for member in group if member not in trial_terms]
+    if len(trial_terms) > _MAX_TRIAL_TERM_COUNT:
+        raise NoStepsError(f"{form.forcing} needs more than {_MAX_TRIAL_TERM_COUNT} trial terms")
+    return sorted(
+        trial_terms,
+        key=lambda term: (-count_ops(term.replace(sin, cos)), term.is_number, term.has(sin)),
+    )
+
+
+def try_particular_solution(line: Node, context: Context) -> Step | None:
+    if _read_subject(line) != _create_part_name(context, "h"):
+        return None
+    problem = get_problem(context)
+    used_names = [item.name for item in (*problem.parameters, *problem.unknowns)]
+    symbols = [Symbol(name) for name in _COEFFICIENT_NAMES if name not in used_names]
+    terms = zip(symbols, _list_trial_terms(_get_form(context), problem.variable), strict=False)
+    variable = quote(context.write(problem.variable))
+    return Step(
+        create_relation(_create_part_name(context, "p"), "=", write_combination(terms, context)),
+        "Try a particular solution",
+        f"Copy the forcing term’s form, times {variable} if that solves the homogeneous equation.",
+    )
+
+
+def finish_particular_solution(line: Node, context: Context) -> Step | None:
+    """Find the coefficients of a trial solution. Once it has none, add the homogeneous part."""
+    name = _create_part_name(context, "p")
+    if _read_subject(line) != name:
+        return None
+    problem, form = get_problem(context), _get_form(context)
+    trial = read_solutions(line, context)[0].equations[0].rhs
+    symbols = problem.list_constants(problem.create_solution(trial))
+    if not symbols:
+        value = _find_general_solution(context, S.Zero).equations[0].rhs + trial
+        return Step(
+            write_solutions([problem.create_solution(value)], context),
+            "Add the two parts",
+            "The general solution is the homogeneous one plus a particular one.",
+        )
+    image = form.apply_to(trial, problem.variable)
+    residual = image - expand(TR8(form.forcing))
+    coefficients = residual.as_coefficients_dict(problem.variable).values()
+    assignments = solve(list(coefficients), symbols, dict=True)
+    if not assignments:
+        raise NoStepsError(f"no coefficients make {trial} a solution")
+    equation = write_equation(image, form.forcing, context)
+    values = ", ".join(quote(write_equation(*item, context)) for item in assignments[0].items())
+    solution = problem.create_solution(trial.subs(assignments[0]))
+    return Step(
+        create_relation(name, "=", _write_value(solution, context)),
+        "Find its coefficients",
+        "Put it into the equation, and compare like terms.",
+        working=f"The equation becomes {quote(equation)}, so {values}.",
+    )
