@@ -118,12 +118,15 @@ def _judge_by_substitution(problem: FunctionProblem, solution: Solution) -> Verd
     if not (result.holds and _prove_equations(equations, bounded.bounds)):
         return UNDECIDED
     provisos = reduce_conditions(bounded.bounds, solution.bounds) or ()
+    general_verdict = Verdict("implied", provisos, reminder="applyConditions")
+    if problem.conditions and Tuple(*solution.equations).has(Integral):
+        return general_verdict
     conditions = substitute_into_conditions(problem, solution) if problem.conditions else []
     mismatch = sample_relations(conditions, problem, bounded).mismatch
     if mismatch is None and _prove_equations(conditions, ()):
         return replace(CHECKED, conditions=provisos)
     if _count_constants(problem, solution) > 0:
-        return Verdict("implied", provisos, reminder="applyConditions")
+        return general_verdict
     return _describe_mismatch("unmetCondition", mismatch) if mismatch else UNDECIDED
 
 

@@ -123,7 +123,7 @@ def _read_root_equations(line: Node, context: Context) -> tuple[Symbol, list[Eq]
     equations = [solution.equations[0] for solution in read_solutions(line, context)]
     symbols = Tuple(*equations).free_symbols
     is_new = symbols.isdisjoint({problem.variable, *problem.unknowns, *problem.parameters})
-    is_part = _read_subject(line) in (_create_part_name(context, item) for item in "hp")
+    is_part = _read_subject(line) in [_create_part_name(context, item) for item in "hp"]
     return (symbols.pop(), equations) if len(symbols) == 1 and is_new and not is_part else None
 
 
@@ -234,7 +234,8 @@ def finish_particular_solution(line: Node, context: Context) -> Step | None:
     if not assignments:
         raise NoStepsError(f"no coefficients make {trial} a solution")
     equation = write_equation(image, form.forcing, context)
-    values = ", ".join(quote(write_equation(*item, context)) for item in assignments[0].items())
+    found = assignments[0].items()
+    values = ", ".join(quote(write_equation(symbol, value, context)) for symbol, value in found)
     solution = problem.create_solution(trial.subs(assignments[0]))
     return Step(
         create_relation(name, "=", _write_value(solution, context)),
