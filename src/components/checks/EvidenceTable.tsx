@@ -35,6 +35,11 @@ const SOLUTION_CHANGES: Partial<Record<Change, string>> = {
   gainedSolution: 'solves only this line, so it gains a solution.',
 };
 
+const SUBSTITUTION_CAPTIONS: Partial<Record<Change, string>> = {
+  notSolution: 'The equation becomes',
+  unmetCondition: 'The condition becomes',
+};
+
 function createCorrection({ step }: Line, { wrongPart }: Difference): Replacement | null {
   const expression = getStepExpression(step);
   const part = wrongPart && parseStoredSource(wrongPart.correction);
@@ -69,6 +74,16 @@ export function EvidenceTable(props: EvidenceTableProps): ReactElement {
   // Without a named mistake, the sheet's own sentence says this.
   const isNamed = getMistake(line.verdict) !== undefined;
   const subject = change === 'derivative' ? 'The derivatives at' : 'With';
+  const substitutionCaption = SUBSTITUTION_CAPTIONS[change];
+  if (substitutionCaption && previousValue !== null) {
+    return (
+      <View style={[styles.table, { backgroundColor: colors.background }]}>
+        <EvidenceRow caption="This line" source={line.step.source} value={undefined} />
+        {point !== null && <MathText text={`With $${point}$`} variant="captionStrong" />}
+        <EvidenceRow caption={substitutionCaption} source={previousValue} value={undefined} />
+      </View>
+    );
+  }
   return (
     <View style={[styles.table, { backgroundColor: colors.background }]}>
       {point !== null && hasValues && (

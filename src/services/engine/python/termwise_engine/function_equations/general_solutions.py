@@ -11,6 +11,7 @@ from sympy import (
     Rel,
     Symbol,
     Tuple,
+    cacheit,
     dsolve,
     expand_power_exp,
     log,
@@ -19,6 +20,7 @@ from sympy import (
 from ..calculus.special_cases import select_generic_cases
 from ..real_analysis.model import UnsolvableError
 from ..symbols import create_unused_name
+from .constant_coefficients import find_second_order_form, solve_homogeneous
 from .first_order import (
     find_linear_form,
     find_potential,
@@ -47,6 +49,8 @@ def list_families(problem: FunctionProblem, conditions: list[Rel]) -> list[Solut
         return [problem.create_solution(value)]
     if separated_form := find_separated_form(problem):
         return [Solution((solve_separated(separated_form, problem, constants[0], conditions),))]
+    if (form := find_second_order_form(problem)) and form.forcing == 0:
+        return [problem.create_solution(solve_homogeneous(form, problem.variable, constants))]
     if potential := find_potential(problem, conditions):
         return [Solution((Eq(potential, constants[0], evaluate=False),))]
     try:
@@ -59,15 +63,20 @@ def list_families(problem: FunctionProblem, conditions: list[Rel]) -> list[Solut
     return [_rename_constants(problem, family, constants) for family in families]
 
 
+@cacheit
+def _call_dsolve(problem: FunctionProblem) -> tuple[tuple[Eq, ...], ...]:
+    """Return the equations of each family. A preview that ran out of time resumes from here."""
+    if len(problem.functions) > 1:
+        return (tuple(dsolve(problem.differences, problem.functions)),)
+    # To simplify a nonlinear solution, SymPy solves it for the function, often at great length.
+    result = dsolve(problem.differences[0], problem.functions[0], simplify=problem.order > 1)
+    return tuple((equation,) for equation in (result if isinstance(result, list) else [result]))
+
+
 def _solve_with_sympy(problem: FunctionProblem, conditions: list[Rel]) -> list[Solution]:
     if _is_nonlinear_oscillator(problem):
         raise UnsolvableError
-    if len(problem.functions) > 1:
-        groups = [dsolve(problem.differences, problem.functions)]
-    else:
-        # To simplify a nonlinear solution, SymPy solves it for the function, often at great length.
-        result = dsolve(problem.differences[0], problem.functions[0], simplify=problem.order > 1)
-        groups = [[equation] for equation in (result if isinstance(result, list) else [result])]
+    groups = _call_dsolve(problem)
     unusable = (Integral, Order) if Tuple(*problem.equations).has(I) else (Integral, Order, I)
     if any(equation.has(*unusable) for group in groups for equation in group):
         raise UnsolvableError

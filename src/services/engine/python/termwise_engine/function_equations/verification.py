@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
-from itertools import product
+from itertools import islice, product
 
 from sympy import (
     Abs,
@@ -17,6 +17,7 @@ from sympy import (
     Symbol,
     Tuple,
     check_assumptions,
+    expand,
     factor,
     false,
     sign,
@@ -147,8 +148,12 @@ def sample_relations(
     relations: Sequence[Eq], problem: FunctionProblem, solution: Solution
 ) -> SampleResult:
     """Compare the sides of `relations` at each sample point where they are real."""
+    points = list_sample_points(problem, solution)
+    if all(expand(relation.lhs - relation.rhs) == 0 for relation in relations):
+        # An identity needs only points at which the solution exists.
+        return SampleResult(len(list(islice(points, 2))))
     match_count = 0
-    for point in list_sample_points(problem, solution):
+    for point in points:
         instances = [substitute_sides(relation, point) for relation in relations]
         if not all(is_real_number(side) for instance in instances for side in instance.args):
             continue

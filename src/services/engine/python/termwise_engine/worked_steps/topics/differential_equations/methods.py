@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 
+from ....function_equations.constant_coefficients import find_second_order_form
 from ....function_equations.first_order import find_linear_form, find_separated_form
 from ....function_equations.problem import FunctionProblem
 from ...context import Context
@@ -54,7 +55,7 @@ METHODS = (
     _create_method(
         "characteristicEquation",
         "Characteristic equation",
-        second_order.find_form,
+        find_second_order_form,
         second_order.write_characteristic_equation,
         second_order.solve_characteristic_equation,
         second_order.write_homogeneous_solution,

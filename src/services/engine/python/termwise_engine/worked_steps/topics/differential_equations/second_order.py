@@ -1,15 +1,10 @@
 """The characteristic equation, and undetermined coefficients."""
 
-from dataclasses import dataclass, replace
-
 from sympy import (
     Add,
-    Dummy,
     Eq,
     Expr,
     I,
-    Poly,
-    S,
     Symbol,
     Tuple,
     cos,
@@ -17,14 +12,18 @@ from sympy import (
     exp,
     expand,
     im,
-    roots,
     sin,
     solve,
 )
 from sympy.simplify.fu import TR8
 
-from ....function_equations.problem import FunctionProblem, Solution
-from ....function_equations.solver import solve_problem
+from ....function_equations.constant_coefficients import (
+    ConstantCoefficientForm,
+    find_second_order_form,
+    solve_homogeneous,
+)
+from ....function_equations.general_solutions import create_constants
+from ....function_equations.problem import Solution
 from ....function_equations.textbook_form import arrange_equation
 from ....symbols import create_unused_name
 from ...context import Context
@@ -52,31 +51,8 @@ _MAX_TRIAL_TERM_COUNT = 6
 _COEFFICIENT_NAMES = ("A", "B", "D", "F", "G", "H", "J", "L")
 
 
-@dataclass(frozen=True)
-class ConstantCoefficientForm:
-    """`a*y'' + b*y' + c*y = forcing`, where `coefficients` are the numbers `a`, `b` and `c`."""
-
-    coefficients: tuple[Expr, ...]
-    forcing: Expr
-
-    def apply_to(self, value: Expr, variable: Symbol) -> Expr:
-        orders = enumerate(reversed(self.coefficients))
-        return expand(Add(*(item * value.diff(variable, order) for order, item in orders)))
-
-
-def find_form(problem: FunctionProblem) -> ConstantCoefficientForm | None:
-    if problem.order != 2 or not problem.is_linear():
-        return None
-    dummies = {problem.functions[0].diff(problem.variable, order): Dummy() for order in (2, 1, 0)}
-    difference = problem.differences[0].xreplace(dummies)
-    coefficients = tuple(difference.diff(dummy) for dummy in dummies.values())
-    forcing = -difference.xreplace(dict.fromkeys(dummies.values(), 0))
-    is_numeric = all(item.is_number and item.is_real for item in coefficients)
-    return ConstantCoefficientForm(coefficients, forcing) if is_numeric else None
-
-
 def _get_form(context: Context) -> ConstantCoefficientForm:
-    form = find_form(get_problem(context))
+    form = find_second_order_form(get_problem(context))
     if form is None:
         raise NoStepsError(f"{context.problem} does not have constant coefficients")
     return form
@@ -90,10 +66,12 @@ def _read_subject(line: Node) -> Node | None:
     return line.children[0] if line.operators == ("=",) else None
 
 
-def _find_general_solution(context: Context, forcing: Expr) -> Solution:
-    problem, form = get_problem(context), _get_form(context)
-    equation = Eq(form.apply_to(problem.functions[0], problem.variable), forcing, evaluate=False)
-    return solve_problem(replace(problem, equations=(equation,), conditions=())).solutions[0]
+def _find_homogeneous_solution(context: Context) -> Solution:
+    problem = get_problem(context)
+    constants = create_constants(problem, problem.order)
+    return problem.create_solution(
+        solve_homogeneous(_get_form(context), problem.variable, constants)
+    )
 
 
 def _write_value(solution: Solution, context: Context) -> Node:
@@ -127,17 +105,11 @@ def _read_root_equations(line: Node, context: Context) -> tuple[Symbol, list[Eq]
     return (symbols.pop(), equations) if len(symbols) == 1 and is_new and not is_part else None
 
 
-def _list_roots(context: Context) -> list[Expr]:
-    return sorted(
-        roots(Poly(_get_form(context).coefficients, Dummy())), key=lambda r: r.as_real_imag()
-    )
-
-
 def solve_characteristic_equation(line: Node, context: Context) -> Step | None:
     symbol, equations = _read_root_equations(line, context) or (None, [])
     if not equations or all(equation.lhs == symbol for equation in equations):
         return None
-    name, values = context.write(symbol), _list_roots(context)
+    name, values = context.write(symbol), list(_get_form(context).find_roots())
     leading, linear, constant = _get_form(context).coefficients
     working = f"The discriminant is {quote(context.write(linear**2 - 4 * leading * constant))}."
     if im(values[0]) == 0:
@@ -155,7 +127,7 @@ def solve_characteristic_equation(line: Node, context: Context) -> Step | None:
 
 def write_homogeneous_solution(line: Node, context: Context) -> Step | None:
     _, equations = _read_root_equations(line, context) or (None, [])
-    values = _list_roots(context)
+    values = list(_get_form(context).find_roots())
     if not equations or any(equation.rhs.expand() not in values for equation in equations):
         return None
     if len(values) == 1:
@@ -165,7 +137,7 @@ def write_homogeneous_solution(line: Node, context: Context) -> Step | None:
         hint = "Each root is the rate of an exponential."
     else:
         hint = "The real part is the rate of an exponential, and the imaginary part a frequency."
-    solution = _find_general_solution(context, S.Zero)
+    solution = _find_homogeneous_solution(context)
     if _get_form(context).forcing == 0:
         return Step(write_solutions([solution], context), "Write the general solution", hint)
     result = create_relation(_create_part_name(context, "h"), "=", _write_value(solution, context))
@@ -221,7 +193,7 @@ def finish_particular_solution(line: Node, context: Context) -> Step | None:
     trial = read_solutions(line, context)[0].equations[0].rhs
     symbols = problem.list_constants(problem.create_solution(trial))
     if not symbols:
-        value = _find_general_solution(context, S.Zero).equations[0].rhs + trial
+        value = _find_homogeneous_solution(context).equations[0].rhs + trial
         return Step(
             write_solutions([problem.create_solution(value)], context),
             "Add the two parts",
