@@ -132,6 +132,11 @@ describe('the checker', () => {
       ['dy/dx = 2y, y(0) = 3', 'dy = 2y dx', 'ln|y| = 2x + C', 'y = 3e^(2x)'],
       ['none', 'implied', 'checked'],
     ],
+    [["y' = y/x + x/y", 'v = y/x'], ['none']],
+    [
+      ['f(x) := x^2 - 4x', "f'(x) = 0", 'x = 2'],
+      ['none', 'checked'],
+    ],
   ])('judges %j as %j', async (lines, statuses) => {
     expect(await runCase({ kind: 'check', lines })).toMatchObject({
       verdicts: statuses.map((status) => ({ status })),

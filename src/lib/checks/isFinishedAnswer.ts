@@ -2,7 +2,11 @@ import type { Expression } from '../expression/expression';
 import { getChildren } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
-import { findFunctionProblem, isSolutionForm } from '../operations/functionProblem';
+import {
+  findFunctionProblem,
+  hasUnknownFunction,
+  isSolutionForm,
+} from '../operations/functionProblem';
 import { getLiteralValue } from '../operations/nodes';
 import {
   countAlternatives,
@@ -50,7 +54,7 @@ function isSolvedForm(relations: readonly Expression[]): boolean {
 export function isFinishedAnswer(answer: Expression, problem: Expression): boolean {
   const statement = expandSetNotation(answer);
   const functionProblem = findFunctionProblem(problem);
-  if (functionProblem && isRelational(statement)) {
+  if (functionProblem && hasUnknownFunction(statement, functionProblem)) {
     return isSolutionForm(statement, functionProblem) && !hasPendingCall(statement);
   }
   if (isRelational(statement)) {

@@ -181,7 +181,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
     knownVerdict?.status === 'none' &&
     ((isClaim(step) && isSideWorking(step, above.step)) ||
       (step.operation.claimsEquivalence &&
-        findFunctionLineRole(step, (origin ?? above).step) === 'auxiliary'));
+        findFunctionLineRole(step, origin ?? above) === 'auxiliary'));
   return {
     step,
     index,

@@ -1,5 +1,6 @@
 import { getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
+import { getChildren } from '../expression/path';
 import { listSymbolNames } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
 import {
@@ -7,21 +8,33 @@ import {
   hasUnknownFunction,
   isSolutionForm,
 } from '../operations/functionProblem';
+import type { Line } from './line';
 
 /**
  * What a line is, under a differential equation or recurrence. An auxiliary one is about something
- * else, as a characteristic equation or `C = 3` is.
+ * else, as a characteristic equation, `C = 3` or `v = y/x` is.
  */
 type FunctionLineRole = 'solution' | 'auxiliary';
 
-/** Returns null if `origin` is no such problem, or if `step` restates its equation. */
-export function findFunctionLineRole(step: Step, origin: Step): FunctionLineRole | null {
-  const [expression, first] = [getStepExpression(step), getStepExpression(origin)];
+/** Returns null if `origin` is no such problem, or if `step` is compared like any other line. */
+export function findFunctionLineRole(step: Step, origin: Line): FunctionLineRole | null {
+  const [expression, first] = [getStepExpression(step), getStepExpression(origin.step)];
   const problem = first && findFunctionProblem(first);
   if (!expression || !problem || !isRelational(expression)) return null;
+  if (origin.definitions.some(({ name }) => problem.names.includes(name))) return null;
+  const names = listSymbolNames(expression);
+  const knownNames = [...listSymbolNames(first), ...problem.names];
+  const newNames = names.filter((name) => !knownNames.includes(name));
+  if (!hasUnknownFunction(expression, problem)) {
+    // After `y' = 2*x - 4`, the line `2*x - 4 = 0` starts to solve for x.
+    return newNames.length === 0 && names.includes(problem.variable) ? null : 'auxiliary';
+  }
+  const [subject] = getChildren(expression);
+  const isSubstitution =
+    subject?.kind === 'symbol' &&
+    newNames.includes(subject.name) &&
+    !hasUnknownFunction(subject, problem);
   // The differentials of `dy = 2y dx` are read as products with a variable d.
-  const hasDifferentials =
-    listSymbolNames(expression).includes('d') && !listSymbolNames(first).includes('d');
-  if (hasDifferentials || !hasUnknownFunction(expression, problem)) return 'auxiliary';
+  if (isSubstitution || newNames.includes('d')) return 'auxiliary';
   return isSolutionForm(expression, problem) ? 'solution' : null;
 }

@@ -69,7 +69,7 @@ export function judgeLine(
 ): Verdict | null {
   if (!above || !lastCorrectLine || !origin || !step.operation.claimsEquivalence) return NO_VERDICT;
   if (step.isIntentionalChange) return { ...NO_VERDICT, status: 'changed' };
-  const role = findFunctionLineRole(step, origin.step);
+  const role = findFunctionLineRole(step, origin);
   if (role === 'auxiliary') return NO_VERDICT;
   // Only the origin is sure to have all of the conditions that a solution must meet.
   const correctLines = role === 'solution' ? [origin] : [lastCorrectLine, origin];
