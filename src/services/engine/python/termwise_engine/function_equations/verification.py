@@ -113,7 +113,7 @@ def list_sample_points(problem: FunctionProblem, solution: Solution) -> Iterator
     is_explicit = problem.is_explicit(solution)
     symbols = [*problem.list_constants(solution), *sorted(problem.parameters, key=str)]
     symbols += [] if is_explicit else problem.unknowns
-    values = [equation.rhs for equation in solution.equations] if is_explicit else []
+    values = [equation.rhs.doit() for equation in solution.equations] if is_explicit else []
     for index, position in enumerate(_list_positions(problem)):
         point = {
             symbol: _fit_assumptions(
