@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
-import { chooseOperation, expectSource, getSuggestion, startSession } from './support/app';
+import { chooseOperation, expectSource, getButton, startSession } from './support/app';
 import { expectVerdict, getCurrentLine } from './support/page';
 import { choosePlot, getPlot } from './support/plot';
 
 test('a damped spring is solved as typed, checked and plotted', async ({ page }) => {
   await startSession(page, "q'' + 2q' + 5q = 0, q(0) = 1, q'(0) = 0");
-  await getSuggestion(page, 'Solve').tap();
+  await getButton(page, /^Solve for q\(t\):/).tap();
 
   await expectSource(page, 'q⟨t⟩ = e**(-t)*(cos(2*t) + sin(2*t)/2)');
   await expect(getCurrentLine(page)).toContainText('Solve for q(t)');
