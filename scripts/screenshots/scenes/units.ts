@@ -1,6 +1,7 @@
 import {
   applyTransform,
   chooseOperation,
+  expectSource,
   getButton,
   startSession,
 } from '../../../test/e2e/support/app';
@@ -24,6 +25,7 @@ test('the Units page of the keypad', async ({ page, captureState }) => {
 test('a result with units, and its conversion', async ({ page, captureState }) => {
   await startSession(page, '470 µF * 10 kΩ * (30 °C - 20 °C) / (2 K) * 72 km/h');
   await applyTransform(page, 'Evaluate');
+  await expectSource(page, '0.47⟦km⟧');
   await captureState('units-result');
 
   await chooseOperation(page, 'Transform', 'Convert to');
