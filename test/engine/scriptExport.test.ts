@@ -178,6 +178,11 @@ const CASES: ScriptCase[] = [
     steps: ['a := 1/2', 'f(t) := t**2 + a', 'A := Matrix([[1, 2], [3, 4]])', 'f(det(A))*x'],
     expected: '9*x/2',
   },
+  {
+    name: 'a function defined by cases',
+    steps: ['f(x) := Piecewise((x, 0 < x < 3), (-x, x <= 0))', 'f(-2)'],
+    expected: 'S(2)',
+  },
   { name: 'a definition', steps: ['x := 5', 'f(x) := x**2'], expected: 'Lambda(x, x**2)' },
   {
     name: 'steps that cannot be built',

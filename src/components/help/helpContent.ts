@@ -1,3 +1,4 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Check from 'lucide-react-native/icons/check';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
@@ -55,6 +56,12 @@ export const WORKFLOW_TOPICS: readonly HelpTopic[] = [
     title: 'Write line by line',
     description:
       'Next line opens an empty line, and New problem starts afresh. Tap a problem’s heading to name, move or delete it.',
+  },
+  {
+    icon: Bookmark,
+    title: 'Define a name',
+    description:
+      'After f(x) := x² or g := 9.81, the rest of the problem can use it. Definitions, under ⋯ at the top, reach every problem.',
   },
   {
     icon: Ellipsis,

@@ -21,11 +21,7 @@ export function LineRemark({ line, style }: LineRemarkProps): ReactElement | nul
   if (!remark) return null;
   return (
     <View style={[styles.remark, style]}>
-      <MathText
-        text={remark}
-        variant="caption"
-        color={line.definitionError ? 'removed' : 'textMuted'}
-      />
+      <MathText text={remark} variant="caption" color={line.definitionError ? 'removed' : 'text'} />
       {findRecomputeCall(line) && (
         <View style={styles.action}>
           <PillButton
