@@ -61,3 +61,11 @@ it.each([
   const { expression } = requireParsed(parseInput(text, new Set(['R', 'g']), { symbols }));
   expect(printSource(expression)).toBe(source);
 });
+
+it.each([
+  ['g := 9.81 m/s^2', 'g := 9.81⟦m/s^2⟧'],
+  ['v := 72 km/h', 'v := 72⟦km/h⟧'],
+  ['k := 2 m/h', 'k := 2*m/h'],
+])('reads %s where m and h are defined', (text, source) => {
+  expect(readAsSource(text, ['m', 'h'])).toBe(source);
+});

@@ -28,12 +28,22 @@ const BEFORE_UNIT =
 const PRODUCT_PATTERN = /^(mg|cd|kT|nT|pV|μ[Ng]|[cfGMT][gsLT]|[fGMT]m|[cfT][A-Z])$/;
 /** Without a space, only a word that would otherwise be misread is a unit: `5min`, `20°C`. */
 const UNSPACED_PATTERN = /^(.{3,}|in|mi|eV|°.)$/;
+/** The start of a definition, up to the space after its first number. */
+const DEFINED_NUMBER_PATTERN = /^[^=]*:= *-?[\d.]+(?:e[+-]?\d+)? +$/;
 
 function findSite({ text, context }: Scanner, start: number, before: string): UnitSite | null {
   const candidates = listUnitCandidates(text, start);
   const longest = candidates.at(-1);
   const isKnown = (word: string): boolean => context.knownNames.has(word.replace('°', ''));
-  const allowed = candidates.findLast(({ words }) => !words.some(isKnown));
+  // After `m := 2 kg`, the m of `g := 9.81 m/s^2` is still the metre.
+  const isDefinedQuantity = ({ words, unit, end }: UnitCandidate): boolean =>
+    unit.includes('/') &&
+    !words.every(isKnown) &&
+    DEFINED_NUMBER_PATTERN.test(text.slice(0, start)) &&
+    text.slice(end).trim() === '';
+  const allowed = candidates.findLast(
+    (candidate) => !candidate.words.some(isKnown) || isDefinedQuantity(candidate),
+  );
   // While it is being typed, `2 sec` can still become `2 sec x`.
   if (!longest || (context.isPartial && longest.words[0] === 'sec')) return null;
   // After a bracket, `in` is ∈.
