@@ -29,12 +29,14 @@ const NABLA_PREFIXES: Record<NablaOperator, readonly MathmlNode[]> = {
   laplacian: [createElement('msup', [NABLA, createNumeral('2')])],
 };
 
-const UNBRACKETED_KINDS = ['symbol', 'dependentVariable', 'undefinedCall', 'matrix', 'nabla'];
+const UNBRACKETED_KINDS = ['symbol', 'dependentVariable', 'undefinedCall', 'matrix'];
 
 export function buildNabla(nabla: Operand, operator: NablaOperator): Notation {
   const operand = getChildOperand(nabla, 0);
   const content = buildOperand(operand);
-  const isBare = UNBRACKETED_KINDS.includes(operand.expression.kind);
+  const { expression } = operand;
+  const isGradient = expression.kind === 'nabla' && expression.operator === 'gradient';
+  const isBare = isGradient || UNBRACKETED_KINDS.includes(expression.kind);
   return {
     mathml: createRow(...NABLA_PREFIXES[operator], isBare ? content : createParenthesized(content)),
     precedence: Precedence.prefixOperator,
