@@ -11,13 +11,16 @@ from typing import Any
 from function_catalog.members import Member, list_members
 from function_catalog.parameters import list_parameters
 from function_catalog.summaries import get_summary
+from function_catalog.titles import get_title
 from function_catalog.usage import get_usage
 
 
 def describe_member(member: Member) -> dict[str, Any]:
+    summary = get_summary(member)
     return {
         "name": member.name,
-        "summary": get_summary(member),
+        "title": get_title(member.name, summary),
+        "summary": summary,
         "receiver": member.receiver,
         "usage": get_usage(member),
         "parameters": [parameter.to_json() for parameter in list_parameters(member)],

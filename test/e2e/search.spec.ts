@@ -4,7 +4,7 @@ import { expectSource, expectStepNumber, getButton, getSheet, startSession } fro
 async function chooseFunction(page: Page, query: string, name: string): Promise<void> {
   await getButton(page, 'Search').tap();
   await page.getByRole('searchbox').fill(query);
-  await getButton(page, new RegExp(`^${name}:`)).tap();
+  await getButton(page, new RegExp(`, ${name}:`)).tap();
 }
 
 test('acceptance: integrate builds an integral sign while Unevaluated is on', async ({ page }) => {
@@ -56,4 +56,16 @@ test('a refusal stays in the form and adds no step', async ({ page }) => {
   await expect(getSheet(page).getByText(/isprime needs whole numbers/)).toBeVisible();
   await getButton(page, 'Close').tap();
   await expectStepNumber(page, 1);
+});
+
+test('initial conditions are typed as equations', async ({ page }) => {
+  await startSession(page, "q'' + q = 0");
+
+  await chooseFunction(page, 'differential equation', 'dsolve');
+  await getSheet(page)
+    .getByRole('textbox', { name: 'Initial conditions' })
+    .fill("q(0) = 1, q'(0) = 0");
+  await getButton(page, 'Run').tap();
+
+  await expectSource(page, 'q⟨t⟩ = cos(t)');
 });

@@ -1,5 +1,6 @@
 import { printSource } from '../../src/lib/expression/printSource';
 import { loadFunctionCatalog, type CatalogFunction } from '../../src/lib/functions/catalog';
+import { resolveFunction } from '../../src/lib/functions/delegation';
 import { listFunctionFields } from '../../src/lib/functions/functionFields';
 import { getInitialTexts, type ParameterTexts } from '../../src/lib/operations/parameters';
 import type { OperationOutcome } from '../../src/services/algebra/outcome';
@@ -26,8 +27,8 @@ export function callFunction(
   source: string,
   { texts, evaluate = true, deadlineMs }: CallOptions = {},
 ): Promise<OperationOutcome> {
-  const definition = getCatalogFunction(name);
   const target = createTarget(source);
+  const definition = resolveFunction(getCatalogFunction(name), target);
   const parameters = {
     ...getInitialTexts(listFunctionFields(definition, target), target),
     ...texts,

@@ -2,7 +2,7 @@
 
 import inspect
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Any
 
 import sympy
@@ -24,6 +24,11 @@ _VARIABLE_NAMES = frozenset({"gen", "sym", "symbol", "var", "x"})
 _VARIABLE_LIST_NAMES = frozenset({"gens", "symbols", "syms", "variables", "vars"})
 # In these modules the selection is an order or a degree, and `x` or `z` the free variable.
 _SPECIAL_FUNCTION_MODULES = ("functions.special.", "polys.orthopolys", "polys.specialpolys")
+_CONDITION_NAMES = frozenset({"ics", "initial values"})
+_SET_NAMES = frozenset({"domain", "interval"})
+_MATRIX_NAMES = frozenset({"B", "b", "onto vector", "other", "other vector", "rhs"})
+# The methods for which a plain list is a row.
+_ROW_METHOD_NAMES = frozenset({"col_join", "rmultiply", "row_insert"})
 
 _SPECIFICATION_PATTERN = re.compile(r"(\*?)([\w ]+)(?:([?=:!])(.*))?")
 
@@ -48,6 +53,24 @@ class Parameter:
 
 def list_parameters(member: Member) -> list[Parameter]:
     """Return the parameters of `member`. The first one receives the selection."""
+    return [replace(item, kind=_refine_kind(member, item)) for item in _read_parameters(member)]
+
+
+def _refine_kind(member: Member, parameter: Parameter) -> str:
+    """Tell apart the values that have a notation of their own in a field."""
+    if parameter.kind != "value":
+        return parameter.kind
+    if parameter.name in _CONDITION_NAMES:
+        return "conditions"
+    if parameter.name in _SET_NAMES and parameter.initial_text in ("", "Reals", "Complexes"):
+        return "set"
+    if member.receiver == "matrix" and parameter.name in _MATRIX_NAMES:
+        return "row" if member.name in _ROW_METHOD_NAMES else "column"
+    is_variable = parameter.initial_text.startswith("$variable") and parameter.name != "x"
+    return "variable" if is_variable else "value"
+
+
+def _read_parameters(member: Member) -> list[Parameter]:
     if member.name in SIGNATURES:
         return [_parse_specification(text) for text in SIGNATURES[member.name].split("; ")]
     value = member.value

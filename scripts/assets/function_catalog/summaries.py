@@ -3,12 +3,12 @@
 import inspect
 import re
 import unicodedata
-from pathlib import Path
 
 from .members import Member
+from .written_texts import read_written_texts
 
 _MAX_SUMMARY_LENGTH = 130
-_WRITTEN_SUMMARIES_FILE = Path(__file__).with_name("written_summaries.txt")
+_WRITTEN_SUMMARIES = read_written_texts("written_summaries.txt")
 
 _MARKUP_REPLACEMENTS = (
     (r"\s*\[\d+\]_", ""),
@@ -40,15 +40,6 @@ _OPENING_PATTERN = re.compile(
 )
 _SENTENCE_END_PATTERN = re.compile(r"(?<!e\.g)(?<!i\.e)(?<!w\.r\.t)\.\s+(?=[A-Z])")
 _LEFTOVER_MARKUP_PATTERN = re.compile(r"[\\{}]|>>>|==|\.\. |:$")
-
-
-def _read_written_summaries() -> dict[str, str]:
-    lines = _WRITTEN_SUMMARIES_FILE.read_text(encoding="utf-8").splitlines()
-    entries = (line.split(": ", 1) for line in lines if line and not line.startswith("#"))
-    return {name: summary for names, summary in entries for name in names.split()}
-
-
-_WRITTEN_SUMMARIES = _read_written_summaries()
 
 
 def get_summary(member: Member) -> str:

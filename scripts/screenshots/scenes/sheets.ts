@@ -52,7 +52,7 @@ test('Search and Symbols', async ({ page, captureState }) => {
   await captureState('sheet-search-empty');
 
   await page.getByRole('searchbox').fill('expand');
-  await getButton(page, /^expand:/).tap();
+  await getButton(page, /, expand:/).tap();
   await getButton(page, 'More options').tap();
   await captureState('sheet-function');
 

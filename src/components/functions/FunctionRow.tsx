@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatParameterList, type CatalogFunction } from '../../lib/functions/catalog';
+import type { CatalogFunction } from '../../lib/functions/catalog';
 import { Text } from '../ui/Text';
 import { radii, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
@@ -18,17 +18,16 @@ export const FunctionRow = memo(function FunctionRow({
   onChoose,
 }: FunctionRowProps): ReactElement {
   const { colors } = useTheme();
-  const { name, summary, receiver } = definition;
+  const { name, title, summary, receiver } = definition;
   return (
     <Touchable
-      aria-label={`${name}: ${summary}`}
+      aria-label={`${title}, ${name}: ${summary}`}
       style={[styles.row, { borderBottomColor: colors.border }]}
       onPress={() => onChoose(definition)}
     >
       <View style={styles.heading}>
-        <Text variant="heading" style={styles.signature}>
-          {name}
-          <Text color="textMuted">{formatParameterList(definition)}</Text>
+        <Text variant="heading" style={styles.title}>
+          {title}
         </Text>
         {receiver !== null && (
           <View style={[styles.tag, { backgroundColor: colors.accentBackground }]}>
@@ -39,7 +38,10 @@ export const FunctionRow = memo(function FunctionRow({
         )}
       </View>
       <Text variant="caption" color="textMuted" numberOfLines={2}>
-        {summary}
+        <Text variant="caption" color="accent">
+          {name}
+        </Text>
+        {` · ${summary}`}
       </Text>
     </Touchable>
   );
@@ -53,6 +55,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.border,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  signature: { flex: 1 },
+  title: { flex: 1 },
   tag: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs, borderRadius: radii.pill },
 });

@@ -37,7 +37,7 @@ describe('SearchPanel', () => {
   it('runs the chosen function and adds a step', async () => {
     const { app, onClose } = await renderPanel('choose');
 
-    pressButton(/^binomial:/);
+    pressButton(/, binomial:/);
     fireEvent.changeText(screen.getByLabelText('k'), '2');
     pressButton('Run');
 
@@ -47,7 +47,7 @@ describe('SearchPanel', () => {
 
   it('shows the advanced options only on request', async () => {
     await renderPanel('factor');
-    pressButton(/^factor:/);
+    pressButton(/, factor:/);
     expect(screen.queryByLabelText('Modulus')).toBeNull();
 
     pressButton('More options');
@@ -58,7 +58,7 @@ describe('SearchPanel', () => {
   it('keeps the query after going back from a form', async () => {
     await renderPanel('choose');
 
-    pressButton(/^binomial:/);
+    pressButton(/, binomial:/);
     pressButton('Back');
 
     expect(screen.getByLabelText('Search functions')).toHaveDisplayValue('choose');

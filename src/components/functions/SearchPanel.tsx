@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { createStore } from 'zustand';
 import type { CatalogFunction } from '../../lib/functions/catalog';
+import { resolveFunction } from '../../lib/functions/delegation';
 import { getOperandLabel, listFunctionFields } from '../../lib/functions/functionFields';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { getInitialTexts } from '../../lib/operations/parameters';
@@ -22,6 +23,10 @@ export function SearchPanel({ target, onClose }: SearchPanelProps): ReactElement
   // In a store, the query outlives the search page, and a keystroke does not render the sheet.
   const [queryStore] = useState(() => createStore(() => ''));
   const [definition, setDefinition] = useState<CatalogFunction | null>(null);
+  const chooseFunction = useCallback(
+    (chosen: CatalogFunction) => setDefinition(resolveFunction(chosen, target)),
+    [target],
+  );
 
   if (!definition) {
     return (
@@ -36,7 +41,7 @@ export function SearchPanel({ target, onClose }: SearchPanelProps): ReactElement
           catalogState={catalogState}
           target={target}
           queryStore={queryStore}
-          onChoose={setDefinition}
+          onChoose={chooseFunction}
         />
       </SheetPanel>
     );
@@ -44,8 +49,8 @@ export function SearchPanel({ target, onClose }: SearchPanelProps): ReactElement
   const fields = listFunctionFields(definition, target);
   return (
     <ParameterForm
-      title={definition.name}
-      subtitle={definition.summary}
+      title={definition.title}
+      subtitle={`${definition.name} · ${definition.summary}`}
       submitLabel="Run"
       target={target}
       operandLabel={getOperandLabel(definition)}

@@ -1,5 +1,5 @@
 import { getCatalogFunction } from '../../../test/support/functionCalls';
-import { formatParameterList, loadFunctionCatalog } from './catalog';
+import { loadFunctionCatalog } from './catalog';
 import { COMMON_WORDS } from './commonWords';
 
 const catalog = loadFunctionCatalog();
@@ -24,6 +24,14 @@ describe('the function catalog', () => {
   });
 
   it('names the parameters of a function that SymPy declares with *args', () => {
-    expect(formatParameterList(getCatalogFunction('besselj'))).toBe('(nu, z)');
+    expect(getCatalogFunction('besselj').parameters.map(({ name }) => name)).toEqual(['nu', 'z']);
+  });
+
+  it.each([
+    ['written', 'cross', 'Cross product'],
+    ['from the summary', 'csch', 'Hyperbolic cosecant'],
+    ['from the name', 'egyptian_fraction', 'Egyptian fraction'],
+  ])('has a title that is %s', (_source, name, expected) => {
+    expect(getCatalogFunction(name).title).toBe(expected);
   });
 });

@@ -17,8 +17,12 @@ export type FunctionUsage =
 
 export interface CatalogParameter {
   readonly name: string;
-  /** `values` is variadic. `text` is a word, such as the name of a method. */
-  readonly kind: 'value' | 'values' | 'switch' | 'text';
+  /**
+   * `values` is variadic. `text` is a word, such as the name of a method. `row` and `column` are
+   * matrices, and say which way a plain list lies.
+   */
+  readonly kind:
+    'value' | 'values' | 'switch' | 'text' | 'variable' | 'row' | 'column' | 'set' | 'conditions';
   readonly isRequired: boolean;
   readonly isKeyword: boolean;
   /**
@@ -30,6 +34,8 @@ export interface CatalogParameter {
 
 export interface CatalogFunction {
   readonly name: string;
+  /** A few plain words, such as "Cross product". */
+  readonly title: string;
   /** One sentence in plain text. */
   readonly summary: string;
   /** What the first argument must be, or null if it need be no matrix or array. */
@@ -43,12 +49,4 @@ export interface CatalogFunction {
 export function loadFunctionCatalog(): readonly CatalogFunction[] {
   // Unlike an import, this evaluates the file on first use and not at launch.
   return require('../../../generated/functionCatalog.json');
-}
-
-/** The required parameters as a call shows them: `(nu, z)`. */
-export function formatParameterList({ parameters }: CatalogFunction): string {
-  const names = parameters
-    .filter(({ isRequired }) => isRequired)
-    .map(({ name, kind }) => (kind === 'values' ? `${name}…` : name));
-  return `(${names.join(', ')})`;
 }

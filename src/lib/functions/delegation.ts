@@ -1,5 +1,11 @@
 import { getOperation } from '../operations/catalog';
-import type { OperationDefinition, OperationTarget } from '../operations/operation';
+import {
+  getOperand,
+  type OperationDefinition,
+  type OperationTarget,
+} from '../operations/operation';
+import { getValueType } from '../operations/valueType';
+import { loadFunctionCatalog, type CatalogFunction } from './catalog';
 
 interface Delegation {
   readonly operation: OperationDefinition;
@@ -38,6 +44,16 @@ const UNEVALUATED_OPERATION_IDS = new Map([
 ]);
 
 const ALWAYS_DELEGATED_NAMES = ['solve', 'subs'];
+
+/** The function whose form opens when `definition` is chosen: `solve` of a matrix is Ax = b. */
+export function resolveFunction(
+  definition: CatalogFunction,
+  target: OperationTarget,
+): CatalogFunction {
+  const isMatrix = getValueType(getOperand(target), target.symbols) === 'matrix';
+  if (definition.name !== 'solve' || !isMatrix) return definition;
+  return loadFunctionCatalog().find(({ name }) => name === 'LUsolve') ?? definition;
+}
 
 /**
  * The catalog operation that stands in for the function `name`, so that Search gives the same

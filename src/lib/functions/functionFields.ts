@@ -1,5 +1,5 @@
 import { getOperand, type OperationTarget } from '../operations/operation';
-import type { ParameterDefinition } from '../operations/parameters';
+import type { ParameterDefinition, ParameterTexts } from '../operations/parameters';
 import { createUnusedName, listLikelyVariables } from '../operations/variables';
 import type { CatalogFunction, CatalogParameter } from './catalog';
 import { findDelegation } from './delegation';
@@ -15,6 +15,11 @@ const VISIBLE_OPTION_COUNT = 2;
 const FIELD_KINDS = {
   value: 'expression',
   values: 'expression',
+  variable: 'expression',
+  row: 'expression',
+  column: 'expression',
+  set: 'expression',
+  conditions: 'expression',
   switch: 'switch',
   text: 'word',
 } as const;
@@ -49,6 +54,18 @@ function fillTemplate(template: string, target: OperationTarget): string {
     .replace(/\$unused_(\w)/, (_, name: string) => createUnusedName([name], variables));
 }
 
+/** The parameters whose fields the user has filled in or changed. */
+export function listEditedParameters(
+  definition: CatalogFunction,
+  target: OperationTarget,
+  texts: ParameterTexts,
+): CatalogParameter[] {
+  return listOpenParameters(definition, target).filter(({ name, initialText }) => {
+    const text = texts[name]?.trim() ?? '';
+    return text !== '' && text !== fillTemplate(initialText, target);
+  });
+}
+
 /** The label of the parameter that receives the selection. */
 export function getOperandLabel({ parameters }: CatalogFunction): string {
   const { name } = parameters[0];
@@ -70,7 +87,7 @@ export function listFunctionFields(
   // Rewrites need no input: their options only tune the algorithm.
   const visibleOptions = options
     .slice(0, definition.usage === 'rewrite' ? 0 : VISIBLE_OPTION_COUNT)
-    .filter(({ kind }) => kind === 'value' || kind === 'values');
+    .filter(({ kind }) => FIELD_KINDS[kind] === 'expression');
   return [...required, ...options].map((parameter) => ({
     name: parameter.name,
     label: formatParameterLabel(parameter.name),

@@ -50,7 +50,7 @@ describe('planFunction', () => {
   });
 
   it('says that SymPy takes the principal root', () => {
-    expect(createPlan('N', '(-8)**(1/3)').label).toBe('Apply N, with principal roots');
+    expect(createPlan('N', '(-8)**(1/3)').label).toBe('Numeric value, with principal roots');
   });
 
   it('refuses a new variable that is in use', () => {
@@ -74,6 +74,6 @@ describe('planFunction', () => {
   });
 
   it('names the selected part in the label', () => {
-    expect(createPlan('sin', '«x» + 1').label).toBe('Apply sin to x');
+    expect(createPlan('sin', '«x» + 1').label).toBe('Sine, applied to x');
   });
 });

@@ -16,6 +16,7 @@ import { listRelations } from '../operations/statements';
 import { getValueType } from '../operations/valueType';
 import type { CatalogFunction } from './catalog';
 import { spreadsOperand } from './functionFields';
+import { convertToMatrix } from './naturalInput';
 import { readArguments } from './readArguments';
 
 export interface FunctionPlan {
@@ -76,6 +77,10 @@ function listLeadingArguments(
   if (definition.usage === 'zeroForm' && isRelational(operand)) {
     return [listSides(operand).reduce(subtractFromSide)];
   }
+  if (definition.receiver === 'matrix') return [convertToMatrix(operand, 'column')];
+  if (definition.parameters[0].name === 'vectors' && operand.kind === 'list') {
+    return [createList(operand.children.map((item) => convertToMatrix(item, 'column')))];
+  }
   if (operand.kind !== 'system') return [operand];
   const { children } = operand;
   return [definition.usage === 'system' ? createList(children) : createCall('And', children)];
@@ -113,8 +118,8 @@ export function planFunction(
       !isOverVariable(name) &&
       (definition.receiver === null || isMatrixOrName(side, target)),
   };
-  const part = operand === target.root ? '' : ` to ${formatLabelText(operand)}`;
-  const label = `Apply ${name}${isBothSides ? ' to both sides' : part}`;
+  const part = operand === target.root ? '' : `, applied to ${formatLabelText(operand)}`;
+  const label = `${definition.title}${isBothSides ? ', applied to both sides' : part}`;
   const hasTwoReadings = !isUnevaluated && writeRealRoots(operand, target.symbols) !== operand;
   return {
     label: hasTwoReadings ? labelRootReading(label, 'principal') : label,

@@ -27,6 +27,7 @@ describe('searchFunctions', () => {
     ['sin(', 'sin'],
     ['Integral', 'Integral'],
     ['cholesky', 'cholesky'],
+    ['unit vector', 'normalized'],
   ])('ranks first, for "%s", %s', (query, expected) => {
     expect(searchNames(query)[0]).toBe(expected);
   });

@@ -8,6 +8,7 @@ interface IndexEntry {
   readonly name: string;
   /** The name with no word breaks: `primefactors`. */
   readonly compactName: string;
+  /** The title and the common words. */
   readonly phrases: readonly string[];
   /** The name, the phrases and the summary. */
   readonly fullText: string;
@@ -45,7 +46,7 @@ export function createSearchIndex(catalog: readonly CatalogFunction[]): SearchIn
   const commonNames = Object.keys(COMMON_WORDS);
   return catalog.map((definition) => {
     const name = normalizeText(splitName(definition.name));
-    const phrases = (COMMON_WORDS[definition.name] ?? []).map(normalizeText);
+    const phrases = [definition.title, ...(COMMON_WORDS[definition.name] ?? [])].map(normalizeText);
     const commonIndex = commonNames.indexOf(definition.name);
     return {
       definition,

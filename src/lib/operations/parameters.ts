@@ -8,8 +8,10 @@ import { getChildren } from '../expression/path';
 import { getBoundNamesAt, hasPlaceholder, listSymbolNames } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
 import { parseInput, type InputResult } from '../input/parseInput';
+import { createList } from './nodes';
 import { getSelection, type OperationTarget } from './operation';
 import { OperationError } from './operationError';
+import { isEquation } from './statements';
 
 export interface ParameterChoice {
   readonly value: string;
@@ -73,6 +75,22 @@ function splitItems(text: string): string[] {
   return text.split(/[\s,;()[\]×*]+/).filter((item) => item !== '');
 }
 
+/** A form whose variable is x takes `x = 2` for 2. For x and y, `x = 2, y = 3` is `[2, 3]`. */
+function readPoint(node: Expression, variableText = ''): Expression {
+  const equations = node.kind === 'system' ? node.children : [node];
+  const variables = splitItems(variableText);
+  const values = variables.flatMap((variable) =>
+    equations.filter(isEquation).flatMap((equation) => {
+      const [subject, ...others] = getChildren(equation);
+      return subject?.kind === 'symbol' && subject.name === variable ? others : [];
+    }),
+  );
+  const [firstValue] = values;
+  if (!firstValue || values.length !== equations.length || values.length !== variables.length)
+    return node;
+  return values.length === 1 ? firstValue : createList(values);
+}
+
 /** The names that a field reads as they are written, and not as products of letters. */
 export function getKnownNames(target: OperationTarget): ReadonlySet<string> {
   const { root, symbols, definitions = NO_DEFINITIONS } = target;
@@ -134,13 +152,13 @@ export function createParameterValues(
   }
 
   function parseText(name: string, text: string): Expression {
-    const node = parseAnyText(name, text);
+    const node = readPoint(parseAnyText(name, text), texts.variable);
     if (isRelational(node)) throw new OperationError('Enter a value, not an equation', name);
     return node;
   }
 
   function parseArguments(name: string, text: string): readonly Expression[] {
-    const node = parseAnyText(name, text);
+    const node = readPoint(parseAnyText(name, text), texts.variable);
     if (node.kind === 'system') return node.children;
     // `x, y` and `(x, y)` parse alike, but only the first is two arguments.
     return node.kind === 'tuple' ? getChildren(parseAnyText(name, `Tuple(${text})`)) : [node];

@@ -1,6 +1,8 @@
 import type { Expression } from '../../lib/expression/expression';
 import { isCondition, isRelational } from '../../lib/expression/validation';
+import { createArgumentError } from '../../lib/functions/argumentFaults';
 import type { CatalogFunction } from '../../lib/functions/catalog';
+import { findConditionProblem, type ConditionProblem } from '../../lib/functions/conditionProblem';
 import { findDelegation } from '../../lib/functions/delegation';
 import { listFunctionFields } from '../../lib/functions/functionFields';
 import { planFunction, type FunctionPlan } from '../../lib/functions/planFunction';
@@ -41,15 +43,17 @@ function fitsSelection(result: Expression, target: OperationTarget): boolean {
 
 async function computeResult(
   client: AlgebraClient,
-  target: OperationTarget,
-  name: string,
+  { definition, target, parameters }: FunctionRequest,
   plan: FunctionPlan,
 ): Promise<StepResult> {
   const { appliesToSides, createCall, ...description } = plan;
   const operand = getOperand(target);
   const step = { ...description, selection: getSelection(target) };
-  const requestResults = (calls: string[]): Promise<TransformResult> =>
-    client.request('runFunction', { name, calls });
+  const requestResults = async (calls: string[]): Promise<TransformResult> => {
+    const result = await client.request('runFunction', { name: definition.name, calls });
+    if ('results' in result) return result;
+    throw createArgumentError(result.argumentFault, definition, target, parameters);
+  };
 
   if (plan.isUnevaluated) {
     const replacement = appliesToSides ? mapSides(operand, createCall) : createCall(operand);
@@ -70,6 +74,24 @@ export function getFunctionOperationId({ name }: CatalogFunction): string {
   return `function:${name}`;
 }
 
+async function solveConditionProblem(
+  engine: MathEngine,
+  request: FunctionRequest,
+  { root, label }: ConditionProblem,
+): Promise<OperationOutcome> {
+  const target = { ...request.target, root, selection: null, written: undefined };
+  const outcome = await runOperation(engine, {
+    ...request,
+    operationId: 'solve',
+    target,
+    parameters: {},
+  });
+  if (outcome.status !== 'changed') return outcome;
+  // The form's conditions are not in the line above, so the answer is not equivalent to it.
+  const operation = { name: getFunctionOperationId(request.definition), claimsEquivalence: false };
+  return { ...outcome, draft: { ...outcome.draft, label, operation } };
+}
+
 /** Runs one catalog function. It changes nothing: committing the draft is up to the caller. */
 export async function runFunction(
   engine: MathEngine,
@@ -85,14 +107,17 @@ export async function runFunction(
     });
   }
   const operationId = getFunctionOperationId(definition);
-  const call = { label: definition.name, operationId, parameters };
+  const call = { label: definition.title, operationId, parameters };
   const fields = listFunctionFields(definition, target);
   return runWithDefinitions(target, call, fields, async (resolved) => {
+    const resolvedRequest = { ...request, target: resolved };
+    const problem = evaluate ? findConditionProblem(definition, resolved, parameters) : null;
+    if (problem) return solveConditionProblem(engine, resolvedRequest, problem);
     const plan = planFunction(definition, resolved, parameters, evaluate);
     const rangeVariables = listRangeVariablesAt(resolved.root, getSelection(resolved).path);
     const symbols = [...rangeVariables.map((variable) => variable.definition), ...resolved.symbols];
     const client = createAlgebraClient(engine, symbols, request);
-    const result = await computeResult(client, resolved, definition.name, plan);
+    const result = await computeResult(client, resolvedRequest, plan);
     return createOutcome(client, resolved, operationId, result);
   });
 }
@@ -102,7 +127,7 @@ export function createFunctionTask(
   parameters: ParameterTexts,
 ): AlgebraTask {
   return {
-    label: `Running ${definition.name}`,
+    label: definition.title,
     run: (engine, request) => runFunction(engine, { definition, parameters, ...request }),
   };
 }

@@ -4,7 +4,7 @@ import type { MistakeArguments } from '../../lib/checks/mistakeArguments';
 import type { SolutionCheckArguments } from '../../lib/checks/solutionArguments';
 import type { SymbolDefinition } from '../../lib/derivation/model';
 import type { CodeArguments } from '../../lib/export/codeFunction';
-import type { FunctionArguments } from '../../lib/functions/functionProtocol';
+import type { FunctionArguments, FunctionResult } from '../../lib/functions/functionProtocol';
 import type {
   ConditionArguments,
   ConditionResult,
@@ -19,7 +19,7 @@ import type { InProcessOperations } from './inProcessOperations';
 /** The operations that SymPy answers. Each has a handler in `termwise_engine.dispatch`. */
 interface WorkerOperations {
   applyTransform: { args: TransformArguments; result: TransformResult };
-  runFunction: { args: FunctionArguments; result: TransformResult };
+  runFunction: { args: FunctionArguments; result: FunctionResult };
   findConditions: { args: ConditionArguments; result: ConditionResult };
   findSigns: { args: SignArguments; result: SignResult };
   checkSolution: { args: SolutionCheckArguments; result: CheckResult };

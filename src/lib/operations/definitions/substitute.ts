@@ -2,7 +2,7 @@ import { formatLabelText } from '../../edits/labelText';
 import { areExpressionsEqual } from '../../expression/equality';
 import type { Expression } from '../../expression/expression';
 import { parseSource } from '../../expression/parseSource';
-import { hasNode, listNodes } from '../../expression/path';
+import { getChildren, hasNode, listNodes } from '../../expression/path';
 import { getBoundNamesAt, listFreeSymbols } from '../../expression/symbols';
 import { isCallOf } from '../nodes';
 import {
@@ -15,6 +15,7 @@ import { OperationError } from '../operationError';
 import type { ParameterDefinition, ParameterValues } from '../parameters';
 import type { SideTask, StepDescription } from '../plan';
 import { rewriteConditions } from '../rewrittenConditions';
+import { isEquation } from '../statements';
 import { refuseCapture, substituteExpressions, type Substitution } from '../substitution';
 import { listLikelyVariables } from '../variables';
 import { followWrittenOrder } from '../writtenOrder';
@@ -69,21 +70,43 @@ const ROW_PARAMETERS = ROWS.flatMap(
   },
 );
 
+/** The substitutions of a field that holds `x = 2` or `x = 2, y = 3`, and none for any other. */
+function readEquations(values: ParameterValues, name: string): RowSubstitution[] {
+  const items = values.isBlank(name) ? [] : values.getArguments(name);
+  const substitutions = items.flatMap((item) => {
+    const [original, replacement, extra] = isEquation(item) ? getChildren(item) : [];
+    return original && replacement && !extra ? [{ original, replacement, originalName: name }] : [];
+  });
+  return substitutions.length === items.length ? substitutions : [];
+}
+
+function readRow(values: ParameterValues, row: (typeof ROWS)[number]): RowSubstitution[] {
+  const { originalName, replacementName } = row;
+  const equations = readEquations(
+    values,
+    values.isBlank(replacementName) ? originalName : replacementName,
+  );
+  if (equations.length > 0) return equations;
+  const original = values.getExpression(originalName);
+  return [{ original, replacement: values.getExpression(replacementName), originalName }];
+}
+
 /** The rows that have a value. */
 function readSubstitutions(values: ParameterValues): RowSubstitution[] {
-  const filledRows = ROWS.filter(({ replacementName }) => !values.isBlank(replacementName));
+  const filledRows = ROWS.filter(
+    ({ originalName, replacementName }) =>
+      !values.isBlank(replacementName) || values.getText(originalName).includes('='),
+  );
   const rows = filledRows.length > 0 ? filledRows : ROWS.slice(0, 1);
-  const substitutions: RowSubstitution[] = [];
-  for (const { originalName, replacementName } of rows) {
-    const original = values.getExpression(originalName);
-    if (substitutions.some((earlier) => areExpressionsEqual(earlier.original, original))) {
+  const substitutions = rows.flatMap((row) => readRow(values, row));
+  for (const [index, { original, originalName }] of substitutions.entries()) {
+    if (
+      substitutions
+        .slice(0, index)
+        .some((earlier) => areExpressionsEqual(earlier.original, original))
+    ) {
       throw new OperationError(`${formatLabelText(original)} has two values`, originalName);
     }
-    substitutions.push({
-      original,
-      replacement: values.getExpression(replacementName),
-      originalName,
-    });
   }
   return substitutions;
 }

@@ -4,6 +4,7 @@ from sympy import PolynomialError
 from sympy.matrices.exceptions import NonInvertibleMatrixError, NonSquareMatrixError, ShapeError
 
 DIVISION_BY_ZERO_MESSAGE = "Division by zero is undefined"
+GENERIC_MESSAGE = "This operation can’t be applied to this formula"
 SINGULAR_MATRIX_MESSAGE = "This matrix has no inverse because its determinant is 0"
 TOO_LARGE_MESSAGE = "The result is too large to show"
 
@@ -41,4 +42,4 @@ def describe_error(error: Exception) -> str:
     for error_type, message in _MESSAGES:
         if isinstance(error, error_type):
             return message
-    return "This operation can’t be applied to this formula"
+    return GENERIC_MESSAGE

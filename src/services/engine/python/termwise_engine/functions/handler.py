@@ -7,7 +7,6 @@ from typing import TypedDict
 from sympy import Basic, ConditionSet, GroebnerBasis, PermutationMatrix, Tuple
 from sympy.combinatorics import PermutationGroup
 from sympy.integrals.transforms import IntegralTransform
-from sympy.polys.polyerrors import UnsolvableFactorError
 from sympy.series.formal import FormalPowerSeries
 from sympy.series.fourier import FourierSeries
 
@@ -18,6 +17,7 @@ from ..nodes import is_undefined
 from ..transforms.handler import TransformResult, serialize_result
 from ..transforms.output import TransformOutput
 from ..values import Formula
+from .argument_faults import ArgumentFault, classify_error
 
 _SERIES_TERM_COUNT = 6
 _ITERATOR_ITEM_COUNT = 12
@@ -32,21 +32,17 @@ class FunctionArguments(TypedDict):
     calls: list[str]
 
 
-def run_function(args: FunctionArguments, context: RequestContext) -> TransformResult:
-    outputs = [_run_call(args["name"], call_text, context) for call_text in args["calls"]]
-    return {"results": [serialize_result(output, context) for output in outputs]}
+class FaultResult(TypedDict):
+    argumentFault: ArgumentFault
 
 
-def _run_call(name: str, call_text: str, context: RequestContext) -> TransformOutput:
+def run_function(args: FunctionArguments, context: RequestContext) -> TransformResult | FaultResult:
     try:
-        return _convert_to_finite_output(name, build_object(call_text, context))
-    except UnsolvableFactorError as error:
-        raise RefusalError("Some roots have no formula; try all_roots or nroots") from error
-    except (AttributeError, TypeError, ValueError) as error:
-        # SymPy has no exception type for this, the most common wrong argument.
-        if "integer" in str(error):
-            raise RefusalError(f"{name} needs whole numbers in its range") from error
-        raise
+        values = [build_object(call_text, context) for call_text in args["calls"]]
+        outputs = [_convert_to_finite_output(args["name"], value) for value in values]
+    except Exception as error:  # SymPy rejects arguments with arbitrary exception types.
+        return {"argumentFault": classify_error(error)}
+    return {"results": [serialize_result(output, context) for output in outputs]}
 
 
 def _convert_to_finite_output(name: str, result: Formula) -> TransformOutput:
