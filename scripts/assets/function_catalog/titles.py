@@ -13,7 +13,8 @@ _OPENING_PATTERN = re.compile(
 )
 # A subordinate clause, or a closing mention of SymPy's parameters, such as "of f and g".
 _DETAIL_PATTERN = re.compile(
-    r"([,:;] | \(| (where|which|such that|using|without) ).*| (of|in) \w( and \w)?$"
+    r"([,:;] | \(| (where|((at|by|for|in|of) )?which|such that|using|without) ).*"
+    r"| (of|in) \w( and \w)?$"
 )
 _WORD_BOUNDARY_PATTERN = re.compile(r"_|(?<=[a-z])(?=[A-Z\d])|(?<=[A-Z]{2})(?=[a-z])")
 
