@@ -9,6 +9,7 @@ import { CALCULUS_CASES } from '../fixtures/algebra/calculusCases';
 import { REWRITE_CASES } from '../fixtures/algebra/rewriteCases';
 import { SOLVE_CASES } from '../fixtures/algebra/solveCases';
 import { SUBSTITUTION_CASES } from '../fixtures/algebra/substitutionCases';
+import { ROW_CASES, SYSTEM_CASES } from '../fixtures/algebra/systemCases';
 import { TYPE_MENU_CASES } from '../fixtures/algebra/typeMenuCases';
 import { UNIT_CASES } from '../fixtures/algebra/unitCases';
 import { createNodeEngine, type NodeEngine } from '../support/nodeEngine';
@@ -20,6 +21,8 @@ const CASES = {
   ...SOLVE_CASES,
   ...SUBSTITUTION_CASES,
   ...BOTH_SIDES_CASES,
+  ...SYSTEM_CASES,
+  ...ROW_CASES,
   ...TYPE_MENU_CASES,
   ...UNIT_CASES,
 };

@@ -14,6 +14,8 @@ export interface CaseOptions {
   /** `matrix` declares a 2×2 matrix. */
   readonly symbols?: Readonly<Record<string, Assumption | 'matrix'>>;
   readonly conditions?: readonly string[];
+  /** The equations of earlier lines, nearest first. */
+  readonly earlier?: readonly string[];
   readonly evaluate?: boolean;
   readonly angleUnit?: OperationTarget['angleUnit'];
 }
@@ -33,6 +35,12 @@ export function createTarget(source: string, options: CaseOptions = {}): Operati
     symbols,
     conditions: options.conditions ?? [],
     angleUnit: options.angleUnit,
+    listEarlierEquations: () =>
+      (options.earlier ?? []).map((text) => ({
+        equation: parseSource(text),
+        conditions: [],
+        isPremise: false,
+      })),
   };
 }
 

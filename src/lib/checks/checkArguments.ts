@@ -21,6 +21,7 @@ const COMPLEX_FUNCTION_NAMES = ['re', 'im', 'arg', 'conjugate'];
 interface CheckOptions {
   readonly symbols?: readonly SymbolDefinition[];
   readonly angleUnit?: 'radians' | 'degrees';
+  readonly comparesRows?: boolean;
 }
 
 /** Returns null if a line is incomplete, or if `next` makes something new. */
@@ -28,7 +29,7 @@ export function createCheckArguments(
   previous: Expression,
   next: Expression,
   conditions: readonly string[],
-  { symbols = [], angleUnit = 'radians' }: CheckOptions = {},
+  { symbols = [], angleUnit = 'radians', comparesRows = false }: CheckOptions = {},
 ): CheckArguments | null {
   if (hasPlaceholder(previous) || hasPlaceholder(next)) return null;
   if ([previous, next].some((line) => countAlternatives(line) > MAX_ALTERNATIVE_COUNT)) return null;
@@ -49,6 +50,7 @@ export function createCheckArguments(
     conditions: createConditionStatements(conditions),
     hasComplexVariables: [previous, next].some((line) => hasCallOf(line, COMPLEX_FUNCTION_NAMES)),
     usesDegrees,
+    comparesRows,
   };
 }
 

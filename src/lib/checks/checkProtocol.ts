@@ -69,6 +69,8 @@ export interface CheckArguments {
   /** Otherwise a variable is real, unless it is declared complex. */
   readonly hasComplexVariables: boolean;
   readonly usesDegrees: boolean;
+  /** True if two matrices need only be row-equivalent. */
+  readonly comparesRows: boolean;
 }
 
 export type CheckResult = LineComparison;

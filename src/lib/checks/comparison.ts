@@ -24,6 +24,8 @@ export type Change =
   | 'value'
   /** The lines, or the parts of the next line, measure different things. */
   | 'dimension'
+  /** Two matrices are not row-equivalent. */
+  | 'rows'
   /** Two antiderivatives have different derivatives at the point. */
   | 'derivative'
   /** The line gives a value to something that has none, or the reverse. */
@@ -45,7 +47,7 @@ export interface Difference {
   /** A line at the point: a number, or a relation between numbers. Null if it has no value. */
   readonly previousValue: string | null;
   readonly nextValue: string | null;
-  /** For users: which dimensions differ. */
+  /** For users: which dimensions or rows differ. */
   readonly message?: string;
   /** The smallest part of the next line whose replacement makes that line right. */
   readonly wrongPart: { readonly path: Path; readonly correction: string } | null;

@@ -59,6 +59,8 @@ function describeChange({ change, point, message }: Difference): string {
       return 'This line has a different value from the line above.';
     case 'dimension':
       return `The units don’t match. ${message}`;
+    case 'rows':
+      return `No row operations lead to this matrix. ${message}`;
     case 'derivative':
       return 'Differentiating the two lines gives different results.';
     case 'noValue':

@@ -1,4 +1,5 @@
 import { splitIntoRows } from '../../utils/splitIntoRows';
+import { copyBar } from '../expression/augmentedMatrix';
 import { PLACEHOLDER } from '../expression/builders';
 import type { Expression, MatrixNode } from '../expression/expression';
 import {
@@ -73,14 +74,14 @@ export function removeMatrixLine(
 
 function replaceRows(
   root: Expression,
-  { matrixPath, row, column }: MatrixEntry,
+  { matrixPath, matrix: original, row, column }: MatrixEntry,
   rows: readonly Expression[][],
   label: string,
 ): EditResult {
   const children = rows.flat();
   const columnCount = children.length / rows.length;
   const matrix: MatrixNode = { kind: 'matrix', rowCount: rows.length, columnCount, children };
-  const expression = replaceNode(root, matrixPath, matrix);
+  const expression = replaceNode(root, matrixPath, copyBar(matrix, original));
   const selection = { path: getChildPath(matrixPath, row * columnCount + column) };
   return createEditResult({ expression, selection }, label, RESIZE_MATRIX);
 }

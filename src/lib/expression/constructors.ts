@@ -38,6 +38,15 @@ function createGridNode(name: string, list: Expression, span: TextSpan): Express
   return { kind: 'matrix', rowCount, columnCount, children: entries };
 }
 
+/** The `bar=2` of an augmented matrix is the number of columns before its bar. */
+function addBar(matrix: Expression, [column]: readonly Expression[], span: TextSpan): Expression {
+  const barIndex = column?.kind === 'number' && /^\d+$/.test(column.text) ? Number(column.text) : 0;
+  if (matrix.kind !== 'matrix' || barIndex < 1 || barIndex >= matrix.columnCount) {
+    throw new ParseError('The bar must stand between two columns, as in bar=1', span);
+  }
+  return { ...matrix, barIndex };
+}
+
 /** The name in `Symbol("name")` or `Function("name")`. */
 export function readQuotedName(args: readonly Expression[], span: TextSpan): string {
   const [argument] = args;
@@ -65,7 +74,7 @@ export function createCallNode(
   args: readonly Expression[],
   span: TextSpan,
 ): Expression {
-  const [firstArgument] = args;
+  const [firstArgument, option] = args;
   if (name === 'Symbol') return createSymbol(readQuotedName(args, span));
   if (
     (name === 'Matrix' || name === 'Array') &&
@@ -73,6 +82,10 @@ export function createCallNode(
     firstArgument?.kind === 'list'
   ) {
     return createGridNode(name, firstArgument, span);
+  }
+  const hasBar = args.length === 2 && option?.kind === 'keyword' && option.name === 'bar';
+  if (name === 'Matrix' && hasBar && firstArgument?.kind === 'list') {
+    return addBar(createGridNode(name, firstArgument, span), option.children, span);
   }
   const operator = RELATION_OPERATORS.find((candidate) => RELATION_CLASS_NAMES[candidate] === name);
   if (!operator) return createCall(name, args);

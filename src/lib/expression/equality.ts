@@ -22,7 +22,7 @@ function getNodeAttributes(node: Expression): string {
     case 'relation':
       return node.operators.join();
     case 'matrix':
-      return `${node.rowCount},${node.columnCount}`;
+      return [node.rowCount, node.columnCount, node.barIndex].join();
     case 'array':
       return node.shape.join();
     case 'mixedNumber':

@@ -228,6 +228,8 @@ export interface MatrixNode {
   readonly kind: 'matrix';
   readonly rowCount: number;
   readonly columnCount: number;
+  /** In an augmented matrix, the number of columns before the bar. It does not change the value. */
+  readonly barIndex?: number;
   readonly children: readonly Expression[];
 }
 

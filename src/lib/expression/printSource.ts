@@ -87,7 +87,8 @@ function printTree(root: Expression, spans: Map<Path, TextSpan> | null): string 
       if (isBracketed) source += ')';
     });
     depth--;
-    source += closing;
+    const hasBar = node.kind === 'matrix' && node.barIndex !== undefined;
+    source += hasBar ? `]], bar=${node.barIndex})` : closing;
   }
 
   function appendNode(node: Expression, path: Path, boundNames: readonly string[]): void {

@@ -2,6 +2,7 @@ import type { Expression } from '../expression/expression';
 import { expandNotation } from '../expression/notation';
 import { hasNode } from '../expression/path';
 import { isRelational } from '../expression/validation';
+import { BAR_OPERATIONS } from './definitions/augmentedBar';
 import {
   BOTH_SIDES_ARITHMETIC_OPERATIONS,
   REARRANGING_OPERATIONS,
@@ -10,11 +11,14 @@ import { applyToBothSides } from './definitions/bothSidesFunction';
 import { BOTH_SIDES_POWER_OPERATIONS } from './definitions/bothSidesPowers';
 import { CALCULUS_OPERATIONS } from './definitions/calculus';
 import { convertUnit } from './definitions/convertUnit';
+import { EARLIER_LINE_OPERATIONS } from './definitions/earlierLines';
 import { INTEGRAL_OPERATIONS } from './definitions/integrals';
 import { renameOperation } from './definitions/rename';
 import { REWRITE_OPERATIONS } from './definitions/rewrites';
+import { ROW_OPERATIONS } from './definitions/rowOperations';
 import { isolate, solve } from './definitions/solving';
 import { substituteOperation } from './definitions/substitute';
+import { SYSTEM_OPERATIONS } from './definitions/systems';
 import {
   ARRAY_OPERATIONS,
   MATRIX_OPERATIONS,
@@ -66,6 +70,10 @@ export const OPERATIONS: readonly OperationDefinition[] = [
   ...ARRAY_OPERATIONS,
   ...INTEGRAL_OPERATIONS,
   ...NUMBER_OPERATIONS,
+  ...SYSTEM_OPERATIONS,
+  ...EARLIER_LINE_OPERATIONS,
+  ...ROW_OPERATIONS,
+  ...BAR_OPERATIONS,
   ...REARRANGING_OPERATIONS,
   ...BOTH_SIDES_OPERATIONS,
   isolate,
@@ -82,24 +90,29 @@ const EVALUATIONS = ['convertUnit', 'evaluate', 'numericValue', 'significantDigi
 );
 const RELATION_OPERATIONS = [
   solve,
+  ...SYSTEM_OPERATIONS,
+  ...EARLIER_LINE_OPERATIONS,
   convertUnit,
   ...REARRANGING_OPERATIONS,
   ...BOTH_SIDES_OPERATIONS,
 ];
 
+const MATRIX_MENU = [...MATRIX_OPERATIONS, ...ROW_OPERATIONS, ...BAR_OPERATIONS];
+
 const TYPE_MENUS: Record<TypeMenuKind, Omit<TypeMenu, 'kind'>> = {
-  matrix: { title: 'Matrix', operations: [...VECTOR_FIELD_OPERATIONS, ...MATRIX_OPERATIONS] },
+  matrix: { title: 'Matrix', operations: [...VECTOR_FIELD_OPERATIONS, ...MATRIX_MENU] },
   array: { title: 'Array', operations: ARRAY_OPERATIONS },
   integral: { title: 'Integral', operations: [...EVALUATIONS, ...INTEGRAL_OPERATIONS] },
   sum: { title: 'Sum', operations: EVALUATIONS },
   derivative: { title: 'Derivative', operations: EVALUATIONS },
   limit: { title: 'Limit', operations: EVALUATIONS },
-  equation: { title: 'Equation', operations: [...MATRIX_OPERATIONS, ...RELATION_OPERATIONS] },
+  equation: { title: 'Equation', operations: [...MATRIX_MENU, ...RELATION_OPERATIONS] },
   inequality: { title: 'Inequality', operations: RELATION_OPERATIONS },
   generic: {
     title: 'Expression',
     operations: [
       ...NUMBER_OPERATIONS,
+      ...ROW_OPERATIONS,
       ...['simplify', 'expand', 'factor'].map(getOperation),
       ...EVALUATIONS,
       isolate,

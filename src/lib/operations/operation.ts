@@ -6,6 +6,15 @@ import type { AngleUnit } from '../input/parseInput';
 import type { ParameterDefinition, ParameterTexts, ParameterValues } from './parameters';
 import type { OperationPlan } from './plan';
 
+/** An equation on an earlier line of the page, as it is written there. */
+export interface EarlierEquation {
+  readonly equation: Expression;
+  /** Canonical source of the conditions of its line. */
+  readonly conditions: readonly string[];
+  /** Whether it belongs to the system that the current line was derived from. */
+  readonly isPremise: boolean;
+}
+
 /** What an operation is applied to. A null `selection` stands for the whole formula. */
 export interface OperationTarget {
   readonly root: Expression;
@@ -17,6 +26,8 @@ export interface OperationTarget {
   readonly angleUnit?: AngleUnit;
   /** The definitions in force. `resolveTarget` has applied them to `root` and `conditions`. */
   readonly definitions?: Definitions;
+  /** Nearest first. It is a function, since it derives every earlier line of the page. */
+  readonly listEarlierEquations?: () => readonly EarlierEquation[];
   /** The target as the page shows it, if it was resolved. */
   readonly written?: OperationTarget;
 }

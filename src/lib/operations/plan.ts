@@ -57,8 +57,10 @@ export interface TransformPlan extends StepDescription {
   readonly parameters?: Readonly<Record<string, Expression>>;
   /** True if an angle in degrees gives a result in radians. */
   readonly convertsDegrees?: boolean;
+  /** True if an augmented matrix keeps its bar, although the plan has a `valueChange`. */
+  readonly keepsBar?: boolean;
   /** By default, every side is an operand. */
-  getSideTask?(side: Expression): SideTask;
+  getSideTask?(side: Expression, index: number): SideTask;
 }
 
 /** Solves `statement`, and replaces the selection with the answer. */
@@ -88,7 +90,7 @@ export function listSideTasks(
   plan: Pick<TransformPlan, 'selection' | 'getSideTask'>,
 ): SideTask[] {
   const sides = listSides(getSelectedExpression(root, plan.selection));
-  return sides.map((side) => plan.getSideTask?.(side) ?? { operand: side });
+  return sides.map((side, index) => plan.getSideTask?.(side, index) ?? { operand: side });
 }
 
 /** The expressions whose value the engine computes for `plan`. */

@@ -39,6 +39,7 @@ export function createComparisonRequest(
   writtenConditions: readonly string[],
   line: Pick<Line, 'symbols' | 'definitions'>,
   angleUnit: AngleUnit,
+  comparesRows = false,
 ): ComparisonRequest | null {
   try {
     const definitions = releaseUnknowns(writtenPrevious, writtenNext, line.definitions);
@@ -48,7 +49,8 @@ export function createComparisonRequest(
     const sources = [previousSource, nextSource, ...conditions].join('\n');
     const symbols = line.symbols.filter(({ name }) => sources.includes(name));
     const key = `${sources}\n${angleUnit}${symbols.length > 0 ? serializeSymbols(symbols) : ''}`;
-    return { key, previousSource, nextSource, conditions, symbols, angleUnit };
+    const request = { key, previousSource, nextSource, conditions, symbols, angleUnit };
+    return comparesRows ? { ...request, key: `${key}\nrows`, comparesRows } : request;
   } catch (error) {
     if (error instanceof DefinitionError) return null;
     throw error;

@@ -15,6 +15,7 @@ import {
   fitComparison,
   isDefinitionStep,
 } from './lineDefinitions';
+import { isRowReduction } from './rowReduction';
 import { isSideWorking, isSubstitution } from './sideWorking';
 
 /** What a line depends on, apart from its step and the comparisons. */
@@ -164,6 +165,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
             [...new Set([...reference.conditions, ...step.addedConditions, ...substitutions])],
             { symbols, definitions },
             angleUnit,
+            isRowReduction(step, references.above),
           );
           if (!request) return { status: 'undecided' };
           const result = comparisons.get(request.key);

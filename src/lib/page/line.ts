@@ -12,6 +12,8 @@ export interface ComparisonRequest {
   readonly conditions: readonly string[];
   readonly symbols: readonly SymbolDefinition[];
   readonly angleUnit: AngleUnit;
+  /** True if two matrices need only be row-equivalent. */
+  readonly comparesRows?: boolean;
 }
 
 /** The results so far, by `ComparisonRequest.key`. */

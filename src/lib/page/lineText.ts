@@ -4,6 +4,7 @@ import { isDirectEdit, isEmptyStep } from '../document/step';
 import { hasApproximation } from '../expression/notation';
 import { isRelational } from '../expression/validation';
 import type { Line } from './line';
+import { isRowReduction } from './rowReduction';
 import { isDefinitionStep } from './lineDefinitions';
 import { describeOutdatedResult } from './outdatedResult';
 
@@ -32,7 +33,7 @@ export function listNewConditions({ conditions, above }: Line): string[] {
 export function isContinuation({ step, above, verdict }: Line): boolean {
   const expression = getStepExpression(step);
   if (!above || !expression || isEmptyStep(step) || isRelational(expression)) return false;
-  if (isDefinitionStep(step)) return false;
+  if (isDefinitionStep(step) || isRowReduction(step, above)) return false;
   // A rounded value is drawn with its own leading "≈".
   if (hasApproximation(expression)) return false;
   if (verdict) return verdict.status !== 'none' && verdict.status !== 'changed';

@@ -6,6 +6,7 @@ import { createComparisonRequest } from './comparisonRequest';
 import { deriveLine, type LineInputs } from './deriveLine';
 import { isAnswerTo } from './judgeLine';
 import type { ComparisonRequest, Comparisons, Line } from './line';
+import { isReducedMatrix, isRowReduction } from './rowReduction';
 import { isDefinitionStep } from './lineDefinitions';
 
 type ProblemStart = Pick<LineInputs, 'initialSymbols' | 'initialDefinitions'>;
@@ -94,7 +95,16 @@ export function createPage(
     if (!last.above || !last.verdict || last.restsOnMistake || !isAnswerTo(last.step, first))
       return null;
     const { conditions, step } = first;
-    return createComparisonRequest(step.source, last.step.source, conditions, last, angleUnit);
+    const comparesRows = isRowReduction(last.step, last.above);
+    if (comparesRows && !isReducedMatrix(last.step)) return null;
+    return createComparisonRequest(
+      step.source,
+      last.step.source,
+      conditions,
+      last,
+      angleUnit,
+      comparesRows,
+    );
   }
 
   return {

@@ -85,11 +85,12 @@ function speakPower(node: PowerNode): string {
   return `${head} ${powerWord ?? `to the power ${speakEnclosed(exponent, 'power')}`}`;
 }
 
-function speakMatrix({ rowCount, columnCount, children }: MatrixNode): string {
+function speakMatrix({ rowCount, columnCount, barIndex, children }: MatrixNode): string {
   const rows = splitIntoRows(children, columnCount).map(
     (entries, rowIndex) => `row ${rowIndex + 1}: ${entries.map(speakNode).join(', ')}`,
   );
-  return `the ${rowCount} by ${columnCount} matrix, ${rows.join('; ')}, end matrix,`;
+  const bar = barIndex === undefined ? '' : ` with a bar after column ${barIndex}`;
+  return `the ${rowCount} by ${columnCount} matrix${bar}, ${rows.join('; ')}, end matrix,`;
 }
 
 function speakNode(node: Expression): string {

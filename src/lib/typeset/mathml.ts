@@ -179,6 +179,7 @@ export function createCommaSeparatedRow(items: readonly MathmlNode[]): MathmlNod
 export function createTable(
   rows: readonly (readonly MathmlNode[])[],
   columnAlignment: 'left' | 'center',
+  barIndex?: number,
 ): MathmlNode {
   const tableRows = rows.map((cells) =>
     createElement(
@@ -188,6 +189,7 @@ export function createTable(
   );
   return createElement('mtable', tableRows, {
     columnalign: columnAlignment,
+    ...(barIndex && { columnlines: `${'none '.repeat(barIndex - 1)}solid none` }),
     columnspacing: '1em',
     rowspacing: tableRows.some((row) => row.isTall) ? '0.5em' : '0.3em',
     displaystyle: true,

@@ -91,7 +91,19 @@ function printTable({ children: rows }: MathmlNode): string {
   return rows.map((row) => row.children.map(printNode).join(' & ')).join(' \\\\ ');
 }
 
+/** The `cc|c` of the grid of an augmented matrix, and null for any other `content`. */
+function printRuledColumns({ tag, children: [table] }: MathmlNode): string | null {
+  const lines = tag === 'mstyle' ? table?.attributes?.columnlines : undefined;
+  if (!table || typeof lines !== 'string') return null;
+  const barIndex = lines.split(' ').indexOf('solid') + 1;
+  const columnCount = table.children[0]?.children.length ?? barIndex;
+  return `${'c'.repeat(barIndex)}|${'c'.repeat(columnCount - barIndex)}`;
+}
+
 function printFenced(open: MathmlNode, content: MathmlNode, close: MathmlNode): string {
+  const columns = printRuledColumns(content);
+  if (columns)
+    return `\\left[\\begin{array}{${columns}} ${printNode(content)} \\end{array}\\right]`;
   const environment = TABLE_ENVIRONMENTS.get(open.text);
   if (environment && (content.tag === 'mtable' || content.tag === 'mstyle')) {
     return `\\begin{${environment}} ${printNode(content)} \\end{${environment}}`;

@@ -10,6 +10,9 @@ type Shape = Omit<Glyph, 'path' | 'operatorIndex'>;
 /** The extent, in font units, that MathJax reserves for a character outside the font. */
 const FALLBACK_METRICS = { width: 600, ascent: 750, descent: 200 };
 
+/** In font units. */
+const COLUMN_LINE_WIDTH = 40;
+
 export function convertToEm(x: number, y: number, width: number, height: number): Box {
   return {
     x: x / FONT_UNITS_PER_EM,
@@ -37,13 +40,20 @@ function translateOutline(
 }
 
 /** Wound like the font's glyphs, so that overlaps in a merged path do not cancel. */
-function readRule({ attributes }: SvgElement, transform: Transform): Shape {
+function readRule({ attributes }: Pick<SvgElement, 'attributes'>, transform: Transform): Shape {
   const left = Number(attributes.x);
   const bottom = Number(attributes.y);
   const right = left + Number(attributes.width);
   const top = bottom + Number(attributes.height);
   const pathData = `M${left} ${bottom}L${right} ${bottom}L${right} ${top}L${left} ${top}`;
   return translateOutline(createOutline(pathData, transform.scaleX, transform.scaleY), transform);
+}
+
+/** The vertical line between two columns of a table. */
+function readColumnLine({ attributes: { x1, y1, y2 } }: SvgElement, transform: Transform): Shape {
+  const x = Number(x1) - COLUMN_LINE_WIDTH / 2;
+  const attributes = { x, y: y1, width: COLUMN_LINE_WIDTH, height: Number(y2) - Number(y1) };
+  return readRule({ attributes }, transform);
 }
 
 /** A nested `<svg>` clips one stretched glyph to its viewBox. */
@@ -83,6 +93,8 @@ export function readShape(element: SvgElement, transform: Transform): Shape | nu
     }
     case 'rect':
       return readRule(element, transform);
+    case 'line':
+      return readColumnLine(element, transform);
     case 'svg':
       return readExtender(element, transform);
     case 'text':

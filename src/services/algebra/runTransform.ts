@@ -1,4 +1,5 @@
 import { getSelectedExpression, replaceSelection } from '../../lib/edits/selection';
+import { copyBar } from '../../lib/expression/augmentedMatrix';
 import { areExpressionsEqual } from '../../lib/expression/equality';
 import type { Expression } from '../../lib/expression/expression';
 import { parseSource } from '../../lib/expression/parseSource';
@@ -91,8 +92,15 @@ export async function transformSides(
     const task = tasks[index] ?? { written: side };
     if ('written' in task) return [task.written, task.written];
     const sideResults = unreadResults.splice(0, listOperands(task).length);
-    const readSource = (source: string): Expression =>
-      restoreNotation(parseSource(source), task.operand, target, !plan.convertsDegrees);
+    const readSource = (source: string): Expression => {
+      const result = restoreNotation(
+        parseSource(source),
+        task.operand,
+        target,
+        !plan.convertsDegrees,
+      );
+      return !plan.valueChange || plan.keepsBar ? copyBar(result, side) : result;
+    };
     return readBranches(readRoots(side), sideResults, readSource) ?? [side, side];
   });
   const conditions = results.flatMap((result) =>

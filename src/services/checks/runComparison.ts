@@ -28,7 +28,11 @@ export async function runComparison(
   const solutionArguments = createSolutionArguments(previous, next, symbols);
   const args =
     solutionArguments ??
-    createCheckArguments(previous, next, conditions, { symbols, angleUnit: request.angleUnit });
+    createCheckArguments(previous, next, conditions, {
+      symbols,
+      angleUnit: request.angleUnit,
+      comparesRows: request.comparesRows,
+    });
   if (!args) return { status: 'none' };
   if ([previous, next].some((line) => hasVectorAsNumber(line, symbols))) {
     return { status: 'undecided' };

@@ -2,14 +2,29 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { DefinitionError } from '../../lib/definitions/expandDefinitions';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
 import { convertIntegerConditions } from '../../lib/document/conditions';
+import type { Document } from '../../lib/document/document';
 import type { Expression } from '../../lib/expression/expression';
 import type { OperationTarget } from '../../lib/operations/operation';
 import { resolveTarget } from '../../lib/operations/resolveTarget';
+import { listEarlierEquations } from '../../lib/page/earlierEquations';
 import { findRecomputeCall } from '../../lib/page/outdatedResult';
 import type { EditorState } from './editorStore';
 
 /** A resolved target keeps its identity, so that menus and previews are not computed again. */
 const targetsByRoot = new WeakMap<Expression, OperationTarget>();
+
+type EquationLister = OperationTarget['listEarlierEquations'];
+
+const listersByDocument = new WeakMap<Document, { index: number; lister: EquationLister }>();
+
+/** The result keeps its identity while the document and the current line do. */
+function getEquationLister({ document, page, currentIndex }: EditorState): EquationLister {
+  const cached = listersByDocument.get(document);
+  if (cached?.index === currentIndex) return cached.lister;
+  const lister: EquationLister = () => listEarlierEquations(page, currentIndex);
+  listersByDocument.set(document, { index: currentIndex, lister });
+  return lister;
+}
 
 function findResolvedTarget(written: OperationTarget): OperationTarget | null {
   const cached = targetsByRoot.get(written.root);
@@ -33,7 +48,14 @@ export function getOperationTarget(state: EditorState): OperationTarget | null {
   if (!session || !expression) return null;
   const { definitions } = line;
   const { angleUnit } = document;
-  return findResolvedTarget({ root: expression, selection, ...premises, angleUnit, definitions });
+  return findResolvedTarget({
+    root: expression,
+    selection,
+    ...premises,
+    angleUnit,
+    definitions,
+    listEarlierEquations: getEquationLister(state),
+  });
 }
 
 /** The line above an outdated result, as the target on which to compute that result again. */

@@ -16,6 +16,7 @@ export interface TypeOperationOptions {
   readonly claimsEquivalence?: boolean;
   /** True if the result equals the operand, although the step claims no equivalence. */
   readonly keepsValue?: boolean;
+  readonly keepsBar?: boolean;
   readonly getArguments?: (input: OperationInput) => Record<string, Expression>;
   /** The call that Unevaluated writes in place of the result. */
   readonly unevaluatedName?: string;
@@ -42,6 +43,7 @@ export function defineTypeOperation(
     parameters = [],
     claimsEquivalence = false,
     keepsValue = claimsEquivalence,
+    keepsBar,
     getArguments,
     unevaluatedName,
     notationName = unevaluatedName,
@@ -65,6 +67,7 @@ export function defineTypeOperation(
           ...description,
           kind: 'transform',
           transform: id,
+          keepsBar,
           parameters: getArguments?.(input),
         };
       }

@@ -49,7 +49,10 @@ export const MATRIX_OPERATIONS = [
   defineTypeOperation('transpose', 'Transpose', isMatrix, { unevaluatedName: 'Transpose' }),
   defineTypeOperation('trace', 'Trace', isMatrix, { unevaluatedName: 'Trace' }),
   defineTypeOperation('rank', 'Rank', isMatrix, { notationName: 'rank' }),
-  defineTypeOperation('rowReduce', 'Row reduce', isMatrix, { notationName: 'rref' }),
+  defineTypeOperation('rowReduce', 'Row reduce', isMatrix, {
+    notationName: 'rref',
+    keepsBar: true,
+  }),
   defineTypeOperation('eigenvalues', 'Eigenvalues', isMatrix),
   defineTypeOperation('eigenvectors', 'Eigenvectors', isMatrix),
   defineTypeOperation('characteristicPolynomial', 'Characteristic polynomial', isMatrix, {

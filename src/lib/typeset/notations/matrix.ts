@@ -34,20 +34,25 @@ export function splitEvenly<Item>(items: readonly Item[], partCount: number): It
   );
 }
 
-function createGrid(cells: readonly MathmlNode[], columnCount: number): MathmlNode {
+function createGrid(
+  cells: readonly MathmlNode[],
+  columnCount: number,
+  barIndex?: number,
+): MathmlNode {
   const rowCount = columnCount === 0 ? 0 : cells.length / columnCount;
-  const table = createTable(splitEvenly(cells, rowCount), 'center');
+  const table = createTable(splitEvenly(cells, rowCount), 'center', barIndex);
   // A wrapped entry would read as an extra row.
   return createElement('mstyle', [table], { linebreak: 'nobreak' });
 }
 
-function buildEntryGrid({ children }: Operand, columnCount: number): MathmlNode {
+function buildEntryGrid({ children }: Operand, columnCount: number, barIndex?: number): MathmlNode {
   const entries = children.map((entry) => buildOperand(entry));
-  return createGrid(entries, columnCount);
+  return createGrid(entries, columnCount, barIndex);
 }
 
 export function buildMatrix(matrix: Operand, columnCount: number): Notation {
-  const mathml = createFenced('[', buildEntryGrid(matrix, columnCount), ']');
+  const barIndex = matrix.expression.kind === 'matrix' ? matrix.expression.barIndex : undefined;
+  const mathml = createFenced('[', buildEntryGrid(matrix, columnCount, barIndex), ']');
   return { mathml, precedence: Precedence.atom };
 }
 

@@ -57,9 +57,9 @@ def warm_up() -> None:
             [{"expression": _quote_symbols(source), "restrictions": []}] for source in step_sources
         )
         reading = {"kind": "values", "previous": previous, "next": following, "proviso": None}
-        options = {"holeName": "", "hasComplexVariables": False, "usesDegrees": False}
+        flags = {"hasComplexVariables": False, "usesDegrees": False, "comparesRows": False}
         lists = {"decimals": [], "parts": [], "conditions": []}
-        _run_request("checkStep", {"readings": [reading], **lists, **options})
+        _run_request("checkStep", {"readings": [reading], "holeName": "", **lists, **flags})
     for source in _WORKED_SAMPLES:
         problem = {"line": source, "problem": source, "conditions": [], "usedNames": []}
         choices = {"unknown": None, "methodId": None, "angleUnit": "radians"}

@@ -23,6 +23,7 @@ from .requests import (
     has_complex_solutions,
 )
 from .rounding import list_exact_values, list_numbers, rounds_to
+from .row_equivalence import compare_rows
 from .statements import collect_variables, get_only_equation
 from .variables import CheckContext
 from .verdicts import UNDECIDED, Evidence, Json, Verdict, create_differs_verdict, serialize_verdict
@@ -60,6 +61,7 @@ class _Check:
         self._parts = args["parts"]
         self._hole_name = args["holeName"]
         self._decimals = args["decimals"]
+        self._compares_rows = args["comparesRows"]
         written = {item["name"]: Rational(item["text"]) for item in self._decimals}
         self._has_complex_solutions = has_complex_solutions(reading, context)
         is_real = not (self._has_complex_solutions or args["hasComplexVariables"])
@@ -68,6 +70,10 @@ class _Check:
 
     def find_verdict(self, needs_part: bool) -> Verdict:
         pair = self._build_pair(self._reading, {})
+        if self._compares_rows and (verdict := compare_rows(pair, self._conditions)):
+            # A rounded entry changes the rows, and is no mistake.
+            may_be_rounded = verdict.status == "differs" and self._decimals
+            return UNDECIDED if may_be_rounded else verdict
         verdict = compare_lines(pair, self._conditions)
         if verdict.status == "differs" and self._decimals:
             verdict = self._allow_for_rounding(pair) or verdict

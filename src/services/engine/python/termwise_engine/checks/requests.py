@@ -63,6 +63,7 @@ class CheckArguments(TypedDict):
     conditions: list[list[AlternativeJson]]
     hasComplexVariables: bool
     usesDegrees: bool
+    comparesRows: bool
 
 
 def has_complex_solutions(pair: PairJson, context: RequestContext) -> bool:

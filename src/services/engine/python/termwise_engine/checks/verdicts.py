@@ -15,6 +15,7 @@ Json = dict[str, object]
 Change = Literal[
     "value",
     "dimension",
+    "rows",
     "derivative",
     "noValue",
     "lostSolution",
@@ -41,7 +42,7 @@ class Evidence:
     next_value: Expr | Alternatives | None = None
     # The path of the wrong part of the next line, and its correction.
     wrong_part: tuple[str, Expr] | None = None
-    # For users: which dimensions differ.
+    # For users: which dimensions or rows differ.
     message: str | None = None
 
 

@@ -38,6 +38,7 @@ TRANSFORMS: dict[str, Transform] = {
     "completeSquare": polynomials.complete_square,
     "simplifyRoot": simplification.simplify_signed_root,
     "combineTerms": substitution.combine_terms,
+    "collectLikeTerms": substitution.collect_like_terms,
     "substitutePart": substitution.substitute_part,
     "trigSimplify": trigonometry.simplify_trigonometry,
     "trigExpand": trigonometry.expand_trigonometry,
