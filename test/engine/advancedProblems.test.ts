@@ -68,7 +68,7 @@ describeCases('sums', 'evaluate', [
   ['Sum(k, (k, 5, 1))', '0'],
   ['Sum(Sum(j, (j, k, 3)), (k, 1, 6))', '14'],
   ['Sum(k, (k, 1, 5/2))', 'refused: The limits of a sum must be whole numbers'],
-  ['Sum(k*binomial(n, k), (k, 0, n))', 'n*2**(n - 1) if n >= 1'],
+  ['Sum(k*binomial(n, k), (k, 0, n))', 'n*2**(n - 1) if n >= 0'],
   ['Sum(1/(sqrt(k) + sqrt(k + 1)), (k, 1, 15))', '3'],
   ['Sum(sin(k), (k, 1, oo))', 'refused: This sum does not converge'],
   ['Sum(sin(k)/k, (k, 1, oo))', 'refused: No closed form was found for this sum'],
