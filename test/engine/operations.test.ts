@@ -12,6 +12,7 @@ import { SUBSTITUTION_CASES } from '../fixtures/algebra/substitutionCases';
 import { ROW_CASES, SYSTEM_CASES } from '../fixtures/algebra/systemCases';
 import { TYPE_MENU_CASES } from '../fixtures/algebra/typeMenuCases';
 import { UNIT_CASES } from '../fixtures/algebra/unitCases';
+import { VECTOR_CASES } from '../fixtures/algebra/vectorCases';
 import { createNodeEngine, type NodeEngine } from '../support/nodeEngine';
 import { createTarget, describeOutcome, runCase } from '../support/operationCases';
 
@@ -25,6 +26,7 @@ const CASES = {
   ...ROW_CASES,
   ...TYPE_MENU_CASES,
   ...UNIT_CASES,
+  ...VECTOR_CASES,
 };
 
 let node: NodeEngine;
