@@ -54,9 +54,21 @@ export async function enterLines(page: Page, ...lines: string[]): Promise<void> 
   }
 }
 
+/** On a busy machine a sliding sheet can stall and look stable, and the tap then hits a later row. */
+async function tapAfterSlide(button: Locator): Promise<void> {
+  const isAtRest = (element: Element): boolean => {
+    for (let node: Element | null = element; node; node = node.parentElement) {
+      if (!new DOMMatrix(getComputedStyle(node).transform).isIdentity) return false;
+    }
+    return true;
+  };
+  await expect.poll(() => button.evaluate(isAtRest)).toBe(true);
+  await button.tap();
+}
+
 export async function chooseLineOption(page: Page, name: string): Promise<void> {
   await getButton(page, 'Line options').tap();
-  await getButton(page, name).tap();
+  await tapAfterSlide(getButton(page, name));
 }
 
 /** Fills and saves the dialog for a note, a label or a problem's title. */
