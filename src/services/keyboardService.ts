@@ -15,7 +15,7 @@ export interface KeyboardService {
   captureKeys(keys: readonly HardwareKey[], onKeyDown: (key: HardwareKey) => void): () => void;
 }
 
-/** `nativeModule` is null in Expo Go, where no key is captured. */
+/** `nativeModule` is null where the module is not linked, and then no key is captured. */
 export function createKeyboardService(nativeModule: HardwareKeysModule | null): KeyboardService {
   // When the focus moves, the next field's capture can start before the previous one ends.
   const captures = new Set<{ readonly keys: readonly HardwareKey[] }>();
