@@ -1,5 +1,6 @@
 import { getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
+import type { Expression } from '../expression/expression';
 import { getChildren } from '../expression/path';
 import { listSymbolNames } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
@@ -7,6 +8,7 @@ import {
   findFunctionProblem,
   hasUnknownFunction,
   isSolutionForm,
+  type FunctionProblem,
 } from '../operations/functionProblem';
 import type { Line } from './line';
 
@@ -16,11 +18,21 @@ import type { Line } from './line';
  */
 type FunctionLineRole = 'solution' | 'auxiliary';
 
+/** Every line of a problem asks about the same origin. */
+const problemsByFormula = new WeakMap<Expression, FunctionProblem | null>();
+
+function getFunctionProblem(formula: Expression): FunctionProblem | null {
+  if (!problemsByFormula.has(formula)) problemsByFormula.set(formula, findFunctionProblem(formula));
+  return problemsByFormula.get(formula) ?? null;
+}
+
 /** Returns null if `origin` is no such problem, or if `step` is compared like any other line. */
 export function findFunctionLineRole(step: Step, origin: Line): FunctionLineRole | null {
-  const [expression, first] = [getStepExpression(step), getStepExpression(origin.step)];
-  const problem = first && findFunctionProblem(first);
-  if (!expression || !problem || !isRelational(expression)) return null;
+  const first = getStepExpression(origin.step);
+  const problem = first && getFunctionProblem(first);
+  // The lines of any other problem stay unparsed until they are drawn.
+  const expression = problem && getStepExpression(step);
+  if (!first || !problem || !expression || !isRelational(expression)) return null;
   if (origin.definitions.some(({ name }) => problem.names.includes(name))) return null;
   const names = listSymbolNames(expression);
   const knownNames = [...listSymbolNames(first), ...problem.names];

@@ -10,7 +10,8 @@ import type { Line } from './line';
  * from an augmented bar or a row operation on, until a line makes something new.
  */
 export function isRowReduction(step: Step, above: Line | null): boolean {
-  const expression = getStepExpression(step);
+  // Searching the text saves parsing the lines of a long page.
+  const expression = step.source.includes('Matrix(') ? getStepExpression(step) : null;
   const matrix = expression && findWrittenMatrix(expression)?.matrix;
   if (!matrix) return false;
   if (isAugmentedMatrix(matrix)) return true;
