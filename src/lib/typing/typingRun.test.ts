@@ -110,7 +110,14 @@ describe('keypad keys in an empty formula', () => {
   it.each(
     ALL_KEYS.filter(
       ({ label }) =>
-        !['Close bracket', 'Subscript', 'Decimal point', 'Comma', 'Dot derivative'].includes(label),
+        ![
+          'Close bracket',
+          'Subscript',
+          'Decimal point',
+          'Comma',
+          'Dot derivative',
+          'Vector arrow',
+        ].includes(label),
     ),
   )('accepts $label as the first key', ({ command }) => {
     const run = applyKey(createRun(parseSource('□'), WHOLE_FORMULA, []), command);
