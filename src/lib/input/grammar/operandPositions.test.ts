@@ -43,7 +43,8 @@ const TEXT_OPERANDS = splitLines(`
 const LATEX_OPERANDS = splitLines(String.raw`
   \frac12 ¦ 2\frac{1}{2} ¦ 0.\overline{3} ¦ 1{,}000 ¦ 30^\circ ¦ 20\% ¦ 1/2 \div 3/4 ¦ \hat{y}_n
   \sqrt[3]{x} ¦ \left|x\right| ¦ \sin^2 x ¦ \max\{x, 1\} ¦ \dot{y} ¦ \frac{dy}{dx} ¦ {}^5C_2
-  \int\frac{dx}{x} ¦ \sum_{n=1}^9 n ¦ \lim_{x \to 0^+} x ¦ \left.x^2\right|_{x=2} ¦ \vec u \times \vec v
+  \int\frac{dx}{x} ¦ \sum_{n=1}^9 n ¦ \lim_{x \to 0^+} x ¦ \left.x^2\right|_{x=2}
+  \vec a \cdot (\vec u \times \vec v)
   \begin{vmatrix} a & b \\ c & 1 \end{vmatrix} ¦ \begin{cases} x & x > 0 \\ 0 & \text{else} \end{cases}`);
 
 function readTree(text: string, knownNames: readonly string[]): Expression {
