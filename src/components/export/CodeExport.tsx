@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { CodeLanguage } from '../../lib/export/codeFunction';
 import { createCode } from '../../services/algebra/createCode';
 import { getOperationTarget } from '../../services/store/operationTarget';
 import { CommandGrid } from '../algebra/CommandGrid';
 import { useServices, useStores } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
+import { spacing } from '../ui/tokens';
 
 const LANGUAGES: readonly { language: CodeLanguage; name: string }[] = [
   { language: 'numpy', name: 'NumPy' },
@@ -53,7 +55,9 @@ export function CodeExport({ title }: { title: string }): ReactElement {
   return (
     <>
       <CommandGrid title={title} commands={commands} />
-      {status && <Banner {...status} />}
+      {status && <Banner {...status} style={styles.status} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ status: { marginTop: spacing.sm } });
