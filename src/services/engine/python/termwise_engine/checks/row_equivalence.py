@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from sympy import Expr, Matrix, cancel
 
-from ..transforms.matrices import is_zero_entry, list_nonzero_conditions
+from ..real_analysis.pivots import is_zero_entry, list_nonzero_conditions
 from .entries import list_entries
 from .lines import LinePair, ValuePair
 from .statements import Statement, list_certain_constraints

@@ -8,11 +8,12 @@ from sympy import Expr, MatrixBase, Poly, Symbol
 from ..arithmetic import require_square
 from ..errors import RefusalError
 from ..real_analysis.model import Candidate, SolverLog, UnsolvableError
+from ..real_analysis.pivots import is_zero_entry, list_nonzero_conditions
 from ..real_analysis.relations import get_exact_values
 from ..real_analysis.zeros.polynomial_roots import find_polynomial_roots
 from ..values import Operand
 from .evaluation import convert_to_decimals
-from .matrices import find_rank_minor, is_zero_entry, list_nonzero_conditions, show_entries
+from .matrices import find_rank_minor, show_entries
 from .output import TransformOutput
 
 

@@ -1,11 +1,11 @@
 """The matrix menu."""
 
 import sympy
-from sympy import Expr, MatrixBase, Ne, Rel
+from sympy import Expr, MatrixBase, Rel
 
 from ..arithmetic import is_matrix, require_square
 from ..errors import SINGULAR_MATRIX_MESSAGE, RefusalError
-from ..real_analysis.reduction import reduce_conditions
+from ..real_analysis.pivots import is_zero_entry, list_nonzero_conditions
 from ..values import AnyMatrix, Operand
 from .output import TransformOutput
 
@@ -75,15 +75,6 @@ def _require_matrix(operand: Operand) -> AnyMatrix:
     if not is_matrix(operand):
         raise RefusalError("This needs a matrix")
     return operand
-
-
-def is_zero_entry(value: Expr) -> bool:
-    return value.is_zero or (value.is_zero is None and sympy.simplify(value) == 0)
-
-
-def list_nonzero_conditions(values: list[Expr]) -> list[Rel]:
-    relations = [Ne(value, 0, evaluate=False) for value in values if value.free_symbols]
-    return reduce_conditions(relations) or []
 
 
 def _compute_echelon_form(operand: Operand) -> tuple[MatrixBase, tuple[int, ...], list[Rel]]:
