@@ -7,7 +7,7 @@ import { GRAMMAR } from './grammar/grammar';
 import { parseFormula } from './grammar/infix';
 import { InputParser } from './grammar/parser';
 import type { AngleUnit, InputContext, InputOptions } from './inputContext';
-import { extractMath } from './latex/pastedText';
+import { blankAnnotations, extractMath } from './latex/pastedText';
 import { scanLatex } from './latex/scanLatex';
 import { hasLatex } from './latex/sentences';
 import { readExercise, type Exercise } from './lexer/exercises';
@@ -86,7 +86,8 @@ function readInput(
     isLatex: hasLatex(text),
     hints: new HintCollector(text),
   };
-  const { formula, ...exercise } = readExercise(text, context);
+  const exerciseText = context.isLatex ? blankAnnotations(text) : text;
+  const { formula, ...exercise } = readExercise(exerciseText, context);
   let result: InputResult;
   try {
     result = parseFormulaText(context.isLatex ? extractMath(formula) : formula, context);

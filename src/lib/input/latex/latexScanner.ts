@@ -13,7 +13,7 @@ const GROUP_SIGN = /\\[^]|[{}]/g;
 const INFIX_COMMAND = /\\(over|choose)(?![A-Za-z])/y;
 
 /** For the offset of each opening brace, that of its closing one. */
-function matchBraces(text: string): Map<number, number> {
+export function matchBraces(text: string): Map<number, number> {
   const ends = new Map<number, number>();
   const starts: number[] = [];
   for (const { 0: sign, index } of text.matchAll(GROUP_SIGN)) {

@@ -1,3 +1,5 @@
+import { FORMULA_BREAK } from '../lexer/normalizeText';
+import { matchBraces } from './latexScanner';
 import { blankSentences, blankText, hasLatex } from './sentences';
 
 /** Takes up an offset, and is dropped when the text is normalized. */
@@ -8,6 +10,22 @@ const WRAPPER_PATTERN = /```[a-z]*(?=\s|$)|<\/?math(?: display="?[a-z]+"?)?>/g;
 const DIGIT_SEPARATOR_PATTERN = /([^]?\d)(\{,\}|,\\! ?|\\,)(?=(\d+))/g;
 const ESCAPED_COMMAND_PATTERN =
   /\\\\(?:[dt]?frac|sqrt|left|begin|int|sum|lim|sin|cos|pi|cdot|times)/;
+
+/** A row break, which starts no command, or the start of a row's label or of text between rows. */
+const ANNOTATION_PATTERN = /\\\\|\\(tag\*|intertext) *\{/g;
+
+/** Blanks each `\tag*{…}` and `\intertext{…}`, which can hold sentences and formulas of their own. */
+export function blankAnnotations(text: string): string {
+  const groupEnds = matchBraces(text);
+  let result = '';
+  for (const { 0: opening, 1: command, index } of text.matchAll(ANNOTATION_PATTERN)) {
+    const closingIndex = groupEnds.get(index + opening.length - 1);
+    if (!command || closingIndex === undefined || index < result.length) continue;
+    const rowEnd = command === 'intertext' ? FORMULA_BREAK : '';
+    result = (result + text.slice(result.length, index) + rowEnd).padEnd(closingIndex + 1);
+  }
+  return result + text.slice(result.length);
+}
 
 /** Text copied from Wikipedia has the rendered formula first, then its LaTeX. */
 function blankRenderedCopy(text: string): string {

@@ -135,6 +135,18 @@ describe('pasted LaTeX', () => {
   });
 
   it.each([
+    [String.raw`2x &= 4 \tag*{Add $\frac{1}{2}$ to row (2)} \\`, '2*x = 4'],
+    [String.raw`\intertext{Half of $b$, squared:} x &= 2`, 'x = 2'],
+    [
+      String.raw`\begin{align*} x &= 1 \\ \intertext{so $y$ is} y &= 2 \end{align*}`,
+      'x = 1, y = 2',
+    ],
+    [String.raw`\begin{align*} x &= 1 \intertext{and so} y &= 2 \end{align*}`, 'x = 1, y = 2'],
+  ])('drops the annotation of %s', (input, expected) => {
+    expect(readAsSource(input)).toBe(expected);
+  });
+
+  it.each([
     [
       String.raw`x + \foo`,
       String.raw`Termwise can’t read the LaTeX command \foo`,

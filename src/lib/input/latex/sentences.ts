@@ -9,7 +9,7 @@ const NESTED_MATH_PATTERN = /(\\(?:text[a-z]*|mbox) ?\{[^{}$]*)\$([^$]*)\$([ .,]
 /** A word or a mark that only a sentence has. */
 const PROSE_PATTERN = /\b(?!or\b|and\b)[A-Za-z]{2,}|[:?!`#]|\.(?!\d)|\*\*/g;
 
-/** A list's bullet or number, or a step's heading in Termwise's own export. */
+/** A list's bullet or number, or the `\item` line of a LaTeX list. */
 const LIST_MARKER = String.raw`[ \t]*(?:(?:[-*•]|\d+[.)]|\(?[a-h]\))[ \t]|\\item\b.*)`;
 const FIRST_ITEM_PATTERN = new RegExp(`^${LIST_MARKER}`, 'gm');
 const LATER_ITEM_PATTERN = new RegExp(`\\n${LIST_MARKER}`, 'g');
