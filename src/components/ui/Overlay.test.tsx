@@ -6,6 +6,7 @@ import { Dialog } from './Dialog';
 import { Overlay } from './Overlay';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
 const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(1000));
@@ -54,6 +55,23 @@ it('returns to the previous page on the back button', () => {
 
   expect(onBack).toHaveBeenCalled();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('ignores an activation of its buttons while it closes', async () => {
+  const onPress = jest.fn();
+  const renderOverlay = (isVisible: boolean) => (
+    <Overlay isVisible={isVisible} onClose={jest.fn()} animation="slide">
+      <Touchable aria-label="Delete" onPress={onPress} />
+    </Overlay>
+  );
+  renderWithServices(renderOverlay(true));
+  await finishAnimations();
+  screen.rerender(renderOverlay(false));
+
+  // A keyboard and a screen reader send a click, which `pointerEvents` does not block.
+  act(() => screen.getByRole('button', { name: 'Delete' }).props.onClick({ nativeEvent: {} }));
+
+  expect(onPress).not.toHaveBeenCalled();
 });
 
 it('presents a sibling only after the previous overlay has closed', async () => {

@@ -25,6 +25,9 @@ export const PageBackContext = createContext<Ref<BackHandler>>(null);
 /** True inside an overlay until its opening animation has ended. */
 export const IsOverlayOpeningContext = createContext(false);
 
+/** True inside an overlay during its closing animation. */
+export const IsOverlayClosingContext = createContext(false);
+
 interface OverlayProps {
   isVisible: boolean;
   /** Called for a tap on the backdrop, and for Android's back button on the first page. */
@@ -104,7 +107,9 @@ export function Overlay({
         >
           <OverlayQueueContext value={childQueue}>
             <PageBackContext value={pageBackRef}>
-              <IsOverlayOpeningContext value={isOpening}>{children}</IsOverlayOpeningContext>
+              <IsOverlayOpeningContext value={isOpening}>
+                <IsOverlayClosingContext value={!isVisible}>{children}</IsOverlayClosingContext>
+              </IsOverlayOpeningContext>
             </PageBackContext>
           </OverlayQueueContext>
         </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { IsOverlayClosingContext } from './Overlay';
 import { opacities } from './tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -7,11 +8,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A button with no appearance of its own, apart from its pressed and disabled states. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+  // A closing overlay blocks touches, but a keyboard or a screen reader can still press its buttons.
+  const isOverlayClosing = use(IsOverlayClosingContext);
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={isOverlayClosing ? undefined : onPress}
       style={({ pressed }) => [
         style,
         pressed && { opacity: opacities.pressed },
