@@ -4,6 +4,8 @@ import { expectSource, expectStepNumber, getButton, getSheet, startSession } fro
 async function chooseFunction(page: Page, query: string, name: string): Promise<void> {
   await getButton(page, 'Search').tap();
   await page.getByRole('searchbox').fill(query);
+  // The function can also be among the suggestions, whose rows are recycled for the results.
+  await expect(getSheet(page).getByText('Suggested', { exact: true })).toBeHidden();
   await getButton(page, new RegExp(`, ${name}:`)).tap();
 }
 

@@ -24,6 +24,8 @@ export async function expectStepNumber(page: Page, stepNumber: number): Promise<
 
 /** Replaces the text of the source line and commits it with Enter. */
 export async function enterSource(page: Page, text: string): Promise<void> {
+  // A sheet holds the focus until it has closed.
+  await expect(getSheet(page)).toBeHidden();
   await getSourceField(page).fill(text);
   await getSourceField(page).press('Enter');
 }

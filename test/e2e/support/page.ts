@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getButton, getSheet, getSourceField } from './app';
+import { enterSource, getButton, getSheet } from './app';
 import { tapKeys } from './keypad';
 
 const KEY_NAMES: Readonly<Record<string, string>> = {
@@ -49,26 +49,13 @@ export async function readPage(page: Page): Promise<string[]> {
 export async function enterLines(page: Page, ...lines: string[]): Promise<void> {
   for (const line of lines) {
     await getButton(page, 'Next line').tap();
-    await getSourceField(page).fill(line);
-    await getSourceField(page).press('Enter');
+    await enterSource(page, line);
   }
-}
-
-/** On a busy machine a sliding sheet can stall and look stable, and the tap then hits a later row. */
-async function tapAfterSlide(button: Locator): Promise<void> {
-  const isAtRest = (element: Element): boolean => {
-    for (let node: Element | null = element; node; node = node.parentElement) {
-      if (!new DOMMatrix(getComputedStyle(node).transform).isIdentity) return false;
-    }
-    return true;
-  };
-  await expect.poll(() => button.evaluate(isAtRest)).toBe(true);
-  await button.tap();
 }
 
 export async function chooseLineOption(page: Page, name: string): Promise<void> {
   await getButton(page, 'Line options').tap();
-  await tapAfterSlide(getButton(page, name));
+  await getButton(page, name).tap();
 }
 
 /** Fills and saves the dialog for a note, a label or a problem's title. */
