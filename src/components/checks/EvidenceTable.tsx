@@ -5,13 +5,13 @@ import { getStepExpression, parseStoredSource } from '../../lib/derivation/stepE
 import { replaceSelection, type Replacement } from '../../lib/edits/selection';
 import { printSource } from '../../lib/expression/printSource';
 import type { Line } from '../../lib/page/line';
+import { getMistake, listMistakeHighlights } from '../../lib/page/mistakeHighlights';
 import { listSelectionHighlights, type FormulaHighlight } from '../../lib/typeset/highlights';
 import { Formula } from '../formula/Formula';
 import { MathText } from '../formula/MathText';
 import { Text } from '../ui/Text';
 import { radii, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
-import { getMistake, listMistakeHighlights } from './mistakeHighlights';
 
 interface EvidenceTableProps {
   line: Line;

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { describeVerdict } from '../../lib/page/describeVerdict';
 import type { Verdict } from '../../lib/page/line';
+import { getVerdictText } from '../../lib/page/verdictText';
 import { Text } from '../ui/Text';
 import { MAX_BAR_FONT_SCALE, opacities, radii, sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
-import { getVerdictText } from './verdictText';
 
 const ICONS = { check: Check, warning: TriangleAlert };
 

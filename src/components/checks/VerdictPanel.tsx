@@ -2,14 +2,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Line } from '../../lib/page/line';
+import { getEvidence } from '../../lib/page/mistakeHighlights';
+import { getVerdictText } from '../../lib/page/verdictText';
 import { MathText } from '../formula/MathText';
 import { useSheetAction } from '../page/useSheetAction';
 import { Button } from '../ui/Button';
 import { SheetPanel } from '../ui/SheetPanel';
 import { spacing } from '../ui/tokens';
 import { EvidenceTable } from './EvidenceTable';
-import { getEvidence } from './mistakeHighlights';
-import { getVerdictText } from './verdictText';
 
 interface VerdictPanelProps {
   line: Line;

@@ -1,8 +1,8 @@
 import { speakMathText } from '../../lib/mathText/mathText';
 import { getStepLabel } from '../../lib/page/lineText';
+import { getVerdictText } from '../../lib/page/verdictText';
 import { speakExpression } from '../../lib/speech/speakExpression';
 import { useEditorStore } from '../app/AppContext';
-import { getVerdictText } from '../checks/verdictText';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
 /** Speaks each new current line, and the warning if its check fails. Keystrokes stay silent. */

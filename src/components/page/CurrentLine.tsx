@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getRemark, isContinuation } from '../../lib/page/lineText';
+import { listMistakeHighlights } from '../../lib/page/mistakeHighlights';
 import { getOpenWalkthrough } from '../../services/store/editor/walkthrough';
 import { useDispatch, useEditorStore } from '../app/AppContext';
 import type { CanvasParts } from '../canvas/EditableFormula';
 import { FormulaCanvas } from '../canvas/FormulaCanvas';
-import { listMistakeHighlights } from '../checks/mistakeHighlights';
 import { MathText } from '../formula/MathText';
 import { StepConditions } from '../history/StepConditions';
 import { Card } from '../ui/Card';

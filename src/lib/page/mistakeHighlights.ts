@@ -1,6 +1,6 @@
-import type { Difference, Mistake } from '../../lib/checks/comparison';
-import type { Line, Verdict } from '../../lib/page/line';
-import type { FormulaHighlight } from '../../lib/typeset/highlights';
+import type { Difference, Mistake } from '../checks/comparison';
+import type { Line, Verdict } from './line';
+import type { FormulaHighlight } from '../typeset/highlights';
 
 const NO_HIGHLIGHTS: readonly FormulaHighlight[] = [];
 

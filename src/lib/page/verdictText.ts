@@ -1,12 +1,12 @@
-import { findFalseRoot } from '../../lib/checks/comparison';
+import { findFalseRoot } from '../checks/comparison';
 import {
   describeProvisos,
   describeReminder,
   explainDifference,
   formatSourceText,
-} from '../../lib/checks/describeComparison';
-import { describeVerdict } from '../../lib/page/describeVerdict';
-import type { Verdict } from '../../lib/page/line';
+} from '../checks/describeComparison';
+import { describeVerdict } from './describeVerdict';
+import type { Verdict } from './line';
 import { getEvidence, getMistake } from './mistakeHighlights';
 
 /** What the margin and the verdict's sheet say. */
