@@ -8,7 +8,7 @@ import { openRecord } from '../../../test/e2e/support/seeding';
 import { createHomeworkRecord } from '../records';
 import { test } from '../sceneTest';
 
-test('History, Export and the slideshow', async ({ page, captureState }) => {
+test('History and Export', async ({ page, captureState }) => {
   await openRecord(page, createHomeworkRecord());
   await getButton(page, 'History').tap();
   await getButton(page, /^Step 5, .*Differs/).waitFor();
@@ -16,15 +16,6 @@ test('History, Export and the slideshow', async ({ page, captureState }) => {
 
   await getButton(page, 'Export').tap();
   await captureState('history-export');
-
-  await getButton(page, 'Close').tap();
-  await getButton(page, 'Play slideshow').tap();
-  await page
-    .getByTestId('slide')
-    .and(page.getByLabel(/^Step 2, /))
-    .waitFor();
-  await getButton(page, 'Pause').tap();
-  await captureState('history-slideshow');
 });
 
 test('a session with no steps', async ({ page, captureState }) => {
@@ -37,14 +28,14 @@ test('a session with no steps', async ({ page, captureState }) => {
 test('a worked solution', async ({ page, captureState }) => {
   await startSession(page, '2x^2 + 3x - 4 = 0');
   await chooseOperation(page, 'Equation', 'Show steps');
-  await getButton(page, 'Read the steps').waitFor();
+  await getButton(page, 'Show all steps').tap();
   await captureState('editor-solution');
 
-  await getButton(page, 'Read the steps').tap();
+  await getButton(page, 'History').tap();
   await captureState('history-solution');
 });
 
-test('problems and notes in History and the slideshow', async ({ page, captureState }) => {
+test('problems and notes in History', async ({ page, captureState }) => {
   await page.goto('/');
   await getButton(page, 'Example: Eigenvalues').waitFor();
   await captureState('sessions-examples');
@@ -53,10 +44,6 @@ test('problems and notes in History and the slideshow', async ({ page, captureSt
   await getButton(page, 'History').tap();
   await getButton(page, /^Step 1, /).waitFor();
   await captureState('history-notes');
-
-  await getButton(page, 'Play slideshow').tap();
-  await getButton(page, 'Pause').tap();
-  await captureState('history-slideshow-note');
 });
 
 test('editing an earlier line', async ({ page, captureState }) => {

@@ -1,4 +1,5 @@
 import {
+  applyTransform,
   chooseOperation,
   getButton,
   getSheet,
@@ -85,4 +86,31 @@ test('previews of two roots', async ({ page, captureState }) => {
   await getSuggestion(page, 'Solve for x').waitFor();
   await getSuggestion(page, 'Solve for x').scrollIntoViewIfNeeded();
   await captureState('suggestion-two-roots');
+});
+
+test('a row operation', async ({ page, captureState }) => {
+  await startSession(page, 'Matrix([[2, 1, -1], [-3, -1, 2], [-2, 1, 2]])');
+  await chooseOperation(page, 'Matrix', 'Add a multiple of a row');
+  await captureState('sheet-row-operation');
+
+  await getButton(page, 'Apply').tap();
+  await getSheet(page).waitFor({ state: 'hidden' });
+  await captureState('page-row-operation');
+});
+
+test('a Laplace transform', async ({ page, captureState }) => {
+  await startSession(page, 't e^(-2t) + sin(3t)');
+  await applyTransform(page, 'Laplace transform');
+  await page.getByText('Laplace transform', { exact: true }).waitFor();
+  await captureState('page-laplace');
+});
+
+test('a function with a long title', async ({ page, captureState }) => {
+  await startSession(page, 'Derivative(u(x, y), x) + 2 Derivative(u(x, y), y) = 0');
+  await getButton(page, 'Search').tap();
+  await page.getByRole('searchbox').fill('differential equation');
+  await captureState('sheet-search-results');
+
+  await getButton(page, /, pdsolve:/).tap();
+  await captureState('sheet-function-title');
 });
