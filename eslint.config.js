@@ -5,7 +5,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const LAYERS = ['app', 'src/components', 'src/services', 'src/lib', 'src/utils'];
 /** The same for the directories of src/lib. Those in one row may not import each other. */
 const LIBRARY_LAYERS = [
-  ['export'],
+  ['export', 'sessionFile'],
   ['page', 'workedSteps', 'typing', 'plot', 'functions', 'dragging'],
   ['document'],
   ['checks'],

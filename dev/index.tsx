@@ -7,6 +7,7 @@ import { createHostedTransport } from '../src/services/engine/hostedTransport';
 import { createMathEngine } from '../src/services/engine/mathEngine';
 import { createKeyboardService } from '../src/services/keyboardService';
 import { createDeviceServices } from '../src/services/services';
+import { browserFileService } from './browserFileService';
 import { browserHardwareKeys } from './browserHardwareKeys';
 import { downloadShareService } from './downloadShareService';
 import { emulateNativeTouch } from './emulateNativeTouch';
@@ -20,6 +21,7 @@ const { transport, link } = createHostedTransport();
 const services = {
   ...createDeviceServices(createMathEngine(transport), NO_DISK_RESERVE),
   sharing: downloadShareService,
+  incomingFiles: browserFileService,
   keyboard: createKeyboardService(browserHardwareKeys),
   // A browser cannot detect a screen reader, and react-native-web always reports one.
   screenReader: { isEnabled: async () => false },

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createClipboardService, type ClipboardService } from './clipboardService';
 import type { MathEngine } from './engine/mathEngine';
+import { createIncomingFileService, type IncomingFileService } from './files/incomingFileService';
 import { createHapticsService, type HapticsService } from './hapticsService';
 import { createScreenReaderService, type ScreenReaderService } from './screenReaderService';
 import { createKeyboardService, type KeyboardService } from './keyboardService';
@@ -18,6 +19,7 @@ export interface Services {
   readonly engine: MathEngine;
   readonly storage: SessionStorage;
   readonly sharing: ShareService;
+  readonly incomingFiles: IncomingFileService;
   readonly clipboard: ClipboardService;
   readonly haptics: HapticsService;
   readonly screenReader: ScreenReaderService;
@@ -33,6 +35,7 @@ export function createDeviceServices(
     engine,
     storage: createSqliteStorage(() => openDatabaseAsync(DATABASE_NAME), diskReserve),
     sharing: createShareService(),
+    incomingFiles: createIncomingFileService(),
     clipboard: createClipboardService(),
     haptics: createHapticsService(),
     screenReader: createScreenReaderService(),

@@ -48,7 +48,7 @@ test('a factored session is there after a reload', async ({ page }) => {
   await expect(page.getByText('2 steps')).toBeVisible();
 
   await page.reload();
-  await getButton(page, /^Session 1/).tap();
+  await getButton(page, /, \d+ steps?$/).tap();
 
   await expectSource(page, '3*(a + b)*(y + z)');
 });

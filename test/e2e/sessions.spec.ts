@@ -45,7 +45,7 @@ test('an edited session is listed with its step count', async ({ page }) => {
 
   await getButton(page, 'Back').tap();
 
-  await expect(getButton(page, 'Session 1, Just now, 1 step')).toBeVisible();
+  await expect(getButton(page, 'x + 1, Just now, 1 step')).toBeVisible();
 });
 
 test('an example opens as a session that can be edited', async ({ page }) => {
@@ -84,7 +84,7 @@ test('a duplicate has the same steps', async ({ page }) => {
   await launchWithRecords(page, [createSeedRecord('Homework', ['x', 'x + 1'])]);
 
   await chooseAction(page, 'Homework', 'Duplicate');
-  await getButton(page, 'Homework copy, Just now, 2 steps').tap();
+  await getButton(page, 'Copy of Homework, Just now, 2 steps').tap();
 
   await expectSource(page, 'x + 1');
 });

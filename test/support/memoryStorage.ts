@@ -1,4 +1,5 @@
 import { summarizeRecord, type SessionRecord } from '../../src/lib/document/sessionRecord';
+import { listSearchableSteps } from '../../src/lib/document/sessionSearch';
 import type { SessionStorage, SessionWrite } from '../../src/services/storage/sessionStorage';
 
 interface MemoryStorage extends SessionStorage {
@@ -26,6 +27,8 @@ export function createMemoryStorage(): MemoryStorage {
     isFull: false,
     listSessions: async () => [...records.values()].map(summarizeRecord),
     readSession: async (sessionId) => records.get(sessionId) ?? null,
+    readSearchableSteps: async () =>
+      new Map([...records].map(([id, { document }]) => [id, listSearchableSteps(document.steps)])),
     readPreferences: async () => ({ ...preferences }),
     async applyWrites(writes) {
       if (storage.isFull) throw new Error('database or disk is full');

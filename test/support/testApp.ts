@@ -18,6 +18,7 @@ export function createTestApp(overrides: Partial<Services> = {}): TestApp {
     engine: overrides.engine ?? createFakeEngine().engine,
     storage: createMemoryStorage(),
     sharing: { shareFile: jest.fn(async () => {}) },
+    incomingFiles: { pickFile: async () => null, subscribe: () => () => {} },
     clipboard: {
       getText: async () => clipboardText,
       setText: async (text) => {

@@ -33,6 +33,10 @@ export function useSessionStore<Slice>(selector: Selector<'sessions', Slice>): S
   return useStore(useStores().sessions, selector);
 }
 
+export function useFileStore<Slice>(selector: Selector<'files', Slice>): Slice {
+  return useStore(useStores().files, selector);
+}
+
 export function useEditorStore<Slice>(selector: Selector<'editor', Slice>): Slice {
   return useStore(useStores().editor, selector);
 }

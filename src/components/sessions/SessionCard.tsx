@@ -51,7 +51,7 @@ export function SessionCard({
           {editTime} · {stepCountText}
         </Text>
         <FormulaThumbnail
-          source={summary.currentSource}
+          source={summary.questionSource}
           width={width - 2 * (spacing.lg + sizes.border)}
         />
       </Touchable>

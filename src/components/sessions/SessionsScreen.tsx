@@ -3,7 +3,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import { createExampleSnapshot, type Example } from '../../lib/document/examples';
+import { type Example } from '../../lib/document/examples';
 import type { SessionSummary } from '../../lib/document/sessionRecord';
 import type { SessionSeed } from '../../services/store/session/sessionState';
 import { useStores } from '../app/AppContext';
@@ -22,7 +22,8 @@ import { SessionMenu } from './SessionMenu';
 import { useFocusedSummaries } from './useFocusedSummaries';
 
 export function SessionsScreen(): ReactElement {
-  const { createSession, duplicateSession, loadSessions } = useStores().sessions.getState();
+  const { createSession, duplicateSession, loadSessions, openExample } =
+    useStores().sessions.getState();
   const { summaries, listStatus, listError, now } = useFocusedSummaries();
   const navigation = useNavigation();
   const [menuSummary, setMenuSummary] = useState<SessionSummary | null>(null);
@@ -43,10 +44,7 @@ export function SessionsScreen(): ReactElement {
   }
 
   function startExample(example: Example): void {
-    startSession({
-      title: example.title,
-      createSnapshot: (context) => createExampleSnapshot(example, context),
-    });
+    if (navigation.isFocused()) showSession(openExample(example));
   }
 
   function renderContent(): ReactElement {

@@ -2,13 +2,18 @@ import type { LineComparison } from '../checks/comparison';
 import type { Caret } from '../edits/caret';
 import type { Selection } from '../edits/selection';
 import type { Document, Snapshot, Step } from './document';
-import { countLines, createStartStep, getStep, isEmptyStep, type ChangeContext } from './step';
+import { findQuestion } from './question';
+import { countLines, createStartStep, type ChangeContext } from './step';
 
+export const MIN_SECONDS_PER_STEP = 0.5;
+export const MAX_SECONDS_PER_STEP = 10;
 const DEFAULT_SECONDS_PER_STEP = 2;
 
 export interface Session {
   readonly id: string;
   readonly title: string;
+  /** True until the user gives a title. Meanwhile `title` follows the session's question. */
+  readonly isUntitled: boolean;
   readonly createdAt: string;
   readonly updatedAt: string;
   readonly slideshowSecondsPerStep: number;
@@ -48,8 +53,8 @@ export interface SessionRecord extends Snapshot {
 /** A row of the Sessions list. */
 export interface SessionSummary extends Pick<Session, 'id' | 'title' | 'updatedAt'> {
   readonly lineCount: number;
-  /** The current formula, or the nearest one above if the current line is empty. */
-  readonly currentSource: string;
+  /** Empty on a blank page. */
+  readonly questionSource: string;
 }
 
 export function createBlankSnapshot(context: ChangeContext, isPractice = false): Snapshot {
@@ -66,6 +71,7 @@ export function createRecord(
   const session: Session = {
     id: createId(),
     title,
+    isUntitled: false,
     createdAt: timestamp,
     updatedAt: timestamp,
     slideshowSecondsPerStep: DEFAULT_SECONDS_PER_STEP,
@@ -88,25 +94,19 @@ export function copyRecord(
   const steps = record.document.steps.map((step) => ({ ...step, id: context.createId() }));
   const copy = createRecord(title, { ...record, document: { ...record.document, steps } }, context);
   const { slideshowSecondsPerStep } = record.session;
-  return {
-    ...copy,
-    session: { ...copy.session, slideshowSecondsPerStep },
-    comparisons: record.comparisons,
-  };
+  return { ...updateSession(copy, { slideshowSecondsPerStep }), comparisons: record.comparisons };
 }
 
-export function summarizeRecord({
-  session,
-  document,
-  currentIndex,
-}: SessionRecord): SessionSummary {
-  let index = currentIndex;
-  while (isEmptyStep(getStep(document, index))) index -= 1;
+export function updateSession(record: SessionRecord, fields: Partial<Session>): SessionRecord {
+  return { ...record, session: { ...record.session, ...fields } };
+}
+
+export function summarizeRecord({ session, document }: SessionRecord): SessionSummary {
   return {
     id: session.id,
     title: session.title,
     updatedAt: session.updatedAt,
     lineCount: countLines(document),
-    currentSource: getStep(document, index).source,
+    questionSource: findQuestion(document)?.source ?? '',
   };
 }

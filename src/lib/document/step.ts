@@ -15,6 +15,9 @@ export const TYPED_LINE: StepOperation = { name: 'type', claimsEquivalence: true
 /** A change by hand of one part of the line above. */
 export const PARTIAL_EDIT: StepOperation = { name: 'edit', claimsEquivalence: true };
 
+/** No source that starts with this parses. */
+export const UNREADABLE_PREFIX = '# ';
+
 const DIRECT_OPERATION_NAMES = [TYPED_LINE.name, PARTIAL_EDIT.name, 'resizeMatrix'];
 
 export function createStep(draft: StepDraft, { timestamp, createId }: ChangeContext): Step {
@@ -45,6 +48,16 @@ export function createStep(draft: StepDraft, { timestamp, createId }: ChangeCont
 export function createStartStep(context: ChangeContext): Step {
   const operation = { name: 'start', claimsEquivalence: false };
   return createStep({ expression: createNumber('0'), label: 'Start', operation }, context);
+}
+
+export function isStartStep({ source, operation }: Step): boolean {
+  return source === '0' && operation.name === 'start';
+}
+
+/** For a damaged step, so that the rest of its session still works and the user sees what it was. */
+export function markUnreadable(step: Step): Step {
+  const operation = { name: 'unreadable', claimsEquivalence: false };
+  return { ...step, source: UNREADABLE_PREFIX + step.source, operation };
 }
 
 /** A line that awaits its formula. It is in no count, check or export. */

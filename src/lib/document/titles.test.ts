@@ -1,4 +1,4 @@
-import { createDefaultTitle, createUniqueTitle, findTitleError } from './titles';
+import { createDefaultTitle, createMarkedTitle, findTitleError } from './titles';
 
 describe('findTitleError', () => {
   it.each(['x', 'x'.repeat(80), '🙂'.repeat(80), ` ${'x'.repeat(80)}\n`])('accepts %j', (title) => {
@@ -18,12 +18,16 @@ it('numbers a default title after the highest one in use', () => {
   expect(createDefaultTitle(['Session 2', 'Limits', 'Session 10'])).toBe('Session 11');
 });
 
-describe('createUniqueTitle', () => {
+describe('createMarkedTitle', () => {
   it('numbers a title that is in use', () => {
-    expect(createUniqueTitle('A', ' copy', ['A copy', 'A copy 2'])).toBe('A copy 3');
+    expect(createMarkedTitle('A', 'copy', ['Copy of A', 'Copy 2 of A'])).toBe('Copy 3 of A');
   });
 
-  it('shortens the base title to fit the suffix', () => {
-    expect(createUniqueTitle('🙂'.repeat(80), ' copy', [])).toBe(`${'🙂'.repeat(75)} copy`);
+  it('replaces the mark of a title that has one', () => {
+    expect(createMarkedTitle('Copy 2 of A', 'fileCopy', [])).toBe('Copy from a file: A');
+  });
+
+  it('keeps the mark of a title that must be shortened', () => {
+    expect(createMarkedTitle('🙂'.repeat(80), 'copy', [])).toBe(`Copy of ${'🙂'.repeat(71)}…`);
   });
 });

@@ -1,4 +1,17 @@
+import { truncateText } from '../../utils/truncateText';
+
 const MAX_TITLE_LENGTH = 80;
+
+/** A mark leads its title, where a card or a header cannot cut it off. `#` stands for its number. */
+const TITLE_MARKS = {
+  copy: 'Copy# of ',
+  fileCopy: 'Copy# from a file: ',
+  continuation: 'Continued#: ',
+} as const;
+
+const MARK_PATTERN = new RegExp(
+  `^(?:${Object.values(TITLE_MARKS).join('|').replaceAll('#', '(?: \\d+)?')})(?=.)`,
+);
 
 /** Turns pasted line breaks, tabs and control characters into single spaces, and trims. */
 export function normalizeTitle(text: string): string {
@@ -15,6 +28,10 @@ export function findTitleError(text: string): string | null {
   return null;
 }
 
+export function shortenTitle(text: string): string {
+  return truncateText(text, MAX_TITLE_LENGTH);
+}
+
 /** Returns "Session N", numbered after the highest such title in `existingTitles`. */
 export function createDefaultTitle(existingTitles: readonly string[]): string {
   const numbers = existingTitles.map((title) =>
@@ -23,17 +40,16 @@ export function createDefaultTitle(existingTitles: readonly string[]): string {
   return `Session ${Math.max(0, ...numbers) + 1}`;
 }
 
-/** Appends `suffix`, and a number if that title exists, shortening `baseTitle` to fit. */
-export function createUniqueTitle(
-  baseTitle: string,
-  suffix: string,
+/** A title that is not in `existingTitles`, such as "Copy 2 of Limits". It replaces an older mark. */
+export function createMarkedTitle(
+  title: string,
+  mark: keyof typeof TITLE_MARKS,
   existingTitles: readonly string[],
 ): string {
-  const usedTitles = new Set(existingTitles);
+  const baseTitle = title.replace(MARK_PATTERN, '');
   for (let count = 1; ; count += 1) {
-    const ending = count === 1 ? suffix : `${suffix} ${count}`;
-    const beginning = [...baseTitle].slice(0, MAX_TITLE_LENGTH - ending.length).join('');
-    const title = beginning.trimEnd() + ending;
-    if (!usedTitles.has(title)) return title;
+    const prefix = TITLE_MARKS[mark].replace('#', count === 1 ? '' : ` ${count}`);
+    const markedTitle = shortenTitle(prefix + baseTitle);
+    if (!existingTitles.includes(markedTitle)) return markedTitle;
   }
 }

@@ -9,13 +9,12 @@ import {
   mergeSymbols,
 } from '../../lib/derivation/stepSymbols';
 import type { Step } from '../../lib/document/document';
-import { isDirectEdit } from '../../lib/document/step';
+import { isDirectEdit, markUnreadable } from '../../lib/document/step';
 import type { Database } from './database';
 import {
   createJsonSchema,
   encodeStep,
   encodeUnfinishedWork,
-  markUnreadable,
   NO_DETAILS,
   symbolRowSchema,
   symbolSchema,
@@ -53,8 +52,13 @@ const CREATE_TABLES = `
     CHECK (angle_unit IN ('radians', 'degrees'));
   ALTER TABLE sessions ADD COLUMN is_practice INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE sessions ADD COLUMN unfinished_work TEXT;
+  ALTER TABLE sessions ADD COLUMN is_untitled INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE sessions RENAME COLUMN step_count TO line_count;
-  UPDATE sessions SET line_count = line_count - 1`;
+  ALTER TABLE sessions RENAME COLUMN current_source TO question_source;
+  UPDATE sessions SET
+    line_count = line_count - 1,
+    question_source = coalesce(
+      (SELECT source FROM version_2_steps WHERE session_id = sessions.id AND step_index = 1), '')`;
 
 const DROP_OLD_DATA = `
   DROP TABLE version_2_steps;

@@ -4,6 +4,8 @@ import type { LineComparison } from '../../lib/checks/comparison';
 import { ASSUMPTIONS, type SymbolDefinition } from '../../lib/derivation/model';
 import type { Step } from '../../lib/document/document';
 import type { SessionRecord } from '../../lib/document/sessionRecord';
+import { markUnreadable } from '../../lib/document/step';
+import { omitUnsetFields } from '../../utils/omitUnsetFields';
 
 /** The columns of a step, in the order of `STEP_COLUMNS`. */
 export type StepRow = readonly [
@@ -128,21 +130,10 @@ const comparisonSchema = createJsonSchema(
   ]),
 );
 
-/**
- * A damaged row gives an unreadable step, so that the rest of its session still opens. Its source
- * is commented out: that never parses, and the user can still see what it was.
- */
-export function markUnreadable(step: Step): Step {
-  const operation = { name: 'unreadable', claimsEquivalence: false };
-  return { ...step, source: `# ${step.source}`, operation };
-}
-
 export function encodeStep(step: Step, index: number): StepRow {
   const { id, source, label, createdAt, unevaluated, operation, ...details } = step;
-  const entries = Object.entries(details).filter(([, value]) =>
-    Array.isArray(value) ? value.length > 0 : value !== null && value !== false,
-  );
-  const detailsJson = entries.length > 0 ? JSON.stringify(Object.fromEntries(entries)) : null;
+  const setDetails = omitUnsetFields(details);
+  const detailsJson = Object.keys(setDetails).length > 0 ? JSON.stringify(setDetails) : null;
   const claim = Number(operation.claimsEquivalence);
   return [
     index,

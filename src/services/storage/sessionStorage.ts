@@ -6,6 +6,7 @@ import {
   type SessionRecord,
   type SessionSummary,
 } from '../../lib/document/sessionRecord';
+import type { SearchableStep } from '../../lib/document/sessionSearch';
 import { TIMED_OUT } from '../../lib/page/line';
 
 export type Preferences = Readonly<Record<string, string>>;
@@ -40,6 +41,8 @@ export interface SessionStorage {
   listSessions(): Promise<SessionSummary[]>;
   /** Resolves to null if no session has `sessionId`. */
   readSession(sessionId: string): Promise<SessionRecord | null>;
+  /** What search looks through, by session id. */
+  readSearchableSteps(): Promise<Map<string, SearchableStep[]>>;
   readPreferences(): Promise<Preferences>;
   /** Applies all of `writes` in order, or rejects and applies at most their deletions. */
   applyWrites(writes: readonly StorageWrite[]): Promise<void>;

@@ -1,6 +1,7 @@
 import type { LineComparison } from '../../lib/checks/comparison';
 import type { AngleUnit } from '../../lib/document/document';
 import type { Session, SessionRecord, SessionSummary } from '../../lib/document/sessionRecord';
+import { createSearchableStep, type SearchableStep } from '../../lib/document/sessionSearch';
 import type { Database } from './database';
 import {
   decodeComparison,
@@ -12,7 +13,8 @@ import {
 } from './rowCoding';
 import type { Preferences } from './sessionStorage';
 
-interface SessionRow extends Session {
+interface SessionRow extends Omit<Session, 'isUntitled'> {
+  readonly isUntitled: number;
   readonly currentIndex: number;
   readonly angleUnit: AngleUnit;
   readonly isPractice: number;
@@ -23,13 +25,13 @@ interface SessionRow extends Session {
 
 const SELECT_SUMMARIES = `
   SELECT id, title, updated_at AS updatedAt, line_count AS lineCount,
-    current_source AS currentSource
+    question_source AS questionSource
   FROM sessions`;
 
 // Steps and comparisons come as one JSON text each, which is far quicker than a native object for
 // each row. Comparisons are grouped by result, because most have the same one.
 const SELECT_SESSION = `
-  SELECT id, title, created_at AS createdAt, updated_at AS updatedAt,
+  SELECT id, title, is_untitled AS isUntitled, created_at AS createdAt, updated_at AS updatedAt,
     slideshow_seconds_per_step AS slideshowSecondsPerStep, current_step_index AS currentIndex,
     angle_unit AS angleUnit, is_practice AS isPractice, unfinished_work AS unfinishedWork,
     (SELECT json_group_array(json_array(${STEP_COLUMNS}))
@@ -38,6 +40,15 @@ const SELECT_SESSION = `
      FROM (SELECT result, json_group_array(key) AS keys FROM comparisons
            WHERE session_id = ?1 GROUP BY result)) AS comparisonsJson
   FROM sessions WHERE id = ?1`;
+
+const SELECT_SEARCHABLE_STEPS = `
+  SELECT session_id AS sessionId,
+    json_group_array(json_array(
+      source, details ->> '$.heading.title', details ->> 'customLabel', details ->> 'note'
+    ) ORDER BY step_index) AS stepsJson
+  FROM (SELECT session_id, step_index, source, iif(json_valid(details), details, NULL) AS details
+        FROM steps)
+  GROUP BY session_id`;
 
 export const SELECT_SYMBOLS = `
   SELECT name, kind, assumptions, row_count AS "rows", column_count AS cols
@@ -80,7 +91,7 @@ export async function selectRecord(
   }
   const symbolRows = await database.getAllAsync<unknown>(SELECT_SYMBOLS, [sessionId]);
   return {
-    session,
+    session: { ...session, isUntitled: session.isUntitled === 1 },
     document: {
       steps: stepRows.map(decodeStep),
       symbols: symbolRows.map(decodeSymbol),
@@ -91,6 +102,21 @@ export async function selectRecord(
     ...decodeUnfinishedWork(unfinishedWork),
     comparisons: decodeComparisons(comparisonsJson),
   };
+}
+
+export async function selectSearchableSteps(
+  database: Database,
+): Promise<Map<string, SearchableStep[]>> {
+  const rows = await database.getAllAsync<{ sessionId: string; stepsJson: string }>(
+    SELECT_SEARCHABLE_STEPS,
+    [],
+  );
+  return new Map(
+    rows.map(({ sessionId, stepsJson }) => {
+      const steps = JSON.parse(stepsJson) as [source: string, ...texts: (string | null)[]][];
+      return [sessionId, steps.map(([source, ...texts]) => createSearchableStep(source, texts))];
+    }),
+  );
 }
 
 export async function selectPreferences(database: Database): Promise<Preferences> {

@@ -113,7 +113,7 @@ describe.each([1, 2] as const)('a version %i database', (version) => {
         title: 'Roots & “powers”',
         updatedAt: '2027-01-04T09:03:00.000Z',
         lineCount: 3,
-        currentSource: 'x',
+        questionSource: 'x**2/x',
       },
     ]);
   });

@@ -1,7 +1,12 @@
 import { type Database, rollBackOpenTransaction, runTransaction } from './database';
 import { prepareDatabase } from './schema';
 import { NewerDatabaseError, type SessionStorage, type StorageWrite } from './sessionStorage';
-import { selectPreferences, selectRecord, selectSummaries } from './sqliteReads';
+import {
+  selectPreferences,
+  selectRecord,
+  selectSearchableSteps,
+  selectSummaries,
+} from './sqliteReads';
 import { executeWrite } from './sqliteWrites';
 
 /** Disk space that is set aside, because SQLite needs some even to open a database or to delete. */
@@ -80,6 +85,7 @@ export function createSqliteStorage(
   return {
     listSessions: () => runExclusively(selectSummaries),
     readSession: (sessionId) => runExclusively((database) => selectRecord(database, sessionId)),
+    readSearchableSteps: () => runExclusively(selectSearchableSteps),
     readPreferences: () => runExclusively(selectPreferences),
     applyWrites: (writes) => runExclusively((database) => applyWrites(database, writes)),
   };

@@ -6,8 +6,8 @@ import type { SessionWrite, StorageWrite } from './sessionStorage';
 const UPSERT_SESSION = `
   INSERT INTO sessions
     (id, title, created_at, updated_at, current_step_index, slideshow_seconds_per_step,
-     angle_unit, is_practice, unfinished_work, line_count, current_source)
-  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+     angle_unit, is_practice, unfinished_work, line_count, question_source, is_untitled)
+  VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
   ON CONFLICT (id) DO UPDATE SET
     title = excluded.title,
     updated_at = excluded.updated_at,
@@ -17,7 +17,8 @@ const UPSERT_SESSION = `
     is_practice = excluded.is_practice,
     unfinished_work = excluded.unfinished_work,
     line_count = excluded.line_count,
-    current_source = excluded.current_source`;
+    question_source = excluded.question_source,
+    is_untitled = excluded.is_untitled`;
 
 // Rows are passed as one JSON array, so that 1,000 steps take one native call.
 const REPLACE_STEPS = `
@@ -71,7 +72,8 @@ async function saveSession(database: Database, write: SessionWrite): Promise<voi
     Number(write.isPractice),
     encodeUnfinishedWork(write),
     summary.lineCount,
-    summary.currentSource,
+    summary.questionSource,
+    Number(session.isUntitled),
   ]);
   await database.runAsync('DELETE FROM steps WHERE session_id = ? AND step_index >= ?', [
     session.id,

@@ -5,6 +5,7 @@ import {
   listSources,
   listTitles,
   restartApp,
+  type TestApp,
 } from '../../../../test/support/testApp';
 
 beforeEach(() => jest.useFakeTimers());
@@ -42,6 +43,59 @@ it('gives new sessions distinct titles', async () => {
   expect(listTitles(app)).toEqual(['Session 2', 'Session 1']);
 });
 
+describe('an untitled session', () => {
+  async function startSession(question: string) {
+    const launch = await launchWithSessions();
+    const id = launch.actions.createSession();
+    const { dispatch } = launch.editor.getState();
+    dispatch({ type: 'changeSourceText', text: question });
+    dispatch({ type: 'submitTyping' });
+    return { ...launch, id };
+  }
+
+  function correctLine({ stores }: TestApp, text: string) {
+    const { dispatch } = stores.editor.getState();
+    dispatch({ type: 'correctLine' });
+    dispatch({ type: 'changeSourceText', text });
+    dispatch({ type: 'submitTyping' });
+  }
+
+  it('is named from its question, not from a later line', async () => {
+    const { app, editor } = await startSession('x^2 = 4');
+
+    editor.getState().dispatch({ type: 'commitDrafts', drafts: [createDraft('x = 2')] });
+
+    expect(listTitles(await restartApp(app))).toEqual(['x² = 4']);
+  });
+
+  it('keeps its title while the question is being typed', async () => {
+    const { app, actions, editor } = await launchWithSessions();
+    actions.createSession();
+
+    editor.getState().dispatch({ type: 'changeSourceText', text: 'x^2' });
+    jest.runOnlyPendingTimers();
+
+    expect(listTitles(app)).toEqual(['Session 1']);
+  });
+
+  it('follows a correction of its question', async () => {
+    const app = await restartApp((await startSession('x^2 = 4')).app);
+
+    correctLine(app, 'x^2 = 9');
+
+    expect(listTitles(app)).toEqual(['x² = 9']);
+  });
+
+  it('keeps the title that the user gives it', async () => {
+    const { app, actions, id } = await startSession('x^2 = 4');
+    await actions.renameSession(id, 'Session 2');
+
+    correctLine(app, 'x^2 = 9');
+
+    expect(listTitles(app)).toEqual(['Session 2']);
+  });
+});
+
 it('starts a new session in Practice if the last switch turned it on', async () => {
   const { app, actions, editor } = await launchWithSessions();
   actions.createSession();
@@ -68,7 +122,7 @@ it('counts neither "Start" nor an empty line', async () => {
 
   editor.getState().dispatch({ type: 'newProblem' });
 
-  expect(sessions.getState().summaries).toMatchObject([{ lineCount: 1, currentSource: 'a' }]);
+  expect(sessions.getState().summaries).toMatchObject([{ lineCount: 1, questionSource: 'a' }]);
 });
 
 it('keeps a session that is created while the list loads', async () => {
@@ -121,7 +175,7 @@ it('makes a duplicate that is independent of the original', async () => {
   await actions.flushWrites();
   await actions.openSession(sessions.getState().summaries[0]!.id);
 
-  expect(listTitles(app)).toEqual(['A copy']);
+  expect(listTitles(app)).toEqual(['Copy of A']);
   expect(listSources(app)).toEqual(['0', 'a']);
 });
 

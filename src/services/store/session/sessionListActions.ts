@@ -1,13 +1,15 @@
+import { createExampleSnapshot } from '../../../lib/document/examples';
 import {
   copyRecord,
   createBlankSnapshot,
   createRecord,
+  updateSession,
   type SessionRecord,
 } from '../../../lib/document/sessionRecord';
 import { insertSteps } from '../../../lib/document/stepChanges';
 import {
   createDefaultTitle,
-  createUniqueTitle,
+  createMarkedTitle,
   findTitleError,
   normalizeTitle,
 } from '../../../lib/document/titles';
@@ -49,11 +51,10 @@ export function createSessionListActions(
 
   function createSession(seed?: SessionSeed): string {
     const context = repository.createChangeContext();
-    const titles = repository.listTitles();
-    const title = seed ? createUniqueTitle(seed.title, '', titles) : createDefaultTitle(titles);
+    const title = seed?.title ?? createDefaultTitle(repository.listTitles());
     const isPractice = getState().preferences?.[PRACTICE_KEY] === 'true';
     const snapshot = seed?.createSnapshot(context) ?? createBlankSnapshot(context, isPractice);
-    const record = createRecord(title, snapshot, context);
+    const record = updateSession(createRecord(title, snapshot, context), { isUntitled: !seed });
     requestedSessionId = record.session.id;
     repository.saveRecord(null, record);
     repository.openRecord(record);
@@ -78,7 +79,7 @@ export function createSessionListActions(
       const pendingSteps = question?.kind === 'stepLimit' ? question.steps : [];
       dispatch({ type: 'discardTyping' });
       return createSession({
-        title: createUniqueTitle(title, ' continued', repository.listTitles()),
+        title: createMarkedTitle(title, 'continuation', repository.listTitles()),
         createSnapshot(context) {
           const { steps } = createBlankSnapshot(context).document;
           const copy = copyLine(line, `Continued from “${title}”`, document.symbols, context);
@@ -102,19 +103,30 @@ export function createSessionListActions(
     renameSession: async (sessionId, text) =>
       findTitleError(text) ??
       applyToRecord(sessionId, (record) => {
-        const fields = { title: normalizeTitle(text) };
+        const fields = { title: normalizeTitle(text), isUntitled: false };
         if (getOpenId() === sessionId)
           editorStore.getState().dispatch({ type: 'updateSession', fields });
-        else
-          repository.saveRecord(record, { ...record, session: { ...record.session, ...fields } });
+        else repository.saveRecord(record, updateSession(record, fields));
       }),
 
     duplicateSession: (sessionId) =>
       applyToRecord(sessionId, (record) => {
-        const title = createUniqueTitle(record.session.title, ' copy', repository.listTitles());
+        const title = createMarkedTitle(record.session.title, 'copy', repository.listTitles());
         repository.saveRecord(null, copyRecord(record, title, repository.createChangeContext()));
       }),
 
+    openExample(example) {
+      const titles = repository.listTitles();
+      const isUsed = titles.includes(example.title);
+      return createSession({
+        title: isUsed ? createMarkedTitle(example.title, 'copy', titles) : example.title,
+        createSnapshot: (context) => createExampleSnapshot(example, context),
+      });
+    },
+
+    readRecord: repository.readRecord,
+    addRecords: repository.addRecords,
+    readSearchEntries: repository.readSearchEntries,
     deleteSession: repository.deleteRecord,
     setPreference: repository.savePreference,
     flushWrites: repository.flushWrites,

@@ -1,15 +1,18 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { describeQuestion } from '../../../lib/document/question';
 import {
   summarizeRecord,
   type SessionRecord,
   type SessionSummary,
 } from '../../../lib/document/sessionRecord';
+import { createSearchEntry, listSearchableSteps } from '../../../lib/document/sessionSearch';
 import type { ChangeContext } from '../../../lib/document/step';
+import { shortenTitle } from '../../../lib/document/titles';
 import { createSessionWrite, type SessionStorage } from '../../storage/sessionStorage';
 import { createWriteQueue } from '../../storage/writeQueue';
 import { getRecord } from '../editor/reduceAction';
 import type { EditorStore } from '../editorStore';
-import type { SessionStore } from './sessionState';
+import type { SessionListActions, SessionStore } from './sessionState';
 
 /** The preference that makes a new session start in Practice. */
 export const PRACTICE_KEY = 'isPractice';
@@ -21,7 +24,10 @@ export interface SessionDependencies {
 }
 
 /** Applies each change to the state at once and queues its write. Reads include unsaved changes. */
-export interface SessionRepository {
+export interface SessionRepository extends Pick<
+  SessionListActions,
+  'readRecord' | 'addRecords' | 'readSearchEntries'
+> {
   createChangeContext(): ChangeContext;
   listTitles(): string[];
   /** Loads the summaries and the preferences into the state. */
@@ -52,6 +58,12 @@ function haveSameContent(first: SessionRecord, second: SessionRecord): boolean {
     shallow({ ...first, pendingSteps: null }, { ...second, pendingSteps: null }) &&
     shallow(first.pendingSteps, second.pendingSteps)
   );
+}
+
+/** The title that `record` should have. It does not change with each key of the first line. */
+function getCurrentTitle({ session, document, typing }: SessionRecord): string {
+  const question = session.isUntitled && !typing ? describeQuestion(document) : null;
+  return question === null ? session.title : shortenTitle(question);
 }
 
 export function createSessionRepository(
@@ -120,6 +132,12 @@ export function createSessionRepository(
   editorStore.subscribe((state) => {
     const [previous, record] = [openedRecord, getRecord(state)];
     if (!previous || !record || haveSameContent(previous, record)) return;
+    const title = getCurrentTitle(record);
+    // The dispatch calls this listener again, which then saves both changes.
+    if (title !== record.session.title) {
+      state.dispatch({ type: 'updateSession', fields: { title } });
+      return;
+    }
     openedRecord = record;
     saveRecord(previous, record);
     const { isPractice } = record.document;
@@ -152,6 +170,29 @@ export function createSessionRepository(
       const record = recordInMemory === undefined ? storedRecord : recordInMemory;
       if (record) handleRecord(record);
       return record !== null;
+    },
+
+    async readRecord(sessionId) {
+      const record = findRecordInMemory(sessionId);
+      return record === undefined ? storage.readSession(sessionId) : record;
+    },
+
+    // These writes bypass the queue, where one that does not fit would hold back every later edit.
+    async addRecords(records) {
+      await queue.flush();
+      if (getState().saveError) throw new Error('addRecords: earlier writes are still queued');
+      await storage.applyWrites(records.map((record) => createSessionWrite(null, record)));
+      const added = records.map(summarizeRecord);
+      added.forEach(({ id }) => changedIds.add(id));
+      setState({ summaries: sortSummaries([...added, ...getState().summaries]) });
+    },
+
+    async readSearchEntries() {
+      const stepsById = await storage.readSearchableSteps();
+      for (const [id, record] of unsavedRecords) {
+        if (record) stepsById.set(id, listSearchableSteps(record.document.steps));
+      }
+      return new Map([...stepsById].map(([id, steps]) => [id, createSearchEntry(steps)]));
     },
 
     deleteRecord(sessionId) {

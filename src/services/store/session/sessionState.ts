@@ -1,7 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Snapshot } from '../../../lib/document/document';
-import type { SessionSummary } from '../../../lib/document/sessionRecord';
+import type { Example } from '../../../lib/document/examples';
+import type { SessionRecord, SessionSummary } from '../../../lib/document/sessionRecord';
+import type { SearchEntry } from '../../../lib/document/sessionSearch';
 import type { ChangeContext } from '../../../lib/document/step';
 import type { Preferences } from '../../storage/sessionStorage';
 
@@ -27,6 +29,8 @@ export interface SessionListActions {
   loadSessions(): Promise<void>;
   /** Creates a session, opens it and returns its id. */
   createSession(seed?: SessionSeed): string;
+  /** Opens a fresh session with the example, and returns its id. */
+  openExample(example: Example): string;
   openSession(sessionId: string): Promise<void>;
   /** Answers the step limit: opens a new session that starts from the current line. Gives its id. */
   continueInNewSession(): string;
@@ -34,6 +38,12 @@ export interface SessionListActions {
   renameSession(sessionId: string, title: string): Promise<string | null>;
   /** Resolves to a message for the user if it fails, and otherwise to null. */
   duplicateSession(sessionId: string): Promise<string | null>;
+  /** Null if there is no such session. Rejects if it cannot be read. */
+  readRecord(sessionId: string): Promise<SessionRecord | null>;
+  /** Stores and lists all of `records`, whose ids must be new, or rejects and changes nothing. */
+  addRecords(records: readonly SessionRecord[]): Promise<void>;
+  /** By session id. Rejects if the storage cannot be read. */
+  readSearchEntries(): Promise<Map<string, SearchEntry>>;
   deleteSession(sessionId: string): void;
   setPreference(key: string, value: string): void;
   /** Writes unsaved changes now. Afterwards `saveError` is null if all of them are stored. */
