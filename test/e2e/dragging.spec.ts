@@ -1,15 +1,22 @@
 import { expect, test, type Page } from '@playwright/test';
-import { expectSource, expectStepNumber, startSession } from './support/app';
+import {
+  enterSource,
+  expectSource,
+  expectStepNumber,
+  getButton,
+  startSession,
+} from './support/app';
 import { recordEngineMessages } from './support/engineMessages';
 import {
   dragTouch,
   expectNoSelection,
+  getCenter,
   locateCaret,
   locatePart,
   selectFormulaPart,
   startTouch,
 } from './support/formula';
-import { getCurrentLine } from './support/page';
+import { expectVerdict, getCurrentLine } from './support/page';
 
 /** Selects the marked part and drags it to the marked gap, without releasing it. */
 async function startDrag(page: Page, markedSource: string, markedTarget: string) {
@@ -98,4 +105,52 @@ test('dragging makes no engine request until the release', async ({ page }) => {
   expect(await countEngineMessages()).toBe(0);
   await touch.release();
   await expect.poll(countEngineMessages).toBeGreaterThan(0);
+});
+
+const SYSTEM = 'y = 2*x, x + y = 9';
+
+test('an equation that is pulled sideways onto another is substituted into it', async ({
+  page,
+}) => {
+  await startSession(page, SYSTEM);
+  const start = await locatePart(page, '«y» = 2*x, x + y = 9');
+  const target = await locatePart(page, 'y = 2*x, x + «y» = 9');
+
+  const touch = await startTouch(page, start);
+  await touch.moveTo({ ...start, x: target.x });
+  await touch.moveTo(target);
+  await expect(page.getByTestId('drop-outline')).toBeVisible();
+  await expect(page.getByTestId('drop-preview')).toHaveText(
+    'Substitute equation 1 into equation 2',
+  );
+  await touch.release();
+
+  await expectSource(page, 'y = 2*x, x + 2*x = 9');
+  await expectVerdict(getCurrentLine(page), /^Checked/);
+});
+
+test('a selected equation drags straight down onto another', async ({ page }) => {
+  await startSession(page, SYSTEM);
+  await selectFormulaPart(page, '«y = 2*x», x + y = 9');
+  const start = await locatePart(page, '«y» = 2*x, x + y = 9');
+
+  await dragTouch(page, start, await locatePart(page, 'y = 2*x, «x» + y = 9'));
+
+  await expectSource(page, 'y = 2*x, x + 2*x = 9');
+});
+
+test('an earlier line is dragged onto the current one', async ({ page }) => {
+  await startSession(page, 'v = a*t');
+  await getButton(page, 'New problem').tap();
+  await enterSource(page, 'p = m*v');
+  const target = await locatePart(page, 'p = m*«v»');
+  const start = await getCenter(page.getByTestId('draggable-line'));
+
+  const touch = await startTouch(page, start);
+  await touch.moveTo({ ...start, x: start.x + 40 });
+  await touch.moveTo(target);
+  await expect(page.getByTestId('drop-outline')).toBeVisible();
+  await touch.release();
+
+  await expectSource(page, 'p = m*(a*t)');
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 import { getSignedSelection } from '../../lib/dragging/moveAcross';
+import type { Selection } from '../../lib/edits/selection';
 import type { SizedLayout } from '../../lib/typeset/layout';
 import type { Point } from '../../utils/geometry';
 import { CaretMark } from './CaretMark';
@@ -10,16 +10,15 @@ import type { Drag } from './usePartDrag';
 
 interface DragLayerProps {
   drag: Drag;
+  /** Follows the finger in place of the part, while it is over another equation. */
+  equation: Selection | null;
   offset: SharedValue<Point>;
   sized: SizedLayout;
 }
 
 /** The part that follows the finger, and a caret where it would be dropped. */
-export function DragLayer({ drag, offset, sized }: DragLayerProps): ReactElement {
+export function DragLayer({ drag, equation, offset, sized }: DragLayerProps): ReactElement {
   const { root, part, drop } = drag;
-  const followingStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }],
-  }));
   return (
     <>
       {drop && (
@@ -29,11 +28,11 @@ export function DragLayer({ drag, offset, sized }: DragLayerProps): ReactElement
           color={drop.result.ok ? 'accent' : 'removed'}
         />
       )}
-      <Animated.View style={[styles.draggedPart, followingStyle]}>
-        <DraggedPart sized={sized} region={getSignedSelection(root, part)} />
-      </Animated.View>
+      <DraggedPart
+        sized={sized}
+        region={equation ?? getSignedSelection(root, part)}
+        offset={offset}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({ draggedPart: { position: 'absolute', pointerEvents: 'none' } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { AcceptedEdit, EditResult } from '../../lib/edits/editResult';
+import type { DropResult } from '../../lib/dragging/equationDrop';
+import type { AcceptedEdit } from '../../lib/edits/editResult';
 import { formatLabelText } from '../../lib/edits/labelText';
 import { parseSource } from '../../lib/expression/parseSource';
 import { listSelectionHighlights } from '../../lib/typeset/highlights';
@@ -13,12 +14,12 @@ import { CANVAS_PADDING, type CanvasBounds } from './canvasMetrics';
 const FORMULA_LIMITS = { height: 56, fontSize: 22 };
 
 interface DropPreviewProps {
-  result: EditResult;
+  result: DropResult;
   bounds: CanvasBounds;
   showsFormula: boolean;
 }
 
-function describeEdit({ label, addedConditions = [] }: AcceptedEdit): string {
+function describeEdit({ label, addedConditions = [] }: Omit<AcceptedEdit, 'operation'>): string {
   const conditions = addedConditions.map((source) => `if ${formatLabelText(parseSource(source))}`);
   return [label, ...conditions].join(', ');
 }

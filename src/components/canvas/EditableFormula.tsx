@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { findSystemEquationPath } from '../../lib/dragging/equationDrop';
 import { getEdgeBox } from '../../lib/edits/caretGeometry';
 import { getStructuralHash } from '../../lib/expression/equality';
 import type { FormulaHighlight } from '../../lib/typeset/highlights';
@@ -12,6 +13,7 @@ import { CANVAS_OVERLAP, isLongFormula, type CanvasBounds } from './canvasMetric
 import { CaretMark } from './CaretMark';
 import { CurrentFormula } from './CurrentFormula';
 import { DragLayer } from './DragLayer';
+import { DropOutline } from './DropOutline';
 import { DropPreview } from './DropPreview';
 import { FormulaAccessibility } from './FormulaAccessibility';
 import { OperatorPopover } from './OperatorPopover';
@@ -20,6 +22,7 @@ import { SelectionHandles } from './SelectionHandles';
 import { TouchArea } from './TouchArea';
 import { useCanvasActions } from './useCanvasActions';
 import { useCanvasLayout } from './useCanvasLayout';
+import { useEquationDrop } from './useEquationDrop';
 import { useOperatorPopover } from './useOperatorPopover';
 import { usePartDrag } from './usePartDrag';
 import { useRevealEditedPart } from './useRevealEditedPart';
@@ -58,11 +61,18 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
   const actions = useCanvasActions(expression);
   const { canvasRef, ...popover } = useOperatorPopover(expression, layout, getFormulaBox);
   const part = { expression, selection, actions, onOperatorPress: popover.open };
-  const { tap, longPress } = useTouchGestures({ ...part, layout, getFormulaBox });
+  const { drop: equationDrop, dropTarget: equationTarget } = useEquationDrop({
+    expression,
+    layout,
+    actions,
+    canvasRef,
+    getFormulaBox,
+  });
   const {
     gesture: pan,
     drag,
     offset,
+    allowAnyDirection,
   } = usePartDrag({
     expression,
     layout,
@@ -70,7 +80,14 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
     isEnabled: !isTyping,
     maxWidth: frame.area.width,
     getFormulaBox,
+    equationTarget,
     onDrop: actions.applyEdit,
+  });
+  const { tap, longPress } = useTouchGestures({
+    ...part,
+    layout,
+    getFormulaBox,
+    onLongPress: allowAnyDirection,
   });
   const gesture = useMemo(
     () => Gesture.Race(Gesture.Simultaneous(pan, longPress), control.gesture, tap),
@@ -78,15 +95,19 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
   );
 
   function renderControls(): ReactNode {
-    if (drag?.drop) {
+    const drop = equationDrop ?? drag?.drop;
+    if (drop) {
       const showsFormula = !isLongFormula(layout);
-      return <DropPreview result={drag.drop.result} bounds={bounds} showsFormula={showsFormula} />;
+      return <DropPreview result={drop.result} bounds={bounds} showsFormula={showsFormula} />;
     }
     return (selection || cursor) && !isTyping ? <SelectionActions {...part} /> : null;
   }
 
   // The dragged part is raised above the canvas.
-  const isClipped = !drag || overflow.x || overflow.y;
+  const isClipped = !(drag || equationDrop) || overflow.x || overflow.y;
+  const isEquationSelected =
+    selection !== null && findSystemEquationPath(expression, selection.path) === selection.path;
+  const draggedEquation = equationDrop && drag && drag.equation;
   const canvas = (
     <View
       ref={canvasRef}
@@ -94,14 +115,18 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
       collapsable={false}
       style={{ height: canvasHeight, marginTop: -CANVAS_OVERLAP }}
     >
-      <TouchArea gesture={gesture} isVerticallyScrollable={overflow.y} isClipped={isClipped}>
+      <TouchArea
+        gesture={gesture}
+        takesVerticalSwipes={overflow.y || isEquationSelected}
+        isClipped={isClipped}
+      >
         <ZoomLayer frame={frame} control={control} layoutWidth={layout.width}>
           {hasEqualsSign && <LeadingEqualsSign {...sized} />}
           <FormulaAccessibility {...part}>
             <CurrentFormula
               expression={expression}
               sized={sized}
-              selection={drag?.part ?? selection}
+              selection={draggedEquation ?? drag?.part ?? selection}
               highlights={props.highlights}
               isTyping={isTyping}
             />
@@ -112,7 +137,10 @@ export function EditableFormula(props: EditableFormulaProps): ReactElement {
               fontSize={sized.fontSize}
             />
           )}
-          {drag && <DragLayer drag={drag} offset={offset} sized={sized} />}
+          {equationDrop && <DropOutline drop={equationDrop} fontSize={sized.fontSize} />}
+          {drag && (
+            <DragLayer drag={drag} equation={draggedEquation} offset={offset} sized={sized} />
+          )}
           {selection && !isTyping && !drag && (
             <SelectionHandles
               // A new formula ends a handle's drag, whose paths refer to the old one.

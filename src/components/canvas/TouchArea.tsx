@@ -5,11 +5,11 @@ import { CANVAS_OVERLAP } from './canvasMetrics';
 
 interface DetectorProps {
   gesture: ComposedGesture;
-  /** Whether vertical swipes move the formula rather than the page. */
-  isVerticallyScrollable: boolean;
 }
 
 interface TouchAreaProps extends DetectorProps {
+  /** Whether vertical swipes go to `gesture` rather than to the page. */
+  takesVerticalSwipes: boolean;
   /** Keeps `children` inside the canvas, and out of its overlap with the view above. */
   isClipped: boolean;
   children: ReactNode;
@@ -21,10 +21,9 @@ function Content(): ReactNode {
   return use(ContentContext);
 }
 
-const Detector = memo(function Detector(props: DetectorProps): ReactElement {
-  const { gesture, isVerticallyScrollable } = props;
+const Detector = memo(function Detector({ gesture }: DetectorProps): ReactElement {
   return (
-    <GestureDetector gesture={gesture} touchAction={isVerticallyScrollable ? 'none' : 'pan-y'}>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View testID="formula-touch-area" collapsable={false} style={StyleSheet.absoluteFill}>
         <Content />
       </View>
@@ -36,15 +35,22 @@ const Detector = memo(function Detector(props: DetectorProps): ReactElement {
  * Fills the canvas and detects `gesture`. `GestureDetector` reconfigures every native handler when
  * its props change, so `children`, which change on each keystroke, bypass it through a context.
  */
-export function TouchArea({ isClipped, children, ...props }: TouchAreaProps): ReactElement {
+export function TouchArea(props: TouchAreaProps): ReactElement {
+  const { gesture, takesVerticalSwipes, isClipped, children } = props;
   const content = (
-    <View style={[styles.drawnArea, isClipped && styles.clipped]}>
+    <View
+      style={[
+        styles.drawnArea,
+        isClipped && styles.clipped,
+        takesVerticalSwipes && styles.unscrollable,
+      ]}
+    >
       <View style={styles.origin}>{children}</View>
     </View>
   );
   return (
     <ContentContext value={content}>
-      <Detector {...props} />
+      <Detector gesture={gesture} />
     </ContentContext>
   );
 }
@@ -52,5 +58,7 @@ export function TouchArea({ isClipped, children, ...props }: TouchAreaProps): Re
 const styles = StyleSheet.create({
   drawnArea: { ...StyleSheet.absoluteFill, top: CANVAS_OVERLAP },
   clipped: { overflow: 'hidden' },
+  // A browser reads the detector's `touchAction` only when the gesture is attached.
+  unscrollable: { touchAction: 'none' },
   origin: { ...StyleSheet.absoluteFill, top: -CANVAS_OVERLAP },
 });

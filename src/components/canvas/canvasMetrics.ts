@@ -1,6 +1,7 @@
 import type { Expression } from '../../lib/expression/expression';
 import { fitFormula } from '../../lib/typeset/fitFormula';
 import type { FormulaLayout, SizedLayout } from '../../lib/typeset/layout';
+import type { Box, Point } from '../../utils/geometry';
 import { EQUALS_SIGN_WIDTH_EM } from '../formula/equalsSignLayout';
 import { spacing } from '../ui/tokens';
 
@@ -25,6 +26,12 @@ const LONG_FORMULA_GLYPH_COUNT = 200;
 /** A long formula is drawn only once: a second copy, animated or previewed, would delay input. */
 export function isLongFormula(layout: FormulaLayout): boolean {
   return layout.glyphs.length > LONG_FORMULA_GLYPH_COUNT;
+}
+
+/** Converts `point` on the canvas, where `layout` is drawn in `formulaBox`, to em. */
+export function convertToEm({ x, y }: Point, formulaBox: Box, layout: FormulaLayout): Point {
+  const fontSize = formulaBox.width / layout.width;
+  return { x: (x - formulaBox.x) / fontSize, y: (y - formulaBox.y) / fontSize };
 }
 
 /** Shrinks `expression` to fit `bounds`, and wraps it at the smallest size. */

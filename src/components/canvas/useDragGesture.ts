@@ -9,7 +9,7 @@ import { SCROLL_SLOP, TAP_SLOP } from './useViewportGesture';
 export interface DragAreas {
   /** The selection, which drags in any direction. */
   readonly selection: Box | null;
-  /** The formula, whose parts drag sideways. */
+  /** The formula, whose parts drag sideways, or in any direction after a long press. */
   readonly formula: Box | null;
 }
 
@@ -20,6 +20,14 @@ interface DragHandlers {
   onEnd(start: Point, point: Point, isReleased: boolean): void;
 }
 
+export interface DragGesture {
+  readonly gesture: PanGesture;
+  /** The finger's distance from where it started. */
+  readonly offset: SharedValue<Point>;
+  /** For a long press, which has taken the current touch from the page's scroll view. */
+  allowAnyDirection(): void;
+}
+
 const NO_AREAS: DragAreas = { selection: null, formula: null };
 
 function isInside(box: Box | null, { x, y }: Point): boolean {
@@ -27,14 +35,12 @@ function isInside(box: Box | null, { x, y }: Point): boolean {
   return !!box && x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
 }
 
-/** The pan that drags a part. `offset` is the finger's distance from where it started. */
-export function useDragGesture({ getAreas, onMove, onEnd }: DragHandlers): {
-  gesture: PanGesture;
-  offset: SharedValue<Point>;
-} {
+/** The pan that drags a part. */
+export function useDragGesture({ getAreas, onMove, onEnd }: DragHandlers): DragGesture {
   const areas = useSharedValue(NO_AREAS);
   const start = useSharedValue<Point>({ x: 0, y: 0 });
   const offset = useSharedValue<Point>({ x: 0, y: 0 });
+  const isHeld = useSharedValue(false);
   const isActive = useSharedValue(false);
 
   const gesture = useMemo(() => {
@@ -45,6 +51,7 @@ export function useDragGesture({ getAreas, onMove, onEnd }: DragHandlers): {
       .manualActivation(true)
       .onTouchesDown(({ allTouches: [touch] }) => {
         if (touch) start.set({ x: touch.x, y: touch.y });
+        isHeld.set(false);
         scheduleOnRN(updateAreas);
       })
       .onTouchesMove(({ allTouches: [touch, secondTouch] }, manager) => {
@@ -56,8 +63,8 @@ export function useDragGesture({ getAreas, onMove, onEnd }: DragHandlers): {
         if (isInside(areas.get().selection, start.get())) {
           if (distance >= SCROLL_SLOP - 1) manager.activate();
         } else if (distance > TAP_SLOP) {
-          const isSideways = distanceX > distanceY && isInside(areas.get().formula, start.get());
-          if (isSideways) manager.activate();
+          const isDrag = distanceX > distanceY || isHeld.get();
+          if (isDrag && isInside(areas.get().formula, start.get())) manager.activate();
           else manager.fail();
         }
       })
@@ -68,7 +75,7 @@ export function useDragGesture({ getAreas, onMove, onEnd }: DragHandlers): {
         scheduleOnRN(onMove, start.get(), { x, y });
       })
       .onEnd(({ x, y }, isReleased) => scheduleOnRN(onEnd, start.get(), { x, y }, isReleased));
-  }, [areas, start, offset, isActive, getAreas, onMove, onEnd]);
+  }, [areas, start, isHeld, offset, isActive, getAreas, onMove, onEnd]);
 
-  return { gesture, offset };
+  return { gesture, offset, allowAnyDirection: () => isHeld.set(true) };
 }

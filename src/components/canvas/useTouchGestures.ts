@@ -11,6 +11,7 @@ import type { FormulaLayout } from '../../lib/typeset/layout';
 import { getRegionBoxes } from '../../lib/typeset/regions';
 import { getDistanceToBox, type Box, type Point } from '../../utils/geometry';
 import { useStores } from '../app/AppContext';
+import { convertToEm } from './canvasMetrics';
 import type { CanvasActions } from './useCanvasActions';
 import { TAP_SLOP } from './useViewportGesture';
 
@@ -21,6 +22,7 @@ interface TouchOptions {
   actions: CanvasActions;
   getFormulaBox: () => Box;
   onOperatorPress: (position: OperatorPosition) => void;
+  onLongPress: () => void;
 }
 
 const LONG_PRESS_MS = 380;
@@ -35,10 +37,9 @@ export function useTouchGestures(options: TouchOptions): {
   const { editor } = useStores();
 
   /** Converts a point on the canvas to em, and gives the font size on screen. */
-  function locateTouch({ x, y }: Point): { point: Point; fontSize: number } {
+  function locateTouch(touch: Point): { point: Point; fontSize: number } {
     const box = getFormulaBox();
-    const fontSize = box.width / layout.width;
-    return { point: { x: (x - box.x) / fontSize, y: (y - box.y) / fontSize }, fontSize };
+    return { point: convertToEm(touch, box, layout), fontSize: box.width / layout.width };
   }
 
   function setCaret(point: Point): void {
@@ -58,6 +59,7 @@ export function useTouchGestures(options: TouchOptions): {
   });
 
   const handleLongPressStart = useLatestCallback((touch: Point) => {
+    options.onLongPress();
     // Holding the selection may be the start of a drag, so there the caret waits for the release.
     const { point } = locateTouch(touch);
     const selectedBoxes = selection ? getRegionBoxes(layout, selection) : [];

@@ -8,6 +8,7 @@ import { listMistakeHighlights } from '../../lib/page/mistakeHighlights';
 import { fitFormula } from '../../lib/typeset/fitFormula';
 import { PAINT_OVERFLOW } from '../../lib/typeset/highlights';
 import { clamp } from '../../utils/clamp';
+import { DraggableLine } from '../canvas/DraggableLine';
 import { EQUALS_SIGN_WIDTH_EM } from '../formula/equalsSignLayout';
 import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
 import { FormulaSvg } from '../formula/FormulaSvg';
@@ -44,7 +45,13 @@ function TypesetLine(props: LineFormulaProps & { expression: Expression }): Reac
       <FormulaSvg {...sized} highlights={listMistakeHighlights(line)} />
     </View>
   );
-  if (sized.layout.width * sized.fontSize < width + 1) return formula;
+  if (sized.layout.width * sized.fontSize < width + 1) {
+    return (
+      <DraggableLine lineIndex={line.index} expression={expression} sized={sized}>
+        {formula}
+      </DraggableLine>
+    );
+  }
   const overflow = PAINT_OVERFLOW * sized.fontSize;
   return (
     <ScrollView

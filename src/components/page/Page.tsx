@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getOpenWalkthrough } from '../../services/store/editor/walkthrough';
 import type { Size } from '../../utils/geometry';
 import { useEditorStore } from '../app/AppContext';
+import { LineDragArea } from '../canvas/LineDragArea';
 import { sizes } from '../ui/tokens';
 import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
 import { useTheme } from '../ui/useTheme';
@@ -35,7 +36,9 @@ export function Page({ footer }: PageProps): ReactElement {
         if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
       }}
     >
-      {size && metrics && <PageList metrics={metrics} onScrolledChange={setIsScrolled} />}
+      <LineDragArea>
+        {metrics && <PageList metrics={metrics} onScrolledChange={setIsScrolled} />}
+      </LineDragArea>
       {isScrolled && <View style={[styles.topEdge, { backgroundColor: colors.border }]} />}
       <View
         style={[styles.footer, { backgroundColor: colors.background }]}

@@ -71,7 +71,9 @@ function readEarlierEquation({ target, values }: OperationInput): {
 } {
   const source = values.getText('equation');
   const earlier = findCandidates(target).get(source);
-  if (!earlier) throw new OperationError('Choose an earlier equation');
+  if (!earlier) {
+    throw new OperationError('Choose another equation that shares a letter with this one');
+  }
   const resolveSource = (text: string): Expression =>
     parseSource(expandSource(text, target.definitions ?? []));
   return {
