@@ -1,7 +1,7 @@
 /** The ways in which people write solutions, as plain relations. */
 import { createCall, createConstant, createSymbol, createTuple } from '../expression/builders';
 import type { Expression } from '../expression/expression';
-import { hasNode, mapChildren } from '../expression/path';
+import { getChildren, hasNode, listNodes, mapChildren } from '../expression/path';
 import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
@@ -19,16 +19,26 @@ function isEquation(node: Expression): boolean {
   return node.kind === 'relation' && node.operators.every((operator) => operator === '=');
 }
 
-/** Drops "n is an integer", which the engine assumes of a family's parameter. */
-function removeParameterRange(node: Expression): Expression {
-  if (node.kind === 'system' || node.kind === 'disjunction') {
-    return mapChildren(node, removeParameterRange);
-  }
-  const [element, set] = node.kind === 'call' && node.name === 'Contains' ? node.children : [];
+/** The `n` of "n is an integer", if it has a parameter's name. Null for any other statement. */
+function findParameterName(node: Expression): string | null {
+  const [element, set] = isCallOf(node, ['Contains']) ? getChildren(node) : [];
   const isParameter = element?.kind === 'symbol' && PARAMETER_NAMES.includes(element.name);
-  return isParameter && set?.kind === 'constant' && set.name === 'Integers'
-    ? createConstant('True')
-    : node;
+  return isParameter && set?.kind === 'constant' && set.name === 'Integers' ? element.name : null;
+}
+
+/**
+ * Drops "n is an integer", which the engine assumes of a family's parameter. It stays if `line` has
+ * no other variable, because `n` is then the unknown.
+ */
+function removeParameterRanges(line: Expression): Expression {
+  const parameterNames = listNodes(line).map(findParameterName);
+  if (listFreeSymbols(line).every((name) => parameterNames.includes(name))) return line;
+  const removeRange = (node: Expression): Expression => {
+    if (node.kind === 'system' || node.kind === 'disjunction')
+      return mapChildren(node, removeRange);
+    return findParameterName(node) === null ? node : createConstant('True');
+  };
+  return removeRange(line);
 }
 
 /** Reads `{1, 2}`, `S = [1, 2)`, `(1, 2)` and `1` as a statement about `unknowns`. */
@@ -75,7 +85,7 @@ function listUnknowns(node: Expression): string[] {
 /** Reads `x - 2 = 0, x - 3 = 0` with "or": two equations rarely hold together for one unknown. */
 export function readCommasAsOr(node: Expression): Expression {
   if (node.kind !== 'system' || listUnknowns(node).length !== 1) return node;
-  const children = node.children.filter((part) => part.kind !== 'constant');
+  const children = node.children.filter((part) => part.kind !== 'constant' || part.name !== 'True');
   return children.every(isEquation) ? { kind: 'disjunction', children } : node;
 }
 
@@ -83,6 +93,6 @@ export function readCommasAsOr(node: Expression): Expression {
 export function readAnswer(node: Expression, other: Expression): Expression {
   const isAfterStatement = isRelational(other) || isCallOf(other, ['Contains']);
   const unknowns = isAfterStatement ? listFreeSymbols(other) : [];
-  const statement = expandSetNotation(removeParameterRange(readBareAnswer(node, unknowns)));
+  const statement = expandSetNotation(removeParameterRanges(readBareAnswer(node, unknowns)));
   return readNumberedSolutions(statement, unknowns);
 }

@@ -6,7 +6,6 @@ import { hasPlaceholder } from '../expression/symbols';
 import { listAngleNames } from '../operations/angles';
 import { hasCallOf } from '../operations/nodes';
 import { writeRealRoots } from '../operations/rootReadings';
-import { countAlternatives, MAX_ALTERNATIVE_COUNT } from '../operations/statements';
 import type { CheckArguments, Decimal, Reading, Statement } from './checkProtocol';
 import { listClaims, type Claim } from './claims';
 import type { Proviso } from './comparison';
@@ -15,6 +14,7 @@ import { listDegreeClaims } from './degreeClaims';
 import { createStatement, createValues, isStatement } from './lineProtocol';
 import { isNewWork } from './newWork';
 import { HOLE_NAME, listParts } from './parts';
+import { hasTooManyAlternatives } from './setNotation';
 
 const COMPLEX_FUNCTION_NAMES = ['re', 'im', 'arg', 'conjugate'];
 
@@ -32,7 +32,7 @@ export function createCheckArguments(
   { symbols = [], angleUnit = 'radians', comparesRows = false }: CheckOptions = {},
 ): CheckArguments | null {
   if (hasPlaceholder(previous) || hasPlaceholder(next)) return null;
-  if ([previous, next].some((line) => countAlternatives(line) > MAX_ALTERNATIVE_COUNT)) return null;
+  if ([previous, next].some(hasTooManyAlternatives)) return null;
   if (isNewWork(previous, next)) return null;
   const usesDegrees = angleUnit === 'degrees';
   const angleNames = usesDegrees ? [previous, next].flatMap(listAngleNames) : [];

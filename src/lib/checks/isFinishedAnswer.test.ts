@@ -11,6 +11,7 @@ it.each([
   [EQUATION, 'Contains(x, Interval(1, oo))'],
   [EQUATION, 'FiniteSet(2, -3)'],
   [EQUATION, 'EmptySet'],
+  [EQUATION, 'Contains(x, FiniteSet())'],
   [EQUATION, 'x = pi/6 + 2*pi*n'],
   ['x + y = 3, x - y = 1', 'x = 2, y = 1'],
   ['F = 9*C/5 + 32', 'C = 5*(F - 32)/9'],

@@ -8,13 +8,9 @@ import {
   isSolutionForm,
 } from '../operations/functionProblem';
 import { getLiteralValue } from '../operations/nodes';
-import {
-  countAlternatives,
-  listAlternatives,
-  MAX_ALTERNATIVE_COUNT,
-} from '../operations/statements';
+import { listAlternatives } from '../operations/statements';
 import { hasPendingCall, isPartlyExpanded, isSimplified } from './isSimplified';
-import { expandSetNotation, isSet } from './setNotation';
+import { expandSetNotation, hasTooManyAlternatives, isSet } from './setNotation';
 
 const SUBJECT_KINDS = ['symbol', 'index', 'dependentVariable', 'primedCall'];
 
@@ -58,8 +54,7 @@ export function isFinishedAnswer(answer: Expression, problem: Expression): boole
     return isSolutionForm(statement, functionProblem) && !hasPendingCall(statement);
   }
   if (isRelational(statement)) {
-    const isShort = countAlternatives(statement) <= MAX_ALTERNATIVE_COUNT;
-    return isShort && listAlternatives(statement).every(isSolvedForm);
+    return !hasTooManyAlternatives(answer) && listAlternatives(statement).every(isSolvedForm);
   }
   if (isSet(statement)) return isSimplified(statement);
   if (isRelational(problem)) {

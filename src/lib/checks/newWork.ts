@@ -8,6 +8,7 @@ import { getLiteralValue, isCallOf } from '../operations/nodes';
 import { listAlternatives } from '../operations/statements';
 import { isSame } from './claims';
 import { hasPendingCall } from './isSimplified';
+import { hasTooManyAlternatives } from './setNotation';
 
 /** Partial fractions number their unknown numerators from these. `C` alone ends an integral. */
 const COEFFICIENT_NAMES = ['A', 'B'];
@@ -46,6 +47,7 @@ function setsDerivativeToZero(previous: Expression, next: Expression): boolean {
 
 /** `x = 5`, then `3*5 - 7 = 8`. */
 function testsAnswer(previous: Expression, next: Expression): boolean {
+  if (hasTooManyAlternatives(previous)) return false;
   const parts = listAlternatives(previous).flat().map(listEquationSides);
   const isAnswer =
     parts.length > 0 &&

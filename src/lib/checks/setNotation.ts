@@ -1,8 +1,10 @@
 import { createCall, createConstant } from '../expression/builders';
 import type { CallNode, Expression, RelationOperator } from '../expression/expression';
 import { mapChildren } from '../expression/path';
+import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
-import { isCallOf } from '../operations/nodes';
+import { isCallOf, removeGroups } from '../operations/nodes';
+import { countAlternatives, MAX_ALTERNATIVE_COUNT } from '../operations/statements';
 import { substituteExpression } from '../operations/substitution';
 
 const UNIVERSAL_SET_NAMES = ['Reals', 'Complexes', 'UniversalSet'];
@@ -11,6 +13,7 @@ const SET_CALL_NAMES = [
   ...['Union', 'Intersection', 'Complement'],
 ];
 const TRUE = createConstant('True');
+const EMPTY_SET = createConstant('EmptySet');
 
 function isConstantOf(node: Expression | undefined, names: readonly string[]): boolean {
   return node?.kind === 'constant' && names.includes(node.name);
@@ -30,30 +33,28 @@ function joinAll(children: readonly Expression[]): Expression {
 }
 
 function joinAny(children: readonly Expression[]): Expression {
-  return { kind: 'disjunction', children };
+  return children.length > 0 ? { kind: 'disjunction', children } : EMPTY_SET;
 }
 
 /** `(x, y) = (1, 2)` is one equation for each coordinate. */
 function equateCoordinates(left: Expression, right: Expression): Expression {
   if (left.kind !== 'tuple' || right.kind !== 'tuple') return compareSides(left, '=', right);
-  if (left.children.length !== right.children.length) return createConstant('EmptySet');
+  if (left.children.length !== right.children.length) return EMPTY_SET;
   return joinAll(
     left.children.map((item, index) => compareSides(item, '=', right.children[index] ?? item)),
   );
 }
 
-function isInfinite(node: Expression): boolean {
-  return isConstantOf(node.kind === 'sum' ? node.children[0] : node, ['oo']);
-}
-
 function describeInterval(element: Expression, { children }: CallNode): Expression | null {
   const [lower, upper, isLowerOpen, isUpperOpen] = children;
   if (!lower || !upper) return null;
+  const [lowerText, upperText] = [lower, upper].map((end) => printSource(removeGroups(end)));
+  if (lowerText === 'oo' || upperText === '-oo') return EMPTY_SET;
   const getOperator = (flag?: Expression): RelationOperator =>
     isConstantOf(flag, ['True']) ? '<' : '<=';
   return joinAll([
-    ...(isInfinite(lower) ? [] : [compareSides(lower, getOperator(isLowerOpen), element)]),
-    ...(isInfinite(upper) ? [] : [compareSides(element, getOperator(isUpperOpen), upper)]),
+    ...(lowerText === '-oo' ? [] : [compareSides(lower, getOperator(isLowerOpen), element)]),
+    ...(upperText === 'oo' ? [] : [compareSides(element, getOperator(isUpperOpen), upper)]),
   ]);
 }
 
@@ -113,4 +114,9 @@ export function expandSetNotation(node: Expression): Expression {
   if (node.kind !== 'relation' || node.operators.join() !== '=') return node;
   const isMembership = isSet(right) && listFreeSymbols(left).length > 0;
   return isMembership ? describeMembership(left, right) : equateCoordinates(left, right);
+}
+
+/** Whether `listAlternatives` would take too long on `line`, with its sets as relations. */
+export function hasTooManyAlternatives(line: Expression): boolean {
+  return countAlternatives(expandSetNotation(line)) > MAX_ALTERNATIVE_COUNT;
 }
