@@ -4,6 +4,7 @@ import { createSolutionArguments } from '../../lib/checks/solutionArguments';
 import { hasVectorAsNumber } from '../../lib/expression/namedVectors';
 import { parseStoredSource } from '../../lib/derivation/stepExpression';
 import { convertIntegerConditions } from '../../lib/document/conditions';
+import { OperationError } from '../../lib/operations/operationError';
 import { TIMED_OUT, type ComparisonRequest } from '../../lib/page/line';
 import type { MathEngine } from '../engine/mathEngine';
 import {
@@ -12,14 +13,10 @@ import {
   MAX_BACKGROUND_ATTEMPT_COUNT,
 } from '../engine/protocol';
 
-/**
- * Compares two formulas as background work of `engine`, in short attempts, each of which gets
- * further than the one before. Resolves to null if the engine is unavailable.
- */
-export async function runComparison(
+async function requestComparison(
   engine: MathEngine,
   request: ComparisonRequest,
-  deadlineMs = BACKGROUND_DEADLINE_MS,
+  deadlineMs: number,
 ): Promise<LineComparison | null> {
   const previous = parseStoredSource(request.previousSource);
   const next = parseStoredSource(request.nextSource);
@@ -54,4 +51,23 @@ export async function runComparison(
     if (response.reason !== 'deadline') break;
   }
   return TIMED_OUT;
+}
+
+/**
+ * Compares two formulas as background work of `engine`, in short attempts, each of which gets
+ * further than the one before. Resolves to null if the engine is unavailable. It never rejects,
+ * because that would end the checks of all other lines.
+ */
+export async function runComparison(
+  engine: MathEngine,
+  request: ComparisonRequest,
+  deadlineMs = BACKGROUND_DEADLINE_MS,
+): Promise<LineComparison | null> {
+  try {
+    return await requestComparison(engine, request, deadlineMs);
+  } catch (error) {
+    // An OperationError is a refused substitution, and any other error is a bug.
+    if (!(error instanceof OperationError)) console.error('requestComparison threw', error);
+    return { status: 'undecided' };
+  }
 }

@@ -109,6 +109,37 @@ it('gives no verdict on a step that claims no equivalence', async () => {
   expect(listStatuses().at(-1)).toBe('none');
 });
 
+it('goes on checking after two lines that cannot be compared', async () => {
+  const { listStatuses } = startChecks({}, true, [
+    ['x + x', '2*x'],
+    ['Derivative(x*y, x) = 1', "y⟨x⟩ + x*y'⟨x⟩ = 1"],
+  ]);
+  await jest.runAllTimersAsync();
+  expect(listStatuses()).toEqual(['none', 'checked', 'none', 'undecided']);
+});
+
+it('goes on checking after a comparison throws', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { engine, listStatuses } = startChecks({}, true, [
+    ['a + a', '2*a'],
+    ['b + b', '2*b'],
+  ]);
+  jest.spyOn(engine, 'request').mockRejectedValueOnce(new TypeError('unexpected failure'));
+  await jest.runAllTimersAsync();
+  logError.mockRestore();
+  expect(listStatuses()).toEqual(['none', 'checked', 'none', 'undecided']);
+});
+
+it.each([
+  ['alternatives', (name: string) => `(${name} = 1 or ${name} = 2)`],
+  ['sets', (name: string) => `Contains(${name}, FiniteSet(1, 2))`],
+])('gives no verdict below a system of 40 %s, which has 2**40 solutions', async (_, printPart) => {
+  const system = Array.from({ length: 40 }, (_item, index) => printPart(`x_${index}`)).join(', ');
+  const { listStatuses } = startChecks({}, true, [[system, 'x_1 = 1']]);
+  await jest.runAllTimersAsync();
+  expect(listStatuses()).toEqual(['none', 'none']);
+});
+
 it('starts when the engine becomes ready', async () => {
   const { emitEvent, listStatuses } = startChecks({}, false);
   await jest.advanceTimersByTimeAsync(2 * IDLE_DELAY_MS);
