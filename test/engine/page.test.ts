@@ -85,6 +85,12 @@ it.each([
   ]);
 });
 
+it('uses only the latest substitution for a variable', async () => {
+  const substitutions = ['Integral(2*x*cos(x**2 + 1), x)', 'u = x**2', 'u = x**2 + 1'];
+  const page = openPage(...substitutions, 'Integral(cos(u), u)', 'sin(u) + C', 'sin(x**2) + C');
+  expect((await page.listStatuses()).at(-1)).toBe('differs');
+});
+
 it.each([
   ['3(x - 2) = x + 8', '3x - 2 = x + 8', 'partialDistribution'],
   ['y = sin 2x', "y' = cos 2x", 'chainRule'],

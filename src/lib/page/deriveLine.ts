@@ -16,7 +16,7 @@ import {
   isDefinitionStep,
 } from './lineDefinitions';
 import { isRowReduction } from './rowReduction';
-import { isSideWorking, isSubstitution } from './sideWorking';
+import { addSubstitution, isSideWorking } from './sideWorking';
 
 /** What a line depends on, apart from its step and the comparisons. */
 export interface LineInputs extends Pick<Document, 'angleUnit' | 'isPractice'> {
@@ -189,10 +189,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
     index,
     ...references,
     ...deriveConditions(step, references, verdict),
-    substitutions:
-      isBeside && isSideWorking(step, above.step) && isSubstitution(step, above.step)
-        ? [...substitutions, step.source]
-        : substitutions,
+    substitutions: isBeside ? addSubstitution(substitutions, step, above.step) : substitutions,
     isSideWorking: isBeside,
     symbols,
     ...defined,

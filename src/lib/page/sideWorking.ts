@@ -3,6 +3,7 @@ import { getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
 import type { Expression } from '../expression/expression';
 import { hasNode } from '../expression/path';
+import { printSource } from '../expression/printSource';
 import { listSymbolNames } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
 
@@ -21,12 +22,23 @@ export function isSideWorking(step: Step, above: Step): boolean {
   return isRelational(expression) && !isRelational(previous) && hasNode(previous, isIntegral);
 }
 
-/** Whether `step` defines a variable that `above` does not have. */
-export function isSubstitution(step: Step, above: Step): boolean {
+/** The source of the variable that the equation `step` defines, if `above` does not have it. */
+function findNewVariable(step: Step, above: Step): string | null {
   const [expression, previous] = [getStepExpression(step), getStepExpression(above)];
   if (expression?.kind !== 'relation' || expression.operators.join() !== '=' || !previous)
-    return false;
+    return null;
   const [variable] = expression.children;
   const isNew = variable?.kind === 'symbol' && !listSymbolNames(previous).includes(variable.name);
-  return isNew && !hasNode(expression, isIntegral);
+  return isNew && !hasNode(expression, isIntegral) ? printSource(variable) : null;
+}
+
+/** Adds `step` if it is a substitution. It replaces an earlier one for the same variable. */
+export function addSubstitution(
+  substitutions: readonly string[],
+  step: Step,
+  above: Step,
+): readonly string[] {
+  const variable = isSideWorking(step, above) ? findNewVariable(step, above) : null;
+  if (variable === null) return substitutions;
+  return [...substitutions.filter((source) => !source.startsWith(`${variable} = `)), step.source];
 }
