@@ -2,7 +2,6 @@ import type { SymbolDefinition } from '../derivation/model';
 import { PLACEHOLDER } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { printSource } from '../expression/printSource';
-import { listSymbolNames } from '../expression/symbols';
 import type { AngleUnit } from '../input/parseInput';
 import { parseBuffer } from './parseBuffer';
 import type { TypingPreview } from './preview';
@@ -10,7 +9,14 @@ import { scanTokens } from './scanTokens';
 import { findSlot } from './templates';
 import { selectAll } from './textBuffer';
 import { createTypesetBuffer } from './typesetBuffer';
-import { createRun, getRunText, previewKeys, readRun, type TypingRun } from './typingRun';
+import {
+  addKnownNames,
+  createRun,
+  getRunText,
+  previewKeys,
+  readRun,
+  type TypingRun,
+} from './typingRun';
 import { WHOLE_FORMULA } from './typingTarget';
 
 /** What the fields of a form know about the formula that the form acts on. */
@@ -45,11 +51,8 @@ export function createFieldRun(text: string, context: FieldContext): TypingRun {
 
   const { expression } = input;
   const typesetText = createTypesetBuffer(expression, { path: '' }).text;
-  return {
-    ...emptyRun,
-    knownNames: new Set([...knownNames, ...listSymbolNames(expression)]),
-    buffer: selectAll(isBareList(text, expression) ? typesetText.slice(1, -1) : typesetText),
-  };
+  const buffer = selectAll(isBareList(text, expression) ? typesetText.slice(1, -1) : typesetText);
+  return addKnownNames({ ...emptyRun, knownNames, buffer }, expression);
 }
 
 export function readFieldRun(run: TypingRun): FieldReading {

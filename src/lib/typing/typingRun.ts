@@ -123,6 +123,11 @@ export function createRun(
   };
 }
 
+/** Keeps the names of `formula` whole, as text that is printed from it requires: `ab` is no product. */
+export function addKnownNames(run: TypingRun, formula: Expression): TypingRun {
+  return { ...run, knownNames: new Set([...run.knownNames, ...listSymbolNames(formula)]) };
+}
+
 function createTypedDraft(
   { addedSymbols }: TypingRun,
   expression: Expression,
@@ -132,7 +137,7 @@ function createTypedDraft(
   return { expression, label, operation, addedSymbols };
 }
 
-/** The reading of a run that changes nothing. Its draft takes back the step that the run saved. */
+/** The reading of a run that changes nothing. Its draft holds `run.base` itself. */
 export function readUnchangedRun(run: TypingRun): AcceptedReading {
   const { base, target, display } = run;
   const selection = target.kind === 'selection' && display === 'typeset' ? target.selection : null;
@@ -249,23 +254,26 @@ export function readRun(run: TypingRun): Reading {
   return { ...accepted, preview };
 }
 
-/** The whole formula's text, with the cursor at one edge of the typed part. */
-function createWidenedBuffer(run: TypingRun, edge: 'start' | 'end'): TextBuffer | null {
-  const { base, target } = run;
-  if (target.kind === 'caret' && isUnchanged(run)) return createCaretBuffer(base, target.caret);
-  const reading = readRun(run);
-  if (!reading.ok) return null;
-  const part = createTypesetBuffer(reading.draft.expression, reading.selection ?? { path: '' });
-  return collapseSelection(part, edge);
-}
-
-/** Continues the run in the whole formula. Returns null if it is there already, or is refused. */
+/**
+ * Continues the run in the whole formula, with the cursor at one edge of the typed part. Returns
+ * null if it is there already, or is refused.
+ */
 function widenRun(run: TypingRun, edge: 'start' | 'end'): TypingRun | null {
-  if (run.display === 'text' || isWholeFormula(run.target)) return null;
-  const buffer = createWidenedBuffer(run, edge);
-  if (!buffer) return null;
-  const initialText = createTypesetBuffer(run.base, { path: '' }).text;
-  return { ...run, target: WHOLE_FORMULA, boundNames: new Set(), buffer, initialText };
+  const { base, target, display } = run;
+  const reading = display === 'text' || isWholeFormula(target) ? null : readRun(run);
+  if (!reading?.ok) return null;
+  const { expression } = reading.draft;
+  const buffer =
+    target.kind === 'caret' && isUnchanged(run)
+      ? createCaretBuffer(base, target.caret)
+      : collapseSelection(createTypesetBuffer(expression, reading.selection ?? { path: '' }), edge);
+  return {
+    ...addKnownNames(run, expression),
+    target: WHOLE_FORMULA,
+    boundNames: new Set(),
+    buffer,
+    initialText: createTypesetBuffer(base, { path: '' }).text,
+  };
 }
 
 /** Whether `command` continues the operand left of the run's caret, which is not in the buffer. */
@@ -287,8 +295,8 @@ function findReachedEdge(buffer: TextBuffer, command: KeyCommand): 'start' | 'en
 function pasteText(run: TypingRun, text: string): TypingRun {
   const input = parseBuffer(text, 'text', run);
   if (input.ok && !/^\s*\+/.test(text)) {
-    const knownNames = new Set([...run.knownNames, ...listSymbolNames(input.expression)]);
-    return { ...run, knownNames, buffer: pasteOperand(run.buffer, input.expression) };
+    const buffer = pasteOperand(run.buffer, input.expression);
+    return addKnownNames({ ...run, buffer }, input.expression);
   }
   const pasted = { ...run, buffer: insertText(run.buffer, text) };
   return readRun(pasted).ok

@@ -2,6 +2,7 @@ import {
   advanceToSync,
   getPreviewSource,
   openEditor,
+  type TestEditor,
 } from '../../../../test/support/typingFixtures';
 
 beforeEach(() => jest.useFakeTimers());
@@ -87,5 +88,30 @@ describe('typing in the formula', () => {
     changeSource('2 + 3');
     submit();
     expect(getLastStep()?.source).toBe('x*(2 + 3)');
+  });
+});
+
+describe('a name that a hint made of several letters', () => {
+  function typeName(): TestEditor {
+    const editor = openEditor('x + 1');
+    editor.select('0');
+    editor.typeText('ab');
+    advanceToSync();
+    editor.dispatch({ type: 'applyHint', hint: editor.getState().hints[0]! });
+    return editor;
+  }
+
+  it('stays one name when the typing goes on in the source field', () => {
+    const { dispatch, submit, listSources } = typeName();
+    dispatch({ type: 'startSourceTyping' });
+    submit();
+    expect(listSources().at(-1)).toBe('ab + 1');
+  });
+
+  it('stays one name when the cursor leaves the typed part', () => {
+    const { pressKeys, submit, listSources } = typeName();
+    pressKeys('→');
+    submit();
+    expect(listSources().at(-1)).toBe('ab + 1');
   });
 });

@@ -5,7 +5,7 @@ import { isEmptyStep } from '../../../lib/document/step';
 import { PLACEHOLDER } from '../../../lib/expression/builders';
 import { printSource } from '../../../lib/expression/printSource';
 import { hasQuantity } from '../../../lib/expression/notation';
-import { listDependentVariables, listSymbolNames } from '../../../lib/expression/symbols';
+import { listDependentVariables } from '../../../lib/expression/symbols';
 import type { ReadingHint } from '../../../lib/input/parseInput';
 import type { KeyCommand } from '../../../lib/typing/keyCommand';
 import {
@@ -17,6 +17,7 @@ import {
   type TextRange,
 } from '../../../lib/typing/textBuffer';
 import {
+  addKnownNames,
   applyKey,
   convertToTextRun,
   createRun,
@@ -52,8 +53,7 @@ export function createLineRun(
   );
   const formulaAbove = (above && getStepExpression(above.step)) ?? PLACEHOLDER;
   return {
-    ...run,
-    knownNames: new Set([...run.knownNames, ...listSymbolNames(formulaAbove)]),
+    ...addKnownNames(run, formulaAbove),
     hasUnits: run.hasUnits || hasQuantity(formulaAbove),
     dependentVariables: new Map([
       ...listDependentVariables(formulaAbove),
@@ -140,8 +140,10 @@ export function startSourceTyping(state: EditorData, context: EditorContext): Ed
   const reading = readTyping(typing.run);
   if (!reading.ok) return updateRun(inField, convertToTextRun(typing.run));
   const { addedSymbols, knownNames } = typing.run;
-  const run = createSourceRun(typing.base, context, printSource(reading.draft.expression));
-  return saveTyping(updateRun(inField, { ...run, addedSymbols, knownNames }), context).state;
+  const { expression } = reading.draft;
+  const sourceRun = createSourceRun(typing.base, context, printSource(expression));
+  const run = addKnownNames({ ...sourceRun, addedSymbols, knownNames }, expression);
+  return saveTyping(updateRun(inField, run), context).state;
 }
 
 function getRunAfterKey({ run, base }: Typing, command: KeyCommand): TypingRun {

@@ -58,3 +58,37 @@ describe.each([
     expect(listSources()).toEqual(['0', 'a']);
   });
 });
+
+describe('a name of several letters', () => {
+  it('stays one name in the line that a restart interrupted', async () => {
+    const editor = openEditor('x');
+    editor.dispatch({ type: 'nextLine' });
+    editor.changeSource(String.raw`\text{vel} t`);
+    advanceToSync();
+    const { submit, listSources } = enterEditor(await restartApp(editor));
+    submit();
+    expect(listSources()).toEqual(['0', 'x', 'vel*t']);
+  });
+
+  it('stays one name in an edit that awaited its confirmation at a restart', async () => {
+    const editor = openEditor('x', 'y');
+    editor.goToStep(1);
+    editor.changeSource('Symbol("ab") + 1');
+    editor.submit();
+    const { submit, dispatch, listSources } = enterEditor(await restartApp(editor));
+    submit();
+    dispatch({ type: 'answerEarlierLine', answer: 'insertBelow' });
+    expect(listSources()).toEqual(['0', 'x', 'ab + 1', 'y']);
+  });
+});
+
+it('keeps an angle in radians in a session in degrees across a restart', async () => {
+  const editor = openEditor('sin(2)');
+  editor.dispatch({ type: 'setAngleUnit', angleUnit: 'degrees' });
+  editor.dispatch({ type: 'startTyping' });
+  editor.typeText('+1');
+  advanceToSync();
+  const { submit, listSources } = enterEditor(await restartApp(editor));
+  submit();
+  expect(listSources()).toEqual(['0', 'sin(2)', 'sin(2) + 1']);
+});
