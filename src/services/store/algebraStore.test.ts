@@ -6,7 +6,9 @@ import {
 } from '../../../test/support/fakeEngine';
 import { createDraft } from '../../../test/support/sessionFixtures';
 import { openTestSession } from '../../../test/support/testApp';
+import { enterEditor } from '../../../test/support/typingFixtures';
 import { createOperationTask, createPreviewedTask } from '../algebra/algebraTask';
+import { HINT_TASK } from '../workedSteps/walkthroughTasks';
 import type { AppStores } from './appStores';
 import { getOperationTarget } from './operationTarget';
 
@@ -215,4 +217,33 @@ describe('a task on a typed line whose verdict is undecided', () => {
 
     expect(run).not.toHaveBeenCalled();
   });
+});
+
+it('leaves no task running after a hint for a line whose definitions cannot be applied', async () => {
+  const { algebra } = openTestSession(['f(t) := t**2', 'f(1, 2)']).stores;
+  await algebra.getState().runTask(HINT_TASK);
+  expect(algebra.getState().runningTask).toBeNull();
+});
+
+it('replaces an outdated line with the follow-up that its recomputation offers', async () => {
+  const { engine } = createFakeEngine({
+    cannedRequests: [
+      { op: 'applyTransform', args: { transform: 'evaluate' }, response: 'never' },
+      { op: 'applyTransform', response: createTransformResponse('2') },
+    ],
+  });
+  const app = enterEditor(openTestSession(['Integral(x, (x, 0, 1))'], { engine }));
+  const call = { operationId: 'evaluate', parameters: {}, selection: null };
+  const operation = { name: 'evaluate', claimsEquivalence: false };
+  app.dispatch({ type: 'commitDrafts', drafts: [createDraft('1/2', { operation, call })] });
+  app.goToStep(1);
+  app.dispatch({ type: 'correctLine' });
+  app.changeSource('Integral(x, (x, 0, 2))');
+
+  void app.stores.algebra.getState().recomputeLine(app.getStepId(2));
+  await jest.runAllTimersAsync();
+  app.getState().notice?.action?.onPress();
+  await jest.runAllTimersAsync();
+
+  expect(app.listSources()).toEqual(['0', 'Integral(x, (x, 0, 2))', '2']);
 });

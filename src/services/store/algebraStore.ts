@@ -121,8 +121,11 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
   ): Promise<void> {
     const failure = await tryOnTarget(task, target, amendStepId);
     if (!failure || failure.reason === 'cancelled') return;
-    const followUp = 'followUp' in failure ? failure.followUp : undefined;
-    showNotice('error', failure.message, createFollowUpAction(followUp, target));
+    showNotice(
+      'error',
+      failure.message,
+      createFollowUpAction(failure.followUp, target, amendStepId),
+    );
   }
 
   const hasOpenConditions = (): boolean =>
@@ -148,8 +151,12 @@ export function createAlgebraStore(dependencies: AlgebraDependencies): AlgebraSt
     if (!dispatch({ type: 'startTask' })) return null;
     const mustWait = task.needsVerdict || hasOpenConditions();
     if (mustWait && !(await settleConditions(task))) return null;
-    const target = getOperationTarget(editorStore.getState());
-    return target && run(task, target);
+    const state = editorStore.getState();
+    const target = getOperationTarget(state);
+    if (target) return run(task, target);
+    store.getState().cancelTask();
+    if (state.line.definitionError) showNotice('error', state.line.definitionError);
+    return null;
   }
 
   const store = createStore<AlgebraState>((set, get) => ({
