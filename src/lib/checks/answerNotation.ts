@@ -6,18 +6,15 @@ import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
 import { isCallOf } from '../operations/nodes';
-import { listAlternatives } from '../operations/statements';
+import { isEquation, listAlternatives } from '../operations/statements';
 import { substituteExpression } from '../operations/substitution';
 import { describeMembership, expandSetNotation, isSet } from './setNotation';
+import { listEquationSides } from './sides';
 
 /** The customary names of the integer in a periodic family of solutions. */
 export const PARAMETER_NAMES = ['n', 'k', 'm'];
 /** `x_1`, or else `x_12` or `x[1, 2]` before a ±. */
 const NUMBERED_NAME_PATTERN = /^([A-Za-z]+)(_\d(?:_?\d)?|\[1, 2\])$/;
-
-function isEquation(node: Expression): boolean {
-  return node.kind === 'relation' && node.operators.every((operator) => operator === '=');
-}
 
 /** The `n` of "n is an integer", if it has a parameter's name. Null for any other statement. */
 function findParameterName(node: Expression): string | null {
@@ -43,7 +40,7 @@ function removeParameterRanges(line: Expression): Expression {
 
 /** Reads `{1, 2}`, `S = [1, 2)`, `(1, 2)` and `1` as a statement about `unknowns`. */
 function readBareAnswer(node: Expression, unknowns: readonly string[]): Expression {
-  const [name, value] = isEquation(node) && node.kind === 'relation' ? node.children : [];
+  const [name, value] = listEquationSides(node);
   const isNamedSet = name?.kind === 'symbol' && !unknowns.includes(name.name);
   const set = isNamedSet && value && isSet(value) ? value : node;
   const symbols = [...unknowns].sort().map(createSymbol);

@@ -88,7 +88,7 @@ function createReading(
 }
 
 /** The statements of the `conditions` that consist of comparisons. */
-export function createConditionStatements(conditions: readonly string[]): Statement[] {
+function createConditionStatements(conditions: readonly string[]): Statement[] {
   return conditions
     .map(parseStoredSource)
     .map((condition) => condition && createStatement(expandNotation(condition)))

@@ -2,39 +2,26 @@
 import {
   createCall,
   createNumber,
-  createRelation,
   createSymbol,
   createTuple,
 } from '../expression/builders';
+import { areExpressionsEqual } from '../expression/equality';
 import type { Expression } from '../expression/expression';
 import { expandNotation } from '../expression/notation';
 import { getChildren, hasNode, listNodes } from '../expression/path';
 import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
 import { findFunctionProblem, hasUnknownFunction } from '../operations/functionProblem';
-import { getLiteralValue, isCallOf } from '../operations/nodes';
+import { createComparison, getLiteralValue, isCallOf } from '../operations/nodes';
 import { listRestrictions } from '../operations/restrictions';
 import { substituteExpression } from '../operations/substitution';
 import { PARAMETER_NAMES, readAnswer, readCommasAsOr } from './answerNotation';
 import { hasPendingCall } from './isSimplified';
 import { isStatement } from './lineProtocol';
+import { isConstantValue, listEquationSides } from './sides';
 
 /** Two statements with the same solutions, or two expressions with the same value. */
 export type Claim = readonly [previous: Expression, next: Expression];
-
-function createEquation(left: Expression, right: Expression): Expression {
-  return createRelation(['='], [left, right]);
-}
-
-export function isSame(first: Expression, second: Expression): boolean {
-  return printSource(first) === printSource(second);
-}
-
-/** The sides of `a = b` or `a = b = c`, and an empty list for any other formula. */
-function listSides(node: Expression): readonly Expression[] {
-  const isEquation = node.kind === 'relation' && node.operators.every((item) => item === '=');
-  return isEquation ? node.children : [];
-}
 
 function listUnknownFunctions(node: Expression): Expression[] {
   return listNodes(node).filter((part) => part.kind === 'undefinedCall');
@@ -69,14 +56,15 @@ function findHighestDerivative(line: Expression): { variable: Expression; order:
 function differentiateToMatch([previous, next]: Claim): Claim {
   const target = findHighestDerivative(next);
   const order = target ? target.order - (findHighestDerivative(previous)?.order ?? 0) : 0;
-  const [left, right] = [listSides(previous)[0], listSides(previous).at(-1)];
-  const [nextLeft] = listSides(next);
+  const [left, right] = [listEquationSides(previous)[0], listEquationSides(previous).at(-1)];
+  const [nextLeft] = listEquationSides(next);
   if (!target || order <= 0 || !left || !right || !nextLeft) return [previous, next];
   const range = createTuple([target.variable, createNumber(order)]);
   const differentiate = (side: Expression): Expression => createCall('Derivative', [side, range]);
   const isExplicit = isSubject(left) && isSubject(nextLeft) && hasSameFunctions(left, nextLeft);
-  const equation = createEquation(
+  const equation = createComparison(
     isExplicit ? nextLeft : differentiate(left),
+    '=',
     differentiate(right),
   );
   // The y > 0 of `log(y) = x` still holds when the logarithm has been differentiated away.
@@ -101,24 +89,24 @@ function isSubject(node: Expression): boolean {
 
 /** Whether `next` names something new, as `u = x**2` or `f(2) = 4` do. */
 function introducesName([previous, next]: Claim): boolean {
-  const [subject] = listSides(next);
+  const [subject] = listEquationSides(next);
   if (!subject || isCallOf(subject, ['Derivative'])) return false;
   const isName = isSubject(subject) || isCallOf(subject, ['Subs']);
-  return isName && !hasNode(previous, (node) => isSame(node, subject));
+  return isName && !hasNode(previous, (node) => areExpressionsEqual(node, subject));
 }
 
 /** The right sides of `y = f` and `y = g`, which are better compared as values. */
 function findFormulas([previous, next]: Claim): Claim | null {
-  const [subject, first, extra] = listSides(previous);
-  const [nextSubject, second, nextExtra] = listSides(next);
+  const [subject, first, extra] = listEquationSides(previous);
+  const [nextSubject, second, nextExtra] = listEquationSides(next);
   if (!subject || !first || !nextSubject || !second || extra || nextExtra) return null;
   const names = [first, second].flatMap(listFreeSymbols);
   const isFormula =
     isSubject(subject) &&
-    isSame(subject, nextSubject) &&
+    areExpressionsEqual(subject, nextSubject) &&
     (listFreeSymbols(first).length > 0 || hasPendingCall(first)) &&
     !names.some((name) => PARAMETER_NAMES.includes(name)) &&
-    ![first, second].some((side) => hasNode(side, (node) => isSame(node, subject)));
+    ![first, second].some((side) => hasNode(side, (node) => areExpressionsEqual(node, subject)));
   return isFormula ? [first, second] : null;
 }
 
@@ -146,13 +134,12 @@ function listStatementClaims(lines: Claim): Claim[] {
 
 /** An expression after an equation continues one of its sides, or is the value of its unknown. */
 function listContinuationClaims([previous, next]: Claim): Claim[] {
-  const [left, right] = [listSides(previous)[0], listSides(previous).at(-1)];
+  const [left, right] = [listEquationSides(previous)[0], listEquationSides(previous).at(-1)];
   if (!left || !right) return [];
   const [unknown, otherUnknown] = listFreeSymbols(previous);
-  const isNumber = listFreeSymbols(next).length === 0;
   const solutionClaims: Claim[] =
-    isNumber && unknown && !otherUnknown && !isSubject(left)
-      ? [[previous, createEquation(createSymbol(unknown), next)]]
+    isConstantValue(next) && unknown && !otherUnknown && !isSubject(left)
+      ? [[previous, createComparison(createSymbol(unknown), '=', next)]]
       : [];
   if (getLiteralValue(right) === null || isSubject(left)) {
     return [[right, next], ...solutionClaims, [left, next]];
@@ -162,16 +149,15 @@ function listContinuationClaims([previous, next]: Claim): Claim[] {
 
 /** An equation after an expression repeats it on the left, or names the number that it gives. */
 function listRestatementClaims([previous, next]: Claim): Claim[] {
-  const [left, right, ...others] = listSides(next);
+  const [left, right, ...others] = listEquationSides(next);
   if (!left || !right) return [];
-  const isNumber = (node: Expression): boolean => listFreeSymbols(node).length === 0;
-  if (isSame(left, previous)) {
-    if (others.length > 0) return [[createEquation(previous, previous), next]];
+  if (areExpressionsEqual(left, previous)) {
+    if (others.length > 0) return [[createComparison(previous, '=', previous), next]];
     // `x**2 - 1`, then `x**2 - 1 = 0`, starts to solve an equation.
-    return isNumber(right) && !isNumber(previous) ? [] : [[previous, right]];
+    return isConstantValue(right) && !isConstantValue(previous) ? [] : [[previous, right]];
   }
-  const namesNumber = left.kind === 'symbol' && isNumber(previous) && !hasPendingCall(previous);
-  return namesNumber && isNumber(right) && others.length === 0 ? [[previous, right]] : [];
+  const namesNumber = left.kind === 'symbol' && isConstantValue(previous) && !hasPendingCall(previous);
+  return namesNumber && isConstantValue(right) && others.length === 0 ? [[previous, right]] : [];
 }
 
 /** What `next` may be claiming, likeliest first. Empty if it makes something new. */

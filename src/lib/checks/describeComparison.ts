@@ -1,3 +1,4 @@
+import { formatCount } from '../../utils/formatCount';
 import { formatLabelText } from '../edits/labelText';
 import { parseSource } from '../expression/parseSource';
 import type { Difference, Proviso, Reminder } from './comparison';
@@ -15,10 +16,6 @@ export function formatSourceText(source: string): string {
   const node = parseSource(source);
   const parts = node.kind === 'system' ? node.children : [node];
   return parts.map((part) => formatLabelText(part)).join(', ');
-}
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 function describeProviso(proviso: Proviso): string[] {

@@ -5,8 +5,9 @@ import { isCondition } from '../expression/validation';
 import { listRestrictions } from '../operations/restrictions';
 import { listAlternatives } from '../operations/statements';
 import type { Comparison, Statement, Value } from './checkProtocol';
+import { UNIVERSAL_SET_NAMES } from './setNotation';
 
-const UNIVERSAL_CONSTANTS = ['True', 'Reals', 'Complexes', 'UniversalSet'];
+const UNIVERSAL_CONSTANTS = ['True', ...UNIVERSAL_SET_NAMES];
 
 /** Whether `node` is true or false, as opposed to having a value. */
 export function isStatement(node: Expression): boolean {

@@ -1,4 +1,5 @@
 import { createSum, createSymbol } from '../expression/builders';
+import { areExpressionsEqual } from '../expression/equality';
 import type { Expression } from '../expression/expression';
 import { expandNotation } from '../expression/notation';
 import {
@@ -14,7 +15,6 @@ import { printPython } from '../expression/printPython';
 import { isArithmetic, isRelational } from '../expression/validation';
 import { listRelations } from '../operations/statements';
 import { readCommasAsOr } from './answerNotation';
-import { isSame } from './claims';
 import type { Part, StepPair } from './checkProtocol';
 import { hasPendingCall } from './isSimplified';
 import { createStatement, createValues } from './lineProtocol';
@@ -57,7 +57,7 @@ export function listParts(previous: Expression, next: Expression, kind: StepPair
   if (kind === 'statements' && !isRelational(next)) return [];
   const previousNodes = listNodes(previous);
   const copiedSides = listSides(next).filter((side) =>
-    listSides(previous).some((other) => isSame(side, other)),
+    listSides(previous).some((other) => areExpressionsEqual(side, other)),
   );
   // The value of `y = f` is its last side.
   const isFormula = kind === 'values' && next.kind === 'relation';
@@ -69,21 +69,21 @@ export function listParts(previous: Expression, next: Expression, kind: StepPair
     );
     const template = kind === 'values' ? line : findDifference(line);
     const isList = readCommasAsOr(next) !== next && line.kind === 'system';
-    const holed =
+    const lineWithHole =
       kind === 'values'
         ? createValues(line)
         : createStatement(isList ? { ...line, kind: 'disjunction' } : line);
-    if (!template || !holed) return [];
+    if (!template || !lineWithHole) return [];
     const size = listNodes(original).length;
     return [
       {
         path,
         size,
         isSideCopied: copiedSides.some((side) => listNodes(side).includes(original)),
-        isCopied: previousNodes.some((node) => isSame(node, original)),
+        isCopied: previousNodes.some((node) => areExpressionsEqual(node, original)),
         original: printUpperBranch(original),
         template: printUpperBranch(template),
-        next: holed,
+        next: lineWithHole,
       },
     ];
   });

@@ -3,11 +3,11 @@ import type { CallNode, Expression, RelationOperator } from '../expression/expre
 import { mapChildren } from '../expression/path';
 import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
-import { isCallOf, removeGroups } from '../operations/nodes';
+import { createComparison, isCallOf, removeGroups } from '../operations/nodes';
 import { countAlternatives, MAX_ALTERNATIVE_COUNT } from '../operations/statements';
 import { substituteExpression } from '../operations/substitution';
 
-const UNIVERSAL_SET_NAMES = ['Reals', 'Complexes', 'UniversalSet'];
+export const UNIVERSAL_SET_NAMES = ['Reals', 'Complexes', 'UniversalSet'];
 const SET_CALL_NAMES = [
   ...['Interval', 'FiniteSet', 'ConditionSet'],
   ...['Union', 'Intersection', 'Complement'],
@@ -24,10 +24,6 @@ export function isSet(node: Expression): boolean {
   return isCallOf(node, SET_CALL_NAMES) || isConstantOf(node, [...UNIVERSAL_SET_NAMES, 'EmptySet']);
 }
 
-function compareSides(left: Expression, operator: RelationOperator, right: Expression): Expression {
-  return { kind: 'relation', operators: [operator], children: [left, right] };
-}
-
 function joinAll(children: readonly Expression[]): Expression {
   return children.length > 0 ? { kind: 'system', children } : TRUE;
 }
@@ -38,10 +34,10 @@ function joinAny(children: readonly Expression[]): Expression {
 
 /** `(x, y) = (1, 2)` is one equation for each coordinate. */
 function equateCoordinates(left: Expression, right: Expression): Expression {
-  if (left.kind !== 'tuple' || right.kind !== 'tuple') return compareSides(left, '=', right);
+  if (left.kind !== 'tuple' || right.kind !== 'tuple') return createComparison(left, '=', right);
   if (left.children.length !== right.children.length) return EMPTY_SET;
   return joinAll(
-    left.children.map((item, index) => compareSides(item, '=', right.children[index] ?? item)),
+    left.children.map((item, index) => createComparison(item, '=', right.children[index] ?? item)),
   );
 }
 
@@ -53,15 +49,15 @@ function describeInterval(element: Expression, { children }: CallNode): Expressi
   const getOperator = (flag?: Expression): RelationOperator =>
     isConstantOf(flag, ['True']) ? '<' : '<=';
   return joinAll([
-    ...(lowerText === '-oo' ? [] : [compareSides(lower, getOperator(isLowerOpen), element)]),
-    ...(upperText === 'oo' ? [] : [compareSides(element, getOperator(isUpperOpen), upper)]),
+    ...(lowerText === '-oo' ? [] : [createComparison(lower, getOperator(isLowerOpen), element)]),
+    ...(upperText === 'oo' ? [] : [createComparison(element, getOperator(isUpperOpen), upper)]),
   ]);
 }
 
 function describeComplement(element: Expression, sets: readonly Expression[]): Expression | null {
   const [whole, removed] = sets;
   if (!whole || removed?.kind !== 'call' || removed.name !== 'FiniteSet') return null;
-  const exclusions = removed.children.map((value) => compareSides(element, '!=', value));
+  const exclusions = removed.children.map((value) => createComparison(element, '!=', value));
   return joinAll([describeMembership(element, whole), ...exclusions]);
 }
 
