@@ -26,6 +26,14 @@ export function getStepExpression(step: SourceHolder): Expression | null {
   return expression;
 }
 
+/**
+ * Like `getStepExpression`, but null without a parse if the source lacks `text`. A search through
+ * all steps uses this, so that opening a long page parses only the lines that are drawn.
+ */
+export function findExpressionWithText(step: SourceHolder, text: string): Expression | null {
+  return step.source.includes(text) ? getStepExpression(step) : null;
+}
+
 /** Makes `getStepExpression(step)` return `expression`, so caches keyed by that tree stay valid. */
 export function cacheStepExpression<Step extends SourceHolder>(
   step: Step,

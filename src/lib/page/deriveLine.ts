@@ -152,6 +152,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
   const { definitions } = defined;
   const symbols = deriveSymbols(step, previous?.symbols ?? initialSymbols);
   const substitutions = previous && references.origin !== previous ? previous.substitutions : NONE;
+  const comparesRows = isRowReduction(step, references.above);
   const comparisonKeys: string[] = [];
   let missingComparison: ComparisonRequest | null = null;
 
@@ -165,7 +166,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
             [...new Set([...reference.conditions, ...step.addedConditions, ...substitutions])],
             { symbols, definitions },
             angleUnit,
-            isRowReduction(step, references.above),
+            comparesRows,
           );
           if (!request) return { status: 'undecided' };
           const result = comparisons.get(request.key);
@@ -191,6 +192,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
     ...deriveConditions(step, references, verdict),
     substitutions: isBeside ? addSubstitution(substitutions, step, above.step) : substitutions,
     isSideWorking: isBeside,
+    comparesRows,
     symbols,
     ...defined,
     verdict: knownVerdict,

@@ -49,8 +49,10 @@ export interface Line {
   readonly unconfirmedConditions: readonly string[];
   /** The substitutions, such as `u = x**2`, written beside an integral since `origin`. */
   readonly substitutions: readonly string[];
-  /** True for an equation beside an integral or a differential equation, which the lines below are not compared with. */
+  /** True for a line such as `u = x**2` beside an integral. No line below is compared with it. */
   readonly isSideWorking: boolean;
+  /** True if its matrix need only be row-equivalent to the lines above. */
+  readonly comparesRows: boolean;
   /** The declared symbols in force here. */
   readonly symbols: readonly SymbolDefinition[];
   /** The definitions from above that are in force here. */

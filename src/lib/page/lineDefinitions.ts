@@ -8,15 +8,14 @@ import {
 import { findDefinitionError } from '../definitions/definitionErrors';
 import { DefinitionError, tryExpansion } from '../definitions/expandDefinitions';
 import { findSharedPath } from '../definitions/writtenForm';
-import { getStepExpression } from '../derivation/stepExpression';
+import { findExpressionWithText, getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
 import type { Line } from './line';
 
 type LineDefinitions = Pick<Line, 'definitions' | 'definitionsBelow' | 'definitionError'>;
 
 export function isDefinitionStep(step: Step): boolean {
-  // Searching the text saves parsing the lines of a long page.
-  return step.source.includes(':=') && getStepExpression(step)?.kind === 'definition';
+  return findExpressionWithText(step, ':=')?.kind === 'definition';
 }
 
 /** A definition that has an error defines nothing. */

@@ -4,7 +4,6 @@ import { isDirectEdit, isEmptyStep } from '../document/step';
 import { hasApproximation } from '../expression/notation';
 import { isRelational } from '../expression/validation';
 import type { Line } from './line';
-import { isRowReduction } from './rowReduction';
 import { isDefinitionStep } from './lineDefinitions';
 import { describeOutdatedResult } from './outdatedResult';
 
@@ -30,10 +29,10 @@ export function listNewConditions({ conditions, above }: Line): string[] {
 }
 
 /** Whether `line` is an expression that is claimed to equal the line above, so "=" leads it. */
-export function isContinuation({ step, above, verdict }: Line): boolean {
+export function isContinuation({ step, above, verdict, comparesRows }: Line): boolean {
   const expression = getStepExpression(step);
   if (!above || !expression || isEmptyStep(step) || isRelational(expression)) return false;
-  if (isDefinitionStep(step) || isRowReduction(step, above)) return false;
+  if (isDefinitionStep(step) || comparesRows) return false;
   // A rounded value is drawn with its own leading "≈".
   if (hasApproximation(expression)) return false;
   if (verdict) return verdict.status !== 'none' && verdict.status !== 'changed';

@@ -6,7 +6,7 @@ import { createComparisonRequest } from './comparisonRequest';
 import { deriveLine, type LineInputs } from './deriveLine';
 import { isAnswerTo } from './judgeLine';
 import type { ComparisonRequest, Comparisons, Line } from './line';
-import { isReducedMatrix, isRowReduction } from './rowReduction';
+import { isReducedMatrix } from './rowReduction';
 import { isDefinitionStep } from './lineDefinitions';
 
 type ProblemStart = Pick<LineInputs, 'initialSymbols' | 'initialDefinitions'>;
@@ -95,7 +95,7 @@ export function createPage(
     if (!last.above || !last.verdict || last.restsOnMistake || !isAnswerTo(last.step, first))
       return null;
     const { conditions, step } = first;
-    const comparesRows = isRowReduction(last.step, last.above);
+    const { comparesRows } = last;
     if (comparesRows && !isReducedMatrix(last.step)) return null;
     return createComparisonRequest(
       step.source,

@@ -1,4 +1,4 @@
-import { getStepExpression } from '../derivation/stepExpression';
+import { findExpressionWithText, getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
 import { isAugmentedMatrix } from '../expression/augmentedMatrix';
 import { findWrittenMatrix, ROW_OPERATIONS } from '../operations/definitions/rowOperations';
@@ -10,14 +10,13 @@ import type { Line } from './line';
  * from an augmented bar or a row operation on, until a line makes something new.
  */
 export function isRowReduction(step: Step, above: Line | null): boolean {
-  // Searching the text saves parsing the lines of a long page.
-  const expression = step.source.includes('Matrix(') ? getStepExpression(step) : null;
+  const expression = findExpressionWithText(step, 'Matrix(');
   const matrix = expression && findWrittenMatrix(expression)?.matrix;
   if (!matrix) return false;
   if (isAugmentedMatrix(matrix)) return true;
   if (ROW_OPERATIONS.some(({ id }) => id === step.operation.name)) return true;
   const continuesAbove = step.operation.claimsEquivalence && !step.isIntentionalChange;
-  return continuesAbove && above !== null && isRowReduction(above.step, above.above);
+  return continuesAbove && above !== null && above.comparesRows;
 }
 
 /** Whether a row reduction that ends with `step` is finished. */
