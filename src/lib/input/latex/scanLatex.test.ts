@@ -116,6 +116,7 @@ describe('pasted LaTeX', () => {
       'Piecewise((1, x > 0), (0, True))',
     ],
     [String.raw`\begin{cases} 1 & \text{if $x>0$} \end{cases}`, 'Piecewise((1, x > 0))'],
+    [String.raw`\begin{align*} &a \\* &+ b \\*[2pt] &+ c \end{align*}`, 'a + b + c'],
     [String.raw`\therefore x = 2 \quad (1)`, 'x = 2'],
   ])('reads the textbook notation %s as %s', (input, expected) => {
     expect(readAsSource(input)).toBe(expected);

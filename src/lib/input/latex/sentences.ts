@@ -1,8 +1,8 @@
 import { PHRASES } from '../../expression/vocabulary';
 import { FORMULA_BREAK } from '../lexer/normalizeText';
 
-/** A row break with its optional spacing, an escaped dollar sign, or a math delimiter. */
-const DELIMITER_PATTERN = /(\\\\(?:\[[\d.]+[a-z]{2}\])?|\\\$|\$\$?|\\[[\]()])/;
+/** A row break with its optional star and spacing, an escaped dollar sign, or a math delimiter. */
+const DELIMITER_PATTERN = /(\\\\\*?(?:\[[\d.]+[a-z]{2}\])?|\\\$|\$\$?|\\[[\]()])/;
 /** `\text{if $x > 0$}`, in which the dollar signs return to mathematics. */
 const NESTED_MATH_PATTERN = /(\\(?:text[a-z]*|mbox) ?\{[^{}$]*)\$([^$]*)\$([ .,]*)\}/g;
 
