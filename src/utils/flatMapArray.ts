@@ -12,8 +12,3 @@ export function flatMapArray<Item, Part>(
   });
   return parts;
 }
-
-/** `arrays.flat()` for hot loops. */
-export function flattenArray<Item>(arrays: readonly (readonly Item[])[]): Item[] {
-  return flatMapArray(arrays, (items) => items);
-}

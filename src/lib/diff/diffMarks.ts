@@ -2,7 +2,6 @@ import type { Expression } from '../expression/expression';
 import {
   getChildIndex,
   getChildPath,
-  getChildren,
   getNode,
   getParentPath,
   type Path,
@@ -11,7 +10,7 @@ import type { FormulaHighlight } from '../typeset/highlights';
 import { getChildSlot, getOperatorSlot, type Region, type SlotRegion } from '../typeset/regions';
 
 /**
- * A changed part of a tree, as a step stores it. `0.1` is the node at that path, `0.1#2` is that
+ * A changed part of a tree. `0.1` is the node at that path, `0.1#2` is that
  * node's operator before its child 2, and `0.1#` is its notation without its children.
  */
 export type DiffMark = string;
@@ -45,15 +44,6 @@ function convertToRegion(root: Expression, mark: DiffMark): Region {
   return { path: parentPath, firstSlot: slot, lastSlot: slot };
 }
 
-/** Whether `mark` names a part of `root`. A stored mark can outlive the source that it was for. */
-function isMarkInTree(root: Expression, mark: DiffMark): boolean {
-  const [path = ''] = mark.split(SEPARATOR);
-  const indexes = path === '' ? [] : path.split('.');
-  let node: Expression | undefined = root;
-  for (const index of indexes) node = node && getChildren(node)[Number(index)];
-  return node !== undefined;
-}
-
 /**
  * Joins consecutive slots of one node. Neighbouring terms or factors also join across the operator
  * between them, but the sides of a relation do not.
@@ -85,9 +75,7 @@ export function getDiffHighlights(
   marks: readonly DiffMark[],
   tone: 'added' | 'removed',
 ): FormulaHighlight[] {
-  const regions = marks
-    .filter((mark) => isMarkInTree(expression, mark))
-    .map((mark) => convertToRegion(expression, mark));
+  const regions = marks.map((mark) => convertToRegion(expression, mark));
   const slotRegions = regions.filter((region) => 'firstSlot' in region);
   const otherRegions = regions.filter((region) => !('firstSlot' in region));
   return [...mergeSlotRegions(expression, slotRegions), ...otherRegions].map((region) => ({

@@ -13,7 +13,7 @@ export interface BinderVariable {
   readonly staysFree: boolean;
 }
 
-export function getBinderKind(node: Expression): BinderKind | undefined {
+function getBinderKind(node: Expression): BinderKind | undefined {
   return node.kind === 'call' ? getFunctionDefinition(node.name).binder : undefined;
 }
 

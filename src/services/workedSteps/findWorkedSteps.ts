@@ -41,7 +41,7 @@ export interface WorkedSolution {
 
 export type WorkedStepsOutcome = WorkedSolution | Exclude<OperationOutcome, { status: 'changed' }>;
 
-export const NO_STEPS_MESSAGE = 'No step-by-step method was found for this';
+const NO_STEPS_MESSAGE = 'No step-by-step method was found for this';
 
 const WHOLE_FORMULA: Selection = { path: '' };
 
