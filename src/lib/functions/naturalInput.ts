@@ -9,6 +9,7 @@ import {
 import type { Expression } from '../expression/expression';
 import { expandNotation } from '../expression/notation';
 import { getChildren, listNodes, mapChildren } from '../expression/path';
+import { createInterval } from '../input/grammar/infix';
 import { createComparison, isCallOf, removeGroups } from '../operations/nodes';
 import { OperationError } from '../operations/operationError';
 import { isEquation } from '../operations/statements';
@@ -28,15 +29,10 @@ export function convertToMatrix(node: Expression, orientation: 'row' | 'column')
   return { kind: 'matrix', rowCount, columnCount, children: items };
 }
 
-function createInterval(bounds: readonly Expression[], openEnds: readonly boolean[]): Expression {
-  const flags = openEnds.map((isOpen) => createConstant(isOpen ? 'True' : 'False'));
-  return createCall('Interval', [...bounds, ...(openEnds.includes(true) ? flags : [])]);
-}
-
 /** Reads `[0, 2]`, `(0, 2)`, `0 <= x < 2` and `x > 0` as intervals of one of `variables`. */
 export function convertToSet(node: Expression, variables: readonly string[]): Expression {
   if (isSequence(node) && getChildren(node).length === 2) {
-    return createInterval(getChildren(node), [node.kind === 'tuple', node.kind === 'tuple']);
+    return createInterval(getChildren(node), node.kind === 'tuple', node.kind === 'tuple');
   }
   if (node.kind !== 'relation') return node;
   const isDescending = node.operators.every((operator) => ['>', '>='].includes(operator));
@@ -49,7 +45,8 @@ export function convertToSet(node: Expression, variables: readonly string[]): Ex
   if (index === -1 || index > 1 || sides.length > index + 2) return node;
   return createInterval(
     [sides[index - 1] ?? createNegation(INFINITY), sides[index + 1] ?? INFINITY],
-    [operators[index - 1], operators[index]].map((operator) => !operator?.includes('=')),
+    !operators[index - 1]?.includes('='),
+    !operators[index]?.includes('='),
   );
 }
 

@@ -1,15 +1,11 @@
 import { isAside } from '../checks/newWork';
 import { getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
-import type { Expression } from '../expression/expression';
+import { isIntegral } from '../expression/binders';
 import { hasNode } from '../expression/path';
 import { printSource } from '../expression/printSource';
 import { listSymbolNames } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
-
-function isIntegral(node: Expression): boolean {
-  return node.kind === 'call' && node.name === 'Integral';
-}
 
 /**
  * Whether `step` is an equation written beside the integral of `above`, such as `u = x**2` or

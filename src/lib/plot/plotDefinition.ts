@@ -10,6 +10,7 @@ import { isRelational } from '../expression/validation';
 import { createList, getLiteralValue, isCallOf } from '../operations/nodes';
 import { getOperand, type OperationTarget } from '../operations/operation';
 import { reverseRelationOperator } from '../operations/sides';
+import { removeDuplicates } from '../operations/restrictions';
 import { listRelations } from '../operations/statements';
 import { isNoncommutative } from '../operations/valueType';
 import { listLikelyVariables } from '../operations/variables';
@@ -127,7 +128,7 @@ function defineExplicitPlot(statement: Expression): PlotDefinition | null {
   const isDependent = (node: Expression): boolean =>
     dependentVariables.some((variable) => areExpressionsEqual(variable, node));
   if (curves.some(({ body }) => hasNode(body, isDependent))) return null;
-  const [first = null, second] = listDistinct(dependentVariables);
+  const [first = null, second] = removeDuplicates(dependentVariables);
   return createDefinition(curves, null, second ? null : first);
 }
 
@@ -186,12 +187,6 @@ function definePlanePlot(statement: Expression): PlotDefinition {
   };
 }
 
-function listDistinct(nodes: readonly Expression[]): Expression[] {
-  return nodes.filter(
-    (node, index) => nodes.findIndex((other) => areExpressionsEqual(node, other)) === index,
-  );
-}
-
 /** The relations of `statement`, once for each sign of ±. */
 export function listBranchRelations(statement: Expression): RelationNode[] {
   return listRelations(statement).flatMap(listPlusMinusBranches).flatMap(listRelations);
@@ -209,7 +204,7 @@ export function definePlot(formula: Expression): PlotDefinition {
   const bodies = statement
     ? listBranchRelations(statement).flatMap(getChildren)
     : (isSequence ? formula.children : [formula]).flatMap(listPlusMinusBranches);
-  const curves = listDistinct(bodies).map((body) => ({ label: body, body }));
+  const curves = removeDuplicates(bodies).map((body) => ({ label: body, body }));
   return createDefinition(curves, statement, null);
 }
 

@@ -1,4 +1,5 @@
 import type { StepDraft, SymbolDefinition } from '../derivation/model';
+import { TYPED_LINE } from '../document/step';
 import { formatLabelText } from '../edits/labelText';
 import { getSelectedExpression, type Selection } from '../edits/selection';
 import { isNumericFunction } from '../expression/arity';
@@ -133,8 +134,7 @@ function createTypedDraft(
   expression: Expression,
   label: string,
 ): StepDraft {
-  const operation = { name: 'type', claimsEquivalence: true };
-  return { expression, label, operation, addedSymbols };
+  return { expression, label, operation: TYPED_LINE, addedSymbols };
 }
 
 /** The reading of a run that changes nothing. Its draft holds `run.base` itself. */

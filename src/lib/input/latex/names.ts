@@ -2,17 +2,16 @@ import { findCommonFunction, findFunction, isIdentifier } from '../../expression
 import { ParseError } from '../../expression/parseError';
 import { createStringToken } from '../../expression/tokens';
 import { TEXT_WORDS } from '../../expression/vocabulary';
-import { CHARACTER_NAMES, emitLetter } from '../lexer/signs';
+import { CHARACTER_NAMES, emitLetter, NUMBER_SET_SIGNS } from '../lexer/signs';
 import type { LatexScanner } from './latexScanner';
 
 /** A remark beside a step, such as `(divide by 2)`, that states no relation. */
 const REMARK_PATTERN = /^\((?!mod|if|for|when|where)[^=<>\\]*\)$/;
 /** Examining longer arguments at every level of their nesting would take quadratic time. */
 const MAX_NESTED_TEXT_LENGTH = 200;
-const NUMBER_SET_SIGNS: Record<string, string> = { N: 'ℕ', Z: 'ℤ', Q: 'ℚ', R: 'ℝ', C: 'ℂ' };
 
 export function findNumberSet(letter: string): string | undefined {
-  return letter.length === 1 ? CHARACTER_NAMES.get(NUMBER_SET_SIGNS[letter] ?? '') : undefined;
+  return CHARACTER_NAMES.get(NUMBER_SET_SIGNS.get(letter) ?? '');
 }
 
 /** The name that `latex` spells, in any font: `\theta_{\mathrm{max}}` is theta_max. */

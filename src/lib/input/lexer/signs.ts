@@ -18,6 +18,11 @@ export const CHARACTER_NAMES: ReadonlyMap<string, string> = new Map([
   ['∅', 'EmptySet'],
 ]);
 
+/** The sign of the set of numbers that each letter can stand for. */
+export const NUMBER_SET_SIGNS: ReadonlyMap<string, string> = new Map(
+  Object.entries({ N: 'ℕ', Z: 'ℤ', Q: 'ℚ', R: 'ℝ', C: 'ℂ' }),
+);
+
 /** Keyboards have only φ and ε, so these are the second forms only beside the first ones. */
 const FIRST_FORMS: ReadonlyMap<string, RegExp> = new Map([
   ['φ', /ϕ|\\phi/g],

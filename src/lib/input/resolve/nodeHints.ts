@@ -4,6 +4,7 @@ import { isFunctionName, isGreekLetterName } from '../../expression/names';
 import type { TextSpan } from '../../expression/parseError';
 import { getChildren } from '../../expression/path';
 import type { InputContext } from '../inputContext';
+import { NUMBER_SET_SIGNS } from '../lexer/signs';
 import { bracketSpan, insertAt, replaceSpan } from '../readingHints';
 
 /** A parsed formula before its names are resolved. */
@@ -14,9 +15,6 @@ export interface WrittenFormula {
   readonly hasName: (name: string) => boolean;
 }
 
-const NUMBER_SET_SIGNS: ReadonlyMap<string, string> = new Map(
-  Object.entries({ N: 'ℕ', Z: 'ℤ', Q: 'ℚ', R: 'ℝ', C: 'ℂ' }),
-);
 /** The rest of `(f + g)(x)`, after the g. */
 const APPLIED_ARGUMENT = /\s*\)\s*(\([^()]*\))/y;
 
