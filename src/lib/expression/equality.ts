@@ -39,7 +39,21 @@ function getNodeAttributes(node: Expression): string {
       return node.operator;
     case 'primedGroup':
       return `${node.variable},${node.order}`;
-    default:
+    case 'placeholder':
+    case 'group':
+    case 'product':
+    case 'quotient':
+    case 'power':
+    case 'disjunction':
+    case 'system':
+    case 'definition':
+    case 'tuple':
+    case 'list':
+    case 'transpose':
+    case 'index':
+    case 'degrees':
+    case 'percent':
+    case 'typedRow':
       return '';
   }
 }

@@ -156,7 +156,14 @@ function printNode(node: Expression, dialect: PythonDialect): string {
         throw new TypeError('printPython: split ± with getPlusMinusBranches before printing');
       }
       return printChildren(splitLongSum(node), dialect);
-    default:
+    case 'group':
+    case 'product':
+    case 'quotient':
+    case 'power':
+    case 'tuple':
+    case 'list':
+    case 'transpose':
+    case 'index':
       return printChildren(node, dialect);
   }
 }
