@@ -43,7 +43,7 @@ export interface Decimal {
   readonly precision: Precision;
 }
 
-/** A part of the next line that may be to blame for a difference. */
+/** A part of the next line that may be the cause of a difference. */
 export interface Part {
   readonly path: Path;
   readonly size: number;

@@ -1,10 +1,5 @@
 /** Decides what a line claims about an earlier one, where people leave that to be understood. */
-import {
-  createCall,
-  createNumber,
-  createSymbol,
-  createTuple,
-} from '../expression/builders';
+import { createCall, createNumber, createSymbol, createTuple } from '../expression/builders';
 import { areExpressionsEqual } from '../expression/equality';
 import type { Expression } from '../expression/expression';
 import { expandNotation } from '../expression/notation';
@@ -156,7 +151,8 @@ function listRestatementClaims([previous, next]: Claim): Claim[] {
     // `x**2 - 1`, then `x**2 - 1 = 0`, starts to solve an equation.
     return isConstantValue(right) && !isConstantValue(previous) ? [] : [[previous, right]];
   }
-  const namesNumber = left.kind === 'symbol' && isConstantValue(previous) && !hasPendingCall(previous);
+  const namesNumber =
+    left.kind === 'symbol' && isConstantValue(previous) && !hasPendingCall(previous);
   return namesNumber && isConstantValue(right) && others.length === 0 ? [[previous, right]] : [];
 }
 

@@ -26,14 +26,20 @@ function listFormulaSides(line: Expression): readonly Expression[] {
   if (!subject || !formula || isConstantValue(formula) || hasPendingCall(formula)) return [];
   const name = (isCallOf(subject, ['Derivative']) && getChildren(subject)[0]) || subject;
   const isName = name.kind === 'symbol' || name.kind === 'undefinedCall';
-  return isName && !hasNode(formula, (node) => areExpressionsEqual(node, name)) ? [subject, formula] : [];
+  return isName && !hasNode(formula, (node) => areExpressionsEqual(node, name))
+    ? [subject, formula]
+    : [];
 }
 
 /** `y = x**2 - 1`, then `x**2 - 1 = 0`. */
 function setsFormulaToNumber(previous: Expression, next: Expression): boolean {
   const [, formula] = listFormulaSides(previous);
   const sides = next.kind === 'relation' ? next.children.map(expandNotation) : [];
-  return !!formula && sides.some((side) => areExpressionsEqual(side, formula)) && sides.some(isConstantValue);
+  return (
+    !!formula &&
+    sides.some((side) => areExpressionsEqual(side, formula)) &&
+    sides.some(isConstantValue)
+  );
 }
 
 /** `y′ = 2*x - 4`, then `y′ = 0`. */
@@ -41,7 +47,11 @@ function setsDerivativeToZero(previous: Expression, next: Expression): boolean {
   const [subject] = listFormulaSides(previous);
   const [left, right] = listTwoSides(expandNotation(next));
   if (!subject || !left || !right) return false;
-  return isCallOf(subject, ['Derivative']) && areExpressionsEqual(left, subject) && getLiteralValue(right) === 0;
+  return (
+    isCallOf(subject, ['Derivative']) &&
+    areExpressionsEqual(left, subject) &&
+    getLiteralValue(right) === 0
+  );
 }
 
 /** `x = 5`, then `3*5 - 7 = 8`. */

@@ -51,7 +51,7 @@ function findDifference(line: Expression): Expression | undefined {
   return relation && createSum(['+', '-'], sides.slice(start, start + 2));
 }
 
-/** The parts of `next` that the engine may blame. `kind` is that of the first reading. */
+/** The parts of `next` that the engine may report as wrong. `kind` is that of the first reading. */
 export function listParts(previous: Expression, next: Expression, kind: StepPair['kind']): Part[] {
   if (listNodes(next).length > MAX_NODE_COUNT || hasPendingCall(next)) return [];
   if (kind === 'statements' && !isRelational(next)) return [];

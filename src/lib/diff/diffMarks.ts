@@ -1,11 +1,5 @@
 import type { Expression } from '../expression/expression';
-import {
-  getChildIndex,
-  getChildPath,
-  getNode,
-  getParentPath,
-  type Path,
-} from '../expression/path';
+import { getChildIndex, getChildPath, getNode, getParentPath, type Path } from '../expression/path';
 import type { FormulaHighlight } from '../typeset/highlights';
 import { getChildSlot, getOperatorSlot, type Region, type SlotRegion } from '../typeset/regions';
 

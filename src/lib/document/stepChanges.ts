@@ -116,8 +116,8 @@ export function mergeSteps(original: Step, steps: readonly Step[]): Step {
   });
 }
 
-/** The step below may rest on what `step` introduced, so it takes that over, and the heading. */
-function getHandedDownFields(step: Step, next: Step): Partial<Step> {
+/** What `next` inherits when `step` is deleted: its heading, conditions and symbols. */
+function getInheritedFields(step: Step, next: Step): Partial<Step> {
   // An assumption is the whole content of its step, and is deleted with it.
   if (step.operation.name === 'assume') return { heading: step.heading };
   const isComputed = !isDirectEdit(next) && !isEmptyStep(next) && !next.resetsConditions;
@@ -134,13 +134,13 @@ function getHandedDownFields(step: Step, next: Step): Partial<Step> {
   };
 }
 
-/** "Start" cannot be deleted. A problem goes with its only line. */
+/** "Start" cannot be deleted. Deleting the only line of a problem deletes the problem. */
 export function deleteLine(snapshot: Snapshot, index: number): Snapshot {
   if (index === 0) return snapshot;
   const { document, currentIndex } = snapshot;
   const { startIndex, endIndex } = getProblemAt(document, index);
   if (index + 1 === endIndex) return removeSteps(snapshot, index, endIndex);
-  const fields = getHandedDownFields(getStep(document, index), getStep(document, index + 1));
+  const fields = getInheritedFields(getStep(document, index), getStep(document, index + 1));
   const removed = removeSteps(updateStep(snapshot, index + 1, fields), index, index + 1);
   const staysInProblem = currentIndex === index && index === startIndex;
   return staysInProblem ? { ...removed, currentIndex: index } : removed;

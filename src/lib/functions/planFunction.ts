@@ -36,7 +36,7 @@ const UNEVALUATED_NAMES = new Map([
   ['product', 'Product'],
 ]);
 
-function isEquation(statement: Expression): boolean {
+function hasOnlyEquations(statement: Expression): boolean {
   return listRelations(statement).every(({ operators }) => operators.every((sign) => sign === '='));
 }
 
@@ -52,11 +52,11 @@ function checkOperand({ name, usage, receiver }: CatalogFunction, target: Operat
   if (isRelational(operand) && (usage === 'expression' || isOverVariable(name))) {
     throw new OperationError(`${name} applies to an expression. Select one side first`);
   }
-  const isSingleEquation = isEquation(operand) && listSides(operand).length === 2;
+  const isSingleEquation = hasOnlyEquations(operand) && listSides(operand).length === 2;
   if (isRelational(operand) && usage === 'zeroForm' && !isSingleEquation) {
     throw new OperationError(`${name} applies to an expression or to one equation`);
   }
-  if (isRelational(operand) && usage === 'value' && !isEquation(operand)) {
+  if (isRelational(operand) && usage === 'value' && !hasOnlyEquations(operand)) {
     throw new OperationError(`${name} may not keep the inequality true. Select one side first`);
   }
   const isScalar = (side: Expression): boolean =>

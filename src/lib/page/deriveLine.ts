@@ -67,14 +67,14 @@ function findReferences(step: Step, previous: Line | null): References {
 }
 
 /** A definition follows from nothing, and only an operation's result follows from a definition. */
-function startsAnew(step: Step, { above }: References): boolean {
+function hasNoReference(step: Step, { above }: References): boolean {
   return (
     isDefinitionStep(step) || (isClaim(step) && above !== null && isDefinitionStep(above.step))
   );
 }
 
-/** Whether `step` is a stage in the editing of `above`: one of the two has an unfilled slot. */
-function isUnderConstruction(step: Step, above: Line): boolean {
+/** Whether `step` is a stage in the editing of `above`: one of the two has a placeholder. */
+function hasUnfilledPlaceholder(step: Step, above: Line): boolean {
   return [step, above.step].some((item) => {
     const expression = getStepExpression(item);
     return expression !== null && hasPlaceholder(expression);
@@ -94,7 +94,7 @@ function doesRestOnMistake(step: Step, above: Line | null, verdict: Verdict | nu
     case 'undecided':
       return above.restsOnMistake;
     case 'none':
-      return above.restsOnMistake && (!isClaim(step) || isUnderConstruction(step, above));
+      return above.restsOnMistake && (!isClaim(step) || hasUnfilledPlaceholder(step, above));
   }
 }
 
@@ -125,9 +125,10 @@ function getInheritedConditions(
       above
     );
   }
-  const isOpen = status === 'undecided' || (status === 'none' && isUnderConstruction(step, above));
+  const isUndetermined =
+    status === 'undecided' || (status === 'none' && hasUnfilledPlaceholder(step, above));
   const unconfirmedConditions = [...above.conditions, ...above.unconfirmedConditions];
-  return isOpen ? { conditions: NONE, unconfirmedConditions } : null;
+  return isUndetermined ? { conditions: NONE, unconfirmedConditions } : null;
 }
 
 function deriveConditions(step: Step, references: References, verdict: Verdict | null): Conditions {
@@ -157,7 +158,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
   let missingComparison: ComparisonRequest | null = null;
 
   const verdict =
-    isEmptyStep(step) || startsAnew(step, references)
+    isEmptyStep(step) || hasNoReference(step, references)
       ? NO_VERDICT
       : judgeLine(step, references, isPractice, (reference) => {
           const request = createComparisonRequest(
@@ -179,7 +180,7 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
   const isWaiting = references.above?.verdict === null;
   const knownVerdict = isWaiting ? null : verdict;
   const { above, origin } = references;
-  const isBeside =
+  const isSideLine =
     above !== null &&
     knownVerdict?.status === 'none' &&
     ((isClaim(step) && isSideWorking(step, above.step)) ||
@@ -190,8 +191,8 @@ export function deriveLine(step: Step, inputs: LineInputs, comparisons: Comparis
     index,
     ...references,
     ...deriveConditions(step, references, verdict),
-    substitutions: isBeside ? addSubstitution(substitutions, step, above.step) : substitutions,
-    isSideWorking: isBeside,
+    substitutions: isSideLine ? addSubstitution(substitutions, step, above.step) : substitutions,
+    isSideWorking: isSideLine,
     comparesRows,
     symbols,
     ...defined,

@@ -18,7 +18,7 @@ import type { Line } from './line';
  */
 type FunctionLineRole = 'solution' | 'auxiliary';
 
-/** Every line of a problem asks about the same origin. */
+/** Cached because `findFunctionLineRole` gets the same `origin` for every line of a problem. */
 const problemsByFormula = new WeakMap<Expression, FunctionProblem | null>();
 
 function getFunctionProblem(formula: Expression): FunctionProblem | null {

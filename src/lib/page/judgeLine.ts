@@ -57,8 +57,8 @@ function isQuietChange(step: Step, result: LineComparison, isPractice: boolean):
 }
 
 /**
- * Compares `step` with the line above. If that fails, or the line above is wrong, the last correct
- * line and the origin get their turn, so a student who recovers, or drops a false root, is right.
+ * Compares `step` with the line above. If that fails, or the line above is wrong, it is compared with
+ * the last correct line and the origin, so a student who recovers, or drops a false root, is right.
  * Returns null if a comparison that it needs has not run.
  */
 export function judgeLine(

@@ -6,7 +6,7 @@ function hasOtherOperand({ step, above }: Line): boolean {
 }
 
 /** Whether the line may no longer be what its operation gives, as far as its verdict tells. */
-function isInDoubt({ step, verdict }: Line): boolean {
+function canBeOutdated({ step, verdict }: Line): boolean {
   if (!step.operation.claimsEquivalence) return true;
   return verdict?.status === 'differs' || verdict?.status === 'undecided';
 }
@@ -14,7 +14,7 @@ function isInDoubt({ step, verdict }: Line): boolean {
 /** Why a computed line is out of date: its operand, or a definition that it used, has changed. */
 export function describeOutdatedResult(line: Line): string | null {
   const { step, definitions } = line;
-  if (!isInDoubt(line)) return null;
+  if (!canBeOutdated(line)) return null;
   if (hasOtherOperand(line)) {
     return `This was worked out from $${step.operandSource}$, not from the line above.`;
   }

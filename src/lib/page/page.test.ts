@@ -124,7 +124,7 @@ describe('after squaring both sides', () => {
     expect(listStatuses(checkLines(LINES, RESULTS))).toEqual(['implied', 'implied', 'implied']);
   });
 
-  it('holds an answer against the first line, which finds its false root', () => {
+  it('compares an answer with the first line, which finds its false root', () => {
     const { verdict } = getLastLine(checkLines(LINES, RESULTS));
     expect(verdict).toMatchObject({ referenceIndex: 1, result: { status: 'differs' } });
   });

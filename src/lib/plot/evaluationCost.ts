@@ -4,7 +4,7 @@ import { getChildren } from '../expression/path';
 import { getLiteralValue } from '../operations/nodes';
 import type { Curve } from './plotDefinition';
 
-/** A curve is evaluated some hundred times in each frame. */
+/** A curve is evaluated several hundred times in each frame. */
 const MAX_OPERATION_COUNT = 2000;
 /** An implicit curve is evaluated at about 15,000 points. */
 const MAX_IMPLICIT_OPERATION_COUNT = 200;

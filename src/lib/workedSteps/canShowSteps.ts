@@ -3,7 +3,10 @@ import { getChildren } from '../expression/path';
 import { hasPlaceholder } from '../expression/symbols';
 import type { OperationTarget } from '../operations/operation';
 
-/** Only the engine knows whether it has steps, so this rules out no more than a blank, a leaf or units. */
+/**
+ * False for a formula that has a placeholder or a unit, or is one leaf. Only the engine knows
+ * whether any other formula has worked steps.
+ */
 export function canShowSteps({ root }: OperationTarget): boolean {
   if (hasPlaceholder(root) || hasQuantity(root)) return false;
   return getChildren(root).length > 0 || root.kind === 'mixedNumber';

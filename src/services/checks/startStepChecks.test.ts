@@ -91,7 +91,7 @@ it('leaves a step undecided after the last attempt', async () => {
   expect(listStatuses().at(-1)).toBe('undecided');
 });
 
-it('replaces "undecided" if a slow comparison succeeds in its second turn', async () => {
+it('replaces "undecided" if a slow comparison succeeds when it is retried', async () => {
   const { engine, listStatuses } = startChecks({}, true, [['x + x', '2*x']]);
   const request = jest.spyOn(engine, 'request');
   for (let count = 0; count < MAX_BACKGROUND_ATTEMPT_COUNT; count += 1) {

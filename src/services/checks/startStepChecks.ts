@@ -43,8 +43,8 @@ async function addComparison(
   const isSameSession = (): boolean => editorStore.getState().session?.id === sessionId;
   const result = await runComparison(engine, request, deadlineMs);
   const { comparisons, dispatch } = editorStore.getState();
-  const isOpen = (comparisons.get(request.key) ?? TIMED_OUT) === TIMED_OUT;
-  if (!result || !isOpen || !isSameSession()) return result;
+  const needsResult = (comparisons.get(request.key) ?? TIMED_OUT) === TIMED_OUT;
+  if (!result || !needsResult || !isSameSession()) return result;
   dispatch({ type: 'addComparison', key: request.key, result });
   if (result.status !== 'differs') return result;
 
@@ -57,7 +57,7 @@ async function addComparison(
 
 /**
  * Runs the page's missing comparisons without a pause, for as long as `shouldContinue` says. One
- * that runs out of time gets a second turn after the others, when the engine's caches are warm.
+ * that times out is retried once after the others, when the engine's caches are warm.
  */
 export async function checkLinesWhile(
   dependencies: CheckDependencies,

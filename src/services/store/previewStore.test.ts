@@ -26,7 +26,7 @@ describe('startPreviews', () => {
     expect(new Set(deadlines)).toEqual(new Set([BACKGROUND_DEADLINE_MS]));
   });
 
-  it('gives up on a preview after its last attempt', async () => {
+  it('fails a preview after its last attempt', async () => {
     jest.useFakeTimers();
     const { engine, commands } = createFakeEngine({
       cannedRequests: [{ op: 'applyTransform', args: { transform: 'expand' }, response: 'never' }],

@@ -9,9 +9,9 @@ export function findSequenceNames(tokens: readonly Token[]): Set<string> {
   if (!tokens.some(({ text }) => text === '=')) return new Set();
   const indexesByName = new Map<string, Set<string>>();
   const factorNames = new Set(['n', 'k']);
-  tokens.forEach(({ kind, text: name }, position) => {
+  tokens.forEach(({ kind, text: name }, tokenIndex) => {
     if (kind !== 'name' || factorNames.has(name)) return;
-    const following = tokens.slice(position + 1, position + 1 + MAX_ARGUMENT_TOKEN_COUNT);
+    const following = tokens.slice(tokenIndex + 1, tokenIndex + 1 + MAX_ARGUMENT_TOKEN_COUNT);
     const match = ARGUMENT_PATTERN.exec(following.map(({ text }) => text).join(' '));
     if (!match) factorNames.add(name);
     else if (match[1])

@@ -114,7 +114,7 @@ function findTrailingLabel(row: string): { start: number; isFactor: boolean } | 
     : null;
 }
 
-/** Blanks `spans`, which are in order. A span with `isBreak` leaves a break between formulas. */
+/** Blanks `spans`, in any order. A span with `isBreak` leaves a break between formulas. */
 function blankSpans(text: string, spans: readonly (TextSpan & { isBreak?: boolean })[]): string {
   let result = '';
   for (const { start, end, isBreak } of [...spans].sort(

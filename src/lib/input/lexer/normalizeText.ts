@@ -63,7 +63,8 @@ const SUPERSCRIPT_RUN = `${SUPERSCRIPT}+(?:[⁄ᐟ]${SUPERSCRIPT}+)?`;
 const SUBSCRIPT_RUN = '[₀-₎ₐ-ₓₕ-ₜᵢᵣᵤᵥⱼ]+(?:,[₀-₉]+)*';
 /** Common signs, and characters that would lose their meaning if they were folded. */
 const KEPT_CHARACTERS = ' -~\\t\\nα-ρσ-ω√∫∑∏∂±°□×·÷⟨⟩∉˙ϕϵϑϱℕℤℚℝℂ¼-¾⅐-⅞①-⒛';
-const UNIT_PATTERN = new RegExp(
+/** A run of superscripts, a run of subscripts, or one other character that is to be folded. */
+const SEGMENT_PATTERN = new RegExp(
   `(${SUPERSCRIPT_RUN})|(${SUBSCRIPT_RUN})|[\\ud800-\\udbff][\\udc00-\\udfff]|[^${KEPT_CHARACTERS}]|[@\`]`,
   'g',
 );
@@ -74,9 +75,9 @@ function foldCharacters(text: string): string {
   return REPLACEMENTS.get(text) ?? Array.from(text.normalize('NFKD'), replaceCharacter).join('');
 }
 
-function normalizeUnit({ 0: unit, 1: superscript, 2: subscript }: RegExpExecArray): string {
-  if (superscript) return `^{${foldCharacters(unit)}}`;
-  return subscript ? `_{${foldCharacters(unit)}}` : foldCharacters(unit);
+function normalizeSegment({ 0: segment, 1: superscript, 2: subscript }: RegExpExecArray): string {
+  if (superscript) return `^{${foldCharacters(segment)}}`;
+  return subscript ? `_{${foldCharacters(segment)}}` : foldCharacters(segment);
 }
 
 export interface NormalizedText {
@@ -87,7 +88,7 @@ export interface NormalizedText {
 
 /** Reduces the many Unicode spellings of each sign to one: `x² − 1` becomes `x^{2} - 1`. */
 export function normalizeText(original: string): NormalizedText {
-  if (original.search(UNIT_PATTERN) === -1) {
+  if (original.search(SEGMENT_PATTERN) === -1) {
     return { text: original, getOriginalSpan: (start, end) => ({ start, end }) };
   }
   const starts: number[] = [];
@@ -101,10 +102,10 @@ export function normalizeText(original: string): NormalizedText {
       ends.push(++offset);
     }
   }
-  for (const match of original.matchAll(UNIT_PATTERN)) {
+  for (const match of original.matchAll(SEGMENT_PATTERN)) {
     copyUntil(match.index);
     offset += match[0].length;
-    text += normalizeUnit(match);
+    text += normalizeSegment(match);
     while (starts.length < text.length) {
       starts.push(match.index);
       ends.push(offset);
