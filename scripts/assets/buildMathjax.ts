@@ -9,11 +9,13 @@ import { GENERATED_FILES } from './paths';
 
 /** Re-exports only, so the same text is both the bundle's entry point and its type declarations. */
 const ENTRY_SOURCE = `
-export { liteAdaptor } from '@mathjax/src/js/adaptors/liteAdaptor.js';
+export { LiteAdaptor } from '@mathjax/src/js/adaptors/liteAdaptor.js';
+export { MmlFactory } from '@mathjax/src/js/core/MmlTree/MmlFactory.js';
 export { TEXCLASS } from '@mathjax/src/js/core/MmlTree/MmlNode.js';
 export { HTMLDocument } from '@mathjax/src/js/handlers/html/HTMLDocument.js';
 export { HTMLMathItem } from '@mathjax/src/js/handlers/html/HTMLMathItem.js';
 export { SVG } from '@mathjax/src/js/output/svg.js';
+export { SvgWrapper } from '@mathjax/src/js/output/svg/Wrapper.js';
 export { SvgWrapperFactory } from '@mathjax/src/js/output/svg/WrapperFactory.js';
 `;
 

@@ -152,19 +152,16 @@ export function createSeparatedRow(
   items: readonly MathmlNode[],
   getSeparator: (index: number) => MathmlNode | null,
 ): MathmlNode {
-  const parts = items.map((item, index) => {
+  const rows: MathmlNode[][] = [];
+  items.forEach((item, index) => {
+    if (index % MAX_ROW_ITEM_COUNT === 0) rows.push([]);
+    const row = rows[rows.length - 1]!;
     const separator = getSeparator(index);
-    return separator ? [separator, item] : [item];
+    if (separator) row.push(separator);
+    row.push(item);
   });
-  if (parts.length <= MAX_ROW_ITEM_COUNT) return createElement('mrow', parts.flat());
-
-  const chunks = Array.from({ length: Math.ceil(parts.length / MAX_ROW_ITEM_COUNT) }, (_, index) =>
-    parts.slice(index * MAX_ROW_ITEM_COUNT, (index + 1) * MAX_ROW_ITEM_COUNT),
-  );
-  return createElement(
-    'mrow',
-    chunks.map((chunk) => createElement('mrow', chunk.flat())),
-  );
+  const children = rows.length > 1 ? rows.map((row) => createElement('mrow', row)) : rows[0];
+  return createElement('mrow', children ?? NO_CHILDREN);
 }
 
 /** A row with `separator` between each two adjacent items. */

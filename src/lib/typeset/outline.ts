@@ -15,8 +15,8 @@ const COMMAND_PATTERN = /([MLC])([^MLCZ]+)/g;
 const NUMBER_PATTERN = /-?[\d.]+/g;
 
 /**
- * Scales `absolutePathData`, which has only the TeX font's commands (M, L, C and Z). Points are
- * clamped to `clip`, which clips exactly the straight extenders of tall brackets and overlines.
+ * Scales `absolutePathData`, which is in the TeX font's form: only the commands M, L, C and Z, and
+ * no M before the first point. Points are clamped to `clip`, which clips exactly the straight extenders of tall brackets and overlines.
  */
 export function createOutline(
   absolutePathData: string,
@@ -30,7 +30,9 @@ export function createOutline(
   let currentX = 0;
   let currentY = 0;
 
-  for (const [, command = '', coordinateText = ''] of absolutePathData.matchAll(COMMAND_PATTERN)) {
+  for (const [, command = '', coordinateText = ''] of `M${absolutePathData}`.matchAll(
+    COMMAND_PATTERN,
+  )) {
     const isStart = xValues.length === 0;
     const coordinates = (coordinateText.match(NUMBER_PATTERN) ?? []).map(Number);
     const offsets: number[] = [];
@@ -59,6 +61,29 @@ export function createOutline(
   const [startX = 0] = xValues;
   const [startY = 0] = yValues;
   return { pathData, startX, startY, bounds: { x: left, y: top, width, height } };
+}
+
+/** Wound like the font's glyphs, so that overlaps in a merged path do not cancel. */
+export function createRectangleOutline(
+  { x, y, width, height }: Box,
+  scaleX: number,
+  scaleY: number,
+): Outline {
+  const startX = Math.round(x * scaleX);
+  const startY = Math.round(y * scaleY);
+  const offsetX = Math.round((x + width) * scaleX) - startX;
+  const offsetY = Math.round((y + height) * scaleY) - startY;
+  return {
+    pathData: `l${offsetX} 0l0 ${offsetY}l${-offsetX} 0`.replaceAll(' -', '-'),
+    startX,
+    startY,
+    bounds: {
+      x: Math.min(startX, startX + offsetX),
+      y: Math.min(startY, startY + offsetY),
+      width: Math.abs(offsetX),
+      height: Math.abs(offsetY),
+    },
+  };
 }
 
 /** The font's glyphs at the three script sizes bound this cache. */

@@ -1,30 +1,35 @@
 import { uniteBoxes, type Box } from '../../utils/geometry';
 import type { Path } from '../expression/path';
 import { FONT_UNITS_PER_EM, type FormulaLayout, type Glyph, type OperatorBox } from './layout';
-import { FRAGMENT_ATTRIBUTE, MARK_ATTRIBUTE, type RenderedSvg, type SvgElement } from './mathjax';
+import type { RenderedSvg } from './mathjax';
 import type { MathmlNode } from './mathml';
-import { convertToEm, readShape, readViewBox } from './svgShapes';
+import type { SvgElement } from './svgElement';
+import { readShape } from './svgShapes';
 import { appendTransform, type Transform } from './svgTransform';
 
 /** A token's box spans at least this, in font units, so that `x`, `2` and `−` highlight alike. */
 const MIN_ASCENT = 700;
 const MIN_DESCENT = 100;
 
-const TOKEN_TAGS: ReadonlySet<string> = new Set(['mi', 'mn', 'mo', 'mtext']);
-
-interface LayoutDraft {
-  readonly markedNodes: readonly MathmlNode[];
-  readonly fragments: readonly SvgElement[];
+interface LayoutDraft extends Pick<RenderedSvg, 'markedNodes' | 'fragments'> {
   readonly glyphs: Glyph[];
   readonly nodeBoxes: Map<Path, Box[]>;
   readonly operators: OperatorBox[];
   isWrapped: boolean;
 }
 
-function extendToLineHeight(inkBox: Box, { y, scaleX: scale }: Transform): Box {
-  const height = (MIN_ASCENT + MIN_DESCENT) * scale;
-  const strut = convertToEm(inkBox.x * FONT_UNITS_PER_EM, y - MIN_ASCENT * scale, 0, height);
-  return uniteBoxes(inkBox, strut);
+/** The transform of a drawing whose baseline starts at (`x`, `y`). MathJax's y axis points up. */
+function createOrigin(x: number, y: number): Transform {
+  return { x, y, scaleX: 1, scaleY: -1 };
+}
+
+function extendToLineHeight(inkBox: Box, { y: baseline, scaleX: scale }: Transform): Box {
+  const top = Math.min(inkBox.y, (baseline - MIN_ASCENT * scale) / FONT_UNITS_PER_EM);
+  const bottom = Math.max(
+    inkBox.y + inkBox.height,
+    (baseline + MIN_DESCENT * scale) / FONT_UNITS_PER_EM,
+  );
+  return { x: inkBox.x, y: top, width: inkBox.width, height: bottom - top };
 }
 
 function recordBoxes(draft: LayoutDraft, { tag, path, operator }: MathmlNode, box: Box): void {
@@ -46,43 +51,44 @@ function readGroup(
   group: SvgElement,
   parentTransform: Transform,
   parentPath: Path,
-): Box | null {
-  const { attributes } = group;
-  const transform = appendTransform(parentTransform, attributes.transform);
-  const fragmentIndex: string | undefined = attributes[FRAGMENT_ATTRIBUTE];
-  const fragment = fragmentIndex !== undefined && draft.fragments[Number(fragmentIndex)];
+): Box | undefined {
+  const { node, children } = group;
+  const transform = appendTransform(parentTransform, group);
+  const fragment = node && draft.fragments.get(node);
   if (fragment)
-    return readGroup(draft, fragment, { ...transform, scaleX: 1, scaleY: 1 }, parentPath);
+    return readGroup(draft, fragment, createOrigin(transform.x, transform.y), parentPath);
 
-  const mark: string | undefined = attributes[MARK_ATTRIBUTE];
-  const node = mark === undefined ? undefined : draft.markedNodes[Number(mark)];
-  const path = node?.path ?? parentPath;
-  const operatorIndex = node?.operator?.index ?? null;
-  if (attributes['data-mjx-linebox']) draft.isWrapped = true;
+  const mathml = node ? draft.markedNodes.get(node) : undefined;
+  const path = mathml?.path ?? parentPath;
+  const operatorIndex = mathml?.operator?.index ?? null;
+  if (group.attributes['data-mjx-linebox']) draft.isWrapped = true;
 
-  let box: Box | null = null;
-  for (const child of group.children as SvgElement[]) {
-    let childBox: Box | null = null;
+  let box: Box | undefined;
+  for (let index = 0; index < children.length; index++) {
+    const child = children[index] as SvgElement;
+    let childBox: Box | undefined;
     if (child.kind === 'g') {
       childBox = readGroup(draft, child, transform, path);
     } else {
-      const shape = readShape(child, appendTransform(transform, child.attributes.transform));
-      if (shape) draft.glyphs.push({ ...shape, path, operatorIndex });
-      childBox = shape && shape.box;
+      const shape = readShape(child, appendTransform(transform, child));
+      if (shape) {
+        const { outline, origin, fallbackText } = shape;
+        childBox = shape.box;
+        draft.glyphs.push({ outline, origin, fallbackText, box: childBox, path, operatorIndex });
+      }
     }
     if (childBox) box = box ? uniteBoxes(box, childBox) : childBox;
   }
 
-  if (box && TOKEN_TAGS.has(attributes['data-mml-node'])) box = extendToLineHeight(box, transform);
-  if (node && box) recordBoxes(draft, node, box);
+  if (box && node?.isToken) box = extendToLineHeight(box, transform);
+  if (mathml && box) recordBoxes(draft, mathml, box);
   return box;
 }
 
 /** Converts MathJax's SVG to absolute glyphs, with boxes for the nodes that it draws. */
-export function readLayout({ svg, markedNodes, fragments }: RenderedSvg): FormulaLayout {
-  const viewBox = readViewBox(svg);
-  const ascent = Math.max(-viewBox.y, MIN_ASCENT);
-  const descent = Math.max(viewBox.y + viewBox.height, MIN_DESCENT);
+export function readLayout({ svg, bounds, markedNodes, fragments }: RenderedSvg): FormulaLayout {
+  const ascent = Math.max(-bounds.y, MIN_ASCENT);
+  const descent = Math.max(bounds.y + bounds.height, MIN_DESCENT);
   const draft: LayoutDraft = {
     markedNodes,
     fragments,
@@ -91,11 +97,11 @@ export function readLayout({ svg, markedNodes, fragments }: RenderedSvg): Formul
     operators: [],
     isWrapped: false,
   };
-  readGroup(draft, svg, { x: 0, y: ascent, scaleX: 1, scaleY: 1 }, '');
+  readGroup(draft, svg, createOrigin(0, ascent), '');
 
   const { glyphs, nodeBoxes, operators, isWrapped } = draft;
   return {
-    width: viewBox.width / FONT_UNITS_PER_EM,
+    width: bounds.width / FONT_UNITS_PER_EM,
     height: (ascent + descent) / FONT_UNITS_PER_EM,
     baseline: ascent / FONT_UNITS_PER_EM,
     isWrapped,

@@ -1,7 +1,7 @@
 import type { Box } from '../../utils/geometry';
 import { FONT_UNITS_PER_EM, type Glyph } from './layout';
-import type { SvgElement } from './mathjax';
-import { createOutline, getGlyphOutline, type Outline } from './outline';
+import { createOutline, createRectangleOutline, getGlyphOutline, type Outline } from './outline';
+import type { SvgElement } from './svgElement';
 import { appendTransform, transformBox, translateTransform, type Transform } from './svgTransform';
 
 /** A glyph without its owner. */
@@ -13,7 +13,7 @@ const FALLBACK_METRICS = { width: 600, ascent: 750, descent: 200 };
 /** In font units. */
 const COLUMN_LINE_WIDTH = 40;
 
-export function convertToEm(x: number, y: number, width: number, height: number): Box {
+function convertToEm(x: number, y: number, width: number, height: number): Box {
   return {
     x: x / FONT_UNITS_PER_EM,
     y: y / FONT_UNITS_PER_EM,
@@ -22,7 +22,7 @@ export function convertToEm(x: number, y: number, width: number, height: number)
   };
 }
 
-export function readViewBox(element: SvgElement): Box {
+function readViewBox(element: SvgElement): Box {
   const [x = 0, y = 0, width = 0, height = 0] = element.attributes.viewBox.split(' ').map(Number);
   return { x, y, width, height };
 }
@@ -39,14 +39,17 @@ function translateOutline(
   };
 }
 
-/** Wound like the font's glyphs, so that overlaps in a merged path do not cancel. */
 function readRule({ attributes }: Pick<SvgElement, 'attributes'>, transform: Transform): Shape {
-  const left = Number(attributes.x);
-  const bottom = Number(attributes.y);
-  const right = left + Number(attributes.width);
-  const top = bottom + Number(attributes.height);
-  const pathData = `M${left} ${bottom}L${right} ${bottom}L${right} ${top}L${left} ${top}`;
-  return translateOutline(createOutline(pathData, transform.scaleX, transform.scaleY), transform);
+  const rectangle = {
+    x: Number(attributes.x),
+    y: Number(attributes.y),
+    width: Number(attributes.width),
+    height: Number(attributes.height),
+  };
+  return translateOutline(
+    createRectangleOutline(rectangle, transform.scaleX, transform.scaleY),
+    transform,
+  );
 }
 
 /** The vertical line between two columns of a table. */
@@ -58,16 +61,16 @@ function readColumnLine({ attributes: { x1, y1, y2 } }: SvgElement, transform: T
 
 /** A nested `<svg>` clips one stretched glyph to its viewBox. */
 function readExtender(element: SvgElement, transform: Transform): Shape {
-  const { attributes } = element.children[0] as SvgElement;
+  const glyph = element.children[0] as SvgElement;
   const viewBox = readViewBox(element);
   const viewport = translateTransform(
     transform,
     Number(element.attributes.x) - viewBox.x,
     Number(element.attributes.y) - viewBox.y,
   );
-  const { scaleX, scaleY } = appendTransform(viewport, attributes.transform);
+  const { scaleX, scaleY } = appendTransform(viewport, glyph);
   const clip = transformBox({ ...viewport, x: 0, y: 0 }, viewBox);
-  return translateOutline(createOutline(attributes.d, scaleX, scaleY, clip), viewport);
+  return translateOutline(createOutline(glyph.attributes.d, scaleX, scaleY, clip), viewport);
 }
 
 function readFallbackText(element: SvgElement, { x, y, scaleX: scale }: Transform): Shape {

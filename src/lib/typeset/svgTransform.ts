@@ -1,4 +1,5 @@
 import type { Box } from '../../utils/geometry';
+import type { SvgElement } from './svgElement';
 
 /** Maps (u, v) to (x + scaleX·u, y + scaleY·v). MathJax only translates and scales. */
 export interface Transform {
@@ -16,8 +17,7 @@ export function translateTransform(transform: Transform, u: number, v: number): 
 }
 
 /** Appends the operations of an SVG `transform` attribute to `transform`. */
-export function appendTransform(transform: Transform, attribute: string | undefined): Transform {
-  if (attribute === undefined) return transform;
+function appendAttribute(transform: Transform, attribute: string): Transform {
   let result = transform;
   for (let match; (match = TRANSFORM_PATTERN.exec(attribute));) {
     const first = Number(match[2]);
@@ -29,6 +29,16 @@ export function appendTransform(transform: Transform, attribute: string | undefi
     }
   }
   return result;
+}
+
+/** The transform inside `element`, given that of its parent. */
+export function appendTransform(parent: Transform, element: SvgElement): Transform {
+  const { x, y, scale } = element;
+  const attribute: string | undefined = element.attributes.transform;
+  const moved = x === 0 && y === 0 ? parent : translateTransform(parent, x, y);
+  if (attribute !== undefined) return appendAttribute(moved, attribute);
+  if (scale === 1) return moved;
+  return { x: moved.x, y: moved.y, scaleX: moved.scaleX * scale, scaleY: moved.scaleY * scale };
 }
 
 export function transformBox({ x, y, scaleX, scaleY }: Transform, box: Box): Box {

@@ -67,6 +67,8 @@ function attachScripts(
 export function createName(name: string, marks: NameMarks = {}): MathmlNode {
   const { stem, modifiers, subscripts } = splitName(name);
   const plainStem = createNamePart(stem);
+  if (stem === name && !marks.accent && !marks.superscript) return plainStem;
+
   const styledStem = modifiers.includes('bold')
     ? { ...plainStem, attributes: { mathvariant: 'bold' } }
     : plainStem;
