@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { FILE_EXTENSION, FILE_MIME_TYPE } from '../src/lib/sessionFile/format';
 
 const MAIN_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'termwise-prebuild-'));
@@ -53,6 +54,18 @@ describe('Android', () => {
     expect(readProjectFile(MAIN_MANIFEST)).toContain(attributes);
   });
 
+  it.each([FILE_MIME_TYPE, 'application/octet-stream'])('opens content of type %s', (mimeType) => {
+    expect(readProjectFile(MAIN_MANIFEST)).toContain(
+      `<data android:scheme="content" android:mimeType="${mimeType}"/>`,
+    );
+  });
+
+  it('drops a replayed launch URL before React Native starts', () => {
+    expect(readProjectFile('android/app/src/main/java/app/termwise/MainActivity.kt')).toMatch(
+      /fun onCreate\(.*intent\.data = null.*super\.onCreate\(/s,
+    );
+  });
+
   it('excludes the files directory from device transfer', () => {
     expect(readProjectFile('android/app/src/main/res/xml/data_extraction_rules.xml')).toMatch(
       /<device-transfer>.*<exclude domain="file" path="\."\/>/s,
@@ -69,6 +82,14 @@ describe('iOS', () => {
     expect(readProjectFile('ios/Termwise/AppDelegate.swift')).toMatch(
       /didFinishLaunchingWithOptions.*"SQLite".*isExcludedFromBackup = true.*reactNativeFactory = factory/s,
     );
+  });
+
+  it.each([
+    '<key>LSSupportsOpeningDocumentsInPlace</key><false/>',
+    '<key>LSItemContentTypes</key><array><string>app.termwise.session</string>',
+    `<key>public.filename-extension</key><array><string>${FILE_EXTENSION}</string>`,
+  ])('declares the session file with %s', (entry) => {
+    expect(readProjectFile('ios/Termwise/Info.plist').replace(/\s/g, '')).toContain(entry);
   });
 
   it('declares no tracking in the privacy manifest', () => {

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getSheet, startSession } from './support/app';
+import { expectSource, getButton, getSheet, startSession } from './support/app';
 
 test('Help leads to the licence of SymPy', async ({ page }) => {
   await page.goto('/');
@@ -21,4 +21,14 @@ test('the dismissed tip does not return in another session', async ({ page }) =>
 
   await expect(getButton(page, 'Transform')).toBeVisible();
   await expect(getButton(page, 'Dismiss the tip')).toBeHidden();
+});
+
+test('an example opens from Help at its first line, over another session', async ({ page }) => {
+  await startSession(page, 'x');
+  await getButton(page, 'Session options').tap();
+  await getButton(page, 'Help').tap();
+
+  await getButton(page, 'Example: Homework').tap();
+
+  await expectSource(page, '2/3 + 5/8');
 });

@@ -97,3 +97,16 @@ test('a link to a deleted session leads back to the list', async ({ page }) => {
 
   await expect(page.getByText('No sessions yet')).toBeVisible();
 });
+
+test('a search for a formula opens its session at that line', async ({ page }) => {
+  await launchWithRecords(page, [
+    createSeedRecord('Homework', ['(x + 1)**2', 'x**2 + 2*x + 1'], ['y']),
+    createSeedRecord('Limits', ['1/x']),
+  ]);
+
+  await page.getByRole('searchbox', { name: 'Search sessions' }).fill('x^2+2x');
+  await expect(getCard(page, 'Limits')).toBeHidden();
+  await getCard(page, 'Homework').tap();
+
+  await expectSource(page, 'x**2 + 2*x + 1');
+});

@@ -3,6 +3,7 @@ import { createKeyboardService } from '../../src/services/keyboardService';
 import type { Services } from '../../src/services/services';
 import { createAppStores, type AppStores } from '../../src/services/store/appStores';
 import { createFakeEngine } from './fakeEngine';
+import { createFakeSharing } from './fakeSharing';
 import { createMemoryStorage } from './memoryStorage';
 import { createSeed, type LineFixture } from './sessionFixtures';
 
@@ -17,7 +18,7 @@ export function createTestApp(overrides: Partial<Services> = {}): TestApp {
   const services: Services = {
     engine: overrides.engine ?? createFakeEngine().engine,
     storage: createMemoryStorage(),
-    sharing: { shareFile: jest.fn(async () => {}) },
+    sharing: createFakeSharing(),
     incomingFiles: { pickFile: async () => null, subscribe: () => () => {} },
     clipboard: {
       getText: async () => clipboardText,

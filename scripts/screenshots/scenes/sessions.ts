@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { getButton } from '../../../test/e2e/support/app';
+import { pickFile } from '../../../test/e2e/support/files';
 import { createSeedRecord, launchWithRecords } from '../../../test/e2e/support/seeding';
+import { readVersion1Text } from '../../../test/support/sessionFiles';
 import { createHomeworkRecord, createOverflowRecord, LONG_TITLE } from '../records';
 import { test } from '../sceneTest';
 
@@ -11,6 +13,10 @@ test('first launch and Help', async ({ page, captureState }) => {
 
   await getButton(page, 'Help').tap();
   await captureState('help');
+
+  await captureState('help-backup', () =>
+    getButton(page, 'Back up all sessions').scrollIntoViewIfNeeded(),
+  );
 
   await getButton(page, 'Third-party licences').tap();
   await captureState('help-licences');
@@ -42,4 +48,34 @@ test('the list and its dialogs', async ({ page, captureState }) => {
   await getButton(page, 'Delete').tap();
   await getButton(page, 'Delete session').waitFor();
   await captureState('sessions-delete');
+});
+
+test('files and search', async ({ page, captureState }) => {
+  await page.goto('/');
+  await pickFile(page, readVersion1Text().replace('"x = 5"', '"x = = 5"'));
+  await page.getByRole('alert').waitFor();
+  await captureState('sessions-file-refused');
+
+  await pickFile(page, readVersion1Text());
+  await page.getByText('Added 2 sessions.').waitFor();
+  await captureState('sessions-file-added');
+
+  await getButton(page, 'Back up all sessions').tap();
+  await page.getByText(/^Last backup/).waitFor();
+  await captureState('sessions-backup');
+
+  await getButton(page, 'Dismiss').tap();
+  const searchField = page.getByRole('searchbox', { name: 'Search sessions' });
+  await searchField.fill('etape');
+  await captureState('sessions-search');
+
+  await searchField.fill('y^3');
+  await captureState('sessions-search-empty');
+});
+
+test('the physics example', async ({ page, captureState }) => {
+  await page.goto('/');
+  await getButton(page, 'Example: Projectile').tap();
+  await page.getByText('Solved').first().waitFor();
+  await captureState('example-projectile');
 });

@@ -1,7 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { Path } from 'react-native-svg';
+import { createIncomingFile, writeRecords } from '../../../test/support/sessionFiles';
+import { CHANGE_CONTEXT, createSnapshot } from '../../../test/support/sessionFixtures';
 import { createTestApp } from '../../../test/support/testApp';
+import { createRecord } from '../../lib/document/sessionRecord';
+import type { Services } from '../../services/services';
 import { AppRoot } from './AppRoot';
 import { launchApp } from './launchApp';
 
@@ -20,8 +24,8 @@ async function layOutView(testId: string) {
   fireEvent(await screen.findByTestId(testId), 'layout', { nativeEvent: { layout } });
 }
 
-function renderApp() {
-  const { services } = createTestApp();
+function renderApp(overrides?: Partial<Services>) {
+  const { services } = createTestApp(overrides);
   render(<AppRoot app={launchApp(services)} routes={getMockContext('./app')} />);
 }
 
@@ -69,6 +73,24 @@ it('returns from the Editor to the list', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Sessions' })).toBeTruthy();
+});
+
+it('opens the file that launched the app, above the list', async () => {
+  const record = createRecord('Lesson', createSnapshot(['x + 1']), CHANGE_CONTEXT);
+  renderApp({
+    incomingFiles: {
+      pickFile: async () => null,
+      subscribe(listener) {
+        listener(createIncomingFile(writeRecords([record])));
+        return () => {};
+      },
+    },
+  });
+  await runTimers();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /^Lesson, / })).toBeTruthy();
 });
 
 it('presents Unevaluated as a switch', async () => {

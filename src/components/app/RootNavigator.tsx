@@ -7,6 +7,7 @@ import { PLACEHOLDER } from '../../lib/expression/builders';
 import { typesetExpression } from '../../lib/typeset/typesetExpression';
 import { useTheme } from '../ui/useTheme';
 import { useAppFonts } from './useAppFonts';
+import { useIncomingFiles } from './useIncomingFiles';
 import { useStackOptions } from './useStackOptions';
 
 void preventAutoHideAsync();
@@ -24,6 +25,7 @@ export function RootNavigator(): ReactElement | null {
   const { colors } = useTheme();
   const screenOptions = useStackOptions();
   const isReady = useAppFonts();
+  useIncomingFiles(isReady);
 
   // Loads MathJax while the thread would otherwise wait for the fonts and the database.
   useEffect(() => {

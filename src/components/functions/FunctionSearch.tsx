@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import type { CatalogFunction } from '../../lib/functions/catalog';
 import { searchFunctions } from '../../lib/functions/searchFunctions';
@@ -8,8 +9,9 @@ import { getOperand, type OperationTarget } from '../../lib/operations/operation
 import { getValueType } from '../../lib/operations/valueType';
 import { LoadingIndicator } from '../ui/LoadingIndicator';
 import { ScrollableEmptyState } from '../ui/ScrollableEmptyState';
+import { SearchField } from '../ui/SearchField';
+import { spacing } from '../ui/tokens';
 import { FunctionList, type FunctionListItem } from './FunctionList';
-import { SearchField } from './SearchField';
 import type { CatalogState } from './useFunctionCatalog';
 
 interface FunctionSearchProps {
@@ -53,7 +55,17 @@ export function FunctionSearch(props: FunctionSearchProps): ReactElement {
 
   return (
     <>
-      <SearchField query={query} onChange={queryStore.setState} onSubmit={chooseBestMatch} />
+      <SearchField
+        label="Search functions"
+        placeholder="Name, or what it does"
+        query={query}
+        autoFocus
+        returnKeyType="go"
+        submitBehavior="submit"
+        style={styles.field}
+        onChange={queryStore.setState}
+        onSubmitEditing={chooseBestMatch}
+      />
       {shownItems && <FunctionList items={shownItems} onChoose={onChoose} />}
       {catalogState.status === 'loading' && <LoadingIndicator label="Loading functions" />}
       {catalogState.status === 'failed' && (
@@ -66,3 +78,7 @@ export function FunctionSearch(props: FunctionSearchProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+});

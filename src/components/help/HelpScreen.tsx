@@ -4,6 +4,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ExampleList } from '../sessions/ExampleList';
 import { Card } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
 import { Screen } from '../ui/Screen';
@@ -13,8 +14,15 @@ import { sizes, spacing } from '../ui/tokens';
 import { useGoBack } from '../ui/useGoBack';
 import { useIsTablet } from '../ui/useIsTablet';
 import { useTheme } from '../ui/useTheme';
-import { GESTURE_TOPICS, INPUT_EXAMPLES, PRIVACY_TOPIC, WORKFLOW_TOPICS } from './helpContent';
-import { HelpTopicRow } from './HelpTopicRow';
+import { BackupCard } from './BackupCard';
+import {
+  GESTURE_TOPICS,
+  INPUT_EXAMPLES,
+  PRIVACY_TOPIC,
+  SHARING_TOPICS,
+  WORKFLOW_TOPICS,
+} from './helpContent';
+import { HelpSection } from './HelpSection';
 import { InputExampleRow } from './InputExampleRow';
 
 export function HelpScreen(): ReactElement {
@@ -33,18 +41,10 @@ export function HelpScreen(): ReactElement {
         ]}
       >
         <View style={hasTwoColumns && styles.column}>
-          <SectionTitle>Edit by touch</SectionTitle>
-          <Card style={styles.card}>
-            {GESTURE_TOPICS.map((topic) => (
-              <HelpTopicRow key={topic.title} {...topic} />
-            ))}
-          </Card>
-          <SectionTitle>Work step by step</SectionTitle>
-          <Card style={styles.card}>
-            {WORKFLOW_TOPICS.map((topic) => (
-              <HelpTopicRow key={topic.title} {...topic} />
-            ))}
-          </Card>
+          <SectionTitle>Examples</SectionTitle>
+          <ExampleList />
+          <HelpSection title="Edit by touch" topics={GESTURE_TOPICS} />
+          <HelpSection title="Work step by step" topics={WORKFLOW_TOPICS} />
         </View>
         <View style={hasTwoColumns && styles.column}>
           <SectionTitle>Type or paste it as you would write it</SectionTitle>
@@ -53,10 +53,9 @@ export function HelpScreen(): ReactElement {
               <InputExampleRow key={text} text={text} />
             ))}
           </Card>
-          <SectionTitle>Privacy</SectionTitle>
-          <Card>
-            <HelpTopicRow {...PRIVACY_TOPIC} />
-          </Card>
+          <HelpSection title="Share and keep" topics={SHARING_TOPICS} />
+          <BackupCard />
+          <HelpSection title="Privacy" topics={[PRIVACY_TOPIC]} />
           <SectionTitle>About</SectionTitle>
           <Card style={styles.linkCard}>
             <MenuRow

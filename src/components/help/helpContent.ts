@@ -4,11 +4,14 @@ import Check from 'lucide-react-native/icons/check';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import Divide from 'lucide-react-native/icons/divide';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Presentation from 'lucide-react-native/icons/presentation';
+import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TextCursor from 'lucide-react-native/icons/text-cursor';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -93,8 +96,29 @@ export const WORKFLOW_TOPICS: readonly HelpTopic[] = [
   },
   {
     icon: Presentation,
-    title: 'Replay and share',
-    description: 'History plays as a slideshow, and exports a web page, a script or LaTeX.',
+    title: 'Replay it',
+    description: 'History shows what each step changed, and plays the steps as a slideshow.',
+  },
+];
+
+export const SHARING_TOPICS: readonly HelpTopic[] = [
+  {
+    icon: FileText,
+    title: 'Hand it in',
+    description:
+      'Export, under ⋯ at the top of a session, makes a PDF, a web page, a Python script, or LaTeX to paste or as a .tex file.',
+  },
+  {
+    icon: Share,
+    title: 'Give it to someone',
+    description:
+      'A session file (.termwise) keeps the notes and definitions, and can be worked on in another Termwise.',
+  },
+  {
+    icon: FolderOpen,
+    title: 'Open a file or a backup',
+    description:
+      'Tap it in another app, or tap the folder on the Sessions screen. Your own work is never overwritten, and every line is checked again.',
   },
 ];
 
@@ -116,8 +140,8 @@ export const INPUT_EXAMPLES = [
 
 export const PRIVACY_TOPIC: HelpTopic = {
   icon: ShieldCheck,
-  title: 'Nothing leaves this device',
+  title: 'Only what you share leaves this device',
   description:
     'Termwise has no account, no ads and no tracking, and never uses the network. Your sessions ' +
-    'are left out of cloud backups, so export the ones you want to keep elsewhere.',
+    'are left out of cloud backups, so back them up yourself before you change phones.',
 };

@@ -9,14 +9,14 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
-import { FormulaThumbnail } from './FormulaThumbnail';
+import { CardPreview } from './CardPreview';
+import type { SessionItem } from './useSessionSearch';
 
-interface SessionCardProps {
-  summary: SessionSummary;
+interface SessionCardProps extends SessionItem {
   width: number;
   /** The time that "last edited" is relative to, in milliseconds since the epoch. */
   now: number;
-  onOpen: (sessionId: string) => void;
+  onOpen: (sessionId: string, stepIndex?: number) => void;
   onShowMenu: (summary: SessionSummary) => void;
 }
 
@@ -29,6 +29,7 @@ function formatEditTime(updatedAt: string, now: number): string {
 
 export function SessionCard({
   summary,
+  match,
   width,
   now,
   onOpen,
@@ -40,7 +41,7 @@ export function SessionCard({
     <Card style={[styles.card, { width }]}>
       <Touchable
         aria-label={`${summary.title}, ${editTime}, ${stepCountText}`}
-        onPress={() => onOpen(summary.id)}
+        onPress={() => onOpen(summary.id, match?.kind === 'title' ? undefined : match?.stepIndex)}
         onLongPress={() => onShowMenu(summary)}
         style={styles.content}
       >
@@ -50,8 +51,9 @@ export function SessionCard({
         <Text variant="caption" color="textMuted">
           {editTime} · {stepCountText}
         </Text>
-        <FormulaThumbnail
-          source={summary.questionSource}
+        <CardPreview
+          source={match?.kind === 'formula' ? match.source : summary.questionSource}
+          excerpt={match?.kind === 'text' ? match.excerpt : null}
           width={width - 2 * (spacing.lg + sizes.border)}
         />
       </Touchable>

@@ -84,6 +84,33 @@ it('lists an unsaved session under the save error', async () => {
   expect(screen.getByText('Session 1')).toBeTruthy();
 });
 
+it('finds a note that could not be saved yet', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const app = openTestSession(['x'], {
+    storage: Object.assign(createMemoryStorage(), { isFull: true }),
+  });
+  const { line, dispatch } = app.stores.editor.getState();
+  dispatch({ type: 'setNote', stepId: line.step.id, text: 'Find the vertex' });
+  await renderScreen(app);
+
+  await fireEventAsync.changeText(screen.getByLabelText('Search sessions'), 'VERTEX');
+
+  expect(await screen.findByText('Find the vertex')).toBeTruthy();
+});
+
+it('says so if only titles could be searched', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const readSearchableSteps = () => Promise.reject(new Error('disk I/O error'));
+  await renderScreen(
+    openTestSession(['x'], { storage: { ...createMemoryStorage(), readSearchableSteps } }),
+  );
+
+  await fireEventAsync.changeText(screen.getByLabelText('Search sessions'), 'session');
+
+  expect(await screen.findByText(/^Only titles were searched/)).toBeTruthy();
+  expect(screen.getByText('Session 1')).toBeTruthy();
+});
+
 it('offers no new session in a database from a newer version', async () => {
   const listSessions = () => Promise.reject(new NewerDatabaseError(2, 1));
   const storage = { ...createMemoryStorage(), listSessions };

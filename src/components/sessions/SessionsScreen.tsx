@@ -1,12 +1,11 @@
-import { router, useNavigation } from 'expo-router';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type FlatList } from 'react-native';
-import { type Example } from '../../lib/document/examples';
+import { useCallback, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { SessionSummary } from '../../lib/document/sessionRecord';
-import type { SessionSeed } from '../../services/store/session/sessionState';
-import { useStores } from '../app/AppContext';
+import { useServices, useStores } from '../app/AppContext';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -16,35 +15,39 @@ import { ScrollableEmptyState } from '../ui/ScrollableEmptyState';
 import { Text } from '../ui/Text';
 import { MAX_BAR_FONT_SCALE, spacing } from '../ui/tokens';
 import { EmptySessionList } from './EmptySessionList';
+import { FileBanner } from './FileBanner';
 import { SaveErrorBanner } from './SaveErrorBanner';
 import { SessionList } from './SessionList';
 import { SessionMenu } from './SessionMenu';
 import { useFocusedSummaries } from './useFocusedSummaries';
 
 export function SessionsScreen(): ReactElement {
-  const { createSession, duplicateSession, loadSessions, openExample } =
-    useStores().sessions.getState();
+  const { incomingFiles } = useServices();
+  const { sessions, files } = useStores();
+  const { createSession, duplicateSession, loadSessions, openSession } = sessions.getState();
   const { summaries, listStatus, listError, now } = useFocusedSummaries();
   const navigation = useNavigation();
   const [menuSummary, setMenuSummary] = useState<SessionSummary | null>(null);
   const [duplicateError, setDuplicateError] = useState<string | null>(null);
-  const list = useRef<FlatList<SessionSummary>>(null);
 
-  // A session that was just edited or duplicated moves to the top; follow it there.
-  const newestId = summaries[0]?.id;
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newestId]);
+  // A notice about a file is dismissed when the user leaves the list.
+  useFocusEffect(useCallback(() => files.getState().dismissNotice, [files]));
 
   // The focus checks make the second tap of a double tap do nothing.
-  function showSession(sessionId: string): void {
+  async function showSession(sessionId: string, stepIndex?: number): Promise<void> {
+    Keyboard.dismiss();
+    if (stepIndex !== undefined) await openSession(sessionId, stepIndex);
     if (navigation.isFocused()) router.push(`/session/${sessionId}`);
   }
 
-  function startSession(seed?: SessionSeed): void {
-    if (navigation.isFocused()) showSession(createSession(seed));
+  function startSession(): void {
+    if (navigation.isFocused()) void showSession(createSession());
   }
 
-  function startExample(example: Example): void {
-    if (navigation.isFocused()) showSession(openExample(example));
+  async function openFile(): Promise<void> {
+    const file = await incomingFiles.pickFile();
+    const sessionId = file && (await files.getState().openFile(file));
+    if (sessionId !== null) await showSession(sessionId);
   }
 
   function renderContent(): ReactElement {
@@ -61,14 +64,13 @@ export function SessionsScreen(): ReactElement {
       );
     }
     if (summaries.length === 0) {
-      return <EmptySessionList onCreate={() => startSession()} onOpenExample={startExample} />;
+      return <EmptySessionList onCreate={startSession} onOpenFile={openFile} />;
     }
     return (
       <SessionList
-        ref={list}
         summaries={summaries}
         now={now}
-        onCreate={() => startSession()}
+        onCreate={startSession}
         onOpen={showSession}
         onShowMenu={setMenuSummary}
       />
@@ -78,12 +80,21 @@ export function SessionsScreen(): ReactElement {
   return (
     <Screen edges={['top', 'left', 'right']}>
       <View style={styles.header}>
-        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text
+          role="heading"
+          variant="screenTitle"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
           Sessions
         </Text>
+        {summaries.length > 0 && (
+          <IconButton icon={FolderOpen} label="Open a file" onPress={openFile} />
+        )}
         <IconButton icon={CircleQuestionMark} label="Help" onPress={() => router.push('/help')} />
       </View>
       <SaveErrorBanner />
+      <FileBanner style={styles.banner} />
       {duplicateError !== null && (
         <Banner
           tone="error"
@@ -106,10 +117,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.lg + spacing.xs,
   },
+  title: { flex: 1 },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

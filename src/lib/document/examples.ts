@@ -1,5 +1,5 @@
 import { parseSource } from '../expression/parseSource';
-import type { Snapshot, Step } from './document';
+import type { Heading, Snapshot, Step } from './document';
 import { createBlankSnapshot } from './sessionRecord';
 import { createStep, TYPED_LINE, updateStepFields, type ChangeContext } from './step';
 import { insertSteps } from './stepChanges';
@@ -12,18 +12,21 @@ interface ExampleLine {
 }
 
 interface ExampleProblem {
-  readonly title: string;
+  /** Null for the Definitions section. */
+  readonly title: string | null;
   readonly lines: readonly [ExampleLine, ...ExampleLine[]];
 }
 
 export interface Example {
   readonly title: string;
+  readonly description: string;
   readonly problems: readonly [ExampleProblem, ...ExampleProblem[]];
 }
 
 export const EXAMPLES: readonly Example[] = [
   {
     title: 'Homework',
+    description: 'Checked line by line, with a mistake to find',
     problems: [
       {
         title: 'Simplify',
@@ -45,11 +48,15 @@ export const EXAMPLES: readonly Example[] = [
   },
   {
     title: 'Completing the square',
+    description: 'A lesson with notes, to play as a slideshow',
     problems: [
       {
         title: 'Solve for $x$',
         lines: [
-          { source: 'x**2 + 6*x + 5 = 0' },
+          {
+            source: 'x**2 + 6*x + 5 = 0',
+            note: 'The plan is to write the left side as a square, $(x + p)^2$.',
+          },
           { source: 'x**2 + 6*x = -5', label: 'Move 5 to the right' },
           {
             source: 'x**2 + 6*x + 9 = -5 + 9',
@@ -70,31 +77,36 @@ export const EXAMPLES: readonly Example[] = [
     ],
   },
   {
-    title: 'Eigenvalues',
+    title: 'Projectile',
+    description: 'A physics problem, with definitions and units',
     problems: [
       {
-        title: 'Find the eigenvalues',
+        title: null,
         lines: [
+          { source: 'g := 9.81⟦m/s^2⟧' },
           {
-            source: 'Determinant(Matrix([[2 - lambda, 1], [1, 2 - lambda]])) = 0',
-            note: 'The eigenvalues of $[[2, 1], [1, 2]]$ are the roots of its characteristic equation.',
+            source: 'Function("R")(v, theta) := v**2*sin(2*theta)/g',
+            note: 'The range of a ball thrown with speed $v$ at the angle $theta$.',
           },
-          { source: '(2 - lambda)**2 - 1 = 0', label: 'Evaluate the determinant' },
-          { source: 'lambda**2 - 4*lambda + 3 = 0', label: 'Expand' },
-          { source: '(lambda - 1)*(lambda - 3) = 0', label: 'Factor' },
-          { source: 'lambda = 1 or lambda = 3', label: 'Solve for λ' },
         ],
       },
       {
-        title: 'Check an eigenvector',
+        title: 'How far does it fly?',
         lines: [
-          { source: 'Matrix([[2, 1], [1, 2]])*Matrix([[1], [1]])' },
-          { source: 'Matrix([[3], [3]])', label: 'Multiply' },
+          { source: 'Function("R")(72⟦km/h⟧, 30°)' },
+          { source: '(20⟦m/s⟧)**2*sin(60°)/g', label: 'Put in the values' },
+          { source: 'Approx("35.3119430697019", 3)⟦m⟧', label: 'Numeric value' },
+        ],
+      },
+      {
+        title: 'When is it highest?',
+        lines: [
           {
-            source: '3*Matrix([[1], [1]])',
-            label: 'Take out 3',
-            note: 'The matrix stretches this vector by $lambda = 3$.',
+            source: 'g*t = 20⟦m/s⟧*sin(30°)',
+            note: 'At the top, gravity has used up all of the upward speed.',
           },
+          { source: 't = 10⟦m/s⟧/g', label: 'Divide both sides by g' },
+          { source: 't = Approx("1.01936799184506", 3)⟦s⟧', label: 'Numeric value' },
         ],
       },
     ],
@@ -102,14 +114,17 @@ export const EXAMPLES: readonly Example[] = [
 ];
 
 function createProblemSteps({ title, lines }: ExampleProblem, context: ChangeContext): Step[] {
+  const heading: Heading = { kind: title === null ? 'definitions' : 'problem', title };
   return lines.map(({ source, label, note = null }, index) => {
     const draft = {
       expression: parseSource(source),
       label: label ?? (index === 0 ? 'New formula' : 'Next line'),
       operation: label ? { name: 'example', claimsEquivalence: true } : TYPED_LINE,
     };
-    const heading = index === 0 ? ({ kind: 'problem', title } as const) : null;
-    return updateStepFields(createStep(draft, context), { note, heading });
+    return updateStepFields(createStep(draft, context), {
+      note,
+      heading: index === 0 ? heading : null,
+    });
   });
 }
 

@@ -35,11 +35,19 @@ it.each(['voila', 'дискриминант', "isn't", 'homework negative'])('fi
 });
 
 it('finds the title of a problem', () => {
-  expect(searchFor('exercise 3b')).toEqual({ kind: 'text', stepIndex: 1, text: 'Exercise 3b' });
+  expect(searchFor('exercise 3b')).toEqual({ kind: 'text', stepIndex: 1, excerpt: 'Exercise 3b' });
 });
 
 it.each(['x^3', 'x = 5', 'week six', '0', '*', '.*', '%', '7 sqrt'])('does not find %j', (text) => {
   expect(searchFor(text)).toBeNull();
+});
+
+it('quotes a long note from just before the match', () => {
+  const longEntry = createSearchEntry([['0', `${'so '.repeat(50)}the vertex is here`]]);
+
+  expect(findMatch(createSearchQuery('vertex')!, '', longEntry)).toMatchObject({
+    excerpt: '…so so so so the vertex is here',
+  });
 });
 
 it('has no query for blank text', () => {

@@ -1,3 +1,4 @@
+import { truncateText } from '../../utils/truncateText';
 import { printSource } from '../expression/printSource';
 import { parseInput } from '../input/parseInput';
 import type { Step } from './document';
@@ -23,9 +24,11 @@ export interface SearchQuery {
 export type SearchMatch =
   | { readonly kind: 'title' }
   | { readonly kind: 'formula'; readonly stepIndex: number; readonly source: string }
-  | { readonly kind: 'text'; readonly stepIndex: number; readonly text: string };
+  | { readonly kind: 'text'; readonly stepIndex: number; readonly excerpt: string };
 
 const NO_NAMES: ReadonlySet<string> = new Set();
+const MAX_EXCERPT_LENGTH = 110;
+const LEADING_WORD_COUNT = 5;
 const OPERATOR_PATTERN = /[=+*/^<>]| [-−] /;
 
 /** Letter case, accents and the kind of apostrophe do not count. */
@@ -78,10 +81,19 @@ export function createSearchQuery(text: string): SearchQuery | null {
   };
 }
 
-/** The index of the first line of `lines` that has `part`, or -1. */
-function findLineIndex(lines: string, part: string): number {
-  const offset = lines.indexOf(part);
-  return offset < 0 ? -1 : lines.slice(0, offset).split('\n').length - 1;
+/** Of the parts between the separators of `text`, the first in which `target` starts, or -1. */
+function findPartIndex(text: string, separator: string, target: string): number {
+  const offset = text.indexOf(target);
+  return offset < 0 ? -1 : text.slice(0, offset).split(separator).length - 1;
+}
+
+/** The start of `text`, or the part of it around `word` if that comes later. */
+function createExcerpt(text: string, word: string): string {
+  const textWords = text.split(' ');
+  const wordIndex = findPartIndex(foldText(text), ' ', word);
+  const start = wordIndex - LEADING_WORD_COUNT;
+  const rest = start > LEADING_WORD_COUNT ? `…${textWords.slice(start).join(' ')}` : text;
+  return truncateText(rest, MAX_EXCERPT_LENGTH);
 }
 
 /** A session matches if it has the formula, or has every word in its title or its texts. */
@@ -94,12 +106,14 @@ export function findMatch(
   const [firstWord, ...otherWords] = words.filter((word) => !foldedTitle.includes(word));
   if (firstWord === undefined) return { kind: 'title' };
   for (const formula of formulas) {
-    const stepIndex = findLineIndex(foldedSources, formula);
+    const stepIndex = findPartIndex(foldedSources, '\n', formula);
     const step = steps[stepIndex];
     if (step) return { kind: 'formula', stepIndex, source: step[0] };
   }
-  const stepIndex = findLineIndex(foldedTexts, firstWord);
+  const stepIndex = findPartIndex(foldedTexts, '\n', firstWord);
   const step = steps[stepIndex];
   const hasEveryWord = step && otherWords.every((word) => foldedTexts.includes(word));
-  return hasEveryWord ? { kind: 'text', stepIndex, text: step[1] } : null;
+  return hasEveryWord
+    ? { kind: 'text', stepIndex, excerpt: createExcerpt(step[1], firstWord) }
+    : null;
 }

@@ -19,7 +19,7 @@ const versionSchema = v.object({ version: v.pipe(v.number(), v.integer(), v.minV
 const contentSchema = v.object({ sessions: v.array(v.unknown()) });
 
 function createDamageError(cause: string): SessionFileError {
-  return new SessionFileError(`This file is damaged: ${cause}.`);
+  return new SessionFileError(`This file is damaged: ${cause}. Nothing was added.`);
 }
 
 /** `TextDecoder` drops a byte order mark. */

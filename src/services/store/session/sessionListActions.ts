@@ -61,6 +61,15 @@ export function createSessionListActions(
     return record.session.id;
   }
 
+  async function readAndOpenSession(sessionId: string): Promise<void> {
+    repository.openRecord(null);
+    const isStillRequested = (): boolean => requestedSessionId === sessionId && !getOpenId();
+    const openError = await applyToRecord(sessionId, (record) => {
+      if (isStillRequested()) repository.openRecord(record);
+    });
+    if (isStillRequested()) setState({ openError });
+  }
+
   return {
     async loadSessions() {
       if (getState().listStatus === 'failed') setState({ listStatus: 'loading', listError: null });
@@ -89,15 +98,12 @@ export function createSessionListActions(
       });
     },
 
-    async openSession(sessionId) {
+    async openSession(sessionId, stepIndex) {
       requestedSessionId = sessionId;
-      if (getOpenId() === sessionId) return;
-      repository.openRecord(null);
-      const isStillRequested = (): boolean => requestedSessionId === sessionId && !getOpenId();
-      const openError = await applyToRecord(sessionId, (record) => {
-        if (isStillRequested()) repository.openRecord(record);
-      });
-      if (isStillRequested()) setState({ openError });
+      if (getOpenId() !== sessionId) await readAndOpenSession(sessionId);
+      const { document, dispatch } = editorStore.getState();
+      const step = stepIndex === undefined ? undefined : document.steps[stepIndex];
+      if (step && getOpenId() === sessionId) dispatch({ type: 'goToStep', stepId: step.id });
     },
 
     renameSession: async (sessionId, text) =>

@@ -31,7 +31,8 @@ export interface SessionListActions {
   createSession(seed?: SessionSeed): string;
   /** Opens a fresh session with the example, and returns its id. */
   openExample(example: Example): string;
-  openSession(sessionId: string): Promise<void>;
+  /** With `stepIndex`, that step becomes the current one. */
+  openSession(sessionId: string, stepIndex?: number): Promise<void>;
   /** Answers the step limit: opens a new session that starts from the current line. Gives its id. */
   continueInNewSession(): string;
   /** Resolves to a message for the user if it fails, and otherwise to null. */

@@ -1,21 +1,37 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
-import { IconButton } from '../ui/IconButton';
-import { LITERAL_INPUT_PROPS, TextField } from '../ui/TextField';
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
-import { useTheme } from '../ui/useTheme';
+import {
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
+import { IconButton } from './IconButton';
+import { LITERAL_INPUT_PROPS, TextField } from './TextField';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from './tokens';
+import { useTheme } from './useTheme';
 
 const MAX_QUERY_LENGTH = 80;
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'placeholder' | 'autoFocus' | 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'
+> {
+  label: string;
+  style?: StyleProp<ViewStyle>;
   query: string;
   onChange: (query: string) => void;
-  onSubmit: () => void;
 }
 
-export function SearchField({ query, onChange, onSubmit }: SearchFieldProps): ReactElement {
+export function SearchField({
+  query,
+  onChange,
+  style,
+  ...fieldProps
+}: SearchFieldProps): ReactElement {
   const { colors } = useTheme();
   const input = useRef<TextInput>(null);
 
@@ -25,23 +41,19 @@ export function SearchField({ query, onChange, onSubmit }: SearchFieldProps): Re
   }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, style]}>
       <TextField
         {...LITERAL_INPUT_PROPS}
         ref={input}
         role="searchbox"
-        label="Search functions"
         isLabelHidden
-        placeholder="Name, or what it does"
         value={query}
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        autoFocus
-        returnKeyType="go"
-        submitBehavior="submit"
+        returnKeyType="search"
         style={styles.input}
         onChangeText={onChange}
-        onSubmitEditing={onSubmit}
+        {...fieldProps}
       />
       <View style={styles.searchIcon}>
         <Search size={sizes.icon} color={colors.textMuted} />
@@ -60,7 +72,7 @@ export function SearchField({ query, onChange, onSubmit }: SearchFieldProps): Re
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: 'center', marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  container: { justifyContent: 'center' },
   input: { paddingHorizontal: sizes.touchTarget },
   searchIcon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
