@@ -17,7 +17,7 @@ from .rules import Method, NoStepsError, Step
 from .strategy import derive
 from .topics.relations.systems import is_definition
 from .topics.relations.trigonometric import declare_integers
-from .verification import is_correct_solution
+from .verification.equivalence import is_correct_solution
 
 
 class StepsArguments(TypedDict):

@@ -8,7 +8,7 @@ from ...formula.shapes import TRIGONOMETRIC_NAMES, has_plus_minus, is_constant, 
 from ...formula.tree import Node, has_call, list_names, walk
 from ...rules import Method, Predicate, RootRule, Step, Table
 from ...strategy import find_next_steps
-from ...verification import have_equal_values
+from ...verification.values import have_equal_values
 from .. import proofs
 from ..expanding import EXPAND_BRACKETS
 from ..simplifying import SIMPLIFY

@@ -1,0 +1,1 @@
+"""Tests the last line of a solution against its problem, without any rule."""
