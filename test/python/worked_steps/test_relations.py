@@ -64,6 +64,36 @@ def test_relation_ends_with_its_solutions(problem, expected):
     assert get_answer(problem) == expected
 
 
+@pytest.mark.parametrize(
+    ("problem", "expected"),
+    [
+        ("sqrt(4*x**2) = 100", "x = 50 or x = -50"),
+        ("sqrt(4*x**2) > 100", "x < -50 or x > 50"),
+        ("(x**2)**(1/2) = 20", "x = 20 or x = -20"),
+        ("(4*x)**(1/2) = 0", "x = 0"),
+    ],
+)
+def test_law_of_roots_loses_no_solution(problem, expected):
+    assert get_answer(problem) == expected
+
+
+@pytest.mark.parametrize(
+    ("problem", "expected"),
+    [
+        ("sqrt(x)**2 < 5", "0 <= x < 5"),
+        ("x + log(50 - x) > log(50 - x)", "0 < x < 50"),
+        ("sqrt(x + 20)**2 = x + 20", "x >= -20"),
+        ("asin(x) + x = asin(x) + 3", "EmptySet"),
+    ],
+)
+def test_answer_stays_within_the_domain_of_the_problem(problem, expected):
+    assert get_answer(problem) == expected
+
+
+def test_interval_beyond_the_listed_members_of_a_family_has_no_steps():
+    assert get_answer("sin(x) = 0, 2000 <= x <= 2010") is None
+
+
 def test_literal_equation_is_solved_for_the_chosen_unknown():
     assert get_answer("v = u + a*t", unknown="a") == "a = (v - u)/t"
 

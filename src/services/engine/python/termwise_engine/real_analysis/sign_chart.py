@@ -116,12 +116,19 @@ def _merge_points(parts: list[CriticalPoints], is_complete: bool) -> CriticalPoi
 @cacheit
 def _find_expression_points(expression: Expr, unknown: Symbol) -> CriticalPoints:
     boundaries = [expression, *list_breakpoint_expressions(expression, unknown)]
-    bases = {base for boundary in boundaries for base, _ in list_factors(boundary)}
+    bases = {base for boundary in boundaries for base in _list_bases(boundary, unknown)}
     found = [_find_factor_zeros(base, unknown) for base in bases if base.has(unknown)]
     is_complete = expression.free_symbols <= {unknown} and has_known_breakpoints(
         expression, unknown
     )
     return _merge_points(found, is_complete)
+
+
+def _list_bases(expression: Expr, unknown: Symbol) -> list[Expr]:
+    """One real occurrence of `unknown` is inverted, since `(x + 1)**360 - 2` is slow to factor."""
+    if unknown.is_real and expression.count(unknown) == 1:
+        return [expression]
+    return [base for base, _ in list_factors(expression)]
 
 
 @cacheit

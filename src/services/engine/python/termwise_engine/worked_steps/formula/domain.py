@@ -15,9 +15,11 @@ from .tree import (
     create_relation,
     has_call,
     is_call,
+    negate,
     replace_children,
     split_quotient,
     split_sign,
+    walk,
 )
 from .values import Calculator
 
@@ -52,6 +54,20 @@ def list_restrictions(node: Node) -> Iterator[Node]:
             yield from (create_relation(base, "!=", ONE) for base in bases)
         case Node("call", (angle,), name) if name in _POLE_FUNCTIONS:
             yield create_relation(create_call(_POLE_FUNCTIONS[name], angle), "!=", ZERO)
+        case Node("call", (ratio,), "asin" | "acos"):
+            yield create_relation(ratio, ">=", negate(ONE))
+            yield create_relation(ratio, "<=", ONE)
+
+
+def list_differences(statement: Node, calculator: Calculator) -> list[Expr]:
+    """Return the differences of sides whose signs decide whether `statement` holds."""
+    return [
+        calculator.compute(left) - calculator.compute(right)
+        for branch in list_branches(statement)
+        for relation in (*walk(branch), *list_restrictions(branch))
+        if relation.kind == "relation"
+        for left, right in pairwise(relation.children)
+    ]
 
 
 def list_branches(node: Node) -> list[Node]:

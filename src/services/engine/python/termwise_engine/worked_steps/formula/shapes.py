@@ -1,5 +1,7 @@
 """Recognizes the shapes that many rules ask about."""
 
+from collections.abc import Iterable
+
 from .tree import (
     EULER,
     NO_SOLUTION,
@@ -47,6 +49,11 @@ def is_statement(node: Node) -> bool:
     return node.kind in ("relation", "system", "disjunction") or (
         node == NO_SOLUTION or is_call(node, "Contains")
     )
+
+
+def list_integer_names(conditions: Iterable[Node]) -> list[Node]:
+    """Return the `n` of each condition `Contains(n, Integers)`."""
+    return [item.children[0] for item in conditions if is_call(item, "Contains")]
 
 
 def is_matrix(node: Node) -> bool:

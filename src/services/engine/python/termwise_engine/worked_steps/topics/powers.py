@@ -155,6 +155,10 @@ def _require_positive_names(base: Node, exponent: Node, context: Context) -> tup
     return context.require_positive(*operands)
 
 
+def _may_lose_solutions(conditions: tuple[Node, ...], context: Context) -> bool:
+    return is_statement(context.problem) and any(map(context.has_unknown, conditions))
+
+
 def multiply_exponents(node: Node, context: Context) -> Step | None:
     if node.kind != "power" or node.children[0].kind != "power":
         return None
@@ -163,11 +167,14 @@ def multiply_exponents(node: Node, context: Context) -> Step | None:
         return None  # An equation in `(2**x)**2` is a quadratic in `2**x`.
     if context.compute(base).is_negative and not context.compute(outer).is_integer:
         return None
+    conditions = _require_positive_names(base, outer, context)
+    if _may_lose_solutions(conditions, context):
+        return None
     return Step(
         create_power(base, create_product([inner, outer])),
         "Multiply the exponents",
         "For a power of a power, multiply the exponents.",
-        _require_positive_names(base, outer, context),
+        conditions,
     )
 
 
@@ -178,6 +185,9 @@ def raise_each_factor(node: Node, context: Context) -> Step | None:
     count = read_integer(exponent)
     if (is_negative and count is None) or not (is_negative or base.kind in ("product", "quotient")):
         return None
+    conditions = _require_positive_names(base, exponent, context)
+    if _may_lose_solutions(conditions, context):
+        return None
     above, below = (
         create_product(create_power(factor, exponent) for factor in factors)
         for factors in list_fraction_factors(base)
@@ -186,7 +196,7 @@ def raise_each_factor(node: Node, context: Context) -> Step | None:
         apply_sign(is_negative and bool(count and count % 2), create_quotient(above, below)),
         "Raise each factor to the power",
         "A negative base gives a plus for an even exponent." if is_negative else "",
-        _require_positive_names(base, exponent, context),
+        conditions,
     )
 
 

@@ -8,6 +8,7 @@ from ..formula.shapes import (
     create_root,
     is_constant,
     is_rational,
+    is_statement,
     list_fraction_factors,
     read_integer,
     read_root,
@@ -124,6 +125,11 @@ def extract_perfect_powers(node: Node, context: Context) -> Step | None:
     ]
     if signed and radicand.kind == "power":
         return Step(create_call("Abs", signed[0]), title, "An even root is never negative.")
+    if is_statement(context.problem):
+        # A condition on the sign of the unknown would lose solutions.
+        barred = list(filter(context.has_unknown, signed))
+        outside = [create_call("Abs", item) if item in barred else item for item in outside]
+        signed = [item for item in signed if item not in barred]
     inside = create_product(rest for _, _, rest in parts)
     result = create_product([*outside, ONE if inside == ONE else create_root(inside, degree)])
     conditions = tuple(create_relation(split_power(item)[0], ">=", ZERO) for item in signed)

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from ...calculus.evaluation import evaluate_calculus
 from ..context import Context
+from ..formula.domain import CALCULUS_NAMES
 from ..formula.shapes import is_statement
 from ..formula.tree import (
     Node,
@@ -11,6 +12,7 @@ from ..formula.tree import (
     is_call,
 )
 from ..rules import Step
+from ..topics.relations.sides import is_solved
 from .solutions import have_equal_solutions
 from .values import have_equal_values
 
@@ -34,6 +36,10 @@ def _are_equivalent(
     if not is_statement(problem):
         return have_equal_values(problem, answer, conditions, context)
     has_same_shape = answer.kind == "relation" and problem.operators == answer.operators
+    # Equal sides would not show a solution that a condition or a wider domain has changed.
+    is_newly_solved = is_solved(answer, context) and not is_solved(problem, context)
+    if is_newly_solved and not has_call(problem, *CALCULUS_NAMES):
+        return have_equal_solutions(problem, answer, conditions, context)
     if has_same_shape and all(
         first == second or have_equal_values(first, second, conditions, context)
         for first, second in zip(problem.children, answer.children, strict=True)

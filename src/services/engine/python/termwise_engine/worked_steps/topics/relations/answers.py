@@ -2,17 +2,17 @@
 
 from sympy import Expr, Integer, check_assumptions
 
-from ....real_analysis.signs import approximate_number
+from ....real_analysis.sign_chart import build_sign_chart
+from ....real_analysis.signs import Sign, approximate_number, get_sign
 from ...context import Context
-from ...formula.domain import Point, holds_at, is_defined_at, list_restrictions
-from ...formula.shapes import has_plus_minus, is_constant
+from ...formula.domain import Point, holds_at, is_defined_at, list_differences, list_restrictions
+from ...formula.shapes import has_plus_minus, is_constant, list_integer_names
 from ...formula.source import quote
 from ...formula.tree import (
     Node,
     create_relation,
     create_sum,
     has_call,
-    is_call,
     join_statements,
     list_names,
     list_parts,
@@ -38,7 +38,7 @@ def _list_cases(line: Node, context: Context) -> tuple[Node, ...]:
 def _list_members(case: Node, indexes: range, context: Context) -> list[Node]:
     """Return the value of `case`, some values of a periodic one, or none if it has a parameter."""
     value = case.children[1]
-    integers = [item.children[0] for item in context.conditions if is_call(item, "Contains")]
+    integers = list_integer_names(context.conditions)
     if not integers or integers[0] not in walk(value):
         return [value] if is_constant(value) else []
     integer = context.abstract(integers[0])
@@ -126,11 +126,7 @@ def _includes_family(outer: tuple[Expr, Expr], inner: tuple[Expr, Expr]) -> bool
 
 def tidy_families(line: Node, context: Context) -> Step | None:
     """Start each family within its first period, and drop one that another includes."""
-    integers = [
-        context.abstract(item.children[0])
-        for item in context.conditions
-        if is_call(item, "Contains")
-    ]
+    integers = [context.abstract(name) for name in list_integer_names(context.conditions)]
     cases = _list_cases(line, context) if integers else ()
     values = [context.abstract(case.children[1]).expand() for case in cases]
     families = [(value.subs(integers[0], 0), value.coeff(integers[0])) for value in values]
@@ -165,6 +161,18 @@ def tidy_families(line: Node, context: Context) -> Step | None:
     )
 
 
+def _stops_short(members: list[Node], bounds: list[Node], context: Context) -> bool:
+    """Whether an end of the interval that `bounds` give lies beyond the first or last member."""
+    differences = list_differences(Node("system", tuple(bounds)), context.calculator)
+    ends = build_sign_chart(differences, context.compute(context.unknown)).points
+    values = [context.compute(member) for member in members]
+    return any(
+        get_sign((end - outer) / (outer - inner)) is Sign.POSITIVE
+        for outer, inner in ((values[0], values[1]), (values[-1], values[-2]))
+        for end in ends
+    )
+
+
 def list_angles_in_range(line: Node, context: Context) -> Step | None:
     """Replace periodic solutions with their members between the bounds that the problem gives."""
     parts = list_parts("system", line)
@@ -183,7 +191,9 @@ def list_angles_in_range(line: Node, context: Context) -> Step | None:
             )
             for member in members
         ]
-        if not members or (len(members) > 1 and (fits[0] or fits[-1])):
+        if not members:
+            return None
+        if len(members) > 1 and (fits[0] or fits[-1] or _stops_short(members, bounds, context)):
             return None
         values |= {
             approximate_number(context.compute(member)).round(12): member

@@ -7,7 +7,7 @@ from sympy import Expr
 from ....real_analysis.sign_chart import Cell, build_sign_chart
 from ....real_analysis.signs import Sign, get_sign
 from ...context import Context
-from ...formula.domain import holds_at, is_defined_at, list_restrictions
+from ...formula.domain import holds_at, is_defined_at, list_differences, list_restrictions
 from ...formula.patterns import fill
 from ...formula.shapes import has_brackets, list_fraction_factors, read_integer, read_root
 from ...formula.source import quote
@@ -143,12 +143,7 @@ def _chart_statement(statement: Node, context: Context) -> list[Cell] | None:
     """Return cells on each of which `statement` is either true or false throughout."""
     if list_names(statement) != [context.unknown.text]:
         return None
-    relations = [part for part in walk(statement) if part.kind == "relation"]
-    differences = [
-        context.compute(left) - context.compute(right)
-        for relation in (*relations, *list_restrictions(statement))
-        for left, right in pairwise(relation.children)
-    ]
+    differences = list_differences(statement, context.calculator)
     chart = build_sign_chart(differences, context.compute(context.unknown))
     return chart.cells if chart.is_complete and not chart.is_truncated else None
 
@@ -270,15 +265,28 @@ def join_intervals(line: Node, context: Context) -> Step | None:
 
 
 def apply_bounds(line: Node, context: Context) -> Step | None:
-    """Cut solved inequalities down to the conditions, such as the domain of a logarithm."""
-    bounds = list_bounds(context)
+    """Restrict solved inequalities to the conditions, such as the domain of a logarithm."""
+    return _restrict_solution(line, list_bounds(context), context)
+
+
+def apply_domain(line: Node, context: Context) -> Step | None:
+    """Restrict solved inequalities to the problem's domain, which simplifying can widen."""
+    if any(part.kind == "disjunction" for part in walk(context.problem)):
+        return None
+    restrictions = filter(context.has_unknown, dict.fromkeys(list_restrictions(context.problem)))
+    bounds = [item for item in restrictions if _restrict_solution(line, [item], context)]
+    return _restrict_solution(line, bounds, context)
+
+
+def _restrict_solution(line: Node, bounds: list[Node], context: Context) -> Step | None:
     has_interval = is_call(line, "Contains") or any(map(is_inequality, walk(line)))
     if not bounds or not has_interval or not is_solved(line, context):
         return None
     statement = Node("system", (line, *bounds))
     cells = _chart_statement(statement, context)
-    if cells is None or (result := _write_solution(statement, cells, context)) == _write_solution(
-        line, cells, context
-    ):
+    if cells is None:
+        return None
+    result = _write_solution(statement, cells, context)
+    if result == _write_solution(line, cells, context):
         return None
     return Step(result, f"Keep only the part where {' and '.join(map(quote, bounds))}")

@@ -5,7 +5,13 @@ from sympy import Add, Expr
 from ...context import Context
 from ...formula.domain import holds_at
 from ...formula.patterns import fill
-from ...formula.shapes import has_brackets, has_plus_minus, is_constant, is_rational
+from ...formula.shapes import (
+    has_brackets,
+    has_plus_minus,
+    is_constant,
+    is_rational,
+    list_integer_names,
+)
 from ...formula.source import quote
 from ...formula.tree import (
     ONE,
@@ -196,7 +202,7 @@ def divide_by_coefficient(node: Node, context: Context) -> Step | None:
     coefficient = split_term(subject, context)[0]
     if coefficient == ZERO:
         return None
-    is_periodic = any(condition.text == "Contains" for condition in context.conditions)
+    is_periodic = bool(list_integer_names(context.conditions))
     hint = f"Undo the multiplication of {quote(part)}."
     step = divide_sides(node, coefficient, context, hint, is_termwise=is_periodic)
     if step is None:

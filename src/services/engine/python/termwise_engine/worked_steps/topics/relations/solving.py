@@ -166,6 +166,7 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
         RootRule(answers.tidy_families),
         RootRule(inequalities.join_intervals),
         RootRule(inequalities.apply_bounds),
+        RootRule(inequalities.apply_domain),
         RootRule(answers.drop_false_roots),
     )
 

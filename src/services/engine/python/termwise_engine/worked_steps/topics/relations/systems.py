@@ -171,7 +171,7 @@ def substitute_expression(node: Node, _context: Context) -> Step | None:
     return None
 
 
-def _list_unknown_names(problem: Node) -> list[str]:
+def list_unknown_names(problem: Node) -> list[str]:
     """In `a*x + y = 1, x - y = 2`, the letter `a` is a parameter."""
     customary = [name for name in list_names(problem) if name in VARIABLE_NAMES]
     return customary if len(customary) >= len(problem.children) else list_names(problem)
@@ -193,7 +193,7 @@ def isolate_variable(line: Node, context: Context) -> Step | None:
     if not all(map(is_equation, equations)):
         return None
     defined = [equation.children[0] for equation in equations if is_definition(equation)]
-    unknowns = _list_unknown_names(context.problem)
+    unknowns = list_unknown_names(context.problem)
     choices = [
         (cost, index, name)
         for index, equation in enumerate(equations)

@@ -4,7 +4,7 @@ from sympy import Expr, acos, asin, atan, pi, sqrt
 
 from ...context import Context
 from ...formula.patterns import fill
-from ...formula.shapes import TRIGONOMETRIC_NAMES, is_statement
+from ...formula.shapes import TRIGONOMETRIC_NAMES, is_statement, list_integer_names
 from ...formula.source import quote
 from ...formula.tree import (
     ZERO,
@@ -48,8 +48,8 @@ def declare_integers(line: Node, context: Context) -> tuple[Node, ...]:
 def _write_families(
     angle: Node, offsets: list[Node], period: Expr, title: str, hint: str, context: Context
 ) -> Step:
-    declared = (item.children[0] for item in context.conditions if is_call(item, "Contains"))
-    integer = next(declared, None) or context.create_variable(_INTEGER_NAMES)
+    declared = list_integer_names(context.conditions)
+    integer = declared[0] if declared else context.create_variable(_INTEGER_NAMES)
     turns = context.write_angle(period * context.abstract(integer))
     cases = (
         create_relation(angle, "=", turns if offset == ZERO else create_sum([offset, turns]))
