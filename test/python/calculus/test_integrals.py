@@ -1,8 +1,9 @@
 """The expected values are model-labelled, and were confirmed with mpmath."""
 
 import pytest
+from sympy import And, sympify
 
-from engine_requests import describe_transform
+from engine_requests import describe_transform, run_transform
 
 DIVERGENT = "refused: This integral does not converge"
 
@@ -101,3 +102,31 @@ def test_gives_numeric_value_without_a_closed_form(source, expected):
 def test_gives_the_requested_number_of_digits():
     value = describe_transform("numericValue", "Integral(x**x, (x, 0, 1))", digit_count=25)
     assert value == "0.7834305107121344070592644"
+
+
+@pytest.mark.parametrize(
+    ("source", "expected"),
+    [
+        ("Integral(1/(exp(x) + a), (x, 0, 1))", "if a >= 0"),
+        ("Integral(1/(x**2 - a), (x, 0, 1))", "if a < 0"),
+        ("Integral(1/y**2, (x, 0, 1), (y, -1, a))", "if a < 0"),
+    ],
+)
+def test_states_the_condition_that_keeps_a_pole_out_of_the_range(source, expected):
+    assert describe_transform("evaluate", source).endswith(expected)
+
+
+def test_keeps_the_poles_of_a_family_with_a_parameter_out_of_the_range():
+    conditions = run_transform("evaluate", "Integral(tan(a*x), (x, 0, 1))")["conditions"]
+    inequalities = And(*(sympify(item) for item in conditions if "!=" not in item))
+    assert [inequalities.subs("a", value) for value in (-2, -1, 1, 2)] == [False, True, True, False]
+
+
+def test_refuses_a_value_that_quadrature_contradicts_for_a_sample_parameter():
+    assert describe_transform("evaluate", "Integral(1/(a + cos(x)), (x, 0, 2*pi))") == (
+        "refused: No closed form was found for this integral"
+    )
+
+
+def test_does_not_call_an_integral_divergent_for_one_value_of_its_parameter():
+    assert describe_transform("evaluate", "Integral(x**a, (x, -1, 1))") != DIVERGENT

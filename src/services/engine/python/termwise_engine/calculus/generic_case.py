@@ -25,6 +25,7 @@ from ..real_analysis.reduction import reduce_conditions
 from ..real_analysis.relations import substitute_sides
 from ..real_analysis.signs import is_true
 from ..values import Formula
+from .bound_conditions import require_for_indexes, restrict_limit
 from .derivatives import compute_derivative
 from .integrals import evaluate_integral
 from .kinks import list_kink_conditions
@@ -55,15 +56,23 @@ def _evaluate_tree(value: Formula, conditions: list[Rel]) -> Formula:
         return value.applyfunc(lambda entry: _evaluate_tree(entry, conditions))
     if not isinstance(value, Basic) or not value.args:
         return value
-    arguments = tuple(_evaluate_argument(value, argument, conditions) for argument in value.args)
+    inner: list[Rel] = []
+    arguments = tuple(_evaluate_argument(value, argument, inner) for argument in value.args)
     node = value if arguments == value.args else value.func(*arguments)
     match node:
         case Limit():
+            node, required = restrict_limit(inner, node)
+            conditions += required
             return evaluate_limit(node, conditions)
         case Integral():
-            return evaluate_integral(node, conditions)
+            return evaluate_integral(node, conditions, inner)
         case Sum() | Product():
+            for index, lower, upper in node.limits:
+                inner = require_for_indexes(inner, index, lower, upper)
+            conditions += inner
             return evaluate_sum(node, conditions)
+    conditions += inner
+    match node:
         case Derivative():
             conditions += list_kink_conditions(node)
             return compute_derivative(node.expr, node.variable_count)

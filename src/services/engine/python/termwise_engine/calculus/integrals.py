@@ -1,5 +1,7 @@
 """Integrals, with the definite ones checked for convergence."""
 
+from collections.abc import Sequence
+
 from sympy import (
     Abs,
     AccumBounds,
@@ -32,43 +34,61 @@ from .antiderivatives import (
     create_real_symbols,
     find_antiderivative,
 )
+from .bound_conditions import require_on_interval
 from .definite_forms import average_with_reflection, integrate_beta_form
 from .fundamental_theorem import apply_antiderivative, apply_continuous_antiderivative, is_bounded
 from .pieces import has_cases, has_unsupported_cases, split_into_pieces
 from .poles import has_interior_pole, has_sign_changing_pole, list_pole_conditions
-from .quadrature import are_finite_reals, contradicts_value, is_real_on_range
+from .quadrature import Bounds, are_finite_reals, contradicts_value, is_real_on_range
+from .sampling import choose_parameter_values
 from .special_cases import select_generic_cases
 
 _DIVERGENCE_MESSAGE = "This integral does not converge"
 
 
-def evaluate_integral(node: Integral, conditions: list[Rel]) -> Expr:
-    """Return the value of `node`, and append to `conditions` the relations that it relies on."""
-    has_pole = has_interior_pole(node)
-    # A numeric integral across any other pole may be infinite, which is a value.
-    if has_pole and (node.free_symbols or has_sign_changing_pole(node)):
-        raise NoValueError(_DIVERGENCE_MESSAGE)
+def evaluate_integral(
+    node: Integral, conditions: list[Rel], integrand_conditions: Sequence[Rel] = ()
+) -> Expr:
+    """Return the value of `node`, and append to `conditions` the relations that it relies on.
+
+    The integrand of `node` is valid only where `integrand_conditions` hold.
+    """
     radii = {radius: Dummy(radius.name, positive=True) for radius in _list_radii(node)}
-    found: list[Rel] = []
+    declared = invert_mapping(radii)
+    found = [item.xreplace(radii) for item in integrand_conditions]
     value = node.function.xreplace(radii)
     for variable, *bounds in (item.xreplace(radii) for item in node.limits):
         if len(bounds) == 2:
-            value = _integrate_between_limits(value, variable, bounds[0], bounds[1], found)
+            found = require_on_interval(found, variable, *bounds)
+            value = _evaluate_definite_integral(value, variable, bounds[0], bounds[1], found)
         else:
             value = find_antiderivative(value, variable, found)
             value = value.subs(variable, bounds[0]) if bounds else value
+    conditions += [
+        *(Gt(radius, 0) for radius in radii),
+        *(item.xreplace(declared) for item in found),
+    ]
+    return value.xreplace(declared)
+
+
+def _evaluate_definite_integral(
+    integrand: Expr, variable: Symbol, lower: Expr, upper: Expr, conditions: list[Rel]
+) -> Expr:
+    integral = Integral(integrand, (variable, lower, upper))
+    has_pole = has_interior_pole(integral)
+    # A numeric integral across any other pole may be infinite, which is a value.
+    if has_pole and (integral.free_symbols or has_sign_changing_pole(integral)):
+        raise NoValueError(_DIVERGENCE_MESSAGE)
+    conditions += [item for item in list_pole_conditions(integral) if item.free_symbols]
+    value = _integrate_between_limits(integrand, variable, lower, upper, conditions)
     # A finite value is the principal value, in which two infinite areas cancel.
     if has_pole and not value.is_infinite:
         raise NoValueError(_DIVERGENCE_MESSAGE)
+
     # The lower limit of the integral of `x**n` from 0.
     zero_powers = [power for power in value.atoms(Pow) if power.base == 0]
-    found += [Gt(power.exp, 0) for power in zero_powers]
-    conditions += [
-        *(Gt(radius, 0) for radius in radii),
-        *(item for item in list_pole_conditions(node) if item.free_symbols),
-        *(item.xreplace(invert_mapping(radii)) for item in found),
-    ]
-    return value.xreplace(dict.fromkeys(zero_powers, S.Zero)).xreplace(invert_mapping(radii))
+    conditions += [Gt(power.exp, 0) for power in zero_powers]
+    return value.xreplace(dict.fromkeys(zero_powers, S.Zero))
 
 
 def _list_radii(integral: Integral) -> list[Symbol]:
@@ -108,9 +128,29 @@ def _integrate_piece(
         value = _evaluate_numeric_integral(integrand, variable, lower, upper)
     if value is None and not is_numeric:
         value = apply_continuous_antiderivative(integrand, variable, lower, upper, conditions)
-    if value is None:
-        value = _integrate_with_sympy(integrand, variable, lower, upper)
-    return select_generic_cases(value, integrand, conditions)
+    if value is not None:
+        return select_generic_cases(value, integrand, conditions)
+
+    value = _integrate_with_sympy(integrand, variable, lower, upper)
+    value = select_generic_cases(value, integrand, conditions)
+    if not is_numeric and _fails_at_sample(integrand, variable, (lower, upper), value, conditions):
+        raise RefusalError(NO_CLOSED_FORM_MESSAGE)
+    return value
+
+
+def _fails_at_sample(
+    integrand: Expr, variable: Symbol, bounds: Bounds, value: Expr, conditions: list[Rel]
+) -> bool:
+    """Whether quadrature contradicts `value` for parameters that satisfy `conditions`."""
+    parameters = Integral(integrand, (variable, *bounds)).free_symbols
+    relations = [item for item in conditions if item.is_Relational]
+    values = choose_parameter_values(parameters, relations)
+    if values is None or variable in parameters or integrand.has(DiracDelta):
+        return False
+    lower, upper = (bound.xreplace(values) for bound in bounds)
+    return contradicts_value(
+        integrand.xreplace(values), variable, (lower, upper), value.xreplace(values)
+    )
 
 
 def _evaluate_numeric_integral(
@@ -146,6 +186,8 @@ def _integrate_with_sympy(integrand: Expr, variable: Symbol, lower: Expr, upper:
     # The Meijer G-function method can lose a sign when a limit is negative.
     for options in ({}, {"meijerg": False}):
         value = integrate(function, limits, **options).xreplace(invert_mapping(symbols))
+        if isinstance(value, Piecewise) and is_undefined(value):
+            break  # It diverges in only one of its cases.
         _require_convergence(value)
         if value.has(Integral, meijerg, hyper) and not isinstance(value, Piecewise):
             break

@@ -5,11 +5,16 @@ from sympy import (
     Gt,
     Integral,
     Pow,
+    Rel,
     S,
     Symbol,
     cacheit,
+    cancel,
+    ceiling,
     cot,
     csc,
+    expand,
+    floor,
     limit,
     sec,
     sign,
@@ -19,8 +24,8 @@ from sympy import (
 from sympy.logic.boolalg import Boolean
 
 from ..real_analysis.breakpoints import get_breakpoint_expression
-from ..real_analysis.families import get_spacing, list_members
-from ..real_analysis.model import SolverLog, UnsolvableError
+from ..real_analysis.model import INTEGER_PARAMETER, Candidate, SolverLog, UnsolvableError
+from ..real_analysis.reduction import reduce_conditions
 from ..real_analysis.zeros.finder import find_zeros
 from ..symbols import create_real_dummies, invert_mapping
 
@@ -52,8 +57,9 @@ def _list_relevant_poles(integral: Integral) -> tuple[tuple[Boolean, bool], ...]
     )
     if any(bound.is_extended_real is False for bound in bounds):
         return ()
-    poles: list[tuple[Boolean, bool]] = []
-    for pole in _list_poles(integrand, variable, bounds):
+    locations, exclusions = _list_poles(integrand, variable, bounds)
+    poles = [(item.xreplace(invert_mapping(dummies)), False) for item in exclusions]
+    for pole in locations:
         lower, upper = (sign(bound) if bound.is_infinite else bound - pole for bound in bounds)
         # A pole at a limit makes the integral improper, which SymPy handles.
         if lower == 0 or upper == 0 or (condition := Gt(lower * upper, 0)) is S.true:
@@ -74,29 +80,47 @@ def list_denominators(integrand: Expr) -> list[Expr]:
     ]
 
 
-def _list_poles(integrand: Expr, variable: Symbol, bounds: list[Expr]) -> list[Expr]:
-    """Return the real zeros of the denominators, and of a periodic family those beside a limit."""
-    origin = next((bound for bound in bounds if bound.is_number and bound.is_finite), S.Zero)
+def _list_poles(
+    integrand: Expr, variable: Symbol, bounds: list[Expr]
+) -> tuple[list[Expr], list[Rel]]:
+    """Return the real zeros of the denominators, and relations that rule out the other zeros.
+
+    Those are the zeros that exist only for some values of the other symbols, as in `x**2 + a`.
+    """
     poles: list[Expr] = []
+    exclusions: list[Rel] = []
     for denominator in list_denominators(integrand):
         for zero in _list_zeros(denominator, variable):
-            if (spacing := get_spacing(zero)) is not None:
-                poles += list_members(zero, origin - spacing, origin + spacing)
-            elif zero.free_symbols <= integrand.free_symbols:
-                poles.append(zero)
-    return list(dict.fromkeys(poles))
+            if (conditions := reduce_conditions(zero.conditions)) is None:
+                continue
+            if conditions and reduce_conditions([conditions[0].negated]) is not None:
+                exclusion = conditions[0].negated
+                is_negated = exclusion.lhs.could_extract_minus_sign()
+                exclusions.append(exclusion.reversedsign if is_negated else exclusion)
+            elif not zero.value.has(S.ImaginaryUnit):
+                poles += _list_nearest_members(zero.value, bounds)
+    return list(dict.fromkeys(poles)), exclusions
 
 
-def _list_zeros(denominator: Expr, variable: Symbol) -> list[Expr]:
-    """Return the zeros that the solver finds and that exist whatever the other symbols are."""
+def _list_nearest_members(zero: Expr, bounds: list[Expr]) -> list[Expr]:
+    """Return `zero`, or the members on both sides of a limit if it is a linear family."""
+    if not zero.has(INTEGER_PARAMETER):
+        return [zero]
+    offset, spacing = zero.subs(INTEGER_PARAMETER, 0), zero.diff(INTEGER_PARAMETER)
+    if spacing.has(INTEGER_PARAMETER):
+        return []
+    positions = (
+        cancel((bound - offset) / spacing) for bound in (*bounds, S.Zero) if bound.is_finite
+    )
+    position = next((item for item in positions if item.is_comparable), S.Zero)
+    indexes = range(ceiling(position) - 1, floor(position) + 2)
+    return [expand(offset + spacing * index) for index in indexes]
+
+
+def _list_zeros(denominator: Expr, variable: Symbol) -> list[Candidate]:
     if not denominator.has(variable):
         return []
     try:
-        candidates = find_zeros(denominator, variable, SolverLog()).candidates
+        return find_zeros(denominator, variable, SolverLog()).candidates
     except UnsolvableError:
         return []
-    return [
-        candidate.value
-        for candidate in candidates
-        if not candidate.conditions and not candidate.value.has(S.ImaginaryUnit)
-    ]

@@ -21,7 +21,7 @@ def is_antiderivative(
     candidate: Expr, integrand: Expr, variable: Symbol, conditions: Sequence[Rel] = ()
 ) -> bool:
     """Whether the slopes agree at every sample point, for parameters that satisfy `conditions`."""
-    values = _choose_parameter_values(integrand.free_symbols - {variable}, conditions)
+    values = choose_parameter_values(integrand.free_symbols - {variable}, conditions)
     if values is None:
         return False
     return all(compare_derivative(candidate.xreplace(values), integrand.xreplace(values), variable))
@@ -29,7 +29,7 @@ def is_antiderivative(
 
 def compare_derivative(candidate: Expr, integrand: Expr, variable: Symbol) -> list[bool | None]:
     """Compare with `integrand` at each point. None means that the derivative has no real value."""
-    values = _choose_parameter_values(integrand.free_symbols - {variable}, ()) or {}
+    values = choose_parameter_values(integrand.free_symbols - {variable}, ()) or {}
     derivative = compute_derivative(candidate, [(variable, 1)]).xreplace(values)
     estimate_slope = compile_real_function(derivative, variable)
     matches: list[bool | None] = []
@@ -51,7 +51,7 @@ def _evaluate_precisely(expression: Expr, variable: Symbol, point: float) -> flo
     return float(value) if value.is_Number else math.nan
 
 
-def _choose_parameter_values(
+def choose_parameter_values(
     parameters: set[Symbol], conditions: Sequence[Rel]
 ) -> dict[Symbol, Expr] | None:
     """Return distinct values that satisfy `conditions`, or None if no tried ones do."""
