@@ -25,7 +25,7 @@ def test_refuses_an_inner_value_whose_condition_fails_in_the_outer_range(source,
     [
         ("Limit(Integral(1/x**2, (x, 1, b)), b, oo)", "1"),
         ("Integral(Sum(x**k, (k, 0, oo)), (x, 0, 1/2))", "log(2)"),
-        ("Integral(x**y, (x, 0, 1), (y, 1, 2))", "log(3) - log(2)"),
+        ("Integral(x**y, (x, 0, 1), (y, 1, 2))", "log(3/2)"),
         ("Sum(Integral(x**k, (x, 0, 1)), (k, 0, 3))", "25/12"),
     ],
 )

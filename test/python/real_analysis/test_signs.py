@@ -17,6 +17,8 @@ DISGUISED_ZERO = "(sqrt(3 + 2*sqrt(2)) - 1 - sqrt(2))"
         ("pi - 355/113", Sign.NEGATIVE),
         ("sqrt(10**200 + 1) - 10**100", Sign.POSITIVE),
         ("(1 + exp(-500))**2 - 1", Sign.POSITIVE),
+        ("cosh(100) - sinh(100)", Sign.POSITIVE),
+        ("log(1 + sech(200))", Sign.POSITIVE),
         ("-oo", Sign.NEGATIVE),
         ("log(-2)", Sign.NONREAL),
         ("asin(2)", Sign.NONREAL),

@@ -1,6 +1,7 @@
 """Periodic families of solutions, `offset + period*n`."""
 
 from collections.abc import Sequence
+from functools import cmp_to_key
 
 import sympy
 from sympy import Expr, Rel, Symbol
@@ -8,7 +9,7 @@ from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from ..nodes import find_nodes
 from .model import INTEGER_PARAMETER, UnsolvableError
-from .signs import approximate_number, is_real_number, is_zero
+from .signs import Sign, approximate_number, get_sign, is_real_number, is_zero
 
 MAX_MEMBER_COUNT = 200
 _MAX_DENOMINATOR = 360
@@ -64,12 +65,19 @@ def list_members(family: Expr, lower: Expr, upper: Expr) -> list[Expr]:
 def sort_distinct(numbers: Sequence[Expr]) -> list[Expr]:
     """Sort real numbers, keeping the shortest spelling of those that are equal."""
     distinct: list[Expr] = []
-    for number in sorted(numbers, key=approximate_number):
+    for number in sorted(numbers, key=cmp_to_key(_compare_numbers)):
         if distinct and is_zero(number - distinct[-1]):
             distinct[-1] = min(distinct[-1], number, key=sympy.count_ops)
         else:
             distinct.append(number)
     return distinct
+
+
+def _compare_numbers(first: Expr, second: Expr) -> int:
+    """Numbers whose approximations agree, such as 1 and `1 + exp(-200)`, may still differ."""
+    difference = approximate_number(first) - approximate_number(second)
+    sign = get_sign(difference or first - second)
+    return {Sign.NEGATIVE: -1, Sign.POSITIVE: 1}.get(sign or Sign.ZERO, 0)
 
 
 def merge_families(offsets: Sequence[Expr], period: Expr) -> list[Expr]:

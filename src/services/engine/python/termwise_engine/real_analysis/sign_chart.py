@@ -20,6 +20,7 @@ from .zeros.finder import find_zeros
 
 _REAL_UNKNOWN = Dummy("x", real=True)
 _COMPLEX_UNKNOWN = Dummy("z")
+_MIN_RELATIVE_WIDTH = Rational(1, 10**40)
 
 
 @dataclass(frozen=True)
@@ -35,10 +36,16 @@ class Cell:
 
     @property
     def test_point(self) -> Expr:
-        """The point itself, or the simplest rational number of the interval."""
+        """The point itself, or the simplest rational number of the interval.
+
+        An interval too narrow for the approximations of its ends is tested at its midpoint.
+        """
         if self.is_point:
             return self.lower
-        return _find_simplest_rational(*map(_approximate_bound, (self.lower, self.upper)))
+        start, end = map(_approximate_bound, (self.lower, self.upper))
+        if start.is_finite and end.is_finite and end - start <= _MIN_RELATIVE_WIDTH * abs(start):
+            return (self.lower + self.upper) / 2
+        return _find_simplest_rational(start, end)
 
 
 @dataclass(frozen=True)

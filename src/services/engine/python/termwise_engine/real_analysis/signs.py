@@ -119,7 +119,7 @@ def _keep_stable_parts(coarse: Expr, fine: Expr) -> Expr:
 def _count_scale_digits(number: Expr) -> float:
     """Return how many orders of magnitude the smallest or largest part of `number` is from 1."""
     scales = [math.log10(max(abs(part.p), part.q)) for part in number.atoms(Rational)]
-    magnitudes = [abs(_evaluate_number(part, 5)) for part in number.atoms(Pow, sympy.exp)]
+    magnitudes = [abs(_evaluate_number(part, 5)) for part in number.atoms(Pow, sympy.Function)]
     scales += [abs(float(sympy.log(item))) / math.log(10) for item in magnitudes if item.is_Float]
     # These functions are within `exp(-argument**2)` of 1, or farther.
     arguments = [call.args[0] for call in number.atoms(sympy.tanh, sympy.coth, sympy.erf)]

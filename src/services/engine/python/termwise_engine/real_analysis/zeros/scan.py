@@ -12,6 +12,7 @@ SCAN_LIMIT = 1400
 _SAMPLE_POINTS = [math.sinh(index / 100 + 0.001) for index in range(-800, 801)]
 _BISECTION_COUNT = 60
 SCAN_TOLERANCE = 1e-6
+_RELATIVE_TOLERANCE = 1e-9
 
 
 def locate_zeros(expression: Expr, variable: Symbol) -> list[float]:
@@ -42,13 +43,15 @@ def _locate_extrema(function: RealFunction) -> list[float]:
 
 def _locate_sign_changes(function: RealFunction, sample_points: list[float]) -> list[float]:
     samples = [(point, function(point)) for point in sample_points]
-    points = [
-        _bisect_interval(function, lower, upper)
-        for (lower, lower_value), (upper, upper_value) in pairwise(samples)
-        if lower_value * upper_value < 0
-    ]
-    # The sign also changes at a pole.
-    return [point for point in points if abs(function(point)) < SCAN_TOLERANCE]
+    zeros: list[float] = []
+    for (lower, lower_value), (upper, upper_value) in pairwise(samples):
+        if lower_value * upper_value < 0:
+            point = _bisect_interval(function, lower, upper)
+            # The sign also changes at a pole or a jump, where the value does not shrink.
+            scale = max(abs(lower_value), abs(upper_value))
+            if abs(function(point)) < max(SCAN_TOLERANCE, _RELATIVE_TOLERANCE * scale):
+                zeros.append(point)
+    return zeros
 
 
 def _bisect_interval(function: RealFunction, lower: float, upper: float) -> float:
