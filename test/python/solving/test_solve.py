@@ -104,3 +104,7 @@ def test_numeric_solutions_say_that_more_exist():
 
 def test_numeric_solve_refuses_a_second_symbol():
     assert "one unknown" in solve_numerically("Eq(cos(x), a*x)")["error"]
+
+
+def test_power_with_a_variable_exponent_keeps_the_zero_of_its_base():
+    assert run_solve("Eq(x**(x + 1), x**3)")["source"] == "x = 0 or x = 1 or x = 2"

@@ -8,7 +8,7 @@ from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from ...real_root import RealRoot
 from ..model import INTEGER_PARAMETER, Candidate, UnsolvableError
-from ..signs import is_real_number
+from ..signs import is_real_number, is_zero
 from .scan import SCAN_TOLERANCE, locate_zeros
 
 # SymPy's `solve` takes seconds on these, and finds nothing.
@@ -42,9 +42,17 @@ def find_lambert_zeros(expression: Expr, variable: Symbol) -> list[Candidate]:
         solution.replace(LambertW, lambda argument, *_: LambertW(argument, -1))
         for solution in solutions
     ]
+    # SymPy takes logarithms, which loses the solutions at which a base is 0.
+    base_zeros = [
+        value
+        for power in exponentials
+        if power.base.is_polynomial(variable)
+        for value in sympy.solve(power.base, variable)
+        if is_zero(expression.subs(variable, value))
+    ]
     values = [
         value
-        for value in {*solutions, *other_branches}
+        for value in {*solutions, *other_branches, *base_zeros}
         if is_real_number(value) and not _is_zero_to_the_zero(exponentials, variable, value)
     ]
     for zero in locate_zeros(expression, variable):
