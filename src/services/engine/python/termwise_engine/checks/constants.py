@@ -1,16 +1,19 @@
 """Arbitrary constants, which may absorb others: `2*(x + C)` and `2*x + C` are one family."""
 
 import re
+from collections.abc import Sequence
 from itertools import combinations, product
 
-from sympy import Expr, S, Symbol
+from sympy import Expr, Rational, S, Symbol, prime
 
 from ..real_analysis.identities import prove_zero
 from ..real_analysis.model import SolverLog, UnsolvableError
+from ..real_analysis.signs import is_zero
 from ..real_analysis.zeros.finder import find_zeros
 from ..symbols import VARIABLE_NAMES
 from .antiderivatives import remove_logarithm_bars
-from .statements import collect_variables
+from .points import list_chart_values
+from .statements import Point, collect_variables
 
 _CONSTANT_PATTERN = re.compile(r"C(_\d+)?")
 # Beside an integral, these are constants too. Elsewhere they are more often coefficients.
@@ -47,6 +50,47 @@ def is_same_family(first: Expr, second: Expr) -> bool:
             for x, y in combinations(coordinates, 2)
         )
     )
+
+
+def covers_family(first: Expr, branches: Sequence[Expr]) -> bool:
+    """Whether some branch has a curve through each sample point at which `first = 0` has one.
+
+    Families with the same level curves can differ in extent: `y = sqrt(x + C)` is only the upper
+    half of `y**2 = x + C`.
+    """
+    expressions = [first, *branches]
+    constants = {constant for item in expressions for constant in list_constants(item)}
+    variables = [item for item in collect_variables(expressions) if item not in constants]
+    points = (
+        {
+            variable: sign * Rational(prime(axis + 1) ** 2, 3)
+            for axis, (variable, sign) in enumerate(zip(variables, signs, strict=True))
+        }
+        for signs in product(*(_list_signs(variable) for variable in variables))
+    )
+    return all(
+        any(_has_curve_through(branch, point) for branch in branches)
+        for point in points
+        if _has_curve_through(first, point)
+    )
+
+
+def _list_signs(variable: Symbol) -> tuple[int, ...]:
+    if variable.is_negative:
+        return (-1,)
+    return (1, -1) if variable.name in VARIABLE_NAMES and not variable.is_positive else (1,)
+
+
+def _has_curve_through(expression: Expr, point: Point) -> bool:
+    """Whether a real value of one constant, with the others at 0, makes `expression` zero."""
+    constants = list_constants(expression)
+    for constant in constants:
+        others = {other: S.Zero for other in constants if other != constant}
+        instance = expression.xreplace({**point, **others})
+        values, _ = list_chart_values([instance], constant)
+        if any(is_zero(instance.xreplace({constant: value})) for value in values):
+            return True
+    return False
 
 
 def _list_level_functions(expression: Expr) -> list[Expr]:

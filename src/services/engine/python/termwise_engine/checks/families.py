@@ -49,6 +49,8 @@ def _is_period(slope: Expr) -> bool:
 
 def remove_parameter(statement: Statement, parameter: Symbol) -> Statement | None:
     """An equivalent statement without `parameter`, or None if the family has another form."""
+    if parameter.is_nonzero:
+        return None  # Its assumptions leave out some of the integers.
     alternatives: list[Alternative] = []
     for alternative in _split_by_parity(statement, parameter):
         members = [item for item in alternative.comparisons if item.expression.has(parameter)]

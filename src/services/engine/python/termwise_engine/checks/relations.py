@@ -10,7 +10,7 @@ from ..real_analysis.factors import list_factors
 from ..real_analysis.signs import NONZERO, Sign, get_sign
 from .antiderivatives import has_antiderivative
 from .consequences import recognize_consequence
-from .constants import is_same_family, list_constants
+from .constants import covers_family, is_same_family, list_constants
 from .domains import prove_zero_on_domain
 from .families import list_family_parameters, remove_parameter
 from .implication import prove_equivalence, refute_by_signs
@@ -152,16 +152,22 @@ def _looks_like_identity(step: Statement) -> bool:
 
 
 def _absorbs_constant(previous: Statement, following: Statement, was_integrated: bool) -> bool:
-    first, second = get_only_equation(previous), get_only_equation(following)
-    if first is None or second is None:
+    """`following` may have several branches, as `y = ±sqrt(2*x + C)` has."""
+    first = get_only_equation(previous)
+    equations = [item for part in following if (item := get_only_equation((part,)))]
+    if first is None or not equations or len(equations) < len(following):
         return False
-    constants = list_constants(second.expression)
+    branches = [item.expression for item in equations]
+    constants = list_constants(branches[0])
     # A line that is solved for the constant gives its value, and so absorbs nothing.
-    if not constants or any(side in constants for side in second.get_sides()):
+    if not constants or any(side in constants for item in equations for side in item.get_sides()):
         return False
     needs_constant = was_integrated and not list_constants(first.expression)
     family = first.expression + (constants[0] if needs_constant else 0)
-    return is_same_family(family, second.expression)
+    # An antiderivative holds on one interval, so it may cover only part of the family.
+    return all(is_same_family(family, branch) for branch in branches) and (
+        was_integrated or covers_family(family, branches)
+    )
 
 
 def _have_unrelated_factors(previous: Statement, following: Statement) -> bool:

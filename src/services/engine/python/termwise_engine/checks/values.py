@@ -23,7 +23,7 @@ from .antiderivatives import (
     remove_antiderivatives,
 )
 from .claims import Claim, are_plainly_equal, decide_claims, list_antiderivative_claims
-from .constants import is_integration_constant, is_same_family, list_constants
+from .constants import covers_family, is_integration_constant, is_same_family, list_constants
 from .entries import list_entries
 from .provisos import list_domain_provisos
 from .statements import (
@@ -117,8 +117,10 @@ def _allow_for_constants(verdict: Verdict, first: Expr, second: Expr) -> Verdict
     if verdict.is_right or not constants or has_antiderivative(second):
         return verdict
     ordinate = Dummy("y", real=True)
-    families = [side + (0 if list_constants(side) else constants[0]) for side in (first, second)]
-    if not is_same_family(families[0] - ordinate, families[1] - ordinate):
+    families = [
+        side + (0 if list_constants(side) else constants[0]) - ordinate for side in (first, second)
+    ]
+    if not (is_same_family(*families) and covers_family(families[0], families[1:])):
         return verdict
     return CHECKED if has_constant else Verdict("checked", reminder="constantOfIntegration")
 

@@ -161,7 +161,7 @@ def tidy_families(line: Node, context: Context) -> Step | None:
     )
 
 
-def _stops_short(members: list[Node], bounds: list[Node], context: Context) -> bool:
+def _has_unreached_end(members: list[Node], bounds: list[Node], context: Context) -> bool:
     """Whether an end of the interval that `bounds` give lies beyond the first or last member."""
     differences = list_differences(Node("system", tuple(bounds)), context.calculator)
     ends = build_sign_chart(differences, context.compute(context.unknown)).points
@@ -193,7 +193,9 @@ def list_angles_in_range(line: Node, context: Context) -> Step | None:
         ]
         if not members:
             return None
-        if len(members) > 1 and (fits[0] or fits[-1] or _stops_short(members, bounds, context)):
+        if len(members) > 1 and (
+            fits[0] or fits[-1] or _has_unreached_end(members, bounds, context)
+        ):
             return None
         values |= {
             approximate_number(context.compute(member)).round(12): member
