@@ -57,6 +57,7 @@ def test_quadratic_has_three_methods(method_id, first_title):
         ("x + 2*y = 4, 2*x + 4*y = 8", "x = 4 - 2*y"),
         ("x + y = 3, y + z = 5, x + z = 4", "x = 1, y = 2, z = 3"),
         ("x**2 + y**2 = 25, y = x + 1", "x = 3, y = 4 or x = -4, y = -3"),
+        ("sin(x)/(1 + cos(x)) = (1 - cos(x))/sin(x)", "sin(x)**2 = sin(x)**2"),
         ("sin(2*x)/(1 + cos(2*x)) = tan(x)", "tan(x) = tan(x)"),
     ],
 )

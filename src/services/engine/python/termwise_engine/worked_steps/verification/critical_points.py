@@ -15,6 +15,7 @@ from ..context import Context
 from ..formula.domain import Point, holds_at, is_defined_at, list_branches, list_differences
 from ..formula.shapes import list_integer_names
 from ..formula.tree import Node, create_symbol, is_call, list_names, walk
+from ..topics.proofs import is_proved
 from ..topics.relations.sides import is_solved
 from ..topics.relations.systems import is_system_solved, list_equations, list_unknown_names
 from .points import meets_conditions
@@ -116,7 +117,8 @@ def _has_lost_root(
     problem: Node, answer: Node, base: Point, integers: Sequence[Symbol], context: Context
 ) -> bool:
     """Whether a numeric scan finds a root of one relation that `answer` does not mention."""
-    if problem.kind != "relation" or len(problem.children) != 2 or is_call(answer, "Contains"):
+    is_identity = is_call(answer, "Contains") or is_proved(answer, context)
+    if problem.kind != "relation" or len(problem.children) != 2 or is_identity:
         return False
     unknown = context.compute(context.unknown)
     parameters = {symbol: value for symbol, value in base.items() if symbol != unknown}
