@@ -54,6 +54,32 @@ test('the exported web page opens offline with its title as text', async ({ page
   await expect(page.getByRole('img').last()).toBeVisible();
 });
 
+test('the web page shows the colours of changes only in its view of them', async ({ page }) => {
+  await openRecord(page, createSeedRecord('Sums', ['x + y = 1', 'x + z = 1']));
+  await page.goto(`file://${await exportFile(page, 'Web page (.html)')}`);
+  const addedPart = page.locator('g.added').last();
+  await expect(addedPart).toHaveCSS('color', 'rgb(23, 24, 28)');
+
+  await page.getByText('Changes').tap();
+
+  await expect(addedPart).toHaveCSS('color', 'rgb(15, 112, 56)');
+  await expect(page.locator('g.removed')).toBeVisible();
+});
+
+test('the PDF lines up the equals signs of a problem', async ({ page }) => {
+  await openRecord(page, createSeedRecord('Linear', ['3*(x - 2) = 9', '3*x - 6 = 9', 'x = 5']));
+
+  await chooseExport(page, 'PDF');
+
+  // The preview prints from a frame. Each line ends in its sign and one digit.
+  const formulas = page.frameLocator('iframe[title="Linear-steps.pdf"]').locator('.formula svg');
+  await expect(formulas).toHaveCount(3);
+  const positions = await formulas.evaluateAll((elements) =>
+    elements.map((svg) => [...svg.querySelectorAll('use')].at(-2)!.getBoundingClientRect().x),
+  );
+  expect(Math.max(...positions) - Math.min(...positions)).toBeLessThan(0.5);
+});
+
 test('the current formula is copied as LaTeX', async ({ page }) => {
   await openRecord(page, createSeedRecord('Halves', ['a/b']));
 

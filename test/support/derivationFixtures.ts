@@ -1,9 +1,18 @@
+import type { LineComparison } from '../../src/lib/checks/comparison';
 import type { StepDraft, SymbolDefinition } from '../../src/lib/derivation/model';
-import { updateStep } from '../../src/lib/document/stepChanges';
+import type { Document, Step } from '../../src/lib/document/document';
+import type { WorksheetOptions } from '../../src/lib/export/worksheet';
 import { parseSource } from '../../src/lib/expression/parseSource';
 import { createDerivation as derivePage, type Derivation } from '../../src/lib/page/derivation';
 import { createPage } from '../../src/lib/page/page';
 import { createSnapshot } from './sessionFixtures';
+import { collectComparisons } from './verdictFixtures';
+
+export const WORKSHEET_OPTIONS: WorksheetOptions = {
+  date: '10 January 2027',
+  paper: 'a4',
+  showsVerdicts: false,
+};
 
 /** The starting step, then one step for each draft. */
 export function createDerivation(title: string, drafts: readonly StepDraft[]): Derivation {
@@ -34,9 +43,35 @@ export function createSourceDerivation(
   return createDerivation(title, drafts);
 }
 
+/** A typed line: its source, or its step's fields. `title` is that of the problem that it starts. */
+export type PageLine = string | (Partial<Step> & { readonly title?: string });
+
+/** A document with a problem for each list of lines. */
+export function createPageDocument(...problems: (readonly PageLine[])[]): Document {
+  const { document } = createSnapshot(...problems.map((lines) => lines.map(() => '0')));
+  const lines = problems.flat();
+  const steps = document.steps.map((step, index): Step => {
+    const line = lines[index - 1] ?? {};
+    const { title, ...fields } = typeof line === 'string' ? { source: line } : line;
+    return { ...step, ...(title && { heading: { kind: 'problem', title } }), ...fields };
+  });
+  return { ...document, steps };
+}
+
+/** Every comparison is `checked`, except those in `statuses`, whose keys read `upper → lower`. */
+export function createPageDerivation(
+  problems: readonly (readonly PageLine[])[],
+  statuses: Readonly<Record<string, LineComparison['status']>> = {},
+): Derivation {
+  const document = createPageDocument(...problems);
+  const comparisons = collectComparisons(
+    document,
+    ({ previousSource, nextSource }) => statuses[`${previousSource} → ${nextSource}`] ?? 'checked',
+  );
+  return derivePage('Title', createPage(document, comparisons));
+}
+
 /** One titled problem, whose only line has `note`. */
 export function createAnnotatedDerivation(problemTitle: string, note: string): Derivation {
-  const heading = { kind: 'problem', title: problemTitle } as const;
-  const { document } = updateStep(createSnapshot(['x']), 1, { heading, note });
-  return derivePage('Title', createPage(document, new Map()));
+  return createPageDerivation([[{ source: 'x', title: problemTitle, note }]]);
 }

@@ -1,6 +1,10 @@
 import type { ShareService } from '../../src/services/sharing/shareService';
 
-/** Every method is a mock function that succeeds. */
+/** Sharing is a mock function that succeeds. */
 export function createFakeSharing(): ShareService {
-  return { shareFile: jest.fn(async () => {}) };
+  return {
+    shareFile: jest.fn(async () => {}),
+    sharePdf: jest.fn(async () => {}),
+    getPaper: () => 'a4',
+  };
 }

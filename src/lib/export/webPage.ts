@@ -1,100 +1,106 @@
 import escapeHtml from 'escape-html';
 
-import { formatCount } from '../../utils/formatCount';
-import { getDiffHighlights } from '../diff/diffMarks';
-import { getStepExpression, parseStoredSource } from '../derivation/stepExpression';
-import { splitMathText } from '../mathText/mathText';
-import { omitStart, type Derivation, type DerivationStep } from '../page/derivation';
-import { describeVerdict } from '../page/describeVerdict';
-import type { Line } from '../page/line';
-import { getLineDiff } from '../page/lineDiff';
-import { listStepAssumptions } from './stepAssumptions';
-import { renderFormula, renderGlyphDefinitions, type GlyphIds } from './webPageFormula';
-import { WEB_PAGE_STYLES } from './webPageStyles';
+import type { Derivation } from '../page/derivation';
+import { renderGlyphDefinitions, UNLIMITED_SIZE, type GlyphIds } from './webPageFormula';
+import { findColumn, measureRow, type MeasuredRow } from './webPageLayout';
+import { renderCheckMark, renderMathText, renderRow, type Medium } from './webPageRow';
+import {
+  MAX_PRINTED_FORMULA_SIZE,
+  PRINT_FORMULA_WIDTH,
+  PRINT_STYLES,
+  SCREEN_FORMULA_WIDTH,
+  SCREEN_STYLES,
+} from './webPageStyles';
+import { generateSections, type WorksheetOptions, type WorksheetSection } from './worksheet';
 
-function renderUnreadableSource(source: string): string {
-  return `<code>${escapeHtml(source)}</code>`;
+interface PageMedium extends Medium {
+  readonly styles: string;
 }
 
-function renderMathText(text: string, ids: GlyphIds): string {
-  return splitMathText(text)
-    .map((part) =>
-      part.kind === 'math' ? renderFormula(part.expression, ids) : escapeHtml(part.text),
-    )
-    .join('');
+const SCREEN: PageMedium = {
+  formulaWidth: SCREEN_FORMULA_WIDTH,
+  maxFormulaSize: UNLIMITED_SIZE,
+  hasChangesView: true,
+  styles: SCREEN_STYLES,
+};
+
+const PRINT: PageMedium = {
+  formulaWidth: PRINT_FORMULA_WIDTH,
+  maxFormulaSize: MAX_PRINTED_FORMULA_SIZE,
+  hasChangesView: false,
+  styles: PRINT_STYLES,
+};
+
+/** The styles switch between the views, so they work where no script runs, as in a mail preview. */
+const VIEW_SWITCH = `<input type="radio" name="view" id="page-view" checked><label for="page-view">Page</label>\
+<input type="radio" name="view" id="changes-view"><label for="changes-view">Changes</label>
+<p class="key"><span class="removed">Removed</span> <span class="added">Added</span></p>`;
+
+function renderHeading({ heading, isSolved }: WorksheetSection, ids: GlyphIds): string {
+  const title = heading === null ? '' : `<h2 dir="auto">${renderMathText(heading, ids)}</h2>`;
+  const mark = isSolved ? `<p class="solved">${renderCheckMark()} Solved</p>` : '';
+  return title || mark ? `<header>${title}${mark}</header>` : '';
 }
 
-function renderVerdict({ verdict }: Line): string {
-  const text = verdict && describeVerdict(verdict);
-  return text ? `<span class="verdict ${verdict.status}">${escapeHtml(text)}</span>` : '';
+function* generateSection(
+  section: WorksheetSection,
+  medium: Medium,
+  ids: GlyphIds,
+): Generator<string> {
+  const rows: MeasuredRow[] = [];
+  for (const row of section.rows) {
+    rows.push(measureRow(row));
+    yield '';
+  }
+  const context = { ...medium, ids, column: findColumn(rows, medium.formulaWidth) };
+  const [firstRow, ...otherRows] = rows;
+  // WebKit ignores `break-after`, so the heading shares the first row's unbreakable block.
+  const opening = renderHeading(section, ids) + (firstRow ? renderRow(firstRow, context) : '');
+  yield `<section>\n<div class="row">${opening}</div>\n`;
+  for (const row of otherRows) yield `<div class="row">${renderRow(row, context)}</div>\n`;
+  yield '</section>\n';
 }
 
-/** The formula above, with what `line` removed from it. */
-function renderRemovedParts(line: Line, ids: GlyphIds): string {
-  const previous = line.above && getStepExpression(line.above.step);
-  const { removed } = getLineDiff(line);
-  if (!previous || removed.length === 0) return '';
-  const formula = renderFormula(previous, ids, getDiffHighlights(previous, removed, 'removed'));
-  return `<div class="formula previous" role="group" aria-label="Before">${formula}</div>`;
-}
-
-function renderResult(line: Line, ids: GlyphIds): string {
-  const expression = getStepExpression(line.step);
-  const { added } = getLineDiff(line);
-  const content = expression
-    ? renderFormula(expression, ids, getDiffHighlights(expression, added, 'added'))
-    : renderUnreadableSource(line.step.source);
-  return `<div class="formula">${content}</div>`;
-}
-
-function renderPremises(step: DerivationStep, ids: GlyphIds): string {
-  const conditions = step.conditions.map((source) => {
-    const condition = parseStoredSource(source);
-    return condition ? renderFormula(condition, ids) : renderUnreadableSource(source);
-  });
-  const assumptions = listStepAssumptions(step).map(
-    ({ symbol, description }) => `${renderFormula(symbol, ids)} ${escapeHtml(description)}`,
-  );
-  const notes = [...conditions, ...assumptions];
-  return notes.length > 0 ? `<p>for ${notes.join('; ')}</p>` : '';
-}
-
-function renderStep(step: DerivationStep, ids: GlyphIds): string {
-  const { index, heading, label, note, remark, line } = step;
-  const renderOptional = (text: string | null, tag: string, className: string): string =>
-    text === null
-      ? ''
-      : `<${tag} class="${className}" dir="auto">${renderMathText(text, ids)}</${tag}>`;
-  return `${renderOptional(heading, 'h2', 'problem')}<section>
-<header><span class="index">${index}</span><h3 dir="auto">${renderMathText(label, ids)}</h3>${renderVerdict(line)}</header>
-${renderOptional(note, 'p', 'note')}${renderRemovedParts(line, ids)}${renderResult(line, ids)}${renderPremises(step, ids)}${renderOptional(remark, 'p', 'remark')}
-</section>
-`;
-}
-
-/** One HTML file that runs no script and loads nothing, in about one chunk per step. */
-export function* generateWebPage({ title, steps }: Derivation): Generator<string> {
+function* generateHtml(
+  derivation: Derivation,
+  options: WorksheetOptions,
+  medium: PageMedium,
+): Generator<string> {
+  const title = escapeHtml(derivation.title);
   yield `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="color-scheme" content="light dark">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>${escapeHtml(title)}</title>
-<style>${WEB_PAGE_STYLES}</style>
+<title>${title}</title>
+<style>${medium.styles}</style>
 </head>
 <body>
+<h1 dir="auto">${title}</h1>
+<p class="date">${escapeHtml(options.date)}</p>
+${medium.hasChangesView ? VIEW_SWITCH : ''}
 <main>
-<h1 dir="auto">${escapeHtml(title)}</h1>
-<p>${formatCount(steps.length - 1, 'step')} · <span class="key removed">Removed</span> <span class="key added">Added</span></p>
 `;
   const ids: GlyphIds = new Map();
-  for (const step of omitStart(steps)) yield renderStep(step, ids);
-  yield `</main>
-<footer>Made with Termwise</footer>
-${renderGlyphDefinitions(ids)}
-</body>
-</html>
-`;
+  for (const section of generateSections(derivation, options, medium.formulaWidth)) {
+    yield* generateSection(section, medium, ids);
+  }
+  yield `</main>\n${renderGlyphDefinitions(ids)}\n</body>\n</html>\n`;
+}
+
+/** One HTML file that runs no script and loads nothing, in about two chunks per step. */
+export function generateWebPage(
+  derivation: Derivation,
+  options: WorksheetOptions,
+): Generator<string> {
+  return generateHtml(derivation, options, SCREEN);
+}
+
+/** The same page for A4 or US Letter, without the view of changes. It sets no page margins. */
+export function generatePrintPage(
+  derivation: Derivation,
+  options: WorksheetOptions,
+): Generator<string> {
+  return generateHtml(derivation, options, PRINT);
 }

@@ -9,7 +9,7 @@ import type { Line } from './line';
 import { getRemark, getStepLabel } from './lineText';
 import type { Page } from './page';
 
-/** A step as History, the slideshow and the exports present it. */
+/** A step as the exports present it. */
 export interface DerivationStep
   extends
     Premises,
@@ -21,9 +21,13 @@ export interface DerivationStep
   readonly line: Line;
 }
 
-/** The input of every export. `steps[0]` is "Start", which only the script shows after a step. */
+/** The input of every export. */
 export interface Derivation {
   readonly title: string;
+  readonly page: Page;
+  /** The problems that are exported. */
+  readonly problems: readonly Problem[];
+  /** "Start", which only the script shows, and then the steps of `problems` that hold a formula. */
   readonly steps: readonly DerivationStep[];
 }
 
@@ -78,9 +82,15 @@ function createDerivationStep(page: Page, stepIndex: number, index: number): Der
   };
 }
 
-export function createDerivation(title: string, page: Page): Derivation {
-  const steps = listWrittenIndexes(page).map((stepIndex, index) =>
-    createDerivationStep(page, stepIndex, index),
+/** The whole session, or else `problem` after the Definitions section, which it may depend on. */
+export function createDerivation(title: string, page: Page, problem?: Problem): Derivation {
+  const problems = page.problems.filter(
+    (item) => !problem || item === problem || item.kind === 'definitions',
   );
-  return { title, steps };
+  const isExported = (stepIndex: number): boolean =>
+    stepIndex === 0 || problems.includes(getProblemAt(page.document, stepIndex));
+  const steps = listWrittenIndexes(page).flatMap((stepIndex, index) =>
+    isExported(stepIndex) ? createDerivationStep(page, stepIndex, index) : [],
+  );
+  return { title, page, problems, steps };
 }

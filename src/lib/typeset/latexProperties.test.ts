@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { createSourceDerivation } from '../../../test/support/derivationFixtures';
+import { createPageDerivation, WORKSHEET_OPTIONS } from '../../../test/support/derivationFixtures';
 import { expressionArbitrary } from '../../../test/support/expressionArbitrary';
 import { normalizeNotation } from '../../../test/support/normalizeNotation';
 import { notationArbitrary } from '../../../test/support/notationArbitrary';
 import { requireParsed } from '../../../test/support/typedInput';
-import { generateLatexDocument } from '../export/latex';
+import { generateLatexBlock } from '../export/latex';
 import type { Expression } from '../expression/expression';
 import { printSource } from '../expression/printSource';
 import { listSymbolNames } from '../expression/symbols';
@@ -51,8 +51,12 @@ describe.each([
   it('pastes back from its step in an exported derivation', () => {
     fc.assert(
       fc.property(arbitrary, (tree) => {
-        const derivation = createSourceDerivation('Title', [printSource(tree)]);
-        const step = [...generateLatexDocument(derivation)].at(-2) ?? '';
+        const line = { source: printSource(tree), customLabel: 'Divide by $x$' };
+        const step = [
+          ...generateLatexBlock(createPageDerivation([[line]]), WORKSHEET_OPTIONS),
+        ].join('');
+        // A formula that is too wide for the paper is shrunk in a box, or broken into rows.
+        fc.pre(!/\\resizebox|\\\\\n/.test(step));
         expect(readMeaning(step, listSymbolNames(tree))).toBe(printMeaning(tree));
       }),
       { seed: 3, numRuns: 150 },

@@ -71,35 +71,3 @@ export const LATEX_FUNCTION_NAMES: ReadonlySet<string> = new Set(
     ' ',
   ),
 );
-
-const TEXT_ESCAPES: ReadonlyMap<string, string> = new Map([
-  ...[...'{}$&#%_'].map((character) => [character, `\\${character}`] as const),
-  ['\\', '\\textbackslash{}'],
-  ['^', '\\textasciicircum{}'],
-  ['~', '\\textasciitilde{}'],
-  ['<', '\\textless{}'],
-  ['>', '\\textgreater{}'],
-  ['|', '\\textbar{}'],
-  ['“', '``'],
-  ['”', "''"],
-]);
-
-const SUPERSCRIPT_PATTERN = /[⁰¹²³⁴-⁹⁺⁻ⁿ]/;
-const SUBSCRIPT_PATTERN = /[₀-₉]/;
-
-function escapeCharacter(character: string): string {
-  const escape = TEXT_ESCAPES.get(character);
-  if (escape) return escape;
-  const symbol = LATEX_SYMBOLS.get(character);
-  if (symbol) return `\\ensuremath{${symbol}}`;
-  if (SUPERSCRIPT_PATTERN.test(character)) {
-    return `\\textsuperscript{${escapeCharacter(character.normalize('NFKC'))}}`;
-  }
-  if (SUBSCRIPT_PATTERN.test(character)) return `\\textsubscript{${character.normalize('NFKC')}}`;
-  return character;
-}
-
-/** Text-mode LaTeX that prints `text` on one line and runs no command from it. */
-export function escapeLatexText(text: string): string {
-  return [...text.replace(/[\s\u0000-\u001f\u007f]+/g, ' ')].map(escapeCharacter).join('');
-}

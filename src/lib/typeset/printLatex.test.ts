@@ -72,6 +72,11 @@ describe('brackets and dots that the meaning needs', () => {
     ['y*(x)**2', tex`y \cdot (x)^2`],
     ['Limit(x, x, 0) + x', tex`\left(\lim_{x \to 0}x\right) + x`],
     ['Limit(x, x, a**2, dir="-")', tex`\lim_{x \to {a^2}^{-}}x`],
+    ['Limit(x, x, y_hat**2, dir="-")', tex`\lim_{x \to {\hat{y}^2{}}^{-}}x`],
+    [
+      'root(x, Piecewise((2, True)))',
+      tex`\sqrt[{{\begin{cases} 2 & \text{otherwise} \end{cases}}}]{x}`,
+    ],
     ['Sum(Limit(x, t, 0), (k, 1, n)) - t', tex`\sum_{k = 1}^n\left(\lim_{t \to 0}x\right) - t`],
     ['A[0] + A_0', 'A[0] + A_0'],
     ['d*x', tex`d \cdot x`],

@@ -3,8 +3,9 @@ import { isLatexWord } from '../expression/vocabulary';
 import { buildMathml } from './buildMathml';
 import { showHiddenVariables } from './latexDerivatives';
 import { createLatexOverride } from './latexNotations';
-import { escapeLatexText, LATEX_FUNCTION_NAMES, LATEX_SYMBOLS } from './latexSymbols';
-import { getTrailingElement, INVISIBLE_TIMES, type MathmlNode } from './mathml';
+import { LATEX_FUNCTION_NAMES, LATEX_SYMBOLS } from './latexSymbols';
+import { escapeLatexText } from './latexText';
+import { getLeadingElement, getTrailingElement, INVISIBLE_TIMES, type MathmlNode } from './mathml';
 
 /** The amsmath environment for a table after each opening fence. */
 const TABLE_ENVIRONMENTS: ReadonlyMap<string, string> = new Map([
@@ -30,24 +31,32 @@ const SYMMETRIC_FENCES: ReadonlySet<string> = new Set(['|', '‖', '']);
 const LETTER_RUN_PATTERN =
   /\\(?:begin|end|text|mathrm|mathnormal|operatorname)\{(?:\\_|[\w .+`-])*|\\[A-Za-z]+|([A-Za-z]{2,})/g;
 
+/** The notation of `formula` in LaTeX, which differs from the screen's where that is ambiguous. */
+export function buildLatexMathml(formula: Expression): MathmlNode {
+  const expression = showHiddenVariables(formula);
+  return buildMathml(expression, createLatexOverride(expression));
+}
+
+/** Math-mode LaTeX for `buildLatexMathml`'s result, or for a part of it. */
+export function printLatexMathml(mathml: MathmlNode): string {
+  return separateLetters(printNode(mathml).replace(/ {2,}/g, ' ').trim(), isLatexWord);
+}
+
 /**
  * Math-mode LaTeX for amsmath and amssymb, in the notation that the app shows. `parseInput` reads
  * it back with the same meaning.
  */
 export function printLatex(formula: Expression): string {
-  const expression = showHiddenVariables(formula);
-  const mathml = buildMathml(expression, createLatexOverride(expression));
-  return separateLetters(printNode(mathml).replace(/ {2,}/g, ' ').trim());
+  const latex = printLatexMathml(buildLatexMathml(formula));
+  // With no command in it, the text pastes back as typed input, in which `mass` is one name.
+  return latex.includes('\\') ? latex : separateLetters(latex, () => true);
 }
 
 /** Puts spaces between one-letter variables that would paste back as a word: `s i n`. */
-function separateLetters(latex: string): string {
-  // With no command in it, the text pastes back as typed input, in which `mass` is one name.
-  const isTypedInput = !latex.includes('\\');
+function separateLetters(latex: string, isWord: typeof isLatexWord): string {
   return latex.replace(LETTER_RUN_PATTERN, (match, letters: string | undefined, offset: number) => {
     const isBeforeBracket = latex[offset + match.length] === '(';
-    const isWord = letters && (isTypedInput || isLatexWord(letters, isBeforeBracket));
-    return isWord ? [...letters].join(' ') : match;
+    return letters && isWord(letters, isBeforeBracket) ? [...letters].join(' ') : match;
   });
 }
 
@@ -87,8 +96,11 @@ function printOperator({ text, texClass }: MathmlNode): string {
   return texClass === 'PUNCT' ? `${text} ` : printSymbol(text);
 }
 
-function printTable({ children: rows }: MathmlNode): string {
-  return rows.map((row) => row.children.map(printNode).join(' & ')).join(' \\\\ ');
+/** A matrix or cases get their environment from their fences. */
+function printTable({ children: rows, attributes }: MathmlNode): string {
+  const body = rows.map((row) => row.children.map(printNode).join(' & ')).join(' \\\\ ');
+  const environment = attributes?.latexEnvironment;
+  return environment ? `\\begin{${environment}} ${body} \\end{${environment}}` : body;
 }
 
 /** The `cc|c` of the grid of an augmented matrix, and null for any other `content`. */
@@ -123,6 +135,14 @@ function printArgument(node: MathmlNode): string {
   return `{${printNode(node)}}`;
 }
 
+function printRootIndex(index: MathmlNode): string {
+  const latex = printNode(index);
+  // `\sqrt` strips one pair of braces, and a table's bare & would then end a cell of `align`.
+  if (latex.includes('\\begin')) return `{{${latex}}}`;
+  // A bracket would end the optional argument.
+  return latex.includes(']') ? `{${latex}}` : latex;
+}
+
 function printScript(marker: '_' | '^', script: MathmlNode | undefined): string {
   if (!script) return '';
   const latex = printNode(script);
@@ -133,7 +153,9 @@ function printScript(marker: '_' | '^', script: MathmlNode | undefined): string 
 function printScripted(base: MathmlNode, subscript?: MathmlNode, superscript?: MathmlNode): string {
   // TeX refuses a second superscript, as in a limit at x² from the left.
   const hasSuperscript = ['msup', 'msubsup'].includes(getTrailingElement(base).tag);
-  const baseLatex = hasSuperscript ? printArgument(base) : printNode(base);
+  // It also drops the braces around an accented letter, unless they hold something else too.
+  const filler = getLeadingElement(base).tag === 'mover' ? '{}' : '';
+  const baseLatex = hasSuperscript ? `{${printNode(base)}${filler}}` : printNode(base);
   return baseLatex + printScript('_', subscript) + printScript('^', superscript);
 }
 
@@ -168,11 +190,8 @@ function printElement(node: MathmlNode): string {
       return `\\frac${printArgument(first)}${printArgument(second)}`;
     case 'msqrt':
       return `\\sqrt${printArgument(first)}`;
-    case 'mroot': {
-      // A bracket inside the index would end the optional argument.
-      const index = printNode(second);
-      return `\\sqrt[${index.includes(']') ? `{${index}}` : index}]${printArgument(first)}`;
-    }
+    case 'mroot':
+      return `\\sqrt[${printRootIndex(second)}]${printArgument(first)}`;
     case 'msub':
     case 'munder':
       return printScripted(first, second);

@@ -1,8 +1,9 @@
 import { diffTrees } from '../../lib/diff/diffTrees';
 import type { Derivation } from '../../lib/page/derivation';
-import { generateLatexDocument } from '../../lib/export/latex';
+import { generateLatexBlock, generateLatexDocument } from '../../lib/export/latex';
 import { generateScript } from '../../lib/export/script';
-import { generateWebPage } from '../../lib/export/webPage';
+import { generatePrintPage, generateWebPage } from '../../lib/export/webPage';
+import type { WorksheetOptions } from '../../lib/export/worksheet';
 import type { Expression } from '../../lib/expression/expression';
 import { loadFunctionCatalog, type CatalogFunction } from '../../lib/functions/catalog';
 import { parseInput } from '../../lib/input/parseInput';
@@ -10,15 +11,27 @@ import { parseInput } from '../../lib/input/parseInput';
 /** The longest that an export keeps the JavaScript thread before it lets the interface update. */
 const TIME_SLICE_MS = 12;
 
-const EXPORT_GENERATORS = {
-  html: generateWebPage,
-  python: generateScript,
-  latex: generateLatexDocument,
+export type ExportFormat = 'pdf' | 'html' | 'python' | 'latexBlock' | 'latexDocument';
+
+interface Exporter {
+  readonly generate: (derivation: Derivation, options: WorksheetOptions) => Generator<string>;
+  /** About how many chunks `generate` yields for each step, which measures its progress. */
+  readonly chunksPerStep: number;
+}
+
+/** The text of `pdf` is the page that the sharing service prints. */
+const EXPORTERS: Readonly<Record<ExportFormat, Exporter>> = {
+  pdf: { generate: generatePrintPage, chunksPerStep: 2 },
+  html: { generate: generateWebPage, chunksPerStep: 2 },
+  python: { generate: generateScript, chunksPerStep: 1 },
+  latexBlock: { generate: generateLatexBlock, chunksPerStep: 2 },
+  latexDocument: { generate: generateLatexDocument, chunksPerStep: 2 },
 };
 
 interface ExportArguments {
   readonly derivation: Derivation;
-  readonly format: keyof typeof EXPORT_GENERATORS;
+  readonly format: ExportFormat;
+  readonly options: WorksheetOptions;
   /** Receives the completed fraction, from 0 to 1. */
   readonly onProgress?: (fraction: number) => void;
 }
@@ -46,15 +59,16 @@ interface InProcessRequest<Op extends InProcessOp> {
 
 /** Stops early, with incomplete text, once `signal` is aborted. */
 async function exportDerivation(
-  { derivation, format, onProgress }: ExportArguments,
+  { derivation, format, options, onProgress }: ExportArguments,
   signal: AbortSignal,
 ): Promise<string> {
+  const { generate, chunksPerStep } = EXPORTERS[format];
   const chunks: string[] = [];
   let sliceEndTime = performance.now() + TIME_SLICE_MS;
-  for (const chunk of EXPORT_GENERATORS[format](derivation)) {
+  for (const chunk of generate(derivation, options)) {
     chunks.push(chunk);
     if (performance.now() < sliceEndTime) continue;
-    onProgress?.(Math.min(1, chunks.length / derivation.steps.length));
+    onProgress?.(Math.min(1, chunks.length / (chunksPerStep * derivation.steps.length)));
     await new Promise((resolve) => setTimeout(resolve, 0));
     if (signal.aborted) break;
     sliceEndTime = performance.now() + TIME_SLICE_MS;

@@ -1,4 +1,7 @@
-import { createSourceDerivation } from '../../../test/support/derivationFixtures';
+import {
+  createSourceDerivation,
+  WORKSHEET_OPTIONS,
+} from '../../../test/support/derivationFixtures';
 import { createFakeEngine } from '../../../test/support/fakeEngine';
 import { parseSource } from '../../lib/expression/parseSource';
 import { createRequestId, type EngineOp, type EngineRequest } from './protocol';
@@ -39,7 +42,11 @@ describe('while Python is loading', () => {
   });
 
   it('exports a derivation', async () => {
-    const request = createRequest('exportDerivation', { derivation, format: 'python' });
+    const request = createRequest('exportDerivation', {
+      derivation,
+      format: 'python',
+      options: WORKSHEET_OPTIONS,
+    });
     expect(await createLoadingEngine().request(request)).toMatchObject({
       result: expect.stringContaining('x + 3'),
     });
@@ -49,7 +56,12 @@ describe('while Python is loading', () => {
 it('reports the progress of a slow export', async () => {
   mockSlowClock();
   const onProgress = jest.fn();
-  const request = createRequest('exportDerivation', { derivation, format: 'python', onProgress });
+  const request = createRequest('exportDerivation', {
+    derivation,
+    format: 'python',
+    options: WORKSHEET_OPTIONS,
+    onProgress,
+  });
   await createLoadingEngine().request(request);
   expect(onProgress.mock.calls.flat().slice(0, 4)).toEqual([0.25, 0.5, 0.75, 1]);
 });
@@ -58,7 +70,12 @@ it('stops an export that is cancelled', async () => {
   mockSlowClock();
   const engine = createLoadingEngine();
   const onProgress = jest.fn();
-  const request = createRequest('exportDerivation', { derivation, format: 'python', onProgress });
+  const request = createRequest('exportDerivation', {
+    derivation,
+    format: 'python',
+    options: WORKSHEET_OPTIONS,
+    onProgress,
+  });
   const response = engine.request(request);
   engine.cancel(request.id);
   expect(await response).toMatchObject({ reason: 'cancelled' });
