@@ -48,5 +48,7 @@ module.exports = {
     createComponentProject('ios'),
     createComponentProject('android'),
     createNodeProject('engine', ['<rootDir>/test/engine/**/*.test.ts']),
+    // It needs pdflatex, so `npm test` leaves it to `npm run test:latex`.
+    createNodeProject('latex', ['<rootDir>/test/latex/**/*.test.ts']),
   ],
 };
