@@ -8,9 +8,9 @@ import { MAX_BOXED_SOURCE_LENGTH } from '../formula/BoxedFormula';
 import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
 import { FormulaSvg } from '../formula/FormulaSvg';
 import { Text } from '../ui/Text';
+import { MIN_FORMULA_FONT_SIZE } from '../ui/tokens';
 
 const MAX_FONT_SIZE = 19;
-const MIN_FONT_SIZE = 14;
 
 interface ResultPreviewProps {
   expression: Expression;
@@ -20,10 +20,12 @@ interface ResultPreviewProps {
   maxHeight: number;
 }
 
-function LongResultText(): ReactElement {
+function LongResultText({ expression }: { expression: Expression }): ReactElement {
   return (
     <Text variant="caption" color="textMuted">
-      A long result
+      {expression.kind === 'matrix'
+        ? `${expression.rowCount}×${expression.columnCount} matrix`
+        : 'A long result'}
     </Text>
   );
 }
@@ -34,14 +36,18 @@ function FittedResult({
   height,
   maxHeight,
 }: ResultPreviewProps): ReactElement {
-  const sizes = { maxFontSize: MAX_FONT_SIZE, minFontSize: MIN_FONT_SIZE };
+  const sizes = { maxFontSize: MAX_FONT_SIZE, minFontSize: MIN_FORMULA_FONT_SIZE };
   const fitted = fitFormula(expression, { width: maxWidth, ...sizes });
   const { layout } = fitted;
-  const fontSize = clamp(height / layout.height, MIN_FONT_SIZE, fitted.fontSize);
+  const fontSize = clamp(height / layout.height, MIN_FORMULA_FONT_SIZE, fitted.fontSize);
   // A formula that is cut off could be read as a different one.
   const isTooLarge =
     layout.height * fontSize > maxHeight || Math.floor(layout.width * fontSize) > maxWidth;
-  return isTooLarge ? <LongResultText /> : <FormulaSvg layout={layout} fontSize={fontSize} />;
+  return isTooLarge ? (
+    <LongResultText expression={expression} />
+  ) : (
+    <FormulaSvg layout={layout} fontSize={fontSize} />
+  );
 }
 
 /** An operation's result at a legible size, or a few words if it has no room at that size. */
@@ -50,9 +56,12 @@ export const ResultPreview = memo(function ResultPreview(props: ResultPreviewPro
   return (
     <View style={[styles.box, { minHeight: height }]}>
       {printSource(expression).length > MAX_BOXED_SOURCE_LENGTH ? (
-        <LongResultText />
+        <LongResultText expression={expression} />
       ) : (
-        <FormulaErrorBoundary expression={expression} fallback={<LongResultText />}>
+        <FormulaErrorBoundary
+          expression={expression}
+          fallback={<LongResultText expression={expression} />}
+        >
           <FittedResult {...props} />
         </FormulaErrorBoundary>
       )}

@@ -13,7 +13,7 @@ import { fitFormula } from '../../lib/typeset/fitFormula';
 import { PAINT_OVERFLOW, type FormulaHighlight } from '../../lib/typeset/highlights';
 import { typesetExpression } from '../../lib/typeset/typesetExpression';
 import { clamp } from '../../utils/clamp';
-import type { ColorName } from '../ui/tokens';
+import { MIN_FORMULA_FONT_SIZE, type ColorName } from '../ui/tokens';
 import { FormulaSvg } from './FormulaSvg';
 
 export interface FittedFormulaProps {
@@ -49,7 +49,10 @@ export function FittedFormula({
   align,
 }: FittedFormulaProps): ReactElement {
   const [clampedWidth, setClampedWidth] = useState<number | null>(null);
-  const minFontSize = requestedMinFontSize ?? baseFontSize * DEFAULT_MIN_FONT_SCALE;
+  const minFontSize = Math.max(
+    requestedMinFontSize ?? baseFontSize * DEFAULT_MIN_FONT_SCALE,
+    MIN_FORMULA_FONT_SIZE,
+  );
   const maxFontSize = baseFontSize * clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   const label = useMemo(() => speakExpression(expression), [expression]);
 

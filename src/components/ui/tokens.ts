@@ -63,10 +63,15 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
   toolbar: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14, letterSpacing: -0.1 },
+  slideLabel: { fontFamily: fonts.semibold, fontSize: 26, lineHeight: 34, letterSpacing: -0.3 },
+  slideNote: { fontFamily: fonts.regular, fontSize: 24, lineHeight: 34 },
   source: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** In points. A formula that does not fit at this size wraps or scrolls. */
+export const MIN_FORMULA_FONT_SIZE = 14;
 
 /** Text in fixed-height bars grows this much at most; all other text follows the system size. */
 export const MAX_BAR_FONT_SCALE = 1.3;
