@@ -79,3 +79,15 @@ test('the controls fade while it plays, and return when it is paused', async ({ 
 
   await expect(controls).toHaveCSS('opacity', '1');
 });
+
+test('the red and the green fade once the change has played', async ({ page }) => {
+  await openSlowSlideshow(page);
+  await getButton(page, 'Pause').tap();
+
+  await getButton(page, 'Next step').tap();
+
+  const diffs = page.getByTestId('slide-diff');
+  await expect(diffs).toHaveCount(2);
+  await expect(diffs.first()).toHaveCSS('opacity', '0');
+  await expect(diffs.last()).toHaveCSS('opacity', '0');
+});

@@ -25,7 +25,7 @@ export function PlaybackButtons({
   const { colors } = useTheme();
   const size = isCompact ? sizes.touchTarget : PLAY_BUTTON_SIZE;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { gap: isCompact ? spacing.sm : spacing.xl }]}>
       <IconButton
         icon={SkipBack}
         label="Previous step"
@@ -50,6 +50,6 @@ export function PlaybackButtons({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   playButton: { borderRadius: radii.pill },
 });

@@ -1,115 +1,136 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { memo, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
+import type { Expression } from '../../lib/expression/expression';
 import type { Line } from '../../lib/page/line';
-import { getLineDiff } from '../../lib/page/lineDiff';
-import { getRemark, getVisibleLabel } from '../../lib/page/lineText';
+import { fitFormulaInBox } from '../../lib/typeset/fitFormulaInBox';
+import type { Size } from '../../utils/geometry';
 import { FormulaErrorBoundary } from '../formula/FormulaErrorBoundary';
-import { MathText } from '../formula/MathText';
-import { StepConditions } from '../history/StepConditions';
 import { UnreadableStep } from '../history/UnreadableStep';
-import { radii, sizes, spacing, typography } from '../ui/tokens';
-import { useTheme } from '../ui/useTheme';
-import { SlideFormula } from './SlideFormula';
-import { createFormulaBox, getSlideSizes } from './slideSizes';
+import { spacing } from '../ui/tokens';
+import { PreviousFormula, SlideFormula } from './SlideFormula';
+import {
+  fitPreviousFormula,
+  FORMULA_COLUMN_RATIO,
+  getColumnBox,
+  getStackedBox,
+  prefersColumns,
+} from './slideLayout';
+import { hasSlideText, SlideCaption, SlideLabel } from './SlideText';
+
+/** Around the stage, for the highlights that paint outside a formula's box. */
+export const SLIDE_PADDING = spacing.sm;
+/** The gap between a slide's parts, as a share of the stage's height. */
+const GAP_RATIO = 1 / 24;
 
 interface SlideProps {
   line: Line;
+  /** Whether the change from the line above plays. */
   isAnimated: boolean;
-  width: number;
-  height: number;
+  stage: Size;
 }
 
-/** The formula gets the height that the note, the label and the conditions leave. */
-export const Slide = memo(function Slide({
-  line,
-  isAnimated,
-  width,
-  height,
-}: SlideProps): ReactElement {
-  const { colors } = useTheme();
-  const [formulaHeight, setFormulaHeight] = useState<number | null>(null);
-  const { maxFontSize, previousFormulaBox, textVariant, gap } = useMemo(
-    () => getSlideSizes(width, height),
-    [width, height],
+interface LayoutProps extends SlideProps {
+  expression: Expression;
+}
+
+function ColumnSlide({ stage, ...props }: LayoutProps): ReactElement {
+  const { line } = props;
+  return (
+    <ScrollView contentContainerStyle={styles.columns}>
+      <View style={[styles.formulaColumn, { minHeight: stage.height }]}>
+        <SlideFormula {...props} box={getColumnBox(stage)} />
+      </View>
+      <View style={styles.textColumn}>
+        <SlideLabel line={line} stage={stage} />
+        <SlideCaption line={line} stage={stage} />
+      </View>
+    </ScrollView>
   );
-  const formulaBox = useMemo(
-    () => (formulaHeight === null ? null : createFormulaBox(width, formulaHeight, maxFontSize)),
-    [width, formulaHeight, maxFontSize],
-  );
-  const { step, above } = line;
-  const label = getVisibleLabel(line);
-  const remark = getRemark(line);
-  const diff = getLineDiff(line);
-  const expression = getStepExpression(step);
-  const previousExpression = above && getStepExpression(above.step);
-  const unreadableStep = <UnreadableStep source={step.source} />;
-  const { fontSize } = typography[textVariant];
+}
+
+/** The formula gets the height that the text leaves, and the previous formula what remains. */
+function StackedSlide({ stage, ...props }: LayoutProps): ReactElement {
+  const { line, expression } = props;
+  const [labelHeight, setLabelHeight] = useState<number | null>(null);
+  const [captionHeight, setCaptionHeight] = useState<number | null>(null);
+  const gap = GAP_RATIO * stage.height;
+  const isMeasured = labelHeight !== null && captionHeight !== null;
+  const textHeight = (labelHeight ?? 0) + (captionHeight ?? 0) + 2 * gap;
+  const box = getStackedBox(stage, textHeight);
+
+  function renderPreviousFormula(): ReactElement | null {
+    const previous = line.above && getStepExpression(line.above.step);
+    if (!previous) return null;
+    const freeHeight = stage.height - textHeight - gap;
+    const formula = fitPreviousFormula(
+      previous,
+      fitFormulaInBox(expression, box),
+      stage,
+      freeHeight,
+    );
+    return formula && <PreviousFormula {...props} expression={previous} formula={formula} />;
+  }
 
   return (
-    <View importantForAccessibility="no-hide-descendants" style={[styles.slide, { gap }]}>
-      {previousFormulaBox && (
-        <View style={[styles.previousFormula, { height: previousFormulaBox.height + gap }]}>
-          {previousExpression && (
-            <FormulaErrorBoundary expression={previousExpression} fallback={null}>
-              <SlideFormula
-                expression={previousExpression}
-                marks={diff.removed}
-                tone="removed"
-                box={previousFormulaBox}
-              />
-            </FormulaErrorBoundary>
-          )}
-        </View>
-      )}
-      {label !== null && (
-        <View style={[styles.label, { backgroundColor: colors.surfaceMuted }]}>
-          {above && (
-            <View>
-              <ArrowDown size={fontSize} color={colors.text} />
-            </View>
-          )}
-          <MathText text={label} variant={textVariant} />
-        </View>
-      )}
-      {step.note !== null && <MathText text={step.note} style={styles.text} />}
+    <ScrollView contentContainerStyle={[styles.stack, { gap }, !isMeasured && styles.hidden]}>
+      {isMeasured && renderPreviousFormula()}
       <View
-        onLayout={({ nativeEvent }) => setFormulaHeight(nativeEvent.layout.height)}
-        style={styles.formula}
+        onLayout={({ nativeEvent }) => setLabelHeight(nativeEvent.layout.height)}
+        style={styles.textRow}
       >
-        {!expression && unreadableStep}
-        {expression && formulaBox && (
-          <FormulaErrorBoundary expression={expression} fallback={unreadableStep}>
-            <SlideFormula
-              expression={expression}
-              marks={diff.added}
-              tone="added"
-              box={formulaBox}
-              fromExpression={isAnimated ? previousExpression : null}
-            />
-          </FormulaErrorBoundary>
-        )}
+        <SlideLabel line={line} stage={stage} />
       </View>
-      <StepConditions conditions={line.conditions} fontSize={fontSize} style={styles.conditions} />
-      {remark !== null && <MathText text={remark} color="textMuted" style={styles.text} />}
+      {isMeasured && <SlideFormula {...props} box={box} />}
+      <View
+        onLayout={({ nativeEvent }) => setCaptionHeight(nativeEvent.layout.height)}
+        style={[styles.textRow, { gap }]}
+      >
+        <SlideCaption line={line} stage={stage} />
+      </View>
+    </ScrollView>
+  );
+}
+
+function TypesetSlide(props: LayoutProps): ReactElement {
+  const hasColumns = hasSlideText(props.line) && prefersColumns(props.expression, props.stage);
+  // A change of layout, as after a rotation, mounts the formula again and must not replay it.
+  const [hadColumns] = useState(hasColumns);
+  const [hasLayoutChanged, setHasLayoutChanged] = useState(false);
+  if (hasColumns !== hadColumns && !hasLayoutChanged) setHasLayoutChanged(true);
+  const Layout = hasColumns ? ColumnSlide : StackedSlide;
+  return <Layout {...props} isAnimated={props.isAnimated && !hasLayoutChanged} />;
+}
+
+/** One step, as large as the stage allows. What does not fit the stage scrolls inside it. */
+export const Slide = memo(function Slide(props: SlideProps): ReactElement {
+  const { step } = props.line;
+  const expression = getStepExpression(step);
+  const unreadableStep = <UnreadableStep source={step.source} />;
+  return (
+    <View importantForAccessibility="no-hide-descendants" style={styles.slide}>
+      {expression ? (
+        <FormulaErrorBoundary expression={expression} fallback={unreadableStep}>
+          <TypesetSlide {...props} expression={expression} />
+        </FormulaErrorBoundary>
+      ) : (
+        unreadableStep
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  slide: { flex: 1, alignItems: 'center', paddingBottom: spacing.xs },
-  previousFormula: { justifyContent: 'flex-end' },
-  label: {
-    maxWidth: '100%',
-    flexDirection: 'row',
+  slide: { flex: 1, justifyContent: 'center' },
+  stack: { flexGrow: 1, padding: SLIDE_PADDING, alignItems: 'center', justifyContent: 'center' },
+  hidden: { opacity: 0 },
+  textRow: { alignSelf: 'stretch', alignItems: 'center' },
+  columns: { flexDirection: 'row', padding: SLIDE_PADDING, gap: spacing.lg },
+  formulaColumn: {
+    width: `${100 * FORMULA_COLUMN_RATIO}%`,
+    alignSelf: 'flex-start',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.sheet,
+    justifyContent: 'center',
   },
-  text: { maxWidth: sizes.maxContentWidth, overflow: 'hidden' },
-  formula: { flex: 1, minHeight: '30%', alignItems: 'center', justifyContent: 'center' },
-  conditions: { justifyContent: 'center' },
+  textColumn: { flex: 1, alignItems: 'flex-start', justifyContent: 'center', gap: spacing.lg },
 });

@@ -1,59 +1,45 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import { useState, type ReactElement } from 'react';
+import { getStepExpression } from '../../lib/derivation/stepExpression';
 import { getDiffHighlights } from '../../lib/diff/diffMarks';
 import type { Expression } from '../../lib/expression/expression';
+import type { Line } from '../../lib/page/line';
+import { getLineDiff } from '../../lib/page/lineDiff';
 import { fitFormulaInBox, type BoxFitOptions } from '../../lib/typeset/fitFormulaInBox';
-import { FormulaSvg } from '../formula/FormulaSvg';
+import type { SizedLayout } from '../../lib/typeset/layout';
+import { Formula } from '../formula/Formula';
 import { FormulaTransition } from '../formula/FormulaTransition';
+import { MIN_FORMULA_FONT_SIZE } from '../ui/tokens';
+import { FadingDiff } from './FadingDiff';
 
 /** Slow enough for a class to follow, and shorter than the fastest slide. */
 const TRANSITION_MS = 450;
-/** How long the added parts stay green after the transition. */
-const HIGHLIGHT_MS = 900;
+/** How long the colours stay after the transition. */
+const HIGHLIGHT_MS = 700;
 
 interface SlideFormulaProps {
+  line: Line;
   expression: Expression;
-  marks: readonly string[];
-  tone: 'added' | 'removed';
-  box: BoxFitOptions;
-  /** The formula that this one is animated from when it mounts. */
-  fromExpression?: Expression | null;
+  /** Whether the change from the line above plays. */
+  isAnimated: boolean;
 }
 
-function FadingLayer({ children }: { children: ReactNode }): ReactElement {
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withDelay(HIGHLIGHT_MS, withTiming(0, { duration: TRANSITION_MS })));
-  }, [opacity]);
-  const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View style={[StyleSheet.absoluteFill, style]}>{children}</Animated.View>;
-}
-
-export function SlideFormula({
-  expression,
-  marks,
-  tone,
-  box,
-  fromExpression,
-}: SlideFormulaProps): ReactElement {
+/** A step's formula. One that would be illegible in `box` overflows it, and the slide scrolls. */
+export function SlideFormula(props: SlideFormulaProps & { box: BoxFitOptions }): ReactElement {
+  const { line, expression, isAnimated, box } = props;
   const [hasTransitionEnded, setHasTransitionEnded] = useState(false);
-  const fitted = useMemo(() => fitFormulaInBox(expression, box), [expression, box]);
-  const highlights = useMemo(
-    () => getDiffHighlights(expression, marks, tone),
-    [expression, marks, tone],
-  );
+  const formula = fitFormulaInBox(expression, box);
+  const fromExpression = isAnimated && line.above && getStepExpression(line.above.step);
 
+  if (formula.fontSize < MIN_FORMULA_FONT_SIZE) {
+    return (
+      <Formula expression={expression} fontSize={MIN_FORMULA_FONT_SIZE} maxWidth={box.width} />
+    );
+  }
   if (fromExpression && !hasTransitionEnded) {
     return (
       <FormulaTransition
         from={fitFormulaInBox(fromExpression, box)}
-        to={fitted}
+        to={formula}
         fromExpression={fromExpression}
         toExpression={expression}
         duration={TRANSITION_MS}
@@ -62,16 +48,23 @@ export function SlideFormula({
       />
     );
   }
-  if (tone === 'removed')
-    return <FormulaSvg {...fitted} color="textMuted" highlights={highlights} />;
+  const marks = fromExpression ? getLineDiff(line).added : [];
+  const highlights = getDiffHighlights(expression, marks, 'added');
   return (
-    <View>
-      <FormulaSvg {...fitted} />
-      {fromExpression && (
-        <FadingLayer>
-          <FormulaSvg {...fitted} highlights={highlights} />
-        </FadingLayer>
-      )}
-    </View>
+    <FadingDiff formula={formula} color="text" highlights={highlights} delayMs={HIGHLIGHT_MS} />
+  );
+}
+
+/** The formula above `line`. Its removed parts are red for as long as the added ones are green. */
+export function PreviousFormula(props: SlideFormulaProps & { formula: SizedLayout }): ReactElement {
+  const { line, expression, isAnimated, formula } = props;
+  const marks = isAnimated ? getLineDiff(line).removed : [];
+  return (
+    <FadingDiff
+      formula={formula}
+      color="textMuted"
+      highlights={getDiffHighlights(expression, marks, 'removed')}
+      delayMs={TRANSITION_MS + HIGHLIGHT_MS}
+    />
   );
 }

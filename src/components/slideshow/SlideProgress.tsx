@@ -31,6 +31,12 @@ export function SlideProgress({ stepIndex, stepCount }: SlideProgressProps): Rea
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: spacing.xs },
+  bar: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   segment: { flex: 1, height: spacing.xs, borderRadius: radii.pill },
 });

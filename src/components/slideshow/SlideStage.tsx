@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Line } from '../../lib/page/line';
+import type { Size } from '../../utils/geometry';
 import { describeStep } from '../history/describeStep';
 import { spacing } from '../ui/tokens';
 import { useAnnouncement } from '../ui/useAnnouncement';
-import { Slide } from './Slide';
+import { Slide, SLIDE_PADDING } from './Slide';
 import type { Playback } from './usePlayback';
 
 const SWIPE_DISTANCE = 48;
@@ -18,7 +19,7 @@ interface SlideStageProps {
 
 /** Fills the space between the bars with the current slide. A swipe changes the step. */
 export function SlideStage({ line, stepNumber, playback }: SlideStageProps): ReactElement {
-  const [size, setSize] = useState<LayoutRectangle | null>(null);
+  const [size, setSize] = useState<Size | null>(null);
   const description = describeStep(line, stepNumber);
   useAnnouncement(description, { interrupts: true });
 
@@ -37,21 +38,22 @@ export function SlideStage({ line, stepNumber, playback }: SlideStageProps): Rea
         accessible
         role="img"
         aria-label={description}
-        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setSize({
+            width: layout.width - 2 * SLIDE_PADDING,
+            height: layout.height - 2 * SLIDE_PADDING,
+          })
+        }
         style={styles.stage}
       >
         {size && (
-          <Slide
-            key={line.step.id}
-            line={line}
-            isAnimated={playback.hasAdvanced}
-            width={size.width}
-            height={size.height}
-          />
+          <Slide key={line.step.id} line={line} isAnimated={playback.hasAdvanced} stage={size} />
         )}
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ stage: { flex: 1, marginHorizontal: spacing.xl } });
+const styles = StyleSheet.create({
+  stage: { flex: 1, marginHorizontal: '2.5%', marginBottom: spacing.sm },
+});

@@ -10,10 +10,9 @@ import { useDispatch, useEditorStore, useServices } from '../app/AppContext';
 import { MathText } from '../formula/MathText';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { MaxFontScaleContext, Text } from '../ui/Text';
 import { durations, MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
 import { useGoBack } from '../ui/useGoBack';
-import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
 import { PlaybackButtons } from './PlaybackButtons';
 import { SlideProgress } from './SlideProgress';
 import { SlideStage } from './SlideStage';
@@ -43,45 +42,54 @@ function Slideshow({ session }: { session: Session }): ReactElement {
   const { isIdle, reportActivity } = useIdleState(playback.isPlaying);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-  const isCompact = useIsPhoneLandscape();
+  const isCompact = isLandscape || height < sizes.compactHeight;
   const closeSlideshow = useGoBack();
   const controlsStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isIdle ? IDLE_OPACITY : 1, { duration: durations.medium }),
   }));
 
+  const heading = (
+    <View style={[styles.heading, isLandscape && styles.container]}>
+      <Animated.View style={controlsStyle}>
+        <IconButton icon={X} label="Close slideshow" onPress={closeSlideshow} />
+      </Animated.View>
+      <View style={styles.titles}>
+        {problemTitle !== null && (
+          <MathText text={problemTitle} variant="heading" style={styles.problemTitle} />
+        )}
+        <Text variant="caption" color="textMuted">
+          Step {stepNumber} of {stepCount}
+        </Text>
+      </View>
+    </View>
+  );
+
   return (
     <Screen>
       <StatusBar hidden animated />
       <View onTouchStart={reportActivity} style={styles.container}>
-        <View style={styles.header}>
-          <Animated.View style={controlsStyle}>
-            <IconButton icon={X} label="Close slideshow" onPress={closeSlideshow} />
-          </Animated.View>
-          <View style={[styles.titles, isCompact && styles.compactTitles]}>
-            {problemTitle !== null && <MathText text={problemTitle} variant="heading" />}
-            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              Step {stepNumber} of {stepCount}
-            </Text>
+        <SlideProgress stepIndex={playback.stepIndex} stepCount={stepCount} />
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          {!isLandscape && heading}
+          <SlideStage line={line} stepNumber={stepNumber} playback={playback} />
+          <View style={isLandscape && styles.bar}>
+            {isLandscape && heading}
+            <Animated.View
+              testID="slideshow-controls"
+              style={[isLandscape ? styles.controlRow : styles.controlColumn, controlsStyle]}
+            >
+              <PlaybackButtons playback={playback} stepCount={stepCount} isCompact={isCompact} />
+              <View style={isLandscape && styles.container}>
+                <SpeedSlider
+                  secondsPerStep={session.slideshowSecondsPerStep}
+                  onChange={(slideshowSecondsPerStep) =>
+                    dispatch({ type: 'updateSession', fields: { slideshowSecondsPerStep } })
+                  }
+                />
+              </View>
+            </Animated.View>
           </View>
-        </View>
-        <SlideStage line={line} stepNumber={stepNumber} playback={playback} />
-        <View style={[styles.footer, isCompact && styles.compactFooter]}>
-          <SlideProgress stepIndex={playback.stepIndex} stepCount={stepCount} />
-          <Animated.View
-            testID="slideshow-controls"
-            style={[isLandscape ? styles.controlRow : styles.controlColumn, controlsStyle]}
-          >
-            <PlaybackButtons playback={playback} stepCount={stepCount} isCompact={isCompact} />
-            <View style={isLandscape && styles.container}>
-              <SpeedSlider
-                secondsPerStep={session.slideshowSecondsPerStep}
-                onChange={(slideshowSecondsPerStep) =>
-                  dispatch({ type: 'updateSession', fields: { slideshowSecondsPerStep } })
-                }
-              />
-            </View>
-          </Animated.View>
-        </View>
+        </MaxFontScaleContext>
       </View>
     </Screen>
   );
@@ -89,18 +97,23 @@ function Slideshow({ session }: { session: Session }): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  titles: { flex: 1, alignItems: 'center', marginRight: sizes.touchTarget },
-  compactTitles: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
-  footer: {
+  heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs },
+  titles: { flex: 1, paddingRight: spacing.lg },
+  problemTitle: { maxHeight: sizes.header, overflow: 'hidden' },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
+  controlColumn: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.maxContentWidth,
-    gap: spacing.xl,
-    paddingHorizontal: spacing.xl,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  compactFooter: { gap: spacing.sm },
-  controlColumn: { gap: spacing.sm },
-  controlRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  controlRow: {
+    width: '58%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingRight: spacing.lg,
+  },
 });

@@ -1,13 +1,12 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_SECONDS_PER_STEP, MIN_SECONDS_PER_STEP } from '../../lib/document/sessionRecord';
 import { Slider } from '../ui/Slider';
 import { Text } from '../ui/Text';
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../ui/tokens';
+import { sizes, spacing } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
 
-const MIN_SECONDS = 0.5;
-const MAX_SECONDS = 10;
 const SECONDS_INCREMENT = 0.5;
 /** Fits the longest value, so that the track keeps its length while it is dragged. */
 const LABEL_WIDTH = 88;
@@ -26,18 +25,12 @@ export function SpeedSlider({ secondsPerStep, onChange }: SpeedSliderProps): Rea
         label="Seconds per step"
         valueText={String(secondsPerStep)}
         initialValue={secondsPerStep}
-        minimum={MIN_SECONDS}
-        maximum={MAX_SECONDS}
+        minimum={MIN_SECONDS_PER_STEP}
+        maximum={MAX_SECONDS_PER_STEP}
         step={SECONDS_INCREMENT}
         onChange={onChange}
       />
-      <Text
-        aria-hidden
-        variant="caption"
-        color="textMuted"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.label}
-      >
+      <Text aria-hidden variant="caption" color="textMuted" style={styles.label}>
         {secondsPerStep} s per step
       </Text>
     </View>
