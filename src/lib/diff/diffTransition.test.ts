@@ -37,6 +37,11 @@ it('slides an argument into its new function', () => {
   expect(listGlyphs(planSources('x + 1', 'sqrt(x + 1)'), 'kept')).toHaveLength(3);
 });
 
+it('slides no piece of a bracket that grows', () => {
+  const parts = planSources('Matrix([[1], [2], [3]])', 'Matrix([[1/a], [2/a], [3/a]])');
+  expect(listGlyphs(parts, 'kept').filter((glyph) => glyph.path === '')).toEqual([]);
+});
+
 it('uses few parts when a long formula reflows', () => {
   const sum = Array.from({ length: 200 }, (_, index) => `x**${index}`).join(' + ');
   expect(planSources(sum, `a*b*c + ${sum}`, 15).length).toBeLessThanOrEqual(17);

@@ -1,4 +1,4 @@
-import { uniteBoxes, type Box } from '../../utils/geometry';
+import { doBoxesIntersect, uniteBoxes, type Box } from '../../utils/geometry';
 import type { Expression } from '../expression/expression';
 import { getChildPath, getParentPath, type Path } from '../expression/path';
 import { listPaintLayers, type PaintLayer } from '../typeset/highlights';
@@ -63,8 +63,12 @@ function findPreviousPath(matches: ReadonlyMap<Path, NodeMatch>, nextPath: Path)
   return null;
 }
 
-/** Pairs the glyphs that both layouts draw, grouped by their shift, largest group first. */
-function listSlides(previous: FormulaLayout, next: FormulaLayout, matches: NodeMatch[]): Slide[] {
+/** Maps each glyph of `next` that `previous` draws too to the glyph of `previous`. */
+function pairGlyphs(
+  previous: FormulaLayout,
+  next: FormulaLayout,
+  matches: NodeMatch[],
+): Map<Glyph, Glyph> {
   const matchesByNextPath = new Map(matches.map((match) => [match.nextPath, match]));
   const candidatesByKey = new Map<string, Glyph[]>();
   for (const glyph of previous.glyphs) {
@@ -74,15 +78,31 @@ function listSlides(previous: FormulaLayout, next: FormulaLayout, matches: NodeM
     candidatesByKey.set(key, candidates);
   }
 
-  const slides = new Map<string, Slide>();
+  const pairs = new Map<Glyph, Glyph>();
   for (const glyph of next.glyphs) {
     const previousPath = findPreviousPath(matchesByNextPath, getAnchorPath(glyph));
     if (previousPath === null) continue;
     const candidates = candidatesByKey.get(getGlyphKey(glyph, previousPath)) ?? [];
     const index = candidates.findIndex((candidate) => candidate.outline === glyph.outline);
     const [previousGlyph] = index === -1 ? [] : candidates.splice(index, 1);
-    if (!previousGlyph) continue;
+    if (previousGlyph) pairs.set(glyph, previousGlyph);
+  }
+  return pairs;
+}
 
+/** Groups the glyphs that both layouts draw by their shift, largest group first. */
+function listSlides(previous: FormulaLayout, next: FormulaLayout, matches: NodeMatch[]): Slide[] {
+  const pairs = pairGlyphs(previous, next, matches);
+  const newGlyphs = next.glyphs.filter((glyph) => !pairs.has(glyph));
+  const newPaths = new Set(newGlyphs.map(({ path }) => path));
+  // The corners of a bracket whose middle piece changed would come apart from it as they slide.
+  const isPieceOfNewShape = ({ path, box }: Glyph): boolean =>
+    newPaths.has(path) &&
+    newGlyphs.some((glyph) => glyph.path === path && doBoxesIntersect(glyph.box, box));
+
+  const slides = new Map<string, Slide>();
+  for (const [glyph, previousGlyph] of pairs) {
+    if (isPieceOfNewShape(glyph)) continue;
     const x = glyph.origin.x - previousGlyph.origin.x;
     const y = glyph.origin.y - previousGlyph.origin.y;
     const key = `${Math.round(x / SHIFT_TOLERANCE)} ${Math.round(y / SHIFT_TOLERANCE)}`;
