@@ -9,14 +9,20 @@ import {
 import useLatestCallback from 'use-latest-callback';
 import { opacities, radii, shadows } from '../ui/tokens';
 import { useTheme } from '../ui/useTheme';
-import { useKeypadColors, type KeyTone } from './keypadColors';
 import { KEY_GAP } from './keypadMetrics';
 import { KeyRolloverContext } from './keyRollover';
+
+const TONE_COLORS = {
+  plain: 'key',
+  bright: 'numeralKey',
+  control: 'controlKey',
+  accent: 'accent',
+} as const;
 
 interface KeyButtonProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   label: string;
   onPress: () => void;
-  tone?: KeyTone;
+  tone?: keyof typeof TONE_COLORS;
   children: ReactNode;
 }
 
@@ -29,7 +35,6 @@ export function KeyButton({
   ...props
 }: KeyButtonProps): ReactElement {
   const { colors } = useTheme();
-  const keypadColors = useKeypadColors();
   const rollover = use(KeyRolloverContext);
   const viewRef = useRef<View>(null);
   const press = useLatestCallback(() => {
@@ -72,7 +77,7 @@ export function KeyButton({
         <View
           style={[
             styles.cap,
-            { backgroundColor: keypadColors[tone] },
+            { backgroundColor: colors[TONE_COLORS[tone]] },
             pressed && pressedStyle,
             props.disabled && { opacity: opacities.disabled },
           ]}

@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { KeyCommand } from '../../lib/typing/keyCommand';
 import { useServices } from '../app/AppContext';
 import { sizes, spacing } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
 import { ControlKeys, DoneKey } from './ControlKeys';
 import type { KeyDefinition } from './keyDefinition';
 import { KeyGrid } from './KeyGrid';
-import { useKeypadColors } from './keypadColors';
 import { KEY_GAP, MAX_KEYPAD_WIDTH, useKeypadMetrics } from './keypadMetrics';
 import { KeyRolloverArea } from './KeyRolloverArea';
 import { KeypadPage } from './KeypadPage';
@@ -63,7 +63,7 @@ interface KeypadProps {
 export function Keypad(props: KeypadProps): ReactElement {
   const { keyboard, enterLabel, onKey, onDone, onEnter, onKeyboardChange, onFocus } = props;
   const { isInOverlay = false } = props;
-  const colors = useKeypadColors();
+  const { colors } = useTheme();
   const { haptics } = useServices();
   const { left, right } = useSafeAreaInsets();
   const { isWide, rowHeight, rowCount } = useKeypadMetrics();
@@ -96,7 +96,7 @@ export function Keypad(props: KeypadProps): ReactElement {
       onFocus={onFocus}
       style={[
         styles.panel,
-        { backgroundColor: colors.panel, borderTopColor: colors.edge },
+        { backgroundColor: colors.keypad, borderTopColor: colors.border },
         // The background extends to the window's edges, and the keys stay in the safe area.
         {
           marginLeft: isInOverlay ? 0 : -left,

@@ -4,6 +4,7 @@ import { Text } from '../ui/Text';
 import { radii, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
+import { KEY_GAP, useKeypadMetrics } from './keypadMetrics';
 
 export type KeypadTab =
   'numbers' | 'functions' | 'calculus' | 'matrix' | 'units' | 'latin' | 'greek';
@@ -29,10 +30,10 @@ const TABS: Record<KeyboardTab, TabTexts> = {
   system: { title: 'abc', label: 'abc, system keyboard' },
 };
 
-/** Eight tabs have to fit a 320 pt phone. */
 const MAX_TAB_FONT_SCALE = 1.15;
-/** Below this window width, the full titles leave no room for eight touch targets. */
+/** Below this window width at the default text size, the full titles run into each other. */
 const MIN_FULL_TITLE_WIDTH = 375;
+const LETTERS_TITLE = 'xy·αβ';
 
 interface KeypadTabsProps {
   tabs: readonly KeyboardTab[];
@@ -40,34 +41,44 @@ interface KeypadTabsProps {
   onSelect: (tab: KeyboardTab) => void;
 }
 
+/** If the window has no room for every touch target, the two alphabets share a tab that alternates. */
 export function KeypadTabs({ tabs, selectedTab, onSelect }: KeypadTabsProps): ReactElement {
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const hasShortTitles = useKeypadMetrics().isWide || width / fontScale < MIN_FULL_TITLE_WIDTH;
+  const sharesLetterTab = tabs.length * sizes.touchTarget > width - 2 * KEY_GAP;
+  const hiddenAlphabet = selectedTab === 'greek' ? 'latin' : 'greek';
+
+  function renderTab(tab: KeyboardTab): ReactElement {
+    const isSelected = tab === selectedTab;
+    const isShared = sharesLetterTab && (tab === 'latin' || tab === 'greek');
+    const { title, shortTitle = title, label } = TABS[tab];
+    const ownTitle = hasShortTitles ? shortTitle : title;
+    return (
+      <Touchable
+        key={isShared ? 'letters' : tab}
+        role="tab"
+        aria-label={label}
+        aria-selected={isSelected}
+        accessibilityHint={isShared && isSelected ? 'Shows the other alphabet' : undefined}
+        onPress={() => onSelect(isShared && isSelected ? hiddenAlphabet : tab)}
+        style={styles.tab}
+      >
+        <Text
+          variant="captionStrong"
+          color={isSelected ? 'accent' : 'textMuted'}
+          maxFontSizeMultiplier={width < MIN_FULL_TITLE_WIDTH ? 1 : MAX_TAB_FONT_SCALE}
+        >
+          {isShared ? LETTERS_TITLE : ownTitle}
+        </Text>
+        {isSelected && <View style={[styles.indicator, { backgroundColor: colors.accent }]} />}
+      </Touchable>
+    );
+  }
+
   return (
     <View role="tablist" style={styles.tabs}>
-      {tabs.map((tab) => {
-        const isSelected = tab === selectedTab;
-        const { title, shortTitle = title, label } = TABS[tab];
-        return (
-          <Touchable
-            key={tab}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => onSelect(tab)}
-            style={[styles.tab, isNarrow && styles.narrowTab]}
-          >
-            <Text
-              variant="captionStrong"
-              color={isSelected ? 'accent' : 'textMuted'}
-              maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
-            >
-              {isNarrow ? shortTitle : title}
-            </Text>
-            {isSelected && <View style={[styles.indicator, { backgroundColor: colors.accent }]} />}
-          </Touchable>
-        );
-      })}
+      {tabs.filter((tab) => !sharesLetterTab || tab !== hiddenAlphabet).map(renderTab)}
     </View>
   );
 }
@@ -81,7 +92,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  narrowTab: { minWidth: 0 },
   indicator: {
     position: 'absolute',
     bottom: spacing.sm,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { parseSource } from '../../lib/expression/parseSource';
 import { typesetExpression } from '../../lib/typeset/typesetExpression';
+import { clamp } from '../../utils/clamp';
 import { FormulaSvg } from '../formula/FormulaSvg';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
@@ -12,7 +13,7 @@ import { isNumeralKey } from './mathKeys';
 
 const FACE_FONT_SIZE = 20;
 const WORD_FONT_SIZE = 15;
-/** A wider typeset face is set at the size of a word. */
+/** A wider typeset face shrinks in proportion, down to the size of a word. */
 const MAX_SYMBOL_WIDTH_EM = 1.4;
 /** The width of the longest word, cos⁻¹. */
 const MAX_WORD_WIDTH_EM = 2.5;
@@ -38,7 +39,11 @@ function Face({ face, maxWidth }: { face: KeyFace; maxWidth: number }): ReactEle
     );
   }
   const layout = typesetExpression(parseSource(face.source));
-  const maxFontSize = layout.width > MAX_SYMBOL_WIDTH_EM ? WORD_FONT_SIZE : FACE_FONT_SIZE;
+  const maxFontSize = clamp(
+    (FACE_FONT_SIZE * MAX_SYMBOL_WIDTH_EM) / layout.width,
+    WORD_FONT_SIZE,
+    FACE_FONT_SIZE,
+  );
   const fontSize = Math.min(
     maxFontSize,
     (rowHeight - spacing.sm) / layout.height,

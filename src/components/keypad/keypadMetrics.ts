@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../ui/tokens';
 import { useIsPhoneLandscape } from '../ui/useIsPhoneLandscape';
 
@@ -21,8 +22,10 @@ interface KeypadMetrics {
 
 export function useKeypadMetrics(): KeypadMetrics {
   const { width, height } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
   const isWide = useIsPhoneLandscape();
   const rowHeight = height < SHORT_ROW_MAX_HEIGHT ? sizes.touchTarget : ROW_HEIGHT;
-  const pageWidth = (isWide ? width : Math.min(width, MAX_KEYPAD_WIDTH)) * PAGE_WIDTH_RATIO;
+  const pageWidth =
+    (isWide ? width - left - right : Math.min(width, MAX_KEYPAD_WIDTH)) * PAGE_WIDTH_RATIO;
   return { isWide, rowHeight, rowCount: isWide ? 2 : 4, pageWidth };
 }

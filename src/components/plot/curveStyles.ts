@@ -9,7 +9,7 @@ interface CurveStyle {
 
 export const CURVE_WIDTH = 2.5;
 
-const COLORS = ['curveBlue', 'curveOrange', 'curvePurple', 'curveSlate'] as const;
+const COLORS = ['curveBlue', 'curveTeal', 'curvePurple', 'curveSlate'] as const;
 const DASH_PATTERNS = [undefined, [9, 6], [1, 5], [10, 5, 1, 5], [4, 5]];
 
 /** A boundary is dashed exactly if it is excluded, as in a textbook. */
