@@ -7,6 +7,7 @@ import { CommandGrid, type Command } from './CommandGrid';
 import {
   createOperationCommands,
   describeTarget,
+  isFeatured,
   listFeaturedCommands,
   type OperationMenuProps,
 } from './operationMenu';
@@ -21,7 +22,9 @@ export function TypeMenuPanel(props: OperationMenuProps): ReactElement {
   const dispatch = useDispatch();
   const { title, operations } = getTypeMenu(target);
   const bothSides = operations.filter(({ section }) => section === 'bothSides');
-  const others = operations.filter((operation) => !bothSides.includes(operation));
+  const others = operations.filter(
+    (operation) => !bothSides.includes(operation) && !isFeatured(operation, target),
+  );
   const { root, selection, symbols } = target.written ?? target;
   const moves = listMoves(root, selection, symbols).map(({ label, result }) => ({
     label,
@@ -33,7 +36,7 @@ export function TypeMenuPanel(props: OperationMenuProps): ReactElement {
 
   return (
     <SheetPanel title={title} subtitle={describeTarget(target)} onClose={onClose}>
-      <CommandGrid commands={listFeaturedCommands(props)} />
+      <CommandGrid commands={listFeaturedCommands(operations, props)} />
       <CommandGrid commands={createOperationCommands(others, props)} />
       <CommandGrid title="Move" commands={moves} />
       <CommandGrid

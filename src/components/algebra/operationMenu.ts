@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import Equal from 'lucide-react-native/icons/equal';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { formatLabelText } from '../../lib/edits/labelText';
+import { isRelational } from '../../lib/expression/validation';
 import {
   getOperand,
   type OperationDefinition,
@@ -40,7 +42,17 @@ export function createOperationCommands(
   }));
 }
 
-export function listFeaturedCommands({ target, onRun, onClose }: OperationMenuProps): Command[] {
+/** Whether `operation` heads its sheet, above anything whose height can change. */
+export function isFeatured({ id }: OperationDefinition, { root }: OperationTarget): boolean {
+  return id === 'solve' && isRelational(root);
+}
+
+export function listFeaturedCommands(
+  operations: readonly OperationDefinition[],
+  props: OperationMenuProps,
+): Command[] {
+  const { target, onRun, onClose } = props;
+  const featured = operations.filter((operation) => isFeatured(operation, target));
   const showSteps: Command = {
     label: SHOW_STEPS_TASK.label,
     icon: ListOrdered,
@@ -54,5 +66,9 @@ export function listFeaturedCommands({ target, onRun, onClose }: OperationMenuPr
       router.navigate('./plot', { relativeToDirectory: true });
     },
   };
-  return [...(canShowSteps(target) ? [showSteps] : []), ...(canPlot(target) ? [plot] : [])];
+  return [
+    ...createOperationCommands(featured, props).map((command) => ({ ...command, icon: Equal })),
+    ...(canShowSteps(target) ? [showSteps] : []),
+    ...(canPlot(target) ? [plot] : []),
+  ];
 }
