@@ -27,8 +27,13 @@ function useHasRunFor(task: AlgebraTask | null, delayMs: number): boolean {
   return task !== null && task === overdueTask;
 }
 
+interface EngineStatusProps {
+  /** Shows the confirmation of Cancel, in a sheet that covers the Editor's notice. */
+  onCancelled?: (message: string) => void;
+}
+
 /** Shows that the engine is loading, is busy or has failed, and otherwise nothing. */
-export function EngineStatus(): ReactElement | null {
+export function EngineStatus({ onCancelled }: EngineStatusProps): ReactElement | null {
   const { colors } = useTheme();
   const { engine } = useServices();
   const { state, cause } = useStore(engine.status);
@@ -42,7 +47,8 @@ export function EngineStatus(): ReactElement | null {
   function cancelWithNotice(): void {
     const message = `${task?.label} was cancelled. The formula is unchanged.`;
     cancelTask();
-    dispatch({ type: 'showNotice', notice: { tone: 'info', message } });
+    if (onCancelled) onCancelled(message);
+    else dispatch({ type: 'showNotice', notice: { tone: 'info', message } });
   }
 
   if (state === 'failed') {

@@ -59,3 +59,12 @@ it('does not close a later sheet when its task ends', async () => {
 
   expect(onClose).not.toHaveBeenCalled();
 });
+
+it('confirms in the form that its task was cancelled', () => {
+  submitForm();
+  act(() => jest.advanceTimersByTime(2000));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(screen.getByText(/^Integrate was cancelled/)).toBeOnTheScreen();
+});

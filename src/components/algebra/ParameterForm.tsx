@@ -11,6 +11,7 @@ import { EngineStatus } from './EngineStatus';
 import { OperandPreview } from './OperandPreview';
 import { ParameterField, type FieldDefinition } from './ParameterField';
 import { ParameterSheet } from './ParameterSheet';
+import { UnevaluatedNotice } from './UnevaluatedNotice';
 import { useTaskSubmission } from './useTaskSubmission';
 
 interface ParameterFormProps {
@@ -37,14 +38,20 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
   const [texts, setTexts] = useState(initialTexts);
   const { failure, clearFailure, submitTask } = useTaskSubmission(onClose);
   const [showsAllFields, setShowsAllFields] = useState(false);
+  const [cancelNotice, setCancelNotice] = useState<string | null>(null);
 
-  const submitForm = (): Promise<void> => submitTask(props.createTask(texts));
+  function runTask(task: AlgebraTask): Promise<void> {
+    setCancelNotice(null);
+    return submitTask(task);
+  }
+
+  const submitForm = (): Promise<void> => runTask(props.createTask(texts));
 
   const invalidName = failure && 'parameterName' in failure ? failure.parameterName : undefined;
   const followUp = failure && 'followUp' in failure ? failure.followUp : undefined;
   const followUpAction = followUp && {
     label: followUp.label,
-    onPress: () => submitTask(createOperationTask(followUp)),
+    onPress: () => runTask(createOperationTask(followUp)),
   };
   const shownFields = fields.filter(({ isAdvanced }) => showsAllFields || !isAdvanced);
   const hasFieldError = fields.some(({ name }) => name === invalidName);
@@ -68,11 +75,12 @@ export function ParameterForm(props: ParameterFormProps): ReactElement {
             {failure && !hasFieldError && (
               <Banner tone="error" message={failure.message} action={followUpAction} />
             )}
-            <EngineStatus />
+            {cancelNotice && <Banner tone="info" message={cancelNotice} />}
+            <EngineStatus onCancelled={setCancelNotice} />
           </>
         }
         operand={<OperandPreview operand={getOperand(target)} label={props.operandLabel} />}
-        notice={isUnevaluated && <Banner tone="info" message="Unevaluated is on" />}
+        notice={isUnevaluated && <UnevaluatedNotice />}
         fields={shownFields}
         invalidName={invalidName}
         renderField={(field, onFocus) => (

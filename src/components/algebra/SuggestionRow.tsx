@@ -85,7 +85,7 @@ export function SuggestionRow({ target }: { target: OperationTarget }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   revealRow: { alignItems: 'flex-start' },
   card: {
     flexGrow: 1,

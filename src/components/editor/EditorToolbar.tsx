@@ -4,10 +4,10 @@ import Brackets from 'lucide-react-native/icons/brackets';
 import ChartArea from 'lucide-react-native/icons/chart-area';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Equal from 'lucide-react-native/icons/equal';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import Radical from 'lucide-react-native/icons/radical';
 import Search from 'lucide-react-native/icons/search';
 import Sigma from 'lucide-react-native/icons/sigma';
+import SquareSigma from 'lucide-react-native/icons/square-sigma';
 import Tangent from 'lucide-react-native/icons/tangent';
 import Variable from 'lucide-react-native/icons/variable';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -27,13 +27,16 @@ const TYPE_MENU_ICONS: Record<TypeMenuKind, IconComponent> = {
   matrix: Brackets,
   array: Box,
   integral: ChartArea,
-  sum: Sigma,
+  sum: SquareSigma,
   derivative: Tangent,
   limit: ArrowRightToLine,
   equation: Equal,
   inequality: ChevronLeft,
   generic: Radical,
 };
+
+/** Of "Unevaluated", which needs more than a fifth of a 320 pt phone. */
+const LONGEST_LABEL_WIDTH = 72;
 
 interface EditorToolbarProps {
   typeMenuKind: TypeMenuKind;
@@ -76,7 +79,8 @@ export const EditorToolbar = memo(function EditorToolbar({
         <ToolbarButton label="Search" icon={Search} onPress={() => openSheet('search')} />
         <ToolbarButton
           label="Unevaluated"
-          icon={PenLine}
+          icon={Sigma}
+          minWidth={LONGEST_LABEL_WIDTH}
           isActive={isUnevaluated}
           role="switch"
           aria-checked={isUnevaluated}

@@ -11,17 +11,19 @@ interface ToolbarButtonProps extends Omit<TouchableProps, 'children' | 'style'> 
   icon: IconComponent;
   /** Only a switch that is on looks selected. */
   isActive?: boolean;
+  minWidth?: number;
 }
 
 export function ToolbarButton({
   label,
   icon: Icon,
   isActive = false,
+  minWidth,
   ...props
 }: ToolbarButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={label} {...props} style={styles.button}>
+    <Touchable aria-label={label} {...props} style={[styles.button, { minWidth }]}>
       <View style={[styles.pill, isActive && { backgroundColor: colors.accentBackground }]}>
         <Icon size={sizes.icon} color={isActive ? colors.accent : colors.text} />
       </View>
@@ -39,12 +41,11 @@ export function ToolbarButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.xs },
+  // The widths don't depend on the labels, so no button moves when the type menu's title changes.
+  button: { flex: 1, alignItems: 'center', gap: spacing.xs },
   pill: {
     width: sizes.button,
     height: spacing.xxl,
-    // The pill overflows a narrow button, which leaves more width between the labels.
-    marginHorizontal: (sizes.touchTarget - sizes.button) / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
