@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { LayoutRectangle } from 'react-native';
 import type { OperationTarget } from '../../lib/operations/operation';
 import type { SheetName } from '../../services/store/editor/editorState';
 import { OperationPanel } from '../algebra/OperationPanel';
@@ -13,35 +14,38 @@ import { ProblemOptionsPanel } from '../page/ProblemOptionsPanel';
 import { RenameSessionDialog } from '../sessions/RenameSessionDialog';
 import { SymbolsPanel } from '../symbols/SymbolsPanel';
 import { Overlay } from '../ui/Overlay';
+import { SheetBoundsContext } from '../ui/SheetFrame';
 import { useLastDefined } from '../ui/useLastDefined';
 import { SessionOptionsPanel } from './SessionOptionsPanel';
 import { SheetBackdropFormula } from './SheetBackdropFormula';
 
 /** These are tall enough to cover the current line. */
-const TOOLBAR_SHEETS: readonly SheetName[] = ['transform', 'type', 'search', 'symbols'];
-const PANEL_SHEETS: readonly SheetName[] = [
+const TOOLBAR_SHEETS = ['transform', 'type', 'search', 'symbols'] as const;
+const PANEL_SHEETS = [
   ...TOOLBAR_SHEETS,
   'lineOptions',
   'problemOptions',
   'sessionOptions',
   'verdict',
-];
+] as const satisfies readonly SheetName[];
 
 /** The sheet or dialog that is open over the page. `target` is null while the user types. */
 export function EditorSheet(props: { target: OperationTarget | null }): ReactElement {
   const dispatch = useDispatch();
   const sheet = useEditorStore((state) => state.sheet);
   const renamedSession = useEditorStore((state) => (sheet === 'rename' ? state.session : null));
-  const isOpen = sheet !== null && PANEL_SHEETS.includes(sheet);
+  const openName = PANEL_SHEETS.find((candidate) => candidate === sheet) ?? null;
+  const isOpen = openName !== null;
   // A closing sheet keeps its content, although its action has already changed the page.
-  const name = useLastDefined(isOpen ? sheet : null);
+  const name = useLastDefined(openName);
   const target = useLastDefined(isOpen ? props.target : null);
   const line = useLastDefined(useEditorStore((state) => (isOpen ? state.line : null)));
   const document = useLastDefined(useEditorStore((state) => (isOpen ? state.document : null)));
+  const [sheetBounds, setSheetBounds] = useState<LayoutRectangle | null>(null);
   const closeSheet = (): boolean => dispatch({ type: 'closeSheet' });
 
   function renderPanel(): ReactElement | null {
-    if (!line || !document) return null;
+    if (!name || !line || !document) return null;
     const common = { onClose: closeSheet };
     switch (name) {
       case 'transform':
@@ -64,18 +68,16 @@ export function EditorSheet(props: { target: OperationTarget | null }): ReactEle
         return <SessionOptionsPanel {...common} />;
       case 'verdict':
         return <VerdictPanel line={line} {...common} />;
-      default:
-        return null;
     }
   }
 
   return (
     <>
-      {sheet && TOOLBAR_SHEETS.includes(sheet) && target && (
-        <SheetBackdropFormula target={target} />
+      {TOOLBAR_SHEETS.some((candidate) => candidate === sheet) && target && (
+        <SheetBackdropFormula target={target} sheetBounds={sheetBounds} />
       )}
       <Overlay isVisible={isOpen} onClose={closeSheet} animation="slide">
-        {renderPanel()}
+        <SheetBoundsContext value={setSheetBounds}>{renderPanel()}</SheetBoundsContext>
       </Overlay>
       <PageTextDialogs />
       <RenameSessionDialog session={renamedSession} onClose={closeSheet} />

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,9 @@ import { useSheetLayout } from './useSheetLayout';
 import { useTheme } from './useTheme';
 
 const DISMISS_DISTANCE = 80;
+
+/** Receives the bounds of a sheet in the window, for a screen that shows something beside it. */
+export const SheetBoundsContext = createContext<((bounds: LayoutRectangle) => void) | null>(null);
 
 export interface SheetFrameProps {
   /** `content` fits the children. `tall` and `full` keep one height while the children change. */
@@ -31,6 +34,7 @@ export function SheetFrame({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { isAtSide, isFloating, width } = useSheetLayout();
+  const reportBounds = use(SheetBoundsContext);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dismissGesture = Gesture.Pan()
@@ -55,6 +59,7 @@ export function SheetFrame({
       ]}
     >
       <Animated.View
+        onLayout={({ nativeEvent }) => reportBounds?.(nativeEvent.layout)}
         style={[
           styles.surface,
           isFloating && styles.floatingSurface,
