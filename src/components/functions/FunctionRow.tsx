@@ -5,6 +5,7 @@ import { Text } from '../ui/Text';
 import { radii, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
+import { formatSummarySuffix } from './functionSummary';
 
 const RECEIVER_LABELS = { matrix: 'Matrix', array: 'Array' };
 
@@ -41,7 +42,7 @@ export const FunctionRow = memo(function FunctionRow({
         <Text variant="caption" color="accent">
           {name}
         </Text>
-        {` · ${summary}`}
+        {formatSummarySuffix(definition)}
       </Text>
     </Touchable>
   );

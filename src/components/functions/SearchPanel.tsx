@@ -10,6 +10,7 @@ import { describeTarget } from '../algebra/operationMenu';
 import { ParameterForm } from '../algebra/ParameterForm';
 import { SheetPanel } from '../ui/SheetPanel';
 import { FunctionSearch } from './FunctionSearch';
+import { formatSummarySuffix } from './functionSummary';
 import { useFunctionCatalog } from './useFunctionCatalog';
 
 interface SearchPanelProps {
@@ -50,7 +51,7 @@ export function SearchPanel({ target, onClose }: SearchPanelProps): ReactElement
   return (
     <ParameterForm
       title={definition.title}
-      subtitle={`${definition.name} · ${definition.summary}`}
+      subtitle={definition.name + formatSummarySuffix(definition)}
       submitLabel="Run"
       target={target}
       operandLabel={getOperandLabel(definition)}
