@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { findHeading, listWrittenIndexes } from '../../lib/page/derivation';
 import { useDispatch, useEditorStore, useServices } from '../app/AppContext';
 import { sizes, spacing } from '../ui/tokens';
+import { useTheme } from '../ui/useTheme';
 import { VirtualList, type VirtualListRef } from '../ui/VirtualList';
 import { HistoryRow } from './HistoryRow';
 
@@ -15,14 +16,17 @@ interface HistoryListProps {
 
 /** The open session's steps. The current step stays in view when it or the list's width changes. */
 export function HistoryList({ bottomInset, onRestore }: HistoryListProps): ReactElement {
+  const { colors } = useTheme();
   const { haptics } = useServices();
   const dispatch = useDispatch();
   const page = useEditorStore((state) => state.page);
   const currentIndex = useEditorStore((state) => state.currentIndex);
+  const isTyping = useEditorStore((state) => state.mode !== 'off');
   const stepIndexes = useMemo(() => listWrittenIndexes(page), [page]);
   const currentNumber = stepIndexes.filter((index) => index <= currentIndex).length - 1;
   const [listWidth, setListWidth] = useState<number | null>(null);
   const [initialNumber] = useState(currentNumber);
+  const [isScrolled, setIsScrolled] = useState(false);
   const list = useRef<VirtualListRef<number>>(null);
 
   const revealCurrentStep = useCallback(
@@ -49,6 +53,7 @@ export function HistoryList({ bottomInset, onRestore }: HistoryListProps): React
         stepNumber={stepNumber}
         heading={findHeading(page, line)}
         isCurrent={stepIndex === currentIndex}
+        isBeingTyped={isTyping && stepIndex === currentIndex}
         width={Math.min(width - 2 * spacing.lg, sizes.maxContentWidth)}
         onPress={restoreStep}
       />
@@ -62,7 +67,7 @@ export function HistoryList({ bottomInset, onRestore }: HistoryListProps): React
         // A covered screen can report a width of 0.
         if (nativeEvent.layout.width > 0) setListWidth(nativeEvent.layout.width);
       }}
-      style={styles.container}
+      style={[styles.container, { borderTopColor: isScrolled ? colors.border : colors.background }]}
     >
       {listWidth !== null && (
         <VirtualList
@@ -71,6 +76,7 @@ export function HistoryList({ bottomInset, onRestore }: HistoryListProps): React
           initialScrollIndex={initialNumber}
           // The list places its first rows by estimated heights, and misses if the rows are tall.
           onLoad={() => revealCurrentStep(false)}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y >= 1)}
           keyExtractor={String}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: bottomInset }}
@@ -82,5 +88,5 @@ export function HistoryList({ bottomInset, onRestore }: HistoryListProps): React
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, marginTop: spacing.xs },
+  container: { flex: 1, borderTopWidth: sizes.border },
 });

@@ -10,7 +10,7 @@ import { Formula } from '../formula/Formula';
 import { MathText } from '../formula/MathText';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { radii, sizes, spacing } from '../ui/tokens';
+import { radii, sizes, spacing, typography } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
 import { describeStep } from './describeStep';
@@ -18,10 +18,8 @@ import { StepConditions } from './StepConditions';
 import { UnreadableStep } from './UnreadableStep';
 
 const NUMBER_SIZE = 28;
-/** Kept free for "Checked", so that a row keeps its height when its verdict arrives. */
-const VERDICT_SIZE = { width: 76, height: 22 };
 const FORMULA_SIZES = { fontSize: 22, minFontSize: 17 };
-const PREVIOUS_FORMULA_SIZES = { fontSize: 16, minFontSize: 13 };
+const PREVIOUS_FONT_SIZE = 17;
 
 interface HistoryRowProps {
   line: Line;
@@ -29,6 +27,8 @@ interface HistoryRowProps {
   /** Set on the first step of a problem. */
   heading: string | null;
   isCurrent: boolean;
+  /** A line is not judged while it is being typed. */
+  isBeingTyped?: boolean;
   width: number;
   onPress: (stepId: string) => void;
 }
@@ -38,6 +38,7 @@ export const HistoryRow = memo(function HistoryRow({
   stepNumber,
   heading,
   isCurrent,
+  isBeingTyped = false,
   width,
   onPress,
 }: HistoryRowProps): ReactElement {
@@ -81,16 +82,14 @@ export const HistoryRow = memo(function HistoryRow({
         >
           <View style={styles.header}>
             <MathText text={getStepLabel(step)} variant="heading" style={styles.label} />
-            {verdict === null && step.operation.claimsEquivalence ? (
-              <View style={styles.pendingVerdict} />
-            ) : (
-              <VerdictBadge verdict={verdict} />
-            )}
+            <View style={styles.verdict}>
+              {!isBeingTyped && <VerdictBadge verdict={verdict} />}
+            </View>
           </View>
           {step.note !== null && <MathText text={step.note} />}
           {previousExpression && (
             <Formula
-              {...PREVIOUS_FORMULA_SIZES}
+              fontSize={PREVIOUS_FONT_SIZE}
               expression={previousExpression}
               highlights={getDiffHighlights(previousExpression, diff.removed, 'removed')}
               color="textMuted"
@@ -116,7 +115,7 @@ export const HistoryRow = memo(function HistoryRow({
 });
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'center', marginBottom: spacing.md },
+  container: { alignSelf: 'center', marginTop: spacing.xs, marginBottom: spacing.sm },
   heading: { marginTop: spacing.md, marginBottom: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm },
   number: {
@@ -128,13 +127,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   card: { flex: 1, gap: spacing.md, paddingTop: spacing.md },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  // Room for a check mark is always kept, so that the label does not wrap again when it arrives.
+  verdict: {
+    minWidth: sizes.smallIcon,
+    maxWidth: '50%',
+    minHeight: typography.heading.lineHeight,
+    justifyContent: 'center',
   },
-  pendingVerdict: VERDICT_SIZE,
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flex: 1 },
 });

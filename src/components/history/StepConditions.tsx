@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    maxWidth: '100%',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
