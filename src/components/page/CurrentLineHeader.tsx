@@ -22,12 +22,13 @@ interface CurrentLineHeaderProps {
   zoomChip: ReactNode;
 }
 
-/** Says where the typed text goes. Null unless it fills an empty line or corrects one. */
-function getTypingCaption({ typing }: EditorData): string | null {
+/** Says where the typed text goes. Null unless it starts the page, fills an empty line or corrects one. */
+function getTypingCaption({ typing, mode, currentIndex }: EditorData): string | null {
+  if (mode !== 'off' && currentIndex === 0) return 'Type a formula';
   if (typing?.placement !== 'replace') return null;
   const step = getStep(typing.base.document, typing.base.currentIndex);
   if (!isEmptyStep(step)) return 'Correcting this line';
-  if (step.heading?.kind === 'definitions') return 'Define a name, such as g := 9.81';
+  if (step.heading?.kind === 'definitions') return 'Define a name, such as $g := 9.81$';
   return step.heading ? 'First line' : 'Next line';
 }
 

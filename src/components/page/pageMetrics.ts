@@ -35,9 +35,11 @@ const CARD_HEADER_HEIGHT = sizes.touchTarget - spacing.sm;
 /** Enough for a line with a fraction. */
 const LINE_ABOVE_HEIGHT = 60;
 const CONTROLS_HEIGHT = spacing.sm + sizes.button;
-const SUGGESTIONS_HEIGHT = 76;
+const SUGGESTIONS_HEIGHT = 84;
 /** A page that is shorter than this while the user types has room for only two lines. */
 const COMPACT_HEIGHT = 230;
+/** A shorter page lets a tall formula take the room of the selection's second row of controls. */
+const ROOMY_HEIGHT = 440;
 
 function getReservedHeight(state: PageState): number {
   const { isTyping, isLandscape, hasWalkthrough, footerHeight } = state;
@@ -47,11 +49,19 @@ function getReservedHeight(state: PageState): number {
   return CONTROLS_HEIGHT + Math.max(typicalHeight, footerHeight);
 }
 
+/** The height around the card that its formula cannot take. */
+function getNeighborHeight(size: Size, state: PageState): number {
+  const reservedHeight = getReservedHeight(state);
+  if (state.isTyping) return reservedHeight + LINE_ABOVE_HEIGHT;
+  const takesSecondRow = size.height < ROOMY_HEIGHT && !state.isLandscape && !state.hasWalkthrough;
+  return takesSecondRow ? reservedHeight - sizes.touchTarget : reservedHeight;
+}
+
 export function getPageMetrics(size: Size, state: PageState): PageMetrics {
   const rowWidth = Math.min(size.width, MAX_PAGE_WIDTH) - 2 * PAGE_MARGIN;
   const hasCardHeader = !state.isTyping || size.height >= COMPACT_HEIGHT;
   const reservedHeight = getReservedHeight(state);
-  const neighborHeight = state.isTyping ? LINE_ABOVE_HEIGHT + reservedHeight : reservedHeight;
+  const neighborHeight = getNeighborHeight(size, state);
   const maxHeight = size.height - neighborHeight - (hasCardHeader ? CARD_HEADER_HEIGHT : 0);
   return {
     rowWidth,
