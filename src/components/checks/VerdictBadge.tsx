@@ -1,12 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeVerdict } from '../../lib/page/describeVerdict';
 import type { Verdict } from '../../lib/page/line';
 import { getVerdictText } from '../../lib/page/verdictText';
 import { Text } from '../ui/Text';
-import { MAX_BAR_FONT_SCALE, opacities, radii, sizes, spacing } from '../ui/tokens';
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
 
 const ICONS = { check: Check, warning: TriangleAlert };
@@ -62,16 +63,15 @@ export function VerdictBadge({
     );
   }
   return (
-    <Pressable
+    <Touchable
       testID="verdict"
-      role="button"
       aria-label={name}
       accessibilityHint="Explains this mark"
       onPress={onPress}
-      style={({ pressed }) => [styles.button, pressed && { opacity: opacities.pressed }]}
+      style={styles.button}
     >
       {badge}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -58,6 +58,12 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   panel: { marginRight: spacing.lg, marginBottom: spacing.sm, padding: 0, overflow: 'hidden' },
   bottomPanel: { maxHeight: '38%', marginLeft: spacing.lg },
-  sidePanel: { width: '34%', maxWidth: sizes.sidePane, marginTop: spacing.sm },
+  sidePanel: {
+    width: '34%',
+    maxWidth: sizes.sidePane,
+    maxHeight: '96%',
+    alignSelf: 'flex-start',
+    marginTop: spacing.sm,
+  },
   controls: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Definition, Definitions } from '../../lib/definitions/definition';
 import { Formula } from '../formula/Formula';
+import { MathText } from '../formula/MathText';
 import { Button } from '../ui/Button';
 import { SectionTitle } from '../ui/SectionTitle';
 import { sizes, spacing } from '../ui/tokens';
@@ -26,6 +27,13 @@ export function DefinitionList({
   return (
     <View style={styles.list}>
       <SectionTitle>Definitions</SectionTitle>
+      {definitions.length === 0 && (
+        <MathText
+          text="Give a name a value, such as $g := 9.81$, and use it in later lines."
+          variant="caption"
+          color="textMuted"
+        />
+      )}
       {definitions.map((definition) => (
         <View key={definition.name} style={[styles.row, { borderBottomColor: colors.border }]}>
           <View style={styles.formula}>

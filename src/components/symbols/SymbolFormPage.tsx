@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Assumption, SymbolDefinition } from '../../lib/derivation/model';
+import { formatLabelText } from '../../lib/edits/labelText';
+import { createSymbol } from '../../lib/expression/builders';
 import { findContradiction, toggleAssumption } from '../../lib/symbols/assumptions';
 import {
   createPlainSymbol,
@@ -64,7 +66,7 @@ export function SymbolFormPage({
 
   return (
     <SheetPanel
-      title={definition ? `Edit ${definition.name}` : 'New symbol'}
+      title={definition ? `Edit ${formatLabelText(createSymbol(definition.name))}` : 'New symbol'}
       height="tall"
       onBack={onBack}
       onClose={onClose}

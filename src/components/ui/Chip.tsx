@@ -6,29 +6,21 @@ import { radii, sizes, spacing, type ColorName } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useTheme } from './useTheme';
 
-type ChipTone = 'neutral' | 'accent' | 'warning';
+type ChipTone = 'neutral' | 'accent';
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   tone?: ChipTone;
   icon?: IconComponent;
-  numberOfLines?: number;
 }
 
 const TONE_COLORS: Record<ChipTone, { foreground: ColorName; background: ColorName }> = {
   neutral: { foreground: 'textMuted', background: 'surfaceMuted' },
   accent: { foreground: 'accent', background: 'accentBackground' },
-  warning: { foreground: 'warning', background: 'warningBackground' },
 };
 
 /** A small label. With `onPress` it is a button whose touch target has the full height. */
-export function Chip({
-  label,
-  tone = 'neutral',
-  icon: Icon,
-  numberOfLines,
-  ...props
-}: ChipProps): ReactElement {
+export function Chip({ label, tone = 'neutral', icon: Icon, ...props }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   const body = (
@@ -40,12 +32,7 @@ export function Chip({
       ]}
     >
       {Icon && <Icon size={sizes.smallIcon} color={colors[foreground]} />}
-      <Text
-        variant="captionStrong"
-        color={foreground}
-        numberOfLines={numberOfLines}
-        style={styles.label}
-      >
+      <Text variant="captionStrong" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>
