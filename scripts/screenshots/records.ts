@@ -5,6 +5,8 @@ import { createDraft } from '../../test/support/sessionFixtures';
 export const LONG_TITLE =
   'Problem set 7: partial fractions, improper integrals and the comparison test';
 
+const REWRITE = { name: 'rewrite', claimsEquivalence: true };
+
 /** Its last step has a mistake, so that History shows both verdicts. */
 export function createHomeworkRecord(): SessionRecord {
   return createSeedRecord('Completing the square', [
@@ -12,9 +14,9 @@ export function createHomeworkRecord(): SessionRecord {
       label: 'Typed',
       operation: { name: 'type', claimsEquivalence: false },
     }),
-    createDraft('x**2 + 6*x = -5', { label: 'Move 5 to the right' }),
-    createDraft('x**2 + 6*x + 9 = -5 + 9', { label: 'Add 9 to both sides' }),
-    createDraft('(x + 3)**2 = -5 + 9', { label: 'Factor' }),
+    createDraft('x**2 + 6*x = -5', { label: 'Move 5 to the right', operation: REWRITE }),
+    createDraft('x**2 + 6*x + 9 = -5 + 9', { label: 'Add 9 to both sides', operation: REWRITE }),
+    createDraft('(x + 3)**2 = -5 + 9', { label: 'Factor', operation: REWRITE }),
     createDraft('(x + 3)**2 = 14'),
   ]);
 }
@@ -26,6 +28,7 @@ export function createOverflowRecord(): SessionRecord {
     `(${terms.join(' + ')})/(x - 1)`,
     createDraft(terms.map((term) => `${term}/(x - 1)`).join(' + '), {
       label: 'Divide every term of the numerator by the denominator',
+      operation: REWRITE,
       addedConditions: ['x != 1', 'x > -3'],
     }),
   ]);

@@ -36,6 +36,10 @@ test('the source line', async ({ page, captureState }) => {
   await startSession(page, '(3x + 5)/(x^2 + 4x + 3)');
   await captureState('editor-tip');
 
+  await page.getByRole('switch', { name: 'Unevaluated' }).tap();
+  await captureState('editor-unevaluated');
+
+  await page.getByRole('switch', { name: 'Unevaluated' }).tap();
   await getSourceField(page).fill('1/2x + 1');
   await page.getByTestId('reading-hint').waitFor();
   await captureState('editor-hint');
@@ -80,6 +84,7 @@ test('content that does not fit', async ({ page, captureState }) => {
   await captureState('history-overflow');
 
   await getButton(page, 'Back').tap();
+  await getButton(page, 'New problem').tap();
   await enterSource(page, 'Matrix([[1, 2, 3], [4, 5, 6], [7, 8, 10]])');
   await selectFormulaPart(page, 'Matrix([[1, 2, 3], [4, «5», 6], [7, 8, 10]])');
   await captureState('editor-matrix');

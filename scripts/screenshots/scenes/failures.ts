@@ -38,6 +38,10 @@ test('an engine that does not start, and a full device', async ({ page, captureS
   await getButton(page, 'Dismiss the tip').tap();
   await captureState('failure-engine-loading');
 
+  await getButton(page, 'Transform').tap();
+  await captureState('sheet-transform-loading');
+
+  await getButton(page, 'Close').tap();
   await (await engineRoute).abort();
   await getButton(page, 'Retry').waitFor();
   await captureState('failure-engine');

@@ -37,10 +37,10 @@ test('a worked solution', async ({ page, captureState }) => {
 
 test('problems and notes in History', async ({ page, captureState }) => {
   await page.goto('/');
-  await getButton(page, 'Example: Eigenvalues').waitFor();
+  await getButton(page, 'Example: Completing the square').waitFor();
   await captureState('sessions-examples');
 
-  await getButton(page, 'Example: Eigenvalues').tap();
+  await getButton(page, 'Example: Completing the square').tap();
   await getButton(page, 'History').tap();
   await getButton(page, /^Step 1, /).waitFor();
   await captureState('history-notes');

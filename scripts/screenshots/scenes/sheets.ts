@@ -1,10 +1,10 @@
 import {
-  applyTransform,
   chooseOperation,
   getButton,
   getSheet,
   getSuggestion,
   startSession,
+  submitOperation,
 } from '../../../test/e2e/support/app';
 import { test } from '../sceneTest';
 import { openTransformWithResults } from '../transformSheet';
@@ -100,8 +100,8 @@ test('a row operation', async ({ page, captureState }) => {
 
 test('a Laplace transform', async ({ page, captureState }) => {
   await startSession(page, 't e^(-2t) + sin(3t)');
-  await applyTransform(page, 'Laplace transform');
-  await page.getByText('Laplace transform', { exact: true }).waitFor();
+  await submitOperation(page, 'Transform', 'Laplace transform');
+  await getSheet(page).waitFor({ state: 'hidden' });
   await captureState('page-laplace');
 });
 

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
+import type { SessionRecord } from '../../../src/lib/document/sessionRecord';
 import { getButton } from '../../../test/e2e/support/app';
 import { createSeedRecord, openRecord } from '../../../test/e2e/support/seeding';
 import { createDraft } from '../../../test/support/sessionFixtures';
-import type { SessionRecord } from '../../../src/lib/document/sessionRecord';
 import { createHomeworkRecord, createOverflowRecord } from '../records';
 import { test } from '../sceneTest';
 
@@ -34,7 +34,11 @@ function createInverseRecord(): SessionRecord {
   ];
   return createSeedRecord('Inverses', [
     'Matrix([[a/2, 1, 1], [1, 2, 2], [1, 2, 4]])',
-    createDraft(`Matrix([${rows.join(', ')}])`, { label: 'Inverse', addedConditions: ['a != 1'] }),
+    createDraft(`Matrix([${rows.join(', ')}])`, {
+      label: 'Inverse',
+      operation: { name: 'inverse', claimsEquivalence: false },
+      addedConditions: ['a != 1'],
+    }),
   ]);
 }
 
