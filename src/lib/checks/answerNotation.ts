@@ -38,6 +38,14 @@ function removeParameterRanges(line: Expression): Expression {
   return removeRange(line);
 }
 
+/** Under an equation in one unknown, `2, -2` lists solutions. Only `(0, oo)` is still an interval. */
+function readSolutionList(node: Expression, other: Expression): Expression {
+  if (node.kind !== 'tuple' || !isEquation(other) || listFreeSymbols(other).length !== 1)
+    return node;
+  const isUnbounded = hasNode(node, (part) => part.kind === 'constant' && part.name === 'oo');
+  return isUnbounded ? node : createCall('FiniteSet', node.children);
+}
+
 /** Reads `{1, 2}`, `S = [1, 2)`, `(1, 2)` and `1` as a statement about `unknowns`. */
 function readBareAnswer(node: Expression, unknowns: readonly string[]): Expression {
   const [name, value] = listEquationSides(node);
@@ -90,6 +98,7 @@ export function readCommasAsOr(node: Expression): Expression {
 export function readAnswer(node: Expression, other: Expression): Expression {
   const isAfterStatement = isRelational(other) || isCallOf(other, ['Contains']);
   const unknowns = isAfterStatement ? listFreeSymbols(other) : [];
-  const statement = expandSetNotation(removeParameterRanges(readBareAnswer(node, unknowns)));
+  const answer = readBareAnswer(readSolutionList(node, other), unknowns);
+  const statement = expandSetNotation(removeParameterRanges(answer));
   return readNumberedSolutions(statement, unknowns);
 }

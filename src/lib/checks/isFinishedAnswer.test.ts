@@ -25,6 +25,7 @@ it.each([
 
 it.each([
   [EQUATION, '2*x = 4'],
+  [EQUATION, 'Contains(x, ConditionSet(t, Derivative(t*x, x) > 0))'],
   [EQUATION, 'x = 4/2'],
   [EQUATION, 'x = 7 - 5'],
   [EQUATION, 'x = 6 - x**2'],

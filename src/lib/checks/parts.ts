@@ -18,6 +18,7 @@ import { readCommasAsOr } from './answerNotation';
 import type { Part, StepPair } from './checkProtocol';
 import { hasPendingCall } from './isSimplified';
 import { createStatement, createValues } from './lineProtocol';
+import { isSet } from './setNotation';
 
 export const HOLE_NAME = 'hole_0';
 /** A longer line is marked as a whole, since each part costs a copy of the line. */
@@ -55,6 +56,8 @@ function findDifference(line: Expression): Expression | undefined {
 export function listParts(previous: Expression, next: Expression, kind: StepPair['kind']): Part[] {
   if (listNodes(next).length > MAX_NODE_COUNT || hasPendingCall(next)) return [];
   if (kind === 'statements' && !isRelational(next)) return [];
+  // The engine subtracts the sides, which it cannot do with `S = {1, 2}` or `(x, y) = (1, 2)`.
+  if (listSides(next).some((side) => isSet(side) || side.kind === 'tuple')) return [];
   const previousNodes = listNodes(previous);
   const copiedSides = listSides(next).filter((side) =>
     listSides(previous).some((other) => areExpressionsEqual(side, other)),

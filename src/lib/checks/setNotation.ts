@@ -4,6 +4,7 @@ import { mapChildren } from '../expression/path';
 import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
 import { createComparison, isCallOf, removeGroups } from '../operations/nodes';
+import { OperationError } from '../operations/operationError';
 import { countAlternatives, MAX_ALTERNATIVE_COUNT } from '../operations/statements';
 import { substituteExpression } from '../operations/substitution';
 
@@ -61,6 +62,19 @@ function describeComplement(element: Expression, sets: readonly Expression[]): E
   return joinAll([describeMembership(element, whole), ...exclusions]);
 }
 
+/** Returns null if an integral or the like in the condition would capture a variable of `element`. */
+function describeConditionSet(element: Expression, { children }: CallNode): Expression | null {
+  const [variable, condition, ...baseSets] = children;
+  if (!variable || !condition) return null;
+  try {
+    const instance = expandSetNotation(substituteExpression(condition, variable, element));
+    return joinAll([instance, ...baseSets.map((set) => describeMembership(element, set))]);
+  } catch (error) {
+    if (error instanceof OperationError) return null;
+    throw error;
+  }
+}
+
 function describeCall(element: Expression, set: CallNode): Expression | null {
   const describePart = (part: Expression): Expression => describeMembership(element, part);
   switch (set.name) {
@@ -74,12 +88,8 @@ function describeCall(element: Expression, set: CallNode): Expression | null {
       return joinAll(set.children.map(describePart));
     case 'Complement':
       return describeComplement(element, set.children);
-    case 'ConditionSet': {
-      const [variable, condition, ...baseSets] = set.children;
-      if (!variable || !condition) return null;
-      const instance = substituteExpression(condition, variable, element);
-      return joinAll([expandSetNotation(instance), ...baseSets.map(describePart)]);
-    }
+    case 'ConditionSet':
+      return describeConditionSet(element, set);
     default:
       return null;
   }
