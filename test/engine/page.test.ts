@@ -85,6 +85,18 @@ it.each([
   ]);
 });
 
+it.each([
+  ['2*x = 10 - 4', 'x = 6', 'differs'],
+  ['2*x = 10 - 4', 'x = 3', 'checked'],
+  ['x = 10 - 4', 'x = 6', 'checked'],
+  ['2*x = 10 - 4', 'y = 6', 'checked'],
+])(
+  'after %s and the value 6 of its right side, finds that %s is %s',
+  async (first, last, status) => {
+    expect(await openPage(first, '6', last).listStatuses()).toEqual(['checked', status]);
+  },
+);
+
 it('uses only the latest substitution for a variable', async () => {
   const substitutions = ['Integral(2*x*cos(x**2 + 1), x)', 'u = x**2', 'u = x**2 + 1'];
   const page = openPage(...substitutions, 'Integral(cos(u), u)', 'sin(u) + C', 'sin(x**2) + C');

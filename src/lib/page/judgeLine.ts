@@ -5,6 +5,7 @@ import type { Step } from '../document/document';
 import { PARTIAL_EDIT } from '../document/step';
 import { findFunctionLineRole } from './functionLines';
 import type { Line, Verdict, VerdictStatus } from './line';
+import { findSolvedEquation } from './solvedEquation';
 
 /** The lines that a step can be compared with. */
 export type References = Pick<Line, 'above' | 'lastCorrectLine' | 'origin'>;
@@ -71,9 +72,11 @@ export function judgeLine(
   if (step.isIntentionalChange) return { ...NO_VERDICT, status: 'changed' };
   const role = findFunctionLineRole(step, origin);
   if (role === 'auxiliary') return NO_VERDICT;
+
   // Only the origin is sure to have all of the conditions that a solution must meet.
-  const correctLines = role === 'solution' ? [origin] : [lastCorrectLine, origin];
-  const nearest = role === 'solution' && !above.restsOnMistake ? origin : above;
+  const problem = role === 'solution' ? origin : findSolvedEquation(step, above);
+  const correctLines = problem ? [problem] : [lastCorrectLine, origin];
+  const nearest = problem && !above.restsOnMistake ? problem : above;
   const result = above.verdict ? compare(nearest) : undefined;
   if (!result) return null;
   if (!above.restsOnMistake && doesFollow(result)) {
