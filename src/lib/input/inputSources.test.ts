@@ -109,3 +109,11 @@ describe('input from other places', () => {
     expect(readAsSource(input)).toBe(expected);
   });
 });
+
+it.each([
+  ['x^{2}_{1} + x^{2}_{2}', 'x_1**2 + x_2**2'],
+  ['v²₀', 'v_0**2'],
+  ['a^{n+1}_k', 'a_k**(n + 1)'],
+])('gives the subscript after the exponent of %s to its base', (input, expected) => {
+  expect(readAsSource(input)).toBe(expected);
+});

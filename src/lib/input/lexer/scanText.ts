@@ -77,9 +77,18 @@ function scanWord(scanner: Scanner): void {
   else emitWord(scanner, word);
 }
 
-/** Joins the subscript of `x_{12}`, `θ_1` or `x_θ` to its name. */
+/** The index of the name before a braced exponent that has just been scanned, or -1. */
+function findRaisedStemIndex({ tokens, previous }: Scanner): number {
+  if (!isOperator(previous, '}')) return -1;
+  let index = tokens.length - 2;
+  while (index > 0 && !/^[{}]$/.test(tokens[index]?.text ?? '')) index--;
+  const isExponent = isOperator(tokens[index], '{') && isOperator(tokens[index - 1], '**');
+  return isExponent && tokens[index - 2]?.kind === 'name' ? index - 2 : -1;
+}
+
+/** Joins the subscript of `x_{12}`, `θ_1`, `x_θ` or `x^{2}_{1}` to its name. */
 function scanNameSubscript(scanner: Scanner): boolean {
-  const index = scanner.findStemIndex();
+  const index = Math.max(scanner.findStemIndex(), findRaisedStemIndex(scanner));
   const stem = scanner.tokens[index]?.text;
   const match = stem && !findCommonFunction(stem) && scanner.match(NAME_SUBSCRIPT);
   if (!match) return false;
