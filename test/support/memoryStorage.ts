@@ -1,6 +1,10 @@
 import { summarizeRecord, type SessionRecord } from '../../src/lib/document/sessionRecord';
 import { listSearchableSteps } from '../../src/lib/document/sessionSearch';
-import type { SessionStorage, SessionWrite } from '../../src/services/storage/sessionStorage';
+import {
+  createSessionWrite,
+  type SessionStorage,
+  type SessionWrite,
+} from '../../src/services/storage/sessionStorage';
 
 interface MemoryStorage extends SessionStorage {
   /** While true, every write is rejected. */
@@ -27,9 +31,12 @@ export function createMemoryStorage(): MemoryStorage {
     isFull: false,
     listSessions: async () => [...records.values()].map(summarizeRecord),
     readSession: async (sessionId) => records.get(sessionId) ?? null,
+    readSessions: async (sessionIds) => sessionIds.flatMap((id) => records.get(id) ?? []),
     readSearchableSteps: async () =>
       new Map([...records].map(([id, { document }]) => [id, listSearchableSteps(document.steps)])),
     readPreferences: async () => ({ ...preferences }),
+    addSessions: (added) =>
+      storage.applyWrites(added.map((record) => createSessionWrite(null, record))),
     async applyWrites(writes) {
       if (storage.isFull) throw new Error('database or disk is full');
       for (const write of writes) {

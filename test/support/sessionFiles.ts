@@ -4,7 +4,7 @@ import { createSessionEntry, writeSessionFile } from '../../src/lib/sessionFile/
 import type { IncomingFile } from '../../src/services/files/incomingFileService';
 
 /** It uses every field of version 1. Users have such files, so never edit it. */
-export const VERSION_1_PATH = 'test/fixtures/sessionFileVersion1.termwise';
+const VERSION_1_PATH = 'test/fixtures/sessionFileVersion1.termwise';
 
 export const readVersion1Text = (): string => readFileSync(VERSION_1_PATH, 'utf8');
 

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parseInput } from '../../lib/input/parseInput';
 import { Formula } from '../formula/Formula';
@@ -8,7 +8,7 @@ import { spacing } from '../ui/tokens';
 const FONT_SIZE = 18;
 
 export function InputExampleRow({ text }: { text: string }): ReactElement {
-  const result = useMemo(() => parseInput(text, new Set()), [text]);
+  const result = parseInput(text, new Set());
   return (
     <View style={styles.row}>
       <Text variant="source" color="textMuted" style={styles.text}>

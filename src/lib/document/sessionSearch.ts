@@ -14,7 +14,7 @@ export interface SearchEntry {
   readonly foldedTexts: string;
 }
 
-export interface SearchQuery {
+interface SearchQuery {
   readonly words: readonly string[];
   /** The query as it was typed, and as the parser reads it. */
   readonly formulas: readonly string[];

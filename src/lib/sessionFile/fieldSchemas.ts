@@ -66,7 +66,7 @@ export const sourceSchema = v.pipe(
   ),
 );
 
-export const symbolNameSchema = v.pipe(v.string(), v.check(isIdentifier, 'isn’t a symbol’s name'));
+const symbolNameSchema = v.pipe(v.string(), v.check(isIdentifier, 'isn’t a symbol’s name'));
 
 /** The rules of the Symbols panel, except for reserved names, which differ between releases. */
 function findSymbolError(symbol: SymbolDefinition): string | null {

@@ -40,7 +40,8 @@ it('gives back a session after any run of edits', () =>
           await pick(PAGE_ACTIONS)(stores, pick, getTarget(stores)!);
           answerQuestion(stores, pick);
         }
-        expectRoundTrip((await stores.sessions.getState().readRecord(sessionId))!);
+        const records = await stores.sessions.getState().readRecords([sessionId]);
+        expectRoundTrip(records.get(sessionId)!);
       },
     ),
     { seed: SEED, numRuns: FUZZ_OPTIONS.numRuns / 10 },

@@ -1,4 +1,5 @@
 import { omitUnsetFields } from '../../utils/omitUnsetFields';
+import type { Step } from '../document/document';
 import type { SessionRecord } from '../document/sessionRecord';
 import { markUnreadable, UNREADABLE_PREFIX } from '../document/step';
 import { findSourceError } from './fieldSchemas';
@@ -15,24 +16,32 @@ import { parseSession } from './sessionSchema';
 /** A session as the file holds it. */
 export type SessionEntry = Readonly<Record<string, unknown>>;
 
+function markIfDamaged(step: Step): Step {
+  const isMarked = step.source.startsWith(UNREADABLE_PREFIX);
+  return isMarked || findSourceError(step.source) === null ? step : markUnreadable(step);
+}
+
+function encodeSession(
+  { session, document, currentIndex }: SessionRecord,
+  steps: readonly Step[],
+): SessionEntry {
+  const { symbols, angleUnit, isPractice } = document;
+  const fields = { ...session, symbols, angleUnit, isPractice, currentIndex };
+  return { ...omitUnsetFields(fields), steps: steps.map(omitUnsetFields) };
+}
+
 /**
  * Leaves out the verdicts and the unfinished typing. Throws a `SessionFileError` for a session that
  * the reader would refuse, because one such session would keep a whole backup from opening.
  */
-export function createSessionEntry({
-  session,
-  document: { steps, ...settings },
-  currentIndex,
-}: SessionRecord): SessionEntry {
-  const stepEntries = steps.map((step) => {
-    const isDamaged =
-      !step.source.startsWith(UNREADABLE_PREFIX) && findSourceError(step.source) !== null;
-    return omitUnsetFields(isDamaged ? markUnreadable(step) : step);
-  });
-  const entry = omitUnsetFields({ ...session, ...settings, currentIndex, steps: stepEntries });
-  const result = parseSession(entry);
-  if (result.ok) return entry;
-  throw new SessionFileError(`“${session.title}” can’t go into a file: ${result.fault}.`);
+export function createSessionEntry(record: SessionRecord): SessionEntry {
+  const { steps } = record.document;
+  const entry = encodeSession(record, steps);
+  if (parseSession(entry).ok) return entry;
+  const markedEntry = encodeSession(record, steps.map(markIfDamaged));
+  const result = parseSession(markedEntry);
+  if (result.ok) return markedEntry;
+  throw new SessionFileError(`“${record.session.title}” can’t go into a file: ${result.fault}.`);
 }
 
 /** Throws a `SessionFileError` if the file would be too large to open. */

@@ -11,24 +11,29 @@ export interface ImportOutcome {
 }
 
 /**
- * The id of a session here with the same page. A copy that an earlier import made has another id
- * than its source, but until it is edited it has the same `updatedAt`.
+ * The sessions here that may have the page of one of `records`. A copy that an earlier import made
+ * has another id than its source, but until it is edited it has the same `updatedAt`.
  */
-async function findIdenticalId(
-  { session, document }: SessionRecord,
+function readCandidates(
+  records: readonly SessionRecord[],
   sessionStore: SessionStore,
-): Promise<string | null> {
-  const { summaries, readRecord } = sessionStore.getState();
-  const candidates = [
-    ...summaries.filter(({ id }) => id === session.id),
-    ...summaries.filter(
-      ({ id, updatedAt }) => id !== session.id && updatedAt === session.updatedAt,
-    ),
-  ];
-  for (const { id } of candidates) {
-    // A session that cannot be read differs, so the file's version comes in beside it.
-    const record = await readRecord(id).catch(() => null);
-    if (areJsonValuesEqual(record?.document, document)) return id;
+): Promise<Map<string, SessionRecord>> {
+  const { summaries, readRecords } = sessionStore.getState();
+  const ids = new Set(records.map(({ session }) => session.id));
+  const times = new Set(records.map(({ session }) => session.updatedAt));
+  const candidates = summaries.filter(({ id, updatedAt }) => ids.has(id) || times.has(updatedAt));
+  return readRecords(candidates.map(({ id }) => id));
+}
+
+/** A damaged session is no candidate, so the file's version of it comes in as a copy. */
+function findIdenticalId(
+  { session, document }: SessionRecord,
+  candidates: ReadonlyMap<string, SessionRecord>,
+): string | null {
+  if (areJsonValuesEqual(candidates.get(session.id)?.document, document)) return session.id;
+  for (const [id, candidate] of candidates) {
+    const hasSameTime = candidate.session.updatedAt === session.updatedAt;
+    if (hasSameTime && areJsonValuesEqual(candidate.document, document)) return id;
   }
   return null;
 }
@@ -39,6 +44,7 @@ export async function importRecords(
   sessionStore: SessionStore,
   createId: () => string,
 ): Promise<ImportOutcome[]> {
+  const candidates = await readCandidates(records, sessionStore);
   const { summaries, addRecords } = sessionStore.getState();
   const usedIds = new Set(summaries.map(({ id }) => id));
   const titles = [...summaries, ...records.map(({ session }) => session)].map(({ title }) => title);
@@ -46,7 +52,7 @@ export async function importRecords(
   const outcomes: ImportOutcome[] = [];
   for (const record of records) {
     const { session } = record;
-    const identicalId = await findIdenticalId(record, sessionStore);
+    const identicalId = findIdenticalId(record, candidates);
     if (identicalId !== null) {
       outcomes.push({ kind: 'identical', sessionId: identicalId });
     } else if (usedIds.has(session.id)) {

@@ -3,8 +3,9 @@ import {
   createStorage,
   openFixture,
 } from '../../../test/support/databaseFixtures';
-import { createDraft } from '../../../test/support/sessionFixtures';
+import { CHANGE_CONTEXT, createDraft, createSnapshot } from '../../../test/support/sessionFixtures';
 import { getStepExpression } from '../../lib/derivation/stepExpression';
+import { createRecord } from '../../lib/document/sessionRecord';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -61,3 +62,12 @@ it.each([1, 3] as const)(
     );
   },
 );
+
+it('leaves a session with a missing step out of several that are read together', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const storage = createStorage(createFixtureDatabase(3, 'DELETE FROM steps WHERE step_index = 1'));
+  const record = createRecord('Whole', createSnapshot(['x']), CHANGE_CONTEXT);
+  await storage.addSessions([record]);
+
+  expect(await storage.readSessions(['session-1', record.session.id])).toEqual([record]);
+});

@@ -21,7 +21,6 @@ import {
   textLocationSchema,
   type StepRow,
 } from './rowCoding';
-import { SELECT_SYMBOLS } from './sqliteReads';
 import { replaceSteps } from './sqliteWrites';
 
 const CREATE_TABLES = `
@@ -74,6 +73,10 @@ const SELECT_OLD_STEPS = `
   SELECT step_index AS "index", id, source, label, created_at AS createdAt, unevaluated, operation,
     conditions, symbols, verdict
   FROM version_2_steps WHERE session_id = ? ORDER BY step_index`;
+
+const SELECT_SYMBOLS = `
+  SELECT name, kind, assumptions, row_count AS "rows", column_count AS cols
+  FROM symbols WHERE session_id = ? ORDER BY position`;
 
 interface OldSessionRow {
   readonly id: string;

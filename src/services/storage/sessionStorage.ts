@@ -41,9 +41,13 @@ export interface SessionStorage {
   listSessions(): Promise<SessionSummary[]>;
   /** Resolves to null if no session has `sessionId`. */
   readSession(sessionId: string): Promise<SessionRecord | null>;
+  /** Leaves out the sessions that are missing or damaged. The order is unspecified. */
+  readSessions(sessionIds: readonly string[]): Promise<SessionRecord[]>;
   /** What search looks through, by session id. */
   readSearchableSteps(): Promise<Map<string, SearchableStep[]>>;
   readPreferences(): Promise<Preferences>;
+  /** Stores all of `records`, whose ids must be new, or rejects and stores none. */
+  addSessions(records: readonly SessionRecord[]): Promise<void>;
   /** Applies all of `writes` in order, or rejects and applies at most their deletions. */
   applyWrites(writes: readonly StorageWrite[]): Promise<void>;
 }

@@ -20,6 +20,7 @@ interface SessionRow extends Omit<Session, 'isUntitled'> {
   readonly isPractice: number;
   readonly unfinishedWork: string | null;
   readonly stepsJson: string;
+  readonly symbolsJson: string;
   readonly comparisonsJson: string;
 }
 
@@ -28,18 +29,22 @@ const SELECT_SUMMARIES = `
     question_source AS questionSource
   FROM sessions`;
 
-// Steps and comparisons come as one JSON text each, which is far quicker than a native object for
-// each row. Comparisons are grouped by result, because most have the same one.
-const SELECT_SESSION = `
+// Steps, symbols and comparisons come as one JSON text each, which is far quicker than a native
+// object for each row. Comparisons are grouped by result, because most have the same one.
+const SELECT_SESSIONS = `
   SELECT id, title, is_untitled AS isUntitled, created_at AS createdAt, updated_at AS updatedAt,
     slideshow_seconds_per_step AS slideshowSecondsPerStep, current_step_index AS currentIndex,
     angle_unit AS angleUnit, is_practice AS isPractice, unfinished_work AS unfinishedWork,
-    (SELECT json_group_array(json_array(${STEP_COLUMNS}))
-     FROM (SELECT * FROM steps WHERE session_id = ?1 ORDER BY step_index)) AS stepsJson,
+    (SELECT json_group_array(json_array(${STEP_COLUMNS}) ORDER BY step_index)
+     FROM steps WHERE session_id = sessions.id) AS stepsJson,
+    (SELECT json_group_array(json_object(
+       'name', name, 'kind', kind, 'assumptions', assumptions, 'rows', row_count, 'cols', column_count
+     ) ORDER BY position)
+     FROM symbols WHERE session_id = sessions.id) AS symbolsJson,
     (SELECT json_group_array(json_array(result, json(keys)))
      FROM (SELECT result, json_group_array(key) AS keys FROM comparisons
-           WHERE session_id = ?1 GROUP BY result)) AS comparisonsJson
-  FROM sessions WHERE id = ?1`;
+           WHERE session_id = sessions.id GROUP BY result)) AS comparisonsJson
+  FROM sessions WHERE id IN (SELECT value FROM json_each(?))`;
 
 const SELECT_SEARCHABLE_STEPS = `
   SELECT session_id AS sessionId,
@@ -49,10 +54,6 @@ const SELECT_SEARCHABLE_STEPS = `
   FROM (SELECT session_id, step_index, source, iif(json_valid(details), details, NULL) AS details
         FROM steps)
   GROUP BY session_id`;
-
-export const SELECT_SYMBOLS = `
-  SELECT name, kind, assumptions, row_count AS "rows", column_count AS cols
-  FROM symbols WHERE session_id = ? ORDER BY position`;
 
 export function selectSummaries(database: Database): Promise<SessionSummary[]> {
   return database.getAllAsync<SessionSummary>(SELECT_SUMMARIES, []);
@@ -68,33 +69,28 @@ function decodeComparisons(json: string): Map<string, LineComparison> {
 }
 
 /** Throws if steps are missing, because a write to such a session could replace the wrong row. */
-export async function selectRecord(
-  database: Database,
-  sessionId: string,
-): Promise<SessionRecord | null> {
-  const [row] = await database.getAllAsync<SessionRow>(SELECT_SESSION, [sessionId]);
-  if (!row) return null;
+function decodeRecord(row: SessionRow): SessionRecord {
   const {
     currentIndex,
     angleUnit,
     isPractice,
     unfinishedWork,
     stepsJson,
+    symbolsJson,
     comparisonsJson,
     ...session
   } = row;
   const stepRows = JSON.parse(stepsJson) as StepRow[];
   if (!stepRows[currentIndex] || stepRows.at(-1)?.[0] !== stepRows.length - 1) {
     throw new RangeError(
-      `step indexes of session ${sessionId} must be contiguous and include ${currentIndex}`,
+      `step indexes of session ${session.id} must be contiguous and include ${currentIndex}`,
     );
   }
-  const symbolRows = await database.getAllAsync<unknown>(SELECT_SYMBOLS, [sessionId]);
   return {
     session: { ...session, isUntitled: session.isUntitled === 1 },
     document: {
       steps: stepRows.map(decodeStep),
-      symbols: symbolRows.map(decodeSymbol),
+      symbols: (JSON.parse(symbolsJson) as unknown[]).map(decodeSymbol),
       angleUnit,
       isPractice: isPractice === 1,
     },
@@ -102,6 +98,33 @@ export async function selectRecord(
     ...decodeUnfinishedWork(unfinishedWork),
     comparisons: decodeComparisons(comparisonsJson),
   };
+}
+
+export async function selectRecord(
+  database: Database,
+  sessionId: string,
+): Promise<SessionRecord | null> {
+  const [row] = await database.getAllAsync<SessionRow>(SELECT_SESSIONS, [
+    JSON.stringify([sessionId]),
+  ]);
+  return row ? decodeRecord(row) : null;
+}
+
+export async function selectRecords(
+  database: Database,
+  sessionIds: readonly string[],
+): Promise<SessionRecord[]> {
+  const rows = await database.getAllAsync<SessionRow>(SELECT_SESSIONS, [
+    JSON.stringify(sessionIds),
+  ]);
+  return rows.flatMap((row) => {
+    try {
+      return [decodeRecord(row)];
+    } catch (error) {
+      console.warn('decodeRecord failed', error);
+      return [];
+    }
+  });
 }
 
 export async function selectSearchableSteps(

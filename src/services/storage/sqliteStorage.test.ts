@@ -7,12 +7,14 @@ import {
   createStorage,
 } from '../../../test/support/databaseFixtures';
 import { createNodeDatabase } from '../../../test/support/nodeDatabase';
+import { encodeText, readVersion1Text } from '../../../test/support/sessionFiles';
 import { createDraft, createSeed } from '../../../test/support/sessionFixtures';
 import { createMatrixSymbol, createScalar } from '../../../test/support/symbolFixtures';
 import { launchTestApp } from '../../../test/support/testApp';
 import { enterEditor } from '../../../test/support/typingFixtures';
 import { createComparison } from '../../../test/support/verdictFixtures';
 import { listSearchableSteps } from '../../lib/document/sessionSearch';
+import { readSessionFile } from '../../lib/sessionFile/readSessionFile';
 import { getRecord } from '../store/editor/reduceAction';
 
 beforeEach(() => jest.useFakeTimers());
@@ -85,6 +87,15 @@ describe('a new database', () => {
     await actions.flushWrites();
 
     expect((await storage.readSession(id))?.session.isUntitled).toBe(true);
+  });
+
+  it('returns sessions unchanged that were added together', async () => {
+    const storage = createStorage(createNodeDatabase());
+    const records = readSessionFile(encodeText(readVersion1Text()));
+
+    await storage.addSessions(records);
+
+    expect(await storage.readSessions(['session-1', 'session-2'])).toEqual(records);
   });
 
   it('stores a preference', async () => {

@@ -1,13 +1,20 @@
+import type { SessionRecord } from '../../lib/document/sessionRecord';
 import { type Database, rollBackOpenTransaction, runTransaction } from './database';
 import { prepareDatabase } from './schema';
-import { NewerDatabaseError, type SessionStorage, type StorageWrite } from './sessionStorage';
+import {
+  createSessionWrite,
+  NewerDatabaseError,
+  type SessionStorage,
+  type StorageWrite,
+} from './sessionStorage';
 import {
   selectPreferences,
   selectRecord,
+  selectRecords,
   selectSearchableSteps,
   selectSummaries,
 } from './sqliteReads';
-import { executeWrite } from './sqliteWrites';
+import { executeWrite, saveSessions } from './sqliteWrites';
 
 /** Disk space that is set aside, because SQLite needs some even to open a database or to delete. */
 export interface DiskReserve {
@@ -19,6 +26,11 @@ function executeWrites(database: Database, writes: readonly StorageWrite[]): Pro
   return runTransaction(database, async () => {
     for (const write of writes) await executeWrite(database, write);
   });
+}
+
+function addSessions(database: Database, records: readonly SessionRecord[]): Promise<void> {
+  const writes = records.map((record) => createSessionWrite(null, record));
+  return runTransaction(database, () => saveSessions(database, writes));
 }
 
 /** Opens one connection on first use. If opening or migrating fails, the next call tries again. */
@@ -85,8 +97,10 @@ export function createSqliteStorage(
   return {
     listSessions: () => runExclusively(selectSummaries),
     readSession: (sessionId) => runExclusively((database) => selectRecord(database, sessionId)),
+    readSessions: (sessionIds) => runExclusively((database) => selectRecords(database, sessionIds)),
     readSearchableSteps: () => runExclusively(selectSearchableSteps),
     readPreferences: () => runExclusively(selectPreferences),
+    addSessions: (records) => runExclusively((database) => addSessions(database, records)),
     applyWrites: (writes) => runExclusively((database) => applyWrites(database, writes)),
   };
 }

@@ -120,7 +120,7 @@ describe('a file with a session that is here', () => {
   it('comes in as a copy if the session here cannot be read', async () => {
     const { app, storage } = await launchWithSessions('A', 'B');
     const text = await createBackup(app);
-    jest.spyOn(storage, 'readSession').mockRejectedValue(new Error('damaged'));
+    jest.spyOn(storage, 'readSessions').mockResolvedValue([]);
 
     await openText(app, text);
 
@@ -197,6 +197,16 @@ describe('a backup', () => {
   const getBackupTime = ({ stores }: TestApp) =>
     stores.sessions.getState().preferences?.[LAST_BACKUP_KEY];
 
+  it('holds every session of a long list', async () => {
+    const titles = Array.from({ length: 101 }, (_, index) => `Sheet ${index}`);
+    const { app } = await launchWithSessions(...titles);
+    const other = createTestApp();
+
+    await openText(other, await createBackup(app));
+
+    expect(listTitles(other)).toEqual(titles.reverse());
+  });
+
   it('is named by its date', async () => {
     const { app } = await launchWithSessions('A');
 
@@ -224,7 +234,7 @@ describe('a backup', () => {
 
   it('names a session that cannot be read, and holds the others', async () => {
     const { app, storage } = await launchWithSessions('A', 'B');
-    jest.spyOn(storage, 'readSession').mockRejectedValue(new Error('damaged'));
+    jest.spyOn(storage, 'readSessions').mockResolvedValue([]);
 
     const text = await createBackup(app);
 

@@ -3,12 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createExportFileName } from '../../lib/export/exportFileName';
 import { FILE_EXTENSION, FILE_MIME_TYPE, SessionFileError } from '../../lib/sessionFile/format';
 import { readSessionFile } from '../../lib/sessionFile/readSessionFile';
-import {
-  createSessionEntry,
-  writeSessionFile,
-  type SessionEntry,
-} from '../../lib/sessionFile/writeSessionFile';
+import { writeSessionFile, type SessionEntry } from '../../lib/sessionFile/writeSessionFile';
 import { formatCount } from '../../utils/formatCount';
+import { createEntries } from '../files/createEntries';
 import { describeImport, SINGLE_IMPORT_MESSAGES } from '../files/describeImport';
 import { importRecords } from '../files/importRecords';
 import type { IncomingFile } from '../files/incomingFileService';
@@ -23,12 +20,12 @@ const READ_FAILED_MESSAGE =
   'This file couldn’t be read. Save it to this device, then choose it with “Open a file”.';
 const SHARE_FAILED_MESSAGE = 'Could not share the file. Free some space and try again.';
 
-export interface FileNotice {
+interface FileNotice {
   readonly tone: Notice['tone'] | 'warning';
   readonly message: string;
 }
 
-export interface FileState {
+interface FileState {
   readonly task: 'opening' | 'backingUp' | null;
   /** How the last task ended. */
   readonly notice: FileNotice | null;
@@ -55,10 +52,20 @@ function describeError(error: unknown, otherMessage: string): string {
   return otherMessage;
 }
 
+/** The share sheet does not tell whether the user cancelled it, so this promises nothing. */
+function describeBackup(sessionCount: number, faults: readonly string[]): FileNotice {
+  if (faults.length > 0) {
+    const message = `The backup leaves out ${formatCount(faults.length, 'session')}. ${faults[0]}`;
+    return { tone: 'warning', message };
+  }
+  const message = `Made a backup of ${formatCount(sessionCount, 'session')}. It is safe once you have saved or sent it off this device.`;
+  return { tone: 'info', message };
+}
+
 /** Session files: opening one, sharing a session, and backing up all of them. */
 export function createFileStore(dependencies: FileDependencies): FileStore {
   const { sharing, createId, sessionStore, editorStore } = dependencies;
-  const { loadSessions, openSession, readRecord, setPreference } = sessionStore.getState();
+  const { loadSessions, openSession, setPreference } = sessionStore.getState();
   let previousTask: Promise<unknown> = Promise.resolve();
 
   /** Tasks run in turn, so that a file which arrives twice is added once. */
@@ -104,51 +111,23 @@ export function createFileStore(dependencies: FileDependencies): FileStore {
     return first.sessionId;
   }
 
-  async function readEntry(sessionId: string, title: string): Promise<SessionEntry> {
-    const record = await readRecord(sessionId).catch((error: unknown) => {
-      console.warn('readRecord failed', error);
-      return null;
-    });
-    if (!record) throw new SessionFileError(`“${title}” couldn’t be read.`);
-    return createSessionEntry(record);
-  }
-
   function shareEntries(fileName: string, entries: readonly SessionEntry[]): Promise<void> {
     const content = writeSessionFile(entries);
     return sharing.shareFile({ fileName, mimeType: FILE_MIME_TYPE, content });
   }
 
-  /** A damaged session is left out and named, so that it does not keep the others from a backup. */
   async function backUpSessions(): Promise<void> {
     const startTime = moment();
-    const entries: SessionEntry[] = [];
-    const faults: string[] = [];
-    for (const { id, title } of sessionStore.getState().summaries) {
-      try {
-        entries.push(await readEntry(id, title));
-      } catch (error) {
-        if (!(error instanceof SessionFileError)) throw error;
-        faults.push(error.message);
-      }
-    }
-    if (entries.length === 0) throw new SessionFileError(faults[0] ?? 'There are no sessions yet.');
+    const { entries, faults } = await createEntries(
+      sessionStore.getState().summaries,
+      sessionStore,
+    );
     await shareEntries(
       `Termwise-backup-${startTime.format('YYYY-MM-DD')}.${FILE_EXTENSION}`,
       entries,
     );
     setPreference(LAST_BACKUP_KEY, startTime.toISOString());
-    // The share sheet does not tell whether the user cancelled it.
-    const notice: FileNotice =
-      faults.length > 0
-        ? {
-            tone: 'warning',
-            message: `The backup leaves out ${formatCount(faults.length, 'session')}. ${faults[0]}`,
-          }
-        : {
-            tone: 'info',
-            message: `Made a backup of ${formatCount(entries.length, 'session')}. It is safe once you have saved or sent it off this device.`,
-          };
-    store.setState({ notice });
+    store.setState({ notice: describeBackup(entries.length, faults) });
   }
 
   const store = createStore<FileState>((set) => ({
@@ -160,11 +139,10 @@ export function createFileStore(dependencies: FileDependencies): FileStore {
     },
 
     async shareSession(sessionId) {
-      const title =
-        sessionStore.getState().summaries.find(({ id }) => id === sessionId)?.title ?? '';
+      const summaries = sessionStore.getState().summaries.filter(({ id }) => id === sessionId);
+      const fileName = createExportFileName(summaries[0]?.title ?? '', FILE_EXTENSION);
       try {
-        const entry = await readEntry(sessionId, title);
-        await shareEntries(createExportFileName(title, FILE_EXTENSION), [entry]);
+        await shareEntries(fileName, (await createEntries(summaries, sessionStore)).entries);
         return null;
       } catch (error) {
         return describeError(error, SHARE_FAILED_MESSAGE);

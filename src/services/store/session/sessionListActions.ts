@@ -130,7 +130,7 @@ export function createSessionListActions(
       });
     },
 
-    readRecord: repository.readRecord,
+    readRecords: repository.readRecords,
     addRecords: repository.addRecords,
     readSearchEntries: repository.readSearchEntries,
     deleteSession: repository.deleteRecord,

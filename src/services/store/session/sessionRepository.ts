@@ -26,7 +26,7 @@ export interface SessionDependencies {
 /** Applies each change to the state at once and queues its write. Reads include unsaved changes. */
 export interface SessionRepository extends Pick<
   SessionListActions,
-  'readRecord' | 'addRecords' | 'readSearchEntries'
+  'readRecords' | 'addRecords' | 'readSearchEntries'
 > {
   createChangeContext(): ChangeContext;
   listTitles(): string[];
@@ -172,16 +172,22 @@ export function createSessionRepository(
       return record !== null;
     },
 
-    async readRecord(sessionId) {
-      const record = findRecordInMemory(sessionId);
-      return record === undefined ? storage.readSession(sessionId) : record;
+    async readRecords(sessionIds) {
+      const stored = await storage.readSessions(sessionIds);
+      const records = new Map(stored.map((record) => [record.session.id, record]));
+      for (const id of sessionIds) {
+        const record = findRecordInMemory(id);
+        if (record) records.set(id, record);
+        else if (record === null) records.delete(id);
+      }
+      return records;
     },
 
     // These writes bypass the queue, where one that does not fit would hold back every later edit.
     async addRecords(records) {
       await queue.flush();
       if (getState().saveError) throw new Error('addRecords: earlier writes are still queued');
-      await storage.applyWrites(records.map((record) => createSessionWrite(null, record)));
+      await storage.addSessions(records);
       const added = records.map(summarizeRecord);
       added.forEach(({ id }) => changedIds.add(id));
       setState({ summaries: sortSummaries([...added, ...getState().summaries]) });

@@ -39,8 +39,8 @@ export interface SessionListActions {
   renameSession(sessionId: string, title: string): Promise<string | null>;
   /** Resolves to a message for the user if it fails, and otherwise to null. */
   duplicateSession(sessionId: string): Promise<string | null>;
-  /** Null if there is no such session. Rejects if it cannot be read. */
-  readRecord(sessionId: string): Promise<SessionRecord | null>;
+  /** By id, without the missing and the damaged sessions. Rejects if the storage cannot be read. */
+  readRecords(sessionIds: readonly string[]): Promise<Map<string, SessionRecord>>;
   /** Stores and lists all of `records`, whose ids must be new, or rejects and changes nothing. */
   addRecords(records: readonly SessionRecord[]): Promise<void>;
   /** By session id. Rejects if the storage cannot be read. */
