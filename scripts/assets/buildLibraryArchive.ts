@@ -4,9 +4,10 @@ import { loadPyodide } from 'pyodide';
 import writeFileAtomic from 'write-file-atomic';
 import { GENERATED_FILES } from './paths';
 import { getPackageDirectory, LIBRARY_NAMES } from './pythonPackages';
+import { COMPACT_BYTECODE_ENV } from './snapshot';
 
 async function buildLibraryArchive(): Promise<void> {
-  const pyodide = await loadPyodide();
+  const pyodide = await loadPyodide({ env: COMPACT_BYTECODE_ENV });
   for (const name of LIBRARY_NAMES) {
     pyodide.mountNodeFS(`/sources/${name}`, getPackageDirectory(name));
   }

@@ -26,7 +26,6 @@ MODULE_NAMES = (
     "sympy.sets.setexpr",
     "sympy.tensor.array.array_derivatives",
     "sympy.tensor.tensor",
-    "sympy.vector",
 )
 
 

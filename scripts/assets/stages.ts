@@ -67,7 +67,7 @@ const mathjax = createScriptStage('scripts/assets/buildMathjax.ts', {
 const libraryArchive = createScriptStage('scripts/assets/buildLibraryArchive.ts', {
   name: 'library-archive',
   dependencies: [pythonPackages],
-  inputs: ['scripts/assets/compile_libraries.py', PYODIDE_MANIFEST],
+  inputs: [SNAPSHOT_MODULE, 'scripts/assets/compile_libraries.py', PYODIDE_MANIFEST],
   outputs: [GENERATED_FILES.libraryArchive],
 });
 

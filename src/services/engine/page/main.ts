@@ -17,19 +17,17 @@ function postEvent(event: PageEvent): void {
   ReactNativeWebView.postMessage(JSON.stringify(event));
 }
 
-async function sendResources(worker: Worker): Promise<void> {
+async function readResources(): Promise<WorkerResources> {
   const [snapshot, wasm, standardLibrary, libraries] = await Promise.all([
     readEmbeddedFile('snapshot'),
     readEmbeddedFile('wasm'),
     readEmbeddedFile('standardLibrary'),
     readEmbeddedFile('libraries'),
   ]);
-  const resources: WorkerResources = { snapshot, wasm, standardLibrary, libraries };
-  const command: WorkerCommand = { type: 'start', resources };
-  worker.postMessage(command, Object.values(resources));
+  return { snapshot, wasm, standardLibrary, libraries };
 }
 
-function startWorker(scriptUrl: string, { onEvent, onError }: WorkerCallbacks): WorkerHandle {
+function createWorker(scriptUrl: string, { onEvent, onError }: WorkerCallbacks): Worker {
   // A classic worker: Chromium refuses a module worker from a blob: URL on a file: page.
   const worker = new Worker(scriptUrl);
   worker.onmessage = ({ data }: MessageEvent<WorkerEvent>) => onEvent(data);
@@ -37,12 +35,28 @@ function startWorker(scriptUrl: string, { onEvent, onError }: WorkerCallbacks): 
     event.preventDefault();
     onError(event.message);
   };
-  sendResources(worker).catch((error: unknown) => onError(String(error)));
-  return { run: (command) => worker.postMessage(command), terminate: () => worker.terminate() };
+  return worker;
 }
 
-async function startPage(): Promise<void> {
-  const scriptUrl = URL.createObjectURL(new Blob([await readEmbeddedFile('workerScript')]));
+/** The snapshot takes longest to unpack, so it does not wait for `scriptUrl`. */
+function startWorker(scriptUrl: Promise<string>, callbacks: WorkerCallbacks): WorkerHandle {
+  const pendingWorker = scriptUrl.then((url) => createWorker(url, callbacks));
+  Promise.all([pendingWorker, readResources()])
+    .then(([worker, resources]) => {
+      const command: WorkerCommand = { type: 'start', resources };
+      worker.postMessage(command, Object.values(resources));
+    })
+    .catch((error: unknown) => callbacks.onError(String(error)));
+  return {
+    run: (command) => void pendingWorker.then((worker) => worker.postMessage(command)),
+    terminate: () => void pendingWorker.then((worker) => worker.terminate()),
+  };
+}
+
+function startPage(): void {
+  const scriptUrl = readEmbeddedFile('workerScript').then((script) =>
+    URL.createObjectURL(new Blob([script])),
+  );
   const supervisor = createWorkerSupervisor(
     (callbacks) => startWorker(scriptUrl, callbacks),
     postEvent,
@@ -58,5 +72,5 @@ async function startPage(): Promise<void> {
 if (typeof WebAssembly === 'undefined') {
   postEvent({ type: 'startFailed', cause: NO_WEBASSEMBLY_CAUSE });
 } else {
-  startPage().catch((error: unknown) => postEvent({ type: 'startFailed', cause: String(error) }));
+  startPage();
 }
