@@ -91,8 +91,12 @@ export const FormulaTile = memo(function FormulaTile({
       {layers.map(({ tone, boxes }) => {
         const underline = tone && TONE_STYLES[tone].underline;
         if (!underline || boxes.length === 0) return null;
-        const height = UNDERLINE_HEIGHT / fontSize;
-        const lines = boxes.map((box) => ({ ...box, y: box.y + box.height - height, height }));
+        const thickness = UNDERLINE_HEIGHT / fontSize;
+        const lines = boxes.map((box) => ({
+          ...box,
+          y: box.y + box.height - thickness,
+          height: thickness,
+        }));
         const outline = createHighlightOutline(lines, FONT_UNITS_PER_EM);
         return <Path key={tone} d={outline} fill={colors[underline]} />;
       })}
