@@ -1,4 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ExportTask } from '../../services/sharing/exportTasks';
@@ -7,7 +9,7 @@ import { Chip } from '../ui/Chip';
 import type { IconComponent } from '../ui/icon';
 import { MenuRow } from '../ui/MenuRow';
 import { Text } from '../ui/Text';
-import { spacing } from '../ui/tokens';
+import { sizes, spacing } from '../ui/tokens';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { useTheme } from '../ui/useTheme';
 import type { ExportControls, ExportStatus, ExportTarget } from './useExport';
@@ -36,6 +38,21 @@ function ExportProgress({ percentage }: { percentage: number }): ReactElement {
   );
 }
 
+/** At the end of the row, so that it shows even if the message under the row is out of view. */
+function ExportBadge({ status }: { status: ExportStatus }): ReactElement | null {
+  const { colors } = useTheme();
+  switch (status.state) {
+    case 'running':
+      return <ExportProgress percentage={status.percentage} />;
+    case 'copied':
+      return <Chip icon={Check} label="Copied" tone="accent" />;
+    case 'failed':
+      return <CircleAlert size={sizes.icon} color={colors.removed} />;
+    case 'shared':
+      return status.warning ? <TriangleAlert size={sizes.icon} color={colors.warning} /> : null;
+  }
+}
+
 function ExportMessage({ status }: { status: ExportStatus }): ReactElement | null {
   if (status.state === 'failed') return <Banner tone="error" message={status.message} />;
   if (status.state === 'running' || !status.warning) return null;
@@ -52,8 +69,7 @@ export function ExportOption({
 }: ExportOptionProps): ReactElement {
   const status = controls.status?.target === target ? controls.status : null;
   const isRunning = status?.state === 'running';
-  const isCopied = status?.state === 'copied';
-  useAnnouncement(isCopied ? 'Copied' : null);
+  useAnnouncement(status?.state === 'copied' ? 'Copied' : null);
   return (
     <>
       <MenuRow
@@ -61,13 +77,7 @@ export function ExportOption({
         aria-busy={isRunning}
         disabled={disabled || (controls.status?.state === 'running' && !isRunning)}
         onPress={isRunning ? undefined : () => void controls.startExport(target, task)}
-        trailing={
-          isRunning ? (
-            <ExportProgress percentage={status.percentage} />
-          ) : (
-            isCopied && <Chip icon={Check} label="Copied" tone="accent" />
-          )
-        }
+        trailing={status && <ExportBadge status={status} />}
       />
       {status && <ExportMessage status={status} />}
     </>

@@ -6,10 +6,10 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sigma from 'lucide-react-native/icons/sigma';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getProblemAt } from '../../lib/document/problems';
-import { countLines } from '../../lib/document/step';
 import { getSelectedExpression } from '../../lib/edits/selection';
-import { createDerivation } from '../../lib/page/derivation';
+import { createDerivation, listWrittenIndexes } from '../../lib/page/derivation';
 import type { ExportFormat } from '../../services/engine/inProcessOperations';
 import {
   copyFormula,
@@ -22,6 +22,7 @@ import { Banner } from '../ui/Banner';
 import { SectionTitle } from '../ui/SectionTitle';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SwitchRow } from '../ui/SwitchRow';
+import { spacing } from '../ui/tokens';
 import { CodeExport } from './CodeExport';
 import { ExportOption, type ExportOptionProps } from './ExportOption';
 import { useExport } from './useExport';
@@ -45,10 +46,12 @@ export function ExportOptions({ sessionId, title }: ExportOptionsProps): ReactEl
   const [showsVerdicts, setShowsVerdicts] = useState(false);
   const controls = useExport();
   const problem = getProblemAt(page.document, currentIndex);
-  const isBlank = countLines(page.document) === 0;
+  const isWhole = scope === 'session';
+  const isBlank = !listWrittenIndexes(page).some(
+    (index) => index > 0 && (isWhole || getProblemAt(page.document, index) === problem),
+  );
 
   function getFormatProps(format: ExportFormat): FormatProps {
-    const isWhole = scope === 'session';
     const name = isWhole ? title : `${getProblemName(problem)} ${title}`;
     const task: FormatProps['task'] = (context) => {
       const derivation = createDerivation(title, page, isWhole ? undefined : problem);
@@ -64,32 +67,35 @@ export function ExportOptions({ sessionId, title }: ExportOptionsProps): ReactEl
 
   return (
     <>
-      {isBlank && <Banner tone="info" message="Write a line first, and then export it here." />}
-      {page.problems.length > 1 && (
-        <SegmentedControl
-          label="What to export"
-          options={[
-            { value: 'session', label: 'All problems' },
-            { value: 'problem', label: getProblemName(problem) },
-          ]}
-          value={scope}
-          onChange={setScope}
-        />
-      )}
-      {!isBlank && (
-        <SwitchRow
-          label="Include marks"
-          description="Check marks and mistakes, as on the page."
-          isOn={showsVerdicts}
-          onChange={setShowsVerdicts}
-        />
-      )}
+      <View style={styles.settings}>
+        {page.problems.length > 1 && (
+          <SegmentedControl
+            label="What to export"
+            options={[
+              { value: 'session', label: 'All problems' },
+              { value: 'problem', label: getProblemName(problem) },
+            ]}
+            value={scope}
+            onChange={setScope}
+          />
+        )}
+        {isBlank ? (
+          <Banner tone="info" message="Write a line first, and then export it here." />
+        ) : (
+          <SwitchRow
+            label="Include marks"
+            description="Check marks and mistakes."
+            isOn={showsVerdicts}
+            onChange={setShowsVerdicts}
+          />
+        )}
+      </View>
       <SectionTitle>Share a file</SectionTitle>
       <ExportOption
         {...getFormatProps('pdf')}
         icon={FileText}
         label="PDF"
-        description="To hand in or print, with notes and labels."
+        description="To hand in or print."
       />
       <ExportOption
         {...getFormatProps('html')}
@@ -103,7 +109,7 @@ export function ExportOptions({ sessionId, title }: ExportOptionsProps): ReactEl
         controls={controls}
         icon={NotebookPen}
         label="Session file (.termwise)"
-        description="The whole session, to go on with in Termwise."
+        description="The whole session, to open in Termwise."
       />
       <ExportOption
         {...getFormatProps('python')}
@@ -131,7 +137,7 @@ export function ExportOptions({ sessionId, title }: ExportOptionsProps): ReactEl
         {...getFormatProps('latexBlock')}
         icon={ListOrdered}
         label="Copy all steps"
-        description="An align block, to paste into your document."
+        description="An align block to paste."
       />
       <ExportOption
         {...getFormatProps('latexDocument')}
@@ -145,3 +151,5 @@ export function ExportOptions({ sessionId, title }: ExportOptionsProps): ReactEl
     </>
   );
 }
+
+const styles = StyleSheet.create({ settings: { gap: spacing.sm } });

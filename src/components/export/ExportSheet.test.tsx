@@ -78,6 +78,16 @@ it('offers no document for a session without lines', () => {
   expect(screen.getByRole('button', { name: 'PDF' })).toBeDisabled();
 });
 
+it('offers no document for a problem without lines', () => {
+  const app = openTestSession(['x']);
+  app.stores.editor.getState().dispatch({ type: 'newProblem' });
+  renderSheet(app);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Problem 2' }));
+
+  expect(screen.getByRole('button', { name: 'PDF' })).toBeDisabled();
+});
+
 it('names the characters that pdfLaTeX cannot draw', async () => {
   renderSheet(openTestSession([createDraft('x', { label: 'Ответ 答', operation: FACTOR })]));
 

@@ -51,7 +51,7 @@ function describeUndrawableText(latex: string): string | undefined {
   if (characters.length === 0) return undefined;
   const named = characters.slice(0, MAX_NAMED_CHARACTER_COUNT).join(' ');
   const ending = characters.length > MAX_NAMED_CHARACTER_COUNT ? ' and more' : '';
-  return `pdfLaTeX has no font for ${named}${ending}, so it prints codes there. Compile the .tex file with LuaLaTeX to get all of your text.`;
+  return `pdfLaTeX has no font for ${named}${ending}, so it prints codes there. LuaLaTeX can print them from the .tex file.`;
 }
 
 async function settle(

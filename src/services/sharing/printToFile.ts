@@ -9,6 +9,13 @@ export const PRINT_DIRECTORY_NAME = 'Print';
 /** Neither platform reports that its renderer has died. */
 export const PRINT_TIMEOUT_MS = 60_000;
 
+const MARGINS = {
+  top: PAPER_MARGIN,
+  right: PAPER_MARGIN,
+  bottom: PAPER_MARGIN,
+  left: PAPER_MARGIN,
+};
+
 /** Android ignores `margins`. On iOS a rule in CSS could add to them. */
 function createPrintOptions(html: string, paper: Paper): FilePrintOptions {
   const size = PAPER_SIZES[paper];
@@ -16,8 +23,7 @@ function createPrintOptions(html: string, paper: Paper): FilePrintOptions {
     // Otherwise text follows the system's font size, and no longer fits beside the formulas.
     return { ...size, html: addPageRule(html, paper), textZoom: 100 };
   }
-  const [top, right, bottom, left] = [PAPER_MARGIN, PAPER_MARGIN, PAPER_MARGIN, PAPER_MARGIN];
-  return { ...size, html, margins: { top, right, bottom, left } };
+  return { ...size, html, margins: MARGINS };
 }
 
 /** Prints `html` to a PDF with a random name. Rejects after `PRINT_TIMEOUT_MS`. */
