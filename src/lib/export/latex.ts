@@ -122,7 +122,7 @@ export function* generateLatexDocument(
   options: WorksheetOptions,
 ): Generator<string> {
   const body = `\\section*{${escapeLatexText(derivation.title)}}
-${escapeLatexText(options.date)}
+${escapeLatexText(options.date)}\\par\\medskip
 
 ${yield* generateBody(derivation, options)}`;
   yield [

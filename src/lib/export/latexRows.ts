@@ -6,6 +6,7 @@ import {
   isRelationSign,
   measureMathml,
   splitAtRelation,
+  type MeasuredLine,
 } from '../typeset/latexLines';
 import { escapeLatexText } from '../typeset/latexText';
 import { createElement, createOperator, createText, type MathmlNode } from '../typeset/mathml';
@@ -68,8 +69,7 @@ function printNodes(nodes: readonly MathmlNode[]): string {
 }
 
 /** A line that has nowhere to break shrinks to `maxWidth` em, and to the height of a page. */
-function printFittedLine(nodes: readonly MathmlNode[], maxWidth: number): string {
-  const { width, height } = measureMathml(nodes);
+function printFittedLine({ nodes, width, height }: MeasuredLine, maxWidth: number): string {
   const scale = Math.min(maxWidth / width, MAX_FORMULA_HEIGHT / height);
   if (scale >= 1) return printNodes(nodes);
   const signCount = isRelationSign(nodes[0]) ? 1 : 0;
@@ -90,7 +90,7 @@ function printFormulaLines(split: SplitRow, column: number): string[] {
   return breakIntoLines(nodes, maxWidth).map((line, index) => {
     const latex = printFittedLine(line, maxWidth);
     if (index === 0) return `${leftCell} &${latex}`.trim();
-    return isRelationSign(line[0]) ? `&${latex}` : `&\\quad ${latex}`;
+    return isRelationSign(line.nodes[0]) ? `&${latex}` : `&\\quad ${latex}`;
   });
 }
 
@@ -122,7 +122,9 @@ function printVerdict({ verdict }: WorksheetRow): string {
 
 /** The row's label, conditions and verdict, in the right margin. */
 function printTag(row: WorksheetRow): string {
-  const text = [printWords(row), printVerdict(row)].filter((part) => part !== '').join('~~');
+  // A bare check mark stays on the line of the last word.
+  const separator = row.verdict?.label ? '\\quad ' : '~~';
+  const text = [printWords(row), printVerdict(row)].filter((part) => part !== '').join(separator);
   if (text === '') return '';
   // The box of a character's code is several letters wide.
   const hasCodes = listUndrawableCharacters(text).length > 0;
@@ -131,10 +133,8 @@ function printTag(row: WorksheetRow): string {
     : ` \\tag*{\\small ${text}}`;
 }
 
-/** The row's lines of `align`, with its tag on the first, and no line break after the last. */
+/** The row's lines of `align`. The last has its tag, and no line break. */
 export function printRow(split: SplitRow, column: number): string {
-  const [firstLine, ...otherLines] = printFormulaLines(split, column);
-  return [firstLine + printTag(split.row), ...otherLines]
-    .map((line) => `  ${line}`)
-    .join(' \\\\\n');
+  const lines = printFormulaLines(split, column).map((line) => `  ${line}`);
+  return lines.join(' \\\\\n') + printTag(split.row);
 }

@@ -52,7 +52,8 @@ function* generateSection(
     rows.push(measureRow(row));
     yield '';
   }
-  const context = { ...medium, ids, column: findColumn(rows, medium.formulaWidth) };
+  const layouts = new Map(rows.map(({ row, layout }) => [row.expression, layout]));
+  const context = { ...medium, ids, layouts, column: findColumn(rows, medium.formulaWidth) };
   const [firstRow, ...otherRows] = rows;
   // WebKit ignores `break-after`, so the heading shares the first row's unbreakable block.
   const opening = renderHeading(section, ids) + (firstRow ? renderRow(firstRow, context) : '');

@@ -19,6 +19,7 @@ export interface MeasuredRow extends RowExtent {
   /** What precedes the formula: the row's left side, then its =, if it has them. */
   readonly prefix: readonly { readonly layout: FormulaLayout; readonly x: number }[];
   readonly formulaX: number;
+  readonly layout: FormulaLayout | null;
 }
 
 /** The offset in `layout` of the point that belongs in the column. */
@@ -47,7 +48,7 @@ export function measureRow(row: WorksheetRow): MeasuredRow {
     ...(signLayout ? [{ layout: signLayout, x: signX }] : []),
   ];
   const left = signX + (layout ? findAnchor(alignment, layout) : 0);
-  return { row, prefix, formulaX, left, right: formulaX + (layout?.width ?? 0) - left };
+  return { row, prefix, formulaX, layout, left, right: formulaX + (layout?.width ?? 0) - left };
 }
 
 export function findColumn(rows: readonly MeasuredRow[], width: number): number {
@@ -57,24 +58,36 @@ export function findColumn(rows: readonly MeasuredRow[], width: number): number 
   return Math.max(findRelationColumn(alignedRows, width), usualColumn);
 }
 
-/** `expression` wrapped to `maxWidthEm`, unless that only moves a matrix under its relation sign. */
-function wrapFormula(expression: Expression, maxWidthEm: number): FormulaLayout {
-  const unwrapped = typesetExpression(expression);
+/**
+ * `expression` wrapped to `maxWidthEm`, unless that only moves a matrix under its relation sign.
+ * `unwrapped` is its layout, which a long problem has pushed out of the typesetter's cache.
+ */
+export function wrapFormula(
+  expression: Expression,
+  unwrapped: FormulaLayout | null | undefined,
+  maxWidthEm: number,
+): FormulaLayout {
+  if (unwrapped && unwrapped.width <= maxWidthEm) return unwrapped;
   const wrapped = typesetExpression(expression, { maxWidthEm });
-  const isFutile = wrapped.width > maxWidthEm && unwrapped.width - wrapped.width < MIN_WRAP_GAIN;
+  const isFutile =
+    unwrapped && wrapped.width > maxWidthEm && unwrapped.width - wrapped.width < MIN_WRAP_GAIN;
   return isFutile ? unwrapped : wrapped;
 }
 
 /** The row's indent, and its formula wrapped to end within `width`, in em. */
 export function placeRow(
-  { row, left, formulaX }: MeasuredRow,
+  { row, left, formulaX, layout: unwrapped }: MeasuredRow,
   expression: Expression,
   column: number,
   width: number,
 ): { indent: number; layout: FormulaLayout } {
   const isStandalone = row.alignment.kind === 'standalone';
   const alignedIndent = isStandalone ? column / 2 : Math.max(0, column - left);
-  const layout = wrapFormula(expression, width - formulaX - (isStandalone ? 0 : alignedIndent));
+  const layout = wrapFormula(
+    expression,
+    unwrapped,
+    width - formulaX - (isStandalone ? 0 : alignedIndent),
+  );
   // A formula that cannot wrap, such as a matrix, gives up as much of its indent as it needs.
   const indent = Math.min(alignedIndent, Math.max(0, width - formulaX - layout.width));
   return { indent, layout };

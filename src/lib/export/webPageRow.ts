@@ -11,9 +11,9 @@ import { getLineDiff } from '../page/lineDiff';
 import { listMistakeHighlights } from '../page/mistakeHighlights';
 import { speakExpression } from '../speech/speakExpression';
 import type { FormulaHighlight } from '../typeset/highlights';
-import { typesetExpression } from '../typeset/typesetExpression';
+import type { FormulaLayout } from '../typeset/layout';
 import { renderInlineFormula, renderLayouts, type GlyphIds } from './webPageFormula';
-import { placeRow, type MeasuredRow } from './webPageLayout';
+import { placeRow, wrapFormula, type MeasuredRow } from './webPageLayout';
 import type { WorksheetRow } from './worksheet';
 
 /** What differs between the web page and the PDF. Lengths are in em of the formulas' font. */
@@ -29,6 +29,8 @@ export interface RowContext extends Medium {
   readonly ids: GlyphIds;
   /** The offset of the relation signs. */
   readonly column: number;
+  /** The unwrapped layout of each row's formula. */
+  readonly layouts: ReadonlyMap<Expression | null, FormulaLayout | null>;
 }
 
 export function renderMathText(text: string, ids: GlyphIds): string {
@@ -84,7 +86,7 @@ function renderRemovedParts({ line, leftSide }: WorksheetRow, context: RowContex
   const previous = line.above && !leftSide ? getStepExpression(line.above.step) : null;
   const highlights = listChangeHighlights(line, previous, 'removed');
   if (!previous || highlights.length === 0) return '';
-  const layout = typesetExpression(previous, { maxWidthEm: context.formulaWidth });
+  const layout = wrapFormula(previous, context.layouts.get(previous), context.formulaWidth);
   const label = `Before: ${speakExpression(previous)}`;
   const formula = renderLayouts([{ layout, x: 0, highlights }], label, context.ids);
   return `<div class="formula previous">${formula}</div>`;

@@ -6,14 +6,11 @@ import type { Step } from '../document/document';
 import { getProblemAt, type Problem } from '../document/problems';
 import { isEmptyStep } from '../document/step';
 import type { Line } from './line';
-import { getRemark, getStepLabel } from './lineText';
+import { getStepLabel } from './lineText';
 import type { Page } from './page';
 
 /** A step as the exports present it. */
-export interface DerivationStep
-  extends
-    Premises,
-    Pick<Step, 'source' | 'label' | 'unevaluated' | 'operation' | 'note' | 'remark'> {
+export interface DerivationStep extends Premises, Pick<Step, 'source' | 'label' | 'note'> {
   /** 0 for "Start". Empty lines are not counted. */
   readonly index: number;
   /** The heading of the problem that this step starts, unless it is the only one and untitled. */
@@ -61,7 +58,7 @@ export function omitStart<Item>(items: readonly Item[]): readonly Item[] {
 /** `symbols` are the declared ones that the step uses. */
 function createDerivationStep(page: Page, stepIndex: number, index: number): DerivationStep {
   const line = page.getLine(stepIndex);
-  const { source, unevaluated, operation, note } = line.step;
+  const { source, note } = line.step;
   const { conditions, symbols } = convertIntegerConditions(line);
   const expression = symbols.length > 0 ? getStepExpression(line.step) : null;
   const expanded = expression && tryExpansion(expression, line.definitions);
@@ -71,10 +68,7 @@ function createDerivationStep(page: Page, stepIndex: number, index: number): Der
     index,
     source,
     label: getStepLabel(line.step),
-    unevaluated,
-    operation,
     note,
-    remark: getRemark(line),
     conditions,
     symbols: symbols.filter((symbol) => usedNames.has(symbol.name) && !isPlainSymbol(symbol)),
     heading: findHeading(page, line),

@@ -15,11 +15,18 @@ import { readLayout } from './readLayout';
 /** In em: the room that a line's indent, a term's sign and its brackets take beside the term. */
 const TERM_MARGIN = 4;
 const INDENT = 1;
+/** In em, with the space around it. */
+const MAX_CHARACTER_WIDTH = 2;
 /** In em. Below this, breaking a nested part gives one term to a line, and shrinking reads better. */
 const MIN_NESTED_WIDTH = 8;
 
 /** The elements whose children can each be a stack of lines. */
 const STACKING_TAGS: ReadonlySet<string> = new Set(['mfrac', 'msqrt']);
+
+/** Lengths are in em. */
+export interface MeasuredLine extends Size {
+  readonly nodes: readonly MathmlNode[];
+}
 
 /** An operator is spaced as binary only after an operand. */
 const EMPTY_OPERAND = createOperator('', 'ORD');
@@ -31,6 +38,15 @@ function restoreTableSizes(node: MathmlNode): MathmlNode {
   return node.tag === 'mtable'
     ? createElement('mstyle', [restored], { scriptlevel: '0' })
     : restored;
+}
+
+function countCharacters({ text, children }: MathmlNode): number {
+  return children.reduce((count, child) => count + countCharacters(child), text.length);
+}
+
+/** Most terms have too few characters to need measuring, which takes as long as typesetting. */
+function isWiderThan(node: MathmlNode, width: number): boolean {
+  return countCharacters(node) * MAX_CHARACTER_WIDTH > width && measureMathml([node]).width > width;
 }
 
 /** The size of the row of `nodes` in LaTeX, in em. */
@@ -74,8 +90,8 @@ function separateBrackets(node: MathmlNode): MathmlNode[] | null {
 
 /** `node` as a column of lines if it is wider than `maxWidth`. */
 function stackLines(node: MathmlNode, maxWidth: number): MathmlNode {
-  if (maxWidth < MIN_NESTED_WIDTH || measureMathml([node]).width <= maxWidth) return node;
-  const lines = breakIntoLines([node], maxWidth).map((line) => createElement('mrow', line));
+  if (maxWidth < MIN_NESTED_WIDTH || !isWiderThan(node, maxWidth)) return node;
+  const lines = breakIntoLines([node], maxWidth).map(({ nodes }) => createElement('mrow', nodes));
   const [firstLine = node] = lines;
   if (lines.length === 1) return firstLine;
   const table = createTable(
@@ -107,7 +123,7 @@ function narrowElement(node: MathmlNode, maxWidth: number): MathmlNode {
 function listParts(node: MathmlNode, maxWidth: number): MathmlNode[] {
   if (node.children.length === 0) return [node];
   const isOperand = node.path !== undefined || !isPlainRow(node);
-  if (isOperand && measureMathml([node]).width <= maxWidth) return [node];
+  if (isOperand && !isWiderThan(node, maxWidth)) return [node];
   const children = isPlainRow(node) ? node.children : separateBrackets(node);
   return (
     children?.flatMap((child) => listParts(child, maxWidth)) ?? [narrowElement(node, maxWidth)]
@@ -142,19 +158,23 @@ function startLine(term: readonly MathmlNode[]): MathmlNode[] {
  * Breaks the row of `nodes` at operators, into lines of at most `maxWidth` em. Lines after the first
  * leave room for an indent. A line is wider only if it has nowhere to break, as in a matrix.
  */
-export function breakIntoLines(nodes: readonly MathmlNode[], maxWidth: number): MathmlNode[][] {
-  const parts = nodes.flatMap((node) => listParts(node, maxWidth - TERM_MARGIN));
-  const lines: MathmlNode[][] = [];
-  let lineWidth = Infinity;
+export function breakIntoLines(nodes: readonly MathmlNode[], maxWidth: number): MeasuredLine[] {
+  const parts = nodes
+    .flatMap((node) => (isPlainRow(node) ? node.children : node))
+    .flatMap((node) => listParts(node, maxWidth - TERM_MARGIN));
+  const lines: MeasuredLine[] = [];
   for (const term of groupIntoTerms(parts)) {
     const endsInComma = term.at(-1)?.texClass === 'PUNCT';
-    const { width } = measureMathml(endsInComma ? [...term, createThinSpace()] : term);
-    if (lineWidth + width <= maxWidth) {
-      lines.at(-1)?.push(...term);
-      lineWidth += width;
+    const { width, height } = measureMathml(endsInComma ? [...term, createThinSpace()] : term);
+    const line = lines.at(-1);
+    if (line && line.width + width + (lines.length > 1 ? INDENT : 0) <= maxWidth) {
+      lines[lines.length - 1] = {
+        nodes: [...line.nodes, ...term],
+        width: line.width + width,
+        height: Math.max(line.height, height),
+      };
     } else {
-      lineWidth = (lines.length > 0 ? INDENT : 0) + width;
-      lines.push(startLine(term));
+      lines.push({ nodes: startLine(term), width, height });
     }
   }
   return lines;
