@@ -18,12 +18,15 @@ interface FadingDiffProps {
   formula: SizedLayout;
   color: ColorName;
   highlights: readonly FormulaHighlight[];
+  /** These stay. */
+  lastingHighlights?: readonly FormulaHighlight[];
   /** From the mount to the start of the fade. */
   delayMs: number;
 }
 
 /** A formula whose `highlights` fade out. Reduce Motion drops the fade and keeps the delay. */
-export function FadingDiff({ formula, color, highlights, delayMs }: FadingDiffProps): ReactElement {
+export function FadingDiff(props: FadingDiffProps): ReactElement {
+  const { formula, color, highlights, lastingHighlights, delayMs } = props;
   const opacity = useSharedValue(1);
   useEffect(() => {
     const fade = withTiming(0, { duration: FADE_MS, reduceMotion: ReduceMotion.System });
@@ -32,7 +35,7 @@ export function FadingDiff({ formula, color, highlights, delayMs }: FadingDiffPr
   const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <View>
-      <FormulaSvg {...formula} color={color} />
+      <FormulaSvg {...formula} color={color} highlights={lastingHighlights} />
       {highlights.length > 0 && (
         <Animated.View testID="slide-diff" style={[StyleSheet.absoluteFill, style]}>
           <FormulaSvg {...formula} color={color} highlights={highlights} />

@@ -4,6 +4,7 @@ import { getDiffHighlights } from '../../lib/diff/diffMarks';
 import type { Expression } from '../../lib/expression/expression';
 import type { Line } from '../../lib/page/line';
 import { getLineDiff } from '../../lib/page/lineDiff';
+import { listMistakeHighlights } from '../../lib/page/mistakeHighlights';
 import { fitFormulaInBox, type BoxFitOptions } from '../../lib/typeset/fitFormulaInBox';
 import type { SizedLayout } from '../../lib/typeset/layout';
 import { Formula } from '../formula/Formula';
@@ -51,7 +52,13 @@ export function SlideFormula(props: SlideFormulaProps & { box: BoxFitOptions }):
   const marks = fromExpression ? getLineDiff(line).added : [];
   const highlights = getDiffHighlights(expression, marks, 'added');
   return (
-    <FadingDiff formula={formula} color="text" highlights={highlights} delayMs={HIGHLIGHT_MS} />
+    <FadingDiff
+      formula={formula}
+      color="text"
+      highlights={highlights}
+      lastingHighlights={listMistakeHighlights(line)}
+      delayMs={HIGHLIGHT_MS}
+    />
   );
 }
 

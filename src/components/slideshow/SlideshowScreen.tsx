@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { Session } from '../../lib/document/sessionRecord';
 import { findProblemTitle, listWrittenIndexes, omitStart } from '../../lib/page/derivation';
@@ -55,7 +55,14 @@ function Slideshow({ session }: { session: Session }): ReactElement {
       </Animated.View>
       <View style={styles.titles}>
         {problemTitle !== null && (
-          <MathText text={problemTitle} variant="heading" style={styles.problemTitle} />
+          <ScrollView
+            key={problemTitle}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.problemTitle}
+          >
+            <MathText text={problemTitle} variant="heading" />
+          </ScrollView>
         )}
         <Text variant="caption" color="textMuted">
           Step {stepNumber} of {stepCount}
@@ -99,7 +106,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs },
   titles: { flex: 1, paddingRight: spacing.lg },
-  problemTitle: { maxHeight: sizes.header, overflow: 'hidden' },
+  problemTitle: { flexGrow: 0 },
   bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
   controlColumn: {
     alignSelf: 'center',
