@@ -25,7 +25,9 @@ interface EvidenceRowProps {
   source: string;
   highlights?: readonly FormulaHighlight[];
   /** Null if the line has no value, and undefined if no values are known. */
-  value: string | null | undefined;
+  value?: string | null;
+  /** Stands above the value. */
+  valueCaption?: string;
 }
 
 const FONT_SIZES = { fontSize: 20, minFontSize: 15 };
@@ -46,7 +48,13 @@ function createCorrection({ step }: Line, { wrongPart }: Difference): Replacemen
   return expression && part && replaceSelection(expression, { path: wrongPart.path }, part);
 }
 
-function EvidenceRow({ caption, source, highlights, value }: EvidenceRowProps): ReactElement {
+function EvidenceRow({
+  caption,
+  source,
+  highlights,
+  value,
+  valueCaption,
+}: EvidenceRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.line}>
@@ -56,6 +64,7 @@ function EvidenceRow({ caption, source, highlights, value }: EvidenceRowProps): 
         <Formula source={source} highlights={highlights} align="left" {...FONT_SIZES} />
       </View>
       <View style={styles.value}>
+        {valueCaption && <MathText text={valueCaption} variant="captionStrong" />}
         {value && <Formula source={value} align="right" {...FONT_SIZES} />}
         {value === null && <Text color="textMuted">no value</Text>}
       </View>
@@ -78,21 +87,19 @@ export function EvidenceTable(props: EvidenceTableProps): ReactElement {
   if (substitutionCaption && previousValue !== null) {
     return (
       <View style={[styles.table, { backgroundColor: colors.background }]}>
-        <EvidenceRow caption="This line" source={line.step.source} value={undefined} />
+        <EvidenceRow caption="This line" source={line.step.source} />
         {point !== null && <MathText text={`With $${point}$`} variant="captionStrong" />}
-        <EvidenceRow caption={substitutionCaption} source={previousValue} value={undefined} />
+        <EvidenceRow caption={substitutionCaption} source={previousValue} />
       </View>
     );
   }
   return (
     <View style={[styles.table, { backgroundColor: colors.background }]}>
-      {point !== null && hasValues && (
-        <MathText text={`${subject} $${point}$`} variant="captionStrong" style={styles.point} />
-      )}
       <EvidenceRow
         caption="The line above"
         source={above.step.source}
         value={hasValues ? previousValue : undefined}
+        valueCaption={point !== null && hasValues ? `${subject} $${point}$` : undefined}
       />
       <EvidenceRow
         caption="This line"
@@ -105,7 +112,6 @@ export function EvidenceTable(props: EvidenceTableProps): ReactElement {
           caption="Corrected"
           source={printSource(correction.expression)}
           highlights={listSelectionHighlights(correction.selection)}
-          value={undefined}
         />
       )}
       {isNamed && solutionChange && point !== null && (
@@ -117,8 +123,7 @@ export function EvidenceTable(props: EvidenceTableProps): ReactElement {
 
 const styles = StyleSheet.create({
   table: { gap: spacing.md, padding: spacing.md, borderRadius: radii.field },
-  point: { position: 'absolute', top: spacing.md, right: spacing.md, maxWidth: '55%' },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg },
   line: { flex: 1, gap: spacing.sm },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '45%', alignItems: 'flex-end', gap: spacing.sm },
 });
