@@ -11,6 +11,7 @@ from ..builder import has_quantity
 from ..context import RequestContext
 from ..errors import RefusalError
 from ..real_analysis.zeros.scan import locate_zeros
+from .implication import prove_implication, refute_by_algebra
 from .lines import LinePair, StatementPair, compare_lines
 from .points import list_chart_values
 from .quantities import LineDimensions, list_magnitudes
@@ -69,6 +70,12 @@ class _Check:
         self._conditions = [build_statement(item, self._context) for item in args["conditions"]]
 
     def find_verdict(self, needs_part: bool) -> Verdict:
+        verdict = self._compare_lines(needs_part)
+        # Conditions that no point satisfies would prove any line.
+        is_vacuous = verdict.is_right and prove_implication(self._conditions, (), refute_by_algebra)
+        return UNDECIDED if is_vacuous else verdict
+
+    def _compare_lines(self, needs_part: bool) -> Verdict:
         pair = self._build_pair(self._reading, {})
         if self._compares_rows and (verdict := compare_rows(pair, self._conditions)):
             # A rounded entry changes the rows, and is no mistake.
