@@ -46,3 +46,29 @@ def test_states_the_condition_that_keeps_every_term_defined(source, expected):
 )
 def test_states_how_many_terms_a_binomial_sum_needs(term, expected):
     assert describe_transform("evaluate", f"Sum({term}, (k, 0, n))") == expected
+
+
+@pytest.mark.parametrize(
+    "source", ["Sum(k*Sum(j, (j, 5, k)), (k, 1, 3))", "Sum(j, (j, 5, k), (k, 1, 200))"]
+)
+def test_refuses_an_inner_range_that_is_reversed_for_some_index(source):
+    assert describe_transform("evaluate", source) == (
+        "refused: The inner part has a closed form only where k ≥ 4"
+    )
+
+
+@pytest.mark.parametrize(
+    ("source", "expected"),
+    [
+        ("Sum(j, (j, 5, k), (k, 1, 6))", "16"),
+        ("Sum(1, (j, k + 1, n), (k, 1, n))", "n*(n - 1)/2"),
+        ("Sum(1, (i_1, 1, j), (j, 1, k), (k, 1, n))", "n*(n + 1)*(n + 2)/6"),
+    ],
+)
+def test_evaluates_a_nested_sum(source, expected):
+    assert describe_transform("evaluate", source) == expected
+
+
+@pytest.mark.parametrize(("term", "expected"), [("1/k", "-oo"), ("2**k", "1")])
+def test_evaluates_a_sum_from_minus_infinity(term, expected):
+    assert describe_transform("evaluate", f"Sum({term}, (k, -oo, -1))") == expected

@@ -30,7 +30,7 @@ from .derivatives import compute_derivative
 from .integrals import evaluate_integral
 from .kinks import list_kink_conditions
 from .limit_parameters import evaluate_limit
-from .sums import evaluate_sum
+from .sums import evaluate_sum, require_ordered_ranges
 
 
 def evaluate_generic_case(operand: Formula, conditions: list[Rel]) -> Formula:
@@ -56,6 +56,8 @@ def _evaluate_tree(value: Formula, conditions: list[Rel]) -> Formula:
         return value.applyfunc(lambda entry: _evaluate_tree(entry, conditions))
     if not isinstance(value, Basic) or not value.args:
         return value
+    if isinstance(value, Sum | Product):
+        require_ordered_ranges(value)
     inner: list[Rel] = []
     arguments = tuple(_evaluate_argument(value, argument, inner) for argument in value.args)
     node = value if arguments == value.args else value.func(*arguments)

@@ -18,11 +18,13 @@ from sympy import (
     factor,
     factorial,
     gamma,
+    oo,
 )
 
 from ..errors import NoValueError, RefusalError
 from ..nodes import is_undefined
 from ..real_analysis.identities import prove_zero
+from .bound_conditions import require_for_indexes
 from .convergence import is_divergent
 from .special_cases import select_generic_cases
 from .undefined_terms import get_noun, require_defined_terms
@@ -43,7 +45,7 @@ def evaluate_sum(node: Sum | Product, conditions: list[Rel]) -> Expr:
     if (inner_sums := _list_inner_sums(node)) is not None:
         return operation(*(evaluate_sum(inner, conditions) for inner in inner_sums))
     require_defined_terms(node, conditions)
-    value = node.doit()
+    value = _reflect_range(node).doit()
     if value.has(Sum) and upper.is_Symbol and upper.is_real is None:
         value = _evaluate_for_counts(node, upper) or value
     if is_undefined(value):
@@ -58,6 +60,24 @@ def evaluate_sum(node: Sum | Product, conditions: list[Rel]) -> Expr:
     conditions += _require_enough_terms(node, value)
     upper_symbols = upper.free_symbols
     return factor(value) if upper_symbols and value.is_polynomial(*upper_symbols) else value
+
+
+def require_ordered_ranges(node: Sum | Product) -> None:
+    """Refuse `node` if an inner range is reversed for some index. SymPy negates such a sum."""
+    ranges = [limit for inner in node.function.atoms(Sum, Product) for limit in inner.limits]
+    ranges += node.limits[:-1] if _list_inner_sums(node) is None else []
+    counts = [upper - lower + 1 for _, lower, upper in ranges]
+    relations = [Ge(count, 0, evaluate=False) for count in counts if not count.has(oo, -oo)]
+    for index, lower, upper in node.limits:
+        relations = require_for_indexes(relations, index, lower, upper)
+
+
+def _reflect_range(node: Sum | Product) -> Sum | Product:
+    """Start a range at its finite end. SymPy recurses without end on `1/k` from −∞ to −1."""
+    (index, lower, upper), *outer_limits = node.limits
+    if lower != -oo or upper.is_infinite:
+        return node
+    return node.func(node.function.xreplace({index: -index}), (index, -upper, oo), *outer_limits)
 
 
 def _require_enough_terms(node: Sum | Product, value: Expr) -> list[Rel]:
