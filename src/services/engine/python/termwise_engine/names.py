@@ -120,3 +120,8 @@ CONSTANTS: dict[str, Basic] = {
         "Complexes",
     ]
 }
+
+# Canonical source spells these constants differently from SymPy.
+_SOURCE_SPELLINGS = {"E": "e", "I": "i", "true": "True", "false": "False"}
+
+SOURCE_CONSTANTS = {_SOURCE_SPELLINGS.get(name, name): value for name, value in CONSTANTS.items()}

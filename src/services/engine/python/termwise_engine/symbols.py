@@ -8,6 +8,9 @@ from sympy import Dummy, Expr, Symbol
 # Letters that are variables by convention, most significant first. Other letters are coefficients.
 VARIABLE_NAMES = ("x", "y", "z", "t", "u", "v", "w", "s", "r", "theta", "lambda")
 
+# Letters that stand for any integer in a periodic answer.
+INTEGER_NAMES = ("n", "k", "m")
+
 
 def create_unused_name(preferred_names: Sequence[str], used_names: Collection[str]) -> str:
     """Return the first of `preferred_names` that is unused, or the first with a subscript."""
@@ -35,8 +38,12 @@ def is_declared_complex(expression: Expr) -> bool:
     return any(symbol.is_complex and not symbol.is_real for symbol in expression.free_symbols)
 
 
+def get_name_rank(name: str) -> tuple[int, str]:
+    """A sort key that puts the conventional variables first, and other names alphabetically."""
+    return VARIABLE_NAMES.index(name) if name in VARIABLE_NAMES else len(VARIABLE_NAMES), name
+
+
 def list_variables(expression: Expr) -> list[Symbol]:
     """Return the free scalars of `expression`, with the conventional variables first."""
-    ranks = {name: rank for rank, name in enumerate(VARIABLE_NAMES)}
     symbols = [symbol for symbol in expression.free_symbols if symbol.is_Symbol]
-    return sorted(symbols, key=lambda symbol: (ranks.get(symbol.name, len(ranks)), symbol.name))
+    return sorted(symbols, key=lambda symbol: get_name_rank(symbol.name))

@@ -81,12 +81,19 @@ def _list_signs(variable: Symbol) -> tuple[int, ...]:
     return (1, -1) if variable.name in VARIABLE_NAMES and not variable.is_positive else (1,)
 
 
+def _list_subfamilies(expression: Expr) -> list[tuple[Symbol, Expr]]:
+    """Return each constant of `expression`, and `expression` with the other constants at 0."""
+    constants = list_constants(expression)
+    return [
+        (constant, expression.xreplace({other: S.Zero for other in constants if other != constant}))
+        for constant in constants
+    ]
+
+
 def _has_curve_through(expression: Expr, point: Point) -> bool:
     """Whether a real value of one constant, with the others at 0, makes `expression` zero."""
-    constants = list_constants(expression)
-    for constant in constants:
-        others = {other: S.Zero for other in constants if other != constant}
-        instance = expression.xreplace({**point, **others})
+    for constant, subfamily in _list_subfamilies(expression):
+        instance = subfamily.xreplace(point)
         values, _ = list_chart_values([instance], constant)
         if any(is_zero(instance.xreplace({constant: value})) for value in values):
             return True
@@ -95,12 +102,10 @@ def _has_curve_through(expression: Expr, point: Point) -> bool:
 
 def _list_level_functions(expression: Expr) -> list[Expr]:
     """Solve `expression = 0` for each constant, with the others at 0. Empty if that fails."""
-    constants = list_constants(expression)
     functions: list[Expr] = []
-    for constant in constants:
-        others = {other: S.Zero for other in constants if other != constant}
+    for constant, subfamily in _list_subfamilies(expression):
         try:
-            zeros = find_zeros(expression.xreplace(others), constant, SolverLog()).candidates
+            zeros = find_zeros(subfamily, constant, SolverLog()).candidates
         except UnsolvableError:
             return []
         if not zeros:

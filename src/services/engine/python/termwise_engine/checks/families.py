@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from sympy import Add, Dummy, Expr, Pow, Symbol, cos, expand, pi, sin
 
 from ..real_analysis.signs import NONZERO, SIGNS_BY_OPERATOR, ZERO, Sign
+from ..symbols import INTEGER_NAMES
 from .statements import (
     Alternative,
     Constraint,
@@ -14,8 +15,6 @@ from .statements import (
     list_expressions,
     map_statement,
 )
-
-_CUSTOMARY_PARAMETER_NAMES = ("n", "k", "m")
 
 
 def list_family_parameters(previous: Statement, following: Statement) -> list[Symbol]:
@@ -40,7 +39,7 @@ def list_family_parameters(previous: Statement, following: Statement) -> list[Sy
 
 
 def is_parameter(variable: Symbol) -> bool:
-    return bool(variable.is_integer) or variable.name in _CUSTOMARY_PARAMETER_NAMES
+    return bool(variable.is_integer) or variable.name in INTEGER_NAMES
 
 
 def _is_period(slope: Expr) -> bool:

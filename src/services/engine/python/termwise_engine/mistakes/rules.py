@@ -13,6 +13,7 @@ from ..worked_steps.context import Context
 from ..worked_steps.formula.patterns import fill, list_matches
 from ..worked_steps.formula.shapes import is_literal
 from ..worked_steps.formula.tree import Node, create_sum, is_sum, list_terms
+from ..worked_steps.topics.relations.sides import is_equation
 from .distance import Distance
 
 
@@ -46,8 +47,8 @@ def create_rewrite(*forms: str, where: Callable[..., object] | None = None) -> R
     pairs = [form.split(" -> ") for form in forms]
 
     def apply_forms(node: Node, context: Context) -> Iterator[Variant]:
-        is_equation = node.kind == "relation" and node.operators == ("=",)
-        subjects = [node, node._replace(children=node.children[::-1])] if is_equation else [node]
+        swapped = [node._replace(children=node.children[::-1])] if is_equation(node) else []
+        subjects = [node, *swapped]
         for pattern, template in pairs:
             for match in (item for subject in subjects for item in list_matches(pattern, subject)):
                 bindings = match.bindings

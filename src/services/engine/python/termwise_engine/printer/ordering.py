@@ -3,9 +3,7 @@
 from sympy import Expr, I, MatPow, Mul, Order, S, Symbol, UnevaluatedExpr, default_sort_key, exp, pi
 
 from ..ordered_sum import OrderedSum
-from ..symbols import VARIABLE_NAMES, list_variables
-
-_INTEGER_NAMES = ("n", "k", "m")
+from ..symbols import INTEGER_NAMES, VARIABLE_NAMES, list_variables
 
 # Sorts `sin(x)` after `x` and before a constant.
 _FUNCTION_DEGREE = 0.25
@@ -65,7 +63,7 @@ def _is_period_term(term: Expr) -> bool:
     """Whether `term` is the `2*pi*n` that ends a periodic solution."""
     factors = Mul.make_args(term)
     return pi in factors and any(
-        factor.is_Symbol and factor.name in _INTEGER_NAMES for factor in factors
+        factor.is_Symbol and factor.name in INTEGER_NAMES for factor in factors
     )
 
 

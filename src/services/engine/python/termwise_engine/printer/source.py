@@ -11,7 +11,7 @@ from sympy.matrices.expressions.matexpr import MatrixElement
 from sympy.polys.rootoftools import ComplexRootOf
 
 from ..errors import TOO_LARGE_MESSAGE, RefusalError
-from ..names import CONSTANTS, FUNCTIONS
+from ..names import FUNCTIONS, SOURCE_CONSTANTS
 from ..real_root import RealRoot
 from ..statement import Alternatives, Chain
 from ..symbols import create_unused_name
@@ -23,10 +23,10 @@ from .numbers import MAX_SOURCE_LENGTH, print_integer
 _MAX_ITEM_COUNT = 10_000
 _UNPRINTABLE_MESSAGE = "The result can’t be written as a formula"
 
-_CONSTANT_SPELLINGS = {"E": "e", "I": "i", "true": "True", "false": "False"}
-_CONSTANT_NAMES = {value: _CONSTANT_SPELLINGS.get(name, name) for name, value in CONSTANTS.items()}
+_CONSTANT_NAMES = {value: name for name, value in SOURCE_CONSTANTS.items()}
+
 # A variable with one of these names must be spelled `Symbol("i")`.
-_RESERVED_NAMES = frozenset({*_CONSTANT_NAMES.values(), "None", "and", "or"})
+_RESERVED_NAMES = frozenset({*SOURCE_CONSTANTS, "None", "and", "or"})
 _CLASS_NAMES = {value: name for name, value in FUNCTIONS.items() if isinstance(value, type)}
 
 

@@ -24,20 +24,16 @@ from ...worked_steps.formula.tree import (
     substitute,
     walk,
 )
+from ...worked_steps.topics.relations.sides import REVERSED_OPERATORS, is_equation, is_inequality
 from ..distance import Distance, have_equal_values
 from ..rules import FaultyRule, Rewrite, Variant, create_rewrite, join_rewrites
 from ..sampling import evaluate_sample
 from ..shapes import read_quadratic
 
-_REVERSED_OPERATORS = {"<": ">", "<=": ">=", ">": "<", ">=": "<="}
-
-
-def _is_equation(node: Node) -> bool:
-    return node.kind == "relation" and node.operators == ("=",)
-
 
 def _is_inequality(node: Node) -> bool:
-    return node.kind == "relation" and all(sign in _REVERSED_OPERATORS for sign in node.operators)
+    """Whether every operator of `node` has a direction, which `!=` has not."""
+    return is_inequality(node) and "!=" not in node.operators
 
 
 def _subtract_sides(relation: Node) -> Node:
@@ -67,7 +63,7 @@ def _undo_function(
                 value = fill("-b/a", a=line[0], b=line[1])
                 operator = node.operators[0]
                 if evaluate_sample(line[0], 0) < 0:
-                    operator = _REVERSED_OPERATORS.get(operator, operator)
+                    operator = REVERSED_OPERATORS[operator]
                 for template in templates:
                     result = create_relation(argument, operator, fill(template, c=value))
                     yield Variant(result, {"a": argument})
@@ -110,7 +106,7 @@ def _multiply_by_unknown(node: Node, context: Context) -> Iterator[Variant]:
 
 def _solve_quadratic(*templates: str) -> Rewrite:
     def apply_formula(node: Node, context: Context) -> Iterator[Variant]:
-        bindings = read_quadratic(_subtract_sides(node), context) if _is_equation(node) else None
+        bindings = read_quadratic(_subtract_sides(node), context) if is_equation(node) else None
         if bindings:
             yield from (Variant(fill(template, **bindings)) for template in templates)
 
@@ -142,7 +138,7 @@ def _keep_direction(node: Node, context: Context) -> Iterator[Variant]:
 def _reverse_direction(node: Node, context: Context) -> Iterator[Variant]:
     coefficient = _find_coefficient(node, context)
     if coefficient:
-        operators = tuple(_REVERSED_OPERATORS[sign] for sign in node.operators)
+        operators = tuple(REVERSED_OPERATORS[sign] for sign in node.operators)
         reversed_line = node._replace(operators=operators)
         yield Variant(reversed_line)
         if evaluate_sample(coefficient, 0) > 0:
@@ -159,7 +155,7 @@ SOLUTION_RULES = (
         "The negative root is missing",
         "A number and its negative have the same square, so taking the root gives two cases, "
         "with ±.",
-        _undo_function(_is_equation, read_square, "sqrt(c)"),
+        _undo_function(is_equation, read_square, "sqrt(c)"),
     ),
     FaultyRule(
         "negativeCaseLost",
@@ -178,7 +174,7 @@ SOLUTION_RULES = (
         "dividedByUnknown",
         "A factor that can be 0 was dropped",
         "Dividing by {a}, or leaving it out, loses the case in which it is 0.",
-        lambda node, context: _divide_by_unknown(node, context) if _is_equation(node) else (),
+        lambda node, context: _divide_by_unknown(node, context) if is_equation(node) else (),
     ),
     FaultyRule(
         "unknownSign",

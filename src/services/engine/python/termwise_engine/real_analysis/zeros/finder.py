@@ -102,11 +102,10 @@ class _ZeroFinder:
             merged = _merge_conditions(conditions, candidate.conditions)
             if merged is None:
                 continue
-            if candidate.value.has(self._variable):
-                self.add_zeros(operand - candidate.value, merged, depth + 1)
-            elif operand == self._variable:
+            is_isolated = not candidate.value.has(self._variable)
+            if is_isolated and operand == self._variable:
                 self._add_candidates([Candidate(candidate.value)], merged)
-            elif self._can_invert(operand):
+            elif is_isolated and self._can_invert(operand):
                 self._add_inverses(operand, candidate.value, merged, depth)
             else:
                 self.add_zeros(operand - candidate.value, merged, depth + 1)

@@ -4,10 +4,8 @@ import re
 from collections.abc import Callable
 from functools import lru_cache
 
-from ...names import CONSTANTS
+from ...names import SOURCE_CONSTANTS
 from .tree import Kind, Node, create_negation, create_symbol
-
-CONSTANT_NAMES = frozenset({*CONSTANTS, "e", "i", "True", "False"} - {"E", "I", "true", "false"})
 
 _TOKEN_PATTERN = re.compile(
     r'\d+ \d+/\d+|(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?|\w+(?:=(?!=))?|"[^"]*"|\*\*|[<>!]=|\.T|\S'
@@ -107,7 +105,7 @@ class _Parser:
             raise UnsupportedSourceError(f"expected an operand, got {token!r}")
         if self.accept("("):
             return self._parse_call(token)
-        return Node("constant", text=token) if token in CONSTANT_NAMES else create_symbol(token)
+        return Node("constant", text=token) if token in SOURCE_CONSTANTS else create_symbol(token)
 
     def _parse_call(self, name: str) -> Node:
         arguments = self._parse_list(")")

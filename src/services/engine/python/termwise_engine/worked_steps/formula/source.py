@@ -1,6 +1,6 @@
 """Prints a tree as canonical source."""
 
-from .parser import CONSTANT_NAMES
+from ...names import SOURCE_CONSTANTS
 from .tree import Node
 
 _PRECEDENCES = {
@@ -45,7 +45,7 @@ def _print_node(node: Node) -> str:
         case "number" | "constant" | "mixedNumber":
             return text
         case "symbol":
-            return f'Symbol("{text}")' if text in CONSTANT_NAMES else text
+            return f'Symbol("{text}")' if text in SOURCE_CONSTANTS else text
         case "string":
             return f'"{text}"'
         case "sum":

@@ -8,7 +8,7 @@ from sympy import Basic, Determinant, Expr, Function, Integer, Rational, Rel, S,
 from ... import arithmetic
 from ...calls import call_function
 from ...context import RequestContext
-from ...names import CONSTANTS
+from ...names import SOURCE_CONSTANTS
 from ...printer import print_source
 from .parser import UnsupportedSourceError, parse_formula
 from .tree import (
@@ -23,7 +23,6 @@ from .tree import (
     walk,
 )
 
-_CONSTANT_SPELLINGS = {"e": "E", "i": "I", "True": "true", "False": "false"}
 _ATOM_PREFIX = "atom"
 _DEGREE = Symbol("Degree", positive=True)
 
@@ -100,7 +99,7 @@ class Calculator:
             case "symbol":
                 return self._create_symbol(text)
             case "constant":
-                return CONSTANTS[_CONSTANT_SPELLINGS.get(text, text)]
+                return SOURCE_CONSTANTS[text]
             case "string":
                 return text
             case "sum" if set(operators) <= {"+", "-"}:

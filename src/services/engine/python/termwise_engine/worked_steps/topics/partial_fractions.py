@@ -4,6 +4,7 @@ from itertools import product
 
 from sympy import Expr, Poly, Symbol, linsolve
 
+from ...calculus.integration import PARTIAL_FRACTIONS_LABEL
 from ..context import Context
 from ..formula.source import quote
 from ..formula.tree import (
@@ -57,7 +58,7 @@ def split_into_partial_fractions(node: Node, context: Context) -> Step | None:
     ]
     return Step(
         _write_fractions([(top.xreplace(values), bottom) for top, bottom in fractions], context),
-        "Split it into partial fractions",
+        PARTIAL_FRACTIONS_LABEL,
         "Write a fraction with an unknown numerator for each factor, and clear the denominators.",
         working="\n".join(setup + lines),
     )

@@ -19,7 +19,15 @@ from ...formula.tree import (
     split_sign,
 )
 from ...rules import Step
-from .sides import get_difference, list_kernels, list_unknown_terms, on_equation, refute, split_term
+from .sides import (
+    get_difference,
+    is_equation,
+    list_kernels,
+    list_unknown_terms,
+    on_equation,
+    refute,
+    split_term,
+)
 
 
 def write_power_as_root(node: Node, context: Context) -> Step | None:
@@ -139,7 +147,7 @@ def split_absolute_value(left: Node, right: Node, context: Context) -> Step | No
 
 
 def isolate_absolute_value(node: Node, context: Context) -> Step | None:
-    if node.kind != "relation" or node.operators != ("=",):
+    if not is_equation(node):
         return None
     if len(list(filter(_is_absolute_value, list_kernels(node, context)))) != 1:
         return None

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from sympy import Expr
 
-from ....symbols import VARIABLE_NAMES
+from ....symbols import VARIABLE_NAMES, get_name_rank
 from ...context import Context
 from ...formula.domain import holds_at
 from ...formula.shapes import has_plus_minus, is_constant
@@ -42,8 +42,7 @@ def list_equations(node: Node) -> tuple[Node, ...]:
 
 
 def rank_names(term: Node) -> list[tuple[int, str]]:
-    ranks = {name: rank for rank, name in enumerate(VARIABLE_NAMES)}
-    return [(ranks.get(name, len(ranks)), name) for name in list_names(term)]
+    return list(map(get_name_rank, list_names(term)))
 
 
 def replace_equations(system: Node, replacements: dict[int, Node]) -> Node:

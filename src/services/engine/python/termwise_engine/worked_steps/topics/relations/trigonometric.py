@@ -2,6 +2,7 @@
 
 from sympy import Expr, acos, asin, atan, pi, sqrt
 
+from ....symbols import INTEGER_NAMES
 from ...context import Context
 from ...formula.patterns import fill
 from ...formula.shapes import TRIGONOMETRIC_NAMES, is_statement, list_integer_names
@@ -23,7 +24,6 @@ from ...rules import Step
 from ..identities import list_angles
 from .sides import get_difference, list_kernels, on_equation, refute
 
-_INTEGER_NAMES = ("n", "k", "m")
 _INVERSES = {"sin": asin, "cos": acos, "tan": atan}
 _RECIPROCALS = {"csc": "sin", "sec": "cos", "cot": "tan"}
 # A square, the function that can replace it, and how.
@@ -41,7 +41,7 @@ def declare_integers(line: Node, context: Context) -> tuple[Node, ...]:
     """The `n` of a family that the student wrote is an integer, whether or not they said so."""
     new_names = set(list_names(line)) - set(list_names(context.problem))
     is_periodic = is_statement(context.problem) and has_call(context.problem, *TRIGONOMETRIC_NAMES)
-    names = [name for name in _INTEGER_NAMES if is_periodic and name in new_names]
+    names = [name for name in INTEGER_NAMES if is_periodic and name in new_names]
     return tuple(fill(f"Contains({name}, Integers)") for name in names)
 
 
@@ -49,7 +49,7 @@ def _write_families(
     angle: Node, offsets: list[Node], period: Expr, title: str, hint: str, context: Context
 ) -> Step:
     declared = list_integer_names(context.conditions)
-    integer = declared[0] if declared else context.create_variable(_INTEGER_NAMES)
+    integer = declared[0] if declared else context.create_variable(INTEGER_NAMES)
     turns = context.write_angle(period * context.abstract(integer))
     cases = (
         create_relation(angle, "=", turns if offset == ZERO else create_sum([offset, turns]))
