@@ -1,10 +1,11 @@
 """The allow-list: the SymPy functions, methods and constants that a request may name."""
 
 from collections.abc import Callable
-from typing import Any
 
 import sympy
 from sympy import Basic, ImmutableDenseNDimArray, ImmutableMatrix
+
+from .values import Value
 
 # Modules that print, plot, parse text, generate code or run tests.
 _EXCLUDED_MODULE_PREFIXES = (
@@ -76,7 +77,7 @@ def _is_mathematical(name: str, value: object) -> bool:
     )
 
 
-FUNCTIONS: dict[str, Callable[..., Any]] = {
+FUNCTIONS: dict[str, Callable[..., Value]] = {
     name: getattr(sympy, name)
     for name in sympy.__all__
     if _is_mathematical(name, getattr(sympy, name))
@@ -90,7 +91,7 @@ METHOD_NAMES = frozenset(
 )
 
 # Class methods, which take all their operands as arguments and ignore the receiver.
-MATRIX_CONSTRUCTORS: dict[str, Callable[..., Any]] = {
+MATRIX_CONSTRUCTORS: dict[str, Callable[..., Value]] = {
     name: getattr(ImmutableMatrix, name)
     for name in ["companion", "hstack", "jordan_block", "orthogonalize", "vstack", "wilkinson"]
 }

@@ -2,7 +2,6 @@
 
 import math
 from collections.abc import Callable
-from typing import Any
 
 from sympy import Expr, Float, Integral, Product, Sum, Symbol
 
@@ -10,7 +9,7 @@ from .real_root import expand_real_roots
 
 RealFunction = Callable[[float], float]
 
-FLOAT_FUNCTIONS: dict[str, Callable[..., Any]] = {
+FLOAT_FUNCTIONS: dict[str, Callable[..., float]] = {
     **{
         name: getattr(math, name)
         for name in [
@@ -33,7 +32,7 @@ FLOAT_FUNCTIONS: dict[str, Callable[..., Any]] = {
             "log",
         ]
     },
-    "Abs": abs,
+    "Abs": math.fabs,
     "Add": lambda *terms: math.fsum(terms),
     "Max": max,
     "Min": min,

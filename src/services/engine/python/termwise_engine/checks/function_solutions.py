@@ -3,7 +3,7 @@
 from dataclasses import replace
 from typing import TypedDict
 
-from sympy import Eq, Expr, Integral, Rel, Tuple
+from sympy import Eq, Integral, Rel, Tuple
 
 from ..builder import build_object
 from ..context import RequestContext
@@ -139,8 +139,8 @@ def _describe_mismatch(change: Change, mismatch: Mismatch) -> Verdict:
 
 
 def _is_rounding_error(evidence: Evidence | None, context: RequestContext) -> bool:
-    equation: Expr = evidence and evidence.previous_value
-    if not (context.uses_decimals and isinstance(equation, Eq)):
-        return False
-    left, right = equation.args
-    return bool(abs(left - right) < _ROUNDING_TOLERANCE * max(abs(left), abs(right), 1))
+    match evidence:
+        case Evidence(previous_value=Eq(args=(left, right))) if context.uses_decimals:
+            scale = max(abs(left), abs(right), 1)
+            return bool(abs(left - right) < _ROUNDING_TOLERANCE * scale)
+    return False

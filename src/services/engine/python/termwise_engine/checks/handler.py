@@ -3,6 +3,7 @@
 import json
 from collections.abc import Mapping
 from dataclasses import replace
+from typing import cast
 
 from sympy import Dummy, Expr, Rational
 from sympy.core.function import AppliedUndef
@@ -132,7 +133,7 @@ class _Check:
         lines = {item["path"]: item["next"] for item in self._parts}
 
         def is_right(part: Part, correction: Expr) -> bool:
-            reading: PairJson = {**self._reading, "next": lines[part.path]}
+            reading = cast(PairJson, {**self._reading, "next": lines[part.path]})
             return (
                 self._build_pair(reading, {self._hole_name: correction})
                 .compare(self._conditions)

@@ -11,7 +11,7 @@ _INCREASING_FUNCTIONS = (sympy.exp, sympy.log, sympy.atan, sympy.asin, RealRoot)
 
 def remove_increasing_function(constraint: Constraint) -> Constraint:
     """`f(a) - f(b)` has the sign of `a - b`, wherever both terms are real."""
-    terms: Expr = Add.make_args(constraint.expression)
+    terms = Add.make_args(constraint.expression)
     if len(terms) != 2 or not all(symbol.is_real for symbol in constraint.expression.free_symbols):
         return constraint
     for first, second in (terms, terms[::-1]):

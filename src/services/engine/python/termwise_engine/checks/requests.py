@@ -1,7 +1,7 @@
 """Builds statements and values from the JSON of `checkProtocol.ts`."""
 
 from collections.abc import Iterable
-from typing import Any, TypedDict
+from typing import Literal, TypedDict
 
 from sympy import Basic, Determinant, Expr, S, Symbol
 
@@ -37,12 +37,21 @@ class ValueJson(TypedDict):
     restrictions: list[ComparisonJson]
 
 
-class PairJson(TypedDict):
-    kind: str
-    # Alternatives if `kind` is "statements", and values otherwise.
-    previous: list[Any]
-    next: list[Any]
+class StatementPairJson(TypedDict):
+    kind: Literal["statements"]
+    previous: list[AlternativeJson]
+    next: list[AlternativeJson]
     proviso: dict[str, object] | None
+
+
+class ValuePairJson(TypedDict):
+    kind: Literal["values"]
+    previous: list[ValueJson]
+    next: list[ValueJson]
+    proviso: dict[str, object] | None
+
+
+PairJson = StatementPairJson | ValuePairJson
 
 
 class PartJson(TypedDict):
@@ -52,7 +61,8 @@ class PartJson(TypedDict):
     isSideCopied: bool
     original: str
     template: str
-    next: list[Any]
+    # The next line with the hole in it, of the same kind as the first reading.
+    next: list[AlternativeJson] | list[ValueJson]
 
 
 class CheckArguments(TypedDict):
@@ -77,10 +87,10 @@ def has_complex_solutions(pair: PairJson, context: RequestContext) -> bool:
 
 
 def build_pair(pair: PairJson, context: RequestContext, has_complex_solutions: bool) -> LinePair:
-    lines = (pair["previous"], pair["next"])
     if pair["kind"] == "values":
+        lines = (pair["previous"], pair["next"])
         return ValuePair(*([_build_value(item, context) for item in line] for line in lines))
-    statements = [build_statement(line, context) for line in lines]
+    statements = [build_statement(line, context) for line in (pair["previous"], pair["next"])]
     return StatementPair(
         *(map(_drop_real_restrictions, statements) if has_complex_solutions else statements)
     )

@@ -89,8 +89,8 @@ def _is_radical_term(term: Expr) -> bool:
 
 
 def _get_term_key(
-    term: Expr, variables: list[Symbol], coefficients: list[Expr]
-) -> tuple[Expr, ...]:
+    term: Expr, variables: list[Symbol], coefficients: list[Symbol]
+) -> tuple[bool | list[float], ...]:
     return (
         _is_period_term(term),
         _get_degree_key(term, variables),

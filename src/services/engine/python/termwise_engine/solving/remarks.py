@@ -44,7 +44,7 @@ def has_complex_solutions(problem: Problem, variables: list[Symbol]) -> bool:
     for variable in variables:
         others = [other for other in variables if other != variable]
         # The last polynomial of this basis has exactly the values of `variable` as its roots.
-        basis: Expr = sympy.groebner(numerators, *others, variable, order="lex")
+        basis = sympy.groebner(numerators, *others, variable, order="lex")
         if not basis.is_zero_dimensional or not (basis.domain.is_QQ or basis.domain.is_ZZ):
             return False
         for factor, _ in sympy.Poly(basis.exprs[-1], variable).factor_list()[1]:

@@ -14,7 +14,7 @@ from .model import Branch
 from .univariate import find_conditions_at, solve_univariate
 
 # The values of some unknowns in terms of the others, and the conditions under which they exist.
-Assignment = tuple[dict[Expr, Expr], list[Expr]]
+Assignment = tuple[dict[Symbol, Expr], list[Rel]]
 
 
 def solve_system(
@@ -108,7 +108,7 @@ def _solve_one_step(
     if all(expression.is_polynomial(*present) for expression in expressions):
         if any(expression.free_symbols - set(present) for expression in expressions):
             raise UnsolvableError
-        basis: Expr = sympy.groebner(expressions, *present, order="lex").exprs
+        basis = sympy.groebner(expressions, *present, order="lex").exprs
         if set(basis) != set(expressions):
             return list(basis), [({}, [])]
 
@@ -127,7 +127,7 @@ def _apply_cramer_rule(
     expressions: list[Expr], unknowns: list[Symbol], log: SolverLog
 ) -> dict[Expr, Expr] | None:
     """Solve a square linear system, whose only condition is a nonzero determinant."""
-    matrix: Expr = sympy.Matrix(expressions).jacobian(unknowns)
+    matrix = sympy.Matrix(expressions).jacobian(unknowns)
     is_linear = all(item.is_polynomial(*unknowns) for item in expressions)
     if not is_linear or not matrix.is_square or matrix.has(*unknowns):
         return None

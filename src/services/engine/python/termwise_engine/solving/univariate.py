@@ -112,7 +112,7 @@ def _solve_without_variable(
 
 def _merge_valid_members(
     families: list[Candidate], relations: Sequence[Rel], variable: Symbol
-) -> tuple[list[Expr], list[Expr]]:
+) -> tuple[list[Expr], list[Rel]]:
     """Test the members of linear `families` over one period, and merge those that pass.
 
     Return the merged families, and the relations whose truth differs from period to period.

@@ -3,7 +3,7 @@
 import math
 
 import sympy
-from sympy import Expr, FiniteSet, ImageSet, LambertW, S, Symbol, Union
+from sympy import Expr, FiniteSet, ImageSet, LambertW, S, Set, Symbol, Union
 from sympy.functions.elementary.trigonometric import TrigonometricFunction
 
 from ...real_root import RealRoot
@@ -33,7 +33,7 @@ def find_lambert_zeros(expression: Expr, variable: Symbol) -> list[Candidate]:
     if len({power.base for power in exponentials}) > 1:
         raise UnsolvableError
     try:
-        solutions: Expr = sympy.solve(expression, variable)
+        solutions = sympy.solve(expression, variable)
     except NotImplementedError as error:
         raise UnsolvableError from error
     if not solutions:
@@ -65,12 +65,12 @@ def _is_zero_to_the_zero(powers: list[Expr], variable: Symbol, value: Expr) -> b
     return any(all(part.subs(variable, value) == 0 for part in power.args) for power in powers)
 
 
-def _list_set_members(solutions: Expr) -> list[Candidate]:
+def _list_set_members(solutions: Set) -> list[Candidate]:
     if solutions is S.EmptySet or isinstance(solutions, FiniteSet):
         return [Candidate(value) for value in solutions]
     if isinstance(solutions, Union):
         return [candidate for part in solutions.args for candidate in _list_set_members(part)]
     if isinstance(solutions, ImageSet) and solutions.base_sets == (S.Integers,):
-        family: Expr = solutions.lamda
+        family = solutions.lamda
         return [Candidate(family(INTEGER_PARAMETER))]
     raise UnsolvableError

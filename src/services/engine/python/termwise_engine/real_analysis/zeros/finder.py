@@ -158,7 +158,7 @@ class _ZeroFinder:
     def _find_kernel(self, factor: Expr) -> Expr | None:
         """Return the only function of the variable in which `factor` is a polynomial, or None."""
         try:
-            generators: Expr = Poly(factor).gens
+            generators = Poly(factor).gens
         except BasePolynomialError:
             return None
         kernels = [generator for generator in generators if generator.has(self._variable)]

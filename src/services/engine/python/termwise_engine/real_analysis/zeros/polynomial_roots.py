@@ -21,7 +21,7 @@ def find_polynomial_roots(polynomial: Poly, log: SolverLog) -> list[Candidate]:
     if not is_numeric and not log.is_complex:
         raise UnsolvableError
     # The cubic and quartic formulas write real roots with imaginary numbers: a last resort.
-    roots: Expr = sympy.roots(polynomial, cubics=False, quartics=False)
+    roots = sympy.roots(polynomial, cubics=False, quartics=False)
     if sum(roots.values()) < polynomial.degree():
         if all(coefficient.is_Rational for coefficient in coefficients):
             exact_roots = polynomial.all_roots() if log.is_complex else polynomial.real_roots()

@@ -15,7 +15,7 @@ from .counting import unify_factorials
 from .exponential import solve_exponential_sum, take_logarithms, unify_exponentials
 from .trigonometric import convert_sum_to_product, eliminate_sine_or_cosine, take_sine
 
-Rewrite = Callable[[Expr, Expr], list[Expr] | None]
+Rewrite = Callable[[Expr, Symbol], list[Expr] | None]
 
 
 def _split_cases(expression: Expr, variable: Symbol) -> list[Expr] | None:
