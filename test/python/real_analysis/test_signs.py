@@ -28,5 +28,5 @@ DISGUISED_ZERO = "(sqrt(3 + 2*sqrt(2)) - 1 - sqrt(2))"
         ("x", None),
     ],
 )
-def test_sign(number, expected):
+def test_gives_the_sign_of_an_exact_number(number, expected):
     assert get_sign(sympify(number)) is expected

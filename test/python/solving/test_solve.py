@@ -94,7 +94,7 @@ def solve_numerically(relations):
         ("Eq(sin(x), x)", "x = 0"),
     ],
 )
-def test_numeric_solutions(relations, expected):
+def test_numeric_solve_finds_the_roots(relations, expected):
     assert solve_numerically(relations)["source"] == expected
 
 

@@ -26,9 +26,9 @@ from ..real_analysis.relations import substitute_sides
 from ..real_analysis.signs import is_true
 from ..values import Formula
 from .bound_conditions import require_for_indexes, restrict_limit
+from .corners import list_corner_conditions
 from .derivatives import compute_derivative
 from .integrals import evaluate_integral
-from .kinks import list_kink_conditions
 from .limit_parameters import evaluate_limit
 from .sums import evaluate_sum, require_ordered_ranges
 
@@ -76,7 +76,7 @@ def _evaluate_tree(value: Formula, conditions: list[Rel]) -> Formula:
     conditions += inner
     match node:
         case Derivative():
-            conditions += list_kink_conditions(node)
+            conditions += list_corner_conditions(node)
             return compute_derivative(node.expr, node.variable_count)
         case Determinant() | Subs() | MatrixExpr() | Trace():
             return node.doit()

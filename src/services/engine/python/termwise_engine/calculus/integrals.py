@@ -85,7 +85,7 @@ def _evaluate_definite_integral(
     if has_pole and not value.is_infinite:
         raise NoValueError(_DIVERGENCE_MESSAGE)
 
-    # The lower limit of the integral of `x**n` from 0.
+    # The integral of `x**n` from 0 has a term `0**(n + 1)`, which is 0 for a positive exponent.
     zero_powers = [power for power in value.atoms(Pow) if power.base == 0]
     conditions += [Gt(power.exp, 0) for power in zero_powers]
     return value.xreplace(dict.fromkeys(zero_powers, S.Zero))

@@ -70,7 +70,7 @@ class Claim:
 
 
 def are_plainly_equal(first: Expr, second: Expr) -> bool:
-    """Whether expanding shows it, also under a limit, sum or integral that both have."""
+    """Whether the two expand to the same, also under a limit, sum or integral that both have."""
     if isinstance(first, Limit | Sum | Integral) and first.func == second.func:
         return first.args[1:] == second.args[1:] and are_plainly_equal(
             first.args[0], second.args[0]

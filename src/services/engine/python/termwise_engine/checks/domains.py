@@ -64,7 +64,7 @@ def _is_trigonometric_radical(node: Expr) -> bool:
 
 
 def _prove_by_signs(expression: Expr, constraints: Sequence[Constraint]) -> bool:
-    """Proves each combination of signs that a constraint such as `x/y > 0` allows."""
+    """Prove each combination of signs that a constraint such as `x/y > 0` allows."""
     variables = collect_variables(item.expression for item in constraints if item.is_inequality)
     if not 0 < len(variables) <= _MAX_SPLIT_VARIABLE_COUNT or not all(
         item.is_real for item in variables
@@ -78,7 +78,7 @@ def _prove_by_signs(expression: Expr, constraints: Sequence[Constraint]) -> bool
 
 
 def _narrow_variables(expression: Expr, constraints: Sequence[Constraint]) -> Expr:
-    """Turns each bound such as `x > 3` into an assumption, by substituting x = 3 + p with p > 0."""
+    """Turn each bound such as `x > 3` into an assumption, by substituting x = 3 + p with p > 0."""
     bounds = [item for item in constraints if item.is_inequality]
     while bounds:
         bound = bounds.pop()

@@ -28,7 +28,7 @@ class Entries:
 
 @cacheit
 def list_entries(formula: Formula) -> Entries | None:
-    """Returns None if `formula` has no scalar entries: a set, or a large matrix symbol."""
+    """Return None if `formula` has no scalar entries: a set, or a large matrix symbol."""
     if not isinstance(formula, Basic | MatrixBase | NDimArray):
         return None
     formula = expand_matrix_symbols(formula)

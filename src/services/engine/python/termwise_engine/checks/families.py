@@ -116,5 +116,5 @@ def _describe_family(
     if first_is_lower == second_is_lower or not (width.is_positive and (1 - width).is_nonnegative):
         return None
     # An integer lies between the bounds if their midpoint is within half the width of one.
-    nearness = cos(expand(pi * (bounds[0] + bounds[1]))) - cos(pi * width)
-    return [(Constraint(nearness, SIGNS_BY_OPERATOR[">"]),), *endpoints]
+    cosine_excess = cos(expand(pi * (bounds[0] + bounds[1]))) - cos(pi * width)
+    return [(Constraint(cosine_excess, SIGNS_BY_OPERATOR[">"]),), *endpoints]

@@ -80,7 +80,7 @@ def _judge_answer(problem: FunctionProblem, solutions: list[Solution]) -> Verdic
 
 
 def _count_constants(problem: FunctionProblem, solution: Solution) -> int:
-    """An indefinite integral stands for a constant."""
+    """Count the independent constants of `solution`. An indefinite integral counts as one."""
     has_integral = Tuple(*solution.equations).has(Integral)
     return max(count_independent_constants(problem, solution), int(has_integral))
 

@@ -56,7 +56,7 @@ def prove_implication(
 
 
 def refute_by_signs(constraints: Sequence[Constraint]) -> bool:
-    """Tries every assignment of signs to the irreducible factors, as if they were independent."""
+    """Try every assignment of signs to the irreducible factors, as if they were independent."""
     if any(is_undefined(constraint.expression) for constraint in constraints):
         return True
     factorizations = [list_factors(constraint.expression) for constraint in constraints]
@@ -109,7 +109,7 @@ def refute_by_algebra(constraints: Sequence[Constraint]) -> bool:
 
 
 def _split_product(constraints: Sequence[Constraint]) -> list[list[Constraint]] | None:
-    """If an equation says that a product is zero, returns one case for each of its factors."""
+    """If an equation says that a product is zero, return one case for each of its factors."""
     for equation in (constraint for constraint in constraints if constraint.signs == ZERO):
         factors = list_factors(equation.expression)
         bases = [base for base, exponent in factors if exponent > 0 and not base.is_nonzero]
@@ -120,7 +120,7 @@ def _split_product(constraints: Sequence[Constraint]) -> list[list[Constraint]] 
 
 
 def _split_absolute_value(constraints: Sequence[Constraint]) -> list[list[Constraint]] | None:
-    """If there is an absolute value of a real number, returns one case for each of its signs."""
+    """If there is an absolute value of a real number, return one case for each of its signs."""
     calls = (call for item in constraints for call in ordered(item.expression.atoms(Abs)))
     call = next((call for call in calls if call.args[0].is_real), None)
     if call is None:
@@ -136,7 +136,7 @@ def _split_absolute_value(constraints: Sequence[Constraint]) -> list[list[Constr
 
 
 def _refute_by_remainder(constraints: Sequence[Constraint]) -> bool:
-    """Simplifies an inequality with an equation: on the unit circle, `1 - x**2` is `y**2`."""
+    """Simplify an inequality with an equation: on the unit circle, `1 - x**2` is `y**2`."""
     polynomials = [item for item in constraints if item.expression.is_polynomial()]
     return any(
         refute_by_signs(
@@ -150,7 +150,7 @@ def _refute_by_remainder(constraints: Sequence[Constraint]) -> bool:
 
 
 def _refute_by_identity(constraints: Sequence[Constraint]) -> bool:
-    """Finds a nonzero expression that is identically zero, or equal ones with different signs."""
+    """Find a nonzero expression that is identically zero, or equal ones with different signs."""
     # Logarithms and roots split only over factors that SymPy knows to be positive.
     positives = {
         item.expression: Dummy(positive=True)
@@ -174,7 +174,7 @@ def refute_by_sign_chart(constraints: Sequence[Constraint], variable: Symbol) ->
 
 
 def _eliminate_variable(constraints: Sequence[Constraint]) -> list[Constraint] | None:
-    """Solves an equation that is linear in some variable, and substitutes into the others."""
+    """Solve an equation that is linear in some variable, and substitute into the others."""
     for equation in (constraint for constraint in constraints if constraint.signs == ZERO):
         numerator = expand_numerator(equation.expression)
         for variable in collect_variables([numerator]):
@@ -191,7 +191,7 @@ def _eliminate_variable(constraints: Sequence[Constraint]) -> list[Constraint] |
 
 
 def _refute_by_ideal(constraints: Sequence[Constraint]) -> bool:
-    """Shows that the equations force a nonzero expression to vanish (Rabinowitsch's method)."""
+    """Show that the equations force a nonzero expression to vanish (Rabinowitsch's method)."""
     equations = [expand_numerator(item.expression) for item in constraints if item.signs == ZERO]
     nonzero_product = Mul(
         *(expand_numerator(item.expression) for item in constraints if Sign.ZERO not in item.signs)

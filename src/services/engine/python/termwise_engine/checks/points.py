@@ -107,7 +107,7 @@ def _has_sign_of(value: Expr, variable: Symbol) -> bool:
 
 
 def _list_indexes(lengths: Sequence[int], total: int) -> Iterator[tuple[int, ...]]:
-    """Yields every tuple of indexes below `lengths` whose sum is `total`."""
+    """Yield every tuple of indexes below `lengths` whose sum is `total`."""
     if not lengths:
         if total == 0:
             yield ()

@@ -26,7 +26,7 @@ def list_domain_provisos(
 
 
 def _list_relations(constraints: Sequence[Constraint]) -> list[Rel]:
-    """Only a condition on the user's own variables is worth stating."""
+    """Return the constraints on the user's own variables, which are the only ones stated."""
     return [
         item.get_relation()
         for item in constraints

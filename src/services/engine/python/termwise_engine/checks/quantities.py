@@ -59,15 +59,17 @@ class LineDimensions:
             verdict, conditions=conditions, evidence=Evidence(evidence.change, point, *values)
         )
 
-    def _build(self, text: str) -> Value:
+    def _build_formula(self, text: str) -> Value:
         return build_object(text, self._context)
 
     def _read_statement(self, alternatives: Sequence[AlternativeJson]) -> None:
         for comparison in (item for part in alternatives for item in part["comparisons"]):
-            self._dimensions.equate(map(self._build, (comparison["left"], comparison["right"])))
+            self._dimensions.equate(
+                map(self._build_formula, (comparison["left"], comparison["right"]))
+            )
 
     def _read_values(self, values: Sequence[ValueJson]) -> Dimension | None:
-        formulas = [self._build(item["expression"]) for item in values]
+        formulas = [self._build_formula(item["expression"]) for item in values]
         return self._dimensions.equate(formulas, "The line above is {}, and this line is {}")
 
 

@@ -55,10 +55,10 @@ def compare_statements(
 
     verdict = _compare_on_common_domain(previous, following, conditions)
     if verdict.is_right:
-        is_accident = _have_unrelated_factors(previous, following) or _changes_one_side(
+        is_coincidence = _have_unrelated_factors(previous, following) or _changes_one_side(
             previous, following
         )
-        return create_differs_verdict(Evidence("equation")) if is_accident else verdict
+        return create_differs_verdict(Evidence("equation")) if is_coincidence else verdict
     if _are_identities(previous, following, conditions):
         return CHECKED
     if _absorbs_constant(previous, following, was_integrated=not is_exact):
@@ -97,12 +97,12 @@ def _list_variables(*statements: Statement) -> list[Symbol]:
 def _compare_on_common_domain(
     previous: Statement, following: Statement, conditions: Sequence[Statement]
 ) -> Verdict:
-    """Rearranging `F = m*a` as `a = F/m` takes `m != 0` for granted, and the verdict says so.
+    """Rearranging `F = m*a` as `a = F/m` assumes `m != 0`, and the verdict says so.
 
     Where the equations determine every variable, a narrower domain can lose a solution instead.
     """
     before, after = _list_shared_restrictions(previous), _list_shared_restrictions(following)
-    granted = [
+    assumed = [
         (Alternative((item,)),)
         for item in (*after, *before)
         if item in after or item.signs == NONZERO
@@ -110,9 +110,9 @@ def _compare_on_common_domain(
     has_free_variable = len(_list_variables(previous, following)) > max(
         1, count_equations(previous)
     )
-    if granted and has_free_variable:
+    if assumed and has_free_variable:
         provisos = list_domain_provisos(before, after, list_certain_constraints(conditions))
-        narrowed = [*conditions, *granted]
+        narrowed = [*conditions, *assumed]
         if provisos is not None and not prove_equivalence(previous, (), narrowed, refute_by_signs):
             return replace(
                 compare_solution_sets(previous, following, narrowed), conditions=provisos
@@ -135,14 +135,14 @@ def _are_identities(
     """Each line of a proof of an identity holds on its own domain, and the domains may differ."""
     steps = (previous, following)
     known = list_certain_constraints(conditions)
-    return all(map(_looks_like_identity, steps)) and all(
+    return all(map(_holds_at_samples, steps)) and all(
         prove_zero_on_domain(step[0].comparisons[0].expression, [*step[0].restrictions, *known])
         for step in steps
     )
 
 
-def _looks_like_identity(step: Statement) -> bool:
-    """Whether `step` is an equation that holds at sample points, which is worth trying to prove."""
+def _holds_at_samples(step: Statement) -> bool:
+    """Whether `step` is an equation that holds at the sample points of its domain."""
     if get_only_equation(step) is None:
         return False
     expressions = list_expressions([step])

@@ -46,10 +46,10 @@ def list_exact_values(
 
 def rounds_to(number: Expr, decimal: DecimalJson) -> bool:
     value, precision = Rational(decimal["text"]), decimal["precision"]
-    place = -precision["count"]
+    exponent = -precision["count"]
     if precision["kind"] == "significantFigures" and value != 0:
-        place += floor(log(value, 10)) + 1
-    return bool(abs(approximate_number(number) - value) <= Integer(10) ** place / 2)
+        exponent += floor(log(value, 10)) + 1
+    return bool(abs(approximate_number(number) - value) <= Integer(10) ** exponent / 2)
 
 
 def list_numbers(expressions: Sequence[Expr]) -> list[Expr]:

@@ -48,7 +48,7 @@ def print_variable(variable: Symbol) -> str:
 
 
 def expand_matrix_symbols(formula: Expr) -> Expr:
-    """Replaces each small matrix symbol with a matrix of real variables."""
+    """Replace each small matrix symbol with a matrix of real variables."""
 
     def create_entries(symbol: Symbol) -> Expr:
         return ImmutableMatrix(
@@ -66,7 +66,7 @@ def expand_matrix_symbols(formula: Expr) -> Expr:
 
 
 def create_function_renaming(expressions: Sequence[Expr]) -> Callable[[Expr], Expr]:
-    """Replaces `f(x)` and its derivatives with variables: at one point, their values are free.
+    """Replace `f(x)` and its derivatives with variables: at one point, their values are free.
 
     A function that is applied to two different arguments is kept, because its values depend on
     each other where the arguments coincide.

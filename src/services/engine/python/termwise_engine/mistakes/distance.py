@@ -42,7 +42,10 @@ def measure_distance(
     first_parts, second_parts = list(_list_comparisons(first)), list(_list_comparisons(second))
     if not (first_parts and second_parts):
         return Distance.UNRELATED
-    rows = [[_compare(part, other, sample_count) for other in second_parts] for part in first_parts]
+    rows = [
+        [_measure_comparison_distance(part, other, sample_count) for other in second_parts]
+        for part in first_parts
+    ]
     return max(map(min, [*rows, *zip(*rows, strict=True)]))
 
 
@@ -82,7 +85,9 @@ def _list_comparisons(statement: Node) -> Iterator[_Comparison]:
                 )
 
 
-def _compare(first: _Comparison, second: _Comparison, sample_count: int) -> Distance:
+def _measure_comparison_distance(
+    first: _Comparison, second: _Comparison, sample_count: int
+) -> Distance:
     if first.operator != second.operator:
         return Distance.UNRELATED
     distance = _compare_in_order(first, second, sample_count)

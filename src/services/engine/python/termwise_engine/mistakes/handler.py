@@ -105,8 +105,8 @@ def _choose_unknown(previous: Node, line: Node) -> Node:
 def _select_rules(previous: Node, line: Node) -> tuple[FaultyRule, ...]:
     if not has_call(previous, *_CALCULUS_NAMES):
         return ALGEBRA_RULES
-    is_worked_out = not has_call(line, *_CALCULUS_NAMES)
-    return CALCULUS_RULES if is_worked_out else (*CALCULUS_RULES, *ALGEBRA_RULES)
+    is_evaluated = not has_call(line, *_CALCULUS_NAMES)
+    return CALCULUS_RULES if is_evaluated else (*CALCULUS_RULES, *ALGEBRA_RULES)
 
 
 def _list_fits(previous: Node, line: Node, context: Context) -> Iterator[_Fit]:

@@ -71,7 +71,7 @@ def _evaluate_node(node: Node, point: _Point) -> float:
         case Node("constant"):
             return _CONSTANTS[text]
         case Node("call", (body, Node("symbol", _, name)), "Derivative"):
-            return _differentiate(body, name, point)
+            return _estimate_derivative(body, name, point)
         case Node("call", (body, Node("tuple", (Node("symbol", _, name), *limits))), "Integral"):
             return fp.quad(
                 lambda value: _evaluate_node(body, point.bind_value(name, value)),
@@ -100,7 +100,7 @@ def _evaluate_node(node: Node, point: _Point) -> float:
             return _FUNCTIONS[text](*values)
 
 
-def _differentiate(body: Node, name: str, point: _Point) -> float:
+def _estimate_derivative(body: Node, name: str, point: _Point) -> float:
     # `Slope` has no curvature, so it has no value within a second derivative.
     origin = None if point.origin else point
     total = 0.0

@@ -47,7 +47,7 @@ def prove_zero(expression: Expr) -> bool:
 
 
 def _list_forms(expression: Expr) -> Iterator[Expr]:
-    """Yields expressions that are zero exactly if `expression` is, cheapest first."""
+    """Yield expressions that are zero exactly if `expression` is, cheapest first."""
     if expression.has(TrigonometricFunction, HyperbolicFunction):
         exponential_form = expression.rewrite([TrigonometricFunction, HyperbolicFunction], exp)
         yield expand_numerator(expand(exponential_form))
@@ -63,7 +63,7 @@ def _list_forms(expression: Expr) -> Iterator[Expr]:
 
 
 def _prove_zero_by_cases(expression: Expr) -> bool:
-    """Removes absolute values by proving the identity for each sign of their variables."""
+    """Remove absolute values by proving the identity for each sign of their variables."""
     variables = {
         symbol
         for call in expression.atoms(Abs, sign)
@@ -77,6 +77,6 @@ def _prove_zero_by_cases(expression: Expr) -> bool:
 
 
 def list_sign_cases(variables: Sequence[Symbol]) -> Iterator[dict[Symbol, Expr]]:
-    """Yields substitutions that make each of the real `variables` positive, negative or zero."""
+    """Yield substitutions that make each of the real `variables` positive, negative or zero."""
     choices = [(Dummy(positive=True), -Dummy(positive=True), S.Zero) for _ in variables]
     return (dict(zip(variables, values, strict=True)) for values in product(*choices))

@@ -39,13 +39,13 @@ def list_facts(relations: Sequence[Rel]) -> list[Rel]:
     return [
         part
         for relation in relations
-        if _is_meaningful(relation)
+        if _is_comparable(relation)
         for part in split_into_factors(relation)
     ]
 
 
-def _is_meaningful(relation: Rel) -> bool:
-    """Whether `relation` is about finite scalars, and about real ones if it is an inequality."""
+def _is_comparable(relation: Rel) -> bool:
+    """Whether `relation` compares commutative scalars, and real ones if it is an inequality."""
     if not all(getattr(side, "is_commutative", False) for side in relation.args):
         return False
     if relation.rel_op in ("==", "!="):

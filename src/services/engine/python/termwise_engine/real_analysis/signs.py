@@ -58,7 +58,10 @@ def is_real_number(number: Expr) -> bool:
 
 
 def is_true(relation: Rel) -> bool:
-    """Decide a relation with no free symbol. It is false where a side is undefined."""
+    """Decide a relation with no free symbol. It is false where a side is undefined.
+
+    If the sign of the difference cannot be established, only `!=` counts as true.
+    """
     sign = get_sign(relation.lhs - relation.rhs)
     return relation.rel_op == "!=" if sign is None else sign in SIGNS_BY_OPERATOR[relation.rel_op]
 

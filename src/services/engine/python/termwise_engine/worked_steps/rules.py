@@ -57,7 +57,7 @@ class Method:
     id: str
     label: str
     accepts: Predicate
-    """Whether the method suits a first line."""
+    """Whether the method applies to a first line."""
     rules: Table
     is_finished: Predicate = lambda _line, _context: True
     """Whether a line to which no rule applies is an answer."""
@@ -67,7 +67,7 @@ class Method:
     """Whether `is_finished` also verifies the answer, which is a function and not a value."""
 
 
-def rewrite(
+def create_pattern_rule(
     pattern: str,
     template: str,
     title: str,
@@ -97,6 +97,6 @@ def rewrite(
     return apply_rule
 
 
-def restrict(rule: Rule, accepts: Callable[[Node], bool]) -> Rule:
+def restrict_rule(rule: Rule, accepts: Callable[[Node], bool]) -> Rule:
     """Return `rule` for the nodes that `accepts` is true of."""
     return lambda node, context: rule(node, context) if accepts(node) else None

@@ -46,7 +46,7 @@ def derive_result(line: Node, rules: Table, context: Context) -> Node:
     return steps[-1].result if steps else line
 
 
-def condense(title: str, rules: Table, hint: str = "") -> RootRule:
+def condense_rules(title: str, rules: Table, hint: str = "") -> RootRule:
     """Return a rule that does all that `rules` can in one step, for work that is routine by now.
 
     If that is a single step, it keeps its own title.
@@ -106,7 +106,7 @@ def _list_live_conditions(
         new_names = set(list_names(condition)) - given_names
         if not new_names or new_names & live_names:
             live.append(condition)
-            # `w = u + 1` keeps the earlier `u = x**2` alive.
+            # `w = u + 1` refers to `u`, so the earlier `u = x**2` is kept.
             if condition.operators == ("=",) and condition.children[0].text in live_names:
                 live_names |= new_names
     return tuple(reversed(live))

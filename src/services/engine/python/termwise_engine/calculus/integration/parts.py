@@ -49,7 +49,7 @@ def integrate_by_parts(problem: Problem) -> Iterator[Move]:
 
 
 def _choose_first_factor(integrand: Expr, variable: Symbol) -> Expr | None:
-    """Return the factor to differentiate: a logarithm or inverse, a polynomial, or a wave."""
+    """Return the factor to differentiate: a logarithm or inverse, a polynomial, or a sinusoid."""
     factors = Mul.make_args(integrand)
     inverses = [part for part in factors if _is_natural_power(part, *_INVERSE_TYPES)]
     if inverses:
@@ -66,12 +66,14 @@ def _choose_first_factor(integrand: Expr, variable: Symbol) -> Expr | None:
         return polynomial / variable
     if polynomial != 1:
         return polynomial
-    waves = [
+    sinusoids = [
         part for types in (sin | cos, sinh | cosh) for part in factors if isinstance(part, types)
     ]
-    others = [part for part in factors if part not in waves[:1]]
+    others = [part for part in factors if part not in sinusoids[:1]]
     is_exponential = all(not part.as_base_exp()[0].has(variable) for part in others)
-    return waves[0] if waves and (is_exponential or others[0].func in (sinh, cosh)) else None
+    return (
+        sinusoids[0] if sinusoids and (is_exponential or others[0].func in (sinh, cosh)) else None
+    )
 
 
 def _is_natural_power(part: Expr, *types: type) -> bool:

@@ -1,4 +1,4 @@
-"""Tries the methods of integration in a teacher's order, and backtracks from a dead end."""
+"""Tries the methods of integration in order of preference, and backtracks if one fails."""
 
 from collections.abc import Collection
 from dataclasses import dataclass, field, replace

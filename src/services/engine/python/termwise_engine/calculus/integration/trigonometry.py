@@ -58,7 +58,7 @@ _IDENTITIES = {
 
 
 def write_with_sine_and_cosine(expression: Expr) -> Expr:
-    """Also write multiples and sums of angles with the single angles."""
+    """Write each ratio with sines and cosines, and expand multiples and sums of angles."""
     return expand_trig(
         expression.replace(
             lambda node: node.func in _EXPONENTS,
@@ -113,11 +113,11 @@ def rewrite_product_of_powers(problem: Problem) -> Iterator[Move]:
         label = _describe_identity(problem, tangent(angle) ** 2, square)
         yield create_rewrite(label, tangent(angle) ** (high - 2) * square)
     elif low < 0 and high + low < 0 and (high + low) % 2 == 0:
-        yield from _save_derivative(problem, angle, tangent)
+        yield from _factor_out_derivative(problem, angle, tangent)
     elif low > 0 and low % 2 == 1:
-        yield from _save_derivative(problem, angle, sine)
+        yield from _factor_out_derivative(problem, angle, sine)
     elif high > 0 and high % 2 == 1:
-        yield from _save_derivative(problem, angle, secant if high + low < 0 else cosine)
+        yield from _factor_out_derivative(problem, angle, secant if high + low < 0 else cosine)
     elif low >= 0:
         yield _halve_angles(problem, angle, m, n)
     elif high == 0:
@@ -173,7 +173,9 @@ def _reduce_odd_power(problem: Problem, angle: Expr, function: FunctionClass, n:
     return Move(label, finished, (S(n - 2) / (n - 1) * lower_power,))
 
 
-def _save_derivative(problem: Problem, angle: Expr, function: FunctionClass) -> Iterator[Move]:
+def _factor_out_derivative(
+    problem: Problem, angle: Expr, function: FunctionClass
+) -> Iterator[Move]:
     """Write the integrand as a function of `function(angle)`, times the derivative of that."""
     identity = _IDENTITIES[function]
     in_ratios = _write_in_ratios(problem.integrand, angle, identity.sine, identity.cosine)
@@ -199,31 +201,33 @@ def prepare_substitution(problem: Problem) -> Iterator[Move]:
     """Use the symmetry of any function of one angle's ratios, as Bioche's rules do."""
     if (angle := _get_only_angle(problem)) is not None:
         for function in (cos, sin, tan):
-            yield from _save_derivative(problem, angle, function)
+            yield from _factor_out_derivative(problem, angle, function)
 
 
 def write_product_as_sum(problem: Problem) -> Iterator[Move]:
     """Linearize sines and cosines that have different angles, or another factor beside them."""
     variable = problem.variable
-    waves = [part for part in Mul.make_args(problem.integrand) if _is_power_of_wave(part, variable)]
-    product = Mul(*waves)
+    sinusoids = [
+        part for part in Mul.make_args(problem.integrand) if _is_power_of_sinusoid(part, variable)
+    ]
+    product = Mul(*sinusoids)
     other = problem.integrand / product
-    is_linear = sum(wave.as_base_exp()[1] for wave in waves) < 2
+    is_linear = sum(sinusoid.as_base_exp()[1] for sinusoid in sinusoids) < 2
     is_plain = other is S.One and len(_list_angles(product, variable)) == 1
     if is_linear or is_plain or other.has(TrigonometricFunction):
         return
     total = product
     while (linearized := multiply_out(TR8(total))) != total:
         total = linearized
-    is_power = len(waves) == 1
+    is_power = len(sinusoids) == 1
     label = "Use a power-reducing identity" if is_power else "Use a product-to-sum identity"
     yield create_rewrite(label, Add(*(term * other for term in Add.make_args(total))))
 
 
-def _is_power_of_wave(power: Expr, variable: Symbol) -> bool:
+def _is_power_of_sinusoid(power: Expr, variable: Symbol) -> bool:
     base, exponent = power.as_base_exp()
-    is_wave = isinstance(base, sin | cos) and get_slope(base.args[0], variable) is not None
-    return bool(is_wave and exponent.is_Integer and exponent > 0)
+    is_sinusoid = isinstance(base, sin | cos) and get_slope(base.args[0], variable) is not None
+    return bool(is_sinusoid and exponent.is_Integer and exponent > 0)
 
 
 def write_with_one_angle(problem: Problem) -> Iterator[Move]:

@@ -34,13 +34,13 @@ def _expand_primes(template: str) -> str:
     return re.sub(r"(\w)'", r"Derivative(\1, x)", template)
 
 
-def _differentiate(*forms: str) -> Rewrite:
+def _create_derivative_rewrite(*forms: str) -> Rewrite:
     """Each form is "function -> its faulty derivative". The other parts get their true ones."""
     pairs = (_expand_primes(form).split(" -> ") for form in forms)
     return create_rewrite(*(f"{part} -> {SLOPE}({part}, {slope})" for part, slope in pairs))
 
 
-def _integrate(*forms: str) -> Rewrite:
+def _create_integral_rewrite(*forms: str) -> Rewrite:
     """Each form is "integrand -> its faulty antiderivative"."""
     pairs = (_expand_primes(form).split(" -> ") for form in forms)
     return create_rewrite(*(f"Integral({body}, x) -> {result}" for body, result in pairs))
@@ -81,13 +81,13 @@ CALCULUS_RULES = (
         "chainRule",
         "The chain rule was left out",
         "Multiply by the derivative of the inner function, {u}.",
-        _differentiate(*_OUTER_DERIVATIVES),
+        _create_derivative_rewrite(*_OUTER_DERIVATIVES),
     ),
     FaultyRule(
         "innerDerivativeInside",
         "The inner function was replaced",
         "The inner function {u} stays as it is. Its derivative is a factor outside.",
-        _differentiate(
+        _create_derivative_rewrite(
             "sin(u) -> cos(u')", "cos(u) -> -sin(u')", "e**u -> e**u'", "u**n -> n*u'**(n - 1)"
         ),
         is_general=True,
@@ -97,20 +97,20 @@ CALCULUS_RULES = (
         "The factors were differentiated separately",
         "A product needs the product rule: differentiate each factor in turn, keep the other, and "
         "add.",
-        _differentiate("u*v -> u'*v'"),
+        _create_derivative_rewrite("u*v -> u'*v'"),
     ),
     FaultyRule(
         "productRuleTerm",
         "Half of the product rule is missing",
         "{v} depends on the variable too, so there is a second term, with its derivative.",
-        _differentiate("u*v -> u'*v"),
+        _create_derivative_rewrite("u*v -> u'*v"),
         is_general=True,
     ),
     FaultyRule(
         "productRuleSign",
         "The product rule has the wrong sign",
         "The two terms of the product rule are added.",
-        _differentiate("u*v -> u'*v - u*v'"),
+        _create_derivative_rewrite("u*v -> u'*v - u*v'"),
         is_general=True,
     ),
     FaultyRule(
@@ -118,60 +118,60 @@ CALCULUS_RULES = (
         "Top and bottom were differentiated separately",
         "A fraction needs the quotient rule: the top’s derivative times the bottom, minus the top "
         "times the bottom’s derivative, over the bottom squared.",
-        _differentiate("u/v -> u'/v'"),
+        _create_derivative_rewrite("u/v -> u'/v'"),
     ),
     FaultyRule(
         "quotientRuleSign",
         "The quotient rule has the wrong sign",
         "Start with the derivative of {u} times {v}, and subtract the other product.",
-        _differentiate("u/v -> (u*v' - u'*v)/v**2", "u/v -> (u'*v + u*v')/v**2"),
+        _create_derivative_rewrite("u/v -> (u*v' - u'*v)/v**2", "u/v -> (u'*v + u*v')/v**2"),
     ),
     FaultyRule(
         "quotientRuleDenominator",
         "The denominator was not squared",
         "The quotient rule divides by the square of {v}.",
-        _differentiate("u/v -> (u'*v - u*v')/v"),
+        _create_derivative_rewrite("u/v -> (u'*v - u*v')/v"),
     ),
     FaultyRule(
         "reciprocalDerivative",
         "Only the denominator was differentiated",
         "Write the fraction as a negative power first, and then use the power rule.",
-        _differentiate("u**(-n) -> 1/(n*u**(n - 1)*u')"),
+        _create_derivative_rewrite("u**(-n) -> 1/(n*u**(n - 1)*u')"),
         is_general=True,
     ),
     FaultyRule(
         "exponentNotLowered",
         "The exponent was not lowered by 1",
         "The exponent {n} comes down as a factor, and the new exponent is 1 less.",
-        _differentiate("u**n -> n*u**n*u'", "u**n -> n*u**(n + 1)*u'"),
+        _create_derivative_rewrite("u**n -> n*u**n*u'", "u**n -> n*u**(n + 1)*u'"),
     ),
     FaultyRule(
         "exponentNotBroughtDown",
         "The exponent was not brought down",
         "The power rule also multiplies by the old exponent, {n}.",
-        _differentiate("u**n -> u**(n - 1)*u'"),
+        _create_derivative_rewrite("u**n -> u**(n - 1)*u'"),
         is_general=True,
     ),
     FaultyRule(
         "negativeExponentSign",
         "A minus sign was lost",
         "As a power, this has a negative exponent, which comes down with its sign.",
-        _differentiate("u**(-n) -> n*u**(-n - 1)*u'"),
+        _create_derivative_rewrite("u**(-n) -> n*u**(-n - 1)*u'"),
     ),
     FaultyRule(
         "exponentialAsPower",
         "The power rule was used on an exponential",
         "The variable is in the exponent, so the exponent stays as it is.",
         join_rewrites(
-            _differentiate("n**u -> u*n**(u - 1)", "n**u -> u*n**(u - 1)*u'"),
-            _integrate("n**u -> n**(u + 1)/(u + 1)"),
+            _create_derivative_rewrite("n**u -> u*n**(u - 1)", "n**u -> u*n**(u - 1)*u'"),
+            _create_integral_rewrite("n**u -> n**(u + 1)/(u + 1)"),
         ),
     ),
     FaultyRule(
         "logarithmOfBaseMissing",
         "The logarithm of the base is missing",
         "Only $e**x$ is its own derivative. With the base {k}, multiply by its natural logarithm.",
-        _differentiate("k**u -> k**u*u'"),
+        _create_derivative_rewrite("k**u -> k**u*u'"),
     ),
     FaultyRule(
         "constantKept",
@@ -183,57 +183,57 @@ CALCULUS_RULES = (
         "trigonometricDerivativeSign",
         "The derivative has the wrong sign",
         "The derivative of $sin(x)$ is $cos(x)$, and the derivative of $cos(x)$ is $-sin(x)$.",
-        _differentiate("cos(u) -> sin(u)*u'", "sin(u) -> -cos(u)*u'"),
+        _create_derivative_rewrite("cos(u) -> sin(u)*u'", "sin(u) -> -cos(u)*u'"),
     ),
     FaultyRule(
         "trigonometricIntegralSign",
         "The integral has the wrong sign",
         "The integral of $cos(x)$ is $sin(x)$, and the integral of $sin(x)$ is $-cos(x)$.",
-        _integrate("sin(u) -> cos(u)/u'", "cos(u) -> -sin(u)/u'"),
+        _create_integral_rewrite("sin(u) -> cos(u)/u'", "cos(u) -> -sin(u)/u'"),
     ),
     FaultyRule(
         "differentiatedForIntegrated",
         "It was differentiated, not integrated",
         "An integral is a function whose derivative is the integrand.",
-        _integrate("a -> a'"),
+        _create_integral_rewrite("a -> a'"),
         is_general=True,
     ),
     FaultyRule(
         "notDividedByExponent",
         "It was not divided by the new exponent",
         "Raise the exponent by 1, and then divide by that new exponent.",
-        _integrate("u**n -> u**(n + 1)/u'", "u**n -> u**(n + 1)/(n*u')"),
+        _create_integral_rewrite("u**n -> u**(n + 1)/u'", "u**n -> u**(n + 1)/(n*u')"),
     ),
     FaultyRule(
         "exponentNotRaised",
         "The exponent was not raised by 1",
         "Integrating adds 1 to the exponent {n}, and divides by the result.",
-        _integrate("x**n -> x**n/(n + 1)", "x**n -> x**(n - 1)/(n - 1)"),
+        _create_integral_rewrite("x**n -> x**n/(n + 1)", "x**n -> x**(n - 1)/(n - 1)"),
     ),
     FaultyRule(
         "innerFactorIgnored",
         "The inner function was ignored",
         "Differentiating your line brings out the derivative of {u}, by the chain rule. "
         "Substitute for {u} to allow for it.",
-        _integrate(*_OUTER_ANTIDERIVATIVES),
+        _create_integral_rewrite(*_OUTER_ANTIDERIVATIVES),
     ),
     FaultyRule(
         "innerFactorMultiplied",
         "It was multiplied by the inner derivative",
         "Integrating undoes the chain rule, so divide by the derivative of {u}.",
-        _integrate(*(f"{form}*u'" for form in _OUTER_ANTIDERIVATIVES)),
+        _create_integral_rewrite(*(f"{form}*u'" for form in _OUTER_ANTIDERIVATIVES)),
     ),
     FaultyRule(
         "logarithmForPower",
         "A logarithm was used for another power",
         "Only $1/x$ integrates to a logarithm. Write this as a power, and use the power rule.",
-        _integrate("x**(-n) -> log(x**n)"),
+        _create_integral_rewrite("x**(-n) -> log(x**n)"),
     ),
     FaultyRule(
         "constantNotIntegrated",
         "A constant term was not integrated",
         "The integral of a constant is that constant times the variable.",
-        _integrate("1 -> 0"),
+        _create_integral_rewrite("1 -> 0"),
     ),
     FaultyRule(
         "integralOfProduct",

@@ -80,7 +80,7 @@ def _list_open_sums(term: Node) -> list[Node]:
     return brackets if all(map(_is_open_sum, brackets)) else []
 
 
-def _distribute(term: Node, context: Context) -> list[Step] | None:
+def _distribute_term(term: Node, context: Context) -> list[Step] | None:
     brackets = _list_open_sums(term)
     if not brackets:
         return None
@@ -136,7 +136,7 @@ def _expand_power(term: Node, context: Context) -> list[Step] | None:
             product = _replace_factors(term, [factor], create_product([base] * count))
             return [
                 Step(product, "Write the power as a product"),
-                *(_distribute(product, context) or []),
+                *(_distribute_term(product, context) or []),
             ]
         sign = base.operators[1]
         title, hint = "Square the bracket", f"Use $(a {sign} b)**2 = a**2 {sign} 2*a*b + b**2$."
@@ -215,7 +215,7 @@ def _create_root_rule(expansion: Expansion) -> RootRule:
     return RootRule(expand_line)
 
 
-_EXPANSIONS = (_expand_power, _expand_conjugates, _distribute)
+_EXPANSIONS = (_expand_power, _expand_conjugates, _distribute_term)
 
 EXPAND_BRACKETS = tuple(
     create_rule(expansion)

@@ -129,7 +129,7 @@ def _is_matrix_arithmetic(problem: Node, context: Context) -> bool:
     return _has_matrix(problem, context) and not is_call(problem, "eigenvals", "rref")
 
 
-def _is_worked_out(line: Node, _context: Context) -> bool:
+def _is_evaluated(line: Node, _context: Context) -> bool:
     return is_matrix(line) or not has_call(line, "Matrix")
 
 
@@ -209,7 +209,7 @@ METHODS = (
         "Work it out",
         _is_matrix_arithmetic,
         matrices.MATRIX_RULES,
-        _is_worked_out,
+        _is_evaluated,
     ),
     Method(
         "rowReduction", "Row reduce", _is_reducible_matrix, (RootRule(row_reduction.reduce_rows),)
@@ -218,15 +218,15 @@ METHODS = (
         "determinant",
         "Determinant",
         _is_square_matrix,
-        (RootRule(matrices.ask_for_determinant), *matrices.MATRIX_RULES),
-        _is_worked_out,
+        (RootRule(matrices.apply_determinant), *matrices.MATRIX_RULES),
+        _is_evaluated,
     ),
     Method(
         "inverse",
         "Inverse",
         _is_square_matrix,
-        (RootRule(matrices.ask_for_inverse), *matrices.MATRIX_RULES),
-        _is_worked_out,
+        (RootRule(matrices.apply_inverse), *matrices.MATRIX_RULES),
+        _is_evaluated,
     ),
     Method(
         "eigenvalues",

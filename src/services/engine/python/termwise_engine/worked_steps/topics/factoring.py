@@ -28,7 +28,7 @@ from ..formula.tree import (
     split_sign,
 )
 from ..rules import RootRule, Rule, Step, Table
-from ..strategy import condense, derive
+from ..strategy import condense_rules, derive
 from .fractions import is_polynomial, write_factored
 from .simplifying import COLLECT, EXPAND
 
@@ -257,7 +257,7 @@ def apply_factor_theorem(node: Node, context: Context) -> Step | None:
     )
 
 
-def factor_otherwise(node: Node, context: Context) -> Step | None:
+def factor_with_sympy(node: Node, context: Context) -> Step | None:
     value = context.abstract(node)
     if not _is_expanded(node) or not is_reducible(value):
         return None
@@ -338,9 +338,9 @@ FACTOR: Table = (
             factor_trinomial,
             group_perfect_square,
             apply_factor_theorem,
-            factor_otherwise,
+            factor_with_sympy,
         ),
     ),
     RootRule(join_equal_factors),
-    condense("Simplify", COLLECT),
+    condense_rules("Simplify", COLLECT),
 )

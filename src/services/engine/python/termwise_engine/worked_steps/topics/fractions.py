@@ -156,14 +156,14 @@ def add_like_fractions(node: Node, context: Context) -> Step | None:
     )
     if all(map(is_literal, numerators)):
         numerator = context.write(context.compute(numerator))
-    elif is_literal(denominators[0]) and not _are_worth_joining(node, context):
+    elif is_literal(denominators[0]) and not _should_combine_fractions(node, context):
         return None
     verb = {"+": "Add", "-": "Subtract"}.get("".join(set(node.operators[1:])), "Combine")
     result = create_fraction(numerator, denominators[0])
     return Step(result, f"{verb} the numerators", "The denominator stays the same.")
 
 
-def _are_worth_joining(node: Node, context: Context) -> bool:
+def _should_combine_fractions(node: Node, context: Context) -> bool:
     """False for `x**2/2 + x/3`, which is a polynomial in its usual form."""
     if (
         has_brackets(context.problem)
@@ -247,7 +247,7 @@ def find_common_multiple(denominators: list[Node], context: Context) -> Node:
 
 
 def find_common_denominator(node: Node, context: Context) -> Step | None:
-    if not is_sum(node) or has_plus_minus(node) or not _are_worth_joining(node, context):
+    if not is_sum(node) or has_plus_minus(node) or not _should_combine_fractions(node, context):
         return None
     fractions = [split_quotient(term) for term in list_terms(node)]
     if not all(is_polynomial(part, context) for fraction in fractions for part in fraction):

@@ -28,8 +28,8 @@ from ..formula.tree import (
     substitute,
     walk,
 )
-from ..rules import RootRule, Step, Table, rewrite
-from ..strategy import condense, derive, derive_result, find_next_steps
+from ..rules import RootRule, Step, Table, create_pattern_rule
+from ..strategy import condense_rules, derive, derive_result, find_next_steps
 from .expanding import multiply_conjugates
 from .factoring import FACTOR
 from .simplifying import ALGEBRA, ARITHMETIC, COLLECT
@@ -186,37 +186,37 @@ def factor_for_pythagoras(node: Node, context: Context) -> list[Step] | None:
 
 ADDITION_RULES: Table = (
     *(
-        rewrite(call, terms, _ADDITION_TITLE, f"Use ${call} = {terms}$.")
+        create_pattern_rule(call, terms, _ADDITION_TITLE, f"Use ${call} = {terms}$.")
         for call, terms in _ADDITION_FORMULAS
     ),
-    rewrite("tan(a - b)", "(tan(a) - tan(b))/(1 + tan(a)*tan(b))", _ADDITION_TITLE),
-    rewrite("tan(a + b)", "(tan(a) + tan(b))/(1 - tan(a)*tan(b))", _ADDITION_TITLE),
+    create_pattern_rule("tan(a - b)", "(tan(a) - tan(b))/(1 + tan(a)*tan(b))", _ADDITION_TITLE),
+    create_pattern_rule("tan(a + b)", "(tan(a) + tan(b))/(1 - tan(a)*tan(b))", _ADDITION_TITLE),
 )
 
 SYMMETRY_RULES: Table = (
     *(
-        rewrite(f"{name}(-u)", f"{name}(u)", "An even function ignores the sign")
+        create_pattern_rule(f"{name}(-u)", f"{name}(u)", "An even function ignores the sign")
         for name in ("cos", "sec")
     ),
     *(
-        rewrite(f"{name}(-u)", f"-{name}(u)", "An odd function passes the sign out")
+        create_pattern_rule(f"{name}(-u)", f"-{name}(u)", "An odd function passes the sign out")
         for name in ("sin", "tan", "cot", "csc")
     ),
 )
 
 _FOLD_ANGLES: Table = (
-    rewrite(
+    create_pattern_rule(
         "2*sin(u)*cos(u)", "sin(2*u)", _DOUBLE_ANGLE_TITLE, "Use $sin(2*u) = 2*sin(u)*cos(u)$."
     ),
     fold_double_cosine,
     *(
-        rewrite(terms, call, _ADDITION_TITLE, f"Use ${call} = {terms}$.")
+        create_pattern_rule(terms, call, _ADDITION_TITLE, f"Use ${call} = {terms}$.")
         for call, terms in _ADDITION_FORMULAS
     ),
 )
 
 _FOLD_QUOTIENTS: Table = tuple(
-    rewrite(pattern, template, f"Use ${quotient} = {name}(u)$")
+    create_pattern_rule(pattern, template, f"Use ${quotient} = {name}(u)$")
     for name, quotient in _QUOTIENTS.items()
     for top, bottom in [quotient.split("/")]
     for pattern, template in (
@@ -227,21 +227,21 @@ _FOLD_QUOTIENTS: Table = tuple(
     )
 )
 
-_TIDY = condense("Simplify", ARITHMETIC)
-_SIMPLIFY_ALGEBRA: Table = (_TIDY, *ALGEBRA)
+_SIMPLIFY_ARITHMETIC = condense_rules("Simplify", ARITHMETIC)
+_SIMPLIFY_ALGEBRA: Table = (_SIMPLIFY_ARITHMETIC, *ALGEBRA)
 
 UNFOLD: Table = (
     *SYMMETRY_RULES,
     apply_pythagoras,
     *ADDITION_RULES,
-    _TIDY,
+    _SIMPLIFY_ARITHMETIC,
     RootRule(expand_multiple_angle),
     *ALGEBRA,
     multiply_conjugates,
     factor_for_pythagoras,
     write_with_sine_and_cosine,
 )
-_FOLD: Table = (*_FOLD_ANGLES, *_FOLD_QUOTIENTS, condense("Simplify", COLLECT))
+_FOLD: Table = (*_FOLD_ANGLES, *_FOLD_QUOTIENTS, condense_rules("Simplify", COLLECT))
 _REDUCE_TO_SINE: Table = (*_SIMPLIFY_ALGEBRA, replace_squared_cosine)
 
 

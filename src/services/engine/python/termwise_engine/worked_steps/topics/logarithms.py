@@ -27,7 +27,7 @@ from ..formula.tree import (
     split_quotient,
     split_sign,
 )
-from ..rules import Step, rewrite
+from ..rules import Step, create_pattern_rule
 
 _MAX_EXPONENT_DENOMINATOR = 12
 _EXPONENT_HINT = "A logarithm is the exponent that the base needs."
@@ -35,23 +35,25 @@ _UNDOES_POWER = "The logarithm undoes the power"
 _UNDOES_LOGARITHM = "The power undoes the logarithm"
 
 INVERSE_RULES = (
-    rewrite("log(b**n, b)", "n", _UNDOES_POWER, _EXPONENT_HINT),
-    rewrite("log(e**n)", "n", _UNDOES_POWER, _EXPONENT_HINT),
-    rewrite("b**log(a, b)", "a", _UNDOES_LOGARITHM, _EXPONENT_HINT),
-    rewrite("e**log(a)", "a", _UNDOES_LOGARITHM, _EXPONENT_HINT),
-    rewrite("e**(n*log(a))", "a**n", _UNDOES_LOGARITHM, "Use $n*log(a) = log(a**n)$."),
-    rewrite("b**(n*log(a, b))", "a**n", _UNDOES_LOGARITHM, "Use $n*log(a) = log(a**n)$."),
-    rewrite("log(b, b)", "1", "The logarithm of its own base is 1"),
-    rewrite("log(e)", "1", "The logarithm of its own base is 1"),
-    rewrite("log(1, b)", "0", "The logarithm of 1 is 0"),
-    rewrite("log(1)", "0", "The logarithm of 1 is 0"),
-    rewrite(
+    create_pattern_rule("log(b**n, b)", "n", _UNDOES_POWER, _EXPONENT_HINT),
+    create_pattern_rule("log(e**n)", "n", _UNDOES_POWER, _EXPONENT_HINT),
+    create_pattern_rule("b**log(a, b)", "a", _UNDOES_LOGARITHM, _EXPONENT_HINT),
+    create_pattern_rule("e**log(a)", "a", _UNDOES_LOGARITHM, _EXPONENT_HINT),
+    create_pattern_rule("e**(n*log(a))", "a**n", _UNDOES_LOGARITHM, "Use $n*log(a) = log(a**n)$."),
+    create_pattern_rule(
+        "b**(n*log(a, b))", "a**n", _UNDOES_LOGARITHM, "Use $n*log(a) = log(a**n)$."
+    ),
+    create_pattern_rule("log(b, b)", "1", "The logarithm of its own base is 1"),
+    create_pattern_rule("log(e)", "1", "The logarithm of its own base is 1"),
+    create_pattern_rule("log(1, b)", "0", "The logarithm of 1 is 0"),
+    create_pattern_rule("log(1)", "0", "The logarithm of 1 is 0"),
+    create_pattern_rule(
         "log(a, b)*log(c, a)",
         "log(c, b)",
         "Change the base",
         "Use $log(c, a) = log(c, b)/log(a, b)$.",
     ),
-    rewrite("exp(a)", "e**a", "Write it as a power of $e$"),
+    create_pattern_rule("exp(a)", "e**a", "Write it as a power of $e$"),
 )
 
 

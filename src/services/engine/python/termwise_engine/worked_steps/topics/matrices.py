@@ -108,7 +108,7 @@ def add_matrices(node: Node, context: Context) -> Step | None:
     operands = [rows for child in node.children if (rows := read_rows(child))]
     if node.kind != "sum" or len(operands) < len(node.children):
         return None
-    context.compute(node)  # It refuses shapes that do not match.
+    context.compute(node)  # Raises `RefusalError` if the shapes differ.
     rows = (
         (_add_entries(node.operators, entries) for entries in zip(*row_group, strict=True))
         for row_group in zip(*operands, strict=True)
@@ -141,7 +141,8 @@ def multiply_matrices(node: Node, context: Context) -> Step | None:
     for index in range(len(factors) - 1):
         left, right = map(read_rows, factors[index : index + 2])
         if left and right:
-            context.compute(create_product(factors[index : index + 2]))  # As in `add_matrices`.
+            # Raises `RefusalError` if the shapes cannot be multiplied.
+            context.compute(create_product(factors[index : index + 2]))
             columns = list(zip(*right, strict=True))
             product = create_matrix(
                 (create_sum(map(_multiply_entries, row, column)) for column in columns)
@@ -274,13 +275,13 @@ def write_characteristic_equation(line: Node, context: Context) -> Step | None:
     )
 
 
-def ask_for_determinant(line: Node, context: Context) -> Step | None:
+def apply_determinant(line: Node, context: Context) -> Step | None:
     if line != context.problem or not read_square_rows(line):
         return None
     return Step(create_call("det", line), "Take the determinant", is_equivalent=False)
 
 
-def ask_for_inverse(line: Node, context: Context) -> Step | None:
+def apply_inverse(line: Node, context: Context) -> Step | None:
     if line != context.problem or not read_square_rows(line):
         return None
     return Step(create_power(line, negate(ONE)), "Take the inverse", is_equivalent=False)

@@ -23,14 +23,14 @@ from ..formula.tree import (
     split_quotient,
     split_sign,
 )
-from ..rules import Step, rewrite
+from ..rules import Step, create_pattern_rule
 
 _MAX_WRITTEN_FACTOR_COUNT = 10
 
 NEUTRAL_NUMBER_RULES = (
-    rewrite("a**1", "a", "A power of 1 changes nothing"),
-    rewrite("a/1", "a", "Dividing by 1 changes nothing"),
-    rewrite("0/a", "0", "0 divided by a number is 0", where=lambda _, a: a != ZERO),
+    create_pattern_rule("a**1", "a", "A power of 1 changes nothing"),
+    create_pattern_rule("a/1", "a", "Dividing by 1 changes nothing"),
+    create_pattern_rule("0/a", "0", "0 divided by a number is 0", where=lambda _, a: a != ZERO),
 )
 
 
@@ -101,8 +101,10 @@ def multiply_numbers(node: Node, context: Context) -> Step | None:
         factors += list_factors(magnitude)
     numbers = [factor for factor in factors if is_rational(factor)]
     others = [factor for factor in factors if not is_rational(factor)]
-    is_tidy = numbers in ([], factors[:1]) and not any(signs) and numbers not in ([ONE], [ZERO])
-    if is_tidy:
+    is_normalized = (
+        numbers in ([], factors[:1]) and not any(signs) and numbers not in ([ONE], [ZERO])
+    )
+    if is_normalized:
         return None
     coefficient = context.write((-1) ** sum(signs) * Mul(*map(context.compute, numbers)))
     result = ZERO if coefficient == ZERO else scale_term(coefficient, others)

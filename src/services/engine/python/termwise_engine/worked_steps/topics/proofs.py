@@ -38,12 +38,12 @@ def prove_identity(line: Node, context: Context) -> list[Step] | None:
         }
         for side in line.children
     )
-    meetings = [
+    matching_paths = [
         (steps, right_forms[form]) for form, steps in left_forms.items() if form in right_forms
     ]
-    if not meetings:
+    if not matching_paths:
         return _cross_multiply(line, context)
-    left_steps, right_steps = min(meetings, key=lambda pair: len(pair[0]) + len(pair[1]))
+    left_steps, right_steps = min(matching_paths, key=lambda pair: len(pair[0]) + len(pair[1]))
     left, right = line.children
     steps = [replace(step, result=create_relation(step.result, "=", right)) for step in left_steps]
     left = left_steps[-1].result if left_steps else left

@@ -51,7 +51,7 @@ def _find_row_operation(node: Node, context: Context) -> Step | None:
 
 
 def _find_pivot_row(matrix: Matrix, first_row: int, column: int) -> int | None:
-    """Prefers a pivot that needs no condition, and then one that makes no fractions."""
+    """Prefer a pivot that needs no condition, and then one that makes no fractions."""
     rows = [row for row in range(first_row, matrix.rows) if matrix[row, column] != 0]
 
     def get_cost(row: int) -> tuple[bool, bool]:

@@ -23,7 +23,7 @@ def _is_power_of_ten(factor: Node) -> bool:
     return factor.kind == "power" and factor.children[0] == _TEN and is_literal(factor.children[1])
 
 
-def _scale(mantissa: Node, exponent: Node) -> Node:
+def _write_scientific_notation(mantissa: Node, exponent: Node) -> Node:
     return Node("product", (mantissa, Node("power", (_TEN, exponent))))
 
 
@@ -45,10 +45,17 @@ def compute_in_scientific_notation(line: Node, context: Context) -> list[Step] |
         return None
     hint = "Multiplying powers of 10 adds their exponents, and dividing subtracts them."
     steps = [
-        Step(_scale(mantissa, exponent), "Group the numbers, and the powers of 10", hint),
-        Step(_scale(Node("number", text=texts[0]), context.write(order)), "Work out each part"),
         Step(
-            _scale(Node("number", text=texts[1]), context.write(order + shift)),
+            _write_scientific_notation(mantissa, exponent),
+            "Group the numbers, and the powers of 10",
+            hint,
+        ),
+        Step(
+            _write_scientific_notation(Node("number", text=texts[0]), context.write(order)),
+            "Work out each part",
+        ),
+        Step(
+            _write_scientific_notation(Node("number", text=texts[1]), context.write(order + shift)),
             "Move the decimal point",
             "The number in front must be at least 1, and less than 10.",
         ),

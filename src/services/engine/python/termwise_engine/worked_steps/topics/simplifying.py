@@ -4,8 +4,8 @@ from ..context import Context
 from ..formula.shapes import TRIGONOMETRIC_NAMES, is_constant
 from ..formula.source import quote
 from ..formula.tree import Node, has_call, is_call, is_sum, walk
-from ..rules import Step, Table, restrict
-from ..strategy import condense
+from ..rules import Step, Table, restrict_rule
+from ..strategy import condense_rules
 from . import expanding, fractions, logarithms, numbers, powers, roots
 
 _INVERSE_NAMES = ("asin", "acos", "atan")
@@ -37,8 +37,8 @@ ARITHMETIC: Table = (
     numbers.expand_factorial,
     powers.multiply_exponents,
     powers.raise_each_factor,
-    restrict(powers.add_exponents, is_constant),
-    restrict(powers.subtract_exponents, is_constant),
+    restrict_rule(powers.add_exponents, is_constant),
+    restrict_rule(powers.subtract_exponents, is_constant),
     powers.invert_fraction_base,
     powers.write_power_as_root,
     powers.evaluate_power,
@@ -64,14 +64,14 @@ ARITHMETIC: Table = (
     roots.split_radicand,
     roots.split_root_of_fraction,
 )
-"""Works out numbers and tidies single terms. It leaves brackets and like terms alone."""
+"""Evaluates numbers and simplifies single terms. Brackets and like terms are unchanged."""
 
 COLLECT: Table = (*ARITHMETIC, expanding.collect_like_terms, fractions.cancel_number_from_terms)
 
 EXPAND: Table = (*COLLECT, *expanding.EXPAND_BRACKETS)
 
 ALGEBRA: Table = (
-    restrict(expanding.multiply_conjugates, is_constant),
+    restrict_rule(expanding.multiply_conjugates, is_constant),
     fractions.cancel_equal_factors,
     powers.write_roots_as_powers,
     fractions.find_common_denominator,
@@ -85,5 +85,5 @@ ALGEBRA: Table = (
 
 SIMPLIFY: Table = (*ARITHMETIC, *ALGEBRA)
 
-tidy_up = condense("Simplify", COLLECT)
+simplify_in_one_step = condense_rules("Simplify", COLLECT)
 """For a longer solution, in which arithmetic and like terms are routine."""

@@ -172,12 +172,12 @@ def _find_outer_derivative(
     match operand:
         case Node("power", (base, exponent)) if not contains(exponent, variable):
             return base, create_product(
-                [exponent, create_power(base, _decrement(exponent, context))]
+                [exponent, create_power(base, _decrement_exponent(exponent, context))]
             )
         case Node("power", (base, exponent)) if not contains(base, variable):
             return exponent, operand if base == EULER else fill("p*log(b)", p=operand, b=base)
         case Node("call", (radicand, degree), "root") if not contains(degree, variable):
-            power = create_power(operand, _decrement(degree, context))
+            power = create_power(operand, _decrement_exponent(degree, context))
             return radicand, fill("1/(n*p)", n=degree, p=power)
         case Node("call", (Node("call", (argument,), "Abs"),), "log"):
             return argument, fill("1/u", u=argument)
@@ -186,7 +186,7 @@ def _find_outer_derivative(
     return None
 
 
-def _decrement(exponent: Node, context: Context) -> Node:
+def _decrement_exponent(exponent: Node, context: Context) -> Node:
     return context.write(context.compute(exponent) - 1)
 
 

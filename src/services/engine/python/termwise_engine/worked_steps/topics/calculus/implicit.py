@@ -88,7 +88,7 @@ def isolate_derivative(line: Node, context: Context) -> list[Step] | None:
         context.compute(side).xreplace({context.compute(derivative): slope})
         for side in line.children
     )
-    terms = Add.make_args(_distribute(left) - _distribute(right))
+    terms = Add.make_args(_distribute_terms(left) - _distribute_terms(right))
     coefficients = [term / slope for term in terms if term.has(slope)]
     coefficient, constant = Add(*coefficients), -Add(*(t for t in terms if not t.has(slope)))
     if coefficient == 0 or coefficient.has(slope):
@@ -99,7 +99,7 @@ def isolate_derivative(line: Node, context: Context) -> list[Step] | None:
         return create_relation(create_sum(products), "=", context.write(constant))
 
     name = quote(derivative)
-    answer = context.write(_divide(constant, coefficient))
+    answer = context.write(_reduce_quotient(constant, coefficient))
     steps = [
         Step(create_equation(coefficients), f"Collect the terms with {name} on the left"),
         Step(create_equation([coefficient]), f"Factor out {name}"),
@@ -119,7 +119,7 @@ def isolate_derivative(line: Node, context: Context) -> list[Step] | None:
     ]
 
 
-def _distribute(side: Expr) -> Expr:
+def _distribute_terms(side: Expr) -> Expr:
     return Add(
         *(
             part
@@ -129,6 +129,6 @@ def _distribute(side: Expr) -> Expr:
     )
 
 
-def _divide(numerator: Expr, denominator: Expr) -> Expr:
+def _reduce_quotient(numerator: Expr, denominator: Expr) -> Expr:
     above, below = factor(numerator / denominator).as_numer_denom()
     return create_fraction(multiply_out(above), multiply_out(below))

@@ -21,7 +21,7 @@ def divide_by_dominant_term(limit: LimitProblem) -> Step | None:
         return None
     growth = _Growth(limit)
     divisor = growth.find_divisor(denominator)
-    top, bottom = (growth.divide(part, divisor) for part in limit.quotient)
+    top, bottom = (growth.divide_expression(part, divisor) for part in limit.quotient)
     terms = [term for part in (top, bottom) for term in Add.make_args(part)]
     if not all(limit.is_determinate(term) or _is_squeezed(limit, term) for term in terms):
         return None
@@ -43,7 +43,7 @@ def factor_out_dominant_term(limit: LimitProblem) -> Step | None:
         return None
     growth = _Growth(limit)
     divisor = growth.find_divisor(limit.value)
-    rest = growth.divide(limit.value, divisor)
+    rest = growth.divide_expression(limit.value, divisor)
     if not limit.find_limit(rest) or not limit.is_determinate(divisor):
         return None
     factors = [limit.context.write(part) for part in (divisor, rest)]
@@ -64,19 +64,23 @@ class _Growth:
 
     def find_divisor(self, expression: Expr) -> Expr:
         """Return the part of `expression` that grows fastest, without its coefficient."""
-        return self._restore(self._orient(self._find_dominant_term(self._resize(expression))))
+        return self._restore_variable(
+            self._apply_direction(self._find_dominant_term(self._substitute_size(expression)))
+        )
 
-    def divide(self, expression: Expr, divisor: Expr) -> Expr:
+    def divide_expression(self, expression: Expr, divisor: Expr) -> Expr:
         """Divide term by term, also under roots and inside brackets."""
-        return self._restore(self._divide_terms(self._resize(expression), self._resize(divisor)))
+        return self._restore_variable(
+            self._divide_terms(self._substitute_size(expression), self._substitute_size(divisor))
+        )
 
-    def _resize(self, expression: Expr) -> Expr:
+    def _substitute_size(self, expression: Expr) -> Expr:
         return expression.subs(self.limit.variable, self.direction * self.size)
 
-    def _restore(self, expression: Expr) -> Expr:
+    def _restore_variable(self, expression: Expr) -> Expr:
         return expression.subs(self.size, self.direction * self.limit.variable)
 
-    def _orient(self, term: Expr) -> Expr:
+    def _apply_direction(self, term: Expr) -> Expr:
         """Return the power of the variable itself that has the size `term`."""
         return term * self.direction if term.as_base_exp()[1].is_odd else term
 
@@ -93,7 +97,9 @@ class _Growth:
         return expand_power_exp(expression).as_independent(self.size)[1]
 
     def _choose_faster(self, first: Expr, second: Expr) -> Expr:
-        return second if self.limit.find_limit(self._restore(first / second)) == 0 else first
+        return (
+            second if self.limit.find_limit(self._restore_variable(first / second)) == 0 else first
+        )
 
     def _split_power(self, expression: Expr) -> tuple[Expr, Expr]:
         if isinstance(expression, RealRoot):
@@ -111,6 +117,6 @@ class _Growth:
                 factors.append(part)
                 continue
             inner = self._find_dominant_term(base)
-            inner = self._orient(inner) if exponent.is_Integer else inner
+            inner = self._apply_direction(inner) if exponent.is_Integer else inner
             factors += [part.xreplace({base: self._divide_terms(base, inner)}), inner**exponent]
         return powsimp(Mul(*factors))

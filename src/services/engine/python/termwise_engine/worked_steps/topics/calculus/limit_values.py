@@ -126,21 +126,21 @@ def _read_parts(limit: LimitProblem) -> Step:
 
 @limit_rule
 def squeeze_bounded_factor(limit: LimitProblem) -> Step | None:
-    waves = [part for part in Mul.make_args(limit.value) if _is_oscillating(limit, part)]
-    envelope = limit.value / Mul(*waves)
-    if not waves or limit.find_limit(envelope) != 0:
+    sinusoids = [part for part in Mul.make_args(limit.value) if _is_oscillating(limit, part)]
+    envelope = limit.value / Mul(*sinusoids)
+    if not sinusoids or limit.find_limit(envelope) != 0:
         return None
-    bound, wave = (limit.context.write(item) for item in (Abs(envelope), Mul(*waves)))
+    bound, sinusoid = (limit.context.write(item) for item in (Abs(envelope), Mul(*sinusoids)))
     chain = " ≤ ".join(map(quote, (create_negation(bound), limit.function, bound)))
     working = f"{chain}, and both bounds tend to 0"
-    hint = f"{quote(wave)} stays between −1 and 1."
+    hint = f"{quote(sinusoid)} stays between −1 and 1."
     return Step(ZERO, "Use the squeeze theorem", hint, working=working)
 
 
 def _is_oscillating(limit: LimitProblem, factor: Expr) -> bool:
     base, exponent = factor.as_base_exp()
-    is_wave = isinstance(base, sin | cos) and exponent.is_positive
-    return bool(base == -1 or (is_wave and limit.find_limit(base) is None))
+    is_sinusoid = isinstance(base, sin | cos) and exponent.is_positive
+    return bool(base == -1 or (is_sinusoid and limit.find_limit(base) is None))
 
 
 @limit_rule

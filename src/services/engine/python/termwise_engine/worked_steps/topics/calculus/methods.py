@@ -55,7 +55,7 @@ def _repeat_variable(variable: Node) -> list[Node]:
     return [variable.children[0]] * min(order, _MAX_ORDER + 1) if order else [variable]
 
 
-def work_out_operand(node: Node, context: Context) -> list[Step] | None:
+def evaluate_operand(node: Node, context: Context) -> list[Step] | None:
     """Finish and simplify the calls inside a call, before the rules of the outer one apply."""
     if not is_pending(node) or not has_pending_call(operand := node.children[0]):
         return None
@@ -94,7 +94,7 @@ _LIMIT_RULES: Table = (
 _CALL_RULES: Table = (
     derivatives.apply_fundamental_theorem,
     nest_calls,
-    work_out_operand,
+    evaluate_operand,
     *derivatives.RULES,
     RootRule(integrals.integrate_first_integral),
     RootRule(integrals.insert_values),
@@ -124,7 +124,7 @@ def _get_first_call_name(problem: Node) -> str | None:
     return None if has_call(problem, "Matrix") or has_inner_statement else next(names, None)
 
 
-def _suits_first_principles(problem: Node, context: Context) -> bool:
+def _can_use_first_principles(problem: Node, context: Context) -> bool:
     """Whether `problem` is the derivative of a short formula whose limit needs no derivative."""
     if not is_call(problem, "Derivative") or [child.kind for child in problem.children[1:]] != [
         "symbol"
@@ -179,7 +179,7 @@ METHODS = (
     Method(
         "firstPrinciples",
         "First principles",
-        _suits_first_principles,
+        _can_use_first_principles,
         (
             limit_theorems.write_as_difference_quotient,
             *(rule for rule in _LIMIT_RULES if rule not in _WITHOUT_LHOPITAL),

@@ -53,7 +53,7 @@ def _create_point(value: Node, context: Context) -> Point:
     return {context.compute(context.unknown): context.compute(value)}
 
 
-def _find_objection(value: Node, context: Context) -> str | None:
+def _find_rejection_reason(value: Node, context: Context) -> str | None:
     """Return why `value` is not a solution of the problem, or None if it is one."""
     point, problem = _create_point(value, context), context.problem
     is_testable = list_names(problem) == [context.unknown.text] and not has_call(problem, "Matrix")
@@ -85,31 +85,37 @@ def _quote_sides(value: Node, context: Context) -> str:
 
 def drop_false_roots(line: Node, context: Context) -> Step | None:
     kept: list[Node] = []
-    objections: list[str] = []
+    rejections: list[str] = []
     for case in _list_cases(line, context):
         reasons = [
-            _find_objection(value, context)
+            _find_rejection_reason(value, context)
             for value in _list_members(case, _SAMPLE_INDEXES, context)
         ]
         if reasons and all(reasons):
-            objections.append(f"{quote(case)} {reasons[0]}.")
+            rejections.append(f"{quote(case)} {reasons[0]}.")
         else:
             kept.append(case)
-    if not objections:
+    if not rejections:
         return None
     return Step(
         join_statements("disjunction", kept),
         "Check each solution",
         "Put each value into the original equation.",
-        working="\n".join(objections),
+        working="\n".join(rejections),
     )
 
 
 def describe_check(answer: Node, context: Context) -> str:
     """Say that the values fit, for a kind of equation whose method can add false ones."""
     problem = context.problem
-    is_risky = any(map(context.has_unknown, list_restrictions(problem))) or has_call(problem, "Abs")
-    if not is_risky or not is_equation(problem) or list_names(problem) != [context.unknown.text]:
+    may_gain_roots = any(map(context.has_unknown, list_restrictions(problem))) or has_call(
+        problem, "Abs"
+    )
+    if (
+        not may_gain_roots
+        or not is_equation(problem)
+        or list_names(problem) != [context.unknown.text]
+    ):
         return ""
     cases = [case for case in _list_cases(answer, context) if is_constant(case.children[1])]
     if not cases:
@@ -124,7 +130,7 @@ def _includes_family(outer: tuple[Expr, Expr], inner: tuple[Expr, Expr]) -> bool
     return (inner[1] / outer[1]).is_Integer and ((inner[0] - outer[0]) / outer[1]).is_Integer
 
 
-def tidy_families(line: Node, context: Context) -> Step | None:
+def normalize_families(line: Node, context: Context) -> Step | None:
     """Start each family within its first period, and drop one that another includes."""
     integers = [context.abstract(name) for name in list_integer_names(context.conditions)]
     cases = _list_cases(line, context) if integers else ()

@@ -34,12 +34,12 @@ from ..logarithms import (
     move_coefficient_inside,
 )
 from .sides import (
+    conclude_no_solution,
     flip_operators,
     is_equation,
     list_kernels,
     move_terms,
     on_equation,
-    refute,
 )
 
 _ONE_TO_ONE_HINT = "Two powers of the same base are equal only if their exponents are."
@@ -132,7 +132,7 @@ def take_logarithm(node: Node, context: Context) -> Step | None:
         return None
     if context.compute(right).is_positive is False:
         reason = f"{quote(left)} is always positive, so it can’t be {quote(right)}"
-        return refute(reason) if is_equation(node) else None
+        return conclude_no_solution(reason) if is_equation(node) else None
     base, exponent = left.children
     result = _undo_function(node, (exponent, create_logarithm(right, base)), base, context)
     name = "natural logarithm" if base == EULER else f"logarithm to base {quote(base)}"
@@ -228,9 +228,9 @@ def join_logarithms(node: Node, context: Context) -> list[Step] | Step | None:
     ):
         return None
     if len(terms) > len(logarithms) and (
-        strays := [term for term in list_terms(node.children[1]) if term in logarithms]
+        terms_to_move := [term for term in list_terms(node.children[1]) if term in logarithms]
     ):
-        return move_terms(node, strays, context, "Get the logarithms on one side.")
+        return move_terms(node, terms_to_move, context, "Get the logarithms on one side.")
     steps = find_next_steps(node, (combine_logarithms, move_coefficient_inside), context)
     return [replace(step, conditions=_list_domain(node, context)) for step in steps]
 

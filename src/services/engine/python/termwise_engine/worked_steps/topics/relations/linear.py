@@ -31,6 +31,7 @@ from ...formula.tree import (
 from ...rules import Step
 from ..fractions import factor_denominators, find_common_multiple, is_polynomial, multiply_numerator
 from .sides import (
+    conclude_no_solution,
     flip_operators,
     get_subject_index,
     is_equation,
@@ -38,7 +39,6 @@ from .sides import (
     list_unknown_terms,
     move_terms,
     name_sides,
-    refute,
     reverse_relation,
     split_term,
 )
@@ -53,7 +53,7 @@ def decide_relation(node: Node, context: Context) -> Step | None:
         return None
     sample = node._replace(children=(ZERO,) * len(node.children)) if is_repeated else node
     if not holds_at(sample, {}, context.calculator):
-        return refute("This is never true, so it has no solution")
+        return conclude_no_solution("This is never true, so it has no solution")
     title = f"This is always true, so every {quote(context.unknown)} is a solution"
     return Step(fill("Contains(x, Reals)", x=context.unknown), title)
 
@@ -126,9 +126,9 @@ def gather_terms(node: Node, context: Context) -> Step | None:
     sides = list(node.children)
     subject = sides.pop(get_subject_index(node))
     name = quote(context.unknown)
-    if strays := [term for side in sides for term in list_unknown_terms(side, context)]:
+    if terms_to_move := [term for side in sides for term in list_unknown_terms(side, context)]:
         hint = f"Get all the terms with {name} on one side."
-        return move_terms(node, strays, context, hint) if len(sides) == 1 else None
+        return move_terms(node, terms_to_move, context, hint) if len(sides) == 1 else None
     constants = [term for term in list_terms(subject) if not context.has_unknown(term)]
     if not constants or not context.has_unknown(subject):
         return None

@@ -41,11 +41,11 @@ def _is_system(problem: Node, context: Context) -> bool:
     )
 
 
-def _suits_substitution(problem: Node, context: Context) -> bool:
+def _can_substitute(problem: Node, context: Context) -> bool:
     return _is_system(problem, context) and any(map(systems.is_definition, problem.children))
 
 
-def _suits_elimination(problem: Node, context: Context) -> bool:
+def _can_eliminate(problem: Node, context: Context) -> bool:
     if not _is_system(problem, context):
         return False
     steps = find_next_steps(problem, (elimination.write_standard_forms,), context)
@@ -63,11 +63,11 @@ def _is_quadratic(problem: Node, context: Context) -> bool:
     return difference is not None and difference.degree() == 2 and difference.gen.is_Symbol
 
 
-def _suits_square_roots(problem: Node, context: Context) -> bool:
+def _can_take_square_root(problem: Node, context: Context) -> bool:
     return _is_quadratic(problem, context) and linear.find_single_part(problem, context) is not None
 
 
-def _suits_factoring(problem: Node, context: Context) -> bool:
+def _can_factor(problem: Node, context: Context) -> bool:
     if not _is_quadratic(problem, context):
         return False
     difference = get_difference(problem.children[0], problem.children[1], context)
@@ -75,8 +75,8 @@ def _suits_factoring(problem: Node, context: Context) -> bool:
     return all(factor.degree() == 1 for factor, _ in factors)
 
 
-def _suits_completing(problem: Node, context: Context) -> bool:
-    if not _is_quadratic(problem, context) or _suits_square_roots(problem, context):
+def _can_complete_square(problem: Node, context: Context) -> bool:
+    if not _is_quadratic(problem, context) or _can_take_square_root(problem, context):
         return False
     return (
         get_difference(problem.children[0], problem.children[1], context)
@@ -123,7 +123,7 @@ def _create_method(method_id: str, label: str, accepts: Predicate, rules: Table)
 _SUBSTITUTION = Method(
     "substitution",
     "Substitution",
-    _suits_substitution,
+    _can_substitute,
     systems.SUBSTITUTION,
     systems.is_system_solved,
 )
@@ -141,16 +141,16 @@ METHODS = (
     Method(
         "elimination",
         "Elimination",
-        _suits_elimination,
+        _can_eliminate,
         elimination.ELIMINATION,
         systems.is_system_solved,
     ),
     replace(_SUBSTITUTION, accepts=_is_system),
-    _create_method("squareRoots", "Square roots", _suits_square_roots, SOLVE),
+    _create_method("squareRoots", "Square roots", _can_take_square_root, SOLVE),
     _create_method(
         "factoring",
         "Factoring",
-        _suits_factoring,
+        _can_factor,
         create_solving_table(
             late_rules=(RootRule(_bring_to_standard_form), RootRule(_factor_quadratic))
         ),
@@ -170,7 +170,7 @@ METHODS = (
     _create_method(
         "completingSquare",
         "Completing the square",
-        _suits_completing,
+        _can_complete_square,
         create_solving_table((quadratic.complete_square,), (RootRule(_expand_problem),)),
     ),
     _create_method("solve", "Solve", _is_other_relation, SOLVE),

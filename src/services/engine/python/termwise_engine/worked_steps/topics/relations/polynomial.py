@@ -34,14 +34,14 @@ from ..factoring import FACTOR, FINISH_GROUPING, is_reducible
 from ..fractions import is_polynomial
 from .linear import divide_sides
 from .sides import (
-    equate,
+    conclude_no_solution,
+    create_equation,
     is_equation,
     is_real_problem,
     is_solved,
     list_kernels,
     move_terms,
     on_equation,
-    refute,
     require_real_root,
 )
 
@@ -56,7 +56,7 @@ def split_zero_product(left: Node, right: Node, context: Context) -> Step | None
     if right != ZERO or len(bases) < 2:
         return None
     return Step(
-        join_statements("disjunction", (equate(base, ZERO) for base in bases)),
+        join_statements("disjunction", (create_equation(base, ZERO) for base in bases)),
         "Set each factor to 0",
         "A product is 0 only when one of its factors is 0.",
         context.require_nonzero(*(factor for factor in factors if not context.has_unknown(factor))),
@@ -72,16 +72,18 @@ def take_root(left: Node, right: Node, context: Context) -> Step | None:
     name = {2: "square root", 3: "cube root"}.get(degree, f"{degree}th root")
     title = f"Take the {name} of both sides"
     if right == ZERO:
-        return Step(equate(base, ZERO), title)
+        return Step(create_equation(base, ZERO), title)
     root = create_root(right, degree)
     root = context.write(context.compute(root)) if context.compute(root).is_Rational else root
     if degree % 2:
-        return Step(equate(base, root), title)
+        return Step(create_equation(base, root), title)
     value = context.compute(right)
     if value.is_negative and is_real_problem(context):
-        return refute(f"{quote(left)} is never negative, so it can’t be {quote(right)}")
+        return conclude_no_solution(
+            f"{quote(left)} is never negative, so it can’t be {quote(right)}"
+        )
     conditions = require_real_root(right, context)
-    result = equate(base, create_negation(root, "±"))
+    result = create_equation(base, create_negation(root, "±"))
     return Step(result, title, "There is a positive root and a negative one.", conditions)
 
 
@@ -94,7 +96,9 @@ def take_symbolic_root(left: Node, right: Node, context: Context) -> Step | None
     reciprocal = create_quotient(ONE, exponent)
     conditions = (*context.require_positive(right), *context.require_nonzero(exponent))
     title = f"Raise both sides to the power {quote(reciprocal)}"
-    return Step(equate(base, create_power(right, reciprocal)), title, conditions=conditions)
+    return Step(
+        create_equation(base, create_power(right, reciprocal)), title, conditions=conditions
+    )
 
 
 def move_all_to_left(node: Node, context: Context) -> Step | None:
@@ -128,7 +132,7 @@ def _has_negative_lead(value: Expr, context: Context) -> bool:
 
 
 def divide_by_common_number(node: Node, context: Context) -> Step | None:
-    """Also make the leading coefficient positive."""
+    """Divide by the common factor of the coefficients, signed so that the first is positive."""
     if node.kind != "relation" or node.children[1:] != (ZERO,) or not is_sum(node.children[0]):
         return None
     left = node.children[0]
@@ -165,7 +169,7 @@ def _factor_left_side(node: Node, rules: Table, context: Context) -> list[Step] 
 
 
 def finish_grouping(node: Node, context: Context) -> list[Step] | None:
-    """It comes before collecting and expanding, which would undo the grouping."""
+    """Finish factoring in pairs. This rule precedes collecting and expanding, which undo it."""
     is_sum_of_terms = node.kind == "relation" and is_sum(node.children[0])
     steps = _factor_left_side(node, FINISH_GROUPING, context) if is_sum_of_terms else None
     if not steps or not is_reducible(context.abstract(node.children[0]).expand()):

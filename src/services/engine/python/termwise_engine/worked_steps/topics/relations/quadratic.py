@@ -32,14 +32,14 @@ from .. import numbers, powers, roots
 from ..simplifying import COLLECT
 from .linear import divide_sides, has_unknown_in_brackets
 from .sides import (
-    equate,
+    conclude_no_solution,
+    create_equation,
     get_difference,
     is_real_problem,
     list_kernels,
     list_unknown_terms,
     move_terms,
     on_equation,
-    refute,
     require_real_root,
 )
 
@@ -58,7 +58,7 @@ _DISCRIMINANT_RULES: Table = (
 
 def read_quadratic(left: Node, right: Node, context: Context) -> Poly | None:
     """Return `left - right` if it is a quadratic in one kernel, or in a power of one."""
-    kernels = list_kernels(equate(left, right), context)
+    kernels = list_kernels(create_equation(left, right), context)
     if len(kernels) != 1:
         return None
     polynomial = get_difference(left, right, context).as_poly(context.abstract(kernels[0]))
@@ -75,11 +75,13 @@ def apply_formula(left: Node, right: Node, context: Context) -> Step | None:
     half_degree = polynomial.degree() // 2
     a, b, c = (polynomial.nth(half_degree * index) for index in (2, 1, 0))
     coefficients = {"a": context.write(a), "b": context.write(b), "c": context.write(c)}
-    values = ", ".join(quote(equate(fill(name), value)) for name, value in coefficients.items())
+    values = ", ".join(
+        quote(create_equation(fill(name), value)) for name, value in coefficients.items()
+    )
     uses_same_names = any(part.text in coefficients for part in walk(left))
     discriminant = context.write(b**2 - 4 * a * c)
     return Step(
-        equate(context.write(polynomial.gen**half_degree), fill(_FORMULA, **coefficients)),
+        create_equation(context.write(polynomial.gen**half_degree), fill(_FORMULA, **coefficients)),
         "Use the quadratic formula",
         f"The solutions of $a*x**2 + b*x + c = 0$ are $x = {_FORMULA}$.",
         (*context.require_nonzero(coefficients["a"]), *require_real_root(discriminant, context)),
@@ -103,7 +105,9 @@ def reject_negative_discriminant(node: Node, context: Context) -> Step | None:
     radicands = filter(is_rational, _list_radicands(node))
     if not any(split_sign(radicand)[0] for radicand in radicands) or not is_real_problem(context):
         return None
-    return refute("A negative number has no real square root, so this has no real solution")
+    return conclude_no_solution(
+        "A negative number has no real square root, so this has no real solution"
+    )
 
 
 def simplify_root(node: Node, context: Context) -> Step | None:
@@ -127,14 +131,14 @@ def split_plus_minus(node: Node, _context: Context) -> Step | None:
 
 @on_equation
 def complete_square(left: Node, right: Node, context: Context) -> Step | None:
-    equation = equate(left, right)
+    equation = create_equation(left, right)
     polynomial = read_quadratic(left, right, context)
     if polynomial is None or polynomial.degree() != 2 or polynomial.nth(1) == 0:
         return None
     if has_unknown_in_brackets(equation, context) or not context.has_unknown(left):
         return None
-    if strays := list_unknown_terms(right, context):
-        return move_terms(equation, strays, context)
+    if terms_to_move := list_unknown_terms(right, context):
+        return move_terms(equation, terms_to_move, context)
     leading, middle, _ = polynomial.all_coeffs()
     if leading != 1:
         hint = f"Make the coefficient of {quote(context.write(polynomial.gen**2))} a 1."
@@ -143,7 +147,9 @@ def complete_square(left: Node, right: Node, context: Context) -> Step | None:
     square = middle**2 / 4
     if context.abstract(create_sum(constants)) == square:
         bracket = create_sum(map(context.write, (polynomial.gen, middle / 2)))
-        return Step(equate(create_power(bracket, TWO), right), "Write the left side as a square")
+        return Step(
+            create_equation(create_power(bracket, TWO), right), "Write the left side as a square"
+        )
     if constants:
         return move_terms(equation, constants, context, "Leave room to complete the square.")
     step = move_terms(equation, [context.write(-square)], context)

@@ -20,12 +20,12 @@ from ...formula.tree import (
 )
 from ...rules import Step
 from .sides import (
+    conclude_no_solution,
     get_difference,
     is_equation,
     list_kernels,
     list_unknown_terms,
     on_equation,
-    refute,
     split_term,
 )
 
@@ -71,7 +71,9 @@ def raise_both_sides(left: Node, right: Node, context: Context) -> Step | None:
     degree = roots[0][1]
     is_even_root = degree % 2 == 0 and read_root(left) and not context.has_unknown(right)
     if is_even_root and context.compute(right).is_negative:
-        return refute(f"{quote(left)} is never negative, so it can’t be {quote(right)}")
+        return conclude_no_solution(
+            f"{quote(left)} is never negative, so it can’t be {quote(right)}"
+        )
     needs_sign = is_even_root and not context.compute(right).is_nonnegative
     title = {2: "Square both sides", 3: "Cube both sides"}.get(
         degree, f"Raise both sides to the power {degree}"
@@ -131,7 +133,9 @@ def split_absolute_value(left: Node, right: Node, context: Context) -> Step | No
     ):
         value = context.compute(right)
         if value.is_negative:
-            return refute(f"An absolute value is never negative, so it can’t be {quote(right)}")
+            return conclude_no_solution(
+                f"An absolute value is never negative, so it can’t be {quote(right)}"
+            )
         conditions = () if value.is_nonnegative else (create_relation(right, ">=", ZERO),)
         left = left.children[0]
     else:

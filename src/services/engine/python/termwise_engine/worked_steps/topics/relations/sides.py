@@ -36,7 +36,7 @@ def is_equation(node: Node) -> bool:
     return node.kind == "relation" and node.operators == ("=",)
 
 
-def equate(left: Node, right: Node) -> Node:
+def create_equation(left: Node, right: Node) -> Node:
     return create_relation(left, "=", right)
 
 
@@ -178,5 +178,5 @@ def require_real_root(radicand: Node, context: Context) -> tuple[Node, ...]:
     )
 
 
-def refute(reason: str) -> Step:
+def conclude_no_solution(reason: str) -> Step:
     return Step(NO_SOLUTION, reason)

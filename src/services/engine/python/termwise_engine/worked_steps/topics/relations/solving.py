@@ -10,7 +10,7 @@ from ..expanding import EXPAND_BRACKETS
 from ..fractions import cancel_equal_factors, find_common_denominator
 from ..logarithms import expand_logarithm
 from ..matrices import DETERMINANT_RULES
-from ..simplifying import EXPAND, tidy_up
+from ..simplifying import EXPAND, simplify_in_one_step
 from . import (
     answers,
     exponential,
@@ -43,7 +43,7 @@ def _is_invertible(node: Node, context: Context) -> bool:
     )
 
 
-def _isolate(node: Node, context: Context) -> Step | list[Step] | None:
+def _isolate_unknown(node: Node, context: Context) -> Step | list[Step] | None:
     if node.kind != "relation" or not _is_invertible(node, context):
         return None
     return find_next_steps(node, tuple(map(RootRule, linear.ISOLATE)), context)
@@ -57,7 +57,9 @@ def _solve_simple_cases(node: Node, context: Context) -> Step | None:
         or not all(case.kind == "relation" for case in node.children)
     ):
         return None
-    solutions = [derive(case, (_isolate, tidy_up), context) for case in node.children]
+    solutions = [
+        derive(case, (_isolate_unknown, simplify_in_one_step), context) for case in node.children
+    ]
     if (
         sum(map(bool, solutions)) < 2
         or len({tuple(step.title for step in steps) for steps in solutions}) == 1
@@ -113,7 +115,7 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
         quadratic.simplify_root,
         *early_rules,
         linear.clear_fractions,
-        tidy_up,
+        simplify_in_one_step,
         linear.decide_relation,
         *late_rules,
         polynomial.split_zero_product,
@@ -124,7 +126,7 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
         exponential.bring_exponents_down,
         exponential.join_logarithms,
         _solve_simple_cases,
-        _isolate,
+        _isolate_unknown,
         quadratic.split_plus_minus,
         # The part that has the unknown now stands alone.
         polynomial.take_root,
@@ -163,7 +165,7 @@ def create_solving_table(early_rules: Table = (), late_rules: Table = ()) -> Tab
         # Every case is solved.
         _rationalize_answer,
         RootRule(answers.list_angles_in_range),
-        RootRule(answers.tidy_families),
+        RootRule(answers.normalize_families),
         RootRule(inequalities.join_intervals),
         RootRule(inequalities.apply_bounds),
         RootRule(inequalities.apply_domain),

@@ -22,9 +22,9 @@ from ...formula.tree import (
     substitute,
 )
 from ...rules import RootRule, Step, Table
-from ...strategy import condense, derive, derive_result
+from ...strategy import condense_rules, derive, derive_result
 from ..simplifying import EXPAND
-from .sides import get_difference, is_equation, is_solved, refute
+from .sides import conclude_no_solution, get_difference, is_equation, is_solved
 from .solving import SOLVE
 
 _ORDINALS = ("first", "second", "third", "fourth", "fifth", "sixth")
@@ -79,7 +79,7 @@ def drop_decided_equation(node: Node, context: Context) -> Step | None:
         if not is_constant(equation):
             continue
         if not holds_at(equation, {}, context.calculator):
-            return refute(f"{quote(equation)} is never true, so there is no solution")
+            return conclude_no_solution(f"{quote(equation)} is never true, so there is no solution")
         others = node.children[:index] + node.children[index + 1 :]
         return Step(
             join_statements("system", others), f"Leave out {quote(equation)}, which is always true"
@@ -176,8 +176,10 @@ def list_unknown_names(problem: Node) -> list[str]:
     return customary if len(customary) >= len(problem.children) else list_names(problem)
 
 
-def _rate_isolation(equation: Node, name: Node, context: Context) -> tuple[bool, bool, Expr] | None:
-    """Return how awkward it is to solve `equation` for `name`, or None if it is not linear."""
+def _get_isolation_cost(
+    equation: Node, name: Node, context: Context
+) -> tuple[bool, bool, Expr] | None:
+    """Return the cost of solving `equation` for `name`, or None if it is not linear in it."""
     difference = get_difference(equation.children[0], equation.children[1], context).expand()
     polynomial = difference.as_poly(context.abstract(name))
     if polynomial is None or polynomial.degree() != 1:
@@ -198,7 +200,7 @@ def isolate_variable(line: Node, context: Context) -> Step | None:
         for index, equation in enumerate(equations)
         for name in map(create_symbol, list_names(equation))
         if not is_definition(equation) and name not in defined and name.text in unknowns
-        if (cost := _rate_isolation(equation, name, context))
+        if (cost := _get_isolation_cost(equation, name, context))
     ]
     if not choices:
         return None
@@ -227,7 +229,7 @@ BACK_SUBSTITUTION: Table = (
 
 SUBSTITUTION: Table = (
     *BACK_SUBSTITUTION,
-    condense("Simplify", EXPAND),
+    condense_rules("Simplify", EXPAND),
     substitute_expression,
     RootRule(isolate_variable),
 )

@@ -22,7 +22,7 @@ from ...formula.tree import (
 )
 from ...rules import Step
 from ..identities import list_angles
-from .sides import get_difference, list_kernels, on_equation, refute
+from .sides import conclude_no_solution, get_difference, list_kernels, on_equation
 
 _INVERSES = {"sin": asin, "cos": acos, "tan": atan}
 _RECIPROCALS = {"csc": "sin", "sec": "cos", "cot": "tan"}
@@ -71,7 +71,9 @@ def invert_trigonometric_function(left: Node, right: Node, context: Context) -> 
     if not value.is_number:
         return None
     if name != "tan" and abs(value) > 1:
-        return refute(f"{quote(left)} stays between $-1$ and $1$, so it can’t be {quote(right)}")
+        return conclude_no_solution(
+            f"{quote(left)} stays between $-1$ and $1$, so it can’t be {quote(right)}"
+        )
     principal = _INVERSES[name](value)
     is_known = (principal / pi).is_Rational
     period = pi if name == "tan" or value == 0 else 2 * pi
@@ -100,7 +102,7 @@ def take_reciprocals(left: Node, right: Node, context: Context) -> Step | None:
     if not is_call(left, *_RECIPROCALS) or context.has_unknown(right):
         return None
     if right == ZERO and left.text != "cot":
-        return refute(f"{quote(left)} is never 0")
+        return conclude_no_solution(f"{quote(left)} is never 0")
     if right == ZERO:
         return Step(
             create_relation(left._replace(text="cos"), "=", ZERO),

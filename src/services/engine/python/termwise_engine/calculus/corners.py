@@ -11,7 +11,7 @@ from .limits import evaluate_one_side
 from .pieces import list_switches
 
 
-def list_kink_conditions(derivative: Derivative) -> list[Rel]:
+def list_corner_conditions(derivative: Derivative) -> list[Rel]:
     """Return relations that exclude the points where `derivative` may not exist."""
     function, conditions = derivative.expr, []
     if not (isinstance(function, Expr) and function.has(Abs, Max, Min, Piecewise)):
@@ -22,11 +22,11 @@ def list_kink_conditions(derivative: Derivative) -> list[Rel]:
             if isinstance(node, Abs) and is_undefined(function.xreplace({node: S.Zero})):
                 continue
             for switch in list_switches(node, variable):
-                conditions += _exclude_kinks(function, switch, variable, order)
+                conditions += _exclude_corners(function, switch, variable, order)
     return conditions
 
 
-def _exclude_kinks(function: Expr, switch: Expr, variable: Symbol, order: Expr) -> list[Rel]:
+def _exclude_corners(function: Expr, switch: Expr, variable: Symbol, order: Expr) -> list[Rel]:
     if not switch.has(variable):
         return []
     critical = find_critical_points([switch], variable)
