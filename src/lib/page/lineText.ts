@@ -1,8 +1,10 @@
+import { isSet } from '../checks/setNotation';
 import { getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
 import { isDirectEdit, isEmptyStep } from '../document/step';
+import type { Expression } from '../expression/expression';
 import { hasApproximation } from '../expression/notation';
-import { isRelational } from '../expression/validation';
+import { isCondition } from '../expression/validation';
 import type { Line } from './line';
 import { isDefinitionStep } from './lineDefinitions';
 import { describeOutdatedResult } from './outdatedResult';
@@ -28,10 +30,18 @@ export function listNewConditions({ conditions, above }: Line): string[] {
   return conditions.filter((condition) => !above?.conditions.includes(condition));
 }
 
+/** Whether `formula` is a set, a point or a list that gives the solutions of the line `above`. */
+function isSolutionSet(formula: Expression, above: Line): boolean {
+  if (!isSet(formula) && formula.kind !== 'tuple' && formula.kind !== 'list') return false;
+  const formulaAbove = getStepExpression(above.step);
+  return formulaAbove !== null && isCondition(formulaAbove);
+}
+
 /** Whether `line` is an expression that is claimed to equal the line above, so "=" leads it. */
 export function isContinuation({ step, above, verdict, comparesRows }: Line): boolean {
   const expression = getStepExpression(step);
-  if (!above || !expression || isEmptyStep(step) || isRelational(expression)) return false;
+  if (!above || !expression || isEmptyStep(step) || isCondition(expression)) return false;
+  if (isSolutionSet(expression, above)) return false;
   if (isDefinitionStep(step) || comparesRows) return false;
   // A rounded value is drawn with its own leading "≈".
   if (hasApproximation(expression)) return false;
