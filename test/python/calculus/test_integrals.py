@@ -45,6 +45,7 @@ def test_writes_bars_where_a_real_logarithm_needs_them(integrand, assumption, ex
     [
         ("Integral(1/(x**2 + a), x)", "atan(x/sqrt(a))/sqrt(a) if a > 0"),
         ("Integral(1/(x**2 + a), (x, 0, 1))", "atan(1/sqrt(a))/sqrt(a) if a > 0"),
+        ("Integral(1/(x**2 + a), (x, 0, oo))", "pi/(2*sqrt(a)) if a > 0"),
         ("Integral(a**x, x)", "a**x/log(a) if a != 1"),
         ("Integral(x**n, (x, 0, 1))", "1/(n + 1) if n > -1"),
         (
@@ -120,6 +121,13 @@ def test_keeps_the_poles_of_a_family_with_a_parameter_out_of_the_range():
     conditions = run_transform("evaluate", "Integral(tan(a*x), (x, 0, 1))")["conditions"]
     inequalities = And(*(sympify(item) for item in conditions if "!=" not in item))
     assert [inequalities.subs("a", value) for value in (-2, -1, 1, 2)] == [False, True, True, False]
+
+
+def test_keeps_distant_periodic_poles_from_between_two_symbolic_limits():
+    conditions = run_transform("evaluate", "Integral(tan(x), (x, a, b))")["conditions"]
+    inequalities = And(*map(sympify, conditions))
+    limits = [(-1, 1), (1, 2), (4, 5), (-20, -10)]
+    assert [inequalities.subs({"a": a, "b": b}) for a, b in limits] == [True, False, False, False]
 
 
 def test_refuses_a_value_that_quadrature_contradicts_for_a_sample_parameter():

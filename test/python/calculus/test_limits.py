@@ -21,6 +21,12 @@ def test_finds_the_parameter_values_for_which_a_limit_exists(source, expected):
     assert describe_transform("evaluate", source) == expected
 
 
+def test_keeps_a_side_that_is_real_only_very_close_to_the_point():
+    assert describe_transform("evaluate", "Limit(Abs(x)/x*sqrt(1 - 10**7*x), x, 0)") == (
+        "refused: The limit does not exist: −1 from the left, 1 from the right"
+    )
+
+
 def test_says_that_a_limit_exists_for_no_parameter_value():
     assert describe_transform("evaluate", "Limit(1/x + a, x, 0)") == (
         "refused: The limit does not exist: −∞ from the left, ∞ from the right"

@@ -72,3 +72,17 @@ def test_evaluates_a_nested_sum(source, expected):
 @pytest.mark.parametrize(("term", "expected"), [("1/k", "-oo"), ("2**k", "1")])
 def test_evaluates_a_sum_from_minus_infinity(term, expected):
     assert describe_transform("evaluate", f"Sum({term}, (k, -oo, -1))") == expected
+
+
+def test_does_not_call_a_series_divergent_for_its_values_between_the_integers():
+    source = "Sum(sin(pi*k/2)*cos(pi*k/2), (k, 1, oo))"
+    assert describe_transform("evaluate", source) == (
+        "refused: No closed form was found for this sum"
+    )
+
+
+@pytest.mark.parametrize("term", ["sin(k)", "k*cos(pi*k/3)"])
+def test_says_that_a_series_with_oscillating_terms_diverges(term):
+    assert describe_transform("evaluate", f"Sum({term}, (k, 1, oo))") == (
+        "refused: This sum does not converge"
+    )

@@ -24,6 +24,8 @@ DISGUISED_ZERO = "(sqrt(3 + 2*sqrt(2)) - 1 - sqrt(2))"
         ("asin(2)", Sign.NONREAL),
         ("1/(sin(1)**2 + cos(1)**2 - 1)", Sign.UNDEFINED),
         ("tanh(1000) - 1", None),
+        ("zeta(301) - 1", None),
+        ("erfc(-20) - 2", Sign.NEGATIVE),
         ("f(1)", None),
         ("x", None),
     ],

@@ -1,8 +1,11 @@
 """Convergence tests for infinite sums and products."""
 
-from sympy import Expr, Limit, Mul, Product, S, Sum, combsimp, cos, limit, sin
+from sympy import AccumBounds, Expr, Limit, Mul, Product, S, Sum, Symbol, combsimp, cos, limit, sin
 
 from ..nodes import find_nodes
+
+_DISTANT_INDEXES = range(10**6, 10**6 + 24)
+_NEGLIGIBLE_DEVIATION = 1e-3
 
 
 def is_divergent(node: Sum | Product) -> bool:
@@ -14,6 +17,9 @@ def is_divergent(node: Sum | Product) -> bool:
     if _has_periodic_terms(node):
         term_limit = limit(node.function, index, upper)
         neutral_term = S.Zero if isinstance(node, Sum) else S.One
+        # The real function can oscillate between the integers alone, as `sin(pi*k)` does.
+        if term_limit.has(AccumBounds):
+            return _has_distant_deviation(node.function - neutral_term, index)
         return term_limit != neutral_term and not term_limit.has(Limit)
     try:
         return not node.is_convergent()
@@ -38,6 +44,11 @@ def _has_periodic_terms(node: Sum | Product) -> bool:
     index = node.limits[0][0]
     calls = find_nodes(node.function, index, sin, cos)
     return any(call.args[0].is_polynomial(index) for call in calls)
+
+
+def _has_distant_deviation(deviation: Expr, index: Symbol) -> bool:
+    sizes = (abs(deviation.evalf(subs={index: value})) for value in _DISTANT_INDEXES)
+    return any(size.is_Float and size > _NEGLIGIBLE_DEVIATION for size in sizes)
 
 
 def _passes_ratio_test(node: Sum | Product) -> bool:

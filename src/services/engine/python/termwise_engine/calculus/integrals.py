@@ -22,6 +22,7 @@ from sympy import (
     hyper,
     integrate,
     meijerg,
+    polar_lift,
     sign,
 )
 
@@ -133,6 +134,8 @@ def _integrate_piece(
 
     value = _integrate_with_sympy(integrand, variable, lower, upper)
     value = select_generic_cases(value, integrand, conditions)
+    # SymPy marks the principal branch of a parameter, which is the one that a formula means.
+    value = value.replace(polar_lift, lambda argument: argument)
     if not is_numeric and _fails_at_sample(integrand, variable, (lower, upper), value, conditions):
         raise RefusalError(NO_CLOSED_FORM_MESSAGE)
     return value

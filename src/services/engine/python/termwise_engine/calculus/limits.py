@@ -28,6 +28,8 @@ from sympy.functions.elementary.trigonometric import TrigonometricFunction
 from ..errors import NoValueError, RefusalError
 from ..nodes import find_nodes, is_undefined
 from ..printer import print_source
+from ..real_analysis.breakpoints import list_breakpoint_expressions
+from ..real_analysis.sign_chart import build_sign_chart
 from ..real_analysis.signs import Sign, get_sign
 
 _NO_CLOSED_FORM_MESSAGE = "No closed form was found for this limit"
@@ -46,14 +48,26 @@ def evaluate_sides(node: Limit) -> list[Expr]:
 
 def list_real_sides(function: Expr, variable: Symbol, point: Expr) -> str:
     """Return "-+", without a side that the assumptions or a nonreal value there rule out."""
-    neighbors = {"-": point - _NEIGHBOR_DISTANCE, "+": point + _NEIGHBOR_DISTANCE}
     sides = [
         side
-        for side, neighbor in neighbors.items()
-        if not (variable * neighbor).is_negative
-        if get_sign(function.xreplace({variable: neighbor.evalf(30)})) is not Sign.NONREAL
+        for side, direction in (("-", -1), ("+", 1))
+        if not (point.is_zero and (variable * direction).is_negative)
+        if not _is_nonreal_beside(function, variable, point, direction)
     ]
     return "".join(sides) or "-+"
+
+
+def _is_nonreal_beside(function: Expr, variable: Symbol, point: Expr, direction: int) -> bool:
+    def is_nonreal_at(position: Expr) -> bool:
+        return get_sign(function.xreplace({variable: position.evalf(30)})) is Sign.NONREAL
+
+    neighbor = point + direction * _NEIGHBOR_DISTANCE
+    if not (point.is_comparable and is_nonreal_at(neighbor)):
+        return False
+    # The function can become real at a breakpoint between `neighbor` and `point`.
+    breakpoints = list_breakpoint_expressions(function, variable)
+    chart = build_sign_chart(breakpoints, variable, *sorted((point, neighbor)))
+    return is_nonreal_at(chart.cells[1 if direction > 0 else -2].test_point)
 
 
 def merge_sides(sides: list[Expr]) -> Expr:

@@ -85,7 +85,8 @@ def _list_poles(
 ) -> tuple[list[Expr], list[Rel]]:
     """Return the real zeros of the denominators, and relations that rule out the other zeros.
 
-    Those are the zeros that exist only for some values of the other symbols, as in `x**2 + a`.
+    Those are the zeros that exist only for some values of the other symbols, as in `x**2 + a`,
+    and the distant members of a periodic family.
     """
     poles: list[Expr] = []
     exclusions: list[Rel] = []
@@ -98,23 +99,32 @@ def _list_poles(
                 is_negated = exclusion.lhs.could_extract_minus_sign()
                 exclusions.append(exclusion.reversedsign if is_negated else exclusion)
             elif not zero.value.has(S.ImaginaryUnit):
-                poles += _list_nearest_members(zero.value, bounds)
+                members, confinement = _list_nearest_members(zero.value, bounds)
+                poles += members
+                exclusions += confinement
     return list(dict.fromkeys(poles)), exclusions
 
 
-def _list_nearest_members(zero: Expr, bounds: list[Expr]) -> list[Expr]:
-    """Return `zero`, or the members on both sides of a limit if it is a linear family."""
+def _list_nearest_members(zero: Expr, bounds: list[Expr]) -> tuple[list[Expr], list[Rel]]:
+    """Return `zero`, or the members on both sides of a limit if it is a linear family.
+
+    If no limit has a known position in the family, the relations put one between those members.
+    """
     if not zero.has(INTEGER_PARAMETER):
-        return [zero]
+        return [zero], []
     offset, spacing = zero.subs(INTEGER_PARAMETER, 0), zero.diff(INTEGER_PARAMETER)
     if spacing.has(INTEGER_PARAMETER):
-        return []
-    positions = (
-        cancel((bound - offset) / spacing) for bound in (*bounds, S.Zero) if bound.is_finite
-    )
+        return [], []
+    finite_bounds = [bound for bound in bounds if bound.is_finite]
+    positions = [cancel((bound - offset) / spacing) for bound in (*finite_bounds, S.Zero)]
     position = next((item for item in positions if item.is_comparable), S.Zero)
     indexes = range(ceiling(position) - 1, floor(position) + 2)
-    return [expand(offset + spacing * index) for index in indexes]
+    members = [expand(offset + spacing * index) for index in indexes]
+    if any(item.is_comparable for item in positions[:-1]):
+        return members, []
+    return members, [
+        Gt((bound - members[0]) * (members[-1] - bound), 0) for bound in finite_bounds[:1]
+    ]
 
 
 def _list_zeros(denominator: Expr, variable: Symbol) -> list[Candidate]:

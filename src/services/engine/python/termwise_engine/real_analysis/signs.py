@@ -11,6 +11,11 @@ from ..nodes import is_undefined
 _DIGIT_COUNT = 25
 _MAX_SCALE_DIGIT_COUNT = 1000
 _RELATIVE_TOLERANCE = sympy.Float("1e-12")
+# Each tends to a nonzero constant, and stays at least about `exp(-argument**2)` away from it.
+_SATURATING_FUNCTIONS = (
+    *(sympy.tanh, sympy.coth, sympy.erf, sympy.erfc),
+    *(sympy.zeta, sympy.dirichlet_eta),
+)
 
 
 class Sign(Enum):
@@ -124,7 +129,6 @@ def _count_scale_digits(number: Expr) -> float:
     scales = [math.log10(max(abs(part.p), part.q)) for part in number.atoms(Rational)]
     magnitudes = [abs(_evaluate_number(part, 5)) for part in number.atoms(Pow, sympy.Function)]
     scales += [abs(float(sympy.log(item))) / math.log(10) for item in magnitudes if item.is_Float]
-    # These functions are within `exp(-argument**2)` of 1, or farther.
-    arguments = [call.args[0] for call in number.atoms(sympy.tanh, sympy.coth, sympy.erf)]
+    arguments = [call.args[0] for call in number.atoms(*_SATURATING_FUNCTIONS)]
     scales += [float(abs(_evaluate_number(argument, 5))) ** 2 for argument in arguments]
     return max(scales, default=0)
