@@ -13,12 +13,9 @@ import {
   type OperationTarget,
 } from '../operation';
 import type { ParameterDefinition } from '../parameters';
-import { listSides } from '../sides';
-import { listRelations } from '../statements';
-import { getValueType } from '../valueType';
 import { createUnusedName, createVariableParameter, listLikelyVariables } from '../variables';
 import { INTEGRAL_TRANSFORM_OPERATIONS } from './integralTransforms';
-import { planCalculus } from './planCalculus';
+import { isValueOrEquation, planCalculus } from './planCalculus';
 
 const MAX_ORDER = 100;
 
@@ -31,13 +28,8 @@ function createField(
   return { name, label, kind: 'expression', getInitialValue: () => initialValue, ...options };
 }
 
-/** Calculus applies to a quantity, or to both sides of an equation. It does not keep an ordering. */
-function isQuantityOrEquation(target: OperationTarget): boolean {
-  const operand = getOperand(target);
-  return (
-    listRelations(operand).every(({ operators }) => operators.every((sign) => sign === '=')) &&
-    listSides(operand).every((side) => getValueType(side, target.symbols) !== 'other')
-  );
+function isCalculusOperand(target: OperationTarget): boolean {
+  return isValueOrEquation(target, ['scalar', 'matrix', 'array']);
 }
 
 const differentiate: OperationDefinition = {
@@ -48,7 +40,7 @@ const differentiate: OperationDefinition = {
     createVariableParameter('With respect to'),
     createField('order', 'Order', '1', { kind: 'integer' }),
   ],
-  isApplicable: isQuantityOrEquation,
+  isApplicable: isCalculusOperand,
   createPlan(input) {
     const { target, values } = input;
     const byFunction = findFunctionVariable(values.getExpression('variable'), target.root);
@@ -76,7 +68,7 @@ const integrate: OperationDefinition = {
     createField('lower', 'From', '', { isOptional: true, rowIndex: 1 }),
     createField('upper', 'To', '', { isOptional: true, rowIndex: 1 }),
   ],
-  isApplicable: isQuantityOrEquation,
+  isApplicable: isCalculusOperand,
   createPlan(input) {
     const { values } = input;
     const name = values.getVariable('variable');
@@ -109,7 +101,7 @@ const limit: OperationDefinition = {
     createField('point', 'Approaches', '0', { rowIndex: 0 }),
     createField('side', 'Side', 'both', { kind: 'choice', choices: LIMIT_SIDES }),
   ],
-  isApplicable: isQuantityOrEquation,
+  isApplicable: isCalculusOperand,
   createPlan(input) {
     const name = input.values.getVariable('variable');
     const point = input.values.getExpression('point');
@@ -135,7 +127,7 @@ const series: OperationDefinition = {
     createField('point', 'Around', '0', { rowIndex: 0 }),
     createField('order', 'Up to order', '6', { kind: 'integer' }),
   ],
-  isApplicable: isQuantityOrEquation,
+  isApplicable: isCalculusOperand,
   createPlan({ target, values }) {
     const name = values.getVariable('variable');
     const point = values.getExpression('point');
@@ -173,7 +165,7 @@ const sum: OperationDefinition = {
       getInitialValue: (target) => createUnusedName(['n', 'N'], [getLikelyIndex(target)]),
     }),
   ],
-  isApplicable: isQuantityOrEquation,
+  isApplicable: isCalculusOperand,
   createPlan(input) {
     const { values } = input;
     const name = values.getText('variable') === 'i' ? 'i' : values.getVariable('variable');

@@ -8,20 +8,20 @@ import {
 } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
 import { expandNotation } from '../../expression/notation';
+import { hasNode } from '../../expression/path';
 import { listFreeSymbols } from '../../expression/symbols';
+import { getLiteralValue } from '../nodes';
 import { getOperand, type OperationDefinition, type OperationTarget } from '../operation';
 import { OperationError } from '../operationError';
-import { listSides } from '../sides';
-import { listRelations } from '../statements';
-import { getValueType } from '../valueType';
-import { planCalculus } from './planCalculus';
+import { isValueOrEquation, planCalculus } from './planCalculus';
 
 interface IntegralTransform {
   readonly id: string;
   readonly label: string;
-  /** The transform is offered for a formula in one of these variables. */
-  readonly sourceNames: readonly string[];
-  readonly resultName: string;
+  /** The variables in which the transform is offered, likeliest first, each with its result's. */
+  readonly resultNames: Readonly<Record<string, string>>;
+  /** False if the shape of `operand` rules the transform out. */
+  canExist?(operand: Expression, variable: string): boolean;
   createForm(body: Expression, source: Expression, result: Expression): Expression;
 }
 
@@ -30,34 +30,43 @@ function divideByTwoPi(node: Expression): Expression {
   return createQuotient(node, createProduct([createNumber(2), createConstant('pi')]));
 }
 
+/** Whether `variable` is in a call, a denominator or an exponent. A polynomial never tends to 0. */
+function canDecay(operand: Expression, variable: string): boolean {
+  const hasVariable = (node: Expression): boolean => listFreeSymbols(node).includes(variable);
+  return hasNode(operand, (node) => {
+    if (node.kind === 'quotient') return hasVariable(node.children[1]);
+    if (node.kind !== 'power') return node.kind === 'call' && hasVariable(node);
+    const exponent = getLiteralValue(node.children[1]);
+    return (exponent === null || exponent < 0) && hasVariable(node);
+  });
+}
+
 const TRANSFORMS: readonly IntegralTransform[] = [
   {
     id: 'laplaceTransform',
     label: 'Laplace transform',
-    sourceNames: ['t'],
-    resultName: 's',
+    resultNames: { t: 's' },
     createForm: (...args) => createCall('LaplaceTransform', args),
   },
   {
     id: 'inverseLaplaceTransform',
     label: 'Inverse Laplace transform',
-    sourceNames: ['s'],
-    resultName: 't',
+    resultNames: { s: 't' },
     createForm: (...args) => createCall('inverse_laplace_transform', args),
   },
   {
     id: 'fourierTransform',
     label: 'Fourier transform',
-    sourceNames: ['t'],
-    resultName: 'omega',
+    resultNames: { t: 'omega', x: 'k', y: 'k', z: 'k', tau: 'omega' },
+    canExist: canDecay,
     createForm: (body, source, result) =>
       createCall('fourier_transform', [body, source, divideByTwoPi(result)]),
   },
   {
     id: 'inverseFourierTransform',
     label: 'Inverse Fourier transform',
-    sourceNames: ['omega', 'w', 'k'],
-    resultName: 't',
+    resultNames: { omega: 't', w: 't', k: 'x' },
+    canExist: canDecay,
     createForm: (body, source, result) =>
       divideByTwoPi(createCall('inverse_fourier_transform', [body, source, divideByTwoPi(result)])),
   },
@@ -67,18 +76,15 @@ function listOperandNames(target: OperationTarget): readonly string[] {
   return listFreeSymbols(expandNotation(getOperand(target)));
 }
 
-function isScalarOrEquation(target: OperationTarget): boolean {
-  const operand = getOperand(target);
-  return (
-    listRelations(operand).every(({ operators }) => operators.every((sign) => sign === '=')) &&
-    listSides(operand).every((side) => getValueType(side, target.symbols) === 'scalar')
-  );
-}
-
 function defineOperation(transform: IntegralTransform): OperationDefinition {
-  const { id, label, sourceNames, resultName, createForm } = transform;
-  const findSourceName = (target: OperationTarget): string | undefined =>
-    sourceNames.find((name) => listOperandNames(target).includes(name));
+  const { id, label, resultNames, canExist = () => true, createForm } = transform;
+  function findNames(target: OperationTarget): [source: string, result: string] | undefined {
+    const operand = expandNotation(getOperand(target));
+    const names = listFreeSymbols(operand);
+    return Object.entries(resultNames).find(
+      ([name]) => names.includes(name) && canExist(operand, name),
+    );
+  }
   return {
     id,
     label,
@@ -89,17 +95,18 @@ function defineOperation(transform: IntegralTransform): OperationDefinition {
         label: 'From',
         kind: 'variable',
         rowIndex: 0,
-        getInitialValue: (target) => findSourceName(target) ?? '',
+        getInitialValue: (target) => findNames(target)?.[0] ?? '',
       },
       {
         name: 'result',
         label: 'To',
         kind: 'variable',
         rowIndex: 0,
-        getInitialValue: () => resultName,
+        getInitialValue: (target) => findNames(target)?.[1] ?? '',
       },
     ],
-    isApplicable: (target) => findSourceName(target) !== undefined && isScalarOrEquation(target),
+    isApplicable: (target) =>
+      findNames(target) !== undefined && isValueOrEquation(target, ['scalar']),
     createPlan(input) {
       const source = input.values.getVariable('variable');
       const result = input.values.getVariable('result');

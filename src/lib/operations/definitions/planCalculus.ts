@@ -9,7 +9,9 @@ import { isDerivativeByFunction } from '../functionVariables';
 import { getOperand, getSelection, type OperationInput, type OperationTarget } from '../operation';
 import type { OperationPlan, StepDescription } from '../plan';
 import { addToSide, listSides, mapSides } from '../sides';
+import { isEquation, listRelations } from '../statements';
 import { substituteExpression } from '../substitution';
+import { getValueType, type ValueType } from '../valueType';
 import { createUnusedName, listUsedNames } from '../variables';
 
 const CONSTANT_NAMES = ['a', 'b', 'c', 'k', 'C'];
@@ -91,6 +93,18 @@ function addIntegrationConstant(target: OperationTarget, equation: Expression): 
   if (sides.length !== 2 || sides.some((side) => hasNode(side, isIntegral))) return equation;
   const constant = createSymbol(createUnusedName(['C'], listUsedNames(target)));
   return mapSides(equation, (side, index) => (index === 1 ? addToSide(side, constant) : side));
+}
+
+/** Calculus applies to values of `valueTypes`, or to both sides of an equation of them. */
+export function isValueOrEquation(
+  target: OperationTarget,
+  valueTypes: readonly ValueType[],
+): boolean {
+  const operand = getOperand(target);
+  return (
+    listRelations(operand).every(isEquation) &&
+    listSides(operand).every((side) => valueTypes.includes(getValueType(side, target.symbols)))
+  );
 }
 
 function isIndefiniteIntegral(node: Expression): boolean {

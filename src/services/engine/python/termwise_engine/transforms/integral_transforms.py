@@ -73,7 +73,11 @@ def compute_fourier_transform(f: Expr, x: Symbol, k: Expr) -> TransformOutput:
     function = f.xreplace({**parameters, x: position})
     # SymPy's result often holds for one sign of the frequency only.
     above = _transform_at_positive(function, position, frequency)
-    below = _transform_at_positive(function.subs(position, -position), position, -frequency)
+    mirrored = function.subs(position, -position)
+    if mirrored == function:
+        below = above.subs(frequency, -frequency)
+    else:
+        below = _transform_at_positive(mirrored, position, -frequency)
     value = sympy.simplify(_join_signs(above, below, frequency))
     if not function.has(DiracDelta) and not _matches_quadrature(
         function, position, value, frequency
