@@ -21,6 +21,7 @@ const SYMBOLS_BY_SPELLING: ReadonlyMap<string, string> = new Map([
     ].map((spelling): [string, string] => [spelling, symbol]),
   ),
   ...Object.entries({ sec: 's', secs: 's', mins: 'min', hr: 'h', hrs: 'h', lbs: 'lb', ml: 'mL' }),
+  ...Object.entries({ yrs: 'yr', BTU: 'Btu' }),
 ]);
 
 /** The symbol of the unit that is spelled `word`: `km`, `um`, `hours`. */
@@ -29,12 +30,13 @@ export function findUnitSymbol(word: string): string | undefined {
 }
 
 /**
- * Reads `km/h`, `kg m s^-2` or `J/(kg·K)`. All that follows a slash is in the denominator. Returns
+ * Reads `km/h`, `g/cm3`, `kg m s^-2` or `J/(kg·K)`. All that follows a slash is in the denominator. Returns
  * null if `text` is not a unit.
  */
 export function parseUnit(text: string): UnitFactor[] | null {
   const parts = text
     .replace(/(?:\^|\*\*) *[{(]?(-?\d+)[})]?/g, '^$1')
+    .replace(/(?<=[a-z])[23]/g, '^$&')
     .replace(/^ *1 *(?=\/)/, '')
     .split('/');
   const factors: UnitFactor[] = [];

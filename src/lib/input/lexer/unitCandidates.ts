@@ -11,10 +11,15 @@ export interface UnitCandidate {
 }
 
 const EXPONENT = String.raw`(?:\^|\*\*)(?:-?[1-9](?![\d.]\d|\d)|\{-?[1-9]\}|\(-?[1-9]\))`;
-const FACTOR = new RegExp(String.raw`(°[CF]|[A-Za-zμΩ]+)(${EXPONENT})?(?![\wΑ-ω^'˙⟨]|\*\*)`, 'y');
+/** The digit of `cm3` and `m/s2`. Alone, `m2` is a name. */
+const BARE_EXPONENT = String.raw`(?<=[cdkm]m|ft|in|/[ms])[23]`;
+const FACTOR = new RegExp(
+  String.raw`(°[CF]|[A-Za-zμΩ]+)(${EXPONENT}|${BARE_EXPONENT})?(?![\wΑ-ω^'˙⟨]|\*\*)`,
+  'y',
+);
 const SEPARATOR = / ?\/ ?\(?| ?· ?|[ *]/y;
 /** These prefixes are rare, while `dx`, `as` and `PV` are not. They are read only between marks. */
-const RARE_PREFIX_PATTERN = /^(?!yd|Pa|hr)[yzadhPE].$/;
+const RARE_PREFIX_PATTERN = /^(?!yd|yr|Pa|hp|hr)[yzadhPE].$/;
 /** After a space, only these continue a unit. The g of `2 kg g` and the T of `5 J / T` do not. */
 const SPACED_WORD_PATTERN = /^([msKA]|.{2,})$/;
 const OPERAND = / *[\w([{|Α-ω√]/y;

@@ -25,11 +25,14 @@ const MARKED_UNIT = new RegExp(MARKED_UNIT_PATTERN, 'y');
 const BEFORE_UNIT =
   /((?:x?10(?:\^|\*\*)[{(]?-?\d+|\d[\d.]*(?:e[+-]?\d+)?|[π¼-¾⅐-⅞])[)}]* *|\) +)|[A-Za-z]\w*|(?:\^|\*\*|_)(?:[{(]-?[\d.]+[})]|-?[\d.]+)/g;
 /** Pairs of letters that formulas also have as products: mg sin θ, Gm/r, kT. */
-const PRODUCT_PATTERN = /^(mg|cd|kT|nT|pV|μ[Ng]|[cfGMT][gsLT]|[fGMT]m|[cfT][A-Z])$/;
+const PRODUCT_PATTERN = /^(mg|cd|kT|nT|pV|μ[Ng]|[cfGMT][gsLT]|[fGMT]m|[cfT][A-Z]|[AW]h|hp|ly|yr)$/;
 /** Without a space, only a word that would otherwise be misread is a unit: `5min`, `20°C`. */
 const UNSPACED_PATTERN = /^(.{3,}|in|mi|eV|°.)$/;
 /** The start of a definition, up to the space after its first number. */
 const DEFINED_NUMBER_PATTERN = /^[^=]*:= *-?[\d.]+(?:e[+-]?\d+)? +$/;
+
+/** From one factor's unit to the next one's: the `)^2 * 15 ` of `(2 A)^2 * 15 Ω`. */
+const PAIR_SEPARATOR_PATTERN = /^(\)(\^\d)?)? *[*/×·÷(] *\(?[\d.]+(e[+-]?\d+)? $/;
 
 function findSite({ text, context }: Scanner, start: number, before: string): UnitSite | null {
   const candidates = listUnitCandidates(text, start);
@@ -81,22 +84,39 @@ function looksLikeUnit({ words, unit }: UnitCandidate): boolean {
 
 /** Whether the site is a unit, whatever else the formula has. */
 function isEvident(scanner: Scanner, { allowed, isSpaced }: UnitSite): boolean {
+  // Ω is a variable only as a factor, as in the Coriolis term `2 Ω v`.
+  if (allowed?.unit === 'Ω') return isSpaced && !isBeforeOperand(scanner.text, allowed.end);
   if (!allowed || !looksLikeUnit(allowed) || isLikelyProduct(scanner, allowed)) return false;
   return isSpaced || UNSPACED_PATTERN.test(allowed.words[0] ?? '');
+}
+
+/** Nobody puts a space in both factors of the algebra `2N * 3m`, so `250 N * 12 m` has units. */
+function isEvidentPair({ text }: Scanner, first: UnitSite, second: UnitSite | undefined): boolean {
+  const [one, other] = [first, second].map((site) => site?.isSpaced && site.allowed);
+  if (!one || !other || !second || isBeforeOperand(text, other.end)) return false;
+  // `2 m * 3 m` is as likely an exercise in powers.
+  const isSameVariable = one.unit === other.unit && /^[a-z]/.test(one.unit);
+  return !isSameVariable && PAIR_SEPARATOR_PATTERN.test(text.slice(one.end, second.start));
 }
 
 /** Scans the units of one typed text. */
 export class UnitScanner {
   private readonly sites: ReadonlyMap<number, UnitSite>;
   private readonly hasUnits: boolean;
+  /** Where the first unit of `250 N * 12 m` starts, if only that pair shows that there are units. */
+  private readonly pairStart: number | undefined;
 
   constructor(private readonly scanner: Scanner) {
     const sites = listSites(scanner);
     this.sites = new Map(sites.map((site) => [site.start, site]));
-    this.hasUnits =
+    const hasEvidentUnit =
       scanner.context.hasUnits ||
       MARKED_UNIT_PATTERN.test(scanner.text) ||
       sites.some((site) => isEvident(scanner, site));
+    this.pairStart = hasEvidentUnit
+      ? undefined
+      : sites.find((site, index) => isEvidentPair(scanner, site, sites[index + 1]))?.start;
+    this.hasUnits = hasEvidentUnit || this.pairStart !== undefined;
   }
 
   /** Scans the unit at the offset. Returns false, consuming nothing, if there is none. */
@@ -130,7 +150,7 @@ export class UnitScanner {
     const span = scanner.getSpan(start, longest.end);
     const written = scanner.context.text.slice(span.start, span.end);
     if (chosen === longest) {
-      if (!couldBeProduct(scanner, longest)) return;
+      if (!couldBeProduct(scanner, longest) && this.pairStart !== start) return;
       hints.add(`Read ${written} as a unit`, 'Use variables', insertAt(span.start, '*'));
     } else if (looksLikeUnit(longest) || (isSpaced && (allowed || this.hasUnits))) {
       const rest = chosen ? longest.words.slice(chosen.words.length).join(' and ') : written;

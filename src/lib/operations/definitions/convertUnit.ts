@@ -1,9 +1,20 @@
-import { createNumber } from '../../expression/builders';
+import {
+  createDegrees,
+  createNumber,
+  createProduct,
+  createQuotient,
+} from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
-import { hasQuantity } from '../../expression/notation';
+import { expandNotation, hasQuantity } from '../../expression/notation';
 import { hasNode, listNodes } from '../../expression/path';
 import { listFreeSymbols } from '../../expression/symbols';
-import { findUnitOffset, formatUnit, parseUnit, printUnit } from '../../expression/units/unitText';
+import {
+  findUnitOffset,
+  formatUnit,
+  listSimpleFactors,
+  parseUnit,
+  printUnit,
+} from '../../expression/units/unitText';
 import {
   getOperand,
   getSelection,
@@ -11,7 +22,8 @@ import {
   type OperationTarget,
 } from '../operation';
 import { OperationError } from '../operationError';
-import { listSides } from '../sides';
+import type { TransformPlan } from '../plan';
+import { listSides, mapSides } from '../sides';
 
 /** Units that people convert between, the likeliest first. */
 const UNIT_FAMILIES = [
@@ -19,16 +31,20 @@ const UNIT_FAMILIES = [
   'm/s km/h mph ft/s',
   'm/s^2 ft/s^2',
   'kg lb g oz',
-  's min h ms day',
+  's min h ms day yr',
   'K °C °F',
-  'L m^3 mL cm^3',
+  'L m^3 mL cm^3 gal',
   'm^2 ft^2 cm^2 km^2',
   'N lbf kN',
   'J kJ eV kWh kcal',
-  'W kW mW',
-  'Pa kPa atm bar psi',
+  'W kW hp mW',
+  'Pa kPa atm bar psi mmHg',
+  'rad ° rev',
+  'rad/s rpm',
   'kg/m^3 g/cm^3',
 ].map((family) => family.split(' '));
+
+const DEGREES_PATTERN = /^(°|deg|degrees?)$/;
 
 function listUnits(root: Expression): string[] {
   return listNodes(root).flatMap((node) => (node.kind === 'quantity' ? [node.unit] : []));
@@ -67,6 +83,10 @@ function readUnitField(text: string): string {
   return printUnit(factors);
 }
 
+function hasPi(root: Expression): boolean {
+  return hasNode(root, (node) => node.kind === 'constant' && node.name === 'pi');
+}
+
 /** Refuses the conversions that are right by dimension, but that can mean two things. */
 function checkMeaning(operand: Expression, unit: string): void {
   const isSum = (node: Expression): boolean =>
@@ -77,10 +97,52 @@ function checkMeaning(operand: Expression, unit: string): void {
     );
   }
   const units = [unit, ...listUnits(operand)];
-  const hasPi = hasNode(operand, (node) => node.kind === 'constant' && node.name === 'pi');
-  if (!hasPi && ['Hz', 'rad'].every((symbol) => units.some((item) => item.includes(symbol)))) {
+  if (
+    !hasPi(operand) &&
+    ['Hz', 'rad'].every((symbol) => units.some((item) => item.includes(symbol)))
+  ) {
     throw new OperationError('Hz counts turns, and a turn is 2π rad. Write the factor 2π first');
   }
+}
+
+/** A revolution is the angle 2π, while a hertz counts it as 1. */
+function adjustForTurns(side: Expression, unit: string): Expression {
+  const units = listUnits(side);
+  const hasTurns = (text: string): boolean =>
+    listSimpleFactors(text).some(({ symbol }) => symbol === 'rev');
+  const turn: Expression = { kind: 'quantity', unit: 'rev', children: [createNumber(1)] };
+  if (unit.includes('Hz') && units.some(hasTurns)) return createQuotient(side, turn);
+  const isFromHertz = hasTurns(unit) && units.some((item) => item.includes('Hz'));
+  return isFromHertz && !hasPi(side) ? createProduct([side, turn]) : side;
+}
+
+/** Degrees are notation and no unit, so the engine converts the same number of radians. */
+function planDegrees(target: OperationTarget): TransformPlan {
+  const writeDegrees = (node: Expression): Expression =>
+    node.kind === 'quantity' ? createDegrees(node.children[0]) : node;
+  const degree = createDegrees(createNumber(1));
+  return {
+    ...planConversion(target, 'rad', (side) => createQuotient(side, expandNotation(degree))),
+    label: 'Convert to degrees',
+    formatResult: (result) => mapSides(result, writeDegrees),
+  };
+}
+
+function planConversion(
+  target: OperationTarget,
+  unit: string,
+  adjustSide: (side: Expression) => Expression,
+): TransformPlan {
+  return {
+    kind: 'transform',
+    transform: 'convertUnit',
+    label: `Convert to ${formatUnit(unit)}`,
+    selection: getSelection(target),
+    claimsEquivalence: false,
+    parameters: { unit: { kind: 'quantity', unit, children: [createNumber(1)] } },
+    getSideTask: (side) =>
+      isConvertible(side) ? { operand: adjustSide(side) } : { written: side },
+  };
 }
 
 export const convertUnit: OperationDefinition = {
@@ -98,19 +160,14 @@ export const convertUnit: OperationDefinition = {
   ],
   isApplicable: (target) => listSides(getOperand(target)).some(isConvertible),
   createPlan({ target, values }) {
+    if (DEGREES_PATTERN.test(values.getText('unit'))) return planDegrees(target);
     const unit = readUnitField(values.getText('unit'));
     const operand = getOperand(target);
     checkMeaning(operand, unit);
     const isFromKelvins = findUnitOffset(unit) && !listUnits(operand).some(findUnitOffset);
     return {
-      kind: 'transform',
-      transform: 'convertUnit',
-      label: `Convert to ${formatUnit(unit)}`,
-      selection: getSelection(target),
-      claimsEquivalence: false,
-      parameters: { unit: { kind: 'quantity', unit, children: [createNumber(1)] } },
+      ...planConversion(target, unit, (side) => adjustForTurns(side, unit)),
       note: isFromKelvins ? 'Converted as a temperature, not as a difference of two' : undefined,
-      getSideTask: (side) => (isConvertible(side) ? { operand: side } : { written: side }),
     };
   },
 };
