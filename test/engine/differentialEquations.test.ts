@@ -78,16 +78,43 @@ describe('Solve', () => {
     ['a_{n+1} = 2a_n', 'a[n] = C*2**n'],
     ["2x y + 1 + (x^2 + 3y^2) y' = 0", 'x**2*y + y**3 + x = C'],
     ["R q' + q/C = 0", 'q⟨t⟩ = K*e**(-t/(C*R)) if C != 0 if R != 0'],
+    ['(1 + x) dy/dx = y', 'y⟨x⟩ = C*(x + 1)'],
+    ['dy/dx = xy + x + y + 1, y(0) = 0', 'y⟨x⟩ = e**(x**2/2 + x) - 1'],
+    ['m dv/dt = mg - kv, v(0) = 0', 'v⟨t⟩ = g*m*(1 - e**(-k*t/m))/k if k != 0 if m != 0'],
+    ["x_1' = x_2, x_2' = 0, x_1(0) = 0, x_2(0) = 3", 'x_1⟨t⟩ = 3*t, x_2⟨t⟩ = 3'],
   ])('writes the answer to %s as a textbook does', async (input, expected) => {
     expect(await solveText(input)).toBe(expected);
   });
 
   it.each([
     ["y' = sqrt(y), y(0) = 1", 'y⟨x⟩ = (x/2 + 1)**2, x >= -2'],
+    ['dh/dt = -0.2 sqrt(h), h(0) = 4', 'h⟨t⟩ = (2 - 0.1*t)**2, t <= 20'],
+    ['dv/dt = g - k v^2, v(0) = 0', 'v⟨t⟩ = sqrt(g/k)*tanh(t*sqrt(g*k)) if g > 0 if k > 0'],
     ["y' + a y = e^x", 'y⟨x⟩ = C*e**(-a*x) + e**x/(a + 1) if a != -1'],
     ["y'' + k y = 0, y(0) = 0, y(L) = 0", 'y⟨x⟩ = 0 if k > 0 if sin(L*sqrt(k)) != 0'],
   ])('says where the answer to %s holds', async (input, expected) => {
     expect(await solveText(input)).toBe(expected);
+  });
+
+  it('keeps the lines that a substitution loses', async () => {
+    expect(await solveText("y' = (x + 3y)/(3x + y)")).toMatch(/ or y⟨x⟩ = -x or y⟨x⟩ = x$/);
+  });
+
+  it.each([
+    ["y'' + y = δ(t - π), y(0) = 0, y'(0) = 0", 'y⟨t⟩ = -sin(t)*Heaviside(t - pi)'],
+    ["y'' + 4y = δ(t), y(0) = 0, y'(0) = 0", 'y⟨t⟩ = sin(2*t)*Heaviside(t)/2'],
+  ])('applies the conditions of %s before its impulse', async (input, expected) => {
+    expect(await solveText(input)).toBe(expected);
+  });
+
+  it('gives the oscillation if a bound says that the damping is weak', async () => {
+    expect(await solveText("x'' + 2b x' + ω^2 x = 0, b < ω")).toContain(
+      'x⟨t⟩ = e**(-b*t)*(C_1*cos(t*sqrt(omega**2 - b**2)) + C_2*sin(t*sqrt(omega**2 - b**2)))',
+    );
+  });
+
+  it('solves for x if d is a parameter', async () => {
+    expect(await solveText('d x + d y = 1')).toMatch(/^x = /);
   });
 
   it('keeps the constant that boundary conditions leave free', async () => {

@@ -153,7 +153,7 @@ export function isLatexWord(letters: string, isBeforeBracket: boolean): boolean 
 const TIME_DEPENDENT_NAMES = ['q', 'Q', 'I', 'theta', 'N', 'P', 'T'];
 
 /**
- * Primes differentiate by x. They differentiate by t when x has a prime, or when the formula has no
+ * Primes differentiate by x. They differentiate by t when x or x₁ has a prime, or when the formula has no
  * x but has t, or a prime on a quantity that customarily varies with time.
  */
 export function getDefaultPrimeVariable(
@@ -161,5 +161,5 @@ export function getDefaultPrimeVariable(
   isPrimed: (name: string) => boolean,
 ): string {
   const suggestsTime = hasName('t') || TIME_DEPENDENT_NAMES.some(isPrimed);
-  return isPrimed('x') || (suggestsTime && !hasName('x')) ? 't' : 'x';
+  return ['x', 'x_1'].some(isPrimed) || (suggestsTime && !hasName('x')) ? 't' : 'x';
 }

@@ -4,7 +4,7 @@ import { expandDefinitions } from '../definitions/expandDefinitions';
 import { createNumber } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { hasQuantity } from '../expression/notation';
-import { getChildren } from '../expression/path';
+import { getChildren, hasNode } from '../expression/path';
 import { getBoundNamesAt, hasPlaceholder, listSymbolNames } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
 import { parseInput, type InputResult } from '../input/parseInput';
@@ -13,7 +13,7 @@ import { getSelection, type OperationTarget } from './operation';
 import { OperationError } from './operationError';
 import { isEquation } from './statements';
 
-export interface ParameterChoice {
+interface ParameterChoice {
   readonly value: string;
   readonly label: string;
 }
@@ -165,7 +165,9 @@ export function createParameterValues(
   }
 
   function parseVariable(name: string, text: string): string {
-    if (knownNames.has(text)) return text;
+    const isUnknownFunction = (node: Expression): boolean =>
+      node.kind === 'dependentVariable' && node.name === text;
+    if (knownNames.has(text) || hasNode(target.root, isUnknownFunction)) return text;
     const node = parseText(name, text);
     if (node.kind === 'symbol') return node.name;
     throw new OperationError('Enter a variable, such as x', name);

@@ -120,7 +120,8 @@ export function findCalledFunction(parser: InputParser): string | undefined {
 export function isAtUndefinedCall(parser: InputParser): boolean {
   const name = parser.peek().text;
   const { isLatex, knownNames } = parser.context;
-  if (isConstantName(name)) return false;
+  // The current in `di/dt = 3, i(0) = 0` is not the imaginary unit.
+  if (isConstantName(name) && !hasDerivative(parser, name)) return false;
   if (findDefinedKind(parser, name) === 'value') return false;
   // A name that has a derivative is a function in `y(0)`, and a factor in `y(y + 1)`.
   if (hasDerivative(parser, name) && isAtPoint(parser, 1)) return true;

@@ -1,3 +1,4 @@
+import { isBindableConstantName } from '../../expression/binders';
 import type { Expression } from '../../expression/expression';
 import { listFreeSymbols } from '../../expression/symbols';
 
@@ -31,7 +32,11 @@ export class Dependencies {
     variables: readonly string[],
     options: { isFunction: boolean; isPartial: boolean },
   ): void {
-    if (options.isFunction && operand.kind === 'symbol' && !variables.includes(operand.name))
+    // The i of `di/dt` is a current, and the e of `de/dt` an error.
+    const isName =
+      operand.kind === 'symbol' ||
+      (operand.kind === 'constant' && isBindableConstantName(operand.name));
+    if (options.isFunction && isName && !variables.includes(operand.name))
       this.add(operand.name, variables);
     if (options.isPartial) this.partialDerivatives.push({ operand, variables });
   }

@@ -33,6 +33,12 @@ export function isMinusOne(node: Expression | null): boolean {
   return term?.kind === 'number' && term.text === '1';
 }
 
+/** The `dx` of `sin x dx + y dy = 0`, which no integral owns. */
+function isAtSpacedDifferential(parser: InputParser): boolean {
+  const [sign, variable] = [parser.peek(), parser.peek(1)];
+  return isName(sign, 'd') && sign.isSpaced && !variable.isSpaced && /^[xyt]$/.test(variable.text);
+}
+
 /** Whether the factor at the cursor still belongs to an argument written without brackets. */
 function continuesArgument(parser: InputParser, factors: readonly Expression[]): boolean {
   const next = parser.peek();
@@ -46,7 +52,8 @@ function continuesArgument(parser: InputParser, factors: readonly Expression[]):
   if (
     findCommonFunction(next.text) ||
     isAtSlashedDerivative(parser) ||
-    findDifferentialOwner(parser)
+    findDifferentialOwner(parser) ||
+    isAtSpacedDifferential(parser)
   )
     return false;
   const isCall =

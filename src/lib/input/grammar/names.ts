@@ -11,7 +11,7 @@ import {
 import { ParseError } from '../../expression/parseError';
 import { getChildren } from '../../expression/path';
 import { insertAt, replaceSpan } from '../readingHints';
-import { isOperandStart } from '../token';
+import { isName, isOperandStart } from '../token';
 import { parseTerm } from './arithmetic';
 import {
   findCalledFunction,
@@ -29,6 +29,24 @@ import { parsePrimedCall } from './primes';
 import { convertNestedList } from './reinterpretNode';
 import { parseScript } from './scripts';
 
+/** Whether the bracket after the name at the cursor holds `t` or a shift of it, as in `δ(t - 2)`. */
+function isBeforeShiftedTime(parser: InputParser): boolean {
+  return isName(parser.peek(2), 't') && [')', '-', '+'].some((text) => parser.isAt(text, 3));
+}
+
+/** `δ(t - 2)` is an impulse. `u(t - 2)` can as well be a speed times a time, so it gets a hint. */
+function parseSignal(parser: InputParser): Expression | null {
+  const token = parser.peek();
+  const { hints, knownNames } = parser.context;
+  if (knownNames.has(token.text) || !isBeforeShiftedTime(parser)) return null;
+  if (token.text === 'u' && !parser.isAt(')', 3)) {
+    hints.add('Read u(…) as a product', 'Use the unit step', replaceSpan(token, ' Heaviside'));
+  }
+  if (token.text !== 'delta') return null;
+  hints.add('Read δ(…) as the delta function', 'Multiply by δ', insertAt(token.end, '*'));
+  return parseCall(parser, 'DiracDelta', parser.advance());
+}
+
 /** A name before `(`: a call, or a factor before a bracket. */
 function parseBeforeBracket(parser: InputParser): Expression {
   const token = parser.peek();
@@ -39,6 +57,8 @@ function parseBeforeBracket(parser: InputParser): Expression {
   if (!isConstantName(name) && isAtDefinedFunction(parser)) {
     return parseUndefinedCall(parser, name, parser.advance());
   }
+  const signal = parseSignal(parser);
+  if (signal) return signal;
   const functionName = findCalledFunction(parser);
   if (functionName || isAtUndefinedCall(parser)) {
     parser.advance();

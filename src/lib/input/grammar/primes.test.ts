@@ -16,3 +16,10 @@ describe('an order in brackets', () => {
     expect(readAsSource("y' = x^(4)")).toContain('x**(4)');
   });
 });
+
+it.each([
+  ["v' = 2", ['v', 't'], "v'⟨t⟩ = 2"],
+  ["v' = t", ['v', 'x'], "v'⟨t⟩ = t"],
+])('reads %s under a line with the names %j as %s', (input, knownNames, expected) => {
+  expect(readAsSource(input, knownNames)).toBe(expected);
+});

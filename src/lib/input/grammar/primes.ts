@@ -19,8 +19,10 @@ function getDerivativeVariable(parser: InputParser, { style }: DerivativeMark, n
   if (style === 'dot') return 't';
   const [variable, otherVariable] = parser.dependencies.get(name) ?? [];
   if (variable && !otherVariable) return variable;
+  // Under `v = 2t`, the line `v' = 2` names no variable of its own.
+  const hasOwnVariable = parser.hasName('x') || parser.hasName('t');
   return getDefaultPrimeVariable(
-    (other) => parser.hasName(other),
+    (other) => (hasOwnVariable ? parser.hasName(other) : parser.context.knownNames.has(other)),
     (other) => parser.hasName(other, "'"),
   );
 }

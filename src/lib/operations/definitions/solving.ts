@@ -7,6 +7,7 @@ import { getNode } from '../../expression/path';
 import { getBoundNamesAt, listFreeSymbols } from '../../expression/symbols';
 import { isRelational } from '../../expression/validation';
 import { listAngleNames, markAngleNumbers } from '../angles';
+import { convertDifferentialForm } from '../differentialForm';
 import { findFunctionProblem, getFunctionNotation, type FunctionProblem } from '../functionProblem';
 import { createComparison } from '../nodes';
 import { getOperand, type OperationDefinition, type OperationTarget } from '../operation';
@@ -26,7 +27,8 @@ import { createUnusedName, listLikelyVariables, listUsedNames } from '../variabl
 
 /** Selecting a symbol, such as the `k` of `x'' + k*x = 0`, asks for that symbol instead. */
 function findUnknownFunctions(target: OperationTarget): FunctionProblem | null {
-  return getOperand(target).kind === 'symbol' ? null : findFunctionProblem(target.root);
+  if (getOperand(target).kind === 'symbol') return null;
+  return findFunctionProblem(convertDifferentialForm(target.root) ?? target.root);
 }
 
 function needsForm(target: OperationTarget): boolean {
@@ -98,9 +100,11 @@ export const solve: OperationDefinition = {
       );
     }
     const variables = values.getVariables('variables');
-    const problem = findFunctionProblem(root);
+    const converted = convertDifferentialForm(root);
+    const problem = findFunctionProblem(converted ?? root);
     if (problem?.names.some((name) => variables.includes(name))) {
-      return planFunctionSolve(root, problem);
+      // The checker reads dx as a product, so only the solver verifies that answer.
+      return { ...planFunctionSolve(converted ?? root, problem), claimsEquivalence: !converted };
     }
     const absentName = variables.find((name) => !listFreeSymbols(root).includes(name));
     if (absentName !== undefined) {

@@ -1,8 +1,8 @@
-"""Linear equations whose coefficients are numbers, read off their characteristic roots."""
+"""Linear equations with constant coefficients, read off their characteristic roots."""
 
 from dataclasses import dataclass
 
-from sympy import Add, Dummy, Expr, Poly, Symbol, cos, exp, expand, roots, sin
+from sympy import Add, Dummy, Expr, Poly, Symbol, Tuple, cancel, cos, exp, expand, roots, sin, sqrt
 
 from .problem import FunctionProblem
 
@@ -25,6 +25,28 @@ class ConstantCoefficientForm:
 
 
 def find_second_order_form(problem: FunctionProblem) -> ConstantCoefficientForm | None:
+    form = _read_second_order(problem)
+    is_numeric = form and all(item.is_number and item.is_real for item in form.coefficients)
+    return form if is_numeric else None
+
+
+def solve_underdamped(problem: FunctionProblem, constants: list[Symbol]) -> Expr | None:
+    """Return the general solution, if a fact such as `b < omega` makes the roots complex."""
+    form, variable = _read_second_order(problem), problem.variable
+    if form is None or form.forcing != 0 or Tuple(*form.coefficients).has(variable):
+        return None
+    mass, damping, stiffness = form.coefficients
+    rate = cancel(damping / (2 * mass))
+    squared_frequency = stiffness / mass - rate**2
+    margins = [fact.gts - fact.lts for fact in problem.facts if fact.rel_op in ("<", ">")]
+    if damping == 0 or not any(cancel(squared_frequency / item).is_positive for item in margins):
+        return None
+    phase = sqrt(squared_frequency) * variable
+    return exp(-rate * variable) * (constants[0] * cos(phase) + constants[1] * sin(phase))
+
+
+def _read_second_order(problem: FunctionProblem) -> ConstantCoefficientForm | None:
+    """The coefficients of the result can be any expressions."""
     is_single = not problem.is_recurrence and len(problem.functions) == 1
     if not (is_single and problem.order == 2 and problem.is_linear()):
         return None
@@ -32,8 +54,7 @@ def find_second_order_form(problem: FunctionProblem) -> ConstantCoefficientForm 
     difference = problem.differences[0].xreplace(dummies)
     coefficients = tuple(difference.diff(dummy) for dummy in dummies.values())
     forcing = -difference.subs(dict.fromkeys(dummies.values(), 0))
-    is_numeric = all(item.is_number and item.is_real for item in coefficients)
-    return ConstantCoefficientForm(coefficients, forcing) if is_numeric else None
+    return ConstantCoefficientForm(coefficients, forcing)
 
 
 def solve_homogeneous(

@@ -10,6 +10,7 @@ from sympy import (
     Expr,
     Integral,
     Mul,
+    Pow,
     Rel,
     S,
     Symbol,
@@ -166,6 +167,15 @@ def clear_coefficients(left: Expr, right: Expr, unknown: Symbol, constant: Symbo
     return Eq(multiply_out(function), multiply_out(right / scale) + constant, evaluate=False)
 
 
+def _clear_square_root(difference: Expr, unknown: Symbol) -> Expr:
+    """Return the numerator of `difference`, times its conjugate if it has one square root."""
+    numerator = expand_numerator(difference)
+    radicals = [item for item in numerator.atoms(Pow) if item.exp == S.Half and item.has(unknown)]
+    if len(radicals) != 1:
+        return numerator
+    return expand(numerator * numerator.xreplace({radicals[0]: -radicals[0]}))
+
+
 def isolate_unknown(equation: Eq, problem: FunctionProblem) -> list[Expr]:
     """Return candidates for the unknown, or none if a textbook would leave `equation` implicit."""
     (left, right), (unknown,) = equation.args, problem.unknowns
@@ -174,7 +184,7 @@ def isolate_unknown(equation: Eq, problem: FunctionProblem) -> list[Expr]:
     if left.is_Pow and left.base == unknown and left.exp.is_odd and abs(left.exp) > 1:
         return [RealRoot(right ** (left.exp // abs(left.exp)), abs(left.exp))]
     value = Dummy(real=True)
-    polynomial = expand_numerator(left - value).as_poly(unknown)
+    polynomial = _clear_square_root(left - value, unknown).as_poly(unknown)
     is_periodic = any(call.has(unknown) for call in left.atoms(TrigonometricFunction))
     is_quadratic = polynomial is not None and polynomial.degree() <= 2
     # Only an initial condition chooses among the many branches of an inverse sine.

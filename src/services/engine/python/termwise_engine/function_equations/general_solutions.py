@@ -20,7 +20,7 @@ from sympy import (
 from ..calculus.special_cases import select_generic_cases
 from ..real_analysis.model import UnsolvableError
 from ..symbols import create_unused_name
-from .constant_coefficients import find_second_order_form, solve_homogeneous
+from .constant_coefficients import find_second_order_form, solve_homogeneous, solve_underdamped
 from .first_order import (
     find_linear_form,
     find_potential,
@@ -30,7 +30,9 @@ from .first_order import (
 )
 from .problem import FunctionProblem, Solution
 from .recurrences import solve_recurrences
+from .substitutions import find_substitution, solve_substituted
 from .textbook_form import sort_constants
+from .undetermined_coefficients import find_particular_solution
 
 
 def create_constants(problem: FunctionProblem, count: int) -> list[Symbol]:
@@ -49,10 +51,16 @@ def list_families(problem: FunctionProblem, conditions: list[Rel]) -> list[Solut
         return [problem.create_solution(value)]
     if separated_form := find_separated_form(problem):
         return [Solution((solve_separated(separated_form, problem, constants[0], conditions),))]
-    if (form := find_second_order_form(problem)) and form.forcing == 0:
-        return [problem.create_solution(solve_homogeneous(form, problem.variable, constants))]
+    form = find_second_order_form(problem)
+    if form and (particular := find_particular_solution(form, problem.variable)) is not None:
+        homogeneous = solve_homogeneous(form, problem.variable, constants)
+        return [problem.create_solution(homogeneous + particular)]
+    if (oscillation := solve_underdamped(problem, constants)) is not None:
+        return [problem.create_solution(oscillation)]
     if potential := find_potential(problem, conditions):
         return [Solution((Eq(potential, constants[0], evaluate=False),))]
+    if substitution := find_substitution(problem):
+        return [Solution((solve_substituted(substitution, problem, constants[0], conditions),))]
     try:
         if problem.is_recurrence:
             families = [problem.create_solution(*solve_recurrences(problem, constants))]

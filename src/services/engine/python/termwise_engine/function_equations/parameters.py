@@ -48,6 +48,14 @@ def list_requirements(problem: FunctionProblem, solution: Solution) -> list[Rel]
     ]
 
 
+def remove_positive_factors(condition: Rel) -> Rel:
+    """With a positive `k`, `g/k > 0` is `g > 0`."""
+    if condition.rhs != 0 or not condition.lhs.is_Mul:
+        return condition
+    factors = [item for item in condition.lhs.args if not item.is_positive]
+    return condition.func(Mul(*factors), 0, evaluate=False)
+
+
 def require_independence(problem: FunctionProblem, family: Solution) -> list[Rel]:
     """`C_1*exp(a*x) + C_2*exp(b*x)` is a general solution only if `a != b`."""
     if problem.order == 1 or not Tuple(*family.equations).has(*problem.parameters):

@@ -9,16 +9,18 @@ from ..real_analysis.model import INTEGER_PARAMETER, UnsolvableError
 from ..real_analysis.reduction import reduce_conditions
 from ..real_analysis.relations import substitute_sides
 from ..symbols import invert_mapping
-from .constant_solutions import includes_constant, list_constant_solutions
-from .first_order import find_slope, isolate_unknown
+from .constant_solutions import includes_constant, list_lost_solutions
+from .first_order import find_slope, integrate_term, isolate_unknown
 from .general_solutions import create_constants, list_families
 from .parameters import (
     choose_positive_parameters,
     list_requirements,
+    remove_positive_factors,
     require_independence,
     require_nonzero,
 )
 from .problem import FunctionProblem, Solution
+from .substitutions import reduce_order
 from .textbook_form import simplify_solution
 from .verification import (
     count_independent_constants,
@@ -44,15 +46,18 @@ def solve_problem(given: FunctionProblem) -> Answer:
     positive_symbols = choose_positive_parameters(given)
     problem = given.substitute_symbols(positive_symbols)
     conditions: list[Rel] = []
-    families = list_families(problem, conditions)
     if problem.is_linear():
-        solutions = _solve_linear_problem(problem, families[0], conditions)
+        solutions = _solve_linear_problem(
+            problem, list_families(problem, conditions)[0], conditions
+        )
     else:
+        families = _list_nonlinear_families(problem, conditions)
         solutions = _solve_nonlinear_problem(problem, families)
     conditions += [item for solution in solutions for item in list_requirements(problem, solution)]
     names = invert_mapping(positive_symbols)
     required = [Gt(symbol, 0, evaluate=False) for symbol in positive_symbols]
-    required += [substitute_sides(item, names) for item in conditions if item.doit() is not true]
+    undecided = [remove_positive_factors(item) for item in conditions if item.doit() is not true]
+    required += [substitute_sides(item, names) for item in undecided]
     reduced = reduce_conditions(sorted(required, key=str))
     if reduced is None:
         raise UnsolvableError
@@ -72,6 +77,19 @@ def _find_equilibrium(problem: FunctionProblem) -> Solution | None:
         ):
             return problem.create_solution(value)
     return None
+
+
+def _list_nonlinear_families(problem: FunctionProblem, conditions: list[Rel]) -> list[Solution]:
+    """`y'' = f(x, y')` with an initial slope is solved for `y'`, which is then integrated."""
+    slope_problem = reduce_order(problem)
+    if slope_problem is None:
+        return list_families(problem, conditions)
+    answer = solve_problem(slope_problem)
+    conditions += answer.conditions
+    (constant,) = create_constants(problem, 1)
+    slopes = [item.equations[0].rhs for item in answer.solutions if problem.is_explicit(item)]
+    integrals = [integrate_term(slope, problem.variable, conditions) for slope in slopes]
+    return [problem.create_solution(integral + constant) for integral in integrals]
 
 
 def _verify_solution(problem: FunctionProblem, solution: Solution) -> Solution | None:
@@ -153,7 +171,7 @@ def _solve_nonlinear_problem(problem: FunctionProblem, families: list[Solution])
     ):
         raise UnsolvableError
     solutions = [item for family in families for item in _list_members(problem, family)]
-    for value in list_constant_solutions(problem):
+    for value in list_lost_solutions(problem):
         constant = problem.create_solution(value)
         is_included = any(includes_constant(problem, item, value) for item in solutions)
         is_periodic = value.has(INTEGER_PARAMETER)
@@ -198,5 +216,7 @@ def _fit_nonlinear_family(problem: FunctionProblem, family: Solution) -> list[So
     residuals = [item.lhs - item.rhs for item in substitute_into_conditions(problem, family)]
     if is_undefined(Tuple(*residuals)):
         return []
+    if all(residual == 0 for residual in residuals):
+        return [family]
     assignments = solve(residuals, problem.list_constants(family), dict=True)
     return [family.substitute_symbols(values) for values in assignments]

@@ -15,6 +15,7 @@ from sympy import (
     cos,
     count_ops,
     exp,
+    expand_mul,
     factor,
     powsimp,
     simplify,
@@ -69,7 +70,7 @@ def _simplify_sum(value: Expr, variable: Symbol, constants: list[Symbol]) -> Exp
     coefficients: dict[Expr, Expr] = {}
     for term in _list_terms(value, variable):
         coefficient, function = term.as_independent(variable, *constants, as_Add=False)
-        function = powsimp(function, combine="exp")
+        function = powsimp(function, combine="exp").replace(exp, _shorten_exponential)
         coefficients[function] = coefficients.get(function, S.Zero) + coefficient
     terms = [_attach_coefficient(c, function) for function, c in coefficients.items()]
     forced = Add(*(term for term in terms if not term.has(*constants)))
@@ -77,6 +78,11 @@ def _simplify_sum(value: Expr, variable: Symbol, constants: list[Symbol]) -> Exp
         terms = [term for term in terms if term.has(*constants)]
         terms.append(min(forced, trigsimp(forced), key=count_ops))
     return Add(*terms)
+
+
+def _shorten_exponential(exponent: Expr) -> Expr:
+    """Cancel the terms that come together when an integrating factor is divided out."""
+    return exp(min(exponent, expand_mul(exponent), key=count_ops))
 
 
 def _is_trigonometric_product(term: Expr) -> bool:
@@ -136,12 +142,21 @@ def arrange_equation(problem: FunctionProblem, solution: Solution, equation: Eq)
         return min(ranks, default=len(constants)), term.has(sin)
 
     terms = order_terms(equation.rhs) if equation.rhs.is_Add else [equation.rhs]
+    common_factor = _find_common_factor(terms, variable)
+    terms = [term / common_factor for term in terms]
     is_antiderivative = any(term in constants for term in terms) and len(constants) == 1
     groups: dict[Expr, list[Expr]] = {}
     for term in terms if is_antiderivative else sorted(terms, key=get_key):
         groups.setdefault(_split_growth(term, variable)[0], []).append(term)
     arranged = [term for growth, group in groups.items() for term in _factor_growth(growth, group)]
-    return Eq(equation.lhs, _join_terms(arranged), evaluate=False)
+    return Eq(equation.lhs, common_factor * _join_terms(arranged), evaluate=False)
+
+
+def _find_common_factor(terms: list[Expr], variable: Symbol) -> Expr:
+    """Return the letters that multiply every term: the `V/R` of `V/R*(1 - exp(-R*t/L))`."""
+    factor_sets = [set(Mul.make_args(term)) for term in terms]
+    shared = set.intersection(*factor_sets) if len(terms) > 1 else set()
+    return Mul(*(item for item in shared if item.free_symbols and not item.has(variable)))
 
 
 def _join_radicals(value: Expr, problem: FunctionProblem) -> Expr:

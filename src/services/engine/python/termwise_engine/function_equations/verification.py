@@ -9,6 +9,7 @@ from sympy import (
     Eq,
     Expr,
     Ge,
+    Heaviside,
     Lambda,
     Le,
     Matrix,
@@ -20,6 +21,7 @@ from sympy import (
     expand,
     factor,
     false,
+    roots,
     sign,
     solve,
 )
@@ -98,7 +100,10 @@ def _factor_radicands(expression: Expr) -> Expr:
 
 def substitute_into_conditions(problem: FunctionProblem, solution: Solution) -> list[Eq]:
     if problem.is_explicit(solution):
-        return [substitute_solution(item, problem, solution) for item in problem.conditions]
+        # A condition at the instant of an impulse describes the state just before it.
+        steps = Tuple(*solution.equations).atoms(Heaviside)
+        earlier = solution.substitute_symbols({item: Heaviside(item.args[0], 0) for item in steps})
+        return [substitute_solution(item, problem, earlier) for item in problem.conditions]
     (equation,), (unknown,), (function,) = solution.equations, problem.unknowns, problem.functions
     return [
         substitute_sides(equation, {problem.variable: point, unknown: value})
@@ -108,13 +113,15 @@ def substitute_into_conditions(problem: FunctionProblem, solution: Solution) -> 
     ]
 
 
-def list_sample_points(problem: FunctionProblem, solution: Solution) -> Iterator[Point]:
+def list_sample_points(
+    problem: FunctionProblem, solution: Solution, extra_positions: Sequence[Expr] = ()
+) -> Iterator[Point]:
     """Yield values of all symbols, around the initial point, at which `solution` is real."""
     is_explicit = problem.is_explicit(solution)
     symbols = [*problem.list_constants(solution), *sorted(problem.parameters, key=str)]
     symbols += [] if is_explicit else problem.unknowns
     values = [equation.rhs.doit() for equation in solution.equations] if is_explicit else []
-    for index, position in enumerate(_list_positions(problem)):
+    for index, position in enumerate([*_list_positions(problem), *extra_positions]):
         point = {
             symbol: _fit_assumptions(
                 _SYMBOL_VALUES[(index + 3 * rank) % len(_SYMBOL_VALUES)], symbol
@@ -138,6 +145,14 @@ def _list_positions(problem: FunctionProblem) -> list[Expr]:
     return [first_index - min(problem.list_shifts()) + count for count in range(len(_OFFSETS))]
 
 
+def _list_positions_at_bars(relations: Sequence[Eq], variable: Symbol) -> list[Expr]:
+    """Return a position on each side of where an absolute value changes its formula."""
+    bars = sorted((call.args[0] for call in Tuple(*relations).atoms(Abs)), key=str)
+    polynomials = [bar.as_poly(variable) for bar in bars]
+    zeros = [zero for item in polynomials if item and item.degree() <= 2 for zero in roots(item)]
+    return [zero + offset for zero in zeros for offset in (-1, 1)]
+
+
 def _fit_assumptions(value: Expr, symbol: Symbol) -> Expr:
     magnitude = abs(value).ceiling() if symbol.is_integer else abs(value)
     is_negative = symbol.is_negative or (value < 0 and not symbol.is_nonnegative)
@@ -148,7 +163,8 @@ def sample_relations(
     relations: Sequence[Eq], problem: FunctionProblem, solution: Solution
 ) -> SampleResult:
     """Compare the sides of `relations` at each sample point where they are real."""
-    points = list_sample_points(problem, solution)
+    positions = _list_positions_at_bars(relations, problem.variable)
+    points = list_sample_points(problem, solution, positions)
     if all(expand(relation.lhs - relation.rhs) == 0 for relation in relations):
         # An identity needs only points at which the solution exists.
         return SampleResult(len(list(islice(points, 2))))

@@ -1,21 +1,13 @@
 """The characteristic equation, and undetermined coefficients."""
 
 from sympy import (
-    Add,
     Eq,
-    Expr,
     I,
     Symbol,
     Tuple,
-    cos,
-    count_ops,
     exp,
-    expand,
     im,
-    sin,
-    solve,
 )
-from sympy.simplify.fu import TR8
 
 from ....function_equations.constant_coefficients import (
     ConstantCoefficientForm,
@@ -25,6 +17,7 @@ from ....function_equations.constant_coefficients import (
 from ....function_equations.general_solutions import create_constants
 from ....function_equations.problem import Solution
 from ....function_equations.textbook_form import arrange_equation
+from ....function_equations.undetermined_coefficients import fit_trial_solution, list_trial_terms
 from ....symbols import create_unused_name
 from ...context import Context
 from ...formula.source import quote
@@ -47,7 +40,6 @@ from .notation import (
     write_solutions,
 )
 
-_MAX_TRIAL_TERM_COUNT = 6
 _COEFFICIENT_NAMES = ("A", "B", "D", "F", "G", "H", "J", "L")
 
 
@@ -144,38 +136,16 @@ def write_homogeneous_solution(line: Node, context: Context) -> Step | None:
     return Step(result, "Write the homogeneous solution", hint)
 
 
-def _list_functions(value: Expr, variable: Symbol) -> list[Expr]:
-    terms = [term for term in Add.make_args(expand(value)) if term != 0]
-    return [term.as_independent(variable, as_Add=False)[1] for term in terms]
-
-
-def _list_trial_terms(form: ConstantCoefficientForm, variable: Symbol) -> list[Expr]:
-    """Each forcing term and its derivatives, times `variable` until none is homogeneous."""
-    trial_terms: list[Expr] = []
-    for function in _list_functions(TR8(form.forcing), variable):
-        group = [function]
-        for member in group:
-            group += [f for f in _list_functions(member.diff(variable), variable) if f not in group]
-            if len(group) > _MAX_TRIAL_TERM_COUNT:
-                raise NoStepsError(f"the derivatives of {function} do not repeat")
-        while any(form.apply_to(member, variable) == 0 for member in group):
-            group = [variable * member for member in group]
-        trial_terms += [member for member in group if member not in trial_terms]
-    if len(trial_terms) > _MAX_TRIAL_TERM_COUNT:
-        raise NoStepsError(f"{form.forcing} needs more than {_MAX_TRIAL_TERM_COUNT} trial terms")
-    return sorted(
-        trial_terms,
-        key=lambda term: (-count_ops(term.replace(sin, cos)), term.is_number, term.has(sin)),
-    )
-
-
 def try_particular_solution(line: Node, context: Context) -> Step | None:
     if _read_subject(line) != _create_part_name(context, "h"):
         return None
     problem = get_problem(context)
     used_names = [item.name for item in (*problem.parameters, *problem.unknowns)]
     symbols = [Symbol(name) for name in _COEFFICIENT_NAMES if name not in used_names]
-    terms = zip(symbols, _list_trial_terms(_get_form(context), problem.variable), strict=False)
+    trial_terms = list_trial_terms(_get_form(context), problem.variable)
+    if trial_terms is None:
+        raise NoStepsError("the forcing term has no short trial solution")
+    terms = zip(symbols, trial_terms, strict=False)
     variable = quote(context.write(problem.variable))
     return Step(
         create_relation(_create_part_name(context, "p"), "=", write_combination(terms, context)),
@@ -199,16 +169,12 @@ def finish_particular_solution(line: Node, context: Context) -> Step | None:
             "Add the two parts",
             "The general solution is the homogeneous one plus a particular one.",
         )
-    image = form.apply_to(trial, problem.variable)
-    residual = image - expand(TR8(form.forcing))
-    coefficients = residual.as_coefficients_dict(problem.variable).values()
-    assignments = solve(list(coefficients), symbols, dict=True)
-    if not assignments:
+    found = fit_trial_solution(form, problem.variable, trial, symbols)
+    if found is None:
         raise NoStepsError(f"no coefficients make {trial} a solution")
-    equation = write_equation(image, form.forcing, context)
-    found = assignments[0].items()
-    values = ", ".join(quote(write_equation(symbol, value, context)) for symbol, value in found)
-    solution = problem.create_solution(trial.subs(assignments[0]))
+    equation = write_equation(form.apply_to(trial, problem.variable), form.forcing, context)
+    values = ", ".join(quote(write_equation(*item, context)) for item in found.items())
+    solution = problem.create_solution(trial.subs(found))
     return Step(
         create_relation(name, "=", _write_value(solution, context)),
         "Find its coefficients",
