@@ -4,6 +4,7 @@ import {
   chooseOperation,
   expectSource,
   getButton,
+  getSuggestion,
   startSession,
 } from './support/app';
 import { selectKeypadTab, tapKeys } from './support/keypad';
@@ -27,4 +28,10 @@ test('a Lagrangian is differentiated by its velocity', async ({ page }) => {
   await tapKeys(page, 'Dot derivative');
   await getButton(page, 'Apply').tap();
   await expectSource(page, 'm*theta˙⟨t⟩');
+});
+
+test('a pendulum’s Lagrangian leads to its equation of motion', async ({ page }) => {
+  await startSession(page, 'L = 1/2 m l^2 θ˙^2 + m g l cos θ');
+  await getSuggestion(page, 'Euler–Lagrange equation').tap();
+  await expectSource(page, 'm*l**2*theta˙˙⟨t⟩ + m*g*l*sin(theta⟨t⟩) = 0');
 });

@@ -1,5 +1,6 @@
 import { createNodeEngine } from '../support/nodeEngine';
 import { describeOutcome, runCase } from '../support/operationCases';
+import { startWorkSession, type WorkSession } from '../support/workSession';
 
 const { engine, dispose } = createNodeEngine();
 
@@ -38,5 +39,32 @@ describe('Differentiate by a function', () => {
     expect(await differentiate(momentum, 't')).toBe(
       'Derivative(Derivative(Function("L")(theta⟨t⟩, theta˙⟨t⟩), theta˙⟨t⟩), t) = m*theta˙˙⟨t⟩',
     );
+  });
+});
+
+describe('the two derivatives of a pendulum’s Lagrangian', () => {
+  const LAGRANGIAN = 'Function("L")(theta⟨t⟩, theta˙⟨t⟩)';
+  let session: WorkSession;
+
+  beforeAll(async () => {
+    session = startWorkSession(engine);
+    session.typeLines('L = 1/2 m l^2 θ˙^2 + m g l cos θ');
+    await session.applyOperation('differentiate', { variable: 'θ˙' });
+    await session.applyOperation('differentiate', { variable: 't' });
+    session.goToLine(1);
+    await session.applyOperation('differentiate', { variable: 'θ' });
+    session.goToLine(4);
+    await session.applyOperation('combineEarlierEquation');
+  });
+
+  it('are subtracted by the form as it is prefilled', () => {
+    expect(session.getSource()).toBe(
+      `Derivative(Derivative(${LAGRANGIAN}, theta˙⟨t⟩), t) - Derivative(${LAGRANGIAN}, theta⟨t⟩)` +
+        ' = g*l*m*sin(theta⟨t⟩) + l**2*m*theta˙˙⟨t⟩',
+    );
+  });
+
+  it('are named in words, being too long for the label', () => {
+    expect(session.editorStore.getState().line.step.label).toBe('The line above − an earlier line');
   });
 });

@@ -12,6 +12,7 @@ import { BOTH_SIDES_POWER_OPERATIONS } from './definitions/bothSidesPowers';
 import { CALCULUS_OPERATIONS } from './definitions/calculus';
 import { convertUnit } from './definitions/convertUnit';
 import { EARLIER_LINE_OPERATIONS } from './definitions/earlierLines';
+import { eulerLagrange } from './definitions/eulerLagrange';
 import { INTEGRAL_OPERATIONS } from './definitions/integrals';
 import { renameOperation } from './definitions/rename';
 import { REWRITE_OPERATIONS } from './definitions/rewrites';
@@ -77,6 +78,7 @@ export const OPERATIONS: readonly OperationDefinition[] = [
   ...REARRANGING_OPERATIONS,
   ...BOTH_SIDES_OPERATIONS,
   isolate,
+  eulerLagrange,
 ];
 
 export function getOperation(id: string): OperationDefinition {
@@ -106,7 +108,10 @@ const TYPE_MENUS: Record<TypeMenuKind, Omit<TypeMenu, 'kind'>> = {
   sum: { title: 'Sum', operations: EVALUATIONS },
   derivative: { title: 'Derivative', operations: EVALUATIONS },
   limit: { title: 'Limit', operations: EVALUATIONS },
-  equation: { title: 'Equation', operations: [...MATRIX_MENU, ...RELATION_OPERATIONS] },
+  equation: {
+    title: 'Equation',
+    operations: [...MATRIX_MENU, eulerLagrange, ...RELATION_OPERATIONS],
+  },
   inequality: { title: 'Inequality', operations: RELATION_OPERATIONS },
   generic: {
     title: 'Expression',
@@ -117,6 +122,7 @@ const TYPE_MENUS: Record<TypeMenuKind, Omit<TypeMenu, 'kind'>> = {
       ...EVALUATIONS,
       isolate,
       ...BOTH_SIDES_OPERATIONS,
+      eulerLagrange,
       ...SCALAR_FIELD_OPERATIONS,
     ],
   },

@@ -32,7 +32,7 @@ function readFunctionVariable(node: Expression): FunctionVariable | null {
 }
 
 /** The functions and derivatives that `root` uses, once each, in order of appearance. */
-function listFunctionVariables(root: Expression): FunctionVariable[] {
+export function listFunctionVariables(root: Expression): FunctionVariable[] {
   const variable = readFunctionVariable(root);
   if (variable) return [variable];
   return getChildren(root)
@@ -44,7 +44,7 @@ function listFunctionVariables(root: Expression): FunctionVariable[] {
 }
 
 /** The function that `derivative` differentiates: θ for θ̇. */
-function getFunction(derivative: Expression): Expression {
+export function getFunction(derivative: Expression): Expression {
   if (derivative.kind === 'dependentVariable') return { ...derivative, mark: null };
   if (derivative.kind === 'primedCall')
     return { kind: 'undefinedCall', name: derivative.name, children: derivative.children };

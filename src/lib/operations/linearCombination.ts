@@ -12,7 +12,7 @@ import { OperationError } from './operationError';
 import type { ParameterValues } from './parameters';
 import { isNoncommutative } from './valueType';
 
-export interface Multiple {
+interface Multiple {
   readonly factor: Expression;
   readonly name: string;
 }

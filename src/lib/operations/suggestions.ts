@@ -5,6 +5,7 @@ import { isRelational } from '../expression/validation';
 import { listBinderNames } from '../expression/binders';
 import { getOperation } from './catalog';
 import { findSquaredBase } from './definitions/bothSidesPowers';
+import { convertDifferentialForm } from './differentialForm';
 import { findFunctionProblem } from './functionProblem';
 import { getLiteralValue, hasCallOf } from './nodes';
 import {
@@ -62,12 +63,14 @@ function isSolutionList(operand: Expression): boolean {
 function listIndicatedIds(operand: Expression): string[] {
   const [left] =
     operand.kind === 'relation' && operand.operators.join() === '=' ? operand.children : [];
-  if (findFunctionProblem(operand)) return ['solve'];
+  if (findFunctionProblem(convertDifferentialForm(operand) ?? operand)) return ['solve'];
+  const isLagrangian = left?.kind === 'symbol' && left.name === 'L';
   const isComputable =
     listFreeSymbols(operand).length === 0 ||
     hasCallOf(operand, ['Determinant', 'det']) ||
     hasNode(operand, (node) => listBinderNames(node).length > 0);
   return [
+    ...(isLagrangian ? ['eulerLagrange'] : []),
     ...(isComputable ? ['evaluate'] : []),
     ...(left && findSquaredBase(left) ? ['squareRootOfBothSides'] : []),
     ...(left && findSquareCompletingTerm(left) ? ['addToBothSides'] : []),

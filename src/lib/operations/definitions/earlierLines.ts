@@ -64,8 +64,21 @@ const EQUATION_PARAMETER: ParameterDefinition = {
   },
 };
 
+/** The text of `equation` for a label, or `fallback` if it has no short one. */
+function nameEquation(
+  equation: Expression,
+  fallback: string,
+  formatText: (text: string) => string,
+): string {
+  const text = formatLabelText(equation);
+  return text.endsWith('…') ? fallback : formatText(text);
+}
+
 /** The step follows from the problem, and is checked against it, only if the equation is a premise. */
-function readEarlierEquation({ target, values }: OperationInput): {
+function readEarlierEquation(
+  { target, values }: OperationInput,
+  formatText = (text: string): string => text,
+): {
   pair: EquationPair;
   description: Required<Pick<StepDescription, 'claimsEquivalence' | 'requiredConditions'>>;
 } {
@@ -79,9 +92,9 @@ function readEarlierEquation({ target, values }: OperationInput): {
   return {
     pair: {
       path: findEnclosingStatement(target)?.path ?? '',
-      name: formatLabelText(getStatement(target)),
+      name: nameEquation(getStatement(target), 'the line above', formatText),
       other: resolveSource(source),
-      otherName: formatLabelText(earlier.equation),
+      otherName: nameEquation(earlier.equation, 'an earlier line', formatText),
     },
     description: {
       claimsEquivalence: earlier.isPremise,
@@ -137,9 +150,8 @@ const combineEarlierEquation: OperationDefinition = {
   ],
   isApplicable: hasCandidate,
   createPlan(input) {
-    const { pair, description } = readEarlierEquation(input);
-    const names = { name: `(${pair.name})`, otherName: `(${pair.otherName})` };
-    const plan = planCombination(input, { ...pair, ...names });
+    const { pair, description } = readEarlierEquation(input, (text) => `(${text})`);
+    const plan = planCombination(input, pair);
     const requiredConditions = [
       ...(plan.requiredConditions ?? []),
       ...description.requiredConditions,

@@ -1,11 +1,13 @@
 /** The steps that change one equation by means of another, wherever that other one stands. */
+import { createSumOfTerms, getSignedTerms, type SignedTerm } from '../../edits/operands';
 import { areExpressionsEqual } from '../../expression/equality';
 import { createProduct } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
-import { getChildren, getNode, type Path } from '../../expression/path';
+import { getChildren, getNode, hasNode, type Path } from '../../expression/path';
 import { hasPlusMinus } from '../../expression/plusMinus';
 import { printSource } from '../../expression/printSource';
 import { listFreeSymbols } from '../../expression/symbols';
+import { isDerivativeByFunction, listFunctionVariables } from '../functionVariables';
 import {
   addMultiple,
   divideLiterals,
@@ -87,6 +89,8 @@ export function findEliminatingFactors(
   const candidates = listLikelyVariables(equation).flatMap((name) => {
     const [own, others] = [findCoefficient(equation, name), findCoefficient(other, name)];
     if (!own || !others || [own, others].map(getLiteralValue).includes(0)) return [];
+    // Whatever multiplies a function, as m does in mθ̈, is a parameter and not an unknown.
+    if ([own, others].some((item) => listFunctionVariables(item).length > 0)) return [];
     const ratio = divideLiterals(negateFactor(own), others);
     if (ratio) return [[String(ratio[1]), String(ratio[0])] as const];
     const isUnit = Math.abs(getLiteralValue(others) ?? 0) === 1;
@@ -115,6 +119,15 @@ export function createFactorParameters(
   return [createParameter('factor', 0), createParameter('otherFactor', 1)];
 }
 
+/** The terms of `factor*side`, with no factor 1 written. */
+function listMultipleTerms(factor: Expression, side: Expression): SignedTerm[] {
+  const value = getLiteralValue(factor);
+  if (value === 1) return [...getSignedTerms(side)];
+  return [
+    value === -1 ? { sign: '-', term: side } : { sign: '+', term: createProduct([factor, side]) },
+  ];
+}
+
 export function planCombination(
   { target, values }: OperationInput,
   { path, name, other, otherName }: EquationPair,
@@ -140,6 +153,14 @@ export function planCombination(
     contradictionMessage: 'Multiplying by zero loses the equation',
     getSideTask(side, index) {
       const otherSide = getChildren(other)[index] ?? ZERO;
+      // SymPy would merge d/dt(∂L/∂θ̇) into a second partial derivative.
+      if ([side, otherSide].some((item) => hasNode(item, isDerivativeByFunction))) {
+        const terms = [
+          ...listMultipleTerms(factor, side),
+          ...listMultipleTerms(otherFactor, otherSide),
+        ];
+        return { written: createSumOfTerms(terms) };
+      }
       return { operand: addMultiple(createProduct([factor, side]), otherFactor, otherSide) };
     },
     formatResult: (result) => followWrittenOrder(result, equation, target.symbols),

@@ -39,6 +39,7 @@ TRANSFORMS: dict[str, Transform] = {
     "simplifyRoot": simplification.simplify_signed_root,
     "combineTerms": substitution.combine_terms,
     "collectLikeTerms": substitution.collect_like_terms,
+    "expandDerivatives": substitution.expand_derivatives,
     "substitutePart": substitution.substitute_part,
     "trigSimplify": trigonometry.simplify_trigonometry,
     "trigExpand": trigonometry.expand_trigonometry,

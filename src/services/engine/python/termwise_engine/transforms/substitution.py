@@ -21,6 +21,12 @@ def collect_like_terms(operand: Expr) -> Expr:
     return min(expanded, cancel(operand), key=count_ops) if has_denominator else expanded
 
 
+@apply_to_entries
+def expand_derivatives(operand: Expr) -> Expr:
+    """Differentiate, and multiply out so that the terms of an equation of motion cancel."""
+    return collect_like_terms(operand.doit())
+
+
 def substitute_part(operand: Formula, original: Expr, replacement: Expr) -> Formula | None:
     """Replace the compound `original` wherever it occurs, as `x**2` does in `x**4`."""
     has_original = operand.subs(original, Dummy()) != operand
