@@ -61,6 +61,20 @@ def test_matlab_code_branches_for_cases():
     assert "if (x < 0)" in print_code("2*Piecewise((-x, Lt(x, 0)), (1/x, Lt(x, 3)))", "matlab")
 
 
+def test_matlab_code_needs_no_toolbox_for_a_step():
+    assert "heaviside" not in print_code("x*Heaviside(x)", "matlab")
+
+
+def test_julia_code_calls_atan_with_two_arguments():
+    assert "return atan(y, x)" in print_code("atan2(y, x)", "julia")
+
+
+def test_numpy_code_with_a_special_function_takes_an_array():
+    namespace = {}
+    exec(print_code("erf(x)", "numpy"), namespace)
+    assert list(namespace["f"]([0.0, 1.0])) == pytest.approx([0, math.erf(1)])
+
+
 def test_julia_code_imports_special_functions():
     assert print_code("erf(x)", "julia").startswith("using SpecialFunctions\n")
 

@@ -23,7 +23,7 @@ interface LiftedEquation {
 }
 
 /** The current line, as an earlier equation is dragged over it. Points are in the window. */
-export interface LineDropTarget {
+interface LineDropTarget {
   hover(equation: Expression, point: Point): void;
   end(equation: Expression, point: Point, isReleased: boolean): void;
 }

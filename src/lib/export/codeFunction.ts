@@ -4,6 +4,7 @@ import { getChildren } from '../expression/path';
 import { hasPlusMinus } from '../expression/plusMinus';
 import { hasPlaceholder } from '../expression/symbols';
 import { isRelational } from '../expression/validation';
+import { createColumn } from '../expression/vectorCalculus';
 import { OperationError, PLACEHOLDER_MESSAGE } from '../operations/operationError';
 
 export type CodeLanguage = 'numpy' | 'c' | 'julia' | 'matlab';
@@ -22,10 +23,17 @@ interface CodeFunction extends Pick<CodeArguments, 'name' | 'parameterNames'> {
 
 const DEFAULT_NAME = 'f';
 
-/** Reads `y = …`, `f(x, y) = …` and a plain expression. Throws `OperationError` for anything else. */
+/**
+ * Reads `y = …`, `f(x, y) = …`, a plain expression, and a solved system, whose function returns a
+ * column of the values. Throws `OperationError` for anything else.
+ */
 export function readCodeFunction(formula: Expression): CodeFunction {
   if (hasPlaceholder(formula)) throw new OperationError(PLACEHOLDER_MESSAGE);
   if (hasPlusMinus(formula)) throw new OperationError('A function has one value, and ± gives two');
+  if (formula.kind === 'system') {
+    const values = formula.children.map((equation) => readCodeFunction(equation).body);
+    return { name: DEFAULT_NAME, parameterNames: [], body: createColumn(values) };
+  }
   if (!isRelational(formula) && formula.kind !== 'definition') {
     return { name: DEFAULT_NAME, parameterNames: [], body: formula };
   }

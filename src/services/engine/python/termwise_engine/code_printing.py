@@ -46,8 +46,14 @@ _JULIA_SPECIAL_FUNCTION_PATTERN = re.compile(r"\b(gamma|erf\w*|bessel\w|airy\w+|
 def _write_numpy(name: str, parameters: Sequence[str], value: Expr | MatrixBase) -> str:
     printer = NumPyPrinter({"strict": True})
     body = printer.doprint(value)
-    imports = "".join(f"import {module}\n" for module in sorted(printer.module_imports))
-    return f"{imports}\n\ndef {name}({', '.join(parameters)}):\n    return {body}\n".lstrip()
+    modules = set(printer.module_imports)
+    definition = f"def {name}({', '.join(parameters)}):\n    return {body}\n"
+    # NumPy has no `erf` or `gamma`, and those of `math` take no arrays.
+    if "math" in modules and not isinstance(value, MatrixBase):
+        modules.add("numpy")
+        definition = f"@numpy.vectorize\n{definition}"
+    imports = "".join(f"import {module}\n" for module in sorted(modules))
+    return f"{imports}\n\n{definition}".lstrip()
 
 
 def _write_c(name: str, parameters: Sequence[str], value: Expr | MatrixBase) -> str:
@@ -71,7 +77,7 @@ def _write_c(name: str, parameters: Sequence[str], value: Expr | MatrixBase) -> 
 
 
 def _write_julia(name: str, parameters: Sequence[str], value: Expr | MatrixBase) -> str:
-    body = JuliaCodePrinter({"strict": True}).doprint(value)
+    body = JuliaCodePrinter({"strict": True, "user_functions": {"atan2": "atan"}}).doprint(value)
     imports = "using SpecialFunctions\n\n" if _JULIA_SPECIAL_FUNCTION_PATTERN.search(body) else ""
     return f"{imports}function {name}({', '.join(parameters)})\n    return {body}\nend\n"
 
@@ -112,6 +118,7 @@ def _adapt_value(value: Expr | MatrixBase) -> Expr | MatrixBase:
     floats = {item: item.evalf(_DOUBLE_DIGIT_COUNT) for item in [*large_integers, *constants]}
     return (
         expand_real_roots(value.xreplace(floats))
+        .replace(sympy.Heaviside, lambda *args: sympy.Heaviside(*args).rewrite(Piecewise))
         .replace(Piecewise, lambda *pieces: Piecewise(*pieces, (sympy.nan, True)))
         .replace(sympy.Mod, lambda first, second: first - second * sympy.floor(first / second))
         .replace(sympy.factorial, lambda argument: sympy.gamma(argument + 1))
