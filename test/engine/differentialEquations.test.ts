@@ -78,6 +78,7 @@ describe('Solve', () => {
     ['a_{n+1} = 2a_n', 'a[n] = C*2**n'],
     ["2x y + 1 + (x^2 + 3y^2) y' = 0", 'x**2*y + y**3 + x = C'],
     ["R q' + q/C = 0", 'q⟨t⟩ = K*e**(-t/(C*R)) if C != 0 if R != 0'],
+    ["(x + y + 1) y' = 1", 'y - log(Abs(x + y + 2)) = C or y⟨x⟩ = -x - 2'],
     ['(1 + x) dy/dx = y', 'y⟨x⟩ = C*(x + 1)'],
     ['dy/dx = xy + x + y + 1, y(0) = 0', 'y⟨x⟩ = e**(x**2/2 + x) - 1'],
     ['m dv/dt = mg - kv, v(0) = 0', 'v⟨t⟩ = g*m*(1 - e**(-k*t/m))/k if k != 0 if m != 0'],
@@ -131,6 +132,12 @@ describe('Solve', () => {
       expect(await solveText(input)).toMatch(/^refused: No closed form was found/);
     },
   );
+});
+
+it('has no worked steps that treat the d of a differential as a factor', async () => {
+  expect(await runCase({ kind: 'steps', input: 'x dy = y dx' })).toEqual({
+    error: 'No step-by-step method was found for this',
+  });
 });
 
 describe('the checker', () => {

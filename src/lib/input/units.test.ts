@@ -91,3 +91,7 @@ it.each(['1/2⟦kg⟧', '(2⟦m⟧)**2', '2**(3⟦m⟧)', '10**8⟦m/s⟧', '(x 
     expect([printSource(parseSource(source)), readAsSource(source)]).toEqual([source, source]);
   },
 );
+
+it('offers no unit for a letter that another factor follows', () => {
+  expect(listAlternatives('2 m v^2')).toEqual([]);
+});

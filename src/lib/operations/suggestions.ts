@@ -7,6 +7,7 @@ import { getOperation } from './catalog';
 import { findSquaredBase } from './definitions/bothSidesPowers';
 import { convertDifferentialForm } from './differentialForm';
 import { findFunctionProblem } from './functionProblem';
+import { listFunctionVariables } from './functionVariables';
 import { getLiteralValue, hasCallOf } from './nodes';
 import {
   getOperand,
@@ -63,14 +64,14 @@ function isSolutionList(operand: Expression): boolean {
 function listIndicatedIds(operand: Expression): string[] {
   const [left] =
     operand.kind === 'relation' && operand.operators.join() === '=' ? operand.children : [];
+  const isNamedL = left?.kind === 'symbol' && left.name === 'L';
+  if (isNamedL && listFunctionVariables(operand).length > 0) return ['eulerLagrange'];
   if (findFunctionProblem(convertDifferentialForm(operand) ?? operand)) return ['solve'];
-  const isLagrangian = left?.kind === 'symbol' && left.name === 'L';
   const isComputable =
     listFreeSymbols(operand).length === 0 ||
     hasCallOf(operand, ['Determinant', 'det']) ||
     hasNode(operand, (node) => listBinderNames(node).length > 0);
   return [
-    ...(isLagrangian ? ['eulerLagrange'] : []),
     ...(isComputable ? ['evaluate'] : []),
     ...(left && findSquaredBase(left) ? ['squareRootOfBothSides'] : []),
     ...(left && findSquareCompletingTerm(left) ? ['addToBothSides'] : []),

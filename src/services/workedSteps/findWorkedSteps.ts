@@ -4,6 +4,7 @@ import type { Expression } from '../../lib/expression/expression';
 import { getChildren } from '../../lib/expression/path';
 import { listFreeSymbols } from '../../lib/expression/symbols';
 import { findTreeError, isRelational } from '../../lib/expression/validation';
+import { convertDifferentialForm } from '../../lib/operations/differentialForm';
 import type { OperationCall, OperationTarget } from '../../lib/operations/operation';
 import { readTask } from '../../lib/workedSteps/problemTitle';
 import { findDefinitionStep } from '../../lib/workedSteps/definitionStep';
@@ -51,6 +52,11 @@ export async function findWorkedSteps(
   request: WorkedStepsRequest,
 ): Promise<WorkedStepsOutcome> {
   const { target, signal } = request;
+  // The rules would cancel the d of `x dy = y dx` as a factor.
+  if (convertDifferentialForm(request.problem ?? target.root)) {
+    const followUp = createAnswerCall(target.root, null);
+    return { status: 'failed', message: NO_STEPS_MESSAGE, reason: 'refused', followUp };
+  }
   const client = createAlgebraClient(engine, target.symbols, { signal });
   try {
     const partSolution = await solveSelection(client, request);

@@ -149,10 +149,12 @@ export class UnitScanner {
     const { hints } = scanner.context;
     const span = scanner.getSpan(start, longest.end);
     const written = scanner.context.text.slice(span.start, span.end);
+    // The m of `1/2 m v^2` is plainly a factor.
+    const canStandAlone = this.hasUnits || (allowed && !isBeforeOperand(scanner.text, longest.end));
     if (chosen === longest) {
       if (!couldBeProduct(scanner, longest) && this.pairStart !== start) return;
       hints.add(`Read ${written} as a unit`, 'Use variables', insertAt(span.start, '*'));
-    } else if (looksLikeUnit(longest) || (isSpaced && (allowed || this.hasUnits))) {
+    } else if (looksLikeUnit(longest) || (isSpaced && canStandAlone)) {
       const rest = chosen ? longest.words.slice(chosen.words.length).join(' and ') : written;
       const message = `Read ${rest} as ${rest.length > 1 ? 'variables' : 'a variable'}`;
       const edits = replaceSpan(span, markUnit(longest.unit));

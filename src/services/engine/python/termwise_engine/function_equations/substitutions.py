@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, replace
 
-from sympy import Derivative, Dummy, Eq, Expr, Rel, S, Subs, Symbol, Tuple, cancel, simplify
+from sympy import Add, Derivative, Dummy, Eq, Expr, Rel, S, Subs, Symbol, Tuple, cancel, simplify
 
 from .first_order import SeparatedForm, find_slope, solve_separated
 from .problem import FunctionProblem
@@ -42,7 +42,9 @@ def solve_substituted(
     """Return the implicit solution."""
     form = SeparatedForm(1 / substitution.rate, substitution.variable_factor)
     left, right = solve_separated(form, problem, constant, conditions).args
-    return Eq(left.subs(problem.unknowns[0], substitution.new_unknown), right, evaluate=False)
+    left = left.subs(problem.unknowns[0], substitution.new_unknown)
+    shared = Add(*set(Add.make_args(left)) & set(Add.make_args(right)))
+    return Eq(left - shared, right - shared, evaluate=False)
 
 
 def reduce_order(problem: FunctionProblem) -> FunctionProblem | None:
