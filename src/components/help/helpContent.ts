@@ -48,7 +48,8 @@ export const GESTURE_TOPICS: readonly HelpTopic[] = [
   {
     icon: MoveHorizontal,
     title: 'Drag a term sideways',
-    description: 'Reorders it, or moves it across the equals sign.',
+    description:
+      'Reorders it, or moves it across the equals sign. Drop a whole equation on another to substitute it.',
   },
   { icon: ZoomIn, title: 'Pinch', description: 'Zooms the current line.' },
 ];
