@@ -1,15 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatSourceText } from '../../lib/checks/describeComparison';
 import type { ParameterDefinition } from '../../lib/operations/parameters';
 import { MathField } from '../mathField/MathField';
 import { CheckboxRow } from '../ui/CheckboxRow';
 import { Chip } from '../ui/Chip';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { spacing } from '../ui/tokens';
+import { FormulaChoices } from './FormulaChoices';
 
 export interface FieldDefinition extends Omit<ParameterDefinition, 'getInitialValue'> {
   /** The form shows it only on request. */
@@ -38,25 +36,7 @@ export function ParameterField({
   onSubmit,
 }: ParameterFieldProps): ReactElement {
   if (kind === 'choice' && suggestions.length > 0) {
-    return (
-      <View>
-        <Text variant="captionStrong" color="textMuted">
-          {label}
-        </Text>
-        <View style={styles.suggestions}>
-          {suggestions.map((source) => (
-            <Chip
-              key={source}
-              label={formatSourceText(source)}
-              tone={source === text ? 'accent' : 'neutral'}
-              icon={source === text ? Check : undefined}
-              aria-selected={source === text}
-              onPress={() => onChange(source)}
-            />
-          ))}
-        </View>
-      </View>
-    );
+    return <FormulaChoices label={label} sources={suggestions} value={text} onChange={onChange} />;
   }
   if (kind === 'choice') {
     return <SegmentedControl label={label} options={choices} value={text} onChange={onChange} />;

@@ -3,9 +3,10 @@ import { formatLabelText } from '../../edits/labelText';
 import { areExpressionsEqual } from '../../expression/equality';
 import type { Expression } from '../../expression/expression';
 import { parseSource } from '../../expression/parseSource';
-import { getChildren } from '../../expression/path';
+import { getChildren, hasNode } from '../../expression/path';
 import { printSource } from '../../expression/printSource';
 import { listFreeSymbols } from '../../expression/symbols';
+import { isDerivativeByFunction } from '../functionVariables';
 import type {
   EarlierEquation,
   OperationDefinition,
@@ -46,11 +47,26 @@ function findCandidates(target: OperationTarget): Map<string, EarlierEquation> {
   return candidates;
 }
 
+/** Whether `equation` gives the ∂L/∂θ that goes with the d/dt(∂L/∂θ̇) of `current`. */
+function isOtherLagrangeTerm(equation: Expression, current: Expression): boolean {
+  const [side = equation] = getChildren(equation);
+  return (
+    isDerivativeByFunction(side) &&
+    hasNode(current, isDerivativeByFunction) &&
+    !hasNode(current, (node) => areExpressionsEqual(node, side))
+  );
+}
+
 /** The nearest equation with another unknown: any other is likely an earlier form of this one. */
 function suggestCandidate(target: OperationTarget): Expression | undefined {
   const equations = [...findCandidates(target).values()].map(({ equation }) => equation);
-  const names = listFreeSymbols(getStatement(target)).sort().join();
-  return equations.find((item) => listFreeSymbols(item).sort().join() !== names) ?? equations[0];
+  const current = getStatement(target);
+  const names = listFreeSymbols(current).sort().join();
+  return (
+    equations.find((item) => isOtherLagrangeTerm(item, current)) ??
+    equations.find((item) => listFreeSymbols(item).sort().join() !== names) ??
+    equations[0]
+  );
 }
 
 const EQUATION_PARAMETER: ParameterDefinition = {
