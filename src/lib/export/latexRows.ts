@@ -73,7 +73,7 @@ function printFittedLine({ nodes, width, height }: MeasuredLine, maxWidth: numbe
   const scale = Math.min(maxWidth / width, MAX_FORMULA_HEIGHT / height);
   if (scale >= 1) return printNodes(nodes);
   const signCount = isRelationSign(nodes[0]) ? 1 : 0;
-  const content = `$\\displaystyle ${printNodes(nodes.slice(signCount))}$`;
+  const content = `\\ensuremath{\\displaystyle ${printNodes(nodes.slice(signCount))}}`;
   const box = `\\resizebox{${(scale * width).toFixed(1)}em}{!}{${content}}`;
   return `${printNodes(nodes.slice(0, signCount))} ${box}`.trim();
 }

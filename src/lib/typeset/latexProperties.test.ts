@@ -52,11 +52,10 @@ describe.each([
     fc.assert(
       fc.property(arbitrary, (tree) => {
         const line = { source: printSource(tree), customLabel: 'Divide by $x$' };
-        const step = [
+        const block = [
           ...generateLatexBlock(createPageDerivation([[line]]), WORKSHEET_OPTIONS),
         ].join('');
-        // A formula that is too wide for the paper is shrunk in a box, or broken into rows.
-        fc.pre(!/\\resizebox|\\\\\n/.test(step));
+        const step = block.slice(block.indexOf('\\begin{align*}'));
         expect(readMeaning(step, listSymbolNames(tree))).toBe(printMeaning(tree));
       }),
       { seed: 3, numRuns: 150 },

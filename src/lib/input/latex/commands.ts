@@ -106,6 +106,10 @@ const RULES_BY_COMMANDS: Record<string, CommandRule> = {
   mathbin: (scanner) => scanner.emitSpelling(scanner.match(/\{\\times\}/y) ? '⨉' : ''),
   'overset stackrel label tag color textcolor hspace phantom': (scanner) =>
     scanner.readRawArgument(),
+  resizebox: (scanner) => {
+    scanner.readRawArgument();
+    scanner.readRawArgument();
+  },
   'end right': (scanner, command) => {
     throw createUnmatchedError(`\\${command}`, scanner.getSpan());
   },

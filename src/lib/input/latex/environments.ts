@@ -1,5 +1,5 @@
 import { ParseError, type TextSpan } from '../../expression/parseError';
-import { isOperandEnd, isRelationSign, type Token } from '../token';
+import { isOperandEnd, isRelationSign, isSign, type Token } from '../token';
 import type { LatexScanner } from './latexScanner';
 
 type Cell = readonly Token[];
@@ -22,12 +22,24 @@ export function createUnmatchedError(command: string, span: TextSpan): ParseErro
   return new ParseError(`This ${command} is missing its other half`, span);
 }
 
-/** Scans the rows through `\end`, without the sentence's punctuation at the end of each cell. */
+/** Removes the sentence's punctuation from the end of `cell`. */
+function trimCell(cell: Cell): Cell {
+  return cell.slice(0, cell.findLastIndex(({ text }) => !/^[,.;\n]$/.test(text)) + 1);
+}
+
+function getDepthChange({ text }: Token): number {
+  return Number(/^[([{]$/.test(text)) - Number(/^[)\]}]$/.test(text));
+}
+
+function countOpenBrackets(tokens: readonly Token[]): number {
+  return tokens.reduce((depth, token) => depth + getDepthChange(token), 0);
+}
+
+/** Scans the rows through `\end`. */
 function scanRows(scanner: LatexScanner, name: string, span: TextSpan): Cell[][] {
   const rows: Cell[][] = [[]];
   for (;;) {
-    const cell = scanner.capture(() => scanner.scanSequence(CELL_END));
-    rows.at(-1)?.push(cell.slice(0, cell.findLastIndex(({ text }) => !/^[,.;\n]$/.test(text)) + 1));
+    rows.at(-1)?.push(scanner.capture(() => scanner.scanSequence(CELL_END)));
     scanner.start = scanner.offset;
     const separator = scanner.match(CELL_END)?.[0];
     if (!separator) throw createUnmatchedError('\\begin', span);
@@ -37,7 +49,7 @@ function scanRows(scanner: LatexScanner, name: string, span: TextSpan): Cell[][]
   const endSpan = scanner.getSpan();
   if (scanner.readRawArgument().replace('*', '') !== name)
     throw createUnmatchedError('\\end', endSpan);
-  return rows.filter((row) => row.length > 1 || row[0]?.length);
+  return rows.filter((row) => row.length > 1 || trimCell(row.flat()).length > 0);
 }
 
 /** In cases, `&` comes before a condition, unless the cell continues the one before: `x &= 1`. */
@@ -45,7 +57,7 @@ function isBeforeCondition(previous: Cell, row: readonly Cell[]): boolean {
   if (row.some(([first]) => first && isRelationSign(first))) return false;
   let depth = 0;
   const hasRelation = previous.some((token) => {
-    depth += Number(/^[([{]$/.test(token.text)) - Number(/^[)\]}]$/.test(token.text));
+    depth += getDepthChange(token);
     return depth === 0 && isRelationSign(token);
   });
   return isOperandEnd(previous.at(-1)) && !hasRelation;
@@ -58,7 +70,7 @@ function emitRows(
   isCases: boolean,
   span: TextSpan,
 ): void {
-  for (const row of rows) {
+  for (const row of rows.map((cells) => cells.map(trimCell))) {
     scanner.emitSpelling('{', span);
     row.forEach((cell, index) => {
       const previous = row[index - 1];
@@ -72,6 +84,32 @@ function emitRows(
     });
     scanner.emitSpelling('}', span);
   }
+}
+
+/** `\quad` is scanned as a line break. */
+function isIndented(row: readonly Cell[]): boolean {
+  return row.flat()[0]?.text === '\n';
+}
+
+function isIndentedTerm(row: readonly Cell[]): boolean {
+  const [, token] = row.flat();
+  return isIndented(row) && token !== undefined && isSign(token);
+}
+
+/** A row continues the formula above it inside an open bracket, or if it is an indented term. */
+function emitLines(scanner: LatexScanner, rows: readonly Cell[][], span: TextSpan): void {
+  // An interval such as `[0, 1[` leaves brackets open that no later row closes.
+  const isBalanced = countOpenBrackets(rows.flat(2)) === 0;
+  const hasHangingIndent = !isIndented(rows[0] ?? []);
+  let depth = 0;
+  for (const row of rows) {
+    const isContinuation = depth > 0 || (hasHangingIndent && isIndentedTerm(row));
+    if (isBalanced) depth += countOpenBrackets(row.flat());
+    const tokens = depth > 0 ? row.flat() : row.flatMap(trimCell);
+    if (!isContinuation) scanner.emitSpelling('\n', span);
+    scanner.emitAll(isContinuation && isIndented(row) ? tokens.slice(1) : tokens);
+  }
+  scanner.emitSpelling('\n', span);
 }
 
 /** Scans from after `\begin` through its `\end`. With `isBraced`, a left brace stands before it. */
@@ -91,8 +129,5 @@ export function scanEnvironment(scanner: LatexScanner, isBraced = false): void {
     const tokens = scanner.capture(() => emitRows(scanner, rows, isCases, span));
     return scanner.emitEnclosed(opening, tokens, closing, span);
   }
-  for (const row of rows) {
-    scanner.emitAll(row.flat());
-    scanner.emitSpelling('\n', span);
-  }
+  emitLines(scanner, rows, span);
 }

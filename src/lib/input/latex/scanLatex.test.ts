@@ -57,6 +57,13 @@ describe('pasted LaTeX', () => {
     [String.raw`\begin{cases}x+y=3\\x-y=1\end{cases}`, 'x + y = 3, x - y = 1'],
     [String.raw`\begin{aligned}x+y &= 3 \\ x-y &= 1\end{aligned}`, 'x + y = 3, x - y = 1'],
     [String.raw`\begin{align*}a &= b \\[2pt] &= c\end{align*}`, 'a = b = c'],
+    [String.raw`\begin{align*}&f\bigl(1, \\ &\quad -2\bigr) = 3\end{align*}`, 'f(1, -2) = 3'],
+    [String.raw`\begin{align*}a &< b \\ &\quad + c < 5\end{align*}`, 'a < b + c < 5'],
+    [
+      String.raw`\begin{align*}&\quad x + y = 1 \\ &\quad -x + y = 3\end{align*}`,
+      'x + y = 1, -x + y = 3',
+    ],
+    [String.raw`y = \resizebox{9em}{!}{\ensuremath{\displaystyle x + 1}}`, 'y = x + 1'],
     [String.raw`x=1 \quad y=2`, 'x = 1, y = 2'],
     [String.raw`\{2n \mid n \in \mathbb{Z}\}`, 'ImageSet(Lambda(n, 2*n), Integers)'],
     [String.raw`\{x \in \mathbb{R} \mid \cos x = x\}`, 'ConditionSet(x, cos(x) = x, Reals)'],
