@@ -3,18 +3,18 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from sympy import Expr, Poly, Symbol, expand
+from sympy import Symbol
 
 from ..calculus.evaluation import evaluate_calculus
-from ..real_analysis.factors import list_factors
-from ..real_analysis.signs import NONZERO, Sign, get_sign
+from ..real_analysis.signs import NONZERO
 from .antiderivatives import has_antiderivative
+from .coincidences import agree_by_coincidence
 from .consequences import recognize_consequence
 from .constants import covers_family, is_same_family, list_constants
 from .domains import prove_zero_on_domain
 from .families import list_family_parameters, remove_parameter
 from .implication import prove_equivalence, refute_by_signs
-from .points import list_chart_values, list_sample_points
+from .points import list_sample_points
 from .provisos import list_domain_provisos
 from .solution_sets import compare_solution_sets
 from .statements import (
@@ -55,9 +55,7 @@ def compare_statements(
 
     verdict = _compare_on_common_domain(previous, following, conditions)
     if verdict.is_right:
-        is_coincidence = _have_unrelated_factors(previous, following) or _changes_one_side(
-            previous, following
-        )
+        is_coincidence = agree_by_coincidence(previous, following, conditions)
         return create_differs_verdict(Evidence("equation")) if is_coincidence else verdict
     if _are_identities(previous, following, conditions):
         return CHECKED
@@ -168,48 +166,3 @@ def _absorbs_constant(previous: Statement, following: Statement, was_integrated:
     return all(is_same_family(family, branch) for branch in branches) and (
         was_integrated or covers_family(family, branches)
     )
-
-
-def _have_unrelated_factors(previous: Statement, following: Statement) -> bool:
-    """Whether each relation has a factor with no real zero that the other lacks.
-
-    Such a factor may be dropped or added, but `x**2 + 3*x + 4` does not become `x**2 + 3*x + 8`.
-    """
-    variables = _list_variables(previous, following)
-    comparisons = [item.comparisons for step in (previous, following) for item in step]
-    if len(variables) != 1 or len(previous) != 1 or [len(item) for item in comparisons] != [1, 1]:
-        return False
-    expressions = [items[0].expression for items in comparisons]
-    first, second = (
-        {base for base, _ in list_factors(item) if base.is_Add} for item in expressions
-    )
-    old, new = (
-        [base for base in bases if _has_no_zero(base, variables[0])]
-        for bases in (first - second, second - first)
-    )
-    # An identity can relate factors in different functions, such as `sec(x)` and `cos(x)`.
-    kernels = {kernel for base in old + new for kernel in _list_kernels(base, variables[0])}
-    return bool(old and new) and len(kernels) <= 1
-
-
-def _changes_one_side(previous: Statement, following: Statement) -> bool:
-    """Whether an equation with no solution keeps one side, while the other gains a constant."""
-    first, second = get_only_equation(previous), get_only_equation(following)
-    if first is None or second is None or not expand(first.expression).is_number:
-        return False
-    pairs = zip(first.get_sides(), second.get_sides(), strict=True)
-    changes = [expand(after - before) for before, after in pairs if before.free_symbols]
-    return len(changes) == 2 and all(item.is_number for item in changes) and changes.count(0) == 1
-
-
-def _has_no_zero(factor: Expr, variable: Symbol) -> bool:
-    if not (factor.has(variable) and variable.is_real):
-        return False
-    values, is_complete = list_chart_values([factor], variable)
-    signs = {get_sign(factor.xreplace({variable: value})) for value in values}
-    return is_complete and Sign.ZERO not in signs
-
-
-def _list_kernels(factor: Expr, variable: Symbol) -> list[Expr]:
-    """Return the functions of `variable` in which `factor` is a polynomial."""
-    return [generator for generator in Poly(factor).gens if generator.has(variable)]
