@@ -85,6 +85,11 @@ const UNITS: ReadonlyMap<string, UnitDefinition> = new Map(
     amu: defineUnit('dalton', { sympyName: 'kilogram', scale: '1.66053906892e-27' }),
     AU: defineUnit('astronomical unit', { sympyName: 'meter', scale: '149597870700' }),
     ly: defineUnit('light year', { sympyName: 'meter', scale: '9460730472580800' }),
+    angstrom: defineUnit('angstrom', { sympyName: 'meter', scale: '1e-10' }),
+    nmi: defineUnit('nautical mile', { sympyName: 'meter', scale: '1852' }),
+    knot: defineUnit('knot', { composition: 'nmi/h' }),
+    hectare: defineUnit('hectare'),
+    acre: defineUnit('acre', { sympyName: 'hectare', scale: '0.40468564224' }),
     tonne: defineUnit('tonne', { sympyName: 'kilogram', scale: '1000' }),
     '°C': defineUnit('degree Celsius', {
       pluralName: 'degrees Celsius',

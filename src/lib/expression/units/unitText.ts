@@ -21,7 +21,7 @@ const SYMBOLS_BY_SPELLING: ReadonlyMap<string, string> = new Map([
     ].map((spelling): [string, string] => [spelling, symbol]),
   ),
   ...Object.entries({ sec: 's', secs: 's', mins: 'min', hr: 'h', hrs: 'h', lbs: 'lb', ml: 'mL' }),
-  ...Object.entries({ yrs: 'yr', BTU: 'Btu' }),
+  ...Object.entries({ yrs: 'yr', BTU: 'Btu', Cal: 'kcal' }),
 ]);
 
 /** The symbol of the unit that is spelled `word`: `km`, `um`, `hours`. */

@@ -28,11 +28,11 @@ from .first_order import (
     solve_linear,
     solve_separated,
 )
+from .particular_solutions import find_particular_solution
 from .problem import FunctionProblem, Solution
 from .recurrences import solve_recurrences
-from .substitutions import find_substitution, solve_substituted
+from .substitutions import find_substitution, solve_bernoulli, solve_substituted
 from .textbook_form import sort_constants
-from .undetermined_coefficients import find_particular_solution
 
 
 def create_constants(problem: FunctionProblem, count: int) -> list[Symbol]:
@@ -52,7 +52,10 @@ def list_families(problem: FunctionProblem, conditions: list[Rel]) -> list[Solut
     if separated_form := find_separated_form(problem):
         return [Solution((solve_separated(separated_form, problem, constants[0], conditions),))]
     form = find_second_order_form(problem)
-    if form and (particular := find_particular_solution(form, problem.variable)) is not None:
+    if (
+        form
+        and (particular := find_particular_solution(form, problem.variable, conditions)) is not None
+    ):
         homogeneous = solve_homogeneous(form, problem.variable, constants)
         return [problem.create_solution(homogeneous + particular)]
     if (oscillation := solve_underdamped(problem, constants)) is not None:
@@ -61,6 +64,8 @@ def list_families(problem: FunctionProblem, conditions: list[Rel]) -> list[Solut
         return [Solution((Eq(potential, constants[0], evaluate=False),))]
     if substitution := find_substitution(problem):
         return [Solution((solve_substituted(substitution, problem, constants[0], conditions),))]
+    if (implicit := solve_bernoulli(problem, constants[0], conditions)) is not None:
+        return [Solution((implicit,))]
     try:
         if problem.is_recurrence:
             families = [problem.create_solution(*solve_recurrences(problem, constants))]

@@ -2,9 +2,23 @@
 
 from dataclasses import dataclass, replace
 
-from sympy import Add, Derivative, Dummy, Eq, Expr, Rel, S, Subs, Symbol, Tuple, cancel, simplify
+from sympy import (
+    Add,
+    Derivative,
+    Dummy,
+    Eq,
+    Expr,
+    Rel,
+    S,
+    Subs,
+    Symbol,
+    Tuple,
+    cancel,
+    expand_mul,
+    simplify,
+)
 
-from .first_order import SeparatedForm, find_slope, solve_separated
+from .first_order import LinearForm, SeparatedForm, find_slope, solve_linear, solve_separated
 from .problem import FunctionProblem
 
 
@@ -45,6 +59,22 @@ def solve_substituted(
     left = left.subs(problem.unknowns[0], substitution.new_unknown)
     shared = Add(*set(Add.make_args(left)) & set(Add.make_args(right)))
     return Eq(left - shared, right - shared, evaluate=False)
+
+
+def solve_bernoulli(problem: FunctionProblem, constant: Symbol, conditions: list[Rel]) -> Eq | None:
+    """Return `y**(1 - n)` in terms of the variable, if the equation is `y' = p*y + q*y**n`."""
+    slope, (unknown, *_) = find_slope(problem), problem.unknowns
+    parts = {} if slope is None else expand_mul(slope).as_coefficients_dict(unknown)
+    powers = [power.as_base_exp() for power in parts if power != unknown]
+    if len(parts) != 2 or len(powers) != 1:
+        return None
+    ((base, exponent),) = powers
+    if base != unknown or not exponent.is_Rational:
+        return None
+    scale = 1 - exponent
+    form = LinearForm(-scale * parts[unknown], scale * parts[unknown**exponent])
+    value = solve_linear(form, problem.variable, constant, conditions)
+    return Eq(unknown**scale, expand_mul(value), evaluate=False)
 
 
 def reduce_order(problem: FunctionProblem) -> FunctionProblem | None:

@@ -15,9 +15,9 @@ from ....function_equations.constant_coefficients import (
     solve_homogeneous,
 )
 from ....function_equations.general_solutions import create_constants
+from ....function_equations.particular_solutions import fit_trial_solution, list_trial_terms
 from ....function_equations.problem import Solution
 from ....function_equations.textbook_form import arrange_equation
-from ....function_equations.undetermined_coefficients import fit_trial_solution, list_trial_terms
 from ....symbols import create_unused_name
 from ...context import Context
 from ...formula.source import quote

@@ -1,9 +1,26 @@
-"""A particular solution of a linear equation with constant coefficients, by a trial solution."""
+"""Particular solutions, by undetermined coefficients and by variation of parameters."""
 
-from sympy import Add, Dummy, Expr, Symbol, cos, count_ops, expand, sin, solve
+from sympy import (
+    Abs,
+    Add,
+    DiracDelta,
+    Dummy,
+    Expr,
+    Heaviside,
+    Piecewise,
+    Rel,
+    Symbol,
+    cos,
+    count_ops,
+    expand,
+    simplify,
+    sin,
+    solve,
+)
 from sympy.simplify.fu import TR8
 
-from .constant_coefficients import ConstantCoefficientForm
+from .constant_coefficients import ConstantCoefficientForm, solve_homogeneous
+from .first_order import integrate_term
 
 _MAX_TRIAL_TERM_COUNT = 6
 
@@ -45,13 +62,31 @@ def fit_trial_solution(
     return next(iter(solve(list(coefficients), symbols, dict=True)), None)
 
 
-def find_particular_solution(form: ConstantCoefficientForm, variable: Symbol) -> Expr | None:
-    """Return None if the method does not apply. It is several times faster than `dsolve`."""
+def _vary_parameters(
+    form: ConstantCoefficientForm, variable: Symbol, conditions: list[Rel]
+) -> Expr:
+    """Raise `UnsolvableError` if an integral has no closed form."""
+    constants = [Dummy(), Dummy()]
+    first, second = map(solve_homogeneous(form, variable, constants).diff, constants)
+    wronskian = simplify(first * second.diff(variable) - second * first.diff(variable))
+    weight = form.forcing / (form.coefficients[0] * wronskian)
+    value = second * integrate_term(first * weight, variable, conditions)
+    value -= first * integrate_term(second * weight, variable, conditions)
+    terms = Add.make_args(expand(value, log=False))
+    return Add(*(term for term in terms if form.apply_to(term, variable) != 0))
+
+
+def find_particular_solution(
+    form: ConstantCoefficientForm, variable: Symbol, conditions: list[Rel]
+) -> Expr | None:
+    """Return None for a forcing term with a jump or a corner, which is left to `dsolve`."""
     if form.forcing == 0:
         return form.forcing
+    if form.forcing.has(Abs, DiracDelta, Heaviside, Piecewise):
+        return None
     terms = list_trial_terms(form, variable)
     if terms is None:
-        return None
+        return _vary_parameters(form, variable, conditions)
     symbols = [Dummy() for _ in terms]
     trial = Add(*(symbol * term for symbol, term in zip(symbols, terms, strict=True)))
     values = fit_trial_solution(form, variable, trial, symbols)
