@@ -30,7 +30,8 @@ export function CodeExport({ title }: { title: string }): ReactElement {
 
   async function copyCode(language: CodeLanguage, name: string): Promise<void> {
     const target = getOperationTarget(editor.getState());
-    if (!target) return;
+    if (!target)
+      return setStatus({ tone: 'error', message: 'Correct this line before copying it' });
     controller.current?.abort();
     controller.current = new AbortController();
     const { signal } = controller.current;

@@ -1,5 +1,4 @@
 /** The steps that change one equation by means of another, wherever that other one stands. */
-import { createSumOfTerms, getSignedTerms, type SignedTerm } from '../../edits/operands';
 import { areExpressionsEqual } from '../../expression/equality';
 import { createProduct } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
@@ -23,6 +22,7 @@ import { OperationError } from '../operationError';
 import type { ParameterDefinition } from '../parameters';
 import type { TransformPlan, WrittenPlan } from '../plan';
 import { listRestrictions } from '../restrictions';
+import { addToSide, multiplySide } from '../sides';
 import { isEquation } from '../statements';
 import { substituteExpression } from '../substitution';
 import { isNoncommutative } from '../valueType';
@@ -119,13 +119,8 @@ export function createFactorParameters(
   return [createParameter('factor', 0), createParameter('otherFactor', 1)];
 }
 
-/** The terms of `factor*side`, with no factor 1 written. */
-function listMultipleTerms(factor: Expression, side: Expression): SignedTerm[] {
-  const value = getLiteralValue(factor);
-  if (value === 1) return [...getSignedTerms(side)];
-  return [
-    value === -1 ? { sign: '-', term: side } : { sign: '+', term: createProduct([factor, side]) },
-  ];
+function scaleSide(side: Expression, factor: Expression): Expression {
+  return getLiteralValue(factor) === 1 ? side : multiplySide(side, factor);
 }
 
 export function planCombination(
@@ -155,11 +150,7 @@ export function planCombination(
       const otherSide = getChildren(other)[index] ?? ZERO;
       // SymPy would merge d/dt(∂L/∂θ̇) into a second partial derivative.
       if ([side, otherSide].some((item) => hasNode(item, isDerivativeByFunction))) {
-        const terms = [
-          ...listMultipleTerms(factor, side),
-          ...listMultipleTerms(otherFactor, otherSide),
-        ];
-        return { written: createSumOfTerms(terms) };
+        return { written: addToSide(scaleSide(side, factor), scaleSide(otherSide, otherFactor)) };
       }
       return { operand: addMultiple(createProduct([factor, side]), otherFactor, otherSide) };
     },
