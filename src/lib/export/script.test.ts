@@ -67,11 +67,20 @@ print(step_2)
 
   it.each([
     ['x + □', 'it has a blank to fill in'],
+    ['simplify("exit")', 'it has text that SymPy would run as code'],
+    ['series(x, x, dir="x.y")', 'it has text that SymPy would run as code'],
     ['9**9**9', 'it is too large to compute'],
     ['(10**400)**10**6', 'it is too large to compute'],
   ])('lists %s as a comment', (source, reason) => {
     expect(exportScript(source, 'x')).toContain(`# Left out because ${reason}:\n# ${source}\n\n`);
   });
+
+  it.each(['Limit(1/x, x, 0, dir="+")', 'factor(x, domain="QQ")'])(
+    'keeps the option of %s',
+    (source) => {
+      expect(exportScript(source)).not.toContain('Left out');
+    },
+  );
 
   it('keeps a label with line breaks in one comment', () => {
     expect(exportScript({ source: '1', label: 'a\nexit()\rb\u0000' })).toContain(

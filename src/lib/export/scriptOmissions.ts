@@ -5,6 +5,20 @@ import { hasPlaceholder } from '../expression/symbols';
 /** The engine refuses larger powers too. */
 const MAX_POWER_DIGIT_COUNT = 200_000;
 
+/** The strings that the engine accepts too: a limit's direction, a decimal, and a named option. */
+const INERT_STRING_PATTERN = /^(\+|-|\+-|\d*\.?\d+(e[+-]?\d+)?)$/;
+const OPTION_KEYWORDS = ['domain', 'hint', 'method', 'ord', 'order'];
+const OPTION_PATTERN = /^[A-Za-z0-9][\w-]*$/;
+
+/** SymPy evaluates a string argument as Python, so `simplify("exit")` would be code. */
+function hasEvaluatedString(node: Expression): boolean {
+  if (node.kind === 'string') return !INERT_STRING_PATTERN.test(node.value);
+  const [value] =
+    node.kind === 'keyword' && OPTION_KEYWORDS.includes(node.name) ? node.children : [];
+  if (value?.kind === 'string') return !OPTION_PATTERN.test(value.value);
+  return getChildren(node).some(hasEvaluatedString);
+}
+
 /** The floating-point value of plain arithmetic, or NaN for anything else. */
 function estimateValue(node: Expression): number {
   const values = getChildren(node).map(estimateValue);
@@ -43,5 +57,6 @@ function isOversizedPower(node: Expression): boolean {
  */
 export function findOmissionReason(root: Expression): string | null {
   if (hasPlaceholder(root)) return 'it has a blank to fill in';
+  if (hasEvaluatedString(root)) return 'it has text that SymPy would run as code';
   return hasNode(root, isOversizedPower) ? 'it is too large to compute' : null;
 }
