@@ -6,7 +6,7 @@ export const OTHER_UNIT_SYMBOLS = 'in ft mi mph lb °F Hz C F T H mol eV kWh cal
   ' ',
 );
 
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -19,7 +19,7 @@ export function createUnitKey(
   const symbol = getUnit(baseSymbol).takesPrefix ? prefix + baseSymbol : baseSymbol;
   const { name } = getUnit(symbol);
   return {
-    label: isDivisor ? `Per ${name}` : capitalize(name),
+    label: isDivisor ? `Per ${name}` : capitalizeText(name),
     face: { text: isDivisor ? `/${symbol}` : symbol, isWord: true },
     command: { kind: 'unit', factor: { symbol, exponent: isDivisor ? -1 : 1 } },
   };
@@ -27,7 +27,7 @@ export function createUnitKey(
 
 export const PREFIX_KEYS = Array.from(PREFIXES, ([symbol, { name }]) => ({
   symbol,
-  label: capitalize(name),
+  label: capitalizeText(name),
 }));
 
 /** The key writes the value, in brackets so that a digit or a power beside it keeps its meaning. */

@@ -76,7 +76,7 @@ function refuseCapture(definition: Definition, { definitions, boundNames }: Scop
 }
 
 /** The value of `definition` for `args`, which are written in `scope`. */
-function instantiate(
+function instantiateDefinition(
   definition: Definition,
   args: readonly Expression[],
   scope: Scope,
@@ -100,7 +100,7 @@ function expandSymbol(node: Expression, name: string, scope: Scope): Expression 
   if (local) return local.kind === 'symbol' && local.name === name ? node : local;
   const definition = findDefinition(scope.definitions, name);
   return definition?.parameters.length === 0
-    ? markExpansion(node, instantiate(definition, [], scope))
+    ? markExpansion(node, instantiateDefinition(definition, [], scope))
     : node;
 }
 
@@ -232,7 +232,10 @@ function expandNode(node: Expression, scope: Scope): Expression {
         node.kind === 'primedCall'
           ? createDerivative(definition.value, parameter, node.mark.order)
           : definition.value;
-      return markExpansion(node, instantiate({ ...definition, value }, node.children, scope));
+      return markExpansion(
+        node,
+        instantiateDefinition({ ...definition, value }, node.children, scope),
+      );
     }
   }
   const variables = listBinderVariables(node);

@@ -1,5 +1,6 @@
 import type { StepDraft, StepOperation } from '../derivation/model';
 import { cacheStepExpression, getStepExpression } from '../derivation/stepExpression';
+import { PARTIAL_EDIT } from '../edits/editResult';
 import { createNumber, PLACEHOLDER } from '../expression/builders';
 import { printSource } from '../expression/printSource';
 import type { Document, Step } from './document';
@@ -12,8 +13,6 @@ export interface ChangeContext {
 
 /** A whole line, typed or pasted. */
 export const TYPED_LINE: StepOperation = { name: 'type', claimsEquivalence: true };
-/** A change by hand of one part of the line above. */
-export const PARTIAL_EDIT: StepOperation = { name: 'edit', claimsEquivalence: true };
 
 /** No source that starts with this parses. */
 export const UNREADABLE_PREFIX = '# ';

@@ -21,8 +21,8 @@ export interface RefusedEdit {
 
 export type EditResult = AcceptedEdit | RefusedEdit;
 
-/** A change by hand is compared with the previous step, because that is where mistakes happen. */
-const HAND_EDIT: StepOperation = { name: 'edit', claimsEquivalence: true };
+/** A change by hand of one part. It is compared with the line above, where mistakes happen. */
+export const PARTIAL_EDIT: StepOperation = { name: 'edit', claimsEquivalence: true };
 
 /**
  * Accepts the edit unless `expression` is not a valid formula. An `i` or `e` that the edit made the
@@ -31,7 +31,7 @@ const HAND_EDIT: StepOperation = { name: 'edit', claimsEquivalence: true };
 export function createEditResult(
   { expression, selection }: Pick<AcceptedEdit, 'expression' | 'selection'>,
   label: string,
-  operation: StepOperation = HAND_EDIT,
+  operation: StepOperation = PARTIAL_EDIT,
   addedConditions?: readonly string[],
 ): EditResult {
   const message = findTreeError(expression);

@@ -2,7 +2,7 @@ import { findFalseRoot, type LineComparison } from '../checks/comparison';
 import { isFinishedAnswer } from '../checks/isFinishedAnswer';
 import { getStepExpression } from '../derivation/stepExpression';
 import type { Step } from '../document/document';
-import { PARTIAL_EDIT } from '../document/step';
+import { PARTIAL_EDIT } from '../edits/editResult';
 import { findFunctionLineRole } from './functionLines';
 import type { Line, Verdict, VerdictStatus } from './line';
 import { findSolvedEquation } from './solvedEquation';

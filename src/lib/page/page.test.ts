@@ -6,8 +6,8 @@ import {
 import { collectComparisons } from '../../../test/support/verdictFixtures';
 import type { LineComparison } from '../checks/comparison';
 import type { Document } from '../document/document';
-import { PARTIAL_EDIT } from '../document/step';
 import { updateStep } from '../document/stepChanges';
+import { PARTIAL_EDIT } from '../edits/editResult';
 import { createPage, type Page } from './page';
 
 /** The results of the checker by "previous -> next". Any other pair differs. */

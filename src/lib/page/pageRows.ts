@@ -1,5 +1,6 @@
 import type { Problem } from '../document/problems';
-import { getStep, PARTIAL_EDIT } from '../document/step';
+import { getStep } from '../document/step';
+import { PARTIAL_EDIT } from '../edits/editResult';
 import type { Page } from './page';
 
 /** One item of the page's list. `key` is stable while the item is on the page. */

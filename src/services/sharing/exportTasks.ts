@@ -54,7 +54,7 @@ function describeUndrawableText(latex: string): string | undefined {
   return `pdfLaTeX has no font for ${named}${ending}, so it prints codes there. LuaLaTeX can print them from the .tex file.`;
 }
 
-async function settle(
+async function runExportAction(
   action: () => Promise<void>,
   outcome: ExportOutcome,
   failureMessage: string,
@@ -72,7 +72,11 @@ export function copyFormula(
   { clipboard }: ExportServices,
   expression: Expression,
 ): Promise<ExportOutcome> {
-  return settle(() => clipboard.setText(printLatex(expression)), { state: 'copied' }, COPY_FAILURE);
+  return runExportAction(
+    () => clipboard.setText(printLatex(expression)),
+    { state: 'copied' },
+    COPY_FAILURE,
+  );
 }
 
 /** Copies a LaTeX block, and shares a file of any other format. */
@@ -98,14 +102,18 @@ export async function exportDerivation(
   const content = response.result;
   if (format === 'latexBlock') {
     const outcome = { state: 'copied', warning: describeUndrawableText(content) } as const;
-    return settle(() => clipboard.setText(content), outcome, COPY_FAILURE);
+    return runExportAction(() => clipboard.setText(content), outcome, COPY_FAILURE);
   }
   if (format === 'pdf') {
     const request = { fileName: createExportFileName(name, 'pdf'), html: content, paper, signal };
-    return settle(() => sharing.sharePdf(request), { state: 'shared' }, PDF_FAILURE);
+    return runExportAction(() => sharing.sharePdf(request), { state: 'shared' }, PDF_FAILURE);
   }
   const { extension, mimeType } = FILE_TYPES[format];
   const file = { fileName: createExportFileName(name, extension), mimeType, content };
   const warning = format === 'latexDocument' ? describeUndrawableText(content) : undefined;
-  return settle(() => sharing.shareFile(file), { state: 'shared', warning }, SHARE_FAILURE);
+  return runExportAction(
+    () => sharing.shareFile(file),
+    { state: 'shared', warning },
+    SHARE_FAILURE,
+  );
 }

@@ -63,7 +63,7 @@ def list_nearby_values(source, point, **parameters):
     return [value for value in values if value is not None]
 
 
-def approaches(value, limit):
+def approaches_limit(value, limit):
     is_large = mpmath.isinf(limit) and value * mpmath.sign(limit) > 1e6
     return is_large or (mpmath.isfinite(limit) and is_close(value, limit, 1e-6))
 
@@ -75,7 +75,9 @@ def test_limit_is_approached_wherever_its_conditions_hold(case):
     for a in PARAMETER_VALUES:
         if all(compile_source(condition)(a=a) for condition in result["conditions"]):
             limit = compile_source(result["source"])(a=a)
-            assert all(approaches(value, limit) for value in list_nearby_values(*case, a=a)), a
+            assert all(
+                approaches_limit(value, limit) for value in list_nearby_values(*case, a=a)
+            ), a
 
 
 @parametrize_cases(create_limit)

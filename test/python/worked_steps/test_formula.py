@@ -1,7 +1,7 @@
 import pytest
 
 from termwise_engine.worked_steps.formula.parser import UnsupportedSourceError, parse_formula
-from termwise_engine.worked_steps.formula.patterns import fill, list_matches
+from termwise_engine.worked_steps.formula.patterns import fill_template, list_matches
 from termwise_engine.worked_steps.formula.source import print_formula
 
 
@@ -45,4 +45,4 @@ def test_pattern_matches_some_terms_in_any_order():
 
 def test_template_keeps_only_the_brackets_that_it_needs():
     total = parse_formula("x + 1")
-    assert print_formula(fill("a - a*a", a=total)) == "x + 1 - (x + 1)*(x + 1)"
+    assert print_formula(fill_template("a - a*a", a=total)) == "x + 1 - (x + 1)*(x + 1)"

@@ -2,13 +2,14 @@ import type { StepDraft } from '../../../lib/derivation/model';
 import type { Snapshot, Step } from '../../../lib/document/document';
 import { getProblemAt } from '../../../lib/document/problems';
 import type { StoredTyping } from '../../../lib/document/sessionRecord';
-import { createStep, isEmptyStep, PARTIAL_EDIT, TYPED_LINE } from '../../../lib/document/step';
+import { createStep, isEmptyStep, TYPED_LINE } from '../../../lib/document/step';
 import {
   countLaterSteps,
   dropEmptyLine,
   insertSteps,
   rewriteStep,
 } from '../../../lib/document/stepChanges';
+import { PARTIAL_EDIT } from '../../../lib/edits/editResult';
 import { printSource } from '../../../lib/expression/printSource';
 import { getRunLocation } from '../../../lib/typing/storedRun';
 import { getRunText, readRun, type Reading, type TypingRun } from '../../../lib/typing/typingRun';

@@ -104,7 +104,7 @@ def integrate_term(integrand: Expr, variable: Symbol, conditions: list[Rel]) -> 
     return antiderivative
 
 
-def exponentiate(exponent: Expr) -> Expr:
+def build_exponential(exponent: Expr) -> Expr:
     """Return `exp(exponent)` up to its sign, which a constant factor absorbs."""
     terms = Add.make_args(expand(exponent.replace(log, _remove_bars), log=False))
     return powsimp(Mul(*map(_exponentiate_term, terms)), combine="exp")
@@ -123,7 +123,7 @@ def _exponentiate_term(term: Expr) -> Expr:
 def solve_linear(
     form: LinearForm, variable: Symbol, constant: Symbol, conditions: list[Rel]
 ) -> Expr:
-    integrating_factor = exponentiate(integrate_term(form.coefficient, variable, conditions))
+    integrating_factor = build_exponential(integrate_term(form.coefficient, variable, conditions))
     integral = integrate_term(powsimp(integrating_factor * form.forcing), variable, conditions)
     return (integral + constant) / integrating_factor
 
@@ -161,8 +161,8 @@ def clear_coefficients(left: Expr, right: Expr, unknown: Symbol, constant: Symbo
         scale, _ = max(terms, key=lambda term: (term[1].count_ops(), str(term[1])))
         powers = [(function, simplify(weight / scale)) for weight, function in terms]
         if all(power.is_Integer for _, power in powers):
-            product = exponentiate(Add(*(power * function for function, power in powers)))
-            return Eq(product, constant * exponentiate(right / scale), evaluate=False)
+            product = build_exponential(Add(*(power * function for function, power in powers)))
+            return Eq(product, constant * build_exponential(right / scale), evaluate=False)
     scale, function = factor_terms(left).as_independent(unknown, as_Add=False)
     return Eq(multiply_out(function), multiply_out(right / scale) + constant, evaluate=False)
 

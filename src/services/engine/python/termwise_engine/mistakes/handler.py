@@ -8,7 +8,7 @@ from ..symbols import VARIABLE_NAMES
 from ..worked_steps.context import Context
 from ..worked_steps.formula.parser import UnsupportedSourceError, parse_formula
 from ..worked_steps.formula.shapes import is_constant, is_statement
-from ..worked_steps.formula.source import quote
+from ..worked_steps.formula.source import quote_node
 from ..worked_steps.formula.tree import (
     Node,
     count_nodes,
@@ -18,7 +18,7 @@ from ..worked_steps.formula.tree import (
     is_call,
     list_names,
     list_terms,
-    walk,
+    walk_nodes,
 )
 from ..worked_steps.formula.values import Calculator
 from .distance import Distance, have_equal_values, measure_distance
@@ -86,13 +86,13 @@ def find_mistake(args: MistakeArguments, request: RequestContext) -> MistakeJson
     if len({fit.rule.id for fit in fits if fit.get_rank() == fits[0].get_rank()}) != 1:
         return None
     rule, variant, _ = fits[0]
-    quoted = {name: quote(restore_notation(node)) for name, node in variant.bindings.items()}
+    quoted = {name: quote_node(restore_notation(node)) for name, node in variant.bindings.items()}
     return {"id": rule.id, "title": rule.title, "sentence": rule.sentence.format_map(quoted)}
 
 
 def _choose_unknown(previous: Node, line: Node) -> Node:
     """The variable of a derivative or an integral, else the subject of `line`, else the usual."""
-    ranges = [node.children[-1] for node in walk(previous) if is_call(node, *_CALCULUS_NAMES)]
+    ranges = [node.children[-1] for node in walk_nodes(previous) if is_call(node, *_CALCULUS_NAMES)]
     variables = [name for node in ranges for name in list_names(node)]
     subjects = [side.text for side in line.children if is_statement(line) and side.kind == "symbol"]
     names = list_names(previous)
@@ -112,7 +112,7 @@ def _select_rules(previous: Node, line: Node) -> tuple[FaultyRule, ...]:
 def _list_fits(previous: Node, line: Node, context: Context) -> Iterator[_Fit]:
     is_antiderivative = not is_statement(previous) and any(
         is_call(node, "Integral") and node.children[-1] == context.unknown
-        for node in walk(previous)
+        for node in walk_nodes(previous)
     )
 
     def remove_constant(node: Node) -> Node:
@@ -151,5 +151,5 @@ def _is_coincidence(distance: Distance, result: Node, line: Node, context: Conte
     )
     # Several steps on, any slip can end at the same number.
     is_answer = all(side == context.unknown or is_constant(side) for side in line.children)
-    unknown_count = sum(node == context.unknown for node in walk(result))
+    unknown_count = sum(node == context.unknown for node in walk_nodes(result))
     return distance == Distance.SCALED and (has_further_term or is_answer and unknown_count > 1)

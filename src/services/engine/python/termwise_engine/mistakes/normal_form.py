@@ -1,12 +1,12 @@
 """Writes the notations that mean the same in one way, so that a rule needs one pattern for them."""
 
-from ..worked_steps.formula.patterns import fill
+from ..worked_steps.formula.patterns import fill_template
 from ..worked_steps.formula.shapes import read_integer
 from ..worked_steps.formula.tree import (
     EULER,
     ONE,
     Node,
-    contains,
+    contains_node,
     create_call,
     create_negation,
     create_product,
@@ -15,7 +15,7 @@ from ..worked_steps.formula.tree import (
     is_sum,
     list_factors,
     list_terms,
-    negate,
+    negate_node,
     split_power,
 )
 
@@ -54,12 +54,12 @@ def _write_powers(node: Node, variable: Node) -> Node:
     node = node._replace(children=tuple(_write_powers(child, variable) for child in node.children))
     match node:
         case Node("call", (radicand,), "sqrt"):
-            return fill("a**(1/2)", a=radicand)
-        case Node("quotient", (above, below)) if not contains(below, variable):
+            return fill_template("a**(1/2)", a=radicand)
+        case Node("quotient", (above, below)) if not contains_node(below, variable):
             return Node("product", (Node("quotient", (ONE, below)), *list_factors(above)))
-        case Node("quotient", (above, below)) if not contains(above, variable):
+        case Node("quotient", (above, below)) if not contains_node(above, variable):
             base, exponent = split_power(below)
-            return create_product([above, Node("power", (base, negate(exponent)))])
+            return create_product([above, Node("power", (base, negate_node(exponent)))])
         case _:
             return node
 
@@ -71,8 +71,8 @@ def _split_integral(body: Node, variable: Node) -> Node:
     if body.kind == "sum":
         return create_negation(_split_integral(body.children[0], variable), body.operators[0])
     factors = list_factors(body)
-    constants = [factor for factor in factors if not contains(factor, variable)]
-    rest = create_product(factor for factor in factors if contains(factor, variable))
+    constants = [factor for factor in factors if not contains_node(factor, variable)]
+    rest = create_product(factor for factor in factors if contains_node(factor, variable))
     if is_sum(rest):
         return Node("product", (*constants, _split_integral(rest, variable)))
     integrand = Node("power", (variable, ONE)) if rest == variable else rest

@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from typing import NamedTuple
 
 from ..worked_steps.context import Context
-from ..worked_steps.formula.patterns import fill, list_matches
+from ..worked_steps.formula.patterns import fill_template, list_matches
 from ..worked_steps.formula.shapes import is_literal
 from ..worked_steps.formula.tree import Node, create_sum, is_sum, list_terms
 from ..worked_steps.topics.relations.sides import is_equation
@@ -55,7 +55,7 @@ def create_rewrite(*forms: str, where: Callable[..., object] | None = None) -> R
                 if all(
                     _fits_wildcard(name, value, context) for name, value in bindings.items()
                 ) and (not where or where(**bindings)):
-                    result = fill(template, **{"x": context.unknown, **bindings})
+                    result = fill_template(template, **{"x": context.unknown, **bindings})
                     yield Variant(match.replace_with(result), bindings)
 
     return apply_forms

@@ -10,11 +10,11 @@ from ..symbols import VARIABLE_NAMES, create_unused_name
 from .context import Context
 from .formula.parser import UnsupportedSourceError, parse_formula
 from .formula.source import print_formula
-from .formula.tree import Node, count_nodes, create_symbol, is_call, list_names, walk
+from .formula.tree import Node, count_nodes, create_symbol, is_call, list_names, walk_nodes
 from .formula.values import Calculator
 from .methods import METHODS
 from .rules import Method, NoStepsError, Step
-from .strategy import derive
+from .strategy import derive_steps
 from .topics.relations.systems import is_definition
 from .topics.relations.trigonometric import declare_integers
 from .verification.equivalence import is_correct_solution
@@ -88,7 +88,8 @@ def list_worked_steps(args: StepsArguments, request: RequestContext) -> StepsRes
         create_symbol(unknown),
         conditions,
         tuple(args["usedNames"]),
-        args["angleUnit"] == "degrees" or any(part.kind == "degrees" for part in walk(problem)),
+        args["angleUnit"] == "degrees"
+        or any(part.kind == "degrees" for part in walk_nodes(problem)),
     )
     solutions = _list_solutions(problem, context)
     labels = {method.id: method.label for method in solutions}
@@ -149,7 +150,7 @@ def _list_solutions(problem: Node, context: Context) -> dict[Method, list[Step]]
 
 def _try_method(method: Method, line: Node, context: Context) -> list[Step] | None:
     try:
-        steps = derive(line, method.rules, context)
+        steps = derive_steps(line, method.rules, context)
     except (NoStepsError, UnsolvableError, UnsupportedSourceError):
         return None
     if not method.is_finished(steps[-1].result if steps else line, context):

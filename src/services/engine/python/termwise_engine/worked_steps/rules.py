@@ -4,8 +4,8 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
 from .context import Context
-from .formula.patterns import fill, list_matches
-from .formula.source import quote
+from .formula.patterns import fill_template, list_matches
+from .formula.source import quote_node
 from .formula.tree import Node
 
 
@@ -15,7 +15,7 @@ class NoStepsError(Exception):
 
 @dataclass(frozen=True)
 class Step:
-    """Text is for the user, and has source between dollar signs: see `quote`."""
+    """Text is for the user, and has source between dollar signs: see `quote_node`."""
 
     result: Node
     title: str
@@ -86,9 +86,9 @@ def create_pattern_rule(
             bindings = match.bindings
             if where and not where(context, **bindings):
                 continue
-            quoted = {name: quote(value) for name, value in bindings.items()}
+            quoted = {name: quote_node(value) for name, value in bindings.items()}
             return Step(
-                match.replace_with(fill(template, **bindings)),
+                match.replace_with(fill_template(template, **bindings)),
                 title.format_map(quoted),
                 hint.format_map(quoted),
             )

@@ -22,7 +22,7 @@ def find_next_steps(line: Node, rules: Table, context: Context) -> list[Step]:
     return []
 
 
-def derive(line: Node, rules: Table, context: Context) -> list[Step]:
+def derive_steps(line: Node, rules: Table, context: Context) -> list[Step]:
     """Apply `rules` until none applies. Each step states all of the conditions that it needs."""
     steps: list[Step] = []
     visited = {line}
@@ -42,7 +42,7 @@ def derive(line: Node, rules: Table, context: Context) -> list[Step]:
 
 
 def derive_result(line: Node, rules: Table, context: Context) -> Node:
-    steps = derive(line, rules, context)
+    steps = derive_steps(line, rules, context)
     return steps[-1].result if steps else line
 
 
@@ -53,7 +53,7 @@ def condense_rules(title: str, rules: Table, hint: str = "") -> RootRule:
     """
 
     def apply_rules(line: Node, context: Context) -> Step | None:
-        steps = derive(line, rules, context)
+        steps = derive_steps(line, rules, context)
         if len(steps) <= 1:
             return next(iter(steps), None)
         return Step(steps[-1].result, title, hint, steps[-1].conditions)

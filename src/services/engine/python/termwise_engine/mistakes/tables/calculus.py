@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 
 from ...worked_steps.context import Context
-from ...worked_steps.formula.patterns import fill, find_match
+from ...worked_steps.formula.patterns import fill_template, find_match
 from ...worked_steps.formula.tree import Node, create_call, is_call, list_factors
 from ..distance import have_equal_values
 from ..rules import FaultyRule, Rewrite, Variant, create_rewrite, join_rewrites
@@ -49,12 +49,14 @@ def _create_integral_rewrite(*forms: str) -> Rewrite:
 def _find_antiderivative(node: Node, context: Context) -> Node | None:
     """Look `node` up among the standard integrals, since SymPy can take seconds for others."""
     if node == context.unknown:
-        return fill("x**2/2", x=node)
+        return fill_template("x**2/2", x=node)
     for form in _OUTER_ANTIDERIVATIVES:
         pattern, template = form.split(" -> ")
         bindings = find_match(pattern, node)
         if bindings:
-            result = fill(_expand_primes(f"({template})/u'"), x=context.unknown, **bindings)
+            result = fill_template(
+                _expand_primes(f"({template})/u'"), x=context.unknown, **bindings
+            )
             if have_equal_values(create_call("Derivative", result, context.unknown), node):
                 return result
     return None
@@ -71,7 +73,9 @@ def _integrate_product(template: str) -> Rewrite:
             found = {"U": _find_antiderivative(u, context), "V": _find_antiderivative(v, context)}
             known = {name: value for name, value in found.items() if value}
             if all(name in known for name in found if name in template):
-                yield Variant(fill(_expand_primes(template), u=u, v=v, x=context.unknown, **known))
+                yield Variant(
+                    fill_template(_expand_primes(template), u=u, v=v, x=context.unknown, **known)
+                )
 
     return apply_template
 

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from sympy import gcd_list
 
 from ...worked_steps.context import Context
-from ...worked_steps.formula.patterns import fill
+from ...worked_steps.formula.patterns import fill_template
 from ...worked_steps.formula.shapes import read_square
 from ...worked_steps.formula.tree import (
     ONE,
@@ -16,7 +16,7 @@ from ...worked_steps.formula.tree import (
     is_sum,
     list_factors,
     list_terms,
-    walk,
+    walk_nodes,
 )
 from ..distance import Distance
 from ..rules import FaultyRule, Rewrite, Variant
@@ -24,7 +24,7 @@ from ..shapes import has_multiplied_bracket, read_quadratic
 
 
 def _has_squared_bracket(line: Node) -> bool:
-    return any(is_sum(read_square(node) or ONE) for node in walk(line))
+    return any(is_sum(read_square(node) or ONE) for node in walk_nodes(line))
 
 
 def _is_product_of_brackets(node: Node) -> bool:
@@ -46,7 +46,7 @@ def _rewrite_quadratic(*templates: str, has_linear_term: bool) -> Rewrite:
     def apply_templates(node: Node, context: Context) -> Iterator[Variant]:
         bindings = read_quadratic(node, context) if _is_expanded_sum(node, context) else None
         if bindings and (bindings["b"] != ZERO) == has_linear_term:
-            yield from (Variant(fill(template, **bindings)) for template in templates)
+            yield from (Variant(fill_template(template, **bindings)) for template in templates)
 
     return apply_templates
 
@@ -55,7 +55,7 @@ def _factor_some_terms(node: Node, context: Context) -> Iterator[Variant]:
     if not _is_expanded_sum(node, context):
         return
     terms = list_terms(node)
-    factor = context.write(gcd_list([context.abstract(term) for term in terms]))
+    factor = context.write_value(gcd_list([context.abstract_node(term) for term in terms]))
     for index, term in enumerate(terms):
         others = [*terms[:index], *terms[index + 1 :]]
         for part in dict.fromkeys([factor, *list_factors(factor)]):

@@ -7,7 +7,7 @@ from itertools import product
 from sympy import gcd
 
 from ...worked_steps.context import Context
-from ...worked_steps.formula.patterns import fill, list_matches
+from ...worked_steps.formula.patterns import fill_template, list_matches
 from ...worked_steps.formula.shapes import has_plus_minus, is_rational, read_integer
 from ...worked_steps.formula.tree import (
     ONE,
@@ -19,7 +19,7 @@ from ...worked_steps.formula.tree import (
     list_factors,
     list_terms,
     split_quotient,
-    walk,
+    walk_nodes,
 )
 from ..distance import Distance
 from ..rules import FaultyRule, Variant, create_rewrite, join_rewrites
@@ -31,7 +31,9 @@ def _keep_numerators(node: Node, _context: Context) -> Iterator[Variant]:
         for match in list_matches(f"a/b {sign} c/d", node):
             denominators = [read_integer(match.bindings[name]) or 0 for name in "bd"]
             common = create_integer(math.lcm(*denominators))
-            yield Variant(match.replace_with(fill(f"(a {sign} c)/m", m=common, **match.bindings)))
+            yield Variant(
+                match.replace_with(fill_template(f"(a {sign} c)/m", m=common, **match.bindings))
+            )
 
 
 def _cancel_in_one_term(node: Node, context: Context) -> Iterator[Variant]:
@@ -40,7 +42,7 @@ def _cancel_in_one_term(node: Node, context: Context) -> Iterator[Variant]:
         return
     above, below = map(list_terms, node.children)
     for top, bottom in product(above, below):
-        common = context.write(gcd(context.abstract(top), context.abstract(bottom)))
+        common = context.write_value(gcd(context.abstract_node(top), context.abstract_node(bottom)))
         for factor in dict.fromkeys([common, *list_factors(common)]) if common != ONE else ():
             sums = (
                 create_sum(create_quotient(t, factor) if t is chosen else t for t in terms)
@@ -134,7 +136,7 @@ FRACTION_RULES = (
         "Multiplying a fraction by {k} multiplies only its numerator.",
         create_rewrite("k*(a/b) -> a/b", "k*j/b -> j/b"),
         Distance.SIMPLIFIED,
-        accepts_line=lambda line: any(node.kind == "quotient" for node in walk(line)),
+        accepts_line=lambda line: any(node.kind == "quotient" for node in walk_nodes(line)),
     ),
     FaultyRule(
         "mixedNumberMultiplied",

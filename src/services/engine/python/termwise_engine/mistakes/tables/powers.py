@@ -4,7 +4,7 @@ import math
 from collections.abc import Iterator
 
 from ...worked_steps.context import Context
-from ...worked_steps.formula.patterns import fill
+from ...worked_steps.formula.patterns import fill_template
 from ...worked_steps.formula.shapes import read_integer
 from ...worked_steps.formula.tree import Node, create_integer, is_call
 from ..distance import Distance
@@ -29,7 +29,7 @@ def _take_out_square(node: Node, _context: Context) -> Iterator[Variant]:
     for root in range(2, _MAX_SQUARE_FACTOR_ROOT):
         if radicand % root**2 == 0:
             bindings = {"a": create_integer(root**2), "b": create_integer(root)}
-            yield Variant(fill("b*c", c=node, **bindings), bindings)
+            yield Variant(fill_template("b*c", c=node, **bindings), bindings)
 
 
 POWER_RULES = (

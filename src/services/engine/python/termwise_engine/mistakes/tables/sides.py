@@ -5,7 +5,7 @@ from collections.abc import Callable, Iterator, Sequence
 from itertools import combinations
 
 from ...worked_steps.context import Context
-from ...worked_steps.formula.patterns import fill
+from ...worked_steps.formula.patterns import fill_template
 from ...worked_steps.formula.shapes import read_integer
 from ...worked_steps.formula.tree import (
     ONE,
@@ -18,7 +18,7 @@ from ...worked_steps.formula.tree import (
     is_sum,
     list_factors,
     list_terms,
-    negate,
+    negate_node,
     split_quotient,
     split_sign,
 )
@@ -63,7 +63,7 @@ def _move_unchanged(node: Node, positions: Sequence[Position]) -> Variant:
         for side, terms in enumerate(old_sides)
     ]
     term = moved[0][1]
-    return Variant(_join_sides(node, sides), {"a": term, "b": negate(term)})
+    return Variant(_join_sides(node, sides), {"a": term, "b": negate_node(term)})
 
 
 def _move_terms(node: Node, context: Context) -> Iterator[Variant]:
@@ -90,7 +90,7 @@ def _remove_term(node: Node, _context: Context) -> Iterator[Variant]:
         for skipped in range(len(sides)) if len(sides[side]) > 1 else ():
             if skipped != side:
                 changed = [
-                    terms if other == skipped else [*terms, negate(term)]
+                    terms if other == skipped else [*terms, negate_node(term)]
                     for other, terms in enumerate(sides)
                 ]
                 yield Variant(_join_sides(node, changed), {"a": term})
@@ -144,7 +144,9 @@ def _scale_partly(
             for skipped in list_skipped(sides):
                 changed = [
                     [
-                        term if (side, index) in skipped else fill(template, t=term, a=factor)
+                        term
+                        if (side, index) in skipped
+                        else fill_template(template, t=term, a=factor)
                         for index, term in enumerate(terms)
                     ]
                     for side, terms in enumerate(sides)
@@ -162,7 +164,7 @@ def _remove_coefficient(template: str) -> Rewrite:
             coefficient, rest = _split_coefficient(side, context)
             if not is_sum(side) and ONE not in (coefficient, rest):
                 sides = (
-                    rest if other is side else fill(template, a=coefficient, c=other)
+                    rest if other is side else fill_template(template, a=coefficient, c=other)
                     for other in node.children
                 )
                 yield Variant(node._replace(children=tuple(sides)), {"a": coefficient})

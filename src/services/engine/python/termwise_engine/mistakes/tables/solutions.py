@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterator
 
 from ...worked_steps.context import Context
-from ...worked_steps.formula.patterns import fill
+from ...worked_steps.formula.patterns import fill_template
 from ...worked_steps.formula.shapes import has_plus_minus, is_constant, read_square
 from ...worked_steps.formula.tree import (
     ONE,
@@ -21,8 +21,8 @@ from ...worked_steps.formula.tree import (
     split_power,
     split_quotient,
     split_sign,
-    substitute,
-    walk,
+    substitute_node,
+    walk_nodes,
 )
 from ...worked_steps.topics.relations.sides import REVERSED_OPERATORS, is_equation, is_inequality
 from ..distance import Distance, have_equal_values
@@ -37,14 +37,16 @@ def _is_inequality(node: Node) -> bool:
 
 
 def _subtract_sides(relation: Node) -> Node:
-    return fill("a - b", a=relation.children[0], b=relation.children[-1])
+    return fill_template("a - b", a=relation.children[0], b=relation.children[-1])
 
 
 def _read_linear(node: Node, variable: Node) -> tuple[Node, Node] | None:
     """Return the slope and the intercept of `node`, if it is linear in the part `variable`."""
-    intercept, at_one, at_two = (substitute(node, variable, value) for value in (ZERO, ONE, TWO))
-    slope = fill("a - b", a=at_one, b=intercept)
-    is_linear = have_equal_values(slope, fill("a - b", a=at_two, b=at_one))
+    intercept, at_one, at_two = (
+        substitute_node(node, variable, value) for value in (ZERO, ONE, TWO)
+    )
+    slope = fill_template("a - b", a=at_one, b=intercept)
+    is_linear = have_equal_values(slope, fill_template("a - b", a=at_two, b=at_one))
     return (slope, intercept) if is_linear and evaluate_sample(slope, 0) else None
 
 
@@ -56,16 +58,16 @@ def _undo_function(
     def isolate_argument(node: Node, context: Context) -> Iterator[Variant]:
         if not accepts(node) or len(node.children) > 2:
             return
-        for part in walk(node):
+        for part in walk_nodes(node):
             argument = read_argument(part)
             line = argument and _read_linear(_subtract_sides(node), part)
             if argument and line and not any(map(context.has_unknown, line)):
-                value = fill("-b/a", a=line[0], b=line[1])
+                value = fill_template("-b/a", a=line[0], b=line[1])
                 operator = node.operators[0]
                 if evaluate_sample(line[0], 0) < 0:
                     operator = REVERSED_OPERATORS[operator]
                 for template in templates:
-                    result = create_relation(argument, operator, fill(template, c=value))
+                    result = create_relation(argument, operator, fill_template(template, c=value))
                     yield Variant(result, {"a": argument})
 
     return isolate_argument
@@ -88,7 +90,7 @@ def _divide_by_unknown(node: Node, context: Context) -> Iterator[Variant]:
         if all(factor in _list_bases(term) for term in terms):
             sides = (
                 create_sum(
-                    context.write(context.abstract(term) / context.abstract(factor))
+                    context.write_value(context.abstract_node(term) / context.abstract_node(factor))
                     for term in list_terms(side)
                 )
                 for side in node.children
@@ -100,7 +102,7 @@ def _multiply_by_unknown(node: Node, context: Context) -> Iterator[Variant]:
     for side in node.children if _is_inequality(node) else ():
         denominator = split_quotient(side)[1]
         if context.has_unknown(denominator):
-            sides = (fill("a*b", a=denominator, b=item) for item in node.children)
+            sides = (fill_template("a*b", a=denominator, b=item) for item in node.children)
             yield Variant(node._replace(children=tuple(sides)), {"a": denominator})
 
 
@@ -108,7 +110,7 @@ def _solve_quadratic(*templates: str) -> Rewrite:
     def apply_formula(node: Node, context: Context) -> Iterator[Variant]:
         bindings = read_quadratic(_subtract_sides(node), context) if is_equation(node) else None
         if bindings:
-            yield from (Variant(fill(template, **bindings)) for template in templates)
+            yield from (Variant(fill_template(template, **bindings)) for template in templates)
 
     return apply_formula
 

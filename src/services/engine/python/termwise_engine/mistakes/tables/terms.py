@@ -4,7 +4,7 @@ from collections.abc import Callable, Iterator
 from itertools import combinations
 
 from ...worked_steps.context import Context
-from ...worked_steps.formula.patterns import fill
+from ...worked_steps.formula.patterns import fill_template
 from ...worked_steps.formula.shapes import has_brackets, is_constant, is_literal, read_integer
 from ...worked_steps.formula.tree import (
     ONE,
@@ -41,7 +41,7 @@ def _combine_terms(*templates: str, where: Callable[..., object]) -> Rewrite:
                 continue
             others = [term for index, term in enumerate(terms) if index not in (first, second)]
             for template in templates:
-                result = create_sum([fill(template, j=j, a=a, k=k, b=b), *others])
+                result = create_sum([fill_template(template, j=j, a=a, k=k, b=b), *others])
                 yield Variant(result, {"first": terms[first], "second": terms[second]})
 
     return combine_pairs

@@ -15,11 +15,11 @@ from .tree import (
     create_relation,
     has_call,
     is_call,
-    negate,
+    negate_node,
     replace_children,
     split_quotient,
     split_sign,
-    walk,
+    walk_nodes,
 )
 from .values import Calculator
 
@@ -55,16 +55,16 @@ def list_restrictions(node: Node) -> Iterator[Node]:
         case Node("call", (angle,), name) if name in _POLE_FUNCTIONS:
             yield create_relation(create_call(_POLE_FUNCTIONS[name], angle), "!=", ZERO)
         case Node("call", (ratio,), "asin" | "acos"):
-            yield create_relation(ratio, ">=", negate(ONE))
+            yield create_relation(ratio, ">=", negate_node(ONE))
             yield create_relation(ratio, "<=", ONE)
 
 
 def list_differences(statement: Node, calculator: Calculator) -> list[Expr]:
     """Return the differences of sides whose signs decide whether `statement` holds."""
     return [
-        calculator.compute(left) - calculator.compute(right)
+        calculator.compute_value(left) - calculator.compute_value(right)
         for branch in list_branches(statement)
-        for relation in (*walk(branch), *list_restrictions(branch))
+        for relation in (*walk_nodes(branch), *list_restrictions(branch))
         if relation.kind == "relation"
         for left, right in pairwise(relation.children)
     ]
@@ -100,14 +100,14 @@ def holds_at(statement: Node, point: Point, calculator: Calculator) -> bool:
                 for branch in list_branches(statement)
             )
         case Node("call", (element, members), "Contains"):
-            value = calculator.compute(element).xreplace(point)
-            return value in calculator.compute(members)
+            value = calculator.compute_value(element).xreplace(point)
+            return value in calculator.compute_value(members)
         case _:
             return statement != NO_SOLUTION
 
 
 def _compare_sides(relation: Node, point: Point, calculator: Calculator) -> bool:
-    sides = [calculator.compute(side).xreplace(point) for side in relation.children]
+    sides = [calculator.compute_value(side).xreplace(point) for side in relation.children]
     return all(
         is_true(Rel(left - right, 0, "==" if operator == "=" else operator, evaluate=False))
         for (left, right), operator in zip(pairwise(sides), relation.operators, strict=True)

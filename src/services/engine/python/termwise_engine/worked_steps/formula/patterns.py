@@ -42,8 +42,8 @@ class Match:
         return _join_operands(self.node, operands)
 
 
-def fill(template: str, **bindings: Node) -> Node:
-    """Return `template` with the bound symbols replaced: `fill("u**2 + 1", u=node)`."""
+def fill_template(template: str, **bindings: Node) -> Node:
+    """Return `template` with the bound symbols replaced: `fill_template("u**2 + 1", u=node)`."""
     return replace_nodes(
         parse_formula(template),
         lambda node: bindings.get(node.text) if _is_wildcard(node) else None,

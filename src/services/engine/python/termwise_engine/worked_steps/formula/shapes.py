@@ -17,7 +17,7 @@ from .tree import (
     split_power,
     split_quotient,
     split_sign,
-    walk,
+    walk_nodes,
 )
 
 TRIGONOMETRIC_NAMES = ("sin", "cos", "tan", "cot", "sec", "csc")
@@ -67,7 +67,7 @@ def has_brackets(term: Node) -> bool:
 
 
 def has_plus_minus(node: Node) -> bool:
-    return any(sign in "±∓" for part in walk(node) for sign in part.operators)
+    return any(sign in "±∓" for part in walk_nodes(node) for sign in part.operators)
 
 
 def read_root(node: Node) -> tuple[Node, int] | None:

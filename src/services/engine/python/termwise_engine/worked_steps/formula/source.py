@@ -26,7 +26,7 @@ def print_formula(node: Node) -> str:
     return _print_node(node)
 
 
-def quote(node: Node | int) -> str:
+def quote_node(node: Node | int) -> str:
     """Return `node` as typeset mathematics within a sentence."""
     return f"${print_formula(node) if isinstance(node, Node) else node}$"
 

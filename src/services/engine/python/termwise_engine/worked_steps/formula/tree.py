@@ -81,14 +81,14 @@ def create_negation(node: Node, sign: str = "-") -> Node:
     return Node("sum", (node,), operators=(sign,))
 
 
-def negate(node: Node) -> Node:
+def negate_node(node: Node) -> Node:
     """Change the sign of `node`: `-x` gives `x`."""
     is_negative, magnitude = split_sign(node)
     return magnitude if is_negative or node == ZERO else create_negation(node)
 
 
 def apply_sign(is_negative: bool, node: Node) -> Node:
-    return negate(node) if is_negative else node
+    return negate_node(node) if is_negative else node
 
 
 def split_sign(node: Node) -> tuple[bool, Node]:
@@ -201,11 +201,11 @@ def replace_nodes(node: Node, find_replacement: Callable[[Node], Node | None]) -
     )
 
 
-def substitute(node: Node, old: Node, new: Node) -> Node:
+def substitute_node(node: Node, old: Node, new: Node) -> Node:
     return replace_nodes(node, {old: new}.get)
 
 
-def walk(node: Node) -> Iterator[Node]:
+def walk_nodes(node: Node) -> Iterator[Node]:
     """Yield `node` and its descendants, parents first and from left to right."""
     stack = [node]
     while stack:
@@ -214,18 +214,18 @@ def walk(node: Node) -> Iterator[Node]:
         stack += reversed(current.children)
 
 
-def contains(node: Node, part: Node) -> bool:
-    return part in walk(node)
+def contains_node(node: Node, part: Node) -> bool:
+    return part in walk_nodes(node)
 
 
 def has_call(node: Node, *names: str) -> bool:
-    return any(is_call(part, *names) for part in walk(node))
+    return any(is_call(part, *names) for part in walk_nodes(node))
 
 
 def list_names(node: Node) -> list[str]:
     """Return the names of the symbols in `node`, bound ones included, in reading order."""
-    return list(dict.fromkeys(part.text for part in walk(node) if part.kind == "symbol"))
+    return list(dict.fromkeys(part.text for part in walk_nodes(node) if part.kind == "symbol"))
 
 
 def count_nodes(node: Node) -> int:
-    return sum(1 for _ in walk(node))
+    return sum(1 for _ in walk_nodes(node))

@@ -20,7 +20,7 @@ from .tree import (
     list_names,
     replace_nodes,
     split_sign,
-    walk,
+    walk_nodes,
 )
 
 _ATOM_PREFIX = "atom"
@@ -37,31 +37,31 @@ class Calculator:
         self._atoms: list[Node] = []
         self.uses_decimals = any(
             node.kind == "percent" or (node.kind == "number" and not node.text.isdigit())
-            for node in walk(problem)
+            for node in walk_nodes(problem)
         )
 
-    def compute(self, node: Node) -> Expr:
+    def compute_value(self, node: Node) -> Expr:
         """Return the value of `node`, with its calculus unevaluated. A statement has no value."""
         if node not in self._values:
-            self._values[node] = self._build_value(node, self.compute)
+            self._values[node] = self._build_value(node, self.compute_value)
         return self._values[node]
 
-    def abstract(self, node: Node) -> Expr:
+    def abstract_node(self, node: Node) -> Expr:
         """Return the value of `node` with each function, root or exponential as an opaque atom.
 
-        SymPy can then expand and factor, and `write` gives `log(x, 2)` back unchanged.
+        SymPy can then expand and factor, and `write_value` gives `log(x, 2)` back unchanged.
         """
         if node not in self._algebraic_values:
             if node.kind == "degrees":
-                value = self.abstract(node.children[0]) * _DEGREE
+                value = self.abstract_node(node.children[0]) * _DEGREE
             elif _is_atom(node):
                 value = self._create_atom(node)
             else:
-                value = self._build_value(node, self.abstract)
+                value = self._build_value(node, self.abstract_node)
             self._algebraic_values[node] = value
         return self._algebraic_values[node]
 
-    def write(self, value: Basic | int) -> Node:
+    def write_value(self, value: Basic | int) -> Node:
         """Return `value` as a textbook writes it."""
         node = parse_formula(print_source(value, self.uses_decimals))
         return replace_nodes(node, self._restore_node)

@@ -6,7 +6,7 @@ from sympy import Expr, Poly
 
 from ..context import Context
 from ..formula.shapes import has_brackets, is_rational
-from ..formula.source import quote
+from ..formula.source import quote_node
 from ..formula.tree import (
     TWO,
     Node,
@@ -16,7 +16,7 @@ from ..formula.tree import (
     create_sum,
     is_sum,
     list_terms,
-    negate,
+    negate_node,
     split_sign,
 )
 from ..rules import Step
@@ -24,7 +24,7 @@ from ..rules import Step
 
 def read_polynomial(node: Node, context: Context) -> Poly | None:
     """Return `node` as a polynomial in the unknown."""
-    return context.abstract(node).as_poly(context.abstract(context.unknown))
+    return context.abstract_node(node).as_poly(context.abstract_node(context.unknown))
 
 
 def read_rational_function(node: Node, context: Context) -> tuple[Poly, Poly] | None:
@@ -40,8 +40,8 @@ def divide_each_term(node: Node, context: Context) -> Step | None:
         return None
     numerator, denominator = node.children
     terms = (create_fraction(term, denominator) for term in list_terms(numerator))
-    values = (context.write(context.abstract(term)) for term in terms)
-    title = f"Divide each term by {quote(denominator)}"
+    values = (context.write_value(context.abstract_node(term)) for term in terms)
+    title = f"Divide each term by {quote_node(denominator)}"
     return Step(create_sum(values), title, conditions=context.require_nonzero(denominator))
 
 
@@ -56,18 +56,18 @@ def divide_leading_terms(node: Node, context: Context) -> Step | None:
     term = leading_terms[0] / leading_terms[1]
     subtrahend = (term * divisor.as_expr()).expand()
     remainder = (dividend.as_expr() - subtrahend).expand()
-    terms = [context.write(term)]
+    terms = [context.write_value(term)]
     if remainder != 0:
-        terms.append(create_fraction(context.write(remainder), fraction.children[1]))
+        terms.append(create_fraction(context.write_value(remainder), fraction.children[1]))
     top, bottom, product, rest = (
-        quote(context.write(value)) for value in (*leading_terms, subtrahend, remainder)
+        quote_node(context.write_value(value)) for value in (*leading_terms, subtrahend, remainder)
     )
     return Step(
         create_sum(terms),
         f"Divide {top} by {bottom}",
         "Multiply the divisor by the result, and subtract that from the numerator.",
         context.require_nonzero(fraction.children[1]) if remainder == 0 else (),
-        f"{quote(terms[0])} times the divisor is {product}. Subtracting that leaves {rest}.",
+        f"{quote_node(terms[0])} times the divisor is {product}. Subtracting that leaves {rest}.",
     )
 
 
@@ -84,7 +84,7 @@ def combine_constants(line: Node, context: Context) -> Step | None:
     if len(constants) < 2:
         return None
     others = [term for term in list_terms(line) if not is_rational(term)]
-    total = context.write(context.compute(create_sum(constants)))
+    total = context.write_value(context.compute_value(create_sum(constants)))
     return Step(create_sum([*others, total]), "Combine the numbers")
 
 
@@ -96,22 +96,25 @@ def complete_square(line: Node, context: Context) -> list[Step] | None:
         return None
     (a, b, c), x = polynomial.all_coeffs(), polynomial.gen
     half = b / (2 * a)
-    square = context.write(half**2)
-    monic_terms = [context.write(x**2), context.write(2 * half * x)]
-    bracket = create_power(create_sum(map(context.write, (x, half))), TWO)
+    square = context.write_value(half**2)
+    monic_terms = [context.write_value(x**2), context.write_value(2 * half * x)]
+    bracket = create_power(create_sum(map(context.write_value, (x, half))), TWO)
 
     def write_line(terms: list[Node], constant: Expr = c) -> Node:
-        scaled = create_product([context.write(a), create_sum(terms)])
-        return create_sum([scaled, context.write(constant)] if constant != 0 else [scaled])
+        scaled = create_product([context.write_value(a), create_sum(terms)])
+        return create_sum([scaled, context.write_value(constant)] if constant != 0 else [scaled])
 
     steps = [
-        Step(write_line(monic_terms), f"Take {quote(context.write(a))} out of the first two terms"),
         Step(
-            write_line([*monic_terms, square, negate(square)]),
-            f"Add and subtract {quote(square)}",
-            f"That is the square of half of the coefficient of {quote(context.unknown)}.",
+            write_line(monic_terms),
+            f"Take {quote_node(context.write_value(a))} out of the first two terms",
         ),
-        Step(write_line([bracket, negate(square)]), "Write the first three terms as a square"),
+        Step(
+            write_line([*monic_terms, square, negate_node(square)]),
+            f"Add and subtract {quote_node(square)}",
+            f"That is the square of half of the coefficient of {quote_node(context.unknown)}.",
+        ),
+        Step(write_line([bracket, negate_node(square)]), "Write the first three terms as a square"),
         Step(write_line([bracket], c - a * half**2), "Combine the numbers"),
     ]
     return steps[a == 1 : 3 if a == 1 and c == 0 else 4]

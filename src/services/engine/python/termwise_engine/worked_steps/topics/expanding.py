@@ -22,7 +22,7 @@ from ..formula.tree import (
     is_sum,
     list_factors,
     list_terms,
-    negate,
+    negate_node,
     replace_children,
     split_power,
     split_sign,
@@ -41,14 +41,14 @@ def collect_like_terms(node: Node, context: Context) -> Step | None:
         return None
     groups: dict[Expr, list[Node]] = {}
     for term in list_terms(node):
-        groups.setdefault(context.abstract(term).as_coeff_Mul()[1], []).append(term)
+        groups.setdefault(context.abstract_node(term).as_coeff_Mul()[1], []).append(term)
     if len(groups) == len(node.children):
         return None
-    total = Add(*map(context.abstract, list_terms(node)))
+    total = Add(*map(context.abstract_node, list_terms(node)))
     if [part for part, terms in groups.items() if len(terms) > 1] == [1]:
-        return Step(context.write(total), "Combine the numbers")
+        return Step(context.write_value(total), "Combine the numbers")
     hint = "Like terms differ only in the number in front, so add those numbers."
-    return Step(context.write(total), "Collect like terms", hint)
+    return Step(context.write_value(total), "Collect like terms", hint)
 
 
 def _is_open_sum(node: Node) -> bool:
@@ -57,7 +57,7 @@ def _is_open_sum(node: Node) -> bool:
 
 def _multiply_terms(first: Node, second: Node, context: Context) -> Node:
     return create_sum(
-        context.write(context.abstract(left) * context.abstract(right))
+        context.write_value(context.abstract_node(left) * context.abstract_node(right))
         for left in list_terms(first)
         for right in list_terms(second)
     )
@@ -93,8 +93,8 @@ def _distribute_term(term: Node, context: Context) -> list[Step] | None:
     multiplier = _replace_factors(term, brackets, ONE)
     if multiplier == ONE:
         return [Step(brackets[0], _REMOVAL_TITLE)]
-    if multiplier == negate(ONE):
-        result = create_sum(map(negate, list_terms(brackets[0])))
+    if multiplier == negate_node(ONE):
+        result = create_sum(map(negate_node, list_terms(brackets[0])))
         hint = "A minus sign before a bracket changes the sign of every term in it."
         return [Step(result, _REMOVAL_TITLE, hint)]
     hint = "Multiply every term in the bracket by the factor outside it, with its sign."
@@ -105,7 +105,7 @@ def _apply_formula(
     term: Node, factors: list[Node], terms: list[Node], title: str, hint: str, context: Context
 ) -> list[Step]:
     """Write `terms` in place of `factors`, and work them out: at once if that is routine."""
-    values = create_sum(context.write(context.abstract(item)) for item in terms)
+    values = create_sum(context.write_value(context.abstract_node(item)) for item in terms)
     written, result = (
         _replace_factors(term, factors, item) for item in (create_sum(terms), values)
     )
@@ -152,11 +152,11 @@ def _expand_conjugates(term: Node, context: Context) -> list[Step] | None:
     brackets = _list_open_sums(term)
     for index, bracket in enumerate(brackets):
         first, *others = list_terms(bracket)
-        conjugate = create_sum([first, *map(negate, others)])
+        conjugate = create_sum([first, *map(negate_node, others)])
         if len(others) == 1 and conjugate in brackets[index:]:
             squares = [
                 create_power(first, TWO),
-                negate(create_power(split_sign(others[0])[1], TWO)),
+                negate_node(create_power(split_sign(others[0])[1], TWO)),
             ]
             title, hint = (
                 "Use the difference of two squares",

@@ -13,7 +13,7 @@ from ..formula.shapes import (
     is_matrix,
     is_statement,
 )
-from ..formula.tree import Node, has_call, is_call, is_sum, split_quotient, split_sign, walk
+from ..formula.tree import Node, has_call, is_call, is_sum, split_quotient, split_sign, walk_nodes
 from ..rules import Method, RootRule, Table
 from . import division, identities, logarithms, matrices, row_reduction
 from .factoring import FACTOR, is_reducible, take_out_bracket
@@ -41,7 +41,7 @@ _SCHOOL_FUNCTION_NAMES = (
 
 
 def _is_scalar(problem: Node, _context: Context) -> bool:
-    is_collection = any(part.kind in ("tuple", "list") for part in walk(problem))
+    is_collection = any(part.kind in ("tuple", "list") for part in walk_nodes(problem))
     return not (is_statement(problem) or is_collection or has_call(problem, *CALCULUS_NAMES))
 
 
@@ -50,7 +50,7 @@ def _is_simplified(line: Node, context: Context) -> bool:
     is_large_power = line.kind == "power" and (
         has_brackets(line) or all(map(is_literal, line.children))
     )
-    calls = (part.text for part in walk(line) if part.kind == "call")
+    calls = (part.text for part in walk_nodes(line) if part.kind == "call")
     return all(name in _SCHOOL_FUNCTION_NAMES for name in calls) and not (
         is_large_power and line == context.problem
     )
@@ -75,7 +75,7 @@ def _is_in_scientific_notation(problem: Node, context: Context) -> bool:
 
 
 def _has_sum(problem: Node, context: Context) -> bool:
-    return _is_algebraic(problem, context) and any(map(is_sum, walk(problem)))
+    return _is_algebraic(problem, context) and any(map(is_sum, walk_nodes(problem)))
 
 
 def _is_factored(line: Node, _context: Context) -> bool:
@@ -94,7 +94,9 @@ def _is_polynomial_division(problem: Node, context: Context) -> bool:
     if not is_sum(numerator) or any(map(has_brackets, numerator.children)):
         return False
     if not has_brackets(denominator):
-        return not is_constant(denominator) and context.abstract(problem).cancel().is_polynomial()
+        return (
+            not is_constant(denominator) and context.abstract_node(problem).cancel().is_polynomial()
+        )
     polynomials = division.read_rational_function(problem, context)
     is_long = polynomials and polynomials[0].degree() > max(2, polynomials[1].degree())
     return bool(is_long) and is_sum(denominator) and len(numerator.children) > 2
@@ -105,7 +107,7 @@ def _has_several_denominators(problem: Node, context: Context) -> bool:
     return (
         _is_quotient(problem, context)
         and has_brackets(denominator)
-        and is_reducible(context.abstract(denominator))
+        and is_reducible(context.abstract_node(denominator))
     )
 
 

@@ -8,7 +8,7 @@ from sympy import Add, Expr, Mul, Poly, Rational, factor_list, gcd, sqrt
 
 from ..context import Context
 from ..formula.shapes import has_brackets, has_plus_minus, is_constant, read_square
-from ..formula.source import quote
+from ..formula.source import quote_node
 from ..formula.tree import (
     ONE,
     TWO,
@@ -28,7 +28,7 @@ from ..formula.tree import (
     split_sign,
 )
 from ..rules import RootRule, Rule, Step, Table
-from ..strategy import condense_rules, derive
+from ..strategy import condense_rules, derive_steps
 from .fractions import is_polynomial, write_factored
 from .simplifying import COLLECT, EXPAND
 
@@ -44,7 +44,7 @@ def is_reducible(value: Expr) -> bool:
 
 
 def _list_values(node: Node, context: Context) -> list[Expr]:
-    return [context.abstract(term) for term in list_terms(node)]
+    return [context.abstract_node(term) for term in list_terms(node)]
 
 
 def _is_expanded(node: Node) -> bool:
@@ -72,27 +72,29 @@ def take_out_bracket(node: Node, context: Context) -> Step | None:
     ]
     if not shared or not all(map(has_brackets, node.children)):
         return None
-    lowest = min((dict(factors)[shared[0]] for factors in factor_lists), key=context.compute)
+    lowest = min((dict(factors)[shared[0]] for factors in factor_lists), key=context.compute_value)
 
     def divide_factor(base: Node, exponent: Node) -> Node:
         if base != shared[0]:
             return create_power(base, exponent)
-        remaining = context.compute(exponent) - context.compute(lowest)
-        return create_power(base, context.write(remaining)) if remaining else ONE
+        remaining = context.compute_value(exponent) - context.compute_value(lowest)
+        return create_power(base, context.write_value(remaining)) if remaining else ONE
 
     rests = [
         apply_sign(is_negative, create_product(divide_factor(*power) for power in factors))
         for (is_negative, _), factors in zip(terms, factor_lists, strict=True)
     ]
     common = create_power(shared[0], lowest)
-    title = f"Take out the common factor {quote(common)}"
+    title = f"Take out the common factor {quote_node(common)}"
     return Step(create_product([common, create_sum(rests)]), title, "Every term has this bracket.")
 
 
 def _split_common_factor(values: Sequence[Expr], context: Context) -> tuple[Node, Node]:
     """Return the greatest common factor, with the sign of the first value, and its cofactor."""
     common = reduce(gcd, values) * (-1 if values[0].could_extract_minus_sign() else 1)
-    return context.write(common), create_sum(context.write(value / common) for value in values)
+    return context.write_value(common), create_sum(
+        context.write_value(value / common) for value in values
+    )
 
 
 def take_out_common_factor(node: Node, context: Context) -> Step | None:
@@ -100,7 +102,7 @@ def take_out_common_factor(node: Node, context: Context) -> Step | None:
     if not _is_expanded(node) or len({value.as_coeff_Mul()[1] for value in values}) < len(values):
         return None
     if len(values) > 2:
-        values = _list_values(context.write(Add(*values)), context)
+        values = _list_values(context.write_value(Add(*values)), context)
     common, rest = _split_common_factor(values, context)
     if common == ONE:
         return None
@@ -115,10 +117,12 @@ def _read_square_root(term: Node, context: Context) -> Node | None:
     *coefficients, last = list_factors(term)
     base = read_square(last)
     is_bracket = base is not None and is_sum(base)
-    root = _find_root(context.abstract(create_product(coefficients) if is_bracket else term), 2)
+    root = _find_root(
+        context.abstract_node(create_product(coefficients) if is_bracket else term), 2
+    )
     if root is None or (has_brackets(term) and not is_bracket):
         return None
-    return create_product([context.write(root), base if base and is_bracket else ONE])
+    return create_product([context.write_value(root), base if base and is_bracket else ONE])
 
 
 def factor_difference_of_squares(node: Node, context: Context) -> Step | None:
@@ -137,13 +141,13 @@ def factor_cubes(node: Node, context: Context) -> Step | None:
     if sorted(node.operators) not in (["+", "+"], ["+", "-"]) or not _is_expanded(node):
         return None
     terms = node.children if node.operators[0] == "+" else node.children[::-1]
-    first, second = (_find_root(context.abstract(term), 3) for term in terms)
+    first, second = (_find_root(context.abstract_node(term), 3) for term in terms)
     if first is None or second is None:
         return None
     is_difference = "-" in node.operators
     second = -second if is_difference else second
     factors = [
-        create_sum(map(context.write, values))
+        create_sum(map(context.write_value, values))
         for values in ((first, second), (first**2, -first * second, second**2))
     ]
     name, sign, opposite = ("difference", "-", "+") if is_difference else ("sum", "+", "-")
@@ -173,7 +177,7 @@ def _write_perfect_square(values: Sequence[Expr], context: Context) -> Node | No
     if a < 0 or b**2 != 4 * a * c or not sqrt(a).is_Rational:
         return None
     terms = (sqrt(a) * u, b / (2 * sqrt(a)) * v)
-    return create_power(create_sum(map(context.write, terms)), TWO)
+    return create_power(create_sum(map(context.write_value, terms)), TWO)
 
 
 def factor_perfect_square(node: Node, context: Context) -> Step | None:
@@ -191,15 +195,15 @@ def factor_trinomial(node: Node, context: Context) -> Step | None:
     if not root.is_Rational:
         return None
     numbers = sorted([(b + root) / 2, (b - root) / 2], key=abs)
-    product, total = quote(context.write(a * c)), quote(context.write(b))
+    product, total = quote_node(context.write_value(a * c)), quote_node(context.write_value(b))
     hint = f"Find two numbers whose product is {product} and whose sum is {total}."
     if not u.is_Symbol:
-        hint = f"It is a quadratic in {quote(context.write(u))}. {hint}"
+        hint = f"It is a quadratic in {quote_node(context.write_value(u))}. {hint}"
     if a == 1:
-        factors = (create_sum(map(context.write, (u, number * v))) for number in numbers)
+        factors = (create_sum(map(context.write_value, (u, number * v))) for number in numbers)
         return Step(create_product(factors), "Factor the trinomial", hint)
     terms = [a * u**2, *(number * u * v for number in reversed(numbers)), c * v**2]
-    return Step(create_sum(map(context.write, terms)), "Split the middle term", hint)
+    return Step(create_sum(map(context.write_value, terms)), "Split the middle term", hint)
 
 
 def _multiply_bracket(common: Node, bracket: Node) -> Node:
@@ -217,7 +221,7 @@ def factor_by_grouping(node: Node, context: Context) -> Step | None:
             _split_common_factor([values[index] for index in indexes], context)
             for indexes in (order[:2], order[2:])
         ]
-        if groups[0][1] == groups[1][1] and context.abstract(groups[0][1]).is_Add:
+        if groups[0][1] == groups[1][1] and context.abstract_node(groups[0][1]).is_Add:
             terms = [_multiply_bracket(common, rest) for common, rest in groups]
             hint = "Take a common factor out of each pair of terms, so that the brackets match."
             return Step(create_sum(terms), "Factor in pairs", hint)
@@ -234,31 +238,34 @@ def group_perfect_square(node: Node, context: Context) -> Step | None:
         others = [sign * other for other in values[:index] + values[index + 1 :]]
         square = _write_perfect_square(others, context)
         if square and _find_root(-sign * value, 2) is not None:
-            terms = [apply_sign(sign < 0, square), context.write(value)][::sign]
+            terms = [apply_sign(sign < 0, square), context.write_value(value)][::sign]
             return Step(create_sum(terms), "Group three terms as a perfect square")
     return None
 
 
 def apply_factor_theorem(node: Node, context: Context) -> Step | None:
-    polynomial = Poly(context.abstract(node))
+    polynomial = Poly(context.abstract_node(node))
     if not _is_expanded(node) or not polynomial.is_univariate or polynomial.degree() < 3:
         return None
     roots = sorted(polynomial.ground_roots(), key=lambda root: (root.q, abs(root), -root))
     if not roots:
         return None
     divisor = roots[0].q * polynomial.gen - roots[0].p
-    factors = [context.write(divisor), context.write((polynomial.as_expr() / divisor).cancel())]
-    point = create_relation(context.write(polynomial.gen), "=", context.write(roots[0]))
+    factors = [
+        context.write_value(divisor),
+        context.write_value((polynomial.as_expr() / divisor).cancel()),
+    ]
+    point = create_relation(context.write_value(polynomial.gen), "=", context.write_value(roots[0]))
     return Step(
         create_product(factors),
         "Use the factor theorem",
         "Try the divisors of the constant term, until one makes the polynomial 0.",
-        working=f"It is 0 at {quote(point)}, so divide it by {quote(factors[0])}.",
+        working=f"It is 0 at {quote_node(point)}, so divide it by {quote_node(factors[0])}.",
     )
 
 
 def factor_with_sympy(node: Node, context: Context) -> Step | None:
-    value = context.abstract(node)
+    value = context.abstract_node(node)
     if not _is_expanded(node) or not is_reducible(value):
         return None
     hint = "Look for polynomials of lower degree whose product it is."
@@ -279,14 +286,14 @@ def join_equal_factors(node: Node, context: Context) -> Step | None:
     if not exponents or any(map(has_brackets, monomials)):
         return None
     powers = (create_power(base, create_integer(count)) for base, count in exponents.items())
-    coefficient = context.write(Mul(*map(context.abstract, monomials)))
+    coefficient = context.write_value(Mul(*map(context.abstract_node, monomials)))
     result = create_product([coefficient, *powers])
     is_shorter = len(list_factors(split_sign(result)[1])) < len(list_factors(magnitude))
     return Step(result, "Gather the factors") if is_shorter else None
 
 
 def _expand_sum(node: Node, context: Context) -> Step | None:
-    steps = derive(node, EXPAND, context)
+    steps = derive_steps(node, EXPAND, context)
     if len(steps) <= 1:
         return next(iter(steps), None)
     return Step(steps[-1].result, "Simplify" if _is_expanded(node) else "Expand and collect")

@@ -15,7 +15,7 @@ from ..formula.shapes import (
     list_fraction_factors,
     read_integer,
 )
-from ..formula.source import quote
+from ..formula.source import quote_node
 from ..formula.tree import (
     ONE,
     Node,
@@ -33,7 +33,7 @@ from ..formula.tree import (
     split_power,
     split_quotient,
     split_sign,
-    walk,
+    walk_nodes,
 )
 from ..rules import Step
 from .numbers import divide_numbers
@@ -44,7 +44,7 @@ _COMMON_DENOMINATOR_HINT = "Find the lowest common multiple of the denominators.
 def convert_mixed_number(node: Node, context: Context) -> Step | None:
     if node.kind != "mixedNumber":
         return None
-    value = context.compute(node)
+    value = context.compute_value(node)
     return Step(
         create_quotient(create_integer(value.p), create_integer(value.q)),
         "Write the mixed number as an improper fraction",
@@ -54,18 +54,18 @@ def convert_mixed_number(node: Node, context: Context) -> Step | None:
 
 def describe_mixed_number(answer: Node, context: Context) -> str:
     """A problem in mixed numbers is answered with one too."""
-    is_mixed = any(part.kind == "mixedNumber" for part in walk(context.problem))
+    is_mixed = any(part.kind == "mixedNumber" for part in walk_nodes(context.problem))
     if not is_mixed or not is_rational(answer) or is_literal(answer):
         return ""
-    value = context.compute(answer)
+    value = context.compute_value(answer)
     whole, remainder = divmod(abs(value.p), value.q)
     mixed = apply_sign(bool(value < 0), Node("mixedNumber", text=f"{whole} {remainder}/{value.q}"))
-    return f"As a mixed number, that is {quote(mixed)}." if whole else ""
+    return f"As a mixed number, that is {quote_node(mixed)}." if whole else ""
 
 
 def _has_fractions_to_add(node: Node) -> bool:
     """The parts of a compound fraction are each made one fraction first."""
-    terms = (term for part in walk(node) if is_sum(part) for term in part.children)
+    terms = (term for part in walk_nodes(node) if is_sum(part) for term in part.children)
     return node.kind == "quotient" and any(
         not is_constant(split_quotient(term)[1]) for term in terms
     )
@@ -110,14 +110,14 @@ def cancel_numbers(node: Node, context: Context) -> Step | None:
         return None
     if above[0] == below[0] and set(above[1:]) & set(below[1:]):
         return None  # `cancel_equal_factors` cancels them together.
-    top, bottom = context.compute(above[0]), context.compute(below[0])
+    top, bottom = context.compute_value(above[0]), context.compute_value(below[0])
     ratio = top / bottom
     if (ratio.p, ratio.q) == (top, bottom):
         return None
     numerator = create_product([create_integer(ratio.p), *above[1:]])
     denominator = create_product([create_integer(ratio.q), *below[1:]])
     divisor = abs(top / ratio.p)
-    title = f"Cancel the common factor {quote(context.write(divisor))}"
+    title = f"Cancel the common factor {quote_node(context.write_value(divisor))}"
     if not divisor.is_Integer or divisor == 1:
         title = "Simplify the fraction"
     hint = "Divide the numerator and the denominator by the same number."
@@ -131,14 +131,14 @@ def cancel_number_from_terms(node: Node, context: Context) -> Step | None:
     numerator, denominator = node.children
     if any(has_brackets(term) or has_plus_minus(term) for term in numerator.children):
         return None
-    values = [context.abstract(term) for term in (*numerator.children, denominator)]
+    values = [context.abstract_node(term) for term in (*numerator.children, denominator)]
     divisor = reduce(gcd, (value.as_coeff_Mul()[0] for value in values))
     if not divisor.is_Integer or divisor < 2:
         return None
-    *terms, bottom = (context.write(value / divisor) for value in values)
+    *terms, bottom = (context.write_value(value / divisor) for value in values)
     return Step(
         create_quotient(numerator._replace(children=tuple(terms)), bottom),
-        f"Cancel the common factor {quote(divisor)}",
+        f"Cancel the common factor {quote_node(divisor)}",
         "Divide every term of the numerator, and the denominator, by the same number.",
     )
 
@@ -155,7 +155,7 @@ def add_like_fractions(node: Node, context: Context) -> Step | None:
         for sign, term in zip(node.operators, node.children, strict=True)
     )
     if all(map(is_literal, numerators)):
-        numerator = context.write(context.compute(numerator))
+        numerator = context.write_value(context.compute_value(numerator))
     elif is_literal(denominators[0]) and not _should_combine_fractions(node, context):
         return None
     verb = {"+": "Add", "-": "Subtract"}.get("".join(set(node.operators[1:])), "Combine")
@@ -172,7 +172,7 @@ def _should_combine_fractions(node: Node, context: Context) -> bool:
     ):
         return False  # `(x + 1/x)**2` asks to be expanded.
     fractions = [split_quotient(term) for term in list_terms(node)]
-    like_parts = {context.abstract(term).as_coeff_Mul()[1] for term in node.children}
+    like_parts = {context.abstract_node(term).as_coeff_Mul()[1] for term in node.children}
     return any(
         not is_constant(bottom) or (bottom != ONE and (has_brackets(top) or len(like_parts) == 1))
         for top, bottom in fractions
@@ -188,13 +188,13 @@ def add_unlike_fractions(node: Node, context: Context) -> list[Step] | None:
         for term in node.children
     ):
         return None
-    values = [context.compute(term) for term in list_terms(node)]
+    values = [context.compute_value(term) for term in list_terms(node)]
     denominator = ilcm(*(value.q for value in values))
     total = create_sum(
         create_fraction(create_integer(value * denominator), create_integer(denominator))
         for value in values
     )
-    title = f"Use the common denominator {quote(denominator)}"
+    title = f"Use the common denominator {quote_node(denominator)}"
     addition = add_like_fractions(total, context)
     return [Step(total, title, _COMMON_DENOMINATOR_HINT), *([addition] if addition else [])]
 
@@ -202,16 +202,18 @@ def add_unlike_fractions(node: Node, context: Context) -> list[Step] | None:
 def write_factored(value: Expr, context: Context) -> Node:
     """Write each factor by itself, since SymPy would multiply out `2*(x + 1)`."""
     coefficient, factors = factor_list(value) if value.free_symbols else (value, [])
-    powers = [create_power(context.write(base), create_integer(count)) for base, count in factors]
+    powers = [
+        create_power(context.write_value(base), create_integer(count)) for base, count in factors
+    ]
     powers.sort(key=lambda power: is_sum(split_power(power)[0]))
-    return create_product([context.write(coefficient), *powers])
+    return create_product([context.write_value(coefficient), *powers])
 
 
 def is_polynomial(node: Node, context: Context) -> bool:
     """Whether `node` is a polynomial in its symbols and its atoms."""
     if has_plus_minus(node) or any(part.kind == "quotient" for part in list_factors(node)):
         return False
-    return context.abstract(node).as_numer_denom()[1].is_Number
+    return context.abstract_node(node).as_numer_denom()[1].is_Number
 
 
 def factor_denominators(node: Node, context: Context) -> Node:
@@ -221,7 +223,9 @@ def factor_denominators(node: Node, context: Context) -> Node:
         numerator, denominator = split_quotient(term)
         if not is_sum(denominator) or not is_polynomial(denominator, context):
             return term
-        is_negative, factored = split_sign(write_factored(context.abstract(denominator), context))
+        is_negative, factored = split_sign(
+            write_factored(context.abstract_node(denominator), context)
+        )
         if is_sum(factored):
             return term
         return apply_sign(is_negative, create_fraction(numerator, factored))
@@ -231,12 +235,12 @@ def factor_denominators(node: Node, context: Context) -> Node:
 
 def find_common_multiple(denominators: list[Node], context: Context) -> Node:
     """Return the lowest common multiple, with the factors as written if that is possible."""
-    common = reduce(lcm, map(context.abstract, denominators))
+    common = reduce(lcm, map(context.abstract_node, denominators))
     factors = dict.fromkeys(factor for item in denominators for factor in list_factors(item))
     written = create_product(
         sorted(factors, key=lambda factor: (not is_literal(factor), has_brackets(factor)))
     )
-    is_lowest = (context.abstract(written) / common).cancel() in (1, -1)
+    is_lowest = (context.abstract_node(written) / common).cancel() in (1, -1)
     if (
         is_lowest
         and sum(map(is_literal, factors.keys() - {ONE})) < 2
@@ -259,7 +263,7 @@ def find_common_denominator(node: Node, context: Context) -> Step | None:
         create_fraction(multiply_numerator(top, bottom, denominator, context), denominator)
         for top, bottom in fractions
     ]
-    title = f"Use the common denominator {quote(denominator)}"
+    title = f"Use the common denominator {quote_node(denominator)}"
     return Step(create_sum(terms), title, _COMMON_DENOMINATOR_HINT)
 
 
@@ -267,7 +271,7 @@ def multiply_numerator(top: Node, bottom: Node, multiple: Node, context: Context
     """Return `top/bottom` times `multiple`, a multiple of `bottom`, without expanding brackets."""
     kept, cancelled = Counter(list_factors(multiple)), Counter(list_factors(bottom))
     if cancelled - kept - Counter([ONE]):
-        ratio = (context.abstract(multiple) / context.abstract(bottom)).cancel()
+        ratio = (context.abstract_node(multiple) / context.abstract_node(bottom)).cancel()
         missing = write_factored(ratio, context)
     else:
         missing = create_product((kept - cancelled).elements())
@@ -275,7 +279,7 @@ def multiply_numerator(top: Node, bottom: Node, multiple: Node, context: Context
     factors = list_factors(first) + list_factors(second)
     brackets = [factor for factor in factors if has_brackets(factor)]
     monomial = create_product(factor for factor in factors if not has_brackets(factor))
-    product = create_product([context.write(context.abstract(monomial)), *brackets])
+    product = create_product([context.write_value(context.abstract_node(monomial)), *brackets])
     return apply_sign(is_top_negative != is_missing_negative, product)
 
 
@@ -304,18 +308,18 @@ def cancel_equal_factors(node: Node, context: Context) -> Step | None:
     common = _join_factors(shared)
     return Step(
         create_fraction(_join_factors(above - shared), _join_factors(below - shared)),
-        f"Cancel the common factor {quote(common)}",
+        f"Cancel the common factor {quote_node(common)}",
         "It is a factor of both the numerator and the denominator.",
         () if has_plus_minus(common) else context.require_nonzero(common),
     )
 
 
 def factor_to_cancel(node: Node, context: Context) -> Step | None:
-    if node.kind != "quotient" or not any(map(is_sum, walk(node))) or is_constant(node):
+    if node.kind != "quotient" or not any(map(is_sum, walk_nodes(node))) or is_constant(node):
         return None
     if not all(is_polynomial(part, context) for part in node.children):
         return None
-    values = [context.abstract(part) for part in node.children]
+    values = [context.abstract_node(part) for part in node.children]
     divisor = gcd(*values)
     if divisor.is_Number and (not divisor.is_Integer or divisor == 1):
         return None

@@ -6,9 +6,9 @@ from itertools import permutations, product
 from sympy import Rational
 
 from ..context import Context
-from ..formula.patterns import fill
+from ..formula.patterns import fill_template
 from ..formula.shapes import TRIGONOMETRIC_NAMES, has_brackets, is_constant, read_integer
-from ..formula.source import quote
+from ..formula.source import quote_node
 from ..formula.tree import (
     ONE,
     Node,
@@ -25,11 +25,11 @@ from ..formula.tree import (
     list_terms,
     replace_nodes,
     split_power,
-    substitute,
-    walk,
+    substitute_node,
+    walk_nodes,
 )
 from ..rules import RootRule, Step, Table, create_pattern_rule
-from ..strategy import condense_rules, derive, derive_result, find_next_steps
+from ..strategy import condense_rules, derive_result, derive_steps, find_next_steps
 from .expanding import multiply_conjugates
 from .factoring import FACTOR
 from .simplifying import ALGEBRA, ARITHMETIC, COLLECT
@@ -65,7 +65,7 @@ _TABLE_DEGREES = (45, 30, 60, 120, 135, 150, 210, 225, 240, 300, 315)
 
 
 def list_angles(node: Node) -> list[Node]:
-    calls = (part for part in walk(node) if is_call(part, *TRIGONOMETRIC_NAMES))
+    calls = (part for part in walk_nodes(node) if is_call(part, *TRIGONOMETRIC_NAMES))
     return list(dict.fromkeys(call.children[0] for call in calls))
 
 
@@ -77,19 +77,22 @@ def _join_two_terms(
         return None
     terms = list_terms(node)
     for angle, templates in product(list_angles(node), sums):
-        parts = [fill(template, u=angle) for template in templates]
-        first, second, total = map(context.abstract, parts)
+        parts = [fill_template(template, u=angle) for template in templates]
+        first, second, total = map(context.abstract_node, parts)
         for left, right in permutations(range(len(terms)), 2):
-            multiple = context.abstract(terms[left]) / first
-            if multiple.as_numer_denom()[1].is_Number and multiple * second == context.abstract(
-                terms[right]
-            ):
-                joined = {min(left, right): [context.write(multiple * total)], max(left, right): []}
+            multiple = context.abstract_node(terms[left]) / first
+            if multiple.as_numer_denom()[
+                1
+            ].is_Number and multiple * second == context.abstract_node(terms[right]):
+                joined = {
+                    min(left, right): [context.write_value(multiple * total)],
+                    max(left, right): [],
+                }
                 result = create_sum(
                     item for index, term in enumerate(terms) for item in joined.get(index, [term])
                 )
                 identity = create_relation(create_sum(parts[:2]), "=", parts[2])
-                return Step(result, title, f"Use {quote(identity)}.")
+                return Step(result, title, f"Use {quote_node(identity)}.")
     return None
 
 
@@ -106,13 +109,15 @@ def write_with_sine_and_cosine(node: Node, _context: Context) -> Step | None:
         return None
     hint = f"Use ${node.text}(u) = {_QUOTIENTS[node.text]}$."
     return Step(
-        fill(_QUOTIENTS[node.text], u=node.children[0]), "Write it with sine and cosine", hint
+        fill_template(_QUOTIENTS[node.text], u=node.children[0]),
+        "Write it with sine and cosine",
+        hint,
     )
 
 
 def expand_multiple_angle(line: Node, context: Context) -> Step | None:
     """Split the largest multiple of an angle, if it is alone or the line has a smaller one."""
-    multiples = {angle: context.abstract(angle).as_coeff_Mul() for angle in list_angles(line)}
+    multiples = {angle: context.abstract_node(angle).as_coeff_Mul() for angle in list_angles(line)}
     for angle, (count, unit) in sorted(multiples.items(), key=lambda item: -item[1][0]):
         smaller = [
             other for other, part in multiples.values() if part == unit and 0 < other < count
@@ -123,10 +128,12 @@ def expand_multiple_angle(line: Node, context: Context) -> Step | None:
         if is_constant(angle) or not ratio.is_Integer or ratio == 1:
             continue
         if ratio % 2 == 0:
-            return _halve_angle(line, angle, context.write(count / 2 * unit))
-        parts = create_sum(context.write(value * unit) for value in (count - smallest, smallest))
-        result = derive_result(substitute(line, angle, parts), ADDITION_RULES, context)
-        return Step(result, _ADDITION_TITLE, f"Write {quote(angle)} as {quote(parts)}.")
+            return _halve_angle(line, angle, context.write_value(count / 2 * unit))
+        parts = create_sum(
+            context.write_value(value * unit) for value in (count - smallest, smallest)
+        )
+        result = derive_result(substitute_node(line, angle, parts), ADDITION_RULES, context)
+        return Step(result, _ADDITION_TITLE, f"Write {quote_node(angle)} as {quote_node(parts)}.")
     return None
 
 
@@ -136,15 +143,21 @@ def _halve_angle(line: Node, angle: Node, half: Node) -> Step:
         "cos": _choose_double_cosine(line, half),
         "tan": "2*tan(u)/(1 - tan(u)**2)",
     }
-    used = {name: text for name, text in formulas.items() if create_call(name, angle) in walk(line)}
-    results = {create_call(name, angle): fill(text, u=half) for name, text in used.items()}
+    used = {
+        name: text
+        for name, text in formulas.items()
+        if create_call(name, angle) in walk_nodes(line)
+    }
+    results = {create_call(name, angle): fill_template(text, u=half) for name, text in used.items()}
     hint = " and ".join(f"${name}(2*u) = {text}$" for name, text in used.items())
     return Step(replace_nodes(line, results.get), _DOUBLE_ANGLE_TITLE, f"Use {hint}.")
 
 
 def _choose_double_cosine(line: Node, half: Node) -> str:
     """Prefer the form that brings in no new function."""
-    has_sine, has_cosine = (fill(f"{name}(u)", u=half) in walk(line) for name in ("sin", "cos"))
+    has_sine, has_cosine = (
+        fill_template(f"{name}(u)", u=half) in walk_nodes(line) for name in ("sin", "cos")
+    )
     if has_sine == has_cosine:
         return "cos(u)**2 - sin(u)**2"
     return "1 - 2*sin(u)**2" if has_sine else "2*cos(u)**2 - 1"
@@ -155,12 +168,16 @@ def split_special_angle(node: Node, context: Context) -> Step | None:
     if not is_call(node, "sin", "cos", "tan") or not is_constant(node) or is_sum(node.children[0]):
         return None
     angle = node.children[0]
-    degree = fill("1°")
-    count = context.compute(angle) / context.compute(degree)
+    degree = fill_template("1°")
+    count = context.compute_value(angle) / context.compute_value(degree)
     for first, second in product(_TABLE_DEGREES, (30, -30, 45, -45)):
         if count % 30 == 15 and count % 45 and first + second == count:
-            unit = context.abstract(degree) if angle.kind == "degrees" else context.compute(degree)
-            parts = create_sum(context.write(value * unit) for value in (first, second))
+            unit = (
+                context.abstract_node(degree)
+                if angle.kind == "degrees"
+                else context.compute_value(degree)
+            )
+            parts = create_sum(context.write_value(value * unit) for value in (first, second))
             return Step(node._replace(children=(parts,)), "Write the angle with two known angles")
     return None
 
@@ -171,15 +188,15 @@ def replace_squared_cosine(node: Node, _context: Context) -> Step | None:
     if not is_call(base, "cos") or count < 2:
         return None
     remaining = create_power(base, create_integer(count - 2)) if count > 2 else ONE
-    result = create_product([remaining, fill("1 - sin(u)**2", u=base.children[0])])
+    result = create_product([remaining, fill_template("1 - sin(u)**2", u=base.children[0])])
     return Step(result, "Use a Pythagorean identity", "Use $cos(u)**2 = 1 - sin(u)**2$.")
 
 
 def factor_for_pythagoras(node: Node, context: Context) -> list[Step] | None:
     """Factor a sum such as `sin(x)**4 - cos(x)**4`, if an identity then shortens a factor."""
-    steps = derive(node, FACTOR, context) if is_sum(node) and not is_constant(node) else []
+    steps = derive_steps(node, FACTOR, context) if is_sum(node) and not is_constant(node) else []
     for index, step in enumerate(steps):
-        if shortened := derive(step.result, (apply_pythagoras,), context):
+        if shortened := derive_steps(step.result, (apply_pythagoras,), context):
             return steps[: index + 1] + shortened
     return None
 
@@ -259,12 +276,12 @@ EXACT_VALUE_RULES: Table = (RootRule(_fold_unknown_angles), split_special_angle,
 
 
 def _extend_path(line: Node, steps: list[Step], rules: Table, context: Context) -> list[Step]:
-    return steps + derive(steps[-1].result if steps else line, rules, context)
+    return steps + derive_steps(steps[-1].result if steps else line, rules, context)
 
 
 def list_paths(line: Node, context: Context) -> list[list[Step]]:
     """Return three ways to rewrite `line`: by folding, after unfolding, and through sines alone."""
-    unfolded = derive(line, UNFOLD, context)
+    unfolded = derive_steps(line, UNFOLD, context)
     reduced = _extend_path(
         line, _extend_path(line, unfolded, _REDUCE_TO_SINE, context), UNFOLD, context
     )
@@ -283,4 +300,4 @@ def simplify_with_identities(line: Node, context: Context) -> list[Step]:
 
 def _measure_size(node: Node) -> tuple[bool, int]:
     """One term counts as simpler than a sum."""
-    return any(map(is_sum, walk(node))), count_nodes(node)
+    return any(map(is_sum, walk_nodes(node))), count_nodes(node)

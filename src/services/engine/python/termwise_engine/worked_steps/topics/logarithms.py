@@ -11,7 +11,7 @@ from ..formula.shapes import (
     read_logarithm,
     read_root,
 )
-from ..formula.source import quote
+from ..formula.source import quote_node
 from ..formula.tree import (
     ONE,
     Node,
@@ -61,10 +61,10 @@ def find_exponent(power: Node, base: Node, context: Context) -> Rational | None:
     """Return the rational number to which `base` must be raised to give `power`."""
     if not (is_constant(power) and is_constant(base)):
         return None
-    value, base_value = context.compute(power), context.compute(base)
+    value, base_value = context.compute_value(power), context.compute_value(base)
     if not (value.is_positive and base_value.is_positive) or base_value == 1:
         return None
-    estimate = context.compute(create_logarithm(power, base)).evalf()
+    estimate = context.compute_value(create_logarithm(power, base)).evalf()
     exponent = Rational(estimate).limit_denominator(_MAX_EXPONENT_DENOMINATOR)
     is_close = abs(estimate - exponent) < 1e-9
     return exponent if is_close and base_value**exponent.p == value**exponent.q else None
@@ -76,8 +76,10 @@ def write_argument_as_power(node: Node, context: Context) -> Step | None:
     if not logarithm or exponent is None:
         return None
     argument, base = logarithm
-    result = create_logarithm(create_power(base, context.write(exponent)), base)
-    return Step(result, f"Write {quote(argument)} as a power of {quote(base)}", _EXPONENT_HINT)
+    result = create_logarithm(create_power(base, context.write_value(exponent)), base)
+    return Step(
+        result, f"Write {quote_node(argument)} as a power of {quote_node(base)}", _EXPONENT_HINT
+    )
 
 
 def change_base(node: Node, context: Context) -> Step | None:

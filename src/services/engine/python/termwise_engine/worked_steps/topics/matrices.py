@@ -4,9 +4,9 @@ from collections.abc import Iterable
 
 from ...errors import SINGULAR_MATRIX_MESSAGE, RefusalError
 from ..context import Context
-from ..formula.patterns import fill
+from ..formula.patterns import fill_template
 from ..formula.shapes import is_constant, is_matrix, read_integer
-from ..formula.source import quote
+from ..formula.source import quote_node
 from ..formula.tree import (
     ONE,
     ZERO,
@@ -24,10 +24,10 @@ from ..formula.tree import (
     is_call,
     is_sum,
     list_factors,
-    negate,
+    negate_node,
     replace_nodes,
     split_sign,
-    walk,
+    walk_nodes,
 )
 from ..rules import Step, Table
 from ..strategy import derive_result
@@ -84,7 +84,7 @@ def simplify_entries(node: Node, context: Context) -> Step | None:
 def simplify_scalars(node: Node, context: Context) -> Step | None:
     if node.kind not in _ARITHMETIC_KINDS or has_call(node, "Matrix"):
         return None
-    brackets = {part for child in node.children for part in walk(child) if is_sum(part)}
+    brackets = {part for child in node.children for part in walk_nodes(child) if is_sum(part)}
     inner = replace_nodes(
         node, {part: derive_result(part, EXPAND, context) for part in brackets}.get
     )
@@ -108,7 +108,7 @@ def add_matrices(node: Node, context: Context) -> Step | None:
     operands = [rows for child in node.children if (rows := read_rows(child))]
     if node.kind != "sum" or len(operands) < len(node.children):
         return None
-    context.compute(node)  # Raises `RefusalError` if the shapes differ.
+    context.compute_value(node)  # Raises `RefusalError` if the shapes differ.
     rows = (
         (_add_entries(node.operators, entries) for entries in zip(*row_group, strict=True))
         for row_group in zip(*operands, strict=True)
@@ -120,7 +120,7 @@ def add_matrices(node: Node, context: Context) -> Step | None:
 def scale_matrix(node: Node, _context: Context) -> Step | None:
     if node.kind == "quotient" and (rows := read_rows(node.children[0])):
         entries = ((create_quotient(entry, node.children[1]) for entry in row) for row in rows)
-        return Step(create_matrix(entries), f"Divide each entry by {quote(node.children[1])}")
+        return Step(create_matrix(entries), f"Divide each entry by {quote_node(node.children[1])}")
     is_negative, magnitude = split_sign(node)
     factors = list_factors(magnitude)
     scalars = [factor for factor in factors if not has_call(factor, "Matrix")]
@@ -131,7 +131,9 @@ def scale_matrix(node: Node, _context: Context) -> Step | None:
     if scalar == ONE:
         return Step(create_product(others), "Multiplying by 1 changes nothing")
     scaled = create_matrix((_multiply_entries(scalar, entry) for entry in row) for row in rows)
-    return Step(create_product([scaled, *others[1:]]), f"Multiply each entry by {quote(scalar)}")
+    return Step(
+        create_product([scaled, *others[1:]]), f"Multiply each entry by {quote_node(scalar)}"
+    )
 
 
 def multiply_matrices(node: Node, context: Context) -> Step | None:
@@ -142,7 +144,7 @@ def multiply_matrices(node: Node, context: Context) -> Step | None:
         left, right = map(read_rows, factors[index : index + 2])
         if left and right:
             # Raises `RefusalError` if the shapes cannot be multiplied.
-            context.compute(create_product(factors[index : index + 2]))
+            context.compute_value(create_product(factors[index : index + 2]))
             columns = list(zip(*right, strict=True))
             product = create_matrix(
                 (create_sum(map(_multiply_entries, row, column)) for column in columns)
@@ -230,13 +232,13 @@ def invert_matrix(node: Node, context: Context) -> list[Step] | None:
     if not rows or not 2 <= len(rows) <= _MAX_ADJUGATE_SIZE:
         return None
     determinant = create_call("det", node.children[0])
-    if context.compute(determinant).is_zero:
+    if context.compute_value(determinant).is_zero:
         raise RefusalError(SINGULAR_MATRIX_MESSAGE)
-    conditions = context.require_nonzero(context.write(context.compute(determinant)))
+    conditions = context.require_nonzero(context.write_value(context.compute_value(determinant)))
     if len(rows) == 2:
         (a, b), (c, d) = rows
-        adjugate = create_matrix([[d, negate(b)], [negate(c), a]])
-        result = fill("1/d*m", d=_write_small_determinant(rows), m=adjugate)
+        adjugate = create_matrix([[d, negate_node(b)], [negate_node(c), a]])
+        result = fill_template("1/d*m", d=_write_small_determinant(rows), m=adjugate)
         hint = (
             "Swap the main diagonal, negate the other two entries, and divide by the determinant."
         )
@@ -249,7 +251,7 @@ def invert_matrix(node: Node, context: Context) -> list[Step] | None:
         )
         for row in indexes
     )
-    result = fill("1/d*m.T", d=determinant, m=cofactors)
+    result = fill_template("1/d*m.T", d=determinant, m=cofactors)
     hint = "The inverse is the transposed matrix of cofactors, divided by the determinant."
     return [Step(result, "Write the matrix of cofactors", hint, conditions)]
 
@@ -259,7 +261,7 @@ def write_characteristic_equation(line: Node, context: Context) -> Step | None:
     rows = _read_operand(line, "eigenvals") or read_square_rows(line)
     if not rows:
         return None
-    shift = negate(context.unknown)
+    shift = negate_node(context.unknown)
     shifted = create_matrix(
         (
             entry if row_index != index else shift if entry == ZERO else create_sum([entry, shift])
@@ -270,7 +272,8 @@ def write_characteristic_equation(line: Node, context: Context) -> Step | None:
     return Step(
         create_relation(create_call("det", shifted), "=", ZERO),
         "Write the characteristic equation",
-        f"Subtract {quote(context.unknown)} from the main diagonal, and set the determinant to 0.",
+        f"Subtract {quote_node(context.unknown)} from the main diagonal, "
+        "and set the determinant to 0.",
         is_equivalent=False,
     )
 
@@ -284,7 +287,7 @@ def apply_determinant(line: Node, context: Context) -> Step | None:
 def apply_inverse(line: Node, context: Context) -> Step | None:
     if line != context.problem or not read_square_rows(line):
         return None
-    return Step(create_power(line, negate(ONE)), "Take the inverse", is_equivalent=False)
+    return Step(create_power(line, negate_node(ONE)), "Take the inverse", is_equivalent=False)
 
 
 DETERMINANT_RULES: Table = (

@@ -4,7 +4,7 @@ from sympy import Mul
 
 from ..context import Context
 from ..formula.shapes import is_constant, is_literal, is_rational
-from ..formula.source import quote
+from ..formula.source import quote_node
 from ..formula.tree import (
     ONE,
     ZERO,
@@ -19,7 +19,7 @@ from ..formula.tree import (
     is_sum,
     list_factors,
     list_terms,
-    negate,
+    negate_node,
     split_quotient,
     split_sign,
 )
@@ -39,7 +39,11 @@ def convert_percentage(node: Node, context: Context) -> Step | None:
         return None
     hint = "Per cent means out of 100."
     if is_literal(node.children[0]):
-        return Step(context.write(context.compute(node)), "Write the percentage as a decimal", hint)
+        return Step(
+            context.write_value(context.compute_value(node)),
+            "Write the percentage as a decimal",
+            hint,
+        )
     fraction = create_quotient(node.children[0], create_integer(100))
     return Step(fraction, "Write the percentage as a fraction", hint)
 
@@ -70,7 +74,7 @@ def add_numbers(node: Node, context: Context) -> Step | None:
     signs = set(node.operators[1:])
     title = "Add and subtract" if len(signs) > 1 else "Add" if signs == {"+"} else "Subtract"
     hint = "Work from left to right." if len(node.children) > 2 else ""
-    return Step(context.write(context.compute(node)), title, hint)
+    return Step(context.write_value(context.compute_value(node)), title, hint)
 
 
 def add_within_brackets(node: Node, context: Context) -> Step | None:
@@ -79,7 +83,7 @@ def add_within_brackets(node: Node, context: Context) -> Step | None:
     if node.kind not in ("sum", "product", "power") or not any(map(_is_sum_of_literals, operands)):
         return None
     children = [
-        context.write(context.compute(child)) if _is_sum_of_literals(child) else child
+        context.write_value(context.compute_value(child)) if _is_sum_of_literals(child) else child
         for child in node.children
     ]
     hint = "Brackets come before powers, multiplication and division."
@@ -106,7 +110,9 @@ def multiply_numbers(node: Node, context: Context) -> Step | None:
     )
     if is_normalized:
         return None
-    coefficient = context.write((-1) ** sum(signs) * Mul(*map(context.compute, numbers)))
+    coefficient = context.write_value(
+        (-1) ** sum(signs) * Mul(*map(context.compute_value, numbers))
+    )
     result = ZERO if coefficient == ZERO else scale_term(coefficient, others)
     hint = "Two minus signs make a plus." if sum(signs) > 1 else ""
     return Step(result, "Multiply the numbers" if others and numbers else "Multiply", hint)
@@ -122,7 +128,7 @@ def divide_numbers(node: Node, context: Context) -> Step | None:
     """Divide where the result is a whole number, or a decimal in a problem that has decimals."""
     if node.kind != "quotient" or not all(map(is_literal, node.children)):
         return None
-    quotient = context.write(context.compute(node))
+    quotient = context.write_value(context.compute_value(node))
     return Step(quotient, "Divide") if is_literal(quotient) else None
 
 
@@ -140,22 +146,24 @@ def evaluate_absolute_value(node: Node, context: Context) -> Step | None:
     if not is_call(node, "Abs") or not is_constant(node):
         return None
     (operand,) = node.children
-    value = context.compute(operand)
+    value = context.compute_value(operand)
     if not value.is_comparable:
         return None
-    result = create_sum(map(negate, list_terms(operand))) if value < 0 else operand
+    result = create_sum(map(negate_node, list_terms(operand))) if value < 0 else operand
     return Step(result, "Take the absolute value", "It is the distance from 0, so never negative.")
 
 
 def expand_factorial(node: Node, context: Context) -> Step | None:
     if not is_call(node, "factorial", "binomial") or not all(map(is_literal, node.children)):
         return None
-    count, *chosen = map(context.compute, node.children)
+    count, *chosen = map(context.compute_value, node.children)
     if not all(value.is_Integer and 0 <= value <= count for value in (count, *chosen)):
         return None
     length = min(chosen[0], count - chosen[0]) if chosen else count
     if not 1 < length <= _MAX_WRITTEN_FACTOR_COUNT:
-        return Step(context.write(context.compute(node)), f"Work out {quote(node)}")
+        return Step(
+            context.write_value(context.compute_value(node)), f"Work out {quote_node(node)}"
+        )
     above, below = (
         Node("product", tuple(create_integer(start - index) for index in range(length)))
         for start in (count, length)

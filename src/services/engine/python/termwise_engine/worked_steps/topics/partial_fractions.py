@@ -6,7 +6,7 @@ from sympy import Expr, Poly, Symbol, linsolve
 
 from ...calculus.integration import PARTIAL_FRACTIONS_LABEL
 from ..context import Context
-from ..formula.source import quote
+from ..formula.source import quote_node
 from ..formula.tree import (
     Node,
     create_fraction,
@@ -43,18 +43,18 @@ def split_into_partial_fractions(node: Node, context: Context) -> Step | None:
         return None
     if is_sum(node.children[1]):
         is_negative, factored = split_sign(write_factored(denominator.as_expr(), context))
-        top = context.write(-numerator.as_expr()) if is_negative else node.children[0]
+        top = context.write_value(-numerator.as_expr()) if is_negative else node.children[0]
         return Step(create_fraction(top, factored), "Factor the denominator")
     fractions, constants = _create_fractions(node.children[1], factors, context)
     identity = _write_identity(node, fractions, context)
-    left, right = map(context.abstract, identity.children)
+    left, right = map(context.abstract_node, identity.children)
     values, lines = _substitute_roots(left, right, constants, factors, context)
     if remaining := [constant for constant in constants if constant not in values]:
         found, comparisons = _compare_coefficients(left, right.xreplace(values), remaining, context)
         values, lines = values | found, lines + comparisons
     setup = [
-        f"Write it as {quote(_write_fractions(fractions, context))}.",
-        f"Multiply by the denominator: {quote(identity)}.",
+        f"Write it as {quote_node(_write_fractions(fractions, context))}.",
+        f"Multiply by the denominator: {quote_node(identity)}.",
     ]
     return Step(
         _write_fractions([(top.xreplace(values), bottom) for top, bottom in fractions], context),
@@ -71,13 +71,15 @@ def _create_fractions(
     names = (name for name in _CONSTANT_NAMES if name not in used_names)
     fractions: list[Fraction] = []
     constants: list[Symbol] = []
-    bases = [context.abstract(split_power(factor)[0]) for factor in list_factors(written)]
+    bases = [context.abstract_node(split_power(factor)[0]) for factor in list_factors(written)]
     positions = {base: position for position, base in enumerate(bases)}
     ordered = sorted(factors, key=lambda pair: positions.get(pair[0].as_expr(), len(bases)))
     for factor, count in ordered:
         for exponent in range(1, count + 1):
-            new = [context.abstract(create_symbol(next(names))) for _ in range(factor.degree())]
-            bottom = create_power(context.write(factor.as_expr()), create_integer(exponent))
+            new = [
+                context.abstract_node(create_symbol(next(names))) for _ in range(factor.degree())
+            ]
+            bottom = create_power(context.write_value(factor.as_expr()), create_integer(exponent))
             fractions.append((Poly(new, factor.gen).as_expr(), bottom))
             constants += new
     return fractions, constants
@@ -90,7 +92,7 @@ def _write_fractions(fractions: list[Fraction], context: Context) -> Node:
         if top != 0:
             terms.append(
                 create_fraction(
-                    context.write(top), create_product([context.write(divisor), bottom])
+                    context.write_value(top), create_product([context.write_value(divisor), bottom])
                 )
             )
     return create_sum(terms)
@@ -99,14 +101,14 @@ def _write_fractions(fractions: list[Fraction], context: Context) -> Node:
 def _write_identity(node: Node, fractions: list[Fraction], context: Context) -> Node:
     numerator, denominator = node.children
     terms = (
-        multiply_numerator(context.write(top), bottom, denominator, context)
+        multiply_numerator(context.write_value(top), bottom, denominator, context)
         for top, bottom in fractions
     )
     return create_relation(numerator, "=", create_sum(terms))
 
 
 def _quote_equation(left: Expr, right: Expr, context: Context) -> str:
-    return quote(create_relation(context.write(left), "=", context.write(right)))
+    return quote_node(create_relation(context.write_value(left), "=", context.write_value(right)))
 
 
 def _substitute_roots(
@@ -117,7 +119,7 @@ def _substitute_roots(
     context: Context,
 ) -> tuple[dict[Symbol, Expr], list[str]]:
     """Return the constant that each root of the denominator gives, and the working."""
-    variable = context.abstract(context.unknown)
+    variable = context.abstract_node(context.unknown)
     roots = [-factor.nth(0) / factor.nth(1) for factor, _ in factors if factor.degree() == 1]
     values: dict[Symbol, Expr] = {}
     lines: list[str] = []
@@ -135,12 +137,16 @@ def _substitute_roots(
 def _compare_coefficients(
     left: Expr, right: Expr, constants: list[Symbol], context: Context
 ) -> tuple[dict[Symbol, Expr], list[str]]:
-    variable = context.abstract(context.unknown)
+    variable = context.abstract_node(context.unknown)
     expected, actual = (Poly(side, variable) for side in (left, right))
     lines: list[str] = []
     for degree in range(actual.degree(), -1, -1):
         if actual.nth(degree).has(*constants):
-            name = f"terms in {quote(context.write(variable**degree))}" if degree else "constants"
+            name = (
+                f"terms in {quote_node(context.write_value(variable**degree))}"
+                if degree
+                else "constants"
+            )
             equation = _quote_equation(actual.nth(degree), expected.nth(degree), context)
             lines.append(f"Compare the {name}: {equation}.")
     (solution,) = linsolve((actual - expected).coeffs(), constants)

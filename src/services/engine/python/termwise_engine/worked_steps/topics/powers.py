@@ -15,7 +15,7 @@ from ..formula.shapes import (
     read_integer,
     read_root,
 )
-from ..formula.source import quote
+from ..formula.source import quote_node
 from ..formula.tree import (
     ONE,
     ZERO,
@@ -34,7 +34,7 @@ from ..formula.tree import (
     split_power,
     split_quotient,
     split_sign,
-    walk,
+    walk_nodes,
 )
 from ..rules import Step
 
@@ -49,23 +49,25 @@ def evaluate_power(node: Node, context: Context) -> Step | None:
     if count is None or count < 1 or not (is_rational(base) or base == IMAGINARY_UNIT):
         return None
     if base == IMAGINARY_UNIT:
-        return Step(context.write(context.compute(node)), "Use $i**2 = -1$")
-    value = context.compute(base)
+        return Step(context.write_value(context.compute_value(node)), "Use $i**2 = -1$")
+    value = context.compute_value(base)
     if max(abs(value.p), value.q) ** min(count, 100) >= 10**_MAX_EVALUATED_DIGIT_COUNT:
         return None
     hint = "The exponent says how many times the base is a factor."
-    return Step(context.write(value**count), "Work out the power", hint)
+    return Step(context.write_value(value**count), "Work out the power", hint)
 
 
 def evaluate_exponent(node: Node, context: Context) -> Step | None:
     if node.kind != "power" or is_rational(node.children[1]):
         return None
     base, exponent = node.children
-    if not all(part.kind in ("number", "sum", "product", "quotient") for part in walk(exponent)):
+    if not all(
+        part.kind in ("number", "sum", "product", "quotient") for part in walk_nodes(exponent)
+    ):
         return None
     if has_plus_minus(exponent):
         return None
-    result = create_power(base, context.write(context.compute(exponent)))
+    result = create_power(base, context.write_value(context.compute_value(exponent)))
     return Step(result, "Work out the exponents")
 
 
@@ -123,8 +125,8 @@ def subtract_exponents(node: Node, context: Context) -> Step | None:
         (base, upper), (_, lower) = split_power(top), split_power(bottom)
         position = below.index(bottom)
         if (
-            context.compute(lower).is_positive
-            and (context.compute(lower) - context.compute(upper)).is_positive
+            context.compute_value(lower).is_positive
+            and (context.compute_value(lower) - context.compute_value(upper)).is_positive
         ):
             above[index] = ONE
             below[position] = create_power(base, create_sum([lower, create_negation(upper)]))
@@ -144,7 +146,7 @@ def subtract_exponents(node: Node, context: Context) -> Step | None:
 
 def _require_positive_names(base: Node, exponent: Node, context: Context) -> tuple[Node, ...]:
     """The laws hold for every base if the exponent is whole, and otherwise for positive ones."""
-    if context.compute(exponent).is_integer:
+    if context.compute_value(exponent).is_integer:
         return ()
     operands = [
         split_power(factor)[0] for part in split_quotient(base) for factor in list_factors(part)
@@ -165,7 +167,7 @@ def multiply_exponents(node: Node, context: Context) -> Step | None:
     (base, inner), outer = node.children[0].children, node.children[1]
     if is_statement(context.problem) and context.has_unknown(inner) and is_constant(outer):
         return None  # An equation in `(2**x)**2` is a quadratic in `2**x`.
-    if context.compute(base).is_negative and not context.compute(outer).is_integer:
+    if context.compute_value(base).is_negative and not context.compute_value(outer).is_integer:
         return None
     conditions = _require_positive_names(base, outer, context)
     if _may_lose_solutions(conditions, context):
@@ -235,13 +237,13 @@ def remove_negative_exponents(node: Node, _context: Context) -> Step | None:
 def write_power_as_root(node: Node, context: Context) -> Step | None:
     if node.kind != "power" or not all(map(is_rational, node.children)):
         return None
-    base, exponent = map(context.compute, node.children)
+    base, exponent = map(context.compute_value, node.children)
     if base <= 0 or exponent <= 0 or exponent.is_Integer:
         return None
     if exponent.q > 3 and not (base**exponent).is_Rational:
         return None
     result = create_power(create_root(node.children[0], exponent.q), create_integer(exponent.p))
-    hint = f"The denominator {quote(exponent.q)} of the exponent says which root to take."
+    hint = f"The denominator {quote_node(exponent.q)} of the exponent says which root to take."
     return Step(result, "Write the power as a root", hint)
 
 

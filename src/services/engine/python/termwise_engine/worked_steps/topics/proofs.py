@@ -14,7 +14,7 @@ from ..formula.tree import (
     split_quotient,
 )
 from ..rules import Step
-from ..strategy import derive
+from ..strategy import derive_steps
 from .identities import UNFOLD, list_paths
 
 
@@ -56,7 +56,7 @@ def _cross_multiply(line: Node, context: Context) -> list[Step] | None:
     steps: list[Step] = []
     sides = list(line.children)
     for index, side in enumerate(line.children):
-        for step in derive(side, UNFOLD, context):
+        for step in derive_steps(side, UNFOLD, context):
             sides[index] = step.result
             steps.append(replace(step, result=line._replace(children=tuple(sides))))
     (a, b), (c, d) = map(split_quotient, sides)

@@ -13,12 +13,12 @@ from ..formula.shapes import (
     read_integer,
     read_root,
 )
-from ..formula.source import quote
+from ..formula.source import quote_node
 from ..formula.tree import (
     ONE,
     ZERO,
     Node,
-    contains,
+    contains_node,
     create_call,
     create_fraction,
     create_integer,
@@ -32,7 +32,7 @@ from ..formula.tree import (
     is_sum,
     list_factors,
     list_terms,
-    negate,
+    negate_node,
     split_power,
     split_sign,
 )
@@ -55,9 +55,9 @@ def evaluate_root(node: Node, context: Context) -> Step | None:
         return None
     radicand, degree = root
     is_negative, magnitude = split_sign(radicand)
-    if (value := context.compute(node)).is_Rational:
-        hint = f"Which number has {quote(radicand)} as its {_name_power(degree)}?"
-        return Step(context.write(value), f"Take the {_name_root(degree)}", hint)
+    if (value := context.compute_value(node)).is_Rational:
+        hint = f"Which number has {quote_node(radicand)} as its {_name_power(degree)}?"
+        return Step(context.write_value(value), f"Take the {_name_root(degree)}", hint)
     if is_negative and degree == 2:
         result = create_product([create_root(magnitude, 2), IMAGINARY_UNIT])
         return Step(result, "Use $sqrt(-1) = i$", "No real number has a negative square.")
@@ -74,7 +74,10 @@ def split_root_of_fraction(node: Node, context: Context) -> Step | None:
     is_perfect = all(
         _split_factor(factor, root[1])[2] == ONE for factor in list_factors(denominator)
     )
-    if not (is_perfect or is_rational(root[0])) or not context.compute(denominator).is_nonnegative:
+    if (
+        not (is_perfect or is_rational(root[0]))
+        or not context.compute_value(denominator).is_nonnegative
+    ):
         return None
     result = create_quotient(create_root(numerator, root[1]), create_root(denominator, root[1]))
     return Step(result, "Take the root of the numerator and of the denominator")
@@ -106,7 +109,7 @@ def split_radicand(node: Node, _context: Context) -> Step | None:
         return None
     factors = [*(power for power, _, _ in parts), *(rest for _, _, rest in parts)]
     name = _name_power(degree)
-    hint = f"Look for the largest perfect {name} that divides {quote(radicand)}."
+    hint = f"Look for the largest perfect {name} that divides {quote_node(radicand)}."
     return Step(create_root(create_product(factors), degree), f"Split off a perfect {name}", hint)
 
 
@@ -121,7 +124,9 @@ def extract_perfect_powers(node: Node, context: Context) -> Step | None:
         return None
     title = f"Take the {_name_root(degree)} of the perfect {_name_power(degree)}"
     signed = [
-        item for item in outside if degree % 2 == 0 and not context.compute(item).is_nonnegative
+        item
+        for item in outside
+        if degree % 2 == 0 and not context.compute_value(item).is_nonnegative
     ]
     if signed and radicand.kind == "power":
         return Step(create_call("Abs", signed[0]), title, "An even root is never negative.")
@@ -169,7 +174,7 @@ def divide_roots(node: Node, context: Context) -> Step | None:
     above, below = list_fraction_factors(node)
     if not (above and below and (top := read_root(above[-1])) and (bottom := read_root(below[-1]))):
         return None
-    ratio = context.abstract(top[0]) / context.abstract(bottom[0])
+    ratio = context.abstract_node(top[0]) / context.abstract_node(bottom[0])
     if top[1] != bottom[1] or top == bottom or ratio.as_numer_denom()[1] != 1:
         return None
     root = create_root(create_quotient(top[0], bottom[0]), top[1])
@@ -180,9 +185,11 @@ def divide_roots(node: Node, context: Context) -> Step | None:
 def _find_rationalizer(denominator: Node) -> Node | None:
     if is_sum(denominator):
         first, *others = list_terms(denominator)
-        is_irrational = has_call(denominator, "sqrt") or contains(denominator, IMAGINARY_UNIT)
+        is_irrational = has_call(denominator, "sqrt") or contains_node(denominator, IMAGINARY_UNIT)
         return (
-            create_sum([first, negate(others[0])]) if is_irrational and len(others) == 1 else None
+            create_sum([first, negate_node(others[0])])
+            if is_irrational and len(others) == 1
+            else None
         )
     for factor in list_factors(denominator):
         if factor == IMAGINARY_UNIT:
@@ -202,7 +209,7 @@ def rationalize_denominator(node: Node, context: Context) -> list[Step] | None:
     if multiplier is None:
         return None
     bottom = create_product([denominator, multiplier])
-    value = context.compute(bottom).expand()
+    value = context.compute_value(bottom).expand()
     if not (value.is_Rational if value.is_number else value.is_polynomial()):
         return None
     top = create_product([numerator, multiplier])
@@ -210,9 +217,9 @@ def rationalize_denominator(node: Node, context: Context) -> list[Step] | None:
     return [
         Step(
             create_fraction(top, bottom),
-            f"Multiply the numerator and the denominator by {quote(multiplier)}",
+            f"Multiply the numerator and the denominator by {quote_node(multiplier)}",
             f"That makes the denominator rational. {hint}".strip(),
             context.require_nonzero(multiplier),
         ),
-        Step(create_fraction(top, context.write(value)), "Multiply out the denominator"),
+        Step(create_fraction(top, context.write_value(value)), "Multiply out the denominator"),
     ]

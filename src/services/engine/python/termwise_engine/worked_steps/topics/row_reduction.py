@@ -6,7 +6,7 @@ from sympy import Expr, Matrix, simplify
 
 from ..context import Context
 from ..formula.shapes import is_matrix
-from ..formula.source import quote
+from ..formula.source import quote_node
 from ..formula.tree import Node, create_call, is_call
 from ..rules import Step
 
@@ -27,7 +27,7 @@ def reduce_rows(line: Node, context: Context) -> Step | None:
 
 
 def _find_row_operation(node: Node, context: Context) -> Step | None:
-    matrix = Matrix(context.compute(node)).applyfunc(simplify)
+    matrix = Matrix(context.compute_value(node)).applyfunc(simplify)
     pivots: list[tuple[int, int]] = []
     for column in range(matrix.cols):
         row = len(pivots)
@@ -36,7 +36,7 @@ def _find_row_operation(node: Node, context: Context) -> Step | None:
             continue
         if pivot_row != row:
             matrix.row_swap(row, pivot_row)
-            return Step(context.write(matrix), f"Swap rows {row + 1} and {pivot_row + 1}")
+            return Step(context.write_value(matrix), f"Swap rows {row + 1} and {pivot_row + 1}")
         if matrix[row, column] != 1:
             return _scale_row(matrix, row, column, context)
         for lower_row in range(row + 1, matrix.rows):
@@ -67,12 +67,12 @@ def _find_pivot_row(matrix: Matrix, first_row: int, column: int) -> int | None:
 def _scale_row(matrix: Matrix, row: int, column: int, context: Context) -> Step:
     pivot: Expr = matrix[row, column]
     matrix[row, :] = (matrix[row, :] / pivot).applyfunc(simplify)
-    written = context.write(pivot)
-    title = f"Divide row {row + 1} by {quote(written)}"
-    if pivot == -1 or "/" in quote(written):
-        title = f"Multiply row {row + 1} by {quote(context.write(1 / pivot))}"
+    written = context.write_value(pivot)
+    title = f"Divide row {row + 1} by {quote_node(written)}"
+    if pivot == -1 or "/" in quote_node(written):
+        title = f"Multiply row {row + 1} by {quote_node(context.write_value(1 / pivot))}"
     hint = "Make the first entry of the row that is not 0 a 1."
-    return Step(context.write(matrix), title, hint, context.require_nonzero(written))
+    return Step(context.write_value(matrix), title, hint, context.require_nonzero(written))
 
 
 def _clear_entry(matrix: Matrix, row: int, pivot: tuple[int, int], context: Context) -> Step:
@@ -83,8 +83,8 @@ def _clear_entry(matrix: Matrix, row: int, pivot: tuple[int, int], context: Cont
     magnitude = -multiplier if is_negative else multiplier
     operand = f"row {pivot_row + 1}"
     if magnitude != 1:
-        quoted = quote(context.write(magnitude))
+        quoted = quote_node(context.write_value(magnitude))
         operand = f"({quoted}) × {operand}" if magnitude.is_Add else f"{quoted} × {operand}"
     title = f"Add {operand} to" if is_negative else f"Subtract {operand} from"
     hint = f"Make the entry in column {column + 1} a 0."
-    return Step(context.write(matrix), f"{title} row {row + 1}", hint)
+    return Step(context.write_value(matrix), f"{title} row {row + 1}", hint)

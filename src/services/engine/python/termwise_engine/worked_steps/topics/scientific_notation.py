@@ -38,7 +38,7 @@ def compute_in_scientific_notation(line: Node, context: Context) -> list[Step] |
         return None
     mantissa = create_quotient(create_product(numbers[0]), create_product(numbers[1]))
     exponent = create_sum([*upper, *map(create_negation, lower)])
-    value, order = context.compute(mantissa), context.compute(exponent)
+    value, order = context.compute_value(mantissa), context.compute_value(exponent)
     shift = floor(log(value, 10)) if value > 0 else 0
     texts = [print_terminating_decimal(item) for item in (value, value / 10**shift)]
     if not texts[0] or not texts[1]:
@@ -51,11 +51,13 @@ def compute_in_scientific_notation(line: Node, context: Context) -> list[Step] |
             hint,
         ),
         Step(
-            _write_scientific_notation(Node("number", text=texts[0]), context.write(order)),
+            _write_scientific_notation(Node("number", text=texts[0]), context.write_value(order)),
             "Work out each part",
         ),
         Step(
-            _write_scientific_notation(Node("number", text=texts[1]), context.write(order + shift)),
+            _write_scientific_notation(
+                Node("number", text=texts[1]), context.write_value(order + shift)
+            ),
             "Move the decimal point",
             "The number in front must be at least 1, and less than 10.",
         ),

@@ -2,8 +2,8 @@
 
 from ..context import Context
 from ..formula.shapes import TRIGONOMETRIC_NAMES, is_constant
-from ..formula.source import quote
-from ..formula.tree import Node, has_call, is_call, is_sum, walk
+from ..formula.source import quote_node
+from ..formula.tree import Node, has_call, is_call, is_sum, walk_nodes
 from ..rules import Step, Table, restrict_rule
 from ..strategy import condense_rules
 from . import expanding, fractions, logarithms, numbers, powers, roots
@@ -15,11 +15,11 @@ def evaluate_special_angle(node: Node, context: Context) -> Step | None:
     names = TRIGONOMETRIC_NAMES + _INVERSE_NAMES
     if not is_call(node, *names) or not is_constant(node):
         return None
-    write = context.write_angle if node.text in _INVERSE_NAMES else context.write
-    value = write(context.compute(node))
-    if has_call(value, *names) or any(map(is_sum, walk(value))):
+    write = context.write_angle if node.text in _INVERSE_NAMES else context.write_value
+    value = write(context.compute_value(node))
+    if has_call(value, *names) or any(map(is_sum, walk_nodes(value))):
         return None
-    return Step(value, "Use the exact values", f"Find {quote(node)} on the unit circle.")
+    return Step(value, "Use the exact values", f"Find {quote_node(node)} on the unit circle.")
 
 
 ARITHMETIC: Table = (

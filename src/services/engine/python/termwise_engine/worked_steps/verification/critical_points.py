@@ -14,7 +14,7 @@ from ...solving.systems import solve_system
 from ..context import Context
 from ..formula.domain import Point, holds_at, is_defined_at, list_branches, list_differences
 from ..formula.shapes import list_integer_names
-from ..formula.tree import Node, create_symbol, is_call, list_names, walk
+from ..formula.tree import Node, create_symbol, is_call, list_names, walk_nodes
 from ..topics.proofs import is_proved
 from ..topics.relations.sides import is_solved
 from ..topics.relations.systems import is_system_solved, list_equations, list_unknown_names
@@ -34,7 +34,7 @@ def agree_at_critical_points(
 
     The conditions that the steps put on an unknown are ignored, since they may hide a solution.
     """
-    integers = [context.compute(name) for name in list_integer_names(conditions)]
+    integers = [context.compute_value(name) for name in list_integer_names(conditions)]
     if _is_system(problem) and is_system_solved(answer, context):
         points, is_complete = _list_system_solutions(problem, base, context), True
     elif is_solved(answer, context):
@@ -55,10 +55,13 @@ def _is_system(problem: Node) -> bool:
 
 def _list_system_solutions(system: Node, base: Point, context: Context) -> list[Point]:
     """Return a point for each solution that Solve finds, or none if it has no method."""
-    unknowns = [context.compute(create_symbol(name)) for name in list_unknown_names(system)]
+    unknowns = [context.compute_value(create_symbol(name)) for name in list_unknown_names(system)]
     parameters = {symbol: value for symbol, value in base.items() if symbol not in unknowns}
     equations = [
-        Eq(*(context.compute(side).xreplace(parameters) for side in item.children), evaluate=False)
+        Eq(
+            *(context.compute_value(side).xreplace(parameters) for side in item.children),
+            evaluate=False,
+        )
         for item in system.children
     ]
     try:
@@ -74,7 +77,7 @@ def _list_system_solutions(system: Node, base: Point, context: Context) -> list[
 
 def _list_chart_points(problem: Node, base: Point, context: Context) -> tuple[list[Point], bool]:
     """Return a point of each cell of a sign chart, and whether that chart is complete."""
-    unknown = context.compute(context.unknown)
+    unknown = context.compute_value(context.unknown)
     parameters = {symbol: value for symbol, value in base.items() if symbol != unknown}
     differences = [
         evaluate_calculus(difference).xreplace(parameters)
@@ -89,9 +92,9 @@ def _is_in_answer(answer: Node, point: Point, integers: Sequence[Symbol], contex
     """Whether `answer` holds at `point` for some value of its `integers`."""
     indexes = {
         index
-        for relation in walk(answer)
+        for relation in walk_nodes(answer)
         if relation.operators == ("=",)
-        for name, family in [map(context.compute, relation.children)]
+        for name, family in [map(context.compute_value, relation.children)]
         for index in _list_indexes(family, name.xreplace(point), point, integers)
     }
     return any(
@@ -120,11 +123,11 @@ def _has_lost_root(
     is_identity = is_call(answer, "Contains") or is_proved(answer, context)
     if problem.kind != "relation" or len(problem.children) != 2 or is_identity:
         return False
-    unknown = context.compute(context.unknown)
+    unknown = context.compute_value(context.unknown)
     parameters = {symbol: value for symbol, value in base.items() if symbol != unknown}
     bounds = [
-        context.compute(side)
-        for relation in walk(answer)
+        context.compute_value(side)
+        for relation in walk_nodes(answer)
         if relation.kind == "relation"
         for side in relation.children
         if not context.has_unknown(side)
@@ -139,7 +142,7 @@ def _has_lost_root(
         return any(abs(complex(member - root)) < _ROOT_TOLERANCE for member in members)
 
     for branch in list_branches(problem):
-        left, right = (evaluate_calculus(context.compute(side)) for side in branch.children)
+        left, right = (evaluate_calculus(context.compute_value(side)) for side in branch.children)
         for zero in locate_zeros((left - right).xreplace(parameters), unknown):
             root = Rational(zero).limit_denominator(_MAX_DENOMINATOR)
             point = {**base, unknown: root}

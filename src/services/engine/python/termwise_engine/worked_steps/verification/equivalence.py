@@ -52,9 +52,11 @@ def _are_equivalent(
 
 def _is_implicit_derivative(problem: Node, answer: Node, context: Context) -> bool:
     """Whether the value that `answer` gives a derivative makes the sides of `problem` equal."""
-    derivative, slope = map(context.compute, answer.children)
+    derivative, slope = map(context.compute_value, answer.children)
     left, right = (
-        context.write(evaluate_calculus(context.compute(side)).xreplace({derivative: slope}))
+        context.write_value(
+            evaluate_calculus(context.compute_value(side)).xreplace({derivative: slope})
+        )
         for side in problem.children
     )
     return have_equal_values(left, right, (), context)

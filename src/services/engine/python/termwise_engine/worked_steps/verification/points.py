@@ -21,7 +21,7 @@ POINT_COUNT = 3
 def list_sample_points(nodes: Sequence[Node], context: Context) -> Iterator[dict[Symbol, Expr]]:
     """Yield values for all symbols: first in one mix of signs after another, then positive."""
     names = dict.fromkeys(name for node in nodes for name in list_names(node))
-    symbols = [context.compute(create_symbol(name)) for name in names]
+    symbols = [context.compute_value(create_symbol(name)) for name in names]
     for samples in (SAMPLE_VALUES, [abs(sample) for sample in SAMPLE_VALUES]):
         for offset in range(len(samples) if symbols else 1):
             values = (samples[(offset + 2 * index) % len(samples)] for index in range(len(symbols)))

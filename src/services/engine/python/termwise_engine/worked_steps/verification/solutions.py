@@ -20,8 +20,8 @@ def have_equal_solutions(
 ) -> bool:
     """The answer's values must solve the problem, and the two must agree at other points."""
     calculator = context.calculator
-    unknown = context.compute(context.unknown)
-    integers = [context.compute(name) for name in list_integer_names(conditions)]
+    unknown = context.compute_value(context.unknown)
+    integers = [context.compute_value(name) for name in list_integer_names(conditions)]
     # A step's condition on the unknown must hide neither a lost solution nor a false one.
     given = [
         item for item in conditions if item in context.conditions or not context.has_unknown(item)
@@ -54,7 +54,7 @@ def _list_boundary_points(answer: Node, base: Point, context: Context) -> Iterat
     for case in list_parts("disjunction", answer):
         relations = [part for part in list_parts("system", case) if part.kind == "relation"]
         if relations and all(relation.operators == ("=",) for relation in relations):
-            sides = [tuple(map(context.compute, relation.children)) for relation in relations]
+            sides = [tuple(map(context.compute_value, relation.children)) for relation in relations]
             yield {
                 **base,
                 **{name: value.xreplace(base) for name, value in sides if name.is_Symbol},
@@ -63,5 +63,5 @@ def _list_boundary_points(answer: Node, base: Point, context: Context) -> Iterat
         bounds = [side for item in relations for side in item.children if side != context.unknown]
         for bound in bounds:
             for offset in (0, Rational(-1, 1000), Rational(1, 1000)):
-                value = context.compute(bound).xreplace(base) + offset
-                yield {**base, context.compute(context.unknown): value}
+                value = context.compute_value(bound).xreplace(base) + offset
+                yield {**base, context.compute_value(context.unknown): value}

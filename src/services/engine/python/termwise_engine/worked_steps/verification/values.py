@@ -29,7 +29,7 @@ def have_equal_values(
     pairs = [
         pair
         for branches in zip(list_branches(problem), list_branches(answer), strict=True)
-        for pair in _pair_entries(*map(context.compute, branches))
+        for pair in _pair_entries(*map(context.compute_value, branches))
     ]
     points = [
         point

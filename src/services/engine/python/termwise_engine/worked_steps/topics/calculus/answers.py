@@ -41,7 +41,7 @@ def simplify_results(line: Node, context: Context) -> Step | None:
 
 
 def simplify_formula(node: Node, context: Context) -> Node:
-    simplified = context.write(_choose_form(context.compute(node)))
+    simplified = context.write_value(_choose_form(context.compute_value(node)))
     return node if is_reordering(node, simplified) else simplified
 
 

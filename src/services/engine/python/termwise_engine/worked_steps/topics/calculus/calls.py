@@ -3,7 +3,7 @@
 from collections.abc import Callable
 
 from ...context import Context
-from ...formula.tree import Node, create_call, is_call, walk
+from ...formula.tree import Node, create_call, is_call, walk_nodes
 from ...rules import Rule, Step
 
 CALL_NAMES = ("Derivative", "Integral", "Limit", "Subs")
@@ -22,7 +22,7 @@ def is_function_of_variables(node: Node) -> bool:
 
 
 def has_pending_call(node: Node) -> bool:
-    return any(map(is_pending, walk(node)))
+    return any(map(is_pending, walk_nodes(node)))
 
 
 def list_sides(line: Node) -> tuple[Node, ...]:

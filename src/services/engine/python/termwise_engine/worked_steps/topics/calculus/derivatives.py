@@ -1,15 +1,15 @@
 """The rules of differentiation."""
 
 from ...context import Context
-from ...formula.patterns import fill
+from ...formula.patterns import fill_template
 from ...formula.shapes import is_rational
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     EULER,
     ONE,
     ZERO,
     Node,
-    contains,
+    contains_node,
     create_negation,
     create_power,
     create_product,
@@ -18,7 +18,7 @@ from ...formula.tree import (
     is_call,
     list_factors,
     split_power,
-    substitute,
+    substitute_node,
 )
 from ...rules import Step, Table
 from .calls import create_derivative, derivative_rule
@@ -65,14 +65,14 @@ def apply_fundamental_theorem(node: Node, _context: Context) -> Step | None:
             if limits.kind != "tuple" or variable.kind != "symbol":
                 return None
             bound, lower, upper = limits.children
-            if bound != variable and contains(integrand, variable):
+            if bound != variable and contains_node(integrand, variable):
                 return None
             above, below = (
-                _multiply_by_rate(substitute(integrand, bound, end), end, variable)
+                _multiply_by_rate(substitute_node(integrand, bound, end), end, variable)
                 for end in (upper, lower)
             )
-            terms = [above] if contains(upper, variable) else []
-            terms += [create_negation(below)] if contains(lower, variable) else []
+            terms = [above] if contains_node(upper, variable) else []
+            terms += [create_negation(below)] if contains_node(lower, variable) else []
             hint = "Put each variable limit into the integrand, and multiply by its derivative."
             return Step(create_sum(terms), title, hint)
     return None
@@ -86,7 +86,7 @@ def _multiply_by_rate(outer: Node, inner: Node, variable: Node) -> Node:
 
 @derivative_rule
 def apply_sum_rule(operand: Node, variable: Node, _context: Context) -> Step | None:
-    if operand.kind != "sum" or not contains(operand, variable):
+    if operand.kind != "sum" or not contains_node(operand, variable):
         return None
     terms = tuple(create_derivative(term, variable) for term in operand.children)
     if len(terms) == 1:
@@ -97,11 +97,11 @@ def apply_sum_rule(operand: Node, variable: Node, _context: Context) -> Step | N
 def _split_constant(operand: Node, variable: Node) -> tuple[Node, Node]:
     """Return the constant factor of a product or of a quotient by a constant, and the rest."""
     numerator, divisor = operand, ONE
-    if operand.kind == "quotient" and not contains(operand.children[1], variable):
+    if operand.kind == "quotient" and not contains_node(operand.children[1], variable):
         numerator, divisor = operand.children
     factors = list_factors(numerator)
-    constant = create_product(part for part in factors if not contains(part, variable))
-    rest = create_product(part for part in factors if contains(part, variable))
+    constant = create_product(part for part in factors if not contains_node(part, variable))
+    rest = create_product(part for part in factors if contains_node(part, variable))
     return create_quotient(constant, divisor), rest
 
 
@@ -117,7 +117,7 @@ def apply_constant_multiple_rule(operand: Node, variable: Node, _context: Contex
 @derivative_rule
 def apply_product_rule(operand: Node, variable: Node, _context: Context) -> Step | None:
     factors = list_factors(operand)
-    if len(factors) < 2 or not all(contains(part, variable) for part in factors):
+    if len(factors) < 2 or not all(contains_node(part, variable) for part in factors):
         return None
     terms = [
         create_product([*factors[:index], create_derivative(part, variable), *factors[index + 1 :]])
@@ -129,12 +129,14 @@ def apply_product_rule(operand: Node, variable: Node, _context: Context) -> Step
 
 @derivative_rule
 def apply_quotient_rule(operand: Node, variable: Node, _context: Context) -> Step | None:
-    if operand.kind != "quotient" or not contains(operand.children[1], variable):
+    if operand.kind != "quotient" or not contains_node(operand.children[1], variable):
         return None
     numerator, denominator = operand.children
     is_root = is_call(denominator, "sqrt")
-    base, exponent = (denominator.children[0], fill("1/2")) if is_root else split_power(denominator)
-    if not contains(numerator, variable) and is_rational(exponent):
+    base, exponent = (
+        (denominator.children[0], fill_template("1/2")) if is_root else split_power(denominator)
+    )
+    if not contains_node(numerator, variable) and is_rational(exponent):
         power = create_product([numerator, create_power(base, create_negation(exponent))])
         title = "Write the fraction with a negative power"
         return Step(create_derivative(power, variable), title, "Use $1/u**n = u**(-n)$.")
@@ -142,26 +144,30 @@ def apply_quotient_rule(operand: Node, variable: Node, _context: Context) -> Ste
     hint = (
         "Top’s derivative times bottom, minus top times bottom’s derivative, over bottom squared."
     )
-    return Step(fill(template, u=numerator, v=denominator, x=variable), "Quotient rule", hint)
+    return Step(
+        fill_template(template, u=numerator, v=denominator, x=variable), "Quotient rule", hint
+    )
 
 
 @derivative_rule
 def rewrite_to_standard_function(operand: Node, variable: Node, _context: Context) -> Step | None:
     match operand:
-        case Node("power", (base, exponent)) if contains(base, variable) and contains(
+        case Node("power", (base, exponent)) if contains_node(base, variable) and contains_node(
             exponent, variable
         ):
-            power = fill("e**(v*log(u))", u=base, v=exponent)
+            power = fill_template("e**(v*log(u))", u=base, v=exponent)
             hint = "The variable is in both the base and the exponent. Use $u**v = e**(v*log(u))$."
             return Step(create_derivative(power, variable), "Write it as a power of $e$", hint)
-        case Node("call", (argument, base), "log") if contains(operand, variable):
-            quotient = fill("log(u)/log(b)", u=argument, b=base)
+        case Node("call", (argument, base), "log") if contains_node(operand, variable):
+            quotient = fill_template("log(u)/log(b)", u=argument, b=base)
             title = "Change to the natural logarithm"
             return Step(
                 create_derivative(quotient, variable), title, "Use $log(u, b) = log(u)/log(b)$."
             )
-        case Node("degrees", (angle,)) if contains(angle, variable):
-            return Step(create_derivative(fill("pi*u/180", u=angle), variable), "Change to radians")
+        case Node("degrees", (angle,)) if contains_node(angle, variable):
+            return Step(
+                create_derivative(fill_template("pi*u/180", u=angle), variable), "Change to radians"
+            )
     return None
 
 
@@ -170,42 +176,44 @@ def _find_outer_derivative(
 ) -> tuple[Node, Node] | None:
     """Return the inner function of `operand`, and the derivative of `operand` by that."""
     match operand:
-        case Node("power", (base, exponent)) if not contains(exponent, variable):
+        case Node("power", (base, exponent)) if not contains_node(exponent, variable):
             return base, create_product(
                 [exponent, create_power(base, _decrement_exponent(exponent, context))]
             )
-        case Node("power", (base, exponent)) if not contains(base, variable):
-            return exponent, operand if base == EULER else fill("p*log(b)", p=operand, b=base)
-        case Node("call", (radicand, degree), "root") if not contains(degree, variable):
+        case Node("power", (base, exponent)) if not contains_node(base, variable):
+            return exponent, operand if base == EULER else fill_template(
+                "p*log(b)", p=operand, b=base
+            )
+        case Node("call", (radicand, degree), "root") if not contains_node(degree, variable):
             power = create_power(operand, _decrement_exponent(degree, context))
-            return radicand, fill("1/(n*p)", n=degree, p=power)
+            return radicand, fill_template("1/(n*p)", n=degree, p=power)
         case Node("call", (Node("call", (argument,), "Abs"),), "log"):
-            return argument, fill("1/u", u=argument)
+            return argument, fill_template("1/u", u=argument)
         case Node("call", (argument,), name) if name in _DERIVATIVES:
-            return argument, fill(_DERIVATIVES[name], u=argument)
+            return argument, fill_template(_DERIVATIVES[name], u=argument)
     return None
 
 
 def _decrement_exponent(exponent: Node, context: Context) -> Node:
-    return context.write(context.compute(exponent) - 1)
+    return context.write_value(context.compute_value(exponent) - 1)
 
 
 @derivative_rule
 def apply_chain_rule(operand: Node, variable: Node, context: Context) -> Step | None:
-    found = contains(operand, variable) and _find_outer_derivative(operand, variable, context)
+    found = contains_node(operand, variable) and _find_outer_derivative(operand, variable, context)
     if not found or found[0] == variable:
         return None
     inner, outer = found
     return Step(
         create_product([outer, create_derivative(inner, variable)]),
-        f"Chain rule with the inner function {quote(inner)}",
+        f"Chain rule with the inner function {quote_node(inner)}",
         "Differentiate the outer function, and multiply by the derivative of the inner one.",
     )
 
 
 @derivative_rule
 def use_standard_derivative(operand: Node, variable: Node, context: Context) -> Step | None:
-    if not contains(operand, variable):
+    if not contains_node(operand, variable):
         return Step(ZERO, "The derivative of a constant is 0")
     constant, rest = _split_constant(operand, variable)
     found = (
@@ -217,7 +225,7 @@ def use_standard_derivative(operand: Node, variable: Node, context: Context) -> 
         return None
     if operand.kind == "power" and operand.children[0] == variable:
         return Step(found[1], "Power rule", _POWER_HINT)
-    return Step(found[1], f"The derivative of {quote(operand)} is {quote(found[1])}")
+    return Step(found[1], f"The derivative of {quote_node(operand)} is {quote_node(found[1])}")
 
 
 # Rules that split a derivative come first, so that its parts can be finished together.

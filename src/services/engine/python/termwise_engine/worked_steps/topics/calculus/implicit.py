@@ -4,19 +4,19 @@ from sympy import Add, Dummy, Expr, expand_mul, factor
 
 from ....forms import create_fraction, multiply_out
 from ...context import Context
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     ZERO,
     Node,
-    contains,
+    contains_node,
     create_product,
     create_relation,
     create_sum,
     create_symbol,
     has_call,
     is_call,
-    substitute,
-    walk,
+    substitute_node,
+    walk_nodes,
 )
 from ...rules import Step
 from .calls import CALL_NAMES, create_derivative, has_pending_call
@@ -36,11 +36,11 @@ def _read_curve(problem: Node) -> Node | None:
         ):
             return curve if curve.operators == ("=",) else create_relation(curve, "=", ZERO)
         case Node("relation", _, _, ("=",)) if not has_call(problem, "Matrix", *CALL_NAMES):
-            has_both = contains(problem, _X) and (
-                contains(problem, _Y) or contains(problem, _Y_OF_X)
+            has_both = contains_node(problem, _X) and (
+                contains_node(problem, _Y) or contains_node(problem, _Y_OF_X)
             )
             return problem if has_both and _Y not in problem.children else None
-        case Node("relation", sides, _, ("=",)) if contains(problem, _Y):
+        case Node("relation", sides, _, ("=",)) if contains_node(problem, _Y):
             operands = [
                 side.children[0]
                 if side.children[1:] == (_X,) and is_call(side, "Derivative")
@@ -66,7 +66,9 @@ def asks_for_implicit_derivative(problem: Node, _context: Context) -> bool:
 def differentiate_both_sides(line: Node, _context: Context) -> Step | None:
     if (curve := _read_curve(line)) is None:
         return None
-    left, right = (create_derivative(substitute(side, _Y, _Y_OF_X), _X) for side in curve.children)
+    left, right = (
+        create_derivative(substitute_node(side, _Y, _Y_OF_X), _X) for side in curve.children
+    )
     return Step(
         create_relation(left, "=", right),
         "Differentiate both sides, with $y$ as a function of $x$",
@@ -77,15 +79,15 @@ def differentiate_both_sides(line: Node, _context: Context) -> Step | None:
 
 def isolate_derivative(line: Node, context: Context) -> list[Step] | None:
     """Solve an equation that is linear in the one derivative that it holds."""
-    derivatives = {node for node in walk(line) if is_call(node, "Derivative")}
+    derivatives = {node for node in walk_nodes(line) if is_call(node, "Derivative")}
     if line.operators != ("=",) or len(derivatives) != 1 or has_pending_call(line):
         return None
     (derivative,) = derivatives
-    if line.children[0] == derivative and not contains(line.children[1], derivative):
+    if line.children[0] == derivative and not contains_node(line.children[1], derivative):
         return None
     slope = Dummy()
     left, right = (
-        context.compute(side).xreplace({context.compute(derivative): slope})
+        context.compute_value(side).xreplace({context.compute_value(derivative): slope})
         for side in line.children
     )
     terms = Add.make_args(_distribute_terms(left) - _distribute_terms(right))
@@ -95,18 +97,18 @@ def isolate_derivative(line: Node, context: Context) -> list[Step] | None:
         return None
 
     def create_equation(factors: list[Expr]) -> Node:
-        products = [create_product([context.write(item), derivative]) for item in factors]
-        return create_relation(create_sum(products), "=", context.write(constant))
+        products = [create_product([context.write_value(item), derivative]) for item in factors]
+        return create_relation(create_sum(products), "=", context.write_value(constant))
 
-    name = quote(derivative)
-    answer = context.write(_reduce_quotient(constant, coefficient))
+    name = quote_node(derivative)
+    answer = context.write_value(_reduce_quotient(constant, coefficient))
     steps = [
         Step(create_equation(coefficients), f"Collect the terms with {name} on the left"),
         Step(create_equation([coefficient]), f"Factor out {name}"),
         Step(
             create_relation(derivative, "=", answer),
-            f"Divide both sides by {quote(context.write(coefficient))}",
-            conditions=(create_relation(context.write(coefficient), "!=", ZERO),)
+            f"Divide both sides by {quote_node(context.write_value(coefficient))}",
+            conditions=(create_relation(context.write_value(coefficient), "!=", ZERO),)
             if coefficient.is_zero is None
             else (),
         ),

@@ -16,10 +16,10 @@ from ....calculus.integration import (
 from ....calculus.special_cases import require_nonzero_divisors
 from ....real_analysis.reduction import reduce_conditions
 from ...context import Context
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import Node, create_call, create_negation, create_product, create_sum
 from ...rules import NoStepsError, RootRule, Step
-from ...strategy import derive
+from ...strategy import derive_steps
 from ..partial_fractions import split_into_partial_fractions
 
 Limits = tuple[Expr, Expr]
@@ -43,7 +43,7 @@ def write_plan(plan: Plan, limits: Limits | None, context: Context) -> list[Step
             create_sum(line.terms),
             line.title,
             line.hint,
-            tuple(map(context.write, line.conditions)),
+            tuple(map(context.write_value, line.conditions)),
             line.working,
         )
         for line in writer.list_lines(S.One, plan)
@@ -91,7 +91,7 @@ class _Writer:
         if plan.reappears:
             yield self._solve_for_integral(coefficient, plan)
         elif move.substitution and not self.limits:
-            definition = quote(self._write_definition(move.substitution))
+            definition = quote_node(self._write_definition(move.substitution))
             yield _Line(
                 f"Substitute back {definition}",
                 self._write_finished(coefficient * plan.antiderivative),
@@ -99,9 +99,9 @@ class _Writer:
 
     def _find_constants(self, plan: Plan) -> str:
         """Return the side calculation that finds the numerators of the partial fractions."""
-        context = replace(self.context, unknown=self.context.write(self.variable))
+        context = replace(self.context, unknown=self.context.write_value(self.variable))
         rules = (RootRule(split_into_partial_fractions),)
-        steps = derive(context.write(plan.integrand), rules, context)
+        steps = derive_steps(context.write_value(plan.integrand), rules, context)
         return steps[-1].working if steps else ""
 
     def _is_termwise(self, plan: Plan) -> bool:
@@ -142,7 +142,7 @@ class _Writer:
         if plan.antiderivative.has(Dummy):
             raise NoStepsError(f"{plan.integrand} reappears together with an enclosing integral")
         return _Line(
-            f"Solve for {quote(self._write_integral(S.One, plan))}, which has reappeared",
+            f"Solve for {quote_node(self._write_integral(S.One, plan))}, which has reappeared",
             self._write_finished(coefficient * plan.antiderivative),
             "The integral equals an expression that contains it. Solve that equation.",
             self._require_divisors(plan.antiderivative),
@@ -166,7 +166,7 @@ class _Writer:
         return [definition] if substitution.branch is None else [definition, substitution.branch]
 
     def _write_definition(self, substitution: Substitution) -> Node:
-        return self.context.write(self._list_definitions(substitution)[0])
+        return self.context.write_value(self._list_definitions(substitution)[0])
 
     def _require_divisors(self, value: Expr) -> list[Rel]:
         variables = {plan.variable for plan in self.root.list_plans()}
@@ -174,14 +174,14 @@ class _Writer:
         return required and (reduce_conditions(required, self.root.list_conditions()) or [])
 
     def _write_value(self, value: Expr) -> Node:
-        return self.context.write(resolve_logarithms(value, self.root.integrand))
+        return self.context.write_value(resolve_logarithms(value, self.root.integrand))
 
     def _write_integral(self, coefficient: Expr, plan: Plan) -> Node:
-        variable = self.context.write(
+        variable = self.context.write_value(
             (self.variable, *self.limits) if self.limits else self.variable
         )
         integral = create_call("Integral", self._write_value(plan.integrand), variable)
-        return create_product([self.context.write(coefficient), integral])
+        return create_product([self.context.write_value(coefficient), integral])
 
     def _write_finished(self, *values: Expr) -> list[Node]:
         """Return the terms of an antiderivative, or of its change between the limits."""
@@ -197,7 +197,11 @@ class _Writer:
 
     def _write_end(self, antiderivative: Node, value: Expr, index: int) -> Node:
         end = (self.limits or ())[index]
-        arguments = (antiderivative, self.context.write(self.variable), self.context.write(end))
+        arguments = (
+            antiderivative,
+            self.context.write_value(self.variable),
+            self.context.write_value(end),
+        )
         if has_value_at(value, self.variable, end):
             return create_call("Subs", *arguments)
         direction = Node("keyword", (Node("string", text=self._get_side(index)),), "dir")

@@ -12,10 +12,10 @@ from ....calculus.pieces import Piece, find_breakpoints, split_into_pieces
 from ....calculus.quadrature import are_finite_reals
 from ....real_analysis.model import UnsolvableError
 from ...context import Context
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     Node,
-    contains,
+    contains_node,
     create_sum,
     has_call,
     is_call,
@@ -26,8 +26,8 @@ from ...formula.tree import (
     replace_nodes,
     split_quotient,
     split_sign,
-    substitute,
-    walk,
+    substitute_node,
+    walk_nodes,
 )
 from ...rules import NoStepsError, Step
 from .answers import is_reordering, simplify_formula
@@ -40,12 +40,12 @@ _CONSTANT_HINT = "A constant has the derivative 0, so any constant can be added.
 
 def integrate_first_integral(line: Node, context: Context) -> list[Step] | None:
     """Work out the leftmost integral that contains no other call."""
-    node = next(filter(_is_innermost_integral, walk(line)), None)
+    node = next(filter(_is_innermost_integral, walk_nodes(line)), None)
     if node is None:
         return None
-    integral = context.compute(node)
+    integral = context.compute_value(node)
     steps = _split_range(integral, context) or _follow_plan(integral, line, context)
-    return [replace(step, result=substitute(line, node, step.result)) for step in steps]
+    return [replace(step, result=substitute_node(line, node, step.result)) for step in steps]
 
 
 def _is_innermost_integral(node: Node) -> bool:
@@ -68,10 +68,12 @@ def _split_range(integral: Integral, context: Context) -> list[Step]:
 
 
 def _write_pieces(pieces: list[Piece], variable: Symbol, context: Context) -> Step:
-    terms = [context.write(Integral(function, (variable, *ends))) for function, *ends in pieces]
+    terms = [
+        context.write_value(Integral(function, (variable, *ends))) for function, *ends in pieces
+    ]
     if len(pieces) == 1:
         return Step(terms[0], "Use the form that the integrand has between the limits")
-    points = " and ".join(quote(context.write(start)) for _, start, _ in pieces[1:])
+    points = " and ".join(quote_node(context.write_value(start)) for _, start, _ in pieces[1:])
     hint = "Find where the integrand, or the substitution that it needs, has a break."
     return Step(create_sum(terms), f"Split the integral at {points}", hint)
 
@@ -104,7 +106,10 @@ def _follow_plan(integral: Integral, line: Node, context: Context) -> list[Step]
     if len(pieces := _list_continuous_pieces(plan, *limits)) > 1:
         return [_write_pieces(pieces, variable, context)]
     first, *later = write_plan(plan, (limits[0], limits[1]), context)
-    return [replace(first, conditions=(*map(context.write, conditions), *first.conditions)), *later]
+    return [
+        replace(first, conditions=(*map(context.write_value, conditions), *first.conditions)),
+        *later,
+    ]
 
 
 def substitute_back(line: Node, context: Context) -> Step | None:
@@ -112,8 +117,10 @@ def substitute_back(line: Node, context: Context) -> Step | None:
     for condition in reversed(context.conditions):
         new, definition = condition.children[0], condition.children[-1]
         is_definition = condition.operators == ("=",) and new.kind == "symbol"
-        if is_definition and contains(line, new) and not contains(context.problem, new):
-            return Step(substitute(line, new, definition), f"Substitute back {quote(condition)}")
+        if is_definition and contains_node(line, new) and not contains_node(context.problem, new):
+            return Step(
+                substitute_node(line, new, definition), f"Substitute back {quote_node(condition)}"
+            )
     return None
 
 
@@ -124,7 +131,7 @@ def insert_values(line: Node, context: Context) -> Step | None:
             and is_pending(node)
             and not has_call(node.children[0], "Derivative", "Integral", "Limit")
         )
-        return substitute(*node.children) if is_ready else None
+        return substitute_node(*node.children) if is_ready else None
 
     result = replace_nodes(line, insert_value)
     if has_call(context.problem, "Integral"):
@@ -137,9 +144,14 @@ def evaluate_improper_limit(node: Node, context: Context) -> Step | None:
     if not is_call(node, "Limit") or has_call(context.problem, "Limit"):
         return None
     conditions: list[Rel] = []
-    value = evaluate_generic_case(context.compute(node), conditions)
+    value = evaluate_generic_case(context.compute_value(node), conditions)
     hint = "The integral is improper, so its antiderivative’s value at this end is a limit."
-    return Step(context.write(value), "Find the limit", hint, tuple(map(context.write, conditions)))
+    return Step(
+        context.write_value(value),
+        "Find the limit",
+        hint,
+        tuple(map(context.write_value, conditions)),
+    )
 
 
 def add_constant(line: Node, context: Context) -> Step | None:
@@ -177,7 +189,7 @@ def _needs_constant(side: Node) -> bool:
             or (variable := integral.children[-1]).kind != "symbol"
         ):
             continue
-        if not any(contains(part, variable) for part in (*others, denominator)):
+        if not any(contains_node(part, variable) for part in (*others, denominator)):
             return True
     return False
 
@@ -185,13 +197,13 @@ def _needs_constant(side: Node) -> bool:
 def _simplify_side(side: Node, problem_side: Node, context: Context) -> Node:
     if not is_call(problem_side, "Integral") or len(problem_side.children) > 2:
         return simplify_formula(side, context)
-    integral = context.compute(problem_side)
+    integral = context.compute_value(problem_side)
     value = simplify_antiderivative(_read_logarithms(side, context), integral.variables[-1])
-    return context.write(resolve_logarithms(value, integral.function))
+    return context.write_value(resolve_logarithms(value, integral.function))
 
 
 def _read_logarithms(node: Node, context: Context) -> Expr:
-    return context.compute(node).replace(
+    return context.compute_value(node).replace(
         lambda part: isinstance(part, log) and isinstance(part.args[0], Abs),
         lambda part: LogAbs(part.args[0].args[0]),
     )

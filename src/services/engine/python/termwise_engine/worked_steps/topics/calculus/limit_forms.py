@@ -10,7 +10,7 @@ from ....errors import RefusalError
 from ....nodes import is_undefined
 from ....real_root import expand_real_roots
 from ...context import Context
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import Node, create_fraction, is_call, split_quotient
 from ...rules import Rule, Step
 from .calls import has_pending_call
@@ -29,27 +29,27 @@ class LimitProblem:
 
     @property
     def value(self) -> Expr:
-        return self.context.compute(self.function)
+        return self.context.compute_value(self.function)
 
     @property
     def variable(self) -> Symbol:
-        return self.context.compute(self.node.children[1])
+        return self.context.compute_value(self.node.children[1])
 
     @property
     def point(self) -> Expr:
-        return self.context.compute(self.node.children[2])
+        return self.context.compute_value(self.node.children[2])
 
     @property
     def sides(self) -> str:
         """The directions from which the point is approached."""
         if self.point.is_infinite:
             return "-" if self.point is S.Infinity else "+"
-        return str(self.context.compute(self.node).args[3])
+        return str(self.context.compute_value(self.node).args[3])
 
     @property
     def quotient(self) -> tuple[Expr, Expr]:
         """The numerator and the denominator as written, before SymPy cancels anything."""
-        numerator, denominator = map(self.context.compute, split_quotient(self.function))
+        numerator, denominator = map(self.context.compute_value, split_quotient(self.function))
         return numerator, denominator
 
     def replace_function(self, function: Node) -> Node:
@@ -57,12 +57,13 @@ class LimitProblem:
 
     def replace_with_quotient(self, numerator: Expr, denominator: Expr) -> Node:
         """Write the two parts separately, since SymPy would cancel their factors."""
-        parts = map(self.context.write, (numerator, denominator))
+        parts = map(self.context.write_value, (numerator, denominator))
         return self.replace_function(create_fraction(*parts))
 
     def describe_approach(self) -> str:
         superscript = "" if self.point.is_infinite else {"+": "⁺", "-": "⁻"}.get(self.sides, "")
-        return f"{quote(self.node.children[1])} → {quote(self.node.children[2])}{superscript}"
+        variable, point = map(quote_node, self.node.children[1:3])
+        return f"{variable} → {point}{superscript}"
 
     def find_limit(self, expression: Expr) -> Expr | None:
         """Return the limit of `expression` from one of the sides, or None if it has none."""

@@ -6,7 +6,7 @@ from functools import reduce
 from sympy import Add, Dummy, Expr, Mul, S, cos, expand_power_exp, powsimp, sin
 
 from ....real_root import RealRoot
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import create_product
 from ...rules import Step
 from .limit_forms import LimitProblem, limit_rule
@@ -27,7 +27,7 @@ def divide_by_dominant_term(limit: LimitProblem) -> Step | None:
         return None
     return Step(
         limit.replace_with_quotient(top, bottom),
-        f"Divide above and below by {quote(limit.context.write(divisor))}",
+        f"Divide above and below by {quote_node(limit.context.write_value(divisor))}",
         "Find the term of the denominator that grows fastest.",
     )
 
@@ -46,9 +46,9 @@ def factor_out_dominant_term(limit: LimitProblem) -> Step | None:
     rest = growth.divide_expression(limit.value, divisor)
     if not limit.find_limit(rest) or not limit.is_determinate(divisor):
         return None
-    factors = [limit.context.write(part) for part in (divisor, rest)]
+    factors = [limit.context.write_value(part) for part in (divisor, rest)]
     result = limit.replace_function(create_product(factors))
-    return Step(result, f"Factor out {quote(factors[0])}", "Find the term that grows fastest.")
+    return Step(result, f"Factor out {quote_node(factors[0])}", "Find the term that grows fastest.")
 
 
 @dataclass(frozen=True)

@@ -6,13 +6,13 @@ from sympy import Expr, Mul, S, gcd, together
 
 from ....forms import multiply_out
 from ....printer.ordering import order_terms
-from ...formula.patterns import fill
+from ...formula.patterns import fill_template
 from ...formula.shapes import has_brackets
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     EULER,
     apply_sign,
-    contains,
+    contains_node,
     create_fraction,
     create_power,
     create_product,
@@ -33,12 +33,12 @@ def combine_fractions(limit: LimitProblem) -> Step | None:
     variable, context = limit.node.children[1], limit.context
     parts = split_quotient(limit.function)
     terms = [term for part in parts for term in list_terms(part)]
-    if not any(contains(split_quotient(term)[1], variable) for term in terms):
+    if not any(contains_node(split_quotient(term)[1], variable) for term in terms):
         return None
     if limit.point.is_infinite and not limit.value.is_rational_function(limit.variable):
         return None
     (top, top_divisor), (bottom, bottom_divisor) = (
-        together(context.abstract(part)).as_numer_denom() for part in parts
+        together(context.abstract_node(part)).as_numer_denom() for part in parts
     )
     result = limit.replace_with_quotient(top * bottom_divisor, bottom * top_divisor)
     return Step(result, "Write it as one fraction", "Use a common denominator.")
@@ -49,8 +49,8 @@ def expand_numerator(limit: LimitProblem) -> Step | None:
     numerator, denominator = split_quotient(limit.function)
     if not is_sum(numerator) or limit.describe_quotient() is None:
         return None
-    value = limit.context.abstract(numerator)
-    expanded = limit.context.write(multiply_out(value))
+    value = limit.context.abstract_node(numerator)
+    expanded = limit.context.write_value(multiply_out(value))
     if not any(map(has_brackets, numerator.children)) and len(list_terms(expanded)) == len(
         numerator.children
     ):
@@ -67,7 +67,7 @@ def factor_and_cancel(limit: LimitProblem) -> Step | None:
     context = limit.context
     step = fractions.cancel_equal_factors(quotient, context)
     if step is None and limit.point.is_finite is not False:
-        shared = gcd(*map(context.abstract, split_quotient(quotient)))
+        shared = gcd(*map(context.abstract_node, split_quotient(quotient)))
         step = fractions.factor_to_cancel(quotient, context) if shared.has(limit.variable) else None
     # The variable never equals the point, so cancelling needs no condition.
     return step and replace(
@@ -84,15 +84,15 @@ def multiply_by_conjugate(limit: LimitProblem) -> list[Step] | None:
     sides = [list_factors(numerator), list_factors(denominator)]
     for index, factors in enumerate(sides):
         for position, difference in enumerate(factors):
-            if (terms := _split_difference(limit, context.compute(difference))) is None:
+            if (terms := _split_difference(limit, context.compute_value(difference))) is None:
                 continue
             first, second = terms
-            conjugate = context.write(first - second)
+            conjugate = context.write_value(first - second)
             multiplied = [[*side, conjugate] for side in sides]
             simplified = [list(side) for side in multiplied]
             simplified[index] = [
                 *factors[:position],
-                context.write(multiply_out(first**2 - second**2)),
+                context.write_value(multiply_out(first**2 - second**2)),
                 *factors[position + 1 :],
             ]
             before, after = (
@@ -101,7 +101,7 @@ def multiply_by_conjugate(limit: LimitProblem) -> list[Step] | None:
                 )
                 for form in (multiplied, simplified)
             )
-            title = f"Multiply above and below by the conjugate {quote(conjugate)}"
+            title = f"Multiply above and below by the conjugate {quote_node(conjugate)}"
             return [
                 Step(
                     before,
@@ -142,12 +142,14 @@ def combine_logarithms(limit: LimitProblem) -> Step | None:
 def write_as_exponential(limit: LimitProblem) -> Step | None:
     function = limit.function
     if function.kind != "power" or not all(
-        contains(part, limit.node.children[1]) for part in function.children
+        contains_node(part, limit.node.children[1]) for part in function.children
     ):
         return None
     base, exponent = function.children
     numerator, denominator = split_quotient(exponent)
-    product = create_fraction(create_product([numerator, fill("log(u)", u=base)]), denominator)
+    product = create_fraction(
+        create_product([numerator, fill_template("log(u)", u=base)]), denominator
+    )
     hint = "The variable is in both the base and the exponent. Use $u**v = e**(v*log(u))$."
     return Step(
         create_power(EULER, limit.replace_function(product)), "Write it as a power of $e$", hint

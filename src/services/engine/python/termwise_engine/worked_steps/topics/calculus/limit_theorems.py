@@ -20,8 +20,8 @@ from sympy import (
 from ....calculus.derivatives import compute_derivative
 from ....calculus.integration import write_with_sine_and_cosine
 from ...context import Context
-from ...formula.patterns import fill
-from ...formula.source import quote
+from ...formula.patterns import fill_template
+from ...formula.source import quote_node
 from ...formula.tree import (
     Node,
     count_nodes,
@@ -29,7 +29,7 @@ from ...formula.tree import (
     create_product,
     create_sum,
     split_quotient,
-    substitute,
+    substitute_node,
 )
 from ...rules import Step
 from .calls import derivative_rule
@@ -54,9 +54,9 @@ _STANDARD_LIMITS = {
 def write_as_difference_quotient(operand: Node, variable: Node, context: Context) -> Step:
     step = context.create_variable(("h", "k"))
     neighbor = create_sum([variable, step])
-    shifted = substitute(operand, variable, neighbor)
-    result = fill("Limit((a - b)/h, h, 0)", a=shifted, b=operand, h=step)
-    hint = f"Find the slope of the chord from {quote(variable)} to {quote(neighbor)}."
+    shifted = substitute_node(operand, variable, neighbor)
+    result = fill_template("Limit((a - b)/h, h, 0)", a=shifted, b=operand, h=step)
+    hint = f"Find the slope of the chord from {quote_node(variable)} to {quote_node(neighbor)}."
     return Step(result, "Use the definition of the derivative", hint)
 
 
@@ -80,19 +80,21 @@ def use_standard_limit(limit: LimitProblem) -> Step | None:
         return None
     key, inner = match
     standard = limit.replace_function(
-        create_fraction(*map(context.write, (quotient * limit.variable, inner)))
+        create_fraction(*map(context.write_value, (quotient * limit.variable, inner)))
     )
     coefficient = constant * inner / limit.variable
-    if coefficient != 1 or context.compute(split_quotient(limit.function)[1]) != inner:
-        hint = f"A standard limit needs {quote(context.write(inner))} in the denominator."
+    if coefficient != 1 or context.compute_value(split_quotient(limit.function)[1]) != inner:
+        hint = (
+            f"A standard limit needs {quote_node(context.write_value(inner))} in the denominator."
+        )
         return Step(
-            create_product([context.write(coefficient), standard]),
+            create_product([context.write_value(coefficient), standard]),
             "Match the denominator to the argument",
             hint,
         )
-    value = context.write(_STANDARD_LIMITS[key])
-    pattern = fill("Limit(n/u, u, 0)", n=context.write(key))
-    return Step(value, f"Use the standard limit {quote(pattern)} = {quote(value)}")
+    value = context.write_value(_STANDARD_LIMITS[key])
+    pattern = fill_template("Limit(n/u, u, 0)", n=context.write_value(key))
+    return Step(value, f"Use the standard limit {quote_node(pattern)} = {quote_node(value)}")
 
 
 @limit_rule
@@ -118,9 +120,9 @@ def split_difference_quotient(limit: LimitProblem) -> list[Step] | None:
     terms = [
         create_product(
             [
-                context.write(coefficient),
+                context.write_value(coefficient),
                 limit.replace_function(
-                    create_fraction(context.write(item), context.write(variable))
+                    create_fraction(context.write_value(item), context.write_value(variable))
                 ),
             ]
         )
@@ -130,13 +132,14 @@ def split_difference_quotient(limit: LimitProblem) -> list[Step] | None:
     return [
         Step(
             limit.replace_function(
-                create_fraction(context.write(expanded), context.write(variable))
+                create_fraction(context.write_value(expanded), context.write_value(variable))
             ),
             title,
         ),
         Step(
             create_sum(terms),
-            f"Take out the factors that do not depend on {quote(context.write(variable))}",
+            "Take out the factors that do not depend on "
+            + quote_node(context.write_value(variable)),
         ),
     ]
 
@@ -167,9 +170,9 @@ def _repeat_lhopital_rule(limit: LimitProblem) -> list[Step] | None:
             return steps if steps and limit.find_limit(limit.value) is not None else None
         parts = split_quotient(limit.function)
         derivatives = [compute_derivative(part, [(limit.variable, 1)]) for part in limit.quotient]
-        written = [context.write(derivative) for derivative in derivatives]
+        written = [context.write_value(derivative) for derivative in derivatives]
         working = "\n".join(
-            f"The derivative of {quote(part)} is {quote(result)}."
+            f"The derivative of {quote_node(part)} is {quote_node(result)}."
             for part, result in zip(parts, written, strict=True)
         )
         hint = f"The limit has the form {form}. Differentiate the top and the bottom separately."
@@ -184,7 +187,7 @@ def _repeat_lhopital_rule(limit: LimitProblem) -> list[Step] | None:
         limit = LimitProblem(steps[-1].result, context)
         simplified = create_fraction(
             *map(
-                context.write,
+                context.write_value,
                 factor_terms(together(derivatives[0] / derivatives[1])).as_numer_denom(),
             )
         )

@@ -6,18 +6,18 @@ from ....calculus.generic_case import evaluate_generic_case
 from ....calculus.limits import evaluate_one_side, select_pieces
 from ....errors import RefusalError
 from ....nodes import is_undefined
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     ZERO,
     Node,
-    contains,
+    contains_node,
     create_negation,
     has_call,
     is_call,
     split_quotient,
     split_sign,
-    substitute,
-    walk,
+    substitute_node,
+    walk_nodes,
 )
 from ...rules import Step
 from .limit_forms import LimitProblem, limit_rule
@@ -28,27 +28,27 @@ _JUMP_NAMES = ("Heaviside", "Piecewise", "acot", "ceiling", "floor", "sign")
 def _evaluate_limit(limit: LimitProblem) -> tuple[Node, tuple[Node, ...]]:
     """Return the value and its conditions. A limit that does not exist is refused here."""
     conditions: list[Rel] = []
-    value = evaluate_generic_case(limit.context.compute(limit.node), conditions)
-    return limit.context.write(value), tuple(map(limit.context.write, conditions))
+    value = evaluate_generic_case(limit.context.compute_value(limit.node), conditions)
+    return limit.context.write_value(value), tuple(map(limit.context.write_value, conditions))
 
 
 @limit_rule
 def substitute_point(limit: LimitProblem) -> Step | None:
     _, variable, point, *_ = limit.node.children
-    if not contains(limit.function, variable):
+    if not contains_node(limit.function, variable):
         return Step(limit.function, "The limit of a constant is that constant")
     if limit.point.is_infinite or has_call(limit.function, *_JUMP_NAMES):
         return None
-    result = substitute(limit.function, variable, point)
+    result = substitute_node(limit.function, variable, point)
     try:
-        is_defined = not is_undefined(limit.context.compute(result))
+        is_defined = not is_undefined(limit.context.compute_value(result))
     except RefusalError:
         return None
     # SymPy takes `0**0` to be 1.
     powers = [power for power in limit.value.atoms(Pow) if power.exp.has(limit.variable)]
     if not is_defined or not all(map(limit.follows_from_operands, powers)):
         return None
-    title = f"Substitute {quote(variable)} = {quote(point)}"
+    title = f"Substitute {quote_node(variable)} = {quote_node(point)}"
     return Step(result, title, "The function is continuous there.")
 
 
@@ -56,8 +56,8 @@ def substitute_point(limit: LimitProblem) -> Step | None:
 def select_case(limit: LimitProblem) -> Step | None:
     """Replace an absolute value or a piecewise function with the case that holds near the point."""
     variable = limit.node.children[1]
-    calls = (node for node in walk(limit.function) if is_call(node, "Abs", "Piecewise"))
-    node = next((call for call in calls if contains(call, variable)), None)
+    calls = (node for node in walk_nodes(limit.function) if is_call(node, "Abs", "Piecewise"))
+    node = next((call for call in calls if contains_node(call, variable)), None)
     if node is None or not limit.point.is_number:
         return None
     _evaluate_limit(limit)
@@ -66,8 +66,8 @@ def select_case(limit: LimitProblem) -> Step | None:
         return _split_sides(limit)
     (case,) = cases
     return case and Step(
-        limit.replace_function(substitute(limit.function, node, case)),
-        f"Use {quote(node)} = {quote(case)}"
+        limit.replace_function(substitute_node(limit.function, node, case)),
+        f"Use {quote_node(node)} = {quote_node(case)}"
         if node.text == "Abs"
         else "Use the piece that applies",
         f"Decide which case holds as {limit.describe_approach()}.",
@@ -77,17 +77,19 @@ def select_case(limit: LimitProblem) -> Step | None:
 def _select_case(limit: LimitProblem, node: Node, side: str) -> Node | None:
     context = limit.context
     if node.text == "Piecewise":
-        return context.write(
-            select_pieces(context.compute(node), limit.variable, limit.point, side)
+        return context.write_value(
+            select_pieces(context.compute_value(node), limit.variable, limit.point, side)
         )
     argument = node.children[0]
-    value = evaluate_one_side(sign(context.compute(argument)), limit.variable, limit.point, side)
+    value = evaluate_one_side(
+        sign(context.compute_value(argument)), limit.variable, limit.point, side
+    )
     return {S.One: argument, S.NegativeOne: create_negation(argument)}.get(value)
 
 
 def _split_sides(limit: LimitProblem) -> Step:
     value, conditions = _evaluate_limit(limit)
-    working = f"The limits from the left and from the right are both {quote(value)}"
+    working = f"The limits from the left and from the right are both {quote_node(value)}"
     hint = "The function has a different formula on each side."
     return Step(value, "Compare the two one-sided limits", hint, conditions, working)
 
@@ -113,9 +115,10 @@ def _read_parts(limit: LimitProblem) -> Step:
     parts = split_quotient(limit.function) if denominator != 1 else limit.function.children
     variable, context = limit.node.children[1], limit.context
     working = "\n".join(
-        f"{quote(part)} → {quote(context.write(limit.find_limit(context.compute(part))))}"
+        f"{quote_node(part)} → "
+        + quote_node(context.write_value(limit.find_limit(context.compute_value(part))))
         for part in parts
-        if part != variable and contains(part, variable) and part.kind != "tuple"
+        if part != variable and contains_node(part, variable) and part.kind != "tuple"
     )
     if denominator != 1 and limit.find_limit(denominator) == 0:
         hint = "The numerator does not tend to 0, so the size of the quotient grows without bound."
@@ -130,10 +133,10 @@ def squeeze_bounded_factor(limit: LimitProblem) -> Step | None:
     envelope = limit.value / Mul(*sinusoids)
     if not sinusoids or limit.find_limit(envelope) != 0:
         return None
-    bound, sinusoid = (limit.context.write(item) for item in (Abs(envelope), Mul(*sinusoids)))
-    chain = " ≤ ".join(map(quote, (create_negation(bound), limit.function, bound)))
+    bound, sinusoid = (limit.context.write_value(item) for item in (Abs(envelope), Mul(*sinusoids)))
+    chain = " ≤ ".join(map(quote_node, (create_negation(bound), limit.function, bound)))
     working = f"{chain}, and both bounds tend to 0"
-    hint = f"{quote(sinusoid)} stays between −1 and 1."
+    hint = f"{quote_node(sinusoid)} stays between −1 and 1."
     return Step(ZERO, "Use the squeeze theorem", hint, working=working)
 
 
@@ -153,19 +156,21 @@ def apply_limit_laws(limit: LimitProblem) -> Step | None:
         return None
     if split_sign(function)[0]:
         return None
-    limits = [limit.find_limit(limit.context.compute(operand)) for operand in function.children]
+    limits = [
+        limit.find_limit(limit.context.compute_value(operand)) for operand in function.children
+    ]
     if any(value is None or value.has(S.Infinity, S.NegativeInfinity) for value in limits):
         return None
     try:
-        combined = limit.context.compute(
-            function._replace(children=tuple(map(limit.context.write, limits)))
+        combined = limit.context.compute_value(
+            function._replace(children=tuple(map(limit.context.write_value, limits)))
         )
     except RefusalError:
         return None
     if is_undefined(combined) or (function.kind == "power" and limits[0] == 0):
         return None
     operands = [
-        limit.replace_function(part) if contains(part, variable) else part
+        limit.replace_function(part) if contains_node(part, variable) else part
         for part in function.children
     ]
     title = (

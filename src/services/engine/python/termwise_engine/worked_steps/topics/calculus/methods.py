@@ -12,10 +12,10 @@ from ...formula.tree import (
     create_call,
     has_call,
     is_call,
-    walk,
+    walk_nodes,
 )
 from ...rules import Method, RootRule, Step, Table
-from ...strategy import derive
+from ...strategy import derive_steps
 from . import (
     derivatives,
     implicit,
@@ -59,7 +59,7 @@ def evaluate_operand(node: Node, context: Context) -> list[Step] | None:
     """Finish and simplify the calls inside a call, before the rules of the outer one apply."""
     if not is_pending(node) or not has_pending_call(operand := node.children[0]):
         return None
-    steps = derive(operand, _CALL_RULES, context)
+    steps = derive_steps(operand, _CALL_RULES, context)
     if steps and not has_pending_call(result := steps[-1].result):
         simplified = simplify_formula(result, context)
         steps += [Step(simplified, "Simplify")] if simplified != result else []
@@ -117,9 +117,9 @@ _RULES: Table = (
 
 
 def _get_first_call_name(problem: Node) -> str | None:
-    names = (node.text for node in walk(problem) if is_pending(node) and node.text != "Subs")
+    names = (node.text for node in walk_nodes(problem) if is_pending(node) and node.text != "Subs")
     has_inner_statement = any(
-        is_statement(node.children[0]) for node in walk(problem) if is_pending(node)
+        is_statement(node.children[0]) for node in walk_nodes(problem) if is_pending(node)
     )
     return None if has_call(problem, "Matrix") or has_inner_statement else next(names, None)
 
@@ -134,7 +134,7 @@ def _can_use_first_principles(problem: Node, context: Context) -> bool:
     is_short = count_nodes(operand) <= _MAX_FIRST_PRINCIPLES_NODE_COUNT
     if not is_short or has_pending_call(operand) or is_statement(operand):
         return False
-    value, variable = map(context.compute, problem.children)
+    value, variable = map(context.compute_value, problem.children)
     function = value.as_independent(variable)[1].as_independent(variable, as_Add=False)[1]
     is_root = function.is_Pow and abs(function.exp) == S.Half
     if is_root or isinstance(function, sin | cos | exp):

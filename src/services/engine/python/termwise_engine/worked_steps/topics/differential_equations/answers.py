@@ -10,7 +10,7 @@ from ....function_equations.verification import (
 )
 from ....real_analysis.model import INTEGER_PARAMETER
 from ...context import Context
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import Node, join_statements
 from ...rules import NoStepsError, Step
 from .notation import (
@@ -24,11 +24,11 @@ from .notation import (
 
 def list_answer_conditions(context: Context) -> tuple[Node, ...]:
     answer = get_answer(context)
-    return tuple(map(context.write, (*answer.problem.facts, *answer.conditions)))
+    return tuple(map(context.write_value, (*answer.problem.facts, *answer.conditions)))
 
 
 def _quote_all(equations: list[Eq], context: Context) -> str:
-    return " and ".join(quote(context.write(equation)) for equation in equations)
+    return " and ".join(quote_node(context.write_value(equation)) for equation in equations)
 
 
 def _is_constant(solution: Solution) -> bool:
@@ -88,7 +88,7 @@ def isolate_function(line: Node, context: Context) -> Step | None:
     has_root = problem.conditions and solutions[0].equations[0].lhs.is_polynomial()
     return Step(
         write_solutions(results, context),
-        f"Solve for {quote(context.write(problem.unknowns[0]))}",
+        f"Solve for {quote_node(context.write_value(problem.unknowns[0]))}",
         "Take the root that meets the condition." if has_root else "Undo what is done to it.",
     )
 

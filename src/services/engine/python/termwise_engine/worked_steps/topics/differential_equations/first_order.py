@@ -6,8 +6,8 @@ from sympy import Abs, Expr, Mul, S, exp, log, powsimp, simplify
 
 from ....function_equations.first_order import (
     LinearForm,
+    build_exponential,
     clear_coefficients,
-    exponentiate,
     find_linear_form,
     find_separated_form,
     integrate_term,
@@ -16,7 +16,7 @@ from ....function_equations.general_solutions import create_constants
 from ....function_equations.problem import Solution
 from ....function_equations.textbook_form import simplify_solution
 from ...context import Context
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     EULER,
     Node,
@@ -28,7 +28,7 @@ from ...formula.tree import (
     is_call,
     list_parts,
     replace_nodes,
-    walk,
+    walk_nodes,
 )
 from ...rules import NoStepsError, Step
 from .answers import list_answer_conditions
@@ -45,11 +45,13 @@ def _has_sides(line: Node, other: Node, context: Context) -> bool:
     """Whether the equation of `line` is `other`, apart from the order of terms and factors."""
     equation = next(part for part in list_parts("system", line) if has_derivative(part))
     pairs = zip(equation.children, other.children, strict=False)
-    return all(context.compute(first) == context.compute(second) for first, second in pairs)
+    return all(
+        context.compute_value(first) == context.compute_value(second) for first, second in pairs
+    )
 
 
 def _write_integral(integrand: Expr, variable: Expr, context: Context) -> Node:
-    return create_call("Integral", context.write(integrand), context.write(variable))
+    return create_call("Integral", context.write_value(integrand), context.write_value(variable))
 
 
 def separate_variables(line: Node, context: Context) -> Step | None:
@@ -60,16 +62,16 @@ def separate_variables(line: Node, context: Context) -> Step | None:
     (unknown,), (function,), variable = problem.unknowns, problem.functions, problem.variable
     terms = [(form.unknown_side.subs(unknown, function), function.diff(variable))]
     separated = create_relation(
-        write_combination(terms, context), "=", context.write(form.variable_side)
+        write_combination(terms, context), "=", context.write_value(form.variable_side)
     )
     conditions = list_answer_conditions(context)
     if not _has_sides(line, separated, context):
-        names = [quote(context.write(symbol)) for symbol in (unknown, variable)]
+        names = [quote_node(context.write_value(symbol)) for symbol in (unknown, variable)]
         hint = f"Bring every {names[0]} beside the derivative, and every {names[1]} across."
         return Step(separated, "Separate the variables", hint, conditions)
     is_direct = form.unknown_side == 1
     left = (
-        context.write(function)
+        context.write_value(function)
         if is_direct
         else _write_integral(form.unknown_side, unknown, context)
     )
@@ -82,7 +84,7 @@ def separate_variables(line: Node, context: Context) -> Step | None:
 
 
 def evaluate_integrals(line: Node, context: Context) -> Step | None:
-    integrals = [node for node in walk(line) if is_call(node, "Integral")]
+    integrals = [node for node in walk_nodes(line) if is_call(node, "Integral")]
     if line.operators != ("=",) or not integrals or has_derivative(line):
         return None
     if any(node not in line.children or node.children[-1].kind != "symbol" for node in integrals):
@@ -93,15 +95,15 @@ def evaluate_integrals(line: Node, context: Context) -> Step | None:
     def evaluate_integral(node: Node) -> Node | None:
         if node not in integrals:
             return None
-        integral = context.compute(node)
+        integral = context.compute_value(node)
         known = {s: names.get(s.name, s) for s in integral.free_symbols}
         integrand, variable = (
             item.xreplace(known) for item in (integral.function, *integral.variables)
         )
-        return context.write(integrate_term(integrand, variable, []))
+        return context.write_value(integrate_term(integrand, variable, []))
 
     left, right = replace_nodes(line, evaluate_integral).children
-    constant = context.write(create_constants(problem, 1)[0])
+    constant = context.write_value(create_constants(problem, 1)[0])
     return Step(
         create_relation(
             left, "=", create_sum([right, constant] if right.text != "0" else [constant])
@@ -127,7 +129,7 @@ def absorb_into_constant(line: Node, context: Context) -> Step | None:
     cleared = clear_coefficients(left, right - constant, unknown, constant)
     if simplify(cleared.lhs - left) == 0:
         return None
-    name = quote(context.write(constant))
+    name = quote_node(context.write_value(constant))
     if left.has(log) and not cleared.lhs.has(log):
         title, hint = "Exponentiate both sides", "The exponential of a sum is a product."
         absorbed = "the sign and the factor that this leaves" if left.has(Abs) else "the factor"
@@ -155,17 +157,17 @@ def use_integrating_factor(line: Node, context: Context) -> Step | None:
     problem, form = get_problem(context), _get_linear_form(context)
     (function,), variable = problem.functions, problem.variable
     exponent = integrate_term(form.coefficient, variable, [])
-    multiplier = exponentiate(exponent)
+    multiplier = build_exponential(exponent)
     forcing = powsimp(multiplier * form.forcing)
 
     def write_multiple(factor: Expr, right: Expr) -> Node:
         terms = [(factor, function.diff(variable)), (simplify(factor * form.coefficient), function)]
-        return create_relation(write_combination(terms, context), "=", context.write(right))
+        return create_relation(write_combination(terms, context), "=", context.write_value(right))
 
-    product = create_product([context.write(multiplier), context.write(function)])
-    derivative = create_call("Derivative", product, context.write(variable))
+    product = create_product([context.write_value(multiplier), context.write_value(function)])
+    derivative = create_call("Derivative", product, context.write_value(variable))
     power = create_power(EULER, _write_integral(form.coefficient, variable, context))
-    factor_equation = create_relation(power, "=", context.write(multiplier))
+    factor_equation = create_relation(power, "=", context.write_value(multiplier))
     steps = [
         Step(
             write_multiple(S.One, form.forcing),
@@ -175,11 +177,11 @@ def use_integrating_factor(line: Node, context: Context) -> Step | None:
         Step(
             write_multiple(multiplier, forcing),
             "Multiply by the integrating factor",
-            f"The integrating factor is {quote(power)}.",
-            working=f"The integrating factor is {quote(factor_equation)}.",
+            f"The integrating factor is {quote_node(power)}.",
+            working=f"The integrating factor is {quote_node(factor_equation)}.",
         ),
         Step(
-            create_relation(derivative, "=", context.write(forcing)),
+            create_relation(derivative, "=", context.write_value(forcing)),
             "Recognize the derivative of a product",
             "Read the product rule backwards on the left side.",
         ),
@@ -196,7 +198,9 @@ def use_integrating_factor(line: Node, context: Context) -> Step | None:
 
 def _require_nonzero(multiplier: Expr, context: Context) -> tuple[Node, ...]:
     factors = [item for item in Mul.make_args(multiplier) if not isinstance(item, exp)]
-    return context.require_nonzero(*(context.write(item.as_base_exp()[0]) for item in factors))
+    return context.require_nonzero(
+        *(context.write_value(item.as_base_exp()[0]) for item in factors)
+    )
 
 
 def divide_by_integrating_factor(line: Node, context: Context) -> Step | None:

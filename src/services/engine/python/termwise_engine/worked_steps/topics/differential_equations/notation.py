@@ -24,7 +24,7 @@ from ...formula.tree import (
     is_call,
     join_statements,
     list_parts,
-    walk,
+    walk_nodes,
 )
 from ...formula.values import Calculator
 from ...rules import NoStepsError
@@ -38,7 +38,7 @@ def find_problem(context: Context) -> FunctionProblem | None:
 
 @lru_cache(maxsize=1)
 def _read_problem(line: Node, calculator: Calculator) -> FunctionProblem | None:
-    derivatives = [node for node in walk(line) if is_call(node, "Derivative")]
+    derivatives = [node for node in walk_nodes(line) if is_call(node, "Derivative")]
     parts = list_parts("system", line)
     is_plain = all(map(is_function_of_variables, derivatives))
     if not (derivatives and is_plain and all(part.kind == "relation" for part in parts)):
@@ -46,7 +46,7 @@ def _read_problem(line: Node, calculator: Calculator) -> FunctionProblem | None:
     function = derivatives[0].children[0]
     if function.kind != "undefinedCall" or len(function.children) != 1:
         return None
-    variable = calculator.compute(function.children[0])
+    variable = calculator.compute_value(function.children[0])
     try:
         relations = _compute_relations(line, calculator)
         problem = read_problem(relations, [function.text], variable, is_recurrence=False)
@@ -59,8 +59,8 @@ def _read_problem(line: Node, calculator: Calculator) -> FunctionProblem | None:
 def _compute_relations(line: Node, calculator: Calculator) -> list[Rel]:
     return [
         Rel(
-            calculator.compute(left),
-            calculator.compute(right),
+            calculator.compute_value(left),
+            calculator.compute_value(right),
             "==" if operator == "=" else operator,
             evaluate=False,
         )
@@ -114,13 +114,13 @@ def read_function_solutions(line: Node, context: Context) -> list[Solution]:
 
 
 def write_equation(left: Expr, right: Expr, context: Context) -> Node:
-    return create_relation(context.write(left), "=", context.write(right))
+    return create_relation(context.write_value(left), "=", context.write_value(right))
 
 
 def write_combination(terms: Iterable[tuple[Expr, Expr]], context: Context) -> Node:
     """Write the sum of each coefficient times its factor, in the order given."""
     products = [
-        create_product([context.write(coefficient), context.write(factor)])
+        create_product([context.write_value(coefficient), context.write_value(factor)])
         for coefficient, factor in terms
         if coefficient != 0
     ]
@@ -134,6 +134,6 @@ def write_solutions(solutions: Iterable[Solution], context: Context) -> Node:
     def write_solution(solution: Solution) -> Node:
         equation: Eq = arrange_equation(problem, solution, solution.equations[0])
         written = substitute_sides(equation, notation if problem.is_explicit(solution) else {})
-        return join_statements("system", map(context.write, (written, *solution.bounds)))
+        return join_statements("system", map(context.write_value, (written, *solution.bounds)))
 
     return join_statements("disjunction", map(write_solution, solutions))

@@ -20,7 +20,7 @@ from ....function_equations.problem import Solution
 from ....function_equations.textbook_form import arrange_equation
 from ....symbols import create_unused_name
 from ...context import Context
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     ZERO,
     Node,
@@ -67,7 +67,7 @@ def _find_homogeneous_solution(context: Context) -> Solution:
 
 
 def _write_value(solution: Solution, context: Context) -> Node:
-    return context.write(
+    return context.write_value(
         arrange_equation(get_problem(context), solution, solution.equations[0]).rhs
     )
 
@@ -83,7 +83,8 @@ def write_characteristic_equation(line: Node, context: Context) -> Step | None:
     return Step(
         create_relation(write_combination(terms, context), "=", ZERO),
         "Write the characteristic equation",
-        f"Try {quote(trial)}" + (", with 0 in place of the other terms." if form.forcing else "."),
+        f"Try {quote_node(trial)}"
+        + (", with 0 in place of the other terms." if form.forcing else "."),
     )
 
 
@@ -101,16 +102,17 @@ def solve_characteristic_equation(line: Node, context: Context) -> Step | None:
     symbol, equations = _read_root_equations(line, context) or (None, [])
     if not equations or all(equation.lhs == symbol for equation in equations):
         return None
-    name, values = context.write(symbol), list(_get_form(context).find_roots())
+    name, values = context.write_value(symbol), list(_get_form(context).find_roots())
     leading, linear, constant = _get_form(context).coefficients
-    working = f"The discriminant is {quote(context.write(linear**2 - 4 * leading * constant))}."
+    discriminant = context.write_value(linear**2 - 4 * leading * constant)
+    working = f"The discriminant is {quote_node(discriminant)}."
     if im(values[0]) == 0:
-        cases = [create_relation(name, "=", context.write(value)) for value in values]
+        cases = [create_relation(name, "=", context.write_value(value)) for value in values]
         result = join_statements("disjunction", cases)
     else:
         real, imaginary = values[-1].as_real_imag()
-        terms = [context.write(real)] if real else []
-        terms.append(create_negation(context.write(imaginary * I), "±"))
+        terms = [context.write_value(real)] if real else []
+        terms.append(create_negation(context.write_value(imaginary * I), "±"))
         result = create_relation(name, "=", create_sum(terms))
     return Step(
         result, "Find its roots", "Factor it, or use the quadratic formula.", working=working
@@ -123,7 +125,7 @@ def write_homogeneous_solution(line: Node, context: Context) -> Step | None:
     if not equations or any(equation.rhs.expand() not in values for equation in equations):
         return None
     if len(values) == 1:
-        variable = quote(context.write(get_problem(context).variable))
+        variable = quote_node(context.write_value(get_problem(context).variable))
         hint = f"A repeated root gives an exponential, and {variable} times that exponential."
     elif im(values[0]) == 0:
         hint = "Each root is the rate of an exponential."
@@ -146,7 +148,7 @@ def try_particular_solution(line: Node, context: Context) -> Step | None:
     if trial_terms is None:
         raise NoStepsError("the forcing term has no short trial solution")
     terms = zip(symbols, trial_terms, strict=False)
-    variable = quote(context.write(problem.variable))
+    variable = quote_node(context.write_value(problem.variable))
     return Step(
         create_relation(_create_part_name(context, "p"), "=", write_combination(terms, context)),
         "Try a particular solution",
@@ -173,11 +175,11 @@ def finish_particular_solution(line: Node, context: Context) -> Step | None:
     if found is None:
         raise NoStepsError(f"no coefficients make {trial} a solution")
     equation = write_equation(form.apply_to(trial, problem.variable), form.forcing, context)
-    values = ", ".join(quote(write_equation(*item, context)) for item in found.items())
+    values = ", ".join(quote_node(write_equation(*item, context)) for item in found.items())
     solution = problem.create_solution(trial.subs(found))
     return Step(
         create_relation(name, "=", _write_value(solution, context)),
         "Find its coefficients",
         "Put it into the equation, and compare like terms.",
-        working=f"The equation becomes {quote(equation)}, so {values}.",
+        working=f"The equation becomes {quote_node(equation)}, so {values}.",
     )

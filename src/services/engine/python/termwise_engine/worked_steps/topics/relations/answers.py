@@ -7,7 +7,7 @@ from ....real_analysis.signs import Sign, approximate_number, get_sign
 from ...context import Context
 from ...formula.domain import Point, holds_at, is_defined_at, list_differences, list_restrictions
 from ...formula.shapes import has_plus_minus, is_constant, list_integer_names
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     Node,
     create_relation,
@@ -16,8 +16,8 @@ from ...formula.tree import (
     join_statements,
     list_names,
     list_parts,
-    substitute,
-    walk,
+    substitute_node,
+    walk_nodes,
 )
 from ...rules import Step
 from ...strategy import derive_result
@@ -39,25 +39,25 @@ def _list_members(case: Node, indexes: range, context: Context) -> list[Node]:
     """Return the value of `case`, some values of a periodic one, or none if it has a parameter."""
     value = case.children[1]
     integers = list_integer_names(context.conditions)
-    if not integers or integers[0] not in walk(value):
+    if not integers or integers[0] not in walk_nodes(value):
         return [value] if is_constant(value) else []
-    integer = context.abstract(integers[0])
+    integer = context.abstract_node(integers[0])
     members = [
-        context.write(context.abstract(value).xreplace({integer: Integer(index)}))
+        context.write_value(context.abstract_node(value).xreplace({integer: Integer(index)}))
         for index in indexes
     ]
     return members if all(map(is_constant, members)) else []
 
 
 def _create_point(value: Node, context: Context) -> Point:
-    return {context.compute(context.unknown): context.compute(value)}
+    return {context.compute_value(context.unknown): context.compute_value(value)}
 
 
 def _find_rejection_reason(value: Node, context: Context) -> str | None:
     """Return why `value` is not a solution of the problem, or None if it is one."""
     point, problem = _create_point(value, context), context.problem
     is_testable = list_names(problem) == [context.unknown.text] and not has_call(problem, "Matrix")
-    if is_testable and context.compute(value).is_real is not False:
+    if is_testable and context.compute_value(value).is_real is not False:
         if not is_defined_at(problem, point, context.calculator):
             return "makes the original equation undefined"
         if not holds_at(problem, point, context.calculator):
@@ -68,19 +68,21 @@ def _find_rejection_reason(value: Node, context: Context) -> str | None:
             )
     for bound in list_bounds(context):
         if not holds_at(bound, point, context.calculator):
-            return f"does not meet {quote(bound)}"
-    is_allowed = check_assumptions(context.compute(value), context.compute(context.unknown))
-    if is_allowed is False and context.compute(value).is_real:
-        return f"is not allowed for {quote(context.unknown)}"
+            return f"does not meet {quote_node(bound)}"
+    is_allowed = check_assumptions(
+        context.compute_value(value), context.compute_value(context.unknown)
+    )
+    if is_allowed is False and context.compute_value(value).is_real:
+        return f"is not allowed for {quote_node(context.unknown)}"
     return None
 
 
 def _quote_sides(value: Node, context: Context) -> str:
     sides = [
-        derive_result(substitute(side, context.unknown, value), COLLECT, context)
+        derive_result(substitute_node(side, context.unknown, value), COLLECT, context)
         for side in context.problem.children
     ]
-    return quote(context.problem._replace(children=tuple(sides)))
+    return quote_node(context.problem._replace(children=tuple(sides)))
 
 
 def drop_false_roots(line: Node, context: Context) -> Step | None:
@@ -92,7 +94,7 @@ def drop_false_roots(line: Node, context: Context) -> Step | None:
             for value in _list_members(case, _SAMPLE_INDEXES, context)
         ]
         if reasons and all(reasons):
-            rejections.append(f"{quote(case)} {reasons[0]}.")
+            rejections.append(f"{quote_node(case)} {reasons[0]}.")
         else:
             kept.append(case)
     if not rejections:
@@ -120,7 +122,7 @@ def describe_check(answer: Node, context: Context) -> str:
     cases = [case for case in _list_cases(answer, context) if is_constant(case.children[1])]
     if not cases:
         return ""
-    *others, last = map(quote, cases)
+    *others, last = map(quote_node, cases)
     subject = f"{', '.join(others)} and {last} satisfy" if others else f"{last} satisfies"
     return f"Check: {subject} the original equation."
 
@@ -132,9 +134,9 @@ def _includes_family(outer: tuple[Expr, Expr], inner: tuple[Expr, Expr]) -> bool
 
 def normalize_families(line: Node, context: Context) -> Step | None:
     """Start each family within its first period, and drop one that another includes."""
-    integers = [context.abstract(name) for name in list_integer_names(context.conditions)]
+    integers = [context.abstract_node(name) for name in list_integer_names(context.conditions)]
     cases = _list_cases(line, context) if integers else ()
-    values = [context.abstract(case.children[1]).expand() for case in cases]
+    values = [context.abstract_node(case.children[1]).expand() for case in cases]
     families = [(value.subs(integers[0], 0), value.coeff(integers[0])) for value in values]
     if not all(period != 0 and (offset / period).is_Rational for offset, period in families):
         return None
@@ -153,7 +155,9 @@ def normalize_families(line: Node, context: Context) -> Step | None:
     if kept == families:
         return None
     sums = (
-        create_sum(context.write(term) for term in (offset, period * integers[0]) if term != 0)
+        create_sum(
+            context.write_value(term) for term in (offset, period * integers[0]) if term != 0
+        )
         for offset, period in kept
     )
     answer = join_statements(
@@ -170,8 +174,8 @@ def normalize_families(line: Node, context: Context) -> Step | None:
 def _has_unreached_end(members: list[Node], bounds: list[Node], context: Context) -> bool:
     """Whether an end of the interval that `bounds` give lies beyond the first or last member."""
     differences = list_differences(Node("system", tuple(bounds)), context.calculator)
-    ends = build_sign_chart(differences, context.compute(context.unknown)).points
-    values = [context.compute(member) for member in members]
+    ends = build_sign_chart(differences, context.compute_value(context.unknown)).points
+    values = [context.compute_value(member) for member in members]
     return any(
         get_sign((end - outer) / (outer - inner)) is Sign.POSITIVE
         for outer, inner in ((values[0], values[1]), (values[-1], values[-2]))
@@ -204,7 +208,7 @@ def list_angles_in_range(line: Node, context: Context) -> Step | None:
         ):
             return None
         values |= {
-            approximate_number(context.compute(member)).round(12): member
+            approximate_number(context.compute_value(member)).round(12): member
             for member, is_inside in zip(members, fits, strict=True)
             if is_inside
         }

@@ -6,7 +6,7 @@ from typing import NamedTuple
 from sympy import Expr, ilcm
 
 from ...context import Context
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     Node,
     create_relation,
@@ -36,8 +36,8 @@ def _read_terms(value: Expr) -> dict[Expr, Expr]:
 
 def _write_standard_form(difference: Expr, context: Context) -> Node:
     constant, rest = difference.expand().as_coeff_Add()
-    terms = sorted(list_terms(context.write(rest)), key=rank_names)
-    return create_relation(create_sum(terms), "=", context.write(-constant))
+    terms = sorted(list_terms(context.write_value(rest)), key=rank_names)
+    return create_relation(create_sum(terms), "=", context.write_value(-constant))
 
 
 def write_standard_forms(node: Node, context: Context) -> Step | None:
@@ -108,16 +108,16 @@ def eliminate_unknown(node: Node, context: Context) -> Step | None:
     multiple = ilcm(rows[kept][part], rows[changed][part])
     scales = {index: abs(multiple / rows[index][part]) for index in (kept, changed)}
     scaled = {index: scale * differences[index] for index, scale in scales.items()}
-    name = quote(context.write(part))
+    name = quote_node(context.write_value(part))
     if len(rows) == 2 and (indexes := [index for index in scales if scales[index] != 1]):
         forms = {index: _write_standard_form(scaled[index], context) for index in indexes}
         actions = " and ".join(
-            f"{name_equation(index)} by {quote(scales[index])}" for index in indexes
+            f"{name_equation(index)} by {quote_node(scales[index])}" for index in indexes
         )
         hint = f"Make the coefficients of {name} the same size."
         return Step(replace_equations(node, forms), f"Multiply {actions}", hint)
     source, target = (
-        ("" if scale == 1 else f"{quote(scale)} × ") + name_equation(index)
+        ("" if scale == 1 else f"{quote_node(scale)} × ") + name_equation(index)
         for index, scale in scales.items()
     )
     is_opposite = rows[kept][part] * rows[changed][part] < 0

@@ -8,7 +8,7 @@ from sympy import Add, Expr, gcd, perfect_power
 from ...context import Context
 from ...formula.domain import list_restrictions
 from ...formula.shapes import create_logarithm, is_constant, list_fraction_factors, read_logarithm
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     EULER,
     ONE,
@@ -62,7 +62,7 @@ def _undo_function(
 ) -> Node | None:
     """Return `node` with new sides. A power or a logarithm whose base is below 1 decreases."""
     result = node._replace(children=sides)
-    excess = context.compute(base) - 1
+    excess = context.compute_value(base) - 1
     if is_equation(node) or excess.is_positive:
         return result
     return flip_operators(result) if excess.is_negative else None
@@ -75,7 +75,7 @@ def compare_exponents(node: Node, context: Context) -> Step | None:
     if base != other_base or context.has_unknown(base) or base == ONE:
         return None
     result = _undo_function(node, (first, second), base, context)
-    if not result or not context.compute(base).is_positive:
+    if not result or not context.compute_value(base).is_positive:
         return None
     if is_equation(node):
         return Step(result, "Set the exponents equal", _ONE_TO_ONE_HINT)
@@ -84,11 +84,11 @@ def compare_exponents(node: Node, context: Context) -> Step | None:
 
 def _find_smallest_base(base: Node, context: Context) -> Node:
     """Return 2 for 8, and for 1/4."""
-    value = context.compute(base)
+    value = context.compute_value(base)
     if not value.is_Rational or value <= 0 or value == 1:
         return base
     value = max(value, 1 / value)
-    return context.write((perfect_power(value) or (value,))[0])
+    return context.write_value((perfect_power(value) or (value,))[0])
 
 
 def _find_total_exponent(side: Node, base: Node, context: Context) -> Expr | None:
@@ -100,7 +100,7 @@ def _find_total_exponent(side: Node, base: Node, context: Context) -> Expr | Non
             scale = find_exponent(factor_base, base, context)
             if scale is None:
                 return None
-            terms.append(sign * scale * context.abstract(exponent))
+            terms.append(sign * scale * context.abstract_node(exponent))
     return Add(*terms)
 
 
@@ -117,9 +117,11 @@ def write_with_one_base(node: Node, context: Context) -> Step | None:
             exponent.as_numer_denom()[1] == 1 for exponent in exponents if exponent is not None
         )
         if is_whole or base == _find_smallest_base(written_base, context):
-            sides = tuple(Node("power", (base, context.write(exponent))) for exponent in exponents)
+            sides = tuple(
+                Node("power", (base, context.write_value(exponent))) for exponent in exponents
+            )
             return Step(
-                node._replace(children=sides), f"Write both sides as powers of {quote(base)}"
+                node._replace(children=sides), f"Write both sides as powers of {quote_node(base)}"
             )
     return None
 
@@ -130,12 +132,12 @@ def take_logarithm(node: Node, context: Context) -> Step | None:
     left, right = node.children
     if not _is_exponential(left, context) or context.has_unknown(right):
         return None
-    if context.compute(right).is_positive is False:
-        reason = f"{quote(left)} is always positive, so it can’t be {quote(right)}"
+    if context.compute_value(right).is_positive is False:
+        reason = f"{quote_node(left)} is always positive, so it can’t be {quote_node(right)}"
         return conclude_no_solution(reason) if is_equation(node) else None
     base, exponent = left.children
     result = _undo_function(node, (exponent, create_logarithm(right, base)), base, context)
-    name = "natural logarithm" if base == EULER else f"logarithm to base {quote(base)}"
+    name = "natural logarithm" if base == EULER else f"logarithm to base {quote_node(base)}"
     conditions = context.require_positive(right, base)
     return result and Step(
         result, f"Take the {name} of both sides", "That brings the exponent down.", conditions
@@ -152,7 +154,7 @@ def take_logarithms_of_products(left: Node, right: Node, context: Context) -> St
         or not all(_is_exponential(kernel, context) for kernel in kernels)
     ):
         return None
-    if not all(context.compute(side).is_positive for side in (left, right)):
+    if not all(context.compute_value(side).is_positive for side in (left, right)):
         return None
     logarithms = create_relation(create_logarithm(left, EULER), "=", create_logarithm(right, EULER))
     return Step(logarithms, "Take the natural logarithm of both sides", "The bases are different.")
@@ -175,7 +177,7 @@ def write_with_one_exponential(node: Node, context: Context) -> Step | None:
     if len(kernels) < 2:
         return None
     base = _find_smallest_base(kernels[0].children[0], context)
-    unknown = context.abstract(context.unknown)
+    unknown = context.abstract_node(context.unknown)
     exponents = [_find_total_exponent(kernel, base, context) for kernel in kernels]
     lines = [exponent.as_poly(unknown) for exponent in exponents if exponent is not None]
     if len(lines) < len(kernels) or not all(
@@ -183,20 +185,21 @@ def write_with_one_exponential(node: Node, context: Context) -> Step | None:
     ):
         return None
     slope = reduce(gcd, (line.LC() for line in lines))
-    unit = create_power(base, context.write(slope * unknown))
+    unit = create_power(base, context.write_value(slope * unknown))
     values = {
-        context.abstract(kernel): context.abstract(base) ** line.nth(0)
-        * context.abstract(unit) ** (line.LC() / slope)
+        context.abstract_node(kernel): context.abstract_node(base) ** line.nth(0)
+        * context.abstract_node(unit) ** (line.LC() / slope)
         for kernel, line in zip(kernels, lines, strict=True)
     }
     sides = tuple(
         create_sum(
-            context.write(context.abstract(term).xreplace(values)) for term in list_terms(side)
+            context.write_value(context.abstract_node(term).xreplace(values))
+            for term in list_terms(side)
         )
         for side in node.children
     )
     hint = "Use $a**(m + n) = a**m*a**n$ and $a**(m*n) = (a**m)**n$."
-    return Step(node._replace(children=sides), f"Write each power with {quote(unit)}", hint)
+    return Step(node._replace(children=sides), f"Write each power with {quote_node(unit)}", hint)
 
 
 def _list_domain(node: Node, context: Context) -> tuple[Node, ...]:
@@ -207,7 +210,7 @@ def _list_domain(node: Node, context: Context) -> tuple[Node, ...]:
         for item in list_restrictions(node)
         if item in original
         and context.has_unknown(item)
-        and not context.compute(item.children[0]).is_positive
+        and not context.compute_value(item.children[0]).is_positive
     )
 
 
@@ -252,11 +255,11 @@ def change_to_one_base(left: Node, right: Node, context: Context) -> Step | None
         if scale is None:
             return None
         replacements[kernel] = create_quotient(
-            create_logarithm(argument, base), context.write(scale)
+            create_logarithm(argument, base), context.write_value(scale)
         )
     hint = "Use $log(a, b) = log(a, c)/log(b, c)$."
     return Step(
-        replace_nodes(equation, replacements.get), f"Change to the base {quote(base)}", hint
+        replace_nodes(equation, replacements.get), f"Change to the base {quote_node(base)}", hint
     )
 
 

@@ -8,9 +8,9 @@ from ....real_analysis.sign_chart import Cell, build_sign_chart
 from ....real_analysis.signs import Sign, get_sign
 from ...context import Context
 from ...formula.domain import holds_at, is_defined_at, list_differences, list_restrictions
-from ...formula.patterns import fill
+from ...formula.patterns import fill_template
 from ...formula.shapes import has_brackets, list_fraction_factors, read_integer, read_root
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     TWO,
     ZERO,
@@ -23,11 +23,11 @@ from ...formula.tree import (
     join_statements,
     list_names,
     list_parts,
-    negate,
+    negate_node,
     replace_nodes,
     split_power,
     split_sign,
-    walk,
+    walk_nodes,
 )
 from ...rules import Step
 from ...strategy import derive_result, find_next_steps
@@ -74,24 +74,26 @@ def remove_absolute_value(node: Node, context: Context) -> Step | None:
         )
     if operator == "!=":
         return None
-    if context.compute(bound).is_positive is False:
+    if context.compute_value(bound).is_positive is False:
         cells = _chart_statement(node, context)
         title = "An absolute value is never negative"
         return Step(_write_solution(node, cells, context), title) if cells else None
     if "<" in operator:
-        chain = Node("relation", (negate(bound), operand, bound), operators=(operator, operator))
-        hint = f"{quote(operand)} is within {quote(bound)} of 0."
+        chain = Node(
+            "relation", (negate_node(bound), operand, bound), operators=(operator, operator)
+        )
+        hint = f"{quote_node(operand)} is within {quote_node(bound)} of 0."
         return Step(chain, "Write it as a double inequality", hint)
-    below = create_relation(operand, REVERSED_OPERATORS[operator], negate(bound))
+    below = create_relation(operand, REVERSED_OPERATORS[operator], negate_node(bound))
     cases = join_statements("disjunction", [below, create_relation(operand, operator, bound)])
     return Step(
-        cases, "Split it into two cases", f"{quote(operand)} is far from 0, on either side."
+        cases, "Split it into two cases", f"{quote_node(operand)} is far from 0, on either side."
     )
 
 
 def square_inequality(node: Node, context: Context) -> Step | None:
     root = read_root(node.children[0]) if _is_simple_inequality(node, context) else None
-    if not root or root[1] != 2 or not context.compute(node.children[1]).is_nonnegative:
+    if not root or root[1] != 2 or not context.compute_value(node.children[1]).is_nonnegative:
         return None
     squared = node._replace(children=(root[0], create_power(node.children[1], TWO)))
     domain = (
@@ -114,22 +116,22 @@ def _write_interval(first: Cell, last: Cell, context: Context) -> Node:
     """Return the statement that the unknown is in one of the cells from `first` to `last`."""
     unknown = context.unknown
     if first == last and first.is_point:
-        return create_relation(unknown, "=", context.write(first.lower))
+        return create_relation(unknown, "=", context.write_value(first.lower))
     sides, operators = [unknown], []
     if first.lower.is_finite:
-        sides.insert(0, context.write(first.lower))
+        sides.insert(0, context.write_value(first.lower))
         operators.append("<=" if first.is_point else "<")
     if last.upper.is_finite:
-        sides.append(context.write(last.upper))
+        sides.append(context.write_value(last.upper))
         operators.append("<=" if last.is_point else "<")
     if not operators:
-        return fill("Contains(x, Reals)", x=unknown)
+        return fill_template("Contains(x, Reals)", x=unknown)
     relation = Node("relation", tuple(sides), operators=tuple(operators))
     return relation if last.upper.is_finite else reverse_relation(relation)
 
 
 def _write_solution(statement: Node, cells: list[Cell], context: Context) -> Node:
-    unknown = context.compute(context.unknown)
+    unknown = context.compute_value(context.unknown)
     runs = groupby(
         cells, lambda cell: holds_at(statement, {unknown: cell.test_point}, context.calculator)
     )
@@ -144,7 +146,7 @@ def _chart_statement(statement: Node, context: Context) -> list[Cell] | None:
     if list_names(statement) != [context.unknown.text]:
         return None
     differences = list_differences(statement, context.calculator)
-    chart = build_sign_chart(differences, context.compute(context.unknown))
+    chart = build_sign_chart(differences, context.compute_value(context.unknown))
     return chart.cells if chart.is_complete and not chart.is_truncated else None
 
 
@@ -158,10 +160,10 @@ def split_by_sign(node: Node, context: Context) -> list[Step] | None:
         return None
     cases: list[Node] = []
     for index in range(0, len(cells), 2):
-        point = {context.compute(context.unknown): cells[index].test_point}
+        point = {context.compute_value(context.unknown): cells[index].test_point}
         values = {
             kernel: create_negation(operand)
-            if context.compute(operand).xreplace(point) < 0
+            if context.compute_value(operand).xreplace(point) < 0
             else operand
             for kernel, operand in operands.items()
         }
@@ -178,13 +180,13 @@ def split_by_sign(node: Node, context: Context) -> list[Step] | None:
 
 
 def _describe_signs(expression: Node, cell: Cell, context: Context) -> str:
-    point = {context.compute(context.unknown): cell.test_point}
-    interval = quote(_write_interval(cell, cell, context))
+    point = {context.compute_value(context.unknown): cell.test_point}
+    interval = quote_node(_write_interval(cell, cell, context))
     if not is_defined_at(expression, point, context.calculator):
         return f"{interval}: undefined"
 
     def find_sign(node: Node) -> Sign:
-        value: Expr = context.compute(node).xreplace(point)
+        value: Expr = context.compute_value(node).xreplace(point)
         return get_sign(value) or Sign.ZERO
 
     is_negative, magnitude = split_sign(expression)
@@ -197,8 +199,8 @@ def _describe_signs(expression: Node, cell: Cell, context: Context) -> str:
     if cell.is_point:
         return f"{interval}: {name}"
     if signs.count("(") < 2:
-        sample = create_relation(context.unknown, "=", context.write(cell.test_point))
-        return f"{interval}: {name}, as at {quote(sample)}"
+        sample = create_relation(context.unknown, "=", context.write_value(cell.test_point))
+        return f"{interval}: {name}, as at {quote_node(sample)}"
     return f"{interval}: {signs} is {name}"
 
 
@@ -251,8 +253,8 @@ def join_intervals(line: Node, context: Context) -> Step | None:
     """Intersect and unite relations that are each solved."""
     if line.kind not in ("system", "disjunction") or not _is_ready(line, context):
         return None
-    has_system = any(part.kind == "system" for part in walk(line))
-    cells = _chart_statement(line, context) if any(map(is_inequality, walk(line))) else None
+    has_system = any(part.kind == "system" for part in walk_nodes(line))
+    cells = _chart_statement(line, context) if any(map(is_inequality, walk_nodes(line))) else None
     if cells is None:
         return None
     result = _write_solution(line, cells, context)
@@ -271,7 +273,7 @@ def apply_bounds(line: Node, context: Context) -> Step | None:
 
 def apply_domain(line: Node, context: Context) -> Step | None:
     """Restrict solved inequalities to the problem's domain, which simplifying can widen."""
-    if any(part.kind == "disjunction" for part in walk(context.problem)):
+    if any(part.kind == "disjunction" for part in walk_nodes(context.problem)):
         return None
     restrictions = filter(context.has_unknown, dict.fromkeys(list_restrictions(context.problem)))
     bounds = [item for item in restrictions if _restrict_solution(line, [item], context)]
@@ -279,7 +281,7 @@ def apply_domain(line: Node, context: Context) -> Step | None:
 
 
 def _restrict_solution(line: Node, bounds: list[Node], context: Context) -> Step | None:
-    has_interval = is_call(line, "Contains") or any(map(is_inequality, walk(line)))
+    has_interval = is_call(line, "Contains") or any(map(is_inequality, walk_nodes(line)))
     if not bounds or not has_interval or not is_solved(line, context):
         return None
     statement = Node("system", (line, *bounds))
@@ -289,4 +291,4 @@ def _restrict_solution(line: Node, bounds: list[Node], context: Context) -> Step
     result = _write_solution(statement, cells, context)
     if result == _write_solution(line, cells, context):
         return None
-    return Step(result, f"Keep only the part where {' and '.join(map(quote, bounds))}")
+    return Step(result, f"Keep only the part where {' and '.join(map(quote_node, bounds))}")

@@ -4,7 +4,7 @@ from sympy import Add, Expr
 
 from ...context import Context
 from ...formula.domain import holds_at
-from ...formula.patterns import fill
+from ...formula.patterns import fill_template
 from ...formula.shapes import (
     has_brackets,
     has_plus_minus,
@@ -12,7 +12,7 @@ from ...formula.shapes import (
     is_rational,
     list_integer_names,
 )
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     ONE,
     ZERO,
@@ -54,8 +54,8 @@ def decide_relation(node: Node, context: Context) -> Step | None:
     sample = node._replace(children=(ZERO,) * len(node.children)) if is_repeated else node
     if not holds_at(sample, {}, context.calculator):
         return conclude_no_solution("This is never true, so it has no solution")
-    title = f"This is always true, so every {quote(context.unknown)} is a solution"
-    return Step(fill("Contains(x, Reals)", x=context.unknown), title)
+    title = f"This is always true, so every {quote_node(context.unknown)} is a solution"
+    return Step(fill_template("Contains(x, Reals)", x=context.unknown), title)
 
 
 def _split_fraction(term: Node) -> tuple[Node, Node]:
@@ -77,7 +77,7 @@ def clear_fractions(node: Node, context: Context) -> Step | None:
         return None
     denominators = [bottom for side in fractions for _, bottom in side if bottom != ONE]
     multiple = find_common_multiple(denominators, context)
-    if not is_equation(node) and not context.compute(multiple).is_positive:
+    if not is_equation(node) and not context.compute_value(multiple).is_positive:
         return None
     factored = tuple(factor_denominators(side, context) for side in node.children)
     if len(set(denominators)) > 1 and factored != tuple(
@@ -91,7 +91,7 @@ def clear_fractions(node: Node, context: Context) -> Step | None:
     )
     return Step(
         node._replace(children=sides),
-        f"Multiply {name_sides(node)} by {quote(multiple)}",
+        f"Multiply {name_sides(node)} by {quote_node(multiple)}",
         "That clears the fractions. Multiply every term.",
         context.require_nonzero(*denominators),
     )
@@ -125,7 +125,7 @@ def gather_terms(node: Node, context: Context) -> Step | None:
         return None
     sides = list(node.children)
     subject = sides.pop(get_subject_index(node))
-    name = quote(context.unknown)
+    name = quote_node(context.unknown)
     if terms_to_move := [term for side in sides for term in list_unknown_terms(side, context)]:
         hint = f"Get all the terms with {name} on one side."
         return move_terms(node, terms_to_move, context, hint) if len(sides) == 1 else None
@@ -142,49 +142,50 @@ def factor_out_unknown(node: Node, context: Context) -> Step | None:
         return None
     coefficients = create_sum(split_term(term, context)[0] for term in list_terms(node.children[0]))
     result = node._replace(children=(create_product([part, coefficients]), node.children[1]))
-    return Step(result, f"Take out the common factor {quote(part)}")
+    return Step(result, f"Take out the common factor {quote_node(part)}")
 
 
 def divide_side(side: Node, divisor: Expr, is_termwise: bool, context: Context) -> Node:
     """Divide term by term if that makes no new fraction, and otherwise write one fraction."""
     if has_plus_minus(side):
-        is_negative, magnitude = split_sign(context.write(divisor))
+        is_negative, magnitude = split_sign(context.write_value(divisor))
         top, bottom = split_quotient(magnitude)
         return apply_sign(is_negative, create_fraction(create_product([bottom, side]), top))
-    values = [context.abstract(term) / divisor for term in list_terms(side)]
-    terms = [context.write(value) for value in values]
+    values = [context.abstract_node(term) / divisor for term in list_terms(side)]
+    terms = [context.write_value(value) for value in values]
     if is_termwise:
         return create_sum(terms)
     if all(split_quotient(term)[1] == ONE for term in terms):
-        return context.write(Add(*values))
+        return context.write_value(Add(*values))
     numerator, denominator = Add(*values).cancel().as_numer_denom()
     if denominator.is_Number and numerator.is_Number:
-        return context.write(numerator / denominator)
-    is_negative = context.compute(context.write(denominator)).is_negative
+        return context.write_value(numerator / denominator)
+    is_negative = context.compute_value(context.write_value(denominator)).is_negative
     if is_negative or (
         numerator.could_extract_minus_sign() and denominator.could_extract_minus_sign()
     ):
         numerator, denominator = -numerator, -denominator
-    return create_fraction(context.write(numerator), context.write(denominator))
+    return create_fraction(context.write_value(numerator), context.write_value(denominator))
 
 
 def divide_sides(
     node: Node, divisor: Node, context: Context, hint: str, is_termwise: bool = False
 ) -> Step | None:
     """Divide every side by `divisor`. An inequality needs a divisor whose sign is known."""
-    value = context.compute(divisor)
+    value = context.compute_value(divisor)
     has_direction = not set(node.operators) <= {"=", "!="}
     if has_direction and not (value.is_positive or value.is_negative):
         return None
     sides = tuple(
-        divide_side(side, context.abstract(divisor), is_termwise, context) for side in node.children
+        divide_side(side, context.abstract_node(divisor), is_termwise, context)
+        for side in node.children
     )
     result = node._replace(children=sides)
-    title = f"Divide {name_sides(node)} by {quote(divisor)}"
+    title = f"Divide {name_sides(node)} by {quote_node(divisor)}"
     if divisor == create_negation(ONE) or (
         is_rational(divisor) and split_quotient(divisor)[1] != ONE
     ):
-        title = f"Multiply {name_sides(node)} by {quote(context.write(1 / value))}"
+        title = f"Multiply {name_sides(node)} by {quote_node(context.write_value(1 / value))}"
     if has_direction and value.is_negative:
         result, title = flip_operators(result), f"{title}, and reverse the sign"
         hint = "Multiplying or dividing by a negative number turns an inequality round."
@@ -203,7 +204,7 @@ def divide_by_coefficient(node: Node, context: Context) -> Step | None:
     if coefficient == ZERO:
         return None
     is_periodic = bool(list_integer_names(context.conditions))
-    hint = f"Undo the multiplication of {quote(part)}."
+    hint = f"Undo the multiplication of {quote_node(part)}."
     step = divide_sides(node, coefficient, context, hint, is_termwise=is_periodic)
     if step is None:
         return None

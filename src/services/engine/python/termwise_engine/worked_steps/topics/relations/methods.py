@@ -5,7 +5,7 @@ from dataclasses import replace
 from ...context import Context
 from ...formula.domain import CALCULUS_NAMES
 from ...formula.shapes import TRIGONOMETRIC_NAMES, has_plus_minus, is_constant, is_statement
-from ...formula.tree import Node, has_call, list_names, walk
+from ...formula.tree import Node, has_call, list_names, walk_nodes
 from ...rules import Method, Predicate, RootRule, Step, Table
 from ...strategy import find_next_steps
 from ...verification.values import have_equal_values
@@ -18,7 +18,7 @@ from .solving import SOLVE, create_solving_table
 
 
 def _is_algebraic_statement(problem: Node, _context: Context) -> bool:
-    has_function = any(part.kind == "undefinedCall" for part in walk(problem))
+    has_function = any(part.kind == "undefinedCall" for part in walk_nodes(problem))
     if has_call(problem, "Matrix") and not has_call(problem, "det", "Determinant"):
         return False
     return is_statement(problem) and not has_call(problem, *CALCULUS_NAMES) and not has_function
@@ -71,7 +71,7 @@ def _can_factor(problem: Node, context: Context) -> bool:
     if not _is_quadratic(problem, context):
         return False
     difference = get_difference(problem.children[0], problem.children[1], context)
-    factors = difference.as_poly(context.abstract(context.unknown)).factor_list()[1]
+    factors = difference.as_poly(context.abstract_node(context.unknown)).factor_list()[1]
     return all(factor.degree() == 1 for factor, _ in factors)
 
 
@@ -81,7 +81,7 @@ def _can_complete_square(problem: Node, context: Context) -> bool:
     return (
         get_difference(problem.children[0], problem.children[1], context)
         .expand()
-        .coeff(context.abstract(context.unknown))
+        .coeff(context.abstract_node(context.unknown))
         != 0
     )
 

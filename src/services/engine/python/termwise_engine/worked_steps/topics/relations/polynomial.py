@@ -13,7 +13,7 @@ from ...formula.shapes import (
     is_rational,
     read_integer,
 )
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     ONE,
     ZERO,
@@ -74,13 +74,17 @@ def take_root(left: Node, right: Node, context: Context) -> Step | None:
     if right == ZERO:
         return Step(create_equation(base, ZERO), title)
     root = create_root(right, degree)
-    root = context.write(context.compute(root)) if context.compute(root).is_Rational else root
+    root = (
+        context.write_value(context.compute_value(root))
+        if context.compute_value(root).is_Rational
+        else root
+    )
     if degree % 2:
         return Step(create_equation(base, root), title)
-    value = context.compute(right)
+    value = context.compute_value(right)
     if value.is_negative and is_real_problem(context):
         return conclude_no_solution(
-            f"{quote(left)} is never negative, so it can’t be {quote(right)}"
+            f"{quote_node(left)} is never negative, so it can’t be {quote_node(right)}"
         )
     conditions = require_real_root(right, context)
     result = create_equation(base, create_negation(root, "±"))
@@ -95,7 +99,7 @@ def take_symbolic_root(left: Node, right: Node, context: Context) -> Step | None
         return None
     reciprocal = create_quotient(ONE, exponent)
     conditions = (*context.require_positive(right), *context.require_nonzero(exponent))
-    title = f"Raise both sides to the power {quote(reciprocal)}"
+    title = f"Raise both sides to the power {quote_node(reciprocal)}"
     return Step(
         create_equation(base, create_power(right, reciprocal)), title, conditions=conditions
     )
@@ -111,19 +115,19 @@ def move_all_to_left(node: Node, context: Context) -> Step | None:
     difference = step.result.children[0]
     title = "Move every term to one side" if is_sum(right) else step.title
     if not any(map(has_brackets, list_terms(difference))) and is_polynomial(difference, context):
-        value = context.abstract(difference)
+        value = context.abstract_node(difference)
         if (
             is_equation(node)
             and _has_negative_lead(value, context)
-            and not _has_negative_lead(context.abstract(left), context)
+            and not _has_negative_lead(context.abstract_node(left), context)
         ):
             value, title = -value, "Move every term to one side"
-        difference = context.write(value)
+        difference = context.write_value(value)
     return replace(step, result=node._replace(children=(difference, ZERO)), title=title)
 
 
 def _has_negative_lead(value: Expr, context: Context) -> bool:
-    polynomial = value.as_poly(context.abstract(context.unknown))
+    polynomial = value.as_poly(context.abstract_node(context.unknown))
     return (
         polynomial is not None
         and polynomial.degree() > 0
@@ -142,13 +146,15 @@ def divide_by_common_number(node: Node, context: Context) -> Step | None:
         or not context.has_unknown(left)
     ):
         return None
-    polynomial = Poly(context.abstract(left))
+    polynomial = Poly(context.abstract_node(left))
     if not (polynomial.domain.is_ZZ or polynomial.domain.is_QQ):
         return None
     divisor = reduce(gcd, polynomial.coeffs()) * (-1 if polynomial.LC() < 0 else 1)
     if divisor == 1 or (divisor == -1 and len(list_kernels(left, context)) > 1):
         return None
-    return divide_sides(node, context.write(divisor), context, "Make the coefficients simpler.")
+    return divide_sides(
+        node, context.write_value(divisor), context, "Make the coefficients simpler."
+    )
 
 
 def _factor_left_side(node: Node, rules: Table, context: Context) -> list[Step] | None:
@@ -172,7 +178,7 @@ def finish_grouping(node: Node, context: Context) -> list[Step] | None:
     """Finish factoring in pairs. This rule precedes collecting and expanding, which undo it."""
     is_sum_of_terms = node.kind == "relation" and is_sum(node.children[0])
     steps = _factor_left_side(node, FINISH_GROUPING, context) if is_sum_of_terms else None
-    if not steps or not is_reducible(context.abstract(node.children[0]).expand()):
+    if not steps or not is_reducible(context.abstract_node(node.children[0]).expand()):
         return None
     return steps
 

@@ -6,13 +6,13 @@ from sympy import Poly
 
 from ...context import Context
 from ...formula.domain import list_branches
-from ...formula.patterns import fill
+from ...formula.patterns import fill_template
 from ...formula.shapes import (
     has_plus_minus,
     is_rational,
     read_root,
 )
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     TWO,
     ZERO,
@@ -24,7 +24,7 @@ from ...formula.tree import (
     list_terms,
     replace_nodes,
     split_sign,
-    walk,
+    walk_nodes,
 )
 from ...rules import Step, Table
 from ...strategy import derive_result
@@ -61,7 +61,7 @@ def read_quadratic(left: Node, right: Node, context: Context) -> Poly | None:
     kernels = list_kernels(create_equation(left, right), context)
     if len(kernels) != 1:
         return None
-    polynomial = get_difference(left, right, context).as_poly(context.abstract(kernels[0]))
+    polynomial = get_difference(left, right, context).as_poly(context.abstract_node(kernels[0]))
     if polynomial is None:
         return None
     return polynomial if 2 in (polynomial.degree(), polynomial.deflate()[1].degree()) else None
@@ -74,14 +74,22 @@ def apply_formula(left: Node, right: Node, context: Context) -> Step | None:
         return None
     half_degree = polynomial.degree() // 2
     a, b, c = (polynomial.nth(half_degree * index) for index in (2, 1, 0))
-    coefficients = {"a": context.write(a), "b": context.write(b), "c": context.write(c)}
+    coefficients = {
+        "a": context.write_value(a),
+        "b": context.write_value(b),
+        "c": context.write_value(c),
+    }
     values = ", ".join(
-        quote(create_equation(fill(name), value)) for name, value in coefficients.items()
+        quote_node(create_equation(fill_template(name), value))
+        for name, value in coefficients.items()
     )
-    uses_same_names = any(part.text in coefficients for part in walk(left))
-    discriminant = context.write(b**2 - 4 * a * c)
+    uses_same_names = any(part.text in coefficients for part in walk_nodes(left))
+    discriminant = context.write_value(b**2 - 4 * a * c)
     return Step(
-        create_equation(context.write(polynomial.gen**half_degree), fill(_FORMULA, **coefficients)),
+        create_equation(
+            context.write_value(polynomial.gen**half_degree),
+            fill_template(_FORMULA, **coefficients),
+        ),
         "Use the quadratic formula",
         f"The solutions of $a*x**2 + b*x + c = 0$ are $x = {_FORMULA}$.",
         (*context.require_nonzero(coefficients["a"]), *require_real_root(discriminant, context)),
@@ -92,7 +100,7 @@ def apply_formula(left: Node, right: Node, context: Context) -> Step | None:
 def _list_radicands(node: Node) -> list[Node]:
     """Return what is under the roots of a relation that has a ±."""
     is_candidate = node.kind == "relation" and has_plus_minus(node)
-    return [root[0] for part in walk(node) if is_candidate and (root := read_root(part))]
+    return [root[0] for part in walk_nodes(node) if is_candidate and (root := read_root(part))]
 
 
 def evaluate_discriminant(node: Node, context: Context) -> Step | None:
@@ -141,16 +149,16 @@ def complete_square(left: Node, right: Node, context: Context) -> Step | None:
         return move_terms(equation, terms_to_move, context)
     leading, middle, _ = polynomial.all_coeffs()
     if leading != 1:
-        hint = f"Make the coefficient of {quote(context.write(polynomial.gen**2))} a 1."
-        return divide_sides(equation, context.write(leading), context, hint, is_termwise=True)
+        hint = f"Make the coefficient of {quote_node(context.write_value(polynomial.gen**2))} a 1."
+        return divide_sides(equation, context.write_value(leading), context, hint, is_termwise=True)
     constants = [term for term in list_terms(left) if not context.has_unknown(term)]
     square = middle**2 / 4
-    if context.abstract(create_sum(constants)) == square:
-        bracket = create_sum(map(context.write, (polynomial.gen, middle / 2)))
+    if context.abstract_node(create_sum(constants)) == square:
+        bracket = create_sum(map(context.write_value, (polynomial.gen, middle / 2)))
         return Step(
             create_equation(create_power(bracket, TWO), right), "Write the left side as a square"
         )
     if constants:
         return move_terms(equation, constants, context, "Leave room to complete the square.")
-    step = move_terms(equation, [context.write(-square)], context)
+    step = move_terms(equation, [context.write_value(-square)], context)
     return replace(step, hint="That is the square of half of the middle coefficient.")

@@ -4,7 +4,7 @@ from collections.abc import Callable
 
 from ...context import Context
 from ...formula.shapes import create_root, is_rational, read_root
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     ZERO,
     Node,
@@ -15,7 +15,7 @@ from ...formula.tree import (
     is_call,
     is_sum,
     join_statements,
-    negate,
+    negate_node,
     split_sign,
 )
 from ...rules import Step
@@ -33,7 +33,7 @@ from .sides import (
 def write_power_as_root(node: Node, context: Context) -> Step | None:
     if node.kind != "power" or not context.has_unknown(node) or not is_rational(node.children[1]):
         return None
-    exponent = context.compute(node.children[1])
+    exponent = context.compute_value(node.children[1])
     if exponent.is_Integer or exponent < 0:
         return None
     result = create_power(create_root(node.children[0], exponent.q), create_integer(exponent.p))
@@ -55,8 +55,10 @@ def _raise_side(side: Node, degree: int, context: Context) -> Node:
     root = read_root(multiple[1]) if multiple else None
     if not multiple or not root or root[1] != degree:
         power = create_power(side, create_integer(degree))
-        return context.write(context.compute(power)) if is_rational(side) else power
-    return create_product([context.write(context.abstract(multiple[0]) ** degree), root[0]])
+        return context.write_value(context.compute_value(power)) if is_rational(side) else power
+    return create_product(
+        [context.write_value(context.abstract_node(multiple[0]) ** degree), root[0]]
+    )
 
 
 @on_equation
@@ -70,11 +72,11 @@ def raise_both_sides(left: Node, right: Node, context: Context) -> Step | None:
         return None
     degree = roots[0][1]
     is_even_root = degree % 2 == 0 and read_root(left) and not context.has_unknown(right)
-    if is_even_root and context.compute(right).is_negative:
+    if is_even_root and context.compute_value(right).is_negative:
         return conclude_no_solution(
-            f"{quote(left)} is never negative, so it can’t be {quote(right)}"
+            f"{quote_node(left)} is never negative, so it can’t be {quote_node(right)}"
         )
-    needs_sign = is_even_root and not context.compute(right).is_nonnegative
+    needs_sign = is_even_root and not context.compute_value(right).is_nonnegative
     title = {2: "Square both sides", 3: "Cube both sides"}.get(
         degree, f"Raise both sides to the power {degree}"
     )
@@ -101,9 +103,9 @@ def _isolate_kernel(
     if not kernels:
         return None
     difference = get_difference(left, right, context)
-    term = difference.coeff(context.abstract(kernels[0])) * context.abstract(kernels[0])
+    term = difference.coeff(context.abstract_node(kernels[0])) * context.abstract_node(kernels[0])
     sign = -1 if term.could_extract_minus_sign() else 1
-    sides = (context.write(sign * term), context.write(sign * (term - difference)))
+    sides = (context.write_value(sign * term), context.write_value(sign * (term - difference)))
     return Step(node._replace(children=sides), title, "Move every other term to the other side.")
 
 
@@ -131,16 +133,16 @@ def split_absolute_value(left: Node, right: Node, context: Context) -> Step | No
     elif _is_absolute_value(left) and not any(
         map(_is_absolute_value, list_kernels(right, context))
     ):
-        value = context.compute(right)
+        value = context.compute_value(right)
         if value.is_negative:
             return conclude_no_solution(
-                f"An absolute value is never negative, so it can’t be {quote(right)}"
+                f"An absolute value is never negative, so it can’t be {quote_node(right)}"
             )
         conditions = () if value.is_nonnegative else (create_relation(right, ">=", ZERO),)
         left = left.children[0]
     else:
         return None
-    cases = (create_relation(left, "=", side) for side in (right, negate(right)))
+    cases = (create_relation(left, "=", side) for side in (right, negate_node(right)))
     hint = "What is between the bars is either the other side or its negative."
     return Step(
         join_statements("disjunction", cases),

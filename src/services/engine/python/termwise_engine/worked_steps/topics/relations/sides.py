@@ -6,14 +6,14 @@ from sympy import Expr
 
 from ...context import Context
 from ...formula.shapes import IMAGINARY_UNIT, has_plus_minus, is_statement, read_integer
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     NO_SOLUTION,
     ONE,
     ZERO,
     Node,
     apply_sign,
-    contains,
+    contains_node,
     create_product,
     create_relation,
     create_sum,
@@ -21,7 +21,7 @@ from ...formula.tree import (
     list_factors,
     list_names,
     list_terms,
-    negate,
+    negate_node,
     split_quotient,
     split_sign,
 )
@@ -90,9 +90,11 @@ def split_term(term: Node, context: Context) -> tuple[Node, Node]:
     if context.has_unknown(denominator):
         return apply_sign(is_negative, ONE), magnitude
     factors = list_factors(numerator)
-    constant = context.abstract(create_product(f for f in factors if not context.has_unknown(f)))
-    coefficient = (-1 if is_negative else 1) * constant / context.abstract(denominator)
-    return context.write(coefficient), create_product(filter(context.has_unknown, factors))
+    constant = context.abstract_node(
+        create_product(f for f in factors if not context.has_unknown(f))
+    )
+    coefficient = (-1 if is_negative else 1) * constant / context.abstract_node(denominator)
+    return context.write_value(coefficient), create_product(filter(context.has_unknown, factors))
 
 
 def list_unknown_terms(node: Node, context: Context) -> list[Node]:
@@ -101,12 +103,12 @@ def list_unknown_terms(node: Node, context: Context) -> list[Node]:
 
 
 def get_difference(left: Node, right: Node, context: Context) -> Expr:
-    return context.abstract(left) - context.abstract(right)
+    return context.abstract_node(left) - context.abstract_node(right)
 
 
 def _get_like_part(term: Node, context: Context) -> Expr | None:
     """Return `term` without its number. A term with ± is like no other."""
-    return None if has_plus_minus(term) else context.abstract(term).as_coeff_Mul()[1]
+    return None if has_plus_minus(term) else context.abstract_node(term).as_coeff_Mul()[1]
 
 
 def _subtract_terms(side: Node, terms: list[Node], context: Context) -> Node:
@@ -115,15 +117,15 @@ def _subtract_terms(side: Node, terms: list[Node], context: Context) -> Node:
     for term in terms:
         like_parts = [_get_like_part(other, context) for other in remaining]
         if _get_like_part(term, context) not in like_parts:
-            remaining.insert(0 if has_plus_minus(side) else len(remaining), negate(term))
+            remaining.insert(0 if has_plus_minus(side) else len(remaining), negate_node(term))
             continue
         index = (
             remaining.index(term)
             if term in remaining
             else like_parts.index(_get_like_part(term, context))
         )
-        difference = context.abstract(remaining[index]) - context.abstract(term)
-        remaining[index : index + 1] = [context.write(difference)] if difference != 0 else []
+        difference = context.abstract_node(remaining[index]) - context.abstract_node(term)
+        remaining[index : index + 1] = [context.write_value(difference)] if difference != 0 else []
     return create_sum(remaining)
 
 
@@ -132,9 +134,9 @@ def move_terms(relation: Node, terms: list[Node], context: Context, hint: str = 
     sides = tuple(_subtract_terms(side, terms, context) for side in relation.children)
     target = name_sides(relation)
     if split_sign(terms[0])[0]:
-        title = f"Add {quote(create_sum(map(negate, terms)))} to {target}"
+        title = f"Add {quote_node(create_sum(map(negate_node, terms)))} to {target}"
     else:
-        title = f"Subtract {quote(create_sum(terms))} from {target}"
+        title = f"Subtract {quote_node(create_sum(terms))} from {target}"
     return Step(relation._replace(children=sides), title, hint)
 
 
@@ -164,15 +166,15 @@ def list_bounds(context: Context) -> list[Node]:
 
 def is_real_problem(context: Context) -> bool:
     """False if the problem has `i` or a complex unknown, or asks for eigenvalues."""
-    is_real_statement = is_statement(context.problem) and not contains(
+    is_real_statement = is_statement(context.problem) and not contains_node(
         context.problem, IMAGINARY_UNIT
     )
-    return is_real_statement and bool(context.compute(context.unknown).is_real)
+    return is_real_statement and bool(context.compute_value(context.unknown).is_real)
 
 
 def require_real_root(radicand: Node, context: Context) -> tuple[Node, ...]:
     """Return the condition `radicand >= 0`, if it depends on a parameter."""
-    value = context.compute(radicand)
+    value = context.compute_value(radicand)
     return (
         () if value.is_number or value.is_nonnegative else (create_relation(radicand, ">=", ZERO),)
     )

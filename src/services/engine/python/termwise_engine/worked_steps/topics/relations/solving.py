@@ -4,7 +4,7 @@ from ...context import Context
 from ...formula.shapes import has_plus_minus
 from ...formula.tree import Node, is_sum, join_statements, split_power
 from ...rules import RootRule, Rule, Step, Table
-from ...strategy import derive, derive_result, find_next_steps
+from ...strategy import derive_result, derive_steps, find_next_steps
 from .. import identities, roots
 from ..expanding import EXPAND_BRACKETS
 from ..fractions import cancel_equal_factors, find_common_denominator
@@ -58,7 +58,8 @@ def _solve_simple_cases(node: Node, context: Context) -> Step | None:
     ):
         return None
     solutions = [
-        derive(case, (_isolate_unknown, simplify_in_one_step), context) for case in node.children
+        derive_steps(case, (_isolate_unknown, simplify_in_one_step), context)
+        for case in node.children
     ]
     if (
         sum(map(bool, solutions)) < 2

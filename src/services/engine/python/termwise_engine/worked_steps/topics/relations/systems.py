@@ -8,21 +8,21 @@ from ....symbols import VARIABLE_NAMES, get_name_rank
 from ...context import Context
 from ...formula.domain import holds_at
 from ...formula.shapes import has_plus_minus, is_constant
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     NO_SOLUTION,
     Node,
-    contains,
+    contains_node,
     create_symbol,
     join_statements,
     list_names,
     list_parts,
     replace_children,
     replace_nodes,
-    substitute,
+    substitute_node,
 )
 from ...rules import RootRule, Step, Table
-from ...strategy import condense_rules, derive, derive_result
+from ...strategy import condense_rules, derive_result, derive_steps
 from ..simplifying import EXPAND
 from .sides import conclude_no_solution, get_difference, is_equation, is_solved
 from .solving import SOLVE
@@ -58,7 +58,7 @@ def is_definition(node: Node) -> bool:
     return (
         is_equation(node)
         and node.children[0].kind == "symbol"
-        and not contains(node.children[1], node.children[0])
+        and not contains_node(node.children[1], node.children[0])
     )
 
 
@@ -79,10 +79,13 @@ def drop_decided_equation(node: Node, context: Context) -> Step | None:
         if not is_constant(equation):
             continue
         if not holds_at(equation, {}, context.calculator):
-            return conclude_no_solution(f"{quote(equation)} is never true, so there is no solution")
+            return conclude_no_solution(
+                f"{quote_node(equation)} is never true, so there is no solution"
+            )
         others = node.children[:index] + node.children[index + 1 :]
         return Step(
-            join_statements("system", others), f"Leave out {quote(equation)}, which is always true"
+            join_statements("system", others),
+            f"Leave out {quote_node(equation)}, which is always true",
         )
     return None
 
@@ -105,7 +108,7 @@ def solve_single_unknown(node: Node, context: Context) -> list[Step] | None:
         if len(names) != 1:
             continue
         local = replace(context, problem=part, unknown=create_symbol(names[0]))
-        if (steps := derive(part, SOLVE, local)) and is_solved(steps[-1].result, local):
+        if (steps := derive_steps(part, SOLVE, local)) and is_solved(steps[-1].result, local):
             return [
                 replace(step, result=replace_equations(node, {index: step.result}))
                 for step in steps
@@ -124,15 +127,15 @@ def substitute_values(node: Node, _context: Context) -> Step | None:
     results = {
         index: replace_nodes(equation, {name: item.children[1] for name, item in known.items()}.get)
         for index, equation in enumerate(equations)
-        if equation not in known.values() and any(contains(equation, name) for name in known)
+        if equation not in known.values() and any(contains_node(equation, name) for name in known)
     }
     if not results:
         return None
     index = min(results, key=lambda key: len(list_names(results[key])))
     used = " and ".join(
-        quote(item)
+        quote_node(item)
         for item in equations
-        if item in known.values() and contains(equations[index], item.children[0])
+        if item in known.values() and contains_node(equations[index], item.children[0])
     )
     return Step(
         replace_equations(node, {index: results[index]}),
@@ -160,12 +163,14 @@ def substitute_expression(node: Node, _context: Context) -> Step | None:
         candidates = unsolved or [
             index for index, item in enumerate(equations) if item != definition
         ]
-        if targets := [index for index in candidates if contains(equations[index], name)]:
-            results = {index: substitute(equations[index], name, value) for index in targets}
+        if targets := [index for index in candidates if contains_node(equations[index], name)]:
+            results = {index: substitute_node(equations[index], name, value) for index in targets}
             where = name_equation(targets[0]) if len(targets) == 1 else "the other equations"
-            hint = f"Put {quote(value)} in place of {quote(name)}."
+            hint = f"Put {quote_node(value)} in place of {quote_node(name)}."
             return Step(
-                replace_equations(node, results), f"Substitute for {quote(name)} in {where}", hint
+                replace_equations(node, results),
+                f"Substitute for {quote_node(name)} in {where}",
+                hint,
             )
     return None
 
@@ -181,7 +186,7 @@ def _get_isolation_cost(
 ) -> tuple[bool, bool, Expr] | None:
     """Return the cost of solving `equation` for `name`, or None if it is not linear in it."""
     difference = get_difference(equation.children[0], equation.children[1], context).expand()
-    polynomial = difference.as_poly(context.abstract(name))
+    polynomial = difference.as_poly(context.abstract_node(name))
     if polynomial is None or polynomial.degree() != 1:
         return None
     slope = polynomial.LC()
@@ -206,14 +211,16 @@ def isolate_variable(line: Node, context: Context) -> Step | None:
         return None
     _, index, name = min(choices)
     local = replace(context, problem=equations[index], unknown=name)
-    steps = derive(equations[index], SOLVE, local)
+    steps = derive_steps(equations[index], SOLVE, local)
     if not steps:
         return None
     if line.kind != "system":
-        return Step(steps[-1].result, f"Solve for {quote(name)}", conditions=steps[-1].conditions)
+        return Step(
+            steps[-1].result, f"Solve for {quote_node(name)}", conditions=steps[-1].conditions
+        )
     return Step(
         replace_equations(line, {index: steps[-1].result}),
-        f"Solve {name_equation(index)} for {quote(name)}",
+        f"Solve {name_equation(index)} for {quote_node(name)}",
         "Choose the unknown that is easiest to get by itself.",
         steps[-1].conditions,
     )

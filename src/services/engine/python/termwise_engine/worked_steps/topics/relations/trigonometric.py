@@ -4,9 +4,9 @@ from sympy import Expr, acos, asin, atan, pi, sqrt
 
 from ....symbols import INTEGER_NAMES
 from ...context import Context
-from ...formula.patterns import fill
+from ...formula.patterns import fill_template
 from ...formula.shapes import TRIGONOMETRIC_NAMES, is_statement, list_integer_names
-from ...formula.source import quote
+from ...formula.source import quote_node
 from ...formula.tree import (
     ZERO,
     Node,
@@ -17,7 +17,7 @@ from ...formula.tree import (
     is_call,
     join_statements,
     list_names,
-    negate,
+    negate_node,
     replace_nodes,
 )
 from ...rules import Step
@@ -42,7 +42,7 @@ def declare_integers(line: Node, context: Context) -> tuple[Node, ...]:
     new_names = set(list_names(line)) - set(list_names(context.problem))
     is_periodic = is_statement(context.problem) and has_call(context.problem, *TRIGONOMETRIC_NAMES)
     names = [name for name in INTEGER_NAMES if is_periodic and name in new_names]
-    return tuple(fill(f"Contains({name}, Integers)") for name in names)
+    return tuple(fill_template(f"Contains({name}, Integers)") for name in names)
 
 
 def _write_families(
@@ -50,7 +50,7 @@ def _write_families(
 ) -> Step:
     declared = list_integer_names(context.conditions)
     integer = declared[0] if declared else context.create_variable(INTEGER_NAMES)
-    turns = context.write_angle(period * context.abstract(integer))
+    turns = context.write_angle(period * context.abstract_node(integer))
     cases = (
         create_relation(angle, "=", turns if offset == ZERO else create_sum([offset, turns]))
         for offset in offsets
@@ -59,7 +59,7 @@ def _write_families(
         join_statements("disjunction", cases),
         title,
         hint,
-        (fill("Contains(n, Integers)", n=integer),),
+        (fill_template("Contains(n, Integers)", n=integer),),
     )
 
 
@@ -67,12 +67,12 @@ def _write_families(
 def invert_trigonometric_function(left: Node, right: Node, context: Context) -> Step | None:
     if not is_call(left, *_INVERSES) or context.has_unknown(right):
         return None
-    name, value = left.text, context.compute(right)
+    name, value = left.text, context.compute_value(right)
     if not value.is_number:
         return None
     if name != "tan" and abs(value) > 1:
         return conclude_no_solution(
-            f"{quote(left)} stays between $-1$ and $1$, so it can’t be {quote(right)}"
+            f"{quote_node(left)} stays between $-1$ and $1$, so it can’t be {quote_node(right)}"
         )
     principal = _INVERSES[name](value)
     is_known = (principal / pi).is_Rational
@@ -87,12 +87,12 @@ def invert_trigonometric_function(left: Node, right: Node, context: Context) -> 
     else:
         first = create_call(f"a{name}", right)
         others = {
-            "sin": [create_sum([context.write_angle(pi), negate(first)])],
-            "cos": [negate(first)],
+            "sin": [create_sum([context.write_angle(pi), negate_node(first)])],
+            "cos": [negate_node(first)],
             "tan": [],
         }
         offsets = [first, *others[name]]
-    spacing = quote(context.write_angle(period))
+    spacing = quote_node(context.write_angle(period))
     hint = f"Find the angles in one turn of the unit circle. They repeat every {spacing}."
     return _write_families(left.children[0], offsets, period, "Find all the angles", hint, context)
 
@@ -102,14 +102,16 @@ def take_reciprocals(left: Node, right: Node, context: Context) -> Step | None:
     if not is_call(left, *_RECIPROCALS) or context.has_unknown(right):
         return None
     if right == ZERO and left.text != "cot":
-        return conclude_no_solution(f"{quote(left)} is never 0")
+        return conclude_no_solution(f"{quote_node(left)} is never 0")
     if right == ZERO:
         return Step(
             create_relation(left._replace(text="cos"), "=", ZERO),
             "The cotangent is 0 where the cosine is",
         )
     result = create_relation(
-        left._replace(text=_RECIPROCALS[left.text]), "=", context.write(1 / context.abstract(right))
+        left._replace(text=_RECIPROCALS[left.text]),
+        "=",
+        context.write_value(1 / context.abstract_node(right)),
     )
     return Step(result, "Take the reciprocal of both sides")
 
@@ -129,9 +131,9 @@ def equate_angles(left: Node, right: Node, context: Context) -> Step | None:
         return None
     (first,), (second,) = left.children, right.children
     mirror = (
-        create_sum([context.write_angle(pi), negate(second)])
+        create_sum([context.write_angle(pi), negate_node(second)])
         if left.text == "sin"
-        else negate(second)
+        else negate_node(second)
     )
     hint = "Two angles in each turn have the same value."
     return _write_families(first, [second, mirror], 2 * pi, "Compare the angles", hint, context)
@@ -147,8 +149,8 @@ def write_with_one_function(left: Node, right: Node, context: Context) -> Step |
     for name, other_name, template in _SQUARES:
         if {create_call(name, angle), create_call(other_name, angle)} != set(kernels):
             continue
-        square = fill(f"{name}(u)**2", u=angle)
-        result = replace_nodes(equation, {square: fill(template, u=angle)}.get)
+        square = fill_template(f"{name}(u)**2", u=angle)
+        result = replace_nodes(equation, {square: fill_template(template, u=angle)}.get)
         if not has_call(result, name):
             hint = f"Use ${name}(u)**2 = {template}$, so that only one function is left."
             return Step(result, "Use a Pythagorean identity", hint)
@@ -163,26 +165,30 @@ def join_sine_and_cosine(left: Node, right: Node, context: Context) -> Step | No
     kernels = [create_call(name, angle) for name in ("sin", "cos")]
     if set(list_kernels(equation, context)) != set(kernels):
         return None
-    polynomial = get_difference(left, right, context).as_poly(*map(context.abstract, kernels))
+    polynomial = get_difference(left, right, context).as_poly(*map(context.abstract_node, kernels))
     if polynomial is None:
         return None
     terms = polynomial.as_dict()
     constant = -terms.pop((0, 0), 0)
     if set(terms) == {(1, 1)} and constant != 0:
-        result = fill("sin(2*u) = c", u=angle, c=context.write(2 * constant / terms[1, 1]))
+        result = fill_template(
+            "sin(2*u) = c", u=angle, c=context.write_value(2 * constant / terms[1, 1])
+        )
         return Step(result, "Use the double angle formula", "Use $sin(2*u) = 2*sin(u)*cos(u)$.")
     if set(terms) != {(1, 0), (0, 1)}:
         return None
     a, b = terms[1, 0], terms[0, 1]
     if constant == 0:
-        result = fill("tan(u) = c", u=angle, c=context.write(-b / a))
+        result = fill_template("tan(u) = c", u=angle, c=context.write_value(-b / a))
         hint = "Where the cosine is 0 the sine is not, so no solution is lost."
-        return Step(result, f"Divide by {quote(kernels[1])} to get a tangent", hint)
+        return Step(result, f"Divide by {quote_node(kernels[1])} to get a tangent", hint)
     shift = atan(b / a)
-    written_shift = context.write_angle(shift) if (shift / pi).is_Rational else context.write(shift)
-    amplitude = context.write(sqrt(a**2 + b**2) * a / abs(a))
-    result = fill(
-        "r*sin(u + p) = c", r=amplitude, u=angle, p=written_shift, c=context.write(constant)
+    written_shift = (
+        context.write_angle(shift) if (shift / pi).is_Rational else context.write_value(shift)
+    )
+    amplitude = context.write_value(sqrt(a**2 + b**2) * a / abs(a))
+    result = fill_template(
+        "r*sin(u + p) = c", r=amplitude, u=angle, p=written_shift, c=context.write_value(constant)
     )
     hint = (
         "Use $a*sin(u) + b*cos(u) = r*sin(u + p)$, where $r**2 = a**2 + b**2$ and $tan(p) = b/a$."
