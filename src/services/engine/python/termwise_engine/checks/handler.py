@@ -72,9 +72,10 @@ class _Check:
 
     def find_verdict(self, needs_part: bool) -> Verdict:
         verdict = self._compare_lines(needs_part)
-        # Conditions that no point satisfies would prove any line.
-        is_vacuous = verdict.is_right and prove_implication(self._conditions, (), refute_by_algebra)
-        return UNDECIDED if is_vacuous else verdict
+        if verdict.evidence and verdict.evidence.point:
+            return verdict
+        # Under conditions that no point satisfies, any two lines have the same solutions.
+        return UNDECIDED if prove_implication(self._conditions, (), refute_by_algebra) else verdict
 
     def _compare_lines(self, needs_part: bool) -> Verdict:
         pair = self._build_pair(self._reading, {})
