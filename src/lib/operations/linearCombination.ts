@@ -6,6 +6,7 @@ import type { Expression } from '../expression/expression';
 import { getChildren } from '../expression/path';
 import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
+import { getGreatestCommonDivisor } from './greatestCommonDivisor';
 import { getLiteralValue, removeGroups } from './nodes';
 import type { OperationTarget } from './operation';
 import { OperationError } from './operationError';
@@ -70,16 +71,12 @@ function readFraction(node: Expression): [number, number] | null {
   return numerator / divisor === value ? [numerator, divisor] : null;
 }
 
-function findCommonDivisor(first: number, second: number): number {
-  return second === 0 ? Math.abs(first) : findCommonDivisor(second, first % second);
-}
-
 /** `dividend/divisor` in lowest terms with a positive denominator, if both are rational literals. */
 export function divideLiterals(dividend: Expression, divisor: Expression): [number, number] | null {
   const [first, second] = [readFraction(dividend), readFraction(divisor)];
   if (!first || !second || second[0] === 0) return null;
   const [numerator, denominator] = [first[0] * second[1], first[1] * second[0]];
-  const scale = findCommonDivisor(numerator, denominator) * Math.sign(denominator);
+  const scale = getGreatestCommonDivisor(numerator, denominator) * Math.sign(denominator);
   return [numerator / scale, denominator / scale];
 }
 

@@ -8,6 +8,7 @@ import {
 } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { listFreeSymbols } from '../expression/symbols';
+import { getGreatestCommonDivisor } from './greatestCommonDivisor';
 import { getLiteralValue, ONE } from './nodes';
 import { listLikelyVariables } from './variables';
 
@@ -81,17 +82,13 @@ function isNumeric({ upperFactors, lowerFactors }: Monomial): boolean {
   return upperFactors.length === 0 && lowerFactors.length === 0;
 }
 
-function getCommonDivisor(first: number, second: number): number {
-  return second === 0 ? Math.abs(first) : getCommonDivisor(second, first % second);
-}
-
 /** Writes the coefficient of `monomial` in lowest terms, or returns null if it is not exact. */
 function writeCoefficient(monomial: Monomial): Expression | null {
   const { numerator, denominator, upperFactors, lowerFactors } = monomial;
   if (![numerator, denominator].every((value) => value !== 0 && Number.isSafeInteger(value))) {
     return null;
   }
-  const divisor = getCommonDivisor(numerator, denominator);
+  const divisor = getGreatestCommonDivisor(numerator, denominator);
   const writePart = (value: number, factors: readonly Expression[]): Expression[] =>
     Math.abs(value) === divisor
       ? [...factors]
