@@ -27,6 +27,9 @@ describe('a session in degrees', () => {
     ['solve', 'tan(2*x) = 1, 0° <= x <= 180°', 'x = 22.5° or x = 112.5°'],
     ['solve', 'sin(x + 30°) = 1, 0° <= x < 360°', 'x = 60°'],
     ['solve', 'sin(x) = 1/3, 0° <= x <= 180°', 'x = asin(1/3) or x = 180° - asin(1/3)'],
+    ['solve', 'tan(2*x) = 0.3', 'x = 0.5*atan(0.3) + 90°*n'],
+    ['solve', 'sin(2.5*x) = 0.5', 'x = 12° + 144°*n or x = 60° + 144°*n'],
+    ['solve', 'sin(x + 0.5*a) = 1', 'x = -0.5*a + 90° + 360°*n'],
     ['solve', 'sin(x) > 1/2, 0° <= x <= 360°', '30° < x < 150°'],
     ['solve', 'sin(x) = 1/2, 0 <= x <= pi/2', 'x = pi/6'],
     ['solve', 'sin(30°) = x/10', 'x = 5'],
@@ -42,6 +45,7 @@ describe('a session in degrees', () => {
       'x = Approx("160.528779365509", 6)° + 360°*n',
     ],
     ['numericValue', 'sin(20°)', 'Approx("0.342020143325669", 6)'],
+    ['numericValue', '2*asin(a)', 'unchanged'],
     ['numericValue', 'x = 60°', 'unchanged'],
   ])('%s on %s gives %s', async (id, source, expected) => {
     expect(await getResult(id, source, DEGREES)).toBe(expected);

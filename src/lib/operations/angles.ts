@@ -4,6 +4,7 @@ import { createDegrees, createNumber, createProduct, createQuotient } from '../e
 import type { Expression } from '../expression/expression';
 import { getChildren, hasNode, listNodes, mapChildren } from '../expression/path';
 import { listFreeSymbols } from '../expression/symbols';
+import { getGreatestCommonDivisor } from './greatestCommonDivisor';
 import { getLiteralValue, isCallOf, ONE } from './nodes';
 import { listRelations, mapRelations } from './statements';
 
@@ -27,6 +28,11 @@ export function hasDegrees(root: Expression): boolean {
 
 export function hasInverseFunction(root: Expression): boolean {
   return hasNode(root, (node) => isCallOf(node, INVERSE_NAMES));
+}
+
+/** Whether `root` has an angle such as `asin(a)`, which has no numeric value. */
+export function hasSymbolicAngle(root: Expression): boolean {
+  return hasNode(root, (node) => isCallOf(node, INVERSE_NAMES) && listFreeSymbols(node).length > 0);
 }
 
 /** Whether the value of `node` is evidently an angle, as that of `180° - asin(1/3)` is. */
@@ -94,8 +100,7 @@ export function markAngleNumbers(statement: Expression, angleNames: readonly str
 function createRatio(numerator: number, denominator: number): Expression {
   const isShortDecimal = Number.isInteger((100 * numerator) / denominator);
   if (isShortDecimal) return createNumber(numerator / denominator);
-  let [divisor, remainder] = [numerator, denominator];
-  while (remainder > 0) [divisor, remainder] = [remainder, divisor % remainder];
+  const divisor = getGreatestCommonDivisor(numerator, denominator);
   return createQuotient(createNumber(numerator / divisor), createNumber(denominator / divisor));
 }
 
@@ -103,15 +108,23 @@ function readInteger(node: Expression): number | null {
   return node.kind === 'number' && /^\d{1,9}$/.test(node.text) ? Number(node.text) : null;
 }
 
+/** The digits of a short number, and the power of ten that divides them: 25 and 100 for 0.25. */
+function readDecimal(node: Expression): [digits: number, scale: number] | null {
+  if (node.kind !== 'number' || !/^[\d.]{1,11}$/.test(node.text)) return null;
+  const [whole, decimals = ''] = node.text.split('.');
+  return [Number(whole + decimals), 10 ** decimals.length];
+}
+
 /** `5*pi*n/6` as `150°*n`. Null unless `term` is a rational multiple of π. */
 function convertPiMultiple(term: Expression): Expression | null {
   const [numerator, denominator] = term.kind === 'quotient' ? term.children : [term, ONE];
   const factors = getFactors(numerator);
-  const coefficient = readInteger(factors[0] ?? ONE);
+  const coefficient = readDecimal(factors[0] ?? ONE);
   const others = factors.slice(coefficient === null ? 0 : 1).filter((factor) => !isPi(factor));
   const divisor = readInteger(denominator);
   if (!divisor || factors.filter(isPi).length !== 1 || others.some(hasPi)) return null;
-  return createProduct([createDegrees(createRatio(180 * (coefficient ?? 1), divisor)), ...others]);
+  const [digits, scale] = coefficient ?? [1, 1];
+  return createProduct([createDegrees(createRatio(180 * digits, scale * divisor)), ...others]);
 }
 
 function convertCircularArguments(node: Expression): Expression {
@@ -126,11 +139,19 @@ export function convertPiMultiples(angle: Expression): Expression {
   return mapTerms(angle, (term) => convertPiMultiple(term) ?? convertCircularArguments(term));
 }
 
-/** Writes the terms of an angle that were computed as decimals of a radian in degrees. */
-export function convertDecimalRadians(angle: Expression): Expression {
+/**
+ * Writes the terms of an angle that were computed as decimals of a radian in degrees. A decimal
+ * that multiplies π, an inverse function or one of `givenNames` scales an angle, and is not one.
+ */
+export function convertDecimalRadians(
+  angle: Expression,
+  givenNames: readonly string[],
+): Expression {
   return mapTerms(angle, (term) => {
     const [first = term, ...others] = getFactors(term);
     if (first.kind !== 'number' || readInteger(first) !== null) return term;
+    const hasGivenName = listFreeSymbols(term).some((name) => givenNames.includes(name));
+    if (hasGivenName || hasPi(term) || hasInverseFunction(term)) return term;
     const degrees = ((Number(first.text) * 180) / Math.PI).toPrecision(CONVERTED_DIGIT_COUNT);
     return createProduct([createDegrees(createNumber(degrees.replace('e+', 'e'))), ...others]);
   });

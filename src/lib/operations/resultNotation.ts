@@ -4,6 +4,7 @@ import { listBinderNames } from '../expression/binders';
 import { createNumber, createPercent } from '../expression/builders';
 import type { Expression } from '../expression/expression';
 import { getChildren, hasNode } from '../expression/path';
+import { listFreeSymbols } from '../expression/symbols';
 import {
   convertDecimalRadians,
   convertPiMultiples,
@@ -87,7 +88,9 @@ export function restoreAnswerNotation(
       (side) => side.kind === 'symbol' && angleNames.includes(side.name),
     );
     return mapSides(relation, (side) =>
-      convertPiMultiples(isAngleValue ? convertDecimalRadians(side) : side),
+      convertPiMultiples(
+        isAngleValue ? convertDecimalRadians(side, listFreeSymbols(statement)) : side,
+      ),
     );
   });
   return restoreApproximations(converted, statement);

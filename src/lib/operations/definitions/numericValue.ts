@@ -8,7 +8,7 @@ import {
 } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
 import { mapChildren } from '../../expression/path';
-import { addDegreeSigns, isAngle } from '../angles';
+import { addDegreeSigns, hasSymbolicAngle, isAngle } from '../angles';
 import {
   DEFAULT_DIGIT_COUNT,
   getKnownDigitCount,
@@ -46,7 +46,7 @@ function planNumericValue(
   const selection = getSelection(target);
   const operand = getOperand(target);
   const isInDegrees = (side: Expression): boolean =>
-    target.angleUnit === 'degrees' && isAngle(side);
+    target.angleUnit === 'degrees' && isAngle(side) && !hasSymbolicAngle(side);
   const areInDegrees = listSides(operand).map(isInDegrees);
   const shownCount = Math.min(digitCount, getKnownDigitCount(operand));
   return {
