@@ -1,12 +1,13 @@
 import {
   createDegrees,
   createNumber,
+  createPower,
   createProduct,
   createQuotient,
 } from '../../expression/builders';
 import type { Expression } from '../../expression/expression';
 import { expandNotation, hasQuantity } from '../../expression/notation';
-import { hasNode, listNodes } from '../../expression/path';
+import { hasNode, listNodes, mapChildren } from '../../expression/path';
 import { listFreeSymbols } from '../../expression/symbols';
 import {
   findUnitOffset,
@@ -15,6 +16,7 @@ import {
   parseUnit,
   printUnit,
 } from '../../expression/units/unitText';
+import { hasPi } from '../angles';
 import {
   getOperand,
   getSelection,
@@ -83,8 +85,21 @@ function readUnitField(text: string): string {
   return printUnit(factors);
 }
 
-function hasPi(root: Expression): boolean {
-  return hasNode(root, (node) => node.kind === 'constant' && node.name === 'pi');
+function getHertzExponent(unit: string): number {
+  return listSimpleFactors(unit).find(({ symbol }) => symbol.endsWith('Hz'))?.exponent ?? 0;
+}
+
+function getTurnExponent(unit: string): number {
+  return listSimpleFactors(unit).find(({ symbol }) => symbol === 'rev')?.exponent ?? 0;
+}
+
+/** With a factor of π, a number of hertz is an angular frequency. */
+function countsHertz(side: Expression): boolean {
+  return !hasPi(side) && listUnits(side).some((unit) => getHertzExponent(unit) !== 0);
+}
+
+function countsTurns(side: Expression): boolean {
+  return listUnits(side).some((unit) => getTurnExponent(unit) !== 0);
 }
 
 /** Refuses the conversions that are right by dimension, but that can mean two things. */
@@ -94,6 +109,11 @@ function checkMeaning(operand: Expression, unit: string): void {
   if (findUnitOffset(unit) && hasNode(operand, isSum)) {
     throw new OperationError(
       `This could be a temperature or a difference, so it can’t be given in ${unit}. Use kelvins`,
+    );
+  }
+  if (listSides(operand).some((side) => countsHertz(side) && countsTurns(side))) {
+    throw new OperationError(
+      'Hz and revolutions count turns differently. Convert one of them first',
     );
   }
   const units = [unit, ...listUnits(operand)];
@@ -107,24 +127,25 @@ function checkMeaning(operand: Expression, unit: string): void {
 
 /** A revolution is the angle 2π, while a hertz counts it as 1. */
 function adjustForTurns(side: Expression, unit: string): Expression {
-  const units = listUnits(side);
-  const hasTurns = (text: string): boolean =>
-    listSimpleFactors(text).some(({ symbol }) => symbol === 'rev');
+  const exponent =
+    (countsHertz(side) ? getTurnExponent(unit) : 0) -
+    (countsTurns(side) ? getHertzExponent(unit) : 0);
+  if (exponent === 0) return side;
   const turn: Expression = { kind: 'quantity', unit: 'rev', children: [createNumber(1)] };
-  if (unit.includes('Hz') && units.some(hasTurns)) return createQuotient(side, turn);
-  const isFromHertz = hasTurns(unit) && units.some((item) => item.includes('Hz'));
-  return isFromHertz && !hasPi(side) ? createProduct([side, turn]) : side;
+  const factor = createPower(turn, createNumber(Math.abs(exponent)));
+  return exponent > 0 ? createProduct([side, factor]) : createQuotient(side, factor);
 }
 
 /** Degrees are notation and no unit, so the engine converts the same number of radians. */
 function planDegrees(target: OperationTarget): TransformPlan {
   const writeDegrees = (node: Expression): Expression =>
-    node.kind === 'quantity' ? createDegrees(node.children[0]) : node;
+    node.kind === 'quantity' ? createDegrees(node.children[0]) : mapChildren(node, writeDegrees);
   const degree = createDegrees(createNumber(1));
   return {
     ...planConversion(target, 'rad', (side) => createQuotient(side, expandNotation(degree))),
     label: 'Convert to degrees',
-    formatResult: (result) => mapSides(result, writeDegrees),
+    formatResult: (result) =>
+      mapSides(result, (side) => (isConvertible(side) ? writeDegrees(side) : side)),
   };
 }
 
