@@ -55,10 +55,12 @@ def compute_characteristic_polynomial(operand: Operand, variable: Symbol) -> Exp
 
 def _list_eigenvalues(matrix: MatrixBase) -> list[Expr]:
     """Return the eigenvalues, with `CRootOf` where the cubic or quartic formula would be needed."""
+    # `factor_list` leaves a polynomial with irrational coefficients whole, repeated roots included.
     return [
         root.value
-        for factor, multiplicity in matrix.charpoly().factor_list()[1]
-        for root in _find_roots(factor) * multiplicity
+        for factor, factor_count in matrix.charpoly().factor_list()[1]
+        for part, part_count in factor.sqf_list()[1]
+        for root in _find_roots(part) * (factor_count * part_count)
     ]
 
 
