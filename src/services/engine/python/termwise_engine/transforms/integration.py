@@ -1,14 +1,21 @@
 """Integration by parts and by a change of variable."""
 
+from itertools import pairwise
+
 import sympy
 from sympy import Eq, Expr, Integral, Limit, Symbol, Tuple
 
 from ..calculus.evaluation import evaluate_calculus
+from ..calculus.pieces import list_switches, split_into_pieces
 from ..errors import RefusalError
+from ..nodes import find_nodes
 from ..printer import print_source
 from ..real_analysis.model import INTEGER_PARAMETER, SolverLog, UnsolvableError
+from ..real_analysis.signs import is_zero
 from ..real_analysis.zeros.finder import find_zeros
 from .output import TransformOutput
+
+_JUMP_TYPES = (sympy.Heaviside, sympy.Piecewise, sympy.ceiling, sympy.floor, sympy.sign)
 
 
 def integrate_by_parts(operand: Expr, part: Expr) -> Expr:
@@ -81,7 +88,11 @@ def _rewrite_integrand(
 
 
 def _evaluate_at_bounds(expression: Expr, variable: Symbol, lower: Expr, upper: Expr) -> list[Expr]:
-    """Return the limits from inside at both bounds. `expression` must have no pole between."""
+    """Return the limits from inside at both bounds. Refuse a pole or a jump between them."""
+    if _may_jump(expression, variable, lower, upper):
+        raise RefusalError(
+            f"{print_source(expression)} may jump between the limits; split the integral first"
+        )
     is_reversed = bool((upper - lower).is_extended_negative)
     if expression.free_symbols == {variable} and lower.is_comparable and upper.is_comparable:
         interior = sympy.Interval.open(*sorted([lower, upper]))
@@ -91,3 +102,20 @@ def _evaluate_at_bounds(expression: Expr, variable: Symbol, lower: Expr, upper: 
         evaluate_calculus(Limit(expression, variable, bound, side))
         for bound, side in zip((lower, upper), "-+" if is_reversed else "+-", strict=True)
     ]
+
+
+def _may_jump(expression: Expr, variable: Symbol, lower: Expr, upper: Expr) -> bool:
+    """False only if the cases of `expression` are known to agree where they meet."""
+    if not _has_jump_function(expression, variable):
+        return False
+    pieces = split_into_pieces(expression, variable, lower, upper)
+    return any(_has_jump_function(piece, variable) for piece, _, _ in pieces) or not all(
+        is_zero((before - after).subs(variable, point))
+        for (before, _, point), (after, _, _) in pairwise(pieces)
+    )
+
+
+def _has_jump_function(expression: Expr, variable: Symbol) -> bool:
+    """Cases that only a parameter chooses between do not count."""
+    nodes = find_nodes(expression, variable, *_JUMP_TYPES)
+    return any(switch.has(variable) for node in nodes for switch in list_switches(node, variable))
