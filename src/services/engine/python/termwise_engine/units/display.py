@@ -96,6 +96,9 @@ def _compose_unit(dimension: Dimension, parts: Sequence[Unit]) -> Unit:
     factors: list[tuple[Unit, Expr]] = []
     for base, exponent in list_exponents(dimension).items():
         matches = [part for part in parts if part.dimension == base and "°" not in part.text]
+        # A rate is given per second or per hour, and not per millisecond.
+        if base == second and exponent < 0:
+            matches = [part for part in matches if part.scale >= 1]
         unit = matches[0] if len(matches) == 1 else Unit(BASE_SYMBOLS[base], Integer(1), base)
         factors.append((unit, exponent))
     scale = Mul(*(unit.scale**exponent for unit, exponent in factors))
