@@ -24,3 +24,8 @@ def test_adds_the_constant_solutions_that_the_family_lacks(slope, expected):
 
 def test_finds_the_constant_solution_of_an_initial_value_problem():
     assert solve_for_slope("y**2", ', ics=Dict((Function("y")(0), 0))') == "y = 0"
+
+
+def test_simplifies_each_trigonometric_term_of_a_solution():
+    options = ', ics=Dict((Function("y")(0), 1))'
+    assert solve_for_slope("sec(x) - y*tan(x)", options) == "y = sin(x) + cos(x)"

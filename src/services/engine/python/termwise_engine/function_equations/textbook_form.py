@@ -76,7 +76,9 @@ def _simplify_sum(value: Expr, variable: Symbol, constants: list[Symbol]) -> Exp
     forced = Add(*(term for term in terms if not term.has(*constants)))
     if any(_is_trigonometric_product(term) for term in Add.make_args(forced)):
         terms = [term for term in terms if term.has(*constants)]
-        terms.append(min(forced, trigsimp(forced), key=count_ops))
+        # On the whole sum, `trigsimp` also joins `sin(x) + cos(x)` into one shifted sine.
+        by_term = Add(*map(trigsimp, Add.make_args(forced)))
+        terms.append(min(forced, trigsimp(forced), by_term, key=count_ops))
     return Add(*terms)
 
 
