@@ -55,8 +55,7 @@ function printStep(step: DerivationStep, isLast: boolean, names: ScriptNames): s
     return lines.join('\n');
   }
   if (written && expression !== written) lines.push(printComment(`Written as ${step.source}`));
-  const definitions = new Map(step.symbols.map((definition) => [definition.name, definition]));
-  const value = printScriptExpression(expression, definitions, names);
+  const value = printScriptExpression(expression, step.symbols, names);
   lines.push(
     ...names.takeRedeclarations(),
     `with build_step(${step.index}):`,

@@ -1,3 +1,4 @@
+import type { SymbolDefinition } from '../derivation/model';
 import { isPlainSymbol } from '../derivation/stepSymbols';
 import { isIntegral, isSeries, listBinderVariables } from '../expression/binders';
 import {
@@ -9,6 +10,7 @@ import {
   createTuple,
 } from '../expression/builders';
 import type { CallNode, Expression, PowerNode, QuotientNode } from '../expression/expression';
+import { findMatrixShape } from '../expression/matrixShape';
 import { MATRIX_METHOD_NAMES } from '../expression/names';
 import { expandNotation } from '../expression/notation';
 import { mapChildren } from '../expression/path';
@@ -17,7 +19,6 @@ import { printPython, RELATION_CLASS_NAMES } from '../expression/printPython';
 import { isArithmetic, isRelational } from '../expression/validation';
 import type { ScriptNames } from './scriptNames';
 import { printScriptQuantity } from './scriptQuantity';
-import { getMatrixShape, type Definitions } from './scriptShapes';
 
 /** CPython refuses to convert longer integers to or from text by default. */
 export const MAX_PYTHON_DIGIT_COUNT = 4300;
@@ -31,6 +32,13 @@ const CLASS_METHOD_NAMES = [
   'vstack',
   'wilkinson',
 ];
+
+function findSymbol(
+  symbols: readonly SymbolDefinition[],
+  name: string,
+): SymbolDefinition | undefined {
+  return symbols.find((symbol) => symbol.name === name);
+}
 
 function isIntegerLiteral(node: Expression): boolean {
   return node.kind === 'number' && /^\d+$/.test(node.text);
@@ -53,9 +61,9 @@ function makeQuotientExact(node: QuotientNode): Expression {
   return createQuotient(createCall('Integer', [numerator]), denominator);
 }
 
-function adaptPower(node: PowerNode, definitions: Definitions): Expression {
+function adaptPower(node: PowerNode, symbols: readonly SymbolDefinition[]): Expression {
   const [base, exponent] = node.children;
-  if (base.kind === 'constant' && base.name === 'e' && getMatrixShape(exponent, definitions)) {
+  if (base.kind === 'constant' && base.name === 'e' && findMatrixShape(exponent, symbols)) {
     return createCall('exp', [createCall('Matrix', [exponent])]);
   }
   const mayBeFractional = node.children.every(isPythonInteger) && !isIntegerLiteral(exponent);
@@ -70,10 +78,10 @@ function removeAssumptions(node: Expression, names: readonly string[]): Expressi
 }
 
 /** A variable that ranges between bounds ignores its declared assumptions, as in the engine. */
-function removeRangeAssumptions(call: CallNode, definitions: Definitions): Expression {
+function removeRangeAssumptions(call: CallNode, symbols: readonly SymbolDefinition[]): Expression {
   if (!isIntegral(call) && !isSeries(call)) return call;
   const variables = listBinderVariables(call).flatMap(({ node, argumentIndex, staysFree }) => {
-    const definition = node.kind === 'symbol' ? definitions.get(node.name) : undefined;
+    const definition = node.kind === 'symbol' ? findSymbol(symbols, node.name) : undefined;
     return !staysFree && definition && !isPlainSymbol(definition)
       ? { name: definition.name, argumentIndex }
       : [];
@@ -99,7 +107,7 @@ function evaluateComparisons(node: Expression): Expression {
   return links.length === 1 && links[0] ? links[0] : createCall('And', links);
 }
 
-function adaptCall(call: CallNode, definitions: Definitions): Expression {
+function adaptCall(call: CallNode, symbols: readonly SymbolDefinition[]): Expression {
   const [operand, ...others] = call.children;
   const [degree] = others;
   if (!operand) return call;
@@ -113,10 +121,10 @@ function adaptCall(call: CallNode, definitions: Definitions): Expression {
   ) {
     return createCall('real_root', call.children);
   }
-  if (!MATRIX_METHOD_NAMES.has(call.name)) return removeRangeAssumptions(call, definitions);
+  if (!MATRIX_METHOD_NAMES.has(call.name)) return removeRangeAssumptions(call, symbols);
   // Most methods need explicit entries, and every receiver must bind tighter than the dot.
   const isExplicit = operand.kind === 'matrix' || operand.kind === 'array';
-  const isSymbolic = call.name === 'inv' || !getMatrixShape(operand, definitions);
+  const isSymbolic = call.name === 'inv' || !findMatrixShape(operand, symbols);
   const receiver: Expression = isSymbolic
     ? { kind: 'group', children: [operand] }
     : createCall('Matrix', [operand]);
@@ -135,8 +143,8 @@ function adaptOperand(operand: Expression, parent: Expression): Expression {
 }
 
 /** Rewrites the tree so that plain Python and SymPy give it the meaning that the engine does. */
-function adaptTree(root: Expression, definitions: Definitions): Expression {
-  const node = mapChildren(root, (child) => adaptTree(adaptOperand(child, root), definitions));
+function adaptTree(root: Expression, symbols: readonly SymbolDefinition[]): Expression {
+  const node = mapChildren(root, (child) => adaptTree(adaptOperand(child, root), symbols));
   switch (node.kind) {
     case 'number':
       return isIntegerLiteral(node) && node.text.length > MAX_PYTHON_DIGIT_COUNT
@@ -145,12 +153,12 @@ function adaptTree(root: Expression, definitions: Definitions): Expression {
     case 'quotient':
       return makeQuotientExact(node);
     case 'power':
-      return adaptPower(node, definitions);
+      return adaptPower(node, symbols);
     case 'call':
-      return adaptCall(node, definitions);
+      return adaptCall(node, symbols);
     case 'index':
       return mapChildren(node, (child, index) =>
-        index === 0 && child.kind === 'symbol' && !getMatrixShape(child, definitions)
+        index === 0 && child.kind === 'symbol' && !findMatrixShape(child, symbols)
           ? createCall('IndexedBase', [child])
           : child,
       );
@@ -169,12 +177,12 @@ function expandPlusMinus(root: Expression): Expression {
 /** The Python expression of one step, in terms of the identifiers that `names` assigns. */
 export function printScriptExpression(
   root: Expression,
-  definitions: Definitions,
+  symbols: readonly SymbolDefinition[],
   names: ScriptNames,
 ): string {
-  const tree = adaptTree(expandPlusMinus(expandNotation(root)), definitions);
+  const tree = adaptTree(expandPlusMinus(expandNotation(root)), symbols);
   return printPython(isPythonInteger(tree) ? createCall('Integer', [tree]) : tree, {
-    printSymbol: (name) => names.useSymbol(name, definitions.get(name)),
+    printSymbol: (name) => names.useSymbol(name, findSymbol(symbols, name)),
     printUndefinedFunction: (name) => names.useFunction(name),
     printSympyName: (name) => `sp.${name}`,
     printQuantity: (magnitude, unit) => printScriptQuantity(magnitude, unit, names),
