@@ -16,7 +16,8 @@ const NUMBER_PATTERN = /-?[\d.]+/g;
 
 /**
  * Scales `absolutePathData`, which is in the TeX font's form: only the commands M, L, C and Z, and
- * no M before the first point. Points are clamped to `clip`, which clips exactly the straight extenders of tall brackets and overlines.
+ * no M before the first point. Points are clamped to `clip`, which clips exactly the straight
+ * extenders of tall brackets and overlines.
  */
 export function createOutline(
   absolutePathData: string,
