@@ -2,6 +2,7 @@ import type { CallNode, Expression } from '../expression/expression';
 import { getChildren, hasNode } from '../expression/path';
 import { printSource } from '../expression/printSource';
 import { listFreeSymbols } from '../expression/symbols';
+import { getGreatestCommonDivisor } from '../operations/greatestCommonDivisor';
 import { getLiteralValue, isCallOf } from '../operations/nodes';
 
 const PENDING_CALL_NAMES = [
@@ -42,10 +43,6 @@ function getTermKey(term: Expression): string {
 function getFactorKey(factor: Expression): string {
   if (isLiteral(factor)) return '';
   return printSource(factor.kind === 'power' ? factor.children[0] : factor);
-}
-
-function getGreatestCommonDivisor(first: number, second: number): number {
-  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
 }
 
 /** The largest integer that divides the written coefficient of every term. */
