@@ -9,3 +9,8 @@ it.each([
   const ids = listSuggestionCandidates(createTarget(source)).map((call) => call.operationId);
   expect(ids.slice(0, 3)).toEqual(expectedIds);
 });
+
+it('does not preview Solve on a Lagrangian, which is no differential equation', () => {
+  const target = createTarget('L = m*x˙⟨t⟩**2/2 - k*x⟨t⟩**2/2');
+  expect(listSuggestionCandidates(target).map((call) => call.operationId)).not.toContain('solve');
+});

@@ -18,7 +18,7 @@ import {
 import { getInitialTexts } from './parameters';
 import { isReordering } from './reordering';
 import { findSquareCompletingTerm } from './squareCompletion';
-import { listRelations } from './statements';
+import { isEquation, listRelations } from './statements';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -60,12 +60,19 @@ function isSolutionList(operand: Expression): boolean {
   );
 }
 
+function findLeftSide(operand: Expression): Expression | undefined {
+  return operand.kind === 'relation' && isEquation(operand) ? operand.children[0] : undefined;
+}
+
+function isLagrangian(operand: Expression): boolean {
+  const left = findLeftSide(operand);
+  return left?.kind === 'symbol' && left.name === 'L' && listFunctionVariables(operand).length > 0;
+}
+
 /** The operations that the shape of `operand` calls for. */
 function listIndicatedIds(operand: Expression): string[] {
-  const [left] =
-    operand.kind === 'relation' && operand.operators.join() === '=' ? operand.children : [];
-  const isNamedL = left?.kind === 'symbol' && left.name === 'L';
-  if (isNamedL && listFunctionVariables(operand).length > 0) return ['eulerLagrange'];
+  const left = findLeftSide(operand);
+  if (isLagrangian(operand)) return ['eulerLagrange'];
   if (findFunctionProblem(convertDifferentialForm(operand) ?? operand)) return ['solve'];
   const isComputable =
     listFreeSymbols(operand).length === 0 ||
@@ -85,7 +92,8 @@ function listIndicatedIds(operand: Expression): string[] {
 export function listSuggestionCandidates(target: OperationTarget): OperationCall[] {
   const operand = getOperand(target);
   const isExcluded = (id: string): boolean =>
-    (id === 'solve' && (!isRelational(operand) || isSolutionList(operand))) ||
+    (id === 'solve' &&
+      (!isRelational(operand) || isSolutionList(operand) || isLagrangian(operand))) ||
     (id === 'numericValue' && !isRelational(operand) && listFreeSymbols(operand).length > 0);
   const generalIds = listGeneralIds(operand).filter((id) => !isExcluded(id));
   return [...new Set([...listIndicatedIds(operand), ...generalIds])]
