@@ -3,7 +3,8 @@
 from collections.abc import Collection, Sequence
 from itertools import chain, count
 
-from sympy import Dummy, Expr, Symbol
+from sympy import Basic, Dummy, Expr, Subs, Symbol
+from sympy.core.function import AppliedUndef
 
 # Letters that are variables by convention, most significant first. Other letters are coefficients.
 VARIABLE_NAMES = ("x", "y", "z", "t", "u", "v", "w", "s", "r", "theta", "lambda")
@@ -26,6 +27,18 @@ def create_real_dummies(symbols: Collection[Symbol]) -> dict[Expr, Expr]:
         symbol: Dummy(symbol.name, real=True)
         for symbol in symbols
         if symbol.is_Symbol and symbol.is_commutative and symbol.is_real is None
+    }
+
+
+def create_value_dummies(formula: Basic, is_real: bool = True) -> dict[Expr, Expr]:
+    """Map each unknown constant of `formula`, such as `f(0)` or `f'(0)`, to a `Dummy`.
+
+    These have no free symbol, so they would be taken for numbers that cannot be evaluated.
+    """
+    return {
+        node: Dummy("value", real=is_real or None)
+        for node in formula.atoms(AppliedUndef, Subs)
+        if node.has(AppliedUndef) and not node.free_symbols
     }
 
 

@@ -17,6 +17,7 @@ from ..calculus.sums import is_empty_range
 from ..calculus.undefined_terms import require_defined_terms
 from ..errors import NoValueError
 from ..real_root import RealRoot
+from ..symbols import create_value_dummies, invert_mapping
 from ..values import Value
 from .output import TransformOutput, apply_to_entries
 
@@ -68,6 +69,10 @@ def convert_to_decimals(operand: Expr, digit_count: int = _SIGNIFICANT_DIGIT_COU
 def _convert_number(number: Expr, digit_count: int) -> Expr:
     if number.is_Integer and abs(number) < 10 ** max(digit_count, _SIGNIFICANT_DIGIT_COUNT):
         return number
+    # SymPy's `evalf` recurses without end on `f'(0)`.
+    if dummies := create_value_dummies(number):
+        converted = convert_to_decimals(number.xreplace(dummies), digit_count=digit_count)
+        return converted.xreplace(invert_mapping(dummies))
     for node in number.atoms(Sum, Product):
         require_defined_terms(node, [])
         if is_divergent(node):

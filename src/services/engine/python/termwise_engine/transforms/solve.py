@@ -18,7 +18,7 @@ from ..solving.remarks import describe_solution, has_complex_solutions
 from ..solving.systems import solve_system
 from ..solving.univariate import solve_univariate
 from ..statement import Alternatives
-from ..symbols import create_real_dummies, invert_mapping, is_declared_complex
+from ..symbols import create_real_dummies, create_value_dummies, invert_mapping, is_declared_complex
 from .evaluation import convert_to_decimals
 from .output import TransformOutput
 from .solve_preparation import prepare_problem
@@ -79,9 +79,10 @@ def _solve_over_domain(
     dummies = {
         variable: Dummy(variable.name, real=not is_complex or None) for variable in variables
     }
+    statement = _join_relations(problems)
+    dummies |= create_value_dummies(statement, is_real=not is_complex)
     if not is_complex:
-        relations = _join_relations(problems)
-        dummies = create_real_dummies(relations.free_symbols) | dummies
+        dummies = create_real_dummies(statement.free_symbols) | dummies
     unknowns = [dummies[variable] for variable in variables]
 
     branches: list[Branch] = []
@@ -122,10 +123,12 @@ def _create_answer(
         if all(condition in branch.conditions for branch in branches)
         and not list_integer_parameters([condition])
     ]
-    assumptions = [substitute_sides(relation, names) for relation in log.assumptions + shared]
-    conditions = reduce_conditions([item for item in assumptions if item.free_symbols])
-    if conditions is None or list_integer_parameters(conditions):
+    symbol_names = {dummy: name for dummy, name in names.items() if name.is_Symbol}
+    assumptions = [substitute_sides(item, symbol_names) for item in log.assumptions + shared]
+    reduced = reduce_conditions([item for item in assumptions if item.free_symbols])
+    if reduced is None or list_integer_parameters(reduced):
         raise UnsolvableError
+    conditions = [substitute_sides(item, names) for item in reduced]
 
     rows: list[list[Expr]] = []
     parameter_count = 0
