@@ -3,9 +3,10 @@
 from itertools import pairwise
 
 import sympy
-from sympy import Eq, Expr, Integral, Limit, Symbol, Tuple
+from sympy import Eq, Expr, Integral, Limit, Rel, Symbol, Tuple
 
 from ..calculus.evaluation import evaluate_calculus
+from ..calculus.generic_case import evaluate_generic_case
 from ..calculus.pieces import list_switches, split_into_pieces
 from ..errors import RefusalError
 from ..nodes import find_nodes
@@ -18,13 +19,15 @@ from .output import TransformOutput
 _JUMP_TYPES = (sympy.Heaviside, sympy.Piecewise, sympy.ceiling, sympy.floor, sympy.sign)
 
 
-def integrate_by_parts(operand: Expr, part: Expr) -> Expr:
+def integrate_by_parts(operand: Expr, part: Expr) -> TransformOutput:
     """Apply ∫u dv = uv − ∫v du with `part` as u."""
     variable, *bounds = _get_only_limit(operand)
     part = _bind_variable(part, variable)
     if not part.has(variable):
         raise RefusalError(f"u must depend on {variable}")
-    antiderivative = evaluate_calculus(Integral(sympy.cancel(operand.function / part), variable))
+    conditions: list[Rel] = []
+    other_part = sympy.cancel(operand.function / part)
+    antiderivative = evaluate_generic_case(Integral(other_part, variable), conditions)
     boundary_term = part * antiderivative
     if bounds:
         lower_value, upper_value = _evaluate_at_bounds(boundary_term, variable, *bounds)
@@ -32,7 +35,8 @@ def integrate_by_parts(operand: Expr, part: Expr) -> Expr:
             raise RefusalError("With this u, the boundary term is infinite")
         boundary_term = upper_value - lower_value
     coefficient, integrand = (antiderivative * part.diff(variable)).as_coeff_Mul()
-    return boundary_term - coefficient * Integral(integrand, *operand.limits)
+    value = boundary_term - coefficient * Integral(integrand, *operand.limits)
+    return TransformOutput(value, conditions)
 
 
 def change_variable(operand: Expr, inner: Expr, new_variable: Symbol) -> TransformOutput:
