@@ -1,4 +1,4 @@
-/** Usage: npm run --silent corpus -- FILE.jsonl. See docs/corpus.md. */
+/** Usage: npm run --silent corpus -- FILE.jsonl. See docs/architecture.md. */
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { MathEngine } from '../../src/services/engine/mathEngine';
