@@ -13,6 +13,7 @@ import { CALCULUS_OPERATIONS } from './definitions/calculus';
 import { convertUnit } from './definitions/convertUnit';
 import { EARLIER_LINE_OPERATIONS } from './definitions/earlierLines';
 import { eulerLagrange } from './definitions/eulerLagrange';
+import { INTEGRAL_TRANSFORM_OPERATIONS } from './definitions/integralTransforms';
 import { INTEGRAL_OPERATIONS } from './definitions/integrals';
 import { renameOperation } from './definitions/rename';
 import { REWRITE_OPERATIONS } from './definitions/rewrites';
@@ -55,6 +56,7 @@ const TRANSFORMS = [
   solve,
   substituteOperation,
   renameOperation,
+  ...INTEGRAL_TRANSFORM_OPERATIONS,
 ];
 
 const BOTH_SIDES_OPERATIONS = [

@@ -14,7 +14,6 @@ import {
 } from '../operation';
 import type { ParameterDefinition } from '../parameters';
 import { createUnusedName, createVariableParameter, listLikelyVariables } from '../variables';
-import { INTEGRAL_TRANSFORM_OPERATIONS } from './integralTransforms';
 import { isValueOrEquation, planCalculus } from './planCalculus';
 
 const MAX_ORDER = 100;
@@ -180,11 +179,4 @@ const sum: OperationDefinition = {
   },
 };
 
-export const CALCULUS_OPERATIONS = [
-  differentiate,
-  integrate,
-  limit,
-  series,
-  sum,
-  ...INTEGRAL_TRANSFORM_OPERATIONS,
-];
+export const CALCULUS_OPERATIONS = [differentiate, integrate, limit, series, sum];
