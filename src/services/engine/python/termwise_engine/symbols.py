@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from itertools import chain, count
 
-from sympy import Basic, Dummy, Expr, Subs, Symbol
+from sympy import Basic, Dummy, Expr, Integral, Limit, Product, Subs, Sum, Symbol
 from sympy.core.function import AppliedUndef
 
 # Letters that are variables by convention, most significant first. Other letters are coefficients.
@@ -37,7 +37,7 @@ def create_value_dummies(formula: Basic, is_real: bool = True) -> dict[Expr, Exp
     """
     return {
         node: Dummy("value", real=is_real or None)
-        for node in formula.atoms(AppliedUndef, Subs)
+        for node in formula.atoms(AppliedUndef, Subs, Integral, Limit, Product, Sum)
         if node.has(AppliedUndef) and not node.free_symbols
     }
 
