@@ -13,6 +13,7 @@ from .statements import (
     Statement,
     collect_variables,
     get_only_equation,
+    list_branch_equations,
     list_expressions,
 )
 
@@ -60,10 +61,8 @@ def _collect_relations(statement: Statement) -> set[Constraint]:
     """Equations joined by `or` count as their product. Other disjunctions give no relation."""
     if len(statement) == 1:
         return set(statement[0].comparisons)
-    equations = [item for part in statement if (item := get_only_equation((part,)))]
-    if not equations or len(equations) < len(statement):
-        return set()
-    return {Constraint(Mul(*(item.expression for item in equations)), ZERO)}
+    factors = [item.expression for item in list_branch_equations(statement)]
+    return {Constraint(Mul(*factors), ZERO)} if factors else set()
 
 
 def _is_exchange(old: set[Expr], new: set[Expr], variable: Symbol) -> bool:

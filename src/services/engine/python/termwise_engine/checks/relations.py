@@ -26,6 +26,7 @@ from .statements import (
     evaluate_constraints,
     evaluate_statement,
     get_only_equation,
+    list_branch_equations,
     list_certain_constraints,
     list_expressions,
     map_statement,
@@ -152,8 +153,8 @@ def _holds_at_samples(step: Statement) -> bool:
 def _absorbs_constant(previous: Statement, following: Statement, was_integrated: bool) -> bool:
     """`following` may have several branches, as `y = ±sqrt(2*x + C)` has."""
     first = get_only_equation(previous)
-    equations = [item for part in following if (item := get_only_equation((part,)))]
-    if first is None or not equations or len(equations) < len(following):
+    equations = list_branch_equations(following)
+    if first is None or not equations:
         return False
     branches = [item.expression for item in equations]
     constants = list_constants(branches[0])

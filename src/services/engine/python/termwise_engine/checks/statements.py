@@ -73,6 +73,12 @@ def get_only_equation(statement: Statement) -> Constraint | None:
     return comparisons[0] if is_single and comparisons[0].signs == ZERO else None
 
 
+def list_branch_equations(statement: Statement) -> list[Constraint]:
+    """The equation of each alternative, or nothing unless each alternative is one equation."""
+    equations = [item for part in statement if (item := get_only_equation((part,)))]
+    return equations if len(equations) == len(statement) else []
+
+
 def list_expressions(statements: Iterable[Statement]) -> list[Expr]:
     return [constraint.expression for constraint in list_constraints(statements)]
 
