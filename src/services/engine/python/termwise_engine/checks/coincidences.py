@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sympy import Expr, Mul, Poly, Symbol, expand
 
 from ..real_analysis.factors import list_factors
-from ..real_analysis.signs import ZERO, Sign, get_sign
+from ..real_analysis.signs import ZERO, is_zero
 from .points import list_chart_values
 from .solution_sets import compare_solution_sets
 from .statements import (
@@ -25,36 +25,51 @@ def agree_by_coincidence(
     if _changes_one_side(previous, following):
         return True
     variables = collect_variables(list_expressions([previous, following]))
-    expressions = _find_changed_expressions(previous, following)
-    if len(variables) != 1 or expressions is None:
+    relations = _find_changed_relations(previous, following)
+    if len(variables) != 1 or relations is None:
         return False
     variable = variables[0]
-    factors = [dict(list_factors(expression)) for expression in expressions]
+    before, after = (relation.expression for relation in relations)
     # A factor with no real zero may be dropped or added, but not exchanged for another.
-    sums = [{base for base in items if base.is_Add} for items in factors]
+    sums = [{base for base, _ in list_factors(item) if base.is_Add} for item in (before, after)]
     old, new = (
-        {base for base in bases if _has_no_zero(base, variable)}
+        {base for base in bases if _list_zeros(base, variable) == []}
         for bases in (sums[0] - sums[1], sums[1] - sums[0])
     )
     if _is_exchange(old, new, variable):
         return True
-    # The same holds for any factor if no solution is admissible, as in `2*x = -10` for `x > 0`.
-    first, second = (
-        {base for base, exponent in items.items() if exponent > 0 and base.has(variable)}
-        for items in factors
-    )
-    return (
-        _is_exchange(first - second, second - first, variable)
-        and compare_solution_sets(previous, (), conditions).is_right
-    )
+    # The same holds for a factor whose zeros are not admissible, such as `x + 3` for `x > 0`.
+    old = _collect_unshared_factors(before, after, variable)
+    new = _collect_unshared_factors(after, before, variable)
+    if not _is_exchange(old, new, variable):
+        return False
+    # Another degree can come from a power of both sides: `x**3 = 8` to `x**2 = 4`, for `x > 0`.
+    degrees = {Poly(Mul(*factors)).total_degree() for factors in (old, new)}
+    if len(degrees) == 1 and all(relation.signs == ZERO for relation in relations):
+        return True
+    return compare_solution_sets(previous, (), conditions).is_right
 
 
-def _find_changed_expressions(previous: Statement, following: Statement) -> list[Expr] | None:
-    """Return `lhs - rhs` of the only relation in which the statements differ, before and after."""
+def _find_changed_relations(previous: Statement, following: Statement) -> list[Constraint] | None:
+    """Return the only relation in which the statements differ, before and after."""
     before, after = _collect_relations(previous), _collect_relations(following)
     if len(before - after) != 1 or len(after - before) != 1:
         return None
-    return [item.expression for item in (*(before - after), *(after - before))]
+    return [*(before - after), *(after - before)]
+
+
+def _collect_unshared_factors(expression: Expr, other: Expr, variable: Symbol) -> set[Expr]:
+    """Return the factors of the numerator that `other` lacks, along with each of their zeros.
+
+    The zeros decide, because `x**2 - 2` does not factor into `x - sqrt(2)` and `x + sqrt(2)`.
+    """
+    bases = {base for base, exponent in list_factors(expression) if exponent > 0}
+    return {
+        base
+        for base in bases - {base for base, _ in list_factors(other)}
+        if (zeros := _list_zeros(base, variable)) is not None
+        if not any(is_zero(other.xreplace({variable: zero})) for zero in zeros)
+    }
 
 
 def _collect_relations(statement: Statement) -> set[Constraint]:
@@ -82,12 +97,13 @@ def _changes_one_side(previous: Statement, following: Statement) -> bool:
     return len(changes) == 2 and all(item.is_number for item in changes) and changes.count(0) == 1
 
 
-def _has_no_zero(factor: Expr, variable: Symbol) -> bool:
+def _list_zeros(factor: Expr, variable: Symbol) -> list[Expr] | None:
+    """Return the real zeros of `factor`, or None if it is constant or they are not all known."""
     if not (factor.has(variable) and variable.is_real):
-        return False
+        return None
     values, is_complete = list_chart_values([factor], variable)
-    signs = {get_sign(factor.xreplace({variable: value})) for value in values}
-    return is_complete and Sign.ZERO not in signs
+    zeros = [value for value in values if is_zero(factor.xreplace({variable: value}))]
+    return zeros if is_complete else None
 
 
 def _list_kernels(factor: Expr, variable: Symbol) -> list[Expr]:
